@@ -1,0 +1,32 @@
+/** Every error code, with its HTTP status. */
+export const errorStatus = {
+  unauthorized: 401,
+  forbidden: 403,
+  not_found: 404,
+  open_request_exists: 409,
+  fully_booked: 409,
+  quote_expired: 409,
+  wrong_status: 409,
+  complaint_limit: 409,
+  address_limit: 409,
+  last_address: 409,
+  already_registered: 409,
+  already_exists: 409,
+  too_large: 413,
+  invalid_input: 422,
+  area_not_served: 422,
+  too_far: 422,
+  size_not_offered: 422,
+  slot_unavailable: 422,
+  wrong_code: 422,
+  driver_required: 422,
+  crew_unavailable: 422,
+  locked: 423,
+  code_just_sent: 429,
+  rate_limited: 429,
+  internal: 500,
+  text_failed: 503,
+  unavailable: 503,
+} as const;
+
+export type ErrorCode = keyof typeof errorStatus;

@@ -1,0 +1,14 @@
+export const limits = {
+  bodyBytes: 16 * 1024,
+  cityFileBytes: 20 * 1024 * 1024,
+  addresses: 10,
+  pageRows: 50,
+  callsPerMinute: 30,
+  complaintsPerDay: 3,
+  daysAhead: 7,
+  codeDigits: 6,
+  resendSeconds: 60,
+  autoCloseHours: 24,
+  reopenDays: 7,
+  estimateRisePercent: 20,
+} as const;

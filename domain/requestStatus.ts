@@ -1,0 +1,62 @@
+import { HOUR } from './time';
+
+export const openStatuses = ['pending', 'accepted', 'dispatched', 'delivered'] as const;
+export const requestStatuses = [...openStatuses, 'closed', 'rejected', 'cancelled'] as const;
+export type RequestStatus = (typeof requestStatuses)[number];
+
+export const closeReasons = ['confirmed', 'auto', 'cancelled', 'rejected', 'disputed', 'admin'] as const;
+export type CloseReason = (typeof closeReasons)[number];
+
+export const parties = ['consumer', 'staff', 'system', 'admin'] as const;
+export type Party = (typeof parties)[number];
+
+export interface Transition {
+  by: Party;
+  from: readonly RequestStatus[];
+  /** Also allowed on a dispatched request that is overdue, so that no household is stuck with it. */
+  whenOverdue?: true;
+  /** Absent where the status stays as it is. */
+  to?: Exclude<RequestStatus, 'pending'>;
+  closeReason?: CloseReason;
+}
+
+const table = {
+  accept: { by: 'staff', from: ['pending'], to: 'accepted' },
+  reject: { by: 'staff', from: ['pending', 'accepted'], to: 'rejected', closeReason: 'rejected' },
+  assign: { by: 'staff', from: ['accepted', 'dispatched'] },
+  dispatch: { by: 'staff', from: ['accepted'], to: 'dispatched' },
+  deliver: { by: 'staff', from: ['dispatched'], to: 'delivered' },
+  cancel: { by: 'consumer', from: ['pending', 'accepted'], to: 'cancelled', closeReason: 'cancelled' },
+  confirm: { by: 'consumer', from: ['delivered'], whenOverdue: true, to: 'closed', closeReason: 'confirmed' },
+  dispute: { by: 'consumer', from: ['delivered'], whenOverdue: true, to: 'closed', closeReason: 'disputed' },
+  autoClose: { by: 'system', from: ['delivered'], to: 'closed', closeReason: 'auto' },
+  close: { by: 'admin', from: openStatuses, to: 'closed', closeReason: 'admin' },
+} as const satisfies Record<string, Transition>;
+
+export type RequestAction = keyof typeof table;
+export const transitions: Record<RequestAction, Transition> = table;
+export const requestActions = Object.keys(table) as RequestAction[];
+
+const OVERDUE_AFTER = 6 * HOUR;
+
+export function allowedActions(
+  request: { status: RequestStatus; dispatchedAt: number | null },
+  party: Party,
+  now: number,
+): RequestAction[] {
+  const { status, dispatchedAt } = request;
+  const isOverdue = status === 'dispatched' && dispatchedAt !== null && now - dispatchedAt >= OVERDUE_AFTER;
+  return requestActions.filter((action) => {
+    const { by, from, whenOverdue } = transitions[action];
+    return by === party && (from.includes(status) || (isOverdue && whenOverdue));
+  });
+}
+
+/** Whether this action is the one that led to the request's present status. */
+export function isRepeat(
+  request: { status: RequestStatus; closeReason: CloseReason | null },
+  action: RequestAction,
+): boolean {
+  const { to, closeReason = null } = transitions[action];
+  return to === request.status && closeReason === request.closeReason;
+}

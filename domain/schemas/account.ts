@@ -1,0 +1,66 @@
+import { z } from 'zod';
+import { fields } from '../fields';
+import { Id, numeric, optional, Point, Timestamp, typed } from './common';
+
+export const Role = z.enum(['consumer', 'staff', 'unregistered']);
+export type Role = z.infer<typeof Role>;
+
+export const CodeInput = z.object({ mobile: typed(fields.mobile) });
+export const VerifyInput = CodeInput.extend({ code: typed(fields.code) });
+export type VerifyInput = z.infer<typeof VerifyInput>;
+
+export const SignIn = z.object({
+  token: z.string(),
+  matches: z.array(z.object({ consumerNo: z.string() })),
+  role: Role,
+});
+export type SignIn = z.infer<typeof SignIn>;
+
+const noPin = 'Set the pin on the map.';
+export const AddressInput = z.object({
+  label: typed(fields.label),
+  text: typed(fields.address),
+  lat: numeric(z.number(noPin).min(-90, noPin).max(90, noPin)),
+  lng: numeric(z.number(noPin).min(-180, noPin).max(180, noPin)),
+});
+export type AddressInput = z.infer<typeof AddressInput>;
+
+export const Address = Point.extend({
+  id: z.string(),
+  consumerId: z.string(),
+  label: z.string(),
+  text: z.string(),
+  zoneId: z.string().nullable(),
+});
+export type Address = z.infer<typeof Address>;
+
+export const RegisterInput = z.object({
+  name: typed(fields.name),
+  existingConsumerNo: optional(typed(fields.existingConsumerNo)),
+  address: AddressInput,
+});
+export type RegisterInput = z.infer<typeof RegisterInput>;
+
+export const ConsumerPatch = z.object({ name: typed(fields.name), defaultAddressId: Id }).partial();
+export type ConsumerPatch = z.infer<typeof ConsumerPatch>;
+
+/** What staff see of a consumer. */
+export const ConsumerContact = z.object({
+  name: z.string(),
+  consumerNo: z.string(),
+  mobile: z.string(),
+  existingConsumerNo: z.string().nullable().describe('Typed by the consumer and never verified.'),
+});
+export type ConsumerContact = z.infer<typeof ConsumerContact>;
+
+export const Consumer = ConsumerContact.extend({ id: z.string(), defaultAddressId: z.string(), createdAt: Timestamp });
+export type Consumer = z.infer<typeof Consumer>;
+
+export const HydrantRef = z.object({ id: z.string(), name: z.string() });
+
+export const Me = z.object({
+  role: Role,
+  consumer: Consumer.optional(),
+  staff: z.object({ name: z.string(), hydrant: HydrantRef }).optional(),
+});
+export type Me = z.infer<typeof Me>;

@@ -1,0 +1,34 @@
+import { z } from 'zod';
+import { slots } from '../booking';
+import { fields } from '../fields';
+import { CalendarDate, optional, Point, Timestamp, typed } from './common';
+
+export const Place = Point.extend({ text: z.string() });
+export type Place = z.infer<typeof Place>;
+
+export const Bounds = z.object({ south: z.number(), west: z.number(), north: z.number(), east: z.number() });
+export type Bounds = z.infer<typeof Bounds>;
+
+export const CityInfo = z.object({
+  name: z.string(),
+  country: z.string(),
+  currency: z.string(),
+  timeZone: z.string(),
+  helpline: z.string().nullable(),
+  bounds: Bounds,
+  places: z.array(Place),
+  tileUrl: z.string().nullable(),
+  today: CalendarDate,
+  days: z.array(z.object({ date: CalendarDate, slots: z.array(z.enum(slots)) })).describe('Bookable now.'),
+  demo: z.boolean(),
+});
+export type CityInfo = z.infer<typeof CityInfo>;
+
+export const PlaceQuery = z.object({ q: typed(fields.placeSearch), source: optional(z.literal('city')) });
+export type PlaceQuery = z.infer<typeof PlaceQuery>;
+
+export const DemoInfo = z.object({
+  accounts: z.array(z.object({ name: z.string(), mobile: z.string() })),
+  texts: z.array(z.object({ id: z.string(), to: z.string(), body: z.string(), at: Timestamp })),
+});
+export type DemoInfo = z.infer<typeof DemoInfo>;

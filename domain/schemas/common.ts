@@ -1,0 +1,69 @@
+import { z } from 'zod';
+import { tankerSizes } from '../booking';
+import { errorStatus, type ErrorCode } from '../errors';
+import { cleanLine, type FieldRule } from '../fields';
+import { limits } from '../limits';
+import { asciiDigits } from '../numbers';
+
+/** A typed field, cleaned and checked by its rule. */
+export function typed(rule: FieldRule) {
+  return z
+    .string({ error: (issue) => (issue.input == null ? rule.problem('') : undefined) })
+    .overwrite(rule.clean)
+    .check(({ value, issues }) => {
+      const message = rule.problem(value);
+      if (message) issues.push({ code: 'custom', message, input: value });
+    });
+}
+
+/** Left out, null and blank all mean "not given". */
+export function optional<T extends z.ZodType>(schema: T) {
+  const isBlank = (value: unknown) => value === null || (typeof value === 'string' && cleanLine(value) === '');
+  return z.preprocess((value) => (isBlank(value) ? undefined : value), schema.optional()).optional();
+}
+
+/** A number, also when it arrives as text in any keyboard's digits. */
+export function numeric<T extends z.ZodType<number>>(schema: T) {
+  return z.preprocess((value) => {
+    const text = typeof value === 'string' ? asciiDigits(cleanLine(value)) : '';
+    return /^-?\d+(\.\d+)?$/.test(text) ? Number(text) : value;
+  }, schema);
+}
+
+/** Cleaned so that it is safe to look up. One that is malformed simply names no record. */
+export const Id = z.string().overwrite(cleanLine);
+export const IdParams = z.object({ id: Id });
+export const Timestamp = z.iso.datetime();
+export const CalendarDate = z
+  .string()
+  .overwrite((text) => asciiDigits(cleanLine(text)))
+  .check(z.iso.date('Write the date as YYYY-MM-DD.'));
+export const Size = z.literal(tankerSizes, `The tanker size must be one of ${tankerSizes.join(', ')} gallons.`);
+
+export const Point = z.object({ lat: z.number(), lng: z.number() });
+export type Point = z.infer<typeof Point>;
+
+const pageSize = `A page holds 1 to ${limits.pageRows} rows.`;
+export const ListQuery = z.object({
+  state: optional(z.enum(['open', 'closed'])),
+  cursor: optional(numeric(z.int('Use the nextCursor of the page before.').min(0))),
+  limit: optional(numeric(z.int(pageSize).min(1, pageSize).max(limits.pageRows, pageSize))),
+});
+export type ListQuery = z.infer<typeof ListQuery>;
+
+export interface Page<T> {
+  items: T[];
+  nextCursor: string | null;
+}
+
+export function pageOf<T extends z.ZodType>(item: T) {
+  return z.object({ items: z.array(item), nextCursor: z.string().nullable() });
+}
+
+export const ErrorBody = z.object({
+  code: z.enum(Object.keys(errorStatus) as ErrorCode[]),
+  message: z.string(),
+  field: z.string().optional().describe('The input at fault, as a dotted path.'),
+  retryAfter: z.int().optional().describe('Seconds to wait, as in the Retry-After header.'),
+});
+export type ErrorBody = z.infer<typeof ErrorBody>;

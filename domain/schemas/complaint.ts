@@ -1,0 +1,39 @@
+import { z } from 'zod';
+import { complaintActions, complaintCategories, complaintStatuses } from '../complaintStatus';
+import { fields } from '../fields';
+import { ConsumerContact } from './account';
+import { Id, optional, Timestamp, typed } from './common';
+
+export const ComplaintInput = z.object({
+  category: z.enum(complaintCategories, 'Choose what the complaint is about.'),
+  requestId: optional(Id),
+  text: typed(fields.complaint),
+});
+export type ComplaintInput = z.infer<typeof ComplaintInput>;
+
+export const ReplyInput = z.object({ text: typed(fields.reply) });
+
+export const IdempotencyHeaders = z.looseObject({
+  'idempotency-key': optional(z.string().max(200, 'An Idempotency-Key has at most 200 characters.')),
+});
+
+export const Reply = z.object({ by: z.enum(['consumer', 'staff']), text: z.string(), at: Timestamp });
+export type Reply = z.infer<typeof Reply>;
+
+export const Complaint = z.object({
+  id: z.string(),
+  complaintNo: z.string(),
+  consumerId: z.string(),
+  requestId: z.string().nullable(),
+  requestNo: z.string().nullable(),
+  hydrantId: z.string(),
+  category: z.enum(complaintCategories),
+  text: z.string(),
+  status: z.enum(complaintStatuses),
+  replies: z.array(Reply),
+  createdAt: Timestamp,
+  resolvedAt: Timestamp.nullable(),
+  actions: z.array(z.enum(complaintActions)).describe('What the caller may do now.'),
+  consumer: ConsumerContact.optional().describe('For staff only.'),
+});
+export type Complaint = z.infer<typeof Complaint>;

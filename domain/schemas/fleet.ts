@@ -1,0 +1,28 @@
+import { z } from 'zod';
+import { fields } from '../fields';
+import { numeric, Size, typed } from './common';
+
+export const TankerInput = z.object({
+  plateNo: typed(fields.plateNo),
+  size: numeric(Size),
+  active: z.boolean().optional(),
+});
+export type TankerInput = z.infer<typeof TankerInput>;
+
+export const DriverInput = z.object({
+  name: typed(fields.name),
+  phone: typed(fields.mobile),
+  active: z.boolean().optional(),
+});
+export type DriverInput = z.infer<typeof DriverInput>;
+
+const FleetMember = z.object({ id: z.string(), hydrantId: z.string(), active: z.boolean() });
+
+export const Tanker = FleetMember.extend({ plateNo: z.string(), size: Size });
+export type Tanker = z.infer<typeof Tanker>;
+
+export const Driver = FleetMember.extend({ name: z.string(), phone: z.string() });
+export type Driver = z.infer<typeof Driver>;
+
+export const Fleet = z.object({ tankers: z.array(Tanker), drivers: z.array(Driver) });
+export type Fleet = z.infer<typeof Fleet>;

@@ -1,0 +1,108 @@
+import { z } from 'zod';
+import { slots } from '../booking';
+import { fields } from '../fields';
+import { closeReasons, parties, requestActions, requestStatuses } from '../requestStatus';
+import { ConsumerContact, HydrantRef } from './account';
+import { CalendarDate, Id, ListQuery, numeric, optional, Point, Size, Timestamp, typed } from './common';
+
+export const Tariff = z.object({
+  tankerSize: Size,
+  baseCharge: z.int(),
+  perKm: z.int(),
+  minKm: z.number(),
+  maxKm: z.number(),
+  effectiveFrom: CalendarDate,
+});
+export type Tariff = z.infer<typeof Tariff>;
+
+export const Charge = z.object({
+  distanceKm: z.number(),
+  baseCharge: z.int(),
+  transportCharge: z.int(),
+  totalCharge: z.int(),
+  estimate: z.boolean().describe('The distance is the straight line times 1.3, not a road distance.'),
+});
+export type Charge = z.infer<typeof Charge>;
+
+export const TariffQuery = z.object({ addressId: Id });
+export const QuoteInput = z.object({ addressId: Id, tankerSize: numeric(Size) });
+export type QuoteInput = z.infer<typeof QuoteInput>;
+
+export const Quote = Charge.extend({ quoteId: z.string(), hydrant: HydrantRef });
+export type Quote = z.infer<typeof Quote>;
+
+export const BookingInput = z.object({
+  quoteId: Id,
+  preferredDate: CalendarDate,
+  slot: z.enum(slots),
+  note: optional(typed(fields.note)),
+});
+export type BookingInput = z.infer<typeof BookingInput>;
+
+export const RejectInput = z.object({ reason: typed(fields.reason) });
+export const CrewInput = z.object({ tankerId: optional(Id), driverId: optional(Id) });
+export type CrewInput = z.infer<typeof CrewInput>;
+export const DisputeInput = z.object({ text: optional(typed(fields.complaint)) });
+
+export const RequestQuery = ListQuery.extend({
+  status: optional(z.enum(requestStatuses)),
+  date: optional(CalendarDate),
+  q: optional(z.string().max(80, 'Search by a mobile, consumer number or request number.')),
+  order: optional(z.enum(['oldest', 'newest'])),
+});
+export type RequestQuery = z.infer<typeof RequestQuery>;
+
+export const TankerRequest = z.object({
+  id: z.string(),
+  requestNo: z.string(),
+  consumerId: z.string(),
+  addressId: z.string(),
+  addressSnapshot: z.string(),
+  ...Point.shape,
+  hydrantId: z.string(),
+  hydrant: HydrantRef,
+  tankerSize: Size,
+  preferredDate: CalendarDate,
+  slot: z.enum(slots),
+  note: z.string(),
+  ...Charge.shape,
+  status: z.enum(requestStatuses),
+  tankerId: z.string().nullable(),
+  driverId: z.string().nullable(),
+  driverName: z.string().nullable(),
+  driverPhone: z.string().nullable(),
+  plateNo: z.string().nullable(),
+  rejectReason: z.string().nullable(),
+  closeNote: z.string().nullable().describe("The operator's reason, where closeReason is admin."),
+  complaintId: z.string().nullable(),
+  createdAt: Timestamp,
+  acceptedAt: Timestamp.nullable(),
+  dispatchedAt: Timestamp.nullable(),
+  deliveredAt: Timestamp.nullable(),
+  closedAt: Timestamp.nullable(),
+  closeReason: z.enum(closeReasons).nullable(),
+  actions: z.array(z.enum(requestActions)).describe('What the caller may do now.'),
+  consumer: ConsumerContact.optional().describe('For staff only.'),
+});
+export type TankerRequest = z.infer<typeof TankerRequest>;
+
+export const RequestEvent = z.object({
+  at: Timestamp,
+  action: z.enum(['book', ...requestActions]),
+  by: z.enum(parties),
+  staffName: z.string().optional().describe('The clerk who acted. For staff only.'),
+});
+export type RequestEvent = z.infer<typeof RequestEvent>;
+
+export const Message = z.object({
+  kind: z.enum(requestStatuses).exclude(['pending']),
+  status: z.enum(['queued', 'sent', 'failed', 'dropped']),
+  attempts: z.int(),
+});
+export type Message = z.infer<typeof Message>;
+
+export const RequestDetail = TankerRequest.extend({
+  events: z.array(RequestEvent),
+  messages: z.array(Message).optional().describe('For staff only.'),
+});
+export type RequestDetail = z.infer<typeof RequestDetail>;

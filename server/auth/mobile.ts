@@ -1,0 +1,21 @@
+import { parsePhoneNumberFromString, type CountryCode } from 'libphonenumber-js/max';
+import { asciiDigits } from '../../domain/numbers';
+import { invalid } from '../refusal';
+
+/** The E.164 form of a mobile number of that country, however it is spelled. */
+export function toMobile(typed: string, country: CountryCode): string | undefined {
+  const text = asciiDigits(typed.normalize('NFKC')).replace(/[\p{Cf}\p{Pd}\s().]/gu, '');
+  const number = parsePhoneNumberFromString(text, { defaultCountry: country, extract: false });
+  if (number?.country !== country || number.ext) return undefined;
+  // Some numbering plans do not tell mobiles from landlines.
+  const type = number.getType();
+  return type === 'MOBILE' || type === 'FIXED_LINE_OR_MOBILE' ? number.number : undefined;
+}
+
+const countryNames = new Intl.DisplayNames('en', { type: 'region' });
+
+export function requireMobile(typed: string, country: CountryCode, field: string): string {
+  const mobile = toMobile(typed, country);
+  if (!mobile) throw invalid(`That is not a mobile number in ${countryNames.of(country)}. Check the digits.`, field);
+  return mobile;
+}

@@ -1,0 +1,62 @@
+import { createHash, randomBytes } from 'node:crypto';
+import type { SignIn } from '../../domain/schemas/account';
+import { DAY } from '../../domain/time';
+import type { Context } from '../context';
+import type { Db } from '../db/tables';
+
+const SESSION_LIFE = 30 * DAY;
+
+export type ConsumerViewer = { role: 'consumer'; mobile: string; consumerId: string };
+export type StaffViewer = { role: 'staff'; mobile: string; hydrantId: string };
+/** Someone to whom records can be visible. */
+export type Viewer = ConsumerViewer | StaffViewer;
+export type Session = (Viewer | { role: 'unregistered'; mobile: string }) & { tokenHash: string };
+
+const hashToken = (token: string): string => createHash('sha256').update(token).digest('base64url');
+
+/** The column and value that mark a request or complaint as visible to the viewer. */
+export function scopeOf(viewer: Viewer): ['consumerId' | 'hydrantId', '=', string] {
+  return viewer.role === 'staff' ? ['hydrantId', '=', viewer.hydrantId] : ['consumerId', '=', viewer.consumerId];
+}
+
+/** Whose mobile this is. One that is listed as staff is staff only. */
+export async function accountOf(db: Db, mobile: string) {
+  const staff = await db
+    .selectFrom('staff')
+    .select('hydrantId')
+    .where('mobile', '=', mobile)
+    .where('active', '=', 1)
+    .executeTakeFirst();
+  if (staff) return { role: 'staff', hydrantId: staff.hydrantId } as const;
+  const consumer = await db
+    .selectFrom('consumers')
+    .select(['id', 'consumerNo'])
+    .where('mobile', '=', mobile)
+    .executeTakeFirst();
+  return consumer ? ({ role: 'consumer', consumer } as const) : ({ role: 'unregistered' } as const);
+}
+
+export async function openSession(trx: Db, mobile: string, now: number): Promise<SignIn> {
+  const { role, consumer, hydrantId } = await accountOf(trx, mobile);
+  const token = randomBytes(32).toString('base64url');
+  await trx
+    .insertInto('sessions')
+    .values({ tokenHash: hashToken(token), mobile, consumerId: consumer?.id, hydrantId, expiresAt: now + SESSION_LIFE })
+    .execute();
+  return { token, matches: consumer ? [{ consumerNo: consumer.consumerNo }] : [], role };
+}
+
+/** Read on every call and never cached, so that a sign-out holds at once in every process. */
+export async function findSession(ctx: Context, token: string): Promise<Session | undefined> {
+  const tokenHash = hashToken(token);
+  const row = await ctx.db.selectFrom('sessions').selectAll().where('tokenHash', '=', tokenHash).executeTakeFirst();
+  if (!row || row.expiresAt <= ctx.now()) return undefined;
+  const { mobile, hydrantId, consumerId } = row;
+  if (hydrantId !== null) return { role: 'staff', mobile, hydrantId, tokenHash };
+  if (consumerId !== null) return { role: 'consumer', mobile, consumerId, tokenHash };
+  return { role: 'unregistered', mobile, tokenHash };
+}
+
+export async function endSession({ db }: Context, { tokenHash }: Session): Promise<void> {
+  await db.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
+}

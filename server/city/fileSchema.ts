@@ -1,0 +1,117 @@
+// The shape of a city file. YAML is read with its failsafe schema, so every value arrives as the text that was typed.
+import { isSupportedCountry, type CountryCode } from 'libphonenumber-js/max';
+import { DateTime, IANAZone } from 'luxon';
+import { z } from 'zod';
+import { cleanLine, fields } from '../../domain/fields';
+import { asciiDigits } from '../../domain/numbers';
+import { optional, Size, typed } from '../../domain/schemas/common';
+
+const line = z.string().overwrite(cleanLine).min(1, 'is empty');
+
+/** A value that `read` understands, or else a message that quotes it and says what is wanted. */
+function scalar<T>(wanted: string, read: (text: string) => T | undefined) {
+  return line.transform((text, ctx) => {
+    const value = read(asciiDigits(text));
+    if (value === undefined) ctx.addIssue(`"${text}" is not ${wanted}`);
+    return value as T;
+  });
+}
+
+/** Takes 1300, 1,300, 1 300 and 1300.00. "1.300" could be 1.3 or 1300, so it is refused. */
+const whole = scalar('a whole number, such as 1300', (text) => {
+  const digits = /^(\d+|\d{1,3}(?:[, ']\d{2,3})*[, ']\d{3})(?:[.,]00?)?$/.exec(text)?.[1];
+  return digits === undefined ? undefined : Number(digits.replace(/\D/g, ''));
+}).pipe(z.number().max(1e9, 'is too large'));
+
+/** No degree or distance in a city reaches 1,000, so a comma here can only be a decimal comma. */
+const decimal = scalar('a number, such as 24.917', (text) => {
+  const plain = text.replace('\u2212', '-').replace(/[,\u066b]/, '.');
+  return /^[+-]?\d*\.?\d+$/.test(plain) ? Number(plain) : undefined;
+});
+
+const km = z
+  .string()
+  .refine((text) => !/,\d{3}$/.test(text), 'has a comma that could mark decimals or thousands: write 2.5 or 2500')
+  .pipe(decimal)
+  .pipe(z.number().min(0, 'must not be negative').max(10_000, 'is too large'));
+const degrees = (most: number) =>
+  decimal.pipe(z.number().refine((value) => Math.abs(value) <= most, `must be WGS 84 degrees, -${most} to ${most}`));
+const lat = degrees(90);
+const lng = degrees(180);
+
+const date = scalar('a date written year first, such as 2021-01-31', (text) => {
+  const [, year, month, day] = /^(\d{4})[-/.](\d\d?)[-/.](\d\d?)(?:[T ]00:00(?::00)?Z?)?$/.exec(text) ?? [];
+  return (year && DateTime.utc(Number(year), Number(month), Number(day)).toISODate()) || undefined;
+});
+
+const yesOrNo = scalar('true or false', (text) =>
+  /^(true|yes|on|1)$/i.test(text) ? true : /^(false|no|off|0)$/i.test(text) ? false : undefined,
+);
+
+const country = scalar('a two-letter country code, such as PK', (text) =>
+  isSupportedCountry(text.toUpperCase()) ? (text.toUpperCase() as CountryCode) : undefined,
+);
+
+const timeZone = scalar('a time zone, such as Asia/Karachi', (text) =>
+  IANAZone.isValidZone(text) ? new Intl.DateTimeFormat('en', { timeZone: text }).resolvedOptions().timeZone : undefined,
+);
+
+/** A mapping whose keys may be spelled in any letter case, with or without `_`, `-` or spaces. */
+function entry<Shape extends z.ZodRawShape>(shape: Shape) {
+  const plain = (key: string): string => key.toLowerCase().replace(/[\s_-]/g, '');
+  const known = new Map(Object.keys(shape).map((key) => [plain(key), key]));
+  const unknownKey = (key: string): string =>
+    /^\d+$/.test(key)
+      ? `a comma inside { } cut a number in two before "${key}": leave the comma out`
+      : `unknown key "${key}" (the keys here are ${Object.keys(shape).join(', ')})`;
+
+  return z.preprocess((value, ctx) => {
+    if (typeof value !== 'object' || value === null || Array.isArray(value)) return value;
+    const renamed: Record<string, unknown> = {};
+    for (const [key, item] of Object.entries(value)) {
+      const name = known.get(plain(key));
+      if (name && !(name in renamed)) renamed[name] = item;
+      else ctx.addIssue({ code: 'custom', path: [key], message: name ? `${name} is given twice` : unknownKey(key) });
+    }
+    return renamed;
+  }, z.object(shape));
+}
+
+const listOf = <T extends z.ZodType>(item: T) => optional(z.array(item)).transform((items) => items ?? []);
+
+const TariffEntry = entry({
+  tankerSize: whole.pipe(Size),
+  baseCharge: whole,
+  perKm: whole,
+  minKm: km,
+  maxKm: km,
+  effectiveFrom: date,
+});
+
+const HydrantEntry = entry({
+  code: line.max(40, 'has more than 40 characters').toLowerCase(),
+  name: typed(fields.name),
+  lat,
+  lng,
+  zone: optional(line),
+  active: optional(yesOrNo),
+  dailyCapacity: whole,
+  tariffs: z.array(TariffEntry).min(1, 'needs at least one tariff'),
+  staff: listOf(entry({ name: typed(fields.name), mobile: line })),
+});
+
+export const CityFile = entry({
+  name: typed(fields.name),
+  country,
+  timeZone,
+  currency: line.max(8, 'has more than 8 characters'),
+  helpline: optional(line.overwrite(asciiDigits).max(40, 'has more than 40 characters')),
+  bounds: entry({ south: lat, west: lng, north: lat, east: lng }).refine(
+    ({ south, west, north, east }) => south < north && west < east,
+    'south must be less than north, and west less than east',
+  ),
+  zones: optional(z.string().trim()),
+  hydrants: z.array(HydrantEntry).min(1, 'needs at least one hydrant'),
+  places: listOf(entry({ text: typed(fields.address), lat, lng })),
+});
+export type CityFile = z.infer<typeof CityFile>;

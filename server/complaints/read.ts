@@ -1,0 +1,81 @@
+import type { InferResult } from 'kysely';
+import { allowedComplaintActions, type ComplaintStatus } from '../../domain/complaintStatus';
+import { limits } from '../../domain/limits';
+import type { ListQuery, Page } from '../../domain/schemas/common';
+import type { Complaint } from '../../domain/schemas/complaint';
+import { DAY } from '../../domain/time';
+import { scopeOf, type Viewer } from '../auth/sessions';
+import { contactColumns, contactOf } from '../consumers/consumers';
+import type { Context } from '../context';
+import type { Row } from '../db/tables';
+import { complaintNo, isoTime, readPage, requestNo } from '../db/values';
+import { notFound } from '../refusal';
+
+export function statusAt({ status, resolvedAt }: Row<'complaints'>, now: number): ComplaintStatus {
+  return resolvedAt !== null && now >= resolvedAt + limits.reopenDays * DAY ? 'closed' : status;
+}
+
+function visibleComplaints({ db }: Context, viewer: Viewer) {
+  const [column, , owner] = scopeOf(viewer);
+  return db
+    .selectFrom('complaints')
+    .innerJoin('consumers', 'consumers.id', 'complaints.consumerId')
+    .leftJoin('requests', 'requests.seq', 'complaints.requestSeq')
+    .selectAll('complaints')
+    .select([...contactColumns, 'requests.id as requestId'])
+    .where(`complaints.${column}`, '=', owner);
+}
+
+type Rows = InferResult<ReturnType<typeof visibleComplaints>>;
+
+async function present(ctx: Context, viewer: Viewer, rows: Rows): Promise<Complaint[]> {
+  if (rows.length === 0) return [];
+  const seqs = rows.map(({ seq }) => seq);
+  const replies = await ctx.db
+    .selectFrom('replies')
+    .select(['complaintSeq', 'by', 'text', 'at'])
+    .where('complaintSeq', 'in', seqs)
+    .orderBy('seq')
+    .execute();
+
+  return rows.map((row) => {
+    const status = statusAt(row, ctx.now());
+    return {
+      id: row.id,
+      complaintNo: complaintNo(row.seq),
+      consumerId: row.consumerId,
+      requestId: row.requestId,
+      requestNo: row.requestSeq === null ? null : requestNo(row.requestSeq),
+      hydrantId: row.hydrantId,
+      category: row.category,
+      text: row.text,
+      status,
+      replies: replies
+        .filter(({ complaintSeq }) => complaintSeq === row.seq)
+        .map(({ by, text, at }) => ({ by, text, at: isoTime(at) })),
+      createdAt: isoTime(row.createdAt),
+      resolvedAt: isoTime(row.resolvedAt),
+      actions: allowedComplaintActions[status][viewer.role],
+      consumer: viewer.role === 'staff' ? contactOf(row) : undefined,
+    };
+  });
+}
+
+/** Newest first, but for staff's open complaints: there the longest wait comes first. */
+export async function listComplaints(ctx: Context, viewer: Viewer, query: ListQuery): Promise<Page<Complaint>> {
+  const { state, cursor } = query;
+  const isOldestFirst = viewer.role === 'staff' && state === 'open';
+  let select = visibleComplaints(ctx, viewer).orderBy('complaints.seq', isOldestFirst ? 'asc' : 'desc');
+  if (state) select = select.where('resolvedAt', state === 'open' ? 'is' : 'is not', null);
+  if (cursor !== undefined) select = select.where('complaints.seq', isOldestFirst ? '>' : '<', cursor);
+
+  const { items, nextCursor } = await readPage(query, (count) => select.limit(count).execute());
+  return { items: await present(ctx, viewer, items), nextCursor };
+}
+
+export async function readComplaint(ctx: Context, viewer: Viewer, id: string): Promise<Complaint> {
+  const rows = await visibleComplaints(ctx, viewer).where('complaints.id', '=', id).execute();
+  const [complaint] = await present(ctx, viewer, rows);
+  if (!complaint) throw notFound('complaint');
+  return complaint;
+}

@@ -1,0 +1,25 @@
+import type { Logger } from 'pino';
+import { readCity, type City } from './city/snapshot';
+import type { Database } from './db/dialect';
+import type { Settings } from './settings';
+import type { SendText } from './texts/infobip';
+
+/** What the rules need. It is enough for a command that runs without the service. */
+export interface Context extends Database {
+  /** The one clock. SQL never asks the database for the time. */
+  now(): number;
+  /** Replaced whole when another city file is loaded. */
+  city: City;
+}
+
+export interface ServiceContext extends Context {
+  settings: Settings;
+  /** Keys the hashes of sign-in codes. */
+  secret: string;
+  sendText: SendText;
+  log: Logger;
+}
+
+export async function createContext(database: Database): Promise<Context> {
+  return { ...database, now: () => Date.now(), city: await readCity(database.db) };
+}

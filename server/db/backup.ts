@@ -1,0 +1,34 @@
+import { randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { rename, rm, writeFile } from 'node:fs/promises';
+import { dirname, resolve } from 'node:path';
+import { sql } from 'kysely';
+import { invalid } from '../refusal';
+import { connect, isPostgresUrl } from './dialect';
+
+/** Copies one consistent moment of a live SQLite database. It runs no migration, so it is safe before an upgrade. */
+export async function backUp(databaseUrl: string, file: string): Promise<void> {
+  if (isPostgresUrl(databaseUrl)) {
+    throw invalid(
+      'This is a PostgreSQL database. Back it up with: pg_dump --format=custom --file=FILE "$DATABASE_URL"',
+    );
+  }
+  const refuseExisting = (): void => {
+    if (existsSync(file)) throw invalid(`${file} already exists. A backup never replaces a file: choose a new name.`);
+  };
+  refuseExisting();
+  if (!existsSync(dirname(file))) throw invalid(`The folder ${dirname(file)} does not exist.`);
+
+  const { db } = connect(databaseUrl);
+  // The copy gets its name only when it is whole.
+  const partial = resolve(`${file}.${randomUUID()}.partial`);
+  try {
+    await writeFile(partial, '', { mode: 0o600 });
+    await sql`vacuum into ${partial}`.execute(db);
+    refuseExisting();
+    await rename(partial, file);
+  } finally {
+    await rm(partial, { force: true });
+    await db.destroy();
+  }
+}

@@ -1,0 +1,106 @@
+import rateLimit from '@fastify/rate-limit';
+import swagger from '@fastify/swagger';
+import Fastify, { type FastifyError, type FastifyInstance } from 'fastify';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+import { limits } from '../../domain/limits';
+import { ErrorBody } from '../../domain/schemas/common';
+import { SECOND } from '../../domain/time';
+import { version } from '../../package.json';
+import { authRoutes } from '../auth/routes';
+import { cityRoutes } from '../city/routes';
+import { complaintRoutes } from '../complaints/routes';
+import { consumerRoutes } from '../consumers/routes';
+import type { ServiceContext } from '../context';
+import { fleetRoutes } from '../fleet/routes';
+import { quoteRoutes } from '../quotes/routes';
+import { notFound } from '../refusal';
+import { requestRoutes } from '../requests/routes';
+import { checkAccess } from './access';
+import { sendError, validatorCompiler } from './errors';
+import type { Api, Routes } from './routes';
+import { serveWebApp } from './web';
+
+const serviceRoutes: Routes = (app, ctx) => {
+  const config = { access: 'public' } as const;
+  app.get('/health', { config, schema: { response: { 200: z.object({ status: z.literal('ok') }) } } }, async () => {
+    await ctx.db.selectFrom('city').select('id').execute();
+    return { status: 'ok' as const };
+  });
+  app.get('/openapi.json', { config, schema: { hide: true } }, async () => app.swagger());
+};
+
+const features = [
+  serviceRoutes,
+  cityRoutes,
+  authRoutes,
+  consumerRoutes,
+  quoteRoutes,
+  requestRoutes,
+  fleetRoutes,
+  complaintRoutes,
+];
+
+function describeApi(app: FastifyInstance) {
+  return app.register(swagger, {
+    openapi: {
+      info: { title: 'Water Tanker Request', version },
+      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform(input) {
+      const security = input.route.config?.access === 'public' ? [] : [{ session: [] }];
+      const response = { ...(input.schema?.response as object), default: ErrorBody };
+      return jsonSchemaTransform({ ...input, schema: { ...input.schema, security, response } });
+    },
+  });
+}
+
+function acceptJson(app: FastifyInstance): void {
+  const parse = app.getDefaultJsonParser('error', 'error');
+  app.removeAllContentTypeParsers();
+  // Many clients label every POST as JSON, also one with no body.
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body === '' ? done(null, undefined) : void parse(request, body, done),
+  );
+  // Handlers are typed by their response schemas and build each answer field by field, so no second check runs here.
+  app.setSerializerCompiler(() => (answer) => JSON.stringify(answer));
+  app.setValidatorCompiler(validatorCompiler);
+}
+
+/** Builds the HTTP service without listening. */
+export async function buildApp(ctx: ServiceContext, extraRoutes: Routes[] = []): Promise<FastifyInstance> {
+  const proxies = ctx.settings.TRUST_PROXY;
+  const app = Fastify({
+    bodyLimit: limits.bodyBytes,
+    requestTimeout: 30 * SECOND,
+    trustProxy: typeof proxies === 'number' ? proxies > 0 && ((_address, hop) => hop < proxies) : proxies,
+    frameworkErrors: (error, _request, reply) => void sendError(ctx, error, reply),
+  });
+  app.setErrorHandler<FastifyError>((error, _request, reply) => sendError(ctx, error, reply));
+  app.setNotFoundHandler((_request, reply) =>
+    sendError(ctx, notFound('page'), reply.header('cache-control', 'no-store')),
+  );
+  // The route's pattern is logged, never the URL: a search puts a phone number in it.
+  app.addHook('onResponse', (request, reply, done) => {
+    const { method, routeOptions } = request;
+    ctx.log.info(
+      { method, route: routeOptions.url, status: reply.statusCode, ms: Math.round(reply.elapsedTime) },
+      'call',
+    );
+    done();
+  });
+
+  await describeApi(app);
+  await app.register((web) => serveWebApp(web, ctx.settings));
+  await app.register(async (api: Api) => {
+    acceptJson(api);
+    api.decorateRequest('session');
+    api.addHook('onRequest', (request, reply) => {
+      reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
+      return checkAccess(ctx, request);
+    });
+    await api.register(rateLimit, { global: false });
+    for (const routes of [...extraRoutes, ...features]) routes(api, ctx);
+  });
+  return app;
+}

@@ -1,0 +1,56 @@
+import { setImmediate } from 'node:timers/promises';
+import { MINUTE, SECOND } from '../domain/time';
+import { refreshCity } from './city/snapshot';
+import type { ServiceContext } from './context';
+import { purgeExpired } from './db/purge';
+import { closeUnanswered } from './requests/actions';
+import { sendDueTexts } from './texts/outbox';
+
+interface Job {
+  name: string;
+  every: number;
+  /** How many runs may be under way at once. */
+  overlap?: number;
+  /** Does one batch, and answers true if there may be more. */
+  run(ctx: ServiceContext): Promise<boolean | void>;
+}
+
+// Each job has its own timer, so that a hanging provider holds up nothing else. What is due lives in the database.
+const jobs: Job[] = [
+  // Enough runs overlap that a new text never waits for a batch that is timing out.
+  { name: 'texts', every: SECOND / 2, overlap: 12, run: sendDueTexts },
+  { name: 'auto-close', every: SECOND, run: closeUnanswered },
+  { name: 'city', every: SECOND, run: refreshCity },
+  { name: 'purge', every: MINUTE, run: purgeExpired },
+];
+
+/** Starts the jobs. The function returned stops them, after the batches under way. */
+export function startJobs(ctx: ServiceContext): () => Promise<void> {
+  let isStopping = false;
+
+  async function drain({ name, run }: Job): Promise<void> {
+    try {
+      // SQLite answers without yielding to the event loop, so calls get their turn between batches.
+      while (!isStopping && (await run(ctx))) await setImmediate();
+    } catch (err) {
+      ctx.log.error({ err, job: name }, 'a job failed and will run again');
+    }
+  }
+
+  const started = jobs.map((job) => {
+    const runs = new Set<Promise<void>>();
+    const tick = (): void => {
+      if (runs.size >= (job.overlap ?? 1)) return;
+      const run = drain(job).finally(() => runs.delete(run));
+      runs.add(run);
+    };
+    tick();
+    return { runs, timer: setInterval(tick, job.every) };
+  });
+
+  return async () => {
+    isStopping = true;
+    for (const { timer } of started) clearInterval(timer);
+    await Promise.all(started.flatMap(({ runs }) => [...runs]));
+  };
+}

@@ -1,0 +1,100 @@
+#!/usr/bin/env node
+import { program } from 'commander';
+import { version } from '../package.json';
+import { applyCity } from './city/apply';
+import { readCityFile } from './city/cityFile';
+import { createContext } from './context';
+import { backUp } from './db/backup';
+import type { Database } from './db/dialect';
+import { openDatabase } from './db/open';
+import { createLog } from './log';
+import { Refusal } from './refusal';
+import { closeAsAdmin } from './requests/actions';
+import { readServiceSettings, readSettings } from './settings';
+import { infobip } from './texts/infobip';
+
+const DEMO_DATABASE = 'tanker-demo.db';
+
+async function withDatabase<T>(opening: Promise<Database>, work: (database: Database) => Promise<T>): Promise<T> {
+  const database = await opening;
+  try {
+    return await work(database);
+  } finally {
+    await database.db.destroy();
+  }
+}
+
+const databaseUrl = (): string => readSettings(process.env).DATABASE_URL;
+
+program
+  .name('tanker')
+  .description('Water tanker booking and dispatch. Settings are environment variables.')
+  .version(version);
+
+// The HTTP stack is imported on demand, so that the other commands start quickly.
+program
+  .command('demo')
+  .description(`serve a made-up city from ${DEMO_DATABASE}, on 127.0.0.1, sending no texts`)
+  .action(async () => {
+    const settings = readSettings(process.env);
+    const { runDemo } = await import('./demo/demo');
+    await withDatabase(openDatabase(DEMO_DATABASE, { create: true }), (database) => runDemo(database, settings));
+  });
+
+program
+  .command('serve')
+  .description('run the service')
+  .action(async () => {
+    const settings = readServiceSettings(process.env);
+    const { runService } = await import('./service');
+    await withDatabase(openDatabase(settings.DATABASE_URL), async (database) => {
+      const log = createLog('info');
+      const service = { settings, secret: settings.TANKER_SECRET, sendText: infobip(settings), log };
+      await runService({ ...(await createContext(database)), ...service }, (address) =>
+        log.info({ address, app: `${address}/app/` }, 'listening'),
+      );
+    });
+  });
+
+program
+  .command('load')
+  .description('check a city file and apply all of it or none')
+  .argument('<file>')
+  .action(async (file: string) => {
+    const plan = await readCityFile(file);
+    const opening = openDatabase(databaseUrl(), { create: true });
+    const isChanged = await withDatabase(opening, (database) => applyCity(database, plan));
+    const { name, zones, places } = plan.document;
+    const counts = `hydrants ${plan.hydrants.length}, staff ${plan.staff.length}, zones ${zones.length}, places ${places.length}`;
+    console.log(isChanged ? `Loaded ${name}: ${counts}.` : `${name} is already loaded: ${counts}. Nothing changed.`);
+  });
+
+program
+  .command('close')
+  .description('close an open request and text its consumer')
+  .argument('<request-no>')
+  .requiredOption('--reason <text>', 'why; the consumer sees it')
+  .action(async (typedNo: string, { reason }: { reason: string }) => {
+    const number = await withDatabase(openDatabase(databaseUrl()), async (database) =>
+      closeAsAdmin(await createContext(database), typedNo, reason),
+    );
+    console.log(`${number} is closed. The service texts the consumer.`);
+  });
+
+program
+  .command('backup')
+  .description('copy a live SQLite database to a new file')
+  .argument('<file>')
+  .action(async (file: string) => {
+    await backUp(databaseUrl(), file);
+    console.log(`Backed up to ${file}.`);
+  });
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  // Errors from the system and the database carry a code, and say enough without a stack.
+  const isExplained = error instanceof Refusal || (error instanceof Error && 'code' in error);
+  console.error(isExplained ? error.message : error);
+  process.exitCode = 1;
+}

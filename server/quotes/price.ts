@@ -1,0 +1,36 @@
+import { tankerSizes } from '../../domain/booking';
+import { limits } from '../../domain/limits';
+import type { Charge, Tariff } from '../../domain/schemas/request';
+import type { Row } from '../db/tables';
+
+type Price = Pick<Row<'quotes'>, 'distanceKm' | 'baseCharge' | 'transportCharge' | 'perKm' | 'minKm' | 'estimate'>;
+
+/** For each size that has one, the newest tariff that has started. */
+export function tariffsInForce(tariffs: Tariff[], today: string): Tariff[] {
+  const newestFirst = tariffs
+    .filter(({ effectiveFrom }) => effectiveFrom <= today)
+    .sort((a, b) => (a.effectiveFrom < b.effectiveFrom ? 1 : -1));
+  return tankerSizes.flatMap((size) => newestFirst.find(({ tankerSize }) => tankerSize === size) ?? []);
+}
+
+/** Worked in whole metres, so that an exact half rounds up and never falls just short. */
+export function transportCharge({ minKm, perKm }: Pick<Tariff, 'minKm' | 'perKm'>, distanceKm: number): number {
+  const billedMetres = Math.max(0, Math.round((distanceKm - minKm) * 1000));
+  return Math.round((billedMetres * perKm) / 1000);
+}
+
+/** An estimate priced again at its road distance. The total can fall freely, and rise only so far. */
+export function repriced(booked: Price, distanceKm: number): Partial<Price> {
+  const mostRise = Math.floor((totalCharge(booked) * limits.estimateRisePercent) / 100);
+  const transport = Math.min(transportCharge(booked, distanceKm), booked.transportCharge + mostRise);
+  return { distanceKm, transportCharge: transport, estimate: 0 };
+}
+
+export function totalCharge(price: Pick<Price, 'baseCharge' | 'transportCharge'>): number {
+  return price.baseCharge + price.transportCharge;
+}
+
+export function chargeOf(price: Price): Charge {
+  const { distanceKm, baseCharge, transportCharge, estimate } = price;
+  return { distanceKm, baseCharge, transportCharge, totalCharge: totalCharge(price), estimate: estimate === 1 };
+}

@@ -1,0 +1,54 @@
+import { groupThousands } from '../../domain/numbers';
+import type { Quote, QuoteInput } from '../../domain/schemas/request';
+import { MINUTE } from '../../domain/time';
+import { ownAddress } from '../consumers/addresses';
+import type { Context, ServiceContext } from '../context';
+import { flag } from '../db/tables';
+import { newId } from '../db/values';
+import { tripDistance } from '../geo/distance';
+import { Refusal } from '../refusal';
+import { servingHydrant } from './hydrantChoice';
+import { chargeOf, tariffsInForce, transportCharge } from './price';
+
+const QUOTE_LIFE = 15 * MINUTE;
+
+/** The hydrant that serves one of a consumer's addresses, and what it offers today. */
+export async function offerFor(ctx: Context, consumerId: string, addressId: string) {
+  const address = await ownAddress(ctx.db, consumerId, addressId);
+  const hydrant = servingHydrant(ctx.city, address);
+  if (!hydrant) throw new Refusal('area_not_served', 'Area not served');
+  return { address, hydrant, tariffs: tariffsInForce(hydrant.tariffs, ctx.city.calendar(ctx.now()).today) };
+}
+
+export async function createQuote(ctx: ServiceContext, consumerId: string, input: QuoteInput): Promise<Quote> {
+  const { address, hydrant, tariffs } = await offerFor(ctx, consumerId, input.addressId);
+  const tariff = tariffs.find(({ tankerSize }) => tankerSize === input.tankerSize);
+  if (!tariff) {
+    const message = `${hydrant.name} does not offer ${groupThousands(input.tankerSize)}-gallon tankers.`;
+    throw new Refusal('size_not_offered', message);
+  }
+  const { distanceKm, estimate } = await tripDistance(ctx, hydrant, address);
+  if (distanceKm > tariff.maxKm) {
+    const message = `This address is ${distanceKm} km from ${hydrant.name}, which delivers up to ${tariff.maxKm} km.`;
+    throw new Refusal('too_far', message);
+  }
+
+  const quote = {
+    id: newId(),
+    consumerId,
+    addressId: address.id,
+    lat: address.lat,
+    lng: address.lng,
+    hydrantId: hydrant.id,
+    tankerSize: tariff.tankerSize,
+    distanceKm,
+    baseCharge: tariff.baseCharge,
+    transportCharge: transportCharge(tariff, distanceKm),
+    perKm: tariff.perKm,
+    minKm: tariff.minKm,
+    estimate: flag(estimate),
+    expiresAt: ctx.now() + QUOTE_LIFE,
+  };
+  await ctx.db.insertInto('quotes').values(quote).execute();
+  return { quoteId: quote.id, hydrant: { id: hydrant.id, name: hydrant.name }, ...chargeOf(quote) };
+}

@@ -1,0 +1,26 @@
+import { pageOf } from '../../domain/schemas/common';
+import { Quote, QuoteInput, Tariff, TariffQuery } from '../../domain/schemas/request';
+import { consumerOf, consumerOnly } from '../http/access';
+import { perSessionLimit } from '../http/rateLimit';
+import type { Routes } from '../http/routes';
+import { createQuote, offerFor } from './quotes';
+
+export const quoteRoutes: Routes = (app, ctx) => {
+  app.get(
+    '/tariffs',
+    { config: consumerOnly, schema: { querystring: TariffQuery, response: { 200: pageOf(Tariff) } } },
+    async (request) => {
+      const { tariffs } = await offerFor(ctx, consumerOf(request).consumerId, request.query.addressId);
+      return { items: tariffs, nextCursor: null };
+    },
+  );
+
+  app.post(
+    '/quotes',
+    {
+      config: { ...consumerOnly, rateLimit: perSessionLimit('price checks') },
+      schema: { body: QuoteInput, response: { 200: Quote } },
+    },
+    (request) => createQuote(ctx, consumerOf(request).consumerId, request.body),
+  );
+};

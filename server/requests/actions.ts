@@ -1,0 +1,66 @@
+import { fields } from '../../domain/fields';
+import { limits } from '../../domain/limits';
+import { compactNumber } from '../../domain/numbers';
+import { HOUR } from '../../domain/time';
+import type { ConsumerViewer, StaffViewer } from '../auth/sessions';
+import { insertComplaint } from '../complaints/file';
+import type { Context, ServiceContext } from '../context';
+import { requestNo, requestSeqOf } from '../db/values';
+import { tripDistance } from '../geo/distance';
+import { repriced } from '../quotes/price';
+import { invalid, Refusal } from '../refusal';
+import { changeRequest, findRequest } from './change';
+
+/** Accepts, pricing an estimate again if routing now answers. The route is fetched outside the transaction. */
+export async function accept(ctx: ServiceContext, clerk: StaffViewer, id: string): Promise<void> {
+  const seen = await findRequest(ctx.db, clerk, id).executeTakeFirst();
+  const hydrant = ctx.city.hydrants.get(clerk.hydrantId);
+  const trip =
+    seen?.estimate && seen.status === 'pending' && hydrant ? await tripDistance(ctx, hydrant, seen) : undefined;
+  await changeRequest(ctx, clerk, id, 'accept', {
+    prepare: (_trx, request) => (trip && !trip.estimate ? repriced(request, trip.distanceKm) : {}),
+  });
+}
+
+/** Closes the request and files its complaint together, outside the daily limit. */
+export function dispute(ctx: Context, consumer: ConsumerViewer, id: string, typed?: string): Promise<void> {
+  return changeRequest(ctx, consumer, id, 'dispute', {
+    async prepare(trx, { seq, consumerId, hydrantId }) {
+      const text = typed ?? `The water for request ${requestNo(seq)} was not received.`;
+      const complaint = { consumerId, hydrantId, requestSeq: seq, text };
+      const complaintId = await insertComplaint(ctx, trx, { ...complaint, category: 'not_delivered', fromDispute: 1 });
+      return { complaintId };
+    },
+  });
+}
+
+/** Closes one batch of delivered requests that nobody answered. Answers whether there were any. */
+export async function closeUnanswered(ctx: Context): Promise<boolean> {
+  const due = await ctx.db
+    .selectFrom('requests')
+    .select('id')
+    .where('deliveredAt', '<=', ctx.now() - limits.autoCloseHours * HOUR)
+    .where('closedAt', 'is', null)
+    .orderBy('deliveredAt')
+    .limit(20)
+    .execute();
+  for (const { id } of due) {
+    await changeRequest(ctx, { role: 'system' }, id, 'autoClose').catch((error: unknown) => {
+      // A refusal means that the consumer answered first.
+      if (!(error instanceof Refusal)) throw error;
+    });
+  }
+  return due.length > 0;
+}
+
+/** The operator's way to end a request that is stuck. Answers with its number. */
+export async function closeAsAdmin(ctx: Context, typedNo: string, typedReason: string): Promise<string> {
+  const reason = fields.reason.clean(typedReason);
+  const problem = fields.reason.problem(reason);
+  if (problem) throw invalid(problem);
+  const seq = requestSeqOf(compactNumber(typedNo)) ?? 0;
+  const request = await ctx.db.selectFrom('requests').select('id').where('seq', '=', seq).executeTakeFirst();
+  if (!request) throw new Refusal('not_found', `There is no request ${typedNo}. Numbers look like ${requestNo(1)}.`);
+  await changeRequest(ctx, { role: 'admin' }, request.id, 'close', { prepare: () => ({ reason }) });
+  return requestNo(seq);
+}

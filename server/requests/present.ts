@@ -1,0 +1,51 @@
+import { allowedActions } from '../../domain/requestStatus';
+import type { ConsumerContact } from '../../domain/schemas/account';
+import type { TankerRequest } from '../../domain/schemas/request';
+import type { Viewer } from '../auth/sessions';
+import { hydrantRef } from '../city/snapshot';
+import type { Context } from '../context';
+import type { Row } from '../db/tables';
+import { isoTime, requestNo } from '../db/values';
+import { chargeOf } from '../quotes/price';
+
+export function presentRequest(
+  ctx: Context,
+  viewer: Viewer,
+  row: Row<'requests'>,
+  consumer?: ConsumerContact,
+): TankerRequest {
+  const crew = viewer.role === 'staff' || row.dispatchedAt !== null ? row : undefined;
+  return {
+    id: row.id,
+    requestNo: requestNo(row.seq),
+    consumerId: row.consumerId,
+    addressId: row.addressId,
+    addressSnapshot: row.addressSnapshot,
+    lat: row.lat,
+    lng: row.lng,
+    hydrantId: row.hydrantId,
+    hydrant: hydrantRef(ctx.city, row.hydrantId),
+    tankerSize: row.tankerSize,
+    preferredDate: row.preferredDate,
+    slot: row.slot,
+    note: row.note,
+    ...chargeOf(row),
+    status: row.status,
+    tankerId: crew?.tankerId ?? null,
+    driverId: crew?.driverId ?? null,
+    driverName: crew?.driverName ?? null,
+    driverPhone: crew?.driverPhone ?? null,
+    plateNo: crew?.plateNo ?? null,
+    rejectReason: row.closeReason === 'rejected' ? row.reason : null,
+    closeNote: row.closeReason === 'admin' ? row.reason : null,
+    complaintId: row.complaintId,
+    createdAt: isoTime(row.createdAt),
+    acceptedAt: isoTime(row.acceptedAt),
+    dispatchedAt: isoTime(row.dispatchedAt),
+    deliveredAt: isoTime(row.deliveredAt),
+    closedAt: isoTime(row.closedAt),
+    closeReason: row.closeReason,
+    actions: allowedActions(row, viewer.role, ctx.now()),
+    consumer: viewer.role === 'staff' ? consumer : undefined,
+  };
+}
