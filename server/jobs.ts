@@ -12,7 +12,7 @@ interface Job {
   /** How many runs may be under way at once. */
   overlap?: number;
   /** Does one batch, and answers true if there may be more. */
-  run(ctx: ServiceContext): Promise<boolean | void>;
+  run(ctx: ServiceContext): Promise<boolean> | Promise<void>;
 }
 
 // Each job has its own timer, so that a hanging provider holds up nothing else. What is due lives in the database.

@@ -1,0 +1,44 @@
+import js from '@eslint/js';
+import reactHooks from 'eslint-plugin-react-hooks';
+import { defineConfig } from 'eslint/config';
+import globals from 'globals';
+import tseslint from 'typescript-eslint';
+
+const folders = (...names) => ({
+  regex: `^\\.{1,2}/(.*/)?(${names.join('|')})(/|$)`,
+  message: 'This folder may not import that one: see docs/architecture.md.',
+});
+const schemaValues = {
+  regex: '(^zod$|/domain/schemas/)',
+  allowTypeImports: true,
+  message: 'The app imports only types from the schemas, which keeps zod out of its bundle.',
+};
+const onlyPackages = (allowed, message) => ({ regex: `^(?!\\.|(${allowed})$)`, message });
+
+const imports = (files, ...patterns) => ({
+  files: [files],
+  rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns }] },
+});
+
+export default defineConfig(
+  { ignores: ['dist', 'android', 'ios', 'build'] },
+  js.configs.recommended,
+  tseslint.configs.strict,
+  { files: ['src/**'], extends: [reactHooks.configs.flat.recommended] },
+  {
+    files: ['**/*.cjs'],
+    languageOptions: { globals: globals.node },
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  imports('src/views/**', folders('server'), schemaValues),
+  imports('src/components/**', folders('views', 'store', 'server'), schemaValues),
+  imports('src/store/**', folders('views', 'components', 'server'), schemaValues),
+  imports(
+    'src/utils/**',
+    folders('views', 'components', 'store', 'server'),
+    schemaValues,
+    onlyPackages('', 'src/utils is pure and imports only domain/.'),
+  ),
+  imports('domain/**', folders('src', 'server'), onlyPackages('zod', 'domain/ imports only zod.')),
+  imports('server/**', folders('src')),
+);

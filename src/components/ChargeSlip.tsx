@@ -1,0 +1,41 @@
+import { formatMoney } from '../../domain/numbers';
+import type { Quote } from '../../domain/schemas/request';
+import { strings } from '../utils/strings';
+import { Chip } from './Chip';
+import { Card, Fact, Rule, Wrap } from './layout';
+import { Text } from './Text';
+
+interface Props {
+  charge: Omit<Quote, 'quoteId'>;
+  currency: string;
+  /** Once the hydrant accepts, even an estimate is the price. */
+  isSettled: boolean;
+  note?: string;
+}
+
+export function ChargeSlip({ charge, currency, isSettled, note }: Props) {
+  const text = strings.charge;
+  const mayChange = charge.estimate && !isSettled;
+  const footnote = mayChange ? text.mayRise : note;
+  return (
+    <Card>
+      <Wrap spread>
+        <Wrap>
+          <Text variant="strong">{text.total}</Text>
+          {mayChange && <Chip label={text.estimate} tone="waiting" />}
+        </Wrap>
+        <Text variant="figure">{formatMoney(currency, charge.totalCharge)}</Text>
+      </Wrap>
+      <Rule />
+      <Fact name={text.base} value={formatMoney(currency, charge.baseCharge)} />
+      <Fact name={text.transport} value={formatMoney(currency, charge.transportCharge)} />
+      <Fact name={charge.estimate ? text.estimatedDistance : text.distance} value={strings.km(charge.distanceKm)} />
+      <Fact name={text.hydrant} value={charge.hydrant.name} />
+      {footnote && (
+        <Text variant="small" color="muted">
+          {footnote}
+        </Text>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,36 @@
+import { StyleSheet, View } from 'react-native';
+import type { ComplaintStatus } from '../../domain/complaintStatus';
+import type { RequestStatus } from '../../domain/requestStatus';
+import { strings } from '../utils/strings';
+import { Text } from './Text';
+import { useColors, type Tone } from './theme';
+
+export function Chip({ label, tone }: { label: string; tone: Tone }) {
+  return (
+    <View style={[styles.chip, { backgroundColor: useColors()[`${tone}Ground`] }]}>
+      <Text variant="label" color={tone}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const tones: Record<RequestStatus | ComplaintStatus, Tone> = {
+  pending: 'waiting',
+  accepted: 'info',
+  dispatched: 'info',
+  delivered: 'good',
+  closed: 'neutral',
+  rejected: 'bad',
+  cancelled: 'neutral',
+  open: 'waiting',
+  in_progress: 'info',
+  resolved: 'good',
+};
+const labels = { ...strings.requestStatus, ...strings.complaintStatus };
+
+export function StatusChip({ status }: { status: RequestStatus | ComplaintStatus }) {
+  return <Chip label={labels[status]} tone={tones[status]} />;
+}
+
+const styles = StyleSheet.create({ chip: { paddingHorizontal: 8, paddingVertical: 2, borderRadius: 6 } });

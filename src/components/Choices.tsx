@@ -1,0 +1,86 @@
+import { Pressable, ScrollView, View } from 'react-native';
+import { Stack } from './layout';
+import { Text } from './Text';
+import { FieldNote } from './TextField';
+import { metrics, pressed, themed } from './theme';
+
+export interface Option<T> {
+  value: T;
+  label: string;
+  detail?: string;
+}
+
+interface Props<T> {
+  label: string;
+  options: Option<T>[];
+  value: T | undefined;
+  onChange(value: T): void;
+  /** Tiles that wrap, one row that scrolls sideways, or one choice a line. */
+  layout?: 'tiles' | 'strip' | 'list';
+  hint?: string;
+  error?: string;
+}
+
+/** A choice of one, with every option in view so that it takes a single tap. */
+export function Choices<T>({ label, options, value, onChange, layout = 'tiles', hint, error }: Props<T>) {
+  const styles = useStyles();
+  const isList = layout === 'list';
+  const group = (
+    <View role="radiogroup" aria-label={label} style={styles[layout]}>
+      {options.map((option) => {
+        const isChosen = option.value === value;
+        return (
+          <Pressable
+            key={String(option.value)}
+            role="radio"
+            aria-checked={isChosen}
+            onPress={() => onChange(option.value)}
+            style={(state) => [styles.option, isChosen && styles.chosen, state.pressed && pressed]}
+          >
+            <Text variant="strong" color={isChosen ? 'onPrimary' : 'ink'} centred={!isList}>
+              {option.label}
+            </Text>
+            {option.detail !== undefined && (
+              <Text variant="small" color={isChosen ? 'onPrimary' : 'muted'} centred={!isList}>
+                {option.detail}
+              </Text>
+            )}
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+  return (
+    <Stack gap={6}>
+      <Text variant="label">{label}</Text>
+      {layout === 'strip' ? (
+        <ScrollView horizontal keyboardShouldPersistTaps="handled">
+          {group}
+        </ScrollView>
+      ) : (
+        group
+      )}
+      <FieldNote error={error} hint={hint} />
+    </Stack>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  strip: { flexDirection: 'row', gap: 8 },
+  list: { gap: 8 },
+  option: {
+    flexGrow: 1,
+    minWidth: 80,
+    maxWidth: '100%',
+    minHeight: metrics.target,
+    justifyContent: 'center',
+    paddingHorizontal: 10,
+    paddingVertical: 6,
+    borderRadius: metrics.radius,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
+  chosen: { borderColor: colors.primary, backgroundColor: colors.primary },
+}));

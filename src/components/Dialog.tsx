@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { Modal, ScrollView, View } from 'react-native';
+import { metrics, themed } from './theme';
+
+/** Used in place of Alert.alert, which does nothing in a browser. */
+export function Dialog({ label, onDismiss, children }: { label: string; onDismiss(): void; children: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onDismiss}>
+      <View style={styles.scrim}>
+        <ScrollView style={styles.box} contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+      </View>
+    </Modal>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  scrim: {
+    flex: 1,
+    justifyContent: 'center',
+    paddingHorizontal: metrics.gutter,
+    paddingVertical: 56,
+    backgroundColor: colors.scrim,
+  },
+  box: {
+    flexGrow: 0,
+    width: '100%',
+    maxWidth: 420,
+    alignSelf: 'center',
+    borderRadius: metrics.radius,
+    backgroundColor: colors.surface,
+  },
+  content: { gap: metrics.gutter, padding: 20 },
+}));

@@ -1,0 +1,53 @@
+import { Pressable, View } from 'react-native';
+import type { Option } from './Choices';
+import { Text } from './Text';
+import { column, metrics, pressed, themed } from './theme';
+
+interface Props<T> {
+  options: Option<T>[];
+  value: T | undefined;
+  onChange(value: T): void;
+}
+
+/** A list's filters, continuing the header's band. */
+export function FilterTabs<T>({ options, value, onChange }: Props<T>) {
+  const styles = useStyles();
+  return (
+    <View style={styles.band}>
+      <View role="tablist" style={styles.tabs}>
+        {options.map((option) => {
+          const isChosen = option.value === value;
+          return (
+            <Pressable
+              key={option.label}
+              role="tab"
+              aria-selected={isChosen}
+              onPress={() => onChange(option.value)}
+              style={(state) => [styles.tab, isChosen && styles.chosen, state.pressed && pressed]}
+            >
+              <Text variant="label" color={isChosen ? 'onBand' : 'onBandMuted'}>
+                {option.label}
+              </Text>
+            </Pressable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  band: { backgroundColor: colors.band },
+  tabs: { ...column, flexDirection: 'row', flexWrap: 'wrap' },
+  tab: {
+    flexGrow: 1,
+    minHeight: metrics.target,
+    minWidth: metrics.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 2,
+    borderBottomWidth: 4,
+    borderColor: 'transparent',
+  },
+  chosen: { borderColor: colors.water },
+}));

@@ -1,0 +1,54 @@
+// One import an icon: Metro would bundle the whole set from the package's index.
+import calendar from 'lucide-react-native/icons/calendar';
+import check from 'lucide-react-native/icons/check';
+import next from 'lucide-react-native/icons/chevron-right';
+import alert from 'lucide-react-native/icons/circle-alert';
+import list from 'lucide-react-native/icons/clipboard-list';
+import crosshair from 'lucide-react-native/icons/crosshair';
+import home from 'lucide-react-native/icons/house';
+import info from 'lucide-react-native/icons/info';
+import locate from 'lucide-react-native/icons/locate-fixed';
+import pin from 'lucide-react-native/icons/map-pin';
+import complaint from 'lucide-react-native/icons/message-square-text';
+import phone from 'lucide-react-native/icons/phone';
+import add from 'lucide-react-native/icons/plus';
+import search from 'lucide-react-native/icons/search';
+import truck from 'lucide-react-native/icons/truck';
+import user from 'lucide-react-native/icons/user';
+import offline from 'lucide-react-native/icons/wifi-off';
+import close from 'lucide-react-native/icons/x';
+import { View } from 'react-native';
+import { useColors, type Colors } from './theme';
+
+const icons = {
+  add,
+  alert,
+  calendar,
+  check,
+  close,
+  complaint,
+  crosshair,
+  home,
+  info,
+  list,
+  locate,
+  next,
+  offline,
+  phone,
+  pin,
+  search,
+  truck,
+  user,
+};
+
+export type IconName = keyof typeof icons;
+
+/** Always beside words, so hidden from screen readers. */
+export function Icon({ name, color = 'muted', size = 22 }: { name: IconName; color?: keyof Colors; size?: number }) {
+  const Shape = icons[name];
+  return (
+    <View aria-hidden>
+      <Shape color={useColors()[color]} size={size} />
+    </View>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { Icon } from './Icon';
+import { metrics, themed } from './theme';
+
+/** A slip that opens something when pressed. */
+export function Row({ onPress, children }: { onPress(): void; children: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <Pressable role="button" onPress={onPress} style={({ pressed }) => [styles.row, pressed && styles.pressed]}>
+      <View style={styles.content}>{children}</View>
+      <Icon name="next" size={20} />
+    </Pressable>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  row: {
+    minHeight: metrics.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingVertical: 12,
+    paddingLeft: metrics.gutter,
+    paddingRight: 8,
+    borderRadius: metrics.radius,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.surface,
+  },
+  pressed: { backgroundColor: colors.infoGround },
+  content: { flex: 1, gap: 3 },
+}));

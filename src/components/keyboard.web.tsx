@@ -1,0 +1,19 @@
+// A browser moves the page for its own keyboard, so these stand-ins keep the animation libraries out of its bundle.
+import type { PropsWithChildren } from 'react';
+import { ScrollView, View, type ScrollViewProps, type ViewProps } from 'react-native';
+
+export function KeyboardProvider({ children }: PropsWithChildren) {
+  return children;
+}
+
+export function KeyboardAwareScrollView({ contentContainerStyle, children }: ScrollViewProps) {
+  return (
+    <ScrollView tabIndex={0} contentContainerStyle={contentContainerStyle}>
+      {children}
+    </ScrollView>
+  );
+}
+
+export function KeyboardStickyView({ children }: ViewProps) {
+  return <View>{children}</View>;
+}

@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
+import { Heading, Text } from './Text';
+import { metrics, themed } from './theme';
+
+type Spaced = ViewProps & { gap?: number };
+
+export function Stack({ gap = metrics.gap, style, ...props }: Spaced) {
+  return <View {...props} style={[{ gap }, style]} />;
+}
+
+/** A row whose items move to another line when they do not fit. */
+export function Wrap({ gap = 8, spread, style, ...props }: Spaced & { spread?: boolean }) {
+  const styles = useStyles();
+  return (
+    <View
+      {...props}
+      style={[styles.wrap, { columnGap: gap, rowGap: Math.min(gap, 8) }, spread && styles.spread, style]}
+    />
+  );
+}
+
+/** A leading item, such as an icon, and content that takes the rest of the row. */
+export function Beside({ lead, children }: { lead: ReactNode; children: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.beside}>
+      {lead}
+      <View style={styles.rest}>{children}</View>
+    </View>
+  );
+}
+
+export function Card({ title, children }: { title?: string; children: ReactNode }) {
+  return (
+    <View style={useStyles().card}>
+      {title && <Heading>{title}</Heading>}
+      {children}
+    </View>
+  );
+}
+
+/** A name on the left and its value on the right. */
+export function Fact({ name, value }: { name: string; value: string }) {
+  return (
+    <Wrap spread>
+      <Text color="muted">{name}</Text>
+      <Text selectable>{value}</Text>
+    </Wrap>
+  );
+}
+
+export function Rule() {
+  return <View style={useStyles().rule} />;
+}
+
+const useStyles = themed((colors) => ({
+  wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  spread: { justifyContent: 'space-between' },
+  beside: { flexDirection: 'row', gap: 10 },
+  rest: { flex: 1, gap: 2 },
+  card: {
+    gap: 10,
+    padding: metrics.gutter,
+    borderRadius: metrics.radius,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.surface,
+  },
+  rule: { height: 1, backgroundColor: colors.line },
+}));

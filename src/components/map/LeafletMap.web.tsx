@@ -1,0 +1,98 @@
+import L from 'leaflet';
+import 'leaflet/dist/leaflet.css';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import type { Place } from '../../../domain/schemas/city';
+import { strings } from '../../utils/strings';
+import './leaflet.css';
+import type { PinMapProps } from './types';
+
+const pinIcon = L.divIcon({
+  className: '',
+  iconSize: [48, 48],
+  iconAnchor: [24, 47],
+  html: `<svg viewBox="0 0 48 48" aria-hidden="true"><path fill="#C62828" stroke="#fff" stroke-width="2"
+    d="M24 46C18 37 9 28 9 18a15 15 0 0 1 30 0c0 10-9 19-15 28Z"/><circle cx="24" cy="18" r="5.5" fill="#fff"/></svg>`,
+});
+
+/** With no tiles, the city's places are the map. Those whose names would overlap wait for a closer zoom. */
+function showPlaces(map: L.Map, places: Place[]): void {
+  const labels = L.layerGroup().addTo(map);
+  map.on('moveend', () => {
+    labels.clearLayers();
+    const taken: L.Point[] = [];
+    const view = map.getBounds();
+    for (const place of places.filter((candidate) => view.contains(candidate))) {
+      const at = map.latLngToContainerPoint(place);
+      if (taken.some(({ x, y }) => Math.abs(x - at.x) < 96 && Math.abs(y - at.y) < 28)) continue;
+      taken.push(at);
+      // An element, since Leaflet would read a string as HTML.
+      const html = Object.assign(document.createElement('span'), { textContent: place.text });
+      const icon = L.divIcon({ className: 'map-place', html, iconSize: [8, 8] });
+      L.marker(place, { icon, interactive: false, keyboard: false }).addTo(labels);
+    }
+  });
+}
+
+export function LeafletMap({ city, pin, focus, editing }: PinMapProps) {
+  const element = useRef<HTMLDivElement>(null);
+  const parts = useRef<{ map: L.Map; marker: L.Marker }>(undefined);
+  // Close enough to find a gate on real tiles; with none, far enough to keep some place names in view.
+  const closeZoom = city.tileUrl ? 16 : 12;
+
+  const onDragStart = useEffectEvent(() => editing?.onDragStart());
+  const onPinChange = useEffectEvent(({ lat, lng }: L.LatLng) => editing?.onPinChange({ lat, lng }));
+  const onCentreChange = useEffectEvent(({ lat, lng }: L.LatLng) => editing?.onCentreChange({ lat, lng }));
+
+  const createMap = useEffectEvent((container: HTMLElement) => {
+    const { south, west, north, east } = city.bounds;
+    const map = L.map(container, {
+      scrollWheelZoom: false,
+      attributionControl: false,
+      // Leaflet throws if the map is removed during a zoom animation.
+      zoomAnimation: false,
+      maxZoom: 19,
+      dragging: editing !== undefined || !L.Browser.mobile,
+    });
+    if (city.tileUrl) {
+      L.tileLayer(city.tileUrl, { maxZoom: 19 }).addTo(map);
+      L.control.attribution({ prefix: false }).addAttribution(strings.pin.credit).addTo(map);
+    } else {
+      showPlaces(map, city.places);
+      L.control.scale({ imperial: false }).addTo(map);
+    }
+    map.fitBounds(L.latLngBounds([south, west], [north, east]));
+    return {
+      map,
+      marker: L.marker([0, 0], {
+        icon: pinIcon,
+        draggable: editing !== undefined,
+        title: strings.pin.marker,
+        zIndexOffset: 1000,
+      }),
+    };
+  });
+
+  useEffect(() => {
+    const container = element.current as HTMLElement;
+    const { map, marker } = (parts.current = createMap(container));
+    map.on('click', ({ latlng }) => onPinChange(latlng.wrap()));
+    map.on('moveend', () => onCentreChange(map.getCenter().wrap()));
+    marker.on('dragstart', () => onDragStart()).on('dragend', () => onPinChange(marker.getLatLng().wrap()));
+    const resizes = new ResizeObserver(() => map.invalidateSize());
+    resizes.observe(container);
+    return () => {
+      resizes.disconnect();
+      map.remove();
+    };
+  }, []);
+
+  useEffect(() => {
+    if (pin) parts.current?.marker.setLatLng(pin).addTo(parts.current.map);
+  }, [pin]);
+
+  useEffect(() => {
+    if (focus) parts.current?.map.setView(focus, closeZoom, { animate: false });
+  }, [focus, closeZoom]);
+
+  return <div ref={element} className="map" role="group" aria-label={strings.pin.map} />;
+}

@@ -1,0 +1,25 @@
+import { View } from 'react-native';
+import { Icon } from '../Icon';
+import { metrics, themed } from '../theme';
+import { MapCanvas } from './MapCanvas';
+import type { PinMapProps } from './types';
+
+/** Google's map on a phone, Leaflet in a browser. */
+export function PinMap({ showCentre, ...props }: PinMapProps & { showCentre?: boolean }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.frame, { height: props.editing ? 260 : 180 }]}>
+      <MapCanvas {...props} />
+      {showCentre && (
+        <View style={styles.centre}>
+          <Icon name="crosshair" color="band" size={40} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  frame: { overflow: 'hidden', borderRadius: metrics.radius, borderWidth: 1, borderColor: colors.outline },
+  centre: { position: 'absolute', top: '50%', left: '50%', margin: -20, zIndex: 1000, pointerEvents: 'none' },
+}));

@@ -1,0 +1,30 @@
+/* The map stays light in both colour schemes, as its tiles do. */
+.map.leaflet-container {
+  height: 100%;
+  font-family: system-ui, Roboto, sans-serif;
+  background:
+    linear-gradient(#d3e1d8 1px, transparent 1px) 0 0 / 32px 32px,
+    linear-gradient(90deg, #d3e1d8 1px, transparent 1px) 0 0 / 32px 32px,
+    #e9f0e8;
+}
+
+.map.leaflet-container .leaflet-bar a {
+  width: 44px;
+  height: 44px;
+  line-height: 44px;
+}
+
+.map-place {
+  border-radius: 50%;
+  background: #465e76;
+}
+
+.map-place span {
+  position: absolute;
+  top: 8px;
+  left: 50%;
+  transform: translateX(-50%);
+  white-space: nowrap;
+  font-weight: 600;
+  color: #22384d;
+}

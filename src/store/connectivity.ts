@@ -1,0 +1,32 @@
+import NetInfo from '@react-native-community/netinfo';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+import { SECOND } from '../../domain/time';
+import { api } from './api';
+
+const PROBE_EVERY = 3 * SECOND;
+
+/** The radio can only say that the app is offline. It is online again when the service itself answers. */
+export function watchConnectivity(): () => void {
+  const probe = (): void => {
+    if (!onlineManager.isOnline() && focusManager.isFocused()) api('GET', '/health').catch(() => {});
+  };
+  // Its own reachability test would call a Google host.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  onlineManager.setEventListener((setOnline) =>
+    NetInfo.addEventListener(({ isConnected }) => (isConnected === false ? setOnline(false) : probe())),
+  );
+  focusManager.setEventListener((setFocused) => {
+    const subscription = AppState.addEventListener('change', (state) => setFocused(state === 'active'));
+    return () => subscription.remove();
+  });
+  const timer = setInterval(probe, PROBE_EVERY);
+  return () => clearInterval(timer);
+}
+
+const subscribe = (onChange: () => void) => onlineManager.subscribe(onChange);
+
+export function useIsOffline(): boolean {
+  return useSyncExternalStore(subscribe, () => !onlineManager.isOnline());
+}

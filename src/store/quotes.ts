@@ -1,0 +1,33 @@
+import { skipToken, useQuery } from '@tanstack/react-query';
+import type { TankerSize } from '../../domain/booking';
+import type { Address } from '../../domain/schemas/account';
+import type { Page } from '../../domain/schemas/common';
+import type { Quote, Tariff } from '../../domain/schemas/request';
+import { api } from './api';
+import { unsaved } from './cache';
+
+// The pin is part of each key, so that moving it asks again.
+const pinOf = (address?: Address) => [address?.id, address?.lat, address?.lng];
+
+/** The sizes on offer at an address. */
+export function useTariffs(address?: Address) {
+  return useQuery({
+    queryKey: ['tariffs', ...pinOf(address)],
+    queryFn: address
+      ? async () => (await api<Page<Tariff>>('GET', '/tariffs', { query: { addressId: address.id } })).items
+      : skipToken,
+  });
+}
+
+export function useQuote(address?: Address, tankerSize?: TankerSize) {
+  return useQuery({
+    queryKey: ['quote', ...pinOf(address), tankerSize],
+    queryFn:
+      address && tankerSize
+        ? () => api<Quote>('POST', '/quotes', { body: { addressId: address.id, tankerSize } })
+        : skipToken,
+    // The price must not change unasked, and a retry after a lost answer must book the same quote.
+    staleTime: Infinity,
+    ...unsaved,
+  });
+}

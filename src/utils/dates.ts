@@ -1,0 +1,64 @@
+import { slotHours, type Slot } from '../../domain/booking';
+import { DAY, HOUR, MINUTE } from '../../domain/time';
+import { strings } from './strings';
+
+// A calendar date belongs to the city. It is read and written as UTC, so the phone's time zone cannot move it.
+const dayFormat = new Intl.DateTimeFormat('en-GB', {
+  weekday: 'short',
+  day: 'numeric',
+  month: 'short',
+  timeZone: 'UTC',
+});
+const momentFormat = new Intl.DateTimeFormat('en-GB', {
+  day: 'numeric',
+  month: 'short',
+  hour: 'numeric',
+  minute: '2-digit',
+  hour12: true,
+});
+
+export function formatDay(date: string): string {
+  return dayFormat.format(new Date(date));
+}
+
+export function addDays(date: string, days: number): string {
+  return new Date(Date.parse(date) + days * DAY).toISOString().slice(0, 10);
+}
+
+/** "Today" and its neighbours by name; `today` is the server's. */
+export function dayName(date: string, today: string): string {
+  const names = {
+    [today]: strings.days.today,
+    [addDays(today, 1)]: strings.days.tomorrow,
+    [addDays(today, -1)]: strings.days.yesterday,
+  };
+  return names[date] ?? formatDay(date);
+}
+
+/** A timestamp in the phone's local time. */
+export function formatMoment(time: string): string {
+  return momentFormat.format(new Date(time));
+}
+
+export function slotTimes(slot: Slot): string {
+  const clock = (hour: number): string => `${hour % 12 || 12} ${hour < 12 ? 'am' : 'pm'}`;
+  return `${clock(slotHours[slot].from)}–${clock(slotHours[slot].to)}`;
+}
+
+export function formatVisit({ preferredDate, slot }: { preferredDate: string; slot: Slot }): string {
+  return `${formatDay(preferredDate)}, ${slotTimes(slot)}`;
+}
+
+export function formatAge(elapsed: number): string {
+  if (elapsed < MINUTE) return strings.age.now;
+  if (elapsed < HOUR) return strings.age.ago(Math.floor(elapsed / MINUTE), 'minute');
+  if (elapsed < 2 * DAY) return strings.age.ago(Math.floor(elapsed / HOUR), 'hour');
+  return strings.age.ago(Math.floor(elapsed / DAY), 'day');
+}
+
+/** Such as 0:42, 14:59 or 23:59:59. */
+export function formatWait(seconds: number): string {
+  const two = (value: number): string => String(value % 60).padStart(2, '0');
+  const minutes = Math.floor(seconds / 60);
+  return `${minutes < 60 ? minutes : `${Math.floor(minutes / 60)}:${two(minutes)}`}:${two(seconds)}`;
+}

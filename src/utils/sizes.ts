@@ -1,0 +1,7 @@
+import type { TankerSize } from '../../domain/booking';
+import { groupThousands } from '../../domain/numbers';
+import { strings } from './strings';
+
+export function sizeOptions(sizes: readonly TankerSize[]): { value: TankerSize; label: string; detail: string }[] {
+  return sizes.map((value) => ({ value, label: groupThousands(value), detail: strings.gallonsUnit }));
+}

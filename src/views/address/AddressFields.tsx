@@ -1,0 +1,66 @@
+import { useController, useWatch, type Control } from 'react-hook-form';
+import { fields } from '../../../domain/fields';
+import type { AddressInput } from '../../../domain/schemas/account';
+import type { Point } from '../../../domain/schemas/common';
+import { Text } from '../../components/Text';
+import { FormField } from '../../components/TextField';
+import { strings } from '../../utils/strings';
+import { OnlineButton } from '../shared/OnlineButton';
+import { PinPicker } from './PinPicker';
+
+/** The part of a form that these fields fill. */
+export interface AddressValues {
+  address: { label: string; text: string };
+  pin: Point | null;
+}
+
+interface Props<Values extends AddressValues> {
+  control: Control<Values>;
+}
+
+// Control is invariant in its form's type, though these fields touch only their own part of it.
+const ownPart = <Values extends AddressValues>(control: Control<Values>) =>
+  control as unknown as Control<AddressValues>;
+
+export function toAddressInput({ address, pin }: AddressValues): AddressInput {
+  return { ...address, ...(pin as Point) };
+}
+
+export function AddressFields<Values extends AddressValues>(props: Props<Values>) {
+  const control = ownPart(props.control);
+  const { field } = useController({ control, name: 'pin' });
+  const text = strings.address;
+  return (
+    <>
+      <FormField
+        control={control}
+        name="address.text"
+        rule={fields.address}
+        label={text.text}
+        hint={text.textHint}
+        multiline
+        autoComplete="street-address"
+      />
+      <FormField control={control} name="address.label" rule={fields.label} label={text.label} hint={text.labelHint} />
+      <PinPicker pin={field.value ?? undefined} onChange={field.onChange} />
+    </>
+  );
+}
+
+/** Blocked, with the reason, until a pin is set. */
+export function SaveWithPinButton<Values extends AddressValues>({
+  control,
+  ...button
+}: Props<Values> & { label: string; busy: boolean; onPress(): unknown }) {
+  const hasPin = useWatch({ control: ownPart(control), name: 'pin' }) !== null;
+  return (
+    <>
+      {!hasPin && (
+        <Text variant="small" color="muted" centred>
+          {strings.pin.neededToSave}
+        </Text>
+      )}
+      <OnlineButton {...button} disabled={!hasPin} />
+    </>
+  );
+}

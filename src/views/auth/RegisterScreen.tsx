@@ -1,0 +1,49 @@
+import { fields } from '../../../domain/fields';
+import { Heading } from '../../components/Text';
+import { FormField } from '../../components/TextField';
+import { useRegister } from '../../store/profile';
+import { strings } from '../../utils/strings';
+import { AddressFields, SaveWithPinButton, toAddressInput, type AddressValues } from '../address/AddressFields';
+import { Page } from '../shared/Page';
+import { useSaveForm } from '../shared/useSaveForm';
+
+export function RegisterScreen() {
+  const text = strings.register;
+  const register = useRegister();
+  const form = useSaveForm<AddressValues & { name: string; existingConsumerNo: string }>(
+    { name: '', existingConsumerNo: '', address: { label: strings.address.firstLabel, text: '' }, pin: null },
+    { asksBeforeLeaving: false },
+  );
+  const { control } = form;
+  const save = () =>
+    form.submit(({ name, existingConsumerNo, ...place }) =>
+      register.mutateAsync({ name, existingConsumerNo, address: toAddressInput(place) }),
+    );
+
+  return (
+    <Page
+      error={form.error}
+      footer={<SaveWithPinButton control={control} label={text.title} busy={form.isBusy} onPress={save} />}
+    >
+      <FormField
+        control={control}
+        name="name"
+        rule={fields.name}
+        label={text.name}
+        autoComplete="name"
+        autoCapitalize="words"
+      />
+      <FormField
+        control={control}
+        name="existingConsumerNo"
+        rule={fields.existingConsumerNo}
+        label={text.existingNo}
+        hint={text.existingNoHint}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <Heading>{strings.address.section}</Heading>
+      <AddressFields control={control} />
+    </Page>
+  );
+}

@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import type { Complaint } from '../../../domain/schemas/complaint';
+import { StatusChip } from '../../components/Chip';
+import { FilterTabs } from '../../components/FilterTabs';
+import { Wrap } from '../../components/layout';
+import { Row } from '../../components/Row';
+import { Placard } from '../../components/states';
+import { Text } from '../../components/Text';
+import { useComplaints } from '../../store/complaints';
+import { formatMoment } from '../../utils/dates';
+import { strings } from '../../utils/strings';
+import { ListPage } from '../shared/ListPage';
+import { OnlineButton } from '../shared/OnlineButton';
+
+const text = strings.complaint;
+
+function ComplaintRow({ complaint }: { complaint: Complaint }) {
+  const navigation = useNavigation();
+  const { id, category, status, complaintNo, requestNo, createdAt, consumer } = complaint;
+  return (
+    <Row onPress={() => navigation.navigate('Complaint', { id })}>
+      <Wrap spread>
+        <Text variant="strong">{strings.categories[category]}</Text>
+        <StatusChip status={status} />
+      </Wrap>
+      {consumer && <Text>{consumer.name}</Text>}
+      <Text variant="small" color="muted">
+        {[complaintNo, requestNo, formatMoment(createdAt)].filter(Boolean).join(' · ')}
+      </Text>
+    </Row>
+  );
+}
+
+const row = (complaint: Complaint) => <ComplaintRow complaint={complaint} />;
+
+export function ConsumerComplaintsScreen() {
+  const navigation = useNavigation();
+  return (
+    <ListPage
+      list={useComplaints({})}
+      row={row}
+      empty={<Placard picture="complaint" title={text.none} body={text.noneBody} />}
+      footer={<OnlineButton icon="add" label={text.new} onPress={() => navigation.navigate('NewComplaint')} />}
+    />
+  );
+}
+
+export function StaffComplaintsScreen() {
+  const [state, setState] = useState<'open' | 'closed'>('open');
+  const options = [
+    { value: 'open' as const, label: strings.filters.open },
+    { value: 'closed' as const, label: strings.filters.resolved },
+  ];
+  return (
+    <ListPage
+      top={<FilterTabs options={options} value={state} onChange={setState} />}
+      list={useComplaints({ state })}
+      row={row}
+      empty={<Placard picture="complaint" title={text.none} body={text.noneForStaff} />}
+    />
+  );
+}

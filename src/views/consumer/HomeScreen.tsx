@@ -1,0 +1,103 @@
+import { useNavigation } from '@react-navigation/native';
+import type { TankerRequest } from '../../../domain/schemas/request';
+import { TankerArt, WaveBand } from '../../components/art';
+import { Button } from '../../components/Button';
+import { Chip, StatusChip } from '../../components/Chip';
+import { Icon } from '../../components/Icon';
+import { Beside, Card, Rule, Stack, Wrap } from '../../components/layout';
+import { Placard } from '../../components/states';
+import { Heading, Text } from '../../components/Text';
+import { ProgressPipe } from '../../components/Timeline';
+import { useAddresses } from '../../store/addresses';
+import { useCity, useMoney } from '../../store/city';
+import { dial } from '../../store/device';
+import { useConsumer } from '../../store/profile';
+import { useTariffs } from '../../store/quotes';
+import { useLatestRequest } from '../../store/requests';
+import { formatVisit } from '../../utils/dates';
+import { wantedOrFirst } from '../../utils/lists';
+import { strings } from '../../utils/strings';
+import { timelineOf } from '../../utils/timeline';
+import { Page } from '../shared/Page';
+import { CallDriverButton } from '../shared/requestCards';
+import { RequestRow } from '../shared/RequestRow';
+import { Waiting } from '../shared/Waiting';
+import { RequestTankerButton } from './RequestTankerButton';
+
+function OpenRequest({ request }: { request: TankerRequest }) {
+  const navigation = useNavigation();
+  const money = useMoney();
+  return (
+    <Card>
+      <Wrap spread>
+        <Text variant="label" color="muted">
+          {request.requestNo}
+        </Text>
+        <StatusChip status={request.status} />
+      </Wrap>
+      <Heading variant="title">{strings.headline[request.status]}</Heading>
+      <ProgressPipe steps={timelineOf(request).slice(0, -1)} />
+      <Text color="muted">{formatVisit(request)}</Text>
+      <Rule />
+      <Wrap spread>
+        <Wrap>
+          <Text>{strings.gallons(request.tankerSize)}</Text>
+          {request.estimate && request.status === 'pending' && <Chip label={strings.charge.estimate} tone="waiting" />}
+        </Wrap>
+        <Text variant="figure">{money(request.totalCharge)}</Text>
+      </Wrap>
+      {request.status === 'dispatched' && <CallDriverButton request={request} isMain />}
+      <Button
+        kind={request.status === 'delivered' ? 'primary' : 'secondary'}
+        label={request.status === 'delivered' ? strings.home.answer : strings.home.details}
+        onPress={() => navigation.navigate('Request', { id: request.id })}
+      />
+    </Card>
+  );
+}
+
+export function HomeScreen() {
+  const text = strings.home;
+  const { helpline } = useCity();
+  const { defaultAddressId } = useConsumer();
+  const address = wantedOrFirst(useAddresses().data, ({ id }) => id === defaultAddressId);
+  // Fetched now, so that New request opens with its sizes.
+  useTariffs(address);
+  const latest = useLatestRequest();
+  const request = latest.data;
+  const isOpen = request?.closedAt === null;
+
+  return (
+    <Page
+      shows={latest}
+      hero={
+        <WaveBand>
+          {address && (
+            <Beside lead={<Icon name="pin" color="onBandMuted" />}>
+              <Text variant="strong" color="onBand">
+                {address.label}
+              </Text>
+              <Text color="onBandMuted">{address.text}</Text>
+            </Beside>
+          )}
+        </WaveBand>
+      }
+      footer={<RequestTankerButton latest={request} />}
+    >
+      {request === undefined ? (
+        <Waiting on={latest} />
+      ) : isOpen ? (
+        <OpenRequest request={request} />
+      ) : (
+        <Placard picture={<TankerArt width={request ? 130 : 200} />} title={text.emptyTitle} body={text.emptyBody} />
+      )}
+      {request && !isOpen && (
+        <Stack gap={8}>
+          <Heading>{text.last}</Heading>
+          <RequestRow request={request} />
+        </Stack>
+      )}
+      {helpline && <Button kind="plain" icon="phone" label={text.helpline(helpline)} onPress={() => dial(helpline)} />}
+    </Page>
+  );
+}

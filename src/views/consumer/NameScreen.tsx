@@ -1,0 +1,27 @@
+import { fields } from '../../../domain/fields';
+import { FormField } from '../../components/TextField';
+import { useConsumer, useUpdateConsumer } from '../../store/profile';
+import { strings } from '../../utils/strings';
+import type { ScreenProps } from '../navigation/routes';
+import { OnlineButton } from '../shared/OnlineButton';
+import { Page } from '../shared/Page';
+import { useSaveForm } from '../shared/useSaveForm';
+
+export function NameScreen({ navigation }: ScreenProps<'Name'>) {
+  const update = useUpdateConsumer();
+  const form = useSaveForm({ name: useConsumer().name });
+  const save = () => form.submit(update.mutateAsync, () => navigation.goBack());
+  return (
+    <Page error={form.error} footer={<OnlineButton label={strings.save} busy={form.isBusy} onPress={save} />}>
+      <FormField
+        control={form.control}
+        name="name"
+        rule={fields.name}
+        label={strings.register.name}
+        autoCapitalize="words"
+        autoFocus
+        onSubmitEditing={save}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import { Chip } from '../../components/Chip';
+import { Card, Fact, Stack, Wrap } from '../../components/layout';
+import { Row } from '../../components/Row';
+import { Heading, Text } from '../../components/Text';
+import { useAddresses } from '../../store/addresses';
+import { useConsumer } from '../../store/profile';
+import { strings } from '../../utils/strings';
+import { OnlineButton } from '../shared/OnlineButton';
+import { Page } from '../shared/Page';
+import { SignOutButton } from '../shared/SignOutButton';
+import { Waiting } from '../shared/Waiting';
+
+export function ProfileScreen() {
+  const text = strings.profile;
+  const navigation = useNavigation();
+  const consumer = useConsumer();
+  const addresses = useAddresses();
+
+  return (
+    <Page shows={addresses}>
+      <Card>
+        <Heading variant="title">{consumer.name}</Heading>
+        <Fact name={text.consumerNo} value={consumer.consumerNo} />
+        <Fact name={text.mobile} value={consumer.mobile} />
+        <OnlineButton kind="secondary" label={text.editName} onPress={() => navigation.navigate('Name')} />
+      </Card>
+      <Stack gap={8}>
+        <Heading>{text.addresses}</Heading>
+        {addresses.data?.map(({ id, label, text: address }) => (
+          <Row key={id} onPress={() => navigation.navigate('Address', { id })}>
+            <Wrap>
+              <Text variant="strong">{label}</Text>
+              {id === consumer.defaultAddressId && <Chip label={strings.address.default} tone="info" />}
+            </Wrap>
+            <Text color="muted">{address}</Text>
+          </Row>
+        )) ?? <Waiting on={addresses} />}
+        <OnlineButton
+          kind="secondary"
+          icon="add"
+          label={strings.address.add}
+          onPress={() => navigation.navigate('Address')}
+        />
+      </Stack>
+      <SignOutButton kind="plain" />
+    </Page>
+  );
+}

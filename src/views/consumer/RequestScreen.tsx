@@ -1,0 +1,85 @@
+import { ChargeSlip } from '../../components/ChargeSlip';
+import { Card, Wrap } from '../../components/layout';
+import { Text } from '../../components/Text';
+import { Timeline } from '../../components/Timeline';
+import { useCity, useDemo } from '../../store/city';
+import { ask } from '../../store/question';
+import { useRequest, useRequestAction } from '../../store/requests';
+import { strings } from '../../utils/strings';
+import { timelineOf } from '../../utils/timeline';
+import type { ScreenProps } from '../navigation/routes';
+import { DemoTexts } from '../shared/DemoTexts';
+import { OnlineButton } from '../shared/OnlineButton';
+import { Page, WaitingPage } from '../shared/Page';
+import { CallDriverButton, CrewCard, DeliveryFacts, RequestHeader } from '../shared/requestCards';
+
+export function RequestScreen({ navigation, route: { params } }: ScreenProps<'Request'>) {
+  const text = strings.request;
+  const { currency } = useCity();
+  const demo = useDemo();
+  const loaded = useRequest(params.id);
+  const act = useRequestAction(params.id);
+  const request = loaded.data;
+  if (!request) return <WaitingPage on={loaded} />;
+
+  const { id, requestNo, status, actions, closedAt } = request;
+  const isCalledOff = status === 'cancelled' || status === 'rejected';
+  const cancel = (): void =>
+    ask({
+      title: text.cancelTitle(requestNo),
+      body: text.cancelBody,
+      confirm: text.cancel,
+      dismiss: text.keep,
+      isDestructive: true,
+      onConfirm: () => act.mutate({ action: 'cancel' }),
+    });
+
+  const footer = actions.includes('confirm') ? (
+    <Wrap>
+      <OnlineButton
+        grow
+        kind="danger"
+        label={text.dispute}
+        onPress={() => navigation.navigate('NotReceived', { id })}
+      />
+      <OnlineButton grow label={text.confirm} busy={act.isPending} onPress={() => act.mutate({ action: 'confirm' })} />
+    </Wrap>
+  ) : (
+    actions.includes('cancel') && (
+      <OnlineButton kind="danger" label={text.cancel} busy={act.isPending} onPress={cancel} />
+    )
+  );
+  const crew = (
+    <CrewCard request={request}>
+      {!request.driverPhone && <Text color="muted">{text.crewLater}</Text>}
+      <CallDriverButton request={request} isMain={status === 'dispatched'} />
+    </CrewCard>
+  );
+
+  return (
+    <Page shows={loaded} error={act.error?.message} footer={footer}>
+      <RequestHeader request={request}>
+        <Text>{strings.headline[status]}</Text>
+      </RequestHeader>
+      {status === 'dispatched' && crew}
+      <ChargeSlip
+        charge={request}
+        currency={currency}
+        isSettled={status !== 'pending'}
+        note={isCalledOff ? strings.charge.nothingToPay : closedAt ? undefined : strings.charge.cash}
+      />
+      <Timeline steps={timelineOf(request)} />
+      <Card title={text.delivery}>
+        <DeliveryFacts request={request} />
+      </Card>
+      {status !== 'dispatched' && (request.driverPhone || !closedAt) && crew}
+      <OnlineButton
+        kind="secondary"
+        icon="complaint"
+        label={text.complain}
+        onPress={() => navigation.navigate('NewComplaint', { requestId: id })}
+      />
+      {demo && <DemoTexts texts={demo.texts.filter(({ body }) => body.includes(requestNo))} />}
+    </Page>
+  );
+}

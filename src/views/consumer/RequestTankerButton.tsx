@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import type { TankerRequest } from '../../../domain/schemas/request';
+import { Text } from '../../components/Text';
+import { strings } from '../../utils/strings';
+import { OnlineButton } from '../shared/OnlineButton';
+
+/** Disabled while a request is open, or while that is not yet known. */
+export function RequestTankerButton({ latest }: { latest: TankerRequest | null | undefined }) {
+  const navigation = useNavigation();
+  const hasOpen = latest?.closedAt === null;
+  return (
+    <>
+      {hasOpen && (
+        <Text variant="small" color="muted" centred>
+          {strings.home.oneAtATime}
+        </Text>
+      )}
+      <OnlineButton
+        icon="truck"
+        label={strings.home.request}
+        disabled={hasOpen || latest === undefined}
+        onPress={() => navigation.navigate('NewRequest')}
+      />
+    </>
+  );
+}

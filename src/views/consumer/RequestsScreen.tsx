@@ -1,0 +1,34 @@
+import { useState } from 'react';
+import { FilterTabs } from '../../components/FilterTabs';
+import { Placard } from '../../components/states';
+import { useLatestRequest, useOwnRequests } from '../../store/requests';
+import { strings } from '../../utils/strings';
+import { ListPage } from '../shared/ListPage';
+import { RequestRow } from '../shared/RequestRow';
+import { RequestTankerButton } from './RequestTankerButton';
+
+const filters = [
+  { value: undefined, label: strings.filters.all, empty: strings.request.none },
+  { value: 'open', label: strings.filters.open, empty: strings.request.noneOpen },
+  { value: 'closed', label: strings.filters.closed, empty: strings.request.noneClosed },
+] as const;
+
+export function RequestsScreen() {
+  const [filter, setFilter] = useState<(typeof filters)[number]>(filters[0]);
+  const latest = useLatestRequest().data;
+  return (
+    <ListPage
+      top={
+        <FilterTabs
+          options={filters.map((value) => ({ value, label: value.label }))}
+          value={filter}
+          onChange={setFilter}
+        />
+      }
+      list={useOwnRequests({ state: filter.value })}
+      row={(request) => <RequestRow request={request} />}
+      empty={<Placard picture="list" title={filter.empty} body={strings.request.noneBody} />}
+      footer={latest?.closedAt !== null && <RequestTankerButton latest={latest} />}
+    />
+  );
+}

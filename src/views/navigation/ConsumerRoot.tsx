@@ -1,0 +1,62 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { prefetchOwnComplaints } from '../../store/complaints';
+import { prefetchOwnRequests } from '../../store/requests';
+import { strings } from '../../utils/strings';
+import { ComplaintScreen } from '../complaints/ComplaintScreen';
+import { ConsumerComplaintsScreen } from '../complaints/ComplaintsScreens';
+import { NewComplaintScreen } from '../complaints/NewComplaintScreen';
+import { NotReceivedScreen } from '../complaints/NotReceivedScreen';
+import { AddressScreen } from '../consumer/AddressScreen';
+import { HomeScreen } from '../consumer/HomeScreen';
+import { NameScreen } from '../consumer/NameScreen';
+import { NewRequestScreen } from '../consumer/NewRequestScreen';
+import { ProfileScreen } from '../consumer/ProfileScreen';
+import { RequestScreen } from '../consumer/RequestScreen';
+import { RequestsScreen } from '../consumer/RequestsScreen';
+import { RootStack, Stack, tab, TabBar, Tabs } from './Navigators';
+import { consumerPaths } from './routes';
+
+function ConsumerTabs() {
+  return (
+    <TabBar>
+      <Tabs.Screen
+        name="Home"
+        component={HomeScreen}
+        options={{ ...tab(strings.home.title, 'home'), headerTitle: strings.appName }}
+      />
+      <Tabs.Screen name="Requests" component={RequestsScreen} options={tab(strings.request.listTitle, 'list')} />
+      <Tabs.Screen
+        name="Complaints"
+        component={ConsumerComplaintsScreen}
+        options={tab(strings.complaint.listTitle, 'complaint')}
+      />
+      <Tabs.Screen name="Profile" component={ProfileScreen} options={tab(strings.profile.title, 'user')} />
+    </TabBar>
+  );
+}
+
+export function ConsumerRoot() {
+  const client = useQueryClient();
+  useEffect(() => {
+    prefetchOwnRequests(client);
+    prefetchOwnComplaints(client);
+  }, [client]);
+
+  return (
+    <RootStack paths={consumerPaths}>
+      <Stack.Screen name="Tabs" component={ConsumerTabs} options={{ headerShown: false, title: strings.home.title }} />
+      <Stack.Screen name="NewRequest" component={NewRequestScreen} options={{ title: strings.booking.title }} />
+      <Stack.Screen name="Request" component={RequestScreen} options={{ title: strings.request.title }} />
+      <Stack.Screen name="NewComplaint" component={NewComplaintScreen} options={{ title: strings.complaint.new }} />
+      <Stack.Screen name="NotReceived" component={NotReceivedScreen} options={{ title: strings.request.dispute }} />
+      <Stack.Screen name="Complaint" component={ComplaintScreen} options={{ title: strings.complaint.title }} />
+      <Stack.Screen
+        name="Address"
+        component={AddressScreen}
+        options={({ route }) => ({ title: route.params?.id ? strings.address.edit : strings.address.add })}
+      />
+      <Stack.Screen name="Name" component={NameScreen} options={{ title: strings.profile.editName }} />
+    </RootStack>
+  );
+}

@@ -1,0 +1,45 @@
+import { Screen } from '../../components/Screen';
+import { useCityQuery } from '../../store/city';
+import { useMe } from '../../store/profile';
+import { strings } from '../../utils/strings';
+import { CodeScreen } from '../auth/CodeScreen';
+import { RegisterScreen } from '../auth/RegisterScreen';
+import { SignInScreen } from '../auth/SignInScreen';
+import { SignOutButton } from '../shared/SignOutButton';
+import { Waiting } from '../shared/Waiting';
+import { ConsumerRoot } from './ConsumerRoot';
+import { RootStack, Stack } from './Navigators';
+import { StaffRoot } from './StaffRoot';
+
+export function SignedOut() {
+  return (
+    <RootStack>
+      <Stack.Screen name="SignIn" component={SignInScreen} options={{ title: strings.signIn.title, headerTitle: '' }} />
+      <Stack.Screen name="Code" component={CodeScreen} options={{ title: strings.signIn.codeTitle }} />
+    </RootStack>
+  );
+}
+
+/** The role decides which screens exist. On a later start, the role and the city come from the saved cache. */
+export function SignedIn() {
+  const me = useMe();
+  const city = useCityQuery();
+  if (!me.data || !city.data) {
+    return (
+      <Screen footer={<SignOutButton kind="plain" />}>
+        <Waiting on={me.data ? city : me} />
+      </Screen>
+    );
+  }
+  if (me.data.staff) return <StaffRoot hydrantName={me.data.staff.hydrant.name} />;
+  if (me.data.consumer) return <ConsumerRoot />;
+  return (
+    <RootStack>
+      <Stack.Screen
+        name="Register"
+        component={RegisterScreen}
+        options={{ title: strings.register.title, headerRight: () => <SignOutButton kind="onBand" /> }}
+      />
+    </RootStack>
+  );
+}

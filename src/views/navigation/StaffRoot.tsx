@@ -1,0 +1,44 @@
+import { strings } from '../../utils/strings';
+import { ComplaintScreen } from '../complaints/ComplaintScreen';
+import { StaffComplaintsScreen } from '../complaints/ComplaintsScreens';
+import { SignOutButton } from '../shared/SignOutButton';
+import { DeskScreen } from '../staff/DeskScreen';
+import { DriverScreen, TankerScreen } from '../staff/FleetForms';
+import { FleetScreen } from '../staff/FleetScreen';
+import { QueueScreen } from '../staff/QueueScreen';
+import { RejectScreen } from '../staff/RejectScreen';
+import { RootStack, Stack, tab, TabBar, Tabs } from './Navigators';
+import { staffPaths } from './routes';
+
+function StaffTabs({ hydrantName }: { hydrantName: string }) {
+  return (
+    <TabBar options={{ headerRight: () => <SignOutButton kind="onBand" /> }}>
+      <Tabs.Screen
+        name="Queue"
+        component={QueueScreen}
+        options={{ ...tab(strings.queue.title, 'list'), headerTitle: hydrantName }}
+      />
+      <Tabs.Screen name="Fleet" component={FleetScreen} options={tab(strings.fleet.title, 'truck')} />
+      <Tabs.Screen
+        name="Complaints"
+        component={StaffComplaintsScreen}
+        options={tab(strings.complaint.listTitle, 'complaint')}
+      />
+    </TabBar>
+  );
+}
+
+export function StaffRoot({ hydrantName }: { hydrantName: string }) {
+  return (
+    <RootStack paths={staffPaths}>
+      <Stack.Screen name="Tabs" options={{ headerShown: false, title: strings.queue.title }}>
+        {() => <StaffTabs hydrantName={hydrantName} />}
+      </Stack.Screen>
+      <Stack.Screen name="Request" component={DeskScreen} options={{ title: strings.request.title }} />
+      <Stack.Screen name="Reject" component={RejectScreen} options={{ title: strings.desk.rejectTitle }} />
+      <Stack.Screen name="Complaint" component={ComplaintScreen} options={{ title: strings.complaint.title }} />
+      <Stack.Screen name="Tanker" component={TankerScreen} options={{ title: strings.request.tanker }} />
+      <Stack.Screen name="Driver" component={DriverScreen} options={{ title: strings.request.driver }} />
+    </RootStack>
+  );
+}

@@ -1,0 +1,54 @@
+import type { NavigatorScreenParams, PathConfigMap } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabParams = Record<'Home' | 'Requests' | 'Complaints' | 'Profile' | 'Queue' | 'Fleet', undefined>;
+
+export type StackParams = {
+  SignIn: undefined;
+  Code: { mobile: string; resendIn: number };
+  Register: undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Request: { id: string };
+  Complaint: { id: string };
+  NewRequest: { addressId?: string } | undefined;
+  NewComplaint: { requestId?: string } | undefined;
+  NotReceived: { id: string };
+  Address: { id?: string; from?: 'NewRequest' } | undefined;
+  Name: undefined;
+  Reject: { id: string };
+  Tanker: { id?: string } | undefined;
+  Driver: { id?: string } | undefined;
+};
+
+export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- how React Navigation takes its route types
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackParams {}
+  }
+}
+
+/** Each screen's address in a browser, so that Back and reload work there. */
+export type Paths = PathConfigMap<StackParams>;
+
+const sharedPaths: Paths = { Request: 'requests/:id', Complaint: 'complaints/:id' };
+
+export const consumerPaths: Paths = {
+  ...sharedPaths,
+  Tabs: { screens: { Home: '', Requests: 'requests', Complaints: 'complaints', Profile: 'profile' } },
+  NewRequest: 'new-request',
+  NewComplaint: 'new-complaint',
+  NotReceived: 'requests/:id/not-received',
+  Address: 'address',
+  Name: 'name',
+};
+
+export const staffPaths: Paths = {
+  ...sharedPaths,
+  Tabs: { screens: { Queue: '', Fleet: 'fleet', Complaints: 'complaints' } },
+  Reject: 'requests/:id/reject',
+  Tanker: 'tanker',
+  Driver: 'driver',
+};

@@ -1,0 +1,57 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext } from 'react';
+import { SECOND } from '../../../domain/time';
+import { Notice } from '../../components/Notice';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { Screen, type ScreenProps } from '../../components/Screen';
+import { useNow } from '../../store/clock';
+import { useIsOffline } from '../../store/connectivity';
+import type { Loadable } from '../../store/records';
+import { Waiting } from './Waiting';
+
+export interface PageProps extends Omit<ScreenProps, 'hasTabBar'> {
+  /** The data on screen, whose age the offline banner gives. */
+  shows?: Loadable;
+  /** Why the last action was refused. It shows beside the footer's buttons. */
+  error?: string;
+}
+
+function Banner({ isOffline, savedAt }: { isOffline: boolean; savedAt?: number }) {
+  const now = useNow(20 * SECOND);
+  return <OfflineBanner isOffline={isOffline} age={savedAt ? now - savedAt : undefined} />;
+}
+
+/** A screen that says when it is offline or out of date. */
+export function Page({ shows, error, top, footer, ...screen }: PageProps) {
+  const isOffline = useIsOffline();
+  const isStale = shows?.data !== undefined && shows.error !== null && shows.error.code !== 'offline';
+  return (
+    <Screen
+      {...screen}
+      hasTabBar={useContext(BottomTabBarHeightContext) !== undefined}
+      top={
+        <>
+          {top}
+          {(isOffline || isStale) && <Banner isOffline={isOffline} savedAt={shows?.dataUpdatedAt} />}
+        </>
+      }
+      footer={
+        (footer || error) && (
+          <>
+            <Notice message={error} />
+            {footer}
+          </>
+        )
+      }
+    />
+  );
+}
+
+/** The whole page, while its data is missing. */
+export function WaitingPage({ on }: { on: Loadable }) {
+  return (
+    <Page>
+      <Waiting on={on} />
+    </Page>
+  );
+}

@@ -1,0 +1,30 @@
+import { useEffect } from 'react';
+import { Button } from '../../components/Button';
+import { Dialog } from '../../components/Dialog';
+import { Wrap } from '../../components/layout';
+import { Heading, Text } from '../../components/Text';
+import { dismissQuestion, useQuestion } from '../../store/question';
+import { strings } from '../../utils/strings';
+
+export function QuestionDialog() {
+  const question = useQuestion();
+  // A question does not outlast the session that asked it.
+  useEffect(() => dismissQuestion, []);
+  if (!question) return null;
+
+  const { title, body, confirm, dismiss = strings.goBack, isDestructive, onConfirm } = question;
+  const onPress = (): void => {
+    dismissQuestion();
+    onConfirm();
+  };
+  return (
+    <Dialog label={title} onDismiss={dismissQuestion}>
+      <Heading variant="title">{title}</Heading>
+      <Text>{body}</Text>
+      <Wrap>
+        <Button grow kind="secondary" label={dismiss} onPress={dismissQuestion} />
+        <Button grow kind={isDestructive ? 'danger' : 'primary'} label={confirm} onPress={onPress} />
+      </Wrap>
+    </Dialog>
+  );
+}

@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import type { TankerRequest } from '../../../domain/schemas/request';
+import { StatusChip } from '../../components/Chip';
+import { Wrap } from '../../components/layout';
+import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { useMoney } from '../../store/city';
+import { formatVisit } from '../../utils/dates';
+import { strings } from '../../utils/strings';
+
+export const RequestRow = memo(function RequestRow({ request }: { request: TankerRequest }) {
+  const navigation = useNavigation();
+  const money = useMoney();
+  return (
+    <Row onPress={() => navigation.navigate('Request', { id: request.id })}>
+      <Wrap spread>
+        <Text variant="strong">{request.requestNo}</Text>
+        <StatusChip status={request.status} />
+      </Wrap>
+      <Wrap spread>
+        <Text>{strings.gallons(request.tankerSize)}</Text>
+        <Text variant="strong">{money(request.totalCharge)}</Text>
+      </Wrap>
+      <Text variant="small">{formatVisit(request)}</Text>
+      <Text variant="small" color="muted">
+        {request.addressSnapshot}
+      </Text>
+    </Row>
+  );
+});

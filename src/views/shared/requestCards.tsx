@@ -1,0 +1,100 @@
+// The parts of a request's screen that the consumer and the clerk both see.
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import type { ConsumerContact } from '../../../domain/schemas/account';
+import type { TankerRequest } from '../../../domain/schemas/request';
+import { Button } from '../../components/Button';
+import { StatusChip } from '../../components/Chip';
+import { Icon } from '../../components/Icon';
+import { Beside, Card, Fact, Stack, Wrap } from '../../components/layout';
+import { Notice } from '../../components/Notice';
+import { Heading, Text } from '../../components/Text';
+import { dial } from '../../store/device';
+import { formatVisit } from '../../utils/dates';
+import { strings } from '../../utils/strings';
+
+interface Props {
+  request: TankerRequest;
+  children?: ReactNode;
+}
+
+export function RequestHeader({ request, children }: Props) {
+  const navigation = useNavigation();
+  const { closeReason, complaintId } = request;
+  const reason = request.rejectReason ?? request.closeNote;
+  return (
+    <Stack gap={6}>
+      <Wrap spread>
+        <Heading variant="title" selectable>
+          {request.requestNo}
+        </Heading>
+        <StatusChip status={request.status} />
+      </Wrap>
+      {closeReason ? <Text>{strings.closeReason[closeReason]}</Text> : children}
+      <Notice tone="waiting" message={reason ? strings.request.reason(reason) : undefined} />
+      {complaintId && (
+        <Button
+          kind="secondary"
+          label={strings.request.viewComplaint}
+          onPress={() => navigation.navigate('Complaint', { id: complaintId })}
+        />
+      )}
+    </Stack>
+  );
+}
+
+export function DeliveryFacts({ request }: Props) {
+  return (
+    <>
+      <Beside lead={<Icon name="truck" />}>
+        <Text>{strings.gallons(request.tankerSize)}</Text>
+      </Beside>
+      <Beside lead={<Icon name="calendar" />}>
+        <Text>{formatVisit(request)}</Text>
+      </Beside>
+      <Beside lead={<Icon name="pin" />}>
+        <Text selectable>{request.addressSnapshot}</Text>
+      </Beside>
+      {request.note !== '' && (
+        <Beside lead={<Icon name="complaint" />}>
+          <Text selectable>{request.note}</Text>
+        </Beside>
+      )}
+    </>
+  );
+}
+
+export function CrewCard({ request: { driverName, driverPhone, plateNo }, children }: Props) {
+  return (
+    <Card title={strings.request.crew}>
+      {driverName && <Fact name={strings.request.driver} value={driverName} />}
+      {driverPhone && <Fact name={strings.request.phone} value={driverPhone} />}
+      {plateNo && <Fact name={strings.request.tanker} value={plateNo} />}
+      {children}
+    </Card>
+  );
+}
+
+export function CallDriverButton({ request: { driverPhone }, isMain }: Props & { isMain?: boolean }) {
+  return (
+    <Button
+      kind={isMain ? 'primary' : 'secondary'}
+      icon="phone"
+      label={strings.request.callDriver}
+      disabled={!driverPhone}
+      onPress={() => driverPhone && dial(driverPhone)}
+    />
+  );
+}
+
+/** For staff. */
+export function ConsumerCard({ consumer }: { consumer: ConsumerContact }) {
+  return (
+    <Card title={consumer.name}>
+      <Fact name={strings.profile.consumerNo} value={consumer.consumerNo} />
+      {consumer.existingConsumerNo && <Fact name={strings.desk.existingNo} value={consumer.existingConsumerNo} />}
+      <Fact name={strings.profile.mobile} value={consumer.mobile} />
+      <Button kind="secondary" icon="phone" label={strings.desk.callConsumer} onPress={() => dial(consumer.mobile)} />
+    </Card>
+  );
+}

@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { Chip } from '../../components/Chip';
+import { FilterTabs } from '../../components/FilterTabs';
+import { Wrap } from '../../components/layout';
+import { Row } from '../../components/Row';
+import { Placard } from '../../components/states';
+import { Text } from '../../components/Text';
+import { useFleet } from '../../store/fleet';
+import { strings } from '../../utils/strings';
+import { ListPage } from '../shared/ListPage';
+import { OnlineButton } from '../shared/OnlineButton';
+
+const text = strings.fleet;
+const kinds = [
+  { label: text.tankers, screen: 'Tanker', add: text.addTanker, none: text.noTankers, icon: 'truck' },
+  { label: text.drivers, screen: 'Driver', add: text.addDriver, none: text.noDrivers, icon: 'user' },
+] as const;
+
+export function FleetScreen() {
+  const navigation = useNavigation();
+  const [kind, setKind] = useState<(typeof kinds)[number]>(kinds[0]);
+  const fleet = useFleet();
+  const members =
+    kind.screen === 'Tanker'
+      ? fleet.data?.tankers.map(({ id, active, plateNo, size }) => ({
+          id,
+          active,
+          title: plateNo,
+          detail: strings.gallons(size),
+        }))
+      : fleet.data?.drivers.map(({ id, active, name, phone }) => ({ id, active, title: name, detail: phone }));
+
+  return (
+    <ListPage
+      top={
+        <FilterTabs options={kinds.map((value) => ({ value, label: value.label }))} value={kind} onChange={setKind} />
+      }
+      list={{ ...fleet, data: members?.sort((a, b) => Number(b.active) - Number(a.active)) }}
+      row={({ id, active, title, detail }) => (
+        <Row onPress={() => navigation.navigate(kind.screen, { id })}>
+          <Wrap spread>
+            <Text variant="strong">{title}</Text>
+            {!active && <Chip label={text.inactive} tone="neutral" />}
+          </Wrap>
+          <Text color="muted">{detail}</Text>
+        </Row>
+      )}
+      empty={<Placard picture={kind.icon} title={kind.none} body={text.noneBody} />}
+      footer={<OnlineButton icon="add" label={kind.add} onPress={() => navigation.navigate(kind.screen)} />}
+    />
+  );
+}

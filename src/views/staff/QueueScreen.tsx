@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { openStatuses } from '../../../domain/requestStatus';
+import { Button } from '../../components/Button';
+import { FilterTabs } from '../../components/FilterTabs';
+import { Placard } from '../../components/states';
+import { TextField } from '../../components/TextField';
+import { column, metrics } from '../../components/theme';
+import { useSettled } from '../../store/clock';
+import { useQueue, type RequestFilter } from '../../store/requests';
+import { strings } from '../../utils/strings';
+import { ListPage } from '../shared/ListPage';
+import { RequestRow } from '../shared/RequestRow';
+import { DayFilter } from './DayFilter';
+
+const TYPING_PAUSE = 250;
+const tabs = [...openStatuses, 'closed' as const].map((value) => ({ value, label: strings.requestStatus[value] }));
+
+export function QueueScreen() {
+  const text = strings.queue;
+  const [status, setStatus] = useState<(typeof tabs)[number]['value']>('pending');
+  const [date, setDate] = useState<string>();
+  const [typed, setTyped] = useState('');
+  const settled = useSettled(typed.trim(), TYPING_PAUSE);
+  const q = typed === '' ? '' : settled;
+
+  // A caller's request may be in any state, so a search leaves the filters aside.
+  const filter: RequestFilter = q
+    ? { q, order: 'newest' }
+    : status === 'closed'
+      ? { state: status, date }
+      : { status, date };
+
+  return (
+    <ListPage
+      top={
+        <>
+          <FilterTabs
+            options={tabs}
+            value={q ? undefined : status}
+            onChange={(next) => {
+              setTyped('');
+              setStatus(next);
+            }}
+          />
+          <View style={styles.search}>
+            <TextField
+              label={text.search}
+              hideLabel
+              placeholder={text.searchPlaceholder}
+              value={typed}
+              onChangeText={setTyped}
+              inputMode="tel"
+              action={
+                typed ? (
+                  <Button kind="secondary" icon="close" iconOnly label={text.clear} onPress={() => setTyped('')} />
+                ) : (
+                  <DayFilter value={date} onChange={setDate} />
+                )
+              }
+            />
+          </View>
+        </>
+      }
+      list={useQueue(filter)}
+      row={(request) => <RequestRow request={request} />}
+      empty={
+        q ? (
+          <Placard picture="search" title={text.noMatch} body={text.noMatchBody} />
+        ) : (
+          <Placard picture="list" title={text.none(strings.requestStatus[status])} body={text.noneBody} />
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { ...column, paddingHorizontal: metrics.gutter, paddingTop: 12, paddingBottom: 4 },
+});

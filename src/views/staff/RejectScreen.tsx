@@ -1,0 +1,43 @@
+import { fields } from '../../../domain/fields';
+import { Card } from '../../components/layout';
+import { FormField } from '../../components/TextField';
+import { useRequest, useRequestAction } from '../../store/requests';
+import { strings } from '../../utils/strings';
+import type { ScreenProps } from '../navigation/routes';
+import { OnlineButton } from '../shared/OnlineButton';
+import { Page, WaitingPage } from '../shared/Page';
+import { DeliveryFacts } from '../shared/requestCards';
+import { useSaveForm } from '../shared/useSaveForm';
+
+export function RejectScreen({ navigation, route: { params } }: ScreenProps<'Reject'>) {
+  const text = strings.desk;
+  const loaded = useRequest(params.id);
+  const act = useRequestAction(params.id);
+  const form = useSaveForm({ reason: '' });
+  if (!loaded.data) return <WaitingPage on={loaded} />;
+
+  const reject = () =>
+    form.submit(
+      (values) => act.mutateAsync({ action: 'reject', ...values }),
+      () => navigation.goBack(),
+    );
+  return (
+    <Page
+      error={form.error}
+      footer={<OnlineButton kind="danger" label={text.rejectTitle} busy={form.isBusy} onPress={reject} />}
+    >
+      <Card title={loaded.data.requestNo}>
+        <DeliveryFacts request={loaded.data} />
+      </Card>
+      <FormField
+        control={form.control}
+        name="reason"
+        rule={fields.reason}
+        label={text.reason}
+        hint={text.reasonHint}
+        multiline
+        autoFocus
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,31 @@
+import { defineConfig } from 'vite';
+import { compression } from 'vite-plugin-compression2';
+import { VitePWA } from 'vite-plugin-pwa';
+
+export default defineConfig({
+  base: '/app/',
+  define: { __DEV__: 'false', global: 'globalThis' },
+  resolve: {
+    alias: [
+      { find: /^react-native$/, replacement: 'react-native-web' },
+      { find: /^react-native-web\/dist\/cjs\//, replacement: 'react-native-web/dist/' },
+    ],
+    extensions: ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'],
+  },
+  oxc: { jsx: { runtime: 'automatic' } },
+  build: {
+ outDir: 'dist/web', chunkSizeWarningLimit: 1000, reportCompressedSize: false,
+ // Libraries mark their files "use client", which means nothing here.
+ rolldownOptions: { onLog: (level, log, show) => log.code === 'MODULE_LEVEL_DIRECTIVE' ? undefined : show(level, log) } },
+  logLevel: 'warn',
+  plugins: [
+    // A service worker keeps the app's own files, so that a tab reloads with no signal. It never sees an API answer.
+    VitePWA({
+      manifest: false,
+      registerType: 'autoUpdate',
+      injectRegister: 'script-defer',
+      workbox: { globPatterns: ['**/*.{html,js,svg}'], globIgnores: ['**/LeafletMap*'], inlineWorkboxRuntime: true },
+    }),
+    compression({ algorithms: ['gzip', 'brotliCompress'] }),
+  ],
+});
