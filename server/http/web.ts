@@ -37,7 +37,7 @@ export async function serveWebApp(app: FastifyInstance, settings: Settings): Pro
   app.get('/app', hidden, (_request, reply) => reply.redirect('/app/'));
   app.get<{ Params: { '*': string } }>('/app/*', hidden, ({ params }, reply) => {
     // A path with no extension is a screen. The files in assets/ have their content's hash in their names.
-    const file = /^(assets\/)?[\w-]+(\.\w+)+$/.test(params['*']) ? params['*'] : 'index.html';
+    const file = /^(assets\/)?[\w-][\w.-]*\.\w+$/.test(params['*']) ? params['*'] : 'index.html';
     const isHashed = file.startsWith('assets/');
     return reply.header('cache-control', isHashed ? 'public, max-age=31536000, immutable' : 'no-cache').sendFile(file);
   });

@@ -16,7 +16,6 @@ interface Props {
 export function ChargeSlip({ charge, currency, isSettled, note }: Props) {
   const text = strings.charge;
   const mayChange = charge.estimate && !isSettled;
-  const footnote = mayChange ? text.mayRise : note;
   return (
     <Card>
       <Wrap spread>
@@ -26,14 +25,15 @@ export function ChargeSlip({ charge, currency, isSettled, note }: Props) {
         </Wrap>
         <Text variant="figure">{formatMoney(currency, charge.totalCharge)}</Text>
       </Wrap>
+      {mayChange && <Text variant="small">{text.mayRise}</Text>}
       <Rule />
       <Fact name={text.base} value={formatMoney(currency, charge.baseCharge)} />
       <Fact name={text.transport} value={formatMoney(currency, charge.transportCharge)} />
       <Fact name={charge.estimate ? text.estimatedDistance : text.distance} value={strings.km(charge.distanceKm)} />
       <Fact name={text.hydrant} value={charge.hydrant.name} />
-      {footnote && (
+      {note && !mayChange && (
         <Text variant="small" color="muted">
-          {footnote}
+          {note}
         </Text>
       )}
     </Card>

@@ -13,13 +13,13 @@ export function Timeline({ steps }: { steps: Step[] }) {
   return (
     <Card title={strings.request.progress}>
       <View>
-        {steps.map(({ label, at, clerk }, index) => {
+        {steps.map(({ label, at, clerk, isFailure }, index) => {
           const next = steps[index + 1];
           return (
             <View key={label} style={styles.step}>
               <View style={styles.track}>
                 <View style={[styles.joint, at !== null && styles.full]}>
-                  {at && <Icon name="check" color="onPrimary" size={14} />}
+                  {at && <Icon name={isFailure ? 'close' : 'check'} color="onPrimary" size={14} />}
                 </View>
                 {next && <View style={[styles.pipe, next.at !== null && styles.full]} />}
               </View>

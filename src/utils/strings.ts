@@ -121,7 +121,7 @@ export const strings = {
     note: 'Note for the hydrant (optional)',
     pricing: 'Working out the price',
     confirm: 'Confirm',
-    confirmAt: (price: string) => `Confirm for ${price}`,
+    confirmAt: (price: string, isEstimate: boolean) => `Confirm for ${isEstimate ? 'about ' : ''}${price}`,
     viewOpen: 'View my request',
   },
   days: { today: 'Today', tomorrow: 'Tomorrow', yesterday: 'Yesterday', any: 'Any day' },

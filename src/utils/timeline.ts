@@ -9,6 +9,8 @@ export interface Step {
   /** Null for a step still to come. */
   at: string | null;
   clerk?: string;
+  /** The request ended here without its water. */
+  isFailure?: boolean;
 }
 
 /** The steps of a request. One that has ended shows only those that happened. */
@@ -24,6 +26,7 @@ export function timelineOf(request: KnownRequest): Step[] {
       label: requestStatus[request.closedAt ? request.status : 'closed'],
       at: request.closedAt,
       clerk: clerk('reject'),
+      isFailure: request.closeReason !== 'confirmed' && request.closeReason !== 'auto',
     },
   ];
   return request.closedAt ? steps.filter(({ at }) => at) : steps;

@@ -68,7 +68,7 @@ export function NewRequestScreen({ navigation, route }: ScreenProps<'NewRequest'
       <Button label={text.viewOpen} onPress={() => form.leave(() => showRequest(latest))} />
     ) : (
       <OnlineButton
-        label={price ? text.confirmAt(money(price.totalCharge)) : text.confirm}
+        label={price ? text.confirmAt(money(price.totalCharge), price.estimate) : text.confirm}
         disabled={!price}
         busy={form.isBusy}
         onPress={confirm}

@@ -66,7 +66,9 @@ export function RequestScreen({ navigation, route: { params } }: ScreenProps<'Re
         charge={request}
         currency={currency}
         isSettled={status !== 'pending'}
-        note={isCalledOff ? strings.charge.nothingToPay : closedAt ? undefined : strings.charge.cash}
+        note={
+          isCalledOff ? strings.charge.nothingToPay : closedAt || request.deliveredAt ? undefined : strings.charge.cash
+        }
       />
       <Timeline steps={timelineOf(request)} />
       <Card title={text.delivery}>

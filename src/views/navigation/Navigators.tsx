@@ -16,7 +16,7 @@ const header = (colors: Colors) =>
   ({
     headerStyle: { backgroundColor: colors.band },
     headerTintColor: colors.onBand,
-    headerTitleStyle: { fontWeight: '700', fontSize: 20 },
+    headerTitleStyle: { fontFamily: 'System', fontWeight: '700', fontSize: 20 },
     headerShadowVisible: false,
     headerBackButtonDisplayMode: 'minimal',
   }) as const;
@@ -45,7 +45,9 @@ export function TabBar({ options, children }: { options?: BottomTabNavigationOpt
     headerTitleAlign: 'left',
     tabBarHideOnKeyboard: true,
     tabBarInactiveTintColor: colors.muted,
-    tabBarLabelStyle: { fontSize: 13, lineHeight: 18, fontWeight: '600' },
+    // Four labels share 320 dp, so larger text would be cut off.
+    tabBarAllowFontScaling: false,
+    tabBarLabelStyle: { fontFamily: 'System', fontSize: 12, lineHeight: 18, fontWeight: '600' },
     tabBarStyle: { height: 60 + useSafeAreaInsets().bottom },
     ...options,
   };

@@ -23,6 +23,7 @@ export const RequestRow = memo(function RequestRow({ request }: { request: Tanke
         <Text variant="strong">{money(request.totalCharge)}</Text>
       </Wrap>
       <Text variant="small">{formatVisit(request)}</Text>
+      {request.consumer && <Text variant="small">{request.consumer.name}</Text>}
       <Text variant="small" color="muted">
         {request.addressSnapshot}
       </Text>

@@ -1,0 +1,50 @@
+import { expect, onTestFinished, test } from 'vitest';
+import { openApp, useChromium } from '../support/browser';
+import { startTanker } from '../support/command';
+import { scratchDir } from '../support/scratch';
+
+useChromium();
+
+test('the demo: a newcomer books in 3 taps, dispatches in 8 and confirms, with no console error', async () => {
+  const demo = await startTanker('demo', { cwd: scratchDir() });
+  onTestFinished(() => demo.stop());
+  const [resident, clerk] = [await openApp(demo.url), await openApp(demo.url)];
+  for (const [app, account] of [
+    [resident, 'Sample resident'],
+    [clerk, 'NIPA desk'],
+  ]) {
+    await app.tap(account);
+    await app.tap('Use this code');
+    app.taps = 0;
+  }
+  await clerk.sees('No pending requests');
+
+  await resident.tap('Request tanker');
+  await resident.tap('Confirm for about Rs 1,390');
+  await resident.sees('Waiting for the hydrant');
+  expect(resident.taps).toBeLessThanOrEqual(3);
+  await resident.isDisabled('Call driver');
+
+  // The queue and the resident's screen both refresh by themselves.
+  await clerk.tap(/R-100001/);
+  await clerk.sees('+923001234567');
+  await clerk.tap('Accept');
+  await clerk.choose('TK-101');
+  await clerk.choose('Driver 102');
+  await clerk.tap('Dispatch');
+  await resident.sees('Your tanker is on its way');
+  await resident.sees(/Driver 102, \+923002220102, tanker TK-101. Pay Rs 1,390/);
+  await resident.isEnabled('Call driver');
+  await clerk.tap('Mark delivered');
+  await clerk.sees('Mark R-100001 delivered?');
+  await clerk.tap('Mark delivered');
+  expect(clerk.taps).toBeLessThanOrEqual(8);
+
+  await resident.tap('Confirm received');
+  await resident.sees('Confirmed as received');
+  await resident.back();
+  await resident.isEnabled('Request tanker');
+  await clerk.sees('Confirmed as received');
+  expect(demo.output()).toContain('Text to +923001234567: Tanker request R-100001 is accepted');
+  expect([...resident.errors, ...clerk.errors]).toEqual([]);
+});

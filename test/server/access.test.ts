@@ -1,0 +1,45 @@
+import { expect, test } from 'vitest';
+import { HASSAN_DESK } from '../support/city';
+import { callers, prepare, routeTable } from '../support/routeTable';
+import { startWorld } from '../support/world';
+
+test('the table names every route, and so does /openapi.json', async () => {
+  const world = await startWorld();
+  const inTable = Object.keys(routeTable).sort();
+  expect(world.routes.filter((route) => !route.startsWith('HEAD')).sort()).toEqual(inTable);
+  const published = Object.entries((await world.nobody.get('/openapi.json')).paths).flatMap(([path, methods]) =>
+    Object.keys(methods).map((method) => `${method.toUpperCase()} ${path.replace('{id}', ':id')}`),
+  );
+  expect([...published, 'GET /openapi.json'].sort()).toEqual(inTable);
+});
+
+test.each(Object.keys(routeTable))('%s answers each kind of caller as the table says', async (route) => {
+  const world = await startWorld();
+  const statuses = [];
+  for (const caller of callers) {
+    const { owner, staff, send } = await prepare(world, route);
+    const who = {
+      nobody: () => world.nobody,
+      unregistered: () => world.signIn(),
+      owner: () => owner,
+      otherConsumer: () => world.resident(),
+      staff: () => staff,
+      otherStaff: () => world.clerk(HASSAN_DESK),
+    };
+    statuses.push((await send(await who[caller]())).status);
+  }
+  expect(statuses).toEqual(routeTable[route][0]);
+});
+
+test("lists hold nothing of another consumer's or another hydrant's", async () => {
+  const world = await startWorld();
+  const { owner, desk, request } = await world.trip();
+  const complaint = (await owner.complain()).body;
+  const secrets = new RegExp([request.id, complaint.id, owner.defaultAddressId, desk.crew.driver.id].join('|'));
+  for (const [who, paths] of [
+    [await world.resident(), ['/requests', '/complaints', '/addresses']],
+    [await world.clerk(HASSAN_DESK), ['/requests', `/requests?q=${owner.consumerNo}`, '/complaints', '/fleet']],
+  ]) {
+    for (const path of paths) expect(JSON.stringify(await who.get(path))).not.toMatch(secrets);
+  }
+});

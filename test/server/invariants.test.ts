@@ -1,0 +1,130 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { HOUR, MINUTE } from '../../domain/time';
+import { closeAsAdmin } from '../../server/requests/actions';
+import { Refusal } from '../../server/refusal';
+import { HASSAN_DESK, pins, tariff } from '../support/city';
+import { noRoute, route, sms } from '../support/providers';
+import { startWorld } from '../support/world';
+
+/** Written apart from the product's own table: for each action, the statuses it may follow and the one it gives. */
+const legal = {
+  book: [[undefined], 'pending'],
+  accept: [['pending'], 'accepted'],
+  reject: [['pending', 'accepted'], 'rejected'],
+  cancel: [['pending', 'accepted'], 'cancelled'],
+  assign: [['accepted', 'dispatched']],
+  dispatch: [['accepted'], 'dispatched'],
+  deliver: [['dispatched'], 'delivered'],
+  confirm: [['dispatched', 'delivered'], 'closed'],
+  dispute: [['dispatched', 'delivered'], 'closed'],
+  autoClose: [['delivered'], 'closed'],
+  close: [['pending', 'accepted', 'dispatched', 'delivered'], 'closed'],
+};
+const CAPACITY = 12;
+const often = ['book', 'accept', 'dispatch', 'deliver', 'wait'];
+const kinds = [
+  ...often,
+  ...often,
+  ...often,
+  'assign',
+  'assign',
+  'reject',
+  'cancel',
+  'confirm',
+  'dispute',
+  'close',
+  'outage',
+  'load',
+  'move',
+];
+const step = fc.record({ kind: fc.constantFrom(...kinds), who: fc.nat(4), pick: fc.nat(11) });
+
+function checkHistory(request, seen) {
+  let status;
+  const texts = [];
+  for (const { action, at } of request.events) {
+    const [from, to = status] = legal[action];
+    expect(from, `${action} after ${status}`).toContain(status);
+    if (status === 'dispatched' && ['confirm', 'dispute'].includes(action)) {
+      expect(Date.parse(at) - Date.parse(request.dispatchedAt)).toBeGreaterThanOrEqual(6 * HOUR);
+    }
+    if (action !== 'book' && (to !== status || to === 'dispatched')) texts.push(to);
+    status = to;
+    seen.add(action);
+  }
+  expect(request.status).toBe(status);
+  expect(request.messages.map(({ kind }) => kind)).toEqual(texts);
+  expect(request.totalCharge).toBe(request.baseCharge + request.transportCharge);
+  expect(request.complaintId !== null).toBe(request.closeReason === 'disputed');
+}
+
+test.each([1, 2, 3])(
+  'random actions by all parties, with time passing and providers failing, break no rule: seed %i',
+  async (seed) => {
+    const city =
+      (perKm) =>
+      ({ hydrants }) =>
+        hydrants.forEach((hydrant) =>
+          Object.assign(hydrant, { dailyCapacity: CAPACITY, tariffs: [tariff({ perKm })] }),
+        );
+    const world = await startWorld({ city: city(100) });
+    const desks = { nipa: await world.clerk(), hassan: await world.clerk(HASSAN_DESK) };
+    const crews = { nipa: await desks.nipa.newCrew(), hassan: await desks.hassan.newCrew() };
+    const owners = [];
+    while (owners.length < 5) owners.push(await world.resident());
+
+    async function play({ kind, who, pick }) {
+      const owner = owners[who];
+      const [request] = (await owner.get('/requests?limit=1')).items;
+      switch (kind) {
+        case 'book':
+          return owner.post('/requests', await owner.booking());
+        case 'wait':
+          return world.pass([MINUTE, 4 * MINUTE, 7 * HOUR, 20 * HOUR][pick % 4]);
+        case 'outage':
+          return void Object.assign(world.providers.answers, {
+            sms: [sms.accepted, sms.noCredit, 'drop'][pick % 3],
+            route: pick % 2 ? noRoute : route(4000 + pick * 1777),
+          });
+        case 'load':
+          return void (await world.loadCity(city(33 + pick)));
+        case 'move':
+          return owner.call('PATCH', `/addresses/${owner.defaultAddressId}`, pick % 2 ? pins.west : pins.east);
+      }
+      if (!request) return;
+      if (kind === 'close')
+        return void (await closeAsAdmin(world.ctx, request.requestNo, 'Stuck').catch((error) =>
+          expect(error).toBeInstanceOf(Refusal),
+        ));
+      const desk = desks[request.hydrantId];
+      const crew = pick % 2 ? desk.crew : crews[request.hydrantId];
+      return (['cancel', 'confirm', 'dispute'].includes(kind) ? owner : desk).act(request, kind, {
+        reason: 'No water',
+        ...crew.ids,
+      });
+    }
+
+    // Three steps run at once, so that they race.
+    for (const steps of fc.sample(fc.tuple(step, step, step), { seed, numRuns: 200, unbiased: true })) {
+      for (const answer of await Promise.all(steps.map(play)))
+        expect([undefined, 200, 201, 409, 422]).toContain(answer?.status);
+      const open = (await world.rows('requests')).filter(({ status }) => legal.close[0].includes(status));
+      expect(new Set(open.map(({ consumerId }) => consumerId)).size).toBe(open.length);
+    }
+
+    for (let round = 0; round < 3; round++) await world.pass(10 * MINUTE);
+    const rows = await world.rows('requests');
+    const seen = new Set();
+    for (const row of rows) checkHistory(await desks[row.hydrantId].read(row), seen);
+    expect(seen.size, 'the run reaches nearly every action').toBeGreaterThanOrEqual(Object.keys(legal).length - 1);
+    expect((await world.rows('messages')).filter(({ status }) => status === 'queued')).toEqual([]);
+    for (const { hydrantId, date, booked } of await world.rows('dayLoads')) {
+      const held = rows.filter(
+        (row) =>
+          row.hydrantId === hydrantId && row.preferredDate === date && !['cancelled', 'rejected'].includes(row.status),
+      );
+      expect([booked, booked <= CAPACITY]).toEqual([held.length, true]);
+    }
+  },
+);

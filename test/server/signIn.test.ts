@@ -1,0 +1,193 @@
+import { expect, test } from 'vitest';
+import { DAY, HOUR, MINUTE } from '../../domain/time';
+import { purgeExpired } from '../../server/db/purge';
+import { caller, refusal } from '../support/people';
+import { sms } from '../support/providers';
+import { startWorld } from '../support/world';
+
+const MOBILE = '+923001234567';
+
+async function start(options) {
+  const world = await startWorld(options);
+  const send = (mobile = MOBILE, headers) => world.nobody.post('/auth/otp', { mobile }, headers);
+  const verify = (code, mobile = MOBILE) => world.nobody.post('/auth/verify', { mobile, code });
+  async function newCode() {
+    await world.pass(MINUTE);
+    expect((await send()).status).toBe(204);
+    return world.providers.lastCode(MOBILE);
+  }
+  async function guessWrong(times) {
+    const sent = world.providers.texts.map(({ text }) => text.slice(0, 6));
+    const wrong = ['000000', '111111', '222222'].find((code) => !sent.includes(code));
+    let answer;
+    while (times--) answer = await verify(wrong);
+    return answer;
+  }
+  return { ...world, send, verify, newCode, guessWrong };
+}
+
+test('case 1: ordinary spellings of a number are one account, and a landline is refused', async () => {
+  const world = await start();
+  const { consumerNo } = await world.resident({ mobile: MOBILE });
+  for (const spelling of [
+    '0300-1234567',
+    '3001234567',
+    '+92 0300 1234567',
+    '00923001234567',
+    '923001234567',
+    '\u202a(0300) 123\u20134567\u202c',
+  ]) {
+    await world.pass(HOUR);
+    await world.send(spelling);
+    expect((await world.verify(world.providers.lastCode(MOBILE), spelling)).body.matches).toEqual([{ consumerNo }]);
+  }
+  for (const other of ['021 34567890', '+447400123456', '0300 123456', 'call 03001234567']) {
+    expect(await world.send(other)).toMatchObject(
+      refusal(422, 'invalid_input', { field: 'mobile', message: expect.stringContaining('not a mobile number') }),
+    );
+  }
+});
+
+test('case 2: Urdu and Arabic digits are read in a mobile and a code', async () => {
+  const world = await start();
+  expect((await world.send('۰۳۰۰۱۲۳۴۵۶۷')).status).toBe(204);
+  const code = world.providers.lastCode(MOBILE).replace(/\d/g, (digit) => '۰۱۲۳۴۵۶۷۸۹'[digit]);
+  expect((await world.verify(`${code.slice(0, 3)} ${code.slice(3)}`, '٠٣٠٠١٢٣٤٥٦٧')).body.role).toBe('unregistered');
+});
+
+test('case 3: the two newest codes both work, each once', async () => {
+  const world = await start();
+  const [oldest, first, second] = [await world.newCode(), await world.newCode(), await world.newCode()];
+  expect((await world.verify(first)).status).toBe(200);
+  expect(await world.verify(first)).toMatchObject(refusal(422, 'wrong_code'));
+  expect((await world.verify(second)).status).toBe(200);
+  expect(await world.verify(oldest)).toMatchObject(refusal(422, 'wrong_code'));
+});
+
+test('case 4: a gateway out of credit is told to the user, and the send still counts', async () => {
+  const world = await start();
+  const earlier = await world.newCode();
+  await world.pass(MINUTE);
+  world.providers.answers.sms = sms.noCredit;
+  for (let sends = 0; sends < 4; sends++) expect(await world.send()).toMatchObject(refusal(503, 'text_failed'));
+  expect(await world.send()).toMatchObject(refusal(429, 'rate_limited'));
+  expect((await world.verify(earlier)).status).toBe(200);
+});
+
+test('a code lives 10 minutes, at Infobip too', async () => {
+  const world = await start();
+  const code = await world.newCode();
+  expect(world.providers.calls.sms[0].body.messages[0].validityPeriod).toBe(10);
+  await world.pass(10 * MINUTE);
+  expect(await world.verify(code)).toMatchObject(refusal(422, 'wrong_code'));
+});
+
+test('the fifth wrong guess locks both calls for 15 minutes, and a second lock lasts a day', async () => {
+  const world = await start();
+  const session = await world.signIn(MOBILE);
+  await world.newCode();
+  expect(await world.guessWrong(4)).toMatchObject(refusal(422, 'wrong_code'));
+  const code = await world.newCode();
+  expect(await world.guessWrong(1)).toMatchObject(
+    refusal(423, 'locked', { retryAfter: 900, message: expect.stringContaining('15 minutes') }),
+  );
+  expect(await world.verify(code)).toMatchObject(refusal(423, 'locked'));
+  await world.pass(14 * MINUTE);
+  expect(await world.send()).toMatchObject(refusal(423, 'locked', { retryAfter: 60 }));
+  expect(await session.get('/me')).toEqual({ role: 'unregistered' });
+
+  await world.newCode();
+  await purgeExpired(world.ctx);
+  expect(await world.guessWrong(4)).toMatchObject(refusal(422, 'wrong_code'));
+  expect(await world.guessWrong(1)).toMatchObject(refusal(423, 'locked', { retryAfter: 86_400 }));
+});
+
+test('guesses with no live code lock nobody out, and a sign-in resets the count', async () => {
+  const world = await start();
+  expect(await world.guessWrong(8)).toMatchObject(refusal(422, 'wrong_code'));
+  for (let round = 0; round < 2; round++) {
+    const code = await world.newCode();
+    await world.guessWrong(4);
+    expect((await world.verify(code)).status).toBe(200);
+  }
+});
+
+test('a mobile gets codes 60 s apart, 5 an hour and 10 a day', async () => {
+  const world = await start();
+  await world.newCode();
+  await world.pass(15_000);
+  const early = await world.send();
+  expect([early.status, early.headers.get('retry-after')]).toEqual([429, '45']);
+  for (let sends = 0; sends < 4; sends++) await world.newCode();
+  await world.pass(MINUTE);
+  expect(await world.send()).toMatchObject(refusal(429, 'rate_limited'));
+  await world.pass(HOUR);
+  for (let sends = 0; sends < 5; sends++) await world.newCode();
+  await world.pass(2 * HOUR);
+  expect(await world.send()).toMatchObject(refusal(429, 'rate_limited'));
+  await world.pass(DAY);
+  await world.newCode();
+});
+
+test.each([
+  ['no proxy', {}, [204, 429, 429]],
+  ['one proxy', { TRUST_PROXY: 'true' }, [204, 429, 204]],
+])('CODES_PER_IP_HOUR holds behind %s, whatever a client claims', async (_name, env, statuses) => {
+  const world = await start({ env: { CODES_PER_IP_HOUR: '1', ...env } });
+  const seen = [];
+  for (const chain of ['192.0.2.1', '192.0.2.9, 192.0.2.1', '192.0.2.2']) {
+    seen.push((await world.send(world.newMobile(), { 'x-forwarded-for': chain })).status);
+  }
+  expect(seen).toEqual(statuses);
+});
+
+test('CODES_PER_DAY stops strangers, and not residents or staff', async () => {
+  const world = await start({ env: { CODES_PER_DAY: '1' } });
+  await world.resident({ mobile: MOBILE });
+  expect(await world.send(world.newMobile())).toMatchObject(refusal(429, 'rate_limited'));
+  await world.newCode();
+  expect((await (await world.clerk()).get('/me')).staff).toEqual({
+    name: 'NIPA desk',
+    hydrant: { id: 'nipa', name: 'NIPA' },
+  });
+});
+
+test('a session ends at sign-out, or after 30 days', async () => {
+  const world = await start();
+  const [leaver, stayer] = [await world.resident(), await world.resident()];
+  expect((await leaver.post('/auth/sign-out')).status).toBe(204);
+  expect(await leaver.call('GET', '/me')).toMatchObject(refusal(401, 'unauthorized'));
+  await world.pass(30 * DAY - 1);
+  expect((await stayer.get('/me')).role).toBe('consumer');
+  await world.pass(1);
+  expect((await stayer.call('GET', '/me')).status).toBe(401);
+  expect((await caller(world.url, 'made-up').call('GET', '/me')).status).toBe(401);
+});
+
+test('codes and tokens are stored only as hashes, and purged once expired', async () => {
+  const world = await start();
+  const resident = await world.resident({ mobile: MOBILE });
+  await resident.quote();
+  const stored = JSON.stringify([
+    await world.rows('codes'),
+    await world.rows('sessions'),
+    await world.rows('messages'),
+  ]);
+  expect(stored).not.toContain(resident.token);
+  expect(stored).not.toMatch(new RegExp(`\\b${world.providers.lastCode(MOBILE)}\\b`));
+
+  const counts = [];
+  for (const span of [0, 15 * MINUTE, DAY, 29 * DAY]) {
+    await world.pass(span);
+    await purgeExpired(world.ctx);
+    counts.push(
+      await Promise.all(['quotes', 'codes', 'sessions'].map(async (table) => (await world.rows(table)).length)),
+    );
+  }
+  expect(counts).toEqual([
+    [1, 1, 1],
+    [0, 1, 1],
+    [0, 0, 1],
+    [0, 0, 0],
+  ]);
+});

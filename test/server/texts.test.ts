@@ -1,0 +1,107 @@
+import { expect, test } from 'vitest';
+import { DAY, MINUTE, SECOND } from '../../domain/time';
+import { closeAsAdmin } from '../../server/requests/actions';
+import { sendDueTexts } from '../../server/texts/outbox';
+import { sms, smsStatus } from '../support/providers';
+import { startWorld } from '../support/world';
+
+async function accepted(answer) {
+  const world = await startWorld();
+  const trip = await world.trip('accepted');
+  world.providers.answers.sms = answer;
+  world.providers.calls.sms.length = 0;
+  return { ...world, ...trip, messages: async () => (await trip.desk.read(trip.request)).messages };
+}
+
+test('check 12: with the provider unreachable, the text fails after 3 attempts and the request is Accepted', async () => {
+  const world = await startWorld();
+  const { desk, request } = await world.trip();
+  world.providers.answers.sms = 'drop';
+  world.providers.calls.sms.length = 0;
+  expect((await desk.act(request, 'accept')).body.status).toBe('accepted');
+  const attempts = [];
+  for (const span of [0, 3 * MINUTE - 1, 1, 6 * MINUTE - 1, 1, DAY]) {
+    await world.pass(span);
+    attempts.push(world.providers.calls.sms.length);
+  }
+  expect(attempts).toEqual([1, 1, 2, 2, 3, 3]);
+  expect(await desk.read(request)).toMatchObject({
+    status: 'accepted',
+    messages: [{ kind: 'accepted', status: 'failed', attempts: 3 }],
+  });
+  expect(new Set(world.providers.calls.sms.map(({ body }) => body.messages[0].destinations[0].messageId)).size).toBe(1);
+});
+
+test.each([
+  ['case 4: group 5 inside a 200', sms.noCredit, 'queued'],
+  ['group 2', smsStatus(2, 9, 'UNDELIVERABLE_NOT_DELIVERED'), 'queued'],
+  ['group 4', smsStatus(4, 15, 'EXPIRED_EXPIRED'), 'queued'],
+  ['a 200 with no status', { body: {} }, 'queued'],
+  ['a 500', sms.serverError, 'queued'],
+  ['a 429 that is not JSON', { status: 429, body: 'Too many' }, 'queued'],
+  ['no answer in 5 s', 'hang', 'queued'],
+  ['group 3', smsStatus(3, 5, 'DELIVERED_TO_HANDSET'), 'sent'],
+  ['a duplicate, so the first try went out', smsStatus(5, 23, 'REJECTED_DUPLICATE_MESSAGE_ID'), 'sent'],
+])('%s counts one attempt', async (_name, answer, status) => {
+  const world = await accepted(answer);
+  await world.runJobs();
+  expect(await world.messages()).toEqual([{ kind: 'accepted', status, attempts: 1 }]);
+});
+
+test('Infobip is called as its reference says', async () => {
+  const world = await accepted(sms.accepted);
+  await world.runJobs();
+  const [{ headers, body }] = world.providers.calls.sms;
+  expect(headers.authorization).toBe('App infobip-test-key');
+  expect(body).toEqual({
+    messages: [
+      {
+        from: 'TANKER',
+        text: expect.stringContaining('Rs 2,700'),
+        destinations: [{ to: world.owner.mobile.slice(1), messageId: expect.any(String) }],
+      },
+    ],
+  });
+});
+
+test.each(['after', 'during'])('a text that failed is dropped when a newer one comes %s its attempt', async (when) => {
+  const world = await accepted('hang');
+  const attempt = sendDueTexts(world.ctx);
+  await expect.poll(() => world.providers.calls.sms.length).toBe(1);
+  if (when === 'during') await world.desk.advance(world.request, 'dispatched');
+  world.providers.dropConnections();
+  await attempt;
+  await world.desk.advance(world.request, 'dispatched');
+  world.providers.answers.sms = sms.accepted;
+  await world.pass(10 * MINUTE);
+  expect((await world.messages()).map(({ status }) => status)).toEqual(['dropped', 'sent']);
+  expect(world.providers.textsAbout(world.request)).toEqual([expect.stringMatching(/on its way.*Rs 2,700/)]);
+});
+
+test('a text whose sender died is claimed again when its lease ends', async () => {
+  const world = await accepted(sms.accepted);
+  void sendDueTexts({ ...world.ctx, sendText: () => new Promise(() => {}) });
+  await expect.poll(async () => (await world.rows('messages'))[0].dueAt).toBeGreaterThan(world.ctx.now());
+  await world.pass(14 * SECOND);
+  expect(world.providers.calls.sms).toEqual([]);
+  await world.pass(SECOND);
+  expect(await world.messages()).toEqual([{ kind: 'accepted', status: 'sent', attempts: 1 }]);
+});
+
+test('every template names its request, is GSM-7 and fits one part', async () => {
+  const world = await startWorld();
+  for (const [status, end] of [
+    ['pending', ({ owner, request }) => owner.act(request, 'cancel')],
+    ['pending', ({ desk, request }) => desk.act(request, 'reject', { reason: 'No water' })],
+    ['pending', ({ request }) => closeAsAdmin(world.ctx, request.requestNo, 'Duplicate')],
+    ['delivered', ({ owner, request }) => owner.act(request, 'confirm')],
+    ['delivered', ({ owner, request }) => owner.act(request, 'dispute')],
+    ['delivered', () => world.pass(DAY)],
+  ]) {
+    await end(await world.trip(status));
+  }
+  await world.runJobs();
+  const texts = world.providers.texts.map(({ text }) => text);
+  expect(texts.filter((text) => /R-\d{6}/.test(text))).toHaveLength(15);
+  expect(texts.filter((text) => !/^[A-Za-z0-9 .,:+-]{1,160}$/.test(text))).toEqual([]);
+});

@@ -1,0 +1,102 @@
+// Residents and clerks, acting through the real API.
+import { NIPA_DESK, pins } from './city';
+
+export function caller(url, token) {
+  async function call(method, path, body, headers = {}) {
+    const response = await fetch((typeof url === 'function' ? url() : url) + path, {
+      method,
+      headers: {
+        ...(token && { authorization: `Bearer ${token}` }),
+        ...(body !== undefined && { 'content-type': 'application/json' }),
+        ...headers,
+      },
+      body: typeof body === 'string' ? body : JSON.stringify(body),
+    });
+    const text = await response.text();
+    return { status: response.status, headers: response.headers, body: text ? JSON.parse(text) : undefined };
+  }
+
+  /** The body of a call that has to succeed. */
+  async function ok(method, path, body, headers) {
+    const answer = await call(method, path, body, headers);
+    if (answer.status >= 300) throw new Error(`${method} ${path}: ${answer.status} ${JSON.stringify(answer.body)}`);
+    return answer.body;
+  }
+
+  return {
+    token,
+    call,
+    ok,
+    get: (path) => ok('GET', path),
+    post: (path, body, headers) => call('POST', path, body, headers),
+    act: (request, action, body) => call('POST', `/requests/${request.id}/${action}`, body),
+    read: (request) => ok('GET', `/requests/${request.id}`),
+  };
+}
+
+export const refusal = (status, code, more = {}) => ({ status, body: { code, ...more } });
+
+export function people(url, providers) {
+  const nobody = caller(url);
+  const clerks = new Map();
+  let count = 0;
+  const newMobile = () => `+92301${String(++count).padStart(7, '0')}`;
+
+  async function signIn(mobile = newMobile()) {
+    await nobody.ok('POST', '/auth/otp', { mobile });
+    const { token } = await nobody.ok('POST', '/auth/verify', { mobile, code: providers.lastCode(mobile) });
+    return { ...caller(url, token), mobile };
+  }
+
+  async function resident({ pin = pins.east, name = 'Test resident', mobile, ...more } = {}) {
+    const session = await signIn(mobile);
+    const address = { label: 'Home', text: 'House 1, Street 2', ...pin };
+    const consumer = await session.ok('POST', '/consumers', { name, address, ...more });
+    const quote = (values) =>
+      session.post('/quotes', { addressId: consumer.defaultAddressId, tankerSize: 1000, ...values });
+    /** A booking's body, for tomorrow evening unless told otherwise. */
+    const booking = async (values) => ({
+      quoteId: (await quote()).body.quoteId,
+      preferredDate: (await nobody.get('/city')).days.at(-7).date,
+      slot: 'evening',
+      ...values,
+    });
+    const book = async (values) => session.ok('POST', '/requests', await booking(values));
+    const complain = (values, headers) =>
+      session.post('/complaints', { category: 'late', text: 'The tanker came hours late.', ...values }, headers);
+    return { ...session, ...consumer, quote, booking, book, complain };
+  }
+
+  async function newClerk(mobile) {
+    const session = await signIn(mobile);
+    const newCrew = async (size = 1000) => {
+      const tanker = await session.ok('POST', '/fleet/tankers', { plateNo: `TK-${++count}`, size });
+      const driver = await session.ok('POST', '/fleet/drivers', { name: `Driver ${count}`, phone: newMobile() });
+      return { tanker, driver, ids: { tankerId: tanker.id, driverId: driver.id } };
+    };
+    const crew = await newCrew();
+    /** Takes a request on from where it is, as far as the status given. */
+    async function advance(request, status) {
+      const steps = { pending: 'accept', accepted: 'dispatch', dispatched: 'deliver' };
+      let current = await session.read(request);
+      while (current.status !== status) {
+        current = await session.ok('POST', `/requests/${request.id}/${steps[current.status]}`, crew.ids);
+      }
+      return current;
+    }
+    return { ...session, crew, newCrew, advance };
+  }
+
+  function clerk(mobile = NIPA_DESK) {
+    if (!clerks.has(mobile)) clerks.set(mobile, newClerk(mobile));
+    return clerks.get(mobile);
+  }
+
+  /** A new resident's request, taken to a status. */
+  async function trip(status = 'pending', who) {
+    const [owner, desk] = [await resident(who), await clerk()];
+    return { owner, desk, request: await desk.advance(await owner.book(), status) };
+  }
+
+  return { nobody, newMobile, signIn, resident, clerk, trip };
+}

@@ -1,0 +1,89 @@
+import { deepStrictEqual } from 'node:assert';
+import { onTestFinished } from 'vitest';
+import { applyCity } from '../../server/city/apply';
+import { readCityFile } from '../../server/city/cityFile';
+import { refreshCity } from '../../server/city/snapshot';
+import { createContext } from '../../server/context';
+import { openDatabase } from '../../server/db/open';
+import { buildApp } from '../../server/http/app';
+import { createLog } from '../../server/log';
+import { closeUnanswered } from '../../server/requests/actions';
+import { readServiceSettings } from '../../server/settings';
+import { infobip } from '../../server/texts/infobip';
+import { sendDueTexts } from '../../server/texts/outbox';
+import { writeCity } from './city';
+import { people } from './people';
+import { startProviders } from './providers';
+import { scratchDatabase, scratchDir } from './scratch';
+
+/** 09:00 on Monday 4 January in Karachi. */
+const START = Date.parse('2027-01-04T04:00:00Z');
+
+/** Makes any answer that differs from its published schema, by so much as one extra field, a 500. */
+function checkAnswers(app) {
+  app.addHook('preSerialization', async (request, reply, answer) => {
+    const schema = reply.statusCode < 300 && request.routeOptions.schema?.response?.[reply.statusCode];
+    const sent = JSON.parse(JSON.stringify(answer));
+    if (schema) deepStrictEqual(sent, schema.parse(sent));
+    return answer;
+  });
+}
+
+/** The real service in this process, with a clock and jobs that the test moves. */
+export async function startWorld({ city, env, databaseUrl } = {}) {
+  const dir = scratchDir();
+  const providers = await startProviders();
+  const settings = readServiceSettings({ ...providers.env, ...env });
+  const database = await openDatabase(databaseUrl ?? (await scratchDatabase(dir)), { create: true });
+  const apply = async (edit) => applyCity(database, await readCityFile(writeCity(dir, edit)));
+  if (!databaseUrl) await apply(city);
+
+  let time = START;
+  const logs = [];
+  const routes = [];
+  const ctx = {
+    ...(await createContext(database)),
+    now: () => time,
+    settings,
+    secret: settings.TANKER_SECRET,
+    sendText: infobip(settings),
+    log: createLog('info', { write: (line) => logs.push(line) }),
+  };
+  const listRoutes = (api) => api.addHook('onRoute', ({ method, url }) => routes.push(`${method} ${url}`));
+  const app = await buildApp(ctx, [checkAnswers, listRoutes]);
+  const url = await app.listen({ host: '127.0.0.1', port: 0 });
+  onTestFinished(async () => {
+    await providers.stop();
+    const closing = app.close();
+    app.server.closeAllConnections();
+    await closing;
+    await database.db.destroy();
+  });
+
+  async function runJobs() {
+    while (await closeUnanswered(ctx));
+    while (await sendDueTexts(ctx));
+  }
+
+  return {
+    ...people(url, providers),
+    url,
+    ctx,
+    providers,
+    logs,
+    routes,
+    runJobs,
+    rows: (table) => database.db.selectFrom(table).selectAll().execute(),
+    setTime: (iso) => void (time = Date.parse(iso)),
+    /** Moves the clock on, and does the work that has come due. */
+    async pass(span) {
+      time += span;
+      await runJobs();
+    },
+    async loadCity(edit) {
+      const isChanged = await apply(edit);
+      await refreshCity(ctx);
+      return isChanged;
+    },
+  };
+}
