@@ -14,17 +14,27 @@ export default defineConfig({
   },
   oxc: { jsx: { runtime: 'automatic' } },
   build: {
- outDir: 'dist/web', chunkSizeWarningLimit: 1000, reportCompressedSize: false,
- // Libraries mark their files "use client", which means nothing here.
- rolldownOptions: { onLog: (level, log, show) => log.code === 'MODULE_LEVEL_DIRECTIVE' ? undefined : show(level, log) } },
+    outDir: 'dist/web',
+    chunkSizeWarningLimit: 1000,
+    reportCompressedSize: false,
+    // Libraries mark their files "use client", which means nothing here.
+    rolldownOptions: {
+      onLog: (level, log, show) => (log.code === 'MODULE_LEVEL_DIRECTIVE' ? undefined : show(level, log)),
+    },
+  },
   logLevel: 'warn',
   plugins: [
     // A service worker keeps the app's own files, so that a tab reloads with no signal. It never sees an API answer.
     VitePWA({
       manifest: false,
-      registerType: 'autoUpdate',
       injectRegister: 'script-defer',
-      workbox: { globPatterns: ['**/*.{html,js,svg}'], globIgnores: ['**/LeafletMap*'], inlineWorkboxRuntime: true },
+      workbox: {
+        globPatterns: ['**/*.{html,js,svg}'],
+        globIgnores: ['**/LeafletMap*'],
+        inlineWorkboxRuntime: true,
+        skipWaiting: true,
+        clientsClaim: true,
+      },
     }),
     compression({ algorithms: ['gzip', 'brotliCompress'] }),
   ],

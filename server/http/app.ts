@@ -91,7 +91,7 @@ export async function buildApp(ctx: ServiceContext, extraRoutes: Routes[] = []):
   });
 
   await describeApi(app);
-  await app.register((web) => serveWebApp(web, ctx.settings));
+  await app.register(serveWebApp);
   await app.register(async (api: Api) => {
     acceptJson(api);
     api.decorateRequest('session');

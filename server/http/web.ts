@@ -2,16 +2,9 @@ import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { webBuildDir } from '../paths';
-import type { Settings } from '../settings';
-
-/** The tile server's origin as a CSP source. Leaflet's `{s}` stands for any subdomain. */
-function tileSources({ TILE_URL }: Settings): string[] {
-  const origin = TILE_URL && /^https?:\/\/[^/?#]+/.exec(TILE_URL)?.[0];
-  return origin ? [origin.replace(/[^/.]*\{s\}[^.]*/, '*')] : [];
-}
 
 /** Serves the browser build under /app/. */
-export async function serveWebApp(app: FastifyInstance, settings: Settings): Promise<void> {
+export async function serveWebApp(app: FastifyInstance): Promise<void> {
   await app.register(helmet, {
     contentSecurityPolicy: {
       useDefaults: false,
@@ -19,7 +12,8 @@ export async function serveWebApp(app: FastifyInstance, settings: Settings): Pro
         defaultSrc: ["'self'"],
         // react-native-web writes its styles into a style element.
         styleSrc: ["'self'", "'unsafe-inline'"],
-        imgSrc: ["'self'", 'data:', ...tileSources(settings)],
+        // Any host, since browsers keep this header with the cached page and TILE_URL can change under it.
+        imgSrc: ['*', 'data:'],
         baseUri: ["'none'"],
         objectSrc: ["'none'"],
         formAction: ["'self'"],

@@ -31,6 +31,9 @@ function firstPages(data: unknown): unknown {
   return pages ? { pages: pages.slice(0, PAGES_KEPT), pageParams: pageParams?.slice(0, PAGES_KEPT) } : data;
 }
 
+/** A restored query shows at once, whatever befell its last refetch, and is always fetched again. */
+const asRestored = { status: 'success', error: null, fetchFailureReason: null, isInvalidated: true };
+
 function serialize(client: PersistedClient): string {
   const counts = new Map<unknown, number>();
   const queries = [...client.clientState.queries]
@@ -43,7 +46,7 @@ function serialize(client: PersistedClient): string {
     .map(({ queryKey, queryHash, state }) => ({
       queryKey,
       queryHash,
-      state: { ...state, data: firstPages(state.data), status: 'success', error: null, fetchFailureReason: null },
+      state: { ...state, ...asRestored, data: firstPages(state.data) },
     }));
   return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
 }

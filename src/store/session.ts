@@ -1,5 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { create } from 'zustand';
+import { resetAddressBar } from './addressBar';
 import { createQueryClient, keepCacheSaved, wipeSavedCache } from './cache';
 import { secretStorage } from './storage';
 
@@ -46,6 +47,7 @@ export async function startSession(token: string): Promise<void> {
 
 /** The one teardown, for sign-out and for any 401. */
 export async function endSession(): Promise<void> {
+  resetAddressBar();
   await Promise.all([enter(), secretStorage.removeItem(SESSION_KEY), wipeSavedCache()]);
 }
 

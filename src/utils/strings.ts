@@ -122,7 +122,6 @@ export const strings = {
     pricing: 'Working out the price',
     confirm: 'Confirm',
     confirmAt: (price: string, isEstimate: boolean) => `Confirm for ${isEstimate ? 'about ' : ''}${price}`,
-    viewOpen: 'View my request',
   },
   days: { today: 'Today', tomorrow: 'Tomorrow', yesterday: 'Yesterday', any: 'Any day' },
   slots: { morning: 'Morning', afternoon: 'Afternoon', evening: 'Evening' } satisfies Record<Slot, string>,

@@ -122,14 +122,12 @@ test('logs are JSON lines with no code, token, key or phone number', async () =>
 });
 
 test('the browser build is served with security headers, compression and caching', async () => {
-  const site = await startSite({ env: { TILE_URL: 'https://{s}.tiles.example.org/{z}/{x}/{y}.png' } });
+  const site = await startSite();
   const get = (path) => fetch(site.servers[0].url + path, { headers: { 'accept-encoding': 'gzip' } });
   const page = await get('/');
   expect(Object.fromEntries(page.headers)).toMatchObject({
     'cache-control': 'no-cache',
-    'content-security-policy': expect.stringMatching(
-      /default-src 'self'.*img-src 'self' data: https:\/\/\*\.tiles\.example\.org;.*frame-ancestors 'none'/,
-    ),
+    'content-security-policy': expect.stringMatching(/default-src 'self'.*frame-ancestors 'none'/),
     'x-content-type-options': 'nosniff',
   });
   const html = await page.text();

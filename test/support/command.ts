@@ -30,7 +30,7 @@ export async function startTanker(name: string, options: Options) {
   const url = await new Promise<string>((found, failed) => {
     const read = (chunk: Buffer): void => {
       output += chunk;
-      const address = /http:\/\/127\.0\.0\.1:\d+(?=\/app\/)/.exec(output.slice(0, 10_000));
+      const address = output.length < 100_000 && /http:\/\/127\.0\.0\.1:\d+(?=\/app\/)/.exec(output);
       if (address) found(address[0]);
     };
     child.stdout.on('data', read);
@@ -39,6 +39,7 @@ export async function startTanker(name: string, options: Options) {
   });
   return {
     url,
+    pid: child.pid,
     output: (): string => output,
     /** Answers with the exit code. */
     async stop(signal: NodeJS.Signals = 'SIGTERM'): Promise<unknown> {

@@ -1,7 +1,6 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import type { Slot, TankerSize } from '../../../domain/booking';
 import { fields } from '../../../domain/fields';
-import { Button } from '../../components/Button';
 import { ChargeSlip } from '../../components/ChargeSlip';
 import { Choices } from '../../components/Choices';
 import { Stack } from '../../components/layout';
@@ -43,12 +42,16 @@ export function NewRequestScreen({ navigation, route }: ScreenProps<'NewRequest'
   const slot = wantedOrFirst(day?.slots, (candidate) => candidate === chosen.slot);
   const quote = useQuote(address, size);
 
+  // Where the answer to a booking was lost, the request turns up in the list instead.
+  const bookedId = book.data?.id ?? (latest?.closedAt === null ? latest.id : undefined);
+  const showBooked = useEffectEvent((id: string) => form.leave(() => navigation.replace('Request', { id })));
+  useEffect(() => void (bookedId && showBooked(bookedId)), [bookedId]);
+
   if (!addresses.data) return <WaitingPage on={addresses} />;
 
   const pricing = [tariffs, quote].find(({ error }) => error);
   const problem = pricing?.error?.message ?? (tariffs.data?.length === 0 ? text.noSizes : undefined);
   const price = problem || quote.isFetching ? undefined : quote.data;
-  const showRequest = ({ id }: { id: string }): void => navigation.replace('Request', { id });
 
   function onError({ code }: ApiError): void {
     if (code === 'slot_unavailable') void cityQuery.refetch();
@@ -59,21 +62,9 @@ export function NewRequestScreen({ navigation, route }: ScreenProps<'NewRequest'
   function confirm() {
     if (!price || !day || !slot) return;
     const booking = { quoteId: price.quoteId, preferredDate: day.date, slot };
-    return form.submit(({ note }) => book.mutateAsync({ ...booking, note }, { onError }), showRequest);
+    return form.submit(({ note }) => book.mutateAsync({ ...booking, note }, { onError }));
   }
 
-  const mainAction =
-    latest?.closedAt === null && !form.isBusy ? (
-      // Booked on another phone, or by a try whose answer was lost.
-      <Button label={text.viewOpen} onPress={() => form.leave(() => showRequest(latest))} />
-    ) : (
-      <OnlineButton
-        label={price ? text.confirmAt(money(price.totalCharge), price.estimate) : text.confirm}
-        disabled={!price}
-        busy={form.isBusy}
-        onPress={confirm}
-      />
-    );
   const isFinal = ['area_not_served', 'too_far'].includes(pricing?.error?.code ?? '');
 
   return (
@@ -88,7 +79,12 @@ export function NewRequestScreen({ navigation, route }: ScreenProps<'NewRequest'
               onPress={() => [tariffs.refetch(), size && quote.refetch()]}
             />
           )}
-          {mainAction}
+          <OnlineButton
+            label={price ? text.confirmAt(money(price.totalCharge), price.estimate) : text.confirm}
+            disabled={!price}
+            busy={form.isBusy}
+            onPress={confirm}
+          />
         </>
       }
     >

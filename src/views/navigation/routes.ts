@@ -30,14 +30,17 @@ declare global {
   }
 }
 
-/** Each screen's address in a browser, so that Back and reload work there. */
+/**
+ * Each screen's address in a browser, so that Back and reload work there. None is empty: /app without its slash is
+ * outside the service worker's scope.
+ */
 export type Paths = PathConfigMap<StackParams>;
 
 const sharedPaths: Paths = { Request: 'requests/:id', Complaint: 'complaints/:id' };
 
 export const consumerPaths: Paths = {
   ...sharedPaths,
-  Tabs: { screens: { Home: '', Requests: 'requests', Complaints: 'complaints', Profile: 'profile' } },
+  Tabs: { screens: { Home: 'home', Requests: 'requests', Complaints: 'complaints', Profile: 'profile' } },
   NewRequest: 'new-request',
   NewComplaint: 'new-complaint',
   NotReceived: 'requests/:id/not-received',
@@ -47,7 +50,7 @@ export const consumerPaths: Paths = {
 
 export const staffPaths: Paths = {
   ...sharedPaths,
-  Tabs: { screens: { Queue: '', Fleet: 'fleet', Complaints: 'complaints' } },
+  Tabs: { screens: { Queue: 'queue', Fleet: 'fleet', Complaints: 'complaints' } },
   Reject: 'requests/:id/reject',
   Tanker: 'tanker',
   Driver: 'driver',

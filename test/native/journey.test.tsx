@@ -1,0 +1,146 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { afterAll, beforeAll, expect, test } from '@jest/globals';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import Geolocation from '@react-native-community/geolocation';
+import NetInfo from '@react-native-community/netinfo';
+import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { entries as keychain } from 'react-native-keychain';
+import { useSession } from '../../src/store/session';
+import { App } from '../../src/views/App';
+import { writeCity } from '../support/city';
+import { startTanker, tanker } from '../support/command';
+import { startLink } from '../support/link';
+import { startProviders } from '../support/providers';
+
+configure({ asyncUtilTimeout: 30_000 });
+Linking.openURL.mockResolvedValue();
+// The app polls a real server, so its updates arrive at any moment and not only inside act().
+const logError = console.error;
+const errors = [];
+console.error = (...parts) => /not wrapped in act/.test(parts[0]) || (errors.push(parts[0]), logError(...parts));
+
+const cwd = mkdtempSync(join(tmpdir(), 'tanker-native-'));
+let providers, server, link;
+
+beforeAll(async () => {
+  providers = await startProviders();
+  await tanker(['load', writeCity(cwd)], { cwd });
+  server = await startTanker('serve', { cwd, env: providers.env });
+  link = await startLink(server.url);
+  process.env.TANKER_API_URL = link.url;
+});
+
+afterAll(async () => {
+  await Promise.all([link.stop(), server.stop(), providers.stop()]);
+  rmSync(cwd, { recursive: true });
+});
+
+const sees = async (text) => expect(await screen.findAllByText(text)).not.toHaveLength(0);
+const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+
+async function tap(name, role = 'button') {
+  const found = await screen.findAllByRole(role, { name, disabled: false });
+  await act(async () => fireEvent.press(found.at(-1)));
+}
+
+async function signIn(mobile) {
+  await type('Mobile number', mobile);
+  await tap('Send code');
+  await screen.findByLabelText('6-digit code');
+  await type('6-digit code', providers.lastCode(mobile));
+  await tap('Sign in');
+}
+
+/** Ends the app and starts it again, with only what the device stored. */
+function restart() {
+  screen.unmount();
+  useSession.getState().stopSaving?.();
+  useSession.setState(undefined, true);
+  render(<App />);
+}
+
+const savedCache = async () => (await AsyncStorage.getItem('cache')) ?? '';
+
+test('a resident books, a clerk dispatches, and the resident confirms', async () => {
+  render(<App />);
+  await signIn('+923001234567');
+  await type('Full name', 'Test resident');
+  await type('Address', 'House 1, Street 2');
+
+  // Case 16: the pin is dragged before the GPS fix arrives.
+  fireEvent.press(screen.getByLabelText('Map'), { nativeEvent: { coordinate: { latitude: 24.9, longitude: 67.1 } } });
+  fireEvent(screen.getByLabelText('Delivery pin'), 'dragEnd', {
+    nativeEvent: { coordinate: { latitude: 24.93, longitude: 67.123 } },
+  });
+  await act(async () =>
+    Geolocation.getCurrentPosition.mock.calls[0][0]({ coords: { latitude: 24.85, longitude: 67 } }),
+  );
+  expect(screen.getByLabelText('Delivery pin').props.coordinate).toEqual({ latitude: 24.93, longitude: 67.123 });
+
+  // On a phone the map is Google's, so its results may be shown.
+  await type('Find your area', 'clifton');
+  await tap('Search');
+  await sees('Clifton');
+  expect(providers.calls.places).toHaveLength(1);
+
+  await tap('Register');
+  await tap('Request tanker');
+  await tap('Confirm for Rs 2,700');
+  await sees('Waiting for the hydrant');
+  await waitFor(async () => expect(await savedCache()).toContain('R-100001'));
+  const residentPhone = new Map(keychain);
+  expect(await savedCache()).not.toContain(JSON.parse(keychain.get('session').password).token);
+
+  // With no radio, two starts in a row both show what was saved.
+  link.set('down');
+  for (let start = 0; start < 2; start++) {
+    restart();
+    await act(async () => NetInfo.addEventListener.mock.calls.at(-1)[0]({ isConnected: false }));
+    await sees('Waiting for the hydrant');
+    await sees('You are offline');
+  }
+  link.set('up');
+
+  keychain.clear();
+  restart();
+  await signIn('+923001110001');
+  await tap(/^Fleet/, /button|tab/);
+  await tap('Add tanker');
+  await type('Number plate', 'ju 1234');
+  await tap('Save');
+  await tap('Drivers', 'tab');
+  await tap('Add driver');
+  await type("Driver's name", 'First driver');
+  await type("Driver's mobile", '0300 2223334');
+  await tap('Save');
+  await sees('+923002223334');
+  await tap(/^Queue/, /button|tab/);
+  await tap(/R-100001/);
+  await tap('Accept');
+  await tap('JU 1234', 'radio');
+  await tap('First driver', 'radio');
+  await tap('Dispatch');
+  await tap('Mark delivered');
+  await sees('Mark R-100001 delivered?');
+  await tap('Mark delivered');
+  await waitFor(() => expect(providers.textsAbout({ requestNo: 'R-100001' })).toHaveLength(3));
+
+  keychain.set('session', residentPhone.get('session'));
+  restart();
+  await tap('Confirm or report');
+  await tap('Call driver');
+  expect(Linking.openURL).toHaveBeenCalledWith('tel:+923002223334');
+  await tap('Confirm received');
+  await sees('Confirmed as received');
+
+  restart();
+  await tap(/^Profile/, /button|tab/);
+  await tap('Sign out');
+  await tap('Sign out');
+  await sees('Send code');
+  expect([keychain.size, await savedCache()]).toEqual([0, '']);
+  expect(errors).toEqual([]);
+});
