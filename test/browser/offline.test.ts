@@ -27,7 +27,7 @@ test('check 9: in airplane mode Requests shows the cached list and a banner, and
   await app.context.setOffline(true);
   await app.tab('Requests');
   await app.sees('You are offline');
-  await app.sees('Showing what was saved less than a minute ago.');
+  await app.sees('Last updated less than a minute ago.');
   await app.isDisabled('Request tanker');
   await app.tab('Closed');
   await app.tap(/R-100001/);
@@ -60,7 +60,7 @@ test('the cache holds over repeated offline starts, and the banner gives its age
     await app.page.reload();
     await app.tab('Profile');
     await app.sees('First owner');
-    await app.sees(`Showing what was saved ${age}.`);
+    await app.sees(`Last updated ${age}.`);
     await app.tab('Requests');
     await app.sees('R-100001');
     // Lets the save that follows the failed refetches happen.
