@@ -2,6 +2,7 @@ import { createHash, randomBytes } from 'node:crypto';
 import type { SignIn } from '../../domain/schemas/account';
 import { DAY } from '../../domain/time';
 import type { Context } from '../context';
+import { compiledOnce } from '../db/compiled';
 import type { Db } from '../db/tables';
 
 const SESSION_LIFE = 30 * DAY;
@@ -46,11 +47,19 @@ export async function openSession(trx: Db, mobile: string, now: number): Promise
   return { token, matches: consumer ? [{ consumerNo: consumer.consumerNo }] : [], role };
 }
 
+const liveSession = compiledOnce((db, { tokenHash, now }: { tokenHash: string; now: number }) =>
+  db
+    .selectFrom('sessions')
+    .select(['mobile', 'hydrantId', 'consumerId'])
+    .where('tokenHash', '=', tokenHash)
+    .where('expiresAt', '>', now),
+);
+
 /** Read on every call and never cached, so that a sign-out holds at once in every process. */
 export async function findSession(ctx: Context, token: string): Promise<Session | undefined> {
   const tokenHash = hashToken(token);
-  const row = await ctx.db.selectFrom('sessions').selectAll().where('tokenHash', '=', tokenHash).executeTakeFirst();
-  if (!row || row.expiresAt <= ctx.now()) return undefined;
+  const row = await liveSession(ctx, { tokenHash, now: ctx.now() });
+  if (!row) return undefined;
   const { mobile, hydrantId, consumerId } = row;
   if (hydrantId !== null) return { role: 'staff', mobile, hydrantId, tokenHash };
   if (consumerId !== null) return { role: 'consumer', mobile, consumerId, tokenHash };

@@ -1,3 +1,4 @@
+import { bbox } from '@turf/bbox';
 import type { MultiPolygon, Position } from 'geojson';
 import { z } from 'zod';
 import { cleanLine } from '../../domain/fields';
@@ -63,7 +64,9 @@ function shapeOf(polygons: unknown[], bounds: Bounds, refuse: (cause: string) =>
     // An unclosed ring would hold no pin at all.
     return String(ring[0]) === String(ring.at(-1)) ? ring : [...ring, ...ring.slice(0, 1)];
   };
-  return { type: 'MultiPolygon', coordinates: listOf(polygons, 1).map((rings) => listOf(rings, 1).map(ringOf)) };
+  const coordinates = listOf(polygons, 1).map((rings) => listOf(rings, 1).map(ringOf));
+  // With its bounding box, most pins are ruled out of a zone without a look at its points.
+  return { type: 'MultiPolygon', coordinates, bbox: bbox({ type: 'MultiPolygon', coordinates }) };
 }
 
 const projected = 'the coordinates are projected (metres or feet). Export the zones as WGS 84 longitude and latitude';

@@ -1,4 +1,4 @@
-// Every difference between SQLite and PostgreSQL lives in this file.
+// Every difference between SQLite's SQL and PostgreSQL's lives in this file.
 import { closeSync, existsSync, openSync } from 'node:fs';
 import { resolve } from 'node:path';
 import Sqlite from 'better-sqlite3';
@@ -15,6 +15,7 @@ import {
 } from 'kysely';
 import pg from 'pg';
 import { invalid } from '../refusal';
+import { PreparingClient, preparingSqlite } from './statements';
 import type { Db, Tables } from './tables';
 
 export interface Dialect {
@@ -50,7 +51,13 @@ export function connect(url: string, { create = false } = {}): Database {
 function connectPostgres(connectionString: string): Database {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
-  const pool = new pg.Pool({ connectionString, types, connectionTimeoutMillis: 5000, keepAlive: true });
+  const pool = new pg.Pool({
+    connectionString,
+    types,
+    Client: PreparingClient,
+    connectionTimeoutMillis: 5000,
+    keepAlive: true,
+  });
   // A dropped connection fails its own query, and the pool replaces it. Unheard, these events end the process.
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', () => {}));
@@ -97,7 +104,7 @@ function connectSqlite(file: string, create: boolean): Database {
   database.pragma('foreign_keys = ON');
 
   class Dialect extends SqliteDialect {
-    override createDriver = () => new ImmediateDriver({ database });
+    override createDriver = () => new ImmediateDriver({ database: preparingSqlite(database) });
     override createAdapter = () => new TransactionalDdlAdapter();
   }
 

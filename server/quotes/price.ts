@@ -1,6 +1,6 @@
 import { tankerSizes } from '../../domain/booking';
 import { limits } from '../../domain/limits';
-import type { Charge, Tariff } from '../../domain/schemas/request';
+import type { Tariff } from '../../domain/schemas/request';
 import type { Row } from '../db/tables';
 
 type Price = Pick<Row<'quotes'>, 'distanceKm' | 'baseCharge' | 'transportCharge' | 'perKm' | 'minKm' | 'estimate'>;
@@ -28,9 +28,4 @@ export function repriced(booked: Price, distanceKm: number): Partial<Price> {
 
 export function totalCharge(price: Pick<Price, 'baseCharge' | 'transportCharge'>): number {
   return price.baseCharge + price.transportCharge;
-}
-
-export function chargeOf(price: Price): Charge {
-  const { distanceKm, baseCharge, transportCharge, estimate } = price;
-  return { distanceKm, baseCharge, transportCharge, totalCharge: totalCharge(price), estimate: estimate === 1 };
 }

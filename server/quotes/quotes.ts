@@ -8,7 +8,7 @@ import { newId } from '../db/values';
 import { tripDistance } from '../geo/distance';
 import { Refusal } from '../refusal';
 import { servingHydrant } from './hydrantChoice';
-import { chargeOf, tariffsInForce, transportCharge } from './price';
+import { tariffsInForce, totalCharge, transportCharge } from './price';
 
 const QUOTE_LIFE = 15 * MINUTE;
 
@@ -50,5 +50,13 @@ export async function createQuote(ctx: ServiceContext, consumerId: string, input
     expiresAt: ctx.now() + QUOTE_LIFE,
   };
   await ctx.db.insertInto('quotes').values(quote).execute();
-  return { quoteId: quote.id, hydrant: { id: hydrant.id, name: hydrant.name }, ...chargeOf(quote) };
+  return {
+    quoteId: quote.id,
+    hydrant: { id: hydrant.id, name: hydrant.name },
+    distanceKm,
+    baseCharge: quote.baseCharge,
+    transportCharge: quote.transportCharge,
+    totalCharge: totalCharge(quote),
+    estimate,
+  };
 }

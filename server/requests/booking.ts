@@ -2,12 +2,16 @@ import { limits } from '../../domain/limits';
 import type { BookingInput, RequestDetail } from '../../domain/schemas/request';
 import type { ConsumerViewer } from '../auth/sessions';
 import type { Context } from '../context';
+import { compiledOnce } from '../db/compiled';
 import type { Db, Row } from '../db/tables';
 import { isoTime, newId } from '../db/values';
 import { notFound, Refusal } from '../refusal';
 import { takePlace } from './capacity';
+import { recordEvent } from './events';
 import { presentRequest } from './present';
 import { readRequest } from './read';
+
+type Booking = Required<BookingInput> & Pick<Row<'requests'>, 'id' | 'consumerId' | 'createdAt' | 'note'>;
 
 const quoteExpired = (): Refusal =>
   new Refusal('quote_expired', 'That price has expired. Check the new price and confirm.');
@@ -23,28 +27,61 @@ function checkSlot(ctx: Context, { preferredDate, slot }: BookingInput): void {
   throw new Refusal('slot_unavailable', message, { field: 'preferredDate' });
 }
 
-/** The quote's price and pin, with the address's present text. */
-async function liveQuote(ctx: Context, consumerId: string, quoteId: string) {
-  const quote = await ctx.db
+/** The consumer's quote, if it has not expired and its pin has not moved. */
+function liveQuote(db: Db, { quoteId, consumerId, createdAt }: Booking) {
+  return db
     .selectFrom('quotes')
-    .leftJoin('addresses', (join) =>
-      join
-        .onRef('addresses.id', '=', 'quotes.addressId')
-        .onRef('addresses.lat', '=', 'quotes.lat')
-        .onRef('addresses.lng', '=', 'quotes.lng'),
-    )
-    .selectAll('quotes')
-    .select('addresses.text')
+    .innerJoin('addresses', 'addresses.id', 'quotes.addressId')
     .where('quotes.id', '=', quoteId)
-    .executeTakeFirst();
-  if (!quote) throw quoteExpired();
-  if (quote.consumerId !== consumerId) throw notFound('quote');
-  const { id, expiresAt, text, ...priced } = quote;
-  if (expiresAt <= ctx.now() || text === null) throw quoteExpired();
-  return { ...priced, quoteId: id, addressSnapshot: text };
+    .where('quotes.consumerId', '=', consumerId)
+    .where('quotes.expiresAt', '>', createdAt)
+    .whereRef('addresses.lat', '=', 'quotes.lat')
+    .whereRef('addresses.lng', '=', 'quotes.lng');
 }
 
-async function noPlaceRefusal(trx: Db, hydrantId: string): Promise<Refusal> {
+const quoted = [
+  'addressId',
+  'lat',
+  'lng',
+  'hydrantId',
+  'tankerSize',
+  'distanceKm',
+  'baseCharge',
+  'transportCharge',
+  'perKm',
+  'minKm',
+  'estimate',
+] as const;
+const given = ['id', 'quoteId', 'consumerId', 'preferredDate', 'slot', 'note', 'createdAt'] as const;
+
+/** Copies a live quote into a request. Unique indexes allow one request a quote, and one open request a consumer. */
+const insertFromQuote = compiledOnce((db, booking: Booking) =>
+  db
+    .insertInto('requests')
+    .columns([...quoted, ...given, 'addressSnapshot', 'status'])
+    .expression(
+      liveQuote(db, booking)
+        .select(quoted.map((column) => `quotes.${column}` as const))
+        .select((eb) => given.map((column) => eb.val(booking[column]).as(column)))
+        .select((eb) => ['addresses.text', eb.val('pending').as('status')]),
+    )
+    .onConflict((conflict) => conflict.doNothing())
+    .returningAll(),
+);
+
+async function whyNotInserted(trx: Db, booking: Booking): Promise<Refusal> {
+  if (await liveQuote(trx, booking).select('quotes.id').executeTakeFirst()) {
+    return new Refusal('open_request_exists', 'You already have an open request.');
+  }
+  const quote = await trx
+    .selectFrom('quotes')
+    .select('consumerId')
+    .where('id', '=', booking.quoteId)
+    .executeTakeFirst();
+  return quote && quote.consumerId !== booking.consumerId ? notFound('quote') : quoteExpired();
+}
+
+async function whyNoPlace(trx: Db, hydrantId: string): Promise<Refusal> {
   const hydrant = trx.selectFrom('hydrants').select(['name', 'active']).where('id', '=', hydrantId);
   const { name, active } = await hydrant.executeTakeFirstOrThrow();
   return active
@@ -52,24 +89,16 @@ async function noPlaceRefusal(trx: Db, hydrantId: string): Promise<Refusal> {
     : quoteExpired();
 }
 
-async function insertRequest(ctx: Context, consumerId: string, input: BookingInput): Promise<Row<'requests'>> {
+function insertRequest(ctx: Context, consumerId: string, input: BookingInput): Promise<Row<'requests'>> {
   checkSlot(ctx, input);
-  const quote = await liveQuote(ctx, consumerId, input.quoteId);
-  const { preferredDate, slot, note = '' } = input;
-
   return ctx.db.transaction().execute(async (trx) => {
     const at = ctx.now();
-    // Unique indexes allow one request a quote, and one open request a consumer.
-    const request = await trx
-      .insertInto('requests')
-      .values({ ...quote, id: newId(), preferredDate, slot, note, status: 'pending', createdAt: at })
-      .onConflict((conflict) => conflict.doNothing())
-      .returningAll()
-      .executeTakeFirst();
-    if (!request) throw new Refusal('open_request_exists', 'You already have an open request.');
-    await trx.insertInto('events').values({ requestSeq: request.seq, at, action: 'book', by: 'consumer' }).execute();
+    const booking = { ...input, note: input.note ?? '', id: newId(), consumerId, createdAt: at };
+    const request = await insertFromQuote(ctx, booking, trx);
+    if (!request) throw await whyNotInserted(trx, booking);
+    await recordEvent(ctx, { requestSeq: request.seq, at, action: 'book', by: 'consumer', staffMobile: null }, trx);
     // Last, because it holds the day's counter until the commit.
-    if (!(await takePlace(trx, request))) throw await noPlaceRefusal(trx, request.hydrantId);
+    if (!(await takePlace(ctx, request, trx))) throw await whyNoPlace(trx, request.hydrantId);
     return request;
   });
 }

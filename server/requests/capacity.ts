@@ -1,3 +1,4 @@
+import { compiledOnce } from '../db/compiled';
 import type { Db, Row } from '../db/tables';
 
 type Booking = Pick<Row<'requests'>, 'hydrantId' | 'preferredDate'>;
@@ -6,9 +7,9 @@ type Booking = Pick<Row<'requests'>, 'hydrantId' | 'preferredDate'>;
  * Takes one of the hydrant's places for the day, if it is active and has one left. Both facts are read from the
  * database, since a city file may just have been loaded. The counter's row lock makes rival bookings take turns.
  */
-export async function takePlace(trx: Db, { hydrantId, preferredDate }: Booking): Promise<boolean> {
-  const hydrant = trx.selectFrom('hydrants').where('id', '=', hydrantId);
-  const taken = await trx
+export const takePlace = compiledOnce((db, { hydrantId, preferredDate }: Booking) => {
+  const hydrant = db.selectFrom('hydrants').where('id', '=', hydrantId);
+  return db
     .insertInto('dayLoads')
     .columns(['hydrantId', 'date', 'booked'])
     .expression(
@@ -23,10 +24,8 @@ export async function takePlace(trx: Db, { hydrantId, preferredDate }: Booking):
         .doUpdateSet((eb) => ({ booked: eb('dayLoads.booked', '+', 1) }))
         .where('dayLoads.booked', '<', hydrant.select('dailyCapacity')),
     )
-    .returning('booked')
-    .executeTakeFirst();
-  return taken !== undefined;
-}
+    .returning('booked');
+});
 
 export async function freePlace(trx: Db, { hydrantId, preferredDate }: Booking): Promise<void> {
   await trx

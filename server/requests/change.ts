@@ -6,6 +6,7 @@ import { requestNo } from '../db/values';
 import { notFound, Refusal } from '../refusal';
 import { queueText } from '../texts/outbox';
 import { freePlace } from './capacity';
+import { recordEvent } from './events';
 
 export type Actor = Viewer | { role: 'system' } | { role: 'admin' };
 type RequestRow = Row<'requests'>;
@@ -65,7 +66,7 @@ export function changeRequest(
       .executeTakeFirstOrThrow();
 
     const staffMobile = actor.role === 'staff' ? actor.mobile : null;
-    await trx.insertInto('events').values({ requestSeq: after.seq, at, action, by: actor.role, staffMobile }).execute();
+    await recordEvent(ctx, { requestSeq: after.seq, at, action, by: actor.role, staffMobile }, trx);
     // A new crew on the road is news to the consumer, though the status stays.
     const news = to ?? (after.status === 'dispatched' ? 'dispatched' : undefined);
     if (news) await queueText(ctx, trx, news, after);

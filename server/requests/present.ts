@@ -6,8 +6,9 @@ import { hydrantRef } from '../city/snapshot';
 import type { Context } from '../context';
 import type { Row } from '../db/tables';
 import { isoTime, requestNo } from '../db/values';
-import { chargeOf } from '../quotes/price';
+import { totalCharge } from '../quotes/price';
 
+/** Field by field, with no spread: a queue page builds fifty of these, and a spread slows each field after it. */
 export function presentRequest(
   ctx: Context,
   viewer: Viewer,
@@ -29,7 +30,11 @@ export function presentRequest(
     preferredDate: row.preferredDate,
     slot: row.slot,
     note: row.note,
-    ...chargeOf(row),
+    distanceKm: row.distanceKm,
+    baseCharge: row.baseCharge,
+    transportCharge: row.transportCharge,
+    totalCharge: totalCharge(row),
+    estimate: row.estimate === 1,
     status: row.status,
     tankerId: crew?.tankerId ?? null,
     driverId: crew?.driverId ?? null,

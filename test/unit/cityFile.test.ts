@@ -50,7 +50,7 @@ test('a clean file gives these values', async () => {
     { tankerSize: 1000, baseCharge: 1300, perKm: 56, minKm: 10, maxKm: 30, effectiveFrom: '2021-01-01' },
   ]);
   expect(staff).toEqual([{ mobile: '+923001110001', name: 'NIPA desk', hydrantId: '007', active: 1 }]);
-  expect(document.zones).toEqual([{ name: 'East', shape: { type: 'MultiPolygon', coordinates: [[RING]] } }]);
+  expect(document.zones).toEqual([{ name: 'East', shape: { type: 'MultiPolygon', coordinates: [[RING]], bbox: [67, 24.8, 67.2, 25] } }]);
 });
 
 test.each(
