@@ -8,6 +8,7 @@ export const errorStatus = {
   quote_expired: 409,
   wrong_status: 409,
   complaint_limit: 409,
+  reply_limit: 409,
   address_limit: 409,
   last_address: 409,
   already_registered: 409,

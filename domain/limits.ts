@@ -5,6 +5,8 @@ export const limits = {
   pageRows: 50,
   callsPerMinute: 30,
   complaintsPerDay: 3,
+  /** A consumer's, on one complaint. Lists carry whole threads, so one endless thread would slow the hydrant's list. */
+  replies: 50,
   daysAhead: 7,
   codeDigits: 6,
   resendSeconds: 60,

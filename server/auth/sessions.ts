@@ -58,7 +58,7 @@ const liveSession = compiledOnce((db, { tokenHash, now }: { tokenHash: string; n
 /** Read on every call and never cached, so that a sign-out holds at once in every process. */
 export async function findSession(ctx: Context, token: string): Promise<Session | undefined> {
   const tokenHash = hashToken(token);
-  const row = await liveSession(ctx, { tokenHash, now: ctx.now() });
+  const [row] = await liveSession(ctx, { tokenHash, now: ctx.now() });
   if (!row) return undefined;
   const { mobile, hydrantId, consumerId } = row;
   if (hydrantId !== null) return { role: 'staff', mobile, hydrantId, tokenHash };

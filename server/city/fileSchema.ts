@@ -11,7 +11,7 @@ const line = z.string().overwrite(cleanLine).min(1, 'is empty');
 /** A value that `read` understands, or else a message that quotes it and says what is wanted. */
 function scalar<T>(wanted: string, read: (text: string) => T | undefined) {
   return line.transform((text, ctx) => {
-    const value = read(asciiDigits(text));
+    const value = read(asciiDigits(text.normalize('NFKC')));
     if (value === undefined) ctx.addIssue(`"${text}" is not ${wanted}`);
     return value as T;
   });
@@ -60,10 +60,12 @@ const timeZone = scalar('a time zone, such as Asia/Karachi', (text) =>
 function entry<Shape extends z.ZodRawShape>(shape: Shape) {
   const plain = (key: string): string => key.toLowerCase().replace(/[\s_-]/g, '');
   const known = new Map(Object.keys(shape).map((key) => [plain(key), key]));
-  const unknownKey = (key: string): string =>
+  const unknownKey = (key: string, value: unknown): string =>
     /^\d+$/.test(key)
       ? `a comma inside { } cut a number in two before "${key}": leave the comma out`
-      : `unknown key "${key}" (the keys here are ${Object.keys(shape).join(', ')})`;
+      : value === null
+        ? `unknown key "${key}": if it belongs to the text before its comma, put that text in quotes`
+        : `unknown key "${key}" (the keys here are ${Object.keys(shape).join(', ')})`;
 
   return z.preprocess((value, ctx) => {
     if (typeof value !== 'object' || value === null || Array.isArray(value)) return value;
@@ -71,7 +73,8 @@ function entry<Shape extends z.ZodRawShape>(shape: Shape) {
     for (const [key, item] of Object.entries(value)) {
       const name = known.get(plain(key));
       if (name && !(name in renamed)) renamed[name] = item;
-      else ctx.addIssue({ code: 'custom', path: [key], message: name ? `${name} is given twice` : unknownKey(key) });
+      else
+        ctx.addIssue({ code: 'custom', path: [key], message: name ? `${name} is given twice` : unknownKey(key, item) });
     }
     return renamed;
   }, z.object(shape));

@@ -1,4 +1,4 @@
-import { isNode, LineCounter, parseDocument } from 'yaml';
+import { isNode, LineCounter, parseDocument, visit } from 'yaml';
 import type { z } from 'zod';
 import { invalid, type Refusal } from '../refusal';
 import { readText } from './readText';
@@ -39,6 +39,14 @@ export async function readYamlFile<T>(
   const at = (offset = 0): string => `${file}:${lineCounter.linePos(offset).line}`;
   const [syntaxError] = document.errors;
   if (syntaxError) throw invalid(`${at(syntaxError.pos[0])}: this is not valid YAML. ${syntaxError.message}.`);
+
+  // YAML would quietly read "Hydrant #2" as "Hydrant".
+  visit(document, {
+    Scalar(_key, { type, comment, range, value }) {
+      if (type !== 'PLAIN' || !/^\d/.test(comment ?? '')) return;
+      throw invalid(`${at(range?.[0])}: "${value} #${comment}": # starts a comment, so put the text in quotes.`);
+    },
+  });
 
   let root: unknown;
   try {

@@ -85,7 +85,9 @@ export async function readZoneFile(file: string, bounds: Bounds): Promise<ZoneFi
   try {
     json = JSON.parse(text);
   } catch (error) {
-    throw invalid(`${file}: this is not valid JSON (${(error as Error).message}). Export the zones as GeoJSON.`);
+    throw invalid(
+      `${file}: this is not valid JSON (${cleanLine((error as Error).message)}). Export the zones as GeoJSON.`,
+    );
   }
   const features = Features.safeParse(json).data;
   if (!features) throw invalid(`${file}: this is not a GeoJSON FeatureCollection: ${mustBeNamed}.`);

@@ -1,4 +1,5 @@
 import { allowedComplaintActions, type ComplaintAction } from '../../domain/complaintStatus';
+import { limits } from '../../domain/limits';
 import { scopeOf, type Viewer } from '../auth/sessions';
 import type { Context } from '../context';
 import type { Db, Row } from '../db/tables';
@@ -34,6 +35,9 @@ function changeComplaint(ctx: Context, viewer: Viewer, id: string, action: Compl
       throw new Refusal('wrong_status', message);
     }
     if (change.reply) {
+      if (viewer.role === 'consumer' && (await repliesBy(trx, complaint, viewer).execute()).length >= limits.replies) {
+        throw new Refusal('reply_limit', `You can reply ${limits.replies} times to one complaint. File a new one.`);
+      }
       const staffMobile = viewer.role === 'staff' ? viewer.mobile : null;
       const reply = { ...change.reply, complaintSeq: complaint.seq, by: viewer.role, staffMobile, at };
       await trx.insertInto('replies').values(reply).execute();

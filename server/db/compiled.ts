@@ -3,24 +3,38 @@ import type { Database } from './dialect';
 import type { Db } from './tables';
 
 class Blank {
-  constructor(readonly name: PropertyKey) {}
+  constructor(readonly name: string) {}
 }
+
+const isShape = (value: unknown): boolean => value === undefined || typeof value === 'boolean';
 
 /**
  * A query that is turned into SQL once, for the hottest paths, where building it costs as much as running it.
- * `build` gets blanks in place of its values, so it must only pass them on and never look at them.
+ * `build` may branch on a value that is a boolean or undefined. Every other value reaches it as a blank, which it
+ * must only pass on.
  */
 export function compiledOnce<Values extends object, Row>(build: (db: Db, values: Values) => Compilable<Row>) {
-  const byDatabase = new WeakMap<Db, CompiledQuery<Row>>();
-  const blanks = new Proxy({} as Values, { get: (_target, name) => new Blank(name) });
+  const byDatabase = new WeakMap<Db, Map<string, CompiledQuery<Row>>>();
 
-  /** Answers with the first row. Inside a transaction, pass its handle. */
-  return async ({ db }: Database, values: Values, trx: Db = db): Promise<Row | undefined> => {
-    const query = byDatabase.get(db) ?? build(db, blanks).compile();
-    byDatabase.set(db, query);
+  function compiled(db: Db, values: Values): CompiledQuery<Row> {
+    const entries = Object.entries(values);
+    const shape = entries.map(([name, value]) => (isShape(value) ? `${name}=${value}` : name)).join();
+    const byShape = byDatabase.get(db) ?? new Map<string, CompiledQuery<Row>>();
+    let query = byShape.get(shape);
+    if (!query) {
+      const blanks = entries.map(([name, value]) => [name, isShape(value) ? value : new Blank(name)]);
+      query = build(db, Object.fromEntries(blanks) as Values).compile();
+      byDatabase.set(db, byShape.set(shape, query));
+    }
+    return query;
+  }
+
+  /** Inside a transaction, pass its handle. */
+  return async ({ db }: Database, values: Values, trx: Db = db): Promise<Row[]> => {
+    const query = compiled(db, values);
     const parameters = query.parameters.map((value) =>
       value instanceof Blank ? values[value.name as keyof Values] : value,
     );
-    return (await trx.executeQuery<Row>({ ...query, parameters })).rows[0];
+    return (await trx.executeQuery<Row>({ ...query, parameters })).rows;
   };
 }

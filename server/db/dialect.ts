@@ -57,6 +57,7 @@ function connectPostgres(connectionString: string): Database {
     Client: PreparingClient,
     connectionTimeoutMillis: 5000,
     keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
   });
   // A dropped connection fails its own query, and the pool replaces it. Unheard, these events end the process.
   pool.on('error', () => {});

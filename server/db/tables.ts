@@ -1,8 +1,8 @@
 import type { Generated, Kysely, Selectable } from 'kysely';
 import type { Slot, TankerSize } from '../../domain/booking';
 import type { ComplaintCategory, ComplaintStatus } from '../../domain/complaintStatus';
-import type { CloseReason, Party, RequestStatus } from '../../domain/requestStatus';
-import type { Message, RequestEvent } from '../../domain/schemas/request';
+import type { CloseReason, Party, RequestAction, RequestStatus } from '../../domain/requestStatus';
+import type { Message } from '../../domain/schemas/request';
 
 /** SQLite binds neither booleans nor dates, so flags are 0 or 1 and times are milliseconds since 1970. */
 export type Flag = 0 | 1;
@@ -96,7 +96,7 @@ export interface Tables {
     seq: Generated<number>;
     requestSeq: number;
     at: Time;
-    action: RequestEvent['action'];
+    action: RequestAction;
     by: Party;
     staffMobile: string | null;
   };

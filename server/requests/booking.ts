@@ -4,11 +4,10 @@ import type { ConsumerViewer } from '../auth/sessions';
 import type { Context } from '../context';
 import { compiledOnce } from '../db/compiled';
 import type { Db, Row } from '../db/tables';
-import { isoTime, newId } from '../db/values';
+import { newId } from '../db/values';
 import { notFound, Refusal } from '../refusal';
 import { takePlace } from './capacity';
-import { recordEvent } from './events';
-import { presentRequest } from './present';
+import { bookEvent, presentRequest } from './present';
 import { readRequest } from './read';
 
 type Booking = Required<BookingInput> & Pick<Row<'requests'>, 'id' | 'consumerId' | 'createdAt' | 'note'>;
@@ -92,13 +91,12 @@ async function whyNoPlace(trx: Db, hydrantId: string): Promise<Refusal> {
 function insertRequest(ctx: Context, consumerId: string, input: BookingInput): Promise<Row<'requests'>> {
   checkSlot(ctx, input);
   return ctx.db.transaction().execute(async (trx) => {
-    const at = ctx.now();
-    const booking = { ...input, note: input.note ?? '', id: newId(), consumerId, createdAt: at };
-    const request = await insertFromQuote(ctx, booking, trx);
+    const booking = { ...input, note: input.note ?? '', id: newId(), consumerId, createdAt: ctx.now() };
+    const [request] = await insertFromQuote(ctx, booking, trx);
     if (!request) throw await whyNotInserted(trx, booking);
-    await recordEvent(ctx, { requestSeq: request.seq, at, action: 'book', by: 'consumer', staffMobile: null }, trx);
-    // Last, because it holds the day's counter until the commit.
-    if (!(await takePlace(ctx, request, trx))) throw await whyNoPlace(trx, request.hydrantId);
+    const { hydrantId, preferredDate } = request;
+    const [place] = await takePlace(ctx, { hydrantId, preferredDate }, trx);
+    if (!place) throw await whyNoPlace(trx, hydrantId);
     return request;
   });
 }
@@ -110,8 +108,7 @@ export async function book(
 ): Promise<{ request: RequestDetail; isNew: boolean }> {
   try {
     const row = await insertRequest(ctx, viewer.consumerId, input);
-    const events: RequestDetail['events'] = [{ at: isoTime(row.createdAt), action: 'book', by: 'consumer' }];
-    return { request: { ...presentRequest(ctx, viewer, row), events }, isNew: true };
+    return { request: { ...presentRequest(ctx, viewer, row), events: [bookEvent(row)] }, isNew: true };
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
     // Whatever stands in the way now, a quote that was booked before answers with its request.

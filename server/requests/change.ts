@@ -6,7 +6,6 @@ import { requestNo } from '../db/values';
 import { notFound, Refusal } from '../refusal';
 import { queueText } from '../texts/outbox';
 import { freePlace } from './capacity';
-import { recordEvent } from './events';
 
 export type Actor = Viewer | { role: 'system' } | { role: 'admin' };
 type RequestRow = Row<'requests'>;
@@ -66,7 +65,7 @@ export function changeRequest(
       .executeTakeFirstOrThrow();
 
     const staffMobile = actor.role === 'staff' ? actor.mobile : null;
-    await recordEvent(ctx, { requestSeq: after.seq, at, action, by: actor.role, staffMobile }, trx);
+    await trx.insertInto('events').values({ requestSeq: after.seq, at, action, by: actor.role, staffMobile }).execute();
     // A new crew on the road is news to the consumer, though the status stays.
     const news = to ?? (after.status === 'dispatched' ? 'dispatched' : undefined);
     if (news) await queueText(ctx, trx, news, after);

@@ -1,6 +1,6 @@
 import { allowedActions } from '../../domain/requestStatus';
 import type { ConsumerContact } from '../../domain/schemas/account';
-import type { TankerRequest } from '../../domain/schemas/request';
+import type { RequestEvent, TankerRequest } from '../../domain/schemas/request';
 import type { Viewer } from '../auth/sessions';
 import { hydrantRef } from '../city/snapshot';
 import type { Context } from '../context';
@@ -8,11 +8,24 @@ import type { Row } from '../db/tables';
 import { isoTime, requestNo } from '../db/values';
 import { totalCharge } from '../quotes/price';
 
+// prettier-ignore
+export const presentedColumns = [
+  'seq', 'id', 'consumerId', 'addressId', 'addressSnapshot', 'lat', 'lng', 'hydrantId', 'tankerSize', 'preferredDate',
+  'slot', 'note', 'distanceKm', 'baseCharge', 'transportCharge', 'estimate', 'status', 'tankerId', 'driverId',
+  'driverName', 'driverPhone', 'plateNo', 'reason', 'complaintId', 'createdAt', 'acceptedAt', 'dispatchedAt',
+  'deliveredAt', 'closedAt', 'closeReason',
+] as const;
+
+/** A request's row is the record of its booking, so that event is not stored again. */
+export function bookEvent({ createdAt }: Row<'requests'>): RequestEvent {
+  return { at: isoTime(createdAt), action: 'book', by: 'consumer' };
+}
+
 /** Field by field, with no spread: a queue page builds fifty of these, and a spread slows each field after it. */
 export function presentRequest(
   ctx: Context,
   viewer: Viewer,
-  row: Row<'requests'>,
+  row: Pick<Row<'requests'>, (typeof presentedColumns)[number]>,
   consumer?: ConsumerContact,
 ): TankerRequest {
   const crew = viewer.role === 'staff' || row.dispatchedAt !== null ? row : undefined;

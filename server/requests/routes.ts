@@ -17,7 +17,8 @@ import { accept, dispute } from './actions';
 import { book } from './booking';
 import { changeRequest } from './change';
 import { crewChange } from './crew';
-import { listRequests, readRequest } from './read';
+import { listRequests } from './list';
+import { readRequest } from './read';
 
 export const requestRoutes: Routes = (app, ctx) => {
   app.post(

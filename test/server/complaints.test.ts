@@ -115,3 +115,10 @@ test('an Idempotency-Key files and replies once, for its own sender alone', asyn
     null,
   ]);
 });
+
+test('a consumer replies 50 times to one complaint, and staff can still resolve it', async () => {
+  const { owner, desk, path } = await filed();
+  for (let count = 0; count < 50; count++) await owner.ok('POST', `${path}/replies`, { text: 'Any news?' });
+  expect(await owner.post(`${path}/replies`, { text: 'Any news?' })).toMatchObject(refusal(409, 'reply_limit'));
+  expect((await desk.ok('POST', `${path}/resolve`, { text: 'Refunded' })).status).toBe('resolved');
+});

@@ -23,7 +23,8 @@ test('lists are filtered, ordered and paged for each role', async () => {
   const later = await owner.book({ preferredDate: '2027-01-09' });
   const { request: accepted } = await world.trip('accepted');
   const { request: pending } = await world.trip();
-  await (await world.resident({ pin: pins.west })).book();
+  const elsewhere = await world.resident({ pin: pins.west });
+  await elsewhere.book();
 
   for (const [who, query, expected] of [
     [desk, '', [cancelled, rejected, later, accepted, pending]],
@@ -33,6 +34,8 @@ test('lists are filtered, ordered and paged for each role', async () => {
     [desk, 'status=pending&date=2027-01-05', [pending]],
     [desk, 'date=2027-01-09', [later]],
     [desk, `q=${owner.consumerNo}&order=newest`, [later, rejected, cancelled]],
+    [desk, `q=${owner.consumerNo}&status=rejected`, [rejected]],
+    [desk, `q=${elsewhere.consumerNo}`, []],
     [owner, '', [later, rejected, cancelled]],
     [owner, 'state=open', [later]],
   ]) {

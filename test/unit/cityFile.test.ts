@@ -50,7 +50,9 @@ test('a clean file gives these values', async () => {
     { tankerSize: 1000, baseCharge: 1300, perKm: 56, minKm: 10, maxKm: 30, effectiveFrom: '2021-01-01' },
   ]);
   expect(staff).toEqual([{ mobile: '+923001110001', name: 'NIPA desk', hydrantId: '007', active: 1 }]);
-  expect(document.zones).toEqual([{ name: 'East', shape: { type: 'MultiPolygon', coordinates: [[RING]], bbox: [67, 24.8, 67.2, 25] } }]);
+  expect(document.zones).toEqual([
+    { name: 'East', shape: { type: 'MultiPolygon', coordinates: [[RING]], bbox: [67, 24.8, 67.2, 25] } },
+  ]);
 });
 
 test.each(
@@ -66,6 +68,7 @@ test.each(
     'a decimal comma in a coordinate': edited('24.917', '24,917'),
     'a date with slashes': edited('2021-01-01', '2021/1/1'),
     'a key in another spelling': edited('dailyCapacity', 'daily_capacity'),
+    'a comment': edited('1300', '1300 # 2021 rate'),
     'a country in lower case': edited('PK', 'pk'),
     'empty optional keys': { city: `${CITY}    active:\nplaces:\nhelpline: ~\n` },
     'a zone name in another letter case': edited('zone: East', 'zone: EAST '),
@@ -164,6 +167,12 @@ test.each([
     /tankerSize: The tanker size must be one of/,
   ],
   ['a tab for an indent', edited('    name: NIPA', '\tname: NIPA'), /city\.yaml:9: this is not valid YAML/],
+  ['a # in a name', edited('name: NIPA\n', 'name: NIPA #2\n'), /city\.yaml:9: "NIPA #2": # starts a comment/],
+  [
+    'a comma in a text inside braces',
+    edited('NIPA desk', 'NIPA desk, nights'),
+    /staff > NIPA desk > nights: .*put that text in quotes/,
+  ],
   ['an empty file', { city: '' }, /city\.yaml:1: the file: is missing/],
   ['UTF-16', { city: Buffer.from(`\ufeff${CITY}`, 'utf16le') }, /city\.yaml: this is not UTF-8/],
 ])('%s is refused with its file, entry and cause', async (_name, files, message) => {
