@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';
@@ -15,15 +15,19 @@ export interface ScreenProps {
   isList?: boolean;
   /** A tab bar below already clears the home indicator. */
   hasTabBar?: boolean;
+  /** The content scrolls back to its start whenever this changes. */
+  stage?: string;
   children: ReactNode;
 }
 
 /** Owns the safe area, the keyboard and scrolling. */
-export function Screen({ top, hero, footer, isList, hasTabBar, children }: ScreenProps) {
+export function Screen({ top, hero, footer, isList, hasTabBar, stage, children }: ScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bottom = hasTabBar ? 0 : insets.bottom;
   const [footerHeight, setFooterHeight] = useState(0);
+  const scroll = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
+  useEffect(() => void scroll.current?.scrollTo({ y: 0, animated: false }), [stage]);
 
   return (
     <View style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}>
@@ -32,6 +36,7 @@ export function Screen({ top, hero, footer, isList, hasTabBar, children }: Scree
         children
       ) : (
         <KeyboardAwareScrollView
+          ref={scroll}
           keyboardShouldPersistTaps="handled"
           bottomOffset={footerHeight + 2 * metrics.gutter}
           contentContainerStyle={[styles.scroll, !footer && { paddingBottom: bottom }]}

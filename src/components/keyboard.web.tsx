@@ -1,14 +1,18 @@
 // A browser moves the page for its own keyboard, so these stand-ins keep the animation libraries out of its bundle.
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, Ref } from 'react';
 import { ScrollView, View, type ScrollViewProps, type ViewProps } from 'react-native';
 
 export function KeyboardProvider({ children }: PropsWithChildren) {
   return children;
 }
 
-export function KeyboardAwareScrollView({ contentContainerStyle, children }: ScrollViewProps) {
+export function KeyboardAwareScrollView({
+  ref,
+  contentContainerStyle,
+  children,
+}: ScrollViewProps & { ref: Ref<ScrollView> }) {
   return (
-    <ScrollView tabIndex={0} contentContainerStyle={contentContainerStyle}>
+    <ScrollView ref={ref} tabIndex={0} contentContainerStyle={contentContainerStyle}>
       {children}
     </ScrollView>
   );

@@ -9,6 +9,8 @@ import { SECOND } from '../../domain/time';
 import { cacheStorage } from './storage';
 
 const CACHE_KEY = 'cache';
+/** Raise this when screens can no longer draw what an earlier release saved. The server has it all again. */
+const CACHE_FORMAT = 1;
 // A clerk opens hundreds of records a day, and the device's storage is small.
 const KEPT_OF_EACH_KIND = 15;
 const PAGES_KEPT = 3;
@@ -65,7 +67,7 @@ export async function keepCacheSaved(queryClient: QueryClient, signInId: string)
       setItem: (key, value) => (isStopped ? undefined : cacheStorage.setItem(key, value)),
     },
   });
-  const options = { queryClient, persister, buster: signInId };
+  const options = { queryClient, persister, buster: `${CACHE_FORMAT} ${signInId}` };
   // A cache that cannot be read is discarded, and the app starts without one.
   await persistQueryClientRestore({ ...options, maxAge: Infinity }).catch(() => {});
   const unsubscribe = persistQueryClientSubscribe({

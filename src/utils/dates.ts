@@ -9,13 +9,9 @@ const dayFormat = new Intl.DateTimeFormat('en-GB', {
   month: 'short',
   timeZone: 'UTC',
 });
-const momentFormat = new Intl.DateTimeFormat('en-GB', {
-  day: 'numeric',
-  month: 'short',
-  hour: 'numeric',
-  minute: '2-digit',
-  hour12: true,
-});
+const dateFormat = new Intl.DateTimeFormat('en-GB', { day: 'numeric', month: 'short' });
+// Not en-GB with hour12, which older engines print as 0:30 pm.
+const timeFormat = new Intl.DateTimeFormat('en-US', { hour: 'numeric', minute: '2-digit' });
 
 export function formatDay(date: string): string {
   return dayFormat.format(new Date(date));
@@ -37,7 +33,8 @@ export function dayName(date: string, today: string): string {
 
 /** A timestamp in the phone's local time. */
 export function formatMoment(time: string): string {
-  return momentFormat.format(new Date(time));
+  const moment = new Date(time);
+  return `${dateFormat.format(moment)}, ${timeFormat.format(moment).toLowerCase()}`;
 }
 
 export function slotTimes(slot: Slot): string {

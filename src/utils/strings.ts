@@ -92,7 +92,7 @@ export const strings = {
     noPlaces: 'No place matches. Try a nearby area, or move the map by hand.',
     needed: 'Tap the map to place the pin at your gate.',
     neededToSave: 'Place the pin on the map to continue.',
-    placed: 'Pin placed. Drag it to your gate: it sets the price.',
+    placed: 'Pin placed. To move it to your gate, tap the map or drag it.',
     placeHere: 'Place pin here',
     useLocation: 'Use my location',
     noLocation: 'Your location is not available. Search for your area, or tap the map.',

@@ -73,7 +73,9 @@ test("check 6: Dispatch is refused without a driver, then succeeds and texts the
   const { tanker, driver } = desk.crew;
   const app = await openApp(world.url, { as: desk });
   await app.tap(/R-100001/);
+  await app.button('Call consumer').scrollIntoViewIfNeeded();
   await app.tap('Accept');
+  await expect.poll(async () => (await app.role('radio', tanker.plateNo).boundingBox()).y).toBeGreaterThan(0);
   await app.choose(tanker.plateNo);
   await app.tap('Dispatch');
   await app.sees('Choose a driver first.');

@@ -22,31 +22,36 @@ const sources = {
   'a git URL': () => `git+file://${resolve('.')}`,
 };
 
-test.each(Object.keys(sources))('installed from %s, tanker demo and tanker serve run and serve the app', async (source) => {
-  const cwd = scratchDir();
-  const spec = await sources[source](cwd);
-  writeFileSync(join(cwd, 'package.json'), '{}');
-  await npm(cwd, 'install', spec);
-  expect(readdirSync(join(cwd, 'node_modules')).filter((name) => /react/.test(name))).toEqual([]);
+test.each(Object.keys(sources))(
+  'installed from %s, tanker demo and tanker serve run and serve the app',
+  async (source) => {
+    const cwd = scratchDir();
+    const spec = await sources[source](cwd);
+    writeFileSync(join(cwd, 'package.json'), '{}');
+    await npm(cwd, 'install', spec);
+    expect(readdirSync(join(cwd, 'node_modules')).filter((name) => /react/.test(name))).toEqual([]);
 
-  const providers = await startProviders();
-  onTestFinished(providers.stop);
-  const options = { cwd, env: providers.env, command: [join(cwd, 'node_modules/.bin/tanker')] };
-  expect((await tanker(['load', 'node_modules/water-tanker-request/demo/city.yaml'], options)).status).toBe(0);
+    const providers = await startProviders();
+    onTestFinished(providers.stop);
+    const options = { cwd, env: providers.env, command: [join(cwd, 'node_modules/.bin/tanker')] };
+    expect((await tanker(['load', 'node_modules/water-tanker-request/demo/city.yaml'], options)).status).toBe(0);
 
-  for (const name of ['demo', 'serve']) {
-    const { url, stop } = await startTanker(name, options);
-    onTestFinished(() => stop());
-    const script = /\/app\/assets\/index[^"]+\.js/.exec(await (await fetch(url)).text())[0];
-    expect(await (await fetch(url + script)).text()).toContain('Request tanker');
-    if (name === 'serve') expect((await people(url, providers).trip('delivered')).request.totalCharge).toBe(1412);
-    expect(await stop()).toBe(0);
-  }
-  expect(existsSync(join(cwd, 'tanker-demo.db'))).toBe(true);
-});
+    for (const name of ['demo', 'serve']) {
+      const { url, stop } = await startTanker(name, options);
+      onTestFinished(() => stop());
+      const script = /\/app\/assets\/index[^"]+\.js/.exec(await (await fetch(url)).text())[0];
+      expect(await (await fetch(url + script)).text()).toContain('Request tanker');
+      if (name === 'serve') expect((await people(url, providers).trip('delivered')).request.totalCharge).toBe(1412);
+      expect(await stop()).toBe(0);
+    }
+    expect(existsSync(join(cwd, 'tanker-demo.db'))).toBe(true);
+  },
+);
 
 test("the browser's first load is at most 500 kB gzipped", () => {
-  const files = readdirSync('dist/web', { recursive: true }).filter((file) => /\.\w+$/.test(file) && !/\.(gz|br)$|LeafletMap/.test(file));
+  const files = readdirSync('dist/web', { recursive: true }).filter(
+    (file) => /\.\w+$/.test(file) && !/\.(gz|br)$|LeafletMap/.test(file),
+  );
   const bytes = files.reduce((sum, file) => sum + gzipSync(readFileSync(join('dist/web', file))).length, 0);
   console.log(`${bytes} bytes in ${files.join(', ')}`);
   expect(bytes).toBeGreaterThan(100_000);

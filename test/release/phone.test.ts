@@ -10,22 +10,47 @@ const API_URL = 'https://tanker.example.org';
 const hermesc = `node_modules/hermes-compiler/hermesc/${process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin'}/hermesc`;
 
 const run = (program, args, env) =>
-  promisify(execFile)(program, args, { env: { PATH: process.env.PATH, HOME: process.env.HOME, ...env }, maxBuffer: 1e8 });
+  promisify(execFile)(program, args, {
+    env: { PATH: process.env.PATH, HOME: process.env.HOME, ...env },
+    maxBuffer: 1e8,
+  });
 const reactNative = (args, env) => run('node_modules/.bin/react-native', args, env);
 const bundle = (platform, file, env) =>
-  reactNative(['bundle', '--platform', platform, '--dev', 'false', '--minify', 'false', '--entry-file', 'index.js', '--bundle-output', file], env);
+  reactNative(
+    [
+      'bundle',
+      '--platform',
+      platform,
+      '--dev',
+      'false',
+      '--minify',
+      'false',
+      '--entry-file',
+      'index.js',
+      '--bundle-output',
+      file,
+    ],
+    env,
+  );
 
-test.each(['android', 'ios'])('%s: the release bundle holds the address, and compiles to at most 4 MB of bytecode', async (platform) => {
-  const dir = scratchDir();
-  const [script, bytecode] = [join(dir, 'index.js'), join(dir, 'index.hbc')];
-  await bundle(platform, script, { TANKER_API_URL: API_URL });
-  const source = readFileSync(script, 'utf8');
-  expect([source.includes(API_URL), source.includes('ZodError'), source.includes('leaflet')]).toEqual([true, false, false]);
+test.each(['android', 'ios'])(
+  '%s: the release bundle holds the address, and compiles to at most 4 MB of bytecode',
+  async (platform) => {
+    const dir = scratchDir();
+    const [script, bytecode] = [join(dir, 'index.js'), join(dir, 'index.hbc')];
+    await bundle(platform, script, { TANKER_API_URL: API_URL });
+    const source = readFileSync(script, 'utf8');
+    expect([source.includes(API_URL), source.includes('ZodError'), source.includes('leaflet')]).toEqual([
+      true,
+      false,
+      false,
+    ]);
 
-  await run(hermesc, ['-O', '-w', '-emit-binary', '-out', bytecode, script]);
-  console.log(`${platform}: ${statSync(bytecode).size} bytes of Hermes bytecode`);
-  expect(statSync(bytecode).size).toBeLessThanOrEqual(4_000_000);
-});
+    await run(hermesc, ['-O', '-w', '-emit-binary', '-out', bytecode, script]);
+    console.log(`${platform}: ${statSync(bytecode).size} bytes of Hermes bytecode`);
+    expect(statSync(bytecode).size).toBeLessThanOrEqual(4_000_000);
+  },
+);
 
 test('a release bundle is refused without an https address', async () => {
   const made = bundle('android', join(scratchDir(), 'index.js'), { TANKER_API_URL: 'http://plain.example.org' });
@@ -48,7 +73,10 @@ test('autolinking finds every native library on both platforms', async () => {
     'react-native-svg',
     'react-native-worklets',
   ]);
-  expect([project.android.packageName, project.ios.xcodeProject.name]).toEqual(['org.watertanker.app', 'WaterTanker.xcodeproj']);
+  expect([project.android.packageName, project.ios.xcodeProject.name]).toEqual([
+    'org.watertanker.app',
+    'WaterTanker.xcodeproj',
+  ]);
 });
 
 test.each(['android', 'ios'])('%s: codegen writes the native interfaces', async (platform) => {

@@ -4,7 +4,7 @@ import { fields } from '../../domain/fields';
 import { asciiDigits, formatMoney } from '../../domain/numbers';
 import { transportCharge } from '../../server/quotes/price';
 import { readServiceSettings, readSettings } from '../../server/settings';
-import { addDays, dayName, formatAge, formatWait } from '../../src/utils/dates';
+import { addDays, dayName, formatAge, formatMoment, formatWait } from '../../src/utils/dates';
 
 test('digits of every supported script read as 0-9', () => {
   for (const digits of ['۰۱۲۳۴۵۶۷۸۹', '٠١٢٣٤٥٦٧٨٩', '०१२३४५६७८९', '০১২৩৪৫৬৭৮৯', '０１２３４５６７８９']) {
@@ -49,6 +49,7 @@ test('cleaned text is stable, and storable on either engine', () => {
 });
 
 test('dates, ages and waits are worded for people', () => {
+  expect(formatMoment(new Date(2027, 0, 5, 12, 30).toISOString())).toMatch(/^5 Jan, 12:30\spm$/);
   expect(addDays('2027-02-27', 2)).toBe('2027-03-01');
   expect(['2027-01-04', '2027-01-05', '2027-01-06'].map((date) => dayName(date, '2027-01-04'))).toEqual([
     'Today',

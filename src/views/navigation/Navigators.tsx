@@ -19,6 +19,8 @@ const header = (colors: Colors) =>
     headerTitleStyle: { fontFamily: 'System', fontWeight: '700', fontSize: 20 },
     headerShadowVisible: false,
     headerBackButtonDisplayMode: 'minimal',
+    // iOS's long-press menu would skip the question about unsaved text.
+    headerBackButtonMenuEnabled: false,
   }) as const;
 
 /** One role's screens, in the app's theme. */

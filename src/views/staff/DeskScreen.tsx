@@ -58,6 +58,7 @@ export function DeskScreen({ navigation, route: { params } }: ScreenProps<'Reque
   return (
     <Page
       shows={loaded}
+      stage={request.status}
       error={act.error?.message}
       footer={
         actions.length > 0 && (
