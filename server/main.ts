@@ -36,9 +36,11 @@ program
   .command('demo')
   .description(`serve a made-up city from ${DEMO_DATABASE}, on 127.0.0.1, sending no texts`)
   .action(async () => {
-    const settings = readSettings(process.env);
+    const settings = readSettings({ ...process.env, DATABASE_URL: DEMO_DATABASE });
     const { runDemo } = await import('./demo/demo');
-    await withDatabase(openDatabase(DEMO_DATABASE, { create: true }), (database) => runDemo(database, settings));
+    await withDatabase(openDatabase(settings.DATABASE_URL, { create: true }), (database) =>
+      runDemo(database, settings),
+    );
   });
 
 program

@@ -1,12 +1,19 @@
 // Calls alternate between two processes on one database.
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
-import { DAY } from '../../domain/time';
+import { DAY, MINUTE } from '../../domain/time';
+import { sms } from '../support/providers';
 import { startSite } from '../support/site';
 
 const times = (count, make) => Promise.all(Array.from({ length: count }, (_, index) => make(index)));
 const tally = (answers) =>
   answers.reduce((counts, { status }) => ({ ...counts, [status]: (counts[status] ?? 0) + 1 }), {});
 const start = (options) => startSite({ processes: 2, ...options });
+
+async function waitForBlocked({ db }, count) {
+  const blocked = sql`select 1 from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+  await expect.poll(async () => (await blocked.execute(db)).rows.length).toBeGreaterThanOrEqual(count);
+}
 
 test('one open request', async () => {
   const site = await start();
@@ -44,21 +51,29 @@ test('cancel against dispatch', async () => {
 
 test('confirm against auto-close', async () => {
   const site = await start();
-  const trips = await times(80, () => site.trip('delivered'));
-  site.skip(DAY);
-  // The confirmations start once the jobs have, so that the two meet.
-  await expect
-    .poll(async () => (await site.rows('requests')).some(({ closedAt }) => closedAt), { interval: 1 })
-    .toBe(true);
-  const answers = await Promise.all(trips.map(({ owner, request }) => owner.act(request, 'confirm')));
-  for (const [index, { desk, request }] of trips.entries()) {
+  const winners = [];
+  for (const isConfirmFirst of [true, false]) {
+    const { owner, desk, request } = await site.trip('delivered');
+    let confirm;
+    // Both processes' jobs and the confirmation queue up on the row, in a known order.
+    await site.db.transaction().execute(async (trx) => {
+      await trx.selectFrom('requests').select('id').where('id', '=', request.id).forUpdate().execute();
+      if (isConfirmFirst) confirm = owner.act(request, 'confirm');
+      else site.skip(DAY);
+      await waitForBlocked(site, isConfirmFirst ? 1 : 2);
+      if (isConfirmFirst) site.skip(DAY);
+      else confirm = owner.act(request, 'confirm');
+      await waitForBlocked(site, 3);
+    });
+    const { status } = await confirm;
     const { closeReason, messages, events } = await desk.read(request);
-    expect([answers[index].status, closeReason]).toBeOneOf([
-      [200, 'confirmed'],
-      [409, 'auto'],
-    ]);
+    winners.push([status, closeReason]);
     expect([messages.length, events.length]).toEqual([4, 5]);
   }
+  expect(winners).toEqual([
+    [200, 'confirmed'],
+    [409, 'auto'],
+  ]);
 });
 
 test('the complaint limit', async () => {
@@ -80,7 +95,27 @@ test('the code limits', async () => {
   expect(tally(await times(20, () => send(site.newMobile())))).toEqual({ 204: 4, 429: 16 });
 });
 
-test('each text is claimed once, and a request’s texts go in order', async () => {
+test('each text is claimed once', async () => {
+  const site = await start();
+  const trips = await times(120, () => site.trip());
+  site.providers.answers.sms = sms.noCredit;
+  await Promise.all(trips.map(({ desk, request }) => desk.act(request, 'accept')));
+  const all = async (holds) => (await site.rows('messages')).every(holds);
+  await expect.poll(() => all(({ attempts }) => attempts === 1)).toBe(true);
+
+  // The retries come due while the table is held, so that many claims start at one instant.
+  site.providers.answers.sms = sms.accepted;
+  await site.db.transaction().execute(async (trx) => {
+    await sql`lock table messages in exclusive mode`.execute(trx);
+    site.skip(4 * MINUTE);
+    await waitForBlocked(site, 12);
+  });
+  await expect.poll(() => all(({ status }) => status === 'sent')).toBe(true);
+  await Promise.all(site.servers.map((server) => server.stop()));
+  expect(trips.map(({ request }) => site.providers.textsAbout(request).length)).toEqual(Array(120).fill(1));
+});
+
+test("a request's texts go in order", async () => {
   const site = await start();
   const trips = await times(120, () => site.trip('delivered'));
   await expect.poll(async () => (await site.rows('messages')).every(({ status }) => status === 'sent')).toBe(true);

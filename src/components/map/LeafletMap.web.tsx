@@ -51,6 +51,8 @@ export function LeafletMap({ city, pin, focus, editing }: PinMapProps) {
       // Leaflet throws if the map is removed during a zoom animation.
       zoomAnimation: false,
       maxZoom: 19,
+      // Tiles are sharp only at whole zoom levels.
+      zoomSnap: city.tileUrl ? 1 : 0.25,
       dragging: editing !== undefined || !L.Browser.mobile,
     });
     if (city.tileUrl) {

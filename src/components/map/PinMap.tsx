@@ -12,7 +12,7 @@ export function PinMap({ showCentre, ...props }: PinMapProps & { showCentre?: bo
       <MapCanvas {...props} />
       {showCentre && (
         <View style={styles.centre}>
-          <Icon name="crosshair" color="band" size={40} />
+          <Icon name="crosshair" color="band" size={28} />
         </View>
       )}
     </View>
@@ -21,5 +21,5 @@ export function PinMap({ showCentre, ...props }: PinMapProps & { showCentre?: bo
 
 const useStyles = themed((colors) => ({
   frame: { overflow: 'hidden', borderRadius: metrics.radius, borderWidth: 1, borderColor: colors.outline },
-  centre: { position: 'absolute', top: '50%', left: '50%', margin: -20, zIndex: 1000, pointerEvents: 'none' },
+  centre: { position: 'absolute', top: '50%', left: '50%', margin: -14, zIndex: 1000, pointerEvents: 'none' },
 }));

@@ -21,7 +21,7 @@
 
 .map-place span {
   position: absolute;
-  top: 8px;
+  top: 16px;
   left: 50%;
   transform: translateX(-50%);
   white-space: nowrap;

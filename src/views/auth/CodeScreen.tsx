@@ -45,7 +45,7 @@ export function CodeScreen({ route }: ScreenProps<'Code'>) {
     return form.submit(({ code }) => verifyCode.mutateAsync({ mobile, code }, { onError }));
   };
   const resend = (): void => {
-    form.reset(undefined, { keepValues: true });
+    form.clearErrors();
     sendCode.mutate(mobile, { onSuccess: setResendIn, onError });
   };
   // A lock has its own notice, which counts down and then goes.

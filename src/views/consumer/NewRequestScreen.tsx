@@ -34,7 +34,10 @@ export function NewRequestScreen({ navigation, route }: ScreenProps<'NewRequest'
 
   // Each choice starts at the likeliest answer, so that booking is one more tap.
   const [chosen, setChosen] = useState<{ size?: TankerSize; date?: string; slot?: Slot }>({ size: latest?.tankerSize });
-  const choose = (choice: typeof chosen): void => setChosen({ ...chosen, ...choice });
+  const choose = (choice: typeof chosen): void => {
+    form.clearErrors('root');
+    setChosen({ ...chosen, ...choice });
+  };
   const address = wantedOrFirst(addresses.data, ({ id }) => id === (route.params?.addressId ?? defaultAddressId));
   const tariffs = useTariffs(address);
   const size = wantedOrFirst(tariffs.data, ({ tankerSize }) => tankerSize === chosen.size)?.tankerSize;

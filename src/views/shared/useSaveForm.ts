@@ -52,6 +52,7 @@ export function useSaveForm<Values extends FieldValues>(defaultValues: Values, {
     control: form.control,
     setValue: form.setValue,
     reset: form.reset,
+    clearErrors: form.clearErrors,
     submit,
     leave,
     isBusy: isSubmitting,
