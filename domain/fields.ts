@@ -26,17 +26,13 @@ export function cleanLine(typed: string): string {
   return cleanParagraph(typed).replace(/\s+/g, ' ');
 }
 
-/** Lengths are in code points, so an emoji counts once. */
-export function textLength(text: string): number {
-  return Array.from(text).length;
-}
-
 function text(noun: string, min: number, max: number, clean = cleanLine): FieldRule & { max: number } {
   return {
     max,
     clean,
     problem(value) {
-      const length = textLength(value);
+      // Counted in code points, so that an emoji counts once.
+      const { length } = Array.from(value);
       if (length > max) return `The ${noun} has ${length} characters. The most allowed is ${max}.`;
       if (length >= min) return undefined;
       return min === 1 ? `Enter the ${noun}.` : `Write at least ${min} characters.`;

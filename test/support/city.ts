@@ -40,12 +40,12 @@ export const zone = (name, ...rings) => ({
   geometry: { type: 'Polygon', coordinates: rings },
 });
 
-export const testZones = () => ({
+const testZones = () => ({
   type: 'FeatureCollection',
   features: [zone('East', box(67.07, 24.8, 67.25, 25.05)), zone('West', box(66.9, 24.8, 67.07, 25.05))],
 });
 
-export const testCity = () => ({
+const testCity = () => ({
   name: 'Karachi',
   country: 'PK',
   timeZone: 'Asia/Karachi',
