@@ -1,11 +1,12 @@
 #!/usr/bin/env node
+import { resolve } from 'node:path';
 import { program } from 'commander';
 import { version } from '../package.json';
 import { applyCity } from './city/apply';
 import { readCityFile } from './city/cityFile';
 import { createContext } from './context';
 import { backUp } from './db/backup';
-import type { Database } from './db/dialect';
+import { isPostgresUrl, type Database } from './db/dialect';
 import { openDatabase } from './db/open';
 import { createLog } from './log';
 import { Refusal } from './refusal';
@@ -64,11 +65,15 @@ program
   .argument('<file>')
   .action(async (file: string) => {
     const plan = await readCityFile(file);
-    const opening = openDatabase(databaseUrl(), { create: true });
-    const isChanged = await withDatabase(opening, (database) => applyCity(database, plan));
+    const url = databaseUrl();
+    const isChanged = await withDatabase(openDatabase(url, { create: true }), (database) => applyCity(database, plan));
     const { name, zones, places } = plan.document;
     const counts = `hydrants ${plan.hydrants.length}, staff ${plan.staff.length}, zones ${zones.length}, places ${places.length}`;
-    console.log(isChanged ? `Loaded ${name}: ${counts}.` : `${name} is already loaded: ${counts}. Nothing changed.`);
+    // Named, because a forgotten DATABASE_URL loads the city into a file that the service never reads.
+    const where = isPostgresUrl(url) ? 'PostgreSQL' : resolve(url);
+    console.log(
+      isChanged ? `Loaded ${name} into ${where}: ${counts}.` : `${where} already has this file. Nothing changed.`,
+    );
   });
 
 program

@@ -2,6 +2,7 @@ import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from '
 import { join } from 'node:path';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
+import { writeCity } from '../support/city';
 import { tanker } from '../support/command';
 import { scratchDir } from '../support/scratch';
 import { startSite } from '../support/site';
@@ -62,4 +63,15 @@ test('every commit is synced to disk', async () => {
     'wal',
     1,
   ]);
+});
+
+test('tanker load names the database that it used, or says why it could not', async () => {
+  const cwd = scratchDir();
+  const file = writeCity(cwd);
+  expect((await tanker(['load', file], { cwd })).stdout).toMatch(/^Loaded Karachi into \/.*\/tanker\.db: hydrants 2,/);
+  expect((await tanker(['load', file], { cwd })).stdout).toContain('Nothing changed');
+  for (const DATABASE_URL of ['no-such-folder/tanker.db', file]) {
+    const { stderr } = await tanker(['load', file], { cwd, env: { DATABASE_URL } });
+    expect(stderr).toContain('The database in DATABASE_URL could not be opened');
+  }
 });
