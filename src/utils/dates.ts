@@ -14,7 +14,8 @@ const dateFormat = new Intl.DateTimeFormat('en-GB', { day: 'numeric', month: 'sh
 const timeFormat = new Intl.DateTimeFormat('en-US', { hour: 'numeric', minute: '2-digit' });
 
 export function formatDay(date: string): string {
-  return dayFormat.format(new Date(date));
+  // Engines differ on whether a comma follows the weekday.
+  return dayFormat.format(new Date(date)).replace(',', '');
 }
 
 export function addDays(date: string, days: number): string {

@@ -83,5 +83,5 @@ test.each(['android', 'ios'])('%s: codegen writes the native interfaces', async 
   const dir = scratchDir();
   await reactNative(['codegen', '--platform', platform, '--outputPath', dir]);
   const written = readdirSync(dir, { recursive: true }).join('\n');
-  for (const library of [/rnscreens/i, /RNMaps/, /rnsvg/i, /RNKC/]) expect(written).toMatch(library);
+  for (const library of [/rnscreens/i, /Keychain/, /rnsvg/i, /RNKC/]) expect(written).toMatch(library);
 });
