@@ -6,7 +6,7 @@ import { KeyboardProvider } from '../components/keyboard';
 import { watchConnectivity } from '../store/connectivity';
 import { restoreSession, useSession } from '../store/session';
 import { SignedIn, SignedOut } from './navigation/Roots';
-import { QuestionDialog } from './shared/QuestionDialog';
+import { QuestionDialog } from './common/QuestionDialog';
 
 export function App() {
   const session = useSession();

@@ -5,7 +5,7 @@ import type { Point } from '../../../domain/schemas/common';
 import { Text } from '../../components/Text';
 import { FormField } from '../../components/TextField';
 import { strings } from '../../utils/strings';
-import { OnlineButton } from '../shared/OnlineButton';
+import { OnlineButton } from '../common/OnlineButton';
 import { PinPicker } from './PinPicker';
 
 /** The part of a form that these fields fill. */

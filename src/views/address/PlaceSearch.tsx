@@ -8,7 +8,7 @@ import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { usePlaceSearch } from '../../store/city';
 import { strings } from '../../utils/strings';
-import { OnlineButton } from '../shared/OnlineButton';
+import { OnlineButton } from '../common/OnlineButton';
 
 /** Searches when asked and not on each key, since searches are limited and Google charges for them. */
 export function PlaceSearch({ onPick }: { onPick(place: Place): void }) {

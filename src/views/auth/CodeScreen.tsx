@@ -12,10 +12,10 @@ import { useCountdown } from '../../store/clock';
 import { formatWait } from '../../utils/dates';
 import { strings } from '../../utils/strings';
 import type { ScreenProps } from '../navigation/routes';
-import { DemoTexts } from '../shared/DemoTexts';
-import { OnlineButton } from '../shared/OnlineButton';
-import { Page } from '../shared/Page';
-import { useSaveForm } from '../shared/useSaveForm';
+import { DemoTexts } from '../common/DemoTexts';
+import { OnlineButton } from '../common/OnlineButton';
+import { Page } from '../common/Page';
+import { useSaveForm } from '../common/useSaveForm';
 
 /** In the demo, the code that would have been texted to this mobile. */
 function DemoCode({ mobile, onUse }: { mobile: string; onUse(code: string): void }) {

@@ -4,8 +4,8 @@ import { FormField } from '../../components/TextField';
 import { useRegister } from '../../store/profile';
 import { strings } from '../../utils/strings';
 import { AddressFields, SaveWithPinButton, toAddressInput, type AddressValues } from '../address/AddressFields';
-import { Page } from '../shared/Page';
-import { useSaveForm } from '../shared/useSaveForm';
+import { Page } from '../common/Page';
+import { useSaveForm } from '../common/useSaveForm';
 
 export function RegisterScreen() {
   const text = strings.register;

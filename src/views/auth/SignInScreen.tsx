@@ -8,10 +8,10 @@ import { useSendCode } from '../../store/auth';
 import { useDemo } from '../../store/city';
 import { strings } from '../../utils/strings';
 import type { ScreenProps } from '../navigation/routes';
-import { DemoTexts } from '../shared/DemoTexts';
-import { OnlineButton } from '../shared/OnlineButton';
-import { Page } from '../shared/Page';
-import { useSaveForm } from '../shared/useSaveForm';
+import { DemoTexts } from '../common/DemoTexts';
+import { OnlineButton } from '../common/OnlineButton';
+import { Page } from '../common/Page';
+import { useSaveForm } from '../common/useSaveForm';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const text = strings.signIn;

@@ -9,10 +9,10 @@ import { FormField } from '../../components/TextField';
 import { useComplaint, useComplaintAction } from '../../store/complaints';
 import { strings } from '../../utils/strings';
 import type { ScreenProps } from '../navigation/routes';
-import { OnlineButton } from '../shared/OnlineButton';
-import { Page, WaitingPage } from '../shared/Page';
-import { ConsumerCard } from '../shared/requestCards';
-import { useSaveForm } from '../shared/useSaveForm';
+import { OnlineButton } from '../common/OnlineButton';
+import { Page, WaitingPage } from '../common/Page';
+import { ConsumerCard } from '../common/requestCards';
+import { useSaveForm } from '../common/useSaveForm';
 
 /** One complaint's thread, for its consumer or its hydrant's staff. */
 export function ComplaintScreen({ navigation, route: { params } }: ScreenProps<'Complaint'>) {

@@ -10,8 +10,8 @@ import { Text } from '../../components/Text';
 import { useComplaints } from '../../store/complaints';
 import { formatMoment } from '../../utils/dates';
 import { strings } from '../../utils/strings';
-import { ListPage } from '../shared/ListPage';
-import { OnlineButton } from '../shared/OnlineButton';
+import { ListPage } from '../common/ListPage';
+import { OnlineButton } from '../common/OnlineButton';
 
 const text = strings.complaint;
 

@@ -8,9 +8,9 @@ import { useOwnRequests } from '../../store/requests';
 import { formatDay } from '../../utils/dates';
 import { strings } from '../../utils/strings';
 import type { ScreenProps } from '../navigation/routes';
-import { OnlineButton } from '../shared/OnlineButton';
-import { Page } from '../shared/Page';
-import { useSaveForm } from '../shared/useSaveForm';
+import { OnlineButton } from '../common/OnlineButton';
+import { Page } from '../common/Page';
+import { useSaveForm } from '../common/useSaveForm';
 
 /** An older request is complained of from its own screen. */
 const RECENT_REQUESTS = 5;

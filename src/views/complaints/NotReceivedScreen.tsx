@@ -7,9 +7,9 @@ import { useFileComplaint } from '../../store/complaints';
 import { useRequest, useRequestAction } from '../../store/requests';
 import { strings } from '../../utils/strings';
 import type { ScreenProps } from '../navigation/routes';
-import { OnlineButton } from '../shared/OnlineButton';
-import { Page, WaitingPage } from '../shared/Page';
-import { useSaveForm } from '../shared/useSaveForm';
+import { OnlineButton } from '../common/OnlineButton';
+import { Page, WaitingPage } from '../common/Page';
+import { useSaveForm } from '../common/useSaveForm';
 
 function NotReceivedForm({ navigation, request }: ScreenProps<'NotReceived'> & { request: TankerRequest }) {
   const text = strings.complaint;

@@ -6,9 +6,9 @@ import { ask } from '../../store/question';
 import { strings } from '../../utils/strings';
 import { AddressFields, SaveWithPinButton, toAddressInput, type AddressValues } from '../address/AddressFields';
 import type { ScreenProps } from '../navigation/routes';
-import { OnlineButton } from '../shared/OnlineButton';
-import { Page, WaitingPage } from '../shared/Page';
-import { useSaveForm } from '../shared/useSaveForm';
+import { OnlineButton } from '../common/OnlineButton';
+import { Page, WaitingPage } from '../common/Page';
+import { useSaveForm } from '../common/useSaveForm';
 
 function AddressForm({ navigation, route, saved }: ScreenProps<'Address'> & { saved?: Address }) {
   const text = strings.address;

@@ -18,10 +18,10 @@ import { formatVisit } from '../../utils/dates';
 import { wantedOrFirst } from '../../utils/lists';
 import { strings } from '../../utils/strings';
 import { timelineOf } from '../../utils/timeline';
-import { Page } from '../shared/Page';
-import { CallDriverButton } from '../shared/requestCards';
-import { RequestRow } from '../shared/RequestRow';
-import { Waiting } from '../shared/Waiting';
+import { Page } from '../common/Page';
+import { CallDriverButton } from '../common/requestCards';
+import { RequestRow } from '../common/RequestRow';
+import { Waiting } from '../common/Waiting';
 import { RequestTankerButton } from './RequestTankerButton';
 
 function OpenRequest({ request }: { request: TankerRequest }) {

@@ -3,9 +3,9 @@ import { FormField } from '../../components/TextField';
 import { useConsumer, useUpdateConsumer } from '../../store/profile';
 import { strings } from '../../utils/strings';
 import type { ScreenProps } from '../navigation/routes';
-import { OnlineButton } from '../shared/OnlineButton';
-import { Page } from '../shared/Page';
-import { useSaveForm } from '../shared/useSaveForm';
+import { OnlineButton } from '../common/OnlineButton';
+import { Page } from '../common/Page';
+import { useSaveForm } from '../common/useSaveForm';
 
 export function NameScreen({ navigation }: ScreenProps<'Name'>) {
   const update = useUpdateConsumer();

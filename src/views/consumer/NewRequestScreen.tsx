@@ -17,9 +17,9 @@ import { wantedOrFirst } from '../../utils/lists';
 import { sizeOptions } from '../../utils/sizes';
 import { strings } from '../../utils/strings';
 import type { ScreenProps } from '../navigation/routes';
-import { OnlineButton } from '../shared/OnlineButton';
-import { Page, WaitingPage } from '../shared/Page';
-import { useSaveForm } from '../shared/useSaveForm';
+import { OnlineButton } from '../common/OnlineButton';
+import { Page, WaitingPage } from '../common/Page';
+import { useSaveForm } from '../common/useSaveForm';
 
 export function NewRequestScreen({ navigation, route }: ScreenProps<'NewRequest'>) {
   const text = strings.booking;

@@ -6,10 +6,10 @@ import { Heading, Text } from '../../components/Text';
 import { useAddresses } from '../../store/addresses';
 import { useConsumer } from '../../store/profile';
 import { strings } from '../../utils/strings';
-import { OnlineButton } from '../shared/OnlineButton';
-import { Page } from '../shared/Page';
-import { SignOutButton } from '../shared/SignOutButton';
-import { Waiting } from '../shared/Waiting';
+import { OnlineButton } from '../common/OnlineButton';
+import { Page } from '../common/Page';
+import { SignOutButton } from '../common/SignOutButton';
+import { Waiting } from '../common/Waiting';
 
 export function ProfileScreen() {
   const text = strings.profile;

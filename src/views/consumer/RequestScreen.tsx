@@ -8,10 +8,10 @@ import { useRequest, useRequestAction } from '../../store/requests';
 import { strings } from '../../utils/strings';
 import { timelineOf } from '../../utils/timeline';
 import type { ScreenProps } from '../navigation/routes';
-import { DemoTexts } from '../shared/DemoTexts';
-import { OnlineButton } from '../shared/OnlineButton';
-import { Page, WaitingPage } from '../shared/Page';
-import { CallDriverButton, CrewCard, DeliveryFacts, RequestHeader } from '../shared/requestCards';
+import { DemoTexts } from '../common/DemoTexts';
+import { OnlineButton } from '../common/OnlineButton';
+import { Page, WaitingPage } from '../common/Page';
+import { CallDriverButton, CrewCard, DeliveryFacts, RequestHeader } from '../common/requestCards';
 
 export function RequestScreen({ navigation, route: { params } }: ScreenProps<'Request'>) {
   const text = strings.request;

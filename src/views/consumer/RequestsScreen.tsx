@@ -3,8 +3,8 @@ import { FilterTabs } from '../../components/FilterTabs';
 import { Placard } from '../../components/states';
 import { useLatestRequest, useOwnRequests } from '../../store/requests';
 import { strings } from '../../utils/strings';
-import { ListPage } from '../shared/ListPage';
-import { RequestRow } from '../shared/RequestRow';
+import { ListPage } from '../common/ListPage';
+import { RequestRow } from '../common/RequestRow';
 import { RequestTankerButton } from './RequestTankerButton';
 
 const filters = [

@@ -1,7 +1,7 @@
 import { strings } from '../../utils/strings';
 import { ComplaintScreen } from '../complaints/ComplaintScreen';
 import { StaffComplaintsScreen } from '../complaints/ComplaintsScreens';
-import { SignOutButton } from '../shared/SignOutButton';
+import { SignOutButton } from '../common/SignOutButton';
 import { DeskScreen } from '../staff/DeskScreen';
 import { DriverScreen, TankerScreen } from '../staff/FleetForms';
 import { FleetScreen } from '../staff/FleetScreen';

@@ -9,7 +9,7 @@ import { Card } from '../../components/layout';
 import { TextField } from '../../components/TextField';
 import { useFleet } from '../../store/fleet';
 import { strings } from '../../utils/strings';
-import { Waiting } from '../shared/Waiting';
+import { Waiting } from '../common/Waiting';
 
 /** A larger fleet gets a field to narrow it. */
 const MOST_SHOWN = 9;

@@ -14,9 +14,9 @@ import { useRequest, useRequestAction } from '../../store/requests';
 import { strings } from '../../utils/strings';
 import { timelineOf } from '../../utils/timeline';
 import type { ScreenProps } from '../navigation/routes';
-import { OnlineButton } from '../shared/OnlineButton';
-import { Page, WaitingPage } from '../shared/Page';
-import { CallDriverButton, ConsumerCard, CrewCard, DeliveryFacts, RequestHeader } from '../shared/requestCards';
+import { OnlineButton } from '../common/OnlineButton';
+import { Page, WaitingPage } from '../common/Page';
+import { CallDriverButton, ConsumerCard, CrewCard, DeliveryFacts, RequestHeader } from '../common/requestCards';
 import { CrewPicker } from './CrewPicker';
 import { TextsCard } from './TextsCard';
 

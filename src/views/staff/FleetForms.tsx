@@ -9,9 +9,9 @@ import { useFleet, useSaveToFleet } from '../../store/fleet';
 import { sizeOptions } from '../../utils/sizes';
 import { strings } from '../../utils/strings';
 import type { ScreenProps } from '../navigation/routes';
-import { OnlineButton } from '../shared/OnlineButton';
-import { Page, WaitingPage } from '../shared/Page';
-import { useSaveForm } from '../shared/useSaveForm';
+import { OnlineButton } from '../common/OnlineButton';
+import { Page, WaitingPage } from '../common/Page';
+import { useSaveForm } from '../common/useSaveForm';
 
 const text = strings.fleet;
 

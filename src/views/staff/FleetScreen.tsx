@@ -8,8 +8,8 @@ import { Placard } from '../../components/states';
 import { Text } from '../../components/Text';
 import { useFleet } from '../../store/fleet';
 import { strings } from '../../utils/strings';
-import { ListPage } from '../shared/ListPage';
-import { OnlineButton } from '../shared/OnlineButton';
+import { ListPage } from '../common/ListPage';
+import { OnlineButton } from '../common/OnlineButton';
 
 const text = strings.fleet;
 const kinds = [

@@ -9,8 +9,8 @@ import { column, metrics } from '../../components/theme';
 import { useSettled } from '../../store/clock';
 import { useQueue, type RequestFilter } from '../../store/requests';
 import { strings } from '../../utils/strings';
-import { ListPage } from '../shared/ListPage';
-import { RequestRow } from '../shared/RequestRow';
+import { ListPage } from '../common/ListPage';
+import { RequestRow } from '../common/RequestRow';
 import { DayFilter } from './DayFilter';
 
 const TYPING_PAUSE = 250;

@@ -4,10 +4,10 @@ import { FormField } from '../../components/TextField';
 import { useRequest, useRequestAction } from '../../store/requests';
 import { strings } from '../../utils/strings';
 import type { ScreenProps } from '../navigation/routes';
-import { OnlineButton } from '../shared/OnlineButton';
-import { Page, WaitingPage } from '../shared/Page';
-import { DeliveryFacts } from '../shared/requestCards';
-import { useSaveForm } from '../shared/useSaveForm';
+import { OnlineButton } from '../common/OnlineButton';
+import { Page, WaitingPage } from '../common/Page';
+import { DeliveryFacts } from '../common/requestCards';
+import { useSaveForm } from '../common/useSaveForm';
 
 export function RejectScreen({ navigation, route: { params } }: ScreenProps<'Reject'>) {
   const text = strings.desk;
