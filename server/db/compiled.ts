@@ -1,5 +1,6 @@
 import type { Compilable, CompiledQuery } from 'kysely';
 import type { Database } from './dialect';
+import { kept } from './kept';
 import type { Db } from './tables';
 
 class Blank {
@@ -19,14 +20,11 @@ export function compiledOnce<Values extends object, Row>(build: (db: Db, values:
   function compiled(db: Db, values: Values): CompiledQuery<Row> {
     const entries = Object.entries(values);
     const shape = entries.map(([name, value]) => (isShape(value) ? `${name}=${value}` : name)).join();
-    const byShape = byDatabase.get(db) ?? new Map<string, CompiledQuery<Row>>();
-    let query = byShape.get(shape);
-    if (!query) {
+    const byShape = kept(byDatabase, db, () => new Map());
+    return kept(byShape, shape, () => {
       const blanks = entries.map(([name, value]) => [name, isShape(value) ? value : new Blank(name)]);
-      query = build(db, Object.fromEntries(blanks) as Values).compile();
-      byDatabase.set(db, byShape.set(shape, query));
-    }
-    return query;
+      return build(db, Object.fromEntries(blanks) as Values).compile();
+    });
   }
 
   /** Inside a transaction, pass its handle. */

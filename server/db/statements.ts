@@ -3,6 +3,7 @@
 import type Sqlite from 'better-sqlite3';
 import type { SqliteDatabase, SqliteStatement } from 'kysely';
 import pg from 'pg';
+import { kept } from './kept';
 
 type ToRow = (values: unknown[]) => object;
 
@@ -16,10 +17,6 @@ function rowMaker(columns: { name: string }[]): ToRow {
   };
 }
 
-function kept<T>(byText: Map<string, T>, text: string, make: () => T): T {
-  return byText.get(text) ?? (byText.set(text, make()).get(text) as T);
-}
-
 export function preparingSqlite(database: Sqlite.Database): SqliteDatabase {
   const statements = new Map<string, SqliteStatement>();
   function prepare(text: string): SqliteStatement {
@@ -31,8 +28,7 @@ export function preparingSqlite(database: Sqlite.Database): SqliteDatabase {
   return { prepare: (text) => kept(statements, text, () => prepare(text)), close: () => database.close() };
 }
 
-type Named = { name: string; toRow?: ToRow };
-const namedStatements = new Map<string, Named>();
+const namedStatements = new Map<string, { name: string; toRow?: ToRow }>();
 
 export class PreparingClient extends pg.Client {
   /** Kysely calls only this one of the overloads. */
@@ -42,7 +38,7 @@ export class PreparingClient extends pg.Client {
 
   private async run(text: string, values: unknown[]) {
     if (values.length === 0) return super.query(text);
-    const statement = kept(namedStatements, text, (): Named => ({ name: `tanker${namedStatements.size}` }));
+    const statement = kept(namedStatements, text, () => ({ name: `tanker${namedStatements.size}` }));
     const { command, rowCount, rows, fields } = await super.query({
       name: statement.name,
       text,

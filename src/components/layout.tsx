@@ -3,21 +3,14 @@ import { View, type ViewProps } from 'react-native';
 import { Heading, Text } from './Text';
 import { metrics, themed } from './theme';
 
-type Spaced = ViewProps & { gap?: number };
-
-export function Stack({ gap = metrics.gap, style, ...props }: Spaced) {
+export function Stack({ gap = metrics.gap, style, ...props }: ViewProps & { gap?: number }) {
   return <View {...props} style={[{ gap }, style]} />;
 }
 
 /** A row whose items move to another line when they do not fit. */
-export function Wrap({ gap = 8, spread, style, ...props }: Spaced & { spread?: boolean }) {
+export function Wrap({ spread, children }: { spread?: boolean; children: ReactNode }) {
   const styles = useStyles();
-  return (
-    <View
-      {...props}
-      style={[styles.wrap, { columnGap: gap, rowGap: Math.min(gap, 8) }, spread && styles.spread, style]}
-    />
-  );
+  return <View style={[styles.wrap, spread && styles.spread]}>{children}</View>;
 }
 
 /** A leading item, such as an icon, and content that takes the rest of the row. */
@@ -55,7 +48,7 @@ export function Rule() {
 }
 
 const useStyles = themed((colors) => ({
-  wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
   spread: { justifyContent: 'space-between' },
   beside: { flexDirection: 'row', gap: 10 },
   rest: { flex: 1, gap: 2 },

@@ -5,10 +5,11 @@ import type { ListQuery } from '../../domain/schemas/common';
 import type { Complaint, ComplaintInput } from '../../domain/schemas/complaint';
 import { api, pathTo } from './api';
 import { listOptions, refresh, remember, useList, useRecord, type Resource } from './records';
+import { uniqueId } from './uniqueId';
 
 export type ComplaintFilter = Pick<ListQuery, 'state'>;
 
-export const complaints: Resource<Complaint, ComplaintFilter> = {
+const complaints: Resource<Complaint, ComplaintFilter> = {
   path: '/complaints',
   one: 'complaint',
   belongsIn: ({ resolvedAt }, { state }) => state !== (resolvedAt ? 'open' : 'closed'),
@@ -18,7 +19,7 @@ export const useComplaints = (filter: ComplaintFilter) => useList(complaints, fi
 export const useComplaint = (id: string) => useRecord(complaints, id, ({ status }) => status !== 'closed');
 
 export function prefetchOwnComplaints(client: QueryClient): void {
-  void client.prefetchInfiniteQuery(listOptions(complaints, {}));
+  void client.prefetchInfiniteQuery({ ...listOptions(complaints, {}), staleTime: 0 });
 }
 
 /** Sending the same input again after a lost answer reuses its key, so the server saves it once. */
@@ -28,7 +29,7 @@ function useComplaintWrite<Input>(write: (input: Input, idempotencyKey: string) 
   return useMutation({
     mutationFn(value: Input) {
       const input = JSON.stringify(value);
-      if (attempt.current?.input !== input) attempt.current = { input, key: `${Date.now()}-${Math.random()}` };
+      if (attempt.current?.input !== input) attempt.current = { input, key: uniqueId() };
       return write(value, attempt.current.key);
     },
     onSuccess(complaint) {

@@ -3,7 +3,7 @@ import type { RequestAction } from '../../domain/requestStatus';
 import type { BookingInput, CrewInput, RequestDetail, RequestQuery } from '../../domain/schemas/request';
 import type { KnownRequest } from '../utils/timeline';
 import { api, pathTo } from './api';
-import { complaints } from './complaints';
+import { prefetchOwnComplaints } from './complaints';
 import { listOptions, refresh, remember, useList, useRecord, type Loadable, type Resource } from './records';
 
 export type RequestFilter = Omit<RequestQuery, 'cursor'>;
@@ -43,7 +43,7 @@ function useRequestWrite<Input>(write: (input: Input) => Promise<RequestDetail>)
   return useMutation({
     mutationFn: write,
     onSuccess(request) {
-      if (request.complaintId) void client.prefetchInfiniteQuery({ ...listOptions(complaints, {}), staleTime: 0 });
+      if (request.complaintId) prefetchOwnComplaints(client);
       return remember(client, requests, request);
     },
     onError: () => refresh(client, requests),

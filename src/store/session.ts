@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import { resetAddressBar } from './addressBar';
 import { createQueryClient, keepCacheSaved, wipeSavedCache } from './cache';
 import { secretStorage } from './storage';
+import { uniqueId } from './uniqueId';
 
 const SESSION_KEY = 'session';
 
@@ -39,7 +40,7 @@ export async function restoreSession(): Promise<void> {
 }
 
 export async function startSession(token: string): Promise<void> {
-  const credentials = { token, id: `${Date.now()}-${Math.random()}` };
+  const credentials = { token, id: uniqueId() };
   // Where the keychain refuses, the sign-in still lasts until the app closes.
   await secretStorage.setItem(SESSION_KEY, JSON.stringify(credentials)).catch(() => {});
   await enter(credentials);
