@@ -48,13 +48,18 @@ export const fields = {
   reason: text('reason', 1, 200),
   complaint: text('complaint', 10, 500, cleanParagraph),
   reply: text('reply', 1, 500, cleanParagraph),
-  placeSearch: text('place to look for', 1, 300),
+  /** Long enough for a pasted map link. */
+  placeSearch: text('place to look for', 1, 1000),
   /** Whether it is a mobile of the city's country is for the server to say. */
   mobile: text('mobile number', 1, 40),
   plateNo: text('number plate', 1, 20, (typed) => asciiDigits(cleanLine(typed)).toUpperCase()),
   existingConsumerNo: text('consumer number', 0, 40, (typed) => compactNumber(cleanLine(typed)).toUpperCase()),
   code: {
-    clean: compactNumber,
+    /** People paste the whole text. */
+    clean(typed: string) {
+      const codes = (asciiDigits(typed).match(/\d+/g) ?? []).filter(({ length }) => length === limits.codeDigits);
+      return new Set(codes).size === 1 ? (codes[0] as string) : compactNumber(typed);
+    },
     problem: (value: string) =>
       /^\d+$/.test(value) && value.length === limits.codeDigits
         ? undefined

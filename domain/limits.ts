@@ -4,13 +4,17 @@ export const limits = {
   addresses: 10,
   pageRows: 50,
   callsPerMinute: 30,
+  bookingsPerDay: 5,
   complaintsPerDay: 3,
   /** A consumer's, on one complaint. Lists carry whole threads, so one endless thread would slow the hydrant's list. */
   replies: 50,
   daysAhead: 7,
   codeDigits: 6,
+  codeMinutes: 10,
   resendSeconds: 60,
   autoCloseHours: 24,
   reopenDays: 7,
   estimateRisePercent: 20,
+  /** How long a call waits for a change. Proxies give up on a silent one after 30 or 60 seconds. */
+  waitSeconds: 20,
 } as const;

@@ -9,7 +9,7 @@ export function asciiDigits(text: string): string {
 
 /** A code or reference as people type it, less its spaces, dashes and direction marks. */
 export function compactNumber(text: string): string {
-  return asciiDigits(text).replace(/[\s\-\u061c\u200b-\u2015\u202a-\u202e\u2060-\u2069]/g, '');
+  return asciiDigits(text).replace(/[\s\-\u061c\u200b-\u2015\u202a-\u202e\u2060-\u2069]|[\ufe00-\ufe0f]/g, '');
 }
 
 /** Grouped by hand: locale formatting inserts no-break spaces, which cut a text message to 70 characters a part. */

@@ -1,6 +1,6 @@
 import type { Logger } from 'pino';
 import { readCity, type City } from './city/snapshot';
-import type { Database } from './db/dialect';
+import type { Database } from './db/database';
 import type { Settings } from './settings';
 import type { SendText } from './texts/infobip';
 

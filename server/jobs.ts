@@ -25,7 +25,7 @@ const jobs: Job[] = [
 ];
 
 /** Starts the jobs. The function returned stops them, after the batches under way. */
-export function startJobs(ctx: ServiceContext): () => Promise<void> {
+export function startJobs(ctx: ServiceContext, more: Job[]): () => Promise<void> {
   let isStopping = false;
 
   async function drain({ name, run }: Job): Promise<void> {
@@ -37,7 +37,7 @@ export function startJobs(ctx: ServiceContext): () => Promise<void> {
     }
   }
 
-  const started = jobs.map((job) => {
+  const started = [...jobs, ...more].map((job) => {
     const runs = new Set<Promise<void>>();
     const tick = (): void => {
       if (runs.size >= (job.overlap ?? 1)) return;

@@ -1,4 +1,4 @@
-import { pino, type DestinationStream, type Level, type Logger } from 'pino';
+import pino, { type DestinationStream, type Level, type Logger } from 'pino';
 
 /** Databases and providers quote their input in errors. Any run of digits could be a code or a phone number. */
 const maskDigits = (text: string): string => text.replace(/\d{6,}/g, '[digits]');
@@ -16,6 +16,11 @@ function describeError(error: unknown): object {
   };
 }
 
-export function createLog(level: Level, destination?: DestinationStream): Logger {
+/** While its disk is full, lines beyond this much are dropped, and the service goes on without them. */
+const MOST_BYTES_HELD = 1024 * 1024;
+
+const standardOutput = () => pino.destination({ sync: true, maxLength: MOST_BYTES_HELD }).on('error', () => {});
+
+export function createLog(level: Level, destination: DestinationStream = standardOutput()): Logger {
   return pino({ level, serializers: { err: describeError } }, destination);
 }

@@ -1,17 +1,22 @@
 #!/usr/bin/env node
 import { resolve } from 'node:path';
 import { program } from 'commander';
+import { limits } from '../domain/limits';
 import { version } from '../package.json';
+import { issueStaffCode, unlock } from './auth/codes';
+import { requireMobile } from './auth/mobile';
 import { applyCity } from './city/apply';
 import { readCityFile } from './city/cityFile';
-import { createContext } from './context';
+import { writeStartingFile } from './city/init';
+import { createContext, type Context } from './context';
 import { backUp } from './db/backup';
-import { isPostgresUrl, type Database } from './db/dialect';
+import { isPostgresUrl, type Database } from './db/database';
 import { openDatabase } from './db/open';
+import { skipIssuedNumbers } from './db/restored';
 import { createLog } from './log';
 import { Refusal } from './refusal';
 import { closeAsAdmin } from './requests/actions';
-import { readServiceSettings, readSettings } from './settings';
+import { readSecret, readServiceSettings, readSettings } from './settings';
 import { infobip } from './texts/infobip';
 
 const DEMO_DATABASE = 'tanker-demo.db';
@@ -21,11 +26,16 @@ async function withDatabase<T>(opening: Promise<Database>, work: (database: Data
   try {
     return await work(database);
   } finally {
-    await database.db.destroy();
+    await database.close();
   }
 }
 
 const databaseUrl = (): string => readSettings(process.env).DATABASE_URL;
+
+/** Runs a command on the loaded city, and prints what it answers. */
+async function inCity(work: (ctx: Context) => Promise<string>): Promise<void> {
+  console.log(await withDatabase(openDatabase(databaseUrl()), async (database) => work(await createContext(database))));
+}
 
 program
   .name('tanker')
@@ -60,6 +70,15 @@ program
   });
 
 program
+  .command('init')
+  .description('write a city file to start from')
+  .argument('[file]', 'where', 'city.yaml')
+  .action(async (file: string) => {
+    await writeStartingFile(file);
+    console.log(`Wrote ${file}. Make it your city, then run: tanker load ${file}`);
+  });
+
+program
   .command('load')
   .description('check a city file and apply all of it or none')
   .argument('<file>')
@@ -81,12 +100,37 @@ program
   .description('close an open request and text its consumer')
   .argument('<request-no>')
   .requiredOption('--reason <text>', 'why; the consumer sees it')
-  .action(async (typedNo: string, { reason }: { reason: string }) => {
-    const number = await withDatabase(openDatabase(databaseUrl()), async (database) =>
-      closeAsAdmin(await createContext(database), typedNo, reason),
-    );
-    console.log(`${number} is closed. The service texts the consumer.`);
-  });
+  .action((typedNo: string, { reason }: { reason: string }) =>
+    inCity(async (ctx) => `${await closeAsAdmin(ctx, typedNo, reason)} is closed. The service texts the consumer.`),
+  );
+
+program
+  .command('unlock')
+  .description("clear a mobile's sign-in lock and its counts")
+  .argument('<mobile>')
+  .action((typed: string) =>
+    inCity(async (ctx) => {
+      const mobile = requireMobile(typed, ctx.city.country, 'mobile');
+      await unlock(ctx, mobile);
+      return `${mobile} can ask for a new code now.`;
+    }),
+  );
+
+program
+  .command('code')
+  .description('print a sign-in code for a staff mobile, for when texts are down')
+  .argument('<mobile>')
+  .action((typed: string) =>
+    inCity(async (ctx) => {
+      const code = await issueStaffCode(ctx, readSecret(process.env), requireMobile(typed, ctx.city.country, 'mobile'));
+      return `${code} works once, for ${limits.codeMinutes} minutes. On Sign in, type the mobile and tap "I have a code".`;
+    }),
+  );
+
+program
+  .command('restored')
+  .description('after a restore, skip the request and complaint numbers issued since the backup')
+  .action(() => inCity(async (ctx) => `Request numbers go on from ${await skipIssuedNumbers(ctx)} or later.`));
 
 program
   .command('backup')

@@ -14,3 +14,6 @@ export async function callProvider<T>(url: string, answer: z.ZodType<T>, init?: 
     throw new Error("The provider's answer was not in its documented form");
   }
 }
+
+/** The provider gave no answer in time, so it may have done what was asked. */
+export const isTimeout = (error: unknown): boolean => (error as Error | null)?.name === 'TimeoutError';

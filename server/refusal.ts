@@ -1,12 +1,13 @@
 import type { ErrorCode } from '../domain/errors';
 import type { ErrorBody } from '../domain/schemas/common';
+import { HOUR, MINUTE, SECOND } from '../domain/time';
 
 /** A rule said no. The message is fit to show, in the app or on the command line. */
 export class Refusal extends Error {
   constructor(
     readonly code: ErrorCode,
     message: string,
-    readonly details: Pick<ErrorBody, 'field' | 'retryAfter'> = {},
+    readonly details: Omit<ErrorBody, 'code' | 'message'> = {},
   ) {
     super(message);
   }
@@ -19,4 +20,11 @@ export function invalid(message: string, field?: string): Refusal {
 /** Also the answer for a record that belongs to someone else. */
 export function notFound(what: string): Refusal {
   return new Refusal('not_found', `That ${what} was not found.`);
+}
+
+export function waitRefusal(code: ErrorCode, cause: string, wait: number): Refusal {
+  const [unit, size] = wait > 2 * HOUR ? ['hour', HOUR] : wait > MINUTE ? ['minute', MINUTE] : ['second', SECOND];
+  const count = Math.ceil(wait / size);
+  const message = `${cause} Try again in ${count} ${unit}${count === 1 ? '' : 's'}.`;
+  return new Refusal(code, message, { retryAfter: Math.ceil(wait / SECOND) });
 }

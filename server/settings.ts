@@ -31,7 +31,7 @@ const CommonSettings = z.object({
     .default('tanker.db'),
   HOST: z.string().default('127.0.0.1'),
   PORT: count.max(65535, 'must be at most 65535').default(3000),
-  TRUST_PROXY: trustProxy.default(0),
+  TRUST_PROXY: trustProxy.default(['loopback']),
   SMS_SENDER: z.string().default('TANKER'),
   OSRM_URL: baseUrl.optional(),
   GOOGLE_MAPS_KEY: z.string().optional(),
@@ -44,8 +44,12 @@ const CommonSettings = z.object({
   CODES_PER_DAY: count.min(1, 'must be at least 1').default(5000),
 });
 
-const ServiceSettings = CommonSettings.extend({
+const Secret = z.object({
   TANKER_SECRET: z.string('is not set').min(32, 'must have 32 characters or more (try: openssl rand -hex 32)'),
+});
+
+const ServiceSettings = CommonSettings.extend({
+  ...Secret.shape,
   INFOBIP_URL: baseUrl,
   INFOBIP_KEY: z.string('is not set').regex(/^[ -~]+$/, 'has a character that no API key has'),
 });
@@ -61,4 +65,5 @@ function read<T>(schema: z.ZodType<T>, env: NodeJS.ProcessEnv): T {
 }
 
 export const readSettings = (env: NodeJS.ProcessEnv): Settings => read(CommonSettings, env);
+export const readSecret = (env: NodeJS.ProcessEnv): string => read(Secret, env).TANKER_SECRET;
 export const readServiceSettings = (env: NodeJS.ProcessEnv): ServiceSettings => read(ServiceSettings, env);

@@ -1,11 +1,15 @@
 import { z } from 'zod';
 import { fields } from '../fields';
-import { Id, numeric, optional, Point, Timestamp, typed } from './common';
+import { Id, numeric, optional, patchOf, Point, Timestamp, typed, Version } from './common';
 
 export const Role = z.enum(['consumer', 'staff', 'unregistered']);
 export type Role = z.infer<typeof Role>;
 
-export const CodeInput = z.object({ mobile: typed(fields.mobile) });
+export const CodeInput = z.object({
+  mobile: typed(fields.mobile),
+  deviceKey: optional(z.string().max(100)).describe("From this device's last sign-in."),
+});
+export type CodeInput = z.infer<typeof CodeInput>;
 export const VerifyInput = CodeInput.extend({ code: typed(fields.code) });
 export type VerifyInput = z.infer<typeof VerifyInput>;
 
@@ -13,6 +17,7 @@ export const SignIn = z.object({
   token: z.string(),
   matches: z.array(z.object({ consumerNo: z.string() })),
   role: Role,
+  deviceKey: z.string().describe('Keep it through sign-out, and send it in both sign-in calls.'),
 });
 export type SignIn = z.infer<typeof SignIn>;
 
@@ -25,8 +30,12 @@ export const AddressInput = z.object({
 });
 export type AddressInput = z.infer<typeof AddressInput>;
 
+export const AddressPatch = patchOf(AddressInput);
+export type AddressPatch = z.infer<typeof AddressPatch>;
+
 export const Address = Point.extend({
   id: z.string(),
+  version: Version,
   consumerId: z.string(),
   label: z.string(),
   text: z.string(),
@@ -41,7 +50,7 @@ export const RegisterInput = z.object({
 });
 export type RegisterInput = z.infer<typeof RegisterInput>;
 
-export const ConsumerPatch = z.object({ name: typed(fields.name), defaultAddressId: Id }).partial();
+export const ConsumerPatch = patchOf(z.object({ name: typed(fields.name), defaultAddressId: Id }));
 export type ConsumerPatch = z.infer<typeof ConsumerPatch>;
 
 /** What staff see of a consumer. */
@@ -53,7 +62,12 @@ export const ConsumerContact = z.object({
 });
 export type ConsumerContact = z.infer<typeof ConsumerContact>;
 
-export const Consumer = ConsumerContact.extend({ id: z.string(), defaultAddressId: z.string(), createdAt: Timestamp });
+export const Consumer = ConsumerContact.extend({
+  id: z.string(),
+  version: Version,
+  defaultAddressId: z.string(),
+  createdAt: Timestamp,
+});
 export type Consumer = z.infer<typeof Consumer>;
 
 export const HydrantRef = z.object({ id: z.string(), name: z.string() });

@@ -9,6 +9,10 @@ export type Place = z.infer<typeof Place>;
 export const Bounds = z.object({ south: z.number(), west: z.number(), north: z.number(), east: z.number() });
 export type Bounds = z.infer<typeof Bounds>;
 
+export const CityQuery = z.object({ brief: optional(z.stringbool()).describe('Leaves `places` empty.') });
+
+export const BookableDay = z.object({ date: CalendarDate, slots: z.array(z.enum(slots)) });
+
 export const CityInfo = z.object({
   name: z.string(),
   country: z.string(),
@@ -19,7 +23,7 @@ export const CityInfo = z.object({
   places: z.array(Place),
   tileUrl: z.string().nullable(),
   today: CalendarDate,
-  days: z.array(z.object({ date: CalendarDate, slots: z.array(z.enum(slots)) })).describe('Bookable now.'),
+  days: z.array(BookableDay).describe('Bookable now.'),
   demo: z.boolean(),
 });
 export type CityInfo = z.infer<typeof CityInfo>;

@@ -40,6 +40,14 @@ export const CalendarDate = z
   .check(z.iso.date('Write the date as YYYY-MM-DD.'));
 export const Size = z.literal(tankerSizes, `The tanker size must be one of ${tankerSizes.join(', ')} gallons.`);
 
+export const Version = z.int().describe('Goes up with each change to the record.');
+
+/** A write may say which version its sender saw. If the record has moved on, it is refused as `changed`. */
+export const Seen = z.object({ version: optional(z.int()) });
+
+/** An edit: any of a create's fields, and the version that was seen. */
+export const patchOf = <Shape extends z.ZodRawShape>(input: z.ZodObject<Shape>) => input.partial().extend(Seen.shape);
+
 export const Point = z.object({ lat: z.number(), lng: z.number() });
 export type Point = z.infer<typeof Point>;
 
@@ -48,6 +56,12 @@ export const ListQuery = z.object({
   state: optional(z.enum(['open', 'closed'])),
   cursor: optional(numeric(z.int('Use the nextCursor of the page before.').min(0))),
   limit: optional(numeric(z.int(pageSize).min(1, pageSize).max(limits.pageRows, pageSize))),
+  ids: optional(
+    z
+      .string()
+      .transform((text) => text.split(',').map(cleanLine))
+      .refine(({ length }) => length <= limits.pageRows, pageSize),
+  ).describe('Only these records, separated by commas, where the list holds them.'),
 });
 export type ListQuery = z.infer<typeof ListQuery>;
 
@@ -60,10 +74,18 @@ export function pageOf<T extends z.ZodType>(item: T) {
   return z.object({ items: z.array(item), nextCursor: z.string().nullable() });
 }
 
+export type RankedPage<T> = Page<T> & { ranks: number[] };
+
+export function rankedPageOf<T extends z.ZodType>(item: T) {
+  return pageOf(item).extend({ ranks: z.array(z.number()).describe("Each item's place in its list, lowest first.") });
+}
+
 export const ErrorBody = z.object({
   code: z.enum(Object.keys(errorStatus) as ErrorCode[]),
   message: z.string(),
   field: z.string().optional().describe('The input at fault, as a dotted path.'),
   retryAfter: z.int().optional().describe('Seconds to wait, as in the Retry-After header.'),
+  version: z.int().optional().describe("The record's version, where its state is why the call was refused."),
+  savedId: z.string().optional().describe('What an earlier try saved, where this one differs from it.'),
 });
 export type ErrorBody = z.infer<typeof ErrorBody>;

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { complaintActions, complaintCategories, complaintStatuses } from '../complaintStatus';
 import { fields } from '../fields';
 import { ConsumerContact } from './account';
-import { Id, optional, Timestamp, typed } from './common';
+import { Id, optional, Seen, Timestamp, typed, Version } from './common';
 
 export const ComplaintInput = z.object({
   category: z.enum(complaintCategories, 'Choose what the complaint is about.'),
@@ -11,17 +11,15 @@ export const ComplaintInput = z.object({
 });
 export type ComplaintInput = z.infer<typeof ComplaintInput>;
 
-export const ReplyInput = z.object({ text: typed(fields.reply) });
-
-export const IdempotencyHeaders = z.looseObject({
-  'idempotency-key': optional(z.string().max(200, 'An Idempotency-Key has at most 200 characters.')),
-});
+export const ReplyInput = Seen.extend({ text: typed(fields.reply) });
+export const ReopenInput = Seen.extend({ text: optional(typed(fields.reply)) });
 
 export const Reply = z.object({ by: z.enum(['consumer', 'staff']), text: z.string(), at: Timestamp });
 export type Reply = z.infer<typeof Reply>;
 
 export const Complaint = z.object({
   id: z.string(),
+  version: Version,
   complaintNo: z.string(),
   consumerId: z.string(),
   requestId: z.string().nullable(),

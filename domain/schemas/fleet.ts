@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { fields } from '../fields';
-import { numeric, Size, typed } from './common';
+import { numeric, Size, typed, Version } from './common';
 
 export const TankerInput = z.object({
   plateNo: typed(fields.plateNo),
@@ -16,7 +16,7 @@ export const DriverInput = z.object({
 });
 export type DriverInput = z.infer<typeof DriverInput>;
 
-const FleetMember = z.object({ id: z.string(), hydrantId: z.string(), active: z.boolean() });
+const FleetMember = z.object({ id: z.string(), version: Version, hydrantId: z.string(), active: z.boolean() });
 
 export const Tanker = FleetMember.extend({ plateNo: z.string(), size: Size });
 export type Tanker = z.infer<typeof Tanker>;

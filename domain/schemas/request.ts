@@ -3,7 +3,8 @@ import { slots } from '../booking';
 import { fields } from '../fields';
 import { closeReasons, parties, requestActions, requestStatuses } from '../requestStatus';
 import { ConsumerContact, HydrantRef } from './account';
-import { CalendarDate, Id, ListQuery, numeric, optional, Point, Size, Timestamp, typed } from './common';
+import { BookableDay } from './city';
+import { CalendarDate, Id, ListQuery, numeric, optional, Point, Seen, Size, Timestamp, typed, Version } from './common';
 
 export const Tariff = z.object({
   tankerSize: Size,
@@ -28,7 +29,10 @@ export const TariffQuery = z.object({ addressId: Id });
 export const QuoteInput = z.object({ addressId: Id, tankerSize: numeric(Size) });
 export type QuoteInput = z.infer<typeof QuoteInput>;
 
-export const Quote = Charge.extend({ quoteId: z.string(), hydrant: HydrantRef });
+export const Day = BookableDay.extend({ state: z.enum(['open', 'full', 'closed']), notice: z.string().optional() });
+export type Day = z.infer<typeof Day>;
+
+export const Quote = Charge.extend({ quoteId: z.string(), hydrant: HydrantRef, days: z.array(Day) });
 export type Quote = z.infer<typeof Quote>;
 
 export const BookingInput = z.object({
@@ -39,10 +43,11 @@ export const BookingInput = z.object({
 });
 export type BookingInput = z.infer<typeof BookingInput>;
 
-export const RejectInput = z.object({ reason: typed(fields.reason) });
-export const CrewInput = z.object({ tankerId: optional(Id), driverId: optional(Id) });
+export const RejectInput = Seen.extend({ reason: typed(fields.reason) });
+export const CrewInput = Seen.extend({ tankerId: optional(Id), driverId: optional(Id) });
 export type CrewInput = z.infer<typeof CrewInput>;
-export const DisputeInput = z.object({ text: optional(typed(fields.complaint)) });
+export const DisputeInput = Seen.extend({ text: optional(typed(fields.complaint)) });
+export type DisputeInput = z.infer<typeof DisputeInput>;
 
 export const RequestQuery = ListQuery.extend({
   status: optional(z.enum(requestStatuses)),
@@ -54,6 +59,7 @@ export type RequestQuery = z.infer<typeof RequestQuery>;
 
 export const TankerRequest = z.object({
   id: z.string(),
+  version: Version,
   requestNo: z.string(),
   consumerId: z.string(),
   addressId: z.string(),

@@ -1,56 +1,97 @@
 import { createHmac, randomInt } from 'node:crypto';
 import { limits } from '../../domain/limits';
-import type { SignIn } from '../../domain/schemas/account';
-import { MINUTE } from '../../domain/time';
-import type { ServiceContext } from '../context';
+import type { CodeInput, SignIn, VerifyInput } from '../../domain/schemas/account';
+import { MINUTE, SECOND } from '../../domain/time';
+import type { Context, ServiceContext } from '../context';
 import { flag } from '../db/tables';
 import { newId } from '../db/values';
-import { Refusal } from '../refusal';
+import { isTimeout } from '../provider';
+import { invalid, Refusal } from '../refusal';
 import { codeText } from '../texts/templates';
-import { checkLock, checkSendLimits, countWrongGuess } from './codeLimits';
+import { checkSendLimits, PAUSE_AFTER_FAILURE } from './codeLimits';
+import { askerOf, rememberDevice } from './devices';
+import { checkLock, countWrongGuess, forgetGuesses } from './guesses';
+import { requireMobile } from './mobile';
 import { accountOf, openSession } from './sessions';
 
-const CODE_MINUTES = 10;
 /** Texts arrive late, so the code before the newest still works. */
 const LIVE_CODES = 2;
+/** Marks a code that the operator printed, which works on any device. */
+const ANY_DEVICE = '*';
 
-function hashCode({ secret }: ServiceContext, mobile: string, code: string): string {
+const newCode = (): string => String(randomInt(10 ** limits.codeDigits)).padStart(limits.codeDigits, '0');
+
+function hashCode(secret: string, mobile: string, code: string): string {
   return createHmac('sha256', secret).update(`${mobile} ${code}`).digest('base64url');
 }
 
-export async function sendCode(ctx: ServiceContext, mobile: string, ip: string): Promise<void> {
-  const code = String(randomInt(10 ** limits.codeDigits)).padStart(limits.codeDigits, '0');
-  const { seq } = await ctx.db.transaction().execute(async (trx) => {
+export async function sendCode(ctx: ServiceContext, input: CodeInput, ip: string): Promise<void> {
+  const [mobile, code] = [requireMobile(input.mobile, ctx.city.country, 'mobile'), newCode()];
+  const { seq } = await ctx.transact(async (trx) => {
     await ctx.dialect.lockSignIn(trx);
     const createdAt = ctx.now();
-    await checkLock(trx, mobile, createdAt);
-    const registered = flag((await accountOf(trx, mobile)).role !== 'unregistered');
-    const row = { mobile, ip, registered, createdAt, hash: hashCode(ctx, mobile, code), state: 'live' } as const;
-    await checkSendLimits(trx, ctx.settings, row);
+    const asker = await askerOf(trx, mobile, input.deviceKey, createdAt);
+    await checkLock(trx, asker, createdAt);
+    const send = { ...asker, ip, createdAt, registered: flag((await accountOf(trx, mobile)).role !== 'unregistered') };
+    await checkSendLimits(trx, ctx.settings, send);
+    const row = { ...send, hash: hashCode(ctx.secret, mobile, code), state: 'live' } as const;
     return trx.insertInto('codes').values(row).returning('seq').executeTakeFirstOrThrow();
   });
 
   try {
-    await ctx.sendText({ id: newId(), to: mobile, body: codeText(code, CODE_MINUTES), validMinutes: CODE_MINUTES });
+    await ctx.sendText({ id: newId(), to: mobile, body: codeText(code), validMinutes: limits.codeMinutes });
   } catch (err) {
     ctx.log.warn({ err }, 'a sign-in code could not be sent');
-    await ctx.db.updateTable('codes').set({ state: 'failed' }).where('seq', '=', seq).execute();
-    throw new Refusal('text_failed', 'The code could not be sent. Please try again in a moment.');
+    const outcome = isTimeout(err) ? ({ timedOut: 1 } as const) : ({ state: 'failed' } as const);
+    await ctx.transact((trx) => trx.updateTable('codes').set(outcome).where('seq', '=', seq).execute());
+    throw isTimeout(err)
+      ? new Refusal('text_failed', 'Texts are slow just now. If the code arrives, it will work.', {
+          retryAfter: limits.resendSeconds,
+        })
+      : new Refusal('text_failed', 'The code could not be sent. Please try again in a moment.', {
+          retryAfter: PAUSE_AFTER_FAILURE / SECOND,
+        });
   }
 }
 
-export async function verifyCode(ctx: ServiceContext, mobile: string, code: string): Promise<SignIn> {
-  const outcome = await ctx.db.transaction().execute(async (trx) => {
+/** A code for a member of staff, for the operator to read out while texts are down. */
+export function issueStaffCode(ctx: Context, secret: string, mobile: string): Promise<string> {
+  return ctx.transact(async (trx) => {
+    if ((await accountOf(trx, mobile)).role !== 'staff') throw invalid(`${mobile} is not a staff mobile.`);
+    const code = newCode();
+    const row = { mobile, device: ANY_DEVICE, ip: '', registered: 1, state: 'live', createdAt: ctx.now() } as const;
+    await trx
+      .insertInto('codes')
+      .values({ ...row, hash: hashCode(secret, mobile, code) })
+      .execute();
+    return code;
+  });
+}
+
+/** Clears a mobile's locks, wrong guesses and send counts, on every device. Its codes go with their counts. */
+export function unlock(ctx: Context, mobile: string): Promise<void> {
+  return ctx.transact(async (trx) => {
+    await ctx.dialect.lockSignIn(trx);
+    await trx.deleteFrom('guesses').where('mobile', '=', mobile).execute();
+    await trx.deleteFrom('codes').where('mobile', '=', mobile).where('device', '!=', ANY_DEVICE).execute();
+  });
+}
+
+export async function verifyCode(ctx: ServiceContext, input: VerifyInput): Promise<SignIn> {
+  const mobile = requireMobile(input.mobile, ctx.city.country, 'mobile');
+  const outcome = await ctx.transact(async (trx) => {
     await ctx.dialect.lockSignIn(trx);
     const now = ctx.now();
-    const guesses = await checkLock(trx, mobile, now);
+    const asker = await askerOf(trx, mobile, input.deviceKey, now);
+    const guesses = await checkLock(trx, asker, now);
     const newest = await trx
       .selectFrom('codes')
       .select(['seq', 'hash', 'state'])
       .where('mobile', '=', mobile)
-      .where('createdAt', '>', now - CODE_MINUTES * MINUTE)
+      .where('device', 'in', [asker.device, ANY_DEVICE])
+      .where('createdAt', '>', now - limits.codeMinutes * MINUTE)
       .where('state', '!=', 'failed')
-      .orderBy('createdAt', 'desc')
+      .orderBy('seq', 'desc')
       .limit(LIVE_CODES)
       .execute();
     const live = newest.filter(({ state }) => state === 'live');
@@ -58,14 +99,14 @@ export async function verifyCode(ctx: ServiceContext, mobile: string, code: stri
       return new Refusal('wrong_code', 'That code has expired or was used. Ask for a new one.', { field: 'code' });
     }
 
-    const hash = hashCode(ctx, mobile, code);
+    const hash = hashCode(ctx.secret, mobile, input.code);
     const match = live.find((row) => row.hash === hash);
-    if (!match) return countWrongGuess(trx, guesses, now);
+    if (!match) return countWrongGuess(trx, asker, guesses, now);
 
     await trx.updateTable('codes').set({ state: 'void' }).where('seq', '=', match.seq).execute();
-    if (guesses.count > 0)
-      await trx.updateTable('wrongGuesses').set({ count: 0 }).where('mobile', '=', mobile).execute();
-    return openSession(trx, mobile, now);
+    if (guesses.length > 0) await forgetGuesses(trx, asker);
+    const deviceKey = await rememberDevice(trx, mobile, input.deviceKey, now);
+    return { ...(await openSession(trx, mobile, now)), deviceKey };
   });
   if (outcome instanceof Refusal) throw outcome;
   return outcome;

@@ -4,7 +4,10 @@ import { invalid } from '../refusal';
 
 /** The E.164 form of a mobile number of that country, however it is spelled. */
 export function toMobile(typed: string, country: CountryCode): string | undefined {
-  const text = asciiDigits(typed.normalize('NFKC')).replace(/[\p{Cf}\p{Pd}\s().]/gu, '');
+  const text = asciiDigits(typed.normalize('NFKC')).replace(
+    /[\p{Cf}\p{Default_Ignorable_Code_Point}\p{Pd}\s().]/gu,
+    '',
+  );
   const number = parsePhoneNumberFromString(text, { defaultCountry: country, extract: false });
   if (number?.country !== country || number.ext) return undefined;
   // Some numbering plans do not tell mobiles from landlines.

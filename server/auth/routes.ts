@@ -1,11 +1,10 @@
-import { normalizeIP } from '@fastify/rate-limit';
 import { CodeInput, Me, SignIn, VerifyInput } from '../../domain/schemas/account';
 import { hydrantRef } from '../city/snapshot';
 import { readConsumer } from '../consumers/consumers';
 import { anySession } from '../http/access';
+import { clientIp } from '../http/clientIp';
 import { noContent, type Routes } from '../http/routes';
 import { sendCode, verifyCode } from './codes';
-import { requireMobile } from './mobile';
 import { endSession } from './sessions';
 
 export const authRoutes: Routes = (app, ctx) => {
@@ -13,7 +12,7 @@ export const authRoutes: Routes = (app, ctx) => {
     '/auth/otp',
     { config: { access: 'public' }, schema: { body: CodeInput, response: noContent } },
     async ({ body, ip }, reply) => {
-      await sendCode(ctx, requireMobile(body.mobile, ctx.city.country, 'mobile'), normalizeIP(ip));
+      await sendCode(ctx, body, clientIp(ip));
       return reply.code(204).send();
     },
   );
@@ -21,7 +20,7 @@ export const authRoutes: Routes = (app, ctx) => {
   app.post(
     '/auth/verify',
     { config: { access: 'public' }, schema: { body: VerifyInput, response: { 200: SignIn } } },
-    async ({ body }) => verifyCode(ctx, requireMobile(body.mobile, ctx.city.country, 'mobile'), body.code),
+    async ({ body }) => verifyCode(ctx, body),
   );
 
   app.post(

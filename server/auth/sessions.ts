@@ -1,9 +1,8 @@
-import { createHash, randomBytes } from 'node:crypto';
 import type { SignIn } from '../../domain/schemas/account';
 import { DAY } from '../../domain/time';
 import type { Context } from '../context';
-import { compiledOnce } from '../db/compiled';
-import type { Db } from '../db/tables';
+import type { Db, Reader } from '../db/tables';
+import { hashToken, newToken } from './tokens';
 
 const SESSION_LIFE = 30 * DAY;
 
@@ -13,15 +12,13 @@ export type StaffViewer = { role: 'staff'; mobile: string; hydrantId: string };
 export type Viewer = ConsumerViewer | StaffViewer;
 export type Session = (Viewer | { role: 'unregistered'; mobile: string }) & { tokenHash: string };
 
-const hashToken = (token: string): string => createHash('sha256').update(token).digest('base64url');
-
 /** The column and value that mark a request or complaint as visible to the viewer. */
 export function scopeOf(viewer: Viewer): ['consumerId' | 'hydrantId', '=', string] {
   return viewer.role === 'staff' ? ['hydrantId', '=', viewer.hydrantId] : ['consumerId', '=', viewer.consumerId];
 }
 
 /** Whose mobile this is. One that is listed as staff is staff only. */
-export async function accountOf(db: Db, mobile: string) {
+export async function accountOf(db: Reader, mobile: string) {
   const staff = await db
     .selectFrom('staff')
     .select('hydrantId')
@@ -37,9 +34,9 @@ export async function accountOf(db: Db, mobile: string) {
   return consumer ? ({ role: 'consumer', consumer } as const) : ({ role: 'unregistered' } as const);
 }
 
-export async function openSession(trx: Db, mobile: string, now: number): Promise<SignIn> {
+export async function openSession(trx: Db, mobile: string, now: number): Promise<Omit<SignIn, 'deviceKey'>> {
   const { role, consumer, hydrantId } = await accountOf(trx, mobile);
-  const token = randomBytes(32).toString('base64url');
+  const token = newToken();
   await trx
     .insertInto('sessions')
     .values({ tokenHash: hashToken(token), mobile, consumerId: consumer?.id, hydrantId, expiresAt: now + SESSION_LIFE })
@@ -47,18 +44,15 @@ export async function openSession(trx: Db, mobile: string, now: number): Promise
   return { token, matches: consumer ? [{ consumerNo: consumer.consumerNo }] : [], role };
 }
 
-const liveSession = compiledOnce((db, { tokenHash, now }: { tokenHash: string; now: number }) =>
-  db
-    .selectFrom('sessions')
-    .select(['mobile', 'hydrantId', 'consumerId'])
-    .where('tokenHash', '=', tokenHash)
-    .where('expiresAt', '>', now),
-);
-
 /** Read on every call and never cached, so that a sign-out holds at once in every process. */
 export async function findSession(ctx: Context, token: string): Promise<Session | undefined> {
   const tokenHash = hashToken(token);
-  const [row] = await liveSession(ctx, { tokenHash, now: ctx.now() });
+  const row = await ctx.db
+    .selectFrom('sessions')
+    .select(['mobile', 'hydrantId', 'consumerId'])
+    .where('tokenHash', '=', tokenHash)
+    .where('expiresAt', '>', ctx.now())
+    .executeTakeFirst();
   if (!row) return undefined;
   const { mobile, hydrantId, consumerId } = row;
   if (hydrantId !== null) return { role: 'staff', mobile, hydrantId, tokenHash };
@@ -66,6 +60,6 @@ export async function findSession(ctx: Context, token: string): Promise<Session 
   return { role: 'unregistered', mobile, tokenHash };
 }
 
-export async function endSession({ db }: Context, { tokenHash }: Session): Promise<void> {
-  await db.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
+export async function endSession({ transact }: Context, { tokenHash }: Session): Promise<void> {
+  await transact((trx) => trx.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute());
 }

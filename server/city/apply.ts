@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
-import type { Database, Dialect } from '../db/dialect';
+import type { Database } from '../db/database';
+import type { Dialect } from '../db/dialect';
 import type { Db } from '../db/tables';
 import { Refusal } from '../refusal';
 import type { CityPlan } from './cityFile';
@@ -11,7 +12,7 @@ async function applyHydrants(trx: Db, dialect: Dialect, hydrants: CityPlan['hydr
     .selectFrom('hydrants')
     .select('id')
     .where('listed', '=', 1)
-    .where('id', 'not in', codes)
+    .where(({ not }) => not(dialect.isAmong('id', codes)))
     .modifyEnd(dialect.lockRowsAndReferences)
     .execute();
 
@@ -61,14 +62,14 @@ async function applyStaff(trx: Db, staff: CityPlan['staff']): Promise<void> {
 }
 
 /** Applies all of the plan or none of it. Answers whether anything changed. */
-export function applyCity({ db, dialect }: Database, plan: CityPlan): Promise<boolean> {
+export function applyCity({ transact, dialect }: Database, plan: CityPlan): Promise<boolean> {
   const document = JSON.stringify(plan.document);
   const version = createHash('sha256')
     .update(document)
     .update(JSON.stringify([plan.hydrants, plan.staff]))
     .digest('hex');
 
-  return db.transaction().execute(async (trx) => {
+  return transact(async (trx) => {
     await dialect.lockSignIn(trx);
     const loaded = await trx.selectFrom('city').select('version').executeTakeFirst();
     if (loaded?.version === version) return false;

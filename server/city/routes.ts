@@ -1,26 +1,35 @@
 import { z } from 'zod';
-import { CityInfo, Place, PlaceQuery } from '../../domain/schemas/city';
+import { coordinatesIn } from '../../domain/coordinates';
+import { CityInfo, CityQuery, Place, PlaceQuery } from '../../domain/schemas/city';
 import { geocode } from '../geo/google';
 import { anySession } from '../http/access';
-import { perSessionLimit } from '../http/rateLimit';
+import { perAccountLimit } from '../http/rateLimit';
 import type { Routes } from '../http/routes';
 
 export const cityRoutes: Routes = (app, ctx) => {
   const demo = app.hasRoute({ method: 'GET', url: '/demo' });
 
-  app.get('/city', { config: { access: 'public' }, schema: { response: { 200: CityInfo } } }, async () => {
-    const { name, country, currency, timeZone, helpline, bounds, places } = ctx.city;
-    const { today, days } = ctx.city.calendar(ctx.now());
-    const tileUrl = ctx.settings.TILE_URL ?? null;
-    return { name, country, currency, timeZone, helpline, bounds, places, tileUrl, today, days, demo };
-  });
+  app.get(
+    '/city',
+    { config: { access: 'public' }, schema: { querystring: CityQuery, response: { 200: CityInfo } } },
+    async ({ query }) => {
+      const { today, days } = ctx.city.calendar(ctx.now());
+      const tileUrl = ctx.settings.TILE_URL ?? null;
+      return { ...ctx.city, places: query.brief ? [] : ctx.city.places, tileUrl, today, days, demo };
+    },
+  );
 
   app.get(
     '/geo/search',
     {
-      config: { access: anySession, rateLimit: perSessionLimit('searches') },
+      config: { access: anySession, rateLimit: perAccountLimit('searches') },
       schema: { querystring: PlaceQuery, response: { 200: z.array(Place) } },
     },
-    async ({ query }) => [...ctx.city.findPlaces(query.q), ...(query.source ? [] : await geocode(ctx, query.q))],
+    async ({ query: { q, source } }) => {
+      const point = coordinatesIn(q);
+      if (point) return [{ text: `${point.lat}, ${point.lng}`, ...point }];
+      if (/https?:\/\//i.test(q)) return [];
+      return [...ctx.city.findPlaces(q), ...(source ? [] : await geocode(ctx, q))];
+    },
   );
 };

@@ -1,9 +1,10 @@
+import { bbox } from '@turf/bbox';
 import type { MultiPolygon } from 'geojson';
 import type { CountryCode } from 'libphonenumber-js/max';
 import type { Bounds, Place } from '../../domain/schemas/city';
 import type { Tariff } from '../../domain/schemas/request';
 import type { Context } from '../context';
-import type { Db, Row } from '../db/tables';
+import type { Reader, Row } from '../db/tables';
 import { placeFinder } from '../geo/places';
 import { invalid } from '../refusal';
 import { calendarOf, type Calendar } from './calendar';
@@ -33,7 +34,12 @@ export interface City extends CityDocument {
   findPlaces(query: string): Place[];
 }
 
-export async function readCity(db: Db): Promise<City> {
+function middleOf({ name, shape }: CityDocument['zones'][number]): Place {
+  const [west, south, east, north] = bbox(shape);
+  return { text: name, lat: (south + north) / 2, lng: (west + east) / 2 };
+}
+
+export async function readCity(db: Reader): Promise<City> {
   // The version is read first: if a load lands between the two reads, the next refresh sees a newer one.
   const stored = await db.selectFrom('city').selectAll().executeTakeFirst();
   if (!stored) throw invalid('No city is loaded. Run: tanker load FILE');
@@ -45,7 +51,7 @@ export async function readCity(db: Db): Promise<City> {
     version: stored.version,
     hydrants: new Map(hydrants.map((row) => [row.id, { ...row, tariffs: JSON.parse(row.tariffs) as Tariff[] }])),
     calendar: calendarOf(document.timeZone),
-    findPlaces: placeFinder(document.places),
+    findPlaces: placeFinder([...document.places, ...document.zones.map(middleOf)], document.name),
   };
 }
 

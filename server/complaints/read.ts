@@ -1,7 +1,7 @@
 import type { InferResult } from 'kysely';
 import { allowedComplaintActions, type ComplaintStatus } from '../../domain/complaintStatus';
 import { limits } from '../../domain/limits';
-import type { ListQuery, Page } from '../../domain/schemas/common';
+import type { ListQuery, RankedPage } from '../../domain/schemas/common';
 import type { Complaint } from '../../domain/schemas/complaint';
 import { DAY } from '../../domain/time';
 import { scopeOf, type Viewer } from '../auth/sessions';
@@ -34,7 +34,7 @@ async function present(ctx: Context, viewer: Viewer, rows: Rows): Promise<Compla
   const replies = await ctx.db
     .selectFrom('replies')
     .select(['complaintSeq', 'by', 'text', 'at'])
-    .where('complaintSeq', 'in', seqs)
+    .where(ctx.dialect.isAmong('complaintSeq', seqs))
     .orderBy('seq')
     .execute();
 
@@ -42,6 +42,7 @@ async function present(ctx: Context, viewer: Viewer, rows: Rows): Promise<Compla
     const status = statusAt(row, ctx.now());
     return {
       id: row.id,
+      version: row.version,
       complaintNo: complaintNo(row.seq),
       consumerId: row.consumerId,
       requestId: row.requestId,
@@ -62,15 +63,16 @@ async function present(ctx: Context, viewer: Viewer, rows: Rows): Promise<Compla
 }
 
 /** Newest first, but for staff's open complaints: there the longest wait comes first. */
-export async function listComplaints(ctx: Context, viewer: Viewer, query: ListQuery): Promise<Page<Complaint>> {
-  const { state, cursor } = query;
+export async function listComplaints(ctx: Context, viewer: Viewer, query: ListQuery): Promise<RankedPage<Complaint>> {
+  const { state, cursor, ids } = query;
   const isOldestFirst = viewer.role === 'staff' && state === 'open';
   let select = visibleComplaints(ctx, viewer).orderBy('complaints.seq', isOldestFirst ? 'asc' : 'desc');
   if (state) select = select.where('resolvedAt', state === 'open' ? 'is' : 'is not', null);
+  if (ids) select = select.where(ctx.dialect.isAmong('complaints.id', ids));
   if (cursor !== undefined) select = select.where('complaints.seq', isOldestFirst ? '>' : '<', cursor);
 
-  const { items, nextCursor } = await readPage(query, (count) => select.limit(count).execute());
-  return { items: await present(ctx, viewer, items), nextCursor };
+  const page = await readPage(query, isOldestFirst, (count) => select.limit(count).execute());
+  return { ...page, items: await present(ctx, viewer, page.items) };
 }
 
 export async function readComplaint(ctx: Context, viewer: Viewer, id: string): Promise<Complaint> {

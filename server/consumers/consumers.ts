@@ -2,10 +2,12 @@ import { randomInt } from 'node:crypto';
 import type { Consumer, ConsumerContact, ConsumerPatch, RegisterInput } from '../../domain/schemas/account';
 import { accountOf } from '../auth/sessions';
 import type { Context } from '../context';
-import type { Db, Row } from '../db/tables';
+import type { Db, Reader, Row } from '../db/tables';
 import { isoTime, newId } from '../db/values';
 import { Refusal } from '../refusal';
-import { ownAddress, withConsumerLocked } from './addresses';
+import { writeOnce, type Attempt } from '../writes/once';
+import { edited } from '../writes/versions';
+import { lockConsumer, ownAddress } from './addresses';
 
 /** What staff may see of the consumer on a request or complaint. */
 export const contactColumns = [
@@ -21,42 +23,42 @@ export function contactOf({ name, consumerNo, mobile, existingConsumerNo }: Cons
 
 const present = (row: Row<'consumers'>): Consumer => ({ ...row, createdAt: isoTime(row.createdAt) });
 
-export async function readConsumer(db: Db, id: string): Promise<Consumer> {
+export async function readConsumer(db: Reader, id: string): Promise<Consumer> {
   return present(await db.selectFrom('consumers').selectAll().where('id', '=', id).executeTakeFirstOrThrow());
 }
 
-export function register(ctx: Context, mobile: string, input: RegisterInput): Promise<Consumer> {
-  return ctx.db.transaction().execute(async (trx) => {
+export function register(ctx: Context, mobile: string, input: RegisterInput, attempt: Attempt) {
+  async function write(trx: Db, id: string): Promise<void> {
     await ctx.dialect.lockSignIn(trx);
     if ((await accountOf(trx, mobile)).role !== 'unregistered') {
       throw new Refusal('already_registered', 'This mobile number is already registered.');
     }
     const { name, existingConsumerNo, address } = input;
-    const values = { id: newId(), mobile, name, existingConsumerNo, defaultAddressId: newId(), createdAt: ctx.now() };
+    const values = { id, mobile, name, existingConsumerNo, defaultAddressId: newId(), createdAt: ctx.now() };
 
-    let consumer: Row<'consumers'> | undefined;
-    while (!consumer) {
-      consumer = await trx
+    const insert = () =>
+      trx
         .insertInto('consumers')
         .values({ ...values, consumerNo: String(randomInt(10_000_000, 100_000_000)) })
         .onConflict((conflict) => conflict.column('consumerNo').doNothing())
-        .returningAll()
+        .returning('id')
         .executeTakeFirst();
-    }
+    while (!(await insert()));
     await trx
       .insertInto('addresses')
-      .values({ ...address, id: consumer.defaultAddressId, consumerId: consumer.id })
+      .values({ ...address, id: values.defaultAddressId, consumerId: id })
       .execute();
-    await trx.updateTable('sessions').set({ consumerId: consumer.id }).where('mobile', '=', mobile).execute();
-    return present(consumer);
-  });
+    await trx.updateTable('sessions').set({ consumerId: id }).where('mobile', '=', mobile).execute();
+  }
+  return writeOnce(ctx, attempt, { write, read: (id) => readConsumer(ctx.db, id), describe: ({ name }) => name });
 }
 
 export function updateConsumer(ctx: Context, id: string, patch: ConsumerPatch): Promise<Consumer> {
-  return withConsumerLocked(ctx, id, async (trx, consumer) => {
-    const { name = consumer.name, defaultAddressId = consumer.defaultAddressId } = patch;
-    await ownAddress(trx, id, defaultAddressId);
-    await trx.updateTable('consumers').set({ name, defaultAddressId }).where('id', '=', id).execute();
-    return present({ ...consumer, name, defaultAddressId });
+  return ctx.transact(async (trx) => {
+    const consumer = await lockConsumer(ctx, trx, id);
+    const columns = edited(consumer, patch, 'your profile');
+    if (columns?.defaultAddressId !== undefined) await ownAddress(trx, id, columns.defaultAddressId);
+    if (columns) await trx.updateTable('consumers').set(columns).where('id', '=', id).execute();
+    return present({ ...consumer, ...columns });
   });
 }

@@ -1,6 +1,14 @@
-import { Address, AddressInput, Consumer, ConsumerPatch, RegisterInput } from '../../domain/schemas/account';
-import { IdParams, pageOf } from '../../domain/schemas/common';
+import {
+  Address,
+  AddressInput,
+  AddressPatch,
+  Consumer,
+  ConsumerPatch,
+  RegisterInput,
+} from '../../domain/schemas/account';
+import { IdParams, pageOf, Seen } from '../../domain/schemas/common';
 import { consumerOf, consumerOnly } from '../http/access';
+import { attemptOf, created, createSchema } from '../http/creates';
 import { noContent, type Routes } from '../http/routes';
 import { notFound } from '../refusal';
 import { addAddress, deleteAddress, listAddresses, updateAddress } from './addresses';
@@ -9,41 +17,39 @@ import { register, updateConsumer } from './consumers';
 export const consumerRoutes: Routes = (app, ctx) => {
   app.post(
     '/consumers',
-    { config: { access: ['unregistered', 'consumer'] }, schema: { body: RegisterInput, response: { 201: Consumer } } },
-    async ({ session, body }, reply) => reply.code(201).send(await register(ctx, session.mobile, body)),
+    { config: { access: ['unregistered', 'consumer'] }, schema: createSchema(RegisterInput, Consumer) },
+    async (call, reply) => created(reply, await register(ctx, call.session.mobile, call.body, attemptOf(call))),
   );
 
   app.patch(
     '/consumers/:id',
     { config: consumerOnly, schema: { params: IdParams, body: ConsumerPatch, response: { 200: Consumer } } },
-    async (request) => {
-      if (request.params.id !== consumerOf(request).consumerId) throw notFound('consumer');
-      return updateConsumer(ctx, request.params.id, request.body);
+    async (call) => {
+      if (call.params.id !== consumerOf(call).consumerId) throw notFound('consumer');
+      return updateConsumer(ctx, call.params.id, call.body);
     },
   );
 
-  app.get('/addresses', { config: consumerOnly, schema: { response: { 200: pageOf(Address) } } }, async (request) => ({
-    items: await listAddresses(ctx, consumerOf(request).consumerId),
+  app.get('/addresses', { config: consumerOnly, schema: { response: { 200: pageOf(Address) } } }, async (call) => ({
+    items: await listAddresses(ctx, consumerOf(call).consumerId),
     nextCursor: null,
   }));
 
-  app.post(
-    '/addresses',
-    { config: consumerOnly, schema: { body: AddressInput, response: { 201: Address } } },
-    async (request, reply) => reply.code(201).send(await addAddress(ctx, consumerOf(request).consumerId, request.body)),
+  app.post('/addresses', { config: consumerOnly, schema: createSchema(AddressInput, Address) }, async (call, reply) =>
+    created(reply, await addAddress(ctx, consumerOf(call).consumerId, call.body, attemptOf(call))),
   );
 
   app.patch(
     '/addresses/:id',
-    { config: consumerOnly, schema: { params: IdParams, body: AddressInput.partial(), response: { 200: Address } } },
-    (request) => updateAddress(ctx, consumerOf(request).consumerId, request.params.id, request.body),
+    { config: consumerOnly, schema: { params: IdParams, body: AddressPatch, response: { 200: Address } } },
+    (call) => updateAddress(ctx, consumerOf(call).consumerId, call.params.id, call.body),
   );
 
   app.delete(
     '/addresses/:id',
-    { config: consumerOnly, schema: { params: IdParams, response: noContent } },
-    async (request, reply) => {
-      await deleteAddress(ctx, consumerOf(request).consumerId, request.params.id);
+    { config: consumerOnly, schema: { params: IdParams, body: Seen, response: noContent } },
+    async (call, reply) => {
+      await deleteAddress(ctx, consumerOf(call).consumerId, call.params.id, call.body.version);
       return reply.code(204).send();
     },
   );

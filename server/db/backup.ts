@@ -4,7 +4,7 @@ import { rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, resolve } from 'node:path';
 import { sql } from 'kysely';
 import { invalid } from '../refusal';
-import { connect, isPostgresUrl } from './dialect';
+import { connectEngine, isPostgresUrl } from './database';
 
 /** Copies one consistent moment of a live SQLite database. It runs no migration, so it is safe before an upgrade. */
 export async function backUp(databaseUrl: string, file: string): Promise<void> {
@@ -19,7 +19,7 @@ export async function backUp(databaseUrl: string, file: string): Promise<void> {
   refuseExisting();
   if (!existsSync(dirname(file))) throw invalid(`The folder ${dirname(file)} does not exist.`);
 
-  const { db } = connect(databaseUrl);
+  const { writer: db } = connectEngine(databaseUrl, { isPatient: true });
   // The copy gets its name only when it is whole.
   const partial = resolve(`${file}.${randomUUID()}.partial`);
   try {

@@ -1,11 +1,14 @@
 import { Migrator, type Migration } from 'kysely';
 import { invalid, Refusal } from '../refusal';
-import { connect, type Database, type Dialect } from './dialect';
+import { connect, connectEngine, type Database } from './database';
+import type { ConnectOptions, Dialect } from './dialect';
 import { firstSchema } from './migrations/001-first-schema';
+import { truthfulWrites } from './migrations/002-truthful-writes';
 
 /** Append only: a released migration never changes. */
 const migrations = (dialect: Dialect): Record<string, Migration> => ({
   '001-first-schema': firstSchema(dialect),
+  '002-truthful-writes': truthfulWrites(dialect),
 });
 
 function explained(error: unknown): Refusal {
@@ -16,15 +19,19 @@ function explained(error: unknown): Refusal {
     : invalid(`The database in DATABASE_URL could not be opened: ${message || code}`);
 }
 
-/** Connects and brings the schema up to date. */
-export async function openDatabase(url: string, options?: { create?: boolean }): Promise<Database> {
+async function migrate(url: string, options: ConnectOptions): Promise<void> {
+  const { writer, dialect } = connectEngine(url, { ...options, isPatient: true });
+  const migrator = new Migrator({ db: writer, provider: { getMigrations: async () => migrations(dialect) } });
+  const { error } = await migrator.migrateToLatest();
+  await writer.destroy();
+  if (error) throw error;
+}
+
+/** Brings the schema up to date, and connects. */
+export async function openDatabase(url: string, options: ConnectOptions = {}): Promise<Database> {
   try {
-    const database = connect(url, options);
-    const provider = { getMigrations: async () => migrations(database.dialect) };
-    const { error } = await new Migrator({ db: database.db, provider }).migrateToLatest();
-    if (!error) return database;
-    await database.db.destroy();
-    throw error;
+    await migrate(url, options);
+    return connect(url, options);
   } catch (error) {
     throw explained(error);
   }

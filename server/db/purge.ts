@@ -1,11 +1,41 @@
+import { sql } from 'kysely';
 import { DAY } from '../../domain/time';
 import type { Context } from '../context';
 
-/** Deletes what has expired. Codes and locks are kept for the day over which they count toward a limit. */
-export async function purgeExpired({ db, now }: Context): Promise<void> {
-  const dayAgo = now() - DAY;
-  await db.deleteFrom('codes').where('createdAt', '<=', dayAgo).execute();
-  await db.deleteFrom('wrongGuesses').where('count', '=', 0).where('lockedAt', '<=', dayAgo).execute();
-  await db.deleteFrom('sessions').where('expiresAt', '<=', now()).execute();
-  await db.deleteFrom('quotes').where('expiresAt', '<=', now()).execute();
+const BATCH = 5000;
+const KEY_LIFE = 7 * DAY;
+/** An app that has been away for more changes than this loads its screens afresh. */
+const CHANGES_KEPT = 20_000;
+
+/** Deletes a batch of what has expired, and answers whether there was any. It looks first, so idle it writes nothing. */
+export async function purgeExpired({ db, dialect, transact, now }: Context): Promise<boolean> {
+  const firstDropped = await db
+    .selectFrom('changes')
+    .select('position')
+    .where('position', '<', dialect.changeLog.horizon)
+    .orderBy('position', 'desc')
+    .limit(1)
+    .offset(CHANGES_KEPT)
+    .executeTakeFirst();
+  // Codes and guesses are kept for the day over which they count toward a limit.
+  const expired = [
+    ['codes', 'createdAt', now() - DAY],
+    ['guesses', 'at', now() - DAY],
+    ['devices', 'expiresAt', now()],
+    ['sessions', 'expiresAt', now()],
+    ['quotes', 'expiresAt', now()],
+    ['writeKeys', 'createdAt', now() - KEY_LIFE],
+    ['changes', 'position', firstDropped?.position ?? -1],
+  ] as const;
+
+  let isMore = false;
+  for (const [table, name, until] of expired) {
+    const column = sql.ref<number>(name);
+    const oldest = db.selectFrom(table).select(column.as('value')).where(column, '<=', until).orderBy(column);
+    const last = (await oldest.limit(BATCH).execute()).at(-1);
+    if (!last) continue;
+    await transact((trx) => trx.deleteFrom(table).where(column, '<=', last.value).execute());
+    isMore = true;
+  }
+  return isMore;
 }

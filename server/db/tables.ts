@@ -2,12 +2,15 @@ import type { Generated, Kysely, Selectable } from 'kysely';
 import type { Slot, TankerSize } from '../../domain/booking';
 import type { ComplaintCategory, ComplaintStatus } from '../../domain/complaintStatus';
 import type { CloseReason, Party, RequestAction, RequestStatus } from '../../domain/requestStatus';
+import type { ChangeKind } from '../../domain/schemas/changes';
 import type { Message } from '../../domain/schemas/request';
 
 /** SQLite binds neither booleans nor dates, so flags are 0 or 1 and times are milliseconds since 1970. */
 export type Flag = 0 | 1;
 type Time = number;
 type Json = string;
+/** Starts at 1, and goes up with each change. */
+type Version = Generated<number>;
 
 export const flag = (value: boolean): Flag => (value ? 1 : 0);
 
@@ -28,6 +31,7 @@ interface Priced {
 }
 
 export interface Tables {
+  kysely_migration: { name: string };
   city: { id: 1; version: string; document: Json };
   hydrants: {
     /** The `code` of the city file. */
@@ -45,6 +49,7 @@ export interface Tables {
   staff: { mobile: string; name: string; hydrantId: string; active: Flag };
   consumers: {
     id: string;
+    version: Version;
     consumerNo: string;
     mobile: string;
     name: string;
@@ -52,24 +57,51 @@ export interface Tables {
     defaultAddressId: string;
     createdAt: Time;
   };
-  addresses: { id: string; consumerId: string; label: string; text: string; lat: number; lng: number };
+  addresses: {
+    id: string;
+    version: Version;
+    consumerId: string;
+    label: string;
+    text: string;
+    lat: number;
+    lng: number;
+  };
   codes: {
     seq: Generated<number>;
     mobile: string;
+    /** The hash of a known device's key, or one of the marks in auth/. */
+    device: string;
     hash: string;
     ip: string;
     registered: Flag;
     state: 'live' | 'void' | 'failed';
+    /** The provider never answered, so the text may have gone out. */
+    timedOut: Generated<Flag>;
     createdAt: Time;
   };
-  wrongGuesses: { mobile: string; count: number; lockedAt: Time; lockedUntil: Time };
+  /** One row a wrong guess. `lockedUntil` is 0 but for the guess that brought a lock. */
+  guesses: { mobile: string; device: string; at: Time; lockedUntil: Time };
+  devices: { mobile: string; hash: string; expiresAt: Time };
+  /** Hashes of an Idempotency-Key and of what was sent with it. */
+  writeKeys: { id: string; digest: string; recordId: string; createdAt: Time };
+  /** Written by triggers alone. */
+  changes: { position: number; kind: ChangeKind; id: string; consumerId: string | null; hydrantId: string | null };
   sessions: { tokenHash: string; mobile: string; consumerId: string | null; hydrantId: string | null; expiresAt: Time };
-  tankers: { id: string; hydrantId: string; plateNo: string; plateKey: string; size: TankerSize; active: Flag };
-  drivers: { id: string; hydrantId: string; name: string; phone: string; active: Flag };
+  tankers: {
+    id: string;
+    version: Version;
+    hydrantId: string;
+    plateNo: string;
+    plateKey: string;
+    size: TankerSize;
+    active: Flag;
+  };
+  drivers: { id: string; version: Version; hydrantId: string; name: string; phone: string; active: Flag };
   quotes: Priced & { id: string; expiresAt: Time };
   requests: Priced & {
     seq: Generated<number>;
     id: string;
+    version: Version;
     quoteId: string;
     addressSnapshot: string;
     preferredDate: string;
@@ -115,6 +147,7 @@ export interface Tables {
   complaints: {
     seq: Generated<number>;
     id: string;
+    version: Version;
     consumerId: string;
     requestSeq: number | null;
     hydrantId: string;
@@ -123,7 +156,6 @@ export interface Tables {
     /** `closed` is never stored: it follows from `resolvedAt` and the clock. */
     status: Exclude<ComplaintStatus, 'closed'>;
     fromDispute: Flag;
-    idempotencyKey: string | null;
     createdAt: Time;
     resolvedAt: Time | null;
     reopenedAt: Time | null;
@@ -134,11 +166,11 @@ export interface Tables {
     by: 'consumer' | 'staff';
     staffMobile: string | null;
     text: string;
-    idempotencyKey: string | null;
     at: Time;
   };
 }
 
-/** The database or a transaction. Inside a transaction use only its handle: the outer one hangs on SQLite. */
+/** A transaction. Inside one use only its handle: the outer one hangs on SQLite. */
 export type Db = Kysely<Tables>;
+export type Reader = Pick<Db, 'selectFrom' | 'selectNoFrom' | 'introspection'>;
 export type Row<Name extends keyof Tables> = Selectable<Tables[Name]>;

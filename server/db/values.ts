@@ -1,5 +1,5 @@
 import { limits } from '../../domain/limits';
-import type { ListQuery, Page } from '../../domain/schemas/common';
+import type { ListQuery, RankedPage } from '../../domain/schemas/common';
 
 export { v7 as newId } from 'uuid';
 
@@ -21,9 +21,11 @@ export function requestSeqOf(number: string): number | undefined {
 /** Reads one row more than the page holds, to learn whether another page follows. */
 export async function readPage<R extends { seq: number }>(
   { limit = limits.pageRows }: ListQuery,
+  isOldestFirst: boolean,
   read: (count: number) => Promise<R[]>,
-): Promise<Page<R>> {
+): Promise<RankedPage<R>> {
   const rows = await read(limit + 1);
   const items = rows.slice(0, limit);
-  return { items, nextCursor: rows.length > limit ? String(items.at(-1)?.seq) : null };
+  const ranks = items.map(({ seq }) => (isOldestFirst ? seq : -seq));
+  return { items, ranks, nextCursor: rows.length > limit ? String(items.at(-1)?.seq) : null };
 }

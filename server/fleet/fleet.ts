@@ -1,81 +1,107 @@
 import type { Driver, DriverInput, Fleet, Tanker, TankerInput } from '../../domain/schemas/fleet';
 import { requireMobile } from '../auth/mobile';
 import type { Context } from '../context';
-import { flag, type Row } from '../db/tables';
-import { newId } from '../db/values';
-import { notFound, Refusal } from '../refusal';
+import { flag, type Db, type Reader, type Row } from '../db/tables';
+import { invalid, notFound, Refusal } from '../refusal';
+import { writeOnce, type Attempt } from '../writes/once';
+import { edited } from '../writes/versions';
 
-function presentTanker({ id, hydrantId, plateNo, size, active }: Row<'tankers'>): Tanker {
-  return { id, hydrantId, plateNo, size, active: active === 1 };
-}
+type Patch<Input> = Partial<Input> & { version?: number };
 
-const presentDriver = (row: Row<'drivers'>): Driver => ({ ...row, active: row.active === 1 });
+const present = <R extends Row<'tankers' | 'drivers'>>(row: R) => ({ ...row, active: row.active === 1 });
+const optionalFlag = (value?: boolean) => (value === undefined ? undefined : flag(value));
+
+const tankersOf = (db: Reader, hydrantId: string) =>
+  db.selectFrom('tankers').selectAll().where('hydrantId', '=', hydrantId);
+const driversOf = (db: Reader, hydrantId: string) =>
+  db.selectFrom('drivers').selectAll().where('hydrantId', '=', hydrantId);
 
 export async function readFleet({ db }: Context, hydrantId: string): Promise<Fleet> {
   const [tankers, drivers] = await Promise.all([
-    db.selectFrom('tankers').selectAll().where('hydrantId', '=', hydrantId).orderBy('plateKey').execute(),
-    db.selectFrom('drivers').selectAll().where('hydrantId', '=', hydrantId).orderBy('name').execute(),
+    tankersOf(db, hydrantId).orderBy('plateKey').execute(),
+    driversOf(db, hydrantId).orderBy('name').execute(),
   ]);
-  return { tankers: tankers.map(presentTanker), drivers: drivers.map(presentDriver) };
+  return { tankers: tankers.map(present), drivers: drivers.map(present) };
 }
 
-/** "JU-1234" and "JU 1234" are one tanker. */
-const plateKey = (plateNo: string): string => plateNo.replace(/[^\p{L}\p{N}]/gu, '');
-const optionalFlag = (value?: boolean) => (value === undefined ? undefined : flag(value));
+/** Makes changes to one hydrant's fleet take turns, so that two clerks cannot add the same member. */
+async function lockFleet({ dialect }: Context, trx: Db, hydrantId: string): Promise<void> {
+  await trx.selectFrom('hydrants').select('id').where('id', '=', hydrantId).modifyEnd(dialect.lockRows).execute();
+}
 
-const duplicates = {
-  tanker: { message: 'A tanker with this number plate is already in the fleet.', field: 'plateNo' },
-  driver: { message: 'A driver with this name and number is already in the fleet.', field: 'phone' },
-};
+/** The plate's letters and digits, by which "JU-1234" and "JU 1234" are one tanker. No other may have them. */
+async function freePlateKey(trx: Db, { id, hydrantId, plateNo }: Pick<Tanker, 'id' | 'hydrantId' | 'plateNo'>) {
+  const plateKey = plateNo.replace(/[^\p{L}\p{N}]/gu, '');
+  if (!plateKey) throw invalid('A number plate has letters or digits.', 'plateNo');
+  if (await tankersOf(trx, hydrantId).where('plateKey', '=', plateKey).where('id', '!=', id).executeTakeFirst()) {
+    throw new Refusal('already_exists', 'A tanker with this number plate is already in the fleet.', {
+      field: 'plateNo',
+    });
+  }
+  return plateKey;
+}
 
-async function saved<R>(ctx: Context, what: keyof typeof duplicates, write: Promise<R | undefined>): Promise<R> {
-  const row = await write.catch((error: unknown) => {
-    const { message, field } = duplicates[what];
-    throw ctx.dialect.isUniqueViolation(error) ? new Refusal('already_exists', message, { field }) : error;
+/** Two drivers may share a tanker's phone, but not their name as well. */
+async function checkNewDriver(trx: Db, { id, hydrantId, name, phone }: Omit<Driver, 'active' | 'version'>) {
+  const sharing = await driversOf(trx, hydrantId).where('phone', '=', phone).where('id', '!=', id).execute();
+  if (sharing.some((other) => other.name.localeCompare(name, 'en', { sensitivity: 'base' }) === 0)) {
+    throw new Refusal('already_exists', 'A driver with this name and number is already in the fleet.', {
+      field: 'phone',
+    });
+  }
+}
+
+export function addTanker(ctx: Context, hydrantId: string, input: TankerInput, attempt: Attempt) {
+  return writeOnce<Tanker>(ctx, attempt, {
+    async write(trx, id) {
+      await lockFleet(ctx, trx, hydrantId);
+      const tanker = { ...input, id, hydrantId, active: flag(input.active ?? true) };
+      const plateKey = await freePlateKey(trx, tanker);
+      await trx
+        .insertInto('tankers')
+        .values({ ...tanker, plateKey })
+        .execute();
+    },
+    read: async (id) => present(await tankersOf(ctx.db, hydrantId).where('id', '=', id).executeTakeFirstOrThrow()),
+    describe: ({ plateNo, size }) => `${plateNo}, ${size} gallons`,
   });
-  if (!row) throw notFound(what);
-  return row;
 }
 
-export async function addTanker(ctx: Context, hydrantId: string, input: TankerInput): Promise<Tanker> {
-  const { plateNo, size, active = true } = input;
-  const insert = ctx.db
-    .insertInto('tankers')
-    .values({ id: newId(), hydrantId, plateNo, plateKey: plateKey(plateNo), size, active: flag(active) });
-  return presentTanker(await saved(ctx, 'tanker', insert.returningAll().executeTakeFirst()));
+export function updateTanker(ctx: Context, hydrantId: string, id: string, patch: Patch<TankerInput>): Promise<Tanker> {
+  return ctx.transact(async (trx) => {
+    await lockFleet(ctx, trx, hydrantId);
+    const tanker = await tankersOf(trx, hydrantId).where('id', '=', id).executeTakeFirst();
+    if (!tanker) throw notFound('tanker');
+    const columns = edited(tanker, { ...patch, active: optionalFlag(patch.active) }, `tanker ${tanker.plateNo}`);
+    if (columns?.plateNo) columns.plateKey = await freePlateKey(trx, { ...tanker, ...columns });
+    if (columns) await trx.updateTable('tankers').set(columns).where('id', '=', id).execute();
+    return present({ ...tanker, ...columns });
+  });
 }
 
-export async function updateTanker(
-  ctx: Context,
-  hydrantId: string,
-  id: string,
-  { plateNo, size, active }: Partial<TankerInput>,
-): Promise<Tanker> {
-  const update = ctx.db
-    .updateTable('tankers')
-    // Setting hydrantId to itself keeps an empty patch a valid statement.
-    .set({ hydrantId, plateNo, plateKey: plateNo && plateKey(plateNo), size, active: optionalFlag(active) })
-    .where((eb) => eb.and({ id, hydrantId }));
-  return presentTanker(await saved(ctx, 'tanker', update.returningAll().executeTakeFirst()));
-}
-
-export async function addDriver(ctx: Context, hydrantId: string, input: DriverInput): Promise<Driver> {
-  const { name, active = true } = input;
+export function addDriver(ctx: Context, hydrantId: string, input: DriverInput, attempt: Attempt) {
   const phone = requireMobile(input.phone, ctx.city.country, 'phone');
-  const insert = ctx.db.insertInto('drivers').values({ id: newId(), hydrantId, name, phone, active: flag(active) });
-  return presentDriver(await saved(ctx, 'driver', insert.returningAll().executeTakeFirst()));
+  return writeOnce<Driver>(ctx, attempt, {
+    async write(trx, id) {
+      await lockFleet(ctx, trx, hydrantId);
+      const driver = { ...input, id, hydrantId, phone, active: flag(input.active ?? true) };
+      await checkNewDriver(trx, driver);
+      await trx.insertInto('drivers').values(driver).execute();
+    },
+    read: async (id) => present(await driversOf(ctx.db, hydrantId).where('id', '=', id).executeTakeFirstOrThrow()),
+    describe: (driver) => `${driver.name}, ${driver.phone}`,
+  });
 }
 
-export async function updateDriver(
-  ctx: Context,
-  hydrantId: string,
-  id: string,
-  { name, phone, active }: Partial<DriverInput>,
-): Promise<Driver> {
-  const mobile = phone && requireMobile(phone, ctx.city.country, 'phone');
-  const update = ctx.db
-    .updateTable('drivers')
-    .set({ hydrantId, name, phone: mobile, active: optionalFlag(active) })
-    .where((eb) => eb.and({ id, hydrantId }));
-  return presentDriver(await saved(ctx, 'driver', update.returningAll().executeTakeFirst()));
+export function updateDriver(ctx: Context, hydrantId: string, id: string, patch: Patch<DriverInput>): Promise<Driver> {
+  const phone = patch.phone && requireMobile(patch.phone, ctx.city.country, 'phone');
+  return ctx.transact(async (trx) => {
+    await lockFleet(ctx, trx, hydrantId);
+    const driver = await driversOf(trx, hydrantId).where('id', '=', id).executeTakeFirst();
+    if (!driver) throw notFound('driver');
+    const columns = edited(driver, { ...patch, phone, active: optionalFlag(patch.active) }, `driver ${driver.name}`);
+    if (columns?.name || columns?.phone) await checkNewDriver(trx, { ...driver, ...columns });
+    if (columns) await trx.updateTable('drivers').set(columns).where('id', '=', id).execute();
+    return present({ ...driver, ...columns });
+  });
 }

@@ -1,12 +1,18 @@
 import { z } from 'zod';
+import { isWithin } from '../../domain/bounds';
 import type { Place } from '../../domain/schemas/city';
 import { Point } from '../../domain/schemas/common';
 import type { ServiceContext } from '../context';
 import { callProvider } from '../provider';
 
+const Result = z.object({
+  formatted_address: z.string(),
+  types: z.array(z.string()).default([]),
+  geometry: z.object({ location: Point }),
+});
 const Answer = z.object({
   status: z.string(),
-  results: z.array(z.object({ formatted_address: z.string(), geometry: z.object({ location: Point }) })).default([]),
+  results: z.array(Result).default([]),
 });
 
 /** Google's matches, or none where there is no key or it fails. Its terms limit keeping them, so nothing is cached. */
@@ -22,7 +28,10 @@ export async function geocode({ settings, city, log }: ServiceContext, address: 
   try {
     const { status, results } = await callProvider(`${settings.GOOGLE_GEOCODE_URL}?${query}`, Answer);
     if (status !== 'OK' && status !== 'ZERO_RESULTS') throw new Error(`Google answered ${status}`);
-    return results.map((result) => ({ text: result.formatted_address, ...result.geometry.location }));
+    // Finding nothing, Google answers with the middle of the country. Its `bounds` is only a preference.
+    return results
+      .filter(({ types, geometry }) => !types.includes('country') && isWithin(city.bounds, geometry.location))
+      .map((result) => ({ text: result.formatted_address, ...result.geometry.location }));
   } catch (err) {
     log.warn({ err }, 'place search failed');
     return [];

@@ -1,3 +1,4 @@
+import MiniSearch from 'minisearch';
 import { asciiDigits } from '../../domain/numbers';
 import type { Place } from '../../domain/schemas/city';
 
@@ -6,25 +7,39 @@ const MOST_RESULTS = 8;
 /** Arabic keyboards type these three letters with other code points than Urdu ones do. */
 const urduLetters: Record<string, string> = { '\u064a': '\u06cc', '\u0643': '\u06a9', '\u0647': '\u06c1' };
 
+/** A lone letter, as in Gulshan-e-Iqbal, would match half the city. */
 function wordsOf(text: string): string[] {
   const plain = asciiDigits(text.normalize('NFKD'))
     .toLowerCase()
     .replace(/[\p{M}\p{Cf}]/gu, '')
     .replace(/[\u064a\u0643\u0647]/g, (letter) => urduLetters[letter] ?? letter);
-  return plain.match(/[\p{L}\p{N}]+/gu) ?? [];
+  return plain.match(/\p{L}{2,}|\p{N}+/gu) ?? [];
 }
 
-/** Finds places that hold every word typed, whatever the case, spacing or punctuation. Those that start so come first. */
-export function placeFinder(places: Place[]): (query: string) => Place[] {
-  const index = places.map((place) => ({ place, key: wordsOf(place.text).join('') }));
+const isWord = (term: string): boolean => !/\d/.test(term);
+
+function indexOf(places: Place[]): MiniSearch {
+  const index = new MiniSearch({
+    fields: ['text', 'joined'],
+    tokenize: wordsOf,
+    // Block 13 is not another spelling of Block 12.
+    searchOptions: { prefix: isWord, fuzzy: (term) => isWord(term) && 0.3, boost: { joined: 0.5 } },
+  });
+  index.addAll(places.map(({ text }, id) => ({ id, text, joined: text.replace(/[^\p{L}]/gu, '') })));
+  return index;
+}
+
+/** Finds the places nearest to what was typed, forgiving an extra word or another spelling. */
+export function placeFinder(places: Place[], cityName: string): (query: string) => Place[] {
+  let index: MiniSearch | undefined;
+  const cityWords = new Set(wordsOf(cityName));
   return (query) => {
     const words = wordsOf(query);
-    if (words.length === 0) return [];
-    const start = words.join('');
-    return index
-      .filter(({ key }) => words.every((word) => key.includes(word)))
-      .sort((a, b) => Number(b.key.startsWith(start)) - Number(a.key.startsWith(start)))
+    // People add the city's name to any place, so it counts only where it is all that they typed.
+    const telling = words.filter((word) => !cityWords.has(word));
+    return (index ??= indexOf(places))
+      .search((telling.length > 0 ? telling : words).join(' '))
       .slice(0, MOST_RESULTS)
-      .map(({ place }) => place);
+      .map(({ id }) => places[id as number] as Place);
   };
 }

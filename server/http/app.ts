@@ -1,20 +1,22 @@
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import Fastify, { type FastifyError, type FastifyInstance } from 'fastify';
-import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { limits } from '../../domain/limits';
 import { ErrorBody } from '../../domain/schemas/common';
 import { SECOND } from '../../domain/time';
 import { version } from '../../package.json';
 import { authRoutes } from '../auth/routes';
+import { changeRoutes } from '../changes/routes';
 import { cityRoutes } from '../city/routes';
 import { complaintRoutes } from '../complaints/routes';
 import { consumerRoutes } from '../consumers/routes';
 import type { ServiceContext } from '../context';
+import { isWritable } from '../db/health';
 import { fleetRoutes } from '../fleet/routes';
 import { quoteRoutes } from '../quotes/routes';
-import { notFound } from '../refusal';
+import { notFound, Refusal } from '../refusal';
 import { requestRoutes } from '../requests/routes';
 import { checkAccess } from './access';
 import { sendError, validatorCompiler } from './errors';
@@ -24,7 +26,7 @@ import { serveWebApp } from './web';
 const serviceRoutes: Routes = (app, ctx) => {
   const config = { access: 'public' } as const;
   app.get('/health', { config, schema: { response: { 200: z.object({ status: z.literal('ok') }) } } }, async () => {
-    await ctx.db.selectFrom('city').select('id').execute();
+    if (!(await isWritable(ctx))) throw new Refusal('unavailable', 'The database is read-only.');
     return { status: 'ok' as const };
   });
   app.get('/openapi.json', { config, schema: { hide: true } }, async () => app.swagger());
@@ -34,6 +36,7 @@ const features = [
   serviceRoutes,
   cityRoutes,
   authRoutes,
+  changeRoutes,
   consumerRoutes,
   quoteRoutes,
   requestRoutes,
@@ -62,8 +65,8 @@ function acceptJson(app: FastifyInstance): void {
   app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
     body === '' ? done(null, undefined) : void parse(request, body, done),
   );
-  // Handlers are typed by their response schemas and build each answer field by field, so no second check runs here.
-  app.setSerializerCompiler(() => (answer) => JSON.stringify(answer));
+  // Whatever a response schema does not name is left out of the answer.
+  app.setSerializerCompiler(serializerCompiler);
   app.setValidatorCompiler(validatorCompiler);
 }
 

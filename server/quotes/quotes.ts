@@ -7,6 +7,7 @@ import { flag } from '../db/tables';
 import { newId } from '../db/values';
 import { tripDistance } from '../geo/distance';
 import { Refusal } from '../refusal';
+import { daysAt } from '../requests/capacity';
 import { servingHydrant } from './hydrantChoice';
 import { tariffsInForce, totalCharge, transportCharge } from './price';
 
@@ -49,7 +50,7 @@ export async function createQuote(ctx: ServiceContext, consumerId: string, input
     estimate: flag(estimate),
     expiresAt: ctx.now() + QUOTE_LIFE,
   };
-  await ctx.db.insertInto('quotes').values(quote).execute();
+  await ctx.transact((trx) => trx.insertInto('quotes').values(quote).execute());
   return {
     quoteId: quote.id,
     hydrant: { id: hydrant.id, name: hydrant.name },
@@ -58,5 +59,6 @@ export async function createQuote(ctx: ServiceContext, consumerId: string, input
     transportCharge: quote.transportCharge,
     totalCharge: totalCharge(quote),
     estimate,
+    days: await daysAt(ctx, hydrant),
   };
 }

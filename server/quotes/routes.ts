@@ -1,7 +1,7 @@
 import { pageOf } from '../../domain/schemas/common';
 import { Quote, QuoteInput, Tariff, TariffQuery } from '../../domain/schemas/request';
 import { consumerOf, consumerOnly } from '../http/access';
-import { perSessionLimit } from '../http/rateLimit';
+import { perAccountLimit } from '../http/rateLimit';
 import type { Routes } from '../http/routes';
 import { createQuote, offerFor } from './quotes';
 
@@ -18,7 +18,7 @@ export const quoteRoutes: Routes = (app, ctx) => {
   app.post(
     '/quotes',
     {
-      config: { ...consumerOnly, rateLimit: perSessionLimit('price checks') },
+      config: { ...consumerOnly, rateLimit: perAccountLimit('price checks') },
       schema: { body: QuoteInput, response: { 200: Quote } },
     },
     (request) => createQuote(ctx, consumerOf(request).consumerId, request.body),

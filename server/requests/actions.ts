@@ -1,35 +1,51 @@
 import { fields } from '../../domain/fields';
 import { limits } from '../../domain/limits';
 import { compactNumber } from '../../domain/numbers';
+import type { DisputeInput } from '../../domain/schemas/request';
 import { HOUR } from '../../domain/time';
 import type { ConsumerViewer, StaffViewer } from '../auth/sessions';
 import { insertComplaint } from '../complaints/file';
 import type { Context, ServiceContext } from '../context';
-import { requestNo, requestSeqOf } from '../db/values';
+import { newId, requestNo, requestSeqOf } from '../db/values';
 import { tripDistance } from '../geo/distance';
 import { repriced } from '../quotes/price';
 import { invalid, Refusal } from '../refusal';
-import { changeRequest, findRequest } from './change';
+import { changeRequest, findRequest, type Change } from './change';
 
 /** Accepts, pricing an estimate again if routing now answers. The route is fetched outside the transaction. */
-export async function accept(ctx: ServiceContext, clerk: StaffViewer, id: string): Promise<void> {
+export async function accept(ctx: ServiceContext, clerk: StaffViewer, id: string, version?: number): Promise<void> {
   const seen = await findRequest(ctx.db, clerk, id).executeTakeFirst();
   const hydrant = ctx.city.hydrants.get(clerk.hydrantId);
   const trip =
     seen?.estimate && seen.status === 'pending' && hydrant ? await tripDistance(ctx, hydrant, seen) : undefined;
   await changeRequest(ctx, clerk, id, 'accept', {
+    version,
     prepare: (_trx, request) => (trip && !trip.estimate ? repriced(request, trip.distanceKm) : {}),
   });
 }
 
+export function withReason({ reason, version }: { reason: string; version?: number }): Change {
+  return {
+    version,
+    savedInstead: (_trx, saved) => (saved.reason === reason ? undefined : { words: `the reason "${saved.reason}"` }),
+    prepare: () => ({ reason }),
+  };
+}
+
 /** Closes the request and files its complaint together, outside the daily limit. */
-export function dispute(ctx: Context, consumer: ConsumerViewer, id: string, typed?: string): Promise<void> {
+export function dispute(ctx: Context, consumer: ConsumerViewer, id: string, input: DisputeInput): Promise<void> {
   return changeRequest(ctx, consumer, id, 'dispute', {
+    version: input.version,
+    async savedInstead(trx, { complaintId }) {
+      const complaint = trx.selectFrom('complaints').select(['id', 'text']).where('id', '=', complaintId);
+      const { id: savedId, text } = await complaint.executeTakeFirstOrThrow();
+      return (input.text ?? text) === text ? undefined : { words: `the complaint "${text}"`, savedId };
+    },
     async prepare(trx, { seq, consumerId, hydrantId }) {
-      const text = typed ?? `The water for request ${requestNo(seq)} was not received.`;
-      const complaint = { consumerId, hydrantId, requestSeq: seq, text };
-      const complaintId = await insertComplaint(ctx, trx, { ...complaint, category: 'not_delivered', fromDispute: 1 });
-      return { complaintId };
+      const text = input.text ?? `The water for request ${requestNo(seq)} was not received.`;
+      const complaint = { id: newId(), consumerId, hydrantId, requestSeq: seq, text };
+      await insertComplaint(ctx, trx, { ...complaint, category: 'not_delivered', fromDispute: 1 });
+      return { complaintId: complaint.id };
     },
   });
 }
@@ -61,6 +77,6 @@ export async function closeAsAdmin(ctx: Context, typedNo: string, typedReason: s
   const seq = requestSeqOf(compactNumber(typedNo)) ?? 0;
   const request = await ctx.db.selectFrom('requests').select('id').where('seq', '=', seq).executeTakeFirst();
   if (!request) throw new Refusal('not_found', `There is no request ${typedNo}. Numbers look like ${requestNo(1)}.`);
-  await changeRequest(ctx, { role: 'admin' }, request.id, 'close', { prepare: () => ({ reason }) });
+  await changeRequest(ctx, { role: 'admin' }, request.id, 'close', withReason({ reason }));
   return requestNo(seq);
 }

@@ -2,10 +2,11 @@ import { limits } from '../../domain/limits';
 import type { BookingInput, RequestDetail } from '../../domain/schemas/request';
 import type { ConsumerViewer } from '../auth/sessions';
 import type { Context } from '../context';
-import { compiledOnce } from '../db/compiled';
 import type { Db, Row } from '../db/tables';
 import { newId } from '../db/values';
 import { notFound, Refusal } from '../refusal';
+import { claimKey, savedDifferently, type Attempt } from '../writes/once';
+import { holdsAlready } from '../writes/versions';
 import { takePlace } from './capacity';
 import { bookEvent, presentRequest } from './present';
 import { readRequest } from './read';
@@ -53,31 +54,47 @@ const quoted = [
 ] as const;
 const given = ['id', 'quoteId', 'consumerId', 'preferredDate', 'slot', 'note', 'createdAt'] as const;
 
+/** Each booking can cost the utility several texts, so a consumer's day has only so many. */
+function hasBookingLeft(ctx: Context, trx: Db, { consumerId, createdAt }: Booking) {
+  return trx
+    .selectFrom('requests')
+    .select((eb) => eb(eb.fn.countAll(), '<', limits.bookingsPerDay).as('isLeft'))
+    .where('consumerId', '=', consumerId)
+    .where('createdAt', '>=', ctx.city.calendar(createdAt).startOfToday);
+}
+
 /** Copies a live quote into a request. Unique indexes allow one request a quote, and one open request a consumer. */
-const insertFromQuote = compiledOnce((db, booking: Booking) =>
-  db
+function insertFromQuote(ctx: Context, trx: Db, booking: Booking): Promise<Row<'requests'> | undefined> {
+  return trx
     .insertInto('requests')
     .columns([...quoted, ...given, 'addressSnapshot', 'status'])
     .expression(
-      liveQuote(db, booking)
+      liveQuote(trx, booking)
         .select(quoted.map((column) => `quotes.${column}` as const))
         .select((eb) => given.map((column) => eb.val(booking[column]).as(column)))
-        .select((eb) => ['addresses.text', eb.val('pending').as('status')]),
+        .select((eb) => ['addresses.text', eb.val('pending').as('status')])
+        .where(hasBookingLeft(ctx, trx, booking).$asScalar().$notNull()),
     )
     .onConflict((conflict) => conflict.doNothing())
-    .returningAll(),
-);
-
-async function whyNotInserted(trx: Db, booking: Booking): Promise<Refusal> {
-  if (await liveQuote(trx, booking).select('quotes.id').executeTakeFirst()) {
-    return new Refusal('open_request_exists', 'You already have an open request.');
-  }
-  const quote = await trx
-    .selectFrom('quotes')
-    .select('consumerId')
-    .where('id', '=', booking.quoteId)
+    .returningAll()
     .executeTakeFirst();
-  return quote && quote.consumerId !== booking.consumerId ? notFound('quote') : quoteExpired();
+}
+
+async function whyNotInserted(ctx: Context, trx: Db, booking: Booking): Promise<Refusal> {
+  const { consumerId, quoteId } = booking;
+  if (!(await liveQuote(trx, booking).select('quotes.id').executeTakeFirst())) {
+    const quote = await trx.selectFrom('quotes').select('consumerId').where('id', '=', quoteId).executeTakeFirst();
+    return quote && quote.consumerId !== consumerId ? notFound('quote') : quoteExpired();
+  }
+  const open = trx
+    .selectFrom('requests')
+    .select('id')
+    .where('consumerId', '=', consumerId)
+    .where('closedAt', 'is', null);
+  const { isLeft } = await hasBookingLeft(ctx, trx, booking).executeTakeFirstOrThrow();
+  return isLeft || (await open.executeTakeFirst())
+    ? new Refusal('open_request_exists', 'You already have an open request.')
+    : new Refusal('booking_limit', `You can book ${limits.bookingsPerDay} times a day. Please try again tomorrow.`);
 }
 
 async function whyNoPlace(trx: Db, hydrantId: string): Promise<Refusal> {
@@ -88,37 +105,46 @@ async function whyNoPlace(trx: Db, hydrantId: string): Promise<Refusal> {
     : quoteExpired();
 }
 
-function insertRequest(ctx: Context, consumerId: string, input: BookingInput): Promise<Row<'requests'>> {
-  checkSlot(ctx, input);
-  return ctx.db.transaction().execute(async (trx) => {
-    const booking = { ...input, note: input.note ?? '', id: newId(), consumerId, createdAt: ctx.now() };
-    const [request] = await insertFromQuote(ctx, booking, trx);
-    if (!request) throw await whyNotInserted(trx, booking);
-    const { hydrantId, preferredDate } = request;
-    const [place] = await takePlace(ctx, { hydrantId, preferredDate }, trx);
-    if (!place) throw await whyNoPlace(trx, hydrantId);
+/** The new request, or the one that an earlier try with this key made. */
+function insertRequest(ctx: Context, booking: Booking, attempt: Attempt) {
+  return ctx.transact(async (trx) => {
+    const earlier = await claimKey(ctx, trx, attempt, booking.id);
+    if (earlier) return earlier;
+    checkSlot(ctx, booking);
+    const request = await insertFromQuote(ctx, trx, booking);
+    if (!request) throw await whyNotInserted(ctx, trx, booking);
+    if (!(await takePlace(trx, request))) throw await whyNoPlace(trx, request.hydrantId);
     return request;
   });
+}
+
+/** Whatever stands in the way now, a quote that was booked before answers with its request. */
+async function bookedBefore({ db }: Context, { quoteId, consumerId, preferredDate, slot, note }: Booking) {
+  const booked = await db
+    .selectFrom('requests')
+    .selectAll()
+    .where((eb) => eb.and({ quoteId, consumerId }))
+    .executeTakeFirst();
+  return booked && { id: booked.id, isSame: holdsAlready(booked, { preferredDate, slot, note }) };
 }
 
 export async function book(
   ctx: Context,
   viewer: ConsumerViewer,
   input: BookingInput,
-): Promise<{ request: RequestDetail; isNew: boolean }> {
-  try {
-    const row = await insertRequest(ctx, viewer.consumerId, input);
-    return { request: { ...presentRequest(ctx, viewer, row), events: [bookEvent(row)] }, isNew: true };
-  } catch (error) {
-    if (!(error instanceof Refusal)) throw error;
-    // Whatever stands in the way now, a quote that was booked before answers with its request.
-    const booked = await ctx.db
-      .selectFrom('requests')
-      .select('id')
-      .where('quoteId', '=', input.quoteId)
-      .where('consumerId', '=', viewer.consumerId)
-      .executeTakeFirst();
-    if (!booked) throw error;
-    return { request: await readRequest(ctx, viewer, booked.id), isNew: false };
+  attempt: Attempt,
+): Promise<{ record: RequestDetail; isNew: boolean }> {
+  const { consumerId } = viewer;
+  const booking = { ...input, note: input.note ?? '', id: newId(), consumerId, createdAt: ctx.now() };
+  const saved = await insertRequest(ctx, booking, attempt).catch(async (error: unknown) => {
+    const earlier = error instanceof Refusal && (await bookedBefore(ctx, booking));
+    if (!earlier) throw error;
+    return earlier;
+  });
+  if ('seq' in saved) {
+    return { record: { ...presentRequest(ctx, viewer, saved), events: [bookEvent(saved)] }, isNew: true };
   }
+  const record = await readRequest(ctx, viewer, saved.id);
+  if (saved.isSame) return { record, isNew: false };
+  throw savedDifferently(record.id, `${record.requestNo}, for the ${record.slot} of ${record.preferredDate}`);
 }

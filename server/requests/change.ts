@@ -1,10 +1,11 @@
 import { allowedActions, isRepeat, transitions, type RequestAction } from '../../domain/requestStatus';
 import { scopeOf, type Viewer } from '../auth/sessions';
 import type { Context } from '../context';
-import type { Db, Row } from '../db/tables';
+import type { Db, Reader, Row } from '../db/tables';
 import { requestNo } from '../db/values';
-import { notFound, Refusal } from '../refusal';
+import { notFound } from '../refusal';
 import { queueText } from '../texts/outbox';
+import { checkVersion, holdsAlready, outOfStep } from '../writes/versions';
 import { freePlace } from './capacity';
 
 export type Actor = Viewer | { role: 'system' } | { role: 'admin' };
@@ -12,10 +13,20 @@ type RequestRow = Row<'requests'>;
 
 /** What an action adds to the status table's part of a change. */
 export interface Change {
-  /** Where the action already led to the present status, whether this call asks for something else. */
-  differsFrom?(request: RequestRow): boolean;
+  /** The version that the actor saw. */
+  version?: number;
+  /**
+   * Where the action already led to the present status, and this call asks for something else: what was saved then, in
+   * a few words. With it, the id of the record that holds them, where that is not the request.
+   */
+  savedInstead?(trx: Db, request: RequestRow): Promise<Saved | undefined> | Saved | undefined;
   /** Runs once the action is known to be allowed, and gives further columns to set. */
   prepare?(trx: Db, request: RequestRow): Promise<Partial<RequestRow>> | Partial<RequestRow>;
+}
+
+interface Saved {
+  words: string;
+  savedId?: string;
 }
 
 const timeColumn = {
@@ -27,7 +38,7 @@ const timeColumn = {
   cancelled: 'closedAt',
 } as const;
 
-export function findRequest(db: Db, actor: Actor, id: string) {
+export function findRequest(db: Reader, actor: Actor, id: string) {
   const select = db.selectFrom('requests').selectAll().where('id', '=', id);
   return actor.role === 'system' || actor.role === 'admin' ? select : select.where(...scopeOf(actor));
 }
@@ -40,27 +51,35 @@ export function changeRequest(
   action: RequestAction,
   change: Change = {},
 ): Promise<void> {
-  return ctx.db.transaction().execute(async (trx) => {
+  return ctx.transact(async (trx) => {
     const before = await findRequest(trx, actor, id).modifyEnd(ctx.dialect.lockRows).executeTakeFirst();
     if (!before) throw notFound('request');
-    if (isRepeat(before, action) && !change.differsFrom?.(before)) return;
-    const at = ctx.now();
+    const [at, number] = [ctx.now(), requestNo(before.seq)];
+    if (isRepeat(before, action)) {
+      const saved = await change.savedInstead?.(trx, before);
+      if (!saved) return;
+      const message = `${number} is ${before.status} already, with ${saved.words}. Yours is not saved.`;
+      throw outOfStep(before, change.version, 'wrong_status', message, saved.savedId);
+    }
     if (!allowedActions(before, actor.role, at).includes(action)) {
-      throw new Refusal('wrong_status', `${requestNo(before.seq)} is ${before.status}, so that cannot be done now.`);
+      const message = `${number} is ${before.status}, so that cannot be done now.`;
+      throw outOfStep(before, change.version, 'wrong_status', message);
     }
 
     const { to, closeReason } = transitions[action];
+    if (to) checkVersion(before, change.version, number);
     const columns = {
       ...(await change.prepare?.(trx, before)),
       ...(to && { status: to, [timeColumn[to]]: at, closeReason }),
     };
-    // Only assigning the crew that the request already has sets nothing.
-    if (Object.keys(columns).length === 0) return;
+    // An action that keeps the status is a repeat where it changes nothing else.
+    if (holdsAlready(before, columns)) return;
+    checkVersion(before, change.version, number);
     const after = await trx
       .updateTable('requests')
-      .set(columns)
+      .set({ ...columns, version: before.version + 1 })
       .where('seq', '=', before.seq)
-      .where('status', '=', before.status)
+      .where('version', '=', before.version)
       .returningAll()
       .executeTakeFirstOrThrow();
 
@@ -69,6 +88,6 @@ export function changeRequest(
     // A new crew on the road is news to the consumer, though the status stays.
     const news = to ?? (after.status === 'dispatched' ? 'dispatched' : undefined);
     if (news) await queueText(ctx, trx, news, after);
-    if (to === 'cancelled' || to === 'rejected') await freePlace(trx, after);
+    if (after.closedAt !== null && after.dispatchedAt === null) await freePlace(trx, after);
   });
 }

@@ -2,6 +2,7 @@ import { groupThousands } from '../../domain/numbers';
 import type { CrewInput } from '../../domain/schemas/request';
 import type { Db, Row } from '../db/tables';
 import { Refusal } from '../refusal';
+import { holdsAlready } from '../writes/versions';
 import type { Change } from './change';
 
 const unavailable = (message: string, field: keyof CrewInput): Refusal =>
@@ -39,13 +40,12 @@ async function checkedCrew(trx: Db, request: Row<'requests'>, input: CrewInput):
 
 export function crewChange(input: CrewInput): Change {
   return {
+    version: input.version,
     // Naming others than those who were sent is no repeat: the clerk must hear that their choice did not go.
-    differsFrom: ({ tankerId, driverId }) =>
-      (input.tankerId ?? tankerId) !== tankerId || (input.driverId ?? driverId) !== driverId,
-    async prepare(trx, request) {
-      const crew = await checkedCrew(trx, request, input);
-      const isSame = Object.entries(crew).every(([column, value]) => request[column as keyof typeof crew] === value);
-      return isSame ? {} : crew;
-    },
+    savedInstead: (_trx, request) =>
+      holdsAlready(request, { tankerId: input.tankerId, driverId: input.driverId })
+        ? undefined
+        : { words: `${request.driverName} in tanker ${request.plateNo}` },
+    prepare: (trx, request) => checkedCrew(trx, request, input),
   };
 }

@@ -10,7 +10,7 @@ import { totalCharge } from '../quotes/price';
 
 // prettier-ignore
 export const presentedColumns = [
-  'seq', 'id', 'consumerId', 'addressId', 'addressSnapshot', 'lat', 'lng', 'hydrantId', 'tankerSize', 'preferredDate',
+  'seq', 'id', 'version', 'consumerId', 'addressId', 'addressSnapshot', 'lat', 'lng', 'hydrantId', 'tankerSize', 'preferredDate',
   'slot', 'note', 'distanceKm', 'baseCharge', 'transportCharge', 'estimate', 'status', 'tankerId', 'driverId',
   'driverName', 'driverPhone', 'plateNo', 'reason', 'complaintId', 'createdAt', 'acceptedAt', 'dispatchedAt',
   'deliveredAt', 'closedAt', 'closeReason',
@@ -31,6 +31,7 @@ export function presentRequest(
   const crew = viewer.role === 'staff' || row.dispatchedAt !== null ? row : undefined;
   return {
     id: row.id,
+    version: row.version,
     requestNo: requestNo(row.seq),
     consumerId: row.consumerId,
     addressId: row.addressId,

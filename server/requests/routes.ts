@@ -1,7 +1,7 @@
 import type { FastifyRequest } from 'fastify';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { transitions, type RequestAction } from '../../domain/requestStatus';
-import { IdParams, pageOf } from '../../domain/schemas/common';
+import { IdParams, rankedPageOf, Seen } from '../../domain/schemas/common';
 import {
   BookingInput,
   CrewInput,
@@ -12,8 +12,9 @@ import {
   TankerRequest,
 } from '../../domain/schemas/request';
 import { consumerOf, consumerOnly, staffOf, staffOnly, viewerOf } from '../http/access';
+import { attemptOf, created, createSchema } from '../http/creates';
 import type { Routes } from '../http/routes';
-import { accept, dispute } from './actions';
+import { accept, dispute, withReason } from './actions';
 import { book } from './booking';
 import { changeRequest } from './change';
 import { crewChange } from './crew';
@@ -23,15 +24,14 @@ import { readRequest } from './read';
 export const requestRoutes: Routes = (app, ctx) => {
   app.post(
     '/requests',
-    { config: consumerOnly, schema: { body: BookingInput, response: { 200: RequestDetail, 201: RequestDetail } } },
-    async (call, reply) => {
-      const { request, isNew } = await book(ctx, consumerOf(call), call.body);
-      return reply.code(isNew ? 201 : 200).send(request);
-    },
+    { config: consumerOnly, schema: createSchema(BookingInput, RequestDetail) },
+    async (call, reply) => created(reply, await book(ctx, consumerOf(call), call.body, attemptOf(call))),
   );
 
-  app.get('/requests', { schema: { querystring: RequestQuery, response: { 200: pageOf(TankerRequest) } } }, (call) =>
-    listRequests(ctx, viewerOf(call), call.query),
+  app.get(
+    '/requests',
+    { schema: { querystring: RequestQuery, response: { 200: rankedPageOf(TankerRequest) } } },
+    (call) => listRequests(ctx, viewerOf(call), call.query),
   );
 
   app.get('/requests/:id', { schema: { params: IdParams, response: { 200: RequestDetail } } }, (call) =>
@@ -57,16 +57,13 @@ export const requestRoutes: Routes = (app, ctx) => {
     );
   }
 
-  const noBody = z.object({});
-  action('accept', noBody, (call, id) => accept(ctx, staffOf(call), id));
-  action('reject', RejectInput, (call, id, { reason }) =>
-    changeRequest(ctx, staffOf(call), id, 'reject', { prepare: () => ({ reason }) }),
-  );
+  action('accept', Seen, (call, id, { version }) => accept(ctx, staffOf(call), id, version));
+  action('reject', RejectInput, (call, id, body) => changeRequest(ctx, staffOf(call), id, 'reject', withReason(body)));
   for (const name of ['assign', 'dispatch'] as const) {
     action(name, CrewInput, (call, id, crew) => changeRequest(ctx, staffOf(call), id, name, crewChange(crew)));
   }
   for (const name of ['deliver', 'cancel', 'confirm'] as const) {
-    action(name, noBody, (call, id) => changeRequest(ctx, viewerOf(call), id, name));
+    action(name, Seen, (call, id, seen) => changeRequest(ctx, viewerOf(call), id, name, seen));
   }
-  action('dispute', DisputeInput, (call, id, { text }) => dispute(ctx, consumerOf(call), id, text));
+  action('dispute', DisputeInput, (call, id, body) => dispute(ctx, consumerOf(call), id, body));
 };

@@ -1,7 +1,7 @@
 import type { Message } from '../../domain/schemas/request';
 import { MINUTE, SECOND } from '../../domain/time';
 import type { Context, ServiceContext } from '../context';
-import type { Db, Row } from '../db/tables';
+import type { Db, Reader, Row } from '../db/tables';
 import { newId } from '../db/values';
 import { statusText } from './templates';
 
@@ -45,9 +45,9 @@ export async function queueText(ctx: Context, trx: Db, kind: Message['kind'], re
     .execute();
 }
 
-/** Leases due texts in one statement, so that no two processes take the same one. A request's texts go in order. */
-function claimDue({ db, dialect }: Context, now: number): Promise<Row<'messages'>[]> {
-  const due = db
+/** A request's texts go in order. */
+function dueTexts(db: Reader, now: number) {
+  return db
     .selectFrom('messages as due')
     .select('due.seq')
     .where('due.dueAt', '<=', now)
@@ -62,30 +62,36 @@ function claimDue({ db, dialect }: Context, now: number): Promise<Row<'messages'
         ),
       ),
     )
-    .orderBy('due.dueAt')
-    .limit(BATCH)
-    .modifyEnd(dialect.lockFreeRows);
-  return db
-    .updateTable('messages')
-    .set({ dueAt: now + LEASE })
-    .where('seq', 'in', due)
-    .returningAll()
-    .execute();
+    .orderBy('due.dueAt');
+}
+
+/** Leases due texts in one statement, so that no two processes take the same one. With none due it writes nothing. */
+async function claimDue({ db, dialect, transact }: Context, now: number): Promise<Row<'messages'>[]> {
+  if (!(await dueTexts(db, now).limit(1).executeTakeFirst())) return [];
+  return transact((trx) =>
+    trx
+      .updateTable('messages')
+      .set({ dueAt: now + LEASE })
+      .where('seq', 'in', dueTexts(trx, now).limit(BATCH).modifyEnd(dialect.lockFreeRows))
+      .returningAll()
+      .execute(),
+  );
 }
 
 async function attempt(ctx: ServiceContext, message: Row<'messages'>, now: number): Promise<void> {
   const attempts = message.attempts + 1;
   const firstTriedAt = message.firstTriedAt ?? now;
-  const record = ctx.db.updateTable('messages').set({ attempts, firstTriedAt }).where('seq', '=', message.seq);
+  const record = (trx: Db) =>
+    trx.updateTable('messages').set({ attempts, firstTriedAt }).where('seq', '=', message.seq);
   try {
     await ctx.sendText(message);
   } catch (err) {
     ctx.log.warn({ err, kind: message.kind, attempts }, 'a text could not be sent');
     const retry = RETRIES[attempts - 1];
-    const outcome =
+    const outcome = (trx: Db) =>
       retry === undefined
-        ? record.set({ status: 'failed', dueAt: null })
-        : record.set((eb) => ({
+        ? record(trx).set({ status: 'failed', dueAt: null })
+        : record(trx).set((eb) => ({
             // Judged in the statement: a newer text may have been queued during the attempt.
             status: eb
               .case()
@@ -99,10 +105,10 @@ async function attempt(ctx: ServiceContext, message: Row<'messages'>, now: numbe
               .then(eb.lit(firstTriedAt + retry))
               .end(),
           }));
-    await outcome.where('status', '!=', 'sent').execute();
+    await ctx.transact((trx) => outcome(trx).where('status', '!=', 'sent').execute());
     return;
   }
-  await record.set({ status: 'sent', dueAt: null, sentAt: ctx.now() }).execute();
+  await ctx.transact((trx) => record(trx).set({ status: 'sent', dueAt: null, sentAt: ctx.now() }).execute());
 }
 
 /** Tries one batch of due texts. Answers whether there were any. */

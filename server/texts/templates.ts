@@ -6,8 +6,8 @@ import type { Row } from '../db/tables';
 import { requestNo } from '../db/values';
 import { totalCharge } from '../quotes/price';
 
-export function codeText(code: string, minutes: number): string {
-  return `${code} is your Water Tanker code. It works for ${minutes} minutes. Do not share it, even with a driver.`;
+export function codeText(code: string): string {
+  return `${code} is your Water Tanker code. It works for ${limits.codeMinutes} minutes. Do not share it, even with a driver.`;
 }
 
 function closing({ closeReason, reason }: Row<'requests'>): string {

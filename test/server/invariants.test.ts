@@ -122,7 +122,9 @@ test.each([1, 2, 3])(
     for (const { hydrantId, date, booked } of await world.rows('dayLoads')) {
       const held = rows.filter(
         (row) =>
-          row.hydrantId === hydrantId && row.preferredDate === date && !['cancelled', 'rejected'].includes(row.status),
+          row.hydrantId === hydrantId &&
+          row.preferredDate === date &&
+          (legal.close[0].includes(row.status) || row.dispatchedAt),
       );
       expect([booked, booked <= CAPACITY]).toEqual([held.length, true]);
     }

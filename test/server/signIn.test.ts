@@ -64,14 +64,19 @@ test('case 3: the two newest codes both work, each once', async () => {
   expect(await world.verify(oldest)).toMatchObject(refusal(422, 'wrong_code'));
 });
 
-test('case 4: a gateway out of credit is told to the user, and the send still counts', async () => {
+test('a send that the provider refused is told to the user, and counts toward nothing but a 10 s pause', async () => {
   const world = await start();
   const earlier = await world.newCode();
   await world.pass(MINUTE);
   world.providers.answers.sms = sms.noCredit;
-  for (let sends = 0; sends < 4; sends++) expect(await world.send()).toMatchObject(refusal(503, 'text_failed'));
-  expect(await world.send()).toMatchObject(refusal(429, 'rate_limited'));
+  for (let sends = 0; sends < 12; sends++) {
+    expect(await world.send()).toMatchObject(refusal(503, 'text_failed'));
+    expect(await world.send()).toMatchObject(refusal(429, 'rate_limited', { retryAfter: 10 }));
+    await world.pass(10_000);
+  }
   expect((await world.verify(earlier)).status).toBe(200);
+  world.providers.answers.sms = sms.accepted;
+  expect((await world.send()).status).toBe(204);
 });
 
 test('a code lives 10 minutes, at Infobip too', async () => {
@@ -130,7 +135,8 @@ test('a mobile gets codes 60 s apart, 5 an hour and 10 a day', async () => {
 });
 
 test.each([
-  ['no proxy', {}, [204, 429, 429]],
+  ['no proxy', { TRUST_PROXY: 'false' }, [204, 429, 429]],
+  ['a proxy on loopback, by default', {}, [204, 429, 204]],
   ['one proxy', { TRUST_PROXY: 'true' }, [204, 429, 204]],
 ])('CODES_PER_IP_HOUR holds behind %s, whatever a client claims', async (_name, env, statuses) => {
   const world = await start({ env: { CODES_PER_IP_HOUR: '1', ...env } });

@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import pg from 'pg';
 import { expect, test } from 'vitest';
 import { DAY, MINUTE } from '../../domain/time';
-import { isPostgresUrl } from '../../server/db/dialect';
+import { isPostgresUrl } from '../../server/db/database';
 import { openDatabase } from '../../server/db/open';
 import { caller } from '../support/people';
 import { scratchDatabase, scratchDir } from '../support/scratch';
@@ -47,8 +47,8 @@ test('a 0.1.0 database opens whole, and its unfinished work goes on', async () =
 
 test('a database from a newer release is refused, not changed', async () => {
   const { databaseUrl } = await restore('0.1.0');
-  const { db } = await openDatabase(databaseUrl);
+  const { db, close } = await openDatabase(databaseUrl);
   await sql`insert into kysely_migration values ('999-future', '2099-01-01T00:00:00.000Z')`.execute(db);
-  await db.destroy();
+  await close();
   await expect(openDatabase(databaseUrl)).rejects.toThrow('A newer release has upgraded this database');
 });

@@ -43,6 +43,7 @@ export const routeTable = {
   ],
   'POST /auth/sign-out': [anySession(204)],
   'GET /me': [anySession(200)],
+  'GET /changes': [anySession(200), () => ({ query: { cursor: '1.0.a', wait: 'false' } })],
   'GET /geo/search': [anySession(200), () => ({ query: { q: 'clifton', source: 'city' } })],
   'POST /consumers': [
     [401, 201, 409, 409, 403, 403],

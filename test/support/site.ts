@@ -1,7 +1,7 @@
 import { renameSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { onTestFinished } from 'vitest';
-import { openDatabase } from '../../server/db/open';
+import { connectEngine } from '../../server/db/database';
 import { writeCity } from './city';
 import { startTanker, tanker } from './command';
 import { people } from './people';
@@ -37,7 +37,7 @@ export async function startSite({ city, processes = 1, cluster, env: moreEnv } =
 
   const serve = (more) => startTanker('serve', { cwd, env: { ...env, ...more } });
   const servers = await Promise.all(Array.from({ length: processes }, () => serve()));
-  const { db } = await openDatabase(DATABASE_URL);
+  const { writer: db } = connectEngine(DATABASE_URL, { isPatient: true });
   onTestFinished(async () => {
     await Promise.all([...servers.map((server) => server.stop('SIGKILL')), providers.stop(), db.destroy()]);
   });

@@ -1,0 +1,27 @@
+import { z } from 'zod';
+import { optional } from './common';
+
+export const changeKinds = ['requests', 'texts', 'complaints', 'fleet', 'addresses', 'me'] as const;
+export type ChangeKind = (typeof changeKinds)[number];
+
+export const ChangesQuery = z.object({
+  cursor: optional(z.string().regex(/^\d{1,15}\.\d{1,9}\.\w{1,20}$/, 'Use the cursor of the last answer.')),
+  wait: optional(z.stringbool()).describe('Holds the answer until something changes, for up to 20 seconds.'),
+});
+export type ChangesQuery = z.infer<typeof ChangesQuery>;
+
+export const Changes = z.object({
+  cursor: z.string(),
+  everything: z.literal(true).optional().describe('Load everything again: there was no cursor, or it was too old.'),
+  city: z.literal(true).optional().describe('The city, or the days and slots that can be booked, changed.'),
+  changed: z.array(
+    z.object({
+      kind: z.enum(changeKinds),
+      ids: z
+        .array(z.string())
+        .optional()
+        .describe("Absent where they are more than a page. A text's is its request's."),
+    }),
+  ),
+});
+export type Changes = z.infer<typeof Changes>;

@@ -1,0 +1,73 @@
+// Triggers write each change to the `changes` table. An app holds a cursor into it, which works in any process.
+import { createHash } from 'node:crypto';
+import { limits } from '../../domain/limits';
+import type { ChangeKind, Changes } from '../../domain/schemas/changes';
+import { scopeOf, type Session } from '../auth/sessions';
+import type { Context } from '../context';
+
+/**
+ * The app has heard of every change below `floor`, and of `heard` at or above it, where some may still be committing.
+ * Rows are only added there, so a higher count means news.
+ */
+interface Cursor {
+  floor: number;
+  heard: number;
+  city: string;
+}
+
+function parseCursor(text: string): Cursor {
+  const [floor, heard, city = ''] = text.split('.');
+  return { floor: Number(floor), heard: Number(heard), city };
+}
+
+/** Differs when another city is loaded, a slot ends or the day turns. */
+export function cityStamp({ city, now }: Context): string {
+  const { today, days } = city.calendar(now());
+  return createHash('sha1')
+    .update(`${city.version} ${today} ${days[0]?.date} ${days[0]?.slots}`)
+    .digest('hex')
+    .slice(0, 8);
+}
+
+export function readSpan({ db, dialect }: Context): Promise<{ horizon: number; oldest: number | null }> {
+  return db
+    .selectFrom('changes')
+    .select((eb) => [dialect.changeLog.horizon.as('horizon'), eb.fn.min<number | null>('position').as('oldest')])
+    .executeTakeFirstOrThrow();
+}
+
+export function changesFrom({ db, dialect }: Context, floor: number) {
+  return db.selectFrom('changes').where('position', '>=', floor).where('position', '<', dialect.changeLog.end);
+}
+
+function byKind(rows: { kind: ChangeKind; id: string }[]): Changes['changed'] {
+  return [...new Set(rows.map(({ kind }) => kind))].map((kind) => {
+    const ids = new Set(rows.filter((row) => row.kind === kind).map(({ id }) => id));
+    return { kind, ids: ids.size <= limits.pageRows ? [...ids] : undefined };
+  });
+}
+
+/** What has changed for this session since its cursor. A change can be told twice, and is never missed. */
+export async function readChanges(ctx: Context, session: Session, typed: string | undefined): Promise<Changes> {
+  const city = cityStamp(ctx);
+  // Read first, so that whatever lies below it is in the rows read next.
+  const { horizon, oldest } = await readSpan(ctx);
+  const cursor = typed === undefined ? undefined : parseCursor(typed);
+  // Past the horizon, it is from before a restore. Below the oldest row, what it missed has been purged.
+  if (!cursor || cursor.floor > horizon || cursor.floor < (oldest ?? 0)) {
+    return { cursor: `${horizon}.0.${city}`, everything: true, changed: [] };
+  }
+
+  const rows =
+    session.role === 'unregistered'
+      ? []
+      : await changesFrom(ctx, cursor.floor)
+          .select(['position', 'kind', 'id'])
+          .where(...scopeOf(session))
+          .execute();
+  return {
+    cursor: `${horizon}.${rows.filter(({ position }) => position >= horizon).length}.${city}`,
+    city: city === cursor.city ? undefined : true,
+    changed: rows.length > cursor.heard ? byKind(rows) : [],
+  };
+}

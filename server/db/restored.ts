@@ -1,0 +1,19 @@
+import { SECOND } from '../../domain/time';
+import type { Context } from '../context';
+import { requestNo } from './values';
+
+const SPARE = 10_000;
+
+/**
+ * Skips the numbers that may have been issued since a backup was taken: one for each second since its newest request,
+ * which is far more than any city books. Answers with the next request's number, at the least.
+ */
+export function skipIssuedNumbers({ transact, dialect, now }: Context): Promise<string> {
+  return transact(async (trx) => {
+    const newest = trx.selectFrom('requests').select(['seq', 'createdAt']).orderBy('seq', 'desc').limit(1);
+    const { seq, createdAt } = (await newest.executeTakeFirst()) ?? { seq: 0, createdAt: now() };
+    const count = SPARE + Math.max(0, Math.ceil((now() - createdAt) / SECOND));
+    for (const table of ['requests', 'complaints']) await dialect.skipKeys(table, count).execute(trx);
+    return requestNo(seq + count + 1);
+  });
+}

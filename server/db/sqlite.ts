@@ -1,0 +1,94 @@
+import { closeSync, existsSync, openSync } from 'node:fs';
+import Sqlite from 'better-sqlite3';
+import {
+  CompiledQuery,
+  Kysely,
+  sql,
+  SqliteAdapter,
+  SqliteDialect,
+  SqliteDriver,
+  type DatabaseConnection,
+} from 'kysely';
+import { MINUTE } from '../../domain/time';
+import { invalid } from '../refusal';
+import { codeOf, type ConnectOptions, type Dialect, type Engine } from './dialect';
+import type { Tables } from './tables';
+
+/** The whole process stands still while SQLite waits for a lock, so it waits briefly and the transaction tries again. */
+const BUSY_MILLISECONDS = 10;
+
+const isBusy = (error: unknown): boolean => codeOf(error).startsWith('SQLITE_BUSY');
+const isUnwritable = (error: unknown): boolean => /^SQLITE_(FULL|IOERR|READONLY)/.test(codeOf(error));
+const nextPosition = sql<number>`(select coalesce(max(position), 0) + 1 from changes)`;
+
+// A transaction holds the whole file, so no finer lock is needed, and changes commit in order.
+const dialect: Dialect = {
+  sequenceKey: sql`integer primary key autoincrement`,
+  skipKeys: (table, count) =>
+    sql`insert or replace into sqlite_sequence (rowid, name, seq)
+      select max(rowid), ${table}, cast(coalesce(max(seq), 0) + ${count} as integer)
+      from sqlite_sequence where name = ${table}`,
+  lockRows: sql``,
+  lockRowsAndReferences: sql``,
+  lockFreeRows: sql``,
+  lockSignIn: async () => {},
+  isAmong: (column, values) => sql`${sql.ref(column)} in (select value from json_each(${JSON.stringify(values)}))`,
+  trigger: (name, event, table, statement) => [
+    `create trigger ${name} after ${event} on "${table}" begin ${statement}; end`,
+  ],
+  changeLog: {
+    create: (columns) => [`create table changes (position integer primary key, ${columns})`],
+    horizon: nextPosition,
+    end: nextPosition,
+  },
+  isReadOnly: sql`0`,
+  isUnwritable,
+  isOutage: (error) => isBusy(error) || isUnwritable(error),
+};
+
+class TransactionalDdlAdapter extends SqliteAdapter {
+  /** Puts migrations in a transaction, so that a crash leaves no half-made schema. */
+  override get supportsTransactionalDdl(): boolean {
+    return true;
+  }
+}
+
+export function connectSqlite(file: string, { create, isPatient }: ConnectOptions): Engine {
+  if (!existsSync(file)) {
+    if (!create) throw invalid(`There is no database at ${file}. Check DATABASE_URL, or load a city: tanker load FILE`);
+    closeSync(openSync(file, 'a', 0o600));
+  }
+  const connection = new Sqlite(file, { timeout: MINUTE });
+  connection.pragma('journal_mode = WAL');
+  connection.pragma('synchronous = FULL');
+  connection.pragma('foreign_keys = ON');
+  if (!isPatient) connection.pragma(`busy_timeout = ${BUSY_MILLISECONDS}`);
+
+  // Values are always parameters, so the service has only so many statements, and each is kept for good.
+  const statements = new Map<string, Sqlite.Statement>();
+  function prepare(text: string): Sqlite.Statement {
+    if (!statements.has(text)) statements.set(text, connection.prepare(text));
+    return statements.get(text) as Sqlite.Statement;
+  }
+  const database = { prepare, close: () => connection.close() };
+
+  class Driver extends SqliteDriver {
+    /** A plain `begin` fails midway, where it should wait, when another process writes first. */
+    override async beginTransaction(held: DatabaseConnection): Promise<void> {
+      await held.executeQuery(CompiledQuery.raw('begin immediate'));
+    }
+
+    /** On a full disk SQLite has rolled back already, and to ask again would hide that error behind another. */
+    override async rollbackTransaction(held: DatabaseConnection): Promise<void> {
+      if (connection.inTransaction) await super.rollbackTransaction(held);
+    }
+  }
+
+  class KyselyDialect extends SqliteDialect {
+    override createDriver = () => new Driver({ database });
+    override createAdapter = () => new TransactionalDdlAdapter();
+  }
+
+  const db = new Kysely<Tables>({ dialect: new KyselyDialect({ database }) });
+  return { reader: db, writer: db, dialect, mustWait: isBusy };
+}

@@ -1,0 +1,42 @@
+import type { ErrorCode } from '../../domain/errors';
+import { Refusal } from '../refusal';
+
+interface Versioned {
+  version: number;
+}
+
+const isStale = ({ version }: Versioned, seen: number | undefined): boolean => seen !== undefined && seen !== version;
+
+/** Refuses a write that the record's state does not allow: as `changed`, where its sender had seen an older state. */
+export function outOfStep(
+  record: Versioned,
+  seen: number | undefined,
+  code: ErrorCode,
+  message: string,
+  savedId?: string,
+): Refusal {
+  return new Refusal(isStale(record, seen) ? 'changed' : code, message, { version: record.version, savedId });
+}
+
+/** Refuses a write whose sender had seen another version. With none given, any version will do. */
+export function checkVersion(record: Versioned, seen: number | undefined, what: string): void {
+  if (!isStale(record, seen)) return;
+  throw outOfStep(record, seen, 'changed', `Someone else has just changed ${what}. Check it, then try again.`);
+}
+
+/** Whether setting these columns would leave the row as it is. */
+export function holdsAlready<R extends object>(row: R, columns: Partial<R>): boolean {
+  return Object.entries(columns).every(([name, value]) => value === undefined || row[name as keyof R] === value);
+}
+
+/** The columns that an edit sets, with the next version. An edit that changes nothing is a repeat, and gives none. */
+export function edited<R extends Versioned>(
+  row: R,
+  { version: seen, ...patch }: Partial<NoInfer<R>>,
+  what: string,
+): (Partial<R> & Versioned) | undefined {
+  if (holdsAlready(row, patch as Partial<R>)) return undefined;
+  checkVersion(row, seen, what);
+  const given = Object.entries(patch).filter(([, value]) => value !== undefined);
+  return { ...(Object.fromEntries(given) as Partial<R>), version: row.version + 1 };
+}
