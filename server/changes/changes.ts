@@ -29,10 +29,12 @@ export function cityStamp({ city, now }: Context): string {
     .slice(0, 8);
 }
 
+/** The log holds every change from `oldest` on. That lies below the horizon, so a new cursor is never too old. */
 export function readSpan({ db, dialect }: Context): Promise<{ horizon: number; oldest: number | null }> {
   return db
     .selectFrom('changes')
     .select((eb) => [dialect.changeLog.horizon.as('horizon'), eb.fn.min<number | null>('position').as('oldest')])
+    .where('position', '<', dialect.changeLog.horizon)
     .executeTakeFirstOrThrow();
 }
 

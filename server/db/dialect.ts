@@ -26,6 +26,8 @@ export interface Dialect {
     horizon: RawBuilder<number>;
     /** No change at or above this position has been committed. Such rows come from another cluster's dump. */
     end: RawBuilder<number>;
+    /** Where the log starts again after a restore: past any cursor that was given out since the backup. */
+    restart(now: number): RawBuilder<number>;
   };
   isReadOnly: RawBuilder<SqlBool>;
   /** The database is down, restarting, too busy or unwritable; the same call may work later. */

@@ -34,6 +34,7 @@ const dialect: Dialect = {
     ],
     horizon: sql`pg_snapshot_xmin(pg_current_snapshot())::text::bigint`,
     end: sql`pg_snapshot_xmax(pg_current_snapshot())::text::bigint`,
+    restart: () => sql`pg_current_xact_id()::text::bigint`,
   },
   isReadOnly: sql`current_setting('transaction_read_only') = 'on'`,
   isUnwritable,

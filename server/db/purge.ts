@@ -9,7 +9,8 @@ const CHANGES_KEPT = 20_000;
 
 /** Deletes a batch of what has expired, and answers whether there was any. It looks first, so idle it writes nothing. */
 export async function purgeExpired({ db, dialect, transact, now }: Context): Promise<boolean> {
-  const firstDropped = await db
+  // It stays with its whole transaction, since the oldest row left is what tells a cursor that it is too old.
+  const oldestKept = await db
     .selectFrom('changes')
     .select('position')
     .where('position', '<', dialect.changeLog.horizon)
@@ -25,7 +26,7 @@ export async function purgeExpired({ db, dialect, transact, now }: Context): Pro
     ['sessions', 'expiresAt', now()],
     ['quotes', 'expiresAt', now()],
     ['writeKeys', 'createdAt', now() - KEY_LIFE],
-    ['changes', 'position', firstDropped?.position ?? -1],
+    ['changes', 'position', (oldestKept?.position ?? 0) - 1],
   ] as const;
 
   let isMore = false;

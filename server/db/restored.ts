@@ -6,7 +6,8 @@ const SPARE = 10_000;
 
 /**
  * Skips the numbers that may have been issued since a backup was taken: one for each second since its newest request,
- * which is far more than any city books. Answers with the next request's number, at the least.
+ * which is far more than any city books. Answers with the next request's number, at the least. The change log starts
+ * again too, so that apps drop what they saw after the backup.
  */
 export function skipIssuedNumbers({ transact, dialect, now }: Context): Promise<string> {
   return transact(async (trx) => {
@@ -14,6 +15,11 @@ export function skipIssuedNumbers({ transact, dialect, now }: Context): Promise<
     const { seq, createdAt } = (await newest.executeTakeFirst()) ?? { seq: 0, createdAt: now() };
     const count = SPARE + Math.max(0, Math.ceil((now() - createdAt) / SECOND));
     for (const table of ['requests', 'complaints']) await dialect.skipKeys(table, count).execute(trx);
+    await trx.deleteFrom('changes').execute();
+    await trx
+      .insertInto('changes')
+      .values({ position: dialect.changeLog.restart(now()), kind: 'me', id: '' })
+      .execute();
     return requestNo(seq + count + 1);
   });
 }

@@ -40,6 +40,7 @@ const dialect: Dialect = {
     create: (columns) => [`create table changes (position integer primary key, ${columns})`],
     horizon: nextPosition,
     end: nextPosition,
+    restart: (now) => sql`${now}`,
   },
   isReadOnly: sql`0`,
   isUnwritable,

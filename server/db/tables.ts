@@ -84,7 +84,7 @@ export interface Tables {
   devices: { mobile: string; hash: string; expiresAt: Time };
   /** Hashes of an Idempotency-Key and of what was sent with it. */
   writeKeys: { id: string; digest: string; recordId: string; createdAt: Time };
-  /** Written by triggers alone. */
+  /** Written by triggers, but for the row that opens it. */
   changes: { position: number; kind: ChangeKind; id: string; consumerId: string | null; hydrantId: string | null };
   sessions: { tokenHash: string; mobile: string; consumerId: string | null; hydrantId: string | null; expiresAt: Time };
   tankers: {

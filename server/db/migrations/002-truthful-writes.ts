@@ -65,6 +65,8 @@ export const truthfulWrites = (dialect: Dialect): Migration => ({
           and "closeReason" = 'admin' and "dispatchedAt" is null)`,
 
       ...dialect.changeLog.create('kind text not null, id text not null, "consumerId" text, "hydrantId" text'),
+      // The oldest row says how far back the log is whole. This one is nobody's.
+      `insert into changes (position, kind, id) values (0, 'me', '')`,
       ...['requests', 'complaints'].flatMap((kind) =>
         logChanges(dialect, kind, { kind, select: (row) => `${row}.id, ${row}."consumerId", ${row}."hydrantId"` }),
       ),
