@@ -122,8 +122,12 @@ program
   .argument('<mobile>')
   .action((typed: string) =>
     inCity(async (ctx) => {
-      const code = await issueStaffCode(ctx, readSecret(process.env), requireMobile(typed, ctx.city.country, 'mobile'));
-      return `${code} works once, for ${limits.codeMinutes} minutes. On Sign in, type the mobile and tap "I have a code".`;
+      const mobile = requireMobile(typed, ctx.city.country, 'mobile');
+      const { code, isLocked } = await issueStaffCode(ctx, readSecret(process.env), mobile);
+      const use = `${code} works once, for ${limits.codeMinutes} minutes. On Sign in, type the mobile and tap "I have a code".`;
+      return isLocked
+        ? `${use}\nWrong codes have locked this mobile on some devices. To lift that, run: tanker unlock ${mobile}`
+        : use;
     }),
   );
 

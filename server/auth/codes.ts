@@ -55,7 +55,7 @@ export async function sendCode(ctx: ServiceContext, input: CodeInput, ip: string
 }
 
 /** A code for a member of staff, for the operator to read out while texts are down. */
-export function issueStaffCode(ctx: Context, secret: string, mobile: string): Promise<string> {
+export function issueStaffCode(ctx: Context, secret: string, mobile: string) {
   return ctx.transact(async (trx) => {
     if ((await accountOf(trx, mobile)).role !== 'staff') throw invalid(`${mobile} is not a staff mobile.`);
     const code = newCode();
@@ -64,7 +64,8 @@ export function issueStaffCode(ctx: Context, secret: string, mobile: string): Pr
       .insertInto('codes')
       .values({ ...row, hash: hashCode(secret, mobile, code) })
       .execute();
-    return code;
+    const locks = trx.selectFrom('guesses').select('at').where('mobile', '=', mobile);
+    return { code, isLocked: Boolean(await locks.where('lockedUntil', '>', ctx.now()).executeTakeFirst()) };
   });
 }
 
