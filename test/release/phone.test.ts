@@ -1,6 +1,6 @@
 // What can be checked of the phone builds without either platform's SDK.
 import { execFile } from 'node:child_process';
-import { readdirSync, readFileSync, statSync } from 'node:fs';
+import { mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { expect, test } from 'vitest';
@@ -46,7 +46,8 @@ test.each(['android', 'ios'])(
       false,
     ]);
 
-    await run(hermesc, ['-O', '-w', '-emit-binary', '-out', bytecode, script]);
+    // Gradle's flags. With a source map, debug information stays out of the bytecode.
+    await run(hermesc, ['-O', '-output-source-map', '-w', '-emit-binary', '-out', bytecode, script]);
     console.log(`${platform}: ${statSync(bytecode).size} bytes of Hermes bytecode`);
     expect(statSync(bytecode).size).toBeLessThanOrEqual(4_000_000);
   },
@@ -55,6 +56,44 @@ test.each(['android', 'ios'])(
 test('a release bundle is refused without an https address', async () => {
   const made = bundle('android', join(scratchDir(), 'index.js'), { TANKER_API_URL: 'http://plain.example.org' });
   await expect(made).rejects.toThrow('A release build needs TANKER_API_URL');
+});
+
+test("Xcode's bundling step stops a release build that has no Maps key, and no other build", async () => {
+  const project = readFileSync('ios/WaterTanker.xcodeproj/project.pbxproj', 'utf8');
+  const script = JSON.parse(/shellScript = (".*react-native-xcode\.sh.*");/.exec(project)[1]);
+  const unset = /^MAPS_API_KEY = (.*)$/m.exec(readFileSync('ios/Config.xcconfig', 'utf8'))[1];
+  // React Native's own script, which the step ends with, needs Xcode.
+  const REACT_NATIVE_PATH = scratchDir();
+  mkdirSync(join(REACT_NATIVE_PATH, 'scripts/xcode'), { recursive: true });
+  writeFileSync(join(REACT_NATIVE_PATH, 'scripts/xcode/with-environment.sh'), 'echo bundling', { mode: 0o755 });
+  const build = (CONFIGURATION, MAPS_API_KEY) =>
+    run('sh', ['-c', script], { REACT_NATIVE_PATH, CONFIGURATION, MAPS_API_KEY });
+
+  for (const key of [unset, ''])
+    await expect(build('Release', key)).rejects.toMatchObject({
+      stderr: expect.stringContaining('error: A release build needs MAPS_API_KEY'),
+    });
+  expect((await build('Release', 'a-key')).stdout).toBe('bundling\n');
+  expect((await build('Debug', unset)).stdout).toBe('bundling\n');
+});
+
+test('the privacy manifest declares what the app sends: linked to its user, for the app to work, with no tracking', () => {
+  const manifest = readFileSync('ios/WaterTanker/PrivacyInfo.xcprivacy', 'utf8')
+    .replace(/NSPrivacyCollectedData|<\/?(key|string|array)>/g, ' ')
+    .replace(/\s+/g, ' ');
+  const entry =
+    /<dict> Type Type(\w+) TypeLinked <true\/> TypeTracking <false\/> TypePurposes TypePurposeAppFunctionality <\/dict>/g;
+  expect([...manifest.matchAll(entry)].map(([, type]) => type)).toEqual([
+    'Name',
+    'PhoneNumber',
+    'PhysicalAddress',
+    'PreciseLocation',
+    'UserID',
+    'DeviceID',
+    'PurchaseHistory',
+    'CustomerSupport',
+    'OtherUserContent',
+  ]);
 });
 
 test('autolinking finds every native library on both platforms', async () => {
