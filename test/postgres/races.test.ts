@@ -2,18 +2,15 @@
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { DAY, MINUTE } from '../../domain/time';
+import { waitForBlocked } from '../support/locks';
 import { sms } from '../support/providers';
+import { creates, prepare, senderOf } from '../support/routeTable';
 import { startSite } from '../support/site';
 
 const times = (count, make) => Promise.all(Array.from({ length: count }, (_, index) => make(index)));
 const tally = (answers) =>
   answers.reduce((counts, { status }) => ({ ...counts, [status]: (counts[status] ?? 0) + 1 }), {});
 const start = (options) => startSite({ processes: 2, ...options });
-
-async function waitForBlocked({ db }, count) {
-  const blocked = sql`select 1 from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
-  await expect.poll(async () => (await blocked.execute(db)).rows.length).toBeGreaterThanOrEqual(count);
-}
 
 test('one open request', async () => {
   const site = await start();
@@ -125,5 +122,31 @@ test("a request's texts go in order", async () => {
       'on its way',
       'delivered',
     ]);
+  }
+});
+
+test('tries with one Idempotency-Key', async () => {
+  const site = await start();
+  for (const [route, { table }] of Object.entries(creates)) {
+    const { prepared, send, ...people } = await prepare(site, route);
+    const who = await senderOf(site, route, people);
+    const count = (await site.rows(table)).length;
+    const answers = await times(8, () => send(who, prepared, { 'idempotency-key': 'one' }));
+    expect(tally(answers), route).toEqual(route.includes(':id') ? { 200: 8 } : { 200: 7, 201: 1 });
+    expect(await site.rows(table), route).toHaveLength(count + 1);
+  }
+});
+
+test('edits of one version', async () => {
+  const site = await start();
+  const { owner, desk, request } = await site.trip('accepted');
+  const crews = await times(8, () => desk.newCrew());
+  for (const edit of [
+    (index) => owner.call('PATCH', `/consumers/${owner.id}`, { name: `Name ${index}`, version: 1 }),
+    (index) => owner.call('PATCH', `/addresses/${owner.defaultAddressId}`, { label: `Label ${index}`, version: 1 }),
+    (index) => desk.call('PATCH', `/fleet/drivers/${desk.crew.driver.id}`, { name: `Name ${index}`, version: 1 }),
+    (index) => desk.act(request, 'assign', { ...crews[index].ids, version: request.version }),
+  ]) {
+    expect(tally(await times(8, edit))).toEqual({ 200: 1, 409: 7 });
   }
 });

@@ -6,7 +6,7 @@ import { refusal } from '../support/people';
 import { route } from '../support/providers';
 import { startWorld } from '../support/world';
 
-test('case 5: a double tap, or a retry long after, is one request and a success', async () => {
+test('a double tap, or a retry long after, is one request and a success', async () => {
   const world = await startWorld();
   const resident = await world.resident();
   const booking = await resident.booking();
@@ -19,7 +19,7 @@ test('case 5: a double tap, or a retry long after, is one request and a success'
   expect(await world.rows('requests')).toHaveLength(1);
 });
 
-test("case 6: at 00:30 in Karachi the days are the city's", async () => {
+test("at 00:30 in Karachi the days are the city's", async () => {
   const world = await startWorld();
   world.setTime('2027-01-04T19:30:00Z');
   const statuses = [];
@@ -43,7 +43,7 @@ test('a slot that has ended is neither offered nor booked', async () => {
   expect((await world.nobody.get('/city')).days[0].date).toBe('2027-01-05');
 });
 
-test('case 7: a quote dies when its pin moves, and not when its text changes', async () => {
+test('a quote dies when its pin moves, and not when its text changes', async () => {
   const world = await startWorld();
   const resident = await world.resident();
   const edit = (patch) => resident.ok('PATCH', `/addresses/${resident.defaultAddressId}`, patch);
@@ -91,13 +91,13 @@ test('a consumer has one open request, until it closes', async () => {
   expect((await owner.book()).status).toBe('pending');
 });
 
-test('case 11: two consumers at one pin are both served', async () => {
+test('two consumers at one pin are both served', async () => {
   const world = await startWorld();
   const trips = [await world.trip('delivered', { pin: pins.east }), await world.trip('delivered', { pin: pins.east })];
   expect(new Set(trips.map(({ request }) => request.requestNo)).size).toBe(2);
 });
 
-test('case 12: of three bookings at once for two places, one is fully_booked; a cancelled or rejected place is freed', async () => {
+test('of three bookings at once for two places, one is fully_booked; a cancelled or rejected place is freed', async () => {
   const world = await startWorld({ city: (city) => (city.hydrants[0].dailyCapacity = 2) });
   const residents = [await world.resident(), await world.resident(), await world.resident()];
   const bookings = await Promise.all(residents.map((resident) => resident.booking()));

@@ -11,7 +11,7 @@ async function filed() {
   return { ...world, owner, desk, path };
 }
 
-test('case 15: Not received after 23 h 59 min is filed, past the daily limit', async () => {
+test('Not received after 23 h 59 min is filed, past the daily limit', async () => {
   const world = await startWorld();
   const { owner, desk, request } = await world.trip('delivered');
   await world.pass(23 * HOUR + 59 * MINUTE);

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { pins } from '../support/city';
 import { refusal } from '../support/people';
-import { callers, prepare, routeTable } from '../support/routeTable';
+import { prepare, routeTable, senderOf } from '../support/routeTable';
 import { startWorld } from '../support/world';
 
 const oddValues = [
@@ -29,22 +29,27 @@ function* spoiled(value) {
   }
 }
 
+const variantsOf = ({ body, query }) => [
+  ...[...spoiled(body), '[]', 'null', '"text"', '{"a":', '{"__proto__":{"x":1}}'].map((odd) => ({ body: odd })),
+  ...[...spoiled(query)].map((odd) => ({ query: odd })),
+  ...['%00', '%zz', '%ED%A0%80', "'", 'x'.repeat(500)].map((id) => ({ id })),
+];
+
 test.each(Object.keys(routeTable).filter((route) => routeTable[route][1]))(
   'no input to %s gives a 500',
   async (route) => {
-    const world = await startWorld();
-    const { owner, staff, prepared, send } = await prepare(world, route);
-    const allowed = callers[routeTable[route][0].findIndex((status) => status < 300)];
-    const who = { owner, staff }[allowed] ?? (await world.signIn());
-    const variants = [
-      ...[...spoiled(prepared.body), '[]', 'null', '"text"', '{"a":', '{"__proto__":{"x":1}}'].map((body) => ({
-        body,
-      })),
-      ...[...spoiled(prepared.query)].map((query) => ({ query })),
-      ...['%00', '%zz', '%ED%A0%80', "'", 'x'.repeat(500)].map((id) => ({ id })),
-    ];
-    for (const variant of variants) {
-      const { status, body } = await send(who, { ...prepared, ...variant });
+    const world = await startWorld({ env: { CODES_PER_IP_HOUR: '9999' } });
+    async function fresh() {
+      const { prepared, send, ...people } = await prepare(world, route);
+      const who = await senderOf(world, route, people);
+      return { variants: variantsOf(prepared), send: (variant) => send(who, { ...prepared, ...variant }) };
+    }
+    let call = await fresh();
+    for (let index = 0; index < call.variants.length; index++) {
+      const variant = call.variants[index];
+      const { status, body } = await call.send(variant);
+      // A write that went through may have used its record up, and the next value would never reach storage.
+      if (status < 300 && !route.startsWith('GET')) call = await fresh();
       expect(status, JSON.stringify(variant)).toBeLessThan(500);
       if (status >= 400)
         expect(body).toMatchObject({ code: expect.any(String), message: expect.stringMatching(/\w+ \w+/) });

@@ -88,7 +88,7 @@ test('the consumer sees the crew from dispatch on, as it was then, and never wha
   expect(JSON.stringify(seen)).not.toMatch(/NIPA desk|"messages"|"consumer":/);
 });
 
-test('case 13: after a breakdown it is the same request and price, with a text of the new number', async () => {
+test('after a breakdown it is the same request and price, with a text of the new number', async () => {
   const world = await startWorld();
   const { desk, request } = await world.trip('dispatched');
   const relief = await desk.newCrew();
@@ -105,7 +105,7 @@ test('case 13: after a breakdown it is the same request and price, with a text o
   expect(world.providers.textsAbout(request)[2]).toContain(relief.driver.phone);
 });
 
-test('case 14: a rejection needs a reason, which is texted, and the clerk is recorded', async () => {
+test('a rejection needs a reason, which is texted, and the clerk is recorded', async () => {
   const world = await startWorld();
   const { owner, desk, request } = await world.trip();
   for (const reason of [undefined, '', ' \n ', '\u200b\u200c']) {

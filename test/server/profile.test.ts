@@ -18,7 +18,7 @@ test('registering turns every session of the mobile into a consumer, once', asyn
   );
 });
 
-test("case 10: registering with someone else's consumer number links and shows nothing of theirs", async () => {
+test("registering with someone else's consumer number links and shows nothing of theirs", async () => {
   const world = await startWorld();
   const { owner, desk, request } = await world.trip('pending', { name: 'Real owner' });
   const claimant = await world.resident({ existingConsumerNo: owner.consumerNo });

@@ -27,7 +27,7 @@ test('the distance is rounded to 0.1 km and then priced', async () => {
 });
 
 test.each([
-  ['case 9: Ok with distance 0', route(0)],
+  ['Ok with distance 0', route(0)],
   ['an end that snapped over 1 km', route(9000, 1001)],
   ['NoRoute', noRoute],
   ['Ok with no route', { body: { code: 'Ok', routes: [] } }],
@@ -56,7 +56,7 @@ test.each([
   expect(world.providers.textsAbout(request)).toEqual([expect.stringContaining(text)]);
 });
 
-test('case 8: a tariff raised after booking touches neither the app nor the text', async () => {
+test('a tariff raised after booking touches neither the app nor the text', async () => {
   const rate = (baseCharge) => (city) => (city.hydrants[0].tariffs = [tariff({ baseCharge, perKm: 56, minKm: 10 })]);
   const world = await startWorld({ city: rate(1300) });
   world.providers.answers.route = route(14_000);

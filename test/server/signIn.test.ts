@@ -26,7 +26,7 @@ async function start(options) {
   return { ...world, send, verify, newCode, guessWrong };
 }
 
-test('case 1: ordinary spellings of a number are one account, and a landline is refused', async () => {
+test('ordinary spellings of a number are one account, and a landline is refused', async () => {
   const world = await start();
   const { consumerNo } = await world.resident({ mobile: MOBILE });
   for (const spelling of [
@@ -35,6 +35,7 @@ test('case 1: ordinary spellings of a number are one account, and a landline is 
     '+92 0300 1234567',
     '00923001234567',
     '923001234567',
+    '0300\ufe0d1234567',
     '\u202a(0300) 123\u20134567\u202c',
   ]) {
     await world.pass(HOUR);
@@ -48,14 +49,14 @@ test('case 1: ordinary spellings of a number are one account, and a landline is 
   }
 });
 
-test('case 2: Urdu and Arabic digits are read in a mobile and a code', async () => {
+test('Urdu and Arabic digits are read in a mobile and a code', async () => {
   const world = await start();
   expect((await world.send('۰۳۰۰۱۲۳۴۵۶۷')).status).toBe(204);
   const code = world.providers.lastCode(MOBILE).replace(/\d/g, (digit) => '۰۱۲۳۴۵۶۷۸۹'[digit]);
   expect((await world.verify(`${code.slice(0, 3)} ${code.slice(3)}`, '٠٣٠٠١٢٣٤٥٦٧')).body.role).toBe('unregistered');
 });
 
-test('case 3: the two newest codes both work, each once', async () => {
+test('the two newest codes both work, each once', async () => {
   const world = await start();
   const [oldest, first, second] = [await world.newCode(), await world.newCode(), await world.newCode()];
   expect((await world.verify(first)).status).toBe(200);
@@ -77,6 +78,47 @@ test('a send that the provider refused is told to the user, and counts toward no
   expect((await world.verify(earlier)).status).toBe(200);
   world.providers.answers.sms = sms.accepted;
   expect((await world.send()).status).toBe(204);
+});
+
+test('sends that fail use up neither the limit of their address nor that of the day', async () => {
+  const world = await start({ env: { CODES_PER_DAY: '2', CODES_PER_IP_HOUR: '2' } });
+  for (const answer of [sms.noCredit, sms.serverError, 'drop', sms.noCredit]) {
+    world.providers.answers.sms = answer;
+    expect(await world.send(world.newMobile())).toMatchObject(refusal(503, 'text_failed'));
+  }
+  world.providers.answers.sms = sms.accepted;
+  for (const status of [204, 204, 429]) expect((await world.send(world.newMobile())).status).toBe(status);
+});
+
+test('a send that timed out may have arrived: its code works, and it counts for 10 minutes', async () => {
+  const world = await start({ env: { CODES_PER_DAY: '1' } });
+  world.providers.answers.sms = 'hang';
+  expect(await world.send()).toMatchObject(refusal(503, 'text_failed', { retryAfter: 60 }));
+  world.providers.answers.sms = sms.accepted;
+  expect(await world.send()).toMatchObject(refusal(429, 'code_just_sent'));
+  await world.pass(9 * MINUTE);
+  expect(await world.send(world.newMobile())).toMatchObject(refusal(429, 'rate_limited', { retryAfter: 60 }));
+  expect((await world.verify(world.providers.calls.sms[0].body.messages[0].text.slice(0, 6))).status).toBe(200);
+  await world.pass(MINUTE);
+  expect((await world.send(world.newMobile())).status).toBe(204);
+});
+
+test('the whole text, pasted as the code, is read', async () => {
+  const world = await start();
+  await world.newCode();
+  expect((await world.verify(world.providers.texts[0].text)).status).toBe(200);
+});
+
+test.each([
+  [DAY - 2 * MINUTE, 423],
+  [DAY, 422],
+])('wrong guesses are forgotten after 24 hours: the fifth, %i ms later, is a %i', async (span, status) => {
+  const world = await start();
+  await world.newCode();
+  await world.guessWrong(4);
+  await world.pass(span);
+  await world.newCode();
+  expect((await world.guessWrong(1)).status).toBe(status);
 });
 
 test('a code lives 10 minutes, at Infobip too', async () => {
@@ -145,6 +187,27 @@ test.each([
     seen.push((await world.send(world.newMobile(), { 'x-forwarded-for': chain })).status);
   }
   expect(seen).toEqual(statuses);
+});
+
+test('the port in a forwarded address does not split its limit', async () => {
+  const world = await start({ env: { CODES_PER_IP_HOUR: '1' } });
+  const seen = [];
+  for (const address of ['192.0.2.1:50001', '192.0.2.1:50002', '192.0.2.1', '[2001:db8::1]:50001', '2001:db8::1']) {
+    seen.push((await world.send(world.newMobile(), { 'x-forwarded-for': address })).status);
+  }
+  expect(seen).toEqual([204, 429, 429, 204, 429]);
+});
+
+test('behind one address, registered mobiles have a count of their own, five times as large', async () => {
+  const world = await start({ env: { CODES_PER_IP_HOUR: '1' } });
+  const mobiles = [];
+  while (mobiles.length < 6) {
+    mobiles.push((await world.resident()).mobile);
+    await world.pass(HOUR);
+  }
+  const seen = [];
+  for (const mobile of [world.newMobile(), world.newMobile(), ...mobiles]) seen.push((await world.send(mobile)).status);
+  expect(seen).toEqual([204, 429, 204, 204, 204, 204, 204, 429]);
 });
 
 test('CODES_PER_DAY stops strangers, and not residents or staff', async () => {

@@ -33,7 +33,7 @@ test('check 12: with the provider unreachable, the text fails after 3 attempts a
 });
 
 test.each([
-  ['case 4: group 5 inside a 200', sms.noCredit, 'queued'],
+  ['group 5 inside a 200', sms.noCredit, 'queued'],
   ['group 2', smsStatus(2, 9, 'UNDELIVERABLE_NOT_DELIVERED'), 'queued'],
   ['group 4', smsStatus(4, 15, 'EXPIRED_EXPIRED'), 'queued'],
   ['a 200 with no status', { body: {} }, 'queued'],

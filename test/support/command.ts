@@ -41,6 +41,7 @@ export async function startTanker(name: string, options: Options) {
     url,
     pid: child.pid,
     output: (): string => output,
+    exitCode: async (): Promise<unknown> => (await exited)[0],
     /** Answers with the exit code. */
     async stop(signal: NodeJS.Signals = 'SIGTERM'): Promise<unknown> {
       child.kill(signal);

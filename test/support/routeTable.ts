@@ -63,7 +63,16 @@ export const routeTable = {
   'GET /requests': [
     members,
     () => ({
-      query: { state: 'open', status: 'pending', date: '2027-01-05', q: '1', cursor: '1', limit: '5', order: 'oldest' },
+      query: {
+        ids: 'a',
+        state: 'open',
+        status: 'pending',
+        date: '2027-01-05',
+        q: '1',
+        cursor: '1',
+        limit: '5',
+        order: 'oldest',
+      },
     }),
   ],
   'GET /requests/:id': [bothParties, request('pending')],
@@ -89,7 +98,7 @@ export const routeTable = {
     ownStaff,
     ({ staff, world }) => ({ id: staff.crew.driver.id, body: { name: 'Name', phone: world.newMobile() } }),
   ],
-  'GET /complaints': [members, () => ({ query: { state: 'open', cursor: '1' } })],
+  'GET /complaints': [members, () => ({ query: { state: 'open', cursor: '1', ids: 'a' } })],
   'POST /complaints': [
     owner(201),
     async ({ trip }) => ({
@@ -102,15 +111,33 @@ export const routeTable = {
   'POST /complaints/:id/reopen': [owner(), complaint(true)],
 };
 
+/** The calls that add a record: its table, and a change that makes the call say something else. */
+export const creates = {
+  'POST /consumers': { table: 'consumers', other: { name: 'Other' } },
+  'POST /addresses': { table: 'addresses', other: { label: 'Other' } },
+  'POST /requests': { table: 'requests', other: { slot: 'morning' } },
+  'POST /fleet/tankers': { table: 'tankers', other: { plateNo: 'OTHER' } },
+  'POST /fleet/drivers': { table: 'drivers', other: { name: 'Other' } },
+  'POST /complaints': { table: 'complaints', other: { text: 'Quite other words' } },
+  'POST /complaints/:id/replies': { table: 'replies', other: { text: 'Other words' } },
+  'POST /complaints/:id/resolve': { table: 'replies', other: { text: 'Other words' } },
+  'POST /complaints/:id/reopen': { table: 'replies', other: { text: 'Other words' } },
+};
+
+/** The first of the callers for whom a route succeeds. */
+export function senderOf(world, route, { owner, staff }) {
+  return { owner, staff }[callers[routeTable[route][0].findIndex((status) => status < 300)]] ?? world.signIn();
+}
+
 /** Fresh records for one call of a route. */
 export async function prepare(world, route) {
   const [owner, staff] = [await world.resident(), await world.clerk()];
   const trip = async (status) => ({ desk: staff, request: await staff.advance(await owner.book(), status) });
   const prepared = (await routeTable[route][1]?.({ world, owner, staff, trip })) ?? {};
   const [method, pattern] = route.split(' ');
-  function send(who, { id, query, body } = prepared) {
+  function send(who, { id, query, body } = prepared, headers) {
     const path = `${pattern.replace(':id', id)}?${new URLSearchParams(query)}`;
-    return who.call(method, path, method === 'GET' ? undefined : body);
+    return who.call(method, path, method === 'GET' ? undefined : body, headers);
   }
   return { owner, staff, prepared, send };
 }

@@ -37,7 +37,7 @@ export async function startSite({ city, processes = 1, cluster, env: moreEnv } =
 
   const serve = (more) => startTanker('serve', { cwd, env: { ...env, ...more } });
   const servers = await Promise.all(Array.from({ length: processes }, () => serve()));
-  const { writer: db } = connectEngine(DATABASE_URL, { isPatient: true });
+  const { writer: db, dialect } = connectEngine(DATABASE_URL, { isPatient: true });
   onTestFinished(async () => {
     await Promise.all([...servers.map((server) => server.stop('SIGKILL')), providers.stop(), db.destroy()]);
   });
@@ -46,5 +46,5 @@ export async function startSite({ city, processes = 1, cluster, env: moreEnv } =
   let turn = 0;
   const nextUrl = () => servers[turn++ % servers.length].url;
   const rows = (table) => db.selectFrom(table).selectAll().execute();
-  return { ...people(nextUrl, providers), cwd, env, providers, servers, serve, run, skip, db, rows };
+  return { ...people(nextUrl, providers), cwd, env, providers, servers, serve, run, skip, db, dialect, rows };
 }

@@ -1,0 +1,67 @@
+import { expect, test } from 'vitest';
+import { HASSAN_DESK } from '../support/city';
+import { refusal } from '../support/people';
+import { startWorld } from '../support/world';
+
+const keysOf = (record) => Object.keys(record).sort().join(' ');
+
+test('an answer holds only what its schema names, nulls included', async () => {
+  const world = await startWorld();
+  const { owner, desk } = await world.trip();
+  expect(keysOf(desk.crew.tanker)).toBe('active hydrantId id plateNo size version');
+  expect((await desk.get('/fleet')).tankers).toEqual([desk.crew.tanker]);
+  expect(keysOf(await world.nobody.get('/city'))).toBe(
+    'bounds country currency days demo helpline name places tileUrl timeZone today',
+  );
+  const [own] = (await owner.get('/requests')).items;
+  expect(own).toMatchObject({ driverName: null, acceptedAt: null, closeReason: null, note: '', estimate: false });
+  expect(own).not.toHaveProperty('consumer');
+});
+
+test('the brief city is the city without its places', async () => {
+  const { nobody } = await startWorld();
+  const city = await nobody.get('/city');
+  expect(city.places).toHaveLength(3);
+  expect(await nobody.get('/city?brief=true')).toEqual({ ...city, places: [] });
+});
+
+test('ids picks the rows that a list holds for its caller, with the ranks that they have in it', async () => {
+  const world = await startWorld();
+  const trips = [await world.trip(), await world.trip('accepted'), await world.trip()];
+  const complaints = [];
+  for (const { owner } of trips) complaints.push((await owner.complain()).body);
+  const [{ desk, owner }, elsewhere] = [trips[0], await world.clerk(HASSAN_DESK)];
+  await desk.ok('POST', `/complaints/${complaints[1].id}/resolve`, { text: 'Done' });
+
+  for (const [list, [first, second, third]] of [
+    ['/requests?status=pending', trips.map(({ request }) => request.id)],
+    ['/requests?status=pending&order=newest', trips.map(({ request }) => request.id).reverse()],
+    ['/complaints?state=open', complaints.map(({ id }) => id)],
+  ]) {
+    const { items, ranks } = await desk.get(list);
+    expect(items.map(({ id }) => id)).toEqual([first, third]);
+    expect(ranks[0]).toBeLessThan(ranks[1]);
+    expect(await desk.get(`${list}&ids=${third},${second},none`)).toEqual({
+      items: [items[1]],
+      ranks: [ranks[1]],
+      nextCursor: null,
+    });
+    const all = `${list}&ids=${first},${second},${third}`;
+    expect((await owner.get(all)).items).toMatchObject([{ consumerId: owner.id }]);
+    expect((await elsewhere.get(all)).items).toEqual([]);
+  }
+  expect(await desk.call('GET', `/requests?ids=${Array(51).fill('a')}`)).toMatchObject(refusal(422, 'invalid_input'));
+});
+
+test('the fleet takes no plate without letters or digits, and no driver twice', async () => {
+  const desk = await (await startWorld()).clerk();
+  const noPlate = refusal(422, 'invalid_input', { field: 'plateNo' });
+  expect(await desk.post('/fleet/tankers', { plateNo: '---', size: 1000 })).toMatchObject(noPlate);
+  expect(await desk.call('PATCH', `/fleet/tankers/${desk.crew.tanker.id}`, { plateNo: '---' })).toMatchObject(noPlate);
+
+  const { name, phone } = desk.crew.driver;
+  const twice = refusal(409, 'already_exists');
+  expect(await desk.post('/fleet/drivers', { name: name.toLowerCase(), phone })).toMatchObject(twice);
+  const mate = await desk.ok('POST', '/fleet/drivers', { name: 'His mate', phone });
+  expect(await desk.call('PATCH', `/fleet/drivers/${mate.id}`, { name: name.toUpperCase() })).toMatchObject(twice);
+});
