@@ -1,7 +1,8 @@
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
+import fastJson, { type Schema } from 'fast-json-stringify';
 import Fastify, { type FastifyError, type FastifyInstance } from 'fastify';
-import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-zod';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { limits } from '../../domain/limits';
 import { ErrorBody } from '../../domain/schemas/common';
@@ -65,8 +66,10 @@ function acceptJson(app: FastifyInstance): void {
   app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
     body === '' ? done(null, undefined) : void parse(request, body, done),
   );
-  // Whatever a response schema does not name is left out of the answer.
-  app.setSerializerCompiler(serializerCompiler);
+  // Whatever a response schema does not name is left out of the answer. OpenAPI's form of "or null" is the fast one.
+  app.setSerializerCompiler<z.ZodType>(({ schema }) =>
+    fastJson(z.toJSONSchema(schema, { target: 'openapi-3.0', unrepresentable: 'any' }) as Schema),
+  );
   app.setValidatorCompiler(validatorCompiler);
 }
 
