@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, test } from 'vitest';
+import { limits } from '../../domain/limits';
 import { MINUTE } from '../../domain/time';
 import { startSite } from '../support/site';
 
@@ -13,11 +14,14 @@ test('30 rounds of kill -9 under load lose no acknowledged write and no queued t
   const acknowledged = [];
   const next = { pending: 'accept', accepted: 'dispatch', dispatched: 'deliver', delivered: 'confirm' };
 
-  /** Makes trips until the server dies under it. */
-  async function work(owner) {
+  /** Makes trips until the server dies under it. A resident who has used up the day's bookings gives way to a new one. */
+  async function work(owner, place) {
     let [request] = (await owner.get('/requests?state=open')).items;
     for (;;) {
       const action = next[request?.status] ?? 'book';
+      if (action === 'book' && (await owner.get('/requests')).items.length === limits.bookingsPerDay) {
+        owner = owners[place] = await site.resident();
+      }
       const actor = action === 'confirm' ? owner : desk;
       request = await (action === 'book'
         ? owner.book()
