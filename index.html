@@ -6,7 +6,7 @@
     <meta name="theme-color" content="#0A3D6B" />
     <meta name="color-scheme" content="light dark" />
     <title>Water Tanker</title>
-    <link rel="icon" href="./icon.svg" />
+    <link rel="icon" href="/icon.svg" />
     <style>
       html,
       body,

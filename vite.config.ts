@@ -26,7 +26,14 @@ export default defineConfig({
   plugins: [
     // A service worker keeps the app's own files, so that a tab reloads with no signal. It never sees an API answer.
     VitePWA({
-      manifest: false,
+      manifest: {
+        name: 'Water Tanker',
+        short_name: 'Water Tanker',
+        description: 'Book a tanker at a fair, known price.',
+        theme_color: '#0A3D6B',
+        background_color: '#0A3D6B',
+        icons: [{ src: 'icon.svg', sizes: 'any', type: 'image/svg+xml' }],
+      },
       injectRegister: 'script-defer',
       workbox: {
         globPatterns: ['**/*.{html,js,svg}'],

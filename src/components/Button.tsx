@@ -1,5 +1,6 @@
-import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Icon, type IconName } from './Icon';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { metrics, pressed, useColors, type Colors } from './theme';
 
@@ -35,12 +36,12 @@ export function Button({ label, onPress, kind = 'primary', icon, iconOnly, disab
     borderColor: look.border ? colors[look.border] : 'transparent',
   };
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={label}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={(state) => [styles.button, paint, grow && styles.grow, state.pressed && pressed]}
     >
       {busy ? (
@@ -53,7 +54,7 @@ export function Button({ label, onPress, kind = 'primary', icon, iconOnly, disab
           {label}
         </Text>
       )}
-    </Pressable>
+    </Tappable>
   );
 }
 

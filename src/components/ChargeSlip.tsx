@@ -6,7 +6,7 @@ import { Card, Fact, Rule, Wrap } from './layout';
 import { Text } from './Text';
 
 interface Props {
-  charge: Omit<Quote, 'quoteId'>;
+  charge: Omit<Quote, 'quoteId' | 'days'>;
   currency: string;
   /** Once the hydrant accepts, even an estimate is the price. */
   isSettled: boolean;

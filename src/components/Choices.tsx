@@ -1,5 +1,6 @@
-import { Pressable, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Stack } from './layout';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { FieldNote } from './TextField';
 import { metrics, pressed, themed } from './theme';
@@ -8,6 +9,7 @@ export interface Option<T> {
   value: T;
   label: string;
   detail?: string;
+  disabled?: boolean;
 }
 
 interface Props<T> {
@@ -28,16 +30,22 @@ export function Choices<T>({ label, options, value, onChange, layout = 'tiles', 
   const group = (
     <View role="radiogroup" aria-label={label} style={styles[layout]}>
       {options.map((option) => {
-        const isChosen = option.value === value;
+        const isChosen = option.value === value && !option.disabled;
         return (
-          <Pressable
+          <Tappable
             key={String(option.value)}
             role="radio"
             aria-checked={isChosen}
+            disabled={option.disabled}
             onPress={() => onChange(option.value)}
-            style={(state) => [styles.option, isChosen && styles.chosen, state.pressed && pressed]}
+            style={(state) => [
+              styles.option,
+              isChosen && styles.chosen,
+              option.disabled && styles.disabled,
+              state.pressed && pressed,
+            ]}
           >
-            <Text variant="strong" color={isChosen ? 'onPrimary' : 'ink'} centred={!isList}>
+            <Text variant="strong" color={isChosen ? 'onPrimary' : option.disabled ? 'muted' : 'ink'} centred={!isList}>
               {option.label}
             </Text>
             {option.detail !== undefined && (
@@ -45,7 +53,7 @@ export function Choices<T>({ label, options, value, onChange, layout = 'tiles', 
                 {option.detail}
               </Text>
             )}
-          </Pressable>
+          </Tappable>
         );
       })}
     </View>
@@ -82,5 +90,6 @@ const useStyles = themed((colors) => ({
     borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
+  disabled: { borderColor: colors.line, backgroundColor: colors.neutralGround },
   chosen: { borderColor: colors.primary, backgroundColor: colors.primary },
 }));

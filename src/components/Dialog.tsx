@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
+import { TapShield } from './Tappable';
 import { metrics, themed } from './theme';
 
 /** Used in place of Alert.alert, which does nothing in a browser. */
@@ -12,6 +13,7 @@ export function Dialog({ label, onDismiss, children }: { label: string; onDismis
           {children}
         </ScrollView>
       </View>
+      <TapShield />
     </Modal>
   );
 }

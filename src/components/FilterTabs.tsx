@@ -1,5 +1,6 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import type { Option } from './Choices';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { column, metrics, pressed, themed } from './theme';
 
@@ -18,7 +19,7 @@ export function FilterTabs<T>({ options, value, onChange }: Props<T>) {
         {options.map((option) => {
           const isChosen = option.value === value;
           return (
-            <Pressable
+            <Tappable
               key={option.label}
               role="tab"
               aria-selected={isChosen}
@@ -28,7 +29,7 @@ export function FilterTabs<T>({ options, value, onChange }: Props<T>) {
               <Text variant="label" color={isChosen ? 'onBand' : 'onBandMuted'}>
                 {option.label}
               </Text>
-            </Pressable>
+            </Tappable>
           );
         })}
       </View>

@@ -3,10 +3,12 @@ import { Icon } from './Icon';
 import { Beside } from './layout';
 import { Text } from './Text';
 import { metrics, useColors, type Tone } from './theme';
+import { useAnnouncement } from './useAnnouncement';
 
 /** Shows nothing where there is no message. */
 export function Notice({ message, tone = 'bad' }: { message: string | undefined; tone?: Tone }) {
   const backgroundColor = useColors()[`${tone}Ground`];
+  useAnnouncement(tone === 'bad' ? message : undefined);
   if (!message) return null;
   return (
     <View role={tone === 'bad' ? 'alert' : undefined} style={[styles.notice, { backgroundColor }]}>

@@ -1,16 +1,17 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from './Icon';
+import { Tappable } from './Tappable';
 import { metrics, themed } from './theme';
 
 /** A slip that opens something when pressed. */
 export function Row({ onPress, children }: { onPress(): void; children: ReactNode }) {
   const styles = useStyles();
   return (
-    <Pressable role="button" onPress={onPress} style={({ pressed }) => [styles.row, pressed && styles.pressed]}>
+    <Tappable role="button" onPress={onPress} style={({ pressed }) => [styles.row, pressed && styles.pressed]}>
       <View style={styles.content}>{children}</View>
       <Icon name="next" size={20} />
-    </Pressable>
+    </Tappable>
   );
 }
 

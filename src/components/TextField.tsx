@@ -5,6 +5,7 @@ import type { FieldRule } from '../../domain/fields';
 import { Stack } from './layout';
 import { Text } from './Text';
 import { metrics, themed, useColors } from './theme';
+import { useAnnouncement } from './useAnnouncement';
 
 interface Props extends TextInputProps {
   label: string;
@@ -37,6 +38,7 @@ export function TextField({ label, hideLabel, hint, error, action, ...input }: P
 }
 
 export function FieldNote({ error, hint }: { error?: string; hint?: string }) {
+  useAnnouncement(error);
   if (!error && !hint) return null;
   return (
     <Text variant="small" color={error ? 'bad' : 'muted'} role={error ? 'alert' : undefined}>

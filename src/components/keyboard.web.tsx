@@ -21,3 +21,5 @@ export function KeyboardAwareScrollView({
 export function KeyboardStickyView({ children }: ViewProps) {
   return <View>{children}</View>;
 }
+
+export const listKeyboardProps = {};

@@ -1,39 +1,26 @@
-import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import type { Address, AddressInput } from '../../domain/schemas/account';
 import type { Page } from '../../domain/schemas/common';
 import { upsertById } from '../utils/lists';
 import { api, pathTo } from './api';
-import { meOptions } from './profile';
+import { save, showSaved, useWrite } from './writes';
 
-const addressOptions = queryOptions({
-  queryKey: ['addresses'],
-  queryFn: async () => (await api<Page<Address>>('GET', '/addresses')).items,
-});
+const path = '/addresses';
+const queryKey = ['addresses'];
 
-export const useAddresses = () => useQuery(addressOptions);
+export const useAddresses = () =>
+  useQuery({ queryKey, queryFn: async () => (await api<Page<Address>>('GET', path)).items });
 
-/** Adds an address, or changes the one with this id. */
-export function useSaveAddress(id?: string) {
-  const client = useQueryClient();
-  return useMutation({
-    mutationFn: (body: AddressInput) =>
-      id ? api<Address>('PATCH', pathTo('/addresses', id), { body }) : api<Address>('POST', '/addresses', { body }),
-    async onSuccess(address) {
-      await client.cancelQueries(addressOptions);
-      client.setQueryData(addressOptions.queryKey, (list) => list && upsertById(list, address));
-    },
+/** Adds an address, or changes the saved one. */
+export const useSaveAddress = (saved?: Address) =>
+  useWrite(queryKey, async (input: AddressInput & { version?: number }, write) => {
+    const address = await save<Address>(path, saved, input, write);
+    await showSaved<Address[]>(write.client, queryKey, (list) => upsertById(list, address));
+    return address;
   });
-}
 
-export function useDeleteAddress() {
-  const client = useQueryClient();
-  return useMutation({
-    mutationFn: (id: string) => api('DELETE', pathTo('/addresses', id)),
-    async onSuccess(_answer, id) {
-      await client.cancelQueries(addressOptions);
-      client.setQueryData(addressOptions.queryKey, (list) => list?.filter((address) => address.id !== id));
-      // The default may have moved to another address.
-      void client.invalidateQueries(meOptions);
-    },
+export const useDeleteAddress = () =>
+  useWrite(queryKey, async ({ id, version }: Address, { client }) => {
+    await api('DELETE', pathTo(path, id), { body: { version } });
+    await showSaved<Address[]>(client, queryKey, (list) => list.filter((address) => address.id !== id));
   });
-}

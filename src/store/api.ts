@@ -1,62 +1,57 @@
 import { onlineManager } from '@tanstack/react-query';
 import { stringify } from 'qs';
+import { limits } from '../../domain/limits';
 import type { ErrorBody } from '../../domain/schemas/common';
 import { SECOND } from '../../domain/time';
 import { strings } from '../utils/strings';
+import { apiError } from './apiError';
 import { apiUrl } from './apiUrl';
 import { currentToken, endSession } from './session';
 
 /** Just under ten seconds, so that the offline banner is up by then. */
 const TIMEOUT = 9.5 * SECOND;
 
-type Failure = Omit<ErrorBody, 'code'> & { code: ErrorBody['code'] | 'offline' };
-
-export class ApiError extends Error {
-  readonly code: Failure['code'];
-  readonly field?: string;
-  readonly retryAfter?: number;
-
-  constructor({ code, message, field, retryAfter }: Failure) {
-    super(message);
-    this.code = code;
-    this.field = field;
-    this.retryAfter = retryAfter;
-  }
-}
-
-declare module '@tanstack/react-query' {
-  interface Register {
-    defaultError: ApiError;
-  }
-}
-
 interface Options {
   query?: object;
   body?: object;
   idempotencyKey?: string;
+  /** Another session's than the present one. */
+  token?: string;
+  /** For a call that the service answers late on purpose, and that this signal may end. */
+  heldUntil?: AbortSignal;
 }
 
 let callsStarted = 0;
 let newestJudged = 0;
+let unansweredRead: { path: string; query?: object } | undefined;
 
 /** A call that hung does not overrule a later one that got through. */
-function judgeConnection(call: number, isOnline: boolean): void {
+function judgeConnection(call: number, isOnline: boolean, read?: typeof unansweredRead): void {
   if (call < newestJudged) return;
   newestJudged = call;
+  unansweredRead = isOnline ? undefined : (read ?? unansweredRead);
   onlineManager.setOnline(isOnline);
 }
 
+/** Tries the read that went unanswered, since a link can pass a health check and still lose real calls. */
+export function probeConnection(): void {
+  const { path, query } =
+    unansweredRead ?? (currentToken() ? { path: '/me' } : { path: '/city', query: { brief: true } });
+  api('GET', path, { query }).catch(() => {});
+}
+
 /** Throws where no answer comes, or one that is not the service's own, such as a proxy's or a captive portal's page. */
-async function exchange(url: string, init: RequestInit): Promise<{ answer: unknown; failure?: ErrorBody }> {
+async function exchange(url: string, init: RequestInit, heldUntil?: AbortSignal) {
   const abort = new AbortController();
-  const timer = setTimeout(() => abort.abort(), TIMEOUT);
+  const timer = setTimeout(() => abort.abort(), TIMEOUT + (heldUntil ? limits.waitSeconds * SECOND : 0));
+  heldUntil?.addEventListener('abort', () => abort.abort());
   try {
     const response = await fetch(url, { ...init, signal: abort.signal });
     const answer: unknown = response.status === 204 ? undefined : await response.json();
     if (response.ok) return { answer };
     const failure = answer as ErrorBody;
     if (typeof failure.code !== 'string') throw new Error(`HTTP ${response.status}`);
-    return { answer, failure };
+    return { failure };
   } finally {
     clearTimeout(timer);
   }
@@ -67,24 +62,28 @@ export async function api<T>(
   path: string,
   options: Options = {},
 ): Promise<T> {
-  const { query, body, idempotencyKey } = options;
-  const token = currentToken();
+  const { query, body, idempotencyKey, heldUntil, token = currentToken() } = options;
   const headers = {
     ...(token && { authorization: `Bearer ${token}` }),
     ...(body && { 'content-type': 'application/json' }),
     ...(idempotencyKey && { 'idempotency-key': idempotencyKey }),
   };
   const call = ++callsStarted;
-  const url = apiUrl() + path + stringify(query, { addQueryPrefix: true });
-  const { answer, failure } = await exchange(url, { method, headers, body: body && JSON.stringify(body) }).catch(() => {
-    judgeConnection(call, false);
-    throw new ApiError({ code: 'offline', message: strings.offline.noAnswer });
+  const read = method === 'GET' ? { path, query } : undefined;
+  // A proxy may cut a held call short, which says nothing of the connection.
+  const judge = (isOnline: boolean): void => (heldUntil ? undefined : judgeConnection(call, isOnline, read));
+
+  const url = apiUrl() + path + stringify(query, { addQueryPrefix: true, arrayFormat: 'comma' });
+  const init = { method, headers, body: body && JSON.stringify(body) };
+  const { answer, failure } = await exchange(url, init, heldUntil).catch(() => {
+    judge(false);
+    throw apiError({ code: 'offline', message: read ? strings.offline.noAnswer : strings.offline.maybeSaved });
   });
 
-  judgeConnection(call, failure?.code !== 'unavailable');
+  judge(failure?.code !== 'unavailable');
   if (!failure) return answer as T;
-  if (failure.code === 'unauthorized' && token === currentToken()) await endSession();
-  throw new ApiError(failure);
+  if (failure.code === 'unauthorized' && token && token === currentToken()) await endSession({ isUnasked: true });
+  throw apiError(failure);
 }
 
 /** A record's path. The id can come from the browser's address bar. */

@@ -1,33 +1,44 @@
-import { useMutation } from '@tanstack/react-query';
-import { limits } from '../../domain/limits';
-import type { SignIn, VerifyInput } from '../../domain/schemas/account';
-import { api, type ApiError } from './api';
-import { endSession, startSession } from './session';
+import type { SignIn } from '../../domain/schemas/account';
+import { api } from './api';
+import { isPassing } from './apiError';
+import { currentToken, endSession, startSession } from './session';
+import { onDevice } from './storage';
 
-/** Asks for a code, and answers with the seconds until another can be sent. */
-export function useSendCode() {
-  return useMutation({
-    mutationFn: (mobile: string) =>
-      api('POST', '/auth/otp', { body: { mobile } }).then(
-        () => limits.resendSeconds as number,
-        (error: ApiError) => {
-          // A code is already on its way, perhaps from a try whose answer was lost.
-          if (error.code === 'code_just_sent') return error.retryAfter ?? limits.resendSeconds;
-          throw error;
-        },
-      ),
-  });
+/** Outlasts sign-out. With it, a stranger's wrong codes cannot lock this device out. */
+const DEVICE_KEY = 'device';
+/** Tokens that were signed out here, and that the service has yet to hear of. */
+const UNSENT_KEY = 'signedOut';
+
+export async function sendCode(mobile: string): Promise<void> {
+  await api('POST', '/auth/otp', { body: { mobile, deviceKey: await onDevice.secrets.getItem(DEVICE_KEY) } });
 }
 
-export function useVerifyCode() {
-  return useMutation({
-    mutationFn: (body: VerifyInput) => api<SignIn>('POST', '/auth/verify', { body }),
-    onSuccess: ({ token }) => startSession(token),
-  });
+export async function verifyCode(input: { mobile: string; code: string }, isKept: boolean): Promise<void> {
+  const body = { ...input, deviceKey: await onDevice.secrets.getItem(DEVICE_KEY) };
+  const { token, deviceKey } = await api<SignIn>('POST', '/auth/verify', { body });
+  await onDevice.secrets.setItem(DEVICE_KEY, deviceKey);
+  await startSession(token, isKept);
 }
 
-/** Wipes the device at once, with or without a signal. */
-export function signOut(): Promise<void> {
-  api('POST', '/auth/sign-out').catch(() => {});
-  return endSession();
+const unsentSignOuts = async (): Promise<string[]> => (await onDevice.secrets.getItem(UNSENT_KEY))?.split(' ') ?? [];
+
+function keepUnsent(tokens: string[]): Promise<unknown> {
+  return tokens.length > 0
+    ? onDevice.secrets.setItem(UNSENT_KEY, tokens.join(' '))
+    : onDevice.secrets.removeItem(UNSENT_KEY);
+}
+
+export async function sendSignOuts(): Promise<void> {
+  for (const token of await unsentSignOuts()) {
+    if (await api('POST', '/auth/sign-out', { token }).then(() => false, isPassing)) return;
+    await keepUnsent((await unsentSignOuts()).filter((other) => other !== token));
+  }
+}
+
+/** Wipes the device at once. With no signal, the service hears of it when the signal returns. */
+export async function signOut(): Promise<void> {
+  const token = currentToken();
+  if (token) await keepUnsent([...(await unsentSignOuts()), token]);
+  await endSession();
+  await sendSignOuts();
 }

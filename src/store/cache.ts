@@ -1,70 +1,104 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient, type InfiniteData } from '@tanstack/react-query';
+import { QueryClient, type DehydratedState, type InfiniteData, type QueryFilters } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
   type PersistedClient,
 } from '@tanstack/react-query-persist-client';
 import { SECOND } from '../../domain/time';
-import { cacheStorage } from './storage';
+import type { ListPage } from '../utils/rankedPages';
+import { isPassing, type ApiError } from './apiError';
+import type { Storage } from './storage';
 
 const CACHE_KEY = 'cache';
 /** Raise this when screens can no longer draw what an earlier release saved. The server has it all again. */
-const CACHE_FORMAT = 1;
+const CACHE_FORMAT = 2;
 // A clerk opens hundreds of records a day, and the device's storage is small.
 const KEPT_OF_EACH_KIND = 15;
-const PAGES_KEPT = 3;
+const PAGES_KEPT = 2;
+const RETRY_EVERY = 5 * SECOND;
 
 /** For queries whose answers must not outlive their screen or reach the device's storage. */
 export const unsaved = { gcTime: 0, meta: { isUnsaved: true } };
 
+/** A `refetchInterval` that tries a read again after a failure that may pass. */
+export const untilItWorks = ({ state: { error } }: { state: { error: ApiError | null } }): number | false =>
+  error !== null && isPassing(error) && RETRY_EVERY;
+
 export function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
-      queries: { retry: false, gcTime: Infinity, staleTime: 2 * SECOND },
-      // By default a write made offline would wait and go out later. Here it fails at once.
-      mutations: { networkMode: 'always', gcTime: 0 },
+      queries: {
+        // Nothing goes stale with time: live.ts says what has changed.
+        staleTime: Infinity,
+        gcTime: Infinity,
+        retry: false,
+        refetchInterval: untilItWorks,
+      },
     },
   });
 }
 
-function firstPages(data: unknown): unknown {
-  const { pages, pageParams } = data as Partial<InfiniteData<unknown>>;
-  return pages ? { pages: pages.slice(0, PAGES_KEPT), pageParams: pageParams?.slice(0, PAGES_KEPT) } : data;
+/** Waits for reads under way. One that began before a change may not hold it, and would overwrite what follows. */
+export function settle(client: QueryClient, filters: QueryFilters): Promise<void> {
+  return client.refetchQueries({ ...filters, fetchStatus: 'fetching' }, { cancelRefetch: false });
 }
 
-/** A restored query shows at once, whatever befell its last refetch, and is always fetched again. */
-const asRestored = { status: 'success', error: null, fetchFailureReason: null, isInvalidated: true };
+/** Reads these again: at once if they are on screen, else when they next are. */
+export async function reload(client: QueryClient, filters: QueryFilters): Promise<void> {
+  await settle(client, filters);
+  await client.invalidateQueries(filters);
+}
+
+type SavedQuery = DehydratedState['queries'][number];
+
+/** The newest few queries of each kind, the first pages of lists, and the records that those pages name. */
+function worthSaving(all: SavedQuery[]): SavedQuery[] {
+  const counts = new Map<unknown, number>();
+  const listed = new Set<unknown>();
+  const isList = ({ queryKey }: SavedQuery): number => Number(queryKey[0] === 'list');
+  return [...all]
+    .sort((a, b) => isList(b) - isList(a) || b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .flatMap((query) => {
+      const [kind, , id] = query.queryKey;
+      counts.set(kind, (counts.get(kind) ?? 0) + 1);
+      if ((counts.get(kind) ?? 0) > KEPT_OF_EACH_KIND && !listed.has(id)) return [];
+      if (kind !== 'list') return query;
+      const { pages, pageParams } = query.state.data as InfiniteData<ListPage>;
+      const data = { pages: pages.slice(0, PAGES_KEPT), pageParams: pageParams.slice(0, PAGES_KEPT) };
+      for (const { entries } of data.pages) for (const entry of entries) listed.add(entry.id);
+      return { ...query, state: { ...query.state, data } };
+    });
+}
+
+/** A restored query shows at once, whatever befell its last refetch. */
+const asRestored = { status: 'success', error: null, fetchFailureReason: null };
 
 function serialize(client: PersistedClient): string {
-  const counts = new Map<unknown, number>();
-  const queries = [...client.clientState.queries]
-    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-    .filter(({ queryKey: [kind] }) => {
-      const count = (counts.get(kind) ?? 0) + 1;
-      counts.set(kind, count);
-      return count <= KEPT_OF_EACH_KIND;
-    })
-    .map(({ queryKey, queryHash, state }) => ({
-      queryKey,
-      queryHash,
-      state: { ...state, ...asRestored, data: firstPages(state.data) },
-    }));
+  const queries = worthSaving(client.clientState.queries).map(({ queryKey, queryHash, state }) => ({
+    queryKey,
+    queryHash,
+    state: { ...state, ...asRestored },
+  }));
   return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
 }
 
 /** Restores the saved cache if it is this sign-in's, and keeps saving it until the function returned is called. */
-export async function keepCacheSaved(queryClient: QueryClient, signInId: string): Promise<() => void> {
+export async function keepCacheSaved(
+  queryClient: QueryClient,
+  storage: Storage,
+  signInId: string,
+): Promise<() => void> {
   let isStopped = false;
   const persister = createAsyncStoragePersister({
     key: CACHE_KEY,
     throttleTime: SECOND / 4,
     serialize,
     storage: {
-      getItem: (key) => cacheStorage.getItem(key),
-      removeItem: (key) => cacheStorage.removeItem(key),
+      getItem: (key) => storage.getItem(key),
+      removeItem: (key) => storage.removeItem(key),
       // A throttled save can come due after sign-out has wiped the storage.
-      setItem: (key, value) => (isStopped ? undefined : cacheStorage.setItem(key, value)),
+      setItem: (key, value) => (isStopped ? undefined : storage.setItem(key, value)),
     },
   });
   const options = { queryClient, persister, buster: `${CACHE_FORMAT} ${signInId}` };
@@ -81,4 +115,4 @@ export async function keepCacheSaved(queryClient: QueryClient, signInId: string)
   };
 }
 
-export const wipeSavedCache = (): Promise<void> => cacheStorage.removeItem(CACHE_KEY);
+export const wipeSavedCache = (storage: Storage): Promise<void> => storage.removeItem(CACHE_KEY);

@@ -3,14 +3,15 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { SECOND } from '../../domain/time';
-import { api } from './api';
+import { probeConnection } from './api';
+import { sendSignOuts } from './auth';
 
 const PROBE_EVERY = 3 * SECOND;
 
 /** The radio can only say that the app is offline. It is online again when the service itself answers. */
 export function watchConnectivity(): () => void {
   const probe = (): void => {
-    if (!onlineManager.isOnline() && focusManager.isFocused()) api('GET', '/health').catch(() => {});
+    if (!onlineManager.isOnline() && focusManager.isFocused()) probeConnection();
   };
   // Its own reachability test would call a Google host.
   NetInfo.configure({ reachabilityShouldRun: () => false });
@@ -22,7 +23,12 @@ export function watchConnectivity(): () => void {
     return () => subscription.remove();
   });
   const timer = setInterval(probe, PROBE_EVERY);
-  return () => clearInterval(timer);
+  const unsubscribe = onlineManager.subscribe((isOnline) => isOnline && sendSignOuts());
+  void sendSignOuts();
+  return () => {
+    clearInterval(timer);
+    unsubscribe();
+  };
 }
 
 const subscribe = (onChange: () => void) => onlineManager.subscribe(onChange);

@@ -1,26 +1,20 @@
-import { useIsFocused } from '@react-navigation/native';
-import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import type { DriverInput, Fleet, TankerInput } from '../../domain/schemas/fleet';
 import { upsertById } from '../utils/lists';
-import { api, pathTo } from './api';
+import { api } from './api';
+import type { Versioned } from './records';
+import { save, showSaved, useWrite } from './writes';
 
-const fleetOptions = queryOptions({ queryKey: ['fleet'], queryFn: () => api<Fleet>('GET', '/fleet') });
+const queryKey = ['fleet'];
 
-export const useFleet = () => useQuery({ ...fleetOptions, subscribed: useIsFocused() });
+export const useFleet = () => useQuery({ queryKey, queryFn: () => api<Fleet>('GET', '/fleet') });
 
-/** Adds a tanker or driver, or changes the one with this id. */
-export function useSaveToFleet<Kind extends keyof Fleet>(kind: Kind, id?: string) {
-  const client = useQueryClient();
-  const path = `/fleet/${kind}`;
-  return useMutation({
-    mutationFn: (body: Kind extends 'tankers' ? TankerInput : DriverInput) =>
-      api<{ id: string }>(id ? 'PATCH' : 'POST', id ? pathTo(path, id) : path, { body }),
-    async onSuccess(member) {
-      await client.cancelQueries(fleetOptions);
-      client.setQueryData(
-        fleetOptions.queryKey,
-        (fleet) => fleet && { ...fleet, [kind]: upsertById(fleet[kind], member) },
-      );
-    },
+/** Adds a tanker or driver, or changes the saved one. */
+export const useSaveToFleet = (kind: keyof Fleet, saved?: Versioned) =>
+  useWrite(queryKey, async (input: (TankerInput | DriverInput) & { version?: number }, write) => {
+    const member = await save<Versioned>(`/fleet/${kind}`, saved, input, write);
+    await showSaved<Fleet>(write.client, queryKey, (fleet) => ({
+      ...fleet,
+      [kind]: upsertById<Versioned>(fleet[kind], member),
+    }));
   });
-}

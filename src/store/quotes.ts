@@ -27,7 +27,7 @@ export function useQuote(address?: Address, tankerSize?: TankerSize) {
         ? () => api<Quote>('POST', '/quotes', { body: { addressId: address.id, tankerSize } })
         : skipToken,
     // The price must not change unasked, and a retry after a lost answer must book the same quote.
-    staleTime: Infinity,
+    staleTime: 'static',
     ...unsaved,
   });
 }

@@ -1,130 +1,68 @@
-// How requests and complaints are cached: paged lists under [list, filter], and single records under [one, id].
-import { useIsFocused } from '@react-navigation/native';
-import {
-  infiniteQueryOptions,
-  useInfiniteQuery,
-  useQuery,
-  useQueryClient,
-  type InfiniteData,
-  type QueryClient,
-} from '@tanstack/react-query';
-import type { Page } from '../../domain/schemas/common';
-import { SECOND } from '../../domain/time';
-import { api, pathTo, type ApiError } from './api';
-import { unsaved } from './cache';
+// A request or complaint is cached once, under ['record', path, id]. Lists hold only ids, so no two screens disagree.
+import { queryOptions, useQueries, useQuery, type QueryClient } from '@tanstack/react-query';
+import { MINUTE } from '../../domain/time';
+import { api, pathTo } from './api';
+import type { ApiError } from './apiError';
+import { untilItWorks } from './cache';
 
-const PAGE_ROWS = 20;
-const REFRESH_EVERY = 5 * SECOND;
+/** What a record allows can also change with time alone, which no change announces. */
+const REFRESH_EVERY = 10 * MINUTE;
+
+export interface Versioned {
+  id: string;
+  version: number;
+}
 
 /** What a screen needs to know of anything that it loads. */
 export interface Loadable<T = unknown> {
   data: T | undefined;
   dataUpdatedAt: number;
+  /** It is known to have changed since it was read. */
+  isStale: boolean;
   error: ApiError | null;
   refetch(): unknown;
 }
 
-export interface List<T> extends Loadable<T[]> {
-  more?: { isLoading: boolean; load(): unknown };
+export function recordOptions<T>(path: string, id: string) {
+  return queryOptions({ queryKey: ['record', path, id], queryFn: () => api<T>('GET', pathTo(path, id)) });
 }
 
-export interface Resource<T extends { id: string }, Filter> {
-  path: string;
-  one: string;
-  belongsIn(record: T, filter: Filter): boolean;
+/** Keeps a record from an answer, unless a newer version came after that answer was asked for. */
+export function remember<T extends Versioned>(client: QueryClient, path: string, record: T, askedAt: number): void {
+  const { queryKey } = recordOptions<Versioned>(path, record.id);
+  const { data: known, dataUpdatedAt = 0 } = client.getQueryState(queryKey) ?? {};
+  if (known && known.version > record.version && dataUpdatedAt >= askedAt) return;
+  // A list's copy lacks the detail, which stays until it is read again.
+  client.setQueryData(queryKey, { ...known, ...record });
 }
 
-type Pages<T> = InfiniteData<Page<T>>;
-type AnyFilter = { q?: string; limit?: number; state?: string };
+/** The copies that a list brought. It makes no call. */
+export function useListed<T>(path: string, ids: string[]): T[] {
+  const queries = ids.map((id) => ({ ...recordOptions<T>(path, id), enabled: false }));
+  return useQueries({ queries }).flatMap(({ data }) => (data as T | undefined) ?? []);
+}
 
-export function listOptions<T extends { id: string }, F extends AnyFilter>({ path }: Resource<T, F>, filter: F) {
-  return infiniteQueryOptions({
-    queryKey: [path, filter],
-    queryFn: ({ pageParam: cursor }) =>
-      api<Page<T>>('GET', path, { query: { limit: PAGE_ROWS, ...filter, cursor: cursor ?? undefined } }),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
-    ...(filter.q && unsaved),
+/** A record with its detail. A copy that a list brought shows at once, and offline. */
+export function useRecord<T>(path: string, id: string): Loadable<T> {
+  const { data, dataUpdatedAt, isStale, error, refetch } = useQuery({
+    ...recordOptions<T>(path, id),
+    refetchOnMount: 'always',
+    refetchOnWindowFocus: 'always',
+    refetchInterval: (query) => untilItWorks(query) || REFRESH_EVERY,
   });
+  return { data: error?.code === 'not_found' ? undefined : data, dataUpdatedAt, isStale, error, refetch };
 }
 
-/** A list that refreshes when its screen gains focus and, where `isLive` says so, while it stays there. */
-export function useList<T extends { id: string }, F extends AnyFilter>(
-  resource: Resource<T, F>,
-  filter: F,
-  isLive: (firstPage: T[]) => boolean,
-): List<T> {
-  const query = useInfiniteQuery({
-    ...listOptions(resource, filter),
-    subscribed: useIsFocused(),
-    refetchInterval: ({ state }) => isLive(state.data?.pages[0]?.items ?? []) && REFRESH_EVERY,
-    select: itemsOf<T>,
-  });
-  const { data, dataUpdatedAt, error, refetch, hasNextPage, isFetchingNextPage, fetchNextPage } = query;
-  const more = hasNextPage ? { isLoading: isFetchingNextPage, load: fetchNextPage } : undefined;
-  return { data, dataUpdatedAt, error, refetch, more };
-}
-
-const itemsOf = <T>({ pages }: Pages<T>): T[] => pages.flatMap(({ items }) => items);
-
-function newestListed<T extends { id: string }>(client: QueryClient, path: string, id: string) {
-  const copies = client
-    .getQueryCache()
-    .findAll({ queryKey: [path] })
-    .flatMap(({ state: { data, dataUpdatedAt } }) => {
-      const record = data && itemsOf(data as Pages<T>).find((item) => item.id === id);
-      return record ? [{ record, dataUpdatedAt }] : [];
-    });
-  return copies.sort((a, b) => b.dataUpdatedAt - a.dataUpdatedAt)[0];
-}
-
-/** One record. Where a list holds a newer copy, that shows at once, and offline. */
-export function useRecord<T extends { id: string }, F>(
-  { path, one }: Resource<T, F>,
-  id: string,
-  isLive: (record: T) => boolean,
-): Loadable<T> {
-  const listed = newestListed<T>(useQueryClient(), path, id);
-  const { data, dataUpdatedAt, error, refetch } = useQuery({
-    queryKey: [one, id],
-    queryFn: () => api<T>('GET', pathTo(path, id)),
-    subscribed: useIsFocused(),
-    refetchInterval: ({ state }) => state.data !== undefined && isLive(state.data) && REFRESH_EVERY,
-  });
-  return listed && listed.dataUpdatedAt > dataUpdatedAt
-    ? { data: { ...(data as T), ...(listed.record as T) }, dataUpdatedAt: listed.dataUpdatedAt, error, refetch }
-    : { data, dataUpdatedAt, error, refetch };
-}
-
-/** Puts a record that the server just answered with into every cached view of it, so none waits for a refetch. */
-export async function remember<T extends { id: string; consumer?: unknown }, F>(
+/** Makes a write that answers with its record, and shows that everywhere. */
+export async function writeRecord<T extends Versioned>(
   client: QueryClient,
-  resource: Resource<T, F>,
-  record: T,
-): Promise<void> {
-  // A refetch that began before the change would bring the old state back.
-  await Promise.all([resource.path, resource.one].map((kind) => client.cancelQueries({ queryKey: [kind] })));
-  client.setQueryData([resource.one, record.id], record);
-
-  for (const { queryKey, state } of client.getQueryCache().findAll({ queryKey: [resource.path] })) {
-    const list = state.data as Pages<T> | undefined;
-    if (!list) continue;
-    const belongs = resource.belongsIn(record, queryKey[1] as F);
-    // A consumer's lists run newest first. Its place in a staff list is for the refetch to find.
-    const isAdded = belongs && !record.consumer && !itemsOf(list).some(({ id }) => id === record.id);
-    const pages = list.pages.map(({ items, nextCursor }, index) => ({
-      items: [
-        ...(isAdded && index === 0 ? [record] : []),
-        ...items.flatMap((item) => (item.id !== record.id ? item : belongs ? record : [])),
-      ],
-      nextCursor,
-    }));
-    client.setQueryData(queryKey, { ...list, pages }, { updatedAt: state.dataUpdatedAt });
-  }
-  void client.invalidateQueries({ queryKey: [resource.path] });
-}
-
-/** After a refusal the record has probably changed, so it is read again. */
-export function refresh(client: QueryClient, { path, one }: { path: string; one: string }): void {
-  for (const kind of [path, one]) void client.invalidateQueries({ queryKey: [kind] });
+  path: string,
+  write: Promise<T>,
+): Promise<T> {
+  const askedAt = Date.now();
+  const record = await write;
+  // A read that began before the write would bring the old state back.
+  await client.cancelQueries(recordOptions(path, record.id));
+  remember(client, path, record, askedAt);
+  return record;
 }

@@ -7,12 +7,31 @@ export interface Storage {
   removeItem(key: string): Promise<void>;
 }
 
-export const cacheStorage: Storage = AsyncStorage;
+/** Where a sign-in keeps its token and what it has read. */
+export interface Home {
+  secrets: Storage;
+  cache: Storage;
+}
 
-/** The keychain, since AsyncStorage is not encrypted. */
-export const secretStorage: Storage = {
-  getItem: async (service) => ((await getGenericPassword({ service })) || null)?.password ?? null,
-  setItem: (service, value) =>
-    setGenericPassword(service, value, { service, accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY }),
-  removeItem: async (service) => void (await resetGenericPassword({ service })),
+export const onDevice: Home = {
+  cache: AsyncStorage,
+  // The keychain, since AsyncStorage is not encrypted. One that cannot be read, as after a new screen lock, is empty.
+  secrets: {
+    getItem: async (service) => ((await getGenericPassword({ service }).catch(() => null)) || null)?.password ?? null,
+    setItem: (service, value) =>
+      setGenericPassword(service, value, { service, accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY }).catch(
+        () => {},
+      ),
+    removeItem: async (service) => void (await resetGenericPassword({ service })),
+  },
 };
+
+/** A phone has no tabs, and stays signed in. */
+export const inTab: Home | undefined = undefined;
+
+/** iOS keeps the keychain when the app is deleted, and nothing else. */
+export async function isFreshInstall(): Promise<boolean> {
+  const isFresh = (await AsyncStorage.getAllKeys()).length === 0;
+  await AsyncStorage.setItem('installed', 'yes');
+  return isFresh;
+}

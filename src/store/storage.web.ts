@@ -1,10 +1,17 @@
-import type { Storage } from './storage';
+import type { Home } from './storage';
 
-/** Lasts as long as the tab, so that a shared desk keeps nothing and two windows can be two people. */
-export const cacheStorage: Storage = {
-  getItem: async (key) => sessionStorage.getItem(key),
-  setItem: async (key, value) => sessionStorage.setItem(key, value),
-  removeItem: async (key) => sessionStorage.removeItem(key),
-};
+function homeIn(storage: Storage): Home {
+  const cache = {
+    getItem: async (key: string) => storage.getItem(key),
+    setItem: async (key: string, value: string) => storage.setItem(key, value),
+    removeItem: async (key: string) => storage.removeItem(key),
+  };
+  return { cache, secrets: cache };
+}
 
-export const secretStorage = cacheStorage;
+export const onDevice = homeIn(localStorage);
+
+/** The default, so that a shared desk keeps nothing and two windows can be two people. */
+export const inTab: Home | undefined = homeIn(sessionStorage);
+
+export const isFreshInstall = async (): Promise<boolean> => false;

@@ -54,9 +54,9 @@ export function formatAge(elapsed: number): string {
   return strings.age.ago(Math.floor(elapsed / DAY), 'day');
 }
 
-/** Such as 0:42, 14:59 or 23:59:59. */
+/** Such as "42 seconds", "15 minutes" or "24 hours", rounded up. */
 export function formatWait(seconds: number): string {
-  const two = (value: number): string => String(value % 60).padStart(2, '0');
-  const minutes = Math.floor(seconds / 60);
-  return `${minutes < 60 ? minutes : `${Math.floor(minutes / 60)}:${two(minutes)}`}:${two(seconds)}`;
+  if (seconds <= 60) return strings.age.span(seconds, 'second');
+  const minutes = Math.ceil(seconds / 60);
+  return minutes <= 120 ? strings.age.span(minutes, 'minute') : strings.age.span(Math.ceil(minutes / 60), 'hour');
 }

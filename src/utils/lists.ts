@@ -7,3 +7,8 @@ export function upsertById<T extends { id: string }>(list: T[], item: T): T[] {
 export function wantedOrFirst<T>(list: readonly T[] | undefined, isWanted: (item: T) => boolean): T | undefined {
   return list?.find(isWanted) ?? list?.[0];
 }
+
+/** The fields whose values differ from the saved record's. */
+export function changedFields(saved: object, fields: object): object {
+  return Object.fromEntries(Object.entries(fields).filter(([name, value]) => saved[name as keyof object] !== value));
+}

@@ -2,11 +2,14 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { StatusBar } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ErrorBoundary } from '../components/ErrorBoundary';
 import { KeyboardProvider } from '../components/keyboard';
+import { TapShield } from '../components/Tappable';
+import { resetAddressBar } from '../store/addressBar';
 import { watchConnectivity } from '../store/connectivity';
 import { restoreSession, useSession } from '../store/session';
-import { SignedIn, SignedOut } from './navigation/Roots';
 import { QuestionDialog } from './common/QuestionDialog';
+import { SignedIn, SignedOut } from './navigation/Roots';
 
 export function App() {
   const session = useSession();
@@ -15,16 +18,24 @@ export function App() {
     return watchConnectivity();
   }, []);
 
+  function startAfresh(): void {
+    resetAddressBar();
+    session?.queryClient.clear();
+  }
+
   return (
     <SafeAreaProvider>
       <KeyboardProvider>
         <StatusBar barStyle="light-content" />
         {session && (
-          <QueryClientProvider key={session.credentials?.id} client={session.queryClient}>
-            {session.credentials ? <SignedIn /> : <SignedOut />}
-            <QuestionDialog />
+          <QueryClientProvider key={session.signIn?.id} client={session.queryClient}>
+            <ErrorBoundary onRestart={startAfresh}>
+              {session.signIn ? <SignedIn /> : <SignedOut />}
+              <QuestionDialog />
+            </ErrorBoundary>
           </QueryClientProvider>
         )}
+        <TapShield />
       </KeyboardProvider>
     </SafeAreaProvider>
   );

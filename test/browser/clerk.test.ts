@@ -29,7 +29,7 @@ test('the queue pages, filters by status and day, and searches every state', asy
   await app.sees('No match');
 });
 
-test('case 18: Mark delivered first names the request and the address', async () => {
+test('Mark delivered first names the request and the address', async () => {
   const world = await startWorld();
   const { desk, request } = await world.trip('dispatched');
   const app = await openApp(world.url, { as: desk });
@@ -46,7 +46,7 @@ test('case 18: Mark delivered first names the request and the address', async ()
   await app.sees('No dispatched requests');
 });
 
-test('cases 13 and 14: a clerk swaps the crew of one request, and rejects another with a reason', async () => {
+test('a clerk swaps the crew of one request, and rejects another with a reason', async () => {
   const world = await startWorld();
   const [{ desk, request }, second] = [await world.trip('dispatched'), await world.trip()];
   let relief;

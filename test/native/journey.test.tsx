@@ -6,7 +6,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import Geolocation from '@react-native-community/geolocation';
 import NetInfo from '@react-native-community/netinfo';
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { AccessibilityInfo, Linking } from 'react-native';
 import { entries as keychain } from 'react-native-keychain';
 import { useSession } from '../../src/store/session';
 import { App } from '../../src/views/App';
@@ -57,7 +57,7 @@ async function signIn(mobile) {
 /** Ends the app and starts it again, with only what the device stored. */
 function restart() {
   screen.unmount();
-  useSession.getState().stopSaving?.();
+  useSession.getState().signIn?.stopSaving();
   useSession.setState(undefined, true);
   render(<App />);
 }
@@ -70,7 +70,7 @@ test('a resident books, a clerk dispatches, and the resident confirms', async ()
   await type('Full name', 'Test resident');
   await type('Address', 'House 1, Street 2');
 
-  // Case 16: the pin is dragged before the GPS fix arrives.
+  // The pin is dragged before the GPS fix arrives.
   fireEvent.press(screen.getByLabelText('Map'), { nativeEvent: { coordinate: { latitude: 24.9, longitude: 67.1 } } });
   fireEvent(screen.getByLabelText('Delivery pin'), 'dragEnd', {
     nativeEvent: { coordinate: { latitude: 24.93, longitude: 67.123 } },
@@ -141,6 +141,45 @@ test('a resident books, a clerk dispatches, and the resident confirms', async ()
   await tap('Sign out');
   await tap('Sign out');
   await sees('Send code');
-  expect([keychain.size, await savedCache()]).toEqual([0, '']);
+  await waitFor(async () => expect([[...keychain.keys()], await savedCache()]).toEqual([['device'], '']));
   expect(errors).toEqual([]);
+});
+
+test('on a phone: a network fix, a spoken error, a recreated activity and a reinstall', async () => {
+  keychain.clear();
+  useSession.setState(undefined, true);
+  render(<App />);
+  await tap('Send code');
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Enter the mobile number.'),
+  );
+
+  // GPS times out indoors, and the network's fix is too wide to be a pin.
+  Geolocation.getCurrentPosition.mockImplementation((found, failed, { enableHighAccuracy }) =>
+    enableHighAccuracy ? failed({ code: 3 }) : found({ coords: { latitude: 24.93, longitude: 67.123, accuracy: 900 } }),
+  );
+  await signIn('+923001234568');
+  await sees(/Your location is only rough/);
+  expect(screen.queryByLabelText('Delivery pin')).toBeNull();
+  await tap('Place pin here');
+  await type('Full name', 'Second resident');
+  await type('Address', 'House 2');
+  await tap('Register');
+  await sees('No open request');
+
+  // Android mounts the app again, and its JavaScript lives on.
+  screen.unmount();
+  render(<App />);
+  await tap('Request tanker');
+  await tap('Confirm for Rs 2,700');
+  await sees('Waiting for the hydrant');
+
+  // iOS deletes everything but the keychain.
+  screen.unmount();
+  useSession.getState().signIn.stopSaving();
+  useSession.setState(undefined, true);
+  await AsyncStorage.clear();
+  render(<App />);
+  await sees('Send code');
+  expect([keychain.has('session'), errors]).toEqual([false, []]);
 });

@@ -1,5 +1,6 @@
 import { afterAll, beforeAll, expect, onTestFinished } from 'vitest';
 import { launchChromium } from './chromium';
+import { startLink } from './link';
 
 let browser;
 
@@ -21,11 +22,6 @@ export async function openApp(url, { as, ...options } = {}) {
   page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
   page.on('pageerror', (error) => errors.push(error.message));
   await page.goto(`${url}/app/`);
-  if (as) {
-    // A session that was opened through the API, stored as the app stores its own.
-    await page.evaluate((token) => sessionStorage.setItem('session', JSON.stringify({ token, id: 'test' })), as.token);
-    await page.reload();
-  }
 
   const visible = (locator) => locator.filter({ visible: true });
   const role = (kind, name) => visible(page.getByRole(kind, { name, exact: typeof name === 'string' }));
@@ -45,13 +41,29 @@ export async function openApp(url, { as, ...options } = {}) {
     },
     choose: (name) => app.tap(name, 'radio'),
     tab: (name) => app.tap(name, 'tab'),
-    back: () => role('link', /back/i).click(),
+    back: () =>
+      role('link', /back/i)
+        .or(role('button', /, back$|^Go back$/))
+        .last()
+        .click(),
     type: (label, value) => app.field(label).fill(value),
     sees: (words) => expect.poll(() => text(words).count(), { message: `sees ${words}` }).toBeGreaterThan(0),
     seesNo: (words) => expect.poll(() => text(words).count(), { message: `does not see ${words}` }).toBe(0),
     isDisabled: (name) => expect.poll(() => app.button(name).isDisabled(), { message: name }).toBe(true),
     isEnabled: (name) => expect.poll(() => app.button(name).isEnabled(), { message: name }).toBe(true),
 
+    /** Takes on a session that was opened through the API, stored as the app stores its own. */
+    async becomes({ token }) {
+      await page.evaluate(
+        (session) => sessionStorage.setItem('session', session),
+        JSON.stringify({ token, id: 'test' }),
+      );
+      await page.reload();
+    },
+    async search(words) {
+      await app.type('Find your area', words);
+      await app.tap('Search');
+    },
     async signIn(typed, readCode) {
       await app.type('Mobile number', typed);
       await app.tap('Send code');
@@ -60,11 +72,18 @@ export async function openApp(url, { as, ...options } = {}) {
       await app.tap('Sign in');
     },
     async pinBySearch(place) {
-      await app.type('Find your area', place.slice(0, 5).toLowerCase());
-      await app.tap('Search');
+      await app.search(place.slice(0, 5).toLowerCase());
       await app.tap(place);
       await app.tap('Place pin here');
     },
   };
+  if (as) await app.becomes(as);
   return app;
+}
+
+/** The app behind a link that the test can break. */
+export async function openLinkedApp(world, options) {
+  const link = await startLink(world.url);
+  onTestFinished(link.stop);
+  return { link, app: await openApp(link.url, options) };
 }

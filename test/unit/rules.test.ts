@@ -62,7 +62,7 @@ test('dates, ages and waits are worded for people', () => {
     '2 hours ago',
     '3 days ago',
   ]);
-  expect([42, 900, 86_399].map(formatWait)).toEqual(['0:42', '15:00', '23:59:59']);
+  expect([42, 900, 86_399].map(formatWait)).toEqual(['42 seconds', '15 minutes', '24 hours']);
 });
 
 test('settings take what operators paste, and name what is wrong', () => {

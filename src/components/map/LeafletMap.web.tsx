@@ -15,9 +15,9 @@ const pinIcon = L.divIcon({
 });
 
 /** With no tiles, the city's places are the map. Those whose names would overlap wait for a closer zoom. */
-function showPlaces(map: L.Map, places: Place[]): void {
+function showPlaces(map: L.Map, places: Place[]): () => void {
   const labels = L.layerGroup().addTo(map);
-  map.on('moveend', () => {
+  function draw(): void {
     labels.clearLayers();
     const taken: L.Point[] = [];
     const view = map.getBounds();
@@ -30,7 +30,13 @@ function showPlaces(map: L.Map, places: Place[]): void {
       const icon = L.divIcon({ className: 'map-place', html, iconSize: [8, 8] });
       L.marker(place, { icon, interactive: false, keyboard: false }).addTo(labels);
     }
-  });
+  }
+  draw();
+  map.on('moveend', draw);
+  return () => {
+    map.off('moveend', draw);
+    labels.remove();
+  };
 }
 
 export function LeafletMap({ city, pin, focus, editing }: PinMapProps) {
@@ -59,7 +65,6 @@ export function LeafletMap({ city, pin, focus, editing }: PinMapProps) {
       L.tileLayer(city.tileUrl, { maxZoom: 19 }).addTo(map);
       L.control.attribution({ prefix: false }).addAttribution(strings.pin.credit).addTo(map);
     } else {
-      showPlaces(map, city.places);
       L.control.scale({ imperial: false }).addTo(map);
     }
     map.fitBounds(L.latLngBounds([south, west], [north, east]));
@@ -88,8 +93,11 @@ export function LeafletMap({ city, pin, focus, editing }: PinMapProps) {
     };
   }, []);
 
+  useEffect(() => parts.current && showPlaces(parts.current.map, city.places), [city.places]);
+
   useEffect(() => {
     if (pin) parts.current?.marker.setLatLng(pin).addTo(parts.current.map);
+    else parts.current?.marker.remove();
   }, [pin]);
 
   useEffect(() => {

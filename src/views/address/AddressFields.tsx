@@ -10,7 +10,8 @@ import { PinPicker } from './PinPicker';
 
 /** The part of a form that these fields fill. */
 export interface AddressValues {
-  address: { label: string; text: string };
+  label: string;
+  text: string;
   pin: Point | null;
 }
 
@@ -22,8 +23,8 @@ interface Props<Values extends AddressValues> {
 const ownPart = <Values extends AddressValues>(control: Control<Values>) =>
   control as unknown as Control<AddressValues>;
 
-export function toAddressInput({ address, pin }: AddressValues): AddressInput {
-  return { ...address, ...(pin as Point) };
+export function toAddressInput({ label, text, pin }: AddressValues): AddressInput {
+  return { label, text, ...(pin as Point) };
 }
 
 export function AddressFields<Values extends AddressValues>(props: Props<Values>) {
@@ -34,15 +35,15 @@ export function AddressFields<Values extends AddressValues>(props: Props<Values>
     <>
       <FormField
         control={control}
-        name="address.text"
+        name="text"
         rule={fields.address}
         label={text.text}
         hint={text.textHint}
         multiline
         autoComplete="street-address"
       />
-      <FormField control={control} name="address.label" rule={fields.label} label={text.label} hint={text.labelHint} />
-      <PinPicker pin={field.value ?? undefined} onChange={field.onChange} />
+      <FormField control={control} name="label" rule={fields.label} label={text.label} hint={text.labelHint} />
+      <PinPicker pin={field.value} onChange={field.onChange} />
     </>
   );
 }

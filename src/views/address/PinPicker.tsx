@@ -6,20 +6,32 @@ import { Stack } from '../../components/layout';
 import { PinMap } from '../../components/map/PinMap';
 import { Notice } from '../../components/Notice';
 import { Heading } from '../../components/Text';
-import { useCity } from '../../store/city';
+import { useMapCity } from '../../store/city';
 import { locateDevice } from '../../store/device';
 import { strings } from '../../utils/strings';
 import { PlaceSearch } from './PlaceSearch';
 
-export function PinPicker({ pin, onChange }: { pin: Point | undefined; onChange(pin: Point): void }) {
-  const city = useCity();
-  const [focus, setFocus] = useState(pin);
-  /** Where "Place pin here" would put it. Set by a search result, which only moves the map. */
-  const [aim, setAim] = useState<Point>();
+/**
+ * A search result, or a fix that is wide or was not asked for, only moves the map. Until the user places the pin there
+ * or keeps the old one, there is none, so nobody saves a pin that they have not seen.
+ */
+export function PinPicker({ pin, onChange }: { pin: Point | null; onChange(pin: Point | null): void }) {
+  const text = strings.pin;
+  const city = useMapCity();
+  const [focus, setFocus] = useState(pin ?? undefined);
+  /** Where "Place pin here" would put it, and the pin that it would replace. */
+  const [aim, setAim] = useState<{ at: Point; old: Point | null }>();
   const [locationProblem, setLocationProblem] = useState<string>();
-  const [isLocating, setIsLocating] = useState(pin === undefined);
+  const [isLocating, setIsLocating] = useState(pin === null);
   /** Counts what the user does to the map, so that a fix which arrives after any of it is dropped. */
   const moves = useRef(0);
+
+  // A pin that someone else moved is brought into view.
+  const [placed, setPlaced] = useState(pin);
+  if (pin && (pin.lat !== placed?.lat || pin.lng !== placed.lng)) {
+    setPlaced(pin);
+    setFocus(pin);
+  }
 
   function takeOver(): void {
     moves.current += 1;
@@ -30,58 +42,68 @@ export function PinPicker({ pin, onChange }: { pin: Point | undefined; onChange(
   function place({ lat, lng }: Point): void {
     takeOver();
     setAim(undefined);
+    setPlaced({ lat, lng });
     onChange({ lat, lng });
   }
 
-  /** Unasked, a fix is used only inside the city: someone abroad may be booking for their family. */
+  function placeInView(point: Point): void {
+    place(point);
+    setFocus({ ...point });
+  }
+
+  function aimAt(at: Point): void {
+    takeOver();
+    setAim({ at, old: pin ?? aim?.old ?? null });
+    setFocus(at);
+    onChange(null);
+  }
+
   function locate(isAsked: boolean): void {
     const started = moves.current;
     void locateDevice().then((fix) => {
       if (moves.current !== started) return;
       setIsLocating(false);
-      if (!fix) return setLocationProblem(strings.pin.noLocation);
-      if (!isAsked && !isWithin(city.bounds, fix)) return setLocationProblem(strings.pin.outside(city.name));
-      place(fix);
-      setFocus(fix);
+      if (!fix) return setLocationProblem(text.noLocation);
+      // Someone abroad may be booking for their family.
+      if (!isWithin(city.bounds, fix.point)) return setLocationProblem(text.abroad(city.name));
+      if (isAsked && fix.isExact) return placeInView(fix.point);
+      aimAt(fix.point);
+      if (!fix.isExact) setLocationProblem(text.rough);
     });
   }
 
-  const locateAtStart = useEffectEvent(() => pin === undefined && locate(false));
+  const locateAtStart = useEffectEvent(() => pin === null && locate(false));
   useEffect(() => void locateAtStart(), []);
+
+  const shown = aim?.at ?? pin;
+  const problem = locationProblem ?? (shown && !isWithin(city.bounds, shown) ? text.outside(city.name) : undefined);
+  const old = aim?.old;
 
   return (
     <Stack>
-      <Heading>{strings.pin.section}</Heading>
-      <PlaceSearch
-        onPick={(found) => {
-          takeOver();
-          setAim(found);
-          setFocus(found);
-        }}
-      />
+      <Heading>{text.section}</Heading>
+      <PlaceSearch onPick={aimAt} />
       <PinMap
         city={city}
-        pin={pin}
+        pin={pin ?? undefined}
         focus={focus}
         showCentre={aim !== undefined}
         editing={{
           onDragStart: takeOver,
           onPinChange: place,
-          onCentreChange: (centre) => setAim((was) => was && centre),
+          onCentreChange: (at) => setAim((was) => was && { ...was, at }),
         }}
       />
-      {aim ? (
-        <Button icon="pin" label={strings.pin.placeHere} onPress={() => place(aim)} />
-      ) : (
-        <Notice
-          tone={locationProblem ? 'waiting' : pin ? 'good' : 'info'}
-          message={locationProblem ?? (pin ? strings.pin.placed : strings.pin.needed)}
-        />
-      )}
+      {aim && <Button icon="pin" label={text.placeHere} onPress={() => place(aim.at)} />}
+      <Notice
+        tone={problem ? 'waiting' : pin ? 'good' : 'info'}
+        message={problem ?? (aim ? undefined : pin ? text.placed : text.needed)}
+      />
+      {old && <Button kind="secondary" label={text.keepOld} onPress={() => placeInView(old)} />}
       <Button
         kind="secondary"
         icon="locate"
-        label={strings.pin.useLocation}
+        label={text.useLocation}
         busy={isLocating}
         onPress={() => {
           setIsLocating(true);

@@ -1,48 +1,54 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
+import { coordinatesIn } from '../../../domain/coordinates';
 import { fields } from '../../../domain/fields';
 import type { Place } from '../../../domain/schemas/city';
+import type { Point } from '../../../domain/schemas/common';
 import { Stack } from '../../components/layout';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
-import { usePlaceSearch } from '../../store/city';
+import { searchPlaces } from '../../store/city';
 import { strings } from '../../utils/strings';
 import { OnlineButton } from '../common/OnlineButton';
+import { useAction } from '../common/useAction';
 
 /** Searches when asked and not on each key, since searches are limited and Google charges for them. */
-export function PlaceSearch({ onPick }: { onPick(place: Place): void }) {
+export function PlaceSearch({ onPick }: { onPick(point: Point): void }) {
+  const text = strings.pin;
   const [typed, setTyped] = useState('');
-  const search = usePlaceSearch();
-  const find = (): void => search.mutate(fields.placeSearch.clean(typed));
-  const pick = (place: Place): void => {
+  const [found, setFound] = useState<Place[]>();
+  const search = useAction();
+
+  function pick({ lat, lng }: Point): void {
+    setFound(undefined);
+    onPick({ lat, lng });
+  }
+
+  function find(): Promise<void> {
+    // It would cover the results.
     Keyboard.dismiss();
-    search.reset();
-    onPick(place);
-  };
+    const point = coordinatesIn(typed);
+    return search.run(async () =>
+      point ? pick(point) : setFound(await searchPlaces(fields.placeSearch.clean(typed))),
+    );
+  }
 
   return (
     <Stack gap={8}>
       <TextField
-        label={strings.pin.search}
+        label={text.search}
         value={typed}
         onChangeText={setTyped}
         onSubmitEditing={find}
         enterKeyHint="search"
-        error={search.error?.message}
-        hint={search.data?.length === 0 ? strings.pin.noPlaces : undefined}
+        error={search.error}
+        hint={found?.length === 0 ? (typed.includes('://') ? text.noPlaceInLink : text.noPlaces) : undefined}
         action={
-          <OnlineButton
-            kind="secondary"
-            icon="search"
-            iconOnly
-            label={strings.pin.find}
-            busy={search.isPending}
-            onPress={find}
-          />
+          <OnlineButton kind="secondary" icon="search" iconOnly label={text.find} busy={search.isBusy} onPress={find} />
         }
       />
-      {search.data?.map((place, index) => (
+      {found?.map((place, index) => (
         <Row key={index} onPress={() => pick(place)}>
           <Text>{place.text}</Text>
         </Row>

@@ -1,12 +1,14 @@
+import { useState } from 'react';
 import { fields } from '../../../domain/fields';
+import { limits } from '../../../domain/limits';
 import { compactNumber } from '../../../domain/numbers';
 import { Button } from '../../components/Button';
 import { Stack } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { FormField } from '../../components/TextField';
-import type { ApiError } from '../../store/api';
-import { useSendCode, useVerifyCode } from '../../store/auth';
+import type { ApiError } from '../../store/apiError';
+import { sendCode, verifyCode } from '../../store/auth';
 import { useDemo } from '../../store/city';
 import { useCountdown } from '../../store/clock';
 import { formatWait } from '../../utils/dates';
@@ -32,32 +34,35 @@ function DemoCode({ mobile, onUse }: { mobile: string; onUse(code: string): void
 
 export function CodeScreen({ route }: ScreenProps<'Code'>) {
   const text = strings.signIn;
-  const { mobile } = route.params;
-  const [resendIn, setResendIn] = useCountdown(route.params.resendIn);
+  const { mobile, isKept } = route.params;
+  const [isSent, setIsSent] = useState(route.params.isSent);
+  const [resendIn, setResendIn] = useCountdown(isSent ? limits.resendSeconds : 0);
   const [lockedFor, setLockedFor] = useCountdown();
-  const sendCode = useSendCode();
-  const verifyCode = useVerifyCode();
   const form = useSaveForm({ code: '' }, { asksBeforeLeaving: false });
 
-  const onError = ({ code, retryAfter = 0 }: ApiError): void => void (code === 'locked' && setLockedFor(retryAfter));
-  const verify = () => {
-    sendCode.reset();
-    return form.submit(({ code }) => verifyCode.mutateAsync({ mobile, code }, { onError }));
-  };
-  const resend = (): void => {
-    form.clearErrors();
-    sendCode.mutate(mobile, { onSuccess: setResendIn, onError });
-  };
-  // A lock has its own notice, which counts down and then goes.
-  const failure = sendCode.error ?? (form.error ? verifyCode.error : null);
+  /** A lock has its own notice, which counts down. */
+  function showLock(error: ApiError): void {
+    if (error.code !== 'locked') throw error;
+    setLockedFor(error.retryAfter ?? 0);
+  }
+  const verify = () =>
+    form.submit(({ code }) => verifyCode({ mobile, code }, isKept).catch(showLock), undefined, 'verify');
+  function showSent(): void {
+    setIsSent(true);
+    setResendIn(limits.resendSeconds);
+    form.reset();
+  }
+  const resend = () => form.run(() => sendCode(mobile).then(showSent, showLock), 'resend');
 
   return (
     <Page
-      error={failure?.code === 'locked' ? undefined : failure?.message}
-      footer={<OnlineButton label={text.title} disabled={lockedFor > 0} busy={form.isBusy} onPress={verify} />}
+      error={form.error}
+      footer={
+        <OnlineButton label={text.title} disabled={lockedFor > 0} busy={form.running === 'verify'} onPress={verify} />
+      }
     >
       <Stack gap={2}>
-        <Text color="muted">{text.sentTo}</Text>
+        <Text color="muted">{isSent ? text.sentTo : text.codeFor}</Text>
         <Text variant="title">{mobile}</Text>
       </Stack>
       <FormField
@@ -77,7 +82,7 @@ export function CodeScreen({ route }: ScreenProps<'Code'>) {
           kind="plain"
           label={resendIn > 0 ? text.resendIn(formatWait(resendIn)) : text.resend}
           disabled={resendIn > 0}
-          busy={sendCode.isPending}
+          busy={form.running === 'resend'}
           onPress={resend}
         />
       )}

@@ -1,7 +1,7 @@
 import { fields } from '../../../domain/fields';
 import { Heading } from '../../components/Text';
 import { FormField } from '../../components/TextField';
-import { useRegister } from '../../store/profile';
+import { useSaveConsumer } from '../../store/profile';
 import { strings } from '../../utils/strings';
 import { AddressFields, SaveWithPinButton, toAddressInput, type AddressValues } from '../address/AddressFields';
 import { Page } from '../common/Page';
@@ -9,15 +9,15 @@ import { useSaveForm } from '../common/useSaveForm';
 
 export function RegisterScreen() {
   const text = strings.register;
-  const register = useRegister();
+  const register = useSaveConsumer();
   const form = useSaveForm<AddressValues & { name: string; existingConsumerNo: string }>(
-    { name: '', existingConsumerNo: '', address: { label: strings.address.firstLabel, text: '' }, pin: null },
+    { name: '', existingConsumerNo: '', label: strings.address.firstLabel, text: '', pin: null },
     { asksBeforeLeaving: false },
   );
   const { control } = form;
   const save = () =>
     form.submit(({ name, existingConsumerNo, ...place }) =>
-      register.mutateAsync({ name, existingConsumerNo, address: toAddressInput(place) }),
+      register({ name, existingConsumerNo, address: toAddressInput(place) }),
     );
 
   return (

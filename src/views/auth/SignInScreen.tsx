@@ -1,11 +1,16 @@
+import { useState } from 'react';
 import { fields } from '../../../domain/fields';
 import { TankerArt, WaveBand } from '../../components/art';
+import { Button } from '../../components/Button';
+import { Check } from '../../components/Check';
 import { Stack } from '../../components/layout';
+import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { Heading, Text } from '../../components/Text';
 import { FormField } from '../../components/TextField';
-import { useSendCode } from '../../store/auth';
+import { sendCode } from '../../store/auth';
 import { useDemo } from '../../store/city';
+import { canForgetSession, useSession } from '../../store/session';
 import { strings } from '../../utils/strings';
 import type { ScreenProps } from '../navigation/routes';
 import { DemoTexts } from '../common/DemoTexts';
@@ -16,13 +21,15 @@ import { useSaveForm } from '../common/useSaveForm';
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const text = strings.signIn;
   const demo = useDemo();
-  const sendCode = useSendCode();
+  const wasEnded = useSession((session) => session?.wasEnded);
+  const [isKept, setIsKept] = useState(false);
   const form = useSaveForm({ mobile: '' }, { asksBeforeLeaving: false });
-  const send = () =>
+  const toCode = (isSent: boolean) =>
     form.submit(
-      async ({ mobile }) => ({ mobile, resendIn: await sendCode.mutateAsync(mobile) }),
-      (sent) => navigation.navigate('Code', sent),
+      async ({ mobile }) => (isSent ? sendCode(mobile).then(() => mobile) : mobile),
+      (mobile) => navigation.navigate('Code', { mobile, isSent, isKept }),
     );
+  const send = () => toCode(true);
 
   return (
     <Page
@@ -38,6 +45,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
       error={form.error}
       footer={<OnlineButton label={text.send} busy={form.isBusy} onPress={send} />}
     >
+      <Notice tone="waiting" message={wasEnded ? text.ended : undefined} />
       <FormField
         control={form.control}
         name="mobile"
@@ -48,6 +56,10 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         autoComplete="tel"
         onSubmitEditing={send}
       />
+      <Stack gap={0}>
+        {canForgetSession && <Check label={text.keep} value={isKept} onChange={setIsKept} />}
+        <Button kind="plain" label={text.haveCode} onPress={() => toCode(false)} />
+      </Stack>
       {demo && (
         <>
           <Stack gap={8}>

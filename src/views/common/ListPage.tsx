@@ -1,33 +1,56 @@
-import type { ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
+import { KeptPanes } from '../../components/KeptPanes';
+import { listKeyboardProps } from '../../components/keyboard';
 import { column, metrics } from '../../components/theme';
-import type { List } from '../../store/records';
+import type { List } from '../../store/lists';
 import { strings } from '../../utils/strings';
 import { OnlineButton } from './OnlineButton';
 import { Page, type PageProps } from './Page';
 import { Waiting } from './Waiting';
 
 interface Props<T> extends Pick<PageProps, 'top' | 'footer'> {
+  /** Ids, or records that have one. */
   list: List<T>;
+  /** Which of the screen's lists this is. Each keeps its own place. */
+  name?: string;
+  /** What was searched for. A new search starts at its first row. */
+  search?: string;
   row(item: T): ReactElement;
   empty: ReactElement;
 }
 
-export function ListPage<T extends { id: string }>({ list, row, empty, ...page }: Props<T>) {
+export function ListPage<T extends string | { id: string }>({
+  list,
+  name = '',
+  search,
+  row,
+  empty,
+  ...page
+}: Props<T>) {
   const { data, more } = list;
+  // Every row that was loaded has left the list, but there are more.
+  const isDrained = data?.length === 0 && more?.isLoading === false && !list.error;
+  const loadMore = useEffectEvent(() => more?.load());
+  useEffect(() => void (isDrained && loadMore()), [isDrained]);
+
   return (
     <Page {...page} shows={list} isList>
-      <FlatList
-        data={data}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => row(item)}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-        ListEmptyComponent={data ? empty : <Waiting on={list} />}
-        ListFooterComponent={
-          more && <OnlineButton kind="secondary" label={strings.showMore} busy={more.isLoading} onPress={more.load} />
-        }
-      />
+      <KeptPanes id={search ? 'search' : name}>
+        <FlatList
+          key={search}
+          {...listKeyboardProps}
+          data={data}
+          keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
+          renderItem={({ item }) => row(item)}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+          ListEmptyComponent={data && !more ? empty : <Waiting on={list} />}
+          ListFooterComponent={
+            more && <OnlineButton kind="secondary" label={strings.showMore} busy={more.isLoading} onPress={more.load} />
+          }
+        />
+      </KeptPanes>
     </Page>
   );
 }

@@ -6,6 +6,7 @@ import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen, type ScreenProps } from '../../components/Screen';
 import { useNow } from '../../store/clock';
 import { useIsOffline } from '../../store/connectivity';
+import { useHeardAt } from '../../store/live';
 import type { Loadable } from '../../store/records';
 import { Waiting } from './Waiting';
 
@@ -16,8 +17,11 @@ export interface PageProps extends Omit<ScreenProps, 'hasTabBar'> {
   error?: string;
 }
 
-function Banner({ isOffline, savedAt }: { isOffline: boolean; savedAt?: number }) {
+function Banner({ isOffline, shows }: { isOffline: boolean; shows?: Loadable }) {
   const now = useNow(20 * SECOND);
+  const heardAt = useHeardAt();
+  // What no change has touched is as new as the last news.
+  const savedAt = shows?.dataUpdatedAt && Math.max(shows.dataUpdatedAt, shows.isStale || shows.error ? 0 : heardAt);
   return <OfflineBanner isOffline={isOffline} age={savedAt ? now - savedAt : undefined} />;
 }
 
@@ -32,7 +36,7 @@ export function Page({ shows, error, top, footer, ...screen }: PageProps) {
       top={
         <>
           {top}
-          {(isOffline || isStale) && <Banner isOffline={isOffline} savedAt={shows?.dataUpdatedAt} />}
+          {(isOffline || isStale) && <Banner isOffline={isOffline} shows={shows} />}
         </>
       }
       footer={

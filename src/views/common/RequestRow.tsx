@@ -1,19 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import type { TankerRequest } from '../../../domain/schemas/request';
 import { StatusChip } from '../../components/Chip';
 import { Wrap } from '../../components/layout';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { useMoney } from '../../store/city';
+import { useListedRequests } from '../../store/requests';
 import { formatVisit } from '../../utils/dates';
 import { strings } from '../../utils/strings';
 
-export const RequestRow = memo(function RequestRow({ request }: { request: TankerRequest }) {
+export const RequestRow = memo(function RequestRow({ id }: { id: string }) {
   const navigation = useNavigation();
   const money = useMoney();
+  const [request] = useListedRequests([id]);
+  if (!request) return null;
   return (
-    <Row onPress={() => navigation.navigate('Request', { id: request.id })}>
+    <Row onPress={() => navigation.navigate('Request', { id })}>
       <Wrap spread>
         <Text variant="strong">{request.requestNo}</Text>
         <StatusChip status={request.status} />

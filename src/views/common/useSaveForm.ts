@@ -1,61 +1,90 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
-import { get, useForm, type DefaultValues, type FieldValues, type Path } from 'react-hook-form';
-import type { ApiError } from '../../store/api';
-import { ask } from '../../store/question';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useForm, type DefaultValues, type FieldValues, type Path } from 'react-hook-form';
+import type { ApiError } from '../../store/apiError';
 import { strings } from '../../utils/strings';
+import { useAction } from './useAction';
+import { useLeaveGuard } from './useLeaveGuard';
+
+interface Options {
+  asksBeforeLeaving?: boolean;
+  /** The record's, where the form is about one. */
+  version?: number;
+  /** The form is a verdict on the whole record, so the user must hear of any change to it first. */
+  mindsAnyChange?: boolean;
+  /** An earlier try was saved after all, with other content, as this record. */
+  onSavedEarlier?(id: string): void;
+}
+
+const isSame = (a: unknown, b: unknown): boolean => JSON.stringify(a) === JSON.stringify(b);
 
 /**
  * A form that saves once however often it is tapped, puts a refusal beside the field that it names, and asks before
  * the user leaves with something typed.
+ *
+ * When someone else changes the record, untouched fields follow it. If they changed a field that this user has changed
+ * too, the form keeps the older version, so that its next save is refused and the user is told.
  */
-export function useSaveForm<Values extends FieldValues>(defaultValues: Values, { asksBeforeLeaving = true } = {}) {
-  const form = useForm<Values>({ defaultValues: defaultValues as DefaultValues<Values> });
-  const { errors, isDirty, isSubmitting } = form.formState;
-  const navigation = useNavigation();
-  const isSaving = useRef(false);
-  const isSaved = useRef(false);
+export function useSaveForm<Values extends FieldValues>(saved: Values, options: Options = {}) {
+  const { asksBeforeLeaving = true, version, mindsAnyChange, onSavedEarlier } = options;
+  const form = useForm<Values>({ defaultValues: saved as DefaultValues<Values> });
+  const action = useAction(version);
+  const shown = useRef({ values: saved, version });
+  /** The version before a clash that the user has yet to hear of, and the newest that a refusal told them of. */
+  const news = useRef<{ before?: number; told: number }>({ told: 0 });
+  const [theirs, setTheirs] = useState<string[]>([]);
 
-  usePreventRemove(asksBeforeLeaving && isDirty, ({ data }) => {
-    const leave = (): void => navigation.dispatch(data.action);
-    if (isSaved.current) return leave();
-    const { title, body, confirm, keep } = strings.discard;
-    ask({ title, body, confirm, dismiss: keep, isDestructive: true, onConfirm: leave });
+  const follow = useEffectEvent(() => {
+    const before = shown.current;
+    if (before.version === version) return;
+    shown.current = { values: saved, version };
+    const typed = form.getValues();
+    const names = before.version === undefined ? [] : Object.keys(saved);
+    const moved = names.filter(
+      (name) => !isSame(saved[name], before.values[name]) && !isSame(saved[name], typed[name]),
+    );
+    const clashes = moved.filter((name) => !isSame(typed[name], before.values[name]));
+    const followed = moved.filter((name) => !clashes.includes(name)).map((name) => [name, saved[name]]);
+    form.reset(saved, { keepErrors: true });
+    form.reset({ ...typed, ...Object.fromEntries(followed) }, { keepDefaultValues: true, keepErrors: true });
+
+    if (clashes.length > 0) setTheirs(clashes.map((name) => saved[name]).filter((value) => typeof value === 'string'));
+    if ((mindsAnyChange || clashes.length > 0) && (version ?? 0) > news.current.told)
+      news.current.before ??= before.version;
   });
+  useEffect(() => follow(), [version]);
 
-  /** Navigates away without the question. */
-  function leave(navigate: () => void): void {
-    isSaved.current = true;
-    navigate();
-    isSaved.current = false;
+  const isUnsure = action.isBusy || action.failure?.code === 'offline';
+  const question = isUnsure ? strings.leaveUnsure : strings.discard;
+  const leave = useLeaveGuard(asksBeforeLeaving && form.formState.isDirty ? question : undefined);
+
+  function refuse(error: ApiError, values: Values): void {
+    const field = error.field?.split('.').at(-1);
+    if (field && typeof values[field] === 'string') {
+      return form.setError(field as Path<Values>, { message: error.message }, { shouldFocus: true });
+    }
+    if (error.version !== undefined) news.current = { told: error.version };
+    if (error.savedId) onSavedEarlier?.(error.savedId);
+    throw error;
   }
 
-  async function submit<Result>(
-    save: (values: Values) => Promise<Result>,
+  /** `save` gets the version that the user has seen. `then` navigates, unless the user has already left. */
+  function submit<Result>(
+    save: (values: Values, version?: number) => Promise<Result>,
     then?: (result: Result) => void,
+    name?: string,
   ): Promise<void> {
-    if (isSaving.current) return;
-    isSaving.current = true;
-    await form.handleSubmit((values) =>
-      save(values).then(
-        (result) => leave(() => then?.(result)),
-        ({ field, message }: ApiError) => {
-          const isField = field !== undefined && typeof get(values, field) === 'string';
-          form.setError(isField ? (field as Path<Values>) : 'root', { message }, { shouldFocus: isField });
-        },
-      ),
-    )();
-    isSaving.current = false;
+    const onValid = (values: Values) =>
+      save(values, news.current.before ?? version).then(
+        (result) => then && leave(() => then(result)),
+        (error: ApiError) => refuse(error, values),
+      );
+    return action.run(form.handleSubmit(onValid), name);
   }
 
-  return {
-    control: form.control,
-    setValue: form.setValue,
-    reset: form.reset,
-    clearErrors: form.clearErrors,
-    submit,
-    leave,
-    isBusy: isSubmitting,
-    error: errors.root?.message,
-  };
+  const { control, setValue, getValues, reset } = form;
+  const error =
+    action.failure?.code === 'changed' && theirs.length > 0
+      ? strings.nowSays(action.failure.message, theirs)
+      : action.error;
+  return { ...action, error, control, setValue, getValues, reset, submit, leave };
 }

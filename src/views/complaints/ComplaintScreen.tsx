@@ -1,3 +1,5 @@
+import { useWatch } from 'react-hook-form';
+import type { ComplaintAction } from '../../../domain/complaintStatus';
 import { fields } from '../../../domain/fields';
 import { Button } from '../../components/Button';
 import { StatusChip } from '../../components/Chip';
@@ -18,51 +20,41 @@ import { useSaveForm } from '../common/useSaveForm';
 export function ComplaintScreen({ navigation, route: { params } }: ScreenProps<'Complaint'>) {
   const text = strings.complaint;
   const loaded = useComplaint(params.id);
-  const answer = useComplaintAction(params.id);
-  const reopen = useComplaintAction(params.id);
-  const form = useSaveForm({ text: '' });
+  const act = useComplaintAction();
   const complaint = loaded.data;
+  const form = useSaveForm({ text: '' }, { version: complaint?.version });
+  const isTyped = useWatch({ control: form.control, name: 'text' }).trim() !== '';
   if (!complaint) return <WaitingPage on={loaded} />;
 
-  const { actions, consumer, requestId, requestNo } = complaint;
-  const canResolve = actions.includes('resolve');
-  const answerButton = (action: 'reply' | 'resolve', label: string, isMain: boolean) => (
+  const { id, actions, consumer, requestId, requestNo } = complaint;
+  // A clerk must have read the whole thread. A consumer's words are welcome in any state.
+  const answer = (action: ComplaintAction, words?: string, seen?: number) =>
+    act({ id, action, text: words, version: consumer && seen }).then(() => form.reset({ text: '' }));
+  const button = (action: ComplaintAction, label: string, isMain: boolean) => (
     <OnlineButton
       grow
       kind={isMain ? 'primary' : 'secondary'}
       label={label}
-      busy={answer.isPending && answer.variables.action === action}
+      busy={form.running === action}
       onPress={() =>
-        form.submit(
-          (values) => answer.mutateAsync({ action, ...values }),
-          () => form.reset(),
-        )
+        action === 'reopen' && !isTyped
+          ? form.run(() => answer(action), action)
+          : form.submit((values, seen) => answer(action, values.text, seen), undefined, action)
       }
     />
   );
+  const canResolve = actions.includes('resolve');
+  const footer = actions.includes('reopen')
+    ? button('reopen', isTyped ? text.replyAndReopen : text.reopen, true)
+    : actions.includes('reply') && (
+        <Wrap>
+          {button('reply', text.sendReply, !canResolve)}
+          {canResolve && button('resolve', text.resolve, true)}
+        </Wrap>
+      );
 
   return (
-    <Page
-      shows={loaded}
-      error={form.error ?? reopen.error?.message}
-      footer={
-        actions.includes('reply') && (
-          <Wrap>
-            {actions.includes('reopen') && (
-              <OnlineButton
-                grow
-                kind="secondary"
-                label={text.reopen}
-                busy={reopen.isPending}
-                onPress={() => reopen.mutate({ action: 'reopen' })}
-              />
-            )}
-            {answerButton('reply', text.sendReply, !canResolve)}
-            {canResolve && answerButton('resolve', text.resolve, true)}
-          </Wrap>
-        )
-      }
-    >
+    <Page shows={loaded} error={form.error} footer={footer}>
       <Stack gap={2}>
         <Wrap spread>
           <Heading variant="title">{strings.categories[complaint.category]}</Heading>

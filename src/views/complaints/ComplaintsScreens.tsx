@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import type { Complaint } from '../../../domain/schemas/complaint';
 import { StatusChip } from '../../components/Chip';
 import { FilterTabs } from '../../components/FilterTabs';
 import { Wrap } from '../../components/layout';
 import { Row } from '../../components/Row';
 import { Placard } from '../../components/states';
 import { Text } from '../../components/Text';
-import { useComplaints } from '../../store/complaints';
+import { useComplaints, useListedComplaint } from '../../store/complaints';
 import { formatMoment } from '../../utils/dates';
 import { strings } from '../../utils/strings';
 import { ListPage } from '../common/ListPage';
@@ -15,9 +14,11 @@ import { OnlineButton } from '../common/OnlineButton';
 
 const text = strings.complaint;
 
-function ComplaintRow({ complaint }: { complaint: Complaint }) {
+function ComplaintRow({ id }: { id: string }) {
   const navigation = useNavigation();
-  const { id, category, status, complaintNo, requestNo, createdAt, consumer } = complaint;
+  const complaint = useListedComplaint(id);
+  if (!complaint) return null;
+  const { category, status, complaintNo, requestNo, createdAt, consumer } = complaint;
   return (
     <Row onPress={() => navigation.navigate('Complaint', { id })}>
       <Wrap spread>
@@ -32,7 +33,7 @@ function ComplaintRow({ complaint }: { complaint: Complaint }) {
   );
 }
 
-const row = (complaint: Complaint) => <ComplaintRow complaint={complaint} />;
+const row = (id: string) => <ComplaintRow id={id} />;
 
 export function ConsumerComplaintsScreen() {
   const navigation = useNavigation();
@@ -55,6 +56,7 @@ export function StaffComplaintsScreen() {
   return (
     <ListPage
       top={<FilterTabs options={options} value={state} onChange={setState} />}
+      name={state}
       list={useComplaints({ state })}
       row={row}
       empty={<Placard picture="complaint" title={text.none} body={text.noneForStaff} />}

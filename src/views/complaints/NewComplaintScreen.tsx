@@ -3,33 +3,32 @@ import { complaintCategories, type ComplaintCategory } from '../../../domain/com
 import { fields } from '../../../domain/fields';
 import { Choices } from '../../components/Choices';
 import { FormField } from '../../components/TextField';
-import { useFileComplaint } from '../../store/complaints';
-import { useOwnRequests } from '../../store/requests';
+import { useListedRequests, useRequests } from '../../store/requests';
 import { formatDay } from '../../utils/dates';
 import { strings } from '../../utils/strings';
 import type { ScreenProps } from '../navigation/routes';
 import { OnlineButton } from '../common/OnlineButton';
 import { Page } from '../common/Page';
-import { useSaveForm } from '../common/useSaveForm';
+import { useComplaintForm } from './useComplaintForm';
 
 /** An older request is complained of from its own screen. */
 const RECENT_REQUESTS = 5;
 const categories = complaintCategories.map((value) => ({ value, label: strings.categories[value] }));
 
-export function NewComplaintScreen({ navigation, route: { params } }: ScreenProps<'NewComplaint'>) {
+export function NewComplaintScreen({ route: { params } }: ScreenProps<'NewComplaint'>) {
   const text = strings.complaint;
-  const file = useFileComplaint();
-  const form = useSaveForm({ category: '' as ComplaintCategory, requestId: params?.requestId ?? '', text: '' });
+  const form = useComplaintForm({ category: '' as ComplaintCategory, requestId: params?.requestId ?? '', text: '' });
   const { control } = form;
   const category = useController({ control, name: 'category', rules: { required: text.chooseCategory } });
   const request = useController({ control, name: 'requestId' });
-  const requests = (useOwnRequests({}).data ?? [])
-    .filter(({ id }, index) => index < RECENT_REQUESTS || id === params?.requestId)
-    .map(({ id, requestNo, preferredDate }) => ({ value: id, label: requestNo, detail: formatDay(preferredDate) }));
-  const send = () => form.submit(file.mutateAsync, ({ id }) => navigation.replace('Complaint', { id }));
+  const recent = useRequests({}).data?.slice(0, RECENT_REQUESTS) ?? [];
+  const requests = useListedRequests([...new Set([...recent, ...(params?.requestId ? [params.requestId] : [])])]).map(
+    ({ id, requestNo, preferredDate }) => ({ value: id, label: requestNo, detail: formatDay(preferredDate) }),
+  );
+  const send = () => form.send((values) => values);
 
   return (
-    <Page error={form.error} footer={<OnlineButton label={text.send} busy={form.isBusy} onPress={send} />}>
+    <Page error={form.error} footer={<OnlineButton label={form.label} busy={form.isBusy} onPress={send} />}>
       <Choices
         label={text.category}
         options={categories}

@@ -3,36 +3,31 @@ import type { TankerRequest } from '../../../domain/schemas/request';
 import { Card, Fact } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { FormField } from '../../components/TextField';
-import { useFileComplaint } from '../../store/complaints';
 import { useRequest, useRequestAction } from '../../store/requests';
 import { strings } from '../../utils/strings';
 import type { ScreenProps } from '../navigation/routes';
 import { OnlineButton } from '../common/OnlineButton';
 import { Page, WaitingPage } from '../common/Page';
-import { useSaveForm } from '../common/useSaveForm';
+import { useComplaintForm } from './useComplaintForm';
 
 function NotReceivedForm({ navigation, request }: ScreenProps<'NotReceived'> & { request: TankerRequest }) {
   const text = strings.complaint;
-  const { id, requestNo, actions, closeReason } = request;
+  const { id, version, requestNo, actions, closeReason } = request;
   const act = useRequestAction(id);
-  const file = useFileComplaint();
-  const form = useSaveForm({ text: text.disputeText(requestNo) });
-  // If the request closed by itself meanwhile, what was typed still goes, as an ordinary complaint.
-  const closesRequest = actions.includes('dispute') || closeReason === 'disputed';
+  const form = useComplaintForm({ text: text.disputeText(requestNo) }, version);
+  const isDisputed = closeReason === 'disputed';
 
+  // If the request closed by itself meanwhile, what was typed still goes, as an ordinary complaint.
   const send = () =>
-    closesRequest
+    (actions.includes('dispute') || isDisputed) && !form.isFiled
       ? form.submit(
-          (values) => act.mutateAsync({ action: 'dispute', ...values }),
+          (values) => act({ action: 'dispute', ...values }),
           () => navigation.goBack(),
         )
-      : form.submit(
-          (values) => file.mutateAsync({ category: 'not_delivered', requestId: id, ...values }),
-          (complaint) => navigation.replace('Complaint', { id: complaint.id }),
-        );
+      : form.send((values) => ({ category: 'not_delivered', requestId: id, ...values }));
 
   return (
-    <Page error={form.error} footer={<OnlineButton label={text.send} busy={form.isBusy} onPress={send} />}>
+    <Page error={form.error} footer={<OnlineButton label={form.label} busy={form.isBusy} onPress={send} />}>
       <Card>
         <Fact name={strings.request.title} value={requestNo} />
         <Fact name={text.title} value={strings.categories.not_delivered} />
@@ -45,7 +40,8 @@ function NotReceivedForm({ navigation, request }: ScreenProps<'NotReceived'> & {
         hint={text.textHint}
         multiline
       />
-      {closesRequest && <Notice tone="info" message={text.disputeNotice(requestNo)} />}
+      {actions.includes('dispute') && <Notice tone="info" message={text.disputeNotice(requestNo)} />}
+      {isDisputed && <Notice tone="info" message={text.disputed(requestNo)} />}
     </Page>
   );
 }

@@ -37,7 +37,10 @@ function OpenRequest({ request }: { request: TankerRequest }) {
       </Wrap>
       <Heading variant="title">{strings.headline[request.status]}</Heading>
       <ProgressPipe steps={timelineOf(request).slice(0, -1)} />
-      <Text color="muted">{formatVisit(request)}</Text>
+      <Stack gap={2}>
+        <Text>{strings.home.goingTo(request.addressSnapshot)}</Text>
+        <Text color="muted">{formatVisit(request)}</Text>
+      </Stack>
       <Rule />
       <Wrap spread>
         <Wrap>
@@ -75,7 +78,7 @@ export function HomeScreen() {
           {address && (
             <Beside lead={<Icon name="pin" color="onBandMuted" />}>
               <Text variant="strong" color="onBand">
-                {address.label}
+                {text.defaultAddress(address.label)}
               </Text>
               <Text color="onBandMuted">{address.text}</Text>
             </Beside>
@@ -94,7 +97,7 @@ export function HomeScreen() {
       {request && !isOpen && (
         <Stack gap={8}>
           <Heading>{text.last}</Heading>
-          <RequestRow request={request} />
+          <RequestRow id={request.id} />
         </Stack>
       )}
       {helpline && <Button kind="plain" icon="phone" label={text.helpline(helpline)} onPress={() => dial(helpline)} />}

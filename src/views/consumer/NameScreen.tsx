@@ -1,6 +1,6 @@
 import { fields } from '../../../domain/fields';
 import { FormField } from '../../components/TextField';
-import { useConsumer, useUpdateConsumer } from '../../store/profile';
+import { useConsumer, useSaveConsumer } from '../../store/profile';
 import { strings } from '../../utils/strings';
 import type { ScreenProps } from '../navigation/routes';
 import { OnlineButton } from '../common/OnlineButton';
@@ -8,9 +8,14 @@ import { Page } from '../common/Page';
 import { useSaveForm } from '../common/useSaveForm';
 
 export function NameScreen({ navigation }: ScreenProps<'Name'>) {
-  const update = useUpdateConsumer();
-  const form = useSaveForm({ name: useConsumer().name });
-  const save = () => form.submit(update.mutateAsync, () => navigation.goBack());
+  const consumer = useConsumer();
+  const saveConsumer = useSaveConsumer(consumer);
+  const form = useSaveForm({ name: consumer.name }, { version: consumer.version });
+  const save = () =>
+    form.submit(
+      (values, version) => saveConsumer({ ...values, version }),
+      () => navigation.goBack(),
+    );
   return (
     <Page error={form.error} footer={<OnlineButton label={strings.save} busy={form.isBusy} onPress={save} />}>
       <FormField

@@ -1,95 +1,110 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import type { Slot, TankerSize } from '../../../domain/booking';
+import type { TankerSize } from '../../../domain/booking';
 import { fields } from '../../../domain/fields';
+import { Button } from '../../components/Button';
 import { ChargeSlip } from '../../components/ChargeSlip';
 import { Choices } from '../../components/Choices';
 import { Stack } from '../../components/layout';
 import { Loading } from '../../components/states';
 import { FormField } from '../../components/TextField';
 import { useAddresses } from '../../store/addresses';
-import type { ApiError } from '../../store/api';
+import type { ApiError } from '../../store/apiError';
 import { useCity, useCityQuery, useMoney } from '../../store/city';
 import { useConsumer } from '../../store/profile';
 import { useQuote, useTariffs } from '../../store/quotes';
 import { useBook, useLatestRequest } from '../../store/requests';
-import { dayName, slotTimes } from '../../utils/dates';
 import { wantedOrFirst } from '../../utils/lists';
 import { sizeOptions } from '../../utils/sizes';
 import { strings } from '../../utils/strings';
-import type { ScreenProps } from '../navigation/routes';
+import { daysOnOffer, firstOpenVisit, visitProblem, type Visit } from '../../utils/visits';
 import { OnlineButton } from '../common/OnlineButton';
 import { Page, WaitingPage } from '../common/Page';
 import { useSaveForm } from '../common/useSaveForm';
+import { VisitChoices } from '../common/VisitChoices';
+import type { ScreenProps } from '../navigation/routes';
+
+/** Each choice starts at the likeliest answer, so that booking is one more tap. From then on only the user changes it. */
+function useChoice<T>(likeliest: T | undefined): [T | undefined, (value: T) => void] {
+  const [chosen, choose] = useState(likeliest);
+  if (chosen === undefined && likeliest !== undefined) choose(likeliest);
+  return [chosen, choose];
+}
 
 export function NewRequestScreen({ navigation, route }: ScreenProps<'NewRequest'>) {
   const text = strings.booking;
   const city = useCity();
   const cityQuery = useCityQuery();
   const money = useMoney();
-  const { defaultAddressId } = useConsumer();
   const addresses = useAddresses();
   const latest = useLatestRequest().data;
   const book = useBook();
   const form = useSaveForm({ note: '' });
 
-  // Each choice starts at the likeliest answer, so that booking is one more tap.
-  const [chosen, setChosen] = useState<{ size?: TankerSize; date?: string; slot?: Slot }>({ size: latest?.tankerSize });
-  const choose = (choice: typeof chosen): void => {
-    form.clearErrors('root');
-    setChosen({ ...chosen, ...choice });
-  };
-  const address = wantedOrFirst(addresses.data, ({ id }) => id === (route.params?.addressId ?? defaultAddressId));
+  const [defaultAddressId] = useChoice(useConsumer().defaultAddressId);
+  const address = addresses.data?.find(({ id }) => id === (route.params?.addressId ?? defaultAddressId));
   const tariffs = useTariffs(address);
-  const size = wantedOrFirst(tariffs.data, ({ tankerSize }) => tankerSize === chosen.size)?.tankerSize;
-  const day = wantedOrFirst(city.days, ({ date }) => date === chosen.date);
-  const slot = wantedOrFirst(day?.slots, (candidate) => candidate === chosen.slot);
+  const sizes = tariffs.data?.map(({ tankerSize }) => tankerSize);
+  const [wantedSize, chooseSize] = useChoice<TankerSize>(wantedOrFirst(sizes, (size) => size === latest?.tankerSize));
+  const size = sizes?.find((offered) => offered === wantedSize);
   const quote = useQuote(address, size);
+  const days = daysOnOffer(city, quote.data?.days);
+  const [visit, chooseVisit] = useChoice<Visit>(quote.data && firstOpenVisit(days));
 
-  // Where the answer to a booking was lost, the request turns up in the list instead.
-  const bookedId = book.data?.id ?? (latest?.closedAt === null ? latest.id : undefined);
-  const showBooked = useEffectEvent((id: string) => form.leave(() => navigation.replace('Request', { id })));
-  useEffect(() => void (bookedId && showBooked(bookedId)), [bookedId]);
+  const pricing = [tariffs, quote].find(({ error }) => error);
+  const price = pricing || quote.isFetching ? undefined : quote.data;
+  const problem =
+    pricing?.error?.message ??
+    (!address ? text.chooseAddress : undefined) ??
+    (sizes && !size ? (sizes.length > 0 ? text.chooseSize : text.noSizes) : undefined) ??
+    visitProblem(days, visit);
+
+  function refresh(error: ApiError): never {
+    if (error.code === 'slot_unavailable') void cityQuery.refetch();
+    if (error.code === 'fully_booked') void quote.refetch();
+    // The pin or the tariff may have changed on another phone.
+    if (error.code === 'quote_expired') for (const stale of [addresses, tariffs, quote]) void stale.refetch();
+    throw error;
+  }
+
+  const show = ({ id }: { id: string }): void => navigation.replace('Request', { id });
+  const confirm = () =>
+    price && visit && form.submit(({ note }) => book({ quoteId: price.quoteId, ...visit, note }).catch(refresh), show);
+
+  // After a lost answer an open request turns up. Only booking the same quote again tells whether it is this one.
+  const open = latest?.closedAt === null && !form.isBusy ? latest : undefined;
+  const mayBeOurs = open !== undefined && form.failure?.code === 'offline';
+  const confirmAgain = useEffectEvent(confirm);
+  const [hasAsked, setHasAsked] = useState(false);
+  if (mayBeOurs && !hasAsked) setHasAsked(true);
+  useEffect(() => void (hasAsked && confirmAgain()), [hasAsked]);
 
   if (!addresses.data) return <WaitingPage on={addresses} />;
 
-  const pricing = [tariffs, quote].find(({ error }) => error);
-  const problem = pricing?.error?.message ?? (tariffs.data?.length === 0 ? text.noSizes : undefined);
-  const price = problem || quote.isFetching ? undefined : quote.data;
-
-  function onError({ code }: ApiError): void {
-    if (code === 'slot_unavailable') void cityQuery.refetch();
-    // The pin or the tariff may have changed on another phone.
-    if (code === 'quote_expired') for (const stale of [addresses, tariffs, quote]) void stale.refetch();
-  }
-
-  function confirm() {
-    if (!price || !day || !slot) return;
-    const booking = { quoteId: price.quoteId, preferredDate: day.date, slot };
-    return form.submit(({ note }) => book.mutateAsync({ ...booking, note }, { onError }));
-  }
-
-  const isFinal = ['area_not_served', 'too_far'].includes(pricing?.error?.code ?? '');
+  const canRetry = pricing && !['area_not_served', 'too_far'].includes(pricing.error?.code ?? '');
+  const footer = open ? (
+    <Button label={text.viewOpen(open.requestNo)} onPress={() => show(open)} />
+  ) : (
+    <>
+      {canRetry && (
+        <OnlineButton
+          kind="secondary"
+          label={strings.retry}
+          onPress={() => [tariffs.refetch(), size && quote.refetch()]}
+        />
+      )}
+      <OnlineButton
+        label={price ? text.confirmAt(money(price.totalCharge), price.estimate) : text.confirm}
+        disabled={!price || problem !== undefined}
+        busy={form.isBusy}
+        onPress={confirm}
+      />
+    </>
+  );
 
   return (
     <Page
-      error={problem ?? form.error}
-      footer={
-        <>
-          {pricing && !isFinal && (
-            <OnlineButton
-              kind="secondary"
-              label={strings.retry}
-              onPress={() => [tariffs.refetch(), size && quote.refetch()]}
-            />
-          )}
-          <OnlineButton
-            label={price ? text.confirmAt(money(price.totalCharge), price.estimate) : text.confirm}
-            disabled={!price}
-            busy={form.isBusy}
-            onPress={confirm}
-          />
-        </>
-      }
+      error={open ? (form.failure?.savedId ? form.error : text.alreadyOpen) : (problem ?? form.error)}
+      footer={footer}
     >
       <Stack gap={0}>
         <Choices
@@ -106,26 +121,14 @@ export function NewRequestScreen({ navigation, route }: ScreenProps<'NewRequest'
           onPress={() => navigation.navigate('Address', { from: 'NewRequest' })}
         />
       </Stack>
-      {tariffs.data && (
-        <Choices
-          label={text.size}
-          options={sizeOptions(tariffs.data.map(({ tankerSize }) => tankerSize))}
-          value={size}
-          onChange={(next) => choose({ size: next })}
-        />
-      )}
-      <Choices
-        label={text.date}
-        layout="strip"
-        options={city.days.map(({ date }) => ({ value: date, label: dayName(date, city.today) }))}
-        value={day?.date}
-        onChange={(date) => choose({ date })}
-      />
-      <Choices
-        label={text.slot}
-        options={(day?.slots ?? []).map((value) => ({ value, label: strings.slots[value], detail: slotTimes(value) }))}
-        value={slot}
-        onChange={(next) => choose({ slot: next })}
+      {sizes && <Choices label={text.size} options={sizeOptions(sizes)} value={size} onChange={chooseSize} />}
+      <VisitChoices
+        days={days}
+        value={visit}
+        onChange={(next) => {
+          if (form.failure?.code !== 'offline') form.clear();
+          chooseVisit(next);
+        }}
       />
       {price && <ChargeSlip charge={price} currency={city.currency} isSettled={false} note={strings.charge.cash} />}
       {!price && (tariffs.isFetching || quote.isFetching) && <Loading label={text.pricing} />}

@@ -12,6 +12,7 @@ import { DemoTexts } from '../common/DemoTexts';
 import { OnlineButton } from '../common/OnlineButton';
 import { Page, WaitingPage } from '../common/Page';
 import { CallDriverButton, CrewCard, DeliveryFacts, RequestHeader } from '../common/requestCards';
+import { useAction } from '../common/useAction';
 
 export function RequestScreen({ navigation, route: { params } }: ScreenProps<'Request'>) {
   const text = strings.request;
@@ -20,6 +21,8 @@ export function RequestScreen({ navigation, route: { params } }: ScreenProps<'Re
   const loaded = useRequest(params.id);
   const act = useRequestAction(params.id);
   const request = loaded.data;
+  const action = useAction(request?.version);
+  const run = (name: 'cancel' | 'confirm') => action.run(() => act({ action: name }));
   if (!request) return <WaitingPage on={loaded} />;
 
   const { id, requestNo, status, actions, closedAt } = request;
@@ -31,7 +34,7 @@ export function RequestScreen({ navigation, route: { params } }: ScreenProps<'Re
       confirm: text.cancel,
       dismiss: text.keep,
       isDestructive: true,
-      onConfirm: () => act.mutate({ action: 'cancel' }),
+      onConfirm: () => run('cancel'),
     });
 
   const footer = actions.includes('confirm') ? (
@@ -42,11 +45,11 @@ export function RequestScreen({ navigation, route: { params } }: ScreenProps<'Re
         label={text.dispute}
         onPress={() => navigation.navigate('NotReceived', { id })}
       />
-      <OnlineButton grow label={text.confirm} busy={act.isPending} onPress={() => act.mutate({ action: 'confirm' })} />
+      <OnlineButton grow label={text.confirm} busy={action.isBusy} onPress={() => run('confirm')} />
     </Wrap>
   ) : (
     actions.includes('cancel') && (
-      <OnlineButton kind="danger" label={text.cancel} busy={act.isPending} onPress={cancel} />
+      <OnlineButton kind="danger" label={text.cancel} busy={action.isBusy} onPress={cancel} />
     )
   );
   const crew = (
@@ -57,7 +60,7 @@ export function RequestScreen({ navigation, route: { params } }: ScreenProps<'Re
   );
 
   return (
-    <Page shows={loaded} error={act.error?.message} footer={footer}>
+    <Page shows={loaded} error={action.error} footer={footer}>
       <RequestHeader request={request}>
         <Text>{strings.headline[status]}</Text>
       </RequestHeader>

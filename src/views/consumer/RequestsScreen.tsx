@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { FilterTabs } from '../../components/FilterTabs';
 import { Placard } from '../../components/states';
-import { useLatestRequest, useOwnRequests } from '../../store/requests';
+import { useLatestRequest, useRequests } from '../../store/requests';
 import { strings } from '../../utils/strings';
 import { ListPage } from '../common/ListPage';
 import { RequestRow } from '../common/RequestRow';
@@ -25,8 +25,9 @@ export function RequestsScreen() {
           onChange={setFilter}
         />
       }
-      list={useOwnRequests({ state: filter.value })}
-      row={(request) => <RequestRow request={request} />}
+      name={filter.value}
+      list={useRequests({ state: filter.value })}
+      row={(id) => <RequestRow id={id} />}
       empty={<Placard picture="list" title={filter.empty} body={strings.request.noneBody} />}
       footer={latest?.closedAt !== null && <RequestTankerButton latest={latest} />}
     />

@@ -1,7 +1,5 @@
-import { useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
-import { prefetchOwnComplaints } from '../../store/complaints';
-import { prefetchOwnRequests } from '../../store/requests';
+import { useComplaints } from '../../store/complaints';
+import { useRequests } from '../../store/requests';
 import { strings } from '../../utils/strings';
 import { ComplaintScreen } from '../complaints/ComplaintScreen';
 import { ConsumerComplaintsScreen } from '../complaints/ComplaintsScreens';
@@ -36,27 +34,37 @@ function ConsumerTabs() {
   );
 }
 
-export function ConsumerRoot() {
-  const client = useQueryClient();
-  useEffect(() => {
-    prefetchOwnRequests(client);
-    prefetchOwnComplaints(client);
-  }, [client]);
+/** Keeps a consumer's lists loaded and current, so that they are there offline even if never opened. */
+function OwnLists() {
+  useRequests({});
+  useRequests({ state: 'open' });
+  useRequests({ state: 'closed' });
+  useComplaints({});
+  return null;
+}
 
+export function ConsumerRoot() {
   return (
-    <RootStack paths={consumerPaths}>
-      <Stack.Screen name="Tabs" component={ConsumerTabs} options={{ headerShown: false, title: strings.home.title }} />
-      <Stack.Screen name="NewRequest" component={NewRequestScreen} options={{ title: strings.booking.title }} />
-      <Stack.Screen name="Request" component={RequestScreen} options={{ title: strings.request.title }} />
-      <Stack.Screen name="NewComplaint" component={NewComplaintScreen} options={{ title: strings.complaint.new }} />
-      <Stack.Screen name="NotReceived" component={NotReceivedScreen} options={{ title: strings.request.dispute }} />
-      <Stack.Screen name="Complaint" component={ComplaintScreen} options={{ title: strings.complaint.title }} />
-      <Stack.Screen
-        name="Address"
-        component={AddressScreen}
-        options={({ route }) => ({ title: route.params?.id ? strings.address.edit : strings.address.add })}
-      />
-      <Stack.Screen name="Name" component={NameScreen} options={{ title: strings.profile.editName }} />
-    </RootStack>
+    <>
+      <OwnLists />
+      <RootStack paths={consumerPaths}>
+        <Stack.Screen
+          name="Tabs"
+          component={ConsumerTabs}
+          options={{ headerShown: false, title: strings.home.title }}
+        />
+        <Stack.Screen name="NewRequest" component={NewRequestScreen} options={{ title: strings.booking.title }} />
+        <Stack.Screen name="Request" component={RequestScreen} options={{ title: strings.request.title }} />
+        <Stack.Screen name="NewComplaint" component={NewComplaintScreen} options={{ title: strings.complaint.new }} />
+        <Stack.Screen name="NotReceived" component={NotReceivedScreen} options={{ title: strings.request.dispute }} />
+        <Stack.Screen name="Complaint" component={ComplaintScreen} options={{ title: strings.complaint.title }} />
+        <Stack.Screen
+          name="Address"
+          component={AddressScreen}
+          options={({ route }) => ({ title: route.params?.id ? strings.address.edit : strings.address.add })}
+        />
+        <Stack.Screen name="Name" component={NameScreen} options={{ title: strings.profile.editName }} />
+      </RootStack>
+    </>
   );
 }

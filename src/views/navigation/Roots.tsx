@@ -1,5 +1,6 @@
 import { Screen } from '../../components/Screen';
 import { useCityQuery } from '../../store/city';
+import { useLiveUpdates } from '../../store/live';
 import { useMe } from '../../store/profile';
 import { strings } from '../../utils/strings';
 import { CodeScreen } from '../auth/CodeScreen';
@@ -23,6 +24,7 @@ export function SignedOut() {
 /** The role decides which screens exist. On a later start, the role and the city come from the saved cache. */
 export function SignedIn() {
   const me = useMe();
+  useLiveUpdates(me.data?.role);
   const city = useCityQuery();
   if (!me.data || !city.data) {
     return (

@@ -5,7 +5,7 @@ export type TabParams = Record<'Home' | 'Requests' | 'Complaints' | 'Profile' | 
 
 export type StackParams = {
   SignIn: undefined;
-  Code: { mobile: string; resendIn: number };
+  Code: { mobile: string; isSent: boolean; isKept: boolean };
   Register: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Request: { id: string };

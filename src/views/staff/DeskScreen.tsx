@@ -8,58 +8,75 @@ import { Card, Wrap } from '../../components/layout';
 import { PinMap } from '../../components/map/PinMap';
 import { Notice } from '../../components/Notice';
 import { Timeline } from '../../components/Timeline';
-import { useCity } from '../../store/city';
+import { useCity, useMapCity } from '../../store/city';
 import { ask } from '../../store/question';
 import { useRequest, useRequestAction } from '../../store/requests';
 import { strings } from '../../utils/strings';
-import { timelineOf } from '../../utils/timeline';
-import type { ScreenProps } from '../navigation/routes';
+import { timelineOf, type KnownRequest } from '../../utils/timeline';
 import { OnlineButton } from '../common/OnlineButton';
 import { Page, WaitingPage } from '../common/Page';
-import { CallDriverButton, ConsumerCard, CrewCard, DeliveryFacts, RequestHeader } from '../common/requestCards';
+import { ConsumerCard, DeliveryFacts, RequestHeader } from '../common/requestCards';
+import { useAction } from '../common/useAction';
+import { useLeaveGuard } from '../common/useLeaveGuard';
+import type { ScreenProps } from '../navigation/routes';
 import { CrewPicker } from './CrewPicker';
+import { SentCrew } from './SentCrew';
 import { TextsCard } from './TextsCard';
 
 function DeliveryMap({ lat, lng }: Point) {
   const pin = useMemo(() => ({ lat, lng }), [lat, lng]);
-  return <PinMap city={useCity()} pin={pin} focus={pin} />;
+  return <PinMap city={useMapCity()} pin={pin} focus={pin} />;
 }
 
-/** One request as the clerk works it. The next step is always the main button. */
-export function DeskScreen({ navigation, route: { params } }: ScreenProps<'Request'>) {
+/** The clerk's unsaved choice of tanker or driver. It holds only for the version on which it was made. */
+function usePick({ version, tankerId, driverId, closedAt }: KnownRequest) {
+  const [made, setMade] = useState<CrewInput>();
+  const saved = { tankerId: tankerId ?? undefined, driverId: driverId ?? undefined };
+  const picked = made?.version === version ? made : undefined;
+  const differs = (made?.tankerId ?? tankerId) !== tankerId || (made?.driverId ?? driverId) !== driverId;
+  return {
+    crew: { ...saved, ...picked },
+    isOpen: picked !== undefined,
+    isUnsaved: picked !== undefined && differs,
+    wasOvertaken: picked === undefined && differs && closedAt === null,
+    choose: (choice: CrewInput): void => setMade({ ...picked, ...choice, version }),
+    drop: (): void => setMade(undefined),
+  };
+}
+
+function Desk({
+  navigation,
+  loaded,
+  request,
+}: ScreenProps<'Request'> & { loaded: ReturnType<typeof useRequest>; request: KnownRequest }) {
   const text = strings.desk;
+  const { id, version, requestNo, actions, consumer, messages = [] } = request;
   const { currency } = useCity();
-  const loaded = useRequest(params.id);
-  const act = useRequestAction(params.id);
-  /** The clerk's unsaved choice of tanker or driver. */
-  const [picked, setPicked] = useState<CrewInput>();
-  const request = loaded.data;
-  if (!request) return <WaitingPage on={loaded} />;
+  const act = useRequestAction(id);
+  const action = useAction(version);
+  const pick = usePick(request);
+  useLeaveGuard(pick.isUnsaved && !action.isBusy ? text.dropPick : undefined);
 
-  const { id, requestNo, actions, consumer, messages = [] } = request;
-  const crew = { tankerId: request.tankerId ?? undefined, driverId: request.driverId ?? undefined, ...picked };
-  const isCrewSaved = crew.tankerId === request.tankerId && crew.driverId === request.driverId;
-  const isPicking = actions.includes('dispatch') || (actions.includes('assign') && picked !== undefined);
-
-  const run = (action: RequestAction, input?: CrewInput): void =>
-    act.mutate({ action, ...input }, { onSuccess: () => setPicked(undefined) });
-  const button = (action: RequestAction, label: string, onPress: () => void) =>
-    actions.includes(action) && (
-      <OnlineButton grow label={label} busy={act.isPending && act.variables.action === action} onPress={onPress} />
-    );
+  const run = (name: RequestAction, crew?: CrewInput) =>
+    action.run(() => act({ action: name, ...crew, version }).then(pick.drop), name);
+  const button = (name: RequestAction, label: string, onPress: () => void) =>
+    actions.includes(name) && <OnlineButton grow label={label} busy={action.running === name} onPress={onPress} />;
   const deliver = (): void =>
     ask({
       title: text.deliverTitle(requestNo),
-      body: request.addressSnapshot,
+      body: [request.addressSnapshot, ...(pick.isUnsaved ? [text.pickNotAssigned(request.driverName)] : [])].join(
+        '\n\n',
+      ),
       confirm: text.deliver,
       onConfirm: () => run('deliver'),
     });
+  const isAssigned = request.driverId !== null && !pick.isUnsaved;
 
   return (
     <Page
       shows={loaded}
       stage={request.status}
-      error={act.error?.message}
+      error={action.error ?? (pick.wasOvertaken ? text.pickOvertaken : undefined)}
       footer={
         actions.length > 0 && (
           <Wrap>
@@ -67,7 +84,7 @@ export function DeskScreen({ navigation, route: { params } }: ScreenProps<'Reque
               <OnlineButton kind="danger" label={text.reject} onPress={() => navigation.navigate('Reject', { id })} />
             )}
             {button('accept', text.accept, () => run('accept'))}
-            {button('dispatch', text.dispatch, () => run('dispatch', crew))}
+            {button('dispatch', text.dispatch, () => run('dispatch', pick.crew))}
             {button('deliver', text.deliver, deliver)}
           </Wrap>
         )
@@ -75,32 +92,36 @@ export function DeskScreen({ navigation, route: { params } }: ScreenProps<'Reque
     >
       <RequestHeader request={request} />
       <Notice message={messages.at(-1)?.status === 'failed' ? text.textFailed : undefined} />
-      {isPicking ? (
+      {actions.includes('dispatch') || pick.isOpen ? (
         <CrewPicker
           size={request.tankerSize}
-          crew={crew}
+          crew={pick.crew}
           onChange={(choice) => {
-            act.reset();
-            setPicked({ ...picked, ...choice });
+            action.clear();
+            pick.choose(choice);
           }}
         >
           {request.dispatchedAt && <Notice tone="info" message={text.changeCrewHint} />}
-          <OnlineButton
-            kind="secondary"
-            label={isCrewSaved ? text.assigned : text.assign}
-            disabled={isCrewSaved}
-            busy={act.isPending && act.variables.action === 'assign'}
-            onPress={() => run('assign', crew)}
-          />
+          <Wrap>
+            {pick.isOpen && <Button kind="plain" label={strings.cancel} onPress={pick.drop} />}
+            <OnlineButton
+              grow
+              kind="secondary"
+              label={isAssigned ? text.assigned : text.assign}
+              disabled={isAssigned}
+              busy={action.running === 'assign'}
+              onPress={() => run('assign', pick.crew)}
+            />
+          </Wrap>
         </CrewPicker>
       ) : (
         request.dispatchedAt && (
-          <CrewCard request={request}>
-            <CallDriverButton request={request} />
-            {actions.includes('assign') && (
-              <Button kind="plain" label={text.changeCrew} onPress={() => setPicked({})} />
-            )}
-          </CrewCard>
+          <SentCrew
+            request={request}
+            isSending={action.running === 'assign'}
+            onChange={() => pick.choose({})}
+            onSendAgain={() => run('assign')}
+          />
         )
       )}
       <Card>
@@ -113,4 +134,10 @@ export function DeskScreen({ navigation, route: { params } }: ScreenProps<'Reque
       <TextsCard messages={messages} />
     </Page>
   );
+}
+
+/** One request as the clerk works it. The next step is always the main button. */
+export function DeskScreen(props: ScreenProps<'Request'>) {
+  const loaded = useRequest(props.route.params.id);
+  return loaded.data ? <Desk {...props} loaded={loaded} request={loaded.data} /> : <WaitingPage on={loaded} />;
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Controller } from 'react-hook-form';
 import { tankerSizes } from '../../../domain/booking';
 import { fields } from '../../../domain/fields';
-import type { Driver, Tanker } from '../../../domain/schemas/fleet';
+import type { Driver, DriverInput, Fleet, Tanker, TankerInput } from '../../../domain/schemas/fleet';
 import { Choices } from '../../components/Choices';
 import { FormField } from '../../components/TextField';
 import { useFleet, useSaveToFleet } from '../../store/fleet';
@@ -31,17 +31,29 @@ function statusChoice({ field }: { field: { value: boolean; onChange(value: bool
   );
 }
 
+/** The form and the page around it, for either kind of member. */
+function useMemberForm<Values extends TankerInput | DriverInput>(
+  kind: keyof Fleet,
+  values: Values,
+  saved?: Tanker | Driver,
+) {
+  const navigation = useNavigation<ScreenProps<'Tanker' | 'Driver'>['navigation']>();
+  const write = useSaveToFleet(kind, saved);
+  const form = useSaveForm(values, { version: saved?.version, onSavedEarlier: (id) => navigation.setParams({ id }) });
+  const save = () =>
+    form.submit(
+      (typed, version) => write({ ...typed, version }),
+      () => navigation.goBack(),
+    );
+  const footer = <OnlineButton label={strings.save} busy={form.isBusy} onPress={save} />;
+  return { control: form.control, page: { error: form.error, footer } };
+}
+
 function TankerForm({ saved }: { saved?: Tanker }) {
-  const navigation = useNavigation();
-  const write = useSaveToFleet('tankers', saved?.id);
-  const form = useSaveForm({
-    plateNo: saved?.plateNo ?? '',
-    size: saved?.size ?? tankerSizes[0],
-    active: saved?.active ?? true,
-  });
-  const save = () => form.submit(write.mutateAsync, () => navigation.goBack());
+  const { plateNo = '', size = tankerSizes[0], active = true } = saved ?? {};
+  const form = useMemberForm('tankers', { plateNo, size, active }, saved);
   return (
-    <Page error={form.error} footer={<OnlineButton label={strings.save} busy={form.isBusy} onPress={save} />}>
+    <Page {...form.page}>
       <FormField
         control={form.control}
         name="plateNo"
@@ -68,12 +80,10 @@ function TankerForm({ saved }: { saved?: Tanker }) {
 }
 
 function DriverForm({ saved }: { saved?: Driver }) {
-  const navigation = useNavigation();
-  const write = useSaveToFleet('drivers', saved?.id);
-  const form = useSaveForm({ name: saved?.name ?? '', phone: saved?.phone ?? '', active: saved?.active ?? true });
-  const save = () => form.submit(write.mutateAsync, () => navigation.goBack());
+  const { name = '', phone = '', active = true } = saved ?? {};
+  const form = useMemberForm('drivers', { name, phone, active }, saved);
   return (
-    <Page error={form.error} footer={<OnlineButton label={strings.save} busy={form.isBusy} onPress={save} />}>
+    <Page {...form.page}>
       <FormField control={form.control} name="name" rule={fields.name} label={text.driverName} autoCapitalize="words" />
       <FormField
         control={form.control}

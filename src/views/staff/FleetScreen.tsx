@@ -36,6 +36,7 @@ export function FleetScreen() {
       top={
         <FilterTabs options={kinds.map((value) => ({ value, label: value.label }))} value={kind} onChange={setKind} />
       }
+      name={kind.screen}
       list={{ ...fleet, data: members?.sort((a, b) => Number(b.active) - Number(a.active)) }}
       row={({ id, active, title, detail }) => (
         <Row onPress={() => navigation.navigate(kind.screen, { id })}>

@@ -7,7 +7,7 @@ import { Placard } from '../../components/states';
 import { TextField } from '../../components/TextField';
 import { column, metrics } from '../../components/theme';
 import { useSettled } from '../../store/clock';
-import { useQueue, type RequestFilter } from '../../store/requests';
+import { useRequests, type RequestFilter } from '../../store/requests';
 import { strings } from '../../utils/strings';
 import { ListPage } from '../common/ListPage';
 import { RequestRow } from '../common/RequestRow';
@@ -62,8 +62,10 @@ export function QueueScreen() {
           </View>
         </>
       }
-      list={useQueue(filter)}
-      row={(request) => <RequestRow request={request} />}
+      name={`${status} ${date}`}
+      search={q || undefined}
+      list={useRequests(filter)}
+      row={(id) => <RequestRow id={id} />}
       empty={
         q ? (
           <Placard picture="search" title={text.noMatch} body={text.noMatchBody} />

@@ -6,19 +6,19 @@ import { strings } from '../../utils/strings';
 import type { ScreenProps } from '../navigation/routes';
 import { OnlineButton } from '../common/OnlineButton';
 import { Page, WaitingPage } from '../common/Page';
-import { DeliveryFacts } from '../common/requestCards';
+import { CrewCard, DeliveryFacts, RequestHeader } from '../common/requestCards';
 import { useSaveForm } from '../common/useSaveForm';
 
 export function RejectScreen({ navigation, route: { params } }: ScreenProps<'Reject'>) {
   const text = strings.desk;
   const loaded = useRequest(params.id);
   const act = useRequestAction(params.id);
-  const form = useSaveForm({ reason: '' });
+  const form = useSaveForm({ reason: '' }, { version: loaded.data?.version, mindsAnyChange: true });
   if (!loaded.data) return <WaitingPage on={loaded} />;
 
   const reject = () =>
     form.submit(
-      (values) => act.mutateAsync({ action: 'reject', ...values }),
+      (values, version) => act({ action: 'reject', ...values, version }),
       () => navigation.goBack(),
     );
   return (
@@ -26,7 +26,9 @@ export function RejectScreen({ navigation, route: { params } }: ScreenProps<'Rej
       error={form.error}
       footer={<OnlineButton kind="danger" label={text.rejectTitle} busy={form.isBusy} onPress={reject} />}
     >
-      <Card title={loaded.data.requestNo}>
+      <RequestHeader request={loaded.data} />
+      {loaded.data.driverId && <CrewCard request={loaded.data} />}
+      <Card>
         <DeliveryFacts request={loaded.data} />
       </Card>
       <FormField

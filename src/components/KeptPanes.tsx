@@ -1,0 +1,32 @@
+import { useState, type ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+
+const PANES_KEPT = 8;
+
+/** Shows one pane, and keeps those shown before it mounted out of sight, so that each keeps its scroll position. */
+export function KeptPanes({ id, children }: { id: string; children: ReactNode }) {
+  const [panes, setPanes] = useState([{ id, children }]);
+  if (panes[0]?.id !== id || panes[0].children !== children) {
+    setPanes([{ id, children }, ...panes.filter((pane) => pane.id !== id)].slice(0, PANES_KEPT));
+  }
+  // In a fixed order, since a browser scrolls an element back to its start when it is moved.
+  const ordered = [...panes].sort((a, b) => (a.id < b.id ? -1 : 1));
+  return (
+    <View style={styles.frame}>
+      {ordered.map((pane) => (
+        <View
+          key={pane.id}
+          aria-hidden={pane.id !== id}
+          style={[StyleSheet.absoluteFill, pane.id !== id && styles.hidden]}
+        >
+          {pane.children}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1 },
+  hidden: { opacity: 0, pointerEvents: 'none', ...(Platform.OS === 'web' && { visibility: 'hidden' }) },
+});

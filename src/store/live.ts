@@ -1,0 +1,76 @@
+import { focusManager, onlineManager, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
+import type { Changes } from '../../domain/schemas/changes';
+import { SECOND } from '../../domain/time';
+import { api } from './api';
+import { reload } from './cache';
+import { updateLists } from './lists';
+
+const PAUSE = 50;
+const PAUSE_AFTER_FAILURE = 2 * SECOND;
+const queryKey = ['live'];
+
+/** What a change to the city can alter. */
+const ofCity = ['city', 'places', 'tariffs', 'me'];
+
+function reloadRecords(client: QueryClient, path: string, ids: string[] | undefined): Promise<void> {
+  return reload(client, {
+    queryKey: ['record', path],
+    predicate: ({ queryKey: [, , id] }) => ids?.includes(id as string) ?? true,
+  });
+}
+
+async function takeIn(client: QueryClient, { everything, city, changed }: Changes): Promise<unknown> {
+  if (everything) return reload(client, { predicate: ({ queryKey: [kind] }) => kind !== queryKey[0] });
+  return Promise.all([
+    ...(city ? ofCity : []).map((kind) => reload(client, { queryKey: [kind] })),
+    ...changed.flatMap(({ kind, ids }) => {
+      if (kind === 'texts') return reloadRecords(client, '/requests', ids);
+      if (kind !== 'requests' && kind !== 'complaints') return reload(client, { queryKey: [kind] });
+      const path = `/${kind}`;
+      const lists = ids ? updateLists(client, path, ids) : reload(client, { queryKey: ['list', path] });
+      return [lists, reloadRecords(client, path, ids)];
+    }),
+  ]);
+}
+
+/** Keeps one call waiting at the service for the next change, and reads again only what it names. `viewer` is whose changes they are. */
+export function useLiveUpdates(viewer: string | undefined): void {
+  const client = useQueryClient();
+  const feed = useRef<{ cursor?: string; mayWait?: boolean }>({});
+  useQuery({
+    queryKey,
+    async queryFn({ signal }) {
+      const { cursor, mayWait: wait } = feed.current;
+      // After a failure the next call does not wait, and so tells whether the service can be reached.
+      feed.current = { cursor };
+      const changes = await api<Changes>('GET', '/changes', {
+        query: { cursor, wait },
+        heldUntil: wait ? signal : undefined,
+      });
+      await takeIn(client, changes);
+      feed.current = { cursor: changes.cursor, mayWait: true };
+      return true;
+    },
+    staleTime: 0,
+    notifyOnChangeProps: [],
+    refetchInterval: ({ state }) => state.fetchStatus === 'idle' && (state.error ? PAUSE_AFTER_FAILURE : PAUSE),
+  });
+
+  // The call under way waits for the last viewer's changes, as when someone has just registered.
+  const lastViewer = useRef(viewer);
+  useEffect(() => {
+    if (lastViewer.current !== undefined && lastViewer.current !== viewer) void client.cancelQueries({ queryKey });
+    lastViewer.current = viewer;
+  }, [client, viewer]);
+
+  // A call that waited through a sleep or a lost signal is probably dead.
+  useEffect(() => {
+    const restart = (isBack: boolean): void => void (isBack && client.cancelQueries({ queryKey }));
+    const subscriptions = [focusManager.subscribe(restart), onlineManager.subscribe(restart)];
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  }, [client]);
+}
+
+/** When the app last knew that it had heard of every change. */
+export const useHeardAt = (): number => useQueryClient().getQueryState(queryKey)?.dataUpdatedAt ?? 0;

@@ -1,0 +1,53 @@
+import type { Slot } from '../../../domain/booking';
+import type { Day } from '../../../domain/schemas/request';
+import { Choices } from '../../components/Choices';
+import { useCity } from '../../store/city';
+import { dayName, slotTimes } from '../../utils/dates';
+import { strings } from '../../utils/strings';
+import type { Visit } from '../../utils/visits';
+
+interface Props {
+  days: Day[];
+  value: Visit | undefined;
+  onChange(visit: Visit): void;
+}
+
+/** A delivery day and its slot. Days that take no booking are marked. */
+export function VisitChoices({ days, value, onChange }: Props) {
+  const text = strings.booking;
+  const { today } = useCity();
+  const slotsOn = (date?: string): Slot[] => days.find((day) => day.date === date)?.slots ?? [];
+
+  function chooseDay(preferredDate: string): void {
+    const slots = slotsOn(preferredDate);
+    onChange({ preferredDate, slot: value && slots.includes(value.slot) ? value.slot : (slots[0] as Slot) });
+  }
+
+  return (
+    <>
+      <Choices
+        label={text.date}
+        layout="strip"
+        options={days.map(({ date, state }) => ({
+          value: date,
+          label: dayName(date, today),
+          ...(state !== 'open' && { detail: text.dayStates[state], disabled: true }),
+        }))}
+        value={value?.preferredDate}
+        onChange={chooseDay}
+      />
+      {value && slotsOn(value.preferredDate).length > 0 && (
+        <Choices
+          label={text.slot}
+          options={slotsOn(value.preferredDate).map((slot) => ({
+            value: slot,
+            label: strings.slots[slot],
+            detail: slotTimes(slot),
+          }))}
+          value={value.slot}
+          onChange={(slot) => onChange({ ...value, slot })}
+        />
+      )}
+    </>
+  );
+}

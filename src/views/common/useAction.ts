@@ -1,0 +1,41 @@
+import { useEffect, useRef, useState } from 'react';
+import { SECOND } from '../../../domain/time';
+import type { ApiError } from '../../store/apiError';
+
+/**
+ * Runs a screen's calls one at a time, and holds the last one's failure for as long as it is true: until the next try,
+ * the end of its wait, or a newer `version` of the record than the one that it was about.
+ */
+export function useAction(version?: number) {
+  const [running, setRunning] = useState<string>();
+  const [failed, setFailed] = useState<{ error: ApiError; version?: number }>();
+  const isRunning = useRef(false);
+
+  const retryAfter = failed?.error.retryAfter;
+  useEffect(() => {
+    const timer = retryAfter === undefined ? undefined : setTimeout(() => setFailed(undefined), retryAfter * SECOND);
+    return () => clearTimeout(timer);
+  }, [failed, retryAfter]);
+
+  /** `name` tells which of a screen's buttons is busy. */
+  async function run(work: () => Promise<unknown>, name = ''): Promise<void> {
+    if (isRunning.current) return;
+    isRunning.current = true;
+    setRunning(name);
+    setFailed(undefined);
+    await work().catch((error: ApiError) => setFailed({ error, version: error.version ?? version }));
+    isRunning.current = false;
+    setRunning(undefined);
+  }
+
+  const isOutdated = version !== undefined && version > (failed?.version ?? version);
+  const failure = isOutdated ? undefined : failed?.error;
+  return {
+    run,
+    running,
+    isBusy: running !== undefined,
+    failure,
+    error: failure?.message,
+    clear: () => setFailed(undefined),
+  };
+}

@@ -1,0 +1,42 @@
+import { Button } from '../../components/Button';
+import { Fact } from '../../components/layout';
+import { Notice } from '../../components/Notice';
+import { useFleet } from '../../store/fleet';
+import { strings } from '../../utils/strings';
+import type { KnownRequest } from '../../utils/timeline';
+import { OnlineButton } from '../common/OnlineButton';
+import { CallDriverButton, CrewCard } from '../common/requestCards';
+
+interface Props {
+  request: KnownRequest;
+  isSending: boolean;
+  onChange(): void;
+  onSendAgain(): void;
+}
+
+/** Who went and who sent them. Where the fleet's entry was corrected since, it offers to tell the consumer. */
+export function SentCrew({ request, isSending, onChange, onSendAgain }: Props) {
+  const text = strings.desk;
+  const fleet = useFleet().data;
+  const driver = fleet?.drivers.find(({ id }) => id === request.driverId);
+  const tanker = fleet?.tankers.find(({ id }) => id === request.tankerId);
+  const now = driver && tanker && [driver.name, driver.phone, tanker.plateNo].join(', ');
+  const isCorrected =
+    now !== undefined && now !== [request.driverName, request.driverPhone, request.plateNo].join(', ');
+  const sender = request.events?.filter(({ action }) => action === 'assign' || action === 'dispatch').at(-1)?.staffName;
+  const canAssign = request.actions.includes('assign');
+
+  return (
+    <CrewCard request={request}>
+      {sender && <Fact name={text.sentBy} value={sender} />}
+      {canAssign && isCorrected && (
+        <>
+          <Notice tone="waiting" message={text.corrected(now)} />
+          <OnlineButton kind="secondary" label={text.sendCorrected} busy={isSending} onPress={onSendAgain} />
+        </>
+      )}
+      <CallDriverButton request={request} />
+      {canAssign && <Button kind="plain" label={text.changeCrew} onPress={onChange} />}
+    </CrewCard>
+  );
+}
