@@ -20,6 +20,17 @@ const imports = (files, ...patterns) => ({
   rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns }] },
 });
 
+/** Each of the server's folders may import only those before it: plumbing, then features, then what joins them. */
+const serverOrder = [
+  ...['words', 'db', 'providers', 'http', 'core'],
+  ...['texts', 'auth', 'consumers', 'quotes', 'fleet', 'complaints', 'requests', 'changes', 'city', 'cityFile'],
+  'app',
+];
+const later = (prefix, names) => ({
+  regex: `^${prefix}(${[...names.map((name) => `${name}/`), 'main$'].join('|')})`,
+  message: "The server's folders run one way: see docs/architecture.md.",
+});
+
 export default defineConfig(
   { ignores: ['dist', 'android', 'ios', 'build'] },
   js.configs.recommended,
@@ -40,5 +51,9 @@ export default defineConfig(
     onlyPackages('', 'src/utils is pure and imports only domain/.'),
   ),
   imports('domain/**', folders('src', 'server'), onlyPackages('zod', 'domain/ imports only zod.')),
-  imports('server/**', folders('src')),
+  imports('server/*.ts', folders('src'), later('\\./', serverOrder.slice(1))),
+  imports('server/main.ts', folders('src')),
+  serverOrder.map((name, index) =>
+    imports(`server/${name}/**`, folders('src'), later('(\\.\\./)+', serverOrder.slice(index + 1))),
+  ),
 );

@@ -4,20 +4,20 @@ import { program } from 'commander';
 import { limits } from '../domain/limits';
 import { version } from '../package.json';
 import { issueStaffCode, unlock } from './auth/codes';
-import { requireMobile } from './auth/mobile';
-import { applyCity } from './city/apply';
-import { readCityFile } from './city/cityFile';
-import { writeStartingFile } from './city/init';
-import { createContext, type Context } from './context';
+import { requireMobile } from './core/mobile';
+import { applyCity } from './cityFile/apply';
+import { readCityFile } from './cityFile/read';
+import { writeStartingFile } from './cityFile/init';
+import { createContext, type Context } from './core/context';
 import { backUp } from './db/backup';
 import { isPostgresUrl, type Database } from './db/database';
 import { openDatabase } from './db/open';
-import { skipIssuedNumbers } from './db/restored';
+import { skipIssuedNumbers } from './app/restored';
 import { createLog } from './log';
 import { Refusal } from './refusal';
 import { closeAsAdmin } from './requests/actions';
 import { readSecret, readServiceSettings, readSettings } from './settings';
-import { infobip } from './texts/infobip';
+import { infobip } from './providers/infobip';
 
 const DEMO_DATABASE = 'tanker-demo.db';
 
@@ -48,7 +48,7 @@ program
   .description(`serve a made-up city from ${DEMO_DATABASE}, on 127.0.0.1, sending no texts`)
   .action(async () => {
     const settings = readSettings({ ...process.env, DATABASE_URL: DEMO_DATABASE });
-    const { runDemo } = await import('./demo/demo');
+    const { runDemo } = await import('./app/demo');
     await withDatabase(openDatabase(settings.DATABASE_URL, { create: true }), (database) =>
       runDemo(database, settings),
     );
@@ -59,7 +59,7 @@ program
   .description('run the service')
   .action(async () => {
     const settings = readServiceSettings(process.env);
-    const { runService } = await import('./service');
+    const { runService } = await import('./app/service');
     await withDatabase(openDatabase(settings.DATABASE_URL), async (database) => {
       const log = createLog('info');
       const service = { settings, secret: settings.TANKER_SECRET, sendText: infobip(settings), log };

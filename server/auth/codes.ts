@@ -2,16 +2,16 @@ import { createHmac, randomInt } from 'node:crypto';
 import { limits } from '../../domain/limits';
 import type { CodeInput, SignIn, VerifyInput } from '../../domain/schemas/account';
 import { MINUTE, SECOND } from '../../domain/time';
-import type { Context, ServiceContext } from '../context';
+import type { Context, ServiceContext } from '../core/context';
 import { flag } from '../db/tables';
 import { newId } from '../db/values';
-import { isTimeout } from '../provider';
+import { isTimeout } from '../providers/call';
 import { invalid, Refusal } from '../refusal';
 import { codeText } from '../texts/templates';
 import { checkSendLimits, PAUSE_AFTER_FAILURE } from './codeLimits';
 import { askerOf, rememberDevice } from './devices';
 import { checkLock, countWrongGuess, forgetGuesses } from './guesses';
-import { requireMobile } from './mobile';
+import { requireMobile } from '../core/mobile';
 import { accountOf, openSession } from './sessions';
 
 /** Texts arrive late, so the code before the newest still works. */

@@ -1,9 +1,7 @@
-import { CodeInput, Me, SignIn, VerifyInput } from '../../domain/schemas/account';
-import { hydrantRef } from '../city/snapshot';
-import { readConsumer } from '../consumers/consumers';
-import { anySession } from '../http/access';
+import { CodeInput, SignIn, VerifyInput } from '../../domain/schemas/account';
+import { anySession } from '../core/access';
 import { clientIp } from '../http/clientIp';
-import { noContent, type Routes } from '../http/routes';
+import { noContent, type Routes } from '../core/routes';
 import { sendCode, verifyCode } from './codes';
 import { endSession } from './sessions';
 
@@ -31,16 +29,4 @@ export const authRoutes: Routes = (app, ctx) => {
       return reply.code(204).send();
     },
   );
-
-  app.get('/me', { config: { access: anySession }, schema: { response: { 200: Me } } }, async ({ session }) => {
-    const { role } = session;
-    if (role === 'unregistered') return { role };
-    if (role === 'consumer') return { role, consumer: await readConsumer(ctx.db, session.consumerId) };
-    const { name } = await ctx.db
-      .selectFrom('staff')
-      .select('name')
-      .where('mobile', '=', session.mobile)
-      .executeTakeFirstOrThrow();
-    return { role, staff: { name, hydrant: hydrantRef(ctx.city, session.hydrantId) } };
-  });
 };

@@ -1,21 +1,11 @@
 import type { SignIn } from '../../domain/schemas/account';
 import { DAY } from '../../domain/time';
-import type { Context } from '../context';
+import type { Context } from '../core/context';
+import type { Session } from '../core/who';
 import type { Db, Reader } from '../db/tables';
 import { hashToken, newToken } from './tokens';
 
 const SESSION_LIFE = 30 * DAY;
-
-export type ConsumerViewer = { role: 'consumer'; mobile: string; consumerId: string };
-export type StaffViewer = { role: 'staff'; mobile: string; hydrantId: string };
-/** Someone to whom records can be visible. */
-export type Viewer = ConsumerViewer | StaffViewer;
-export type Session = (Viewer | { role: 'unregistered'; mobile: string }) & { tokenHash: string };
-
-/** The column and value that mark a request or complaint as visible to the viewer. */
-export function scopeOf(viewer: Viewer): ['consumerId' | 'hydrantId', '=', string] {
-  return viewer.role === 'staff' ? ['hydrantId', '=', viewer.hydrantId] : ['consumerId', '=', viewer.consumerId];
-}
 
 /** Whose mobile this is. One that is listed as staff is staff only. */
 export async function accountOf(db: Reader, mobile: string) {

@@ -2,8 +2,8 @@
 import { createHash } from 'node:crypto';
 import { limits } from '../../domain/limits';
 import type { ChangeKind, Changes } from '../../domain/schemas/changes';
-import { scopeOf, type Session } from '../auth/sessions';
-import type { Context } from '../context';
+import { scopeOf, type Session } from '../core/who';
+import type { Context } from '../core/context';
 
 /**
  * The app has heard of every change below `floor`, and of `heard` at or above it, where some may still be committing.

@@ -1,9 +1,9 @@
 import { limits } from '../../domain/limits';
 import { Changes, ChangesQuery } from '../../domain/schemas/changes';
 import { SECOND } from '../../domain/time';
-import { scopeOf } from '../auth/sessions';
-import { anySession } from '../http/access';
-import type { Routes } from '../http/routes';
+import { scopeOf } from '../core/who';
+import { anySession } from '../core/access';
+import type { Routes } from '../core/routes';
 import { readChanges } from './changes';
 import { waitingRoom } from './waiting';
 

@@ -1,5 +1,5 @@
 import { EventEmitter } from 'node:events';
-import type { Context } from '../context';
+import type { Context } from '../core/context';
 import { changesFrom, cityStamp, readSpan } from './changes';
 
 const LOOK_EVERY = 250;

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { coordinatesIn } from '../../domain/coordinates';
 import { CityInfo, CityQuery, Place, PlaceQuery } from '../../domain/schemas/city';
-import { geocode } from '../geo/google';
-import { anySession } from '../http/access';
-import { perAccountLimit } from '../http/rateLimit';
-import type { Routes } from '../http/routes';
+import { geocode } from '../providers/google';
+import { anySession } from '../core/access';
+import { perAccountLimit } from '../core/rateLimit';
+import type { Routes } from '../core/routes';
 
 export const cityRoutes: Routes = (app, ctx) => {
   const demo = app.hasRoute({ method: 'GET', url: '/demo' });

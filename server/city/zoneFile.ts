@@ -5,7 +5,6 @@ import { cleanLine } from '../../domain/fields';
 import type { Bounds } from '../../domain/schemas/city';
 import { invalid } from '../refusal';
 import { boundsProblem } from './bounds';
-import { readText } from './readText';
 
 const Geometry = z.object({
   type: z.string(),
@@ -79,8 +78,7 @@ function isProjected(coordinates: unknown): boolean {
     : coordinates.slice(0, 2).some((part) => Math.abs(Number(part)) > 180);
 }
 
-export async function readZoneFile(file: string, bounds: Bounds): Promise<ZoneFile> {
-  const text = await readText(file);
+export function readZoneFile(file: string, text: string, bounds: Bounds): ZoneFile {
   let json: unknown;
   try {
     json = JSON.parse(text);

@@ -1,14 +1,13 @@
 import type { Insertable } from 'kysely';
 import { limits } from '../../domain/limits';
 import type { ComplaintInput } from '../../domain/schemas/complaint';
-import type { ConsumerViewer } from '../auth/sessions';
+import type { ConsumerViewer } from '../core/who';
 import { lockConsumer, ownAddress } from '../consumers/addresses';
-import type { Context } from '../context';
+import type { Context } from '../core/context';
 import type { Db, Tables } from '../db/tables';
-import { answeringHydrant } from '../quotes/hydrantChoice';
+import { answeringHydrant } from '../core/coverage';
 import { notFound, Refusal } from '../refusal';
-import { findRequest } from '../requests/change';
-import { writeOnce, type Attempt } from '../writes/once';
+import { writeOnce, type Attempt } from '../core/once';
 import { readComplaint } from './read';
 
 export async function insertComplaint(
@@ -28,7 +27,8 @@ export function fileComplaint(ctx: Context, viewer: ConsumerViewer, input: Compl
 
   async function write(trx: Db, id: string): Promise<void> {
     const consumer = await lockConsumer(ctx, trx, consumerId);
-    const request = requestId === undefined ? null : await findRequest(trx, viewer, requestId).executeTakeFirst();
+    const own = trx.selectFrom('requests').select(['seq', 'hydrantId']).where('consumerId', '=', consumerId);
+    const request = requestId === undefined ? null : await own.where('id', '=', requestId).executeTakeFirst();
     if (request === undefined) throw notFound('request');
 
     const today = await trx

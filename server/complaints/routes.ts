@@ -1,8 +1,8 @@
 import { IdParams, ListQuery, rankedPageOf } from '../../domain/schemas/common';
 import { Complaint, ComplaintInput, ReopenInput, ReplyInput } from '../../domain/schemas/complaint';
-import { consumerOf, consumerOnly, staffOnly, viewerOf } from '../http/access';
-import { attemptOf, created, createSchema, IdempotencyHeaders } from '../http/creates';
-import type { Routes } from '../http/routes';
+import { consumerOf, consumerOnly, staffOnly, viewerOf } from '../core/access';
+import { attemptOf, created, createSchema, IdempotencyHeaders } from '../core/creates';
+import type { Routes } from '../core/routes';
 import { fileComplaint } from './file';
 import { listComplaints, readComplaint } from './read';
 import { changeComplaint } from './thread';

@@ -1,13 +1,13 @@
 import { allowedComplaintActions, type ComplaintAction } from '../../domain/complaintStatus';
 import { limits } from '../../domain/limits';
 import type { Complaint } from '../../domain/schemas/complaint';
-import { scopeOf, type Viewer } from '../auth/sessions';
-import type { Context } from '../context';
+import { scopeOf, type Viewer } from '../core/who';
+import type { Context } from '../core/context';
 import type { Db, Row } from '../db/tables';
 import { complaintNo } from '../db/values';
 import { notFound, Refusal } from '../refusal';
-import { writeOnce, type Attempt } from '../writes/once';
-import { checkVersion, outOfStep } from '../writes/versions';
+import { writeOnce, type Attempt } from '../core/once';
+import { checkVersion, outOfStep } from '../core/versions';
 import { readComplaint, statusAt } from './read';
 
 type ComplaintRow = Row<'complaints'>;

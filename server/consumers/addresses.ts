@@ -1,12 +1,12 @@
 import { limits } from '../../domain/limits';
 import type { Address, AddressInput, AddressPatch } from '../../domain/schemas/account';
-import type { City } from '../city/snapshot';
-import type { Context } from '../context';
+import type { City } from '../core/city';
+import type { Context } from '../core/context';
 import type { Db, Reader, Row } from '../db/tables';
-import { zonesHolding } from '../quotes/hydrantChoice';
+import { zonesHolding } from '../core/coverage';
 import { notFound, Refusal } from '../refusal';
-import { claimKey, writeOnce, type Attempt } from '../writes/once';
-import { checkVersion, edited } from '../writes/versions';
+import { claimKey, writeOnce, type Attempt } from '../core/once';
+import { checkVersion, edited } from '../core/versions';
 
 /** Holds off every other change to this consumer's addresses or complaints until the transaction ends. */
 export function lockConsumer({ dialect }: Context, trx: Db, id: string): Promise<Row<'consumers'>> {

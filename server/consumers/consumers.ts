@@ -1,12 +1,12 @@
 import { randomInt } from 'node:crypto';
 import type { Consumer, ConsumerContact, ConsumerPatch, RegisterInput } from '../../domain/schemas/account';
 import { accountOf } from '../auth/sessions';
-import type { Context } from '../context';
+import type { Context } from '../core/context';
 import type { Db, Reader, Row } from '../db/tables';
 import { isoTime, newId } from '../db/values';
 import { Refusal } from '../refusal';
-import { writeOnce, type Attempt } from '../writes/once';
-import { edited } from '../writes/versions';
+import { writeOnce, type Attempt } from '../core/once';
+import { edited } from '../core/versions';
 import { lockConsumer, ownAddress } from './addresses';
 
 /** What staff may see of the consumer on a request or complaint. */

@@ -4,17 +4,31 @@ import {
   AddressPatch,
   Consumer,
   ConsumerPatch,
+  Me,
   RegisterInput,
 } from '../../domain/schemas/account';
 import { IdParams, pageOf, Seen } from '../../domain/schemas/common';
-import { consumerOf, consumerOnly } from '../http/access';
-import { attemptOf, created, createSchema } from '../http/creates';
-import { noContent, type Routes } from '../http/routes';
+import { anySession, consumerOf, consumerOnly } from '../core/access';
+import { hydrantRef } from '../core/city';
+import { attemptOf, created, createSchema } from '../core/creates';
+import { noContent, type Routes } from '../core/routes';
 import { notFound } from '../refusal';
 import { addAddress, deleteAddress, listAddresses, updateAddress } from './addresses';
-import { register, updateConsumer } from './consumers';
+import { readConsumer, register, updateConsumer } from './consumers';
 
 export const consumerRoutes: Routes = (app, ctx) => {
+  app.get('/me', { config: { access: anySession }, schema: { response: { 200: Me } } }, async ({ session }) => {
+    const { role } = session;
+    if (role === 'unregistered') return { role };
+    if (role === 'consumer') return { role, consumer: await readConsumer(ctx.db, session.consumerId) };
+    const { name } = await ctx.db
+      .selectFrom('staff')
+      .select('name')
+      .where('mobile', '=', session.mobile)
+      .executeTakeFirstOrThrow();
+    return { role, staff: { name, hydrant: hydrantRef(ctx.city, session.hydrantId) } };
+  });
+
   app.post(
     '/consumers',
     { config: { access: ['unregistered', 'consumer'] }, schema: createSchema(RegisterInput, Consumer) },

@@ -1,10 +1,10 @@
 import type { Driver, DriverInput, Fleet, Tanker, TankerInput } from '../../domain/schemas/fleet';
-import { requireMobile } from '../auth/mobile';
-import type { Context } from '../context';
+import { requireMobile } from '../core/mobile';
+import type { Context } from '../core/context';
 import { flag, type Db, type Reader, type Row } from '../db/tables';
 import { invalid, notFound, Refusal } from '../refusal';
-import { writeOnce, type Attempt } from '../writes/once';
-import { edited } from '../writes/versions';
+import { writeOnce, type Attempt } from '../core/once';
+import { edited } from '../core/versions';
 
 type Patch<Input> = Partial<Input> & { version?: number };
 

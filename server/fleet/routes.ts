@@ -1,8 +1,8 @@
 import { IdParams, patchOf } from '../../domain/schemas/common';
 import { Driver, DriverInput, Fleet, Tanker, TankerInput } from '../../domain/schemas/fleet';
-import { staffOf, staffOnly } from '../http/access';
-import { attemptOf, created, createSchema } from '../http/creates';
-import type { Routes } from '../http/routes';
+import { staffOf, staffOnly } from '../core/access';
+import { attemptOf, created, createSchema } from '../core/creates';
+import type { Routes } from '../core/routes';
 import { addDriver, addTanker, readFleet, updateDriver, updateTanker } from './fleet';
 
 export const fleetRoutes: Routes = (app, ctx) => {

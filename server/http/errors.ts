@@ -1,8 +1,9 @@
 import type { FastifyError, FastifyReply, FastifySchemaCompiler } from 'fastify';
+import type { Logger } from 'pino';
 import type { z } from 'zod';
 import { errorStatus } from '../../domain/errors';
 import { limits } from '../../domain/limits';
-import type { ServiceContext } from '../context';
+import type { Dialect } from '../db/dialect';
 import { invalid, Refusal } from '../refusal';
 
 /** Words the faults that a schema has no message of its own for. */
@@ -24,7 +25,12 @@ export const validatorCompiler: FastifySchemaCompiler<z.ZodType> =
     return { error: invalid(issue?.message ?? 'The input is not valid.', issue?.path.join('.') || undefined) };
   };
 
-function asRefusal(ctx: ServiceContext, error: FastifyError): Refusal {
+interface Service {
+  log: Logger;
+  dialect: Dialect;
+}
+
+function asRefusal(ctx: Service, error: FastifyError): Refusal {
   if (error instanceof Refusal) return error;
   const { statusCode = 500, code } = error;
   if (statusCode === 413)
@@ -39,7 +45,7 @@ function asRefusal(ctx: ServiceContext, error: FastifyError): Refusal {
     : new Refusal('internal', 'Something went wrong on our side. Please try again.');
 }
 
-export function sendError(ctx: ServiceContext, error: FastifyError | Refusal, reply: FastifyReply): FastifyReply {
+export function sendError(ctx: Service, error: FastifyError | Refusal, reply: FastifyReply): FastifyReply {
   const { code, message, details } = asRefusal(ctx, error as FastifyError);
   if (details.retryAfter !== undefined) reply.header('retry-after', details.retryAfter);
   return reply.code(errorStatus[code]).send({ code, message, ...details });

@@ -2,14 +2,14 @@ import { groupThousands } from '../../domain/numbers';
 import type { Quote, QuoteInput } from '../../domain/schemas/request';
 import { MINUTE } from '../../domain/time';
 import { ownAddress } from '../consumers/addresses';
-import type { Context, ServiceContext } from '../context';
+import type { Context, ServiceContext } from '../core/context';
 import { flag } from '../db/tables';
 import { newId } from '../db/values';
-import { tripDistance } from '../geo/distance';
+import { tripDistance } from './distance';
 import { Refusal } from '../refusal';
-import { daysAt } from '../requests/capacity';
-import { servingHydrant } from './hydrantChoice';
-import { tariffsInForce, totalCharge, transportCharge } from './price';
+import { daysAt } from './capacity';
+import { servingHydrant } from '../core/coverage';
+import { tariffsInForce, totalCharge, transportCharge } from '../../domain/price';
 
 const QUOTE_LIFE = 15 * MINUTE;
 

@@ -1,8 +1,8 @@
 import { pageOf } from '../../domain/schemas/common';
 import { Quote, QuoteInput, Tariff, TariffQuery } from '../../domain/schemas/request';
-import { consumerOf, consumerOnly } from '../http/access';
-import { perAccountLimit } from '../http/rateLimit';
-import type { Routes } from '../http/routes';
+import { consumerOf, consumerOnly } from '../core/access';
+import { perAccountLimit } from '../core/rateLimit';
+import type { Routes } from '../core/routes';
 import { createQuote, offerFor } from './quotes';
 
 export const quoteRoutes: Routes = (app, ctx) => {

@@ -3,12 +3,12 @@ import { limits } from '../../domain/limits';
 import { compactNumber } from '../../domain/numbers';
 import type { DisputeInput } from '../../domain/schemas/request';
 import { HOUR } from '../../domain/time';
-import type { ConsumerViewer, StaffViewer } from '../auth/sessions';
+import type { ConsumerViewer, StaffViewer } from '../core/who';
 import { insertComplaint } from '../complaints/file';
-import type { Context, ServiceContext } from '../context';
+import type { Context, ServiceContext } from '../core/context';
 import { newId, requestNo, requestSeqOf } from '../db/values';
-import { tripDistance } from '../geo/distance';
-import { repriced } from '../quotes/price';
+import { tripDistance } from '../quotes/distance';
+import { repriced } from '../../domain/price';
 import { invalid, Refusal } from '../refusal';
 import { changeRequest, findRequest, type Change } from './change';
 

@@ -1,13 +1,13 @@
 import { limits } from '../../domain/limits';
 import type { BookingInput, RequestDetail } from '../../domain/schemas/request';
-import type { ConsumerViewer } from '../auth/sessions';
-import type { Context } from '../context';
+import type { ConsumerViewer } from '../core/who';
+import type { Context } from '../core/context';
 import type { Db, Row } from '../db/tables';
 import { newId } from '../db/values';
 import { notFound, Refusal } from '../refusal';
-import { claimKey, savedDifferently, type Attempt } from '../writes/once';
-import { holdsAlready } from '../writes/versions';
-import { takePlace } from './capacity';
+import { claimKey, savedDifferently, type Attempt } from '../core/once';
+import { holdsAlready } from '../core/versions';
+import { takePlace } from '../quotes/capacity';
 import { bookEvent, presentRequest } from './present';
 import { readRequest } from './read';
 

@@ -1,12 +1,12 @@
 import { allowedActions, isRepeat, transitions, type RequestAction } from '../../domain/requestStatus';
-import { scopeOf, type Viewer } from '../auth/sessions';
-import type { Context } from '../context';
+import { scopeOf, type Viewer } from '../core/who';
+import type { Context } from '../core/context';
 import type { Db, Reader, Row } from '../db/tables';
 import { requestNo } from '../db/values';
 import { notFound } from '../refusal';
 import { queueText } from '../texts/outbox';
-import { checkVersion, holdsAlready, outOfStep } from '../writes/versions';
-import { freePlace } from './capacity';
+import { checkVersion, holdsAlready, outOfStep } from '../core/versions';
+import { freePlace } from '../quotes/capacity';
 
 export type Actor = Viewer | { role: 'system' } | { role: 'admin' };
 type RequestRow = Row<'requests'>;

@@ -2,7 +2,7 @@ import { groupThousands } from '../../domain/numbers';
 import type { CrewInput } from '../../domain/schemas/request';
 import type { Db, Row } from '../db/tables';
 import { Refusal } from '../refusal';
-import { holdsAlready } from '../writes/versions';
+import { holdsAlready } from '../core/versions';
 import type { Change } from './change';
 
 const unavailable = (message: string, field: keyof CrewInput): Refusal =>

@@ -2,10 +2,10 @@ import { sql } from 'kysely';
 import { compactNumber } from '../../domain/numbers';
 import type { RankedPage } from '../../domain/schemas/common';
 import type { RequestQuery, TankerRequest } from '../../domain/schemas/request';
-import { toMobile } from '../auth/mobile';
-import { scopeOf, type Viewer } from '../auth/sessions';
+import { toMobile } from '../core/mobile';
+import { scopeOf, type Viewer } from '../core/who';
 import { contactColumns, contactOf } from '../consumers/consumers';
-import type { Context } from '../context';
+import type { Context } from '../core/context';
 import { readPage, requestSeqOf } from '../db/values';
 import { presentedColumns, presentRequest } from './present';
 

@@ -1,12 +1,12 @@
 import { allowedActions } from '../../domain/requestStatus';
 import type { ConsumerContact } from '../../domain/schemas/account';
 import type { RequestEvent, TankerRequest } from '../../domain/schemas/request';
-import type { Viewer } from '../auth/sessions';
-import { hydrantRef } from '../city/snapshot';
-import type { Context } from '../context';
+import type { Viewer } from '../core/who';
+import { hydrantRef } from '../core/city';
+import type { Context } from '../core/context';
 import type { Row } from '../db/tables';
 import { isoTime, requestNo } from '../db/values';
-import { totalCharge } from '../quotes/price';
+import { totalCharge } from '../../domain/price';
 
 // prettier-ignore
 export const presentedColumns = [

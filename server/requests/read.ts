@@ -1,7 +1,7 @@
 import type { RequestDetail } from '../../domain/schemas/request';
-import { scopeOf, type Viewer } from '../auth/sessions';
+import { scopeOf, type Viewer } from '../core/who';
 import { contactColumns, contactOf } from '../consumers/consumers';
-import type { Context } from '../context';
+import type { Context } from '../core/context';
 import { isoTime } from '../db/values';
 import { notFound } from '../refusal';
 import { bookEvent, presentRequest } from './present';

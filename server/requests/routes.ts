@@ -11,9 +11,9 @@ import {
   RequestQuery,
   TankerRequest,
 } from '../../domain/schemas/request';
-import { consumerOf, consumerOnly, staffOf, staffOnly, viewerOf } from '../http/access';
-import { attemptOf, created, createSchema } from '../http/creates';
-import type { Routes } from '../http/routes';
+import { consumerOf, consumerOnly, staffOf, staffOnly, viewerOf } from '../core/access';
+import { attemptOf, created, createSchema } from '../core/creates';
+import type { Routes } from '../core/routes';
 import { accept, dispute, withReason } from './actions';
 import { book } from './booking';
 import { changeRequest } from './change';

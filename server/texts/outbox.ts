@@ -1,6 +1,6 @@
 import type { Message } from '../../domain/schemas/request';
 import { MINUTE, SECOND } from '../../domain/time';
-import type { Context, ServiceContext } from '../context';
+import type { Context, ServiceContext } from '../core/context';
 import type { Db, Reader, Row } from '../db/tables';
 import { newId } from '../db/values';
 import { statusText } from './templates';

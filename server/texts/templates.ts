@@ -4,7 +4,7 @@ import { formatMoney, groupThousands } from '../../domain/numbers';
 import type { Message } from '../../domain/schemas/request';
 import type { Row } from '../db/tables';
 import { requestNo } from '../db/values';
-import { totalCharge } from '../quotes/price';
+import { totalCharge } from '../../domain/price';
 
 export function codeText(code: string): string {
   return `${code} is your Water Tanker code. It works for ${limits.codeMinutes} minutes. Do not share it, even with a driver.`;

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { DAY, MINUTE } from '../../domain/time';
-import { purgeExpired } from '../../server/db/purge';
+import { purgeExpired } from '../../server/app/purge';
 import { pins } from '../support/city';
 import { refusal } from '../support/people';
 import { route } from '../support/providers';

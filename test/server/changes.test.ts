@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { HOUR } from '../../domain/time';
-import { purgeExpired } from '../../server/db/purge';
+import { purgeExpired } from '../../server/app/purge';
 import { HASSAN_DESK, pins, writeCity } from '../support/city';
 import { follow, idsOf, settled } from '../support/follower';
 import { caller } from '../support/people';

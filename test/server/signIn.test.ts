@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { DAY, HOUR, MINUTE } from '../../domain/time';
-import { purgeExpired } from '../../server/db/purge';
+import { purgeExpired } from '../../server/app/purge';
 import { caller, refusal } from '../support/people';
 import { sms } from '../support/providers';
 import { startWorld } from '../support/world';

@@ -1,7 +1,7 @@
 import { truncateSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
-import { readCityFile } from '../../server/city/cityFile';
+import { readCityFile } from '../../server/cityFile/read';
 import { box, zone } from '../support/city';
 import { scratchDir } from '../support/scratch';
 

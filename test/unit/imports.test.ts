@@ -14,6 +14,11 @@ test.each([
   ['src/views/x.ts', '../../domain/schemas/request', 1],
   ['domain/x.ts', 'node:fs', 1],
   ['server/x.ts', '../src/utils/strings', 1],
+  ['server/http/x.ts', '../requests/routes', 1],
+  ['server/auth/x.ts', '../consumers/consumers', 1],
+  ['server/complaints/x.ts', '../requests/change', 1],
+  ['server/log.ts', './core/context', 1],
+  ['server/requests/x.ts', '../complaints/file', 0],
   ['src/views/x.ts', '../store/api', 0],
 ])('the lint rule on %s importing %s', async (filePath, source, count) => {
   const [{ messages }] = await new ESLint().lintText(`export { x } from '${source}';`, { filePath });

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { fields } from '../../domain/fields';
 import { asciiDigits, formatMoney } from '../../domain/numbers';
-import { transportCharge } from '../../server/quotes/price';
+import { transportCharge } from '../../domain/price';
 import { readServiceSettings, readSettings } from '../../server/settings';
 import { addDays, dayName, formatAge, formatMoment, formatWait } from '../../src/utils/dates';
 

@@ -1,9 +1,13 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
+import { distance } from '@turf/distance';
 import type { Point } from '../../domain/schemas/common';
-import type { City, Hydrant } from '../city/snapshot';
-import { straightMetres } from '../geo/distance';
+import type { City, Hydrant } from './city';
 
 const REACH_METRES = 25_000;
+
+export function straightMetres(from: Point, to: Point): number {
+  return distance([from.lng, from.lat], [to.lng, to.lat], { units: 'meters' });
+}
 
 /** The names of the zones that hold the pin. An edge is inside. */
 export function zonesHolding(city: City, { lat, lng }: Point): string[] {

@@ -1,8 +1,8 @@
 import type { Logger } from 'pino';
-import { readCity, type City } from './city/snapshot';
-import type { Database } from './db/database';
-import type { Settings } from './settings';
-import type { SendText } from './texts/infobip';
+import { readCity, type City } from './city';
+import type { Database } from '../db/database';
+import type { Settings } from '../settings';
+import type { SendText } from '../providers/infobip';
 
 /** What the rules need. It is enough for a command that runs without the service. */
 export interface Context extends Database {

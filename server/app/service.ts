@@ -1,10 +1,10 @@
-import { SECOND } from '../domain/time';
-import type { ServiceContext } from './context';
-import { watchSchema } from './db/health';
-import { buildApp } from './http/app';
-import type { Routes } from './http/routes';
+import { SECOND } from '../../domain/time';
+import type { ServiceContext } from '../core/context';
+import { watchSchema } from '../db/health';
+import { buildApp } from './http';
+import type { Routes } from '../core/routes';
 import { startJobs } from './jobs';
-import { invalid } from './refusal';
+import { invalid } from '../refusal';
 
 /**
  * Listens and runs the jobs until SIGTERM or SIGINT, then finishes the calls and texts under way. It also stops, with an

@@ -1,9 +1,8 @@
-import { tankerSizes } from '../../domain/booking';
-import { limits } from '../../domain/limits';
-import type { Tariff } from '../../domain/schemas/request';
-import type { Row } from '../db/tables';
+import { tankerSizes } from './booking';
+import { limits } from './limits';
+import type { Tariff } from './schemas/request';
 
-type Price = Pick<Row<'quotes'>, 'distanceKm' | 'baseCharge' | 'transportCharge' | 'perKm' | 'minKm' | 'estimate'>;
+type Price = Record<'baseCharge' | 'transportCharge' | 'perKm' | 'minKm', number>;
 
 /** For each size that has one, the newest tariff that has started. */
 export function tariffsInForce(tariffs: Tariff[], today: string): Tariff[] {
@@ -20,10 +19,10 @@ export function transportCharge({ minKm, perKm }: Pick<Tariff, 'minKm' | 'perKm'
 }
 
 /** An estimate priced again at its road distance. The total can fall freely, and rise only so far. */
-export function repriced(booked: Price, distanceKm: number): Partial<Price> {
+export function repriced(booked: Price, distanceKm: number) {
   const mostRise = Math.floor((totalCharge(booked) * limits.estimateRisePercent) / 100);
   const transport = Math.min(transportCharge(booked, distanceKm), booked.transportCharge + mostRise);
-  return { distanceKm, transportCharge: transport, estimate: 0 };
+  return { distanceKm, transportCharge: transport, estimate: 0 as const };
 }
 
 export function totalCharge(price: Pick<Price, 'baseCharge' | 'transportCharge'>): number {

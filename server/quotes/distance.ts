@@ -1,14 +1,10 @@
-import { distance } from '@turf/distance';
 import type { Point } from '../../domain/schemas/common';
-import type { ServiceContext } from '../context';
-import { routeMetres } from './osrm';
+import type { ServiceContext } from '../core/context';
+import { straightMetres } from '../core/coverage';
+import { routeMetres } from '../providers/osrm';
 
 const DETOUR_FACTOR = 1.3;
 const MOST_METRES_UNDER_STRAIGHT = 2000;
-
-export function straightMetres(from: Point, to: Point): number {
-  return distance([from.lng, from.lat], [to.lng, to.lat], { units: 'meters' });
-}
 
 const toTenthKm = (metres: number): number => Math.round(metres / 100) / 10;
 

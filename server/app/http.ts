@@ -13,16 +13,16 @@ import { changeRoutes } from '../changes/routes';
 import { cityRoutes } from '../city/routes';
 import { complaintRoutes } from '../complaints/routes';
 import { consumerRoutes } from '../consumers/routes';
-import type { ServiceContext } from '../context';
+import type { ServiceContext } from '../core/context';
 import { isWritable } from '../db/health';
 import { fleetRoutes } from '../fleet/routes';
 import { quoteRoutes } from '../quotes/routes';
 import { notFound, Refusal } from '../refusal';
 import { requestRoutes } from '../requests/routes';
-import { checkAccess } from './access';
-import { sendError, validatorCompiler } from './errors';
-import type { Api, Routes } from './routes';
-import { serveWebApp } from './web';
+import { checkAccess } from '../auth/checkAccess';
+import { sendError, validatorCompiler } from '../http/errors';
+import type { Api, Routes } from '../core/routes';
+import { serveWebApp } from '../http/web';
 
 const serviceRoutes: Routes = (app, ctx) => {
   const config = { access: 'public' } as const;

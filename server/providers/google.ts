@@ -1,9 +1,10 @@
+import type { Logger } from 'pino';
 import { z } from 'zod';
 import { isWithin } from '../../domain/bounds';
-import type { Place } from '../../domain/schemas/city';
+import type { Bounds, Place } from '../../domain/schemas/city';
 import { Point } from '../../domain/schemas/common';
-import type { ServiceContext } from '../context';
-import { callProvider } from '../provider';
+import type { Settings } from '../settings';
+import { callProvider } from './call';
 
 const Result = z.object({
   formatted_address: z.string(),
@@ -15,8 +16,14 @@ const Answer = z.object({
   results: z.array(Result).default([]),
 });
 
+interface Asker {
+  settings: Settings;
+  city: { country: string; bounds: Bounds };
+  log: Logger;
+}
+
 /** Google's matches, or none where there is no key or it fails. Its terms limit keeping them, so nothing is cached. */
-export async function geocode({ settings, city, log }: ServiceContext, address: string): Promise<Place[]> {
+export async function geocode({ settings, city, log }: Asker, address: string): Promise<Place[]> {
   if (!settings.GOOGLE_MAPS_KEY) return [];
   const { south, west, north, east } = city.bounds;
   const query = new URLSearchParams({

@@ -1,10 +1,10 @@
 import { setImmediate } from 'node:timers/promises';
-import { MINUTE, SECOND } from '../domain/time';
-import { refreshCity } from './city/snapshot';
-import type { ServiceContext } from './context';
-import { purgeExpired } from './db/purge';
-import { closeUnanswered } from './requests/actions';
-import { sendDueTexts } from './texts/outbox';
+import { MINUTE, SECOND } from '../../domain/time';
+import { refreshCity } from '../core/city';
+import type { ServiceContext } from '../core/context';
+import { purgeExpired } from './purge';
+import { closeUnanswered } from '../requests/actions';
+import { sendDueTexts } from '../texts/outbox';
 
 interface Job {
   name: string;

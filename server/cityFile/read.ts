@@ -1,11 +1,12 @@
 import { dirname, isAbsolute, join } from 'node:path';
-import { toMobile } from '../auth/mobile';
+import { toMobile } from '../core/mobile';
 import { flag, type Row } from '../db/tables';
-import { boundsProblem } from './bounds';
-import { CityFile } from './fileSchema';
-import type { CityDocument } from './snapshot';
+import { boundsProblem } from '../city/bounds';
+import { CityFile } from './schema';
+import type { CityDocument } from '../core/city';
+import { readText } from './readText';
 import { readYamlFile, type Problem } from './yamlFile';
-import { readZoneFile } from './zoneFile';
+import { readZoneFile } from '../city/zoneFile';
 
 /** A checked city file, as the rows that it becomes. */
 export interface CityPlan {
@@ -52,7 +53,7 @@ function staffOf({ hydrants, country }: CityFile, report: Report): Row<'staff'>[
 /** The zones that hydrants name, by the spelling that the city file uses. */
 async function zonesOf(file: string, { zones: path, hydrants, bounds }: CityFile, report: Report) {
   const beside = (name: string): string => (isAbsolute(name) ? name : join(dirname(file), name.replaceAll('\\', '/')));
-  const zoneFile = path === undefined ? undefined : await readZoneFile(beside(path), bounds);
+  const zoneFile = path === undefined ? undefined : readZoneFile(beside(path), await readText(beside(path)), bounds);
   const zones = new Map<string | undefined, CityDocument['zones'][number]>();
   hydrants.forEach(({ zone: name }, index) => {
     if (name === undefined || zones.has(name)) return;

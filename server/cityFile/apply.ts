@@ -3,7 +3,7 @@ import type { Database } from '../db/database';
 import type { Dialect } from '../db/dialect';
 import type { Db } from '../db/tables';
 import { Refusal } from '../refusal';
-import type { CityPlan } from './cityFile';
+import type { CityPlan } from './read';
 
 async function applyHydrants(trx: Db, dialect: Dialect, hydrants: CityPlan['hydrants']): Promise<void> {
   const codes = hydrants.map(({ id }) => id);

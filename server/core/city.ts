@@ -3,9 +3,9 @@ import type { MultiPolygon } from 'geojson';
 import type { CountryCode } from 'libphonenumber-js/max';
 import type { Bounds, Place } from '../../domain/schemas/city';
 import type { Tariff } from '../../domain/schemas/request';
-import type { Context } from '../context';
+import type { Context } from './context';
 import type { Reader, Row } from '../db/tables';
-import { placeFinder } from '../geo/places';
+import { placeFinder } from './places';
 import { invalid } from '../refusal';
 import { calendarOf, type Calendar } from './calendar';
 

@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import { SECOND } from '../domain/time';
+import { SECOND } from '../../domain/time';
 
 const TIMEOUT = 5 * SECOND;
 

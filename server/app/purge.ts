@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { DAY } from '../../domain/time';
-import type { Context } from '../context';
+import type { Context } from '../core/context';
 
 const BATCH = 5000;
 const KEY_LIFE = 7 * DAY;

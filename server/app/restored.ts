@@ -1,6 +1,6 @@
 import { SECOND } from '../../domain/time';
-import type { Context } from '../context';
-import { requestNo } from './values';
+import type { Context } from '../core/context';
+import { requestNo } from '../db/values';
 
 const SPARE = 10_000;
 

@@ -1,6 +1,6 @@
 import type { Day } from '../../domain/schemas/request';
-import type { Hydrant } from '../city/snapshot';
-import type { Context } from '../context';
+import type { Hydrant } from '../core/city';
+import type { Context } from '../core/context';
 import type { Db, Row } from '../db/tables';
 
 type Booking = Pick<Row<'requests'>, 'hydrantId' | 'preferredDate'>;

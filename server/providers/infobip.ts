@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { callProvider } from '../provider';
+import { callProvider } from './call';
 import type { ServiceSettings } from '../settings';
 
 export interface Text {

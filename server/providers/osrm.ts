@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Point } from '../../domain/schemas/common';
-import { callProvider } from '../provider';
+import { callProvider } from './call';
 
 const MOST_SNAP_METRES = 1000;
 

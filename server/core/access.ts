@@ -1,7 +1,6 @@
 import type { FastifyContextConfig, FastifyRequest } from 'fastify';
 import type { Role } from '../../domain/schemas/account';
-import { findSession, type ConsumerViewer, type Session, type StaffViewer, type Viewer } from '../auth/sessions';
-import type { Context } from '../context';
+import type { ConsumerViewer, Session, StaffViewer, Viewer } from './who';
 import { Refusal } from '../refusal';
 
 declare module 'fastify' {
@@ -18,20 +17,10 @@ declare module 'fastify' {
 export const anySession = ['consumer', 'staff', 'unregistered'] as const;
 export const consumerOnly: FastifyContextConfig = { access: ['consumer'] };
 export const staffOnly: FastifyContextConfig = { access: ['staff'] };
-const members: readonly Role[] = ['consumer', 'staff'];
+export const members: readonly Role[] = ['consumer', 'staff'];
 
-function forbidden({ role }: Session): Refusal {
+export function forbidden({ role }: Session): Refusal {
   return new Refusal('forbidden', role === 'unregistered' ? 'Register first.' : 'Your account cannot do that.');
-}
-
-export async function checkAccess(ctx: Context, request: FastifyRequest): Promise<void> {
-  const { access = members } = request.routeOptions.config;
-  if (access === 'public') return;
-  const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-  const session = token && (await findSession(ctx, token));
-  if (!session) throw new Refusal('unauthorized', 'Please sign in again.');
-  if (!access.includes(session.role)) throw forbidden(session);
-  request.session = session;
 }
 
 export function viewerOf({ session }: Pick<FastifyRequest, 'session'>): Viewer {

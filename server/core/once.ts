@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import type { Context } from '../context';
+import type { Context } from './context';
 import type { Db } from '../db/tables';
 import { newId } from '../db/values';
 import { Refusal } from '../refusal';
