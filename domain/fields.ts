@@ -1,11 +1,13 @@
 import { limits } from './limits';
 import { asciiDigits, compactNumber } from './numbers';
+import { readDate, readDegrees, readKm, readWhole } from './reading';
+import type { FieldProblem, FieldWords } from './words';
 
 /** One typed field's rules. The app's forms and the server's schemas both run them. */
 export interface FieldRule {
   clean(typed: string): string;
-  /** What is wrong with a cleaned value, in words fit to show. */
-  problem(value: string): string | undefined;
+  /** What is wrong with a cleaned value. */
+  problem(value: string): FieldProblem | undefined;
 }
 
 // Joiners (U+200C, U+200D) stay: Urdu spelling and emoji need them.
@@ -26,17 +28,41 @@ export function cleanLine(typed: string): string {
   return cleanParagraph(typed).replace(/\s+/g, ' ');
 }
 
-function text(noun: string, min: number, max: number, clean = cleanLine): FieldRule & { max: number } {
+function text(
+  noun: keyof FieldWords['nouns'],
+  min: number,
+  max: number,
+  clean = cleanLine,
+): FieldRule & { max: number } {
   return {
     max,
     clean,
     problem(value) {
       // Counted in code points, so that an emoji counts once.
       const { length } = Array.from(value);
-      if (length > max) return `The ${noun} has ${length} characters. The most allowed is ${max}.`;
+      if (length > max) return (words) => words.tooLong(words.nouns[noun], length, max);
       if (length >= min) return undefined;
-      return min === 1 ? `Enter the ${noun}.` : `Write at least ${min} characters.`;
+      return (words) => (min === 1 ? words.missing(words.nouns[noun]) : words.tooShort(min));
     },
+  };
+}
+
+/** A number or date, cleaned into its one plain spelling. */
+function spelled(read: (text: string) => number | string | undefined, problem: FieldProblem): FieldRule {
+  return {
+    clean: (typed) => String(read(cleanLine(typed)) ?? cleanLine(typed)),
+    problem: (value) => (read(value) === undefined ? problem : undefined),
+  };
+}
+
+function digits(count: number, problem: FieldProblem): FieldRule {
+  return {
+    /** People paste the whole text. */
+    clean(typed) {
+      const codes = (asciiDigits(typed).match(/\d+/g) ?? []).filter(({ length }) => length === count);
+      return new Set(codes).size === 1 ? (codes[0] as string) : compactNumber(typed);
+    },
+    problem: (value) => (/^\d+$/.test(value) && value.length === count ? undefined : problem),
   };
 }
 
@@ -49,20 +75,20 @@ export const fields = {
   complaint: text('complaint', 10, 500, cleanParagraph),
   reply: text('reply', 1, 500, cleanParagraph),
   /** Long enough for a pasted map link. */
-  placeSearch: text('place to look for', 1, 1000),
+  placeSearch: text('place', 1, 1000),
   /** Whether it is a mobile of the city's country is for the server to say. */
-  mobile: text('mobile number', 1, 40),
-  plateNo: text('number plate', 1, 20, (typed) => asciiDigits(cleanLine(typed)).toUpperCase()),
-  existingConsumerNo: text('consumer number', 0, 40, (typed) => compactNumber(cleanLine(typed)).toUpperCase()),
-  code: {
-    /** People paste the whole text. */
-    clean(typed: string) {
-      const codes = (asciiDigits(typed).match(/\d+/g) ?? []).filter(({ length }) => length === limits.codeDigits);
-      return new Set(codes).size === 1 ? (codes[0] as string) : compactNumber(typed);
-    },
-    problem: (value: string) =>
-      /^\d+$/.test(value) && value.length === limits.codeDigits
-        ? undefined
-        : `Enter the ${limits.codeDigits} digits from the text.`,
-  },
+  mobile: text('mobile', 1, 40),
+  plateNo: text('plate', 1, 20, (typed) => asciiDigits(cleanLine(typed)).toUpperCase()),
+  existingConsumerNo: text('consumerNo', 0, 40, (typed) => compactNumber(cleanLine(typed)).toUpperCase()),
+  code: digits(limits.codeDigits, (words) => words.code(limits.codeDigits)),
+  totp: digits(6, (words) => words.totp),
+  notice: text('notice', 1, 200),
+  hydrantCode: text('hydrantCode', 1, 40, (typed) => cleanLine(typed).toLowerCase()),
+  currency: text('currency', 1, 8),
+  helpline: text('helpline', 0, 40, (typed) => asciiDigits(cleanLine(typed))),
+  timeZone: text('timeZone', 1, 80),
+  whole: spelled(readWhole, (words) => words.whole),
+  km: spelled(readKm, (words) => words.decimal),
+  degrees: spelled(readDegrees, (words) => words.decimal),
+  date: spelled(readDate, (words) => words.date),
 } satisfies Record<string, FieldRule>;

@@ -4,15 +4,16 @@ import { errorStatus, type ErrorCode } from '../errors';
 import { cleanLine, type FieldRule } from '../fields';
 import { limits } from '../limits';
 import { asciiDigits } from '../numbers';
+import { fieldWords } from '../words';
 
 /** A typed field, cleaned and checked by its rule. */
 export function typed(rule: FieldRule) {
   return z
-    .string({ error: (issue) => (issue.input == null ? rule.problem('') : undefined) })
+    .string({ error: (issue) => (issue.input == null ? rule.problem('')?.(fieldWords) : undefined) })
     .overwrite(rule.clean)
     .check(({ value, issues }) => {
-      const message = rule.problem(value);
-      if (message) issues.push({ code: 'custom', message, input: value });
+      const problem = rule.problem(value);
+      if (problem) issues.push({ code: 'custom', message: problem(fieldWords), params: { problem }, input: value });
     });
 }
 

@@ -3,6 +3,7 @@ import { limits } from '../../domain/limits';
 import { compactNumber } from '../../domain/numbers';
 import type { DisputeInput } from '../../domain/schemas/request';
 import { HOUR } from '../../domain/time';
+import { fieldWords } from '../../domain/words';
 import type { ConsumerViewer, StaffViewer } from '../core/who';
 import { insertComplaint } from '../complaints/file';
 import type { Context, ServiceContext } from '../core/context';
@@ -73,7 +74,7 @@ export async function closeUnanswered(ctx: Context): Promise<boolean> {
 export async function closeAsAdmin(ctx: Context, typedNo: string, typedReason: string): Promise<string> {
   const reason = fields.reason.clean(typedReason);
   const problem = fields.reason.problem(reason);
-  if (problem) throw invalid(problem);
+  if (problem) throw invalid(problem(fieldWords));
   const seq = requestSeqOf(compactNumber(typedNo)) ?? 0;
   const request = await ctx.db.selectFrom('requests').select('id').where('seq', '=', seq).executeTakeFirst();
   if (!request) throw new Refusal('not_found', `There is no request ${typedNo}. Numbers look like ${requestNo(1)}.`);

@@ -2,6 +2,7 @@ import type { ReactNode, Ref } from 'react';
 import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import type { FieldRule } from '../../domain/fields';
+import { fieldWords } from '../../domain/words';
 import { Stack } from './layout';
 import { Text } from './Text';
 import { metrics, themed, useColors } from './theme';
@@ -55,7 +56,7 @@ interface FormProps<Values extends FieldValues> extends Props {
 
 /** A form's text field, checked by the same rule that the server applies. */
 export function FormField<Values extends FieldValues>({ control, name, rule, ...props }: FormProps<Values>) {
-  const validate = (value: string) => rule.problem(rule.clean(value));
+  const validate = (value: string) => rule.problem(rule.clean(value))?.(fieldWords);
   const { field, fieldState } = useController({ control, name, rules: { validate } });
   const { ref, value, onChange, onBlur } = field;
   return (

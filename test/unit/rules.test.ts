@@ -37,7 +37,7 @@ test('cleaned text is stable, and storable on either engine', () => {
   fc.assert(
     fc.property(
       fc.array(units),
-      fc.constantFrom(...Object.keys(fields).filter((name) => name !== 'code')),
+      fc.constantFrom(...Object.keys(fields).filter((name) => name !== 'code' && name !== 'totp')),
       (codes, name) => {
         const cleaned = fields[name].clean(String.fromCharCode(...codes));
         expect(fields[name].clean(cleaned)).toBe(cleaned);
