@@ -14,7 +14,7 @@ import { isPostgresUrl, type Database } from './db/database';
 import { openDatabase } from './db/open';
 import { skipIssuedNumbers } from './app/restored';
 import { createLog } from './log';
-import { Refusal } from './refusal';
+import { Fault } from './refusal';
 import { closeAsAdmin } from './requests/actions';
 import { readSecret, readServiceSettings, readSettings } from './settings';
 import { infobip } from './providers/infobip';
@@ -149,7 +149,7 @@ try {
   await program.parseAsync();
 } catch (error) {
   // Errors from the system and the database carry a code, and say enough without a stack.
-  const isExplained = error instanceof Refusal || (error instanceof Error && 'code' in error);
+  const isExplained = error instanceof Fault || (error instanceof Error && 'code' in error);
   console.error(isExplained ? error.message : error);
   process.exitCode = 1;
 }

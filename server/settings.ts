@@ -1,6 +1,6 @@
 import { isIP } from 'node:net';
 import { z } from 'zod';
-import { invalid } from './refusal';
+import { Fault } from './refusal';
 
 const webAddress = z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// address' });
 const baseUrl = z
@@ -61,7 +61,7 @@ function read<T>(schema: z.ZodType<T>, env: NodeJS.ProcessEnv): T {
   const given = Object.entries(env).map(([name, value]) => [name, value?.trim() || undefined]);
   const result = schema.safeParse(Object.fromEntries(given));
   if (result.success) return result.data;
-  throw invalid(result.error.issues.map((issue) => `${issue.path.join('.')} ${issue.message}.`).join('\n'));
+  throw new Fault(result.error.issues.map((issue) => `${issue.path.join('.')} ${issue.message}.`).join('\n'));
 }
 
 export const readSettings = (env: NodeJS.ProcessEnv): Settings => read(CommonSettings, env);

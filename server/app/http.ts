@@ -27,7 +27,7 @@ import { serveWebApp } from '../http/web';
 const serviceRoutes: Routes = (app, ctx) => {
   const config = { access: 'public' } as const;
   app.get('/health', { config, schema: { response: { 200: z.object({ status: z.literal('ok') }) } } }, async () => {
-    if (!(await isWritable(ctx))) throw new Refusal('unavailable', 'The database is read-only.');
+    if (!(await isWritable(ctx))) throw new Refusal('unavailable', (say) => say.readOnly);
     return { status: 'ok' as const };
   });
   app.get('/openapi.json', { config, schema: { hide: true } }, async () => app.swagger());

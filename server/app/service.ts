@@ -4,7 +4,7 @@ import { watchSchema } from '../db/health';
 import { buildApp } from './http';
 import type { Routes } from '../core/routes';
 import { startJobs } from './jobs';
-import { invalid } from '../refusal';
+import { Fault } from '../refusal';
 
 /**
  * Listens and runs the jobs until SIGTERM or SIGINT, then finishes the calls and texts under way. It also stops, with an
@@ -19,13 +19,13 @@ export async function runService(
   const { HOST: host, PORT: port } = ctx.settings;
   const app = await buildApp(ctx, extraRoutes);
   const address = await app.listen({ host, port }).catch((error: NodeJS.ErrnoException) => {
-    throw error.code === 'EADDRINUSE' ? invalid(`Port ${port} is in use. Set PORT to another.`) : error;
+    throw error.code === 'EADDRINUSE' ? new Fault(`Port ${port} is in use. Set PORT to another.`) : error;
   });
   let stop: (fault?: Error) => void = () => {};
   const stopped = new Promise<Error | undefined>((resolve) => (stop = resolve));
   process.on('SIGTERM', () => stop()).on('SIGINT', () => stop());
   async function checkSchema(): Promise<void> {
-    if (!(await isSameSchema())) stop(invalid("The database's schema has changed, so the service has stopped."));
+    if (!(await isSameSchema())) stop(new Fault("The database's schema has changed, so the service has stopped."));
   }
   const stopJobs = startJobs(ctx, [{ name: 'schema', every: 2 * SECOND, run: checkSchema }]);
   onListening(address);

@@ -9,7 +9,7 @@ export async function checkAccess(ctx: Context, request: FastifyRequest): Promis
   if (access === 'public') return;
   const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
   const session = token && (await findSession(ctx, token));
-  if (!session) throw new Refusal('unauthorized', 'Please sign in again.');
+  if (!session) throw new Refusal('unauthorized', (say) => say.signInAgain);
   if (!access.includes(session.role)) throw forbidden(session);
   request.session = session;
 }

@@ -5,6 +5,7 @@ import { DAY, HOUR, MINUTE, SECOND } from '../../domain/time';
 import type { Db, Row } from '../db/tables';
 import { waitRefusal } from '../refusal';
 import type { Settings } from '../settings';
+import type { Phrase } from '../words';
 import { UNKNOWN_DEVICE } from './devices';
 
 export const PAUSE_AFTER_FAILURE = 10 * SECOND;
@@ -20,7 +21,7 @@ export async function checkSendLimits(trx: Db, settings: Settings, send: Send): 
     alike: Partial<Row<'codes'>>,
     most: number,
     period: number,
-    [code, cause]: [ErrorCode, string] = ['rate_limited', 'Too many codes were asked for.'],
+    [code, cause]: [ErrorCode, Phrase] = ['rate_limited', (say) => say.signIn.tooManyCodes],
   ): Promise<void> {
     // A send that timed out counts only while its code works.
     const ifTimedOut = Math.min(period, limits.codeMinutes * MINUTE);
@@ -41,14 +42,8 @@ export async function checkSendLimits(trx: Db, settings: Settings, send: Send): 
 
   await check({ mobile, device }, 10, DAY);
   await check({ mobile, device }, 5, HOUR);
-  await check({ mobile, device }, 1, limits.resendSeconds * SECOND, [
-    'code_just_sent',
-    'A code was asked for less than a minute ago.',
-  ]);
-  await check({ mobile, state: 'failed' }, 1, PAUSE_AFTER_FAILURE, [
-    'rate_limited',
-    'The last code could not be sent.',
-  ]);
+  await check({ mobile, device }, 1, limits.resendSeconds * SECOND, ['code_just_sent', (say) => say.signIn.justSent]);
+  await check({ mobile, state: 'failed' }, 1, PAUSE_AFTER_FAILURE, ['rate_limited', (say) => say.signIn.justFailed]);
   if (device === UNKNOWN_DEVICE) {
     await check({ ip, device, registered }, settings.CODES_PER_IP_HOUR * (registered ? REGISTERED_SHARE : 1), HOUR);
   }

@@ -6,8 +6,8 @@ import type { Context, ServiceContext } from '../core/context';
 import { flag } from '../db/tables';
 import { newId } from '../db/values';
 import { isTimeout } from '../providers/call';
-import { invalid, Refusal } from '../refusal';
-import { codeText } from '../texts/templates';
+import { Fault, Refusal } from '../refusal';
+import { en } from '../words';
 import { checkSendLimits, PAUSE_AFTER_FAILURE } from './codeLimits';
 import { askerOf, rememberDevice } from './devices';
 import { checkLock, countWrongGuess, forgetGuesses } from './guesses';
@@ -39,16 +39,16 @@ export async function sendCode(ctx: ServiceContext, input: CodeInput, ip: string
   });
 
   try {
-    await ctx.sendText({ id: newId(), to: mobile, body: codeText(code), validMinutes: limits.codeMinutes });
+    await ctx.sendText({ id: newId(), to: mobile, body: en.text.code(code), validMinutes: limits.codeMinutes });
   } catch (err) {
     ctx.log.warn({ err }, 'a sign-in code could not be sent');
     const outcome = isTimeout(err) ? ({ timedOut: 1 } as const) : ({ state: 'failed' } as const);
     await ctx.transact((trx) => trx.updateTable('codes').set(outcome).where('seq', '=', seq).execute());
     throw isTimeout(err)
-      ? new Refusal('text_failed', 'Texts are slow just now. If the code arrives, it will work.', {
+      ? new Refusal('text_failed', (say) => say.signIn.slow, {
           retryAfter: limits.resendSeconds,
         })
-      : new Refusal('text_failed', 'The code could not be sent. Please try again in a moment.', {
+      : new Refusal('text_failed', (say) => say.signIn.notSent, {
           retryAfter: PAUSE_AFTER_FAILURE / SECOND,
         });
   }
@@ -57,7 +57,7 @@ export async function sendCode(ctx: ServiceContext, input: CodeInput, ip: string
 /** A code for a member of staff, for the operator to read out while texts are down. */
 export function issueStaffCode(ctx: Context, secret: string, mobile: string) {
   return ctx.transact(async (trx) => {
-    if ((await accountOf(trx, mobile)).role !== 'staff') throw invalid(`${mobile} is not a staff mobile.`);
+    if ((await accountOf(trx, mobile)).role !== 'staff') throw new Fault(`${mobile} is not a staff mobile.`);
     const code = newCode();
     const row = { mobile, device: ANY_DEVICE, ip: '', registered: 1, state: 'live', createdAt: ctx.now() } as const;
     await trx
@@ -97,7 +97,7 @@ export async function verifyCode(ctx: ServiceContext, input: VerifyInput): Promi
       .execute();
     const live = newest.filter(({ state }) => state === 'live');
     if (live.length === 0) {
-      return new Refusal('wrong_code', 'That code has expired or was used. Ask for a new one.', { field: 'code' });
+      return new Refusal('wrong_code', (say) => say.signIn.expired, { field: 'code' });
     }
 
     const hash = hashCode(ctx.secret, mobile, input.code);

@@ -6,7 +6,7 @@ import type { Asker } from './devices';
 const WRONG_GUESSES_ALLOWED = 5;
 const FIRST_LOCK = 15 * MINUTE;
 
-const lockRefusal = (wait: number): Refusal => waitRefusal('locked', 'Too many wrong codes.', wait);
+const lockRefusal = (wait: number): Refusal => waitRefusal('locked', (say) => say.signIn.locked, wait);
 
 /** Refuses an asker who is locked out; otherwise gives their wrong guesses and locks of the last day. */
 export async function checkLock(trx: Db, asker: Asker, now: number): Promise<Row<'guesses'>[]> {
@@ -39,8 +39,7 @@ export async function countWrongGuess(trx: Db, asker: Asker, before: Row<'guesse
     .values({ ...asker, at: now, lockedUntil: left > 0 ? 0 : now + lock })
     .execute();
   if (left > 0) {
-    const message = `That code is not right. ${left === 1 ? '1 try' : `${left} tries`} left.`;
-    return new Refusal('wrong_code', message, { field: 'code' });
+    return new Refusal('wrong_code', (say) => say.signIn.wrong(left), { field: 'code' });
   }
   await forgetGuesses(trx, asker);
   await trx

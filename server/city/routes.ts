@@ -22,7 +22,7 @@ export const cityRoutes: Routes = (app, ctx) => {
   app.get(
     '/geo/search',
     {
-      config: { access: anySession, rateLimit: perAccountLimit('searches') },
+      config: { access: anySession, rateLimit: perAccountLimit((say) => say.tooManySearches) },
       schema: { querystring: PlaceQuery, response: { 200: z.array(Place) } },
     },
     async ({ query: { q, source } }) => {

@@ -3,7 +3,7 @@ import type { MultiPolygon, Position } from 'geojson';
 import { z } from 'zod';
 import { cleanLine } from '../../domain/fields';
 import type { Bounds } from '../../domain/schemas/city';
-import { invalid } from '../refusal';
+import { Fault } from '../refusal';
 import { boundsProblem } from './bounds';
 
 const Geometry = z.object({
@@ -83,12 +83,12 @@ export function readZoneFile(file: string, text: string, bounds: Bounds): ZoneFi
   try {
     json = JSON.parse(text);
   } catch (error) {
-    throw invalid(
+    throw new Fault(
       `${file}: this is not valid JSON (${cleanLine((error as Error).message)}). Export the zones as GeoJSON.`,
     );
   }
   const features = Features.safeParse(json).data;
-  if (!features) throw invalid(`${file}: this is not a GeoJSON FeatureCollection: ${mustBeNamed}.`);
+  if (!features) throw new Fault(`${file}: this is not a GeoJSON FeatureCollection: ${mustBeNamed}.`);
 
   const zones = new Map<string, { name: string; polygons: unknown[] }>();
   for (const feature of features) {
@@ -107,7 +107,7 @@ export function readZoneFile(file: string, text: string, bounds: Bounds): ZoneFi
     contents: contents.filter(Boolean).join(' ') || 'It has no features.',
     find(wanted) {
       const zone = zones.get(keyOf(wanted));
-      const refuse = (cause: string): Error => invalid(`${file}: zone "${zone?.name}": ${cause}.`);
+      const refuse = (cause: string): Error => new Fault(`${file}: zone "${zone?.name}": ${cause}.`);
       return zone && { name: zone.name, shape: shapeOf(zone.polygons, bounds, refuse) };
     },
   };

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import type { Database } from '../db/database';
 import type { Dialect } from '../db/dialect';
 import type { Db } from '../db/tables';
-import { Refusal } from '../refusal';
+import { Fault } from '../refusal';
 import type { CityPlan } from './read';
 
 async function applyHydrants(trx: Db, dialect: Dialect, hydrants: CityPlan['hydrants']): Promise<void> {
@@ -24,8 +24,7 @@ async function applyHydrants(trx: Db, dialect: Dialect, hydrants: CityPlan['hydr
       .where('closedAt', 'is', null)
       .executeTakeFirstOrThrow();
     if (open > 0) {
-      throw new Refusal(
-        'wrong_status',
+      throw new Fault(
         `The file drops hydrant ${id}, which has open requests (${open}). Keep it, with "active: false", until they close.`,
       );
     }

@@ -1,5 +1,5 @@
 import { writeFile } from 'node:fs/promises';
-import { invalid } from '../refusal';
+import { Fault } from '../refusal';
 
 /** It lists no staff, since whoever holds a listed mobile can work that hydrant's queue. */
 const STARTING_FILE = `# Make this your city, then run: tanker load FILE
@@ -28,6 +28,6 @@ places:
 
 export async function writeStartingFile(file: string): Promise<void> {
   await writeFile(file, STARTING_FILE, { flag: 'wx' }).catch((error: NodeJS.ErrnoException) => {
-    throw error.code === 'EEXIST' ? invalid(`${file} already exists, and is left as it is.`) : error;
+    throw error.code === 'EEXIST' ? new Fault(`${file} already exists, and is left as it is.`) : error;
   });
 }

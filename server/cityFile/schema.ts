@@ -1,9 +1,10 @@
 // The shape of a city file. YAML is read with its failsafe schema, so every value arrives as the text that was typed.
 import { isSupportedCountry, type CountryCode } from 'libphonenumber-js/max';
-import { DateTime, IANAZone } from 'luxon';
+import { IANAZone } from 'luxon';
 import { z } from 'zod';
 import { cleanLine, fields } from '../../domain/fields';
 import { asciiDigits } from '../../domain/numbers';
+import { readDate, readDegrees, readWhole } from '../../domain/reading';
 import { optional, Size, typed } from '../../domain/schemas/common';
 
 const line = z.string().overwrite(cleanLine).min(1, 'is empty');
@@ -17,17 +18,8 @@ function scalar<T>(wanted: string, read: (text: string) => T | undefined) {
   });
 }
 
-/** Takes 1300, 1,300, 1 300 and 1300.00. "1.300" could be 1.3 or 1300, so it is refused. */
-const whole = scalar('a whole number, such as 1300', (text) => {
-  const digits = /^(\d+|\d{1,3}(?:[, ']\d{2,3})*[, ']\d{3})(?:[.,]00?)?$/.exec(text)?.[1];
-  return digits === undefined ? undefined : Number(digits.replace(/\D/g, ''));
-}).pipe(z.number().max(1e9, 'is too large'));
-
-/** No degree or distance in a city reaches 1,000, so a comma here can only be a decimal comma. */
-const decimal = scalar('a number, such as 24.917', (text) => {
-  const plain = text.replace('\u2212', '-').replace(/[,\u066b]/, '.');
-  return /^[+-]?\d*\.?\d+$/.test(plain) ? Number(plain) : undefined;
-});
+const whole = scalar('a whole number, such as 1300', readWhole).pipe(z.number().max(1e9, 'is too large'));
+const decimal = scalar('a number, such as 24.917', readDegrees);
 
 const km = z
   .string()
@@ -39,10 +31,7 @@ const degrees = (most: number) =>
 const lat = degrees(90);
 const lng = degrees(180);
 
-const date = scalar('a date written year first, such as 2021-01-31', (text) => {
-  const [, year, month, day] = /^(\d{4})[-/.](\d\d?)[-/.](\d\d?)(?:[T ]00:00(?::00)?Z?)?$/.exec(text) ?? [];
-  return (year && DateTime.utc(Number(year), Number(month), Number(day)).toISODate()) || undefined;
-});
+const date = scalar('a date written year first, such as 2021-01-31', readDate);
 
 const yesOrNo = scalar('true or false', (text) =>
   /^(true|yes|on|1)$/i.test(text) ? true : /^(false|no|off|0)$/i.test(text) ? false : undefined,

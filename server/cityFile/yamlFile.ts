@@ -1,6 +1,6 @@
 import { isNode, LineCounter, parseDocument, visit } from 'yaml';
 import type { z } from 'zod';
-import { invalid, type Refusal } from '../refusal';
+import { Fault } from '../refusal';
 import { readText } from './readText';
 
 export interface Problem {
@@ -31,20 +31,20 @@ function entryName(root: unknown, path: PropertyKey[]): string {
 export async function readYamlFile<T>(
   file: string,
   schema: z.ZodType<T>,
-): Promise<{ data: T; refuse(problems: Problem[]): Refusal }> {
+): Promise<{ data: T; refuse(problems: Problem[]): Fault }> {
   const lineCounter = new LineCounter();
   // Text pasted from a web page or a chat is often indented with no-break spaces.
   const text = (await readText(file)).replace(/\u00a0/g, ' ').replace(/\r\n?/g, '\n');
   const document = parseDocument(text, { schema: 'failsafe', merge: true, lineCounter, prettyErrors: false });
   const at = (offset = 0): string => `${file}:${lineCounter.linePos(offset).line}`;
   const [syntaxError] = document.errors;
-  if (syntaxError) throw invalid(`${at(syntaxError.pos[0])}: this is not valid YAML. ${syntaxError.message}.`);
+  if (syntaxError) throw new Fault(`${at(syntaxError.pos[0])}: this is not valid YAML. ${syntaxError.message}.`);
 
   // YAML would quietly read "Hydrant #2" as "Hydrant".
   visit(document, {
     Scalar(_key, { type, comment, range, value }) {
       if (type !== 'PLAIN' || !/^\d/.test(comment ?? '')) return;
-      throw invalid(`${at(range?.[0])}: "${value} #${comment}": # starts a comment, so put the text in quotes.`);
+      throw new Fault(`${at(range?.[0])}: "${value} #${comment}": # starts a comment, so put the text in quotes.`);
     },
   });
 
@@ -55,19 +55,19 @@ export async function readYamlFile<T>(
       reviver: (_key, value) => (typeof value === 'string' && /^(~|null)$/i.test(value) ? null : value),
     });
   } catch (error) {
-    throw invalid(`${file}: this is not valid YAML. ${(error as Error).message}.`);
+    throw new Fault(`${file}: this is not valid YAML. ${(error as Error).message}.`);
   }
 
   const offsetOf = (path: PropertyKey[]): number | undefined => {
     const node = document.getIn(path, true);
     return isNode(node) ? node.range?.[0] : path.length > 0 ? offsetOf(path.slice(0, -1)) : undefined;
   };
-  const refuse = (problems: Problem[]): Refusal => {
+  const refuse = (problems: Problem[]): Fault => {
     const lines = problems
       .slice(0, MOST_PROBLEMS_SHOWN)
       .map(({ path, message }) => `${at(offsetOf(path))}: ${entryName(root, path)}: ${message}`);
     if (problems.length > lines.length) lines.push(`and ${problems.length - lines.length} more`);
-    return invalid(lines.join('\n'));
+    return new Fault(lines.join('\n'));
   };
 
   const result = schema.safeParse(root, { error: wrongShape });

@@ -38,8 +38,7 @@ export function fileComplaint(ctx: Context, viewer: ConsumerViewer, input: Compl
       .where('createdAt', '>=', ctx.city.calendar(ctx.now()).startOfToday)
       .execute();
     if (today.length >= limits.complaintsPerDay) {
-      const message = `You can file ${limits.complaintsPerDay} complaints a day. Reply to one of them, or try tomorrow.`;
-      throw new Refusal('complaint_limit', message);
+      throw new Refusal('complaint_limit', (say) => say.complaint.limit);
     }
 
     // A hydrant that left the city file has no staff to answer.

@@ -48,14 +48,13 @@ async function change(ctx: Context, trx: Db, viewer: Viewer, id: string, action:
   const [at, number] = [ctx.now(), complaintNo(complaint.seq)];
   const status = statusAt(complaint, at);
   if (!allowedComplaintActions[status][viewer.role].includes(action)) {
-    const message = `${number} is ${status.replace('_', ' ')}, so that cannot be done now.`;
-    throw outOfStep(complaint, version, 'wrong_status', message);
+    throw outOfStep(complaint, version, 'wrong_status', (say) => say.write.notNow(number, status));
   }
-  checkVersion(complaint, version, number);
+  checkVersion(complaint, version, () => number);
 
   if (text !== undefined) {
     if (viewer.role === 'consumer' && own.length >= limits.replies) {
-      throw new Refusal('reply_limit', `You can reply ${limits.replies} times to one complaint. File a new one.`);
+      throw new Refusal('reply_limit', (say) => say.complaint.replyLimit);
     }
     const staffMobile = viewer.role === 'staff' ? viewer.mobile : null;
     await trx

@@ -37,7 +37,7 @@ export function addAddress(ctx: Context, consumerId: string, input: AddressInput
     async write(trx, id) {
       await lockConsumer(ctx, trx, consumerId);
       if ((await addressesOf(trx, consumerId).execute()).length >= limits.addresses) {
-        throw new Refusal('address_limit', `You can keep up to ${limits.addresses} addresses. Delete one first.`);
+        throw new Refusal('address_limit', (say) => say.address.limit);
       }
       await trx
         .insertInto('addresses')
@@ -53,7 +53,7 @@ export function updateAddress(ctx: Context, consumerId: string, id: string, patc
   return ctx.transact(async (trx) => {
     await lockConsumer(ctx, trx, consumerId);
     const address = await ownAddress(trx, consumerId, id);
-    const columns = edited(address, patch, 'this address');
+    const columns = edited(address, patch, (say) => say.write.thisAddress);
     if (columns) await trx.updateTable('addresses').set(columns).where('id', '=', id).execute();
     return present(ctx.city, { ...address, ...columns });
   });
@@ -63,9 +63,9 @@ export function deleteAddress(ctx: Context, consumerId: string, id: string, vers
   return ctx.transact(async (trx) => {
     const consumer = await lockConsumer(ctx, trx, consumerId);
     if (await claimKey(ctx, trx, { key: [consumerId, 'delete', id], content: {} }, id)) return;
-    checkVersion(await ownAddress(trx, consumerId, id), version, 'this address');
+    checkVersion(await ownAddress(trx, consumerId, id), version, (say) => say.write.thisAddress);
     const other = await addressesOf(trx, consumerId).where('id', '!=', id).executeTakeFirst();
-    if (!other) throw new Refusal('last_address', 'This is your only address. Add another before you delete it.');
+    if (!other) throw new Refusal('last_address', (say) => say.address.last);
     await trx.deleteFrom('addresses').where('id', '=', id).execute();
     if (consumer.defaultAddressId === id) {
       const columns = { defaultAddressId: other.id, version: consumer.version + 1 };

@@ -31,7 +31,7 @@ export function register(ctx: Context, mobile: string, input: RegisterInput, att
   async function write(trx: Db, id: string): Promise<void> {
     await ctx.dialect.lockSignIn(trx);
     if ((await accountOf(trx, mobile)).role !== 'unregistered') {
-      throw new Refusal('already_registered', 'This mobile number is already registered.');
+      throw new Refusal('already_registered', (say) => say.signIn.registered);
     }
     const { name, existingConsumerNo, address } = input;
     const values = { id, mobile, name, existingConsumerNo, defaultAddressId: newId(), createdAt: ctx.now() };
@@ -56,7 +56,7 @@ export function register(ctx: Context, mobile: string, input: RegisterInput, att
 export function updateConsumer(ctx: Context, id: string, patch: ConsumerPatch): Promise<Consumer> {
   return ctx.transact(async (trx) => {
     const consumer = await lockConsumer(ctx, trx, id);
-    const columns = edited(consumer, patch, 'your profile');
+    const columns = edited(consumer, patch, (say) => say.write.yourProfile);
     if (columns?.defaultAddressId !== undefined) await ownAddress(trx, id, columns.defaultAddressId);
     if (columns) await trx.updateTable('consumers').set(columns).where('id', '=', id).execute();
     return present({ ...consumer, ...columns });

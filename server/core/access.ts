@@ -20,7 +20,7 @@ export const staffOnly: FastifyContextConfig = { access: ['staff'] };
 export const members: readonly Role[] = ['consumer', 'staff'];
 
 export function forbidden({ role }: Session): Refusal {
-  return new Refusal('forbidden', role === 'unregistered' ? 'Register first.' : 'Your account cannot do that.');
+  return new Refusal('forbidden', (say) => (role === 'unregistered' ? say.registerFirst : say.forbidden));
 }
 
 export function viewerOf({ session }: Pick<FastifyRequest, 'session'>): Viewer {

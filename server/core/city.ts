@@ -6,7 +6,7 @@ import type { Tariff } from '../../domain/schemas/request';
 import type { Context } from './context';
 import type { Reader, Row } from '../db/tables';
 import { placeFinder } from './places';
-import { invalid } from '../refusal';
+import { Fault } from '../refusal';
 import { calendarOf, type Calendar } from './calendar';
 
 /** What is stored of a city file besides its hydrants and staff. */
@@ -42,7 +42,7 @@ function middleOf({ name, shape }: CityDocument['zones'][number]): Place {
 export async function readCity(db: Reader): Promise<City> {
   // The version is read first: if a load lands between the two reads, the next refresh sees a newer one.
   const stored = await db.selectFrom('city').selectAll().executeTakeFirst();
-  if (!stored) throw invalid('No city is loaded. Run: tanker load FILE');
+  if (!stored) throw new Fault('No city is loaded. Run: tanker load FILE');
   const hydrants = await db.selectFrom('hydrants').selectAll().execute();
 
   const document = JSON.parse(stored.document) as CityDocument;

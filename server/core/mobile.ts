@@ -15,10 +15,8 @@ export function toMobile(typed: string, country: CountryCode): string | undefine
   return type === 'MOBILE' || type === 'FIXED_LINE_OR_MOBILE' ? number.number : undefined;
 }
 
-const countryNames = new Intl.DisplayNames('en', { type: 'region' });
-
 export function requireMobile(typed: string, country: CountryCode, field: string): string {
   const mobile = toMobile(typed, country);
-  if (!mobile) throw invalid(`That is not a mobile number in ${countryNames.of(country)}. Check the digits.`, field);
+  if (!mobile) throw invalid((say) => say.input.notMobile(country), field);
   return mobile;
 }

@@ -3,6 +3,7 @@ import type { Context } from './context';
 import type { Db } from '../db/tables';
 import { newId } from '../db/values';
 import { Refusal } from '../refusal';
+import type { Phrase, Words } from '../words';
 
 /** One try at a write, which its sender may repeat. */
 export interface Attempt {
@@ -17,7 +18,7 @@ interface Write<T> {
   write(trx: Db, id: string): Promise<unknown>;
   read(id: string): Promise<T>;
   /** The saved record in a few words, for a sender who now says something else. */
-  describe(record: T): string;
+  describe(record: T, say: Words): string;
 }
 
 const hash = (value: unknown): string => createHash('sha256').update(JSON.stringify(value)).digest('base64url');
@@ -39,8 +40,8 @@ export async function claimKey(ctx: Context, trx: Db, { key, content }: Attempt,
   return { id: earlier.recordId, isSame: earlier.digest === row.digest };
 }
 
-export function savedDifferently(savedId: string, saved: string): Refusal {
-  return new Refusal('changed', `Your earlier try was saved: ${saved}. What you changed since is not saved yet.`, {
+export function savedDifferently(savedId: string, saved: Phrase): Refusal {
+  return new Refusal('changed', (say) => say.write.savedEarlier(saved(say)), {
     savedId,
   });
 }
@@ -57,6 +58,6 @@ export async function writeOnce<T>(
     return claimed;
   });
   const record = await read(earlier?.id ?? id);
-  if (earlier && !earlier.isSame) throw savedDifferently(earlier.id, describe(record));
+  if (earlier && !earlier.isSame) throw savedDifferently(earlier.id, (say) => describe(record, say));
   return { record, isNew: !earlier };
 }

@@ -1,5 +1,6 @@
 import type { ErrorCode } from '../../domain/errors';
 import { Refusal } from '../refusal';
+import type { Phrase } from '../words';
 
 interface Versioned {
   version: number;
@@ -12,16 +13,16 @@ export function outOfStep(
   record: Versioned,
   seen: number | undefined,
   code: ErrorCode,
-  message: string,
+  phrase: Phrase,
   savedId?: string,
 ): Refusal {
-  return new Refusal(isStale(record, seen) ? 'changed' : code, message, { version: record.version, savedId });
+  return new Refusal(isStale(record, seen) ? 'changed' : code, phrase, { version: record.version, savedId });
 }
 
 /** Refuses a write whose sender had seen another version. With none given, any version will do. */
-export function checkVersion(record: Versioned, seen: number | undefined, what: string): void {
+export function checkVersion(record: Versioned, seen: number | undefined, what: Phrase): void {
   if (!isStale(record, seen)) return;
-  throw outOfStep(record, seen, 'changed', `Someone else has just changed ${what}. Check it, then try again.`);
+  throw outOfStep(record, seen, 'changed', (say) => say.write.changed(what(say)));
 }
 
 /** Whether setting these columns would leave the row as it is. */
@@ -33,7 +34,7 @@ export function holdsAlready<R extends object>(row: R, columns: Partial<R>): boo
 export function edited<R extends Versioned>(
   row: R,
   { version: seen, ...patch }: Partial<NoInfer<R>>,
-  what: string,
+  what: Phrase,
 ): (Partial<R> & Versioned) | undefined {
   if (holdsAlready(row, patch as Partial<R>)) return undefined;
   checkVersion(row, seen, what);

@@ -1,5 +1,5 @@
 import { Migrator, type Migration } from 'kysely';
-import { invalid, Refusal } from '../refusal';
+import { Fault } from '../refusal';
 import { connect, connectEngine, type Database } from './database';
 import type { ConnectOptions, Dialect } from './dialect';
 import { firstSchema } from './migrations/001-first-schema';
@@ -11,12 +11,12 @@ const migrations = (dialect: Dialect): Record<string, Migration> => ({
   '002-truthful-writes': truthfulWrites(dialect),
 });
 
-function explained(error: unknown): Refusal {
-  if (error instanceof Refusal) return error;
+function explained(error: unknown): Fault {
+  if (error instanceof Fault) return error;
   const { message, code } = error as NodeJS.ErrnoException;
   return /previously executed migration/.test(message)
-    ? invalid('A newer release has upgraded this database. Run that release, or restore a backup.')
-    : invalid(`The database in DATABASE_URL could not be opened: ${message || code}`);
+    ? new Fault('A newer release has upgraded this database. Run that release, or restore a backup.')
+    : new Fault(`The database in DATABASE_URL could not be opened: ${message || code}`);
 }
 
 async function migrate(url: string, options: ConnectOptions): Promise<void> {

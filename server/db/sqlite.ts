@@ -10,7 +10,7 @@ import {
   type DatabaseConnection,
 } from 'kysely';
 import { MINUTE } from '../../domain/time';
-import { invalid } from '../refusal';
+import { Fault } from '../refusal';
 import { codeOf, type ConnectOptions, type Dialect, type Engine } from './dialect';
 import type { Tables } from './tables';
 
@@ -56,7 +56,8 @@ class TransactionalDdlAdapter extends SqliteAdapter {
 
 export function connectSqlite(file: string, { create, isPatient }: ConnectOptions): Engine {
   if (!existsSync(file)) {
-    if (!create) throw invalid(`There is no database at ${file}. Check DATABASE_URL, or load a city: tanker load FILE`);
+    if (!create)
+      throw new Fault(`There is no database at ${file}. Check DATABASE_URL, or load a city: tanker load FILE`);
     closeSync(openSync(file, 'a', 0o600));
   }
   const connection = new Sqlite(file, { timeout: MINUTE });

@@ -32,9 +32,9 @@ async function lockFleet({ dialect }: Context, trx: Db, hydrantId: string): Prom
 /** The plate's letters and digits, by which "JU-1234" and "JU 1234" are one tanker. No other may have them. */
 async function freePlateKey(trx: Db, { id, hydrantId, plateNo }: Pick<Tanker, 'id' | 'hydrantId' | 'plateNo'>) {
   const plateKey = plateNo.replace(/[^\p{L}\p{N}]/gu, '');
-  if (!plateKey) throw invalid('A number plate has letters or digits.', 'plateNo');
+  if (!plateKey) throw invalid((say) => say.staff.fleet.emptyPlate, 'plateNo');
   if (await tankersOf(trx, hydrantId).where('plateKey', '=', plateKey).where('id', '!=', id).executeTakeFirst()) {
-    throw new Refusal('already_exists', 'A tanker with this number plate is already in the fleet.', {
+    throw new Refusal('already_exists', (say) => say.staff.fleet.samePlate, {
       field: 'plateNo',
     });
   }
@@ -45,7 +45,7 @@ async function freePlateKey(trx: Db, { id, hydrantId, plateNo }: Pick<Tanker, 'i
 async function checkNewDriver(trx: Db, { id, hydrantId, name, phone }: Omit<Driver, 'active' | 'version'>) {
   const sharing = await driversOf(trx, hydrantId).where('phone', '=', phone).where('id', '!=', id).execute();
   if (sharing.some((other) => other.name.localeCompare(name, 'en', { sensitivity: 'base' }) === 0)) {
-    throw new Refusal('already_exists', 'A driver with this name and number is already in the fleet.', {
+    throw new Refusal('already_exists', (say) => say.staff.fleet.sameDriver, {
       field: 'phone',
     });
   }
@@ -63,7 +63,7 @@ export function addTanker(ctx: Context, hydrantId: string, input: TankerInput, a
         .execute();
     },
     read: async (id) => present(await tankersOf(ctx.db, hydrantId).where('id', '=', id).executeTakeFirstOrThrow()),
-    describe: ({ plateNo, size }) => `${plateNo}, ${size} gallons`,
+    describe: ({ plateNo, size }, say) => `${plateNo}, ${say.size(size)}`,
   });
 }
 
@@ -72,7 +72,7 @@ export function updateTanker(ctx: Context, hydrantId: string, id: string, patch:
     await lockFleet(ctx, trx, hydrantId);
     const tanker = await tankersOf(trx, hydrantId).where('id', '=', id).executeTakeFirst();
     if (!tanker) throw notFound('tanker');
-    const columns = edited(tanker, { ...patch, active: optionalFlag(patch.active) }, `tanker ${tanker.plateNo}`);
+    const columns = edited(tanker, { ...patch, active: optionalFlag(patch.active) }, () => tanker.plateNo);
     if (columns?.plateNo) columns.plateKey = await freePlateKey(trx, { ...tanker, ...columns });
     if (columns) await trx.updateTable('tankers').set(columns).where('id', '=', id).execute();
     return present({ ...tanker, ...columns });
@@ -99,7 +99,7 @@ export function updateDriver(ctx: Context, hydrantId: string, id: string, patch:
     await lockFleet(ctx, trx, hydrantId);
     const driver = await driversOf(trx, hydrantId).where('id', '=', id).executeTakeFirst();
     if (!driver) throw notFound('driver');
-    const columns = edited(driver, { ...patch, phone, active: optionalFlag(patch.active) }, `driver ${driver.name}`);
+    const columns = edited(driver, { ...patch, phone, active: optionalFlag(patch.active) }, () => driver.name);
     if (columns?.name || columns?.phone) await checkNewDriver(trx, { ...driver, ...columns });
     if (columns) await trx.updateTable('drivers').set(columns).where('id', '=', id).execute();
     return present({ ...driver, ...columns });

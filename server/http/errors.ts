@@ -3,16 +3,18 @@ import type { Logger } from 'pino';
 import type { z } from 'zod';
 import { errorStatus } from '../../domain/errors';
 import { limits } from '../../domain/limits';
+import type { FieldProblem } from '../../domain/words';
 import type { Dialect } from '../db/dialect';
 import { invalid, Refusal } from '../refusal';
+import { en } from '../words';
 
 /** Words the faults that a schema has no message of its own for. */
 const plainWords: z.core.$ZodErrorMap = (issue) => {
   const field = issue.path?.join('.') || 'The body';
-  if (issue.input === undefined) return `${field} is missing.`;
-  if (issue.code === 'invalid_type') return `${field} must be a JSON ${issue.expected}.`;
-  if (issue.code === 'invalid_value') return `${field} must be one of: ${issue.values.join(', ')}.`;
-  return `${field} is not valid.`;
+  if (issue.input === undefined) return en.input.missing(field);
+  if (issue.code === 'invalid_type') return en.input.wrongType(field, issue.expected);
+  if (issue.code === 'invalid_value') return en.input.notAmong(field, issue.values.join(', '));
+  return en.input.invalid(field);
 };
 
 export const validatorCompiler: FastifySchemaCompiler<z.ZodType> =
@@ -21,8 +23,10 @@ export const validatorCompiler: FastifySchemaCompiler<z.ZodType> =
     // A call with nothing to say may leave its body out.
     const result = schema.safeParse(input ?? {}, { error: plainWords });
     if (result.success) return { value: result.data };
-    const [issue] = result.error.issues;
-    return { error: invalid(issue?.message ?? 'The input is not valid.', issue?.path.join('.') || undefined) };
+    const issue = result.error.issues[0] as z.core.$ZodIssue;
+    // A field's own rule is what a person typing can break. The other faults are a program's.
+    const problem = issue.code === 'custom' ? (issue.params?.problem as FieldProblem | undefined) : undefined;
+    return { error: invalid((say) => problem?.(say.field) ?? issue.message, issue.path.join('.') || undefined) };
   };
 
 interface Service {
@@ -33,20 +37,19 @@ interface Service {
 function asRefusal(ctx: Service, error: FastifyError): Refusal {
   if (error instanceof Refusal) return error;
   const { statusCode = 500, code } = error;
-  if (statusCode === 413)
-    return new Refusal('too_large', `That is too long. The limit is ${limits.bodyBytes / 1024} kB.`);
+  if (statusCode === 413) return new Refusal('too_large', (say) => say.input.tooLarge(limits.bodyBytes / 1024));
   if (statusCode < 500) {
     const isBody = /^FST_ERR_CTP/.test(code);
-    return invalid(isBody ? 'The body must be JSON, sent as application/json.' : 'That call could not be read.');
+    return invalid((say) => (isBody ? say.input.notJson : say.input.unreadable));
   }
   ctx.log.error({ err: error }, 'a call failed');
   return ctx.dialect.isOutage(error)
-    ? new Refusal('unavailable', 'The service is not available just now. Please try again in a moment.')
-    : new Refusal('internal', 'Something went wrong on our side. Please try again.');
+    ? new Refusal('unavailable', (say) => say.unavailable)
+    : new Refusal('internal', (say) => say.internal);
 }
 
 export function sendError(ctx: Service, error: FastifyError | Refusal, reply: FastifyReply): FastifyReply {
-  const { code, message, details } = asRefusal(ctx, error as FastifyError);
+  const { code, phrase, details } = asRefusal(ctx, error as FastifyError);
   if (details.retryAfter !== undefined) reply.header('retry-after', details.retryAfter);
-  return reply.code(errorStatus[code]).send({ code, message, ...details });
+  return reply.code(errorStatus[code]).send({ code, message: phrase(en), ...details });
 }

@@ -1,4 +1,3 @@
-import { groupThousands } from '../../domain/numbers';
 import type { Quote, QuoteInput } from '../../domain/schemas/request';
 import { MINUTE } from '../../domain/time';
 import { ownAddress } from '../consumers/addresses';
@@ -17,7 +16,7 @@ const QUOTE_LIFE = 15 * MINUTE;
 export async function offerFor(ctx: Context, consumerId: string, addressId: string) {
   const address = await ownAddress(ctx.db, consumerId, addressId);
   const hydrant = servingHydrant(ctx.city, address);
-  if (!hydrant) throw new Refusal('area_not_served', 'Area not served');
+  if (!hydrant) throw new Refusal('area_not_served', (say) => say.booking.notServed);
   return { address, hydrant, tariffs: tariffsInForce(hydrant.tariffs, ctx.city.calendar(ctx.now()).today) };
 }
 
@@ -25,13 +24,13 @@ export async function createQuote(ctx: ServiceContext, consumerId: string, input
   const { address, hydrant, tariffs } = await offerFor(ctx, consumerId, input.addressId);
   const tariff = tariffs.find(({ tankerSize }) => tankerSize === input.tankerSize);
   if (!tariff) {
-    const message = `${hydrant.name} does not offer ${groupThousands(input.tankerSize)}-gallon tankers.`;
-    throw new Refusal('size_not_offered', message);
+    throw new Refusal('size_not_offered', (say) =>
+      say.booking.sizeNotOffered(hydrant.name, say.size(input.tankerSize)),
+    );
   }
   const { distanceKm, estimate } = await tripDistance(ctx, hydrant, address);
   if (distanceKm > tariff.maxKm) {
-    const message = `This address is ${distanceKm} km from ${hydrant.name}, which delivers up to ${tariff.maxKm} km.`;
-    throw new Refusal('too_far', message);
+    throw new Refusal('too_far', (say) => say.booking.tooFar(distanceKm, hydrant.name, tariff.maxKm));
   }
 
   const quote = {

@@ -18,7 +18,7 @@ export const quoteRoutes: Routes = (app, ctx) => {
   app.post(
     '/quotes',
     {
-      config: { ...consumerOnly, rateLimit: perAccountLimit('price checks') },
+      config: { ...consumerOnly, rateLimit: perAccountLimit((say) => say.tooManyQuotes) },
       schema: { body: QuoteInput, response: { 200: Quote } },
     },
     (request) => createQuote(ctx, consumerOf(request).consumerId, request.body),

@@ -3,14 +3,13 @@ import { limits } from '../../domain/limits';
 import { compactNumber } from '../../domain/numbers';
 import type { DisputeInput } from '../../domain/schemas/request';
 import { HOUR } from '../../domain/time';
-import { fieldWords } from '../../domain/words';
 import type { ConsumerViewer, StaffViewer } from '../core/who';
 import { insertComplaint } from '../complaints/file';
 import type { Context, ServiceContext } from '../core/context';
 import { newId, requestNo, requestSeqOf } from '../db/values';
 import { tripDistance } from '../quotes/distance';
 import { repriced } from '../../domain/price';
-import { invalid, Refusal } from '../refusal';
+import { Fault, invalid, Refusal } from '../refusal';
 import { changeRequest, findRequest, type Change } from './change';
 
 /** Accepts, pricing an estimate again if routing now answers. The route is fetched outside the transaction. */
@@ -28,7 +27,8 @@ export async function accept(ctx: ServiceContext, clerk: StaffViewer, id: string
 export function withReason({ reason, version }: { reason: string; version?: number }): Change {
   return {
     version,
-    savedInstead: (_trx, saved) => (saved.reason === reason ? undefined : { words: `the reason "${saved.reason}"` }),
+    savedInstead: (_trx, saved) =>
+      saved.reason === reason ? undefined : { words: (say) => say.write.theReason(saved.reason ?? '') },
     prepare: () => ({ reason }),
   };
 }
@@ -40,7 +40,7 @@ export function dispute(ctx: Context, consumer: ConsumerViewer, id: string, inpu
     async savedInstead(trx, { complaintId }) {
       const complaint = trx.selectFrom('complaints').select(['id', 'text']).where('id', '=', complaintId);
       const { id: savedId, text } = await complaint.executeTakeFirstOrThrow();
-      return (input.text ?? text) === text ? undefined : { words: `the complaint "${text}"`, savedId };
+      return (input.text ?? text) === text ? undefined : { words: (say) => say.write.theComplaint(text), savedId };
     },
     async prepare(trx, { seq, consumerId, hydrantId }) {
       const text = input.text ?? `The water for request ${requestNo(seq)} was not received.`;
@@ -74,10 +74,10 @@ export async function closeUnanswered(ctx: Context): Promise<boolean> {
 export async function closeAsAdmin(ctx: Context, typedNo: string, typedReason: string): Promise<string> {
   const reason = fields.reason.clean(typedReason);
   const problem = fields.reason.problem(reason);
-  if (problem) throw invalid(problem(fieldWords));
+  if (problem) throw invalid((say) => problem(say.field));
   const seq = requestSeqOf(compactNumber(typedNo)) ?? 0;
   const request = await ctx.db.selectFrom('requests').select('id').where('seq', '=', seq).executeTakeFirst();
-  if (!request) throw new Refusal('not_found', `There is no request ${typedNo}. Numbers look like ${requestNo(1)}.`);
+  if (!request) throw new Fault(`There is no request ${typedNo}. Numbers look like ${requestNo(1)}.`);
   await changeRequest(ctx, { role: 'admin' }, request.id, 'close', withReason({ reason }));
   return requestNo(seq);
 }

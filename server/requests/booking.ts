@@ -13,18 +13,16 @@ import { readRequest } from './read';
 
 type Booking = Required<BookingInput> & Pick<Row<'requests'>, 'id' | 'consumerId' | 'createdAt' | 'note'>;
 
-const quoteExpired = (): Refusal =>
-  new Refusal('quote_expired', 'That price has expired. Check the new price and confirm.');
+const quoteExpired = (): Refusal => new Refusal('quote_expired', (say) => say.booking.quoteExpired);
 
 function checkSlot(ctx: Context, { preferredDate, slot }: BookingInput): void {
   const { today, days } = ctx.city.calendar(ctx.now());
   const day = days.find(({ date }) => date === preferredDate);
   if (day?.slots.includes(slot)) return;
   if (preferredDate === today) {
-    throw new Refusal('slot_unavailable', 'That time slot has ended. Choose a later one.', { field: 'slot' });
+    throw new Refusal('slot_unavailable', (say) => say.booking.slotEnded, { field: 'slot' });
   }
-  const message = `Choose a date between today and ${limits.daysAhead} days ahead.`;
-  throw new Refusal('slot_unavailable', message, { field: 'preferredDate' });
+  throw new Refusal('slot_unavailable', (say) => say.booking.tooFarAhead, { field: 'preferredDate' });
 }
 
 /** The consumer's quote, if it has not expired and its pin has not moved. */
@@ -93,16 +91,14 @@ async function whyNotInserted(ctx: Context, trx: Db, booking: Booking): Promise<
     .where('closedAt', 'is', null);
   const { isLeft } = await hasBookingLeft(ctx, trx, booking).executeTakeFirstOrThrow();
   return isLeft || (await open.executeTakeFirst())
-    ? new Refusal('open_request_exists', 'You already have an open request.')
-    : new Refusal('booking_limit', `You can book ${limits.bookingsPerDay} times a day. Please try again tomorrow.`);
+    ? new Refusal('open_request_exists', (say) => say.booking.alreadyOpen)
+    : new Refusal('booking_limit', (say) => say.booking.limit);
 }
 
 async function whyNoPlace(trx: Db, hydrantId: string): Promise<Refusal> {
   const hydrant = trx.selectFrom('hydrants').select(['name', 'active']).where('id', '=', hydrantId);
   const { name, active } = await hydrant.executeTakeFirstOrThrow();
-  return active
-    ? new Refusal('fully_booked', `${name} is fully booked on that day. Choose another day.`)
-    : quoteExpired();
+  return active ? new Refusal('fully_booked', (say) => say.booking.full(name)) : quoteExpired();
 }
 
 /** The new request, or the one that an earlier try with this key made. */
@@ -146,5 +142,5 @@ export async function book(
   }
   const record = await readRequest(ctx, viewer, saved.id);
   if (saved.isSame) return { record, isNew: false };
-  throw savedDifferently(record.id, `${record.requestNo}, for the ${record.slot} of ${record.preferredDate}`);
+  throw savedDifferently(record.id, (say) => say.write.theBooking(record.requestNo, record.preferredDate, record.slot));
 }

@@ -7,6 +7,7 @@ import { notFound } from '../refusal';
 import { queueText } from '../texts/outbox';
 import { checkVersion, holdsAlready, outOfStep } from '../core/versions';
 import { freePlace } from '../quotes/capacity';
+import type { Phrase } from '../words';
 
 export type Actor = Viewer | { role: 'system' } | { role: 'admin' };
 type RequestRow = Row<'requests'>;
@@ -25,7 +26,7 @@ export interface Change {
 }
 
 interface Saved {
-  words: string;
+  words: Phrase;
   savedId?: string;
 }
 
@@ -58,23 +59,23 @@ export function changeRequest(
     if (isRepeat(before, action)) {
       const saved = await change.savedInstead?.(trx, before);
       if (!saved) return;
-      const message = `${number} is ${before.status} already, with ${saved.words}. Yours is not saved.`;
+      const message: Phrase = (say) => say.write.doneAlready(number, before.status, saved.words(say));
       throw outOfStep(before, change.version, 'wrong_status', message, saved.savedId);
     }
     if (!allowedActions(before, actor.role, at).includes(action)) {
-      const message = `${number} is ${before.status}, so that cannot be done now.`;
+      const message: Phrase = (say) => say.write.notNow(number, before.status);
       throw outOfStep(before, change.version, 'wrong_status', message);
     }
 
     const { to, closeReason } = transitions[action];
-    if (to) checkVersion(before, change.version, number);
+    if (to) checkVersion(before, change.version, () => number);
     const columns = {
       ...(await change.prepare?.(trx, before)),
       ...(to && { status: to, [timeColumn[to]]: at, closeReason }),
     };
     // An action that keeps the status is a repeat where it changes nothing else.
     if (holdsAlready(before, columns)) return;
-    checkVersion(before, change.version, number);
+    checkVersion(before, change.version, () => number);
     const after = await trx
       .updateTable('requests')
       .set({ ...columns, version: before.version + 1 })

@@ -1,19 +1,18 @@
-import { groupThousands } from '../../domain/numbers';
 import type { CrewInput } from '../../domain/schemas/request';
 import type { Db, Row } from '../db/tables';
 import { Refusal } from '../refusal';
 import { holdsAlready } from '../core/versions';
+import type { Phrase } from '../words';
 import type { Change } from './change';
 
-const unavailable = (message: string, field: keyof CrewInput): Refusal =>
-  new Refusal('crew_unavailable', message, { field });
+const unavailable = (phrase: Phrase, field: keyof CrewInput): Refusal =>
+  new Refusal('crew_unavailable', phrase, { field });
 
 /** The named tanker and driver, else those already assigned, checked and copied for the request. */
 async function checkedCrew(trx: Db, request: Row<'requests'>, input: CrewInput): Promise<Partial<Row<'requests'>>> {
   const { tankerId = request.tankerId, driverId = request.driverId } = input;
   if (!tankerId || !driverId) {
-    const missing = [!tankerId && 'a tanker', !driverId && 'a driver'].filter(Boolean).join(' and ');
-    throw new Refusal('driver_required', `Choose ${missing} first.`);
+    throw new Refusal('driver_required', (say) => say.staff.crew.missing(Boolean(tankerId), Boolean(driverId)));
   }
   const member = (id: string) => ({ id, hydrantId: request.hydrantId });
   const tanker = await trx
@@ -27,14 +26,16 @@ async function checkedCrew(trx: Db, request: Row<'requests'>, input: CrewInput):
     .where((eb) => eb.and(member(driverId)))
     .executeTakeFirst();
 
-  if (!tanker) throw unavailable("That tanker is not in this hydrant's fleet.", 'tankerId');
-  if (!tanker.active) throw unavailable(`Tanker ${tanker.plateNo} is deactivated. Choose another.`, 'tankerId');
+  if (!tanker) throw unavailable((say) => say.staff.crew.foreignTanker, 'tankerId');
+  if (!tanker.active) throw unavailable((say) => say.staff.crew.inactiveTanker(tanker.plateNo), 'tankerId');
   if (tanker.size !== request.tankerSize) {
-    const [holds, booked] = [tanker.size, request.tankerSize].map(groupThousands);
-    throw unavailable(`Tanker ${tanker.plateNo} holds ${holds} gallons, but ${booked} were booked.`, 'tankerId');
+    throw unavailable(
+      (say) => say.staff.crew.wrongSize(tanker.plateNo, say.size(tanker.size), say.size(request.tankerSize)),
+      'tankerId',
+    );
   }
-  if (!driver) throw unavailable("That driver is not in this hydrant's fleet.", 'driverId');
-  if (!driver.active) throw unavailable(`${driver.name} is deactivated. Choose another driver.`, 'driverId');
+  if (!driver) throw unavailable((say) => say.staff.crew.foreignDriver, 'driverId');
+  if (!driver.active) throw unavailable((say) => say.staff.crew.inactiveDriver(driver.name), 'driverId');
   return { tankerId, driverId, plateNo: tanker.plateNo, driverName: driver.name, driverPhone: driver.phone };
 }
 
@@ -45,7 +46,7 @@ export function crewChange(input: CrewInput): Change {
     savedInstead: (_trx, request) =>
       holdsAlready(request, { tankerId: input.tankerId, driverId: input.driverId })
         ? undefined
-        : { words: `${request.driverName} in tanker ${request.plateNo}` },
+        : { words: (say) => say.staff.crew.sent(request.driverName, request.plateNo) },
     prepare: (trx, request) => checkedCrew(trx, request, input),
   };
 }

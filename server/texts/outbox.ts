@@ -3,6 +3,7 @@ import { MINUTE, SECOND } from '../../domain/time';
 import type { Context, ServiceContext } from '../core/context';
 import type { Db, Reader, Row } from '../db/tables';
 import { newId } from '../db/values';
+import { en } from '../words';
 import { statusText } from './templates';
 
 /** When the second and third attempts start, counted from the first. */
@@ -36,7 +37,7 @@ export async function queueText(ctx: Context, trx: Db, kind: Message['kind'], re
       requestSeq: request.seq,
       to: trx.selectFrom('consumers').select('mobile').where('id', '=', request.consumerId),
       kind,
-      body: statusText(kind, request, ctx.city.currency),
+      body: statusText(kind, request, ctx.city)(en),
       status: 'queued',
       attempts: 0,
       superseded: 0,

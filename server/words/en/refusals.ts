@@ -1,0 +1,94 @@
+import type { Slot } from '../../../domain/booking';
+import type { ComplaintStatus } from '../../../domain/complaintStatus';
+import { limits } from '../../../domain/limits';
+import { groupThousands } from '../../../domain/numbers';
+import type { RequestStatus } from '../../../domain/requestStatus';
+
+const countryNames = new Intl.DisplayNames('en', { type: 'region' });
+const count = (number: number, noun: string): string => `${number} ${noun}${number === 1 ? '' : 's'}`;
+
+/** What a resident can be told. */
+export const refusals = {
+  things: {
+    page: 'page',
+    consumer: 'consumer',
+    address: 'address',
+    quote: 'quote',
+    request: 'request',
+    complaint: 'complaint',
+    tanker: 'tanker',
+    driver: 'driver',
+  },
+  size: (size: number) => `${groupThousands(size)} gallons`,
+  notFound: (thing: string) => `That ${thing} was not found.`,
+  signInAgain: 'Please sign in again.',
+  registerFirst: 'Register first.',
+  forbidden: 'Your account cannot do that.',
+  unavailable: 'The service is not available just now. Please try again in a moment.',
+  readOnly: 'The database is read-only.',
+  internal: 'Something went wrong on our side. Please try again.',
+  tryAgainIn: (cause: string, number: number, unit: 'hour' | 'minute' | 'second') =>
+    `${cause} Try again in ${count(number, unit)}.`,
+  tooManySearches: 'Too many searches.',
+  tooManyQuotes: 'Too many price checks.',
+
+  input: {
+    tooLarge: (kilobytes: number) => `That is too long. The limit is ${kilobytes} kB.`,
+    notJson: 'The body must be JSON, sent as application/json.',
+    unreadable: 'That call could not be read.',
+    missing: (field: string) => `${field} is missing.`,
+    wrongType: (field: string, type: string) => `${field} must be a JSON ${type}.`,
+    notAmong: (field: string, values: string) => `${field} must be one of: ${values}.`,
+    invalid: (field: string) => `${field} is not valid.`,
+    notMobile: (country: string) => `That is not a mobile number in ${countryNames.of(country)}. Check the digits.`,
+  },
+
+  write: {
+    changed: (what: string) => `Someone else has just changed ${what}. Check it, then try again.`,
+    thisAddress: 'this address',
+    yourProfile: 'your profile',
+    savedEarlier: (saved: string) => `Your earlier try was saved: ${saved}. What you changed since is not saved yet.`,
+    notNow: (number: string, status: RequestStatus | ComplaintStatus) =>
+      `${number} is ${status.replace('_', ' ')}, so that cannot be done now.`,
+    doneAlready: (number: string, status: RequestStatus, saved: string) =>
+      `${number} is ${status} already, with ${saved}. Yours is not saved.`,
+    theReason: (reason: string) => `the reason "${reason}"`,
+    theComplaint: (text: string) => `the complaint "${text}"`,
+    theBooking: (number: string, date: string, slot: Slot) => `${number}, for the ${slot} of ${date}`,
+  },
+
+  signIn: {
+    locked: 'Too many wrong codes.',
+    tooManyCodes: 'Too many codes were asked for.',
+    justSent: 'A code was asked for less than a minute ago.',
+    justFailed: 'The last code could not be sent.',
+    notSent: 'The code could not be sent. Please try again in a moment.',
+    slow: 'Texts are slow just now. If the code arrives, it will work.',
+    expired: 'That code has expired or was used. Ask for a new one.',
+    wrong: (left: number) => `That code is not right. ${left === 1 ? '1 try' : `${left} tries`} left.`,
+    registered: 'This mobile number is already registered.',
+  },
+
+  address: {
+    limit: `You can keep up to ${limits.addresses} addresses. Delete one first.`,
+    last: 'This is your only address. Add another before you delete it.',
+  },
+
+  booking: {
+    notServed: 'Area not served',
+    sizeNotOffered: (hydrant: string, size: string) => `${hydrant} does not offer tankers of ${size}.`,
+    tooFar: (km: number, hydrant: string, most: number) =>
+      `This address is ${km} km from ${hydrant}, which delivers up to ${most} km.`,
+    quoteExpired: 'That price has expired. Check the new price and confirm.',
+    slotEnded: 'That time slot has ended. Choose a later one.',
+    tooFarAhead: `Choose a date between today and ${limits.daysAhead} days ahead.`,
+    alreadyOpen: 'You already have an open request.',
+    limit: `You can book ${limits.bookingsPerDay} times a day. Please try again tomorrow.`,
+    full: (hydrant: string) => `${hydrant} is fully booked on that day. Choose another day.`,
+  },
+
+  complaint: {
+    limit: `You can file ${limits.complaintsPerDay} complaints a day. Reply to one of them, or try tomorrow.`,
+    replyLimit: `You can reply ${limits.replies} times to one complaint. File a new one.`,
+  },
+};

@@ -1,0 +1,41 @@
+// Keep these in the GSM-7 alphabet: one curly quote or long dash cuts a part from 160 characters to 70.
+import { limits } from '../../../domain/limits';
+
+/** What a text about a request may say of it. */
+export interface RequestFacts {
+  number: string;
+  size: string;
+  charge: string;
+  reason: string | null;
+  driverName: string | null;
+  driverPhone: string | null;
+  plateNo: string | null;
+}
+
+const about =
+  (news: (facts: RequestFacts) => string) =>
+  (facts: RequestFacts): string =>
+    `Tanker request ${facts.number} ${news(facts)}`;
+
+export const texts = {
+  code: (code: string) =>
+    `${code} is your Water Tanker code. It works for ${limits.codeMinutes} minutes. Do not share it, even with a driver.`,
+  accepted: about(
+    ({ size, charge }) => `is accepted: ${size} for ${charge}. Pay the driver this amount in cash, and no more.`,
+  ),
+  // It repeats the charge because it can replace an accepted text that never went out.
+  dispatched: about(
+    ({ driverName, driverPhone, plateNo, charge }) =>
+      `is on its way. Driver ${driverName}, ${driverPhone}, tanker ${plateNo}. Pay ${charge} in cash.`,
+  ),
+  delivered: about(
+    () => `is marked delivered. In the app, confirm it or tap Not received within ${limits.autoCloseHours} hours.`,
+  ),
+  // The rest are named for why the request closed.
+  confirmed: about(() => 'is closed. Thank you for confirming.'),
+  disputed: about(() => 'is closed as not received. Your complaint has gone to the hydrant.'),
+  auto: about(() => `is closed, ${limits.autoCloseHours} hours after delivery. If it never came, complain in the app.`),
+  admin: about(({ reason }) => `is closed by the utility. Reason: ${reason}`),
+  rejected: about(({ reason }) => `was rejected. Reason: ${reason}`),
+  cancelled: about(() => 'is cancelled. There is nothing to pay.'),
+};
