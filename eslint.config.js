@@ -13,6 +13,10 @@ const schemaValues = {
   allowTypeImports: true,
   message: 'The app imports only types from the schemas, which keeps zod out of its bundle.',
 };
+const oneLanguage = {
+  regex: '/strings/en(/|$)',
+  message: 'Take the strings from useStrings(), or as a parameter, so that they follow the language.',
+};
 const onlyPackages = (allowed, message) => ({ regex: `^(?!\\.|(${allowed})$)`, message });
 
 const imports = (files, ...patterns) => ({
@@ -41,13 +45,15 @@ export default defineConfig(
     languageOptions: { globals: globals.node },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
-  imports('src/views/**', folders('server'), schemaValues),
-  imports('src/components/**', folders('views', 'store', 'server'), schemaValues),
-  imports('src/store/**', folders('views', 'components', 'server'), schemaValues),
+  imports('src/views/**', folders('server'), schemaValues, oneLanguage),
+  imports('src/components/**', folders('views', 'store', 'server'), schemaValues, oneLanguage),
+  imports('src/components/useStrings.ts', folders('views', 'store', 'server'), schemaValues),
+  imports('src/store/**', folders('views', 'components', 'server'), schemaValues, oneLanguage),
   imports(
     'src/utils/**',
     folders('views', 'components', 'store', 'server'),
     schemaValues,
+    oneLanguage,
     onlyPackages('', 'src/utils is pure and imports only domain/.'),
   ),
   imports('domain/**', folders('src', 'server'), onlyPackages('zod', 'domain/ imports only zod.')),

@@ -1,9 +1,9 @@
 import { formatMoney } from '../../domain/numbers';
 import type { Quote } from '../../domain/schemas/request';
-import { strings } from '../utils/strings';
 import { Chip } from './Chip';
 import { Card, Fact, Rule, Wrap } from './layout';
 import { Text } from './Text';
+import { useStrings } from './useStrings';
 
 interface Props {
   charge: Omit<Quote, 'quoteId' | 'days'>;
@@ -14,6 +14,7 @@ interface Props {
 }
 
 export function ChargeSlip({ charge, currency, isSettled, note }: Props) {
+  const strings = useStrings();
   const text = strings.charge;
   const mayChange = charge.estimate && !isSettled;
   return (

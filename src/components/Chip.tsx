@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import type { ComplaintStatus } from '../../domain/complaintStatus';
 import type { RequestStatus } from '../../domain/requestStatus';
-import { strings } from '../utils/strings';
 import { Text } from './Text';
 import { useColors, type Tone } from './theme';
+import { useStrings } from './useStrings';
 
 export function Chip({ label, tone }: { label: string; tone: Tone }) {
   return (
@@ -27,9 +27,10 @@ const tones: Record<RequestStatus | ComplaintStatus, Tone> = {
   in_progress: 'info',
   resolved: 'good',
 };
-const labels = { ...strings.requestStatus, ...strings.complaintStatus };
 
 export function StatusChip({ status }: { status: RequestStatus | ComplaintStatus }) {
+  const strings = useStrings();
+  const labels = { ...strings.requestStatus, ...strings.complaintStatus };
   return <Chip label={labels[status]} tone={tones[status]} />;
 }
 

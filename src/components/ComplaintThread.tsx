@@ -1,13 +1,14 @@
 import { View } from 'react-native';
 import type { Complaint, Reply } from '../../domain/schemas/complaint';
 import { formatMoment } from '../utils/dates';
-import { strings } from '../utils/strings';
 import { Stack } from './layout';
 import { Text } from './Text';
 import { metrics, themed } from './theme';
+import { useStrings } from './useStrings';
 
 /** A complaint and its replies, with the reader's own on the right. */
 export function ComplaintThread({ complaint, reader }: { complaint: Complaint; reader: Reply['by'] }) {
+  const strings = useStrings();
   const styles = useStyles();
   const entries: Reply[] = [{ by: 'consumer', text: complaint.text, at: complaint.createdAt }, ...complaint.replies];
   return (
@@ -16,7 +17,7 @@ export function ComplaintThread({ complaint, reader }: { complaint: Complaint; r
         <View key={index} style={[styles.entry, by === reader && styles.own]}>
           <Text variant="small" color="muted">
             {by === 'consumer' && by === reader ? strings.complaint.you : strings.complaint.authors[by]} ·{' '}
-            {formatMoment(at)}
+            {formatMoment(strings, at)}
           </Text>
           <Text selectable>{text}</Text>
         </View>

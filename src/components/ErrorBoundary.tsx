@@ -1,8 +1,8 @@
 import { Component, type ReactNode } from 'react';
-import { strings } from '../utils/strings';
 import { Button } from './Button';
 import { Screen } from './Screen';
 import { Placard } from './states';
+import { useStrings } from './useStrings';
 
 interface Props {
   /** Clears whatever may have caused the fault, before the screens are drawn again. */
@@ -24,12 +24,17 @@ export class ErrorBoundary extends Component<Props, { hasFailed: boolean }> {
       this.props.onRestart();
       this.setState({ hasFailed: false });
     };
-    return (
-      <Screen>
-        <Placard picture="alert" title={strings.crash.title} body={strings.crash.body}>
-          <Button label={strings.crash.restart} onPress={restart} />
-        </Placard>
-      </Screen>
-    );
+    return <Crashed onRestart={restart} />;
   }
+}
+
+function Crashed({ onRestart }: Pick<Props, 'onRestart'>) {
+  const strings = useStrings();
+  return (
+    <Screen>
+      <Placard picture="alert" title={strings.crash.title} body={strings.crash.body}>
+        <Button label={strings.crash.restart} onPress={onRestart} />
+      </Placard>
+    </Screen>
+  );
 }

@@ -5,7 +5,7 @@ import { Text } from './Text';
 import { column, metrics, pressed, themed } from './theme';
 
 interface Props<T> {
-  options: Option<T>[];
+  options: readonly Option<T>[];
   value: T | undefined;
   onChange(value: T): void;
 }

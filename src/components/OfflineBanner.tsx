@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 import { formatAge } from '../utils/dates';
-import { strings } from '../utils/strings';
 import { Icon } from './Icon';
 import { Beside } from './layout';
 import { Text } from './Text';
 import { column, metrics, themed } from './theme';
+import { useStrings } from './useStrings';
 
 interface Props {
   /** False where the service answers but could not give newer data. */
@@ -14,6 +14,7 @@ interface Props {
 }
 
 export function OfflineBanner({ isOffline, age }: Props) {
+  const strings = useStrings();
   const styles = useStyles();
   return (
     <View role="status" aria-live="polite" style={styles.banner}>
@@ -23,7 +24,7 @@ export function OfflineBanner({ isOffline, age }: Props) {
             {isOffline ? strings.offline.title : strings.offline.stale}
           </Text>
           <Text variant="small" color="waiting">
-            {age === undefined ? strings.offline.waiting : strings.offline.savedAgo(formatAge(age))}
+            {age === undefined ? strings.offline.waiting : strings.offline.savedAgo(formatAge(strings, age))}
           </Text>
         </Beside>
       </View>

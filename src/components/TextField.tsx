@@ -2,11 +2,11 @@ import type { ReactNode, Ref } from 'react';
 import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import type { FieldRule } from '../../domain/fields';
-import { fieldWords } from '../../domain/words';
 import { Stack } from './layout';
 import { Text } from './Text';
 import { metrics, themed, useColors } from './theme';
 import { useAnnouncement } from './useAnnouncement';
+import { useStrings } from './useStrings';
 
 interface Props extends TextInputProps {
   label: string;
@@ -56,7 +56,8 @@ interface FormProps<Values extends FieldValues> extends Props {
 
 /** A form's text field, checked by the same rule that the server applies. */
 export function FormField<Values extends FieldValues>({ control, name, rule, ...props }: FormProps<Values>) {
-  const validate = (value: string) => rule.problem(rule.clean(value))?.(fieldWords);
+  const strings = useStrings();
+  const validate = (value: string) => rule.problem(rule.clean(value))?.(strings.field);
   const { field, fieldState } = useController({ control, name, rules: { validate } });
   const { ref, value, onChange, onBlur } = field;
   return (

@@ -1,14 +1,15 @@
 import { View } from 'react-native';
 import { formatMoment } from '../utils/dates';
-import { strings } from '../utils/strings';
 import type { Step } from '../utils/timeline';
 import { Icon } from './Icon';
 import { Card, Wrap } from './layout';
 import { Text } from './Text';
 import { themed } from './theme';
+import { useStrings } from './useStrings';
 
 /** A request's steps, down a pipe that fills as they happen. */
 export function Timeline({ steps }: { steps: Step[] }) {
+  const strings = useStrings();
   const styles = useStyles();
   return (
     <Card title={strings.request.progress}>
@@ -30,7 +31,7 @@ export function Timeline({ steps }: { steps: Step[] }) {
                   </Text>
                   {at && (
                     <Text variant="small" color="muted">
-                      {formatMoment(at)}
+                      {formatMoment(strings, at)}
                     </Text>
                   )}
                 </Wrap>

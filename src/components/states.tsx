@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { strings } from '../utils/strings';
 import { Icon, type IconName } from './Icon';
 import { Heading, Text } from './Text';
 import { metrics, useColors } from './theme';
+import { useStrings } from './useStrings';
 
 export function Loading({ label }: { label?: string }) {
+  const strings = useStrings();
   return (
     <View style={styles.centre}>
       <ActivityIndicator aria-label={label ?? strings.loading} size="large" color={useColors().primary} />

@@ -3,7 +3,6 @@ import { stringify } from 'qs';
 import { limits } from '../../domain/limits';
 import type { ErrorBody } from '../../domain/schemas/common';
 import { SECOND } from '../../domain/time';
-import { strings } from '../utils/strings';
 import { apiError } from './apiError';
 import { apiUrl } from './apiUrl';
 import { currentToken, endSession } from './session';
@@ -77,7 +76,7 @@ export async function api<T>(
   const init = { method, headers, body: body && JSON.stringify(body) };
   const { answer, failure } = await exchange(url, init, heldUntil).catch(() => {
     judge(false);
-    throw apiError({ code: 'offline', message: read ? strings.offline.noAnswer : strings.offline.maybeSaved });
+    throw apiError({ code: 'offline', message: '', isWrite: !read });
   });
 
   judge(failure?.code !== 'unavailable');

@@ -1,21 +1,21 @@
 import { slotHours, type Slot } from '../../domain/booking';
 import { DAY, HOUR, MINUTE } from '../../domain/time';
-import { strings } from './strings';
+import type { Strings } from './strings';
+
+/** A formatter is slow to make, so each locale's is kept. */
+function byLocale(options: Intl.DateTimeFormatOptions): (locale: string) => Intl.DateTimeFormat {
+  const made: Record<string, Intl.DateTimeFormat> = {};
+  return (locale) => (made[locale] ??= new Intl.DateTimeFormat(locale, options));
+}
 
 // A calendar date belongs to the city. It is read and written as UTC, so the phone's time zone cannot move it.
-const dayFormat = new Intl.DateTimeFormat('en-GB', {
-  weekday: 'short',
-  day: 'numeric',
-  month: 'short',
-  timeZone: 'UTC',
-});
-const dateFormat = new Intl.DateTimeFormat('en-GB', { day: 'numeric', month: 'short' });
-// Not en-GB with hour12, which older engines print as 0:30 pm.
-const timeFormat = new Intl.DateTimeFormat('en-US', { hour: 'numeric', minute: '2-digit' });
+const dayFormat = byLocale({ weekday: 'short', day: 'numeric', month: 'short', timeZone: 'UTC' });
+const dateFormat = byLocale({ day: 'numeric', month: 'short' });
+const timeFormat = byLocale({ hour: 'numeric', minute: '2-digit' });
 
-export function formatDay(date: string): string {
+export function formatDay(strings: Strings, date: string): string {
   // Engines differ on whether a comma follows the weekday.
-  return dayFormat.format(new Date(date)).replace(',', '');
+  return dayFormat(strings.dates.locale).format(new Date(date)).replace(',', '');
 }
 
 export function addDays(date: string, days: number): string {
@@ -23,31 +23,32 @@ export function addDays(date: string, days: number): string {
 }
 
 /** "Today" and its neighbours by name; `today` is the server's. */
-export function dayName(date: string, today: string): string {
+export function dayName(strings: Strings, date: string, today: string): string {
   const names = {
     [today]: strings.days.today,
     [addDays(today, 1)]: strings.days.tomorrow,
     [addDays(today, -1)]: strings.days.yesterday,
   };
-  return names[date] ?? formatDay(date);
+  return names[date] ?? formatDay(strings, date);
 }
 
 /** A timestamp in the phone's local time. */
-export function formatMoment(time: string): string {
+export function formatMoment(strings: Strings, time: string): string {
+  const { locale, timeLocale } = strings.dates;
   const moment = new Date(time);
-  return `${dateFormat.format(moment)}, ${timeFormat.format(moment).toLowerCase()}`;
+  return `${dateFormat(locale).format(moment)}, ${timeFormat(timeLocale).format(moment).toLowerCase()}`;
 }
 
-export function slotTimes(slot: Slot): string {
-  const clock = (hour: number): string => `${hour % 12 || 12} ${hour < 12 ? 'am' : 'pm'}`;
+export function slotTimes(strings: Strings, slot: Slot): string {
+  const clock = (hour: number): string => `${hour % 12 || 12} ${hour < 12 ? strings.dates.am : strings.dates.pm}`;
   return `${clock(slotHours[slot].from)}–${clock(slotHours[slot].to)}`;
 }
 
-export function formatVisit({ preferredDate, slot }: { preferredDate: string; slot: Slot }): string {
-  return `${formatDay(preferredDate)}, ${slotTimes(slot)}`;
+export function formatVisit(strings: Strings, { preferredDate, slot }: { preferredDate: string; slot: Slot }): string {
+  return `${formatDay(strings, preferredDate)}, ${slotTimes(strings, slot)}`;
 }
 
-export function formatAge(elapsed: number): string {
+export function formatAge(strings: Strings, elapsed: number): string {
   if (elapsed < MINUTE) return strings.age.now;
   if (elapsed < HOUR) return strings.age.ago(Math.floor(elapsed / MINUTE), 'minute');
   if (elapsed < 2 * DAY) return strings.age.ago(Math.floor(elapsed / HOUR), 'hour');
@@ -55,7 +56,7 @@ export function formatAge(elapsed: number): string {
 }
 
 /** Such as "42 seconds", "15 minutes" or "24 hours", rounded up. */
-export function formatWait(seconds: number): string {
+export function formatWait(strings: Strings, seconds: number): string {
   if (seconds <= 60) return strings.age.span(seconds, 'second');
   const minutes = Math.ceil(seconds / 60);
   return minutes <= 120 ? strings.age.span(minutes, 'minute') : strings.age.span(Math.ceil(minutes / 60), 'hour');

@@ -1,7 +1,10 @@
 import type { TankerSize } from '../../domain/booking';
 import { groupThousands } from '../../domain/numbers';
-import { strings } from './strings';
+import type { Strings } from './strings';
 
-export function sizeOptions(sizes: readonly TankerSize[]): { value: TankerSize; label: string; detail: string }[] {
+export function sizeOptions(
+  strings: Strings,
+  sizes: readonly TankerSize[],
+): { value: TankerSize; label: string; detail: string }[] {
   return sizes.map((value) => ({ value, label: groupThousands(value), detail: strings.gallonsUnit }));
 }

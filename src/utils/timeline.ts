@@ -1,5 +1,5 @@
 import type { RequestDetail, RequestEvent, TankerRequest } from '../../domain/schemas/request';
-import { strings } from './strings';
+import type { Strings } from './strings';
 
 /** A request as a list holds it, or with its detail once that has loaded. */
 export type KnownRequest = TankerRequest & Partial<RequestDetail>;
@@ -14,7 +14,7 @@ export interface Step {
 }
 
 /** The steps of a request. One that has ended shows only those that happened. */
-export function timelineOf(request: KnownRequest): Step[] {
+export function timelineOf(strings: Strings, request: KnownRequest): Step[] {
   const { requestStatus } = strings;
   const clerk = (action: RequestEvent['action']) => request.events?.find((event) => event.action === action)?.staffName;
   const steps: Step[] = [

@@ -1,7 +1,7 @@
 import type { CityInfo } from '../../domain/schemas/city';
 import type { BookingInput, Day } from '../../domain/schemas/request';
 import { formatVisit } from './dates';
-import { strings } from './strings';
+import type { Strings } from './strings';
 
 export type Visit = Pick<BookingInput, 'preferredDate' | 'slot'>;
 
@@ -16,10 +16,10 @@ export function firstOpenVisit(days: Day[]): Visit | undefined {
 }
 
 /** Why this choice cannot be booked, if it cannot. */
-export function visitProblem(days: Day[], visit: Visit | undefined): string | undefined {
+export function visitProblem(strings: Strings, days: Day[], visit: Visit | undefined): string | undefined {
   const text = strings.booking;
   if (!visit) return firstOpenVisit(days) ? undefined : (days[0]?.notice ?? text.noDays);
   const day = days.find(({ date }) => date === visit.preferredDate);
-  if (!day?.slots.includes(visit.slot)) return text.ended(formatVisit(visit));
+  if (!day?.slots.includes(visit.slot)) return text.ended(formatVisit(strings, visit));
   return day.state === 'open' ? undefined : (day.notice ?? text.dayFull);
 }

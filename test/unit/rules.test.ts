@@ -4,7 +4,9 @@ import { fields } from '../../domain/fields';
 import { asciiDigits, formatMoney } from '../../domain/numbers';
 import { transportCharge } from '../../domain/price';
 import { readServiceSettings, readSettings } from '../../server/settings';
-import { addDays, dayName, formatAge, formatMoment, formatWait } from '../../src/utils/dates';
+import { addDays, dayName, formatAge, formatMoment, formatVisit, formatWait } from '../../src/utils/dates';
+import type { Strings } from '../../src/utils/strings';
+import { en } from '../../src/utils/strings/en';
 
 test('digits of every supported script read as 0-9', () => {
   for (const digits of ['۰۱۲۳۴۵۶۷۸۹', '٠١٢٣٤٥٦٧٨٩', '०१२३४५६७८९', '০১২৩৪৫৬৭৮৯', '０１２３４５６７８９']) {
@@ -49,20 +51,32 @@ test('cleaned text is stable, and storable on either engine', () => {
 });
 
 test('dates, ages and waits are worded for people', () => {
-  expect(formatMoment(new Date(2027, 0, 5, 12, 30).toISOString())).toMatch(/^5 Jan, 12:30\spm$/);
+  expect(formatMoment(en, new Date(2027, 0, 5, 12, 30).toISOString())).toMatch(/^5 Jan, 12:30\spm$/);
   expect(addDays('2027-02-27', 2)).toBe('2027-03-01');
-  expect(['2027-01-04', '2027-01-05', '2027-01-06'].map((date) => dayName(date, '2027-01-04'))).toEqual([
+  expect(['2027-01-04', '2027-01-05', '2027-01-06'].map((date) => dayName(en, date, '2027-01-04'))).toEqual([
     'Today',
     'Tomorrow',
     'Wed 6 Jan',
   ]);
-  expect([59_000, 60_000, 7_200_000, 300_000_000].map(formatAge)).toEqual([
+  expect([59_000, 60_000, 7_200_000, 300_000_000].map((elapsed) => formatAge(en, elapsed))).toEqual([
     'less than a minute ago',
     '1 minute ago',
     '2 hours ago',
     '3 days ago',
   ]);
-  expect([42, 900, 86_399].map(formatWait)).toEqual(['42 seconds', '15 minutes', '24 hours']);
+  expect([42, 900, 86_399].map((seconds) => formatWait(en, seconds))).toEqual(['42 seconds', '15 minutes', '24 hours']);
+});
+
+test('a helper given other strings uses them, and their locale', () => {
+  const other: Strings = {
+    ...en,
+    days: { ...en.days, today: 'Hoy' },
+    dates: { locale: 'es', timeLocale: 'es', am: 'a. m.', pm: 'p. m.' },
+  };
+  const visit = { preferredDate: '2027-01-06', slot: 'morning' } as const;
+  expect(dayName(other, '2027-01-04', '2027-01-04')).toBe('Hoy');
+  expect(formatVisit(other, visit)).toMatch(/^mié 6 ene, \d+ a\. m\.–12 p\. m\.$/);
+  expect(formatVisit(en, visit)).toMatch(/^Wed 6 Jan, \d+ am–12 pm$/);
 });
 
 test('settings take what operators paste, and name what is wrong', () => {

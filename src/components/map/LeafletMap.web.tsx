@@ -2,7 +2,7 @@ import L from 'leaflet';
 import 'leaflet/dist/leaflet.css';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import type { Place } from '../../../domain/schemas/city';
-import { strings } from '../../utils/strings';
+import { useStrings } from '../useStrings';
 import './leaflet.css';
 import type { PinMapProps } from './types';
 
@@ -40,6 +40,7 @@ function showPlaces(map: L.Map, places: Place[]): () => void {
 }
 
 export function LeafletMap({ city, pin, focus, editing }: PinMapProps) {
+  const strings = useStrings();
   const element = useRef<HTMLDivElement>(null);
   const parts = useRef<{ map: L.Map; marker: L.Marker }>(undefined);
   // Close enough to find a gate on real tiles; with none, far enough to keep some place names in view.

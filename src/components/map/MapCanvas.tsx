@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import MapView, { Marker, PROVIDER_GOOGLE, type LatLng, type Region } from 'react-native-maps';
 import type { Bounds } from '../../../domain/schemas/city';
 import type { Point } from '../../../domain/schemas/common';
-import { strings } from '../../utils/strings';
+import { useStrings } from '../useStrings';
 import type { PinMapProps } from './types';
 
 const STREET_DEGREES = 0.008;
@@ -21,6 +21,7 @@ function whole({ south, west, north, east }: Bounds): Region {
 }
 
 export function MapCanvas({ city, pin, focus, editing }: PinMapProps) {
+  const strings = useStrings();
   const map = useRef<MapView>(null);
   const showFocus = (): void => focus && map.current?.animateToRegion(around(focus));
   useEffect(showFocus, [focus]);

@@ -1,11 +1,12 @@
 import { useEffect, useState, type ComponentType } from 'react';
-import { strings } from '../../utils/strings';
 import { Button } from '../Button';
 import { Loading, Placard } from '../states';
+import { useStrings } from '../useStrings';
 import type { PinMapProps } from './types';
 
 /** Leaflet is fetched only when a map is shown, and a failure to fetch it leaves the rest of the screen working. */
 export function MapCanvas(props: PinMapProps) {
+  const strings = useStrings();
   const [loaded, setLoaded] = useState<{ LeafletMap: ComponentType<PinMapProps> } | 'failed'>();
   useEffect(() => {
     if (!loaded) import('./LeafletMap.web').then(setLoaded, () => setLoaded('failed'));

@@ -4,7 +4,7 @@ import type { AddressInput } from '../../../domain/schemas/account';
 import type { Point } from '../../../domain/schemas/common';
 import { Text } from '../../components/Text';
 import { FormField } from '../../components/TextField';
-import { strings } from '../../utils/strings';
+import { useStrings } from '../../components/useStrings';
 import { OnlineButton } from '../common/OnlineButton';
 import { PinPicker } from './PinPicker';
 
@@ -28,6 +28,7 @@ export function toAddressInput({ label, text, pin }: AddressValues): AddressInpu
 }
 
 export function AddressFields<Values extends AddressValues>(props: Props<Values>) {
+  const strings = useStrings();
   const control = ownPart(props.control);
   const { field } = useController({ control, name: 'pin' });
   const text = strings.address;
@@ -53,6 +54,7 @@ export function SaveWithPinButton<Values extends AddressValues>({
   control,
   ...button
 }: Props<Values> & { label: string; busy: boolean; onPress(): unknown }) {
+  const strings = useStrings();
   const hasPin = useWatch({ control: ownPart(control), name: 'pin' }) !== null;
   return (
     <>

@@ -6,9 +6,9 @@ import { Stack } from '../../components/layout';
 import { PinMap } from '../../components/map/PinMap';
 import { Notice } from '../../components/Notice';
 import { Heading } from '../../components/Text';
+import { useStrings } from '../../components/useStrings';
 import { useMapCity } from '../../store/city';
 import { locateDevice } from '../../store/device';
-import { strings } from '../../utils/strings';
 import { PlaceSearch } from './PlaceSearch';
 
 /**
@@ -16,6 +16,7 @@ import { PlaceSearch } from './PlaceSearch';
  * or keeps the old one, there is none, so nobody saves a pin that they have not seen.
  */
 export function PinPicker({ pin, onChange }: { pin: Point | null; onChange(pin: Point | null): void }) {
+  const strings = useStrings();
   const text = strings.pin;
   const city = useMapCity();
   const [focus, setFocus] = useState(pin ?? undefined);

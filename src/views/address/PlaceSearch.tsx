@@ -8,13 +8,14 @@ import { Stack } from '../../components/layout';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
+import { useStrings } from '../../components/useStrings';
 import { searchPlaces } from '../../store/city';
-import { strings } from '../../utils/strings';
 import { OnlineButton } from '../common/OnlineButton';
 import { useAction } from '../common/useAction';
 
 /** Searches when asked and not on each key, since searches are limited and Google charges for them. */
 export function PlaceSearch({ onPick }: { onPick(point: Point): void }) {
+  const strings = useStrings();
   const text = strings.pin;
   const [typed, setTyped] = useState('');
   const [found, setFound] = useState<Place[]>();

@@ -7,12 +7,12 @@ import { Stack } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { FormField } from '../../components/TextField';
+import { useStrings } from '../../components/useStrings';
 import type { ApiError } from '../../store/apiError';
 import { sendCode, verifyCode } from '../../store/auth';
 import { useDemo } from '../../store/city';
 import { useCountdown } from '../../store/clock';
 import { formatWait } from '../../utils/dates';
-import { strings } from '../../utils/strings';
 import type { ScreenProps } from '../navigation/routes';
 import { DemoTexts } from '../common/DemoTexts';
 import { OnlineButton } from '../common/OnlineButton';
@@ -21,6 +21,7 @@ import { useSaveForm } from '../common/useSaveForm';
 
 /** In the demo, the code that would have been texted to this mobile. */
 function DemoCode({ mobile, onUse }: { mobile: string; onUse(code: string): void }) {
+  const strings = useStrings();
   // However the number was spelled, it ends as its E.164 form does.
   const ending = compactNumber(mobile).replace(/\D/g, '').slice(-9);
   const sent = useDemo()?.texts.find(({ to, body }) => to.endsWith(ending) && /^\d/.test(body));
@@ -33,6 +34,7 @@ function DemoCode({ mobile, onUse }: { mobile: string; onUse(code: string): void
 }
 
 export function CodeScreen({ route }: ScreenProps<'Code'>) {
+  const strings = useStrings();
   const text = strings.signIn;
   const { mobile, isKept } = route.params;
   const [isSent, setIsSent] = useState(route.params.isSent);
@@ -76,11 +78,11 @@ export function CodeScreen({ route }: ScreenProps<'Code'>) {
         onSubmitEditing={verify}
       />
       {lockedFor > 0 ? (
-        <Notice message={text.locked(formatWait(lockedFor))} />
+        <Notice message={text.locked(formatWait(strings, lockedFor))} />
       ) : (
         <OnlineButton
           kind="plain"
-          label={resendIn > 0 ? text.resendIn(formatWait(resendIn)) : text.resend}
+          label={resendIn > 0 ? text.resendIn(formatWait(strings, resendIn)) : text.resend}
           disabled={resendIn > 0}
           busy={form.running === 'resend'}
           onPress={resend}

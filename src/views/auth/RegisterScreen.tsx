@@ -1,13 +1,14 @@
 import { fields } from '../../../domain/fields';
 import { Heading } from '../../components/Text';
 import { FormField } from '../../components/TextField';
+import { useStrings } from '../../components/useStrings';
 import { useSaveConsumer } from '../../store/profile';
-import { strings } from '../../utils/strings';
 import { AddressFields, SaveWithPinButton, toAddressInput, type AddressValues } from '../address/AddressFields';
 import { Page } from '../common/Page';
 import { useSaveForm } from '../common/useSaveForm';
 
 export function RegisterScreen() {
+  const strings = useStrings();
   const text = strings.register;
   const register = useSaveConsumer();
   const form = useSaveForm<AddressValues & { name: string; existingConsumerNo: string }>(

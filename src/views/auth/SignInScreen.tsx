@@ -8,10 +8,10 @@ import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { Heading, Text } from '../../components/Text';
 import { FormField } from '../../components/TextField';
+import { useStrings } from '../../components/useStrings';
 import { sendCode } from '../../store/auth';
 import { useDemo } from '../../store/city';
 import { canForgetSession, useSession } from '../../store/session';
-import { strings } from '../../utils/strings';
 import type { ScreenProps } from '../navigation/routes';
 import { DemoTexts } from '../common/DemoTexts';
 import { OnlineButton } from '../common/OnlineButton';
@@ -19,6 +19,7 @@ import { Page } from '../common/Page';
 import { useSaveForm } from '../common/useSaveForm';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
+  const strings = useStrings();
   const text = strings.signIn;
   const demo = useDemo();
   const wasEnded = useSession((session) => session?.wasEnded);

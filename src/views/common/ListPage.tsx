@@ -3,8 +3,8 @@ import { FlatList, StyleSheet } from 'react-native';
 import { KeptPanes } from '../../components/KeptPanes';
 import { listKeyboardProps } from '../../components/keyboard';
 import { column, metrics } from '../../components/theme';
+import { useStrings } from '../../components/useStrings';
 import type { List } from '../../store/lists';
-import { strings } from '../../utils/strings';
 import { OnlineButton } from './OnlineButton';
 import { Page, type PageProps } from './Page';
 import { Waiting } from './Waiting';
@@ -28,6 +28,7 @@ export function ListPage<T extends string | { id: string }>({
   empty,
   ...page
 }: Props<T>) {
+  const strings = useStrings();
   const { data, more } = list;
   // Every row that was loaded has left the list, but there are more.
   const isDrained = data?.length === 0 && more?.isLoading === false && !list.error;

@@ -3,10 +3,11 @@ import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { Wrap } from '../../components/layout';
 import { Heading, Text } from '../../components/Text';
+import { useStrings } from '../../components/useStrings';
 import { dismissQuestion, useQuestion } from '../../store/question';
-import { strings } from '../../utils/strings';
 
 export function QuestionDialog() {
+  const strings = useStrings();
   const question = useQuestion();
   // A question does not outlast the session that asked it.
   useEffect(() => dismissQuestion, []);

@@ -4,12 +4,13 @@ import { StatusChip } from '../../components/Chip';
 import { Wrap } from '../../components/layout';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
+import { useStrings } from '../../components/useStrings';
 import { useMoney } from '../../store/city';
 import { useListedRequests } from '../../store/requests';
 import { formatVisit } from '../../utils/dates';
-import { strings } from '../../utils/strings';
 
 export const RequestRow = memo(function RequestRow({ id }: { id: string }) {
+  const strings = useStrings();
   const navigation = useNavigation();
   const money = useMoney();
   const [request] = useListedRequests([id]);
@@ -24,7 +25,7 @@ export const RequestRow = memo(function RequestRow({ id }: { id: string }) {
         <Text>{strings.gallons(request.tankerSize)}</Text>
         <Text variant="strong">{money(request.totalCharge)}</Text>
       </Wrap>
-      <Text variant="small">{formatVisit(request)}</Text>
+      <Text variant="small">{formatVisit(strings, request)}</Text>
       {request.consumer && <Text variant="small">{request.consumer.name}</Text>}
       <Text variant="small" color="muted">
         {request.addressSnapshot}

@@ -1,9 +1,9 @@
 import type { Slot } from '../../../domain/booking';
 import type { Day } from '../../../domain/schemas/request';
 import { Choices } from '../../components/Choices';
+import { useStrings } from '../../components/useStrings';
 import { useCity } from '../../store/city';
 import { dayName, slotTimes } from '../../utils/dates';
-import { strings } from '../../utils/strings';
 import type { Visit } from '../../utils/visits';
 
 interface Props {
@@ -14,6 +14,7 @@ interface Props {
 
 /** A delivery day and its slot. Days that take no booking are marked. */
 export function VisitChoices({ days, value, onChange }: Props) {
+  const strings = useStrings();
   const text = strings.booking;
   const { today } = useCity();
   const slotsOn = (date?: string): Slot[] => days.find((day) => day.date === date)?.slots ?? [];
@@ -30,7 +31,7 @@ export function VisitChoices({ days, value, onChange }: Props) {
         layout="strip"
         options={days.map(({ date, state }) => ({
           value: date,
-          label: dayName(date, today),
+          label: dayName(strings, date, today),
           ...(state !== 'open' && { detail: text.dayStates[state], disabled: true }),
         }))}
         value={value?.preferredDate}
@@ -42,7 +43,7 @@ export function VisitChoices({ days, value, onChange }: Props) {
           options={slotsOn(value.preferredDate).map((slot) => ({
             value: slot,
             label: strings.slots[slot],
-            detail: slotTimes(slot),
+            detail: slotTimes(strings, slot),
           }))}
           value={value.slot}
           onChange={(slot) => onChange({ ...value, slot })}

@@ -9,9 +9,9 @@ import { Icon } from '../../components/Icon';
 import { Beside, Card, Fact, Stack, Wrap } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { Heading, Text } from '../../components/Text';
+import { useStrings } from '../../components/useStrings';
 import { dial } from '../../store/device';
 import { formatVisit } from '../../utils/dates';
-import { strings } from '../../utils/strings';
 
 interface Props {
   request: TankerRequest;
@@ -19,6 +19,7 @@ interface Props {
 }
 
 export function RequestHeader({ request, children }: Props) {
+  const strings = useStrings();
   const navigation = useNavigation();
   const { closeReason, complaintId } = request;
   const reason = request.rejectReason ?? request.closeNote;
@@ -44,13 +45,14 @@ export function RequestHeader({ request, children }: Props) {
 }
 
 export function DeliveryFacts({ request }: Props) {
+  const strings = useStrings();
   return (
     <>
       <Beside lead={<Icon name="truck" />}>
         <Text>{strings.gallons(request.tankerSize)}</Text>
       </Beside>
       <Beside lead={<Icon name="calendar" />}>
-        <Text>{formatVisit(request)}</Text>
+        <Text>{formatVisit(strings, request)}</Text>
       </Beside>
       <Beside lead={<Icon name="pin" />}>
         <Text selectable>{request.addressSnapshot}</Text>
@@ -65,6 +67,7 @@ export function DeliveryFacts({ request }: Props) {
 }
 
 export function CrewCard({ request: { driverName, driverPhone, plateNo }, children }: Props) {
+  const strings = useStrings();
   return (
     <Card title={strings.request.crew}>
       {driverName && <Fact name={strings.request.driver} value={driverName} />}
@@ -76,6 +79,7 @@ export function CrewCard({ request: { driverName, driverPhone, plateNo }, childr
 }
 
 export function CallDriverButton({ request: { driverPhone }, isMain }: Props & { isMain?: boolean }) {
+  const strings = useStrings();
   return (
     <Button
       kind={isMain ? 'primary' : 'secondary'}
@@ -89,6 +93,7 @@ export function CallDriverButton({ request: { driverPhone }, isMain }: Props & {
 
 /** For staff. */
 export function ConsumerCard({ consumer }: { consumer: ConsumerContact }) {
+  const strings = useStrings();
   return (
     <Card title={consumer.name}>
       <Fact name={strings.profile.consumerNo} value={consumer.consumerNo} />

@@ -1,12 +1,15 @@
 import { useEffect, useRef, useState } from 'react';
 import { SECOND } from '../../../domain/time';
+import { useStrings } from '../../components/useStrings';
 import type { ApiError } from '../../store/apiError';
+import { errorText } from './errorText';
 
 /**
  * Runs a screen's calls one at a time, and holds the last one's failure for as long as it is true: until the next try,
  * the end of its wait, or a newer `version` of the record than the one that it was about.
  */
 export function useAction(version?: number) {
+  const strings = useStrings();
   const [running, setRunning] = useState<string>();
   const [failed, setFailed] = useState<{ error: ApiError; version?: number }>();
   const isRunning = useRef(false);
@@ -35,7 +38,7 @@ export function useAction(version?: number) {
     running,
     isBusy: running !== undefined,
     failure,
-    error: failure?.message,
+    error: failure && errorText(strings, failure),
     clear: () => setFailed(undefined),
   };
 }

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type Path } from 'react-hook-form';
+import { useStrings } from '../../components/useStrings';
 import type { ApiError } from '../../store/apiError';
-import { strings } from '../../utils/strings';
 import { useAction } from './useAction';
 import { useLeaveGuard } from './useLeaveGuard';
 
@@ -25,6 +25,7 @@ const isSame = (a: unknown, b: unknown): boolean => JSON.stringify(a) === JSON.s
  * too, the form keeps the older version, so that its next save is refused and the user is told.
  */
 export function useSaveForm<Values extends FieldValues>(saved: Values, options: Options = {}) {
+  const strings = useStrings();
   const { asksBeforeLeaving = true, version, mindsAnyChange, onSavedEarlier } = options;
   const form = useForm<Values>({ defaultValues: saved as DefaultValues<Values> });
   const action = useAction(version);

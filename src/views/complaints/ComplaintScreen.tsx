@@ -8,8 +8,8 @@ import { Stack, Wrap } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { Heading, Text } from '../../components/Text';
 import { FormField } from '../../components/TextField';
+import { useStrings } from '../../components/useStrings';
 import { useComplaint, useComplaintAction } from '../../store/complaints';
-import { strings } from '../../utils/strings';
 import type { ScreenProps } from '../navigation/routes';
 import { OnlineButton } from '../common/OnlineButton';
 import { Page, WaitingPage } from '../common/Page';
@@ -18,6 +18,7 @@ import { useSaveForm } from '../common/useSaveForm';
 
 /** One complaint's thread, for its consumer or its hydrant's staff. */
 export function ComplaintScreen({ navigation, route: { params } }: ScreenProps<'Complaint'>) {
+  const strings = useStrings();
   const text = strings.complaint;
   const loaded = useComplaint(params.id);
   const act = useComplaintAction();

@@ -6,15 +6,14 @@ import { Wrap } from '../../components/layout';
 import { Row } from '../../components/Row';
 import { Placard } from '../../components/states';
 import { Text } from '../../components/Text';
+import { useStrings } from '../../components/useStrings';
 import { useComplaints, useListedComplaint } from '../../store/complaints';
 import { formatMoment } from '../../utils/dates';
-import { strings } from '../../utils/strings';
 import { ListPage } from '../common/ListPage';
 import { OnlineButton } from '../common/OnlineButton';
 
-const text = strings.complaint;
-
 function ComplaintRow({ id }: { id: string }) {
+  const strings = useStrings();
   const navigation = useNavigation();
   const complaint = useListedComplaint(id);
   if (!complaint) return null;
@@ -27,7 +26,7 @@ function ComplaintRow({ id }: { id: string }) {
       </Wrap>
       {consumer && <Text>{consumer.name}</Text>}
       <Text variant="small" color="muted">
-        {[complaintNo, requestNo, formatMoment(createdAt)].filter(Boolean).join(' · ')}
+        {[complaintNo, requestNo, formatMoment(strings, createdAt)].filter(Boolean).join(' · ')}
       </Text>
     </Row>
   );
@@ -36,6 +35,8 @@ function ComplaintRow({ id }: { id: string }) {
 const row = (id: string) => <ComplaintRow id={id} />;
 
 export function ConsumerComplaintsScreen() {
+  const strings = useStrings();
+  const text = strings.complaint;
   const navigation = useNavigation();
   return (
     <ListPage
@@ -48,6 +49,8 @@ export function ConsumerComplaintsScreen() {
 }
 
 export function StaffComplaintsScreen() {
+  const strings = useStrings();
+  const text = strings.complaint;
   const [state, setState] = useState<'open' | 'closed'>('open');
   const options = [
     { value: 'open' as const, label: strings.filters.open },

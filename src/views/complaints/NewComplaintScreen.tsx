@@ -3,9 +3,9 @@ import { complaintCategories, type ComplaintCategory } from '../../../domain/com
 import { fields } from '../../../domain/fields';
 import { Choices } from '../../components/Choices';
 import { FormField } from '../../components/TextField';
+import { useStrings } from '../../components/useStrings';
 import { useListedRequests, useRequests } from '../../store/requests';
 import { formatDay } from '../../utils/dates';
-import { strings } from '../../utils/strings';
 import type { ScreenProps } from '../navigation/routes';
 import { OnlineButton } from '../common/OnlineButton';
 import { Page } from '../common/Page';
@@ -13,17 +13,18 @@ import { useComplaintForm } from './useComplaintForm';
 
 /** An older request is complained of from its own screen. */
 const RECENT_REQUESTS = 5;
-const categories = complaintCategories.map((value) => ({ value, label: strings.categories[value] }));
 
 export function NewComplaintScreen({ route: { params } }: ScreenProps<'NewComplaint'>) {
+  const strings = useStrings();
   const text = strings.complaint;
+  const categories = complaintCategories.map((value) => ({ value, label: strings.categories[value] }));
   const form = useComplaintForm({ category: '' as ComplaintCategory, requestId: params?.requestId ?? '', text: '' });
   const { control } = form;
   const category = useController({ control, name: 'category', rules: { required: text.chooseCategory } });
   const request = useController({ control, name: 'requestId' });
   const recent = useRequests({}).data?.slice(0, RECENT_REQUESTS) ?? [];
   const requests = useListedRequests([...new Set([...recent, ...(params?.requestId ? [params.requestId] : [])])]).map(
-    ({ id, requestNo, preferredDate }) => ({ value: id, label: requestNo, detail: formatDay(preferredDate) }),
+    ({ id, requestNo, preferredDate }) => ({ value: id, label: requestNo, detail: formatDay(strings, preferredDate) }),
   );
   const send = () => form.send((values) => values);
 

@@ -3,14 +3,15 @@ import type { TankerRequest } from '../../../domain/schemas/request';
 import { Card, Fact } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { FormField } from '../../components/TextField';
+import { useStrings } from '../../components/useStrings';
 import { useRequest, useRequestAction } from '../../store/requests';
-import { strings } from '../../utils/strings';
 import type { ScreenProps } from '../navigation/routes';
 import { OnlineButton } from '../common/OnlineButton';
 import { Page, WaitingPage } from '../common/Page';
 import { useComplaintForm } from './useComplaintForm';
 
 function NotReceivedForm({ navigation, request }: ScreenProps<'NotReceived'> & { request: TankerRequest }) {
+  const strings = useStrings();
   const text = strings.complaint;
   const { id, version, requestNo, actions, closeReason } = request;
   const act = useRequestAction(id);

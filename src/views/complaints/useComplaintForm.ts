@@ -2,13 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import type { ComplaintInput } from '../../../domain/schemas/complaint';
+import { useStrings } from '../../components/useStrings';
 import { useComplaintAction, useFileComplaint } from '../../store/complaints';
-import { strings } from '../../utils/strings';
 import { useSaveForm } from '../common/useSaveForm';
 import type { StackParams } from '../navigation/routes';
 
 /** A form that files a complaint. Where an earlier try turns out to have been filed, newer words go in as a reply. */
 export function useComplaintForm<Values extends { text: string }>(values: Values, version?: number) {
+  const strings = useStrings();
   const navigation = useNavigation<NativeStackNavigationProp<StackParams>>();
   const [filedId, setFiledId] = useState<string>();
   const form = useSaveForm(values, { version, onSavedEarlier: setFiledId });

@@ -2,10 +2,10 @@ import type { Address } from '../../../domain/schemas/account';
 import { Button } from '../../components/Button';
 import { Stack } from '../../components/layout';
 import { Placard } from '../../components/states';
+import { useStrings } from '../../components/useStrings';
 import { useAddresses, useDeleteAddress, useSaveAddress } from '../../store/addresses';
 import { useConsumer, useSaveConsumer } from '../../store/profile';
 import { ask } from '../../store/question';
-import { strings } from '../../utils/strings';
 import { AddressFields, SaveWithPinButton, toAddressInput, type AddressValues } from '../address/AddressFields';
 import { OnlineButton } from '../common/OnlineButton';
 import { Page, WaitingPage } from '../common/Page';
@@ -13,6 +13,7 @@ import { useSaveForm } from '../common/useSaveForm';
 import type { ScreenProps } from '../navigation/routes';
 
 function AddressForm({ navigation, route, saved }: ScreenProps<'Address'> & { saved?: Address }) {
+  const strings = useStrings();
   const text = strings.address;
   const consumer = useConsumer();
   const saveAddress = useSaveAddress(saved);
@@ -71,6 +72,7 @@ function AddressForm({ navigation, route, saved }: ScreenProps<'Address'> & { sa
 }
 
 export function AddressScreen(props: ScreenProps<'Address'>) {
+  const strings = useStrings();
   const addresses = useAddresses();
   if (!addresses.data) return <WaitingPage on={addresses} />;
   const id = props.route.params?.id;

@@ -8,6 +8,7 @@ import { Beside, Card, Rule, Stack, Wrap } from '../../components/layout';
 import { Placard } from '../../components/states';
 import { Heading, Text } from '../../components/Text';
 import { ProgressPipe } from '../../components/Timeline';
+import { useStrings } from '../../components/useStrings';
 import { useAddresses } from '../../store/addresses';
 import { useCity, useMoney } from '../../store/city';
 import { dial } from '../../store/device';
@@ -16,7 +17,6 @@ import { useTariffs } from '../../store/quotes';
 import { useLatestRequest } from '../../store/requests';
 import { formatVisit } from '../../utils/dates';
 import { wantedOrFirst } from '../../utils/lists';
-import { strings } from '../../utils/strings';
 import { timelineOf } from '../../utils/timeline';
 import { Page } from '../common/Page';
 import { CallDriverButton } from '../common/requestCards';
@@ -25,6 +25,7 @@ import { Waiting } from '../common/Waiting';
 import { RequestTankerButton } from './RequestTankerButton';
 
 function OpenRequest({ request }: { request: TankerRequest }) {
+  const strings = useStrings();
   const navigation = useNavigation();
   const money = useMoney();
   return (
@@ -36,10 +37,10 @@ function OpenRequest({ request }: { request: TankerRequest }) {
         <StatusChip status={request.status} />
       </Wrap>
       <Heading variant="title">{strings.headline[request.status]}</Heading>
-      <ProgressPipe steps={timelineOf(request).slice(0, -1)} />
+      <ProgressPipe steps={timelineOf(strings, request).slice(0, -1)} />
       <Stack gap={2}>
         <Text>{strings.home.goingTo(request.addressSnapshot)}</Text>
-        <Text color="muted">{formatVisit(request)}</Text>
+        <Text color="muted">{formatVisit(strings, request)}</Text>
       </Stack>
       <Rule />
       <Wrap spread>
@@ -60,6 +61,7 @@ function OpenRequest({ request }: { request: TankerRequest }) {
 }
 
 export function HomeScreen() {
+  const strings = useStrings();
   const text = strings.home;
   const { helpline } = useCity();
   const { defaultAddressId } = useConsumer();

@@ -1,13 +1,14 @@
 import { fields } from '../../../domain/fields';
 import { FormField } from '../../components/TextField';
+import { useStrings } from '../../components/useStrings';
 import { useConsumer, useSaveConsumer } from '../../store/profile';
-import { strings } from '../../utils/strings';
 import type { ScreenProps } from '../navigation/routes';
 import { OnlineButton } from '../common/OnlineButton';
 import { Page } from '../common/Page';
 import { useSaveForm } from '../common/useSaveForm';
 
 export function NameScreen({ navigation }: ScreenProps<'Name'>) {
+  const strings = useStrings();
   const consumer = useConsumer();
   const saveConsumer = useSaveConsumer(consumer);
   const form = useSaveForm({ name: consumer.name }, { version: consumer.version });

@@ -7,6 +7,7 @@ import { Choices } from '../../components/Choices';
 import { Stack } from '../../components/layout';
 import { Loading } from '../../components/states';
 import { FormField } from '../../components/TextField';
+import { useStrings } from '../../components/useStrings';
 import { useAddresses } from '../../store/addresses';
 import type { ApiError } from '../../store/apiError';
 import { useCity, useCityQuery, useMoney } from '../../store/city';
@@ -15,8 +16,8 @@ import { useQuote, useTariffs } from '../../store/quotes';
 import { useBook, useLatestRequest } from '../../store/requests';
 import { wantedOrFirst } from '../../utils/lists';
 import { sizeOptions } from '../../utils/sizes';
-import { strings } from '../../utils/strings';
 import { daysOnOffer, firstOpenVisit, visitProblem, type Visit } from '../../utils/visits';
+import { errorText } from '../common/errorText';
 import { OnlineButton } from '../common/OnlineButton';
 import { Page, WaitingPage } from '../common/Page';
 import { useSaveForm } from '../common/useSaveForm';
@@ -31,6 +32,7 @@ function useChoice<T>(likeliest: T | undefined): [T | undefined, (value: T) => v
 }
 
 export function NewRequestScreen({ navigation, route }: ScreenProps<'NewRequest'>) {
+  const strings = useStrings();
   const text = strings.booking;
   const city = useCity();
   const cityQuery = useCityQuery();
@@ -53,10 +55,10 @@ export function NewRequestScreen({ navigation, route }: ScreenProps<'NewRequest'
   const pricing = [tariffs, quote].find(({ error }) => error);
   const price = pricing || quote.isFetching ? undefined : quote.data;
   const problem =
-    pricing?.error?.message ??
+    (pricing?.error ? errorText(strings, pricing.error) : undefined) ??
     (!address ? text.chooseAddress : undefined) ??
     (sizes && !size ? (sizes.length > 0 ? text.chooseSize : text.noSizes) : undefined) ??
-    visitProblem(days, visit);
+    visitProblem(strings, days, visit);
 
   function refresh(error: ApiError): never {
     if (error.code === 'slot_unavailable') void cityQuery.refetch();
@@ -121,7 +123,7 @@ export function NewRequestScreen({ navigation, route }: ScreenProps<'NewRequest'
           onPress={() => navigation.navigate('Address', { from: 'NewRequest' })}
         />
       </Stack>
-      {sizes && <Choices label={text.size} options={sizeOptions(sizes)} value={size} onChange={chooseSize} />}
+      {sizes && <Choices label={text.size} options={sizeOptions(strings, sizes)} value={size} onChange={chooseSize} />}
       <VisitChoices
         days={days}
         value={visit}

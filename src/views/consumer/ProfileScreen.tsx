@@ -3,15 +3,16 @@ import { Chip } from '../../components/Chip';
 import { Card, Fact, Stack, Wrap } from '../../components/layout';
 import { Row } from '../../components/Row';
 import { Heading, Text } from '../../components/Text';
+import { useStrings } from '../../components/useStrings';
 import { useAddresses } from '../../store/addresses';
 import { useConsumer } from '../../store/profile';
-import { strings } from '../../utils/strings';
 import { OnlineButton } from '../common/OnlineButton';
 import { Page } from '../common/Page';
 import { SignOutButton } from '../common/SignOutButton';
 import { Waiting } from '../common/Waiting';
 
 export function ProfileScreen() {
+  const strings = useStrings();
   const text = strings.profile;
   const navigation = useNavigation();
   const consumer = useConsumer();

@@ -2,10 +2,10 @@ import { ChargeSlip } from '../../components/ChargeSlip';
 import { Card, Wrap } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { Timeline } from '../../components/Timeline';
+import { useStrings } from '../../components/useStrings';
 import { useCity, useDemo } from '../../store/city';
 import { ask } from '../../store/question';
 import { useRequest, useRequestAction } from '../../store/requests';
-import { strings } from '../../utils/strings';
 import { timelineOf } from '../../utils/timeline';
 import type { ScreenProps } from '../navigation/routes';
 import { DemoTexts } from '../common/DemoTexts';
@@ -15,6 +15,7 @@ import { CallDriverButton, CrewCard, DeliveryFacts, RequestHeader } from '../com
 import { useAction } from '../common/useAction';
 
 export function RequestScreen({ navigation, route: { params } }: ScreenProps<'Request'>) {
+  const strings = useStrings();
   const text = strings.request;
   const { currency } = useCity();
   const demo = useDemo();
@@ -73,7 +74,7 @@ export function RequestScreen({ navigation, route: { params } }: ScreenProps<'Re
           isCalledOff ? strings.charge.nothingToPay : closedAt || request.deliveredAt ? undefined : strings.charge.cash
         }
       />
-      <Timeline steps={timelineOf(request)} />
+      <Timeline steps={timelineOf(strings, request)} />
       <Card title={text.delivery}>
         <DeliveryFacts request={request} />
       </Card>

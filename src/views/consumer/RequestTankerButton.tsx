@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { TankerRequest } from '../../../domain/schemas/request';
 import { Text } from '../../components/Text';
-import { strings } from '../../utils/strings';
+import { useStrings } from '../../components/useStrings';
 import { OnlineButton } from '../common/OnlineButton';
 
 /** Disabled while a request is open, or while that is not yet known. */
 export function RequestTankerButton({ latest }: { latest: TankerRequest | null | undefined }) {
+  const strings = useStrings();
   const navigation = useNavigation();
   const hasOpen = latest?.closedAt === null;
   return (

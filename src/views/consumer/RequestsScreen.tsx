@@ -1,32 +1,27 @@
 import { useState } from 'react';
 import { FilterTabs } from '../../components/FilterTabs';
 import { Placard } from '../../components/states';
+import { useStrings } from '../../components/useStrings';
 import { useLatestRequest, useRequests } from '../../store/requests';
-import { strings } from '../../utils/strings';
 import { ListPage } from '../common/ListPage';
 import { RequestRow } from '../common/RequestRow';
 import { RequestTankerButton } from './RequestTankerButton';
 
-const filters = [
-  { value: undefined, label: strings.filters.all, empty: strings.request.none },
-  { value: 'open', label: strings.filters.open, empty: strings.request.noneOpen },
-  { value: 'closed', label: strings.filters.closed, empty: strings.request.noneClosed },
-] as const;
-
 export function RequestsScreen() {
-  const [filter, setFilter] = useState<(typeof filters)[number]>(filters[0]);
+  const strings = useStrings();
+  const filters = [
+    { value: undefined, label: strings.filters.all, empty: strings.request.none },
+    { value: 'open', label: strings.filters.open, empty: strings.request.noneOpen },
+    { value: 'closed', label: strings.filters.closed, empty: strings.request.noneClosed },
+  ] as const;
+  const [state, setState] = useState<(typeof filters)[number]['value']>();
+  const filter = filters.find(({ value }) => value === state) ?? filters[0];
   const latest = useLatestRequest().data;
   return (
     <ListPage
-      top={
-        <FilterTabs
-          options={filters.map((value) => ({ value, label: value.label }))}
-          value={filter}
-          onChange={setFilter}
-        />
-      }
-      name={filter.value}
-      list={useRequests({ state: filter.value })}
+      top={<FilterTabs options={filters} value={state} onChange={setState} />}
+      name={state}
+      list={useRequests({ state })}
       row={(id) => <RequestRow id={id} />}
       empty={<Placard picture="list" title={filter.empty} body={strings.request.noneBody} />}
       footer={latest?.closedAt !== null && <RequestTankerButton latest={latest} />}

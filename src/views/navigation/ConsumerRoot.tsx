@@ -1,6 +1,6 @@
+import { useStrings } from '../../components/useStrings';
 import { useComplaints } from '../../store/complaints';
 import { useRequests } from '../../store/requests';
-import { strings } from '../../utils/strings';
 import { ComplaintScreen } from '../complaints/ComplaintScreen';
 import { ConsumerComplaintsScreen } from '../complaints/ComplaintsScreens';
 import { NewComplaintScreen } from '../complaints/NewComplaintScreen';
@@ -16,6 +16,7 @@ import { RootStack, Stack, tab, TabBar, Tabs } from './Navigators';
 import { consumerPaths } from './routes';
 
 function ConsumerTabs() {
+  const strings = useStrings();
   return (
     <TabBar>
       <Tabs.Screen
@@ -44,6 +45,7 @@ function OwnLists() {
 }
 
 export function ConsumerRoot() {
+  const strings = useStrings();
   return (
     <>
       <OwnLists />

@@ -6,7 +6,7 @@ import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../../components/Icon';
 import { useColors, useIsDark, type Colors } from '../../components/theme';
-import { strings } from '../../utils/strings';
+import { useStrings } from '../../components/useStrings';
 import type { Paths, StackParams, TabParams } from './routes';
 
 export const Stack = createNativeStackNavigator<StackParams>();
@@ -25,6 +25,7 @@ const header = (colors: Colors) =>
 
 /** One role's screens, in the app's theme. */
 export function RootStack({ paths, children }: { paths?: Paths; children: ReactNode }) {
+  const strings = useStrings();
   const colors = useColors();
   const base = useIsDark() ? DarkTheme : DefaultTheme;
   const { primary, ground: background, surface: card, ink: text, line: border } = colors;

@@ -1,8 +1,8 @@
 import { Screen } from '../../components/Screen';
+import { useStrings } from '../../components/useStrings';
 import { useCityQuery } from '../../store/city';
 import { useLiveUpdates } from '../../store/live';
 import { useMe } from '../../store/profile';
-import { strings } from '../../utils/strings';
 import { CodeScreen } from '../auth/CodeScreen';
 import { RegisterScreen } from '../auth/RegisterScreen';
 import { SignInScreen } from '../auth/SignInScreen';
@@ -13,6 +13,7 @@ import { RootStack, Stack } from './Navigators';
 import { StaffRoot } from './StaffRoot';
 
 export function SignedOut() {
+  const strings = useStrings();
   return (
     <RootStack>
       <Stack.Screen name="SignIn" component={SignInScreen} options={{ title: strings.signIn.title, headerTitle: '' }} />
@@ -23,6 +24,7 @@ export function SignedOut() {
 
 /** The role decides which screens exist. On a later start, the role and the city come from the saved cache. */
 export function SignedIn() {
+  const strings = useStrings();
   const me = useMe();
   useLiveUpdates(me.data?.role);
   const city = useCityQuery();

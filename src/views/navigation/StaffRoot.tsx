@@ -1,4 +1,4 @@
-import { strings } from '../../utils/strings';
+import { useStrings } from '../../components/useStrings';
 import { ComplaintScreen } from '../complaints/ComplaintScreen';
 import { StaffComplaintsScreen } from '../complaints/ComplaintsScreens';
 import { SignOutButton } from '../common/SignOutButton';
@@ -11,6 +11,7 @@ import { RootStack, Stack, tab, TabBar, Tabs } from './Navigators';
 import { staffPaths } from './routes';
 
 function StaffTabs({ hydrantName }: { hydrantName: string }) {
+  const strings = useStrings();
   return (
     <TabBar options={{ headerRight: () => <SignOutButton kind="onBand" /> }}>
       <Tabs.Screen
@@ -29,6 +30,7 @@ function StaffTabs({ hydrantName }: { hydrantName: string }) {
 }
 
 export function StaffRoot({ hydrantName }: { hydrantName: string }) {
+  const strings = useStrings();
   return (
     <RootStack paths={staffPaths}>
       <Stack.Screen name="Tabs" options={{ headerShown: false, title: strings.queue.title }}>

@@ -7,8 +7,8 @@ import { Button } from '../../components/Button';
 import { Choices, type Option } from '../../components/Choices';
 import { Card } from '../../components/layout';
 import { TextField } from '../../components/TextField';
+import { useStrings } from '../../components/useStrings';
 import { useFleet } from '../../store/fleet';
-import { strings } from '../../utils/strings';
 import { Waiting } from '../common/Waiting';
 
 /** A larger fleet gets a field to narrow it. */
@@ -26,6 +26,7 @@ interface MembersProps {
 }
 
 function Members({ filterLabel, options, none, add, ...choice }: MembersProps) {
+  const strings = useStrings();
   const [typed, setTyped] = useState('');
   const matches = options.filter(({ label, detail = '' }) => searchKey(label + detail).includes(searchKey(typed)));
   const shown = options.filter(
@@ -59,6 +60,7 @@ interface Props {
 
 /** Offers the active drivers, and the active tankers of the booked size. */
 export function CrewPicker({ size, crew, onChange, children }: Props) {
+  const strings = useStrings();
   const text = strings.desk;
   const navigation = useNavigation();
   const fleet = useFleet();

@@ -3,9 +3,9 @@ import { limits } from '../../../domain/limits';
 import { Button } from '../../components/Button';
 import { Choices } from '../../components/Choices';
 import { Dialog } from '../../components/Dialog';
+import { useStrings } from '../../components/useStrings';
 import { useCity } from '../../store/city';
 import { addDays, dayName } from '../../utils/dates';
-import { strings } from '../../utils/strings';
 
 const DAYS_BACK = 3;
 
@@ -16,9 +16,10 @@ export function DayFilter({
   value: string | undefined;
   onChange(date: string | undefined): void;
 }) {
+  const strings = useStrings();
   const { today } = useCity();
   const [isOpen, setIsOpen] = useState(false);
-  const nameOf = (date?: string): string => (date ? dayName(date, today) : strings.days.any);
+  const nameOf = (date?: string): string => (date ? dayName(strings, date, today) : strings.days.any);
   const dates = Array.from({ length: DAYS_BACK + 1 + limits.daysAhead }, (_, index) =>
     addDays(today, index - DAYS_BACK),
   );

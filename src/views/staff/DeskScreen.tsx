@@ -8,10 +8,10 @@ import { Card, Wrap } from '../../components/layout';
 import { PinMap } from '../../components/map/PinMap';
 import { Notice } from '../../components/Notice';
 import { Timeline } from '../../components/Timeline';
+import { useStrings } from '../../components/useStrings';
 import { useCity, useMapCity } from '../../store/city';
 import { ask } from '../../store/question';
 import { useRequest, useRequestAction } from '../../store/requests';
-import { strings } from '../../utils/strings';
 import { timelineOf, type KnownRequest } from '../../utils/timeline';
 import { OnlineButton } from '../common/OnlineButton';
 import { Page, WaitingPage } from '../common/Page';
@@ -49,6 +49,7 @@ function Desk({
   loaded,
   request,
 }: ScreenProps<'Request'> & { loaded: ReturnType<typeof useRequest>; request: KnownRequest }) {
+  const strings = useStrings();
   const text = strings.desk;
   const { id, version, requestNo, actions, consumer, messages = [] } = request;
   const { currency } = useCity();
@@ -130,7 +131,7 @@ function Desk({
       </Card>
       <ChargeSlip charge={request} currency={currency} isSettled={request.status !== 'pending'} />
       {consumer && <ConsumerCard consumer={consumer} />}
-      <Timeline steps={timelineOf(request)} />
+      <Timeline steps={timelineOf(strings, request)} />
       <TextsCard messages={messages} />
     </Page>
   );

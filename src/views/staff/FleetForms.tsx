@@ -5,17 +5,17 @@ import { fields } from '../../../domain/fields';
 import type { Driver, DriverInput, Fleet, Tanker, TankerInput } from '../../../domain/schemas/fleet';
 import { Choices } from '../../components/Choices';
 import { FormField } from '../../components/TextField';
+import { useStrings } from '../../components/useStrings';
 import { useFleet, useSaveToFleet } from '../../store/fleet';
 import { sizeOptions } from '../../utils/sizes';
-import { strings } from '../../utils/strings';
 import type { ScreenProps } from '../navigation/routes';
 import { OnlineButton } from '../common/OnlineButton';
 import { Page, WaitingPage } from '../common/Page';
 import { useSaveForm } from '../common/useSaveForm';
 
-const text = strings.fleet;
-
-function statusChoice({ field }: { field: { value: boolean; onChange(value: boolean): void } }) {
+function StatusChoice({ field }: { field: { value: boolean; onChange(value: boolean): void } }) {
+  const strings = useStrings();
+  const text = strings.fleet;
   const options = [
     { value: true, label: text.active },
     { value: false, label: text.inactive },
@@ -37,6 +37,7 @@ function useMemberForm<Values extends TankerInput | DriverInput>(
   values: Values,
   saved?: Tanker | Driver,
 ) {
+  const strings = useStrings();
   const navigation = useNavigation<ScreenProps<'Tanker' | 'Driver'>['navigation']>();
   const write = useSaveToFleet(kind, saved);
   const form = useSaveForm(values, { version: saved?.version, onSavedEarlier: (id) => navigation.setParams({ id }) });
@@ -50,6 +51,8 @@ function useMemberForm<Values extends TankerInput | DriverInput>(
 }
 
 function TankerForm({ saved }: { saved?: Tanker }) {
+  const strings = useStrings();
+  const text = strings.fleet;
   const { plateNo = '', size = tankerSizes[0], active = true } = saved ?? {};
   const form = useMemberForm('tankers', { plateNo, size, active }, saved);
   return (
@@ -68,18 +71,22 @@ function TankerForm({ saved }: { saved?: Tanker }) {
         render={({ field }) => (
           <Choices
             label={strings.booking.size}
-            options={sizeOptions(tankerSizes)}
+            options={sizeOptions(strings, tankerSizes)}
             value={field.value}
             onChange={field.onChange}
           />
         )}
       />
-      {saved && <Controller control={form.control} name="active" render={statusChoice} />}
+      {saved && (
+        <Controller control={form.control} name="active" render={({ field }) => <StatusChoice field={field} />} />
+      )}
     </Page>
   );
 }
 
 function DriverForm({ saved }: { saved?: Driver }) {
+  const strings = useStrings();
+  const text = strings.fleet;
   const { name = '', phone = '', active = true } = saved ?? {};
   const form = useMemberForm('drivers', { name, phone, active }, saved);
   return (
@@ -93,7 +100,9 @@ function DriverForm({ saved }: { saved?: Driver }) {
         hint={text.driverPhoneHint}
         inputMode="tel"
       />
-      {saved && <Controller control={form.control} name="active" render={statusChoice} />}
+      {saved && (
+        <Controller control={form.control} name="active" render={({ field }) => <StatusChoice field={field} />} />
+      )}
     </Page>
   );
 }

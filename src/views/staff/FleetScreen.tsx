@@ -6,23 +6,24 @@ import { Wrap } from '../../components/layout';
 import { Row } from '../../components/Row';
 import { Placard } from '../../components/states';
 import { Text } from '../../components/Text';
+import { useStrings } from '../../components/useStrings';
 import { useFleet } from '../../store/fleet';
-import { strings } from '../../utils/strings';
 import { ListPage } from '../common/ListPage';
 import { OnlineButton } from '../common/OnlineButton';
 
-const text = strings.fleet;
-const kinds = [
-  { label: text.tankers, screen: 'Tanker', add: text.addTanker, none: text.noTankers, icon: 'truck' },
-  { label: text.drivers, screen: 'Driver', add: text.addDriver, none: text.noDrivers, icon: 'user' },
-] as const;
-
 export function FleetScreen() {
+  const strings = useStrings();
+  const text = strings.fleet;
+  const kinds = [
+    { label: text.tankers, value: 'Tanker', add: text.addTanker, none: text.noTankers, icon: 'truck' },
+    { label: text.drivers, value: 'Driver', add: text.addDriver, none: text.noDrivers, icon: 'user' },
+  ] as const;
   const navigation = useNavigation();
-  const [kind, setKind] = useState<(typeof kinds)[number]>(kinds[0]);
+  const [screen, setScreen] = useState<'Tanker' | 'Driver'>('Tanker');
+  const kind = kinds.find(({ value }) => value === screen) ?? kinds[0];
   const fleet = useFleet();
   const members =
-    kind.screen === 'Tanker'
+    screen === 'Tanker'
       ? fleet.data?.tankers.map(({ id, active, plateNo, size }) => ({
           id,
           active,
@@ -33,13 +34,11 @@ export function FleetScreen() {
 
   return (
     <ListPage
-      top={
-        <FilterTabs options={kinds.map((value) => ({ value, label: value.label }))} value={kind} onChange={setKind} />
-      }
-      name={kind.screen}
+      top={<FilterTabs options={kinds} value={screen} onChange={setScreen} />}
+      name={screen}
       list={{ ...fleet, data: members?.sort((a, b) => Number(b.active) - Number(a.active)) }}
       row={({ id, active, title, detail }) => (
-        <Row onPress={() => navigation.navigate(kind.screen, { id })}>
+        <Row onPress={() => navigation.navigate(screen, { id })}>
           <Wrap spread>
             <Text variant="strong">{title}</Text>
             {!active && <Chip label={text.inactive} tone="neutral" />}
@@ -48,7 +47,7 @@ export function FleetScreen() {
         </Row>
       )}
       empty={<Placard picture={kind.icon} title={kind.none} body={text.noneBody} />}
-      footer={<OnlineButton icon="add" label={kind.add} onPress={() => navigation.navigate(kind.screen)} />}
+      footer={<OnlineButton icon="add" label={kind.add} onPress={() => navigation.navigate(screen)} />}
     />
   );
 }

@@ -6,18 +6,19 @@ import { FilterTabs } from '../../components/FilterTabs';
 import { Placard } from '../../components/states';
 import { TextField } from '../../components/TextField';
 import { column, metrics } from '../../components/theme';
+import { useStrings } from '../../components/useStrings';
 import { useSettled } from '../../store/clock';
 import { useRequests, type RequestFilter } from '../../store/requests';
-import { strings } from '../../utils/strings';
 import { ListPage } from '../common/ListPage';
 import { RequestRow } from '../common/RequestRow';
 import { DayFilter } from './DayFilter';
 
 const TYPING_PAUSE = 250;
-const tabs = [...openStatuses, 'closed' as const].map((value) => ({ value, label: strings.requestStatus[value] }));
 
 export function QueueScreen() {
+  const strings = useStrings();
   const text = strings.queue;
+  const tabs = [...openStatuses, 'closed' as const].map((value) => ({ value, label: strings.requestStatus[value] }));
   const [status, setStatus] = useState<(typeof tabs)[number]['value']>('pending');
   const [date, setDate] = useState<string>();
   const [typed, setTyped] = useState('');

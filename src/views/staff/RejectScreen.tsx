@@ -1,8 +1,8 @@
 import { fields } from '../../../domain/fields';
 import { Card } from '../../components/layout';
 import { FormField } from '../../components/TextField';
+import { useStrings } from '../../components/useStrings';
 import { useRequest, useRequestAction } from '../../store/requests';
-import { strings } from '../../utils/strings';
 import type { ScreenProps } from '../navigation/routes';
 import { OnlineButton } from '../common/OnlineButton';
 import { Page, WaitingPage } from '../common/Page';
@@ -10,6 +10,7 @@ import { CrewCard, DeliveryFacts, RequestHeader } from '../common/requestCards';
 import { useSaveForm } from '../common/useSaveForm';
 
 export function RejectScreen({ navigation, route: { params } }: ScreenProps<'Reject'>) {
+  const strings = useStrings();
   const text = strings.desk;
   const loaded = useRequest(params.id);
   const act = useRequestAction(params.id);

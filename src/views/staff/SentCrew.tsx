@@ -1,8 +1,8 @@
 import { Button } from '../../components/Button';
 import { Fact } from '../../components/layout';
 import { Notice } from '../../components/Notice';
+import { useStrings } from '../../components/useStrings';
 import { useFleet } from '../../store/fleet';
-import { strings } from '../../utils/strings';
 import type { KnownRequest } from '../../utils/timeline';
 import { OnlineButton } from '../common/OnlineButton';
 import { CallDriverButton, CrewCard } from '../common/requestCards';
@@ -16,6 +16,7 @@ interface Props {
 
 /** Who went and who sent them. Where the fleet's entry was corrected since, it offers to tell the consumer. */
 export function SentCrew({ request, isSending, onChange, onSendAgain }: Props) {
+  const strings = useStrings();
   const text = strings.desk;
   const fleet = useFleet().data;
   const driver = fleet?.drivers.find(({ id }) => id === request.driverId);
