@@ -15,9 +15,12 @@ export type ComplaintStatus = (typeof complaintStatuses)[number];
 export const complaintActions = ['reply', 'resolve', 'reopen'] as const;
 export type ComplaintAction = (typeof complaintActions)[number];
 
-export const allowedComplaintActions: Record<ComplaintStatus, Record<'consumer' | 'staff', ComplaintAction[]>> = {
-  open: { consumer: ['reply'], staff: ['reply', 'resolve'] },
-  in_progress: { consumer: ['reply'], staff: ['reply', 'resolve'] },
-  resolved: { consumer: ['reply', 'reopen'], staff: ['reply'] },
-  closed: { consumer: [], staff: [] },
+export const allowedComplaintActions: Record<
+  ComplaintStatus,
+  Record<'consumer' | 'staff' | 'admin', ComplaintAction[]>
+> = {
+  open: { consumer: ['reply'], staff: ['reply', 'resolve'], admin: ['reply', 'resolve'] },
+  in_progress: { consumer: ['reply'], staff: ['reply', 'resolve'], admin: ['reply', 'resolve'] },
+  resolved: { consumer: ['reply', 'reopen'], staff: ['reply'], admin: ['reply'] },
+  closed: { consumer: [], staff: [], admin: [] },
 };

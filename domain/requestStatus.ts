@@ -11,7 +11,7 @@ export const parties = ['consumer', 'staff', 'system', 'admin'] as const;
 export type Party = (typeof parties)[number];
 
 export interface Transition {
-  by: Party;
+  by: readonly Party[];
   from: readonly RequestStatus[];
   /** Also allowed on a dispatched request that is overdue, so that no household is stuck with it. */
   whenOverdue?: true;
@@ -20,17 +20,20 @@ export interface Transition {
   closeReason?: CloseReason;
 }
 
+/** An admin can do all that staff can. */
+const desk = ['staff', 'admin'] as const;
+
 const table = {
-  accept: { by: 'staff', from: ['pending'], to: 'accepted' },
-  reject: { by: 'staff', from: ['pending', 'accepted'], to: 'rejected', closeReason: 'rejected' },
-  assign: { by: 'staff', from: ['accepted', 'dispatched'] },
-  dispatch: { by: 'staff', from: ['accepted'], to: 'dispatched' },
-  deliver: { by: 'staff', from: ['dispatched'], to: 'delivered' },
-  cancel: { by: 'consumer', from: ['pending', 'accepted'], to: 'cancelled', closeReason: 'cancelled' },
-  confirm: { by: 'consumer', from: ['delivered'], whenOverdue: true, to: 'closed', closeReason: 'confirmed' },
-  dispute: { by: 'consumer', from: ['delivered'], whenOverdue: true, to: 'closed', closeReason: 'disputed' },
-  autoClose: { by: 'system', from: ['delivered'], to: 'closed', closeReason: 'auto' },
-  close: { by: 'admin', from: openStatuses, to: 'closed', closeReason: 'admin' },
+  accept: { by: desk, from: ['pending'], to: 'accepted' },
+  reject: { by: desk, from: ['pending', 'accepted'], to: 'rejected', closeReason: 'rejected' },
+  assign: { by: desk, from: ['accepted', 'dispatched'] },
+  dispatch: { by: desk, from: ['accepted'], to: 'dispatched' },
+  deliver: { by: desk, from: ['dispatched'], to: 'delivered' },
+  cancel: { by: ['consumer'], from: ['pending', 'accepted'], to: 'cancelled', closeReason: 'cancelled' },
+  confirm: { by: ['consumer'], from: ['delivered'], whenOverdue: true, to: 'closed', closeReason: 'confirmed' },
+  dispute: { by: ['consumer'], from: ['delivered'], whenOverdue: true, to: 'closed', closeReason: 'disputed' },
+  autoClose: { by: ['system'], from: ['delivered'], to: 'closed', closeReason: 'auto' },
+  close: { by: ['admin'], from: openStatuses, to: 'closed', closeReason: 'admin' },
 } as const satisfies Record<string, Transition>;
 
 export type RequestAction = keyof typeof table;
@@ -48,7 +51,7 @@ export function allowedActions(
   const isOverdue = status === 'dispatched' && dispatchedAt !== null && now - dispatchedAt >= OVERDUE_AFTER;
   return requestActions.filter((action) => {
     const { by, from, whenOverdue } = transitions[action];
-    return by === party && (from.includes(status) || (isOverdue && whenOverdue));
+    return by.includes(party) && (from.includes(status) || (isOverdue && whenOverdue));
   });
 }
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { fields } from '../fields';
 import { Id, numeric, optional, patchOf, Point, Timestamp, typed, Version } from './common';
 
-export const Role = z.enum(['consumer', 'staff', 'unregistered']);
+export const Role = z.enum(['consumer', 'staff', 'admin', 'unregistered']);
 export type Role = z.infer<typeof Role>;
 
 export const CodeInput = z.object({
@@ -75,6 +75,6 @@ export const HydrantRef = z.object({ id: z.string(), name: z.string() });
 export const Me = z.object({
   role: Role,
   consumer: Consumer.optional(),
-  staff: z.object({ name: z.string(), hydrant: HydrantRef }).optional(),
+  staff: z.object({ name: z.string(), hydrant: HydrantRef.optional().describe('An admin has none.') }).optional(),
 });
 export type Me = z.infer<typeof Me>;

@@ -52,8 +52,10 @@ export const patchOf = <Shape extends z.ZodRawShape>(input: z.ZodObject<Shape>) 
 export const Point = z.object({ lat: z.number(), lng: z.number() });
 export type Point = z.infer<typeof Point>;
 
+export const HydrantQuery = z.object({ hydrantId: optional(Id).describe("With none, an admin's is the whole city.") });
+
 const pageSize = `A page holds 1 to ${limits.pageRows} rows.`;
-export const ListQuery = z.object({
+export const ListQuery = HydrantQuery.extend({
   state: optional(z.enum(['open', 'closed'])),
   cursor: optional(numeric(z.int('Use the nextCursor of the page before.').min(0))),
   limit: optional(numeric(z.int(pageSize).min(1, pageSize).max(limits.pageRows, pageSize))),

@@ -1,11 +1,14 @@
 import { z } from 'zod';
 import { fields } from '../fields';
-import { numeric, Size, typed, Version } from './common';
+import { Id, numeric, optional, Size, typed, Version } from './common';
+
+const hydrantId = optional(Id).describe('An admin must say whose fleet a new member joins.');
 
 export const TankerInput = z.object({
   plateNo: typed(fields.plateNo),
   size: numeric(Size),
   active: z.boolean().optional(),
+  hydrantId,
 });
 export type TankerInput = z.infer<typeof TankerInput>;
 
@@ -13,6 +16,7 @@ export const DriverInput = z.object({
   name: typed(fields.name),
   phone: typed(fields.mobile),
   active: z.boolean().optional(),
+  hydrantId,
 });
 export type DriverInput = z.infer<typeof DriverInput>;
 

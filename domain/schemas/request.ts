@@ -92,11 +92,27 @@ export const TankerRequest = z.object({
 });
 export type TankerRequest = z.infer<typeof TankerRequest>;
 
+/** What an event's actor asked for. */
+export const EventDetails = z
+  .object({
+    reason: z.string(),
+    hydrantId: z.string(),
+    preferredDate: CalendarDate,
+    slot: z.enum(slots),
+    totalCharge: z.int(),
+    plateNo: z.string(),
+    driverName: z.string(),
+    anyway: z.boolean(),
+  })
+  .partial();
+export type EventDetails = z.infer<typeof EventDetails>;
+
 export const RequestEvent = z.object({
   at: Timestamp,
   action: z.enum(['book', ...requestActions]),
   by: z.enum(parties),
   staffName: z.string().optional().describe('The clerk who acted. For staff only.'),
+  details: EventDetails.optional(),
 });
 export type RequestEvent = z.infer<typeof RequestEvent>;
 

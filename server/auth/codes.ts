@@ -57,7 +57,7 @@ export async function sendCode(ctx: ServiceContext, input: CodeInput, ip: string
 /** A code for a member of staff, for the operator to read out while texts are down. */
 export function issueStaffCode(ctx: Context, secret: string, mobile: string) {
   return ctx.transact(async (trx) => {
-    if ((await accountOf(trx, mobile)).role !== 'staff') throw new Fault(`${mobile} is not a staff mobile.`);
+    if (!(await accountOf(trx, mobile)).staff) throw new Fault(`${mobile} is not a staff mobile.`);
     const code = newCode();
     const row = { mobile, device: ANY_DEVICE, ip: '', registered: 1, state: 'live', createdAt: ctx.now() } as const;
     await trx

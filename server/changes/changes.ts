@@ -2,7 +2,7 @@
 import { createHash } from 'node:crypto';
 import { limits } from '../../domain/limits';
 import type { ChangeKind, Changes } from '../../domain/schemas/changes';
-import { scopeOf, type Session } from '../core/who';
+import { isInside, scopeOf, type Session } from '../core/who';
 import type { Context } from '../core/context';
 
 /**
@@ -65,7 +65,8 @@ export async function readChanges(ctx: Context, session: Session, typed: string 
       ? []
       : await changesFrom(ctx, cursor.floor)
           .select(['position', 'kind', 'id'])
-          .where(...scopeOf(session))
+          .where((eb) => eb.and(scopeOf(session)))
+          .$if(isInside(session), (select) => select.where('hydrantId', 'is not', null))
           .execute();
   return {
     cursor: `${horizon}.${rows.filter(({ position }) => position >= horizon).length}.${city}`,

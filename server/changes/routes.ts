@@ -23,7 +23,7 @@ export const changeRoutes: Routes = (app, ctx) => {
       const end = (): void => ((isOver = true), ring());
       const timer = setTimeout(end, limits.waitSeconds * SECOND);
       reply.raw.once('close', end);
-      const leave = room.listen(session.role === 'unregistered' ? '' : scopeOf(session)[2], () => ring());
+      const leave = room.listen(session.role === 'unregistered' ? { consumerId: '' } : scopeOf(session), () => ring());
       try {
         for (let { cursor } = query; ;) {
           // Made before the read, so that a change during the read still rings.

@@ -1,8 +1,11 @@
 import { EventEmitter } from 'node:events';
 import type { Context } from '../core/context';
+import type { Scope } from '../core/who';
 import { changesFrom, cityStamp, readSpan } from './changes';
 
 const LOOK_EVERY = 250;
+/** No hydrant's code, since those are lower case. */
+const WHOLE_CITY = 'CITY';
 const EVERYONE = Symbol();
 
 export type WaitingRoom = ReturnType<typeof waitingRoom>;
@@ -21,6 +24,7 @@ export function waitingRoom(ctx: Context) {
     if (before?.city === city) {
       const rows = await changesFrom(ctx, before.floor).select(['consumerId', 'hydrantId']).distinct().execute();
       for (const owner of new Set(rows.flatMap(Object.values))) bell.emit(`of ${owner}`);
+      if (rows.some(({ hydrantId }) => hydrantId)) bell.emit(`of ${WHOLE_CITY}`);
     } else {
       bell.emit(EVERYONE);
     }
@@ -37,8 +41,9 @@ export function waitingRoom(ctx: Context) {
   return {
     isClosed: (): boolean => isClosed,
 
-    /** Calls `wake` whenever there may be news for this consumer or hydrant, until the function returned is called. */
-    listen(owner: string, wake: () => void): () => void {
+    /** Calls `wake` whenever there may be news within this scope, until the function returned is called. */
+    listen({ consumerId, hydrantId }: Scope, wake: () => void): () => void {
+      const owner = consumerId ?? hydrantId ?? WHOLE_CITY;
       bell.on(`of ${owner}`, wake).on(EVERYONE, wake);
       timer ??= setTimeout(keepLooking, LOOK_EVERY);
       return () => void bell.off(`of ${owner}`, wake).off(EVERYONE, wake);

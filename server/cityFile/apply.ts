@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import type { Database } from '../db/database';
 import type { Dialect } from '../db/dialect';
 import type { Db } from '../db/tables';
+import { newId } from '../db/values';
 import { Fault } from '../refusal';
 import type { CityPlan } from './read';
 
@@ -42,7 +43,12 @@ async function applyHydrants(trx: Db, dialect: Dialect, hydrants: CityPlan['hydr
 
 /** A mobile that joins the staff, leaves it or moves to another hydrant is signed out. */
 async function applyStaff(trx: Db, staff: CityPlan['staff']): Promise<void> {
-  const active = await trx.selectFrom('staff').selectAll().where('active', '=', 1).execute();
+  const active = await trx
+    .selectFrom('staff')
+    .selectAll()
+    .where('active', '=', 1)
+    .where('role', '=', 'staff')
+    .execute();
   const before = new Map(active.map((member) => [member.mobile, member]));
   const staying = new Set(staff.map(({ mobile }) => mobile));
   const leaving = active.filter(({ mobile }) => !staying.has(mobile)).map((row) => ({ ...row, active: 0 as const }));
@@ -53,7 +59,7 @@ async function applyStaff(trx: Db, staff: CityPlan['staff']): Promise<void> {
     if (keepsAccess && was.name === values.name) continue;
     await trx
       .insertInto('staff')
-      .values({ mobile, ...values })
+      .values({ id: newId(), role: 'staff', mobile, ...values })
       .onConflict((conflict) => conflict.column('mobile').doUpdateSet(values))
       .execute();
     if (!keepsAccess) await trx.deleteFrom('sessions').where('mobile', '=', mobile).execute();

@@ -12,8 +12,10 @@ import { readZoneFile } from '../city/zoneFile';
 export interface CityPlan {
   document: CityDocument;
   hydrants: Row<'hydrants'>[];
-  staff: Row<'staff'>[];
+  staff: Clerk[];
 }
+
+type Clerk = Pick<Row<'staff'>, 'mobile' | 'name' | 'hydrantId' | 'active'>;
 
 type Report = (path: Problem['path'], message: string | false | undefined) => void;
 
@@ -35,8 +37,8 @@ function checkHydrants({ hydrants, bounds }: CityFile, report: Report): void {
   });
 }
 
-function staffOf({ hydrants, country }: CityFile, report: Report): Row<'staff'>[] {
-  const staff = new Map<string, Row<'staff'>>();
+function staffOf({ hydrants, country }: CityFile, report: Report): Clerk[] {
+  const staff = new Map<string, Clerk>();
   hydrants.forEach(({ code, staff: members }, index) => {
     members.forEach(({ name, mobile: typed }, place) => {
       const path = ['hydrants', index, 'staff', place, 'mobile'];

@@ -4,7 +4,7 @@ import { limits } from '../../domain/limits';
 import type { ListQuery, RankedPage } from '../../domain/schemas/common';
 import type { Complaint } from '../../domain/schemas/complaint';
 import { DAY } from '../../domain/time';
-import { scopeOf, type Viewer } from '../core/who';
+import { isInside, scopeOf, type Viewer } from '../core/who';
 import { contactColumns, contactOf } from '../consumers/consumers';
 import type { Context } from '../core/context';
 import type { Row } from '../db/tables';
@@ -15,15 +15,15 @@ export function statusAt({ status, resolvedAt }: Row<'complaints'>, now: number)
   return resolvedAt !== null && now >= resolvedAt + limits.reopenDays * DAY ? 'closed' : status;
 }
 
-function visibleComplaints({ db }: Context, viewer: Viewer) {
-  const [column, , owner] = scopeOf(viewer);
+function visibleComplaints({ db }: Context, viewer: Viewer, asked?: string) {
+  const { consumerId, hydrantId } = scopeOf(viewer, asked);
   return db
     .selectFrom('complaints')
     .innerJoin('consumers', 'consumers.id', 'complaints.consumerId')
     .leftJoin('requests', 'requests.seq', 'complaints.requestSeq')
     .selectAll('complaints')
     .select([...contactColumns, 'requests.id as requestId'])
-    .where(`complaints.${column}`, '=', owner);
+    .where((eb) => eb.and({ 'complaints.consumerId': consumerId, 'complaints.hydrantId': hydrantId }));
 }
 
 type Rows = InferResult<ReturnType<typeof visibleComplaints>>;
@@ -57,7 +57,7 @@ async function present(ctx: Context, viewer: Viewer, rows: Rows): Promise<Compla
       createdAt: isoTime(row.createdAt),
       resolvedAt: isoTime(row.resolvedAt),
       actions: allowedComplaintActions[status][viewer.role],
-      consumer: viewer.role === 'staff' ? contactOf(row) : undefined,
+      consumer: isInside(viewer) ? contactOf(row) : undefined,
     };
   });
 }
@@ -65,8 +65,11 @@ async function present(ctx: Context, viewer: Viewer, rows: Rows): Promise<Compla
 /** Newest first, but for staff's open complaints: there the longest wait comes first. */
 export async function listComplaints(ctx: Context, viewer: Viewer, query: ListQuery): Promise<RankedPage<Complaint>> {
   const { state, cursor, ids } = query;
-  const isOldestFirst = viewer.role === 'staff' && state === 'open';
-  let select = visibleComplaints(ctx, viewer).orderBy('complaints.seq', isOldestFirst ? 'asc' : 'desc');
+  const isOldestFirst = isInside(viewer) && state === 'open';
+  let select = visibleComplaints(ctx, viewer, query.hydrantId).orderBy(
+    'complaints.seq',
+    isOldestFirst ? 'asc' : 'desc',
+  );
   if (state) select = select.where('resolvedAt', state === 'open' ? 'is' : 'is not', null);
   if (ids) select = select.where(ctx.dialect.isAmong('complaints.id', ids));
   if (cursor !== undefined) select = select.where('complaints.seq', isOldestFirst ? '>' : '<', cursor);

@@ -1,6 +1,6 @@
 import { IdParams, ListQuery, rankedPageOf } from '../../domain/schemas/common';
 import { Complaint, ComplaintInput, ReopenInput, ReplyInput } from '../../domain/schemas/complaint';
-import { consumerOf, consumerOnly, staffOnly, viewerOf } from '../core/access';
+import { consumerOf, consumerOnly, staffOrAdmin, viewerOf } from '../core/access';
 import { attemptOf, created, createSchema, IdempotencyHeaders } from '../core/creates';
 import type { Routes } from '../core/routes';
 import { fileComplaint } from './file';
@@ -24,7 +24,7 @@ export const complaintRoutes: Routes = (app, ctx) => {
 
   for (const [path, action, config, body] of [
     ['replies', 'reply', {}, ReplyInput],
-    ['resolve', 'resolve', staffOnly, ReplyInput],
+    ['resolve', 'resolve', staffOrAdmin, ReplyInput],
     ['reopen', 'reopen', consumerOnly, ReopenInput],
   ] as const) {
     app.post(`/complaints/:id/${path}`, { config, schema: { ...one, headers: IdempotencyHeaders, body } }, (call) =>

@@ -1,7 +1,7 @@
 import { allowedComplaintActions, type ComplaintAction } from '../../domain/complaintStatus';
 import { limits } from '../../domain/limits';
 import type { Complaint } from '../../domain/schemas/complaint';
-import { scopeOf, type Viewer } from '../core/who';
+import { isInside, scopeOf, staffIdOf, type Viewer } from '../core/who';
 import type { Context } from '../core/context';
 import type { Db, Row } from '../db/tables';
 import { complaintNo } from '../db/values';
@@ -16,6 +16,8 @@ interface Said {
   text?: string;
   version?: number;
 }
+
+const sideOf = (viewer: Viewer) => (isInside(viewer) ? 'staff' : 'consumer');
 
 /** Whether this action, with these words, is what led to the complaint's present state. */
 function isRepeat({ status, reopenedAt }: ComplaintRow, action: ComplaintAction, isSaid: boolean): boolean {
@@ -37,12 +39,12 @@ async function change(ctx: Context, trx: Db, viewer: Viewer, id: string, action:
     .selectFrom('complaints')
     .selectAll()
     .where('id', '=', id)
-    .where(...scopeOf(viewer))
+    .where((eb) => eb.and(scopeOf(viewer)))
     .modifyEnd(ctx.dialect.lockRows)
     .executeTakeFirst();
   if (!complaint) throw notFound('complaint');
   const thread = trx.selectFrom('replies').select('text').where('complaintSeq', '=', complaint.seq);
-  const own = await thread.where('by', '=', viewer.role).execute();
+  const own = await thread.where('by', '=', sideOf(viewer)).execute();
   if (isRepeat(complaint, action, text === undefined || own.some((reply) => reply.text === text))) return;
 
   const [at, number] = [ctx.now(), complaintNo(complaint.seq)];
@@ -56,10 +58,9 @@ async function change(ctx: Context, trx: Db, viewer: Viewer, id: string, action:
     if (viewer.role === 'consumer' && own.length >= limits.replies) {
       throw new Refusal('reply_limit', (say) => say.complaint.replyLimit);
     }
-    const staffMobile = viewer.role === 'staff' ? viewer.mobile : null;
     await trx
       .insertInto('replies')
-      .values({ text, complaintSeq: complaint.seq, by: viewer.role, staffMobile, at })
+      .values({ text, complaintSeq: complaint.seq, by: sideOf(viewer), staffId: staffIdOf(viewer), at })
       .execute();
   }
   await trx
@@ -83,7 +84,7 @@ export async function changeComplaint(
     write: (trx) => change(ctx, trx, viewer, id, action, said),
     read: () => readComplaint(ctx, viewer, id),
     describe: ({ replies, complaintNo: number }) => {
-      const last = replies.findLast(({ by }) => by === viewer.role);
+      const last = replies.findLast(({ by }) => by === sideOf(viewer));
       return last ? `"${last.text}"` : number;
     },
   });

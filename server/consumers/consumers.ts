@@ -48,7 +48,7 @@ export function register(ctx: Context, mobile: string, input: RegisterInput, att
       .insertInto('addresses')
       .values({ ...address, id: values.defaultAddressId, consumerId: id })
       .execute();
-    await trx.updateTable('sessions').set({ consumerId: id }).where('mobile', '=', mobile).execute();
+    await trx.updateTable('sessions').set({ role: 'consumer', consumerId: id }).where('mobile', '=', mobile).execute();
   }
   return writeOnce(ctx, attempt, { write, read: (id) => readConsumer(ctx.db, id), describe: ({ name }) => name });
 }

@@ -24,9 +24,9 @@ export const consumerRoutes: Routes = (app, ctx) => {
     const { name } = await ctx.db
       .selectFrom('staff')
       .select('name')
-      .where('mobile', '=', session.mobile)
+      .where('id', '=', session.staffId)
       .executeTakeFirstOrThrow();
-    return { role, staff: { name, hydrant: hydrantRef(ctx.city, session.hydrantId) } };
+    return { role, staff: { name, hydrant: role === 'staff' ? hydrantRef(ctx.city, session.hydrantId) : undefined } };
   });
 
   app.post(

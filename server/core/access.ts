@@ -1,11 +1,11 @@
 import type { FastifyContextConfig, FastifyRequest } from 'fastify';
 import type { Role } from '../../domain/schemas/account';
-import type { ConsumerViewer, Session, StaffViewer, Viewer } from './who';
 import { Refusal } from '../refusal';
+import type { ConsumerViewer, Session, Viewer } from './who';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
-    /** Who may call the route. Left out, it is consumers and staff. */
+    /** Who may call the route. Left out, it is every member. */
     access?: 'public' | readonly Role[];
   }
   interface FastifyRequest {
@@ -14,12 +14,14 @@ declare module 'fastify' {
   }
 }
 
-export const anySession = ['consumer', 'staff', 'unregistered'] as const;
+export const members: readonly Role[] = ['consumer', 'staff', 'admin'];
+export const anySession: readonly Role[] = [...members, 'unregistered'];
 export const consumerOnly: FastifyContextConfig = { access: ['consumer'] };
-export const staffOnly: FastifyContextConfig = { access: ['staff'] };
-export const members: readonly Role[] = ['consumer', 'staff'];
+/** An admin can do all that staff can. */
+export const staffOrAdmin: FastifyContextConfig = { access: ['staff', 'admin'] };
+export const adminOnly: FastifyContextConfig = { access: ['admin'] };
 
-export function forbidden({ role }: Session): Refusal {
+export function forbidden({ role }: Pick<Session, 'role'>): Refusal {
   return new Refusal('forbidden', (say) => (role === 'unregistered' ? say.registerFirst : say.forbidden));
 }
 
@@ -30,10 +32,5 @@ export function viewerOf({ session }: Pick<FastifyRequest, 'session'>): Viewer {
 
 export function consumerOf({ session }: Pick<FastifyRequest, 'session'>): ConsumerViewer {
   if (session.role !== 'consumer') throw forbidden(session);
-  return session;
-}
-
-export function staffOf({ session }: Pick<FastifyRequest, 'session'>): StaffViewer {
-  if (session.role !== 'staff') throw forbidden(session);
   return session;
 }

@@ -1,10 +1,39 @@
+import type { Party } from '../../domain/requestStatus';
+import { notFound } from '../refusal';
+
 export type ConsumerViewer = { role: 'consumer'; mobile: string; consumerId: string };
-export type StaffViewer = { role: 'staff'; mobile: string; hydrantId: string };
-/** Someone to whom records can be visible. */
-export type Viewer = ConsumerViewer | StaffViewer;
+export type StaffViewer = { role: 'staff'; mobile: string; staffId: string; hydrantId: string };
+export type AdminViewer = { role: 'admin'; mobile: string; staffId: string };
+
+/** Someone who is signed in, and to whom records can be visible. */
+export type Viewer = ConsumerViewer | StaffViewer | AdminViewer;
 export type Session = (Viewer | { role: 'unregistered'; mobile: string }) & { tokenHash: string };
 
-/** The column and value that mark a request or complaint as visible to the viewer. */
-export function scopeOf(viewer: Viewer): ['consumerId' | 'hydrantId', '=', string] {
-  return viewer.role === 'staff' ? ['hydrantId', '=', viewer.hydrantId] : ['consumerId', '=', viewer.consumerId];
+/** Whoever makes a change, which need not be the consumer for whom it is made. */
+export type Actor = Viewer | { role: 'system' } | { role: 'command' };
+
+/** The columns and values that mark a record as visible. With none, every record is. */
+export type Scope = { consumerId?: string; hydrantId?: string };
+
+/** The one rule for what someone may see. `hydrantId` narrows it to a hydrant that they asked for. */
+export function scopeOf(actor: Actor, hydrantId?: string): Scope {
+  switch (actor.role) {
+    case 'consumer':
+      return { consumerId: actor.consumerId, hydrantId };
+    case 'staff':
+      if ((hydrantId ?? actor.hydrantId) !== actor.hydrantId) throw notFound('hydrant');
+      return { hydrantId: actor.hydrantId };
+    case 'admin':
+    case 'command':
+    case 'system':
+      return { hydrantId };
+  }
 }
+
+/** Works for the utility, and so sees who the consumer is, the crew before it leaves, and what became of texts. */
+export const isInside = ({ role }: Actor): boolean => role !== 'consumer';
+
+/** The party of the status table. A command acts as an admin. */
+export const partyOf = ({ role }: Actor): Party => (role === 'command' ? 'admin' : role);
+
+export const staffIdOf = (actor: Actor): string | null => ('staffId' in actor ? actor.staffId : null);

@@ -1,8 +1,12 @@
 // What the two engines do differently. postgres.ts and sqlite.ts are the only files that know which one is in use.
-import type { Expression, RawBuilder, SqlBool } from 'kysely';
+import type { Expression, Kysely, RawBuilder, SqlBool } from 'kysely';
 import type { Db } from './tables';
 
 export interface Dialect {
+  /** For migrations alone. */
+  name: 'sqlite' | 'postgres';
+  /** Ends a migration that rebuilt a table, which SQLite can do only with its foreign keys off. */
+  checkReferences(db: Kysely<unknown>): Promise<void>;
   /** A column type: an integer key that counts up and is never reused. */
   sequenceKey: Expression<unknown>;
   /** Makes a table's next sequence key this much higher. */
@@ -49,6 +53,7 @@ export interface ConnectOptions {
   create?: boolean;
   /** For migrations and backups, which may take minutes and have nobody else to serve. */
   isPatient?: boolean;
+  isMigrating?: boolean;
 }
 
 export const codeOf = (error: unknown): string => String((error as { code?: unknown } | null)?.code);

@@ -4,11 +4,13 @@ import { connect, connectEngine, type Database } from './database';
 import type { ConnectOptions, Dialect } from './dialect';
 import { firstSchema } from './migrations/001-first-schema';
 import { truthfulWrites } from './migrations/002-truthful-writes';
+import { whoActs } from './migrations/003-who-acts';
 
 /** Append only: a released migration never changes. */
 const migrations = (dialect: Dialect): Record<string, Migration> => ({
   '001-first-schema': firstSchema(dialect),
   '002-truthful-writes': truthfulWrites(dialect),
+  '003-who-acts': whoActs(dialect),
 });
 
 function explained(error: unknown): Fault {
@@ -20,7 +22,7 @@ function explained(error: unknown): Fault {
 }
 
 async function migrate(url: string, options: ConnectOptions): Promise<void> {
-  const { writer, dialect } = connectEngine(url, { ...options, isPatient: true });
+  const { writer, dialect } = connectEngine(url, { ...options, isPatient: true, isMigrating: true });
   const migrator = new Migrator({ db: writer, provider: { getMigrations: async () => migrations(dialect) } });
   const { error } = await migrator.migrateToLatest();
   await writer.destroy();

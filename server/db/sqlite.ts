@@ -23,6 +23,11 @@ const nextPosition = sql<number>`(select coalesce(max(position), 0) + 1 from cha
 
 // A transaction holds the whole file, so no finer lock is needed, and changes commit in order.
 const dialect: Dialect = {
+  name: 'sqlite',
+  async checkReferences(db) {
+    const [broken] = (await sql<{ table: string }>`select * from pragma_foreign_key_check limit 1`.execute(db)).rows;
+    if (broken) throw new Error(`a row of ${broken.table} refers to one that is not there`);
+  },
   sequenceKey: sql`integer primary key autoincrement`,
   skipKeys: (table, count) =>
     sql`insert or replace into sqlite_sequence (rowid, name, seq)
@@ -54,7 +59,7 @@ class TransactionalDdlAdapter extends SqliteAdapter {
   }
 }
 
-export function connectSqlite(file: string, { create, isPatient }: ConnectOptions): Engine {
+export function connectSqlite(file: string, { create, isPatient, isMigrating }: ConnectOptions): Engine {
   if (!existsSync(file)) {
     if (!create)
       throw new Fault(`There is no database at ${file}. Check DATABASE_URL, or load a city: tanker load FILE`);
@@ -63,7 +68,7 @@ export function connectSqlite(file: string, { create, isPatient }: ConnectOption
   const connection = new Sqlite(file, { timeout: MINUTE });
   connection.pragma('journal_mode = WAL');
   connection.pragma('synchronous = FULL');
-  connection.pragma('foreign_keys = ON');
+  connection.pragma(`foreign_keys = ${isMigrating ? 'OFF' : 'ON'}`);
   if (!isPatient) connection.pragma(`busy_timeout = ${BUSY_MILLISECONDS}`);
 
   // Values are always parameters, so the service has only so many statements, and each is kept for good.

@@ -2,6 +2,7 @@ import type { Generated, Kysely, Selectable } from 'kysely';
 import type { Slot, TankerSize } from '../../domain/booking';
 import type { ComplaintCategory, ComplaintStatus } from '../../domain/complaintStatus';
 import type { CloseReason, Party, RequestAction, RequestStatus } from '../../domain/requestStatus';
+import type { Role } from '../../domain/schemas/account';
 import type { ChangeKind } from '../../domain/schemas/changes';
 import type { Message } from '../../domain/schemas/request';
 
@@ -12,7 +13,11 @@ type Json = string;
 /** Starts at 1, and goes up with each change. */
 type Version = Generated<number>;
 
-export const flag = (value: boolean): Flag => (value ? 1 : 0);
+export function flag(value: boolean): Flag;
+export function flag(value: boolean | undefined): Flag | undefined;
+export function flag(value: boolean | undefined): Flag | undefined {
+  return value === undefined ? undefined : value ? 1 : 0;
+}
 
 /** The price as quoted, with the rates that Accept needs to recompute an estimate. */
 interface Priced {
@@ -46,7 +51,19 @@ export interface Tables {
     dailyCapacity: number;
     tariffs: Json;
   };
-  staff: { mobile: string; name: string; hydrantId: string; active: Flag };
+  staff: {
+    id: string;
+    version: Version;
+    name: string;
+    mobile: string;
+    role: 'staff' | 'admin';
+    /** Null for an admin. */
+    hydrantId: string | null;
+    active: Flag;
+    /** An admin's second factor, encrypted, and the last of its steps that was used. */
+    totpSecret: string | null;
+    totpStep: Generated<number>;
+  };
   consumers: {
     id: string;
     version: Version;
@@ -86,7 +103,15 @@ export interface Tables {
   writeKeys: { id: string; digest: string; recordId: string; createdAt: Time };
   /** Written by triggers, but for the row that opens it. */
   changes: { position: number; kind: ChangeKind; id: string; consumerId: string | null; hydrantId: string | null };
-  sessions: { tokenHash: string; mobile: string; consumerId: string | null; hydrantId: string | null; expiresAt: Time };
+  sessions: {
+    tokenHash: string;
+    role: Role;
+    mobile: string;
+    consumerId: string | null;
+    staffId: string | null;
+    hydrantId: string | null;
+    expiresAt: Time;
+  };
   tankers: {
     id: string;
     version: Version;
@@ -128,9 +153,11 @@ export interface Tables {
     seq: Generated<number>;
     requestSeq: number;
     at: Time;
-    action: RequestAction;
+    action: RequestAction | 'book';
     by: Party;
-    staffMobile: string | null;
+    staffId: string | null;
+    /** Null where there are none, and on events from 0.1.0. */
+    details: Json | null;
   };
   messages: Message & {
     seq: Generated<number>;
@@ -164,7 +191,7 @@ export interface Tables {
     seq: Generated<number>;
     complaintSeq: number;
     by: 'consumer' | 'staff';
-    staffMobile: string | null;
+    staffId: string | null;
     text: string;
     at: Time;
   };

@@ -3,24 +3,25 @@ import { limits } from '../../domain/limits';
 import { compactNumber } from '../../domain/numbers';
 import type { DisputeInput } from '../../domain/schemas/request';
 import { HOUR } from '../../domain/time';
-import type { ConsumerViewer, StaffViewer } from '../core/who';
+import type { Viewer } from '../core/who';
 import { insertComplaint } from '../complaints/file';
 import type { Context, ServiceContext } from '../core/context';
 import { newId, requestNo, requestSeqOf } from '../db/values';
 import { tripDistance } from '../quotes/distance';
-import { repriced } from '../../domain/price';
+import { repriced, totalCharge } from '../../domain/price';
 import { Fault, invalid, Refusal } from '../refusal';
 import { changeRequest, findRequest, type Change } from './change';
 
 /** Accepts, pricing an estimate again if routing now answers. The route is fetched outside the transaction. */
-export async function accept(ctx: ServiceContext, clerk: StaffViewer, id: string, version?: number): Promise<void> {
+export async function accept(ctx: ServiceContext, clerk: Viewer, id: string, version?: number): Promise<void> {
   const seen = await findRequest(ctx.db, clerk, id).executeTakeFirst();
-  const hydrant = ctx.city.hydrants.get(clerk.hydrantId);
+  const hydrant = seen && ctx.city.hydrants.get(seen.hydrantId);
   const trip =
     seen?.estimate && seen.status === 'pending' && hydrant ? await tripDistance(ctx, hydrant, seen) : undefined;
   await changeRequest(ctx, clerk, id, 'accept', {
     version,
     prepare: (_trx, request) => (trip && !trip.estimate ? repriced(request, trip.distanceKm) : {}),
+    details: (after) => ({ totalCharge: totalCharge(after) }),
   });
 }
 
@@ -30,11 +31,12 @@ export function withReason({ reason, version }: { reason: string; version?: numb
     savedInstead: (_trx, saved) =>
       saved.reason === reason ? undefined : { words: (say) => say.write.theReason(saved.reason ?? '') },
     prepare: () => ({ reason }),
+    details: () => ({ reason }),
   };
 }
 
 /** Closes the request and files its complaint together, outside the daily limit. */
-export function dispute(ctx: Context, consumer: ConsumerViewer, id: string, input: DisputeInput): Promise<void> {
+export function dispute(ctx: Context, consumer: Viewer, id: string, input: DisputeInput): Promise<void> {
   return changeRequest(ctx, consumer, id, 'dispute', {
     version: input.version,
     async savedInstead(trx, { complaintId }) {
@@ -78,6 +80,6 @@ export async function closeAsAdmin(ctx: Context, typedNo: string, typedReason: s
   const seq = requestSeqOf(compactNumber(typedNo)) ?? 0;
   const request = await ctx.db.selectFrom('requests').select('id').where('seq', '=', seq).executeTakeFirst();
   if (!request) throw new Fault(`There is no request ${typedNo}. Numbers look like ${requestNo(1)}.`);
-  await changeRequest(ctx, { role: 'admin' }, request.id, 'close', withReason({ reason }));
+  await changeRequest(ctx, { role: 'command' }, request.id, 'close', withReason({ reason }));
   return requestNo(seq);
 }

@@ -1,14 +1,15 @@
 import { limits } from '../../domain/limits';
 import type { BookingInput, RequestDetail } from '../../domain/schemas/request';
-import type { ConsumerViewer } from '../core/who';
+import { partyOf, type Viewer } from '../core/who';
 import type { Context } from '../core/context';
 import type { Db, Row } from '../db/tables';
-import { newId } from '../db/values';
+import { isoTime, newId } from '../db/values';
 import { notFound, Refusal } from '../refusal';
 import { claimKey, savedDifferently, type Attempt } from '../core/once';
 import { holdsAlready } from '../core/versions';
 import { takePlace } from '../quotes/capacity';
-import { bookEvent, presentRequest } from './present';
+import { addEvent } from './events';
+import { presentRequest } from './present';
 import { readRequest } from './read';
 
 type Booking = Required<BookingInput> & Pick<Row<'requests'>, 'id' | 'consumerId' | 'createdAt' | 'note'>;
@@ -101,14 +102,23 @@ async function whyNoPlace(trx: Db, hydrantId: string): Promise<Refusal> {
   return active ? new Refusal('fully_booked', (say) => say.booking.full(name)) : quoteExpired();
 }
 
+const detailsOf = ({ hydrantId, preferredDate, slot }: Row<'requests'>) => ({ hydrantId, preferredDate, slot });
+
 /** The new request, or the one that an earlier try with this key made. */
-function insertRequest(ctx: Context, booking: Booking, attempt: Attempt) {
+function insertRequest(ctx: Context, actor: Viewer, booking: Booking, attempt: Attempt) {
   return ctx.transact(async (trx) => {
     const earlier = await claimKey(ctx, trx, attempt, booking.id);
     if (earlier) return earlier;
     checkSlot(ctx, booking);
     const request = await insertFromQuote(ctx, trx, booking);
     if (!request) throw await whyNotInserted(ctx, trx, booking);
+    await addEvent(trx, actor, {
+      requestSeq: request.seq,
+      at: request.createdAt,
+      action: 'book',
+      details: detailsOf(request),
+    });
+    // Last, since rival bookings wait on its lock until the commit.
     if (!(await takePlace(trx, request))) throw await whyNoPlace(trx, request.hydrantId);
     return request;
   });
@@ -126,19 +136,25 @@ async function bookedBefore({ db }: Context, { quoteId, consumerId, preferredDat
 
 export async function book(
   ctx: Context,
-  viewer: ConsumerViewer,
+  viewer: Viewer,
+  consumerId: string,
   input: BookingInput,
   attempt: Attempt,
 ): Promise<{ record: RequestDetail; isNew: boolean }> {
-  const { consumerId } = viewer;
   const booking = { ...input, note: input.note ?? '', id: newId(), consumerId, createdAt: ctx.now() };
-  const saved = await insertRequest(ctx, booking, attempt).catch(async (error: unknown) => {
+  const saved = await insertRequest(ctx, viewer, booking, attempt).catch(async (error: unknown) => {
     const earlier = error instanceof Refusal && (await bookedBefore(ctx, booking));
     if (!earlier) throw error;
     return earlier;
   });
   if ('seq' in saved) {
-    return { record: { ...presentRequest(ctx, viewer, saved), events: [bookEvent(saved)] }, isNew: true };
+    const event = {
+      at: isoTime(saved.createdAt),
+      action: 'book',
+      by: partyOf(viewer),
+      details: detailsOf(saved),
+    } as const;
+    return { record: { ...presentRequest(ctx, viewer, saved), events: [event] }, isNew: true };
   }
   const record = await readRequest(ctx, viewer, saved.id);
   if (saved.isSame) return { record, isNew: false };

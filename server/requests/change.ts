@@ -1,5 +1,6 @@
 import { allowedActions, isRepeat, transitions, type RequestAction } from '../../domain/requestStatus';
-import { scopeOf, type Viewer } from '../core/who';
+import type { EventDetails } from '../../domain/schemas/request';
+import { partyOf, scopeOf, type Actor } from '../core/who';
 import type { Context } from '../core/context';
 import type { Db, Reader, Row } from '../db/tables';
 import { requestNo } from '../db/values';
@@ -8,8 +9,8 @@ import { queueText } from '../texts/outbox';
 import { checkVersion, holdsAlready, outOfStep } from '../core/versions';
 import { freePlace } from '../quotes/capacity';
 import type { Phrase } from '../words';
+import { addEvent } from './events';
 
-export type Actor = Viewer | { role: 'system' } | { role: 'admin' };
 type RequestRow = Row<'requests'>;
 
 /** What an action adds to the status table's part of a change. */
@@ -23,6 +24,8 @@ export interface Change {
   savedInstead?(trx: Db, request: RequestRow): Promise<Saved | undefined> | Saved | undefined;
   /** Runs once the action is known to be allowed, and gives further columns to set. */
   prepare?(trx: Db, request: RequestRow): Promise<Partial<RequestRow>> | Partial<RequestRow>;
+  /** What the event keeps of the change. */
+  details?(after: RequestRow): EventDetails;
 }
 
 interface Saved {
@@ -40,8 +43,10 @@ const timeColumn = {
 } as const;
 
 export function findRequest(db: Reader, actor: Actor, id: string) {
-  const select = db.selectFrom('requests').selectAll().where('id', '=', id);
-  return actor.role === 'system' || actor.role === 'admin' ? select : select.where(...scopeOf(actor));
+  return db
+    .selectFrom('requests')
+    .selectAll()
+    .where((eb) => eb.and({ ...scopeOf(actor), id }));
 }
 
 /** The one way in which a booked request changes: its row, an event and the text, all in one transaction. */
@@ -62,7 +67,7 @@ export function changeRequest(
       const message: Phrase = (say) => say.write.doneAlready(number, before.status, saved.words(say));
       throw outOfStep(before, change.version, 'wrong_status', message, saved.savedId);
     }
-    if (!allowedActions(before, actor.role, at).includes(action)) {
+    if (!allowedActions(before, partyOf(actor), at).includes(action)) {
       const message: Phrase = (say) => say.write.notNow(number, before.status);
       throw outOfStep(before, change.version, 'wrong_status', message);
     }
@@ -84,8 +89,7 @@ export function changeRequest(
       .returningAll()
       .executeTakeFirstOrThrow();
 
-    const staffMobile = actor.role === 'staff' ? actor.mobile : null;
-    await trx.insertInto('events').values({ requestSeq: after.seq, at, action, by: actor.role, staffMobile }).execute();
+    await addEvent(trx, actor, { requestSeq: after.seq, at, action, details: change.details?.(after) });
     // A new crew on the road is news to the consumer, though the status stays.
     const news = to ?? (after.status === 'dispatched' ? 'dispatched' : undefined);
     if (news) await queueText(ctx, trx, news, after);

@@ -48,5 +48,6 @@ export function crewChange(input: CrewInput): Change {
         ? undefined
         : { words: (say) => say.staff.crew.sent(request.driverName, request.plateNo) },
     prepare: (trx, request) => checkedCrew(trx, request, input),
+    details: ({ plateNo, driverName }) => ({ plateNo: plateNo ?? undefined, driverName: driverName ?? undefined }),
   };
 }

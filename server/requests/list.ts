@@ -3,7 +3,7 @@ import { compactNumber } from '../../domain/numbers';
 import type { RankedPage } from '../../domain/schemas/common';
 import type { RequestQuery, TankerRequest } from '../../domain/schemas/request';
 import { toMobile } from '../core/mobile';
-import { scopeOf, type Viewer } from '../core/who';
+import { isInside, scopeOf, type Viewer } from '../core/who';
 import { contactColumns, contactOf } from '../consumers/consumers';
 import type { Context } from '../core/context';
 import { readPage, requestSeqOf } from '../db/values';
@@ -32,19 +32,19 @@ export async function listRequests(
 ): Promise<RankedPage<TankerRequest>> {
   const { state, status, date, q, ids, cursor, order } = query;
   const isEnded = state === 'closed' || status === 'closed' || status === 'rejected' || status === 'cancelled';
-  const isOldestFirst = order ? order === 'oldest' : viewer.role === 'staff' && !isEnded;
+  const isOldestFirst = order ? order === 'oldest' : isInside(viewer) && !isEnded;
   const search = q === undefined ? {} : searchFor(ctx, q);
 
-  const [column, , owner] = scopeOf(viewer);
-  // A search starts from its few rows. Adding '' keeps a planner off the owner's indexes, which hold its whole history.
-  const isNarrow = ids ?? search.mobile ?? search.consumerNo;
+  const { consumerId, hydrantId } = scopeOf(viewer, query.hydrantId);
+  // A search starts from its few rows. Adding '' keeps a planner off the hydrant's indexes, which hold its whole history.
+  const isNarrow = ids ?? consumerId ?? search.mobile ?? search.consumerNo;
   let select = ctx.db
     .selectFrom('requests')
     .innerJoin('consumers', 'consumers.id', 'requests.consumerId')
     .select(listedColumns)
-    .where(isNarrow ? sql`${sql.ref(column)} || ''` : column, '=', owner)
-    .where((eb) => eb.and({ status, preferredDate: date, ...search }))
+    .where((eb) => eb.and({ consumerId, status, preferredDate: date, ...search }))
     .orderBy('seq', isOldestFirst ? 'asc' : 'desc');
+  if (hydrantId !== undefined) select = select.where(isNarrow ? sql`"hydrantId" || ''` : 'hydrantId', '=', hydrantId);
   if (ids) select = select.where(ctx.dialect.isAmong('requests.id', ids));
   if (state) select = select.where('closedAt', state === 'open' ? 'is' : 'is not', null);
   if (cursor !== undefined) select = select.where('seq', isOldestFirst ? '>' : '<', cursor);

@@ -1,7 +1,7 @@
 import { allowedActions } from '../../domain/requestStatus';
 import type { ConsumerContact } from '../../domain/schemas/account';
-import type { RequestEvent, TankerRequest } from '../../domain/schemas/request';
-import type { Viewer } from '../core/who';
+import type { TankerRequest } from '../../domain/schemas/request';
+import { isInside, type Viewer } from '../core/who';
 import { hydrantRef } from '../core/city';
 import type { Context } from '../core/context';
 import type { Row } from '../db/tables';
@@ -16,11 +16,6 @@ export const presentedColumns = [
   'deliveredAt', 'closedAt', 'closeReason',
 ] as const;
 
-/** A request's row is the record of its booking, so that event is not stored again. */
-export function bookEvent({ createdAt }: Row<'requests'>): RequestEvent {
-  return { at: isoTime(createdAt), action: 'book', by: 'consumer' };
-}
-
 /** Field by field, with no spread: a queue page builds fifty of these, and a spread slows each field after it. */
 export function presentRequest(
   ctx: Context,
@@ -28,7 +23,7 @@ export function presentRequest(
   row: Pick<Row<'requests'>, (typeof presentedColumns)[number]>,
   consumer?: ConsumerContact,
 ): TankerRequest {
-  const crew = viewer.role === 'staff' || row.dispatchedAt !== null ? row : undefined;
+  const crew = isInside(viewer) || row.dispatchedAt !== null ? row : undefined;
   return {
     id: row.id,
     version: row.version,
@@ -65,6 +60,6 @@ export function presentRequest(
     closedAt: isoTime(row.closedAt),
     closeReason: row.closeReason,
     actions: allowedActions(row, viewer.role, ctx.now()),
-    consumer: viewer.role === 'staff' ? consumer : undefined,
+    consumer: isInside(viewer) ? consumer : undefined,
   };
 }

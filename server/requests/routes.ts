@@ -11,7 +11,7 @@ import {
   RequestQuery,
   TankerRequest,
 } from '../../domain/schemas/request';
-import { consumerOf, consumerOnly, staffOf, staffOnly, viewerOf } from '../core/access';
+import { consumerOf, consumerOnly, members, viewerOf } from '../core/access';
 import { attemptOf, created, createSchema } from '../core/creates';
 import type { Routes } from '../core/routes';
 import { accept, dispute, withReason } from './actions';
@@ -25,7 +25,8 @@ export const requestRoutes: Routes = (app, ctx) => {
   app.post(
     '/requests',
     { config: consumerOnly, schema: createSchema(BookingInput, RequestDetail) },
-    async (call, reply) => created(reply, await book(ctx, consumerOf(call), call.body, attemptOf(call))),
+    async (call, reply) =>
+      created(reply, await book(ctx, viewerOf(call), consumerOf(call).consumerId, call.body, attemptOf(call))),
   );
 
   app.get(
@@ -38,7 +39,7 @@ export const requestRoutes: Routes = (app, ctx) => {
     readRequest(ctx, viewerOf(call), call.params.id),
   );
 
-  /** An action is open to the role that the status table gives it to, and answers with the request. */
+  /** An action is open to the roles that the status table gives it to, and answers with the request. */
   function action<Body>(
     name: RequestAction,
     body: z.ZodType<Body>,
@@ -47,7 +48,7 @@ export const requestRoutes: Routes = (app, ctx) => {
     app.post(
       `/requests/:id/${name}`,
       {
-        config: transitions[name].by === 'staff' ? staffOnly : consumerOnly,
+        config: { access: members.filter((role) => transitions[name].by.some((party) => party === role)) },
         schema: { params: IdParams, body, response: { 200: RequestDetail } },
       },
       async (call) => {
@@ -57,10 +58,10 @@ export const requestRoutes: Routes = (app, ctx) => {
     );
   }
 
-  action('accept', Seen, (call, id, { version }) => accept(ctx, staffOf(call), id, version));
-  action('reject', RejectInput, (call, id, body) => changeRequest(ctx, staffOf(call), id, 'reject', withReason(body)));
+  action('accept', Seen, (call, id, { version }) => accept(ctx, viewerOf(call), id, version));
+  action('reject', RejectInput, (call, id, body) => changeRequest(ctx, viewerOf(call), id, 'reject', withReason(body)));
   for (const name of ['assign', 'dispatch'] as const) {
-    action(name, CrewInput, (call, id, crew) => changeRequest(ctx, staffOf(call), id, name, crewChange(crew)));
+    action(name, CrewInput, (call, id, crew) => changeRequest(ctx, viewerOf(call), id, name, crewChange(crew)));
   }
   for (const name of ['deliver', 'cancel', 'confirm'] as const) {
     action(name, Seen, (call, id, seen) => changeRequest(ctx, viewerOf(call), id, name, seen));

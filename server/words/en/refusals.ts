@@ -18,6 +18,7 @@ export const refusals = {
     complaint: 'complaint',
     tanker: 'tanker',
     driver: 'driver',
+    hydrant: 'hydrant',
   },
   size: (size: number) => `${groupThousands(size)} gallons`,
   notFound: (thing: string) => `That ${thing} was not found.`,

@@ -1,5 +1,6 @@
 /** What only staff and admins can be told. */
 export const staffRefusals = {
+  chooseHydrant: 'Choose a hydrant.',
   crew: {
     missing: (hasTanker: boolean, hasDriver: boolean) =>
       `Choose ${[!hasTanker && 'a tanker', !hasDriver && 'a driver'].filter(Boolean).join(' and ')} first.`,

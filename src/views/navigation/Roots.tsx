@@ -35,7 +35,7 @@ export function SignedIn() {
       </Screen>
     );
   }
-  if (me.data.staff) return <StaffRoot hydrantName={me.data.staff.hydrant.name} />;
+  if (me.data.staff?.hydrant) return <StaffRoot hydrantName={me.data.staff.hydrant.name} />;
   if (me.data.consumer) return <ConsumerRoot />;
   return (
     <RootStack>
