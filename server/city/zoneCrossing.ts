@@ -1,0 +1,84 @@
+import type { Position } from 'geojson';
+
+const { min, max } = Math;
+
+type Point = [number, number];
+/** Consecutive edges of a ring, from the one that starts at point `first`, and the box around them. */
+interface Run {
+  first: number;
+  halves?: [Run, Run];
+  west: number;
+  south: number;
+  east: number;
+  north: number;
+}
+
+/** Twice the triangle's area: positive if `c` lies left of the line from `a` to `b`, negative if right. */
+const turn = (a: Point, b: Point, c: Point): number => (b[0] - a[0]) * (c[1] - a[1]) - (b[1] - a[1]) * (c[0] - a[0]);
+
+/** Left (1), right (-1) or on the line (0), which allows for rounding by a tenth of a micrometre or so. */
+function side(a: Point, b: Point, c: Point): number {
+  const area = turn(a, b, c);
+  return Math.abs(area) > 1e-12 * (Math.abs(b[0] - a[0]) + Math.abs(b[1] - a[1])) ? Math.sign(area) : 0;
+}
+
+/** The side of the path from `a` through `b` to `c` that a line from `b` to `point` leaves on. */
+function sideOfCorner(a: Point, b: Point, c: Point, point: Point): number {
+  return (side(a, b, c) > 0 ? min : max)(side(a, b, point), side(b, c, point));
+}
+
+/**
+ * A place where a closed ring crosses itself, if it does; touching is not crossing.
+ * Only runs of edges whose boxes meet are compared. A sweep line compares all edges at one longitude, and so takes
+ * quadratic time on a boundary that follows a road running north.
+ */
+export function crossingOf(ring: Position[]): Position | undefined {
+  const edges = ring.length - 1;
+  const at = (index: number) => ring[(index + edges) % edges] as Point;
+
+  function runOf(first: number, end: number): Run {
+    if (end - first === 1) {
+      const [[x1, y1], [x2, y2]] = [at(first), at(end)];
+      return { first, west: min(x1, x2), south: min(y1, y2), east: max(x1, x2), north: max(y1, y2) };
+    }
+    const middle = (first + end) >> 1;
+    const [a, b] = [runOf(first, middle), runOf(middle, end)];
+    return {
+      first,
+      halves: [a, b],
+      west: min(a.west, b.west),
+      south: min(a.south, b.south),
+      east: max(a.east, b.east),
+      north: max(a.north, b.north),
+    };
+  }
+
+  /** Point `i`, if the ring passes there from one side of edge `j` to the other. */
+  function throughCorner(i: number, j: number): Point | undefined {
+    const [corner, from, to] = [at(i), at(j), at(j + 1)];
+    const along = (corner[0] - from[0]) * (to[0] - corner[0]) + (corner[1] - from[1]) * (to[1] - corner[1]);
+    const shared = corner[0] === from[0] && corner[1] === from[1];
+    if (along <= 0 && !shared) return undefined;
+    const sideOf = (point: Point) => sideOfCorner(shared ? at(j - 1) : from, corner, to, point);
+    return sideOf(at(i - 1)) * sideOf(at(i + 1)) < 0 ? corner : undefined;
+  }
+
+  function ofEdges(i: number, j: number): Point | undefined {
+    const [a, b, c, d] = [at(i), at(i + 1), at(j), at(j + 1)];
+    if (side(c, d, a) === 0) return throughCorner(i, j);
+    if (side(a, b, c) === 0) return throughCorner(j, i);
+    if (side(a, b, c) * side(a, b, d) >= 0 || side(c, d, a) * side(c, d, b) >= 0) return undefined;
+    const share = turn(c, d, a) / (turn(c, d, a) - turn(c, d, b));
+    return [a[0] + share * (b[0] - a[0]), a[1] + share * (b[1] - a[1])];
+  }
+
+  function between(a: Run, b: Run): Point | undefined {
+    if (a.west > b.east || b.west > a.east || a.south > b.north || b.south > a.north) return undefined;
+    if (a.halves) return between(b, a.halves[0]) ?? between(b, a.halves[1]);
+    return b.halves ? between(b, a) : ofEdges(a.first, b.first);
+  }
+
+  const within = ({ halves }: Run): Point | undefined =>
+    halves && (within(halves[0]) ?? within(halves[1]) ?? between(...halves));
+  return within(runOf(0, edges));
+}
