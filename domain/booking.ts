@@ -1,5 +1,6 @@
-export const tankerSizes = [1000, 2000, 3000] as const;
-export type TankerSize = (typeof tankerSizes)[number];
+/** What a city measures its tankers in. */
+export const units = ['gallons', 'litres'] as const;
+export type Unit = (typeof units)[number];
 
 export const slots = ['morning', 'afternoon', 'evening'] as const;
 export type Slot = (typeof slots)[number];

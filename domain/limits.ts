@@ -1,6 +1,10 @@
 export const limits = {
   bodyBytes: 16 * 1024,
-  cityFileBytes: 20 * 1024 * 1024,
+  /** Reading YAML takes about 90 times its size in memory. */
+  cityFileBytes: 4 * 1024 * 1024,
+  zoneFileBytes: 20 * 1024 * 1024,
+  zoneBytes: 2 * 1024 * 1024,
+  bulkRequests: 200,
   addresses: 10,
   pageRows: 50,
   callsPerMinute: 30,

@@ -1,15 +1,20 @@
-import { tankerSizes } from './booking';
 import { limits } from './limits';
 import type { Tariff } from './schemas/request';
 
 type Price = Record<'baseCharge' | 'transportCharge' | 'perKm' | 'minKm', number>;
 
-/** For each size that has one, the newest tariff that has started. */
-export function tariffsInForce(tariffs: Tariff[], today: string): Tariff[] {
-  const newestFirst = tariffs
-    .filter(({ effectiveFrom }) => effectiveFrom <= today)
-    .sort((a, b) => (a.effectiveFrom < b.effectiveFrom ? 1 : -1));
-  return tankerSizes.flatMap((size) => newestFirst.find(({ tankerSize }) => tankerSize === size) ?? []);
+type Dated = Pick<Tariff, 'tankerSize' | 'effectiveFrom'> & { withdrawn: number | boolean };
+
+/** For each size that has one, the newest tariff that has started. Smallest first. */
+export function startedTariffs<T extends Dated>(tariffs: T[], today: string): T[] {
+  const started = tariffs.filter(({ effectiveFrom }) => effectiveFrom <= today);
+  const isReplaced = (old: T) =>
+    started.some((next) => next.tankerSize === old.tankerSize && next.effectiveFrom > old.effectiveFrom);
+  return started.filter((tariff) => !isReplaced(tariff)).sort((a, b) => a.tankerSize - b.tankerSize);
+}
+
+export function tariffsInForce<T extends Dated>(tariffs: T[], today: string): T[] {
+  return startedTariffs(tariffs, today).filter(({ withdrawn }) => !withdrawn);
 }
 
 /** Worked in whole metres, so that an exact half rounds up and never falls just short. */

@@ -16,7 +16,7 @@ export interface Transition {
   /** Also allowed on a dispatched request that is overdue, so that no household is stuck with it. */
   whenOverdue?: true;
   /** Absent where the status stays as it is. */
-  to?: Exclude<RequestStatus, 'pending'>;
+  to?: RequestStatus;
   closeReason?: CloseReason;
 }
 
@@ -32,6 +32,8 @@ const table = {
   cancel: { by: ['consumer'], from: ['pending', 'accepted'], to: 'cancelled', closeReason: 'cancelled' },
   confirm: { by: ['consumer'], from: ['delivered'], whenOverdue: true, to: 'closed', closeReason: 'confirmed' },
   dispute: { by: ['consumer'], from: ['delivered'], whenOverdue: true, to: 'closed', closeReason: 'disputed' },
+  postpone: { by: ['consumer', ...desk], from: ['pending', 'accepted'] },
+  reassign: { by: ['admin'], from: ['pending', 'accepted', 'dispatched'], to: 'pending' },
   autoClose: { by: ['system'], from: ['delivered'], to: 'closed', closeReason: 'auto' },
   close: { by: ['admin'], from: openStatuses, to: 'closed', closeReason: 'admin' },
 } as const satisfies Record<string, Transition>;

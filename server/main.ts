@@ -1,11 +1,19 @@
 #!/usr/bin/env node
+import { existsSync } from 'node:fs';
+import { rm } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { program } from 'commander';
+import { renderUnicodeCompact } from 'uqr';
+import { fields } from '../domain/fields';
+import { optional, typed } from '../domain/schemas/common';
 import { limits } from '../domain/limits';
 import { version } from '../package.json';
 import { issueStaffCode, unlock } from './auth/codes';
 import { requireMobile } from './core/mobile';
-import { applyCity } from './cityFile/apply';
+import { changeCity } from './city/edit';
+import { makeAdmin } from './city/staff';
+import { applyCity, describeLoad } from './cityFile/apply';
+import { exportCity } from './cityFile/export';
 import { readCityFile } from './cityFile/read';
 import { writeStartingFile } from './cityFile/init';
 import { createContext, type Context } from './core/context';
@@ -13,6 +21,7 @@ import { backUp } from './db/backup';
 import { isPostgresUrl, type Database } from './db/database';
 import { openDatabase } from './db/open';
 import { skipIssuedNumbers } from './app/restored';
+import { validated } from './http/errors';
 import { createLog } from './log';
 import { Fault } from './refusal';
 import { closeAsAdmin } from './requests/actions';
@@ -82,18 +91,40 @@ program
   .command('load')
   .description('check a city file and apply all of it or none')
   .argument('<file>')
-  .action(async (file: string) => {
-    const plan = await readCityFile(file);
-    const url = databaseUrl();
-    const isChanged = await withDatabase(openDatabase(url, { create: true }), (database) => applyCity(database, plan));
-    const { name, zones, places } = plan.document;
-    const counts = `hydrants ${plan.hydrants.length}, staff ${plan.staff.length}, zones ${zones.length}, places ${places.length}`;
+  .option('--dry-run', 'print what would change, and change nothing')
+  .option('--overwrite', 'load it even if that undoes changes made on screen')
+  .action(async (file: string, options: { dryRun?: boolean; overwrite?: boolean }) => {
+    const [plan, url] = [await readCityFile(file), databaseUrl()];
     // Named, because a forgotten DATABASE_URL loads the city into a file that the service never reads.
     const where = isPostgresUrl(url) ? 'PostgreSQL' : resolve(url);
-    console.log(
-      isChanged ? `Loaded ${name} into ${where}: ${counts}.` : `${where} already has this file. Nothing changed.`,
+    const isNew = !isPostgresUrl(url) && !existsSync(url);
+    const loaded = await withDatabase(openDatabase(url, { create: true }), (database) =>
+      applyCity(database, plan, options),
     );
+    if (options.dryRun && isNew) await rm(url);
+    console.log(describeLoad(plan, loaded, where, options.dryRun));
   });
+
+program
+  .command('export')
+  .description('write the city as it is now to city.yaml and zones.geojson')
+  .argument('<dir>')
+  .action((dir: string) => inCity(async (ctx) => `Wrote ${(await exportCity(ctx, dir)).join(' and ')}.`));
+
+program
+  .command('admin')
+  .description('administrators')
+  .command('add')
+  .description('make an administrator, or give one a new second factor')
+  .argument('<mobile>')
+  .option('--name <name>', 'needed for a new one')
+  .action((mobile: string, options: { name?: string }) =>
+    inCity(async (ctx) => {
+      const [secret, name] = [readSecret(process.env), validated(optional(typed(fields.name)), options.name ?? '')];
+      const address = await changeCity(ctx, { role: 'command' }, (edit) => makeAdmin(edit, mobile, name, secret));
+      return `${renderUnicodeCompact(address)}\n${address}\n\nScan this with an authenticator app. It is not shown again.`;
+    }),
+  );
 
 program
   .command('close')
@@ -108,9 +139,9 @@ program
   .command('unlock')
   .description("clear a mobile's sign-in lock and its counts")
   .argument('<mobile>')
-  .action((typed: string) =>
+  .action((given: string) =>
     inCity(async (ctx) => {
-      const mobile = requireMobile(typed, ctx.city.country, 'mobile');
+      const mobile = requireMobile(given, ctx.city.country, 'mobile');
       await unlock(ctx, mobile);
       return `${mobile} can ask for a new code now.`;
     }),
@@ -120,9 +151,9 @@ program
   .command('code')
   .description('print a sign-in code for a staff mobile, for when texts are down')
   .argument('<mobile>')
-  .action((typed: string) =>
+  .action((given: string) =>
     inCity(async (ctx) => {
-      const mobile = requireMobile(typed, ctx.city.country, 'mobile');
+      const mobile = requireMobile(given, ctx.city.country, 'mobile');
       const { code, isLocked } = await issueStaffCode(ctx, readSecret(process.env), mobile);
       const use = `${code} works once, for ${limits.codeMinutes} minutes. On Sign in, type the mobile and tap "I have a code".`;
       return isLocked

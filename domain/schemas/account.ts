@@ -10,7 +10,10 @@ export const CodeInput = z.object({
   deviceKey: optional(z.string().max(100)).describe("From this device's last sign-in."),
 });
 export type CodeInput = z.infer<typeof CodeInput>;
-export const VerifyInput = CodeInput.extend({ code: typed(fields.code) });
+export const VerifyInput = CodeInput.extend({
+  code: typed(fields.code),
+  totp: optional(typed(fields.totp)).describe("An admin's second factor."),
+});
 export type VerifyInput = z.infer<typeof VerifyInput>;
 
 export const SignIn = z.object({
@@ -75,6 +78,8 @@ export const HydrantRef = z.object({ id: z.string(), name: z.string() });
 export const Me = z.object({
   role: Role,
   consumer: Consumer.optional(),
-  staff: z.object({ name: z.string(), hydrant: HydrantRef.optional().describe('An admin has none.') }).optional(),
+  staff: z
+    .object({ id: z.string(), name: z.string(), hydrant: HydrantRef.optional().describe('An admin has none.') })
+    .optional(),
 });
 export type Me = z.infer<typeof Me>;

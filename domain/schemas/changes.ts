@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { optional } from './common';
 
-export const changeKinds = ['requests', 'texts', 'complaints', 'fleet', 'addresses', 'me'] as const;
+export const changeKinds = ['requests', 'texts', 'complaints', 'fleet', 'addresses', 'me', 'audit'] as const;
 export type ChangeKind = (typeof changeKinds)[number];
 
 export const ChangesQuery = z.object({

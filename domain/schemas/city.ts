@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { slots } from '../booking';
+import { slots, units } from '../booking';
 import { fields } from '../fields';
-import { CalendarDate, optional, Point, Timestamp, typed } from './common';
+import { CalendarDate, optional, Point, Timestamp, typed, Version } from './common';
 
 export const Place = Point.extend({ text: z.string() });
 export type Place = z.infer<typeof Place>;
@@ -14,9 +14,12 @@ export const CityQuery = z.object({ brief: optional(z.stringbool()).describe('Le
 export const BookableDay = z.object({ date: CalendarDate, slots: z.array(z.enum(slots)) });
 
 export const CityInfo = z.object({
+  version: Version,
   name: z.string(),
   country: z.string(),
   currency: z.string(),
+  unit: z.enum(units),
+  sizes: z.array(z.int()).describe('Every size that has a tariff, at any hydrant.'),
   timeZone: z.string(),
   helpline: z.string().nullable(),
   bounds: Bounds,
@@ -32,7 +35,7 @@ export const PlaceQuery = z.object({ q: typed(fields.placeSearch), source: optio
 export type PlaceQuery = z.infer<typeof PlaceQuery>;
 
 export const DemoInfo = z.object({
-  accounts: z.array(z.object({ name: z.string(), mobile: z.string() })),
+  accounts: z.array(z.object({ name: z.string(), mobile: z.string(), totp: z.string().optional() })),
   texts: z.array(z.object({ id: z.string(), to: z.string(), body: z.string(), at: Timestamp })),
 });
 export type DemoInfo = z.infer<typeof DemoInfo>;

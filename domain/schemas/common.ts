@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { tankerSizes } from '../booking';
 import { errorStatus, type ErrorCode } from '../errors';
 import { cleanLine, type FieldRule } from '../fields';
 import { limits } from '../limits';
@@ -39,7 +38,8 @@ export const CalendarDate = z
   .string()
   .overwrite((text) => asciiDigits(cleanLine(text)))
   .check(z.iso.date('Write the date as YYYY-MM-DD.'));
-export const Size = z.literal(tankerSizes, `The tanker size must be one of ${tankerSizes.join(', ')} gallons.`);
+const notASize = 'A tanker size is a whole number, such as 1000.';
+export const Size = z.int(notASize).min(1, notASize).max(1_000_000, notASize);
 
 export const Version = z.int().describe('Goes up with each change to the record.');
 
@@ -57,6 +57,7 @@ export const HydrantQuery = z.object({ hydrantId: optional(Id).describe("With no
 const pageSize = `A page holds 1 to ${limits.pageRows} rows.`;
 export const ListQuery = HydrantQuery.extend({
   state: optional(z.enum(['open', 'closed'])),
+  q: optional(z.string().max(80, 'Search by a mobile, consumer number or request number.')),
   cursor: optional(numeric(z.int('Use the nextCursor of the page before.').min(0))),
   limit: optional(numeric(z.int(pageSize).min(1, pageSize).max(limits.pageRows, pageSize))),
   ids: optional(

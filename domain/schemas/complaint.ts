@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { complaintActions, complaintCategories, complaintStatuses } from '../complaintStatus';
 import { fields } from '../fields';
-import { ConsumerContact } from './account';
+import { ConsumerContact, HydrantRef } from './account';
 import { Id, optional, Seen, Timestamp, typed, Version } from './common';
 
 export const ComplaintInput = z.object({
@@ -14,6 +14,8 @@ export type ComplaintInput = z.infer<typeof ComplaintInput>;
 export const ReplyInput = Seen.extend({ text: typed(fields.reply) });
 export const ReopenInput = Seen.extend({ text: optional(typed(fields.reply)) });
 
+export const ComplaintMoveInput = Seen.extend({ hydrantId: Id });
+
 export const Reply = z.object({ by: z.enum(['consumer', 'staff']), text: z.string(), at: Timestamp });
 export type Reply = z.infer<typeof Reply>;
 
@@ -25,6 +27,7 @@ export const Complaint = z.object({
   requestId: z.string().nullable(),
   requestNo: z.string().nullable(),
   hydrantId: z.string(),
+  hydrant: HydrantRef,
   category: z.enum(complaintCategories),
   text: z.string(),
   status: z.enum(complaintStatuses),

@@ -4,7 +4,20 @@ import { fields } from '../fields';
 import { closeReasons, parties, requestActions, requestStatuses } from '../requestStatus';
 import { ConsumerContact, HydrantRef } from './account';
 import { BookableDay } from './city';
-import { CalendarDate, Id, ListQuery, numeric, optional, Point, Seen, Size, Timestamp, typed, Version } from './common';
+import {
+  CalendarDate,
+  HydrantQuery,
+  Id,
+  ListQuery,
+  numeric,
+  optional,
+  Point,
+  Seen,
+  Size,
+  Timestamp,
+  typed,
+  Version,
+} from './common';
 
 export const Tariff = z.object({
   tankerSize: Size,
@@ -25,7 +38,7 @@ export const Charge = z.object({
 });
 export type Charge = z.infer<typeof Charge>;
 
-export const TariffQuery = z.object({ addressId: Id });
+export const TariffQuery = HydrantQuery.extend({ addressId: optional(Id).describe("A consumer's, who must give it.") });
 export const QuoteInput = z.object({ addressId: Id, tankerSize: numeric(Size) });
 export type QuoteInput = z.infer<typeof QuoteInput>;
 
@@ -43,7 +56,18 @@ export const BookingInput = z.object({
 });
 export type BookingInput = z.infer<typeof BookingInput>;
 
-export const RejectInput = Seen.extend({ reason: typed(fields.reason) });
+export const ReasonInput = Seen.extend({ reason: typed(fields.reason) });
+export const ReassignInput = ReasonInput.extend({
+  hydrantId: Id,
+  anyway: z.boolean().optional().describe('Even if the day is full or closed there.'),
+});
+export type ReassignInput = z.infer<typeof ReassignInput>;
+export const PostponeInput = Seen.extend({
+  preferredDate: CalendarDate,
+  slot: z.enum(slots),
+  reason: optional(typed(fields.reason)).describe('Staff and admins must give it.'),
+});
+export type PostponeInput = z.infer<typeof PostponeInput>;
 export const CrewInput = Seen.extend({ tankerId: optional(Id), driverId: optional(Id) });
 export type CrewInput = z.infer<typeof CrewInput>;
 export const DisputeInput = Seen.extend({ text: optional(typed(fields.complaint)) });
@@ -52,7 +76,8 @@ export type DisputeInput = z.infer<typeof DisputeInput>;
 export const RequestQuery = ListQuery.extend({
   status: optional(z.enum(requestStatuses)),
   date: optional(CalendarDate),
-  q: optional(z.string().max(80, 'Search by a mobile, consumer number or request number.')),
+  from: optional(CalendarDate),
+  to: optional(CalendarDate),
   order: optional(z.enum(['oldest', 'newest'])),
 });
 export type RequestQuery = z.infer<typeof RequestQuery>;
@@ -79,7 +104,7 @@ export const TankerRequest = z.object({
   driverPhone: z.string().nullable(),
   plateNo: z.string().nullable(),
   rejectReason: z.string().nullable(),
-  closeNote: z.string().nullable().describe("The operator's reason, where closeReason is admin."),
+  closeNote: z.string().nullable().describe("The admin's reason, where closeReason is admin."),
   complaintId: z.string().nullable(),
   createdAt: Timestamp,
   acceptedAt: Timestamp.nullable(),
@@ -117,7 +142,7 @@ export const RequestEvent = z.object({
 export type RequestEvent = z.infer<typeof RequestEvent>;
 
 export const Message = z.object({
-  kind: z.enum(requestStatuses).exclude(['pending']),
+  kind: z.enum([...requestStatuses, 'reassigned', 'postponed']).exclude(['pending']),
   status: z.enum(['queued', 'sent', 'failed', 'dropped']),
   attempts: z.int(),
 });

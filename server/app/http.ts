@@ -10,7 +10,10 @@ import { SECOND } from '../../domain/time';
 import { version } from '../../package.json';
 import { authRoutes } from '../auth/routes';
 import { changeRoutes } from '../changes/routes';
+import { closureRoutes, hydrantRoutes, overviewRoutes, staffRoutes } from '../city/adminRoutes';
 import { cityRoutes } from '../city/routes';
+import { tariffRoutes } from '../city/tariffRoutes';
+import { zoneRoutes } from '../city/zoneRoutes';
 import { complaintRoutes } from '../complaints/routes';
 import { consumerRoutes } from '../consumers/routes';
 import type { ServiceContext } from '../core/context';
@@ -43,6 +46,12 @@ const features = [
   requestRoutes,
   fleetRoutes,
   complaintRoutes,
+  overviewRoutes,
+  hydrantRoutes,
+  zoneRoutes,
+  tariffRoutes,
+  closureRoutes,
+  staffRoutes,
 ];
 
 function describeApi(app: FastifyInstance) {
@@ -78,6 +87,8 @@ export async function buildApp(ctx: ServiceContext, extraRoutes: Routes[] = []):
   const proxies = ctx.settings.TRUST_PROXY;
   const app = Fastify({
     bodyLimit: limits.bodyBytes,
+    // A zone's id is a name, which can be 80 letters of another script.
+    routerOptions: { maxParamLength: 1000 },
     requestTimeout: 30 * SECOND,
     trustProxy: typeof proxies === 'number' ? proxies > 0 && ((_address, hop) => hop < proxies) : proxies,
     frameworkErrors: (error, _request, reply) => void sendError(ctx, error, reply),

@@ -1,4 +1,5 @@
 import { SECOND } from '../../domain/time';
+import { putOnRecord } from '../core/audit';
 import type { Context } from '../core/context';
 import { requestNo } from '../db/values';
 
@@ -9,7 +10,7 @@ const SPARE = 10_000;
  * which is far more than any city books. Answers with the next request's number, at the least. The change log starts
  * again too, so that apps drop what they saw after the backup.
  */
-export function skipIssuedNumbers({ transact, dialect, now }: Context): Promise<string> {
+export function skipIssuedNumbers({ transact, dialect, now, city }: Context): Promise<string> {
   return transact(async (trx) => {
     const newest = trx.selectFrom('requests').select(['seq', 'createdAt']).orderBy('seq', 'desc').limit(1);
     const { seq, createdAt } = (await newest.executeTakeFirst()) ?? { seq: 0, createdAt: now() };
@@ -20,6 +21,14 @@ export function skipIssuedNumbers({ transact, dialect, now }: Context): Promise<
       .insertInto('changes')
       .values({ position: dialect.changeLog.restart(now()), kind: 'me', id: '' })
       .execute();
+    const deed = {
+      kind: 'city',
+      recordId: 'numbers',
+      label: city.name,
+      action: 'restored',
+      after: { skipped: count },
+    } as const;
+    await putOnRecord({ trx, actor: { role: 'command' }, now: now() }, deed);
     return requestNo(seq + count + 1);
   });
 }

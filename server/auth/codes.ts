@@ -2,8 +2,9 @@ import { createHmac, randomInt } from 'node:crypto';
 import { limits } from '../../domain/limits';
 import type { CodeInput, SignIn, VerifyInput } from '../../domain/schemas/account';
 import { MINUTE, SECOND } from '../../domain/time';
+import { putOnRecord } from '../core/audit';
 import type { Context, ServiceContext } from '../core/context';
-import { flag } from '../db/tables';
+import { flag, type Db } from '../db/tables';
 import { newId } from '../db/values';
 import { isTimeout } from '../providers/call';
 import { Fault, Refusal } from '../refusal';
@@ -13,6 +14,7 @@ import { askerOf, rememberDevice } from './devices';
 import { checkLock, countWrongGuess, forgetGuesses } from './guesses';
 import { requireMobile } from '../core/mobile';
 import { accountOf, openSession } from './sessions';
+import { factorOf, takeTotp } from './totp';
 
 /** Texts arrive late, so the code before the newest still works. */
 const LIVE_CODES = 2;
@@ -54,6 +56,12 @@ export async function sendCode(ctx: ServiceContext, input: CodeInput, ip: string
   }
 }
 
+/** Only the end of the mobile goes on record, since it may be a resident's. */
+function recordSignIn({ now }: Context, trx: Db, action: string, mobile: string) {
+  const deed = { kind: 'signIn', recordId: '', label: `...${mobile.slice(-4)}`, action } as const;
+  return putOnRecord({ trx, actor: { role: 'command' }, now: now() }, deed);
+}
+
 /** A code for a member of staff, for the operator to read out while texts are down. */
 export function issueStaffCode(ctx: Context, secret: string, mobile: string) {
   return ctx.transact(async (trx) => {
@@ -64,6 +72,7 @@ export function issueStaffCode(ctx: Context, secret: string, mobile: string) {
       .insertInto('codes')
       .values({ ...row, hash: hashCode(secret, mobile, code) })
       .execute();
+    await recordSignIn(ctx, trx, 'code', mobile);
     const locks = trx.selectFrom('guesses').select('at').where('mobile', '=', mobile);
     return { code, isLocked: Boolean(await locks.where('lockedUntil', '>', ctx.now()).executeTakeFirst()) };
   });
@@ -75,6 +84,7 @@ export function unlock(ctx: Context, mobile: string): Promise<void> {
     await ctx.dialect.lockSignIn(trx);
     await trx.deleteFrom('guesses').where('mobile', '=', mobile).execute();
     await trx.deleteFrom('codes').where('mobile', '=', mobile).where('device', '!=', ANY_DEVICE).execute();
+    await recordSignIn(ctx, trx, 'unlock', mobile);
   });
 }
 
@@ -103,6 +113,17 @@ export async function verifyCode(ctx: ServiceContext, input: VerifyInput): Promi
     const hash = hashCode(ctx.secret, mobile, input.code);
     const match = live.find((row) => row.hash === hash);
     if (!match) return countWrongGuess(trx, asker, guesses, now);
+
+    // Asked for only after a right code, so that a stranger cannot learn whose mobiles are admins'.
+    const { staff } = await accountOf(trx, mobile);
+    if (staff?.role === 'admin') {
+      if (input.totp === undefined)
+        return new Refusal('totp_required', (say) => say.staff.people.totpRequired, { field: 'totp' });
+      const factor = factorOf(ctx.secret, staff);
+      if (!factor) return new Refusal('wrong_code', (say) => say.staff.people.totpUnreadable, { field: 'totp' });
+      if (!(await takeTotp(trx, factor, staff, input.totp, now)))
+        return countWrongGuess(trx, asker, guesses, now, 'totp');
+    }
 
     await trx.updateTable('codes').set({ state: 'void' }).where('seq', '=', match.seq).execute();
     if (guesses.length > 0) await forgetGuesses(trx, asker);

@@ -30,7 +30,13 @@ export async function forgetGuesses(trx: Db, asker: Asker): Promise<void> {
 }
 
 /** Counts a wrong guess, locking on the last one allowed. The refusal is returned, since throwing would undo the count. */
-export async function countWrongGuess(trx: Db, asker: Asker, before: Row<'guesses'>[], now: number): Promise<Refusal> {
+export async function countWrongGuess(
+  trx: Db,
+  asker: Asker,
+  before: Row<'guesses'>[],
+  now: number,
+  field = 'code',
+): Promise<Refusal> {
   const counted = before.filter(({ lockedUntil }) => lockedUntil === 0);
   const left = WRONG_GUESSES_ALLOWED - counted.length - 1;
   const lock = before.length > counted.length ? DAY : FIRST_LOCK;
@@ -39,7 +45,7 @@ export async function countWrongGuess(trx: Db, asker: Asker, before: Row<'guesse
     .values({ ...asker, at: now, lockedUntil: left > 0 ? 0 : now + lock })
     .execute();
   if (left > 0) {
-    return new Refusal('wrong_code', (say) => say.signIn.wrong(left), { field: 'code' });
+    return new Refusal('wrong_code', (say) => say.signIn.wrong(left), { field });
   }
   await forgetGuesses(trx, asker);
   await trx

@@ -20,11 +20,11 @@ function parseCursor(text: string): Cursor {
   return { floor: Number(floor), heard: Number(heard), city };
 }
 
-/** Differs when another city is loaded, a slot ends or the day turns. */
+/** Differs when the city changes, a slot ends or the day turns. */
 export function cityStamp({ city, now }: Context): string {
   const { today, days } = city.calendar(now());
   return createHash('sha1')
-    .update(`${city.version} ${today} ${days[0]?.date} ${days[0]?.slots}`)
+    .update(`${city.revision} ${today} ${days[0]?.date} ${days[0]?.slots}`)
     .digest('hex')
     .slice(0, 8);
 }

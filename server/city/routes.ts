@@ -1,21 +1,52 @@
 import { z } from 'zod';
 import { coordinatesIn } from '../../domain/coordinates';
+import { DetailsPatch } from '../../domain/schemas/admin';
 import { CityInfo, CityQuery, Place, PlaceQuery } from '../../domain/schemas/city';
 import { geocode } from '../providers/google';
-import { anySession } from '../core/access';
+import { adminOnly, anySession, viewerOf } from '../core/access';
+import { listedHydrants } from '../core/city';
 import { perAccountLimit } from '../core/rateLimit';
-import type { Routes } from '../core/routes';
+import { freshCity, type Routes } from '../core/routes';
+import { invalid } from '../refusal';
+import { checkBounds, saveDetails, timeZoneOf } from './details';
+import { changeCity } from './edit';
 
 export const cityRoutes: Routes = (app, ctx) => {
   const demo = app.hasRoute({ method: 'GET', url: '/demo' });
 
+  async function cityInfo(isBrief = false): Promise<CityInfo> {
+    const city = await freshCity(ctx);
+    const { today, days } = city.calendar(ctx.now());
+    const offered = listedHydrants(city).flatMap(({ tariffs }) => tariffs.filter(({ withdrawn }) => !withdrawn));
+    const sizes = [...new Set(offered.map(({ tankerSize }) => tankerSize))].sort((a, b) => a - b);
+    return {
+      ...city,
+      places: isBrief ? [] : city.places,
+      sizes,
+      tileUrl: ctx.settings.TILE_URL ?? null,
+      today,
+      days,
+      demo,
+    };
+  }
+
   app.get(
     '/city',
     { config: { access: 'public' }, schema: { querystring: CityQuery, response: { 200: CityInfo } } },
-    async ({ query }) => {
-      const { today, days } = ctx.city.calendar(ctx.now());
-      const tileUrl = ctx.settings.TILE_URL ?? null;
-      return { ...ctx.city, places: query.brief ? [] : ctx.city.places, tileUrl, today, days, demo };
+    ({ query }) => cityInfo(query.brief),
+  );
+
+  app.patch(
+    '/city',
+    { config: adminOnly, schema: { body: DetailsPatch, response: { 200: CityInfo } } },
+    async (call) => {
+      const { version, ...patch } = call.body;
+      const timeZone = patch.timeZone && timeZoneOf(patch.timeZone);
+      if (patch.timeZone && !timeZone) throw invalid((say) => say.staff.city.notTimeZone, 'timeZone');
+      if (patch.bounds) checkBounds(await freshCity(ctx), patch.bounds);
+      const helpline = patch.helpline === '' ? null : patch.helpline;
+      await changeCity(ctx, viewerOf(call), (edit) => saveDetails(edit, { ...patch, timeZone, helpline }, version));
+      return cityInfo(true);
     },
   );
 

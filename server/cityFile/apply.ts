@@ -1,88 +1,110 @@
-import { createHash } from 'node:crypto';
+import { saveDetails, savePlaces } from '../city/details';
+import { editCity, type CityEdit } from '../city/edit';
+import { addHydrant, removeHydrant, saveHydrant } from '../city/hydrants';
+import { addStaff, saveStaff, staffWhere } from '../city/staff';
+import { removeTariff, setTariff, tariffKey } from '../city/tariffs';
+import { putZones, removeZone } from '../city/zones';
+import type { Deed } from '../core/audit';
+import { readHydrants } from '../core/city';
 import type { Database } from '../db/database';
-import type { Dialect } from '../db/dialect';
-import type { Db } from '../db/tables';
 import { newId } from '../db/values';
 import { Fault } from '../refusal';
 import type { CityPlan } from './read';
+import { describeDeed, undoneScreenChanges } from './undone';
 
-async function applyHydrants(trx: Db, dialect: Dialect, hydrants: CityPlan['hydrants']): Promise<void> {
-  const codes = hydrants.map(({ id }) => id);
-  // The lock waits for bookings under way at these hydrants, so none slips past the check below.
-  const dropped = await trx
-    .selectFrom('hydrants')
-    .select('id')
-    .where('listed', '=', 1)
-    .where(({ not }) => not(dialect.isAmong('id', codes)))
-    .modifyEnd(dialect.lockRowsAndReferences)
-    .execute();
+/** Answers with notes on the mobiles that it left alone. */
+async function applyStaff(edit: CityEdit, staff: CityPlan['staff']): Promise<string[]> {
+  const stored = new Map((await staffWhere(edit.trx).execute()).map((member) => [member.mobile, member]));
+  const notes: string[] = [];
+  for (const clerk of staff) {
+    const old = stored.get(clerk.mobile);
+    stored.delete(clerk.mobile);
+    if (old?.role === 'admin') notes.push(`${clerk.mobile} is an administrator's, and stays so.`);
+    else if (old) await saveStaff(edit, old.id, { ...clerk, active: true });
+    else await addStaff(edit, newId(), { ...clerk, role: 'staff' });
+  }
+  for (const { id, role } of stored.values()) if (role === 'staff') await saveStaff(edit, id, { active: false });
+  return notes;
+}
 
-  for (const { id } of dropped) {
-    const { open } = await trx
-      .selectFrom('requests')
-      .select((eb) => eb.fn.countAll<number>().as('open'))
-      .where('hydrantId', '=', id)
-      .where('closedAt', 'is', null)
-      .executeTakeFirstOrThrow();
-    if (open > 0) {
+async function applyPlan(edit: CityEdit, plan: CityPlan): Promise<string[]> {
+  await saveDetails(edit, plan.details);
+  await savePlaces(edit, plan.places);
+  const { ids } = await putZones(edit, plan.zones);
+
+  const stored = new Map((await readHydrants(edit.trx)).map((hydrant) => [hydrant.id, hydrant]));
+  for (const { zones, tariffs, ...facts } of plan.hydrants) {
+    const [old, input] = [stored.get(facts.code), { ...facts, zoneIds: zones.map((key) => ids.get(key) as string) }];
+    stored.delete(facts.code);
+    await (old?.listed ? saveHydrant(edit, old.id, input) : addHydrant(edit, input));
+    for (const tariff of tariffs) await setTariff(edit, tariff);
+    const kept = new Set(tariffs.map(tariffKey));
+    for (const tariff of old?.tariffs ?? []) if (!kept.has(tariffKey(tariff))) await removeTariff(edit, tariff.id);
+  }
+  for (const hydrant of stored.values()) if (hydrant.listed) await removeHydrant(edit, hydrant);
+  const kept = new Set(ids.values());
+  for (const { id } of await edit.trx.selectFrom('zones').select('id').execute())
+    if (!kept.has(id)) await removeZone(edit, id);
+  // Last, since sign-in waits from the first change to the staff until the commit.
+  return applyStaff(edit, plan.staff);
+}
+
+export interface Loaded {
+  deeds: Deed[];
+  /** The changes made on screen that the file undoes. */
+  undone: string[];
+  notes: string[];
+}
+
+/** Ends a dry run's transaction. */
+class RolledBack extends Error {}
+
+/** Applies all of the plan or none of it, by the commands that the screens use. */
+export async function applyCity(
+  database: Database,
+  plan: CityPlan,
+  { dryRun = false, overwrite = false } = {},
+): Promise<Loaded> {
+  let loaded: Loaded | undefined;
+  async function work(edit: CityEdit): Promise<void> {
+    const notes = await applyPlan(edit, plan);
+    const undone = await undoneScreenChanges(edit);
+    loaded = { deeds: edit.deeds, undone, notes: [...plan.notes, ...notes] };
+    if (dryRun) throw new RolledBack();
+    if (undone.length > 0 && !overwrite) {
+      const advice = 'Start from the city as it is now, with: tanker export DIR. Or undo them, with --overwrite.';
       throw new Fault(
-        `The file drops hydrant ${id}, which has open requests (${open}). Keep it, with "active: false", until they close.`,
+        ['This file would undo changes made on screen since the last load:', ...undone, advice].join('\n'),
       );
     }
-    await trx.updateTable('hydrants').set({ active: 0, listed: 0 }).where('id', '=', id).execute();
+    const newest = edit.trx.selectFrom('audit').select((eb) => eb.fn.coalesce(eb.fn.max('seq'), eb.lit(0)).as('seq'));
+    await edit.trx.updateTable('city').set({ loadedSeq: newest }).execute();
   }
 
-  for (const { id, ...values } of hydrants) {
-    await trx
-      .insertInto('hydrants')
-      .values({ id, ...values })
-      .onConflict((conflict) => conflict.column('id').doUpdateSet(values))
-      .execute();
-  }
+  await database
+    .transact((trx) => editCity({ ...database, now: () => Date.now() }, trx, { role: 'command' }, work, plan.details))
+    .catch((error: unknown) => (error instanceof RolledBack ? undefined : Promise.reject(error)));
+  return loaded as Loaded;
 }
 
-/** A mobile that joins the staff, leaves it or moves to another hydrant is signed out. */
-async function applyStaff(trx: Db, staff: CityPlan['staff']): Promise<void> {
-  const active = await trx
-    .selectFrom('staff')
-    .selectAll()
-    .where('active', '=', 1)
-    .where('role', '=', 'staff')
-    .execute();
-  const before = new Map(active.map((member) => [member.mobile, member]));
-  const staying = new Set(staff.map(({ mobile }) => mobile));
-  const leaving = active.filter(({ mobile }) => !staying.has(mobile)).map((row) => ({ ...row, active: 0 as const }));
-
-  for (const { mobile, ...values } of [...staff, ...leaving]) {
-    const was = before.get(mobile);
-    const keepsAccess = values.active === 1 && was?.hydrantId === values.hydrantId;
-    if (keepsAccess && was.name === values.name) continue;
-    await trx
-      .insertInto('staff')
-      .values({ id: newId(), role: 'staff', mobile, ...values })
-      .onConflict((conflict) => conflict.column('mobile').doUpdateSet(values))
-      .execute();
-    if (!keepsAccess) await trx.deleteFrom('sessions').where('mobile', '=', mobile).execute();
-  }
-}
-
-/** Applies all of the plan or none of it. Answers whether anything changed. */
-export function applyCity({ transact, dialect }: Database, plan: CityPlan): Promise<boolean> {
-  const document = JSON.stringify(plan.document);
-  const version = createHash('sha256')
-    .update(document)
-    .update(JSON.stringify([plan.hydrants, plan.staff]))
-    .digest('hex');
-
-  return transact(async (trx) => {
-    await dialect.lockSignIn(trx);
-    const loaded = await trx.selectFrom('city').select('version').executeTakeFirst();
-    if (loaded?.version === version) return false;
-
-    await applyHydrants(trx, dialect, plan.hydrants);
-    await applyStaff(trx, plan.staff);
-    await trx.deleteFrom('city').execute();
-    await trx.insertInto('city').values({ id: 1, version, document }).execute();
-    return true;
-  });
+/** What `tanker load` prints. */
+export function describeLoad(
+  { details, hydrants, staff, zones, places }: CityPlan,
+  loaded: Loaded,
+  where: string,
+  dryRun = false,
+): string {
+  const { deeds, undone, notes } = loaded;
+  const counts = `hydrants ${hydrants.length}, staff ${staff.length}, zones ${zones.length}, places ${places.length}`;
+  const undoing =
+    undone.length > 0
+      ? [`That ${dryRun ? 'needs --overwrite, as it would undo' : 'undid'} these changes made on screen:`, ...undone]
+      : [];
+  const lines =
+    deeds.length === 0
+      ? [`${where} already has this file. Nothing changed.`]
+      : dryRun
+        ? [`Nothing is saved. A load into ${where} would:`, ...deeds.map((deed) => `  ${describeDeed(deed)}`)]
+        : [`Loaded ${details.name} into ${where}: ${counts}.`];
+  return [...lines, ...undoing, ...notes].join('\n');
 }

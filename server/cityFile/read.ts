@@ -1,25 +1,32 @@
 import { dirname, isAbsolute, join } from 'node:path';
-import { toMobile } from '../core/mobile';
-import { flag, type Row } from '../db/tables';
+import { limits } from '../../domain/limits';
+import type { HydrantInput, TariffInput } from '../../domain/schemas/admin';
+import type { Place } from '../../domain/schemas/city';
 import { boundsProblem } from '../city/bounds';
-import { CityFile } from './schema';
-import type { CityDocument } from '../core/city';
+import { readZones, type ZoneFile } from '../city/zoneImport';
+import { zoneKey } from '../city/zoneText';
+import type { CityDetails } from '../core/city';
+import { toMobile } from '../core/mobile';
+import { Fault } from '../refusal';
 import { readText } from './readText';
+import { CityFile } from './schema';
 import { readYamlFile, type Problem } from './yamlFile';
-import { readZoneFile } from '../city/zoneFile';
 
-/** A checked city file, as the rows that it becomes. */
+/** A checked city file, as the commands that apply it take it. */
 export interface CityPlan {
-  document: CityDocument;
-  hydrants: Row<'hydrants'>[];
-  staff: Clerk[];
+  details: CityDetails;
+  places: Place[];
+  zones: ZoneFile['zones'];
+  /** Each names its zones by `zoneKey`. */
+  hydrants: (Omit<HydrantInput, 'zoneIds'> & { zones: string[]; tariffs: TariffInput[] })[];
+  staff: { mobile: string; name: string; hydrantId: string }[];
+  /** What the operator should know of how it was read. */
+  notes: string[];
 }
-
-type Clerk = Pick<Row<'staff'>, 'mobile' | 'name' | 'hydrantId' | 'active'>;
 
 type Report = (path: Problem['path'], message: string | false | undefined) => void;
 
-function checkHydrants({ hydrants, bounds }: CityFile, report: Report): void {
+function checkHydrants({ hydrants, bounds, unit = 'gallons' }: CityFile, report: Report): void {
   const codes = new Set<string>();
   hydrants.forEach(({ code, lat, lng, tariffs }, index) => {
     report(['hydrants', index, 'code'], codes.has(code) && 'two hydrants have this code');
@@ -27,18 +34,22 @@ function checkHydrants({ hydrants, bounds }: CityFile, report: Report): void {
     report(['hydrants', index, 'lat'], boundsProblem(bounds, lat, lng));
 
     const starts = new Set<string>();
-    tariffs.forEach(({ tankerSize, effectiveFrom, minKm, maxKm }, place) => {
+    tariffs.forEach((tariff, place) => {
+      const { tankerSize, effectiveFrom, minKm = 0, maxKm = Infinity, withdrawn } = tariff;
       const path = ['hydrants', index, 'tariffs', place];
-      const start = `${tankerSize} gallons from ${effectiveFrom}`;
+      const start = `${tankerSize} ${unit} from ${effectiveFrom}`;
       report(path, starts.has(start) && `there are two tariffs for ${start}`);
       starts.add(start);
+      for (const name of ['baseCharge', 'perKm', 'minKm', 'maxKm'] as const) {
+        report([...path, name], !withdrawn && tariff[name] === undefined && 'is missing');
+      }
       report([...path, 'maxKm'], maxKm < minKm && `${maxKm} is less than minKm, ${minKm}`);
     });
   });
 }
 
-function staffOf({ hydrants, country }: CityFile, report: Report): Clerk[] {
-  const staff = new Map<string, Clerk>();
+function staffOf({ hydrants, country }: CityFile, report: Report): CityPlan['staff'] {
+  const staff = new Map<string, CityPlan['staff'][number]>();
   hydrants.forEach(({ code, staff: members }, index) => {
     members.forEach(({ name, mobile: typed }, place) => {
       const path = ['hydrants', index, 'staff', place, 'mobile'];
@@ -46,54 +57,61 @@ function staffOf({ hydrants, country }: CityFile, report: Report): Clerk[] {
       if (!mobile) return report(path, `"${typed}" is not a mobile number of ${country}`);
       const listed = staff.get(mobile);
       report(path, listed && `${typed} is already listed, for ${listed.name} under hydrant ${listed.hydrantId}`);
-      staff.set(mobile, { mobile, name, hydrantId: code, active: 1 });
+      staff.set(mobile, { mobile, name, hydrantId: code });
     });
   });
   return [...staff.values()];
 }
 
-/** The zones that hydrants name, by the spelling that the city file uses. */
-async function zonesOf(file: string, { zones: path, hydrants, bounds }: CityFile, report: Report) {
-  const beside = (name: string): string => (isAbsolute(name) ? name : join(dirname(file), name.replaceAll('\\', '/')));
-  const zoneFile = path === undefined ? undefined : readZoneFile(beside(path), await readText(beside(path)), bounds);
-  const zones = new Map<string | undefined, CityDocument['zones'][number]>();
-  hydrants.forEach(({ zone: name }, index) => {
-    if (name === undefined || zones.has(name)) return;
-    const zone = zoneFile?.find(name);
-    if (zone) return zones.set(name, zone);
-    const cause = zoneFile ? `${path} has no such zone. ${zoneFile.contents}` : 'the file has no "zones:" line.';
-    report(['hydrants', index, 'zone'], `unknown zone "${name}": ${cause}`);
+async function zonesOf(file: string, { zones: path, zoneName, hydrants, bounds }: CityFile, report: Report) {
+  const beside = path && (isAbsolute(path) ? path : join(dirname(file), path.replaceAll('\\', '/')));
+  const needed = new Set(hydrants.flatMap(({ zone }) => zone.map(zoneKey)));
+  const read = beside ? readZones(await readText(beside, limits.zoneFileBytes), zoneName, bounds, needed) : undefined;
+  if (typeof read === 'string') {
+    throw new Fault(
+      `${beside}: ${read}.${/\bfields\b/.test(read) ? ` Name the one to use in ${file}, as "zoneName:".` : ''}`,
+    );
+  }
+
+  const present = new Set(read?.zones.map(({ name }) => zoneKey(name)));
+  hydrants.forEach(({ zone: names }, index) => {
+    for (const name of names.filter((wanted) => !present.has(zoneKey(wanted)))) {
+      const fault = read?.faults.get(zoneKey(name));
+      const cause = read ? `${path} has no such zone. ${read.whyNot(name)}` : 'the file has no "zones:" line.';
+      report(
+        ['hydrants', index, 'zone'],
+        fault ? `${path}: zone "${name}": ${fault}.` : `unknown zone "${name}": ${cause}`,
+      );
+    }
   });
-  return zones;
+  return { zones: read?.zones ?? [], notes: read?.notes ?? [] };
 }
 
 /** Reads a city file and its zone file, or refuses with every problem found. */
 export async function readCityFile(file: string): Promise<CityPlan> {
   const { data, refuse } = await readYamlFile(file, CityFile);
-  const { name, country, timeZone, currency, helpline = null, bounds, places } = data;
+  const { name, country, timeZone, currency, unit = 'gallons', helpline = null, bounds, places } = data;
 
   const problems: Problem[] = [];
   const report: Report = (path, message) => void (message && problems.push({ path, message }));
   checkHydrants(data, report);
   places.forEach(({ lat, lng }, index) => report(['places', index], boundsProblem(bounds, lat, lng)));
   const staff = staffOf(data, report);
-  const zones = await zonesOf(file, data, report);
+  const { zones, notes } = await zonesOf(file, data, report);
   if (problems.length > 0) throw refuse(problems);
 
-  const distinctZones = [...new Map([...zones.values()].map((zone) => [zone.name, zone])).values()];
+  const hydrants = data.hydrants.map(
+    ({ code, name: hydrantName, lat, lng, zone, active = true, dailyCapacity, tariffs }) => ({
+      ...{ code, name: hydrantName, lat, lng, active, dailyCapacity, zones: zone.map(zoneKey) },
+      tariffs: tariffs.map((tariff) => ({ ...tariff, hydrantId: code })),
+    }),
+  );
   return {
-    document: { name, country, timeZone, currency, helpline, bounds, places, zones: distinctZones },
-    hydrants: data.hydrants.map((hydrant) => ({
-      id: hydrant.code,
-      name: hydrant.name,
-      lat: hydrant.lat,
-      lng: hydrant.lng,
-      zone: zones.get(hydrant.zone)?.name ?? null,
-      active: flag(hydrant.active ?? true),
-      listed: 1,
-      dailyCapacity: hydrant.dailyCapacity,
-      tariffs: JSON.stringify(hydrant.tariffs),
-    })),
+    details: { name, country, timeZone, currency, unit, helpline, bounds },
+    places,
+    zones,
+    hydrants,
     staff,
+    notes,
   };
 }

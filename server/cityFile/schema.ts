@@ -1,11 +1,12 @@
 // The shape of a city file. YAML is read with its failsafe schema, so every value arrives as the text that was typed.
 import { isSupportedCountry, type CountryCode } from 'libphonenumber-js/max';
-import { IANAZone } from 'luxon';
 import { z } from 'zod';
+import type { Unit } from '../../domain/booking';
 import { cleanLine, fields } from '../../domain/fields';
 import { asciiDigits } from '../../domain/numbers';
 import { readDate, readDegrees, readWhole } from '../../domain/reading';
 import { optional, Size, typed } from '../../domain/schemas/common';
+import { timeZoneOf } from '../city/details';
 
 const line = z.string().overwrite(cleanLine).min(1, 'is empty');
 
@@ -41,8 +42,13 @@ const country = scalar('a two-letter country code, such as PK', (text) =>
   isSupportedCountry(text.toUpperCase()) ? (text.toUpperCase() as CountryCode) : undefined,
 );
 
-const timeZone = scalar('a time zone, such as Asia/Karachi', (text) =>
-  IANAZone.isValidZone(text) ? new Intl.DateTimeFormat('en', { timeZone: text }).resolvedOptions().timeZone : undefined,
+const timeZone = scalar('a time zone, such as Asia/Karachi', timeZoneOf);
+
+const unit = scalar(
+  'gallons or litres',
+  (text) =>
+    (/^gal(lons?)?$/i.test(text) ? 'gallons' : /^(l|lit(re|er)s?)$/i.test(text) ? 'litres' : undefined) as
+      Unit | undefined,
 );
 
 /** A mapping whose keys may be spelled in any letter case, with or without `_`, `-` or spaces. */
@@ -73,10 +79,11 @@ const listOf = <T extends z.ZodType>(item: T) => optional(z.array(item)).transfo
 
 const TariffEntry = entry({
   tankerSize: whole.pipe(Size),
-  baseCharge: whole,
-  perKm: whole,
-  minKm: km,
-  maxKm: km,
+  baseCharge: optional(whole),
+  perKm: optional(whole),
+  minKm: optional(km),
+  maxKm: optional(km),
+  withdrawn: optional(yesOrNo),
   effectiveFrom: date,
 });
 
@@ -85,10 +92,13 @@ const HydrantEntry = entry({
   name: typed(fields.name),
   lat,
   lng,
-  zone: optional(line),
+  zone: z
+    .preprocess((value) => (typeof value === 'string' && cleanLine(value) ? [value] : value), listOf(line))
+    .optional()
+    .transform((names) => names ?? []),
   active: optional(yesOrNo),
   dailyCapacity: whole,
-  tariffs: z.array(TariffEntry).min(1, 'needs at least one tariff'),
+  tariffs: listOf(TariffEntry),
   staff: listOf(entry({ name: typed(fields.name), mobile: line })),
 });
 
@@ -97,13 +107,15 @@ export const CityFile = entry({
   country,
   timeZone,
   currency: line.max(8, 'has more than 8 characters'),
+  unit: optional(unit),
   helpline: optional(line.overwrite(asciiDigits).max(40, 'has more than 40 characters')),
   bounds: entry({ south: lat, west: lng, north: lat, east: lng }).refine(
     ({ south, west, north, east }) => south < north && west < east,
     'south must be less than north, and west less than east',
   ),
   zones: optional(z.string().trim()),
-  hydrants: z.array(HydrantEntry).min(1, 'needs at least one hydrant'),
+  zoneName: optional(line),
+  hydrants: listOf(HydrantEntry),
   places: listOf(entry({ text: typed(fields.address), lat, lng })),
 });
 export type CityFile = z.infer<typeof CityFile>;

@@ -1,5 +1,6 @@
 import { isNode, LineCounter, parseDocument, visit } from 'yaml';
 import type { z } from 'zod';
+import { limits } from '../../domain/limits';
 import { Fault } from '../refusal';
 import { readText } from './readText';
 
@@ -34,7 +35,7 @@ export async function readYamlFile<T>(
 ): Promise<{ data: T; refuse(problems: Problem[]): Fault }> {
   const lineCounter = new LineCounter();
   // Text pasted from a web page or a chat is often indented with no-break spaces.
-  const text = (await readText(file)).replace(/\u00a0/g, ' ').replace(/\r\n?/g, '\n');
+  const text = (await readText(file, limits.cityFileBytes)).replace(/\u00a0/g, ' ').replace(/\r\n?/g, '\n');
   const document = parseDocument(text, { schema: 'failsafe', merge: true, lineCounter, prettyErrors: false });
   const at = (offset = 0): string => `${file}:${lineCounter.linePos(offset).line}`;
   const [syntaxError] = document.errors;
@@ -57,6 +58,8 @@ export async function readYamlFile<T>(
   } catch (error) {
     throw new Fault(`${file}: this is not valid YAML. ${(error as Error).message}.`);
   }
+
+  if (root == null || root === '') throw new Fault(`${file}: it is empty.`);
 
   const offsetOf = (path: PropertyKey[]): number | undefined => {
     const node = document.getIn(path, true);

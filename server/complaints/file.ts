@@ -3,6 +3,7 @@ import { limits } from '../../domain/limits';
 import type { ComplaintInput } from '../../domain/schemas/complaint';
 import type { ConsumerViewer } from '../core/who';
 import { lockConsumer, ownAddress } from '../consumers/addresses';
+import { readConsumer } from '../consumers/consumers';
 import type { Context } from '../core/context';
 import type { Db, Tables } from '../db/tables';
 import { answeringHydrant } from '../core/coverage';
@@ -21,12 +22,18 @@ export async function insertComplaint(
     .execute();
 }
 
+/** The hydrant that answers for a consumer's default address. */
+export async function nearestToHome({ city }: Context, trx: Db, consumerId: string): Promise<string> {
+  const { defaultAddressId } = await readConsumer(trx, consumerId);
+  return answeringHydrant(city, await ownAddress(trx, consumerId, defaultAddressId)).id;
+}
+
 export function fileComplaint(ctx: Context, viewer: ConsumerViewer, input: ComplaintInput, attempt: Attempt) {
   const { category, requestId, text } = input;
   const { consumerId } = viewer;
 
   async function write(trx: Db, id: string): Promise<void> {
-    const consumer = await lockConsumer(ctx, trx, consumerId);
+    await lockConsumer(ctx, trx, consumerId);
     const own = trx.selectFrom('requests').select(['seq', 'hydrantId']).where('consumerId', '=', consumerId);
     const request = requestId === undefined ? null : await own.where('id', '=', requestId).executeTakeFirst();
     if (request === undefined) throw notFound('request');
@@ -45,7 +52,7 @@ export function fileComplaint(ctx: Context, viewer: ConsumerViewer, input: Compl
     const hydrantId =
       request && ctx.city.hydrants.get(request.hydrantId)?.listed
         ? request.hydrantId
-        : answeringHydrant(ctx.city, await ownAddress(trx, consumerId, consumer.defaultAddressId)).id;
+        : await nearestToHome(ctx, trx, consumerId);
     const requestSeq = request?.seq;
     await insertComplaint(ctx, trx, { id, consumerId, hydrantId, requestSeq, category, text, fromDispute: 0 });
   }

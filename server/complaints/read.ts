@@ -1,21 +1,24 @@
 import type { InferResult } from 'kysely';
 import { allowedComplaintActions, type ComplaintStatus } from '../../domain/complaintStatus';
 import { limits } from '../../domain/limits';
+import { compactNumber } from '../../domain/numbers';
 import type { ListQuery, RankedPage } from '../../domain/schemas/common';
 import type { Complaint } from '../../domain/schemas/complaint';
 import { DAY } from '../../domain/time';
 import { isInside, scopeOf, type Viewer } from '../core/who';
 import { contactColumns, contactOf } from '../consumers/consumers';
+import { hydrantRef } from '../core/city';
+import { atHydrant, searchFor } from '../core/search';
 import type { Context } from '../core/context';
 import type { Row } from '../db/tables';
-import { complaintNo, isoTime, readPage, requestNo } from '../db/values';
+import { complaintNo, complaintSeqOf, isoTime, readPage, requestNo } from '../db/values';
 import { notFound } from '../refusal';
 
 export function statusAt({ status, resolvedAt }: Row<'complaints'>, now: number): ComplaintStatus {
   return resolvedAt !== null && now >= resolvedAt + limits.reopenDays * DAY ? 'closed' : status;
 }
 
-function visibleComplaints({ db }: Context, viewer: Viewer, asked?: string) {
+function visibleComplaints({ db }: Context, viewer: Viewer, { hydrantId: asked, ids, q, state }: ListQuery = {}) {
   const { consumerId, hydrantId } = scopeOf(viewer, asked);
   return db
     .selectFrom('complaints')
@@ -23,7 +26,14 @@ function visibleComplaints({ db }: Context, viewer: Viewer, asked?: string) {
     .leftJoin('requests', 'requests.seq', 'complaints.requestSeq')
     .selectAll('complaints')
     .select([...contactColumns, 'requests.id as requestId'])
-    .where((eb) => eb.and({ 'complaints.consumerId': consumerId, 'complaints.hydrantId': hydrantId }));
+    .where((eb) => eb.and({ 'complaints.consumerId': consumerId }))
+    .where(
+      atHydrant(
+        'complaints.hydrantId',
+        hydrantId,
+        (ids ?? consumerId ?? q) ? 'few' : state === 'open' ? 'filtered' : 'all',
+      ),
+    );
 }
 
 type Rows = InferResult<ReturnType<typeof visibleComplaints>>;
@@ -48,6 +58,7 @@ async function present(ctx: Context, viewer: Viewer, rows: Rows): Promise<Compla
       requestId: row.requestId,
       requestNo: row.requestSeq === null ? null : requestNo(row.requestSeq),
       hydrantId: row.hydrantId,
+      hydrant: hydrantRef(ctx.city, row.hydrantId),
       category: row.category,
       text: row.text,
       status,
@@ -64,13 +75,12 @@ async function present(ctx: Context, viewer: Viewer, rows: Rows): Promise<Compla
 
 /** Newest first, but for staff's open complaints: there the longest wait comes first. */
 export async function listComplaints(ctx: Context, viewer: Viewer, query: ListQuery): Promise<RankedPage<Complaint>> {
-  const { state, cursor, ids } = query;
+  const { state, cursor, ids, q } = query;
   const isOldestFirst = isInside(viewer) && state === 'open';
-  let select = visibleComplaints(ctx, viewer, query.hydrantId).orderBy(
-    'complaints.seq',
-    isOldestFirst ? 'asc' : 'desc',
-  );
+  let select = visibleComplaints(ctx, viewer, query).orderBy('complaints.seq', isOldestFirst ? 'asc' : 'desc');
   if (state) select = select.where('resolvedAt', state === 'open' ? 'is' : 'is not', null);
+  const seq = q && complaintSeqOf(compactNumber(q));
+  if (q) select = seq ? select.where('complaints.seq', '=', seq) : select.where((eb) => eb.and(searchFor(ctx, q)));
   if (ids) select = select.where(ctx.dialect.isAmong('complaints.id', ids));
   if (cursor !== undefined) select = select.where('complaints.seq', isOldestFirst ? '>' : '<', cursor);
 

@@ -1,11 +1,15 @@
+import type { FastifyContextConfig } from 'fastify';
+import type { z } from 'zod';
+import type { ComplaintAction } from '../../domain/complaintStatus';
 import { IdParams, ListQuery, rankedPageOf } from '../../domain/schemas/common';
-import { Complaint, ComplaintInput, ReopenInput, ReplyInput } from '../../domain/schemas/complaint';
-import { consumerOf, consumerOnly, staffOrAdmin, viewerOf } from '../core/access';
+import { Complaint, ComplaintInput, ComplaintMoveInput, ReopenInput, ReplyInput } from '../../domain/schemas/complaint';
+import { ReasonInput } from '../../domain/schemas/request';
+import { adminOnly, consumerOf, consumerOnly, staffOrAdmin, viewerOf } from '../core/access';
 import { attemptOf, created, createSchema, IdempotencyHeaders } from '../core/creates';
 import type { Routes } from '../core/routes';
 import { fileComplaint } from './file';
 import { listComplaints, readComplaint } from './read';
-import { changeComplaint } from './thread';
+import { changeComplaint, type Said } from './thread';
 
 export const complaintRoutes: Routes = (app, ctx) => {
   const one = { params: IdParams, response: { 200: Complaint } };
@@ -22,13 +26,22 @@ export const complaintRoutes: Routes = (app, ctx) => {
     async (call, reply) => created(reply, await fileComplaint(ctx, consumerOf(call), call.body, attemptOf(call))),
   );
 
-  for (const [path, action, config, body] of [
-    ['replies', 'reply', {}, ReplyInput],
-    ['resolve', 'resolve', staffOrAdmin, ReplyInput],
-    ['reopen', 'reopen', consumerOnly, ReopenInput],
-  ] as const) {
+  function action<Body>(
+    path: string,
+    name: ComplaintAction,
+    config: FastifyContextConfig,
+    body: z.ZodType<Body>,
+    said: (body: Body) => Said,
+  ) {
     app.post(`/complaints/:id/${path}`, { config, schema: { ...one, headers: IdempotencyHeaders, body } }, (call) =>
-      changeComplaint(ctx, viewerOf(call), call.params.id, action, call.body, attemptOf(call)),
+      changeComplaint(ctx, viewerOf(call), call.params.id, name, said(call.body as Body), attemptOf(call)),
     );
   }
+  const asSent = (body: Said): Said => body;
+  action('replies', 'reply', {}, ReplyInput, asSent);
+  action('resolve', 'resolve', staffOrAdmin, ReplyInput, asSent);
+  action('reopen', 'reopen', consumerOnly, ReopenInput, asSent);
+  action('reassign', 'reassign', adminOnly, ComplaintMoveInput, asSent);
+  // The reason joins the thread, where the consumer reads it.
+  action('close', 'close', adminOnly, ReasonInput, ({ reason, version }) => ({ text: reason, version }));
 };

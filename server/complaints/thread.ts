@@ -1,36 +1,54 @@
 import { allowedComplaintActions, type ComplaintAction } from '../../domain/complaintStatus';
 import { limits } from '../../domain/limits';
 import type { Complaint } from '../../domain/schemas/complaint';
-import { isInside, scopeOf, staffIdOf, type Viewer } from '../core/who';
+import { putOnRecord } from '../core/audit';
 import type { Context } from '../core/context';
+import { writeOnce, type Attempt } from '../core/once';
+import { checkVersion, outOfStep } from '../core/versions';
+import { isInside, scopeOf, staffIdOf, type Viewer } from '../core/who';
 import type { Db, Row } from '../db/tables';
 import { complaintNo } from '../db/values';
 import { notFound, Refusal } from '../refusal';
-import { writeOnce, type Attempt } from '../core/once';
-import { checkVersion, outOfStep } from '../core/versions';
+import { nearestToHome } from './file';
 import { readComplaint, statusAt } from './read';
 
 type ComplaintRow = Row<'complaints'>;
 
-interface Said {
+export interface Said {
+  /** The words that join the thread. */
   text?: string;
+  hydrantId?: string;
   version?: number;
 }
 
 const sideOf = (viewer: Viewer) => (isInside(viewer) ? 'staff' : 'consumer');
 
-/** Whether this action, with these words, is what led to the complaint's present state. */
-function isRepeat({ status, reopenedAt }: ComplaintRow, action: ComplaintAction, isSaid: boolean): boolean {
-  if (action === 'resolve') return status === 'resolved' && isSaid;
-  return action === 'reopen' && status === 'open' && reopenedAt !== null && isSaid;
+/** Whether the complaint is already as this action would leave it. */
+function isDone(complaint: ComplaintRow, action: ComplaintAction, { hydrantId }: Said): boolean {
+  const { status, reopenedAt } = complaint;
+  const done: Record<ComplaintAction, boolean> = {
+    reply: false,
+    resolve: status === 'resolved',
+    reopen: status === 'open' && reopenedAt !== null,
+    close: status === 'closed',
+    reassign: complaint.hydrantId === hydrantId,
+  };
+  return done[action];
 }
 
-function columnsAfter({ status }: ComplaintRow, viewer: Viewer, action: ComplaintAction, now: number) {
-  if (action === 'resolve') return { status: 'resolved', resolvedAt: now } as const;
+function columnsAfter(
+  complaint: ComplaintRow,
+  viewer: Viewer,
+  action: ComplaintAction,
+  said: Said,
+  now: number,
+): Partial<ComplaintRow> {
+  if (action === 'resolve') return { status: 'resolved', resolvedAt: now };
+  if (action === 'close') return { status: 'closed', resolvedAt: complaint.resolvedAt ?? now };
+  if (action === 'reassign') return { status: 'open', hydrantId: said.hydrantId };
+  if (isInside(viewer)) return complaint.status === 'open' ? { status: 'in_progress' } : {};
   // Staff watch only open complaints, so whatever a consumer adds to a resolved one reopens it.
-  if (viewer.role === 'consumer')
-    return status === 'resolved' && ({ status: 'open', resolvedAt: null, reopenedAt: now } as const);
-  return status === 'open' && ({ status: 'in_progress' } as const);
+  return complaint.status === 'resolved' ? { status: 'open', resolvedAt: null, reopenedAt: now } : {};
 }
 
 async function change(ctx: Context, trx: Db, viewer: Viewer, id: string, action: ComplaintAction, said: Said) {
@@ -38,14 +56,13 @@ async function change(ctx: Context, trx: Db, viewer: Viewer, id: string, action:
   const complaint = await trx
     .selectFrom('complaints')
     .selectAll()
-    .where('id', '=', id)
-    .where((eb) => eb.and(scopeOf(viewer)))
+    .where((eb) => eb.and({ ...scopeOf(viewer), id }))
     .modifyEnd(ctx.dialect.lockRows)
     .executeTakeFirst();
   if (!complaint) throw notFound('complaint');
   const thread = trx.selectFrom('replies').select('text').where('complaintSeq', '=', complaint.seq);
   const own = await thread.where('by', '=', sideOf(viewer)).execute();
-  if (isRepeat(complaint, action, text === undefined || own.some((reply) => reply.text === text))) return;
+  if (isDone(complaint, action, said) && (text === undefined || own.some((reply) => reply.text === text))) return;
 
   const [at, number] = [ctx.now(), complaintNo(complaint.seq)];
   const status = statusAt(complaint, at);
@@ -58,16 +75,28 @@ async function change(ctx: Context, trx: Db, viewer: Viewer, id: string, action:
     if (viewer.role === 'consumer' && own.length >= limits.replies) {
       throw new Refusal('reply_limit', (say) => say.complaint.replyLimit);
     }
-    await trx
-      .insertInto('replies')
-      .values({ text, complaintSeq: complaint.seq, by: sideOf(viewer), staffId: staffIdOf(viewer), at })
-      .execute();
+    const reply = { text, complaintSeq: complaint.seq, by: sideOf(viewer), staffId: staffIdOf(viewer), at } as const;
+    await trx.insertInto('replies').values(reply).execute();
   }
+  const columns = columnsAfter(complaint, viewer, action, said, at);
+  const isListed = (hydrantId: string) => ctx.city.hydrants.get(hydrantId)?.listed;
+  if (columns.hydrantId && !isListed(columns.hydrantId)) throw notFound('hydrant');
+  // Reopened at a hydrant that has gone since, it would have nobody to answer it.
+  if (columns.reopenedAt && !isListed(complaint.hydrantId))
+    columns.hydrantId = await nearestToHome(ctx, trx, complaint.consumerId);
   await trx
     .updateTable('complaints')
-    .set({ ...columnsAfter(complaint, viewer, action, at), version: complaint.version + 1 })
+    .set({ ...columns, version: complaint.version + 1 })
     .where('seq', '=', complaint.seq)
     .execute();
+
+  if (viewer.role === 'admin') {
+    const [before, after] = [complaint, columns].map((row) => ({ status: row.status, hydrantId: row.hydrantId }));
+    await putOnRecord(
+      { trx, actor: viewer, now: at },
+      { kind: 'complaint', recordId: id, label: number, action, before, after },
+    );
+  }
 }
 
 /** The one way in which a filed complaint changes. */

@@ -19,7 +19,7 @@ const addressesOf = (db: Reader, consumerId: string) =>
 
 const present = (city: City, row: Row<'addresses'>): Address => ({
   ...row,
-  zoneId: zonesHolding(city, row)[0] ?? null,
+  zoneId: zonesHolding(city, row)[0]?.id ?? null,
 });
 
 export async function ownAddress(db: Reader, consumerId: string, id: string): Promise<Row<'addresses'>> {

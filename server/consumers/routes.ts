@@ -11,7 +11,7 @@ import { IdParams, pageOf, Seen } from '../../domain/schemas/common';
 import { anySession, consumerOf, consumerOnly } from '../core/access';
 import { hydrantRef } from '../core/city';
 import { attemptOf, created, createSchema } from '../core/creates';
-import { noContent, type Routes } from '../core/routes';
+import { noContent, whole, type Routes } from '../core/routes';
 import { notFound } from '../refusal';
 import { addAddress, deleteAddress, listAddresses, updateAddress } from './addresses';
 import { readConsumer, register, updateConsumer } from './consumers';
@@ -26,7 +26,14 @@ export const consumerRoutes: Routes = (app, ctx) => {
       .select('name')
       .where('id', '=', session.staffId)
       .executeTakeFirstOrThrow();
-    return { role, staff: { name, hydrant: role === 'staff' ? hydrantRef(ctx.city, session.hydrantId) : undefined } };
+    return {
+      role,
+      staff: {
+        id: session.staffId,
+        name,
+        hydrant: role === 'staff' ? hydrantRef(ctx.city, session.hydrantId) : undefined,
+      },
+    };
   });
 
   app.post(
@@ -44,10 +51,9 @@ export const consumerRoutes: Routes = (app, ctx) => {
     },
   );
 
-  app.get('/addresses', { config: consumerOnly, schema: { response: { 200: pageOf(Address) } } }, async (call) => ({
-    items: await listAddresses(ctx, consumerOf(call).consumerId),
-    nextCursor: null,
-  }));
+  app.get('/addresses', { config: consumerOnly, schema: { response: { 200: pageOf(Address) } } }, async (call) =>
+    whole(await listAddresses(ctx, consumerOf(call).consumerId)),
+  );
 
   app.post('/addresses', { config: consumerOnly, schema: createSchema(AddressInput, Address) }, async (call, reply) =>
     created(reply, await addAddress(ctx, consumerOf(call).consumerId, call.body, attemptOf(call))),

@@ -1,66 +1,127 @@
 import { bbox } from '@turf/bbox';
 import type { MultiPolygon } from 'geojson';
 import type { CountryCode } from 'libphonenumber-js/max';
+import type { Unit } from '../../domain/booking';
+import type { Closure, Hydrant as HydrantFacts } from '../../domain/schemas/admin';
 import type { Bounds, Place } from '../../domain/schemas/city';
-import type { Tariff } from '../../domain/schemas/request';
-import type { Context } from './context';
 import type { Reader, Row } from '../db/tables';
-import { placeFinder } from './places';
 import { Fault } from '../refusal';
 import { calendarOf, type Calendar } from './calendar';
+import type { Context } from './context';
+import { placeFinder } from './places';
 
-/** What is stored of a city file besides its hydrants and staff. */
-export interface CityDocument {
+export interface CityDetails {
   name: string;
   country: CountryCode;
   timeZone: string;
   currency: string;
+  unit: Unit;
   helpline: string | null;
   bounds: Bounds;
+}
+
+export interface Hydrant extends HydrantFacts {
+  /** False once a city file has dropped it. Old requests still name it. */
+  listed: boolean;
+  tariffs: Row<'tariffs'>[];
+}
+
+export type Zone = Omit<Row<'zones'>, 'shape'> & { shape: MultiPolygon };
+
+/** The city's tables, held in memory so that no booking has to read them. */
+export interface City extends CityDetails {
+  /** Of the details alone. */
+  version: number;
+  /** Goes up with any change to the city. */
+  revision: number;
   places: Place[];
-  zones: { name: string; shape: MultiPolygon }[];
-}
-
-export interface Hydrant extends Omit<Row<'hydrants'>, 'tariffs'> {
-  tariffs: Tariff[];
-}
-
-/** The loaded city, held in memory so that no call has to read it. */
-export interface City extends CityDocument {
-  version: string;
-  /** By code. It includes hydrants that left the file, which old requests still name. */
+  zones: Zone[];
+  /** By code. */
   hydrants: Map<string, Hydrant>;
+  closures: Closure[];
   calendar(now: number): Calendar;
   findPlaces(query: string): Place[];
 }
 
-function middleOf({ name, shape }: CityDocument['zones'][number]): Place {
+export async function readDetails(db: Reader) {
+  const row = await db.selectFrom('city').selectAll().executeTakeFirst();
+  return row && { ...row, country: row.country as CountryCode, bounds: JSON.parse(row.bounds) as Bounds };
+}
+
+export async function readHydrants(db: Reader, only?: string): Promise<Hydrant[]> {
+  const hydrants = db.selectFrom('hydrants').selectAll().orderBy('name').orderBy('id');
+  const rows = await hydrants.where((eb) => eb.and({ id: only })).execute();
+  const links = db.selectFrom('hydrantZones').selectAll();
+  const served = await links.where((eb) => eb.and({ hydrantId: only })).execute();
+  const prices = db.selectFrom('tariffs').selectAll().orderBy('tankerSize').orderBy('effectiveFrom');
+  const tariffs = await prices.where((eb) => eb.and({ hydrantId: only })).execute();
+  return rows.map((row) => ({
+    ...row,
+    code: row.id,
+    active: row.active === 1,
+    listed: row.listed === 1,
+    zoneIds: served.flatMap(({ hydrantId, zoneId }) => (hydrantId === row.id ? zoneId : [])).sort(),
+    tariffs: tariffs.filter(({ hydrantId }) => hydrantId === row.id),
+  }));
+}
+
+/** Outlines can run to megabytes, so only those that changed are read again. */
+async function readZones(db: Reader, known: Zone[]): Promise<Zone[]> {
+  const shapes = new Map(known.map(({ digest, shape }) => [digest, shape]));
+  const zones: Zone[] = [];
+  for (const row of await db
+    .selectFrom('zones')
+    .select(['id', 'version', 'name', 'digest'])
+    .orderBy('name')
+    .execute()) {
+    const shape = shapes.get(row.digest);
+    const stored = shape
+      ? undefined
+      : await db.selectFrom('zones').selectAll().where('id', '=', row.id).executeTakeFirst();
+    if (shape) zones.push({ ...row, shape });
+    else if (stored) zones.push({ ...stored, shape: JSON.parse(stored.shape) as MultiPolygon });
+  }
+  return zones;
+}
+
+function middleOf({ name, shape }: Zone): Place {
   const [west, south, east, north] = bbox(shape);
   return { text: name, lat: (south + north) / 2, lng: (west + east) / 2 };
 }
 
-export async function readCity(db: Reader): Promise<City> {
-  // The version is read first: if a load lands between the two reads, the next refresh sees a newer one.
-  const stored = await db.selectFrom('city').selectAll().executeTakeFirst();
-  if (!stored) throw new Fault('No city is loaded. Run: tanker load FILE');
-  const hydrants = await db.selectFrom('hydrants').selectAll().execute();
-
-  const document = JSON.parse(stored.document) as CityDocument;
+export async function readCity(db: Reader, before?: City): Promise<City> {
+  // The revision is read first: if a change lands between the reads, the next refresh sees a newer one.
+  const details = await readDetails(db);
+  if (!details) throw new Fault('No city is loaded. Run: tanker load FILE');
+  const places = await db.selectFrom('places').select(['text', 'lat', 'lng']).orderBy('seq').execute();
+  const zones = await readZones(db, before?.zones ?? []);
   return {
-    ...document,
-    version: stored.version,
-    hydrants: new Map(hydrants.map((row) => [row.id, { ...row, tariffs: JSON.parse(row.tariffs) as Tariff[] }])),
-    calendar: calendarOf(document.timeZone),
-    findPlaces: placeFinder([...document.places, ...document.zones.map(middleOf)], document.name),
+    ...details,
+    places,
+    zones,
+    hydrants: new Map((await readHydrants(db)).map((hydrant) => [hydrant.id, hydrant])),
+    closures: await db.selectFrom('closures').selectAll().orderBy('from').orderBy('id').execute(),
+    calendar: calendarOf(details.timeZone),
+    findPlaces: placeFinder([...places, ...zones.map(middleOf)], details.name),
   };
 }
 
 export async function refreshCity(ctx: Context): Promise<void> {
-  const { version } = await ctx.db.selectFrom('city').select('version').executeTakeFirstOrThrow();
-  if (version !== ctx.city.version) ctx.city = await readCity(ctx.db);
+  const { revision } = await ctx.db.selectFrom('city').select('revision').executeTakeFirstOrThrow();
+  if (revision <= ctx.city.revision) return;
+  const city = await readCity(ctx.db, ctx.city);
+  if (city.revision > ctx.city.revision) ctx.city = city;
 }
+
+export const listedHydrants = (city: City): Hydrant[] => [...city.hydrants.values()].filter(({ listed }) => listed);
 
 /** The code stands in for the name during the second before this process hears of a new hydrant. */
 export function hydrantRef(city: City, id: string): { id: string; name: string } {
   return { id, name: city.hydrants.get(id)?.name ?? id };
+}
+
+export function closureOn(city: City, hydrantId: string, date: string): Closure | undefined {
+  return city.closures.find(
+    (closure) => (closure.hydrantId ?? hydrantId) === hydrantId && closure.from <= date && date <= closure.to,
+  );
 }

@@ -8,13 +8,13 @@ import type { SendText } from '../providers/infobip';
 export interface Context extends Database {
   /** The one clock. SQL never asks the database for the time. */
   now(): number;
-  /** Replaced whole when another city file is loaded. */
+  /** Replaced whole when the city changes. */
   city: City;
 }
 
 export interface ServiceContext extends Context {
   settings: Settings;
-  /** Keys the hashes of sign-in codes. */
+  /** Keys the hashes of sign-in codes, and encrypts second factors. */
   secret: string;
   sendText: SendText;
   log: Logger;

@@ -24,7 +24,7 @@ interface Write<T> {
 const hash = (value: unknown): string => createHash('sha256').update(JSON.stringify(value)).digest('base64url');
 
 /** Takes the key for this record. If an earlier try took it, answers with that try's record instead. */
-export async function claimKey(ctx: Context, trx: Db, { key, content }: Attempt, recordId: string) {
+export async function claimKey(ctx: Pick<Context, 'now'>, trx: Db, { key, content }: Attempt, recordId: string) {
   if (!key) return undefined;
   const row = { id: hash(key), digest: hash({ ...content, version: undefined }), recordId, createdAt: ctx.now() };
   // A rival try with the same key waits here until the first has ended.

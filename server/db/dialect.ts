@@ -19,6 +19,8 @@ export interface Dialect {
   lockFreeRows: Expression<unknown>;
   /** Gives the transaction sole use of codes, sessions and the staff list, whose limits span many rows. */
   lockSignIn(trx: Db): Promise<unknown>;
+  /** Gives the transaction sole use of the city's tables. */
+  lockCity(trx: Db): Promise<unknown>;
   /** `column in (…)` as one statement, however many values there are, so that it is prepared once. */
   isAmong(column: string, values: readonly (string | number)[]): RawBuilder<SqlBool>;
   /** The statements that make `statement` run after each such change to a row. */

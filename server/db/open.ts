@@ -5,12 +5,14 @@ import type { ConnectOptions, Dialect } from './dialect';
 import { firstSchema } from './migrations/001-first-schema';
 import { truthfulWrites } from './migrations/002-truthful-writes';
 import { whoActs } from './migrations/003-who-acts';
+import { cityInTables } from './migrations/004-city-in-tables';
 
 /** Append only: a released migration never changes. */
 const migrations = (dialect: Dialect): Record<string, Migration> => ({
   '001-first-schema': firstSchema(dialect),
   '002-truthful-writes': truthfulWrites(dialect),
   '003-who-acts': whoActs(dialect),
+  '004-city-in-tables': cityInTables(dialect),
 });
 
 function explained(error: unknown): Fault {

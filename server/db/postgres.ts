@@ -23,6 +23,7 @@ const dialect: Dialect = {
   lockRowsAndReferences: sql`for update`,
   lockFreeRows: sql`for no key update skip locked`,
   lockSignIn: (trx) => sql`select pg_advisory_xact_lock(1)`.execute(trx),
+  lockCity: (trx) => sql`select pg_advisory_xact_lock(2)`.execute(trx),
   isAmong: (column, values) => sql`${sql.ref(column)} = any(${values})`,
   trigger: (name, event, table, statement) => [
     `create function ${name}() returns trigger language plpgsql as $$ begin ${statement}; return null; end $$`,

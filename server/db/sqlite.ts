@@ -37,6 +37,7 @@ const dialect: Dialect = {
   lockRowsAndReferences: sql``,
   lockFreeRows: sql``,
   lockSignIn: async () => {},
+  lockCity: async () => {},
   isAmong: (column, values) => sql`${sql.ref(column)} in (select value from json_each(${JSON.stringify(values)}))`,
   trigger: (name, event, table, statement) => [
     `create trigger ${name} after ${event} on "${table}" begin ${statement}; end`,

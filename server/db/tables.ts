@@ -1,10 +1,11 @@
 import type { Generated, Kysely, Selectable } from 'kysely';
-import type { Slot, TankerSize } from '../../domain/booking';
+import type { Slot, Unit } from '../../domain/booking';
 import type { ComplaintCategory, ComplaintStatus } from '../../domain/complaintStatus';
 import type { CloseReason, Party, RequestAction, RequestStatus } from '../../domain/requestStatus';
 import type { Role } from '../../domain/schemas/account';
+import type { AuditEntry } from '../../domain/schemas/admin';
 import type { ChangeKind } from '../../domain/schemas/changes';
-import type { Message } from '../../domain/schemas/request';
+import type { Message, Tariff } from '../../domain/schemas/request';
 
 /** SQLite binds neither booleans nor dates, so flags are 0 or 1 and times are milliseconds since 1970. */
 export type Flag = 0 | 1;
@@ -26,7 +27,7 @@ interface Priced {
   lat: number;
   lng: number;
   hydrantId: string;
-  tankerSize: TankerSize;
+  tankerSize: number;
   distanceKm: number;
   baseCharge: number;
   transportCharge: number;
@@ -37,19 +38,44 @@ interface Priced {
 
 export interface Tables {
   kysely_migration: { name: string };
-  city: { id: 1; version: string; document: Json };
+  city: {
+    id: 1;
+    version: Version;
+    /** Goes up with any change to the city's tables, so that each process knows to read them again. */
+    revision: Generated<number>;
+    /** Where the record of changes stood after the last `tanker load`. */
+    loadedSeq: Generated<number>;
+    name: string;
+    country: string;
+    timeZone: string;
+    currency: string;
+    unit: Unit;
+    helpline: string | null;
+    bounds: Json;
+  };
+  places: { seq: number; text: string; lat: number; lng: number };
+  zones: { id: string; version: Version; name: string; digest: string; shape: Json };
   hydrants: {
-    /** The `code` of the city file. */
+    /** Its code. */
     id: string;
+    version: Version;
     name: string;
     lat: number;
     lng: number;
-    zone: string | null;
     active: Flag;
-    /** Whether the present city file names it. */
+    /** 0 once a city file has dropped it. */
     listed: Flag;
     dailyCapacity: number;
-    tariffs: Json;
+  };
+  hydrantZones: { hydrantId: string; zoneId: string };
+  tariffs: Tariff & { id: string; version: Version; hydrantId: string; withdrawn: Flag };
+  closures: { id: string; version: Version; hydrantId: string | null; from: string; to: string; notice: string };
+  audit: Pick<AuditEntry, 'by' | 'kind' | 'recordId' | 'label' | 'action'> & {
+    seq: Generated<number>;
+    at: Time;
+    staffId: string | null;
+    before: Json | null;
+    after: Json | null;
   };
   staff: {
     id: string;
@@ -118,7 +144,7 @@ export interface Tables {
     hydrantId: string;
     plateNo: string;
     plateKey: string;
-    size: TankerSize;
+    size: number;
     active: Flag;
   };
   drivers: { id: string; version: Version; hydrantId: string; name: string; phone: string; active: Flag };
@@ -138,7 +164,7 @@ export interface Tables {
     driverName: string | null;
     driverPhone: string | null;
     plateNo: string | null;
-    /** Why staff rejected it or the operator closed it. */
+    /** Why staff rejected it or an admin closed it. */
     reason: string | null;
     complaintId: string | null;
     createdAt: Time;
@@ -180,8 +206,8 @@ export interface Tables {
     hydrantId: string;
     category: ComplaintCategory;
     text: string;
-    /** `closed` is never stored: it follows from `resolvedAt` and the clock. */
-    status: Exclude<ComplaintStatus, 'closed'>;
+    /** `closed` is stored only by an admin. Otherwise it follows from `resolvedAt` and the clock. */
+    status: ComplaintStatus;
     fromDispute: Flag;
     createdAt: Time;
     resolvedAt: Time | null;

@@ -18,6 +18,11 @@ export function requestSeqOf(number: string): number | undefined {
   return digits === undefined ? undefined : Number(digits) - 100_000;
 }
 
+export function complaintSeqOf(number: string): number | undefined {
+  const digits = /^#?(?:c(\d{5,9})|(\d{5}))$/i.exec(number);
+  return digits ? Number(digits[1] ?? digits[2]) - 10_000 : undefined;
+}
+
 /** Reads one row more than the page holds, to learn whether another page follows. */
 export async function readPage<R extends { seq: number }>(
   { limit = limits.pageRows }: ListQuery,

@@ -1,4 +1,5 @@
 import type { Driver, DriverInput, Fleet, Tanker, TankerInput } from '../../domain/schemas/fleet';
+import { putOnRecord } from '../core/audit';
 import type { Context } from '../core/context';
 import { requireMobile } from '../core/mobile';
 import { writeOnce, type Attempt } from '../core/once';
@@ -21,6 +22,21 @@ const driversIn = (db: Reader, match: Scope & { id?: string }) =>
     .selectFrom('drivers')
     .selectAll()
     .where((eb) => eb.and(match));
+
+type Member = Omit<Row<'tankers'>, 'version' | 'plateKey'> | Omit<Row<'drivers'>, 'version'>;
+
+function factsOf(member: Member) {
+  const { hydrantId, active } = member;
+  const own =
+    'plateNo' in member ? { plateNo: member.plateNo, size: member.size } : { name: member.name, phone: member.phone };
+  return { ...own, hydrantId, active: active === 1 };
+}
+
+async function record(ctx: Context, trx: Db, actor: Actor, after: Member, before?: Member): Promise<void> {
+  const [kind, label] = 'plateNo' in after ? (['tanker', after.plateNo] as const) : (['driver', after.name] as const);
+  const values = { before: before && factsOf(before), after: factsOf(after) };
+  await putOnRecord({ trx, actor, now: ctx.now() }, { kind, recordId: after.id, label, ...values });
+}
 
 export async function readFleet({ db }: Context, actor: Actor, hydrantId?: string): Promise<Fleet> {
   const [tankers, drivers] = await Promise.all([
@@ -79,9 +95,10 @@ export function addTanker(ctx: Context, actor: Actor, input: TankerInput, attemp
         .insertInto('tankers')
         .values({ ...tanker, plateKey })
         .execute();
+      await record(ctx, trx, actor, tanker);
     },
     read: async (id) => present(await tankersIn(ctx.db, { id }).executeTakeFirstOrThrow()),
-    describe: ({ plateNo, size }, say) => `${plateNo}, ${say.size(size)}`,
+    describe: ({ plateNo, size }, say) => `${plateNo}, ${say.size(size, ctx.city.unit)}`,
   });
 }
 
@@ -92,6 +109,7 @@ export function updateTanker(ctx: Context, actor: Actor, id: string, patch: Patc
     const columns = edited(tanker, { plateNo, size, active: flag(active), version }, () => tanker.plateNo);
     if (columns?.plateNo) columns.plateKey = await freePlateKey(trx, { ...tanker, ...columns });
     if (columns) await trx.updateTable('tankers').set(columns).where('id', '=', id).execute();
+    if (columns) await record(ctx, trx, actor, { ...tanker, ...columns }, tanker);
     return present({ ...tanker, ...columns });
   });
 }
@@ -104,6 +122,7 @@ export function addDriver(ctx: Context, actor: Actor, input: DriverInput, attemp
       const driver = { ...input, id, hydrantId, phone, active: flag(input.active ?? true) };
       await checkNewDriver(trx, driver);
       await trx.insertInto('drivers').values(driver).execute();
+      await record(ctx, trx, actor, driver);
     },
     read: async (id) => present(await driversIn(ctx.db, { id }).executeTakeFirstOrThrow()),
     describe: (driver) => `${driver.name}, ${driver.phone}`,
@@ -118,6 +137,7 @@ export function updateDriver(ctx: Context, actor: Actor, id: string, patch: Patc
     const columns = edited(driver, { name, phone, active: flag(active), version }, () => driver.name);
     if (columns?.name || columns?.phone) await checkNewDriver(trx, { ...driver, ...columns });
     if (columns) await trx.updateTable('drivers').set(columns).where('id', '=', id).execute();
+    if (columns) await record(ctx, trx, actor, { ...driver, ...columns }, driver);
     return present({ ...driver, ...columns });
   });
 }

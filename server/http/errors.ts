@@ -2,7 +2,6 @@ import type { FastifyError, FastifyReply, FastifySchemaCompiler } from 'fastify'
 import type { Logger } from 'pino';
 import type { z } from 'zod';
 import { errorStatus } from '../../domain/errors';
-import { limits } from '../../domain/limits';
 import type { FieldProblem } from '../../domain/words';
 import type { Dialect } from '../db/dialect';
 import { invalid, Refusal } from '../refusal';
@@ -17,16 +16,25 @@ const plainWords: z.core.$ZodErrorMap = (issue) => {
   return en.input.invalid(field);
 };
 
+/** The input as its schema reads it, or a refusal that names the first fault. */
+export function validated<T>(schema: z.ZodType<T>, input: unknown): T {
+  // A call with nothing to say may leave its body out.
+  const result = schema.safeParse(input ?? {}, { error: plainWords });
+  if (result.success) return result.data;
+  const issue = result.error.issues[0] as z.core.$ZodIssue;
+  // A field's own rule is what a person typing can break. The other faults are a program's.
+  const problem = issue.code === 'custom' ? (issue.params?.problem as FieldProblem | undefined) : undefined;
+  throw invalid((say) => problem?.(say.field) ?? issue.message, issue.path.join('.') || undefined);
+}
+
 export const validatorCompiler: FastifySchemaCompiler<z.ZodType> =
   ({ schema }) =>
   (input: unknown) => {
-    // A call with nothing to say may leave its body out.
-    const result = schema.safeParse(input ?? {}, { error: plainWords });
-    if (result.success) return { value: result.data };
-    const issue = result.error.issues[0] as z.core.$ZodIssue;
-    // A field's own rule is what a person typing can break. The other faults are a program's.
-    const problem = issue.code === 'custom' ? (issue.params?.problem as FieldProblem | undefined) : undefined;
-    return { error: invalid((say) => problem?.(say.field) ?? issue.message, issue.path.join('.') || undefined) };
+    try {
+      return { value: validated(schema, input) };
+    } catch (error) {
+      return { error: error as Error };
+    }
   };
 
 interface Service {
@@ -34,10 +42,11 @@ interface Service {
   dialect: Dialect;
 }
 
-function asRefusal(ctx: Service, error: FastifyError): Refusal {
+function asRefusal(ctx: Service, error: FastifyError, reply: FastifyReply): Refusal {
   if (error instanceof Refusal) return error;
   const { statusCode = 500, code } = error;
-  if (statusCode === 413) return new Refusal('too_large', (say) => say.input.tooLarge(limits.bodyBytes / 1024));
+  if (statusCode === 413)
+    return new Refusal('too_large', (say) => say.input.tooLarge(reply.request.routeOptions.bodyLimit));
   if (statusCode < 500) {
     const isBody = /^FST_ERR_CTP/.test(code);
     return invalid((say) => (isBody ? say.input.notJson : say.input.unreadable));
@@ -49,7 +58,7 @@ function asRefusal(ctx: Service, error: FastifyError): Refusal {
 }
 
 export function sendError(ctx: Service, error: FastifyError | Refusal, reply: FastifyReply): FastifyReply {
-  const { code, phrase, details } = asRefusal(ctx, error as FastifyError);
+  const { code, phrase, details } = asRefusal(ctx, error as FastifyError, reply);
   if (details.retryAfter !== undefined) reply.header('retry-after', details.retryAfter);
   return reply.code(errorStatus[code]).send({ code, message: phrase(en), ...details });
 }

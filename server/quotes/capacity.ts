@@ -1,11 +1,12 @@
-import type { Day } from '../../domain/schemas/request';
-import type { Hydrant } from '../core/city';
+import type { BookingInput, Day } from '../../domain/schemas/request';
+import { closureOn, hydrantRef, type Hydrant } from '../core/city';
 import type { Context } from '../core/context';
 import type { Db, Row } from '../db/tables';
+import { Refusal } from '../refusal';
 
-type Booking = Pick<Row<'requests'>, 'hydrantId' | 'preferredDate'>;
+export type Place = Pick<Row<'requests'>, 'hydrantId' | 'preferredDate'>;
 
-/** The days that can be booked, and whether this hydrant has a place left on each. */
+/** The days that can be booked, and whether this hydrant is open and has a place left on each. */
 export async function daysAt(ctx: Context, { id, dailyCapacity }: Hydrant): Promise<Day[]> {
   const { today, days } = ctx.city.calendar(ctx.now());
   const loads = await ctx.db
@@ -15,42 +16,81 @@ export async function daysAt(ctx: Context, { id, dailyCapacity }: Hydrant): Prom
     .where('date', '>=', today)
     .execute();
   return days.map((day) => {
+    const closure = closureOn(ctx.city, id, day.date);
+    if (closure) return { ...day, state: 'closed', notice: closure.notice };
     const booked = loads.find(({ date }) => date === day.date)?.booked ?? 0;
     return { ...day, state: booked < dailyCapacity ? 'open' : 'full' };
   });
 }
 
+export function checkSlot(ctx: Context, { preferredDate, slot }: Pick<BookingInput, 'preferredDate' | 'slot'>): void {
+  const { today, days } = ctx.city.calendar(ctx.now());
+  if (days.find(({ date }) => date === preferredDate)?.slots.includes(slot)) return;
+  throw preferredDate === today
+    ? new Refusal('slot_unavailable', (say) => say.booking.slotEnded, { field: 'slot' })
+    : new Refusal('slot_unavailable', (say) => say.booking.tooFarAhead, { field: 'preferredDate' });
+}
+
+export function checkOpen({ city }: Context, { hydrantId, preferredDate }: Place): void {
+  const closure = closureOn(city, hydrantId, preferredDate);
+  if (closure)
+    throw new Refusal('closed', (say) => say.booking.closed(hydrantRef(city, hydrantId).name, closure.notice));
+}
+
+interface Terms {
+  /** Past a full day or a closure. */
+  anyway?: boolean;
+  /** The refusal where the hydrant is paused. With none, a paused one will do. */
+  ifPaused?(): Refusal;
+}
+
 /**
- * Takes one of the hydrant's places for the day, if it is active and has one left. Both facts are read from the
- * database, since a city file may just have been loaded. The counter's row lock makes rival bookings take turns.
+ * Takes one of the hydrant's places for the day. Its capacity and pause are read from the database, since they may just
+ * have changed. The counter's row lock makes rivals take turns.
  */
-export async function takePlace(trx: Db, { hydrantId, preferredDate }: Booking): Promise<boolean> {
+export async function takePlace(ctx: Context, trx: Db, place: Place, { anyway, ifPaused }: Terms): Promise<void> {
+  const { hydrantId, preferredDate } = place;
+  if (!anyway) checkOpen(ctx, place);
   const hydrant = trx.selectFrom('hydrants').where('id', '=', hydrantId);
-  const place = await trx
+  const taken = await trx
     .insertInto('dayLoads')
     .columns(['hydrantId', 'date', 'booked'])
     .expression(
       hydrant
         .select((eb) => ['id', eb.val(preferredDate).as('date'), eb.lit(1).as('booked')])
-        .where('active', '=', 1)
-        .where('dailyCapacity', '>', 0),
+        .where('active', '>=', ifPaused ? 1 : 0)
+        .where('dailyCapacity', '>=', anyway ? 0 : 1),
     )
-    .onConflict((conflict) =>
-      conflict
+    .onConflict((conflict) => {
+      const count = conflict
         .columns(['hydrantId', 'date'])
-        .doUpdateSet((eb) => ({ booked: eb('dayLoads.booked', '+', 1) }))
-        .where('dayLoads.booked', '<', hydrant.select('dailyCapacity')),
-    )
+        .doUpdateSet((eb) => ({ booked: eb('dayLoads.booked', '+', 1) }));
+      return anyway ? count : count.where('dayLoads.booked', '<', hydrant.select('dailyCapacity'));
+    })
     .returning('booked')
     .executeTakeFirst();
-  return place !== undefined;
+  if (taken) return;
+  const { name, active } = await hydrant.select(['name', 'active']).executeTakeFirstOrThrow();
+  throw !active && ifPaused ? ifPaused() : new Refusal('fully_booked', (say) => say.booking.full(name));
 }
 
-export async function freePlace(trx: Db, { hydrantId, preferredDate }: Booking): Promise<void> {
+export async function freePlace(trx: Db, { hydrantId, preferredDate }: Place): Promise<void> {
   await trx
     .updateTable('dayLoads')
     .set((eb) => ({ booked: eb('booked', '-', 1) }))
     .where('hydrantId', '=', hydrantId)
     .where('date', '=', preferredDate)
     .execute();
+}
+
+/** Two moves in opposite directions lock the two counters in the same order, so that neither waits for the other. */
+export async function movePlace(ctx: Context, trx: Db, from: Place, to: Place, terms: Terms): Promise<void> {
+  const [before, after] = [from, to].map(({ hydrantId, preferredDate }) => `${preferredDate} ${hydrantId}`) as [
+    string,
+    string,
+  ];
+  if (before === after) return;
+  if (before < after) await freePlace(trx, from);
+  await takePlace(ctx, trx, to, terms);
+  if (before > after) await freePlace(trx, from);
 }

@@ -1,36 +1,51 @@
-import type { Quote, QuoteInput } from '../../domain/schemas/request';
+import { tariffsInForce, totalCharge, transportCharge } from '../../domain/price';
+import type { Coverage } from '../../domain/schemas/admin';
+import type { Point } from '../../domain/schemas/common';
+import type { Quote, QuoteInput, Tariff } from '../../domain/schemas/request';
 import { MINUTE } from '../../domain/time';
 import { ownAddress } from '../consumers/addresses';
+import type { Hydrant } from '../core/city';
 import type { Context, ServiceContext } from '../core/context';
+import { servingHydrant, zonesHolding } from '../core/coverage';
 import { flag } from '../db/tables';
 import { newId } from '../db/values';
-import { tripDistance } from './distance';
 import { Refusal } from '../refusal';
 import { daysAt } from './capacity';
-import { servingHydrant } from '../core/coverage';
-import { tariffsInForce, totalCharge, transportCharge } from '../../domain/price';
+import { tripDistance } from './distance';
 
 const QUOTE_LIFE = 15 * MINUTE;
+
+export const offeredToday = ({ city, now }: Context, hydrant: Hydrant) =>
+  tariffsInForce(hydrant.tariffs, city.calendar(now()).today);
+
+/** The tariff in force for this size at this hydrant. */
+export function tariffFor(ctx: Context, hydrant: Hydrant, size: number): Tariff {
+  const tariff = offeredToday(ctx, hydrant).find(({ tankerSize }) => tankerSize === size);
+  if (tariff) return tariff;
+  throw new Refusal('size_not_offered', (say) =>
+    say.booking.sizeNotOffered(hydrant.name, say.size(size, ctx.city.unit)),
+  );
+}
 
 /** The hydrant that serves one of a consumer's addresses, and what it offers today. */
 export async function offerFor(ctx: Context, consumerId: string, addressId: string) {
   const address = await ownAddress(ctx.db, consumerId, addressId);
   const hydrant = servingHydrant(ctx.city, address);
-  if (!hydrant) throw new Refusal('area_not_served', (say) => say.booking.notServed);
-  return { address, hydrant, tariffs: tariffsInForce(hydrant.tariffs, ctx.city.calendar(ctx.now()).today) };
+  if (hydrant instanceof Refusal) throw hydrant;
+  return { address, hydrant, tariffs: offeredToday(ctx, hydrant) };
+}
+
+function chargeOf(tariff: Tariff, trip: { distanceKm: number; estimate: boolean }) {
+  const parts = { baseCharge: tariff.baseCharge, transportCharge: transportCharge(tariff, trip.distanceKm) };
+  return { ...trip, ...parts, totalCharge: totalCharge(parts) };
 }
 
 export async function createQuote(ctx: ServiceContext, consumerId: string, input: QuoteInput): Promise<Quote> {
-  const { address, hydrant, tariffs } = await offerFor(ctx, consumerId, input.addressId);
-  const tariff = tariffs.find(({ tankerSize }) => tankerSize === input.tankerSize);
-  if (!tariff) {
-    throw new Refusal('size_not_offered', (say) =>
-      say.booking.sizeNotOffered(hydrant.name, say.size(input.tankerSize)),
-    );
-  }
-  const { distanceKm, estimate } = await tripDistance(ctx, hydrant, address);
-  if (distanceKm > tariff.maxKm) {
-    throw new Refusal('too_far', (say) => say.booking.tooFar(distanceKm, hydrant.name, tariff.maxKm));
+  const { address, hydrant } = await offerFor(ctx, consumerId, input.addressId);
+  const tariff = tariffFor(ctx, hydrant, input.tankerSize);
+  const charge = chargeOf(tariff, await tripDistance(ctx, hydrant, address));
+  if (charge.distanceKm > tariff.maxKm) {
+    throw new Refusal('too_far', (say) => say.booking.tooFar(charge.distanceKm, hydrant.name, tariff.maxKm));
   }
 
   const quote = {
@@ -41,23 +56,28 @@ export async function createQuote(ctx: ServiceContext, consumerId: string, input
     lng: address.lng,
     hydrantId: hydrant.id,
     tankerSize: tariff.tankerSize,
-    distanceKm,
-    baseCharge: tariff.baseCharge,
-    transportCharge: transportCharge(tariff, distanceKm),
+    distanceKm: charge.distanceKm,
+    baseCharge: charge.baseCharge,
+    transportCharge: charge.transportCharge,
     perKm: tariff.perKm,
     minKm: tariff.minKm,
-    estimate: flag(estimate),
+    estimate: flag(charge.estimate),
     expiresAt: ctx.now() + QUOTE_LIFE,
   };
   await ctx.transact((trx) => trx.insertInto('quotes').values(quote).execute());
-  return {
-    quoteId: quote.id,
-    hydrant: { id: hydrant.id, name: hydrant.name },
-    distanceKm,
-    baseCharge: quote.baseCharge,
-    transportCharge: quote.transportCharge,
-    totalCharge: totalCharge(quote),
-    estimate,
-    days: await daysAt(ctx, hydrant),
-  };
+  return { ...charge, quoteId: quote.id, hydrant, days: await daysAt(ctx, hydrant) };
+}
+
+/** What a resident at this pin would be offered today. */
+export async function coverageAt(ctx: ServiceContext, pin: Point): Promise<Coverage> {
+  const zones = zonesHolding(ctx.city, pin).map(({ name }) => name);
+  const hydrant = servingHydrant(ctx.city, pin);
+  if (hydrant instanceof Refusal) return { zones, notServed: hydrant.message, prices: [] };
+  const trip = await tripDistance(ctx, hydrant, pin);
+  const prices = offeredToday(ctx, hydrant).map((tariff) => ({
+    ...chargeOf(tariff, trip),
+    tankerSize: tariff.tankerSize,
+    isTooFar: trip.distanceKm > tariff.maxKm,
+  }));
+  return { zones, hydrant: hydrant.name, prices };
 }

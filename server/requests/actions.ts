@@ -13,16 +13,16 @@ import { Fault, invalid, Refusal } from '../refusal';
 import { changeRequest, findRequest, type Change } from './change';
 
 /** Accepts, pricing an estimate again if routing now answers. The route is fetched outside the transaction. */
-export async function accept(ctx: ServiceContext, clerk: Viewer, id: string, version?: number): Promise<void> {
+export async function acceptance(ctx: ServiceContext, clerk: Viewer, id: string, version?: number): Promise<Change> {
   const seen = await findRequest(ctx.db, clerk, id).executeTakeFirst();
   const hydrant = seen && ctx.city.hydrants.get(seen.hydrantId);
   const trip =
     seen?.estimate && seen.status === 'pending' && hydrant ? await tripDistance(ctx, hydrant, seen) : undefined;
-  await changeRequest(ctx, clerk, id, 'accept', {
+  return {
     version,
     prepare: (_trx, request) => (trip && !trip.estimate ? repriced(request, trip.distanceKm) : {}),
     details: (after) => ({ totalCharge: totalCharge(after) }),
-  });
+  };
 }
 
 export function withReason({ reason, version }: { reason: string; version?: number }): Change {
@@ -36,8 +36,8 @@ export function withReason({ reason, version }: { reason: string; version?: numb
 }
 
 /** Closes the request and files its complaint together, outside the daily limit. */
-export function dispute(ctx: Context, consumer: Viewer, id: string, input: DisputeInput): Promise<void> {
-  return changeRequest(ctx, consumer, id, 'dispute', {
+export function dispute(ctx: Context, input: DisputeInput): Change {
+  return {
     version: input.version,
     async savedInstead(trx, { complaintId }) {
       const complaint = trx.selectFrom('complaints').select(['id', 'text']).where('id', '=', complaintId);
@@ -50,7 +50,7 @@ export function dispute(ctx: Context, consumer: Viewer, id: string, input: Dispu
       await insertComplaint(ctx, trx, { ...complaint, category: 'not_delivered', fromDispute: 1 });
       return { complaintId: complaint.id };
     },
-  });
+  };
 }
 
 /** Closes one batch of delivered requests that nobody answered. Answers whether there were any. */

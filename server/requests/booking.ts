@@ -7,7 +7,7 @@ import { isoTime, newId } from '../db/values';
 import { notFound, Refusal } from '../refusal';
 import { claimKey, savedDifferently, type Attempt } from '../core/once';
 import { holdsAlready } from '../core/versions';
-import { takePlace } from '../quotes/capacity';
+import { checkSlot, takePlace } from '../quotes/capacity';
 import { addEvent } from './events';
 import { presentRequest } from './present';
 import { readRequest } from './read';
@@ -15,16 +15,6 @@ import { readRequest } from './read';
 type Booking = Required<BookingInput> & Pick<Row<'requests'>, 'id' | 'consumerId' | 'createdAt' | 'note'>;
 
 const quoteExpired = (): Refusal => new Refusal('quote_expired', (say) => say.booking.quoteExpired);
-
-function checkSlot(ctx: Context, { preferredDate, slot }: BookingInput): void {
-  const { today, days } = ctx.city.calendar(ctx.now());
-  const day = days.find(({ date }) => date === preferredDate);
-  if (day?.slots.includes(slot)) return;
-  if (preferredDate === today) {
-    throw new Refusal('slot_unavailable', (say) => say.booking.slotEnded, { field: 'slot' });
-  }
-  throw new Refusal('slot_unavailable', (say) => say.booking.tooFarAhead, { field: 'preferredDate' });
-}
 
 /** The consumer's quote, if it has not expired and its pin has not moved. */
 function liveQuote(db: Db, { quoteId, consumerId, createdAt }: Booking) {
@@ -53,14 +43,18 @@ const quoted = [
 ] as const;
 const given = ['id', 'quoteId', 'consumerId', 'preferredDate', 'slot', 'note', 'createdAt'] as const;
 
-/** Each booking can cost the utility several texts, so a consumer's day has only so many. */
-function hasBookingLeft(ctx: Context, trx: Db, { consumerId, createdAt }: Booking) {
+/** Each booking can cost the utility several texts, so a consumer's day has only so many. Their own postponing counts. */
+export function hasBookingLeft({ city, now }: Context, trx: Db, consumerId: string) {
   return trx
     .selectFrom('requests')
+    .innerJoin('events', 'events.requestSeq', 'requests.seq')
     .select((eb) => eb(eb.fn.countAll(), '<', limits.bookingsPerDay).as('isLeft'))
     .where('consumerId', '=', consumerId)
-    .where('createdAt', '>=', ctx.city.calendar(createdAt).startOfToday);
+    .where('at', '>=', city.calendar(now()).startOfToday)
+    .where((eb) => eb('action', '=', 'book').or(eb.and({ action: 'postpone', by: 'consumer' })));
 }
+
+export const bookingLimit = (): Refusal => new Refusal('booking_limit', (say) => say.booking.limit);
 
 /** Copies a live quote into a request. Unique indexes allow one request a quote, and one open request a consumer. */
 function insertFromQuote(ctx: Context, trx: Db, booking: Booking): Promise<Row<'requests'> | undefined> {
@@ -72,7 +66,7 @@ function insertFromQuote(ctx: Context, trx: Db, booking: Booking): Promise<Row<'
         .select(quoted.map((column) => `quotes.${column}` as const))
         .select((eb) => given.map((column) => eb.val(booking[column]).as(column)))
         .select((eb) => ['addresses.text', eb.val('pending').as('status')])
-        .where(hasBookingLeft(ctx, trx, booking).$asScalar().$notNull()),
+        .where(hasBookingLeft(ctx, trx, booking.consumerId).$asScalar().$notNull()),
     )
     .onConflict((conflict) => conflict.doNothing())
     .returningAll()
@@ -90,16 +84,10 @@ async function whyNotInserted(ctx: Context, trx: Db, booking: Booking): Promise<
     .select('id')
     .where('consumerId', '=', consumerId)
     .where('closedAt', 'is', null);
-  const { isLeft } = await hasBookingLeft(ctx, trx, booking).executeTakeFirstOrThrow();
+  const { isLeft } = await hasBookingLeft(ctx, trx, booking.consumerId).executeTakeFirstOrThrow();
   return isLeft || (await open.executeTakeFirst())
     ? new Refusal('open_request_exists', (say) => say.booking.alreadyOpen)
-    : new Refusal('booking_limit', (say) => say.booking.limit);
-}
-
-async function whyNoPlace(trx: Db, hydrantId: string): Promise<Refusal> {
-  const hydrant = trx.selectFrom('hydrants').select(['name', 'active']).where('id', '=', hydrantId);
-  const { name, active } = await hydrant.executeTakeFirstOrThrow();
-  return active ? new Refusal('fully_booked', (say) => say.booking.full(name)) : quoteExpired();
+    : bookingLimit();
 }
 
 const detailsOf = ({ hydrantId, preferredDate, slot }: Row<'requests'>) => ({ hydrantId, preferredDate, slot });
@@ -119,7 +107,7 @@ function insertRequest(ctx: Context, actor: Viewer, booking: Booking, attempt: A
       details: detailsOf(request),
     });
     // Last, since rival bookings wait on its lock until the commit.
-    if (!(await takePlace(trx, request))) throw await whyNoPlace(trx, request.hydrantId);
+    await takePlace(ctx, trx, request, { ifPaused: quoteExpired });
     return request;
   });
 }
@@ -128,10 +116,13 @@ function insertRequest(ctx: Context, actor: Viewer, booking: Booking, attempt: A
 async function bookedBefore({ db }: Context, { quoteId, consumerId, preferredDate, slot, note }: Booking) {
   const booked = await db
     .selectFrom('requests')
-    .selectAll()
-    .where((eb) => eb.and({ quoteId, consumerId }))
+    .innerJoin('events', 'events.requestSeq', 'requests.seq')
+    .select(['id', 'preferredDate', 'slot', 'note', 'details'])
+    .where((eb) => eb.and({ quoteId, consumerId, action: 'book' }))
     .executeTakeFirst();
-  return booked && { id: booked.id, isSame: holdsAlready(booked, { preferredDate, slot, note }) };
+  // It may have been postponed since.
+  const asBooked = booked && { ...booked, ...(JSON.parse(booked.details ?? '{}') as object) };
+  return asBooked && { id: asBooked.id, isSame: holdsAlready(asBooked, { preferredDate, slot, note }) };
 }
 
 export async function book(

@@ -1,13 +1,14 @@
 import { allowedActions, isRepeat, transitions, type RequestAction } from '../../domain/requestStatus';
-import type { EventDetails } from '../../domain/schemas/request';
-import { partyOf, scopeOf, type Actor } from '../core/who';
+import type { EventDetails, Message } from '../../domain/schemas/request';
+import { putOnRecord } from '../core/audit';
 import type { Context } from '../core/context';
+import { checkVersion, holdsAlready, outOfStep } from '../core/versions';
+import { partyOf, scopeOf, type Actor } from '../core/who';
 import type { Db, Reader, Row } from '../db/tables';
 import { requestNo } from '../db/values';
+import { freePlace } from '../quotes/capacity';
 import { notFound } from '../refusal';
 import { queueText } from '../texts/outbox';
-import { checkVersion, holdsAlready, outOfStep } from '../core/versions';
-import { freePlace } from '../quotes/capacity';
 import type { Phrase } from '../words';
 import { addEvent } from './events';
 
@@ -17,9 +18,11 @@ type RequestRow = Row<'requests'>;
 export interface Change {
   /** The version that the actor saw. */
   version?: number;
+  /** Whether the request is already as this action would leave it, where its status does not say. */
+  isDone?(request: RequestRow): boolean;
   /**
-   * Where the action already led to the present status, and this call asks for something else: what was saved then, in
-   * a few words. With it, the id of the record that holds them, where that is not the request.
+   * Where it is done already, and this call asks for something else: what was saved then, in a few words. With it, the
+   * id of the record that holds them, where that is not the request.
    */
   savedInstead?(trx: Db, request: RequestRow): Promise<Saved | undefined> | Saved | undefined;
   /** Runs once the action is known to be allowed, and gives further columns to set. */
@@ -28,7 +31,7 @@ export interface Change {
   details?(after: RequestRow): EventDetails;
 }
 
-interface Saved {
+export interface Saved {
   words: Phrase;
   savedId?: string;
 }
@@ -49,6 +52,17 @@ export function findRequest(db: Reader, actor: Actor, id: string) {
     .where((eb) => eb.and({ ...scopeOf(actor), id }));
 }
 
+/** What the consumer is texted. A new crew is news only once it is on the road. */
+function newsOf(action: RequestAction, { status }: RequestRow): Message['kind'] | undefined {
+  if (action === 'reassign') return 'reassigned';
+  if (action === 'postpone') return 'postponed';
+  return status === 'pending' || (action === 'assign' && status !== 'dispatched') ? undefined : status;
+}
+
+function onRecord({ status, hydrantId, preferredDate, slot, plateNo, driverName }: RequestRow) {
+  return { status, hydrantId, preferredDate, slot, plateNo, driverName };
+}
+
 /** The one way in which a booked request changes: its row, an event and the text, all in one transaction. */
 export function changeRequest(
   ctx: Context,
@@ -61,24 +75,25 @@ export function changeRequest(
     const before = await findRequest(trx, actor, id).modifyEnd(ctx.dialect.lockRows).executeTakeFirst();
     if (!before) throw notFound('request');
     const [at, number] = [ctx.now(), requestNo(before.seq)];
-    if (isRepeat(before, action)) {
+    if (change.isDone?.(before) ?? isRepeat(before, action)) {
       const saved = await change.savedInstead?.(trx, before);
       if (!saved) return;
-      const message: Phrase = (say) => say.write.doneAlready(number, before.status, saved.words(say));
+      const done = change.isDone ? 'moved' : before.status;
+      const message: Phrase = (say) => say.write.doneAlready(number, done, saved.words(say));
       throw outOfStep(before, change.version, 'wrong_status', message, saved.savedId);
     }
     if (!allowedActions(before, partyOf(actor), at).includes(action)) {
-      const message: Phrase = (say) => say.write.notNow(number, before.status);
-      throw outOfStep(before, change.version, 'wrong_status', message);
+      throw outOfStep(before, change.version, 'wrong_status', (say) => say.write.notNow(number, before.status));
     }
 
+    // Assigning the crew that the request has is a repeat too, which shows only once the fleet has been read.
+    if (action !== 'assign') checkVersion(before, change.version, () => number);
     const { to, closeReason } = transitions[action];
-    if (to) checkVersion(before, change.version, () => number);
     const columns = {
       ...(await change.prepare?.(trx, before)),
-      ...(to && { status: to, [timeColumn[to]]: at, closeReason }),
+      ...(to && { status: to, closeReason }),
+      ...(to && to !== 'pending' && { [timeColumn[to]]: at }),
     };
-    // An action that keeps the status is a repeat where it changes nothing else.
     if (holdsAlready(before, columns)) return;
     checkVersion(before, change.version, () => number);
     const after = await trx
@@ -89,10 +104,17 @@ export function changeRequest(
       .returningAll()
       .executeTakeFirstOrThrow();
 
-    await addEvent(trx, actor, { requestSeq: after.seq, at, action, details: change.details?.(after) });
-    // A new crew on the road is news to the consumer, though the status stays.
-    const news = to ?? (after.status === 'dispatched' ? 'dispatched' : undefined);
-    if (news) await queueText(ctx, trx, news, after);
+    const details = change.details?.(after);
+    await addEvent(trx, actor, { requestSeq: after.seq, at, action, details });
+    if (partyOf(actor) === 'admin') {
+      const values = {
+        before: onRecord(before),
+        after: { ...onRecord(after), reason: details?.reason, anyway: details?.anyway },
+      };
+      await putOnRecord({ trx, actor, now: at }, { kind: 'request', recordId: id, label: number, action, ...values });
+    }
+    const news = newsOf(action, after);
+    if (news) await queueText(ctx, trx, news, after, details?.reason);
     if (after.closedAt !== null && after.dispatchedAt === null) await freePlace(trx, after);
   });
 }

@@ -1,6 +1,7 @@
 import type { CrewInput } from '../../domain/schemas/request';
 import type { Db, Row } from '../db/tables';
 import { Refusal } from '../refusal';
+import type { Context } from '../core/context';
 import { holdsAlready } from '../core/versions';
 import type { Phrase } from '../words';
 import type { Change } from './change';
@@ -9,7 +10,12 @@ const unavailable = (phrase: Phrase, field: keyof CrewInput): Refusal =>
   new Refusal('crew_unavailable', phrase, { field });
 
 /** The named tanker and driver, else those already assigned, checked and copied for the request. */
-async function checkedCrew(trx: Db, request: Row<'requests'>, input: CrewInput): Promise<Partial<Row<'requests'>>> {
+async function checkedCrew(
+  { city }: Context,
+  trx: Db,
+  request: Row<'requests'>,
+  input: CrewInput,
+): Promise<Partial<Row<'requests'>>> {
   const { tankerId = request.tankerId, driverId = request.driverId } = input;
   if (!tankerId || !driverId) {
     throw new Refusal('driver_required', (say) => say.staff.crew.missing(Boolean(tankerId), Boolean(driverId)));
@@ -30,7 +36,12 @@ async function checkedCrew(trx: Db, request: Row<'requests'>, input: CrewInput):
   if (!tanker.active) throw unavailable((say) => say.staff.crew.inactiveTanker(tanker.plateNo), 'tankerId');
   if (tanker.size !== request.tankerSize) {
     throw unavailable(
-      (say) => say.staff.crew.wrongSize(tanker.plateNo, say.size(tanker.size), say.size(request.tankerSize)),
+      (say) =>
+        say.staff.crew.wrongSize(
+          tanker.plateNo,
+          say.size(tanker.size, city.unit),
+          say.size(request.tankerSize, city.unit),
+        ),
       'tankerId',
     );
   }
@@ -39,7 +50,7 @@ async function checkedCrew(trx: Db, request: Row<'requests'>, input: CrewInput):
   return { tankerId, driverId, plateNo: tanker.plateNo, driverName: driver.name, driverPhone: driver.phone };
 }
 
-export function crewChange(input: CrewInput): Change {
+export function crewChange(ctx: Context, input: CrewInput): Change {
   return {
     version: input.version,
     // Naming others than those who were sent is no repeat: the clerk must hear that their choice did not go.
@@ -47,7 +58,7 @@ export function crewChange(input: CrewInput): Change {
       holdsAlready(request, { tankerId: input.tankerId, driverId: input.driverId })
         ? undefined
         : { words: (say) => say.staff.crew.sent(request.driverName, request.plateNo) },
-    prepare: (trx, request) => checkedCrew(trx, request, input),
+    prepare: (trx, request) => checkedCrew(ctx, trx, request, input),
     details: ({ plateNo, driverName }) => ({ plateNo: plateNo ?? undefined, driverName: driverName ?? undefined }),
   };
 }

@@ -1,27 +1,22 @@
-import type { FastifyRequest } from 'fastify';
-import type { z } from 'zod';
-import { transitions, type RequestAction } from '../../domain/requestStatus';
-import { IdParams, rankedPageOf, Seen } from '../../domain/schemas/common';
-import {
-  BookingInput,
-  CrewInput,
-  DisputeInput,
-  RejectInput,
-  RequestDetail,
-  RequestQuery,
-  TankerRequest,
-} from '../../domain/schemas/request';
-import { consumerOf, consumerOnly, members, viewerOf } from '../core/access';
+import { transitions } from '../../domain/requestStatus';
+import { BulkInput, BulkResult } from '../../domain/schemas/admin';
+import { IdParams, pageOf, rankedPageOf } from '../../domain/schemas/common';
+import { BookingInput, Day, RequestDetail, RequestQuery, TankerRequest } from '../../domain/schemas/request';
+import { consumerOf, consumerOnly, members, staffOrAdmin, viewerOf } from '../core/access';
 import { attemptOf, created, createSchema } from '../core/creates';
-import type { Routes } from '../core/routes';
-import { accept, dispute, withReason } from './actions';
+import { freshCity, whole, type Routes } from '../core/routes';
+import { daysAt } from '../quotes/capacity';
+import { notFound } from '../refusal';
+import { actionTable } from './actionTable';
 import { book } from './booking';
-import { changeRequest } from './change';
-import { crewChange } from './crew';
+import { actOnMany } from './bulk';
+import { changeRequest, findRequest } from './change';
 import { listRequests } from './list';
 import { readRequest } from './read';
 
 export const requestRoutes: Routes = (app, ctx) => {
+  const one = { params: IdParams, response: { 200: RequestDetail } };
+
   app.post(
     '/requests',
     { config: consumerOnly, schema: createSchema(BookingInput, RequestDetail) },
@@ -35,36 +30,31 @@ export const requestRoutes: Routes = (app, ctx) => {
     (call) => listRequests(ctx, viewerOf(call), call.query),
   );
 
-  app.get('/requests/:id', { schema: { params: IdParams, response: { 200: RequestDetail } } }, (call) =>
-    readRequest(ctx, viewerOf(call), call.params.id),
+  app.get('/requests/:id', { schema: one }, (call) => readRequest(ctx, viewerOf(call), call.params.id));
+
+  // The days to which it could be postponed. Its own is never full to it.
+  app.get('/requests/:id/days', { schema: { params: IdParams, response: { 200: pageOf(Day) } } }, async (call) => {
+    const request = await findRequest(ctx.db, viewerOf(call), call.params.id).executeTakeFirst();
+    const hydrant = request && (await freshCity(ctx)).hydrants.get(request.hydrantId);
+    if (!hydrant) throw notFound('request');
+    const isOwn = ({ date, state }: Day): boolean => state === 'full' && date === request.preferredDate;
+    return whole((await daysAt(ctx, hydrant)).map((day) => (isOwn(day) ? { ...day, state: 'open' as const } : day)));
+  });
+
+  app.post(
+    '/requests/bulk',
+    { config: staffOrAdmin, schema: { body: BulkInput, response: { 200: BulkResult } } },
+    (call) => actOnMany(ctx, viewerOf(call), call.body),
   );
 
-  /** An action is open to the roles that the status table gives it to, and answers with the request. */
-  function action<Body>(
-    name: RequestAction,
-    body: z.ZodType<Body>,
-    run: (call: FastifyRequest, id: string, body: Body) => Promise<void>,
-  ): void {
-    app.post(
-      `/requests/:id/${name}`,
-      {
-        config: { access: members.filter((role) => transitions[name].by.some((party) => party === role)) },
-        schema: { params: IdParams, body, response: { 200: RequestDetail } },
-      },
-      async (call) => {
-        await run(call, call.params.id, call.body as Body);
-        return readRequest(ctx, viewerOf(call), call.params.id);
-      },
-    );
+  // An action is open to the roles that the status table gives it to, and answers with the request.
+  for (const action of Object.keys(actionTable) as (keyof typeof actionTable)[]) {
+    const { body, changeFor } = actionTable[action];
+    const access = members.filter((role) => transitions[action].by.some((party) => party === role));
+    app.post(`/requests/:id/${action}`, { config: { access }, schema: { ...one, body } }, async (call) => {
+      const [viewer, { id }] = [viewerOf(call), call.params];
+      await changeRequest(ctx, viewer, id, action, await changeFor(call.body, { ctx, viewer, id }));
+      return readRequest(ctx, viewer, id);
+    });
   }
-
-  action('accept', Seen, (call, id, { version }) => accept(ctx, viewerOf(call), id, version));
-  action('reject', RejectInput, (call, id, body) => changeRequest(ctx, viewerOf(call), id, 'reject', withReason(body)));
-  for (const name of ['assign', 'dispatch'] as const) {
-    action(name, CrewInput, (call, id, crew) => changeRequest(ctx, viewerOf(call), id, name, crewChange(crew)));
-  }
-  for (const name of ['deliver', 'cancel', 'confirm'] as const) {
-    action(name, Seen, (call, id, seen) => changeRequest(ctx, viewerOf(call), id, name, seen));
-  }
-  action('dispute', DisputeInput, (call, id, body) => dispute(ctx, consumerOf(call), id, body));
 };

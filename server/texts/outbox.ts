@@ -13,7 +13,13 @@ const LEASE = 15 * SECOND;
 const BATCH = 50;
 
 /** Queues the text about a change, in that change's transaction. */
-export async function queueText(ctx: Context, trx: Db, kind: Message['kind'], request: Row<'requests'>): Promise<void> {
+export async function queueText(
+  ctx: Context,
+  trx: Db,
+  kind: Message['kind'],
+  request: Row<'requests'>,
+  reason?: string,
+): Promise<void> {
   // An older text still gets its first attempt, but no retry: stale news would mislead.
   await trx
     .updateTable('messages')
@@ -37,7 +43,7 @@ export async function queueText(ctx: Context, trx: Db, kind: Message['kind'], re
       requestSeq: request.seq,
       to: trx.selectFrom('consumers').select('mobile').where('id', '=', request.consumerId),
       kind,
-      body: statusText(kind, request, ctx.city)(en),
+      body: statusText(kind, request, ctx.city, reason)(en),
       status: 'queued',
       attempts: 0,
       superseded: 0,

@@ -19,12 +19,12 @@ export const useFileComplaint = () =>
     return complaint;
   });
 
-const actionPaths: Record<ComplaintAction, string> = { reply: 'replies', resolve: 'resolve', reopen: 'reopen' };
-
 interface ActionInput {
   id: string;
   action: ComplaintAction;
   text?: string;
+  reason?: string;
+  hydrantId?: string;
   version?: number;
 }
 
@@ -33,6 +33,9 @@ export const useComplaintAction = () =>
     writeRecord(
       client,
       path,
-      api<Complaint>('POST', `${pathTo(path, id)}/${actionPaths[action]}`, { body, idempotencyKey }),
+      api<Complaint>('POST', `${pathTo(path, id)}/${action === 'reply' ? 'replies' : action}`, {
+        body,
+        idempotencyKey,
+      }),
     ),
   );

@@ -1,5 +1,4 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
-import type { TankerSize } from '../../domain/booking';
 import type { Address } from '../../domain/schemas/account';
 import type { Page } from '../../domain/schemas/common';
 import type { Quote, Tariff } from '../../domain/schemas/request';
@@ -19,7 +18,7 @@ export function useTariffs(address?: Address) {
   });
 }
 
-export function useQuote(address?: Address, tankerSize?: TankerSize) {
+export function useQuote(address?: Address, tankerSize?: number) {
   return useQuery({
     queryKey: ['quote', ...pinOf(address), tankerSize],
     queryFn:

@@ -24,7 +24,7 @@ export async function startWorld({ city, env, databaseUrl } = {}) {
   const providers = await startProviders();
   const settings = readServiceSettings({ ...providers.env, ...env });
   const database = await openDatabase(databaseUrl ?? (await scratchDatabase(dir)), { create: true });
-  const apply = async (edit) => applyCity(database, await readCityFile(writeCity(dir, edit)));
+  const apply = async (edit, options) => applyCity(database, await readCityFile(writeCity(dir, edit)), options);
   if (!databaseUrl) await apply(city);
 
   let time = START;
@@ -69,10 +69,10 @@ export async function startWorld({ city, env, databaseUrl } = {}) {
       time += span;
       await runJobs();
     },
-    async loadCity(edit) {
-      const isChanged = await apply(edit);
+    async loadCity(edit, options) {
+      const { deeds } = await apply(edit, options);
       await refreshCity(ctx);
-      return isChanged;
+      return deeds.length > 0;
     },
   };
 }

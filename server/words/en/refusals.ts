@@ -1,4 +1,4 @@
-import type { Slot } from '../../../domain/booking';
+import type { Slot, Unit } from '../../../domain/booking';
 import type { ComplaintStatus } from '../../../domain/complaintStatus';
 import { limits } from '../../../domain/limits';
 import { groupThousands } from '../../../domain/numbers';
@@ -19,8 +19,12 @@ export const refusals = {
     tanker: 'tanker',
     driver: 'driver',
     hydrant: 'hydrant',
+    zone: 'zone',
+    tariff: 'tariff',
+    closure: 'closure',
+    staffMember: 'member of staff',
   },
-  size: (size: number) => `${groupThousands(size)} gallons`,
+  size: (size: number, unit: Unit) => `${groupThousands(size)} ${unit}`,
   notFound: (thing: string) => `That ${thing} was not found.`,
   signInAgain: 'Please sign in again.',
   registerFirst: 'Register first.',
@@ -34,7 +38,8 @@ export const refusals = {
   tooManyQuotes: 'Too many price checks.',
 
   input: {
-    tooLarge: (kilobytes: number) => `That is too long. The limit is ${kilobytes} kB.`,
+    tooLarge: (bytes: number) =>
+      `That is too long. The limit is ${bytes < 2 ** 20 ? `${bytes / 1024} kB` : `${bytes / 2 ** 20} MB`}.`,
     notJson: 'The body must be JSON, sent as application/json.',
     unreadable: 'That call could not be read.',
     missing: (field: string) => `${field} is missing.`,
@@ -51,7 +56,7 @@ export const refusals = {
     savedEarlier: (saved: string) => `Your earlier try was saved: ${saved}. What you changed since is not saved yet.`,
     notNow: (number: string, status: RequestStatus | ComplaintStatus) =>
       `${number} is ${status.replace('_', ' ')}, so that cannot be done now.`,
-    doneAlready: (number: string, status: RequestStatus, saved: string) =>
+    doneAlready: (number: string, status: RequestStatus | 'moved', saved: string) =>
       `${number} is ${status} already, with ${saved}. Yours is not saved.`,
     theReason: (reason: string) => `the reason "${reason}"`,
     theComplaint: (text: string) => `the complaint "${text}"`,
@@ -77,6 +82,8 @@ export const refusals = {
 
   booking: {
     notServed: 'Area not served',
+    paused: 'Area not served: deliveries here are paused for now.',
+    closed: (hydrant: string, notice: string) => `${hydrant} is closed on that day: ${notice}`,
     sizeNotOffered: (hydrant: string, size: string) => `${hydrant} does not offer tankers of ${size}.`,
     tooFar: (km: number, hydrant: string, most: number) =>
       `This address is ${km} km from ${hydrant}, which delivers up to ${most} km.`,

@@ -12,6 +12,40 @@ export const staffRefusals = {
       `Tanker ${plate} holds ${holds}, but ${booked} were booked.`,
     sent: (driver: string | null, plate: string | null) => `${driver} in tanker ${plate}`,
   },
+  moves: {
+    sameHydrant: (name: string) => `It is at ${name} already. Choose another hydrant.`,
+    paused: (name: string) => `${name} is paused. Choose another hydrant.`,
+  },
+  people: {
+    totpRequired: 'Enter the code from your authenticator app too.',
+    totpUnreadable:
+      'Your second factor was made under another TANKER_SECRET. Ask the operator to run: tanker admin add',
+    mobileTaken: (name: string, isActive: boolean) =>
+      `That is ${name}'s mobile.${isActive ? '' : ' They are deactivated, and can be made active again.'}`,
+    lastAdmin: 'This is the last active administrator. Add another first.',
+    nameNeeded: 'A new administrator needs a name: add --name NAME.',
+  },
+  city: {
+    boundsOrder: 'South must be less than north, and west less than east.',
+    leftOutside: (name: string) => `Those bounds would leave ${name} outside the city.`,
+    notTimeZone: 'That is not a time zone. Write it like Asia/Karachi.',
+    unitFixed: (unit: string) => `Requests have been booked in ${unit}, so the unit cannot change.`,
+    outside: (cause: string) => `The pin cannot go there: ${cause}.`,
+    codeTaken: (name: string) => `${name} has this code.`,
+    codeFixed: "A hydrant's code never changes.",
+    stillOpen: (code: string, what: 'requests' | 'complaints', count: number) =>
+      `The file drops hydrant ${code}, which has open ${what} (${count}). Move them to another hydrant first, or keep it with "active: false".`,
+    unknownZone: 'One of those zones does not exist.',
+    zoneTaken: 'Another zone has this name.',
+    zoneInUse: (hydrants: string[]) => `This zone is served by ${hydrants.join(' and ')}. Take it off there first.`,
+    badZone: (name: string, cause: string) => `Zone "${name}" cannot be saved: ${cause}.`,
+    badZoneFile: (cause: string) => `That file cannot be read: ${cause}.`,
+    thisTariff: 'this tariff',
+    maxUnderMin: 'The farthest distance must be at least the distance that the base charge includes.',
+    inThePast: 'Choose today or a later date.',
+    tariffStarted: 'This tariff has started, so it stays on record. Replace it, or withdraw the size.',
+    endsBeforeStart: 'The last day must not come before the first.',
+  },
   fleet: {
     emptyPlate: 'A number plate has letters or digits.',
     samePlate: 'A tanker with this number plate is already in the fleet.',

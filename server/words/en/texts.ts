@@ -1,9 +1,13 @@
 // Keep these in the GSM-7 alphabet: one curly quote or long dash cuts a part from 160 characters to 70.
+import type { Slot } from '../../../domain/booking';
 import { limits } from '../../../domain/limits';
 
 /** What a text about a request may say of it. */
 export interface RequestFacts {
   number: string;
+  hydrant: string;
+  date: string;
+  slot: Slot;
   size: string;
   charge: string;
   reason: string | null;
@@ -11,6 +15,13 @@ export interface RequestFacts {
   driverPhone: string | null;
   plateNo: string | null;
 }
+
+const dayFormat = new Intl.DateTimeFormat('en-GB', {
+  weekday: 'short',
+  day: 'numeric',
+  month: 'short',
+  timeZone: 'UTC',
+});
 
 const about =
   (news: (facts: RequestFacts) => string) =>
@@ -30,6 +41,13 @@ export const texts = {
   ),
   delivered: about(
     () => `is marked delivered. In the app, confirm it or tap Not received within ${limits.autoCloseHours} hours.`,
+  ),
+  reassigned: about(
+    ({ hydrant, charge, reason }) => `has moved to ${hydrant}. It still costs ${charge}. Reason: ${reason}`,
+  ),
+  postponed: about(
+    ({ date, slot, charge, reason }) =>
+      `is now for ${dayFormat.format(new Date(date)).replace(',', '')}, ${slot}. It still costs ${charge}.${reason ? ` Reason: ${reason}` : ''}`,
   ),
   // The rest are named for why the request closed.
   confirmed: about(() => 'is closed. Thank you for confirming.'),

@@ -8,9 +8,11 @@ import { useStrings } from '../../components/useStrings';
 import { useMoney } from '../../store/city';
 import { useListedRequests } from '../../store/requests';
 import { formatVisit } from '../../utils/dates';
+import { useSize } from './useSize';
 
 export const RequestRow = memo(function RequestRow({ id }: { id: string }) {
   const strings = useStrings();
+  const sizeOf = useSize();
   const navigation = useNavigation();
   const money = useMoney();
   const [request] = useListedRequests([id]);
@@ -22,7 +24,7 @@ export const RequestRow = memo(function RequestRow({ id }: { id: string }) {
         <StatusChip status={request.status} />
       </Wrap>
       <Wrap spread>
-        <Text>{strings.gallons(request.tankerSize)}</Text>
+        <Text>{sizeOf(request.tankerSize)}</Text>
         <Text variant="strong">{money(request.totalCharge)}</Text>
       </Wrap>
       <Text variant="small">{formatVisit(strings, request)}</Text>

@@ -12,6 +12,7 @@ import { Heading, Text } from '../../components/Text';
 import { useStrings } from '../../components/useStrings';
 import { dial } from '../../store/device';
 import { formatVisit } from '../../utils/dates';
+import { useSize } from './useSize';
 
 interface Props {
   request: TankerRequest;
@@ -46,10 +47,11 @@ export function RequestHeader({ request, children }: Props) {
 
 export function DeliveryFacts({ request }: Props) {
   const strings = useStrings();
+  const sizeOf = useSize();
   return (
     <>
       <Beside lead={<Icon name="truck" />}>
-        <Text>{strings.gallons(request.tankerSize)}</Text>
+        <Text>{sizeOf(request.tankerSize)}</Text>
       </Beside>
       <Beside lead={<Icon name="calendar" />}>
         <Text>{formatVisit(strings, request)}</Text>

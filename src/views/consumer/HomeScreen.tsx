@@ -23,9 +23,11 @@ import { CallDriverButton } from '../common/requestCards';
 import { RequestRow } from '../common/RequestRow';
 import { Waiting } from '../common/Waiting';
 import { RequestTankerButton } from './RequestTankerButton';
+import { useSize } from '../common/useSize';
 
 function OpenRequest({ request }: { request: TankerRequest }) {
   const strings = useStrings();
+  const sizeOf = useSize();
   const navigation = useNavigation();
   const money = useMoney();
   return (
@@ -45,7 +47,7 @@ function OpenRequest({ request }: { request: TankerRequest }) {
       <Rule />
       <Wrap spread>
         <Wrap>
-          <Text>{strings.gallons(request.tankerSize)}</Text>
+          <Text>{sizeOf(request.tankerSize)}</Text>
           {request.estimate && request.status === 'pending' && <Chip label={strings.charge.estimate} tone="waiting" />}
         </Wrap>
         <Text variant="figure">{money(request.totalCharge)}</Text>

@@ -1,5 +1,4 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import type { TankerSize } from '../../../domain/booking';
 import { fields } from '../../../domain/fields';
 import { Button } from '../../components/Button';
 import { ChargeSlip } from '../../components/ChargeSlip';
@@ -46,7 +45,7 @@ export function NewRequestScreen({ navigation, route }: ScreenProps<'NewRequest'
   const address = addresses.data?.find(({ id }) => id === (route.params?.addressId ?? defaultAddressId));
   const tariffs = useTariffs(address);
   const sizes = tariffs.data?.map(({ tankerSize }) => tankerSize);
-  const [wantedSize, chooseSize] = useChoice<TankerSize>(wantedOrFirst(sizes, (size) => size === latest?.tankerSize));
+  const [wantedSize, chooseSize] = useChoice<number>(wantedOrFirst(sizes, (size) => size === latest?.tankerSize));
   const size = sizes?.find((offered) => offered === wantedSize);
   const quote = useQuote(address, size);
   const days = daysOnOffer(city, quote.data?.days);
@@ -123,7 +122,14 @@ export function NewRequestScreen({ navigation, route }: ScreenProps<'NewRequest'
           onPress={() => navigation.navigate('Address', { from: 'NewRequest' })}
         />
       </Stack>
-      {sizes && <Choices label={text.size} options={sizeOptions(strings, sizes)} value={size} onChange={chooseSize} />}
+      {sizes && (
+        <Choices
+          label={text.size}
+          options={sizeOptions(strings, sizes, city.unit)}
+          value={size}
+          onChange={chooseSize}
+        />
+      )}
       <VisitChoices
         days={days}
         value={visit}

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import type { TankerSize } from '../../../domain/booking';
 import { compactNumber } from '../../../domain/numbers';
 import type { CrewInput } from '../../../domain/schemas/request';
 import { Button } from '../../components/Button';
@@ -10,6 +9,7 @@ import { TextField } from '../../components/TextField';
 import { useStrings } from '../../components/useStrings';
 import { useFleet } from '../../store/fleet';
 import { Waiting } from '../common/Waiting';
+import { useSize } from '../common/useSize';
 
 /** A larger fleet gets a field to narrow it. */
 const MOST_SHOWN = 9;
@@ -52,7 +52,7 @@ function Members({ filterLabel, options, none, add, ...choice }: MembersProps) {
 }
 
 interface Props {
-  size: TankerSize;
+  size: number;
   crew: CrewInput;
   onChange(crew: CrewInput): void;
   children: ReactNode;
@@ -61,6 +61,7 @@ interface Props {
 /** Offers the active drivers, and the active tankers of the booked size. */
 export function CrewPicker({ size, crew, onChange, children }: Props) {
   const strings = useStrings();
+  const sizeOf = useSize();
   const text = strings.desk;
   const navigation = useNavigation();
   const fleet = useFleet();
@@ -73,7 +74,7 @@ export function CrewPicker({ size, crew, onChange, children }: Props) {
   return (
     <Card>
       <Members
-        label={text.tankerOf(strings.gallons(size))}
+        label={text.tankerOf(sizeOf(size))}
         filterLabel={text.findTanker}
         options={tankers.map(({ id, plateNo }) => ({ value: id, label: plateNo }))}
         value={crew.tankerId}

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { Controller } from 'react-hook-form';
-import { tankerSizes } from '../../../domain/booking';
 import { fields } from '../../../domain/fields';
 import type { Driver, DriverInput, Fleet, Tanker, TankerInput } from '../../../domain/schemas/fleet';
 import { Choices } from '../../components/Choices';
 import { FormField } from '../../components/TextField';
 import { useStrings } from '../../components/useStrings';
+import { useCity } from '../../store/city';
 import { useFleet, useSaveToFleet } from '../../store/fleet';
 import { sizeOptions } from '../../utils/sizes';
 import type { ScreenProps } from '../navigation/routes';
@@ -53,7 +53,8 @@ function useMemberForm<Values extends TankerInput | DriverInput>(
 function TankerForm({ saved }: { saved?: Tanker }) {
   const strings = useStrings();
   const text = strings.fleet;
-  const { plateNo = '', size = tankerSizes[0], active = true } = saved ?? {};
+  const { sizes, unit } = useCity();
+  const { plateNo = '', size = sizes[0] ?? 0, active = true } = saved ?? {};
   const form = useMemberForm('tankers', { plateNo, size, active }, saved);
   return (
     <Page {...form.page}>
@@ -71,9 +72,10 @@ function TankerForm({ saved }: { saved?: Tanker }) {
         render={({ field }) => (
           <Choices
             label={strings.booking.size}
-            options={sizeOptions(strings, tankerSizes)}
+            options={sizeOptions(strings, size === 0 || sizes.includes(size) ? sizes : [size, ...sizes], unit)}
             value={field.value}
             onChange={field.onChange}
+            hint={sizes.length === 0 ? text.noSizes : undefined}
           />
         )}
       />

@@ -10,9 +10,11 @@ import { useStrings } from '../../components/useStrings';
 import { useFleet } from '../../store/fleet';
 import { ListPage } from '../common/ListPage';
 import { OnlineButton } from '../common/OnlineButton';
+import { useSize } from '../common/useSize';
 
 export function FleetScreen() {
   const strings = useStrings();
+  const sizeOf = useSize();
   const text = strings.fleet;
   const kinds = [
     { label: text.tankers, value: 'Tanker', add: text.addTanker, none: text.noTankers, icon: 'truck' },
@@ -28,7 +30,7 @@ export function FleetScreen() {
           id,
           active,
           title: plateNo,
-          detail: strings.gallons(size),
+          detail: sizeOf(size),
         }))
       : fleet.data?.drivers.map(({ id, active, name, phone }) => ({ id, active, title: name, detail: phone }));
 

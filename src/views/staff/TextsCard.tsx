@@ -15,7 +15,7 @@ export function TextsCard({ messages }: { messages: Message[] }) {
     <Card title={strings.desk.texts}>
       {messages.map(({ kind, status, attempts }, index) => (
         <Wrap key={index} spread>
-          <Text>{strings.requestStatus[kind]}</Text>
+          <Text>{{ ...strings.requestStatus, ...strings.messageKinds }[kind]}</Text>
           <Chip
             tone={tones[status]}
             label={

@@ -1,6 +1,5 @@
 import type { Slot } from '../../../../domain/booking';
 import { limits } from '../../../../domain/limits';
-import { groupThousands } from '../../../../domain/numbers';
 import type { CloseReason, RequestStatus } from '../../../../domain/requestStatus';
 import { fieldWords } from '../../../../domain/words';
 
@@ -21,8 +20,7 @@ export const common = {
   showMore: 'Show more',
   goBack: 'Go back',
   failedToLoad: 'This could not be loaded',
-  gallons: (size: number) => `${groupThousands(size)} gallons`,
-  gallonsUnit: 'gallons',
+  units: { gallons: 'gallons', litres: 'litres' },
   km: (distance: number) => `${distance} km`,
   filters: { all: 'All', open: 'Open', closed: 'Closed', resolved: 'Resolved' },
   offline: {

@@ -49,6 +49,7 @@ export const staff = {
     textFailed: 'A text could not be sent. Call the consumer.',
     attempts: (count: number) => ` after ${count} ${count === 1 ? 'try' : 'tries'}`,
   },
+  messageKinds: { reassigned: 'Moved', postponed: 'Postponed' },
   messageStatus: {
     queued: 'Waiting',
     sent: 'Sent',
@@ -64,6 +65,7 @@ export const staff = {
     noTankers: 'No tankers yet',
     noDrivers: 'No drivers yet',
     noneBody: 'A request needs a tanker and a driver before it can be dispatched.',
+    noSizes: 'The sizes are those that have a tariff, and there is none yet.',
     plateNo: 'Number plate',
     driverName: "Driver's name",
     driverPhone: "Driver's mobile",

@@ -1,0 +1,59 @@
+import { StoredTariff, TariffInput } from '../../domain/schemas/admin';
+import { IdParams, pageOf, Seen } from '../../domain/schemas/common';
+import { Tariff, TariffQuery } from '../../domain/schemas/request';
+import { adminOnly as config, viewerOf } from '../core/access';
+import { listedHydrants } from '../core/city';
+import { attemptOf, created, createSchema } from '../core/creates';
+import { freshCity, noContent, whole, type Routes } from '../core/routes';
+import { offerFor } from '../quotes/quotes';
+import { invalid } from '../refusal';
+import { addToCity, changeCity, found } from './edit';
+import { presentTariffs, removeTariff, setTariff, tariffKey } from './tariffs';
+
+export const tariffRoutes: Routes = (app, ctx) => {
+  function stored(hydrantId?: string): StoredTariff[] {
+    const hydrants = listedHydrants(ctx.city).filter(({ id }) => id === (hydrantId ?? id));
+    return hydrants.flatMap((hydrant) => presentTariffs(hydrant, ctx.city.calendar(ctx.now()).today));
+  }
+
+  // A consumer gets those in force at an address, and an admin all of them with their state.
+  const Either = StoredTariff.partial().extend(Tariff.shape);
+  app.get(
+    '/tariffs',
+    {
+      config: { access: ['consumer', 'admin'] },
+      schema: { querystring: TariffQuery, response: { 200: pageOf(Either) } },
+    },
+    async (call) => {
+      const [viewer, { addressId, hydrantId }] = [viewerOf(call), call.query];
+      await freshCity(ctx);
+      if (viewer.role !== 'consumer') return whole(stored(hydrantId));
+      if (addressId === undefined) throw invalid((say) => say.input.missing('addressId'), 'addressId');
+      return whole((await offerFor(ctx, viewer.consumerId, addressId)).tariffs.map((tariff) => Tariff.parse(tariff)));
+    },
+  );
+
+  app.post('/tariffs', { config, schema: createSchema(TariffInput, StoredTariff) }, async (call, reply) => {
+    let isChanged = false;
+    const { record } = await addToCity(ctx, viewerOf(call), attemptOf(call), {
+      id: tariffKey(call.body),
+      add: (edit) => setTariff(edit, call.body).then(() => (isChanged = edit.deeds.length > 0)),
+      read: (key) =>
+        found(
+          'tariff',
+          stored().find((tariff) => tariffKey(tariff) === key),
+        ),
+      describe: ({ tankerSize, effectiveFrom }, say) => `${say.size(tankerSize, ctx.city.unit)}, ${effectiveFrom}`,
+    });
+    return created(reply, { record, isNew: isChanged });
+  });
+
+  app.delete(
+    '/tariffs/:id',
+    { config, schema: { params: IdParams, body: Seen, response: noContent } },
+    async (call, reply) => {
+      await changeCity(ctx, viewerOf(call), (edit) => removeTariff(edit, call.params.id, call.body.version));
+      return reply.code(204).send();
+    },
+  );
+};

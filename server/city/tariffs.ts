@@ -1,0 +1,74 @@
+import { startedTariffs } from '../../domain/price';
+import type { StoredTariff, TariffInput } from '../../domain/schemas/admin';
+import type { Hydrant } from '../core/city';
+import { checkVersion, holdsAlready } from '../core/versions';
+import { flag, type Row } from '../db/tables';
+import { newId } from '../db/values';
+import { invalid, Refusal } from '../refusal';
+import { en } from '../words';
+import { isToRemove, note, todayIn, type CityEdit } from './edit';
+import { listedHydrant } from './hydrants';
+
+type Identity = Pick<TariffInput, 'hydrantId' | 'tankerSize' | 'effectiveFrom'>;
+const rateNames = ['baseCharge', 'perKm', 'minKm', 'maxKm'] as const;
+
+/** No two tariffs share this, so it names one on record even after it is removed and added again. */
+export const tariffKey = ({ hydrantId, tankerSize, effectiveFrom }: Identity): string =>
+  `${hydrantId} ${tankerSize} ${effectiveFrom}`;
+
+export function presentTariffs({ tariffs }: Hydrant, today: string): StoredTariff[] {
+  const current = startedTariffs(tariffs, today);
+  return tariffs.map((row) => ({
+    ...row,
+    withdrawn: row.withdrawn === 1,
+    state: row.effectiveFrom > today ? 'scheduled' : current.includes(row) ? 'in_force' : 'past',
+  }));
+}
+
+function ratesOf(tariff: Pick<Row<'tariffs'>, (typeof rateNames)[number] | 'withdrawn'>) {
+  const { baseCharge, perKm, minKm, maxKm, withdrawn } = tariff;
+  return { baseCharge, perKm, minKm, maxKm, withdrawn: withdrawn === 1 };
+}
+
+function deedOf({ details }: CityEdit, hydrant: Hydrant, tariff: Identity) {
+  const label = `${hydrant.name}, ${en.size(tariff.tankerSize, details.unit)}, ${tariff.effectiveFrom}`;
+  return { kind: 'tariff', recordId: tariffKey(tariff), label } as const;
+}
+
+/** Adds a tariff, or replaces the one of that hydrant, size and date. */
+export async function setTariff(edit: CityEdit, input: TariffInput): Promise<void> {
+  const { hydrantId, tankerSize, effectiveFrom, withdrawn = false } = input;
+  const missing = withdrawn ? undefined : rateNames.find((name) => input[name] === undefined);
+  if (missing) throw invalid((say) => say.input.missing(missing), missing);
+  const { baseCharge = 0, perKm = 0, minKm = 0, maxKm = 0 } = withdrawn ? {} : input;
+  if (maxKm < minKm) throw invalid((say) => say.staff.city.maxUnderMin, 'maxKm');
+  const rates = { baseCharge, perKm, minKm, maxKm, withdrawn: flag(withdrawn) };
+
+  const hydrant = await listedHydrant(edit, hydrantId);
+  const old = hydrant.tariffs.find((tariff) => tariffKey(tariff) === tariffKey(input));
+  if (old && holdsAlready(old, rates)) return;
+  // A file holds a city's past prices too.
+  if (edit.actor.role !== 'command' && effectiveFrom < todayIn(edit))
+    throw invalid((say) => say.staff.city.inThePast, 'effectiveFrom');
+  if (old) checkVersion(old, input.version, (say) => say.staff.city.thisTariff);
+
+  const columns = { ...rates, version: (old?.version ?? 0) + 1 };
+  await edit.trx
+    .insertInto('tariffs')
+    .values({ id: newId(), hydrantId, tankerSize, effectiveFrom, ...columns })
+    .onConflict((conflict) => conflict.columns(['hydrantId', 'tankerSize', 'effectiveFrom']).doUpdateSet(columns))
+    .execute();
+  await note(edit, { ...deedOf(edit, hydrant, input), before: old && ratesOf(old), after: ratesOf(rates) });
+}
+
+export async function removeTariff(edit: CityEdit, id: string, seen?: number): Promise<void> {
+  const row = await edit.trx.selectFrom('tariffs').selectAll().where('id', '=', id).executeTakeFirst();
+  const tariff = await isToRemove(edit, 'tariff', id, row);
+  if (!tariff) return;
+  checkVersion(tariff, seen, (say) => say.staff.city.thisTariff);
+  if (edit.actor.role !== 'command' && tariff.effectiveFrom <= todayIn(edit)) {
+    throw new Refusal('wrong_status', (say) => say.staff.city.tariffStarted);
+  }
+  await edit.trx.deleteFrom('tariffs').where('id', '=', id).execute();
+  await note(edit, { ...deedOf(edit, await listedHydrant(edit, tariff.hydrantId), tariff), before: ratesOf(tariff) });
+}

@@ -1,0 +1,45 @@
+import { fields } from '../../domain/fields';
+import type { Bounds } from '../../domain/schemas/city';
+import { orCause, outlineOf, type Outline } from './zones';
+import { readZoneText, zoneKey } from './zoneText';
+
+const MOST_SKIPS_NAMED = 10;
+
+export interface ZoneFile {
+  zones: { name: string; outline: Outline }[];
+  /** Why each zone that is needed, and is in the file, cannot be used. */
+  faults: Map<string, string>;
+  notes: string[];
+  whyNot(name: string): string;
+}
+
+/**
+ * The zones of a GeoJSON or KML file, or why it has none. A published file often reaches past the city, so a bad zone is
+ * skipped with a note, unless its `zoneKey` is among the `needed`.
+ */
+export function readZones(
+  text: string,
+  zoneName: string | undefined,
+  bounds: Bounds,
+  needed = new Set<string>(),
+): ZoneFile | string {
+  const file = orCause(() => readZoneText(text, zoneName));
+  if (typeof file === 'string') return file;
+
+  const result: ZoneFile = { zones: [], faults: new Map(), notes: [...file.notes], whyNot: file.whyNot };
+  const skipped: string[] = [];
+  for (const { name, geometry } of file.zones) {
+    const isNeeded = needed.has(zoneKey(name));
+    const outline =
+      fields.name.problem(name) && !isNeeded
+        ? `its name has over ${fields.name.max} characters`
+        : outlineOf(geometry, bounds);
+    if (typeof outline === 'string' && isNeeded) result.faults.set(zoneKey(name), outline);
+    else if (typeof outline === 'string') skipped.push(`Zone "${name}" was skipped: ${outline}.`);
+    else if (outline.crossing && !isNeeded) skipped.push(`Zone "${name}" was skipped: ${outline.crossing}.`);
+    else result.zones.push({ name, outline });
+  }
+  result.notes.push(...skipped.slice(0, MOST_SKIPS_NAMED));
+  if (skipped.length > MOST_SKIPS_NAMED) result.notes.push(`${skipped.length - MOST_SKIPS_NAMED} more were skipped.`);
+  return result;
+}

@@ -1,0 +1,78 @@
+import { limits } from '../../domain/limits';
+import { Coverage, PinInput, Zone, ZoneImport, ZoneImportInput, ZoneInput } from '../../domain/schemas/admin';
+import { IdParams, pageOf, patchOf, Seen } from '../../domain/schemas/common';
+import { adminOnly as config, viewerOf } from '../core/access';
+import { attemptOf, created, createSchema } from '../core/creates';
+import { freshCity, noContent, whole, type Routes } from '../core/routes';
+import { coverageAt } from '../quotes/quotes';
+import { invalid } from '../refusal';
+import { addToCity, changeCity, found } from './edit';
+import { readZones } from './zoneImport';
+import { addZone, newZoneId, outlineOf, putZones, removeZone, saveZone } from './zones';
+
+export const zoneRoutes: Routes = (app, ctx) => {
+  const large = { config, bodyLimit: limits.zoneBytes };
+  const read = (id: string) =>
+    found(
+      'zone',
+      ctx.city.zones.find((zone) => zone.id === id),
+    );
+
+  app.get('/zones', { config, schema: { response: { 200: pageOf(Zone) } } }, async () =>
+    whole((await freshCity(ctx)).zones),
+  );
+
+  app.post('/zones', { ...large, schema: createSchema(ZoneInput, Zone) }, async (call, reply) => {
+    const { zones, bounds } = await freshCity(ctx);
+    const { name, shape } = call.body;
+    const outline = outlineOf(shape, bounds);
+    const add = { id: newZoneId(zones, name), read, describe: (zone: Zone) => zone.name };
+    return created(
+      reply,
+      await addToCity(ctx, viewerOf(call), attemptOf(call), {
+        ...add,
+        add: (edit, id) => addZone(edit, id, name, outline),
+      }),
+    );
+  });
+
+  app.patch(
+    '/zones/:id',
+    { ...large, schema: { params: IdParams, body: patchOf(ZoneInput), response: { 200: Zone } } },
+    async (call) => {
+      const { shape, ...patch } = call.body;
+      const outline = shape && outlineOf(shape, (await freshCity(ctx)).bounds);
+      await changeCity(ctx, viewerOf(call), (edit) => saveZone(edit, call.params.id, { ...patch, outline }));
+      return read(call.params.id);
+    },
+  );
+
+  app.delete(
+    '/zones/:id',
+    { config, schema: { params: IdParams, body: Seen, response: noContent } },
+    async (call, reply) => {
+      await changeCity(ctx, viewerOf(call), (edit) => removeZone(edit, call.params.id, call.body.version));
+      return reply.code(204).send();
+    },
+  );
+
+  app.post(
+    '/zones/import',
+    // As a JSON string, a file's quotes and line ends take two bytes each.
+    {
+      config,
+      bodyLimit: 1.25 * limits.zoneFileBytes,
+      schema: { body: ZoneImportInput, response: { 200: ZoneImport } },
+    },
+    async (call) => {
+      const file = readZones(call.body.text, call.body.zoneName, (await freshCity(ctx)).bounds);
+      if (typeof file === 'string') throw invalid((say) => say.staff.city.badZoneFile(file), 'text');
+      const { counts } = await changeCity(ctx, viewerOf(call), (edit) => putZones(edit, file.zones));
+      return { ...counts, notes: file.notes };
+    },
+  );
+
+  app.get('/coverage', { config, schema: { querystring: PinInput, response: { 200: Coverage } } }, async ({ query }) =>
+    freshCity(ctx).then(() => coverageAt(ctx, query)),
+  );
+};

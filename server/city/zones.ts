@@ -1,0 +1,168 @@
+import { createHash } from 'node:crypto';
+import type { ZoneImport } from '../../domain/schemas/admin';
+import type { Bounds } from '../../domain/schemas/city';
+import { checkVersion } from '../core/versions';
+import type { Db, Row } from '../db/tables';
+import { newId } from '../db/values';
+import { invalid, Refusal } from '../refusal';
+import { found, isToRemove, note, type CityEdit } from './edit';
+import { checkOutline, shapeOf, ZoneFault } from './zoneShape';
+import { zoneKey } from './zoneText';
+
+/** An outline that is ready to store. It is made before the transaction, since a large one takes seconds. */
+export interface Outline {
+  json: string;
+  digest: string;
+  /** Where it crosses itself. That refuses a new outline, and not one that the city already has. */
+  crossing?: string;
+}
+
+type Stored = Omit<Row<'zones'>, 'shape'>;
+
+/** What `work` gives, or the cause where it finds a zone at fault. */
+export function orCause<T extends object | undefined>(work: () => T): T | string {
+  try {
+    return work();
+  } catch (error) {
+    if (error instanceof ZoneFault) return error.message;
+    throw error;
+  }
+}
+
+/** The outline, or why the geometry is none. */
+export function outlineOf(geometry: unknown, bounds: Bounds): Outline | string {
+  return orCause(() => {
+    const shape = shapeOf(geometry, bounds);
+    const json = JSON.stringify(shape);
+    const crossing = orCause(() => void checkOutline(shape));
+    return { json, digest: createHash('sha256').update(json).digest('hex'), crossing };
+  });
+}
+
+const badZone = (name: string, cause: string): Refusal =>
+  invalid((say) => say.staff.city.badZone(name, cause), 'shape');
+
+function checked(name: string, outline: Outline | string): Outline {
+  if (typeof outline === 'string') throw badZone(name, outline);
+  if (outline.crossing) throw badZone(name, outline.crossing);
+  return outline;
+}
+
+const storedZones = (trx: Db) => trx.selectFrom('zones').select(['id', 'version', 'name', 'digest']);
+
+/** An outline can run to megabytes, so the record keeps its size, its box and the start of its digest. */
+function summary(json: string, digest: string): string {
+  const { coordinates, bbox = [] } = JSON.parse(json) as { coordinates: unknown[][][]; bbox?: number[] };
+  const corners = coordinates.flat().reduce((sum, ring) => sum + ring.length - 1, 0);
+  return `${corners} corners in ${bbox.map((degrees) => degrees.toFixed(4)).join(', ')} (${digest.slice(0, 7)})`;
+}
+
+async function storedJson(trx: Db, id: string): Promise<string> {
+  return (await trx.selectFrom('zones').select('shape').where('id', '=', id).executeTakeFirstOrThrow()).shape;
+}
+
+/** A zone's id is the name that it started with, as addresses show it, unless a renamed zone has that. */
+const idFor = (name: string, taken: Set<string>): string => (taken.has(name) ? newId() : name);
+
+async function insertZone(edit: CityEdit, id: string, name: string, outline: Outline | string): Promise<void> {
+  const { json, digest } = checked(name, outline);
+  await edit.trx.insertInto('zones').values({ id, name, digest, shape: json }).execute();
+  await note(edit, { kind: 'zone', recordId: id, label: name, after: { name, shape: summary(json, digest) } });
+}
+
+/** Answers whether anything changed. */
+async function updateZone(edit: CityEdit, zone: Stored, name: string, outline?: Outline | string, seen?: number) {
+  const digest = typeof outline === 'object' ? outline.digest : undefined;
+  if (name === zone.name && (outline === undefined || digest === zone.digest)) return false;
+  const old = await storedJson(edit.trx, zone.id);
+  // 0.1.0 stored outlines with their repeated points.
+  const isSame =
+    outline === undefined ||
+    digest === zone.digest ||
+    (digest && digest === (outlineOf(JSON.parse(old), edit.details.bounds) as Outline).digest);
+  if (name === zone.name && isSame) return false;
+  checkVersion(zone, seen, () => zone.name);
+
+  const next = isSame ? { json: old, digest: zone.digest } : checked(name, outline);
+  const columns = { name, shape: next.json, digest: next.digest, version: zone.version + 1 };
+  await edit.trx.updateTable('zones').set(columns).where('id', '=', zone.id).execute();
+  const before = { name: zone.name, shape: summary(old, zone.digest) };
+  await note(edit, {
+    kind: 'zone',
+    recordId: zone.id,
+    label: name,
+    before,
+    after: { name, shape: summary(next.json, next.digest) },
+  });
+  return true;
+}
+
+function checkNameIsFree(zones: Stored[], name: string, id?: string): void {
+  if (zones.some((zone) => zone.id !== id && zoneKey(zone.name) === zoneKey(name))) {
+    throw new Refusal('already_exists', (say) => say.staff.city.zoneTaken, { field: 'name' });
+  }
+}
+
+export const newZoneId = (zones: { id: string }[], name: string): string =>
+  idFor(name, new Set(zones.map(({ id }) => id)));
+
+export async function addZone(edit: CityEdit, id: string, name: string, outline: Outline | string): Promise<void> {
+  checkNameIsFree(await storedZones(edit.trx).execute(), name);
+  await insertZone(edit, id, name, outline);
+}
+
+export async function saveZone(
+  edit: CityEdit,
+  id: string,
+  patch: { name?: string; outline?: Outline | string; version?: number },
+) {
+  const zones = await storedZones(edit.trx).execute();
+  const zone = found(
+    'zone',
+    zones.find((other) => other.id === id),
+  );
+  const { name = zone.name, outline, version } = patch;
+  checkNameIsFree(zones, name, id);
+  await updateZone(edit, zone, name, outline, version);
+}
+
+/** Adds these zones, or replaces the outlines of those that have their names. Answers with their ids by `zoneKey`. */
+export async function putZones(edit: CityEdit, zones: { name: string; outline: Outline }[]) {
+  const stored = await storedZones(edit.trx).execute();
+  const [byKey, taken] = [
+    new Map(stored.map((zone) => [zoneKey(zone.name), zone])),
+    new Set(stored.map(({ id }) => id)),
+  ];
+  const counts: Omit<ZoneImport, 'notes'> = { added: 0, changed: 0, unchanged: 0 };
+  const ids = new Map<string, string>();
+  for (const { name, outline } of zones) {
+    const zone = byKey.get(zoneKey(name));
+    const id = zone?.id ?? idFor(name, taken);
+    ids.set(zoneKey(name), id);
+    if (!zone) await insertZone(edit, id, name, outline);
+    counts[!zone ? 'added' : (await updateZone(edit, zone, name, outline)) ? 'changed' : 'unchanged'] += 1;
+  }
+  return { counts, ids };
+}
+
+export async function removeZone(edit: CityEdit, id: string, seen?: number): Promise<void> {
+  const { trx } = edit;
+  const zone = await isToRemove(
+    edit,
+    'zone',
+    id,
+    await trx.selectFrom('zones').selectAll().where('id', '=', id).executeTakeFirst(),
+  );
+  if (!zone) return;
+  checkVersion(zone, seen, () => zone.name);
+  const users = trx.selectFrom('hydrantZones').innerJoin('hydrants', 'hydrants.id', 'hydrantId').select('name');
+  const names = (await users.where('zoneId', '=', id).execute()).map(({ name }) => name);
+  if (names.length > 0) throw new Refusal('wrong_status', (say) => say.staff.city.zoneInUse(names));
+  await trx.deleteFrom('zones').where('id', '=', id).execute();
+  await note(edit, {
+    kind: 'zone',
+    recordId: id,
+    label: zone.name,
+    before: { name: zone.name, shape: summary(zone.shape, zone.digest) },
+  });
+}

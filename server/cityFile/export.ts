@@ -1,0 +1,41 @@
+import { existsSync } from 'node:fs';
+import { mkdir, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { Document, isScalar, visit } from 'yaml';
+import { staffWhere } from '../city/staff';
+import { listedHydrants } from '../core/city';
+import type { Context } from '../core/context';
+import { Fault } from '../refusal';
+
+/** Writes the city as it is now, in files that load back with no change. */
+export async function exportCity({ db, city }: Context, dir: string): Promise<string[]> {
+  const files = [join(dir, 'city.yaml'), join(dir, 'zones.geojson')] as const;
+  const taken = files.find((file) => existsSync(file));
+  if (taken) throw new Fault(`${taken} already exists. An export never replaces a file: choose another folder.`);
+
+  const { name, country, timeZone, currency, unit, helpline, bounds, places, zones } = city;
+  const staff = await staffWhere(db, { role: 'staff', active: 1 }).execute();
+  const hydrants = listedHydrants(city).map(
+    ({ id, name: hydrantName, lat, lng, zoneIds, active, dailyCapacity, tariffs }) => ({
+      ...{ code: id, name: hydrantName, lat, lng, active, dailyCapacity },
+      zone: zones.filter((zone) => zoneIds.includes(zone.id)).map((zone) => zone.name),
+      tariffs: tariffs.map(({ tankerSize, baseCharge, perKm, minKm, maxKm, effectiveFrom, withdrawn }) =>
+        withdrawn
+          ? { tankerSize, withdrawn: true, effectiveFrom }
+          : { tankerSize, baseCharge, perKm, minKm, maxKm, effectiveFrom },
+      ),
+      staff: staff
+        .filter(({ hydrantId }) => hydrantId === id)
+        .map((member) => ({ name: member.name, mobile: member.mobile })),
+    }),
+  );
+  const details = { name, country, timeZone, currency, unit, helpline: helpline ?? undefined, bounds };
+  const document = new Document({ ...details, zones: 'zones.geojson', hydrants, places });
+  visit(document, { Map: (_key, map) => void (map.flow = map.items.every(({ value }) => isScalar(value))) });
+  const features = zones.map((zone) => ({ type: 'Feature', properties: { name: zone.name }, geometry: zone.shape }));
+
+  await mkdir(dir, { recursive: true });
+  await writeFile(files[0], document.toString({ lineWidth: 0 }));
+  await writeFile(files[1], JSON.stringify({ type: 'FeatureCollection', features }));
+  return [...files];
+}

@@ -1,0 +1,42 @@
+// Each action's body, and the change that it asks for. A single call and a bulk one both go through here.
+import type { z } from 'zod';
+import type { RequestAction } from '../../domain/requestStatus';
+import { Seen } from '../../domain/schemas/common';
+import { CrewInput, DisputeInput, PostponeInput, ReasonInput, ReassignInput } from '../../domain/schemas/request';
+import type { ServiceContext } from '../core/context';
+import type { Viewer } from '../core/who';
+import { acceptance, dispute, withReason } from './actions';
+import type { Change } from './change';
+import { crewChange } from './crew';
+import { postponement, reassignment } from './moves';
+
+interface Call {
+  ctx: ServiceContext;
+  viewer: Viewer;
+  id: string;
+}
+
+export interface Action<Body = unknown> {
+  body: z.ZodType<Body>;
+  changeFor(body: Body, call: Call): Change | Promise<Change>;
+}
+
+const action = <Body>(body: z.ZodType<Body>, changeFor: Action<Body>['changeFor']): Action => ({ body, changeFor });
+
+const plain = action(Seen, (seen) => seen);
+const reasoned = action(ReasonInput, withReason);
+const crewed = action(CrewInput, (body, { ctx }) => crewChange(ctx, body));
+
+export const actionTable: Record<Exclude<RequestAction, 'autoClose'>, Action> = {
+  accept: action(Seen, ({ version }, { ctx, viewer, id }) => acceptance(ctx, viewer, id, version)),
+  reject: reasoned,
+  assign: crewed,
+  dispatch: crewed,
+  deliver: plain,
+  cancel: plain,
+  confirm: plain,
+  dispute: action(DisputeInput, (body, { ctx }) => dispute(ctx, body)),
+  postpone: action(PostponeInput, (body, { ctx, viewer }) => postponement(ctx, viewer, body)),
+  reassign: action(ReassignInput, (body, { ctx }) => reassignment(ctx, body)),
+  close: reasoned,
+};

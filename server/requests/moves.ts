@@ -1,0 +1,78 @@
+// Moving a request to another hydrant or day. It keeps its number and its price.
+import type { EventDetails, PostponeInput, ReassignInput } from '../../domain/schemas/request';
+import type { Context } from '../core/context';
+import type { Viewer } from '../core/who';
+import type { Db } from '../db/tables';
+import { checkOpen, checkSlot, movePlace } from '../quotes/capacity';
+import { tariffFor } from '../quotes/quotes';
+import { invalid, notFound } from '../refusal';
+import { bookingLimit, hasBookingLeft } from './booking';
+import type { Change, Saved } from './change';
+
+const noCrew = { tankerId: null, driverId: null, driverName: null, driverPhone: null, plateNo: null };
+
+async function lastMove(
+  trx: Db,
+  requestSeq: number,
+  action: 'reassign' | 'postpone',
+): Promise<EventDetails | undefined> {
+  const events = trx
+    .selectFrom('events')
+    .select('details')
+    .where((eb) => eb.and({ requestSeq, action }));
+  const event = await events.orderBy('seq', 'desc').executeTakeFirst();
+  return event && (JSON.parse(event.details ?? '{}') as EventDetails);
+}
+
+function otherReason(saved: EventDetails | undefined, reason: string | undefined): Saved | undefined {
+  return saved && saved.reason !== reason && reason !== undefined
+    ? { words: (say) => say.write.theReason(saved.reason ?? '') }
+    : undefined;
+}
+
+export function reassignment(ctx: Context, { hydrantId, reason, anyway, version }: ReassignInput): Change {
+  const hydrant = ctx.city.hydrants.get(hydrantId);
+  if (!hydrant?.listed) throw notFound('hydrant');
+  return {
+    version,
+    isDone: (request) => request.hydrantId === hydrantId,
+    async savedInstead(trx, { seq }) {
+      const saved = await lastMove(trx, seq, 'reassign');
+      if (!saved) throw invalid((say) => say.staff.moves.sameHydrant(hydrant.name), 'hydrantId');
+      return otherReason(saved, reason);
+    },
+    async prepare(trx, request) {
+      const ifPaused = () => invalid((say) => say.staff.moves.paused(hydrant.name), 'hydrantId');
+      tariffFor(ctx, hydrant, request.tankerSize);
+      await movePlace(ctx, trx, request, { ...request, hydrantId }, { anyway, ifPaused });
+      // Priced again from another hydrant, it would no longer be the price that the consumer agreed to.
+      return { hydrantId, estimate: 0, acceptedAt: null, dispatchedAt: null, ...noCrew };
+    },
+    details: () => ({ hydrantId, reason, anyway: anyway || undefined }),
+  };
+}
+
+/** A paused hydrant's requests can be postponed too: that is one of the ways out when a pump fails. */
+export function postponement(
+  ctx: Context,
+  viewer: Viewer,
+  { preferredDate, slot, reason, version }: PostponeInput,
+): Change {
+  const isOwn = viewer.role === 'consumer';
+  if (!isOwn && reason === undefined) throw invalid((say) => say.field.missing(say.field.nouns.reason), 'reason');
+  return {
+    version,
+    isDone: (request) => request.closedAt === null && request.preferredDate === preferredDate && request.slot === slot,
+    savedInstead: async (trx, { seq }) => otherReason(await lastMove(trx, seq, 'postpone'), reason),
+    async prepare(trx, request) {
+      checkSlot(ctx, { preferredDate, slot });
+      const left = isOwn && (await hasBookingLeft(ctx, trx, request.consumerId).executeTakeFirstOrThrow());
+      if (left && !left.isLeft) throw bookingLimit();
+      const place = { ...request, preferredDate };
+      checkOpen(ctx, place);
+      await movePlace(ctx, trx, request, place, {});
+      return { preferredDate, slot };
+    },
+    details: () => ({ preferredDate, slot, reason }),
+  };
+}
