@@ -7,7 +7,7 @@ const project = (platform) => ({
   modulePathIgnorePatterns: ['<rootDir>/dist'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native|@react-navigation|lucide-react-native|yaml|standard-navigation))',
+    'node_modules/(?!(@?react-native|@react-navigation|lucide-react-native|yaml|uqr|standard-navigation))',
   ],
 });
 

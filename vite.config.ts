@@ -37,7 +37,7 @@ export default defineConfig({
       injectRegister: 'script-defer',
       workbox: {
         globPatterns: ['**/*.{html,js,svg}'],
-        globIgnores: ['**/LeafletMap*'],
+        globIgnores: ['**/LeafletMap*', '**/AdminRoot*'],
         inlineWorkboxRuntime: true,
         skipWaiting: true,
         clientsClaim: true,

@@ -4,25 +4,35 @@ import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { metrics, pressed, themed } from './theme';
 
-export function Check({ label, value, onChange }: { label: string; value: boolean; onChange(value: boolean): void }) {
+interface Props {
+  label: string;
+  /** Where the surroundings say what it ticks. Screen readers still hear the label. */
+  hideLabel?: boolean;
+  value: boolean;
+  onChange(value: boolean): void;
+}
+
+export function Check({ label, hideLabel, value, onChange }: Props) {
   const styles = useStyles();
   return (
     <Tappable
       role="checkbox"
+      aria-label={label}
       aria-checked={value}
       onPress={() => onChange(!value)}
-      style={(state) => [styles.row, state.pressed && pressed]}
+      style={(state) => [styles.row, hideLabel && styles.alone, state.pressed && pressed]}
     >
       <View style={[styles.box, value && styles.checked]}>
         {value && <Icon name="check" color="onPrimary" size={18} />}
       </View>
-      <Text>{label}</Text>
+      {!hideLabel && <Text>{label}</Text>}
     </Tappable>
   );
 }
 
 const useStyles = themed((colors) => ({
   row: { minHeight: metrics.target, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  alone: { width: metrics.target, justifyContent: 'center' },
   box: {
     width: 24,
     height: 24,

@@ -17,6 +17,12 @@ import truck from 'lucide-react-native/icons/truck';
 import user from 'lucide-react-native/icons/user';
 import offline from 'lucide-react-native/icons/wifi-off';
 import close from 'lucide-react-native/icons/x';
+import drop from 'lucide-react-native/icons/droplet';
+import gauge from 'lucide-react-native/icons/gauge';
+import history from 'lucide-react-native/icons/history';
+import menu from 'lucide-react-native/icons/menu';
+import money from 'lucide-react-native/icons/banknote';
+import previous from 'lucide-react-native/icons/chevron-left';
 import { View } from 'react-native';
 import { useColors, type Colors } from './theme';
 
@@ -39,6 +45,12 @@ const icons = {
   search,
   truck,
   user,
+  drop,
+  gauge,
+  history,
+  menu,
+  money,
+  previous,
 };
 
 export type IconName = keyof typeof icons;

@@ -14,10 +14,10 @@ export function Timeline({ steps }: { steps: Step[] }) {
   return (
     <Card title={strings.request.progress}>
       <View>
-        {steps.map(({ label, at, clerk, isFailure }, index) => {
+        {steps.map(({ label, at, clerk, reason, isFailure }, index) => {
           const next = steps[index + 1];
           return (
-            <View key={label} style={styles.step}>
+            <View key={index} style={styles.step}>
               <View style={styles.track}>
                 <View style={[styles.joint, at !== null && styles.full]}>
                   {at && <Icon name={isFailure ? 'close' : 'check'} color="onPrimary" size={14} />}
@@ -35,6 +35,7 @@ export function Timeline({ steps }: { steps: Step[] }) {
                     </Text>
                   )}
                 </Wrap>
+                {reason && <Text variant="small">{reason}</Text>}
                 {clerk && (
                   <Text variant="small" color="muted">
                     {clerk}

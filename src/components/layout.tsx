@@ -24,6 +24,17 @@ export function Beside({ lead, children }: { lead: ReactNode; children: ReactNod
   );
 }
 
+/** Two fields side by side, or one above the other where they do not fit. */
+export function Pair({ children }: { children: [ReactNode, ReactNode] }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.pair}>
+      <View style={styles.half}>{children[0]}</View>
+      <View style={styles.half}>{children[1]}</View>
+    </View>
+  );
+}
+
 export function Card({ title, children }: { title?: string; children: ReactNode }) {
   return (
     <View style={useStyles().card}>
@@ -51,6 +62,8 @@ const useStyles = themed((colors) => ({
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
   spread: { justifyContent: 'space-between' },
   beside: { flexDirection: 'row', gap: 10 },
+  pair: { flexDirection: 'row', flexWrap: 'wrap', gap: metrics.gap },
+  half: { flexGrow: 1, flexBasis: 150 },
   rest: { flex: 1, gap: 2 },
   card: {
     gap: 10,

@@ -14,6 +14,8 @@ interface Options {
   query?: object;
   body?: object;
   idempotencyKey?: string;
+  /** For a call that is known to take long, such as an upload. */
+  timeout?: number;
   /** Another session's than the present one. */
   token?: string;
   /** For a call that the service answers late on purpose, and that this signal may end. */
@@ -40,9 +42,9 @@ export function probeConnection(): void {
 }
 
 /** Throws where no answer comes, or one that is not the service's own, such as a proxy's or a captive portal's page. */
-async function exchange(url: string, init: RequestInit, heldUntil?: AbortSignal) {
+async function exchange(url: string, init: RequestInit, { timeout = TIMEOUT, heldUntil }: Options) {
   const abort = new AbortController();
-  const timer = setTimeout(() => abort.abort(), TIMEOUT + (heldUntil ? limits.waitSeconds * SECOND : 0));
+  const timer = setTimeout(() => abort.abort(), timeout + (heldUntil ? limits.waitSeconds * SECOND : 0));
   heldUntil?.addEventListener('abort', () => abort.abort());
   try {
     const response = await fetch(url, { ...init, signal: abort.signal });
@@ -74,7 +76,7 @@ export async function api<T>(
 
   const url = apiUrl() + path + stringify(query, { addQueryPrefix: true, arrayFormat: 'comma' });
   const init = { method, headers, body: body && JSON.stringify(body) };
-  const { answer, failure } = await exchange(url, init, heldUntil).catch(() => {
+  const { answer, failure } = await exchange(url, init, options).catch(() => {
     judge(false);
     throw apiError({ code: 'offline', message: '', isWrite: !read });
   });

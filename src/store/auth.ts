@@ -13,7 +13,10 @@ export async function sendCode(mobile: string): Promise<void> {
   await api('POST', '/auth/otp', { body: { mobile, deviceKey: await onDevice.secrets.getItem(DEVICE_KEY) } });
 }
 
-export async function verifyCode(input: { mobile: string; code: string }, isKept: boolean): Promise<void> {
+export async function verifyCode(
+  input: { mobile: string; code: string; totp: string },
+  isKept: boolean,
+): Promise<void> {
   const body = { ...input, deviceKey: await onDevice.secrets.getItem(DEVICE_KEY) };
   const { token, deviceKey } = await api<SignIn>('POST', '/auth/verify', { body });
   await onDevice.secrets.setItem(DEVICE_KEY, deviceKey);

@@ -8,8 +8,8 @@ import { useWrite } from './writes';
 
 const path = '/complaints';
 
-export const useComplaints = (filter: Pick<ListQuery, 'state'>) => useList(path, filter);
-export const useListedComplaint = (id: string) => useListed<Complaint>(path, [id])[0];
+export const useComplaints = (filter: Pick<ListQuery, 'state' | 'hydrantId' | 'q'>) => useList(path, filter);
+export const useListedComplaints = (ids: string[]) => useListed<Complaint>(path, ids);
 export const useComplaint = (id: string) => useRecord<Complaint>(path, id);
 
 export const useFileComplaint = () =>

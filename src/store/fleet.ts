@@ -2,19 +2,30 @@ import { useQuery } from '@tanstack/react-query';
 import type { DriverInput, Fleet, TankerInput } from '../../domain/schemas/fleet';
 import { upsertById } from '../utils/lists';
 import { api } from './api';
+import { useMe } from './profile';
 import type { Versioned } from './records';
 import { save, showSaved, useWrite } from './writes';
 
-const queryKey = ['fleet'];
+/** A clerk's own hydrant, whichever is named. An admin must name one. */
+const useFleetOwner = (named?: string): string | undefined => useMe().data?.staff?.hydrant?.id ?? named;
 
-export const useFleet = () => useQuery({ queryKey, queryFn: () => api<Fleet>('GET', '/fleet') });
+export function useFleet(named?: string) {
+  const hydrantId = useFleetOwner(named);
+  return useQuery({
+    queryKey: ['fleet', hydrantId],
+    queryFn: () => api<Fleet>('GET', '/fleet', { query: { hydrantId } }),
+  });
+}
 
 /** Adds a tanker or driver, or changes the saved one. */
-export const useSaveToFleet = (kind: keyof Fleet, saved?: Versioned) =>
-  useWrite(queryKey, async (input: (TankerInput | DriverInput) & { version?: number }, write) => {
-    const member = await save<Versioned>(`/fleet/${kind}`, saved, input, write);
+export function useSaveToFleet(kind: keyof Fleet, named?: string, saved?: Versioned) {
+  const hydrantId = useFleetOwner(named);
+  const queryKey = ['fleet', hydrantId];
+  return useWrite(queryKey, async (input: (TankerInput | DriverInput) & { version?: number }, write) => {
+    const member = await save<Versioned>(`/fleet/${kind}`, saved, { ...input, hydrantId }, write);
     await showSaved<Fleet>(write.client, queryKey, (fleet) => ({
       ...fleet,
       [kind]: upsertById<Versioned>(fleet[kind], member),
     }));
   });
+}

@@ -40,11 +40,22 @@ export function listOptions(path: string, filter: { q?: string; state?: string }
 const idsOf = ({ pages }: Pages): string[] => pages.flatMap(({ entries }) => entries.map(({ id }) => id));
 
 /** The ids of a list's records, as far as it has been loaded. */
-export function useList(path: string, filter: Parameters<typeof listOptions>[1]): List {
+export function useList(
+  path: string,
+  filter: Parameters<typeof listOptions>[1],
+): List & { upTo(count: number): Promise<string[]> } {
   const query = useInfiniteQuery({ ...listOptions(path, filter), select: idsOf });
   const { data, dataUpdatedAt, isStale, error, refetch, hasNextPage, isFetching, fetchNextPage } = query;
   const load = () => fetchNextPage({ cancelRefetch: false });
+  /** Loads pages until the list has this many, and gives their ids. */
+  async function upTo(count: number): Promise<string[]> {
+    let last = query;
+    while (last.hasNextPage && (last.data?.length ?? 0) < count && !last.isError && last.fetchStatus !== 'paused')
+      last = await load();
+    return last.data?.slice(0, count) ?? [];
+  }
   return {
+    upTo,
     data,
     dataUpdatedAt,
     isStale,

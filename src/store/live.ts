@@ -4,6 +4,7 @@ import type { Changes } from '../../domain/schemas/changes';
 import { SECOND } from '../../domain/time';
 import { api } from './api';
 import { reload } from './cache';
+import { collectionKey } from './collections';
 import { updateLists } from './lists';
 
 const PAUSE = 50;
@@ -11,7 +12,7 @@ const PAUSE_AFTER_FAILURE = 2 * SECOND;
 const queryKey = ['live'];
 
 /** What a change to the city can alter. */
-const ofCity = ['city', 'places', 'tariffs', 'me'];
+const ofCity = ['city', 'places', 'tariffs', 'days', 'me', 'all'];
 
 function reloadRecords(client: QueryClient, path: string, ids: string[] | undefined): Promise<void> {
   return reload(client, {
@@ -26,10 +27,11 @@ async function takeIn(client: QueryClient, { everything, city, changed }: Change
     ...(city ? ofCity : []).map((kind) => reload(client, { queryKey: [kind] })),
     ...changed.flatMap(({ kind, ids }) => {
       if (kind === 'texts') return reloadRecords(client, '/requests', ids);
-      if (kind !== 'requests' && kind !== 'complaints') return reload(client, { queryKey: [kind] });
+      if (kind === 'me' || kind === 'fleet') return reload(client, { queryKey: [kind] });
       const path = `/${kind}`;
+      if (kind === 'addresses') return reload(client, { queryKey: collectionKey(path) });
       const lists = ids ? updateLists(client, path, ids) : reload(client, { queryKey: ['list', path] });
-      return [lists, reloadRecords(client, path, ids)];
+      return [lists, reloadRecords(client, path, ids), reload(client, { queryKey: collectionKey('/overview') })];
     }),
   ]);
 }

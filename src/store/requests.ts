@@ -1,7 +1,19 @@
+import { useQuery } from '@tanstack/react-query';
+import type { Page } from '../../domain/schemas/common';
 import type { RequestAction } from '../../domain/requestStatus';
-import type { BookingInput, CrewInput, RequestDetail, RequestQuery } from '../../domain/schemas/request';
+import type {
+  BookingInput,
+  CrewInput,
+  Day,
+  DisputeInput,
+  PostponeInput,
+  ReassignInput,
+  RequestDetail,
+  RequestQuery,
+} from '../../domain/schemas/request';
 import type { KnownRequest } from '../utils/timeline';
 import { api, pathTo } from './api';
+import { unsaved } from './cache';
 import { showFirst, useList } from './lists';
 import { useListed, useRecord, writeRecord, type Loadable } from './records';
 import { useWrite } from './writes';
@@ -13,6 +25,12 @@ const path = '/requests';
 export const useRequests = (filter: RequestFilter) => useList(path, filter);
 export const useListedRequests = (ids: string[]) => useListed<KnownRequest>(path, ids);
 export const useRequest = (id: string) => useRecord<KnownRequest>(path, id);
+
+/** The days to which a request could be postponed. */
+export function useRequestDays(id: string) {
+  const queryFn = async () => (await api<Page<Day>>('GET', `${pathTo(path, id)}/days`)).items;
+  return useQuery({ queryKey: ['days', id], queryFn, ...unsaved });
+}
 
 /** A consumer's newest request, or null if they have none. An open request is always the newest. */
 export function useLatestRequest(): Loadable<KnownRequest | null> {
@@ -29,7 +47,7 @@ export const useBook = () =>
     return request;
   });
 
-export type ActionInput = { action: RequestAction } & CrewInput & { reason?: string; text?: string };
+export type ActionInput = { action: RequestAction } & CrewInput & Partial<ReassignInput & PostponeInput & DisputeInput>;
 
 export const useRequestAction = (id: string) =>
   useWrite(['record', path, id], ({ action, ...body }: ActionInput, { client }) =>

@@ -35,7 +35,7 @@ export function useWrite<Input, Result>(queryKey: QueryKey, send: (input: Input,
 export function save<T>(
   path: string,
   saved: Versioned | undefined,
-  input: object & { version?: number },
+  input: { version?: number; [field: string]: unknown },
   write: Write,
 ) {
   const { version, ...fields } = input;

@@ -10,6 +10,7 @@ function byLocale(options: Intl.DateTimeFormatOptions): (locale: string) => Intl
 
 // A calendar date belongs to the city. It is read and written as UTC, so the phone's time zone cannot move it.
 const dayFormat = byLocale({ weekday: 'short', day: 'numeric', month: 'short', timeZone: 'UTC' });
+const monthFormat = byLocale({ month: 'long', year: 'numeric', timeZone: 'UTC' });
 const dateFormat = byLocale({ day: 'numeric', month: 'short' });
 const timeFormat = byLocale({ hour: 'numeric', minute: '2-digit' });
 
@@ -17,6 +18,12 @@ export function formatDay(strings: Strings, date: string): string {
   // Engines differ on whether a comma follows the weekday.
   return dayFormat(strings.dates.locale).format(new Date(date)).replace(',', '');
 }
+
+/** With its year. */
+export const formatDate = (strings: Strings, date: string): string => `${formatDay(strings, date)} ${date.slice(0, 4)}`;
+
+export const formatMonth = (strings: Strings, date: string): string =>
+  monthFormat(strings.dates.locale).format(new Date(date));
 
 export function addDays(date: string, days: number): string {
   return new Date(Date.parse(date) + days * DAY).toISOString().slice(0, 10);

@@ -10,5 +10,9 @@ export function wantedOrFirst<T>(list: readonly T[] | undefined, isWanted: (item
 
 /** The fields whose values differ from the saved record's. */
 export function changedFields(saved: object, fields: object): object {
-  return Object.fromEntries(Object.entries(fields).filter(([name, value]) => saved[name as keyof object] !== value));
+  return Object.fromEntries(
+    Object.entries(fields).filter(
+      ([name, value]) => JSON.stringify(saved[name as keyof object]) !== JSON.stringify(value),
+    ),
+  );
 }

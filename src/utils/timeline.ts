@@ -1,4 +1,5 @@
 import type { RequestDetail, RequestEvent, TankerRequest } from '../../domain/schemas/request';
+import { formatVisit } from './dates';
 import type { Strings } from './strings';
 
 /** A request as a list holds it, or with its detail once that has loaded. */
@@ -9,14 +10,16 @@ export interface Step {
   /** Null for a step still to come. */
   at: string | null;
   clerk?: string;
+  reason?: string;
   /** The request ended here without its water. */
   isFailure?: boolean;
 }
 
-/** The steps of a request. One that has ended shows only those that happened. */
-export function timelineOf(strings: Strings, request: KnownRequest): Step[] {
+/** The stages of a request. One that has ended shows only those that happened. */
+export function stagesOf(strings: Strings, request: KnownRequest): Step[] {
   const { requestStatus } = strings;
-  const clerk = (action: RequestEvent['action']) => request.events?.find((event) => event.action === action)?.staffName;
+  const clerk = (action: RequestEvent['action']) =>
+    request.events?.filter((event) => event.action === action).at(-1)?.staffName;
   const steps: Step[] = [
     { label: strings.request.requested, at: request.createdAt },
     { label: requestStatus.accepted, at: request.acceptedAt, clerk: clerk('accept') },
@@ -25,9 +28,24 @@ export function timelineOf(strings: Strings, request: KnownRequest): Step[] {
     {
       label: requestStatus[request.closedAt ? request.status : 'closed'],
       at: request.closedAt,
-      clerk: clerk('reject'),
+      clerk: clerk('reject') ?? clerk('close'),
       isFailure: request.closeReason !== 'confirmed' && request.closeReason !== 'auto',
     },
   ];
   return request.closedAt ? steps.filter(({ at }) => at) : steps;
+}
+
+/** Its stages, with each move to another day or hydrant in its place among them. */
+export function timelineOf(strings: Strings, request: KnownRequest): Step[] {
+  const moves = (request.events ?? []).flatMap(({ action, at, staffName: clerk, details = {} }): Step[] => {
+    const { preferredDate, slot, reason } = details;
+    if (action === 'reassign') return [{ label: strings.postpone.reassigned, at, clerk, reason }];
+    if (action !== 'postpone' || !preferredDate || !slot) return [];
+    return [{ label: strings.postpone.step(formatVisit(strings, { preferredDate, slot })), at, clerk, reason }];
+  });
+  const [requested, ...stages] = stagesOf(strings, request) as [Step, ...Step[]];
+  const past = [...moves, ...stages.filter(({ at }) => at)].sort(
+    (a, b) => Date.parse(a.at ?? '') - Date.parse(b.at ?? ''),
+  );
+  return [requested, ...past, ...stages.filter(({ at }) => !at)];
 }

@@ -1,31 +1,14 @@
-// Visits every screen. With SCREENSHOTS set to a folder, it also saves a picture of each.
-import axe from 'axe-core';
+// Visits every screen of the resident's and the clerk's.
 import { expect, test } from 'vitest';
 import { MINUTE } from '../../domain/time';
 import { openApp, useChromium } from '../support/browser';
 import { tariff } from '../support/city';
+import { inspector } from '../support/inspect';
 import { startWorld } from '../support/world';
 
 useChromium();
 
 const URDU_NAME = 'صاحبزادہ محمد عبدالرحمٰن خان یوسفزئی ولد حاجی غلام مصطفیٰ خان یوسفزئی نقشبندی';
-
-/** Text that runs off the screen or is cut short. It runs in the page. */
-function clippedText() {
-  const isInStrip = (element) =>
-    element &&
-    ((getComputedStyle(element).overflowX === 'auto' && element.querySelector('[role=radiogroup]')) ||
-      isInStrip(element.parentElement));
-  return [...document.querySelectorAll('[dir=auto], h1, h2')]
-    .filter((element) => element.checkVisibility() && !element.closest('[aria-hidden=true]'))
-    .filter((element) => !element.matches('input, textarea') && !isInStrip(element))
-    .filter((element) => {
-      const { left, right } = element.getBoundingClientRect();
-      const isCut = element.scrollWidth > element.clientWidth + 1 && element.clientWidth > 0;
-      return left < 0 || right > innerWidth + 0.5 || isCut || element.scrollHeight > element.clientHeight + 6;
-    })
-    .map((element) => element.textContent);
-}
 
 test.each([
   {
@@ -47,24 +30,7 @@ test.each([
       colorScheme,
       deviceScaleFactor: process.env.SCREENSHOTS ? 2 : 1,
     };
-    async function check(app, screen, words) {
-      await app.sees(words);
-      await expect.poll(() => app.role('progressbar').count()).toBe(0);
-      // A button fades for a moment after it is pressed.
-      await app.page.waitForTimeout(300);
-      if (process.env.SCREENSHOTS)
-        await app.page.screenshot({ path: `${process.env.SCREENSHOTS}/${look}-${screen}.png` });
-      await app.page.evaluate(axe.source);
-      const { violations } = await app.page.evaluate('axe.run()');
-      const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-      expect
-        .soft(
-          serious.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`),
-          screen,
-        )
-        .toEqual([]);
-      expect.soft(await app.page.evaluate(clippedText), screen).toEqual([]);
-    }
+    const check = inspector(look);
 
     const resident = await openApp(world.url, options);
     await check(resident, 'sign-in', 'Book a tanker');
@@ -89,6 +55,11 @@ test.each([
     await check(resident, 'new-request-price', 'Road distance');
     await resident.tap(/Confirm for/);
     await check(resident, 'request-pending', 'Waiting for the hydrant');
+
+    await resident.tap('Change the day');
+    await resident.choose('Tomorrow');
+    await check(resident, 'postpone', 'The price stays the same');
+    await resident.tap(/^Move to/);
 
     const desk = await world.clerk();
     await desk.newCrew();

@@ -33,5 +33,5 @@ jest.mock('react-native-maps', () => {
       return createElement('MapView', this.props);
     }
   }
-  return { __esModule: true, default: MapView, Marker: 'Marker', PROVIDER_GOOGLE: 'google' };
+  return { __esModule: true, default: MapView, Marker: 'Marker', Polygon: 'Polygon', PROVIDER_GOOGLE: 'google' };
 });

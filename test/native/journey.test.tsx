@@ -1,58 +1,16 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { afterAll, beforeAll, expect, test } from '@jest/globals';
+import { expect, test } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Geolocation from '@react-native-community/geolocation';
 import NetInfo from '@react-native-community/netinfo';
-import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, Linking } from 'react-native';
 import { entries as keychain } from 'react-native-keychain';
 import { useSession } from '../../src/store/session';
 import { App } from '../../src/views/App';
-import { writeCity } from '../support/city';
-import { startTanker, tanker } from '../support/command';
-import { startLink } from '../support/link';
-import { startProviders } from '../support/providers';
+import { errors, sees, signIn, tap, type, useService } from './support';
 
-configure({ asyncUtilTimeout: 30_000 });
 Linking.openURL.mockResolvedValue();
-// The app polls a real server, so its updates arrive at any moment and not only inside act().
-const logError = console.error;
-const errors = [];
-console.error = (...parts) => /not wrapped in act/.test(parts[0]) || (errors.push(parts[0]), logError(...parts));
-
-const cwd = mkdtempSync(join(tmpdir(), 'tanker-native-'));
-let providers, server, link;
-
-beforeAll(async () => {
-  providers = await startProviders();
-  await tanker(['load', writeCity(cwd)], { cwd });
-  server = await startTanker('serve', { cwd, env: providers.env });
-  link = await startLink(server.url);
-  process.env.TANKER_API_URL = link.url;
-});
-
-afterAll(async () => {
-  await Promise.all([link.stop(), server.stop(), providers.stop()]);
-  rmSync(cwd, { recursive: true });
-});
-
-const sees = async (text) => expect(await screen.findAllByText(text)).not.toHaveLength(0);
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
-
-async function tap(name, role = 'button') {
-  const found = await screen.findAllByRole(role, { name, disabled: false });
-  await act(async () => fireEvent.press(found.at(-1)));
-}
-
-async function signIn(mobile) {
-  await type('Mobile number', mobile);
-  await tap('Send code');
-  await screen.findByLabelText('6-digit code');
-  await type('6-digit code', providers.lastCode(mobile));
-  await tap('Sign in');
-}
+const service = useService();
 
 /** Ends the app and starts it again, with only what the device stored. */
 function restart() {
@@ -65,8 +23,9 @@ function restart() {
 const savedCache = async () => (await AsyncStorage.getItem('cache')) ?? '';
 
 test('a resident books, a clerk dispatches, and the resident confirms', async () => {
+  const { providers, link } = service;
   render(<App />);
-  await signIn('+923001234567');
+  await signIn(service, '+923001234567');
   await type('Full name', 'Test resident');
   await type('Address', 'House 1, Street 2');
 
@@ -106,7 +65,7 @@ test('a resident books, a clerk dispatches, and the resident confirms', async ()
 
   keychain.clear();
   restart();
-  await signIn('+923001110001');
+  await signIn(service, '+923001110001');
   await tap(/^Fleet/, /button|tab/);
   await tap('Add tanker');
   await type('Number plate', 'ju 1234');
@@ -158,7 +117,7 @@ test('on a phone: a network fix, a spoken error, a recreated activity and a rein
   Geolocation.getCurrentPosition.mockImplementation((found, failed, { enableHighAccuracy }) =>
     enableHighAccuracy ? failed({ code: 3 }) : found({ coords: { latitude: 24.93, longitude: 67.123, accuracy: 900 } }),
   );
-  await signIn('+923001234568');
+  await signIn(service, '+923001234568');
   await sees(/Your location is only rough/);
   expect(screen.queryByLabelText('Delivery pin')).toBeNull();
   await tap('Place pin here');

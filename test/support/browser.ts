@@ -9,6 +9,8 @@ export function useChromium() {
   afterAll(() => browser.close());
 }
 
+export const desktop = { viewport: { width: 1366, height: 768 } };
+
 /** The app in a window the size of a cheap phone, with ways to use it as a person does. */
 export async function openApp(url, { as, ...options } = {}) {
   const context = await browser.newContext({
@@ -43,7 +45,7 @@ export async function openApp(url, { as, ...options } = {}) {
     tab: (name) => app.tap(name, 'tab'),
     back: () =>
       role('link', /back/i)
-        .or(role('button', /, back$|^Go back$/))
+        .or(role('button', /, back$|^Go back$|^Back$|^Close panel$/))
         .last()
         .click(),
     type: (label, value) => app.field(label).fill(value),
@@ -59,6 +61,18 @@ export async function openApp(url, { as, ...options } = {}) {
         JSON.stringify({ token, id: 'test' }),
       );
       await page.reload();
+    },
+    /** Opens one of an admin's sections, from the side bar or the menu. */
+    async go(section) {
+      await role('link', section).or(role('button', 'Menu')).first().waitFor();
+      if (await role('button', 'Menu').count()) await app.tap('Menu');
+      await app.tap(section, 'link');
+    },
+    /** Taps the map, at shares of its width and height. */
+    async tapMap(x, y) {
+      const map = role('group', 'Map').last();
+      const { width, height } = await map.boundingBox();
+      await map.click({ position: { x: x * width, y: y * height } });
     },
     async search(words) {
       await app.type('Find your area', words);

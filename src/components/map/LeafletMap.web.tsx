@@ -1,9 +1,9 @@
 import L from 'leaflet';
 import 'leaflet/dist/leaflet.css';
 import { useEffect, useEffectEvent, useRef } from 'react';
-import type { Place } from '../../../domain/schemas/city';
 import { useStrings } from '../useStrings';
 import './leaflet.css';
+import { useLayers } from './leafletLayers.web';
 import type { PinMapProps } from './types';
 
 const pinIcon = L.divIcon({
@@ -14,44 +14,26 @@ const pinIcon = L.divIcon({
     d="M24 46C18 37 9 28 9 18a15 15 0 0 1 30 0c0 10-9 19-15 28Z"/><circle cx="24" cy="18" r="5.5" fill="#fff"/></svg>`,
 });
 
-/** With no tiles, the city's places are the map. Those whose names would overlap wait for a closer zoom. */
-function showPlaces(map: L.Map, places: Place[]): () => void {
-  const labels = L.layerGroup().addTo(map);
-  function draw(): void {
-    labels.clearLayers();
-    const taken: L.Point[] = [];
-    const view = map.getBounds();
-    for (const place of places.filter((candidate) => view.contains(candidate))) {
-      const at = map.latLngToContainerPoint(place);
-      if (taken.some(({ x, y }) => Math.abs(x - at.x) < 96 && Math.abs(y - at.y) < 28)) continue;
-      taken.push(at);
-      // An element, since Leaflet would read a string as HTML.
-      const html = Object.assign(document.createElement('span'), { textContent: place.text });
-      const icon = L.divIcon({ className: 'map-place', html, iconSize: [8, 8] });
-      L.marker(place, { icon, interactive: false, keyboard: false }).addTo(labels);
-    }
-  }
-  draw();
-  map.on('moveend', draw);
-  return () => {
-    map.off('moveend', draw);
-    labels.remove();
-  };
-}
-
-export function LeafletMap({ city, pin, focus, editing }: PinMapProps) {
+export function LeafletMap(props: PinMapProps) {
+  const { city, pin, focus, frame, editing } = props;
   const strings = useStrings();
   const element = useRef<HTMLDivElement>(null);
   const parts = useRef<{ map: L.Map; marker: L.Marker }>(undefined);
   // Close enough to find a gate on real tiles; with none, far enough to keep some place names in view.
   const closeZoom = city.tileUrl ? 16 : 12;
 
-  const onDragStart = useEffectEvent(() => editing?.onDragStart());
+  const onDragStart = useEffectEvent(() => editing?.onDragStart?.());
   const onPinChange = useEffectEvent(({ lat, lng }: L.LatLng) => editing?.onPinChange({ lat, lng }));
-  const onCentreChange = useEffectEvent(({ lat, lng }: L.LatLng) => editing?.onCentreChange({ lat, lng }));
+  const onViewChange = useEffectEvent((map: L.Map) => {
+    const [{ lat, lng }, view] = [map.getCenter().wrap(), map.getBounds()];
+    editing?.onViewChange?.(
+      { lat, lng },
+      { south: view.getSouth(), west: view.getWest(), north: view.getNorth(), east: view.getEast() },
+    );
+  });
 
   const createMap = useEffectEvent((container: HTMLElement) => {
-    const { south, west, north, east } = city.bounds;
+    const { south, west, north, east } = frame ?? city.bounds;
     const map = L.map(container, {
       scrollWheelZoom: false,
       attributionControl: false,
@@ -68,7 +50,7 @@ export function LeafletMap({ city, pin, focus, editing }: PinMapProps) {
     } else {
       L.control.scale({ imperial: false }).addTo(map);
     }
-    map.fitBounds(L.latLngBounds([south, west], [north, east]));
+    map.fitBounds(L.latLngBounds([south, west], [north, east]).pad(frame ? 0.1 : 0));
     return {
       map,
       marker: L.marker([0, 0], {
@@ -84,7 +66,7 @@ export function LeafletMap({ city, pin, focus, editing }: PinMapProps) {
     const container = element.current as HTMLElement;
     const { map, marker } = (parts.current = createMap(container));
     map.on('click', ({ latlng }) => onPinChange(latlng.wrap()));
-    map.on('moveend', () => onCentreChange(map.getCenter().wrap()));
+    map.on('moveend', () => onViewChange(map));
     marker.on('dragstart', () => onDragStart()).on('dragend', () => onPinChange(marker.getLatLng().wrap()));
     const resizes = new ResizeObserver(() => map.invalidateSize());
     resizes.observe(container);
@@ -94,7 +76,7 @@ export function LeafletMap({ city, pin, focus, editing }: PinMapProps) {
     };
   }, []);
 
-  useEffect(() => parts.current && showPlaces(parts.current.map, city.places), [city.places]);
+  useLayers(parts, props);
 
   useEffect(() => {
     if (pin) parts.current?.marker.setLatLng(pin).addTo(parts.current.map);

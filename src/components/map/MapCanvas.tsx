@@ -1,10 +1,11 @@
 import { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
-import MapView, { Marker, PROVIDER_GOOGLE, type LatLng, type Region } from 'react-native-maps';
+import MapView, { Marker, Polygon, PROVIDER_GOOGLE, type LatLng, type Region } from 'react-native-maps';
 import type { Bounds } from '../../../domain/schemas/city';
 import type { Point } from '../../../domain/schemas/common';
+import type { Outline } from '../../utils/outline';
 import { useStrings } from '../useStrings';
-import type { PinMapProps } from './types';
+import { mapColors, type PinMapProps } from './types';
 
 const STREET_DEGREES = 0.008;
 
@@ -20,7 +21,25 @@ function whole({ south, west, north, east }: Bounds): Region {
   return { ...centre, latitudeDelta: north - south, longitudeDelta: east - west };
 }
 
-export function MapCanvas({ city, pin, focus, editing }: PinMapProps) {
+function boundsOf({ latitude, longitude, latitudeDelta, longitudeDelta }: Region): Bounds {
+  const [tall, wide] = [latitudeDelta / 2, longitudeDelta / 2];
+  return { south: latitude - tall, north: latitude + tall, west: longitude - wide, east: longitude + wide };
+}
+
+function polygons(outline: Outline, color: string, name: string) {
+  return outline.map(([ring = [], ...holes], part) => (
+    <Polygon
+      key={`${name} ${part}`}
+      coordinates={ring.map(toLatLng)}
+      holes={holes.map((hole) => hole.map(toLatLng))}
+      strokeColor={color}
+      strokeWidth={2}
+      fillColor={`${color}1A`}
+    />
+  ));
+}
+
+export function MapCanvas({ city, pin, focus, frame, editing, areas, chosenArea, marks, handles }: PinMapProps) {
   const strings = useStrings();
   const map = useRef<MapView>(null);
   const showFocus = (): void => focus && map.current?.animateToRegion(around(focus));
@@ -32,17 +51,38 @@ export function MapCanvas({ city, pin, focus, editing }: PinMapProps) {
       provider={PROVIDER_GOOGLE}
       style={StyleSheet.absoluteFill}
       accessibilityLabel={strings.pin.map}
-      initialRegion={focus ? around(focus) : whole(city.bounds)}
+      initialRegion={focus ? around(focus) : whole(frame ?? city.bounds)}
       scrollEnabled={editing !== undefined}
       rotateEnabled={false}
       pitchEnabled={false}
       moveOnMarkerPress={false}
       // A fix can arrive before the map is able to move.
       onMapReady={showFocus}
-      onPress={({ nativeEvent }) => editing?.onPinChange(toPoint(nativeEvent.coordinate))}
+      // Android reports a tap on a marker here too.
+      onPress={({ nativeEvent }) =>
+        nativeEvent.action !== 'marker-press' && editing?.onPinChange(toPoint(nativeEvent.coordinate))
+      }
       onPoiClick={({ nativeEvent }) => editing?.onPinChange(toPoint(nativeEvent.coordinate))}
-      onRegionChangeComplete={(region) => editing?.onCentreChange(toPoint(region))}
+      onRegionChangeComplete={(region) => editing?.onViewChange?.(toPoint(region), boundsOf(region))}
     >
+      {areas?.flatMap((outline, index) => polygons(outline, mapColors.area, String(index)))}
+      {chosenArea && polygons(chosenArea, mapColors.chosen, 'chosen')}
+      {marks?.map((mark, index) => (
+        <Marker key={index} title={mark.text} coordinate={toLatLng(mark)} pinColor={mapColors.area} />
+      ))}
+      {handles?.items.map(({ index, at, label, isChosen }) => (
+        <Marker
+          // A marker takes its colour only when it is made.
+          key={`${index} ${isChosen}`}
+          accessibilityLabel={label}
+          coordinate={toLatLng(at)}
+          pinColor={isChosen ? 'orange' : mapColors.chosen}
+          draggable
+          stopPropagation
+          onPress={() => handles.onPress(index)}
+          onDragEnd={({ nativeEvent }) => handles.onMove(index, toPoint(nativeEvent.coordinate))}
+        />
+      ))}
       {pin && (
         <Marker
           accessibilityLabel={strings.pin.marker}

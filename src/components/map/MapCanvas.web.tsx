@@ -1,22 +1,13 @@
-import { useEffect, useState, type ComponentType } from 'react';
-import { Button } from '../Button';
-import { Loading, Placard } from '../states';
+import { OnDemand } from '../OnDemand.web';
 import { useStrings } from '../useStrings';
 import type { PinMapProps } from './types';
 
-/** Leaflet is fetched only when a map is shown, and a failure to fetch it leaves the rest of the screen working. */
-export function MapCanvas(props: PinMapProps) {
-  const strings = useStrings();
-  const [loaded, setLoaded] = useState<{ LeafletMap: ComponentType<PinMapProps> } | 'failed'>();
-  useEffect(() => {
-    if (!loaded) import('./LeafletMap.web').then(setLoaded, () => setLoaded('failed'));
-  }, [loaded]);
+const load = () => import('./LeafletMap.web');
 
-  if (!loaded) return <Loading />;
-  if (loaded !== 'failed') return <loaded.LeafletMap {...props} />;
+export function MapCanvas(props: PinMapProps) {
   return (
-    <Placard picture={null} title={strings.pin.map} body={strings.pin.mapFailed}>
-      <Button kind="secondary" label={strings.retry} onPress={() => setLoaded(undefined)} />
-    </Placard>
+    <OnDemand load={load} failure={useStrings().pin.mapFailed}>
+      {({ LeafletMap }) => <LeafletMap {...props} />}
+    </OnDemand>
   );
 }

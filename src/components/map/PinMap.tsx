@@ -5,10 +5,10 @@ import { MapCanvas } from './MapCanvas';
 import type { PinMapProps } from './types';
 
 /** Google's map on a phone, Leaflet in a browser. */
-export function PinMap({ showCentre, ...props }: PinMapProps & { showCentre?: boolean }) {
+export function PinMap({ showCentre, isTall, ...props }: PinMapProps & { showCentre?: boolean; isTall?: boolean }) {
   const styles = useStyles();
   return (
-    <View style={[styles.frame, { height: props.editing ? 260 : 180 }]}>
+    <View style={[styles.frame, { height: isTall ? 380 : props.editing ? 260 : 180 }]}>
       <MapCanvas {...props} />
       {showCentre && (
         <View style={styles.centre}>

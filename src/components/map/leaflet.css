@@ -28,3 +28,23 @@
   font-weight: 600;
   color: #22384d;
 }
+
+.map-mark {
+  background: #0b5cad;
+  box-shadow:
+    0 0 0 2px #fff,
+    0 0 0 5px #0b5cad;
+}
+
+.map-mark span {
+  color: #0a3d6b;
+}
+
+/* A small dot inside a target that a finger can find. */
+.map-corner {
+  background: radial-gradient(circle, #fff 5px, #c62828 6px 8px, transparent 9px);
+}
+
+.map-chosen {
+  background: radial-gradient(circle, #c62828 10px, transparent 11px);
+}

@@ -1,15 +1,32 @@
-import type { CityInfo } from '../../../domain/schemas/city';
+import type { Bounds, CityInfo, Place } from '../../../domain/schemas/city';
 import type { Point } from '../../../domain/schemas/common';
+import type { Outline } from '../../utils/outline';
 
 export interface PinMapProps {
   city: CityInfo;
-  pin: Point | undefined;
-  /** The map moves here whenever this is another object. With none, it starts on the whole city. */
-  focus: Point | undefined;
+  pin?: Point;
+  /** The map moves here whenever this is another object. With none, it starts on `frame`, or the whole city. */
+  focus?: Point;
+  frame?: Bounds;
   /** Absent where the map only shows the pin. */
   editing?: {
-    onDragStart(): void;
+    /** The map was tapped, or the pin dropped, here. */
     onPinChange(pin: Point): void;
-    onCentreChange(centre: Point): void;
+    onDragStart?(): void;
+    onViewChange?(centre: Point, view: Bounds): void;
+  };
+  /** Zones. They are drawn again whenever these are other arrays. */
+  areas?: Outline[];
+  chosenArea?: Outline;
+  /** Hydrants. */
+  marks?: Place[];
+  /** Corners that can be dragged and tapped. */
+  handles?: {
+    items: { index: number; at: Point; label: string; isChosen: boolean }[];
+    onMove(index: number, to: Point): void;
+    onPress(index: number): void;
   };
 }
+
+/** The map stays light in both colour schemes, as its tiles do. */
+export const mapColors = { area: '#0B5CAD', chosen: '#C62828' };

@@ -92,7 +92,7 @@ export function PinPicker({ pin, onChange }: { pin: Point | null; onChange(pin: 
         editing={{
           onDragStart: takeOver,
           onPinChange: place,
-          onCentreChange: (at) => setAim((was) => was && { ...was, at }),
+          onViewChange: (at) => setAim((was) => was && { ...was, at }),
         }}
       />
       {aim && <Button icon="pin" label={text.placeHere} onPress={() => place(aim.at)} />}

@@ -20,15 +20,22 @@ import { Page } from '../common/Page';
 import { useSaveForm } from '../common/useSaveForm';
 
 /** In the demo, the code that would have been texted to this mobile. */
-function DemoCode({ mobile, onUse }: { mobile: string; onUse(code: string): void }) {
+function DemoCode({ mobile, onUse }: { mobile: string; onUse(code: string, totp?: string): void }) {
   const strings = useStrings();
   // However the number was spelled, it ends as its E.164 form does.
   const ending = compactNumber(mobile).replace(/\D/g, '').slice(-9);
-  const sent = useDemo()?.texts.find(({ to, body }) => to.endsWith(ending) && /^\d/.test(body));
+  const demo = useDemo();
+  const totp = demo?.accounts.find((account) => account.mobile.endsWith(ending))?.totp;
+  const sent = demo?.texts.find(({ to, body }) => to.endsWith(ending) && /^\d/.test(body));
   if (!sent) return null;
   return (
     <DemoTexts texts={[sent]}>
-      <Button kind="secondary" label={strings.demo.useCode} onPress={() => onUse(sent.body.replace(/\D.*/, ''))} />
+      {totp && <Text>{strings.demo.totp(totp)}</Text>}
+      <Button
+        kind="secondary"
+        label={strings.demo.useCode}
+        onPress={() => onUse(sent.body.replace(/\D.*/, ''), totp)}
+      />
     </DemoTexts>
   );
 }
@@ -40,21 +47,24 @@ export function CodeScreen({ route }: ScreenProps<'Code'>) {
   const [isSent, setIsSent] = useState(route.params.isSent);
   const [resendIn, setResendIn] = useCountdown(isSent ? limits.resendSeconds : 0);
   const [lockedFor, setLockedFor] = useCountdown();
-  const form = useSaveForm({ code: '' }, { asksBeforeLeaving: false });
+  const [needsTotp, setNeedsTotp] = useState(false);
+  const form = useSaveForm({ code: '', totp: '' }, { asksBeforeLeaving: false });
 
-  /** A lock has its own notice, which counts down. */
-  function showLock(error: ApiError): void {
+  /** A lock has its own notice, which counts down, and a second factor its own field. */
+  function explain(error: ApiError): void {
+    if (error.field === 'totp') setNeedsTotp(true);
+    if (error.code === 'totp_required') return;
     if (error.code !== 'locked') throw error;
     setLockedFor(error.retryAfter ?? 0);
   }
   const verify = () =>
-    form.submit(({ code }) => verifyCode({ mobile, code }, isKept).catch(showLock), undefined, 'verify');
+    form.submit((codes) => verifyCode({ mobile, ...codes }, isKept).catch(explain), undefined, 'verify');
   function showSent(): void {
     setIsSent(true);
     setResendIn(limits.resendSeconds);
     form.reset();
   }
-  const resend = () => form.run(() => sendCode(mobile).then(showSent, showLock), 'resend');
+  const resend = () => form.run(() => sendCode(mobile).then(showSent, explain), 'resend');
 
   return (
     <Page
@@ -77,6 +87,18 @@ export function CodeScreen({ route }: ScreenProps<'Code'>) {
         autoFocus
         onSubmitEditing={verify}
       />
+      {needsTotp && (
+        <FormField
+          control={form.control}
+          name="totp"
+          rule={fields.totp}
+          label={text.totp}
+          hint={text.totpHint}
+          inputMode="numeric"
+          autoFocus
+          onSubmitEditing={verify}
+        />
+      )}
       {lockedFor > 0 ? (
         <Notice message={text.locked(formatWait(strings, lockedFor))} />
       ) : (
@@ -90,8 +112,9 @@ export function CodeScreen({ route }: ScreenProps<'Code'>) {
       )}
       <DemoCode
         mobile={mobile}
-        onUse={(code) => {
+        onUse={(code, totp = '') => {
           form.setValue('code', code);
+          form.setValue('totp', totp);
           void verify();
         }}
       />

@@ -20,6 +20,22 @@ interface Props<T> extends Pick<PageProps, 'top' | 'footer'> {
   empty: ReactElement;
 }
 
+/** What stands in an empty list, and at the end of one that has more. */
+export function useListEnds(list: List<unknown>, empty: ReactElement) {
+  const strings = useStrings();
+  const { data, more } = list;
+  // Every row that was loaded has left the list, but there are more.
+  const isDrained = data?.length === 0 && more?.isLoading === false && !list.error;
+  const loadMore = useEffectEvent(() => more?.load());
+  useEffect(() => void (isDrained && loadMore()), [isDrained]);
+  return {
+    empty: data && !more ? empty : <Waiting on={list} />,
+    footer: more && (
+      <OnlineButton kind="secondary" label={strings.showMore} busy={more.isLoading} onPress={more.load} />
+    ),
+  };
+}
+
 export function ListPage<T extends string | { id: string }>({
   list,
   name = '',
@@ -28,28 +44,20 @@ export function ListPage<T extends string | { id: string }>({
   empty,
   ...page
 }: Props<T>) {
-  const strings = useStrings();
-  const { data, more } = list;
-  // Every row that was loaded has left the list, but there are more.
-  const isDrained = data?.length === 0 && more?.isLoading === false && !list.error;
-  const loadMore = useEffectEvent(() => more?.load());
-  useEffect(() => void (isDrained && loadMore()), [isDrained]);
-
+  const ends = useListEnds(list, empty);
   return (
     <Page {...page} shows={list} isList>
       <KeptPanes id={search ? 'search' : name}>
         <FlatList
           key={search}
           {...listKeyboardProps}
-          data={data}
+          data={list.data}
           keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
           renderItem={({ item }) => row(item)}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
-          ListEmptyComponent={data && !more ? empty : <Waiting on={list} />}
-          ListFooterComponent={
-            more && <OnlineButton kind="secondary" label={strings.showMore} busy={more.isLoading} onPress={more.load} />
-          }
+          ListEmptyComponent={ends.empty}
+          ListFooterComponent={ends.footer}
         />
       </KeptPanes>
     </Page>

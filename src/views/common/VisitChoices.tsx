@@ -36,6 +36,7 @@ export function VisitChoices({ days, value, onChange }: Props) {
         }))}
         value={value?.preferredDate}
         onChange={chooseDay}
+        hint={[...new Set(days.flatMap(({ notice }) => notice ?? []))].join(' ') || undefined}
       />
       {value && slotsOn(value.preferredDate).length > 0 && (
         <Choices

@@ -48,7 +48,10 @@ export function useSaveForm<Values extends FieldValues>(saved: Values, options: 
     form.reset(saved, { keepErrors: true });
     form.reset({ ...typed, ...Object.fromEntries(followed) }, { keepDefaultValues: true, keepErrors: true });
 
-    if (clashes.length > 0) setTheirs(clashes.map((name) => saved[name]).filter((value) => typeof value === 'string'));
+    if (clashes.length > 0)
+      setTheirs(
+        clashes.map((name) => saved[name]).filter((value) => typeof value === 'string' && !value.startsWith('[')),
+      );
     if ((mindsAnyChange || clashes.length > 0) && (version ?? 0) > news.current.told)
       news.current.before ??= before.version;
   });
@@ -87,5 +90,5 @@ export function useSaveForm<Values extends FieldValues>(saved: Values, options: 
     action.failure?.code === 'changed' && theirs.length > 0
       ? strings.nowSays(action.failure.message, theirs)
       : action.error;
-  return { ...action, error, control, setValue, getValues, reset, submit, leave };
+  return { ...action, error, control, setValue, getValues, reset, submit, leave, isDirty: form.formState.isDirty };
 }

@@ -74,6 +74,23 @@ export function ComplaintScreen({ navigation, route: { params } }: ScreenProps<'
           )}
         </Wrap>
       </Stack>
+      {actions.includes('close') && (
+        <Wrap>
+          <Text color="muted">{complaint.hydrant.name}</Text>
+          {(['reassign', 'close'] as const).map(
+            (action) =>
+              actions.includes(action) && (
+                <OnlineButton
+                  key={action}
+                  grow
+                  kind="secondary"
+                  label={strings.desk[action]}
+                  onPress={() => navigation.navigate('ComplaintMove', { action, id })}
+                />
+              ),
+          )}
+        </Wrap>
+      )}
       <ComplaintThread complaint={complaint} reader={consumer ? 'staff' : 'consumer'} />
       {actions.includes('reopen') && <Notice tone="info" message={text.reopenHint} />}
       {actions.includes('reply') ? (

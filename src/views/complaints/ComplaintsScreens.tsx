@@ -7,7 +7,7 @@ import { Row } from '../../components/Row';
 import { Placard } from '../../components/states';
 import { Text } from '../../components/Text';
 import { useStrings } from '../../components/useStrings';
-import { useComplaints, useListedComplaint } from '../../store/complaints';
+import { useComplaints, useListedComplaints } from '../../store/complaints';
 import { formatMoment } from '../../utils/dates';
 import { ListPage } from '../common/ListPage';
 import { OnlineButton } from '../common/OnlineButton';
@@ -15,7 +15,7 @@ import { OnlineButton } from '../common/OnlineButton';
 function ComplaintRow({ id }: { id: string }) {
   const strings = useStrings();
   const navigation = useNavigation();
-  const complaint = useListedComplaint(id);
+  const [complaint] = useListedComplaints([id]);
   if (!complaint) return null;
   const { category, status, complaintNo, requestNo, createdAt, consumer } = complaint;
   return (

@@ -17,7 +17,7 @@ import { useTariffs } from '../../store/quotes';
 import { useLatestRequest } from '../../store/requests';
 import { formatVisit } from '../../utils/dates';
 import { wantedOrFirst } from '../../utils/lists';
-import { timelineOf } from '../../utils/timeline';
+import { stagesOf } from '../../utils/timeline';
 import { Page } from '../common/Page';
 import { CallDriverButton } from '../common/requestCards';
 import { RequestRow } from '../common/RequestRow';
@@ -39,7 +39,7 @@ function OpenRequest({ request }: { request: TankerRequest }) {
         <StatusChip status={request.status} />
       </Wrap>
       <Heading variant="title">{strings.headline[request.status]}</Heading>
-      <ProgressPipe steps={timelineOf(strings, request).slice(0, -1)} />
+      <ProgressPipe steps={stagesOf(strings, request).slice(0, -1)} />
       <Stack gap={2}>
         <Text>{strings.home.goingTo(request.addressSnapshot)}</Text>
         <Text color="muted">{formatVisit(strings, request)}</Text>

@@ -77,6 +77,14 @@ export function RequestScreen({ navigation, route: { params } }: ScreenProps<'Re
       <Timeline steps={timelineOf(strings, request)} />
       <Card title={text.delivery}>
         <DeliveryFacts request={request} />
+        {actions.includes('postpone') && (
+          <OnlineButton
+            kind="secondary"
+            icon="calendar"
+            label={strings.postpone.title}
+            onPress={() => navigation.navigate('Postpone', { id })}
+          />
+        )}
       </Card>
       {status !== 'dispatched' && (request.driverPhone || !closedAt) && crew}
       <OnlineButton

@@ -1,6 +1,7 @@
 import { useStrings } from '../../components/useStrings';
 import { useComplaints } from '../../store/complaints';
 import { useRequests } from '../../store/requests';
+import { PostponeScreen } from '../common/PostponeScreen';
 import { ComplaintScreen } from '../complaints/ComplaintScreen';
 import { ConsumerComplaintsScreen } from '../complaints/ComplaintsScreens';
 import { NewComplaintScreen } from '../complaints/NewComplaintScreen';
@@ -59,6 +60,7 @@ export function ConsumerRoot() {
         <Stack.Screen name="Request" component={RequestScreen} options={{ title: strings.request.title }} />
         <Stack.Screen name="NewComplaint" component={NewComplaintScreen} options={{ title: strings.complaint.new }} />
         <Stack.Screen name="NotReceived" component={NotReceivedScreen} options={{ title: strings.request.dispute }} />
+        <Stack.Screen name="Postpone" component={PostponeScreen} options={{ title: strings.postpone.title }} />
         <Stack.Screen name="Complaint" component={ComplaintScreen} options={{ title: strings.complaint.title }} />
         <Stack.Screen
           name="Address"

@@ -1,5 +1,5 @@
 import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DarkTheme, DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
@@ -23,21 +23,30 @@ const header = (colors: Colors) =>
     headerBackButtonMenuEnabled: false,
   }) as const;
 
-/** One role's screens, in the app's theme. */
-export function RootStack({ paths, children }: { paths?: Paths; children: ReactNode }) {
+type Linking = Pick<LinkingOptions<StackParams>, 'config' | 'getStateFromPath'>;
+
+/** One role's navigator, in the app's theme. With `linking`, its screens have addresses in a browser. */
+export function Container({ linking, children }: { linking?: Linking; children: ReactNode }) {
   const strings = useStrings();
-  const colors = useColors();
   const base = useIsDark() ? DarkTheme : DefaultTheme;
-  const { primary, ground: background, surface: card, ink: text, line: border } = colors;
-  const config = paths && { path: 'app', initialRouteName: 'Tabs' as const, screens: paths };
+  const { primary, ground: background, surface: card, ink: text, line: border } = useColors();
+  const config = linking?.config && { ...linking.config, path: 'app' };
   return (
     <NavigationContainer
       theme={{ ...base, colors: { ...base.colors, primary, background, card, text, border } }}
-      linking={{ enabled: Platform.OS === 'web' && config !== undefined, prefixes: [], config }}
+      linking={{ ...linking, enabled: Platform.OS === 'web' && config !== undefined, prefixes: [], config }}
       documentTitle={{ formatter: (options) => [options?.title, strings.appName].filter(Boolean).join(' · ') }}
     >
-      <Stack.Navigator screenOptions={header(colors)}>{children}</Stack.Navigator>
+      {children}
     </NavigationContainer>
+  );
+}
+
+export function RootStack({ paths, children }: { paths?: Paths; children: ReactNode }) {
+  return (
+    <Container linking={paths && { config: { initialRouteName: 'Tabs', screens: paths } }}>
+      <Stack.Navigator screenOptions={header(useColors())}>{children}</Stack.Navigator>
+    </Container>
   );
 }
 

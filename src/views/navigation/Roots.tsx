@@ -8,6 +8,7 @@ import { RegisterScreen } from '../auth/RegisterScreen';
 import { SignInScreen } from '../auth/SignInScreen';
 import { SignOutButton } from '../common/SignOutButton';
 import { Waiting } from '../common/Waiting';
+import { AdminApp } from './AdminApp';
 import { ConsumerRoot } from './ConsumerRoot';
 import { RootStack, Stack } from './Navigators';
 import { StaffRoot } from './StaffRoot';
@@ -35,6 +36,7 @@ export function SignedIn() {
       </Screen>
     );
   }
+  if (me.data.role === 'admin') return <AdminApp />;
   if (me.data.staff?.hydrant) return <StaffRoot hydrantName={me.data.staff.hydrant.name} />;
   if (me.data.consumer) return <ConsumerRoot />;
   return (

@@ -1,4 +1,5 @@
 import { useStrings } from '../../components/useStrings';
+import { PostponeScreen } from '../common/PostponeScreen';
 import { ComplaintScreen } from '../complaints/ComplaintScreen';
 import { StaffComplaintsScreen } from '../complaints/ComplaintsScreens';
 import { SignOutButton } from '../common/SignOutButton';
@@ -38,6 +39,7 @@ export function StaffRoot({ hydrantName }: { hydrantName: string }) {
       </Stack.Screen>
       <Stack.Screen name="Request" component={DeskScreen} options={{ title: strings.request.title }} />
       <Stack.Screen name="Reject" component={RejectScreen} options={{ title: strings.desk.rejectTitle }} />
+      <Stack.Screen name="Postpone" component={PostponeScreen} options={{ title: strings.postpone.title }} />
       <Stack.Screen name="Complaint" component={ComplaintScreen} options={{ title: strings.complaint.title }} />
       <Stack.Screen name="Tanker" component={TankerScreen} options={{ title: strings.request.tanker }} />
       <Stack.Screen name="Driver" component={DriverScreen} options={{ title: strings.request.driver }} />

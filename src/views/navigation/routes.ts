@@ -1,7 +1,12 @@
 import type { NavigatorScreenParams, PathConfigMap } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { openStatuses } from '../../../domain/requestStatus';
+import type { StoredTariff } from '../../../domain/schemas/admin';
 
 export type TabParams = Record<'Home' | 'Requests' | 'Complaints' | 'Profile' | 'Queue' | 'Fleet', undefined>;
+
+/** A record, or with no id a new one, perhaps for a hydrant. */
+type OneOrNew = { id?: string; hydrantId?: string } | undefined;
 
 export type StackParams = {
   SignIn: undefined;
@@ -16,8 +21,39 @@ export type StackParams = {
   Address: { id?: string; from?: 'NewRequest' } | undefined;
   Name: undefined;
   Reject: { id: string };
-  Tanker: { id?: string } | undefined;
-  Driver: { id?: string } | undefined;
+  Postpone: { id: string };
+  Tanker: OneOrNew;
+  Driver: OneOrNew;
+
+  // The administrator's.
+  Overview: undefined;
+  AllRequests:
+    | {
+        tab?: (typeof openStatuses)[number] | 'open' | 'closed' | 'all';
+        hydrantId?: string;
+        from?: string;
+        to?: string;
+      }
+    | undefined;
+  /** With no id, the requests that are ticked. */
+  Move: { action: 'reassign' | 'postpone' | 'close'; id?: string };
+  AllComplaints: { state?: 'open' | 'closed'; hydrantId?: string } | undefined;
+  ComplaintMove: { action: 'reassign' | 'close'; id: string };
+  Hydrants: undefined;
+  Hydrant: OneOrNew;
+  HydrantFleet: { hydrantId: string };
+  Closures: { hydrantId?: string } | undefined;
+  Closure: OneOrNew;
+  Zones: undefined;
+  Zone: OneOrNew;
+  ZoneImport: undefined;
+  Tariffs: { state?: StoredTariff['state']; hydrantId?: string } | undefined;
+  Tariff: OneOrNew;
+  Staff: undefined;
+  StaffMember: OneOrNew;
+  City: undefined;
+  Audit: undefined;
+  AuditEntry: { id: string };
 };
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
@@ -36,7 +72,7 @@ declare global {
  */
 export type Paths = PathConfigMap<StackParams>;
 
-const sharedPaths: Paths = { Request: 'requests/:id', Complaint: 'complaints/:id' };
+const sharedPaths: Paths = { Request: 'requests/:id', Postpone: 'requests/:id/postpone', Complaint: 'complaints/:id' };
 
 export const consumerPaths: Paths = {
   ...sharedPaths,

@@ -52,6 +52,7 @@ function Members({ filterLabel, options, none, add, ...choice }: MembersProps) {
 }
 
 interface Props {
+  hydrantId: string;
   size: number;
   crew: CrewInput;
   onChange(crew: CrewInput): void;
@@ -59,12 +60,12 @@ interface Props {
 }
 
 /** Offers the active drivers, and the active tankers of the booked size. */
-export function CrewPicker({ size, crew, onChange, children }: Props) {
+export function CrewPicker({ hydrantId, size, crew, onChange, children }: Props) {
   const strings = useStrings();
   const sizeOf = useSize();
   const text = strings.desk;
   const navigation = useNavigation();
-  const fleet = useFleet();
+  const fleet = useFleet(hydrantId);
   if (!fleet.data) return <Waiting on={fleet} />;
 
   const tankers = fleet.data.tankers.filter((tanker) => tanker.active && tanker.size === size);
@@ -85,7 +86,7 @@ export function CrewPicker({ size, crew, onChange, children }: Props) {
             kind="secondary"
             icon="add"
             label={strings.fleet.addTanker}
-            onPress={() => navigation.navigate('Tanker')}
+            onPress={() => navigation.navigate('Tanker', { hydrantId })}
           />
         }
       />
@@ -105,7 +106,7 @@ export function CrewPicker({ size, crew, onChange, children }: Props) {
             kind="secondary"
             icon="add"
             label={strings.fleet.addDriver}
-            onPress={() => navigation.navigate('Driver')}
+            onPress={() => navigation.navigate('Driver', { hydrantId })}
           />
         }
       />

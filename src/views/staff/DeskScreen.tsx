@@ -71,6 +71,7 @@ function Desk({
       confirm: text.deliver,
       onConfirm: () => run('deliver'),
     });
+  const moves = (['postpone', 'reassign', 'close'] as const).filter((move) => actions.includes(move));
   const isAssigned = request.driverId !== null && !pick.isUnsaved;
 
   return (
@@ -92,9 +93,27 @@ function Desk({
       }
     >
       <RequestHeader request={request} />
+      {moves.length > 0 && (
+        <Wrap>
+          {moves.map((move) => (
+            <OnlineButton
+              key={move}
+              grow
+              kind="secondary"
+              label={text[move]}
+              onPress={() =>
+                move === 'postpone'
+                  ? navigation.navigate('Postpone', { id })
+                  : navigation.navigate('Move', { action: move, id })
+              }
+            />
+          ))}
+        </Wrap>
+      )}
       <Notice message={messages.at(-1)?.status === 'failed' ? text.textFailed : undefined} />
       {actions.includes('dispatch') || pick.isOpen ? (
         <CrewPicker
+          hydrantId={request.hydrantId}
           size={request.tankerSize}
           crew={pick.crew}
           onChange={(choice) => {

@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
-import { Controller } from 'react-hook-form';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { fields } from '../../../domain/fields';
 import type { Driver, DriverInput, Fleet, Tanker, TankerInput } from '../../../domain/schemas/fleet';
 import { Choices } from '../../components/Choices';
+import { Controlled } from '../../components/Controlled';
 import { FormField } from '../../components/TextField';
 import { useStrings } from '../../components/useStrings';
 import { useCity } from '../../store/city';
@@ -13,22 +13,13 @@ import { OnlineButton } from '../common/OnlineButton';
 import { Page, WaitingPage } from '../common/Page';
 import { useSaveForm } from '../common/useSaveForm';
 
-function StatusChoice({ field }: { field: { value: boolean; onChange(value: boolean): void } }) {
-  const strings = useStrings();
-  const text = strings.fleet;
+export function StatusChoice(field: { value: boolean; onChange(value: boolean): void; hint?: string }) {
+  const text = useStrings().fleet;
   const options = [
     { value: true, label: text.active },
     { value: false, label: text.inactive },
   ];
-  return (
-    <Choices
-      label={text.status}
-      hint={text.statusHint}
-      options={options}
-      value={field.value}
-      onChange={field.onChange}
-    />
-  );
+  return <Choices label={text.status} hint={text.statusHint} options={options} {...field} />;
 }
 
 /** The form and the page around it, for either kind of member. */
@@ -39,7 +30,7 @@ function useMemberForm<Values extends TankerInput | DriverInput>(
 ) {
   const strings = useStrings();
   const navigation = useNavigation<ScreenProps<'Tanker' | 'Driver'>['navigation']>();
-  const write = useSaveToFleet(kind, saved);
+  const write = useSaveToFleet(kind, useRoute<ScreenProps<'Tanker' | 'Driver'>['route']>().params?.hydrantId, saved);
   const form = useSaveForm(values, { version: saved?.version, onSavedEarlier: (id) => navigation.setParams({ id }) });
   const save = () =>
     form.submit(
@@ -66,21 +57,20 @@ function TankerForm({ saved }: { saved?: Tanker }) {
         autoCapitalize="characters"
         autoCorrect={false}
       />
-      <Controller
-        control={form.control}
-        name="size"
-        render={({ field }) => (
+      <Controlled control={form.control} name="size" validate={(chosen) => chosen > 0 || text.noSizes}>
+        {(field) => (
           <Choices
+            {...field}
             label={strings.booking.size}
             options={sizeOptions(strings, size === 0 || sizes.includes(size) ? sizes : [size, ...sizes], unit)}
-            value={field.value}
-            onChange={field.onChange}
             hint={sizes.length === 0 ? text.noSizes : undefined}
           />
         )}
-      />
+      </Controlled>
       {saved && (
-        <Controller control={form.control} name="active" render={({ field }) => <StatusChoice field={field} />} />
+        <Controlled control={form.control} name="active">
+          {(field) => <StatusChoice {...field} />}
+        </Controlled>
       )}
     </Page>
   );
@@ -103,14 +93,16 @@ function DriverForm({ saved }: { saved?: Driver }) {
         inputMode="tel"
       />
       {saved && (
-        <Controller control={form.control} name="active" render={({ field }) => <StatusChoice field={field} />} />
+        <Controlled control={form.control} name="active">
+          {(field) => <StatusChoice {...field} />}
+        </Controlled>
       )}
     </Page>
   );
 }
 
 export function TankerScreen({ route: { params } }: ScreenProps<'Tanker'>) {
-  const fleet = useFleet();
+  const fleet = useFleet(params?.hydrantId);
   return fleet.data ? (
     <TankerForm saved={fleet.data.tankers.find(({ id }) => id === params?.id)} />
   ) : (
@@ -119,7 +111,7 @@ export function TankerScreen({ route: { params } }: ScreenProps<'Tanker'>) {
 }
 
 export function DriverScreen({ route: { params } }: ScreenProps<'Driver'>) {
-  const fleet = useFleet();
+  const fleet = useFleet(params?.hydrantId);
   return fleet.data ? (
     <DriverForm saved={fleet.data.drivers.find(({ id }) => id === params?.id)} />
   ) : (

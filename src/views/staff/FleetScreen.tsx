@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { Chip } from '../../components/Chip';
 import { FilterTabs } from '../../components/FilterTabs';
@@ -23,7 +23,8 @@ export function FleetScreen() {
   const navigation = useNavigation();
   const [screen, setScreen] = useState<'Tanker' | 'Driver'>('Tanker');
   const kind = kinds.find(({ value }) => value === screen) ?? kinds[0];
-  const fleet = useFleet();
+  const hydrantId = (useRoute().params as { hydrantId?: string } | undefined)?.hydrantId;
+  const fleet = useFleet(hydrantId);
   const members =
     screen === 'Tanker'
       ? fleet.data?.tankers.map(({ id, active, plateNo, size }) => ({
@@ -40,7 +41,7 @@ export function FleetScreen() {
       name={screen}
       list={{ ...fleet, data: members?.sort((a, b) => Number(b.active) - Number(a.active)) }}
       row={({ id, active, title, detail }) => (
-        <Row onPress={() => navigation.navigate(screen, { id })}>
+        <Row onPress={() => navigation.navigate(screen, { id, hydrantId })}>
           <Wrap spread>
             <Text variant="strong">{title}</Text>
             {!active && <Chip label={text.inactive} tone="neutral" />}
@@ -49,7 +50,7 @@ export function FleetScreen() {
         </Row>
       )}
       empty={<Placard picture={kind.icon} title={kind.none} body={text.noneBody} />}
-      footer={<OnlineButton icon="add" label={kind.add} onPress={() => navigation.navigate(screen)} />}
+      footer={<OnlineButton icon="add" label={kind.add} onPress={() => navigation.navigate(screen, { hydrantId })} />}
     />
   );
 }

@@ -18,7 +18,7 @@ interface Props {
 export function SentCrew({ request, isSending, onChange, onSendAgain }: Props) {
   const strings = useStrings();
   const text = strings.desk;
-  const fleet = useFleet().data;
+  const fleet = useFleet(request.hydrantId).data;
   const driver = fleet?.drivers.find(({ id }) => id === request.driverId);
   const tanker = fleet?.tankers.find(({ id }) => id === request.tankerId);
   const now = driver && tanker && [driver.name, driver.phone, tanker.plateNo].join(', ');

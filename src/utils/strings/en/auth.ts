@@ -12,6 +12,8 @@ export const auth = {
     keep: 'Keep me signed in on this device',
     ended: 'You were signed out, because your session expired or was ended. Sign in again to go on.',
     codeFor: 'Enter the code for',
+    totp: 'Code from your authenticator app',
+    totpHint: 'An administrator needs this second code too.',
     codeTitle: 'Enter your code',
     sentTo: 'We sent a text to',
     code: `${limits.codeDigits}-digit code`,
@@ -24,6 +26,7 @@ export const auth = {
     accountsHint: 'Pick one, or type any other mobile number to register.',
     texts: 'Texts that would have gone out',
     noTexts: 'None yet. The demo sends nothing; texts appear here.',
+    totp: (code: string) => `Their authenticator app would show ${code}.`,
     useCode: 'Use this code',
   },
   register: {

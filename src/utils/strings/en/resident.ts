@@ -72,6 +72,14 @@ export const resident = {
     confirm: 'Confirm',
     confirmAt: (price: string, isEstimate: boolean) => `Confirm for ${isEstimate ? 'about ' : ''}${price}`,
   },
+  postpone: {
+    title: 'Change the day',
+    now: (visit: string) => `It is booked for ${visit}. The price stays the same.`,
+    choose: 'Choose another day or time',
+    to: (visit: string) => `Move to ${visit}`,
+    step: (visit: string) => `Moved to ${visit}`,
+    reassigned: 'Moved to another hydrant',
+  },
   charge: {
     hydrant: 'Hydrant',
     distance: 'Road distance',

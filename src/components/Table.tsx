@@ -1,0 +1,176 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { FlatList, View } from 'react-native';
+import { Check } from './Check';
+import { listKeyboardProps } from './keyboard';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+import { metrics, themed } from './theme';
+
+/** Narrower than this, each row becomes a slip with its cells stacked. */
+const LEAST_TABLE_WIDTH = 600;
+const CELL_GAP = 12;
+
+export interface Column<T> {
+  title: string;
+  /** The least that it needs. Spare room is shared in proportion. */
+  width: number;
+  /** Left out of a table that is too narrow for every column, the last of them first. */
+  isOptional?: boolean;
+  isNumber?: boolean;
+  cell(item: T): ReactNode;
+}
+
+export interface TableProps<T> {
+  columns: Column<T>[];
+  items: T[] | undefined;
+  onOpen?(item: T): void;
+  openId?: string;
+  selection?: {
+    ids: Set<string>;
+    labelOf(item: T): string;
+    onChange(id: string, isSelected: boolean): void;
+    all: ReactElement;
+  };
+  header?: ReactElement;
+  empty: ReactElement;
+  footer?: ReactElement;
+  onEndReached?(): void;
+}
+
+function fitting<T>(columns: Column<T>[], room: number): Column<T>[] {
+  const needed = columns.reduce((sum, { width }) => sum + width + CELL_GAP, 0);
+  const spare = columns.filter(({ isOptional }) => isOptional).at(-1);
+  return needed <= room || !spare
+    ? columns
+    : fitting(
+        columns.filter((column) => column !== spare),
+        room,
+      );
+}
+
+function Value({ value, isFirst }: { value: ReactNode; isFirst: boolean }) {
+  return typeof value === 'string' ? <Text variant={isFirst ? 'label' : 'small'}>{value}</Text> : value;
+}
+
+/** Rows and columns in a wide space, and the same cells stacked in a narrow one. */
+export function Table<T extends { id: string }>(props: TableProps<T>) {
+  const { items, onOpen, openId, selection, header, empty, footer, onEndReached } = props;
+  const styles = useStyles();
+  const [width, setWidth] = useState(0);
+  const isWide = width >= LEAST_TABLE_WIDTH;
+  const columns = isWide
+    ? fitting(props.columns, width - 4 * metrics.gutter - (selection ? metrics.target : 0))
+    : props.columns;
+  const cellStyle = ({ width: share, isNumber }: Column<T>) => [
+    styles.cell,
+    { flexGrow: share },
+    isNumber && styles.number,
+  ];
+
+  function row(item: T) {
+    const cells = columns.map((column, index) => (
+      <View key={column.title} style={isWide ? cellStyle(column) : styles.fact}>
+        {!isWide && index > 0 && (
+          <Text variant="small" color="muted" style={styles.factName}>
+            {column.title}
+          </Text>
+        )}
+        <Value value={column.cell(item)} isFirst={index === 0} />
+      </View>
+    ));
+    const inside = isWide ? styles.cells : styles.facts;
+    return (
+      <View
+        style={[
+          isWide ? styles.row : styles.slip,
+          (item.id === openId || selection?.ids.has(item.id)) && styles.marked,
+        ]}
+      >
+        {selection && (
+          <Check
+            hideLabel
+            label={selection.labelOf(item)}
+            value={selection.ids.has(item.id)}
+            onChange={(isOn) => selection.onChange(item.id, isOn)}
+          />
+        )}
+        {onOpen ? (
+          <Tappable
+            role="button"
+            onPress={() => onOpen(item)}
+            style={({ pressed }) => [inside, pressed && styles.marked]}
+          >
+            {cells}
+          </Tappable>
+        ) : (
+          <View style={inside}>{cells}</View>
+        )}
+      </View>
+    );
+  }
+
+  const head = items && items.length > 0 && (isWide || selection) && (
+    <View style={isWide && styles.head}>
+      {selection?.all}
+      {isWide && (
+        <View style={styles.cells}>
+          {columns.map((column) => (
+            <View key={column.title} style={cellStyle(column)}>
+              <Text variant="label" color="muted">
+                {column.title}
+              </Text>
+            </View>
+          ))}
+        </View>
+      )}
+    </View>
+  );
+
+  return (
+    <FlatList
+      {...listKeyboardProps}
+      tabIndex={0}
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
+      data={items}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => row(item)}
+      initialNumToRender={15}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        <>
+          {header}
+          {head}
+        </>
+      }
+      ListEmptyComponent={empty}
+      ListFooterComponent={footer}
+      onEndReached={onEndReached}
+    />
+  );
+}
+
+const useStyles = themed((colors) => {
+  const surface = { flexDirection: 'row', borderColor: colors.line, backgroundColor: colors.surface } as const;
+  return {
+    content: { flexGrow: 1, paddingHorizontal: metrics.gutter, paddingVertical: 12 },
+    head: { ...surface, borderWidth: 1, borderTopLeftRadius: metrics.radius, borderTopRightRadius: metrics.radius },
+    row: { ...surface, borderWidth: 1, borderTopWidth: 0 },
+    slip: { ...surface, marginBottom: 8, overflow: 'hidden', borderWidth: 1, borderRadius: metrics.radius },
+    marked: { backgroundColor: colors.infoGround },
+    cells: {
+      flex: 1,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: CELL_GAP,
+      minHeight: metrics.target,
+      paddingHorizontal: 12,
+      paddingVertical: 4,
+    },
+    cell: { flexBasis: 0, minWidth: 0, alignItems: 'flex-start' },
+    number: { alignItems: 'flex-end' },
+    facts: { flex: 1, gap: 4, padding: 12 },
+    fact: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+    factName: { width: 88, flexShrink: 0 },
+  };
+});

@@ -1,0 +1,91 @@
+import { getStateFromPath } from '@react-navigation/native';
+import type { ComponentType } from 'react';
+import { useStrings } from '../../components/useStrings';
+import { admin } from '../../utils/strings/admin';
+import { PostponeScreen } from '../common/PostponeScreen';
+import { ComplaintScreen } from '../complaints/ComplaintScreen';
+import { Container } from '../navigation/Navigators';
+import { DeskScreen } from '../staff/DeskScreen';
+import { DriverScreen, TankerScreen } from '../staff/FleetForms';
+import { FleetScreen } from '../staff/FleetScreen';
+import { RejectScreen } from '../staff/RejectScreen';
+import { AuditEntryScreen, AuditScreen } from './AuditScreens';
+import { CityScreen } from './CityScreen';
+import { ClosureScreen, ClosuresScreen } from './ClosureScreens';
+import { AllComplaintsScreen, ComplaintMoveScreen } from './ComplaintScreens';
+import { HydrantScreen } from './HydrantScreen';
+import { HydrantsScreen, OverviewScreen } from './HydrantsScreens';
+import { MoveScreen } from './MoveScreen';
+import { AllRequestsScreen } from './RequestsScreen';
+import { adminPaths, sectionNames, sections } from './routes';
+import { Split } from './SplitNavigator';
+import { StaffMemberScreen, StaffScreen } from './StaffScreens';
+import { TariffScreen } from './TariffScreen';
+import { TariffsScreen } from './TariffsScreen';
+import { ZoneImportScreen } from './ZoneImportScreen';
+import { ZoneScreen } from './ZoneScreen';
+import { ZonesScreen } from './ZonesScreen';
+
+const sectionScreens = {
+  Overview: OverviewScreen,
+  AllRequests: AllRequestsScreen,
+  AllComplaints: AllComplaintsScreen,
+  Hydrants: HydrantsScreen,
+  Closures: ClosuresScreen,
+  Zones: ZonesScreen,
+  Tariffs: TariffsScreen,
+  Staff: StaffScreen,
+  City: CityScreen,
+  Audit: AuditScreen,
+};
+
+/** A panel's address opens it beside its own section. */
+const withSection: typeof getStateFromPath = (path, config) => {
+  const state = getStateFromPath(path, config);
+  const name = sectionNames.find((section) =>
+    sections[section].panels.some((panel) => panel === state?.routes[0]?.name),
+  );
+  return state && name ? { routes: [{ name }, ...state.routes] } : state;
+};
+
+export function AdminRoot() {
+  const strings = useStrings();
+  return (
+    <Container linking={{ config: { screens: adminPaths }, getStateFromPath: withSection }}>
+      <Split.Navigator>
+        {sectionNames.map((name) => (
+          <Split.Screen
+            key={name}
+            name={name}
+            component={sectionScreens[name] as ComponentType}
+            options={{ title: sections[name].title }}
+          />
+        ))}
+        <Split.Screen name="Request" component={DeskScreen} options={{ title: strings.request.title }} />
+        <Split.Screen name="Reject" component={RejectScreen} options={{ title: strings.desk.rejectTitle }} />
+        <Split.Screen name="Postpone" component={PostponeScreen} options={{ title: strings.postpone.title }} />
+        <Split.Screen
+          name="Move"
+          component={MoveScreen}
+          options={({ route }) => ({ title: admin.move.titles[route.params.action] })}
+        />
+        <Split.Screen name="Complaint" component={ComplaintScreen} options={{ title: strings.complaint.title }} />
+        <Split.Screen
+          name="ComplaintMove"
+          component={ComplaintMoveScreen}
+          options={({ route }) => ({ title: admin.complaints.titles[route.params.action] })}
+        />
+        <Split.Screen name="Hydrant" component={HydrantScreen} options={{ title: admin.hydrant }} />
+        <Split.Screen name="HydrantFleet" component={FleetScreen} options={{ title: admin.hydrants.fleet }} />
+        <Split.Screen name="Tanker" component={TankerScreen} options={{ title: strings.request.tanker }} />
+        <Split.Screen name="Driver" component={DriverScreen} options={{ title: strings.request.driver }} />
+        <Split.Screen name="Closure" component={ClosureScreen} options={{ title: admin.closures.one }} />
+        <Split.Screen name="Zone" component={ZoneScreen} options={{ title: admin.zones.one }} />
+        <Split.Screen name="ZoneImport" component={ZoneImportScreen} options={{ title: admin.zones.import }} />
+        <Split.Screen name="Tariff" component={TariffScreen} options={{ title: admin.tariffs.one }} />
+        <Split.Screen name="StaffMember" component={StaffMemberScreen} options={{ title: admin.staff.one }} />
+        <Split.Screen name="AuditEntry" component={AuditEntryScreen} options={{ title: admin.audit.one }} />
+      </Split.Navigator>
+    </Container>
+  );
+}

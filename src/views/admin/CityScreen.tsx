@@ -1,0 +1,108 @@
+import { units } from '../../../domain/booking';
+import { fields } from '../../../domain/fields';
+import { readDegrees } from '../../../domain/reading';
+import type { Bounds, CityInfo } from '../../../domain/schemas/city';
+import { Choices } from '../../components/Choices';
+import { Controlled } from '../../components/Controlled';
+import { Pair, Stack } from '../../components/layout';
+import { Heading, Text } from '../../components/Text';
+import { FormField } from '../../components/TextField';
+import { useStrings } from '../../components/useStrings';
+import { useSaveDetails } from '../../store/admin/details';
+import { useCity } from '../../store/city';
+import { admin } from '../../utils/strings/admin';
+import { OnlineButton } from '../common/OnlineButton';
+import { Page } from '../common/Page';
+import { useSaveForm } from '../common/useSaveForm';
+
+function valuesOf({ name, helpline, currency, timeZone, unit, bounds: { south, west, north, east } }: CityInfo) {
+  return {
+    name,
+    helpline: helpline ?? '',
+    currency,
+    timeZone,
+    unit,
+    south: `${south}`,
+    west: `${west}`,
+    north: `${north}`,
+    east: `${east}`,
+  };
+}
+
+export function CityScreen() {
+  const [strings, text] = [useStrings(), admin.city];
+  const city = useCity();
+  const write = useSaveDetails(city);
+  const form = useSaveForm(valuesOf(city), { version: city.version });
+  const { control } = form;
+
+  const save = () =>
+    form.submit(async ({ south, west, north, east, helpline, ...details }, version) => {
+      const bounds = {
+        south: readDegrees(south),
+        west: readDegrees(west),
+        north: readDegrees(north),
+        east: readDegrees(east),
+      } as Bounds;
+      form.reset(valuesOf(await write({ ...details, helpline: helpline || null, bounds, version })));
+    });
+  const side = (name: keyof Bounds) => (
+    <FormField control={control} name={name} rule={fields.degrees} label={text.sides[name]} />
+  );
+
+  return (
+    <Page
+      error={form.error}
+      footer={
+        <OnlineButton
+          label={form.isDirty ? strings.save : admin.saved}
+          disabled={!form.isDirty}
+          busy={form.isBusy}
+          onPress={save}
+        />
+      }
+    >
+      <FormField control={control} name="name" rule={fields.name} label={admin.name} />
+      <FormField control={control} name="helpline" rule={fields.helpline} label={text.helpline} inputMode="tel" />
+      <Pair>
+        <FormField
+          control={control}
+          name="currency"
+          rule={fields.currency}
+          label={text.currency}
+          hint={text.currencyHint}
+        />
+        <FormField
+          control={control}
+          name="timeZone"
+          rule={fields.timeZone}
+          label={text.timeZone}
+          autoCapitalize="none"
+        />
+      </Pair>
+      <Controlled control={control} name="unit">
+        {(field) => (
+          <Choices
+            {...field}
+            label={text.unit}
+            options={units.map((value) => ({ value, label: strings.units[value] }))}
+          />
+        )}
+      </Controlled>
+      <Stack gap={2}>
+        <Heading>{text.bounds}</Heading>
+        <Text variant="small" color="muted">
+          {text.boundsHint}
+        </Text>
+      </Stack>
+      <Pair>
+        {side('south')}
+        {side('north')}
+      </Pair>
+      <Pair>
+        {side('west')}
+        {side('east')}
+      </Pair>
+    </Page>
+  );
+}

@@ -1,0 +1,120 @@
+import { fields } from '../../../domain/fields';
+import type { Complaint } from '../../../domain/schemas/complaint';
+import { StatusChip } from '../../components/Chip';
+import { Controlled } from '../../components/Controlled';
+import { FilterTabs } from '../../components/FilterTabs';
+import { Card, Fact } from '../../components/layout';
+import { Placard } from '../../components/states';
+import type { Column } from '../../components/Table';
+import { FormField } from '../../components/TextField';
+import { useStrings } from '../../components/useStrings';
+import { useComplaint, useComplaintAction, useComplaints, useListedComplaints } from '../../store/complaints';
+import { formatMoment } from '../../utils/dates';
+import { admin } from '../../utils/strings/admin';
+import { OnlineButton } from '../common/OnlineButton';
+import { Page, WaitingPage } from '../common/Page';
+import { useSaveForm } from '../common/useSaveForm';
+import type { ScreenProps } from '../navigation/routes';
+import { useSearch } from '../staff/SearchField';
+import { HydrantChoice, HydrantFilter, SearchTool } from './parts';
+import { useOpen } from './routes';
+import { TablePage } from './TablePage';
+
+export function AllComplaintsScreen({ navigation, route: { params } }: ScreenProps<'AllComplaints'>) {
+  const [strings, text] = [useStrings(), admin.complaints];
+  const open = useOpen();
+  const search = useSearch();
+  const { state = 'open', hydrantId } = params ?? {};
+  const filter = search.q ? { q: search.q } : { state, hydrantId };
+  const list = useComplaints(filter);
+  const items = useListedComplaints(list.data ?? []);
+  const tabs = [
+    { value: 'open' as const, label: strings.filters.open },
+    { value: 'closed' as const, label: strings.filters.resolved },
+  ];
+  const columns: Column<Complaint>[] = [
+    { title: text.columns.number, width: 80, cell: ({ complaintNo }) => complaintNo },
+    { title: admin.status, width: 95, cell: ({ status }) => <StatusChip status={status} /> },
+    { title: admin.hydrant, width: 100, cell: ({ hydrant }) => hydrant.name },
+    { title: text.columns.category, width: 130, cell: ({ category }) => strings.categories[category] },
+    { title: admin.requests.columns.consumer, width: 130, cell: ({ consumer }) => consumer?.name },
+    {
+      title: text.columns.filed,
+      width: 120,
+      isOptional: true,
+      cell: ({ createdAt }) => formatMoment(strings, createdAt),
+    },
+  ];
+  return (
+    <TablePage
+      list={list}
+      name={JSON.stringify(filter)}
+      items={list.data && items}
+      columns={columns}
+      onOpen={({ id }) => open('Complaint', { id })}
+      tabs={
+        <FilterTabs
+          options={tabs}
+          value={search.q ? undefined : state}
+          onChange={(next) => (search.setTyped(''), navigation.setParams({ state: next }))}
+        />
+      }
+      tools={
+        <>
+          <SearchTool label={text.search} search={search} />
+          <HydrantFilter value={hydrantId} onChange={(id) => navigation.setParams({ hydrantId: id })} />
+        </>
+      }
+      empty={<Placard picture="complaint" title={search.q ? strings.queue.noMatch : text.none} />}
+    />
+  );
+}
+
+export function ComplaintMoveScreen({ navigation, route: { params } }: ScreenProps<'ComplaintMove'>) {
+  const [strings, text, { id, action }] = [useStrings(), admin.complaints, params];
+  const loaded = useComplaint(id);
+  const act = useComplaintAction();
+  const complaint = loaded.data;
+  const form = useSaveForm({ hydrantId: '', reason: '' }, { version: complaint?.version, mindsAnyChange: true });
+  if (!complaint) return <WaitingPage on={loaded} />;
+
+  const send = () =>
+    form.submit(
+      (values, version) => act({ id, action, ...values, version }),
+      () => navigation.goBack(),
+    );
+  return (
+    <Page
+      error={form.error}
+      footer={
+        <OnlineButton
+          kind={action === 'close' ? 'danger' : 'primary'}
+          label={text.titles[action]}
+          busy={form.isBusy}
+          onPress={send}
+        />
+      }
+    >
+      <Card title={`${complaint.complaintNo} · ${strings.categories[complaint.category]}`}>
+        <Fact name={admin.hydrant} value={complaint.hydrant.name} />
+        <Fact name={admin.status} value={strings.complaintStatus[complaint.status]} />
+      </Card>
+      {action === 'close' ? (
+        <FormField
+          control={form.control}
+          name="reason"
+          rule={fields.reason}
+          label={strings.desk.reason}
+          hint={text.closeHint}
+          multiline
+        />
+      ) : (
+        <Controlled control={form.control} name="hydrantId" required={admin.chooseHydrant}>
+          {(field) => (
+            <HydrantChoice {...field} label={admin.move.to} only={(other) => other.id !== complaint.hydrantId} />
+          )}
+        </Controlled>
+      )}
+    </Page>
+  );
+}

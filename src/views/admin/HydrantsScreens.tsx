@@ -1,0 +1,96 @@
+import { groupThousands } from '../../../domain/numbers';
+import type { Hydrant, HydrantLoad } from '../../../domain/schemas/admin';
+import { Button } from '../../components/Button';
+import { Chip } from '../../components/Chip';
+import { Gauge } from '../../components/Gauge';
+import { Placard } from '../../components/states';
+import type { Column } from '../../components/Table';
+import { useHydrants, useOverview } from '../../store/admin/hydrants';
+import { useAllTariffs } from '../../store/admin/tariffs';
+import { useZones } from '../../store/admin/zones';
+import { useCity } from '../../store/city';
+import { admin } from '../../utils/strings/admin';
+import { OnlineButton } from '../common/OnlineButton';
+import { useOpen } from './routes';
+import { TablePage } from './TablePage';
+
+function HydrantState({ id, active, isClosedToday }: { id: string; active: boolean; isClosedToday?: boolean }) {
+  const text = admin.hydrants;
+  const isPriced = useAllTariffs().data?.some(
+    (tariff) => tariff.hydrantId === id && tariff.state === 'in_force' && !tariff.withdrawn,
+  );
+  if (!active) return <Chip label={text.paused} tone="bad" />;
+  if (isClosedToday) return <Chip label={text.closedToday} tone="waiting" />;
+  return isPriced === false ? <Chip label={text.noTariff} tone="waiting" /> : <Chip label={text.active} tone="good" />;
+}
+
+function NoHydrants() {
+  const open = useOpen();
+  return (
+    <Placard picture="drop" title={admin.overview.none} body={admin.overview.noneBody}>
+      <Button kind="secondary" label={admin.zones.draw} onPress={() => open('Zone')} />
+    </Placard>
+  );
+}
+
+export function OverviewScreen() {
+  const text = admin.overview;
+  const open = useOpen();
+  const { today } = useCity();
+  const list = useOverview();
+  const link = (label: string, onPress: () => void) => <Button kind="plain" label={label} onPress={onPress} />;
+  const columns: Column<HydrantLoad>[] = [
+    { title: admin.hydrant, width: 140, cell: ({ id, name }) => link(name, () => open('Hydrant', { id })) },
+    { title: admin.status, width: 130, cell: (load) => <HydrantState {...load} /> },
+    {
+      title: text.today,
+      width: 180,
+      cell: ({ id, bookedToday, dailyCapacity }) => (
+        <Gauge
+          share={bookedToday / dailyCapacity || 0}
+          label={text.load(bookedToday, dailyCapacity)}
+          onPress={() => open('AllRequests', { hydrantId: id, tab: 'all', from: today, to: today })}
+        />
+      ),
+    },
+    {
+      title: text.requests,
+      width: 130,
+      cell: ({ id, openRequests }) =>
+        link(text.openRequests(openRequests), () => open('AllRequests', { hydrantId: id })),
+    },
+    {
+      title: text.complaints,
+      width: 140,
+      cell: ({ id, openComplaints }) =>
+        link(text.openComplaints(openComplaints), () => open('AllComplaints', { hydrantId: id })),
+    },
+  ];
+  return <TablePage list={list} items={list.data} columns={columns} empty={<NoHydrants />} />;
+}
+
+export function HydrantsScreen() {
+  const text = admin.hydrants;
+  const open = useOpen();
+  const list = useHydrants();
+  const zones = useZones().data ?? [];
+  const zoneNames = ({ zoneIds }: Hydrant): string =>
+    zones.flatMap(({ id, name }) => (zoneIds.includes(id) ? name : [])).join(', ');
+  const columns: Column<Hydrant>[] = [
+    { title: admin.name, width: 140, cell: ({ name }) => name },
+    { title: admin.status, width: 130, cell: (hydrant) => <HydrantState {...hydrant} /> },
+    { title: text.zones, width: 200, cell: zoneNames },
+    { title: text.code, width: 110, isOptional: true, cell: ({ code }) => code },
+    { title: text.capacity, width: 110, isNumber: true, cell: ({ dailyCapacity }) => groupThousands(dailyCapacity) },
+  ];
+  return (
+    <TablePage
+      list={list}
+      items={list.data}
+      columns={columns}
+      onOpen={({ id }) => open('Hydrant', { id })}
+      tools={<OnlineButton icon="add" label={text.add} onPress={() => open('Hydrant')} />}
+      empty={<NoHydrants />}
+    />
+  );
+}

@@ -1,0 +1,146 @@
+import { useState } from 'react';
+import { fields } from '../../../domain/fields';
+import type { BulkResult } from '../../../domain/schemas/admin';
+import { Button } from '../../components/Button';
+import { Check } from '../../components/Check';
+import { Controlled } from '../../components/Controlled';
+import { Card, Stack } from '../../components/layout';
+import { Notice } from '../../components/Notice';
+import { Text } from '../../components/Text';
+import { FieldNote, FormField } from '../../components/TextField';
+import { useStrings } from '../../components/useStrings';
+import { actOnMany, useSelection } from '../../store/admin/bulk';
+import { useCity } from '../../store/city';
+import { useListedRequests, useRequestAction } from '../../store/requests';
+import { admin } from '../../utils/strings/admin';
+import { daysOnOffer, type Visit } from '../../utils/visits';
+import { OnlineButton } from '../common/OnlineButton';
+import { Page } from '../common/Page';
+import { RequestHeader } from '../common/requestCards';
+import { useSaveForm } from '../common/useSaveForm';
+import { VisitChoices } from '../common/VisitChoices';
+import type { ScreenProps } from '../navigation/routes';
+import { HydrantChoice } from './parts';
+
+/** Refusals with the same words are listed once, with their requests. */
+function Refusals({ refused }: Pick<BulkResult, 'refused'>) {
+  const requests = useListedRequests(refused.map(({ id }) => id));
+  const numbersOf = (message: string): string =>
+    requests
+      .flatMap(({ id, requestNo }) =>
+        refused.some((one) => one.id === id && one.message === message) ? requestNo : [],
+      )
+      .join(', ');
+  return (
+    <Card title={admin.move.refused(refused.length)}>
+      {[...new Set(refused.map(({ message }) => message))].map((message) => (
+        <Stack key={message} gap={2}>
+          <FieldNote error={message} />
+          <Text variant="small" color="muted">
+            {numbersOf(message)}
+          </Text>
+        </Stack>
+      ))}
+    </Card>
+  );
+}
+
+/** Reassigns, postpones or closes one request, or those that are ticked in the list. */
+export function MoveScreen({ navigation, route: { params } }: ScreenProps<'Move'>) {
+  const [strings, text, { action, id }] = [useStrings(), admin.move, params];
+  const city = useCity();
+  const ticked = useSelection(({ ids }) => ids);
+  const [result, setResult] = useState<BulkResult>();
+  const selected = useListedRequests(id ? [id] : ticked.filter((one) => !result?.done.includes(one)));
+  const requests = selected.filter(({ actions }) => actions.includes(action));
+  const one = id ? selected[0] : undefined;
+  const actOnOne = useRequestAction(id ?? '');
+  const form = useSaveForm(
+    { hydrantId: '', anyway: false, visit: null as Visit | null, reason: '' },
+    { version: one?.version, mindsAnyChange: true, asksBeforeLeaving: result === undefined },
+  );
+  const { control } = form;
+
+  const send = () =>
+    form.submit(
+      async ({ visit, ...values }, version) => {
+        const input = { ...values, ...visit };
+        if (one) return void (await actOnOne({ action, ...input, version }));
+        const { done, refused } = await actOnMany(action, requests, input);
+        setResult({ done: [...(result?.done ?? []), ...done], refused });
+      },
+      one && (() => navigation.goBack()),
+    );
+
+  const outcome = result && result.done.length > 0 && (
+    <Notice tone="good" message={text.did(result.done.length, text.result[action])} />
+  );
+  if (!form.isBusy && !one && requests.length === 0) {
+    return (
+      <Page footer={<Button label={admin.done} onPress={navigation.goBack} />}>
+        {outcome || <Notice tone="info" message={selected.length > 0 ? text.leftOut(selected.length) : text.nothing} />}
+        {result && result.refused.length > 0 && <Refusals refused={result.refused} />}
+      </Page>
+    );
+  }
+
+  return (
+    <Page
+      error={form.error}
+      footer={
+        <OnlineButton
+          kind={action === 'close' ? 'danger' : 'primary'}
+          label={text.confirm(text.titles[action], one ? 1 : requests.length)}
+          busy={form.isBusy}
+          onPress={send}
+        />
+      }
+    >
+      {one && <RequestHeader request={one} />}
+      {outcome}
+      {result && result.refused.length > 0 && <Refusals refused={result.refused} />}
+      <Text color="muted">{text.what[action]}</Text>
+      {!one && (
+        <Notice
+          tone="waiting"
+          message={selected.length > requests.length ? text.leftOut(selected.length - requests.length) : undefined}
+        />
+      )}
+      {action === 'reassign' && (
+        <>
+          <Controlled control={control} name="hydrantId" required={admin.chooseHydrant}>
+            {(field) => (
+              <HydrantChoice
+                {...field}
+                label={text.to}
+                none={text.noOther}
+                only={({ id: other, active }) => active && selected.some(({ hydrantId }) => hydrantId !== other)}
+              />
+            )}
+          </Controlled>
+          <Controlled control={control} name="anyway">
+            {(field) => <Check {...field} label={text.anyway} />}
+          </Controlled>
+        </>
+      )}
+      {action === 'postpone' && (
+        <Controlled control={control} name="visit" required={strings.postpone.choose}>
+          {({ value, onChange, error }) => (
+            <>
+              <VisitChoices days={daysOnOffer(city)} value={value ?? undefined} onChange={onChange} />
+              <FieldNote error={error} />
+            </>
+          )}
+        </Controlled>
+      )}
+      <FormField
+        control={control}
+        name="reason"
+        rule={fields.reason}
+        label={strings.desk.reason}
+        hint={text.reasonHint}
+        multiline
+      />
+    </Page>
+  );
+}

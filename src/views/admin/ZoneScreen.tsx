@@ -1,0 +1,99 @@
+import { useMemo } from 'react';
+import { fields } from '../../../domain/fields';
+import type { Zone } from '../../../domain/schemas/admin';
+import { Controlled } from '../../components/Controlled';
+import { Wrap } from '../../components/layout';
+import { ZoneEditor } from '../../components/map/ZoneEditor';
+import { FormField } from '../../components/TextField';
+import { useStrings } from '../../components/useStrings';
+import { useDeleteZone, useSaveZone, useZones } from '../../store/admin/zones';
+import { ask } from '../../store/question';
+import { fromCoordinates, toCoordinates } from '../../utils/outline';
+import { admin } from '../../utils/strings/admin';
+import { OnlineButton } from '../common/OnlineButton';
+import { Page } from '../common/Page';
+import { useSaveForm } from '../common/useSaveForm';
+import type { ScreenProps } from '../navigation/routes';
+import { RecordPanel, useCityLayers } from './parts';
+
+function ZoneForm({ navigation, saved }: ScreenProps<'Zone'> & { saved?: Zone }) {
+  const [strings, text] = [useStrings(), admin.zones];
+  const layers = useCityLayers(saved?.id);
+  const [write, remove] = [useSaveZone(saved), useDeleteZone()];
+  // One string to the form, which would otherwise copy and compare every corner as a field of its own.
+  const shape = useMemo(() => JSON.stringify(saved?.shape.coordinates ?? []), [saved?.shape]);
+  const form = useSaveForm(
+    { name: saved?.name ?? '', corners: shape },
+    { version: saved?.version, onSavedEarlier: (id) => navigation.setParams({ id }) },
+  );
+
+  const save = () =>
+    form.submit(
+      ({ name, corners }, version) =>
+        write({ name, shape: { type: 'MultiPolygon', coordinates: JSON.parse(corners) }, version }),
+      () => navigation.goBack(),
+      'save',
+    );
+  const confirm = (zone: Zone): void =>
+    ask({
+      title: text.removeTitle,
+      body: zone.name,
+      confirm: text.remove,
+      isDestructive: true,
+      onConfirm: () => form.run(() => remove(zone).then(() => form.leave(navigation.goBack)), 'remove'),
+    });
+
+  return (
+    <Page
+      error={form.error}
+      footer={
+        <Wrap>
+          {saved && (
+            <OnlineButton
+              kind="danger"
+              label={text.remove}
+              busy={form.running === 'remove'}
+              onPress={() => confirm(saved)}
+            />
+          )}
+          <OnlineButton grow label={strings.save} busy={form.running === 'save'} onPress={save} />
+        </Wrap>
+      }
+    >
+      <FormField control={form.control} name="name" rule={fields.name} label={admin.name} />
+      <Controlled control={form.control} name="corners" validate={(corners) => hasCorners(corners) || text.tooFew}>
+        {(field) => <Corners {...field} layers={layers} isNew={!saved} />}
+      </Controlled>
+    </Page>
+  );
+}
+
+const hasCorners = (corners: string): boolean => (fromCoordinates(JSON.parse(corners))[0]?.[0]?.length ?? 0) >= 3;
+
+interface CornersProps {
+  value: string;
+  onChange(corners: string): void;
+  error?: string;
+  layers: ReturnType<typeof useCityLayers>;
+  isNew: boolean;
+}
+
+function Corners({ value, onChange, layers, ...editor }: CornersProps) {
+  const outline = useMemo(() => fromCoordinates(JSON.parse(value)), [value]);
+  return (
+    <ZoneEditor
+      {...layers}
+      {...editor}
+      value={outline}
+      onChange={(next) => onChange(JSON.stringify(toCoordinates(next)))}
+    />
+  );
+}
+
+export function ZoneScreen(props: ScreenProps<'Zone'>) {
+  return (
+    <RecordPanel list={useZones()} id={props.route.params?.id}>
+      {(saved) => <ZoneForm {...props} saved={saved} />}
+    </RecordPanel>
+  );
+}

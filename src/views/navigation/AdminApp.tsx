@@ -1,0 +1,1 @@
+export { AdminRoot as AdminApp } from '../admin/AdminRoot';

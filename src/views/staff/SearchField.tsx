@@ -1,0 +1,37 @@
+import { useState, type ReactNode } from 'react';
+import { Button } from '../../components/Button';
+import { TextField } from '../../components/TextField';
+import { useStrings } from '../../components/useStrings';
+import { useSettled } from '../../store/clock';
+
+const TYPING_PAUSE = 250;
+
+/** What is typed, and `q`, what to search for once the typing pauses. */
+export function useSearch() {
+  const [typed, setTyped] = useState('');
+  const settled = useSettled(typed.trim(), TYPING_PAUSE);
+  return { typed, setTyped, q: (typed && settled) || undefined };
+}
+
+export interface SearchProps {
+  label: string;
+  search: ReturnType<typeof useSearch>;
+  /** Stands beside the field while it is empty. */
+  beside?: ReactNode;
+}
+
+export function SearchField({ label, search: { typed, setTyped }, beside }: SearchProps) {
+  const text = useStrings().queue;
+  const clear = <Button kind="secondary" icon="close" iconOnly label={text.clear} onPress={() => setTyped('')} />;
+  return (
+    <TextField
+      label={label}
+      hideLabel
+      placeholder={text.searchPlaceholder}
+      value={typed}
+      onChangeText={setTyped}
+      inputMode="tel"
+      action={typed ? clear : beside}
+    />
+  );
+}

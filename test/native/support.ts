@@ -1,0 +1,49 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { afterAll, beforeAll, expect } from '@jest/globals';
+import { act, configure, fireEvent, screen } from '@testing-library/react-native';
+import { writeCity } from '../support/city';
+import { startTanker, tanker } from '../support/command';
+import { startLink } from '../support/link';
+import { startProviders } from '../support/providers';
+
+configure({ asyncUtilTimeout: 30_000 });
+// The app follows a real server, so its updates arrive at any moment and not only inside act().
+const logError = console.error;
+export const errors = [];
+console.error = (...parts) => /not wrapped in act/.test(parts[0]) || (errors.push(parts[0]), logError(...parts));
+
+/** The built service with the test city, for the tests of one file. */
+export function useService() {
+  const cwd = mkdtempSync(join(tmpdir(), 'tanker-native-'));
+  const service = { run: (...args) => tanker(args, { cwd, env: service.providers.env }) };
+  beforeAll(async () => {
+    service.providers = await startProviders();
+    await service.run('load', writeCity(cwd));
+    service.server = await startTanker('serve', { cwd, env: service.providers.env });
+    service.link = await startLink(service.server.url);
+    process.env.TANKER_API_URL = service.link.url;
+  });
+  afterAll(async () => {
+    await Promise.all([service.link.stop(), service.server.stop(), service.providers.stop()]);
+    rmSync(cwd, { recursive: true });
+  });
+  return service;
+}
+
+export const sees = async (text) => expect(await screen.findAllByText(text)).not.toHaveLength(0);
+export const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+
+export async function tap(name, role = 'button') {
+  const found = await screen.findAllByRole(role, { name, disabled: false });
+  await act(async () => fireEvent.press(found.at(-1)));
+}
+
+export async function signIn({ providers }, mobile) {
+  await type('Mobile number', mobile);
+  await tap('Send code');
+  await screen.findByLabelText('6-digit code');
+  await type('6-digit code', providers.lastCode(mobile));
+  await tap('Sign in');
+}
