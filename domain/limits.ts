@@ -1,7 +1,7 @@
 export const limits = {
   bodyBytes: 16 * 1024,
-  /** Reading YAML takes about 90 times its size in memory. */
-  cityFileBytes: 4 * 1024 * 1024,
+  /** Reading YAML takes over 100 times its size in memory, and a load must fit in 512 MB. */
+  cityFileBytes: 1.5 * 1024 * 1024,
   zoneFileBytes: 20 * 1024 * 1024,
   zoneBytes: 2 * 1024 * 1024,
   bulkRequests: 200,
