@@ -1,4 +1,4 @@
-import { Migrator, type Migration } from 'kysely';
+import { Migrator, sql, type Kysely, type Migration } from 'kysely';
 import { Fault } from '../refusal';
 import { connect, connectEngine, type Database } from './database';
 import type { ConnectOptions, Dialect } from './dialect';
@@ -15,11 +15,13 @@ const migrations = (dialect: Dialect): Record<string, Migration> => ({
   '004-city-in-tables': cityInTables(dialect),
 });
 
+const NEWER = 'A newer release has upgraded this database. Run that release, or restore a backup.';
+
 function explained(error: unknown): Fault {
   if (error instanceof Fault) return error;
   const { message, code } = error as NodeJS.ErrnoException;
   return /previously executed migration/.test(message)
-    ? new Fault('A newer release has upgraded this database. Run that release, or restore a backup.')
+    ? new Fault(NEWER)
     : new Fault(`The database in DATABASE_URL could not be opened: ${message || code}`);
 }
 
@@ -36,6 +38,31 @@ export async function openDatabase(url: string, options: ConnectOptions = {}): P
   try {
     await migrate(url, options);
     return connect(url, options);
+  } catch (error) {
+    throw explained(error);
+  }
+}
+
+/** Kysely's migrator always commits, and cannot run in a transaction that another has begun. */
+async function runPending(trx: Kysely<unknown>, dialect: Dialect): Promise<void> {
+  const known = migrations(dialect);
+  const states = await new Migrator({ db: trx, provider: { getMigrations: async () => known } }).getMigrations();
+  if (states.some(({ executedAt }) => executedAt)) {
+    const { rows } = await sql<{ name: string }>`select name from kysely_migration`.execute(trx);
+    if (rows.some(({ name }) => !(name in known))) throw new Fault(NEWER);
+  }
+  for (const { migration, executedAt } of states) if (!executedAt) await migration.up(trx);
+}
+
+/** For a dry run. Each transaction brings the schema up to date within itself, so rolling it back undoes that too. */
+export async function openRehearsal(url: string): Promise<Database> {
+  try {
+    const database = connect(url, { create: true, isPatient: true, isMigrating: true });
+    const transact: Database['transact'] = (work) =>
+      database.transact((trx) => runPending(trx as Kysely<unknown>, database.dialect).then(() => work(trx)));
+    // Connects now, so that a wrong address is explained as for any other command.
+    await database.transact(async () => {});
+    return { ...database, transact };
   } catch (error) {
     throw explained(error);
   }
