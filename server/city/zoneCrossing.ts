@@ -2,10 +2,14 @@ import type { Position } from 'geojson';
 
 const { min, max } = Math;
 
+/** A run this short works its halves out again when asked. Kept for every edge, they take 300 bytes a point. */
+const SHORT_RUN = 8;
+
 type Point = [number, number];
-/** Consecutive edges of a ring, from the one that starts at point `first`, and the box around them. */
+/** Consecutive edges of a ring, from point `first` to point `end`, and the box around them. */
 interface Run {
   first: number;
+  end: number;
   halves?: [Run, Run];
   west: number;
   south: number;
@@ -39,19 +43,26 @@ export function crossingOf(ring: Position[]): Position | undefined {
   function runOf(first: number, end: number): Run {
     if (end - first === 1) {
       const [[x1, y1], [x2, y2]] = [at(first), at(end)];
-      return { first, west: min(x1, x2), south: min(y1, y2), east: max(x1, x2), north: max(y1, y2) };
+      return { first, end, west: min(x1, x2), south: min(y1, y2), east: max(x1, x2), north: max(y1, y2) };
     }
-    const middle = (first + end) >> 1;
-    const [a, b] = [runOf(first, middle), runOf(middle, end)];
+    const [a, b] = split(first, end);
     return {
       first,
-      halves: [a, b],
+      end,
+      halves: end - first > SHORT_RUN ? [a, b] : undefined,
       west: min(a.west, b.west),
       south: min(a.south, b.south),
       east: max(a.east, b.east),
       north: max(a.north, b.north),
     };
   }
+
+  function split(first: number, end: number): [Run, Run] {
+    const middle = (first + end) >> 1;
+    return [runOf(first, middle), runOf(middle, end)];
+  }
+
+  const halvesOf = ({ first, end, halves }: Run) => halves ?? (end - first > 1 ? split(first, end) : undefined);
 
   /** Point `i`, if the ring passes there from one side of edge `j` to the other. */
   function throughCorner(i: number, j: number): Point | undefined {
@@ -74,11 +85,14 @@ export function crossingOf(ring: Position[]): Position | undefined {
 
   function between(a: Run, b: Run): Point | undefined {
     if (a.west > b.east || b.west > a.east || a.south > b.north || b.south > a.north) return undefined;
-    if (a.halves) return between(b, a.halves[0]) ?? between(b, a.halves[1]);
-    return b.halves ? between(b, a) : ofEdges(a.first, b.first);
+    const halves = halvesOf(a);
+    if (halves) return between(b, halves[0]) ?? between(b, halves[1]);
+    return b.end - b.first > 1 ? between(b, a) : ofEdges(a.first, b.first);
   }
 
-  const within = ({ halves }: Run): Point | undefined =>
-    halves && (within(halves[0]) ?? within(halves[1]) ?? between(...halves));
+  function within(run: Run): Point | undefined {
+    const halves = halvesOf(run);
+    return halves && (within(halves[0]) ?? within(halves[1]) ?? between(...halves));
+  }
   return within(runOf(0, edges));
 }

@@ -35,13 +35,15 @@ function listOf(value: unknown, least: number): unknown[] {
 }
 
 function pointOf(value: unknown, bounds: Bounds): Position {
-  const [lng, lat] = listOf(value, 2).map((part) => (typeof part === 'string' ? Number(part || NaN) : part));
+  const parts = listOf(value, 2);
+  const [lng, lat] = parts.map((part) => (typeof part === 'string' ? Number(part || NaN) : part));
   if (typeof lng !== 'number' || typeof lat !== 'number' || Number.isNaN(lng + lat)) {
     throw new ZoneFault(`${JSON.stringify(value).slice(0, 60)} is not a [longitude, latitude] point`);
   }
   const problem = isProjected([lng, lat]) ? projected : boundsProblem(bounds, lat, lng);
   if (problem) throw new ZoneFault(problem);
-  return [lng, lat];
+  // A clean point is used as it is, since copies would double a large file's memory.
+  return parts.length === 2 && parts[0] === lng && parts[1] === lat ? (parts as Position) : [lng, lat];
 }
 
 const near = ([lng = 0, lat = 0]: Position = []): string =>
@@ -57,23 +59,34 @@ function areaOf(ring: Position[]): number {
 }
 
 function ringOf(value: unknown, bounds: Bounds): Position[] {
-  const points = listOf(value, 3).map((point) => pointOf(point, bounds));
+  const ring: Position[] = [];
+  function add(point: Position): void {
+    if (point[0] !== ring.at(-1)?.[0] || point[1] !== ring.at(-1)?.[1]) ring.push(point);
+  }
+  for (const point of listOf(value, 3)) add(pointOf(point, bounds));
   // An unclosed ring would hold no pin at all.
-  const ring = [...points, ...points.slice(0, 1)].filter(
-    ([lng, lat], index) => lng !== points[index - 1]?.[0] || lat !== points[index - 1]?.[1],
-  );
-  if (ring.length < 4) throw new ZoneFault(`its ring ${near(ring[0])} has fewer than three distinct points`);
-  // The halves of an even bow tie cancel out, but its fault is the crossing.
-  if (areaOf(ring) < LEAST_AREA && !crossingOf(ring)) throw new ZoneFault(`its ring ${near(ring[0])} has no area`);
-  // A filtered array keeps spare room, which adds up over many small rings.
+  add(ring[0] as Position);
+  // A grown array keeps spare room, which adds up over many small rings.
   return ring.slice();
 }
 
+/** The halves of an even bow tie cancel out, but its fault is the crossing. */
+const hasArea = (ring: Position[] = []): boolean =>
+  ring.length > 3 && (areaOf(ring) >= LEAST_AREA || !!crossingOf(ring));
+
 /** Checked by hand: a zone can have half a million points, and a schema would copy each. */
 export function shapeOf(geometry: unknown, bounds: Bounds): MultiPolygon {
-  const coordinates = listOf(polygonsOf(geometry), 1).map((rings) =>
-    listOf(rings, 1).map((ring) => ringOf(ring, bounds)),
-  );
+  const polygons = listOf(polygonsOf(geometry), 1).map((rings) => listOf(rings, 1).map((ring) => ringOf(ring, bounds)));
+  // Clipping and rounding leave slivers in published outlines. They hold no pin, so they are dropped.
+  const coordinates = polygons
+    .filter(([outer]) => hasArea(outer))
+    .map((rings) => (rings.length > 1 ? rings.filter(hasArea) : rings));
+  if (coordinates.length === 0) {
+    const ring = polygons[0]?.[0] ?? [];
+    throw new ZoneFault(
+      `its ring ${near(ring[0])} has ${ring.length < 4 ? 'fewer than three distinct points' : 'no area'}`,
+    );
+  }
   // With its bounding box, most pins are ruled out of a zone without a look at its points.
   return { type: 'MultiPolygon', coordinates, bbox: bbox({ type: 'MultiPolygon', coordinates }) };
 }
