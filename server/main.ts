@@ -1,9 +1,5 @@
 #!/usr/bin/env node
-import { existsSync } from 'node:fs';
-import { rm } from 'node:fs/promises';
-import { resolve } from 'node:path';
 import { program } from 'commander';
-import { renderUnicodeCompact } from 'uqr';
 import { fields } from '../domain/fields';
 import { optional, typed } from '../domain/schemas/common';
 import { limits } from '../domain/limits';
@@ -12,14 +8,14 @@ import { issueStaffCode, unlock } from './auth/codes';
 import { requireMobile } from './core/mobile';
 import { changeCity } from './city/edit';
 import { makeAdmin } from './city/staff';
-import { applyCity, describeLoad } from './cityFile/apply';
 import { exportCity } from './cityFile/export';
-import { readCityFile } from './cityFile/read';
+import { loadCity } from './cityFile/load';
 import { writeStartingFile } from './cityFile/init';
 import { createContext, type Context } from './core/context';
 import { backUp } from './db/backup';
-import { isPostgresUrl, type Database } from './db/database';
+import type { Database } from './db/database';
 import { openDatabase } from './db/open';
+import { qrCode } from './app/qrCode';
 import { skipIssuedNumbers } from './app/restored';
 import { validated } from './http/errors';
 import { createLog } from './log';
@@ -94,15 +90,7 @@ program
   .option('--dry-run', 'print what would change, and change nothing')
   .option('--overwrite', 'load it even if that undoes changes made on screen')
   .action(async (file: string, options: { dryRun?: boolean; overwrite?: boolean }) => {
-    const [plan, url] = [await readCityFile(file), databaseUrl()];
-    // Named, because a forgotten DATABASE_URL loads the city into a file that the service never reads.
-    const where = isPostgresUrl(url) ? 'PostgreSQL' : resolve(url);
-    const isNew = !isPostgresUrl(url) && !existsSync(url);
-    const loaded = await withDatabase(openDatabase(url, { create: true }), (database) =>
-      applyCity(database, plan, options),
-    );
-    if (options.dryRun && isNew) await rm(url);
-    console.log(describeLoad(plan, loaded, where, options.dryRun));
+    console.log(await loadCity(file, databaseUrl(), options));
   });
 
 program
@@ -122,7 +110,7 @@ program
     inCity(async (ctx) => {
       const [secret, name] = [readSecret(process.env), validated(optional(typed(fields.name)), options.name ?? '')];
       const address = await changeCity(ctx, { role: 'command' }, (edit) => makeAdmin(edit, mobile, name, secret));
-      return `${renderUnicodeCompact(address)}\n${address}\n\nScan this with an authenticator app. It is not shown again.`;
+      return `${qrCode(address)}\n${address}\n\nScan this with an authenticator app. It is not shown again.`;
     }),
   );
 

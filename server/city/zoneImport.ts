@@ -7,7 +7,7 @@ const MOST_SKIPS_NAMED = 10;
 
 export interface ZoneFile {
   zones: { name: string; outline: Outline }[];
-  /** Why each zone that is needed, and is in the file, cannot be used. */
+  /** Why each of the file's other zones cannot be used, by `zoneKey`. */
   faults: Map<string, string>;
   notes: string[];
   whyNot(name: string): string;
@@ -34,10 +34,14 @@ export function readZones(
       fields.name.problem(name) && !isNeeded
         ? `its name has over ${fields.name.max} characters`
         : outlineOf(geometry, bounds);
-    if (typeof outline === 'string' && isNeeded) result.faults.set(zoneKey(name), outline);
-    else if (typeof outline === 'string') skipped.push(`Zone "${name}" was skipped: ${outline}.`);
-    else if (outline.crossing && !isNeeded) skipped.push(`Zone "${name}" was skipped: ${outline.crossing}.`);
-    else result.zones.push({ name, outline });
+    // Whether a needed zone may cross itself depends on whether the city has that outline already.
+    if (typeof outline === 'object' && (isNeeded || !outline.crossing)) {
+      result.zones.push({ name, outline });
+      continue;
+    }
+    const fault = typeof outline === 'string' ? outline : (outline.crossing as string);
+    result.faults.set(zoneKey(name), fault);
+    if (!isNeeded) skipped.push(`Zone "${name}" was skipped: ${fault}.`);
   }
   result.notes.push(...skipped.slice(0, MOST_SKIPS_NAMED));
   if (skipped.length > MOST_SKIPS_NAMED) result.notes.push(`${skipped.length - MOST_SKIPS_NAMED} more were skipped.`);

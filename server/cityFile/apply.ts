@@ -4,13 +4,14 @@ import { addHydrant, removeHydrant, saveHydrant } from '../city/hydrants';
 import { addStaff, saveStaff, staffWhere } from '../city/staff';
 import { removeTariff, setTariff, tariffKey } from '../city/tariffs';
 import { putZones, removeZone } from '../city/zones';
+import { zoneKey } from '../city/zoneText';
 import type { Deed } from '../core/audit';
 import { readHydrants } from '../core/city';
 import type { Database } from '../db/database';
 import { newId } from '../db/values';
 import { Fault } from '../refusal';
 import type { CityPlan } from './read';
-import { describeDeed, undoneScreenChanges } from './undone';
+import { markLoaded, undoneScreenChanges } from './undone';
 
 /** Answers with notes on the mobiles that it left alone. */
 async function applyStaff(edit: CityEdit, staff: CityPlan['staff']): Promise<string[]> {
@@ -42,9 +43,9 @@ async function applyPlan(edit: CityEdit, plan: CityPlan): Promise<string[]> {
     for (const tariff of old?.tariffs ?? []) if (!kept.has(tariffKey(tariff))) await removeTariff(edit, tariff.id);
   }
   for (const hydrant of stored.values()) if (hydrant.listed) await removeHydrant(edit, hydrant);
-  const kept = new Set(ids.values());
-  for (const { id } of await edit.trx.selectFrom('zones').select('id').execute())
-    if (!kept.has(id)) await removeZone(edit, id);
+  for (const { id, name } of await edit.trx.selectFrom('zones').select(['id', 'name']).execute()) {
+    if (!ids.has(zoneKey(name)) && !plan.skippedZones.has(zoneKey(name))) await removeZone(edit, id);
+  }
   // Last, since sign-in waits from the first change to the staff until the commit.
   return applyStaff(edit, plan.staff);
 }
@@ -72,39 +73,16 @@ export async function applyCity(
     loaded = { deeds: edit.deeds, undone, notes: [...plan.notes, ...notes] };
     if (dryRun) throw new RolledBack();
     if (undone.length > 0 && !overwrite) {
-      const advice = 'Start from the city as it is now, with: tanker export DIR. Or undo them, with --overwrite.';
+      const advice = 'To keep them, start from: tanker export DIR. To let this file win, add --overwrite.';
       throw new Fault(
         ['This file would undo changes made on screen since the last load:', ...undone, advice].join('\n'),
       );
     }
-    const newest = edit.trx.selectFrom('audit').select((eb) => eb.fn.coalesce(eb.fn.max('seq'), eb.lit(0)).as('seq'));
-    await edit.trx.updateTable('city').set({ loadedSeq: newest }).execute();
+    await markLoaded(edit);
   }
 
   await database
     .transact((trx) => editCity({ ...database, now: () => Date.now() }, trx, { role: 'command' }, work, plan.details))
     .catch((error: unknown) => (error instanceof RolledBack ? undefined : Promise.reject(error)));
   return loaded as Loaded;
-}
-
-/** What `tanker load` prints. */
-export function describeLoad(
-  { details, hydrants, staff, zones, places }: CityPlan,
-  loaded: Loaded,
-  where: string,
-  dryRun = false,
-): string {
-  const { deeds, undone, notes } = loaded;
-  const counts = `hydrants ${hydrants.length}, staff ${staff.length}, zones ${zones.length}, places ${places.length}`;
-  const undoing =
-    undone.length > 0
-      ? [`That ${dryRun ? 'needs --overwrite, as it would undo' : 'undid'} these changes made on screen:`, ...undone]
-      : [];
-  const lines =
-    deeds.length === 0
-      ? [`${where} already has this file. Nothing changed.`]
-      : dryRun
-        ? [`Nothing is saved. A load into ${where} would:`, ...deeds.map((deed) => `  ${describeDeed(deed)}`)]
-        : [`Loaded ${details.name} into ${where}: ${counts}.`];
-  return [...lines, ...undoing, ...notes].join('\n');
 }

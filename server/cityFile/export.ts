@@ -6,6 +6,7 @@ import { staffWhere } from '../city/staff';
 import { listedHydrants } from '../core/city';
 import type { Context } from '../core/context';
 import { Fault } from '../refusal';
+import { meansNothing } from './yamlFile';
 
 /** Writes the city as it is now, in files that load back with no change. */
 export async function exportCity({ db, city }: Context, dir: string): Promise<string[]> {
@@ -31,11 +32,16 @@ export async function exportCity({ db, city }: Context, dir: string): Promise<st
   );
   const details = { name, country, timeZone, currency, unit, helpline: helpline ?? undefined, bounds };
   const document = new Document({ ...details, zones: 'zones.geojson', hydrants, places });
-  visit(document, { Map: (_key, map) => void (map.flow = map.items.every(({ value }) => isScalar(value))) });
+  visit(document, {
+    Map: (_key, map) => void (map.flow = map.items.every(({ value }) => isScalar(value))),
+    Scalar(_key, scalar) {
+      if (meansNothing(scalar.value) || String(scalar.value).includes('\n')) scalar.type = 'QUOTE_DOUBLE';
+    },
+  });
   const features = zones.map((zone) => ({ type: 'Feature', properties: { name: zone.name }, geometry: zone.shape }));
 
   await mkdir(dir, { recursive: true });
-  await writeFile(files[0], document.toString({ lineWidth: 0 }));
+  await writeFile(files[0], document.toString({ lineWidth: 0, doubleQuotedAsJSON: true }));
   await writeFile(files[1], JSON.stringify({ type: 'FeatureCollection', features }));
   return [...files];
 }

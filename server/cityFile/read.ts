@@ -17,6 +17,8 @@ export interface CityPlan {
   details: CityDetails;
   places: Place[];
   zones: ZoneFile['zones'];
+  /** By `zoneKey`. Where the city has one of these, it stays as it is. */
+  skippedZones: Set<string>;
   /** Each names its zones by `zoneKey`. */
   hydrants: (Omit<HydrantInput, 'zoneIds'> & { zones: string[]; tariffs: TariffInput[] })[];
   staff: { mobile: string; name: string; hydrantId: string }[];
@@ -84,7 +86,7 @@ async function zonesOf(file: string, { zones: path, zoneName, hydrants, bounds }
       );
     }
   });
-  return { zones: read?.zones ?? [], notes: read?.notes ?? [] };
+  return { zones: read?.zones ?? [], skippedZones: new Set(read?.faults.keys()), notes: read?.notes ?? [] };
 }
 
 /** Reads a city file and its zone file, or refuses with every problem found. */
@@ -97,7 +99,7 @@ export async function readCityFile(file: string): Promise<CityPlan> {
   checkHydrants(data, report);
   places.forEach(({ lat, lng }, index) => report(['places', index], boundsProblem(bounds, lat, lng)));
   const staff = staffOf(data, report);
-  const { zones, notes } = await zonesOf(file, data, report);
+  const zones = await zonesOf(file, data, report);
   if (problems.length > 0) throw refuse(problems);
 
   const hydrants = data.hydrants.map(
@@ -106,12 +108,5 @@ export async function readCityFile(file: string): Promise<CityPlan> {
       tariffs: tariffs.map((tariff) => ({ ...tariff, hydrantId: code })),
     }),
   );
-  return {
-    details: { name, country, timeZone, currency, unit, helpline, bounds },
-    places,
-    zones,
-    hydrants,
-    staff,
-    notes,
-  };
+  return { details: { name, country, timeZone, currency, unit, helpline, bounds }, places, hydrants, staff, ...zones };
 }

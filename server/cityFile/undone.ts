@@ -1,6 +1,10 @@
 import { DateTime } from 'luxon';
 import type { CityEdit } from '../city/edit';
+import { zoneKey } from '../city/zoneText';
 import type { Deed } from '../core/audit';
+
+/** What both a file and a screen can change. */
+const SHARED = ['city', 'hydrant', 'zone', 'tariff', 'staff'] as const;
 
 const shown = (value: unknown): string => JSON.stringify(value ?? null);
 
@@ -19,6 +23,16 @@ function fieldsOf({ kind, before, after }: Deed): string[] | undefined {
   return before && after && !(kind === 'staff' && 'active' in after) ? Object.keys(after) : undefined;
 }
 
+function overlap(ours: Deed, theirs: Deed): boolean {
+  const [ourFields, theirFields] = [fieldsOf(ours), fieldsOf(theirs)];
+  return !ourFields || !theirFields || ourFields.some((name) => theirFields.includes(name));
+}
+
+/** A file knows a zone by its name and a clerk by their mobile, so it brings back under a new id what lost one of those. */
+function fileKey(kind: Deed['kind'], { name, mobile }: { name?: string; mobile?: string } = {}): string | undefined {
+  return kind === 'zone' ? name && zoneKey(name) : mobile;
+}
+
 /** The changes that admins made since the last load, and that this edit's deeds go against. One a line. */
 export async function undoneScreenChanges({ trx, deeds, details }: CityEdit): Promise<string[]> {
   const rows = await trx
@@ -27,22 +41,30 @@ export async function undoneScreenChanges({ trx, deeds, details }: CityEdit): Pr
     .selectAll('audit')
     .select('staff.name')
     .where('seq', '>', trx.selectFrom('city').select('loadedSeq'))
-    .where('kind', 'in', ['city', 'hydrant', 'zone', 'tariff', 'staff'])
+    .where('kind', 'in', SHARED)
     .orderBy('seq')
     .execute();
   const byRecord = new Map(deeds.map((deed) => [`${deed.kind} ${deed.recordId}`, deed]));
+  const added = new Set(deeds.map(({ kind, before, after }) => !before && fileKey(kind, after)).filter(Boolean));
 
   return rows.flatMap((row) => {
-    const ours = byRecord.get(`${row.kind} ${row.recordId}`);
-    if (!ours) return [];
     const theirs: Deed = {
       ...row,
       before: JSON.parse(row.before ?? 'null') ?? undefined,
       after: JSON.parse(row.after ?? 'null') ?? undefined,
     };
-    const [ourFields, theirFields] = [fieldsOf(ours), fieldsOf(theirs)];
-    if (ourFields && theirFields && !ourFields.some((name) => theirFields.includes(name))) return [];
+    const ours = byRecord.get(`${row.kind} ${row.recordId}`);
+    if (!(ours && overlap(ours, theirs)) && !added.has(fileKey(row.kind, theirs.before))) return [];
     const when = DateTime.fromMillis(row.at, { zone: details.timeZone }).toFormat('yyyy-MM-dd HH:mm');
     return `  ${when}, ${row.name}: ${describeDeed(theirs)}`;
   });
+}
+
+/** The changes so far no longer stand in a file's way. */
+export async function markLoaded({ trx }: CityEdit): Promise<void> {
+  const newest = trx.selectFrom('audit').select('seq').where('kind', 'in', SHARED).orderBy('seq', 'desc').limit(1);
+  await trx
+    .updateTable('city')
+    .set((eb) => ({ loadedSeq: eb.fn.coalesce(newest, eb.lit(0)) }))
+    .execute();
 }

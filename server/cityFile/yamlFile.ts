@@ -28,51 +28,64 @@ function entryName(root: unknown, path: PropertyKey[]): string {
   return steps.join(' > ') || 'the file';
 }
 
+/** Unquoted, these stand for no value. */
+export const meansNothing = (value: unknown): boolean => /^(~|null)$/i.test(String(value));
+
+function parse(file: string, text: string) {
+  const lineCounter = new LineCounter();
+  const document = parseDocument(text, { schema: 'failsafe', merge: true, lineCounter, prettyErrors: false });
+  return { document, at: (offset = 0): string => `${file}:${lineCounter.linePos(offset).line}` };
+}
+
+function valuesOf(file: string, text: string): unknown {
+  const { document, at } = parse(file, text);
+  const [syntaxError] = document.errors;
+  if (syntaxError) throw new Fault(`${at(syntaxError.pos[0])}: this is not valid YAML. ${syntaxError.message}.`);
+
+  visit(document, {
+    Scalar(key, scalar) {
+      const { type, comment, range, value } = scalar;
+      if (type !== 'PLAIN') return;
+      // YAML would quietly read "Hydrant #2" as "Hydrant".
+      if (/^\d/.test(comment ?? '')) {
+        throw new Fault(`${at(range?.[0])}: "${value} #${comment}": # starts a comment, so put the text in quotes.`);
+      }
+      if (key !== 'key' && meansNothing(value)) scalar.value = null;
+    },
+  });
+
+  try {
+    return document.toJS({ maxAliasCount: 10_000 });
+  } catch (error) {
+    throw new Fault(`${file}: this is not valid YAML. ${(error as Error).message}.`);
+  }
+}
+
+/** It parses the text again, since the parsed document is too large to keep while a zone file is read. */
+function refusal(file: string, text: string, root: unknown, problems: Problem[]): Fault {
+  const { document, at } = parse(file, text);
+  const offsetOf = (path: PropertyKey[]): number | undefined => {
+    const node = document.getIn(path, true);
+    return isNode(node) ? node.range?.[0] : path.length > 0 ? offsetOf(path.slice(0, -1)) : undefined;
+  };
+  const lines = problems
+    .slice(0, MOST_PROBLEMS_SHOWN)
+    .map(({ path, message }) => `${at(offsetOf(path))}: ${entryName(root, path)}: ${message}`);
+  if (problems.length > lines.length) lines.push(`and ${problems.length - lines.length} more`);
+  return new Fault(lines.join('\n'));
+}
+
 /** Reads and checks a YAML file. `refuse` words further problems the same way: file, line, entry and cause. */
 export async function readYamlFile<T>(
   file: string,
   schema: z.ZodType<T>,
 ): Promise<{ data: T; refuse(problems: Problem[]): Fault }> {
-  const lineCounter = new LineCounter();
   // Text pasted from a web page or a chat is often indented with no-break spaces.
   const text = (await readText(file, limits.cityFileBytes)).replace(/\u00a0/g, ' ').replace(/\r\n?/g, '\n');
-  const document = parseDocument(text, { schema: 'failsafe', merge: true, lineCounter, prettyErrors: false });
-  const at = (offset = 0): string => `${file}:${lineCounter.linePos(offset).line}`;
-  const [syntaxError] = document.errors;
-  if (syntaxError) throw new Fault(`${at(syntaxError.pos[0])}: this is not valid YAML. ${syntaxError.message}.`);
-
-  // YAML would quietly read "Hydrant #2" as "Hydrant".
-  visit(document, {
-    Scalar(_key, { type, comment, range, value }) {
-      if (type !== 'PLAIN' || !/^\d/.test(comment ?? '')) return;
-      throw new Fault(`${at(range?.[0])}: "${value} #${comment}": # starts a comment, so put the text in quotes.`);
-    },
-  });
-
-  let root: unknown;
-  try {
-    root = document.toJS({
-      maxAliasCount: 10_000,
-      reviver: (_key, value) => (typeof value === 'string' && /^(~|null)$/i.test(value) ? null : value),
-    });
-  } catch (error) {
-    throw new Fault(`${file}: this is not valid YAML. ${(error as Error).message}.`);
-  }
-
+  const root = valuesOf(file, text);
   if (root == null || root === '') throw new Fault(`${file}: it is empty.`);
 
-  const offsetOf = (path: PropertyKey[]): number | undefined => {
-    const node = document.getIn(path, true);
-    return isNode(node) ? node.range?.[0] : path.length > 0 ? offsetOf(path.slice(0, -1)) : undefined;
-  };
-  const refuse = (problems: Problem[]): Fault => {
-    const lines = problems
-      .slice(0, MOST_PROBLEMS_SHOWN)
-      .map(({ path, message }) => `${at(offsetOf(path))}: ${entryName(root, path)}: ${message}`);
-    if (problems.length > lines.length) lines.push(`and ${problems.length - lines.length} more`);
-    return new Fault(lines.join('\n'));
-  };
-
+  const refuse = (problems: Problem[]): Fault => refusal(file, text, root, problems);
   const result = schema.safeParse(root, { error: wrongShape });
   if (!result.success) throw refuse(result.error.issues);
   return { data: result.data, refuse };
