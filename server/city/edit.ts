@@ -60,7 +60,12 @@ interface Addition<T> {
 }
 
 /** A create, made once for its key. */
-export function addToCity<T>(ctx: Context, actor: Actor, attempt: Attempt, { id, add, read, describe }: Addition<T>) {
+export function addToCity<T extends { id: string }>(
+  ctx: Context,
+  actor: Actor,
+  attempt: Attempt,
+  { id, add, read, describe }: Addition<T>,
+) {
   return writeOnce(ctx, attempt, {
     id,
     write: (trx, newId) => editCity(ctx, trx, actor, (edit) => add(edit, newId)),

@@ -47,7 +47,7 @@ export function savedDifferently(savedId: string, saved: Phrase): Refusal {
 }
 
 /** Makes a write once for each key. A repeat answers with the record, and one with other content is refused. */
-export async function writeOnce<T>(
+export async function writeOnce<T extends { id: string }>(
   ctx: Context,
   attempt: Attempt,
   { id = newId(), write, read, describe }: Write<T>,
@@ -58,6 +58,6 @@ export async function writeOnce<T>(
     return claimed;
   });
   const record = await read(earlier?.id ?? id);
-  if (earlier && !earlier.isSame) throw savedDifferently(earlier.id, (say) => describe(record, say));
+  if (earlier && !earlier.isSame) throw savedDifferently(record.id, (say) => describe(record, say));
   return { record, isNew: !earlier };
 }
