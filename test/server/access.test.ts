@@ -25,6 +25,7 @@ test.each(Object.keys(routeTable))('%s answers each kind of caller as the table 
       otherConsumer: () => world.resident(),
       staff: () => staff,
       otherStaff: () => world.clerk(HASSAN_DESK),
+      admin: () => world.admin(),
     };
     statuses.push((await send(await who[caller]())).status);
   }

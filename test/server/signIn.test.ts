@@ -216,6 +216,7 @@ test('CODES_PER_DAY stops strangers, and not residents or staff', async () => {
   expect(await world.send(world.newMobile())).toMatchObject(refusal(429, 'rate_limited'));
   await world.newCode();
   expect((await (await world.clerk()).get('/me')).staff).toEqual({
+    id: expect.any(String),
     name: 'NIPA desk',
     hydrant: { id: 'nipa', name: 'NIPA' },
   });

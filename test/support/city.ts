@@ -4,6 +4,7 @@ import { stringify } from 'yaml';
 
 export const NIPA_DESK = '+923001110001';
 export const HASSAN_DESK = '+923001110002';
+export const ADMIN = '+923001110009';
 
 export const pins = {
   /** In the East zone, about 3 km from NIPA. */

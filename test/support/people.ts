@@ -1,5 +1,6 @@
-// Residents and clerks, acting through the real API.
-import { NIPA_DESK, pins } from './city';
+// Residents, clerks and admins, acting through the real API.
+import { totpAt } from './authenticator';
+import { ADMIN, NIPA_DESK, pins } from './city';
 
 export function caller(url, token) {
   async function call(method, path, body, headers = {}) {
@@ -29,6 +30,7 @@ export function caller(url, token) {
     ok,
     get: (path) => ok('GET', path),
     post: (path, body, headers) => call('POST', path, body, headers),
+    patch: (path, body) => call('PATCH', path, body),
     act: (request, action, body) => call('POST', `/requests/${request.id}/${action}`, body),
     read: (request) => ok('GET', `/requests/${request.id}`),
   };
@@ -36,15 +38,18 @@ export function caller(url, token) {
 
 export const refusal = (status, code, more = {}) => ({ status, body: { code, ...more } });
 
-export function people(url, providers) {
+/** `operator` has the service's clock, and an `addAdmin` that answers with the address of a second factor. */
+export function people(url, providers, operator) {
   const nobody = caller(url);
   const clerks = new Map();
+  const admins = new Map();
   let count = 0;
   const newMobile = () => `+92301${String(++count).padStart(7, '0')}`;
 
-  async function signIn(mobile = newMobile()) {
+  async function signIn(mobile = newMobile(), totpUri) {
     await nobody.ok('POST', '/auth/otp', { mobile });
-    const { token } = await nobody.ok('POST', '/auth/verify', { mobile, code: providers.lastCode(mobile) });
+    const totp = totpUri && totpAt(totpUri, operator.now());
+    const { token } = await nobody.ok('POST', '/auth/verify', { mobile, code: providers.lastCode(mobile), totp });
     return { ...caller(url, token), mobile };
   }
 
@@ -92,11 +97,24 @@ export function people(url, providers) {
     return clerks.get(mobile);
   }
 
+  /** Makes an admin, who has yet to sign in. Answers with the address of their second factor. */
+  const addAdmin = (mobile = ADMIN, name = 'Head office') => operator.addAdmin(mobile, name);
+
+  async function newAdmin(mobile, name) {
+    const totpUri = await addAdmin(mobile, name);
+    return { ...(await signIn(mobile, totpUri)), totpUri };
+  }
+
+  function admin(mobile = ADMIN, name) {
+    if (!admins.has(mobile)) admins.set(mobile, newAdmin(mobile, name));
+    return admins.get(mobile);
+  }
+
   /** A new resident's request, taken to a status. */
   async function trip(status = 'pending', who) {
     const [owner, desk] = [await resident(who), await clerk()];
     return { owner, desk, request: await desk.advance(await owner.book(), status) };
   }
 
-  return { nobody, newMobile, signIn, resident, clerk, trip };
+  return { nobody, newMobile, signIn, resident, clerk, addAdmin, admin, trip };
 }

@@ -1,16 +1,17 @@
 // Every route, with a call that succeeds for whoever may make it.
-import { pins } from './city';
+import { box, pins, tariff, zone } from './city';
 
-export const callers = ['nobody', 'unregistered', 'owner', 'otherConsumer', 'staff', 'otherStaff'];
+export const callers = ['nobody', 'unregistered', 'owner', 'otherConsumer', 'staff', 'otherStaff', 'admin'];
 
-const open = (status) => Array(6).fill(status);
-const anySession = (status) => [401, status, status, status, status, status];
-const members = [401, 403, 200, 200, 200, 200];
-const consumers = (status) => [401, 403, status, status, 403, 403];
-const anyStaff = (status) => [401, 403, 403, 403, status, status];
-const owner = (status = 200) => [401, 403, status, 404, 403, 403];
-const ownStaff = [401, 403, 403, 403, 200, 404];
-const bothParties = [401, 403, 200, 404, 200, 404];
+const open = (status) => Array(7).fill(status);
+const anySession = (status) => [401, ...Array(6).fill(status)];
+const members = [401, 403, 200, 200, 200, 200, 200];
+const consumers = (status) => [401, 403, status, status, 403, 403, 403];
+const anyStaff = (status) => [401, 403, 403, 403, status, status, status];
+const owner = (status = 200) => [401, 403, status, 404, 403, 403, 403];
+const ownStaff = (status = 200) => [401, 403, 403, 403, status, 404, status];
+const allParties = [401, 403, 200, 404, 200, 404, 200];
+const admins = (status = 200) => [401, 403, 403, 403, 403, 403, status];
 
 const address = { label: 'Shop', text: 'Shop 4', ...pins.east };
 const request =
@@ -20,11 +21,41 @@ const request =
     return { id: request.id, body: { ...desk.crew.ids, ...body } };
   };
 const complaint =
-  (isResolved) =>
+  (isResolved, body = { text: 'A few words' }) =>
   async ({ owner, staff }) => {
     const { id } = (await owner.complain()).body;
     if (isResolved) await staff.ok('POST', `/complaints/${id}/resolve`, { text: 'Done' });
-    return { id, body: { text: 'A few words' } };
+    return { id, body };
+  };
+
+let count = 0;
+const shape = () => zone('', box(67.1, 24.9, 67.2, 25)).geometry;
+/** For each list of the city's, the body of a record that it does not have yet. */
+const novel = {
+  '/hydrants': () => ({
+    code: `h${++count}`,
+    name: 'Name',
+    ...pins.desert,
+    zoneIds: ['East'],
+    dailyCapacity: 5,
+    active: false,
+  }),
+  '/zones': () => ({ name: `Zone ${++count}`, shape: shape() }),
+  '/tariffs': () =>
+    tariff({ hydrantId: 'nipa', tankerSize: 5000 + ++count, effectiveFrom: '2099-01-01', withdrawn: false }),
+  '/closures': () => ({ hydrantId: 'nipa', from: '2099-01-01', to: '2099-01-02', notice: 'Repairs' }),
+  '/staff': (world) => ({ name: 'Name', mobile: world.newMobile(), role: 'staff', hydrantId: 'nipa', active: true }),
+};
+const adding =
+  (path) =>
+  ({ world }) => ({ body: novel[path](world) });
+/** A call on a record that an admin has just added, with these fields changed. */
+const added =
+  (path, changes) =>
+  async ({ world }) => {
+    const body = novel[path](world);
+    const { id, version } = await (await world.admin()).ok('POST', path, body);
+    return { id, body: { ...(changes && { ...body, ...changes }), version } };
   };
 
 /** `[the status for each of the callers, the call]`. */
@@ -38,7 +69,7 @@ export const routeTable = {
     async ({ world }) => {
       const mobile = world.newMobile();
       await world.nobody.post('/auth/otp', { mobile });
-      return { body: { mobile, code: world.providers.lastCode(mobile) } };
+      return { body: { mobile, code: world.providers.lastCode(mobile), totp: '123456' } };
     },
   ],
   'POST /auth/sign-out': [anySession(204)],
@@ -46,7 +77,7 @@ export const routeTable = {
   'GET /changes': [anySession(200), () => ({ query: { cursor: '1.0.a', wait: 'false' } })],
   'GET /geo/search': [anySession(200), () => ({ query: { q: 'clifton', source: 'city' } })],
   'POST /consumers': [
-    [401, 201, 409, 409, 403, 403],
+    [401, 201, 409, 409, 403, 403, 403],
     () => ({ body: { name: 'Name', existingConsumerNo: '1', address } }),
   ],
   'PATCH /consumers/:id': [
@@ -57,17 +88,23 @@ export const routeTable = {
   'POST /addresses': [consumers(201), () => ({ body: address })],
   'PATCH /addresses/:id': [owner(), ({ owner }) => ({ id: owner.defaultAddressId, body: address })],
   'DELETE /addresses/:id': [owner(204), ({ owner }) => owner.ok('POST', '/addresses', address)],
-  'GET /tariffs': [owner(), ({ owner }) => ({ query: { addressId: owner.defaultAddressId } })],
+  'GET /tariffs': [
+    [401, 403, 200, 404, 403, 403, 200],
+    ({ owner }) => ({ query: { addressId: owner.defaultAddressId, hydrantId: 'nipa' } }),
+  ],
   'POST /quotes': [owner(), ({ owner }) => ({ body: { addressId: owner.defaultAddressId, tankerSize: 1000 } })],
   'POST /requests': [owner(201), async ({ owner }) => ({ body: await owner.booking({ note: 'Note' }) })],
   'GET /requests': [
-    members,
+    [401, 403, 200, 200, 200, 404, 200],
     () => ({
       query: {
         ids: 'a',
         state: 'open',
         status: 'pending',
         date: '2027-01-05',
+        from: '2027-01-01',
+        to: '2027-01-09',
+        hydrantId: 'nipa',
         q: '1',
         cursor: '1',
         limit: '5',
@@ -75,40 +112,101 @@ export const routeTable = {
       },
     }),
   ],
-  'GET /requests/:id': [bothParties, request('pending')],
-  'POST /requests/:id/accept': [ownStaff, request('pending')],
-  'POST /requests/:id/reject': [ownStaff, request('pending', { reason: 'No water' })],
-  'POST /requests/:id/assign': [ownStaff, request('accepted')],
-  'POST /requests/:id/dispatch': [ownStaff, request('accepted')],
-  'POST /requests/:id/deliver': [ownStaff, request('dispatched')],
+  'GET /requests/:id': [allParties, request('pending')],
+  'POST /requests/:id/accept': [ownStaff(), request('pending')],
+  'POST /requests/:id/reject': [ownStaff(), request('pending', { reason: 'No water' })],
+  'POST /requests/:id/assign': [ownStaff(), request('accepted')],
+  'POST /requests/:id/dispatch': [ownStaff(), request('accepted')],
+  'POST /requests/:id/deliver': [ownStaff(), request('dispatched')],
   'POST /requests/:id/cancel': [owner(), request('pending')],
   'POST /requests/:id/confirm': [owner(), request('delivered')],
   'POST /requests/:id/dispute': [owner(), request('delivered', { text: 'Nothing ever came' })],
-  'GET /fleet': [anyStaff(200)],
+  'GET /requests/:id/days': [allParties, request('pending')],
+  'POST /requests/:id/postpone': [
+    allParties,
+    async (people) => {
+      const preferredDate = (await people.owner.get('/city')).days.at(-1).date;
+      return request('pending', { preferredDate, slot: 'morning', reason: 'No water' })(people);
+    },
+  ],
+  'POST /requests/:id/reassign': [admins(), request('accepted', { hydrantId: 'hassan', reason: 'Pump', anyway: true })],
+  'POST /requests/:id/close': [admins(), request('delivered', { reason: 'Stuck' })],
+  'POST /requests/bulk': [
+    anyStaff(200),
+    async ({ trip }) => ({
+      body: { action: 'reject', ids: [(await trip('pending')).request.id], versions: [1], reason: 'No water' },
+    }),
+  ],
+  'GET /fleet': [ownStaff(), () => ({ query: { hydrantId: 'nipa' } })],
   'POST /fleet/tankers': [
-    anyStaff(201),
-    ({ world }) => ({ body: { plateNo: world.newMobile(), size: 1000, active: true } }),
+    ownStaff(201),
+    ({ world }) => ({ body: { plateNo: world.newMobile(), size: 1000, active: true, hydrantId: 'nipa' } }),
   ],
   'PATCH /fleet/tankers/:id': [
-    ownStaff,
+    ownStaff(),
     ({ staff }) => ({ id: staff.crew.tanker.id, body: { plateNo: 'A-1', size: 1000, active: true } }),
   ],
-  'POST /fleet/drivers': [anyStaff(201), ({ world }) => ({ body: { name: 'Name', phone: world.newMobile() } })],
+  'POST /fleet/drivers': [
+    ownStaff(201),
+    ({ world }) => ({ body: { name: 'Name', phone: world.newMobile(), hydrantId: 'nipa' } }),
+  ],
   'PATCH /fleet/drivers/:id': [
-    ownStaff,
+    ownStaff(),
     ({ staff, world }) => ({ id: staff.crew.driver.id, body: { name: 'Name', phone: world.newMobile() } }),
   ],
-  'GET /complaints': [members, () => ({ query: { state: 'open', cursor: '1', ids: 'a' } })],
+  'GET /complaints': [members, () => ({ query: { state: 'open', cursor: '1', ids: 'a', q: 'C-10001' } })],
   'POST /complaints': [
     owner(201),
     async ({ trip }) => ({
       body: { category: 'late', text: 'It came very late', requestId: (await trip('pending')).request.id },
     }),
   ],
-  'GET /complaints/:id': [bothParties, complaint()],
-  'POST /complaints/:id/replies': [bothParties, complaint()],
-  'POST /complaints/:id/resolve': [ownStaff, complaint()],
+  'GET /complaints/:id': [allParties, complaint()],
+  'POST /complaints/:id/replies': [allParties, complaint()],
+  'POST /complaints/:id/resolve': [ownStaff(), complaint()],
   'POST /complaints/:id/reopen': [owner(), complaint(true)],
+  'POST /complaints/:id/reassign': [admins(), complaint(false, { hydrantId: 'hassan' })],
+  'POST /complaints/:id/close': [admins(), complaint(false, { reason: 'Filed twice' })],
+  'GET /overview': [admins()],
+  'GET /audit': [admins(), () => ({ query: { cursor: '9', limit: '5', ids: '1' } })],
+  'GET /coverage': [admins(), () => ({ query: pins.east })],
+  'PATCH /city': [
+    admins(),
+    () => ({
+      body: {
+        name: 'Name',
+        timeZone: 'Asia/Karachi',
+        currency: 'PKR',
+        unit: 'gallons',
+        helpline: '1334',
+        bounds: { south: 24, west: 66, north: 26, east: 68 },
+      },
+    }),
+  ],
+  'GET /hydrants': [admins()],
+  'POST /hydrants': [admins(201), adding('/hydrants')],
+  'PATCH /hydrants/:id': [admins(), added('/hydrants', { name: 'Other' })],
+  'GET /zones': [admins()],
+  'POST /zones': [admins(201), adding('/zones')],
+  'PATCH /zones/:id': [admins(), added('/zones', { shape: zone('', box(67, 24.9, 67.2, 25)).geometry })],
+  'DELETE /zones/:id': [admins(204), added('/zones')],
+  'POST /zones/import': [
+    admins(),
+    () => ({
+      body: {
+        text: JSON.stringify({ type: 'FeatureCollection', features: [zone('Ward', box(67, 24.9, 67.2, 25))] }),
+        zoneName: 'name',
+      },
+    }),
+  ],
+  'POST /tariffs': [admins(201), adding('/tariffs')],
+  'DELETE /tariffs/:id': [admins(204), added('/tariffs')],
+  'GET /closures': [admins()],
+  'POST /closures': [admins(201), adding('/closures')],
+  'DELETE /closures/:id': [admins(204), added('/closures')],
+  'GET /staff': [admins()],
+  'POST /staff': [admins(201), adding('/staff')],
+  'PATCH /staff/:id': [admins(), added('/staff', { role: 'admin', resetTotp: true })],
 };
 
 /** The calls that add a record: its table, and a change that makes the call say something else. */
@@ -122,11 +220,18 @@ export const creates = {
   'POST /complaints/:id/replies': { table: 'replies', other: { text: 'Other words' } },
   'POST /complaints/:id/resolve': { table: 'replies', other: { text: 'Other words' } },
   'POST /complaints/:id/reopen': { table: 'replies', other: { text: 'Other words' } },
+  'POST /complaints/:id/close': { table: 'replies', other: { reason: 'Other words' } },
+  'POST /hydrants': { table: 'hydrants', other: { code: 'other' } },
+  'POST /zones': { table: 'zones', other: { name: 'Other' } },
+  'POST /tariffs': { table: 'tariffs', other: { baseCharge: 1 } },
+  'POST /closures': { table: 'closures', other: { notice: 'Other' } },
+  'POST /staff': { table: 'staff', other: { name: 'Other' } },
 };
 
 /** The first of the callers for whom a route succeeds. */
 export function senderOf(world, route, { owner, staff }) {
-  return { owner, staff }[callers[routeTable[route][0].findIndex((status) => status < 300)]] ?? world.signIn();
+  const first = callers[routeTable[route][0].findIndex((status) => status < 300)];
+  return first === 'admin' ? world.admin() : ({ owner, staff }[first] ?? world.signIn());
 }
 
 /** Fresh records for one call of a route. */

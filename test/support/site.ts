@@ -46,5 +46,11 @@ export async function startSite({ city, processes = 1, cluster, env: moreEnv } =
   let turn = 0;
   const nextUrl = () => servers[turn++ % servers.length].url;
   const rows = (table) => db.selectFrom(table).selectAll().execute();
-  return { ...people(nextUrl, providers), cwd, env, providers, servers, serve, run, skip, db, dialect, rows };
+  async function addAdmin(mobile, name) {
+    const { status, stdout, stderr } = await run('admin', 'add', mobile, '--name', name);
+    if (status !== 0) throw new Error(stderr);
+    return /^otpauth:\S+/m.exec(stdout)[0];
+  }
+  const operator = { now: () => Date.now() + skipped, addAdmin };
+  return { ...people(nextUrl, providers, operator), cwd, env, providers, servers, serve, run, skip, db, dialect, rows };
 }

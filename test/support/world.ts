@@ -1,4 +1,6 @@
 import { onTestFinished } from 'vitest';
+import { changeCity } from '../../server/city/edit';
+import { makeAdmin } from '../../server/city/staff';
 import { applyCity } from '../../server/cityFile/apply';
 import { readCityFile } from '../../server/cityFile/read';
 import { refreshCity } from '../../server/core/city';
@@ -54,8 +56,11 @@ export async function startWorld({ city, env, databaseUrl } = {}) {
     while (await sendDueTexts(ctx));
   }
 
+  const addAdmin = (mobile, name) =>
+    changeCity(ctx, { role: 'command' }, (edit) => makeAdmin(edit, mobile, name, ctx.secret));
+
   return {
-    ...people(url, providers),
+    ...people(url, providers, { now: ctx.now, addAdmin }),
     url,
     ctx,
     providers,
