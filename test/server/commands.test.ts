@@ -14,11 +14,11 @@ import { startSite } from '../support/site';
 const failure = (words) => ({ status: 1, stdout: '', stderr: expect.stringContaining(words) });
 const digitsOf = (number) => Number(number.slice(2));
 
-test('tanker init writes a file that loads with no staff, and never replaces one', async () => {
+test('tanker init writes a file that loads with no hydrants or staff, and never replaces one', async () => {
   const cwd = scratchDir();
   const options = { cwd, env: { DATABASE_URL: await scratchDatabase(cwd) } };
   expect((await tanker(['init'], options)).stdout).toContain('tanker load city.yaml');
-  expect((await tanker(['load', 'city.yaml'], options)).stdout).toContain('hydrants 1, staff 0');
+  expect((await tanker(['load', 'city.yaml'], options)).stdout).toContain('hydrants 0, staff 0');
   writeFileSync(join(cwd, 'city.yaml'), 'precious');
   expect(await tanker(['init'], options)).toMatchObject(failure('already exists'));
   expect(readFileSync(join(cwd, 'city.yaml'), 'utf8')).toBe('precious');

@@ -5,8 +5,10 @@ import { sql } from 'kysely';
 import pg from 'pg';
 import { expect, test } from 'vitest';
 import { DAY, MINUTE } from '../../domain/time';
-import { isPostgresUrl } from '../../server/db/database';
+import { connect, isPostgresUrl } from '../../server/db/database';
 import { openDatabase } from '../../server/db/open';
+import { writeCity } from '../support/city';
+import { tanker } from '../support/command';
 import { caller, refusal } from '../support/people';
 import { scratchDatabase, scratchDir } from '../support/scratch';
 import { startWorld } from '../support/world';
@@ -27,6 +29,20 @@ async function restore(release, more = '') {
   return { databaseUrl, ...JSON.parse(readFileSync(`${fixture}.json`, 'utf8')) };
 }
 
+/** A later release may offer more actions, but no fewer. */
+const allowingMoreActions = (answer) =>
+  JSON.parse(JSON.stringify(answer), (key, value) => (key === 'actions' ? expect.arrayContaining(value) : value));
+
+/** Every row of every table, with no migration run. */
+async function contents(databaseUrl) {
+  const { db, close } = connect(databaseUrl);
+  const tables = {};
+  for (const { name } of await db.introspection.getTables())
+    tables[name] = await db.selectFrom(name).selectAll().execute();
+  await close();
+  return tables;
+}
+
 test('a 0.1.0 database opens whole, and its unfinished work goes on', async () => {
   const { databaseUrl, time, tokens, answers } = await restore('0.1.0');
   const world = await startWorld({ databaseUrl });
@@ -34,7 +50,7 @@ test('a 0.1.0 database opens whole, and its unfinished work goes on', async () =
   const [resident, clerk] = [caller(world.url, tokens.resident), caller(world.url, tokens.clerk)];
   for (const [call, answer] of Object.entries(answers)) {
     const [who, path] = call.split(' ');
-    expect(await { resident, clerk }[who].get(path), call).toMatchObject(answer);
+    expect(await { resident, clerk }[who].get(path), call).toMatchObject(allowingMoreActions(answer));
   }
 
   const [delivered] = (await resident.get('/requests?state=open')).items;
@@ -44,6 +60,131 @@ test('a 0.1.0 database opens whole, and its unfinished work goes on', async () =
     expect.stringContaining('is closed'),
   ]);
   expect((await (await world.resident({ mobile: '+923451234567' })).book()).requestNo).toBe('R-100005');
+});
+
+test('every row of a 0.1.0 database is carried over', async () => {
+  const { databaseUrl } = await restore(
+    '0.1.0',
+    `insert into hydrants select 'gone', 'Gone', lat, lng, 'Lost zone', 0, 0, 1, tariffs from hydrants where id = 'hassan';
+     insert into staff values ('+923001110003', 'Left', 'gone', 0);
+     insert into sessions values ('new', '+923451234567', null, null, 1801627200000)`,
+  );
+  const old = await contents(databaseUrl);
+  await (await openDatabase(databaseUrl)).close();
+  const now = await contents(databaseUrl);
+  function expectRows(table, rows) {
+    expect(now[table], table).toHaveLength(rows.length);
+    expect(now[table], table).toEqual(expect.arrayContaining(rows.map((row) => expect.objectContaining(row))));
+  }
+  const staffId = (mobile) => now.staff.find((member) => member.mobile === mobile)?.id ?? null;
+  const byStaffId = ({ staffMobile, ...row }) => ({ ...row, staffId: staffId(staffMobile) });
+  const without = (row, ...names) => Object.fromEntries(Object.entries(row).filter(([name]) => !names.includes(name)));
+
+  for (const table of ['consumers', 'addresses', 'tankers', 'drivers', 'quotes', 'requests', 'messages', 'dayLoads']) {
+    expectRows(table, old[table]);
+  }
+  expectRows(
+    'complaints',
+    old.complaints.map((row) => without(row, 'idempotencyKey')),
+  );
+  expectRows(
+    'replies',
+    old.replies.map((row) => byStaffId(without(row, 'idempotencyKey'))),
+  );
+  expectRows(
+    'staff',
+    old.staff.map((row) => ({ ...row, id: expect.any(String), role: 'staff' })),
+  );
+  expectRows(
+    'sessions',
+    old.sessions.map((row) => ({
+      ...row,
+      role: row.hydrantId ? 'staff' : row.consumerId ? 'consumer' : 'unregistered',
+      staffId: staffId(row.mobile),
+    })),
+  );
+  const inOrder = (rows) => rows.toSorted((a, b) => a.seq - b.seq);
+  expect(inOrder(now.events)).toMatchObject([
+    ...inOrder(old.requests).map(({ seq, createdAt }) => ({
+      requestSeq: seq,
+      at: createdAt,
+      action: 'book',
+      by: 'consumer',
+    })),
+    ...inOrder(old.events).map((row) => byStaffId(without(row, 'seq'))),
+  ]);
+
+  const { places, zones, bounds, ...details } = JSON.parse(old.city[0].document);
+  expectRows('city', [{ ...details, unit: 'gallons', bounds: JSON.stringify(bounds) }]);
+  expectRows('places', places);
+  expectRows(
+    'zones',
+    zones.map(({ name, shape }) => ({ name, shape: JSON.stringify(shape) })),
+  );
+  expectRows(
+    'hydrants',
+    old.hydrants.map((row) => without(row, 'zone', 'tariffs')),
+  );
+  expectRows('hydrantZones', [
+    { hydrantId: 'nipa', zoneId: 'East' },
+    { hydrantId: 'hassan', zoneId: 'West' },
+  ]);
+  expectRows(
+    'tariffs',
+    old.hydrants.flatMap(({ id, tariffs }) => JSON.parse(tariffs).map((row) => ({ ...row, hydrantId: id }))),
+  );
+});
+
+test('after the upgrade, a mobile can have two consumers', async () => {
+  const world = await startWorld(await restore('0.1.0'));
+  const [first] = await world.rows('consumers');
+  const add = (values) =>
+    world.ctx.transact((trx) =>
+      trx
+        .insertInto('consumers')
+        .values({ ...first, ...values })
+        .execute(),
+    );
+  await expect(add({ id: 'second' })).rejects.toThrow(/unique/i);
+  await add({ id: 'second', consumerNo: '10000001' });
+  expect((await world.rows('consumers')).filter(({ mobile }) => mobile === first.mobile)).toHaveLength(2);
+  expect(await world.rows('changes')).toContainEqual(expect.objectContaining({ consumerId: 'second' }));
+});
+
+test('the file that 0.1.0 had loaded changes nothing', async () => {
+  const world = await startWorld(await restore('0.1.0'));
+  expect(await world.loadCity()).toBe(false);
+});
+
+test('an outline that 0.1.0 took with repeated points and a crossing stays, in use or not', async () => {
+  const ring = [
+    [67.07, 24.8],
+    [67.25, 25.05],
+    [67.25, 25.05],
+    [67.25, 24.8],
+    [67.07, 25.05],
+    [67.07, 24.8],
+  ];
+  const stored = '[[67.07,24.8],[67.25,24.8],[67.25,25.05],[67.07,25.05],[67.07,24.8]]';
+  const world = await startWorld(
+    await restore('0.1.0', `update city set document = replace(document, '${stored}', '${JSON.stringify(ring)}')`),
+  );
+  const crossed = (_city, { features }) => (features[0].geometry.coordinates = [ring]);
+  expect(await world.loadCity(crossed)).toBe(false);
+  await world.loadCity((city, zones) => {
+    delete city.hydrants[0].zone;
+    crossed(city, zones);
+  });
+  expect(world.ctx.city.zones[0]).toMatchObject({ name: 'East', version: 1, shape: { coordinates: [[ring]] } });
+});
+
+test('a dry run does not upgrade a 0.1.0 database', async () => {
+  const [{ databaseUrl }, cwd] = [await restore('0.1.0'), scratchDir()];
+  const before = await contents(databaseUrl);
+  const file = writeCity(cwd, (city) => (city.currency = 'PKR'));
+  const { stdout } = await tanker(['load', file, '--dry-run'], { cwd, env: { DATABASE_URL: databaseUrl } });
+  expect(stdout).toContain('currency "Rs" -> "PKR"');
+  expect(await contents(databaseUrl)).toEqual(before);
 });
 
 test("0.1.0's write keys and locks carry over, and places that its close kept are freed", async () => {
@@ -80,4 +221,7 @@ test('a database from a newer release is refused, not changed', async () => {
   await sql`insert into kysely_migration values ('999-future', '2099-01-01T00:00:00.000Z')`.execute(db);
   await close();
   await expect(openDatabase(databaseUrl)).rejects.toThrow('A newer release has upgraded this database');
+  const cwd = scratchDir();
+  const dryRun = await tanker(['load', writeCity(cwd), '--dry-run'], { cwd, env: { DATABASE_URL: databaseUrl } });
+  expect(dryRun.stderr).toContain('A newer release has upgraded this database');
 });

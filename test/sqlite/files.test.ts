@@ -55,6 +55,17 @@ test('a command that fails leaves no database behind', async () => {
   expect(readdirSync(cwd)).toEqual([]);
 });
 
+test('a dry run, or a first load that is refused, leaves no database behind', async () => {
+  const [cwd, dir] = [scratchDir(), scratchDir()];
+  expect((await tanker(['load', writeCity(dir), '--dry-run'], { cwd })).stdout).toContain('add hydrant NIPA');
+  expect(readdirSync(cwd)).toEqual([]);
+  const crossed = writeCity(dir, (_city, { features }) =>
+    features[0].geometry.coordinates[0].splice(2, 0, [67.1, 24.7]),
+  );
+  expect((await tanker(['load', crossed], { cwd })).stderr).toMatch(/"East" .* crosses itself near latitude 24.8,/);
+  expect(readdirSync(cwd)).toEqual([]);
+});
+
 test('every commit is synced to disk', async () => {
   const { db } = await startSite({ processes: 0 });
   const pragma = async (name) => (await sql`pragma ${sql.raw(name)}`.execute(db)).rows[0][name];

@@ -29,6 +29,7 @@ hydrants:
       - { name: NIPA desk, mobile: "+923001110001" }
 `;
 const RING = box(67, 24.8, 67.2, 25);
+const SLIVER = box(67.1, 24.9, 67.1, 24.95);
 const collection = (...features) => ({ type: 'FeatureCollection', features });
 
 function read({ city = CITY, zones = collection(zone('East', RING)) } = {}) {
@@ -44,14 +45,23 @@ function edited(from, to) {
 }
 
 test('a clean file gives these values', async () => {
-  const { hydrants, staff, document } = await read();
-  expect(hydrants).toMatchObject([{ id: '007', lat: 24.917, zone: 'East', active: 1, dailyCapacity: 600 }]);
-  expect(JSON.parse(hydrants[0].tariffs)).toEqual([
-    { tankerSize: 1000, baseCharge: 1300, perKm: 56, minKm: 10, maxKm: 30, effectiveFrom: '2021-01-01' },
+  const { hydrants, staff, zones, details } = await read();
+  expect(details).toMatchObject({ name: 'Karachi', unit: 'gallons', helpline: null });
+  expect(hydrants).toMatchObject([{ code: '007', lat: 24.917, zones: ['east'], active: true, dailyCapacity: 600 }]);
+  expect(hydrants[0].tariffs).toEqual([
+    {
+      hydrantId: '007',
+      tankerSize: 1000,
+      baseCharge: 1300,
+      perKm: 56,
+      minKm: 10,
+      maxKm: 30,
+      effectiveFrom: '2021-01-01',
+    },
   ]);
-  expect(staff).toEqual([{ mobile: '+923001110001', name: 'NIPA desk', hydrantId: '007', active: 1 }]);
-  expect(document.zones).toEqual([
-    { name: 'East', shape: { type: 'MultiPolygon', coordinates: [[RING]], bbox: [67, 24.8, 67.2, 25] } },
+  expect(staff).toEqual([{ mobile: '+923001110001', name: 'NIPA desk', hydrantId: '007' }]);
+  expect(zones.map(({ name, outline }) => [name, JSON.parse(outline.json)])).toEqual([
+    ['East', { type: 'MultiPolygon', coordinates: [[RING]], bbox: [67, 24.8, 67.2, 25] }],
   ]);
 });
 
@@ -86,8 +96,17 @@ test.each(
     },
     'an unclosed ring': { zones: collection(zone('East', RING.slice(0, -1))) },
     'a lone feature': { zones: zone('East', RING) },
-    'zones that no hydrant names': {
-      zones: collection(zone('East', RING), zone('Berlin', box(13, 52, 14, 53)), { properties: null, geometry: null }),
+    'a feature with no geometry': { zones: collection(zone('East', RING), { properties: null, geometry: null }) },
+    'a sliver beside a zone and as its hole': { zones: collection(zone('East', RING, SLIVER), zone('East', SLIVER)) },
+    'a list of one zone': edited('zone: East', 'zone: [East]'),
+    'the default unit': { city: `${CITY}unit: Gallons\n` },
+    'zones named by another property': {
+      city: `${CITY}zoneName: Zone Name\n`,
+      zones: collection({ ...zone('', RING), properties: { name: '7', 'Zone Name': 'East' } }),
+    },
+    KML: {
+      zones: `<kml><Placemark><name>East</name><Polygon><outerBoundaryIs><LinearRing>
+        <coordinates>${RING.join(' ')}</coordinates></LinearRing></outerBoundaryIs></Polygon></Placemark></kml>`,
     },
   }),
 )('%s loads like a clean file', async (_name, files) => {
@@ -130,15 +149,30 @@ test.each([
   [
     'a zone that is a point',
     { zones: collection({ ...zone('East'), geometry: { type: 'Point', coordinates: [67, 25] } }) },
-    /zone "East": it is not a polygon/,
+    /zone "East": .*it is not a polygon/,
   ],
-  ['a zone file that is not JSON', { zones: '<kml>' }, /zones\.geojson: this is not valid JSON/],
+  ['a zone file that is not JSON', { zones: 'East,67,25' }, /zones\.geojson: this is not valid JSON/],
   ['an unknown key', edited('perKm', 'perMile'), /city\.yaml:17: hydrants > 007 > tariffs > 1 > perMile: unknown key/],
   [
     'an unknown zone',
     edited('zone: East', 'zone: Eats'),
-    /city\.yaml:12: hydrants > 007 > zone: unknown zone "Eats".*It has: East/,
+    /city\.yaml:12: hydrants > 007 > zone: unknown zone "Eats".*The nearest in the file: East/,
   ],
+  [
+    'part of a zone name',
+    {
+      ...edited('zone: East', 'zone: Kondapur'),
+      zones: collection(...[...Array(40).keys(), '104 Kondapur'].map((ward) => zone(`Ward ${ward}`, RING))),
+    },
+    /The nearest in the file: Ward 104 Kondapur\.$/,
+  ],
+  [
+    'zones with no name property',
+    { zones: collection({ ...zone('', RING), properties: { 'Zone Name': 'East' } }) },
+    /fields are: "Zone Name" \(such as "East"\)\. Name the one to use in .*city\.yaml, as "zoneName:"/,
+  ],
+  ['an unknown unit', { city: `${CITY}unit: barrels\n` }, /city\.yaml:23: unit: "barrels" is not gallons or litres/],
+  ['a tariff with no price', edited('        baseCharge: 1300\n', ''), /tariffs > 1 > baseCharge: is missing/],
   ['a missing key', edited('    dailyCapacity: 600\n', ''), /hydrants > 007 > dailyCapacity: is missing/],
   [
     'one mobile under two hydrants',
@@ -161,11 +195,7 @@ test.each([
     edited('north: 25.7', 'north: 25,7'),
     /bounds > 7: a comma inside \{ \} cut a number in two/,
   ],
-  [
-    'a size that does not exist',
-    edited('tankerSize: 1000', 'tankerSize: 1500'),
-    /tankerSize: The tanker size must be one of/,
-  ],
+  ['a size of nothing', edited('tankerSize: 1000', 'tankerSize: 0'), /tankerSize: A tanker size is a whole number/],
   ['a tab for an indent', edited('    name: NIPA', '\tname: NIPA'), /city\.yaml:9: this is not valid YAML/],
   ['a # in a name', edited('name: NIPA\n', 'name: NIPA #2\n'), /city\.yaml:9: "NIPA #2": # starts a comment/],
   [
@@ -173,15 +203,31 @@ test.each([
     edited('NIPA desk', 'NIPA desk, nights'),
     /staff > NIPA desk > nights: .*put that text in quotes/,
   ],
-  ['an empty file', { city: '' }, /city\.yaml:1: the file: is missing/],
+  ['an empty file', { city: '' }, /city\.yaml: it is empty/],
+  ['a file of comments', { city: '# To do\n' }, /city\.yaml: it is empty/],
+  ['an empty zone file', { zones: '' }, /zones\.geojson: it is empty/],
   ['UTF-16', { city: Buffer.from(`\ufeff${CITY}`, 'utf16le') }, /city\.yaml: this is not UTF-8/],
 ])('%s is refused with its file, entry and cause', async (_name, files, message) => {
   await expect(read(files)).rejects.toThrow(message);
 });
 
-test('a file past 20 MB is refused unread', async () => {
-  const file = join(scratchDir(), 'city.yaml');
-  writeFileSync(file, '');
-  truncateSync(file, 20 * 1024 * 1024 + 1);
-  await expect(readCityFile(file)).rejects.toThrow('larger than the limit of 20 MB');
+test('a zone that no hydrant names is kept, or skipped with its cause', async () => {
+  const { zones, notes } = await read({
+    zones: collection(zone('East', RING), zone('Spare', RING), zone('Berlin', box(13, 52, 14, 53))),
+  });
+  expect(zones.map(({ name }) => name)).toEqual(['East', 'Spare']);
+  expect(notes).toEqual([expect.stringMatching(/"Berlin" was skipped: .* outside the city's bounds/)]);
+});
+
+test.each([
+  ['city.yaml', 1.5],
+  ['zones.geojson', 20],
+])('a %s past %d MB is refused unread', async (name, megabytes) => {
+  const dir = scratchDir();
+  writeFileSync(join(dir, 'city.yaml'), CITY);
+  writeFileSync(join(dir, name), '');
+  truncateSync(join(dir, name), megabytes * 1024 * 1024 + 1);
+  await expect(readCityFile(join(dir, 'city.yaml'))).rejects.toThrow(
+    `${name}: the file is larger than the limit of ${megabytes} MB`,
+  );
 });
