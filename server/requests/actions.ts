@@ -20,7 +20,8 @@ export async function acceptance(ctx: ServiceContext, clerk: Viewer, id: string,
     seen?.estimate && seen.status === 'pending' && hydrant ? await tripDistance(ctx, hydrant, seen) : undefined;
   return {
     version,
-    prepare: (_trx, request) => (trip && !trip.estimate ? repriced(request, trip.distanceKm) : {}),
+    // It may have been reassigned while the route was fetched, which fixes its price.
+    prepare: (_trx, request) => (request.estimate && trip && !trip.estimate ? repriced(request, trip.distanceKm) : {}),
     details: (after) => ({ totalCharge: totalCharge(after) }),
   };
 }

@@ -18,7 +18,7 @@ export async function addEvent(trx: Db, actor: Actor, { details, ...event }: Hap
     .execute();
 }
 
-/** A request's history, oldest first. A consumer is told neither who acted nor of a crew that never left. */
+/** A request's history, oldest first. A consumer is not told who acted, of a crew that never left, or of `anyway`. */
 export async function readEvents(db: Reader, reader: Actor, requestSeq: number): Promise<RequestEvent[]> {
   const events = await db
     .selectFrom('events')
@@ -27,11 +27,10 @@ export async function readEvents(db: Reader, reader: Actor, requestSeq: number):
     .where('requestSeq', '=', requestSeq)
     .orderBy('seq')
     .execute();
-  return events.map(({ at, action, by, details, name }) => ({
-    at: isoTime(at),
-    action,
-    by,
-    staffName: isInside(reader) ? (name ?? undefined) : undefined,
-    details: details && (isInside(reader) || action !== 'assign') ? (JSON.parse(details) as EventDetails) : undefined,
-  }));
+  return events.map(({ at, action, by, details: stored, name }) => {
+    const event = { at: isoTime(at), action, by };
+    const details = stored ? (JSON.parse(stored) as EventDetails) : undefined;
+    if (isInside(reader)) return { ...event, staffName: name ?? undefined, details };
+    return details && action !== 'assign' ? { ...event, details: { ...details, anyway: undefined } } : event;
+  });
 }

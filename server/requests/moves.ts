@@ -1,4 +1,5 @@
 // Moving a request to another hydrant or day. It keeps its number and its price.
+import { transitions } from '../../domain/requestStatus';
 import type { EventDetails, PostponeInput, ReassignInput } from '../../domain/schemas/request';
 import type { Context } from '../core/context';
 import type { Viewer } from '../core/who';
@@ -62,7 +63,10 @@ export function postponement(
   if (!isOwn && reason === undefined) throw invalid((say) => say.field.missing(say.field.nouns.reason), 'reason');
   return {
     version,
-    isDone: (request) => request.closedAt === null && request.preferredDate === preferredDate && request.slot === slot,
+    isDone: (request) =>
+      transitions.postpone.from.includes(request.status) &&
+      request.preferredDate === preferredDate &&
+      request.slot === slot,
     savedInstead: async (trx, { seq }) => otherReason(await lastMove(trx, seq, 'postpone'), reason),
     async prepare(trx, request) {
       checkSlot(ctx, { preferredDate, slot });

@@ -122,3 +122,41 @@ test('a consumer replies 50 times to one complaint, and staff can still resolve 
   expect(await owner.post(`${path}/replies`, { text: 'Any news?' })).toMatchObject(refusal(409, 'reply_limit'));
   expect((await desk.ok('POST', `${path}/resolve`, { text: 'Refunded' })).status).toBe('resolved');
 });
+
+test('a reassigned complaint is open at its new hydrant, with its thread, and gone from the old', async () => {
+  const world = await startWorld();
+  const [admin, owner, desk] = [await world.admin(), await world.resident(), await world.clerk()];
+  const path = `/complaints/${(await owner.complain()).body.id}`;
+  await desk.ok('POST', `${path}/replies`, { text: 'Not ours' });
+  const move = (hydrantId, version) => admin.post(`${path}/reassign`, { hydrantId, version });
+  expect(await move('none')).toMatchObject(refusal(404, 'not_found'));
+  expect(await move('hassan', 1)).toMatchObject(refusal(409, 'changed'));
+  const moved = { hydrantId: 'hassan', status: 'open', version: 3, replies: [{ text: 'Not ours' }] };
+  expect([await move('hassan', 2), await move('hassan', 2)]).toMatchObject([{ body: moved }, { body: moved }]);
+  expect((await desk.call('GET', path)).status).toBe(404);
+  await (await world.clerk(HASSAN_DESK)).ok('POST', `${path}/resolve`, { text: 'Done' });
+  expect(await move('nipa')).toMatchObject(refusal(409, 'wrong_status'));
+});
+
+test.each([false, true])(
+  'a complaint that an admin closes shows why, and stays closed. Resolved before: %s',
+  async (isResolved) => {
+    const world = await startWorld();
+    const [admin, owner] = [await world.admin(), await world.resident()];
+    const path = `/complaints/${(await owner.complain()).body.id}`;
+    if (isResolved) await admin.ok('POST', `${path}/resolve`, { text: 'Done' });
+    const close = (reason) => admin.post(`${path}/close`, { reason });
+    const { body } = await close('Filed twice');
+    expect(await close('Filed twice')).toMatchObject({ status: 200, body });
+    const { status, actions, replies } = await owner.get(path);
+    expect([status, actions, replies.at(-1).text]).toEqual(['closed', [], 'Filed twice']);
+    for (const answer of [
+      await close('Other'),
+      await owner.post(`${path}/reopen`),
+      await owner.post(`${path}/replies`, { text: 'Why?' }),
+    ]) {
+      expect(answer).toMatchObject(refusal(409, 'wrong_status'));
+    }
+    expect((await admin.get('/complaints?state=open')).items).toEqual([]);
+  },
+);

@@ -90,10 +90,18 @@ test('a text whose sender died is claimed again when its lease ends', async () =
 
 test('every template names its request, is GSM-7 and fits one part', async () => {
   const world = await startWorld();
+  const admin = await world.admin();
+  const [reason, later] = [
+    'The pump has failed, and is being mended',
+    { preferredDate: '2027-01-06', slot: 'afternoon' },
+  ];
   for (const [status, end] of [
     ['pending', ({ owner, request }) => owner.act(request, 'cancel')],
     ['pending', ({ desk, request }) => desk.act(request, 'reject', { reason: 'No water' })],
     ['pending', ({ request }) => closeAsAdmin(world.ctx, request.requestNo, 'Duplicate')],
+    ['pending', ({ request }) => admin.act(request, 'reassign', { hydrantId: 'hassan', reason })],
+    ['pending', ({ request }) => admin.act(request, 'postpone', { ...later, reason })],
+    ['pending', ({ owner, request }) => owner.act(request, 'postpone', later)],
     ['delivered', ({ owner, request }) => owner.act(request, 'confirm')],
     ['delivered', ({ owner, request }) => owner.act(request, 'dispute')],
     ['delivered', () => world.pass(DAY)],
@@ -102,6 +110,6 @@ test('every template names its request, is GSM-7 and fits one part', async () =>
   }
   await world.runJobs();
   const texts = world.providers.texts.map(({ text }) => text);
-  expect(texts.filter((text) => /R-\d{6}/.test(text))).toHaveLength(15);
+  expect(texts.filter((text) => /R-\d{6}/.test(text))).toHaveLength(18);
   expect(texts.filter((text) => !/^[A-Za-z0-9 .,:+-]{1,160}$/.test(text))).toEqual([]);
 });
