@@ -21,6 +21,8 @@ export function invalid(phrase: Phrase, field?: string): Refusal {
   return new Refusal('invalid_input', phrase, { field });
 }
 
+export const tooLarge = (bytes: number): Refusal => new Refusal('too_large', (say) => say.input.tooLarge(bytes));
+
 /** Also the answer for a record that belongs to someone else. */
 export function notFound(thing: keyof Words['things']): Refusal {
   return new Refusal('not_found', (say) => say.notFound(say.things[thing]));

@@ -19,7 +19,7 @@ export const CityInfo = z.object({
   country: z.string(),
   currency: z.string(),
   unit: z.enum(units),
-  sizes: z.array(z.int()).describe('Every size that has a tariff, at any hydrant.'),
+  sizes: z.array(z.int()).describe('Every size that has a tariff in force or to come, at any hydrant.'),
   timeZone: z.string(),
   helpline: z.string().nullable(),
   bounds: Bounds,

@@ -81,6 +81,9 @@ export async function isToRemove<R>(edit: CityEdit, thing: keyof Words['things']
   return row;
 }
 
+/** Whether an id can stand in a URL, where `.` and `..` are steps along the path. */
+export const fitsPath = (id: string): boolean => !/^\.\.?$/.test(id);
+
 export function found<T>(thing: keyof Words['things'], record: T | undefined): T {
   if (!record) throw notFound(thing);
   return record;

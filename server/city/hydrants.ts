@@ -5,7 +5,7 @@ import { checkVersion } from '../core/versions';
 import { flag } from '../db/tables';
 import { invalid, Refusal } from '../refusal';
 import { boundsProblem } from './bounds';
-import { found, note, type CityEdit } from './edit';
+import { fitsPath, found, note, type CityEdit } from './edit';
 
 type Facts = Required<Omit<HydrantInput, 'code'>>;
 
@@ -39,6 +39,7 @@ async function store({ trx, dialect, details }: CityEdit, id: string, version: n
 
 /** A code that a city file once dropped comes back with its history. */
 export async function addHydrant(edit: CityEdit, input: HydrantInput): Promise<void> {
+  if (!fitsPath(input.code)) throw invalid((say) => say.staff.city.codeOfDots, 'code');
   const [old] = await readHydrants(edit.trx, input.code);
   if (old?.listed) throw new Refusal('already_exists', (say) => say.staff.city.codeTaken(old.name), { field: 'code' });
   const after = factsOf(input);

@@ -10,6 +10,7 @@ import { freshCity, type Routes } from '../core/routes';
 import { invalid } from '../refusal';
 import { checkBounds, saveDetails, timeZoneOf } from './details';
 import { changeCity } from './edit';
+import { presentTariffs } from './tariffs';
 
 export const cityRoutes: Routes = (app, ctx) => {
   const demo = app.hasRoute({ method: 'GET', url: '/demo' });
@@ -17,7 +18,9 @@ export const cityRoutes: Routes = (app, ctx) => {
   async function cityInfo(isBrief = false): Promise<CityInfo> {
     const city = await freshCity(ctx);
     const { today, days } = city.calendar(ctx.now());
-    const offered = listedHydrants(city).flatMap(({ tariffs }) => tariffs.filter(({ withdrawn }) => !withdrawn));
+    const offered = listedHydrants(city)
+      .flatMap((hydrant) => presentTariffs(hydrant, today))
+      .filter(({ withdrawn, state }) => !withdrawn && state !== 'past');
     const sizes = [...new Set(offered.map(({ tankerSize }) => tankerSize))].sort((a, b) => a - b);
     return {
       ...city,

@@ -5,7 +5,7 @@ import { adminOnly as config, viewerOf } from '../core/access';
 import { attemptOf, created, createSchema } from '../core/creates';
 import { freshCity, noContent, whole, type Routes } from '../core/routes';
 import { coverageAt } from '../quotes/quotes';
-import { invalid } from '../refusal';
+import { invalid, tooLarge } from '../refusal';
 import { addToCity, changeCity, found } from './edit';
 import { readZones } from './zoneImport';
 import { addZone, newZoneId, outlineOf, putZones, removeZone, saveZone } from './zones';
@@ -61,10 +61,11 @@ export const zoneRoutes: Routes = (app, ctx) => {
     // As a JSON string, a file's quotes and line ends take two bytes each.
     {
       config,
-      bodyLimit: 1.25 * limits.zoneFileBytes,
+      bodyLimit: 2 * limits.zoneFileBytes,
       schema: { body: ZoneImportInput, response: { 200: ZoneImport } },
     },
     async (call) => {
+      if (Buffer.byteLength(call.body.text) > limits.zoneFileBytes) throw tooLarge(limits.zoneFileBytes);
       const file = readZones(call.body.text, call.body.zoneName, (await freshCity(ctx)).bounds);
       if (typeof file === 'string') throw invalid((say) => say.staff.city.badZoneFile(file), 'text');
       const { counts } = await changeCity(ctx, viewerOf(call), (edit) => putZones(edit, file.zones));

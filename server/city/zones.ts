@@ -5,7 +5,7 @@ import { checkVersion } from '../core/versions';
 import type { Db, Row } from '../db/tables';
 import { newId } from '../db/values';
 import { invalid, Refusal } from '../refusal';
-import { found, isToRemove, note, type CityEdit } from './edit';
+import { fitsPath, found, isToRemove, note, type CityEdit } from './edit';
 import { checkOutline, shapeOf, ZoneFault } from './zoneShape';
 import { zoneKey } from './zoneText';
 
@@ -62,7 +62,7 @@ async function storedJson(trx: Db, id: string): Promise<string> {
 }
 
 /** A zone's id is the name that it started with, as addresses show it, unless a renamed zone has that. */
-const idFor = (name: string, taken: Set<string>): string => (taken.has(name) ? newId() : name);
+const idFor = (name: string, taken: Set<string>): string => (taken.has(name) || !fitsPath(name) ? newId() : name);
 
 async function insertZone(edit: CityEdit, id: string, name: string, outline: Outline | string): Promise<void> {
   const { json, digest } = checked(name, outline);

@@ -2,9 +2,10 @@ import type { FastifyError, FastifyReply, FastifySchemaCompiler } from 'fastify'
 import type { Logger } from 'pino';
 import type { z } from 'zod';
 import { errorStatus } from '../../domain/errors';
+import { limits } from '../../domain/limits';
 import type { FieldProblem } from '../../domain/words';
 import type { Dialect } from '../db/dialect';
-import { invalid, Refusal } from '../refusal';
+import { invalid, Refusal, tooLarge } from '../refusal';
 import { en } from '../words';
 
 /** Words the faults that a schema has no message of its own for. */
@@ -45,8 +46,8 @@ interface Service {
 function asRefusal(ctx: Service, error: FastifyError, reply: FastifyReply): Refusal {
   if (error instanceof Refusal) return error;
   const { statusCode = 500, code } = error;
-  if (statusCode === 413)
-    return new Refusal('too_large', (say) => say.input.tooLarge(reply.request.routeOptions.bodyLimit));
+  // A file's call has room for its escapes, which is no part of the limit that its sender should hear.
+  if (statusCode === 413) return tooLarge(Math.min(reply.request.routeOptions.bodyLimit, limits.zoneFileBytes));
   if (statusCode < 500) {
     const isBody = /^FST_ERR_CTP/.test(code);
     return invalid((say) => (isBody ? say.input.notJson : say.input.unreadable));

@@ -130,3 +130,54 @@ test('on SIGTERM a waiting call is answered, and the service exits cleanly', asy
   expect((await waiting).changed).toEqual([]);
   expect(site.servers[0].output()).not.toMatch(RAN_OUT);
 });
+
+test("an admin hears of the whole city's work and of the record of changes, and of nothing that is a resident's own", async () => {
+  const world = await startWorld();
+  const [admin, east, west] = [await world.admin(), await world.resident(), await world.resident({ pin: pins.west })];
+  await settled(world.ctx);
+  const next = await follow(admin);
+  const waiting = next(true);
+  const requests = [await east.book()];
+  expect(idsOf(await waiting, 'requests')).toEqual([requests[0].id]);
+  expect(world.logs.join()).not.toMatch(RAN_OUT);
+  await settled(world.ctx);
+  await next();
+
+  requests.push(await west.book());
+  await west.ok('PATCH', `/consumers/${west.id}`, { name: 'Renamed' });
+  await west.ok('POST', '/addresses', { label: 'Shop', text: 'Shop 4', ...pins.east });
+  await admin.ok('PATCH', '/hydrants/nipa', { dailyCapacity: 5 });
+  const [entry] = (await admin.get('/audit?limit=1')).items;
+  const { city, changed } = await next();
+  expect([city, Object.fromEntries(changed.map(({ kind, ids }) => [kind, ids]))]).toEqual([
+    true,
+    { requests: [requests[1].id], audit: [entry.id] },
+  ]);
+});
+
+test('both hydrants hear of a reassignment, and neither of the record of changes', async () => {
+  const world = await startWorld();
+  const [admin, { owner, desk, request }] = [await world.admin(), await world.trip()];
+  const [complaint, elsewhere] = [(await owner.complain()).body, await world.clerk(HASSAN_DESK)];
+  await settled(world.ctx);
+  const followers = await Promise.all([owner, desk, elsewhere].map(follow));
+  await admin.act(request, 'reassign', { hydrantId: 'hassan', reason: 'Pump failed' });
+  await admin.ok('POST', `/complaints/${complaint.id}/reassign`, { hydrantId: 'hassan' });
+  for (const next of followers) {
+    const news = await next();
+    expect(['requests', 'complaints', 'audit'].map((kind) => idsOf(news, kind))).toEqual([
+      [request.id],
+      [complaint.id],
+      undefined,
+    ]);
+  }
+});
+
+test('a second process follows what an admin changes in the first', async () => {
+  const site = await startSite({ processes: 2 });
+  const [admin, owner] = [await site.admin(), await site.resident()];
+  const [first, second] = [caller(site.servers[0].url, admin.token), caller(site.servers[1].url, owner.token)];
+  await first.ok('PATCH', '/hydrants/nipa', { active: false });
+  const quote = () => second.post('/quotes', { addressId: owner.defaultAddressId, tankerSize: 1000 });
+  await expect.poll(async () => (await quote()).body.hydrant?.id, { interval: 500 }).toBe('hassan');
+});

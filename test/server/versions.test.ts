@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
-import { pins } from '../support/city';
+import { box, pins } from '../support/city';
 import { refusal } from '../support/people';
+import { prepare } from '../support/routeTable';
 import { startWorld } from '../support/world';
 
 const saying = (words, more) => refusal(409, 'changed', { message: expect.stringContaining(words), ...more });
@@ -139,3 +140,48 @@ test('a deleted address stays deleted, and one that has changed is not deleted u
   expect((await owner.call('PATCH', path, { label: 'Back' })).status).toBe(404);
   expect((await owner.get('/addresses')).items).toMatchObject([{ label: 'Home' }]);
 });
+
+test.each([
+  ['city', () => '/city', { name: 'First' }, { currency: 'PKR' }],
+  ['hydrants', () => '/hydrants/nipa', { zoneIds: ['West'] }, { dailyCapacity: 5 }],
+  [
+    'zones',
+    () => '/zones/East',
+    { name: 'First' },
+    { shape: { type: 'MultiPolygon', coordinates: [[box(67, 25, 67.1, 25.1)]] } },
+  ],
+  ['staff', (id) => `/staff/${id}`, { hydrantId: 'hassan' }, { name: 'Second' }],
+])(
+  "%s: an admin's stale edit writes nothing, a repeat succeeds, and other fields are left alone",
+  async (table, at, first, second) => {
+    const world = await startWorld();
+    const admin = await world.admin();
+    const path = at((await admin.get('/staff')).items.find(({ name }) => name === 'NIPA desk').id);
+    const edit = (fields, version) => admin.patch(path, { ...fields, version });
+    const saved = { status: 200, body: { ...first, version: 2 } };
+    expect(await edit(first, 1)).toMatchObject(saved);
+
+    const stored = () => Promise.all([table, 'audit', 'city'].map(world.rows));
+    const before = await stored();
+    expect(await edit(second, 1)).toMatchObject(saying('Someone else', { version: 2 }));
+    for (const version of [1, 2, 99, undefined]) expect(await edit(first, version)).toMatchObject(saved);
+    expect(await stored()).toEqual(before);
+    expect((await edit(second, 2)).body).toMatchObject({ ...first, ...second, version: 3 });
+  },
+);
+
+test.each(['zones', 'tariffs', 'closures'])(
+  '%s: a delete can be repeated, and what never was is not found',
+  async (table) => {
+    const world = await startWorld();
+    const [admin, { prepared, send }] = [await world.admin(), await prepare(world, `DELETE /${table}/:id`)];
+    const count = (await world.rows(table)).length;
+    // A closure is never edited, so it has no other version.
+    if (table !== 'closures')
+      expect(await send(admin, { ...prepared, body: { version: 9 } })).toMatchObject(saying('Someone else'));
+    expect(
+      [await send(admin), await send(admin), await send(admin, { id: 'none' })].map(({ status }) => status),
+    ).toEqual([204, 204, 404]);
+    expect(await world.rows(table)).toHaveLength(count - 1);
+  },
+);

@@ -32,6 +32,7 @@ export const staffRefusals = {
     unitFixed: (unit: string) => `Requests have been booked in ${unit}, so the unit cannot change.`,
     outside: (cause: string) => `The pin cannot go there: ${cause}.`,
     codeTaken: (name: string) => `${name} has this code.`,
+    codeOfDots: "A hydrant's code cannot be dots alone.",
     codeFixed: "A hydrant's code never changes.",
     stillOpen: (code: string, what: 'requests' | 'complaints', count: number) =>
       `The file drops hydrant ${code}, which has open ${what} (${count}). Move them to another hydrant first, or keep it with "active: false".`,
