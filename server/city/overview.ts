@@ -6,41 +6,28 @@ import { isoTime, readPage } from '../db/values';
 
 export async function readOverview({ db, city, now }: Context): Promise<HydrantLoad[]> {
   const { today } = city.calendar(now());
-  const counts = await db
-    .selectFrom('hydrants')
-    .select((eb) => {
-      const count = eb.fn.countAll<number>().as('count');
-      return [
-        'id',
-        eb
-          .selectFrom('dayLoads')
-          .select('booked')
-          .whereRef('hydrantId', '=', 'hydrants.id')
-          .where('date', '=', today)
-          .as('booked'),
-        eb
-          .selectFrom('requests')
-          .select(count)
-          .whereRef('hydrantId', '=', 'hydrants.id')
-          .where('closedAt', 'is', null)
-          .as('requests'),
-        eb
-          .selectFrom('complaints')
-          .select(count)
-          .whereRef('hydrantId', '=', 'hydrants.id')
-          .where('resolvedAt', 'is', null)
-          .as('complaints'),
-      ];
-    })
-    .execute();
+  const booked = db.selectFrom('dayLoads').select(['hydrantId', 'booked as count']).where('date', '=', today);
+  // Grouped, the counts read only the indexes of open rows. Asked for one hydrant, SQLite reads its whole history.
+  const open = (table: 'requests' | 'complaints', ended: 'closedAt' | 'resolvedAt') =>
+    db
+      .selectFrom(table)
+      .select((eb) => ['hydrantId', eb.fn.countAll<number>().as('count')])
+      .where(ended, 'is', null)
+      .groupBy('hydrantId')
+      .execute();
+  const [loads, requests, complaints] = await Promise.all([
+    booked.execute(),
+    open('requests', 'closedAt'),
+    open('complaints', 'resolvedAt'),
+  ]);
   return listedHydrants(city).map((hydrant) => {
-    const own = counts.find(({ id }) => id === hydrant.id);
+    const own = (counts: typeof loads): number => counts.find(({ hydrantId }) => hydrantId === hydrant.id)?.count ?? 0;
     return {
       ...hydrant,
       isClosedToday: closureOn(city, hydrant.id, today) !== undefined,
-      bookedToday: own?.booked ?? 0,
-      openRequests: own?.requests ?? 0,
-      openComplaints: own?.complaints ?? 0,
+      bookedToday: own(loads),
+      openRequests: own(requests),
+      openComplaints: own(complaints),
     };
   });
 }

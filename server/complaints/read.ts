@@ -5,10 +5,10 @@ import { compactNumber } from '../../domain/numbers';
 import type { ListQuery, RankedPage } from '../../domain/schemas/common';
 import type { Complaint } from '../../domain/schemas/complaint';
 import { DAY } from '../../domain/time';
-import { isInside, scopeOf, type Viewer } from '../core/who';
+import { isInside, scopeOf, type Scope, type Viewer } from '../core/who';
 import { contactColumns, contactOf } from '../consumers/consumers';
 import { hydrantRef } from '../core/city';
-import { atHydrant, searchFor } from '../core/search';
+import { readByHydrant, searchFor, unindexed } from '../core/search';
 import type { Context } from '../core/context';
 import type { Row } from '../db/tables';
 import { complaintNo, complaintSeqOf, isoTime, readPage, requestNo } from '../db/values';
@@ -18,25 +18,20 @@ export function statusAt({ status, resolvedAt }: Row<'complaints'>, now: number)
   return resolvedAt !== null && now >= resolvedAt + limits.reopenDays * DAY ? 'closed' : status;
 }
 
-function visibleComplaints({ db }: Context, viewer: Viewer, { hydrantId: asked, ids, q, state }: ListQuery = {}) {
-  const { consumerId, hydrantId } = scopeOf(viewer, asked);
-  return db
+/** A select that starts from a few rows must stay off the indexes by hydrant, which hold its whole history. */
+function complaintsIn({ db }: Context, { consumerId, hydrantId }: Scope, isFew: boolean) {
+  const select = db
     .selectFrom('complaints')
     .innerJoin('consumers', 'consumers.id', 'complaints.consumerId')
     .leftJoin('requests', 'requests.seq', 'complaints.requestSeq')
     .selectAll('complaints')
     .select([...contactColumns, 'requests.id as requestId'])
-    .where((eb) => eb.and({ 'complaints.consumerId': consumerId }))
-    .where(
-      atHydrant(
-        'complaints.hydrantId',
-        hydrantId,
-        (ids ?? consumerId ?? q) ? 'few' : state === 'open' ? 'filtered' : 'all',
-      ),
-    );
+    .where((eb) => eb.and({ 'complaints.consumerId': consumerId }));
+  if (hydrantId === undefined) return select;
+  return select.where(isFew ? unindexed('complaints.hydrantId') : 'complaints.hydrantId', '=', hydrantId);
 }
 
-type Rows = InferResult<ReturnType<typeof visibleComplaints>>;
+type Rows = InferResult<ReturnType<typeof complaintsIn>>;
 
 async function present(ctx: Context, viewer: Viewer, rows: Rows): Promise<Complaint[]> {
   if (rows.length === 0) return [];
@@ -77,19 +72,30 @@ async function present(ctx: Context, viewer: Viewer, rows: Rows): Promise<Compla
 export async function listComplaints(ctx: Context, viewer: Viewer, query: ListQuery): Promise<RankedPage<Complaint>> {
   const { state, cursor, ids, q } = query;
   const isOldestFirst = isInside(viewer) && state === 'open';
-  let select = visibleComplaints(ctx, viewer, query).orderBy('complaints.seq', isOldestFirst ? 'asc' : 'desc');
-  if (state) select = select.where('resolvedAt', state === 'open' ? 'is' : 'is not', null);
+  const { consumerId, hydrantId } = scopeOf(viewer, query.hydrantId);
+  const isFew = (ids ?? consumerId ?? q) !== undefined;
   const seq = q && complaintSeqOf(compactNumber(q));
-  if (q) select = seq ? select.where('complaints.seq', '=', seq) : select.where((eb) => eb.and(searchFor(ctx, q)));
-  if (ids) select = select.where(ctx.dialect.isAmong('complaints.id', ids));
-  if (cursor !== undefined) select = select.where('complaints.seq', isOldestFirst ? '>' : '<', cursor);
 
-  const page = await readPage(query, isOldestFirst, (count) => select.limit(count).execute());
+  function read(at: string | undefined, count: number) {
+    let select = complaintsIn(ctx, { consumerId, hydrantId: at }, isFew);
+    if (state) select = select.where('resolvedAt', state === 'open' ? 'is' : 'is not', null);
+    if (q) select = seq ? select.where('complaints.seq', '=', seq) : select.where((eb) => eb.and(searchFor(ctx, q)));
+    if (ids) select = select.where(ctx.dialect.isAmong('complaints.id', ids));
+    if (cursor !== undefined) select = select.where('complaints.seq', isOldestFirst ? '>' : '<', cursor);
+    return select
+      .orderBy('complaints.seq', isOldestFirst ? 'asc' : 'desc')
+      .limit(count)
+      .execute();
+  }
+
+  const page = await (hydrantId === undefined && !isFew && state === 'open'
+    ? readByHydrant(ctx, query, isOldestFirst, read)
+    : readPage(query, isOldestFirst, (count) => read(hydrantId, count)));
   return { ...page, items: await present(ctx, viewer, page.items) };
 }
 
 export async function readComplaint(ctx: Context, viewer: Viewer, id: string): Promise<Complaint> {
-  const rows = await visibleComplaints(ctx, viewer).where('complaints.id', '=', id).execute();
+  const rows = await complaintsIn(ctx, scopeOf(viewer), true).where('complaints.id', '=', id).execute();
   const [complaint] = await present(ctx, viewer, rows);
   if (!complaint) throw notFound('complaint');
   return complaint;

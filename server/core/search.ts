@@ -1,6 +1,7 @@
-import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { compactNumber } from '../../domain/numbers';
-import { requestSeqOf } from '../db/values';
+import type { ListQuery, RankedPage } from '../../domain/schemas/common';
+import { readPage, requestSeqOf } from '../db/values';
 import type { Context } from './context';
 import { toMobile } from './mobile';
 
@@ -19,16 +20,24 @@ export function searchFor({ city }: Context, typed: string | undefined): Search 
   return /^\d{8}$/.test(number) ? { consumerNo: number } : { requestSeq: requestSeqOf(number) ?? 0 };
 }
 
+/** A column's value in a form that no index holds, for a filter whose index would lead through the whole history. */
+export const unindexed = (column: string): RawBuilder<string> => sql`(${sql.ref(column)} || '')`;
+
 /**
- * Limits a list to a hydrant in the way that uses the right index. Those by hydrant hold its whole history, so a search
- * that starts from a few rows must stay off them; and a filtered list of the whole city must use them.
+ * Reads a page of a list that is filtered by state or day. Those indexes start with the hydrant, so the whole city's
+ * page is the first rows of each hydrant's.
  */
-export function atHydrant(
-  column: string,
-  hydrantId: string | undefined,
-  rows: 'few' | 'filtered' | 'all',
-): RawBuilder<SqlBool> {
-  const ref = sql.ref(column);
-  if (hydrantId !== undefined) return rows === 'few' ? sql`${ref} || '' = ${hydrantId}` : sql`${ref} = ${hydrantId}`;
-  return rows === 'filtered' ? sql`${ref} in (select id from hydrants)` : sql`1 = 1`;
+export function readByHydrant<R extends { seq: number }>(
+  { db }: Context,
+  query: ListQuery,
+  isOldestFirst: boolean,
+  read: (hydrantId: string, count: number) => Promise<R[]>,
+): Promise<RankedPage<R>> {
+  return readPage(query, isOldestFirst, async (count) => {
+    const hydrants = await db.selectFrom('hydrants').select('id').execute();
+    const rows = (await Promise.all(hydrants.map(({ id }) => read(id, count)))).flat();
+    // A record that is reassigned between two reads can be in both.
+    const distinct = [...new Map(rows.map((row) => [row.seq, row])).values()];
+    return distinct.sort((a, b) => (isOldestFirst ? a.seq - b.seq : b.seq - a.seq));
+  });
 }

@@ -45,12 +45,14 @@ const given = ['id', 'quoteId', 'consumerId', 'preferredDate', 'slot', 'note', '
 
 /** Each booking can cost the utility several texts, so a consumer's day has only so many. Their own postponing counts. */
 export function hasBookingLeft({ city, now }: Context, trx: Db, consumerId: string) {
+  const { startOfToday } = city.calendar(now());
   return trx
     .selectFrom('requests')
     .innerJoin('events', 'events.requestSeq', 'requests.seq')
     .select((eb) => eb(eb.fn.countAll(), '<', limits.bookingsPerDay).as('isLeft'))
     .where('consumerId', '=', consumerId)
-    .where('at', '>=', city.calendar(now()).startOfToday)
+    .where((eb) => eb('closedAt', 'is', null).or('closedAt', '>=', startOfToday))
+    .where('at', '>=', startOfToday)
     .where((eb) => eb('action', '=', 'book').or(eb.and({ action: 'postpone', by: 'consumer' })));
 }
 
