@@ -80,7 +80,7 @@ async function change(ctx: Context, trx: Db, viewer: Viewer, id: string, action:
   }
   const columns = columnsAfter(complaint, viewer, action, said, at);
   const isListed = (hydrantId: string) => ctx.city.hydrants.get(hydrantId)?.listed;
-  if (columns.hydrantId && !isListed(columns.hydrantId)) throw notFound('hydrant');
+  if (columns.hydrantId !== undefined && !isListed(columns.hydrantId)) throw notFound('hydrant');
   // Reopened at a hydrant that has gone since, it would have nobody to answer it.
   if (columns.reopenedAt && !isListed(complaint.hydrantId))
     columns.hydrantId = await nearestToHome(ctx, trx, complaint.consumerId);
