@@ -24,7 +24,12 @@ export function FilterTabs<T>({ options, value, onChange }: Props<T>) {
               role="tab"
               aria-selected={isChosen}
               onPress={() => onChange(option.value)}
-              style={(state) => [styles.tab, isChosen && styles.chosen, state.pressed && pressed]}
+              style={(state) => [
+                styles.tab,
+                options.length > 5 && styles.spaced,
+                isChosen && styles.chosen,
+                state.pressed && pressed,
+              ]}
             >
               <Text variant="label" color={isChosen ? 'onBand' : 'onBandMuted'}>
                 {option.label}
@@ -50,5 +55,7 @@ const useStyles = themed((colors) => ({
     borderBottomWidth: 4,
     borderColor: 'transparent',
   },
+  // Five fit across a phone. More wrap, and so have room to stand apart.
+  spaced: { paddingHorizontal: 12 },
   chosen: { borderColor: colors.water },
 }));

@@ -58,7 +58,9 @@ export function useOpen() {
   const navigation = useNavigation();
   return <Name extends keyof StackParams>(name?: Name, params?: StackParams[Name]): void =>
     navigation.dispatch((state) => {
-      const routes = [...state.routes.slice(0, shownSection(state.routes) + 1), ...(name ? [{ name, params }] : [])];
+      // City is a form, and a form asks only when it is taken out of the stack.
+      const kept = state.routes.slice(0, shownSection(state.routes) + 1).filter((route) => route.name !== 'City');
+      const routes = [...kept, ...(name ? [{ name, params }] : [])];
       return CommonActions.reset({ index: routes.length - 1, routes } as Parameters<typeof CommonActions.reset>[0]);
     });
 }
