@@ -96,9 +96,9 @@ test('the fleet: add, edit and deactivate, after which a driver is not offered',
   await app.tap('Save');
   await app.sees('already in the fleet');
   await app.type('Number plate', 'ju-77');
-  await app.choose(/3,000/);
+  await app.choose(/2,000/);
   await app.tap('Save');
-  await app.role('button', /JU-77.*3,000 gallons/).waitFor();
+  await app.role('button', /JU-77.*2,000 gallons/).waitFor();
   await app.tab('Drivers');
   await app.tap(new RegExp(desk.crew.driver.name));
   await app.type("Driver's name", 'Retired driver');

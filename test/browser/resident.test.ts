@@ -64,10 +64,13 @@ test('when the pin moved elsewhere, the app quotes again and books only the new 
   const world = await startWorld();
   const resident = await world.resident();
   world.providers.answers.route = route(3000);
-  const app = await openApp(world.url, { as: resident });
+  const app = await openApp(world.url, { as: resident, serviceWorkers: 'block' });
   await app.tap('Request tanker');
   await app.type(/Note/, 'Ring twice');
   await app.isEnabled('Confirm for Rs 2,000');
+  // The app hears of the move only after the tap.
+  const tapped = app.page.waitForRequest((call) => call.method() === 'POST' && call.url().endsWith('/requests'));
+  await app.page.route('**/addresses*', (call) => tapped.then(() => call.continue()));
   await resident.ok('PATCH', `/addresses/${resident.defaultAddressId}`, { lat: 24.95, lng: 67.2 });
   world.providers.answers.route = route(14_000);
   await app.tap('Confirm for Rs 2,000');
