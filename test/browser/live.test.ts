@@ -19,7 +19,8 @@ async function scrollTo(app, number) {
   await expect
     .poll(async () => {
       await app.page.mouse.wheel(0, 600);
-      if (await app.role('button', 'Show more').count()) await app.button('Show more').dispatchEvent('click');
+      // Found and clicked in one step, since the button goes when the last page arrives.
+      await app.role('button', 'Show more').evaluateAll((buttons) => buttons.forEach((button) => button.click()));
       return row(app, number).count();
     })
     .toBe(1);
