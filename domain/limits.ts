@@ -18,6 +18,8 @@ export const limits = {
   resendSeconds: 60,
   autoCloseHours: 24,
   reopenDays: 7,
+  /** For how long a request that closed by itself can still be reported as not received. */
+  disputeDays: 7,
   estimateRisePercent: 20,
   /** How long a call waits for a change. Proxies give up on a silent one after 30 or 60 seconds. */
   waitSeconds: 20,

@@ -1,4 +1,5 @@
-import { HOUR } from './time';
+import { limits } from './limits';
+import { DAY, HOUR } from './time';
 
 export const openStatuses = ['pending', 'accepted', 'dispatched', 'delivered'] as const;
 export const requestStatuses = [...openStatuses, 'closed', 'rejected', 'cancelled'] as const;
@@ -15,6 +16,8 @@ export interface Transition {
   from: readonly RequestStatus[];
   /** Also allowed on a dispatched request that is overdue, so that no household is stuck with it. */
   whenOverdue?: true;
+  /** Also allowed for some days on one that closed by itself, whose consumer may have had no text. */
+  whenUnanswered?: true;
   /** Absent where the status stays as it is. */
   to?: RequestStatus;
   closeReason?: CloseReason;
@@ -31,7 +34,14 @@ const table = {
   deliver: { by: desk, from: ['dispatched'], to: 'delivered' },
   cancel: { by: ['consumer'], from: ['pending', 'accepted'], to: 'cancelled', closeReason: 'cancelled' },
   confirm: { by: ['consumer'], from: ['delivered'], whenOverdue: true, to: 'closed', closeReason: 'confirmed' },
-  dispute: { by: ['consumer'], from: ['delivered'], whenOverdue: true, to: 'closed', closeReason: 'disputed' },
+  dispute: {
+    by: ['consumer'],
+    from: ['delivered'],
+    whenOverdue: true,
+    whenUnanswered: true,
+    to: 'closed',
+    closeReason: 'disputed',
+  },
   postpone: { by: ['consumer', ...desk], from: ['pending', 'accepted'] },
   reassign: { by: ['admin'], from: ['pending', 'accepted', 'dispatched'], to: 'pending' },
   autoClose: { by: ['system'], from: ['delivered'], to: 'closed', closeReason: 'auto' },
@@ -45,15 +55,21 @@ export const requestActions = Object.keys(table) as RequestAction[];
 const OVERDUE_AFTER = 6 * HOUR;
 
 export function allowedActions(
-  request: { status: RequestStatus; dispatchedAt: number | null },
+  request: { status: RequestStatus; closeReason: CloseReason | null } & Record<
+    'dispatchedAt' | 'closedAt',
+    number | null
+  >,
   party: Party,
   now: number,
 ): RequestAction[] {
-  const { status, dispatchedAt } = request;
+  const { status, closeReason, dispatchedAt, closedAt } = request;
   const isOverdue = status === 'dispatched' && dispatchedAt !== null && now - dispatchedAt >= OVERDUE_AFTER;
+  const isUnanswered = closeReason === 'auto' && closedAt !== null && now - closedAt < limits.disputeDays * DAY;
   return requestActions.filter((action) => {
-    const { by, from, whenOverdue } = transitions[action];
-    return by.includes(party) && (from.includes(status) || (isOverdue && whenOverdue));
+    const { by, from, whenOverdue, whenUnanswered } = transitions[action];
+    return (
+      by.includes(party) && (from.includes(status) || (isOverdue && whenOverdue) || (isUnanswered && whenUnanswered))
+    );
   });
 }
 

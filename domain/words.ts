@@ -1,3 +1,6 @@
+export const languages = ['en'] as const;
+export type Language = (typeof languages)[number];
+
 /** What the field rules say, in English. Another language is another object of this type. */
 export const fieldWords = {
   nouns: {

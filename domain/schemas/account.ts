@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { fields } from '../fields';
+import { languages } from '../words';
 import { Id, numeric, optional, patchOf, Point, Timestamp, typed, Version } from './common';
 
 export const Role = z.enum(['consumer', 'staff', 'admin', 'unregistered']);
@@ -75,11 +76,34 @@ export type Consumer = z.infer<typeof Consumer>;
 
 export const HydrantRef = z.object({ id: z.string(), name: z.string() });
 
+export const textFaults = ['credit', 'sender', 'key', 'busy', 'unreachable', 'provider'] as const;
+export type TextFault = (typeof textFaults)[number];
+
 export const Me = z.object({
   role: Role,
+  newComplaints: z.int().optional().describe('How many complaints hold something that this side has not read.'),
+  textTrouble: z
+    .object({ cause: z.enum(textFaults), since: Timestamp })
+    .optional()
+    .describe('For staff and admins, while the provider is taking no texts.'),
   consumer: Consumer.optional(),
   staff: z
     .object({ id: z.string(), name: z.string(), hydrant: HydrantRef.optional().describe('An admin has none.') })
     .optional(),
 });
 export type Me = z.infer<typeof Me>;
+
+export const Preferences = z.object({
+  pushRequests: z.boolean(),
+  pushComplaints: z.boolean(),
+  optionalTexts: z.boolean().describe('Those about a closed or cancelled request, and about a complaint.'),
+  language: z.enum(languages),
+});
+export type Preferences = z.infer<typeof Preferences>;
+
+const notAToken = 'A push token is 1 to 1,000 printable characters, with no space.';
+export const DeviceTokenInput = z.object({
+  token: z.string().regex(/^[!-~]{1,1000}$/, notAToken),
+  platform: z.enum(['android', 'ios']),
+});
+export type DeviceTokenInput = z.infer<typeof DeviceTokenInput>;

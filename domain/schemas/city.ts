@@ -27,6 +27,7 @@ export const CityInfo = z.object({
   tileUrl: z.string().nullable(),
   today: CalendarDate,
   days: z.array(BookableDay).describe('Bookable now.'),
+  push: z.boolean().describe('Whether the service sends pushes.'),
   demo: z.boolean(),
 });
 export type CityInfo = z.infer<typeof CityInfo>;
@@ -34,8 +35,11 @@ export type CityInfo = z.infer<typeof CityInfo>;
 export const PlaceQuery = z.object({ q: typed(fields.placeSearch), source: optional(z.literal('city')) });
 export type PlaceQuery = z.infer<typeof PlaceQuery>;
 
+const Unsent = z.object({ id: z.string(), to: z.string(), body: z.string(), at: Timestamp });
+
 export const DemoInfo = z.object({
   accounts: z.array(z.object({ name: z.string(), mobile: z.string(), totp: z.string().optional() })),
-  texts: z.array(z.object({ id: z.string(), to: z.string(), body: z.string(), at: Timestamp })),
+  texts: z.array(Unsent),
+  pushes: z.array(Unsent),
 });
 export type DemoInfo = z.infer<typeof DemoInfo>;

@@ -16,7 +16,11 @@ export const ReopenInput = Seen.extend({ text: optional(typed(fields.reply)) });
 
 export const ComplaintMoveInput = Seen.extend({ hydrantId: Id });
 
-export const Reply = z.object({ by: z.enum(['consumer', 'staff']), text: z.string(), at: Timestamp });
+export const ReadInput = z.object({ version: z.int().describe('The version that was shown.') });
+
+const IsNew = z.boolean().describe("The caller's side has not read it. An admin is told of the hydrant's.");
+
+export const Reply = z.object({ by: z.enum(['consumer', 'staff']), text: z.string(), at: Timestamp, isNew: IsNew });
 export type Reply = z.infer<typeof Reply>;
 
 export const Complaint = z.object({
@@ -32,6 +36,7 @@ export const Complaint = z.object({
   text: z.string(),
   status: z.enum(complaintStatuses),
   replies: z.array(Reply),
+  isNew: IsNew,
   createdAt: Timestamp,
   resolvedAt: Timestamp.nullable(),
   actions: z.array(z.enum(complaintActions)).describe('What the caller may do now.'),

@@ -79,6 +79,7 @@ export const RequestQuery = ListQuery.extend({
   from: optional(CalendarDate),
   to: optional(CalendarDate),
   order: optional(z.enum(['oldest', 'newest'])),
+  unreached: optional(z.stringbool()).describe('For staff: only the requests that are marked so.'),
 });
 export type RequestQuery = z.infer<typeof RequestQuery>;
 
@@ -114,6 +115,10 @@ export const TankerRequest = z.object({
   closeReason: z.enum(closeReasons).nullable(),
   actions: z.array(z.enum(requestActions)).describe('What the caller may do now.'),
   consumer: ConsumerContact.optional().describe('For staff only.'),
+  unreached: z
+    .boolean()
+    .optional()
+    .describe('For staff only: its newest text has failed, is being tried again or was undelivered.'),
 });
 export type TankerRequest = z.infer<typeof TankerRequest>;
 
@@ -145,6 +150,7 @@ export const Message = z.object({
   kind: z.enum([...requestStatuses, 'reassigned', 'postponed']).exclude(['pending']),
   status: z.enum(['queued', 'sent', 'failed', 'dropped']),
   attempts: z.int(),
+  delivery: z.enum(['unknown', 'delivered', 'undelivered']),
 });
 export type Message = z.infer<typeof Message>;
 
