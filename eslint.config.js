@@ -27,7 +27,7 @@ const imports = (files, ...patterns) => ({
 /** Each of the server's folders may import only those before it: plumbing, then features, then what joins them. */
 const serverOrder = [
   ...['words', 'db', 'providers', 'http', 'core'],
-  ...['texts', 'auth', 'consumers', 'quotes', 'fleet', 'complaints', 'requests', 'changes', 'city', 'cityFile'],
+  ...['outbox', 'auth', 'consumers', 'quotes', 'fleet', 'complaints', 'requests', 'changes', 'city', 'cityFile'],
   'app',
 ];
 const later = (prefix, names) => ({

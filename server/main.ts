@@ -22,7 +22,6 @@ import { createLog } from './log';
 import { Fault } from './refusal';
 import { closeAsAdmin } from './requests/actions';
 import { readSecret, readServiceSettings, readSettings } from './settings';
-import { infobip } from './providers/infobip';
 
 const DEMO_DATABASE = 'tanker-demo.db';
 
@@ -64,11 +63,11 @@ program
   .description('run the service')
   .action(async () => {
     const settings = readServiceSettings(process.env);
-    const { runService } = await import('./app/service');
+    const { liveProviders, runService } = await import('./app/service');
     await withDatabase(openDatabase(settings.DATABASE_URL), async (database) => {
-      const log = createLog('info');
-      const service = { settings, secret: settings.TANKER_SECRET, sendText: infobip(settings), log };
-      await runService({ ...(await createContext(database)), ...service }, (address) =>
+      const [ctx, log] = [await createContext(database), createLog('info')];
+      const service = { settings, secret: settings.TANKER_SECRET, log };
+      await runService({ ...ctx, ...service, ...(await liveProviders(settings, ctx.now)) }, (address) =>
         log.info({ address, app: `${address}/app/` }, 'listening'),
       );
     });

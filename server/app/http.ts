@@ -19,6 +19,7 @@ import { consumerRoutes } from '../consumers/routes';
 import type { ServiceContext } from '../core/context';
 import { isWritable } from '../db/health';
 import { fleetRoutes } from '../fleet/routes';
+import { notificationRoutes } from '../outbox/routes';
 import { quoteRoutes } from '../quotes/routes';
 import { notFound, Refusal } from '../refusal';
 import { requestRoutes } from '../requests/routes';
@@ -26,6 +27,7 @@ import { checkAccess } from '../auth/checkAccess';
 import { sendError, validatorCompiler } from '../http/errors';
 import type { Api, Routes } from '../core/routes';
 import { serveWebApp } from '../http/web';
+import { meRoutes } from './me';
 
 const serviceRoutes: Routes = (app, ctx) => {
   const config = { access: 'public' } as const;
@@ -41,6 +43,8 @@ const features = [
   cityRoutes,
   authRoutes,
   changeRoutes,
+  meRoutes,
+  notificationRoutes,
   consumerRoutes,
   quoteRoutes,
   requestRoutes,

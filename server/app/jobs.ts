@@ -4,7 +4,9 @@ import { refreshCity } from '../core/city';
 import type { ServiceContext } from '../core/context';
 import { purgeExpired } from './purge';
 import { closeUnanswered } from '../requests/actions';
-import { sendDueTexts } from '../texts/outbox';
+import { checkDeliveries, releaseFailedTexts } from '../outbox/followUps';
+import { sendDuePushes } from '../outbox/pushes';
+import { sendDueTexts } from '../outbox/texts';
 
 interface Job {
   name: string;
@@ -19,6 +21,9 @@ interface Job {
 const jobs: Job[] = [
   // Enough runs overlap that a new text never waits for a batch that is timing out.
   { name: 'texts', every: SECOND / 2, overlap: 12, run: sendDueTexts },
+  { name: 'pushes', every: SECOND / 2, overlap: 12, run: sendDuePushes },
+  { name: 'failed texts', every: 5 * SECOND, run: releaseFailedTexts },
+  { name: 'deliveries', every: 5 * SECOND, run: checkDeliveries },
   { name: 'auto-close', every: SECOND, run: closeUnanswered },
   { name: 'city', every: SECOND, run: refreshCity },
   { name: 'purge', every: MINUTE, run: purgeExpired },

@@ -4,7 +4,15 @@ import { watchSchema } from '../db/health';
 import { buildApp } from './http';
 import type { Routes } from '../core/routes';
 import { startJobs } from './jobs';
+import { fcm } from '../providers/fcm';
+import { infobip } from '../providers/infobip';
+import { paced } from '../providers/sms';
 import { Fault } from '../refusal';
+import type { ServiceSettings } from '../settings';
+
+export async function liveProviders(settings: ServiceSettings, now: () => number) {
+  return { sms: paced(infobip(settings), settings.SMS_PER_SECOND), sendPush: await fcm(settings, now) };
+}
 
 /**
  * Listens and runs the jobs until SIGTERM or SIGINT, then finishes the calls and texts under way. It also stops, with an

@@ -6,6 +6,7 @@ import { putOnRecord } from '../core/audit';
 import type { Context, ServiceContext } from '../core/context';
 import { flag, type Db } from '../db/tables';
 import { newId } from '../db/values';
+import { noteFault, noteTaken, readTrouble } from '../outbox/trouble';
 import { isTimeout } from '../providers/call';
 import { Fault, Refusal } from '../refusal';
 import { en } from '../words';
@@ -41,11 +42,15 @@ export async function sendCode(ctx: ServiceContext, input: CodeInput, ip: string
   });
 
   try {
-    await ctx.sendText({ id: newId(), to: mobile, body: en.text.code(code), validMinutes: limits.codeMinutes });
+    const text = { id: newId(), to: mobile, body: en.text.code(code), validMinutes: limits.codeMinutes };
+    await ctx.sms.send(text, { goesFirst: true });
   } catch (err) {
     ctx.log.warn({ err }, 'a sign-in code could not be sent');
     const outcome = isTimeout(err) ? ({ timedOut: 1 } as const) : ({ state: 'failed' } as const);
-    await ctx.transact((trx) => trx.updateTable('codes').set(outcome).where('seq', '=', seq).execute());
+    await ctx.transact(async (trx) => {
+      await trx.updateTable('codes').set(outcome).where('seq', '=', seq).execute();
+      await noteFault(ctx, trx, err);
+    });
     throw isTimeout(err)
       ? new Refusal('text_failed', (say) => say.signIn.slow, {
           retryAfter: limits.resendSeconds,
@@ -54,6 +59,7 @@ export async function sendCode(ctx: ServiceContext, input: CodeInput, ip: string
           retryAfter: PAUSE_AFTER_FAILURE / SECOND,
         });
   }
+  if (await readTrouble(ctx.db)) await ctx.transact(noteTaken);
 }
 
 /** Only the end of the mobile goes on record, since it may be a resident's. */

@@ -29,6 +29,7 @@ export const cityRoutes: Routes = (app, ctx) => {
       tileUrl: ctx.settings.TILE_URL ?? null,
       today,
       days,
+      push: ctx.sendPush !== undefined,
       demo,
     };
   }

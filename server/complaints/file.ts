@@ -9,6 +9,7 @@ import type { Db, Tables } from '../db/tables';
 import { answeringHydrant } from '../core/coverage';
 import { notFound, Refusal } from '../refusal';
 import { writeOnce, type Attempt } from '../core/once';
+import { tellOfFiling } from './news';
 import { readComplaint } from './read';
 
 export async function insertComplaint(
@@ -16,10 +17,12 @@ export async function insertComplaint(
   trx: Db,
   values: Omit<Insertable<Tables['complaints']>, 'status' | 'createdAt'>,
 ): Promise<void> {
-  await trx
+  const complaint = await trx
     .insertInto('complaints')
     .values({ ...values, status: 'open', createdAt: ctx.now() })
-    .execute();
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  await tellOfFiling(ctx, trx, complaint);
 }
 
 /** The hydrant that answers for a consumer's default address. */

@@ -13,6 +13,7 @@ import type { Context } from '../core/context';
 import type { Row } from '../db/tables';
 import { complaintNo, complaintSeqOf, isoTime, readPage, requestNo } from '../db/values';
 import { notFound } from '../refusal';
+import { readColumn } from './news';
 
 export function statusAt({ status, resolvedAt }: Row<'complaints'>, now: number): ComplaintStatus {
   return resolvedAt !== null && now >= resolvedAt + limits.reopenDays * DAY ? 'closed' : status;
@@ -38,13 +39,13 @@ async function present(ctx: Context, viewer: Viewer, rows: Rows): Promise<Compla
   const seqs = rows.map(({ seq }) => seq);
   const replies = await ctx.db
     .selectFrom('replies')
-    .select(['complaintSeq', 'by', 'text', 'at'])
+    .select(['complaintSeq', 'by', 'text', 'at', 'version'])
     .where(ctx.dialect.isAmong('complaintSeq', seqs))
     .orderBy('seq')
     .execute();
 
   return rows.map((row) => {
-    const status = statusAt(row, ctx.now());
+    const [status, read] = [statusAt(row, ctx.now()), row[readColumn(viewer)]];
     return {
       id: row.id,
       version: row.version,
@@ -59,7 +60,8 @@ async function present(ctx: Context, viewer: Viewer, rows: Rows): Promise<Compla
       status,
       replies: replies
         .filter(({ complaintSeq }) => complaintSeq === row.seq)
-        .map(({ by, text, at }) => ({ by, text, at: isoTime(at) })),
+        .map(({ by, text, at, version }) => ({ by, text, at: isoTime(at), isNew: version > read })),
+      isNew: row.version > read,
       createdAt: isoTime(row.createdAt),
       resolvedAt: isoTime(row.resolvedAt),
       actions: allowedComplaintActions[status][viewer.role],

@@ -2,12 +2,20 @@ import type { FastifyContextConfig } from 'fastify';
 import type { z } from 'zod';
 import type { ComplaintAction } from '../../domain/complaintStatus';
 import { IdParams, ListQuery, rankedPageOf } from '../../domain/schemas/common';
-import { Complaint, ComplaintInput, ComplaintMoveInput, ReopenInput, ReplyInput } from '../../domain/schemas/complaint';
+import {
+  Complaint,
+  ComplaintInput,
+  ComplaintMoveInput,
+  ReadInput,
+  ReopenInput,
+  ReplyInput,
+} from '../../domain/schemas/complaint';
 import { ReasonInput } from '../../domain/schemas/request';
 import { adminOnly, consumerOf, consumerOnly, staffOrAdmin, viewerOf } from '../core/access';
 import { attemptOf, created, createSchema, IdempotencyHeaders } from '../core/creates';
 import type { Routes } from '../core/routes';
 import { fileComplaint } from './file';
+import { markRead } from './news';
 import { listComplaints, readComplaint } from './read';
 import { changeComplaint, type Said } from './thread';
 
@@ -24,6 +32,16 @@ export const complaintRoutes: Routes = (app, ctx) => {
     '/complaints',
     { config: consumerOnly, schema: createSchema(ComplaintInput, Complaint) },
     async (call, reply) => created(reply, await fileComplaint(ctx, consumerOf(call), call.body, attemptOf(call))),
+  );
+
+  // Not for admins: a look from head office must not hide from the hydrant what is new.
+  app.post(
+    '/complaints/:id/read',
+    { config: { access: ['consumer', 'staff'] }, schema: { ...one, body: ReadInput } },
+    async (call) => {
+      await markRead(ctx, viewerOf(call), call.params.id, call.body.version);
+      return readComplaint(ctx, viewerOf(call), call.params.id);
+    },
   );
 
   function action<Body>(

@@ -10,6 +10,7 @@ import type { Db, Row } from '../db/tables';
 import { complaintNo } from '../db/values';
 import { notFound, Refusal } from '../refusal';
 import { nearestToHome } from './file';
+import { readColumn, tellOfChange } from './news';
 import { readComplaint, statusAt } from './read';
 
 type ComplaintRow = Row<'complaints'>;
@@ -71,12 +72,16 @@ async function change(ctx: Context, trx: Db, viewer: Viewer, id: string, action:
   }
   checkVersion(complaint, version, () => number);
 
+  const next = complaint.version + 1;
   if (text !== undefined) {
     if (viewer.role === 'consumer' && own.length >= limits.replies) {
       throw new Refusal('reply_limit', (say) => say.complaint.replyLimit);
     }
     const reply = { text, complaintSeq: complaint.seq, by: sideOf(viewer), staffId: staffIdOf(viewer), at } as const;
-    await trx.insertInto('replies').values(reply).execute();
+    await trx
+      .insertInto('replies')
+      .values({ ...reply, version: next })
+      .execute();
   }
   const columns = columnsAfter(complaint, viewer, action, said, at);
   const isListed = (hydrantId: string) => ctx.city.hydrants.get(hydrantId)?.listed;
@@ -84,11 +89,15 @@ async function change(ctx: Context, trx: Db, viewer: Viewer, id: string, action:
   // Reopened at a hydrant that has gone since, it would have nobody to answer it.
   if (columns.reopenedAt && !isListed(complaint.hydrantId))
     columns.hydrantId = await nearestToHome(ctx, trx, complaint.consumerId);
-  await trx
+  // What an admin does is news to the hydrant too.
+  if (viewer.role !== 'admin') columns[readColumn(viewer)] = next;
+  const changed = await trx
     .updateTable('complaints')
-    .set({ ...columns, version: complaint.version + 1 })
+    .set({ ...columns, version: next })
     .where('seq', '=', complaint.seq)
-    .execute();
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  await tellOfChange(ctx, trx, viewer, [complaint, changed], text);
 
   if (viewer.role === 'admin') {
     const [before, after] = [complaint, columns].map((row) => ({ status: row.status, hydrantId: row.hydrantId }));

@@ -4,38 +4,17 @@ import {
   AddressPatch,
   Consumer,
   ConsumerPatch,
-  Me,
   RegisterInput,
 } from '../../domain/schemas/account';
 import { IdParams, pageOf, Seen } from '../../domain/schemas/common';
-import { anySession, consumerOf, consumerOnly } from '../core/access';
-import { hydrantRef } from '../core/city';
+import { consumerOf, consumerOnly } from '../core/access';
 import { attemptOf, created, createSchema } from '../core/creates';
 import { noContent, whole, type Routes } from '../core/routes';
 import { notFound } from '../refusal';
 import { addAddress, deleteAddress, listAddresses, updateAddress } from './addresses';
-import { readConsumer, register, updateConsumer } from './consumers';
+import { register, updateConsumer } from './consumers';
 
 export const consumerRoutes: Routes = (app, ctx) => {
-  app.get('/me', { config: { access: anySession }, schema: { response: { 200: Me } } }, async ({ session }) => {
-    const { role } = session;
-    if (role === 'unregistered') return { role };
-    if (role === 'consumer') return { role, consumer: await readConsumer(ctx.db, session.consumerId) };
-    const { name } = await ctx.db
-      .selectFrom('staff')
-      .select('name')
-      .where('id', '=', session.staffId)
-      .executeTakeFirstOrThrow();
-    return {
-      role,
-      staff: {
-        id: session.staffId,
-        name,
-        hydrant: role === 'staff' ? hydrantRef(ctx.city, session.hydrantId) : undefined,
-      },
-    };
-  });
-
   app.post(
     '/consumers',
     { config: { access: ['unregistered', 'consumer'] }, schema: createSchema(RegisterInput, Consumer) },

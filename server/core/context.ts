@@ -2,7 +2,8 @@ import type { Logger } from 'pino';
 import { readCity, type City } from './city';
 import type { Database } from '../db/database';
 import type { Settings } from '../settings';
-import type { SendText } from '../providers/infobip';
+import type { SendPush } from '../providers/fcm';
+import type { Sms } from '../providers/sms';
 
 /** What the rules need. It is enough for a command that runs without the service. */
 export interface Context extends Database {
@@ -16,7 +17,9 @@ export interface ServiceContext extends Context {
   settings: Settings;
   /** Keys the hashes of sign-in codes, and encrypts second factors. */
   secret: string;
-  sendText: SendText;
+  sms: Sms;
+  /** Absent where push is not set up. */
+  sendPush?: SendPush;
   log: Logger;
 }
 

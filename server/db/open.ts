@@ -6,6 +6,7 @@ import { firstSchema } from './migrations/001-first-schema';
 import { truthfulWrites } from './migrations/002-truthful-writes';
 import { whoActs } from './migrations/003-who-acts';
 import { cityInTables } from './migrations/004-city-in-tables';
+import { oneOutbox } from './migrations/005-one-outbox';
 
 /** Append only: a released migration never changes. */
 const migrations = (dialect: Dialect): Record<string, Migration> => ({
@@ -13,6 +14,7 @@ const migrations = (dialect: Dialect): Record<string, Migration> => ({
   '002-truthful-writes': truthfulWrites(dialect),
   '003-who-acts': whoActs(dialect),
   '004-city-in-tables': cityInTables(dialect),
+  '005-one-outbox': oneOutbox(dialect),
 });
 
 const NEWER = 'A newer release has upgraded this database. Run that release, or restore a backup.';

@@ -2,10 +2,11 @@ import type { Generated, Kysely, Selectable } from 'kysely';
 import type { Slot, Unit } from '../../domain/booking';
 import type { ComplaintCategory, ComplaintStatus } from '../../domain/complaintStatus';
 import type { CloseReason, Party, RequestAction, RequestStatus } from '../../domain/requestStatus';
-import type { Role } from '../../domain/schemas/account';
+import type { DeviceTokenInput, Role, TextFault } from '../../domain/schemas/account';
 import type { AuditEntry } from '../../domain/schemas/admin';
 import type { ChangeKind } from '../../domain/schemas/changes';
 import type { Message, Tariff } from '../../domain/schemas/request';
+import type { Language } from '../../domain/words';
 
 /** SQLite binds neither booleans nor dates, so flags are 0 or 1 and times are milliseconds since 1970. */
 export type Flag = 0 | 1;
@@ -136,6 +137,8 @@ export interface Tables {
     consumerId: string | null;
     staffId: string | null;
     hydrantId: string | null;
+    pushToken: string | null;
+    platform: DeviceTokenInput['platform'] | null;
     expiresAt: Time;
   };
   tankers: {
@@ -173,6 +176,7 @@ export interface Tables {
     deliveredAt: Time | null;
     closedAt: Time | null;
     closeReason: CloseReason | null;
+    unreached: Generated<Flag>;
   };
   dayLoads: { hydrantId: string; date: string; booked: number };
   events: {
@@ -185,17 +189,31 @@ export interface Tables {
     /** Null where there are none, and on events from 0.1.0. */
     details: Json | null;
   };
-  messages: Message & {
+  messages: Pick<Message, 'status' | 'attempts'> & {
     seq: Generated<number>;
     id: string;
-    requestSeq: number;
+    channel: 'text' | 'push';
+    /** The id of the record that it is about. */
+    subject: string;
+    /** A text's mobile, or the `tokenHash` of a push's session. */
     to: string;
+    kind: Message['kind'] | 'resolved' | 'push';
+    /** A text's words, or a push as JSON. */
     body: string;
     superseded: Flag;
-    /** When the next attempt may start. Null once the text is sent, failed or dropped. */
+    delivery: Generated<Message['delivery']>;
+    /** When the next attempt may start. Null where none is to come. */
     dueAt: Time | null;
+    /** When to ask whether a sent text was delivered, or to send a failed one again. */
+    followUpAt: Time | null;
     firstTriedAt: Time | null;
     sentAt: Time | null;
+  };
+  textTrouble: { id: 1; cause: TextFault; since: Time };
+  preferences: Record<'pushRequests' | 'pushComplaints' | 'optionalTexts', Generated<Flag>> & {
+    /** A consumer's id, or a member of staff's. */
+    ownerId: string;
+    language: Generated<Language>;
   };
   complaints: {
     seq: Generated<number>;
@@ -212,10 +230,15 @@ export interface Tables {
     createdAt: Time;
     resolvedAt: Time | null;
     reopenedAt: Time | null;
+    /** The last version that each side has read. */
+    readByConsumer: Generated<number>;
+    readByStaff: Generated<number>;
   };
   replies: {
     seq: Generated<number>;
     complaintSeq: number;
+    /** The version of the complaint that it made. */
+    version: number;
     by: 'consumer' | 'staff';
     staffId: string | null;
     text: string;

@@ -1,37 +1,79 @@
 import { z } from 'zod';
-import { callProvider } from './call';
+import type { TextFault } from '../../domain/schemas/account';
+import type { Message } from '../../domain/schemas/request';
 import type { ServiceSettings } from '../settings';
-
-export interface Text {
-  /** The same on every attempt, so that Infobip can drop a duplicate. */
-  id: string;
-  to: string;
-  body: string;
-  validMinutes?: number;
-}
-
-/** Resolves once the provider has taken the text. */
-export type SendText = (text: Text) => Promise<void>;
+import { callProvider, HttpError, readJson } from './call';
+import { TextRefused, TooFast, type SmsProvider } from './sms';
 
 const Status = z.object({ groupId: z.number(), id: z.number(), name: z.string() }).partial();
+type Status = z.infer<typeof Status>;
 const Answer = z.object({ messages: z.array(z.object({ status: Status.optional() })) });
+const Logs = z.object({
+  results: z.array(z.object({ messageId: z.string(), status: Status }).partial()).default([]),
+});
+const Cause = z.union([
+  z
+    .object({ requestError: z.object({ serviceException: z.object({ messageId: z.string(), text: z.string() }) }) })
+    .transform(({ requestError: { serviceException } }) => `${serviceException.messageId}, ${serviceException.text}`),
+  z
+    .object({ errorCode: z.string(), description: z.string() })
+    .transform(({ errorCode, description }) => `${errorCode}, ${description}`),
+]);
 
-const ACCEPTED_GROUPS = [0, 1, 3];
+const [UNDELIVERABLE, DELIVERED, EXPIRED] = [2, 3, 4];
+const ACCEPTED_GROUPS = [0, 1, DELIVERED];
 /** Rejected as a duplicate: an earlier attempt went out. */
 const DUPLICATE = 23;
+/** Refusals of one number or one text, such as the flood filter (20) and a bad destination (52). */
+const OF_THIS_TEXT = [6, 8, 10, 14, 20, 25, 51, 52];
+const accountFaults: Record<number, TextFault> = { 11: 'sender', 12: 'credit' };
 
-export function infobip({ INFOBIP_URL, INFOBIP_KEY, SMS_SENDER }: ServiceSettings): SendText {
-  return async ({ id, to, body, validMinutes }) => {
-    const destinations = [{ to: to.replace('+', ''), messageId: id }];
-    const { messages } = await callProvider(`${INFOBIP_URL}/sms/2/text/advanced`, Answer, {
-      method: 'POST',
-      headers: { authorization: `App ${INFOBIP_KEY}`, 'content-type': 'application/json', accept: 'application/json' },
-      body: JSON.stringify({
-        messages: [{ from: SMS_SENDER, destinations, text: body, validityPeriod: validMinutes }],
-      }),
-    });
-    // A refusal, such as for lack of credit, arrives inside a 200.
-    const { groupId = -1, id: statusId, name = 'no status' } = messages[0]?.status ?? {};
-    if (!ACCEPTED_GROUPS.includes(groupId) && statusId !== DUPLICATE) throw new Error(`Infobip refused: ${name}`);
+const isAccepted = ({ groupId = -1 }: Status): boolean => ACCEPTED_GROUPS.includes(groupId);
+
+function statusFault({ groupId, id = -1 }: Status): TextFault | undefined {
+  if (groupId === UNDELIVERABLE || groupId === EXPIRED || OF_THIS_TEXT.includes(id)) return undefined;
+  return accountFaults[id] ?? 'provider';
+}
+
+function explain(error: unknown): never {
+  if (!(error instanceof HttpError)) throw error;
+  const { status, body } = error;
+  const message = `Infobip answered HTTP ${status}: ${(readJson(body, Cause) ?? body).slice(0, 200)}`;
+  if (status === 429) throw new TooFast(message);
+  throw new TextRefused(message, status === 401 || status === 403 ? 'key' : 'provider');
+}
+
+/** Each attempt at a text is in the logs under its one id, so a refused attempt does not speak for a later one. */
+function deliveryOf(attempts: Status[]): Message['delivery'] {
+  if (attempts.some(({ groupId }) => groupId === DELIVERED)) return 'delivered';
+  const hasFailed = attempts.some(({ groupId, id }) => groupId !== undefined && id !== DUPLICATE);
+  return hasFailed && !attempts.some(isAccepted) ? 'undelivered' : 'unknown';
+}
+
+export function infobip({ INFOBIP_URL, INFOBIP_KEY, SMS_SENDER }: ServiceSettings): SmsProvider {
+  const headers = { authorization: `App ${INFOBIP_KEY}`, accept: 'application/json' };
+  return {
+    async send({ id, to, body, validMinutes }) {
+      const destinations = [{ to: to.replace('+', ''), messageId: id }];
+      const { messages } = await callProvider(`${INFOBIP_URL}/sms/2/text/advanced`, Answer, {
+        method: 'POST',
+        headers: { ...headers, 'content-type': 'application/json' },
+        body: JSON.stringify({
+          messages: [{ from: SMS_SENDER, destinations, text: body, validityPeriod: validMinutes }],
+        }),
+      }).catch(explain);
+      // A refusal, such as for lack of credit, arrives inside a 200.
+      const status = messages[0]?.status ?? {};
+      if (isAccepted(status) || status.id === DUPLICATE) return;
+      throw new TextRefused(`Infobip refused: ${status.name ?? 'no status'}`, statusFault(status));
+    },
+
+    async deliveries(ids) {
+      const query = new URLSearchParams({ limit: '1000' });
+      for (const id of ids) query.append('messageId', id);
+      const { results } = await callProvider(`${INFOBIP_URL}/sms/3/logs?${query}`, Logs, { headers }).catch(explain);
+      const attemptsAt = (id: string) => results.flatMap(({ messageId, status }) => (messageId === id && status) || []);
+      return new Map(ids.map((id) => [id, deliveryOf(attemptsAt(id))]));
+    },
   };
 }

@@ -1,5 +1,5 @@
 import { allowedActions, isRepeat, transitions, type RequestAction } from '../../domain/requestStatus';
-import type { EventDetails, Message } from '../../domain/schemas/request';
+import type { EventDetails } from '../../domain/schemas/request';
 import { putOnRecord } from '../core/audit';
 import type { Context } from '../core/context';
 import { checkVersion, holdsAlready, outOfStep } from '../core/versions';
@@ -8,9 +8,9 @@ import type { Db, Reader, Row } from '../db/tables';
 import { requestNo } from '../db/values';
 import { freePlace } from '../quotes/capacity';
 import { notFound } from '../refusal';
-import { queueText } from '../texts/outbox';
 import type { Phrase } from '../words';
 import { addEvent } from './events';
+import { tellOfRequest } from './news';
 
 type RequestRow = Row<'requests'>;
 
@@ -52,18 +52,17 @@ export function findRequest(db: Reader, actor: Actor, id: string) {
     .where((eb) => eb.and({ ...scopeOf(actor), id }));
 }
 
-/** What the consumer is texted. A new crew is news only once it is on the road. */
-function newsOf(action: RequestAction, { status }: RequestRow): Message['kind'] | undefined {
-  if (action === 'reassign') return 'reassigned';
-  if (action === 'postpone') return 'postponed';
-  return status === 'pending' || (action === 'assign' && status !== 'dispatched') ? undefined : status;
+export async function lockRequest({ dialect }: Context, trx: Db, actor: Actor, id: string): Promise<RequestRow> {
+  const request = await findRequest(trx, actor, id).modifyEnd(dialect.lockRows).executeTakeFirst();
+  if (!request) throw notFound('request');
+  return request;
 }
 
 function onRecord({ status, hydrantId, preferredDate, slot, plateNo, driverName }: RequestRow) {
   return { status, hydrantId, preferredDate, slot, plateNo, driverName };
 }
 
-/** The one way in which a booked request changes: its row, an event and the text, all in one transaction. */
+/** The one way in which a booked request changes: its row, an event and its messages, all in one transaction. */
 export function changeRequest(
   ctx: Context,
   actor: Actor,
@@ -72,8 +71,7 @@ export function changeRequest(
   change: Change = {},
 ): Promise<void> {
   return ctx.transact(async (trx) => {
-    const before = await findRequest(trx, actor, id).modifyEnd(ctx.dialect.lockRows).executeTakeFirst();
-    if (!before) throw notFound('request');
+    const before = await lockRequest(ctx, trx, actor, id);
     const [at, number] = [ctx.now(), requestNo(before.seq)];
     if (change.isDone?.(before) ?? isRepeat(before, action)) {
       const saved = await change.savedInstead?.(trx, before);
@@ -113,8 +111,7 @@ export function changeRequest(
       };
       await putOnRecord({ trx, actor, now: at }, { kind: 'request', recordId: id, label: number, action, ...values });
     }
-    const news = newsOf(action, after);
-    if (news) await queueText(ctx, trx, news, after, details?.reason);
+    await tellOfRequest(ctx, trx, { action, before, after, reason: details?.reason });
     if (after.closedAt !== null && after.dispatchedAt === null) await freePlace(trx, after);
   });
 }

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { openStatuses } from '../../domain/requestStatus';
 import type { RankedPage } from '../../domain/schemas/common';
 import type { RequestQuery, TankerRequest } from '../../domain/schemas/request';
@@ -5,7 +6,7 @@ import { contactColumns, contactOf } from '../consumers/consumers';
 import type { Context } from '../core/context';
 import { readByHydrant, searchFor, unindexed } from '../core/search';
 import { isInside, scopeOf, type Viewer } from '../core/who';
-import type { Reader } from '../db/tables';
+import { flag, type Reader } from '../db/tables';
 import { readPage } from '../db/values';
 import { presentedColumns, presentRequest } from './present';
 
@@ -34,7 +35,7 @@ export async function listRequests(
   viewer: Viewer,
   query: RequestQuery,
 ): Promise<RankedPage<TankerRequest>> {
-  const { state, status, date, from, to, q, ids, cursor, order } = query;
+  const { state, status, date, from, to, q, ids, cursor, order, unreached } = query;
   const isOpen = state === 'open' || openStatuses.some((open) => open === status);
   const isEnded = state === 'closed' || (status !== undefined && !isOpen);
   const isOldestFirst = order ? order === 'oldest' : isInside(viewer) && !isEnded;
@@ -53,6 +54,8 @@ export async function listRequests(
     if (at !== undefined) select = select.where(isFew ? unindexed('hydrantId') : 'hydrantId', '=', at);
     if (ids) select = select.where(ctx.dialect.isAmong('requests.id', ids));
     if (state) select = select.where('closedAt', state === 'open' ? 'is' : 'is not', null);
+    // A literal, since no engine picks a partial index for a parameter.
+    if (unreached !== undefined && isInside(viewer)) select = select.where('unreached', '=', sql.lit(flag(unreached)));
     if (from) select = select.where(unindexed('preferredDate'), '>=', from);
     if (to) select = select.where(unindexed('preferredDate'), '<=', to);
     if (at !== undefined && !isFew && !isOpen) {
@@ -63,7 +66,7 @@ export async function listRequests(
     return select.limit(count).execute();
   }
 
-  const page = await (hydrantId === undefined && !isFew && (isOpen || (status ?? date ?? from ?? to))
+  const page = await (hydrantId === undefined && !isFew && (isOpen || unreached || (status ?? date ?? from ?? to))
     ? readByHydrant(ctx, query, isOldestFirst, read)
     : readPage(query, isOldestFirst, (count) => read(hydrantId, count)));
   return { ...page, items: page.items.map((row) => presentRequest(ctx, viewer, row, contactOf(row))) };

@@ -13,7 +13,7 @@ export const presentedColumns = [
   'seq', 'id', 'version', 'consumerId', 'addressId', 'addressSnapshot', 'lat', 'lng', 'hydrantId', 'tankerSize', 'preferredDate',
   'slot', 'note', 'distanceKm', 'baseCharge', 'transportCharge', 'estimate', 'status', 'tankerId', 'driverId',
   'driverName', 'driverPhone', 'plateNo', 'reason', 'complaintId', 'createdAt', 'acceptedAt', 'dispatchedAt',
-  'deliveredAt', 'closedAt', 'closeReason',
+  'deliveredAt', 'closedAt', 'closeReason', 'unreached',
 ] as const;
 
 /** Field by field, with no spread: a queue page builds fifty of these, and a spread slows each field after it. */
@@ -61,5 +61,6 @@ export function presentRequest(
     closeReason: row.closeReason,
     actions: allowedActions(row, viewer.role, ctx.now()),
     consumer: isInside(viewer) ? consumer : undefined,
+    unreached: isInside(viewer) ? row.unreached === 1 : undefined,
   };
 }

@@ -1,9 +1,10 @@
-import type { RequestDetail } from '../../domain/schemas/request';
+import type { Message, RequestDetail } from '../../domain/schemas/request';
 import { contactColumns, contactOf } from '../consumers/consumers';
 import type { Context } from '../core/context';
 import { isInside, scopeOf, type Viewer } from '../core/who';
 import { notFound } from '../refusal';
 import { readEvents } from './events';
+import { textsAbout } from './news';
 import { presentRequest } from './present';
 
 export async function readRequest(ctx: Context, viewer: Viewer, id: string): Promise<RequestDetail> {
@@ -16,7 +17,9 @@ export async function readRequest(ctx: Context, viewer: Viewer, id: string): Pro
     .executeTakeFirst();
   if (!row) throw notFound('request');
 
-  const texts = ctx.db.selectFrom('messages').select(['kind', 'status', 'attempts']).where('requestSeq', '=', row.seq);
+  const texts = textsAbout(ctx.db, row)
+    .select(['kind', 'status', 'attempts', 'delivery'])
+    .$narrowType<Pick<Message, 'kind'>>();
   const [events, messages] = await Promise.all([
     readEvents(ctx.db, viewer, row.seq),
     isInside(viewer) ? texts.orderBy('seq').execute() : undefined,

@@ -3,15 +3,17 @@ import { BulkInput, BulkResult } from '../../domain/schemas/admin';
 import { IdParams, pageOf, rankedPageOf } from '../../domain/schemas/common';
 import { BookingInput, Day, RequestDetail, RequestQuery, TankerRequest } from '../../domain/schemas/request';
 import { consumerOf, consumerOnly, members, staffOrAdmin, viewerOf } from '../core/access';
-import { attemptOf, created, createSchema } from '../core/creates';
+import { attemptOf, created, createSchema, IdempotencyHeaders } from '../core/creates';
+import { writeOnce } from '../core/once';
 import { freshCity, whole, type Routes } from '../core/routes';
 import { daysAt } from '../quotes/capacity';
 import { notFound } from '../refusal';
 import { actionTable } from './actionTable';
 import { book } from './booking';
 import { actOnMany } from './bulk';
-import { changeRequest, findRequest } from './change';
+import { changeRequest, findRequest, lockRequest } from './change';
 import { listRequests } from './list';
+import { resend } from './news';
 import { readRequest } from './read';
 
 export const requestRoutes: Routes = (app, ctx) => {
@@ -45,6 +47,21 @@ export const requestRoutes: Routes = (app, ctx) => {
     '/requests/bulk',
     { config: staffOrAdmin, schema: { body: BulkInput, response: { 200: BulkResult } } },
     (call) => actOnMany(ctx, viewerOf(call), call.body),
+  );
+
+  app.post(
+    '/requests/:id/resend',
+    { config: staffOrAdmin, schema: { ...one, headers: IdempotencyHeaders } },
+    async (call) => {
+      const [viewer, { id }] = [viewerOf(call), call.params];
+      const { record } = await writeOnce(ctx, attemptOf(call), {
+        id,
+        write: async (trx) => resend(ctx, trx, await lockRequest(ctx, trx, viewer, id)),
+        read: () => readRequest(ctx, viewer, id),
+        describe: ({ requestNo }) => requestNo,
+      });
+      return record;
+    },
   );
 
   // An action is open to the roles that the status table gives it to, and answers with the request.

@@ -80,9 +80,18 @@ test('every row of a 0.1.0 database is carried over', async () => {
   const byStaffId = ({ staffMobile, ...row }) => ({ ...row, staffId: staffId(staffMobile) });
   const without = (row, ...names) => Object.fromEntries(Object.entries(row).filter(([name]) => !names.includes(name)));
 
-  for (const table of ['consumers', 'addresses', 'tankers', 'drivers', 'quotes', 'requests', 'messages', 'dayLoads']) {
+  for (const table of ['consumers', 'addresses', 'tankers', 'drivers', 'quotes', 'requests', 'dayLoads']) {
     expectRows(table, old[table]);
   }
+  expectRows(
+    'messages',
+    old.messages.map(({ requestSeq, ...row }) => ({
+      ...row,
+      channel: 'text',
+      subject: old.requests.find(({ seq }) => seq === requestSeq).id,
+      superseded: Number(old.messages.some((other) => other.requestSeq === requestSeq && other.seq > row.seq)),
+    })),
+  );
   expectRows(
     'complaints',
     old.complaints.map((row) => without(row, 'idempotencyKey')),

@@ -74,6 +74,12 @@ export const routeTable = {
   ],
   'POST /auth/sign-out': [anySession(204)],
   'GET /me': [anySession(200)],
+  'GET /me/settings': [members],
+  'PATCH /me/settings': [
+    members,
+    () => ({ body: { pushRequests: false, pushComplaints: true, optionalTexts: true, language: 'en' } }),
+  ],
+  'POST /device-tokens': [[401, 403, ...Array(5).fill(204)], () => ({ body: { token: 'abc', platform: 'ios' } })],
   'GET /changes': [anySession(200), () => ({ query: { cursor: '1.0.a', wait: 'false' } })],
   'GET /geo/search': [anySession(200), () => ({ query: { q: 'clifton', source: 'city' } })],
   'POST /consumers': [
@@ -119,6 +125,7 @@ export const routeTable = {
   'POST /requests/:id/dispatch': [ownStaff(), request('accepted')],
   'POST /requests/:id/deliver': [ownStaff(), request('dispatched')],
   'POST /requests/:id/cancel': [owner(), request('pending')],
+  'POST /requests/:id/resend': [ownStaff(), request('accepted')],
   'POST /requests/:id/confirm': [owner(), request('delivered')],
   'POST /requests/:id/dispute': [owner(), request('delivered', { text: 'Nothing ever came' })],
   'GET /requests/:id/days': [allParties, request('pending')],
@@ -162,6 +169,7 @@ export const routeTable = {
     }),
   ],
   'GET /complaints/:id': [allParties, complaint()],
+  'POST /complaints/:id/read': [[401, 403, 200, 404, 200, 404, 403], complaint(false, { version: 1 })],
   'POST /complaints/:id/replies': [allParties, complaint()],
   'POST /complaints/:id/resolve': [ownStaff(), complaint()],
   'POST /complaints/:id/reopen': [owner(), complaint(true)],

@@ -9,7 +9,7 @@ import { startProviders } from './providers';
 import { scratchDatabase, scratchDir } from './scratch';
 
 /** An installation as an operator runs it: the built command, in processes of its own, with its real jobs. */
-export async function startSite({ city, processes = 1, cluster, env: moreEnv } = {}) {
+export async function startSite({ city, processes = 1, cluster, push, env: moreEnv } = {}) {
   const cwd = scratchDir();
   const providers = await startProviders();
 
@@ -26,6 +26,7 @@ export async function startSite({ city, processes = 1, cluster, env: moreEnv } =
   const DATABASE_URL = await scratchDatabase(cwd, cluster);
   const env = {
     ...providers.env,
+    ...(push && providers.pushEnv()),
     DATABASE_URL,
     NODE_OPTIONS: '--require ./clock.cjs',
     CODES_PER_IP_HOUR: '9999',

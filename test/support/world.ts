@@ -10,8 +10,10 @@ import { buildApp } from '../../server/app/http';
 import { createLog } from '../../server/log';
 import { closeUnanswered } from '../../server/requests/actions';
 import { readServiceSettings } from '../../server/settings';
-import { infobip } from '../../server/providers/infobip';
-import { sendDueTexts } from '../../server/texts/outbox';
+import { liveProviders } from '../../server/app/service';
+import { checkDeliveries, releaseFailedTexts } from '../../server/outbox/followUps';
+import { sendDuePushes } from '../../server/outbox/pushes';
+import { sendDueTexts } from '../../server/outbox/texts';
 import { writeCity } from './city';
 import { people } from './people';
 import { startProviders } from './providers';
@@ -21,10 +23,10 @@ import { scratchDatabase, scratchDir } from './scratch';
 const START = Date.parse('2027-01-04T04:00:00Z');
 
 /** The real service in this process, with a clock and jobs that the test moves. */
-export async function startWorld({ city, env, databaseUrl } = {}) {
+export async function startWorld({ city, env, databaseUrl, push } = {}) {
   const dir = scratchDir();
   const providers = await startProviders();
-  const settings = readServiceSettings({ ...providers.env, ...env });
+  const settings = readServiceSettings({ ...providers.env, ...(push && providers.pushEnv(push.keys)), ...env });
   const database = await openDatabase(databaseUrl ?? (await scratchDatabase(dir)), { create: true });
   const apply = async (edit, options) => applyCity(database, await readCityFile(writeCity(dir, edit)), options);
   if (!databaseUrl) await apply(city);
@@ -37,7 +39,7 @@ export async function startWorld({ city, env, databaseUrl } = {}) {
     now: () => time,
     settings,
     secret: settings.TANKER_SECRET,
-    sendText: infobip(settings),
+    ...(await liveProviders(settings, () => time)),
     log: createLog('info', { write: (line) => logs.push(line) }),
   };
   const listRoutes = (api) => api.addHook('onRoute', ({ method, url }) => routes.push(`${method} ${url}`));
@@ -52,8 +54,8 @@ export async function startWorld({ city, env, databaseUrl } = {}) {
   });
 
   async function runJobs() {
-    while (await closeUnanswered(ctx));
-    while (await sendDueTexts(ctx));
+    const jobs = [closeUnanswered, sendDueTexts, releaseFailedTexts, sendDueTexts, sendDuePushes, checkDeliveries];
+    for (const job of jobs) while (await job(ctx));
   }
 
   const addAdmin = (mobile, name) =>

@@ -78,12 +78,6 @@ export const truthfulWrites = (dialect: Dialect): Migration => ({
         select: (row) => `${row}.id, ${row}."consumerId", ${NOBODY}`,
       }),
       ...logChanges(dialect, 'consumers', { kind: 'me', select: (row) => `${row}.id, ${row}.id, ${NOBODY}` }),
-      // Only staff see what became of a text.
-      ...logChanges(dialect, 'messages', {
-        kind: 'texts',
-        select: (row) => `id, ${NOBODY}, "hydrantId" from requests where seq = ${row}."requestSeq"`,
-        events: ['update of attempts'],
-      }),
     );
   },
 });

@@ -1,5 +1,6 @@
 /** What only staff and admins can be told. */
 export const staffRefusals = {
+  noText: (number: string) => `${number} has no text to send again.`,
   chooseHydrant: 'Choose a hydrant.',
   crew: {
     missing: (hasTanker: boolean, hasDriver: boolean) =>

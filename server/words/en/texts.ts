@@ -10,6 +10,8 @@ export interface RequestFacts {
   slot: Slot;
   size: string;
   charge: string;
+  /** Where this change altered it. */
+  oldCharge?: string;
   reason: string | null;
   driverName: string | null;
   driverPhone: string | null;
@@ -23,6 +25,14 @@ const dayFormat = new Intl.DateTimeFormat('en-GB', {
   timeZone: 'UTC',
 });
 
+const visit = ({ date, slot }: RequestFacts): string => `${dayFormat.format(new Date(date)).replace(',', '')}, ${slot}`;
+
+/** As much of an answer as leaves its text in one part. */
+function excerpt(words: string): string {
+  const letters = Array.from(words.replace(/\s+/g, ' '));
+  return letters.length > 75 ? `${letters.slice(0, 72).join('').trimEnd()}...` : letters.join('');
+}
+
 const about =
   (news: (facts: RequestFacts) => string) =>
   (facts: RequestFacts): string =>
@@ -32,7 +42,10 @@ export const texts = {
   code: (code: string) =>
     `${code} is your Water Tanker code. It works for ${limits.codeMinutes} minutes. Do not share it, even with a driver.`,
   accepted: about(
-    ({ size, charge }) => `is accepted: ${size} for ${charge}. Pay the driver this amount in cash, and no more.`,
+    (facts) =>
+      `is accepted: ${facts.size}, ${visit(facts)}. ` +
+      (facts.oldCharge ? `The price by road changed from ${facts.oldCharge}. ` : '') +
+      `Pay ${facts.charge} in cash, and no more.`,
   ),
   // It repeats the charge because it can replace an accepted text that never went out.
   dispatched: about(
@@ -46,13 +59,21 @@ export const texts = {
     ({ hydrant, charge, reason }) => `has moved to ${hydrant}. It still costs ${charge}. Reason: ${reason}`,
   ),
   postponed: about(
-    ({ date, slot, charge, reason }) =>
-      `is now for ${dayFormat.format(new Date(date)).replace(',', '')}, ${slot}. It still costs ${charge}.${reason ? ` Reason: ${reason}` : ''}`,
+    (facts) =>
+      `is now for ${visit(facts)}. It still costs ${facts.charge}.${facts.reason ? ` Reason: ${facts.reason}` : ''}`,
   ),
+  complaint: {
+    resolved: (number: string, answer: string) =>
+      `Complaint ${number} is resolved: "${excerpt(answer)}" You can reopen it in the app for ${limits.reopenDays} days.`,
+    closed: (number: string, reason: string) => `Complaint ${number} is closed by the utility. Reason: ${reason}`,
+  },
   // The rest are named for why the request closed.
   confirmed: about(() => 'is closed. Thank you for confirming.'),
   disputed: about(() => 'is closed as not received. Your complaint has gone to the hydrant.'),
-  auto: about(() => `is closed, ${limits.autoCloseHours} hours after delivery. If it never came, complain in the app.`),
+  auto: about(
+    () =>
+      `is closed, ${limits.autoCloseHours} hours after delivery. If it never came, tap Not received in the app within ${limits.disputeDays} days.`,
+  ),
   admin: about(({ reason }) => `is closed by the utility. Reason: ${reason}`),
   rejected: about(({ reason }) => `was rejected. Reason: ${reason}`),
   cancelled: about(() => 'is cancelled. There is nothing to pay.'),

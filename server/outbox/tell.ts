@@ -1,0 +1,68 @@
+// Who hears of a change, and by which channel.
+import type { Context } from '../core/context';
+import type { Db, Row } from '../db/tables';
+import { en, type Phrase, type Words } from '../words';
+import { queuePush, type PushNews } from './pushes';
+import { queueMessage, supersede } from './queue';
+
+export interface News {
+  /** The id of the request or complaint. */
+  subject: string;
+  text?: { kind: Row<'messages'>['kind']; say: Phrase; isOptional: boolean };
+  /** With no new text: the last one is no longer true. */
+  withdrawsText?: boolean;
+  push: { topic: 'pushRequests' | 'pushComplaints'; say(words: Words): PushNews };
+}
+
+const lookAlikes: [RegExp, string][] = [
+  [/[\u2018-\u201b\u2032\u02bc`\u00b4]/g, "'"],
+  [/[\u201c-\u201f\u2033]/g, '"'],
+  [/[\u2010-\u2015\u2212]/g, '-'],
+  [/\u2026/g, '...'],
+  [/[\p{Zs}\t]/gu, ' '],
+];
+
+/** One character outside the GSM alphabet cuts each billed part of a text from 160 characters to 70. */
+const plain = (body: string): string => lookAlikes.reduce((text, [from, to]) => text.replace(from, to), body);
+
+/** Whoever has never changed a setting has no row of preferences, and gets everything. */
+const wants = (setting: number | null): boolean => setting !== 0;
+
+export async function tellConsumer(ctx: Context, trx: Db, consumerId: string, news: News): Promise<void> {
+  const { subject, text, push } = news;
+  const devices = await trx
+    .selectFrom('consumers')
+    .leftJoin('preferences', 'ownerId', 'consumers.id')
+    .leftJoin('sessions', (join) =>
+      join
+        .onRef('sessions.mobile', '=', 'consumers.mobile')
+        .onRef('consumerId', '=', 'consumers.id')
+        .on('pushToken', 'is not', null),
+    )
+    .select(['consumers.mobile', 'optionalTexts', 'pushRequests', 'pushComplaints', 'tokenHash'])
+    .where('consumers.id', '=', consumerId)
+    .execute();
+  const [consumer] = devices;
+  if (!consumer) return;
+
+  const thread = { channel: 'text', subject, to: consumer.mobile } as const;
+  if (text && (!text.isOptional || wants(consumer.optionalTexts)))
+    await queueMessage(ctx, trx, { ...thread, kind: text.kind, body: plain(text.say(en)) });
+  else if (text || news.withdrawsText) await supersede(trx, thread);
+  for (const { tokenHash } of wants(consumer[push.topic]) ? devices : []) {
+    if (tokenHash) await queuePush(ctx, trx, tokenHash, subject, push.say(en));
+  }
+}
+
+export async function tellStaff(ctx: Context, trx: Db, hydrantId: string, { subject, push }: News): Promise<void> {
+  const devices = await trx
+    .selectFrom('sessions')
+    .leftJoin('preferences', 'ownerId', 'staffId')
+    .select(['tokenHash', 'pushRequests', 'pushComplaints'])
+    .where('hydrantId', '=', hydrantId)
+    .where('pushToken', 'is not', null)
+    .execute();
+  for (const device of devices) {
+    if (wants(device[push.topic])) await queuePush(ctx, trx, device.tokenHash, subject, push.say(en));
+  }
+}
