@@ -56,6 +56,7 @@ test('a mobile that joins, leaves or moves within the staff is signed out, and n
   const asStaff = await world.signIn(joiner.mobile);
   expect(await asStaff.get('/me')).toEqual({
     role: 'staff',
+    newComplaints: 0,
     staff: { id: expect.any(String), name: 'New clerk', hydrant: { id: 'nipa', name: 'NIPA' } },
   });
   await world.loadCity();

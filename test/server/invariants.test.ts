@@ -18,7 +18,7 @@ const legal = {
   dispatch: [['accepted'], 'dispatched'],
   deliver: [['dispatched'], 'delivered'],
   confirm: [['dispatched', 'delivered'], 'closed'],
-  dispute: [['dispatched', 'delivered'], 'closed'],
+  dispute: [['dispatched', 'delivered', 'closed'], 'closed'],
   postpone: [['pending', 'accepted']],
   reassign: [['pending', 'accepted', 'dispatched'], 'pending'],
   autoClose: [['delivered'], 'closed'],
@@ -60,14 +60,15 @@ function fare(perKm, distanceKm) {
 function checkHistory(request, seen) {
   let status;
   const texts = [];
-  for (const { action, at } of request.events) {
+  for (const [index, { action, at }] of request.events.entries()) {
     const [from, to = status] = legal[action];
     expect(from, `${action} after ${status}`).toContain(status);
     if (status === 'dispatched' && ['confirm', 'dispute'].includes(action)) {
       expect(Date.parse(at) - Date.parse(request.dispatchedAt)).toBeGreaterThanOrEqual(6 * HOUR);
     }
+    if (status === 'closed') expect(request.events[index - 1].action).toBe('autoClose');
     if (moveTexts[action]) texts.push(moveTexts[action]);
-    else if (action !== 'book' && (to !== status || to === 'dispatched')) texts.push(to);
+    else if (action !== 'book' && (to !== status || to === 'dispatched' || action === 'dispute')) texts.push(to);
     status = to;
     seen.add(action);
   }
@@ -75,7 +76,18 @@ function checkHistory(request, seen) {
   const { hydrantId, preferredDate, slot } = Object.assign({}, ...request.events.map(({ details }) => details));
   expect(request).toMatchObject({ hydrantId, preferredDate, slot });
   if (status === 'pending') expect([request.driverId, request.tankerId]).toEqual([null, null]);
-  expect(request.messages.map(({ kind }) => kind)).toEqual(texts);
+  const { messages } = request;
+  // A text that failed can be followed by its copy.
+  const isCopy = (index) => messages[index - 1]?.status === 'failed' && messages[index].status === 'sent';
+  let next = 0;
+  for (const [index, { kind }] of messages.entries()) {
+    const isNext = kind === texts[next] && !(isCopy(index) && messages.length - index > texts.length - next);
+    if (isNext) next += 1;
+    else expect([isCopy(index), kind]).toEqual([true, texts[next - 1]]);
+  }
+  expect(next).toBe(texts.length);
+  const newest = messages.at(-1);
+  expect(request.unreached).toBe(newest !== undefined && newest.status !== 'sent');
   expect(request.complaintId !== null).toBe(request.closeReason === 'disputed');
 }
 

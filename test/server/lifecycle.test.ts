@@ -145,3 +145,22 @@ test('six hours after dispatch the consumer can end a request that staff never m
   expect((await owner.read(request)).actions).toEqual(['confirm', 'dispute']);
   expect((await owner.act(request, 'confirm')).body).toMatchObject({ status: 'closed', deliveredAt: null });
 });
+
+test('a request that closed by itself can be reported as not received for 7 days, beside a newer one', async () => {
+  const world = await startWorld();
+  const [early, late] = [await world.trip('delivered'), await world.trip('delivered')];
+  await world.pass(24 * HOUR);
+  const next = await early.owner.book();
+  await world.pass(7 * 24 * HOUR - 1);
+  expect((await early.owner.read(early.request)).actions).toEqual(['dispute']);
+  for (let tries = 0; tries < 2; tries++) {
+    expect((await early.owner.act(early.request, 'dispute')).body).toMatchObject({
+      closeReason: 'disputed',
+      complaintId: expect.any(String),
+      actions: [],
+    });
+  }
+  expect([(await world.rows('complaints')).length, (await early.owner.read(next)).status]).toEqual([1, 'pending']);
+  await world.pass(1);
+  expect((await late.owner.act(late.request, 'dispute')).body.code).toBe('wrong_status');
+});

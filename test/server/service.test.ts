@@ -65,7 +65,7 @@ test('while the SMS provider hangs, requests move and auto-close runs', async ()
   const hung = site.providers.calls.sms.length;
 
   // An attempt is counted when it times out, so zero attempts shows that nothing here waited for one.
-  const unfinished = { kind: 'accepted', status: 'queued', attempts: 0 };
+  const unfinished = { kind: 'accepted', status: 'queued', attempts: 0, delivery: 'unknown' };
   expect((await moving.desk.act(moving.request, 'accept')).body.messages).toEqual([unfinished]);
   await expect.poll(() => site.providers.calls.sms.length).toBeGreaterThan(hung);
   site.skip(DAY);

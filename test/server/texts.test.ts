@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { DAY, MINUTE, SECOND } from '../../domain/time';
 import { closeAsAdmin } from '../../server/requests/actions';
 import { sendDueTexts } from '../../server/outbox/texts';
-import { sms, smsStatus } from '../support/providers';
+import { noRoute, route, sms, smsStatus } from '../support/providers';
 import { startWorld } from '../support/world';
 
 async function accepted(answer) {
@@ -113,4 +113,29 @@ test('every template names its request, is GSM-7 and fits one part', async () =>
   const texts = world.providers.texts.map(({ text }) => text);
   expect(texts.filter((text) => /R-\d{6}/.test(text))).toHaveLength(18);
   expect(texts.filter((text) => !/^[A-Za-z0-9 .,:+-]{1,160}$/.test(text))).toEqual([]);
+});
+
+test('look-alike punctuation is made plain, and other letters stay', async () => {
+  const world = await startWorld();
+  const { desk, request } = await world.trip();
+  await desk.act(request, 'reject', { reason: '“Can’t” – the lane‑end is 2\u202fm wide… پانی' });
+  await world.runJobs();
+  expect(world.providers.textsAbout(request)).toEqual([
+    `Tanker request R-100001 was rejected. Reason: "Can't" - the lane-end is 2 m wide... پانی`,
+  ]);
+});
+
+test('the accepted text gives the day and slot, and says so where the price changed', async () => {
+  const world = await startWorld();
+  const routed = await world.trip('accepted');
+  world.providers.answers.route = noRoute;
+  const { desk, request } = await world.trip();
+  world.providers.answers.route = route(9000);
+  await desk.act(request, 'accept');
+  await world.runJobs();
+  expect([routed.request, request].flatMap(world.providers.textsAbout)).toEqual([
+    'Tanker request R-100001 is accepted: 1,000 gallons, Tue 5 Jan, evening. Pay Rs 2,700 in cash, and no more.',
+    'Tanker request R-100002 is accepted: 1,000 gallons, Tue 5 Jan, evening. ' +
+      `The price by road changed from Rs ${request.totalCharge.toLocaleString('en')}. Pay Rs 2,400 in cash, and no more.`,
+  ]);
 });
