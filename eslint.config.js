@@ -26,8 +26,20 @@ const imports = (files, ...patterns) => ({
 
 /** Each of the server's folders may import only those before it: plumbing, then features, then what joins them. */
 const serverOrder = [
-  ...['words', 'db', 'providers', 'http', 'core'],
-  ...['outbox', 'auth', 'consumers', 'quotes', 'fleet', 'complaints', 'requests', 'changes', 'city', 'cityFile'],
+  ...['words', 'db', 'providers', 'sheets', 'http', 'core'],
+  ...[
+    'outbox',
+    'auth',
+    'consumers',
+    'register',
+    'quotes',
+    'fleet',
+    'complaints',
+    'requests',
+    'changes',
+    'city',
+    'cityFile',
+  ],
   'app',
 ];
 const later = (prefix, names) => ({

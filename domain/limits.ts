@@ -6,6 +6,9 @@ export const limits = {
   zoneBytes: 2 * 1024 * 1024,
   bulkRequests: 200,
   addresses: 10,
+  /** A mobile on more rows of the register than this is a clerk's or a driver's, and matches none of them. */
+  matches: 5,
+  wrongChoices: 5,
   pageRows: 50,
   callsPerMinute: 30,
   bookingsPerDay: 5,

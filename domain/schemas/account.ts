@@ -57,6 +57,9 @@ export type RegisterInput = z.infer<typeof RegisterInput>;
 export const ConsumerPatch = patchOf(z.object({ name: typed(fields.name), defaultAddressId: Id }));
 export type ConsumerPatch = z.infer<typeof ConsumerPatch>;
 
+export const Link = z.enum(['none', 'claimed', 'verified']);
+export type Link = z.infer<typeof Link>;
+
 /** What staff see of a consumer. */
 export const ConsumerContact = z.object({
   name: z.string(),

@@ -182,6 +182,8 @@ export const AuditEntry = z.object({
     'request',
     'complaint',
     'signIn',
+    'consumer',
+    'register',
   ]),
   recordId: z.string(),
   label: z.string(),

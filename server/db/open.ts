@@ -7,6 +7,7 @@ import { truthfulWrites } from './migrations/002-truthful-writes';
 import { whoActs } from './migrations/003-who-acts';
 import { cityInTables } from './migrations/004-city-in-tables';
 import { oneOutbox } from './migrations/005-one-outbox';
+import { register } from './migrations/006-register';
 
 /** Append only: a released migration never changes. */
 const migrations = (dialect: Dialect): Record<string, Migration> => ({
@@ -15,6 +16,7 @@ const migrations = (dialect: Dialect): Record<string, Migration> => ({
   '003-who-acts': whoActs(dialect),
   '004-city-in-tables': cityInTables(dialect),
   '005-one-outbox': oneOutbox(dialect),
+  '006-register': register(dialect),
 });
 
 const NEWER = 'A newer release has upgraded this database. Run that release, or restore a backup.';

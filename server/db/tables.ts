@@ -2,7 +2,7 @@ import type { Generated, Kysely, Selectable } from 'kysely';
 import type { Slot, Unit } from '../../domain/booking';
 import type { ComplaintCategory, ComplaintStatus } from '../../domain/complaintStatus';
 import type { CloseReason, Party, RequestAction, RequestStatus } from '../../domain/requestStatus';
-import type { DeviceTokenInput, Role, TextFault } from '../../domain/schemas/account';
+import type { DeviceTokenInput, Link, Role, TextFault } from '../../domain/schemas/account';
 import type { AuditEntry } from '../../domain/schemas/admin';
 import type { ChangeKind } from '../../domain/schemas/changes';
 import type { Message, Tariff } from '../../domain/schemas/request';
@@ -98,9 +98,18 @@ export interface Tables {
     mobile: string;
     name: string;
     existingConsumerNo: string | null;
+    link: Generated<Link>;
     defaultAddressId: string;
+    /** 0 for a caller who has never signed in. */
+    usesApp: Generated<Flag>;
     createdAt: Time;
+    /** From then on the row holds only its id and number. */
+    deletedAt: Time | null;
   };
+  /** The utility's billing register, by the bill's consumer number. */
+  register: { number: string; name: string; mobile: string | null; address: string | null };
+  /** One for each consumer whose `link` is `claimed`, with the hydrant that hears it. */
+  claims: { seq: Generated<number>; consumerId: string; hydrantId: string | null };
   addresses: {
     id: string;
     version: Version;
@@ -137,6 +146,9 @@ export interface Tables {
     consumerId: string | null;
     staffId: string | null;
     hydrantId: string | null;
+    /** The row of the register that it chose, and has yet to register. */
+    registerNo: string | null;
+    wrongChoices: Generated<number>;
     pushToken: string | null;
     platform: DeviceTokenInput['platform'] | null;
     expiresAt: Time;
@@ -227,6 +239,8 @@ export interface Tables {
     /** `closed` is stored only by an admin. Otherwise it follows from `resolvedAt` and the clock. */
     status: ComplaintStatus;
     fromDispute: Flag;
+    /** Who filed it for a caller. */
+    staffId: string | null;
     createdAt: Time;
     resolvedAt: Time | null;
     reopenedAt: Time | null;
