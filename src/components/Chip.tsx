@@ -34,4 +34,8 @@ export function StatusChip({ status }: { status: RequestStatus | ComplaintStatus
   return <Chip label={labels[status]} tone={tones[status]} />;
 }
 
+export function UnreachedChip() {
+  return <Chip label={useStrings().queue.unreached} tone="bad" />;
+}
+
 const styles = StyleSheet.create({ chip: { paddingHorizontal: 8, paddingVertical: 2, borderRadius: 6 } });

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from './Icon';
@@ -9,6 +9,9 @@ import { metrics, pressed, themed } from './theme';
 const WIDE_FROM = 1000;
 
 export const useIsWide = (): boolean => useWindowDimensions().width >= WIDE_FROM;
+
+/** True inside a panel while the main part shows beside it. */
+export const IsBesideContext = createContext(false);
 
 interface Props {
   /** Shown only in a wide window. */
@@ -28,7 +31,11 @@ export function SplitView({ sideBar, main, panel, isPanelWide }: Props) {
     <View style={styles.split}>
       {isWide && <ScrollView style={styles.sideBar}>{sideBar}</ScrollView>}
       <Layer isShown={!panel || isBeside}>{main}</Layer>
-      {panel && <View style={isBeside ? styles.panel : styles.fill}>{panel}</View>}
+      {panel && (
+        <View style={isBeside ? styles.panel : styles.fill}>
+          <IsBesideContext value={isBeside}>{panel}</IsBesideContext>
+        </View>
+      )}
     </View>
   );
 }

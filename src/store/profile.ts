@@ -8,6 +8,9 @@ const meOptions = queryOptions({ queryKey, queryFn: () => api<Me>('GET', '/me') 
 
 export const useMe = () => useQuery(meOptions);
 
+/** Makes no call, so it serves screens that also show before sign-in. */
+export const useKnownMe = (): Me | undefined => useQuery({ ...meOptions, enabled: false }).data;
+
 /** For the consumer's screens, which show only once /me has loaded. */
 export function useConsumer(): Consumer {
   const consumer = useMe().data?.consumer;

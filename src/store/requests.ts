@@ -47,6 +47,11 @@ export const useBook = () =>
     return request;
   });
 
+export const useResendText = (id: string) =>
+  useWrite(['record', path, id], (_: undefined, { client, idempotencyKey }) =>
+    writeRecord(client, path, api<RequestDetail>('POST', `${pathTo(path, id)}/resend`, { idempotencyKey })),
+  );
+
 export type ActionInput = { action: RequestAction } & CrewInput & Partial<ReassignInput & PostponeInput & DisputeInput>;
 
 export const useRequestAction = (id: string) =>

@@ -79,7 +79,7 @@ test('a clerk sees that a text failed, and that a request was cancelled under th
   for (const span of [0, 3 * MINUTE, 6 * MINUTE]) await world.pass(span);
   const app = await openApp(world.url, { as: desk });
   await app.page.goto(`${world.url}/app/requests/${request.id}`);
-  await app.sees('A text could not be sent. Call the consumer.');
+  await app.sees('The last text has not reached the consumer. Call them.');
   await app.sees('Failed after 3 tries');
   await owner.act(request, 'cancel');
   await app.sees('Cancelled before dispatch');

@@ -36,8 +36,14 @@ test("a colleague's change reaches a long queue without its pages being read aga
   await expect.poll(() => row(app, 74).count()).toBe(0);
   await world.trip();
   await row(app, 76).waitFor();
-  const reads = link.calls.filter((call) => !call.startsWith('GET /changes'));
-  expect(reads).toEqual(Array(2).fill(expect.stringMatching(/^GET \/requests\?status=pending&ids=[\w-]+$/)));
+  const reads = () =>
+    link.calls.filter((call) => !call.startsWith('GET /changes')).map((call) => call.replace(/&ids=[\w-]+$/, '&ids'));
+  await expect
+    .poll(() => reads().sort())
+    .toEqual([
+      ...Array(2).fill('GET /requests?state=open&unreached=true&ids'),
+      ...Array(2).fill('GET /requests?status=pending&ids'),
+    ]);
 });
 
 test('a queue whose loaded rows have all been accepted goes on to the next', async () => {

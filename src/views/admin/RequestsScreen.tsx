@@ -1,8 +1,8 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { openStatuses } from '../../../domain/requestStatus';
 import { Button } from '../../components/Button';
 import { Check } from '../../components/Check';
-import { StatusChip } from '../../components/Chip';
+import { StatusChip, UnreachedChip } from '../../components/Chip';
 import { FilterTabs } from '../../components/FilterTabs';
 import { Wrap } from '../../components/layout';
 import { useIsWide } from '../../components/SplitView';
@@ -21,7 +21,7 @@ import { useSize } from '../common/useSize';
 import type { ScreenProps } from '../navigation/routes';
 import { DayFilter } from '../staff/DayFilter';
 import { useSearch } from '../staff/SearchField';
-import { HydrantFilter, SearchTool } from './parts';
+import { HydrantFilter, Marked, SearchTool } from './parts';
 import { useOpen } from './routes';
 import { TablePage } from './TablePage';
 
@@ -40,7 +40,11 @@ function useColumns(): Column<KnownRequest>[] {
       width: 150,
       cell: ({ preferredDate, slot }) => `${formatDay(strings, preferredDate)}, ${strings.slots[slot]}`,
     },
-    { title: titles.consumer, width: 130, cell: ({ consumer }) => consumer?.name },
+    {
+      title: titles.consumer,
+      width: 130,
+      cell: ({ consumer, unreached }) => <Marked text={consumer?.name}>{unreached && <UnreachedChip />}</Marked>,
+    },
     { title: titles.size, width: 95, isOptional: true, cell: ({ tankerSize }) => sizeOf(tankerSize) },
     { title: titles.address, width: 200, isOptional: true, cell: ({ addressSnapshot }) => addressSnapshot },
     {
@@ -58,6 +62,7 @@ export function AllRequestsScreen({ navigation, route: { params } }: ScreenProps
   const open = useOpen();
   const search = useSearch();
   const isWide = useIsWide();
+  const [isUnreached, setIsUnreached] = useState(false);
   const { tab = 'open', hydrantId, from, to } = params ?? {};
   const tabs = [
     { value: 'open', label: strings.filters.open },
@@ -71,7 +76,7 @@ export function AllRequestsScreen({ navigation, route: { params } }: ScreenProps
     tab === 'all' ? { order: 'newest' } : tab === 'open' || tab === 'closed' ? { state: tab } : { status: tab };
   const filter: RequestFilter = search.q
     ? { q: search.q, order: 'newest' }
-    : { ...state, hydrantId, ...(from === to ? { date: from } : { from, to }) };
+    : { ...state, hydrantId, unreached: isUnreached || undefined, ...(from === to ? { date: from } : { from, to }) };
   const list = useRequests(filter);
   const items = useListedRequests(list.data ?? []);
 
@@ -129,6 +134,7 @@ export function AllRequestsScreen({ navigation, route: { params } }: ScreenProps
           ) : (
             <DayFilter value={from} onChange={setDays} />
           )}
+          <Check label={strings.queue.unreached} value={isUnreached} onChange={setIsUnreached} />
         </>
       }
       empty={

@@ -44,6 +44,16 @@ export function SearchTool(props: SearchProps) {
   );
 }
 
+/** A table's cell, with room for a chip under its text. */
+export function Marked({ text, children }: { text: string | undefined; children: ReactNode }) {
+  return (
+    <View style={{ flexShrink: 1, maxWidth: '100%', alignItems: 'flex-start', gap: 2 }}>
+      <Text variant="small">{text}</Text>
+      {children}
+    </View>
+  );
+}
+
 interface ChoiceProps {
   label?: string;
   value: string;

@@ -4,9 +4,12 @@ import { SECOND } from '../../../domain/time';
 import { Notice } from '../../components/Notice';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen, type ScreenProps } from '../../components/Screen';
+import { IsBesideContext } from '../../components/SplitView';
+import { TextTroubleBanner } from '../../components/TextTroubleBanner';
 import { useNow } from '../../store/clock';
 import { useIsOffline } from '../../store/connectivity';
 import { useHeardAt } from '../../store/live';
+import { useKnownMe } from '../../store/profile';
 import type { Loadable } from '../../store/records';
 import { Waiting } from './Waiting';
 
@@ -25,7 +28,13 @@ function Banner({ isOffline, shows }: { isOffline: boolean; shows?: Loadable }) 
   return <OfflineBanner isOffline={isOffline} age={savedAt ? now - savedAt : undefined} />;
 }
 
-/** A screen that says when it is offline or out of date. */
+function TextTrouble() {
+  const me = useKnownMe();
+  const isBeside = useContext(IsBesideContext);
+  return me?.textTrouble && !isBeside && <TextTroubleBanner {...me.textTrouble} isAdmin={me.role === 'admin'} />;
+}
+
+/** A screen that says when it is offline or out of date, and tells staff when texts are failing. */
 export function Page({ shows, error, top, footer, ...screen }: PageProps) {
   const isOffline = useIsOffline();
   const isStale = shows?.data !== undefined && shows.error !== null && shows.error.code !== 'offline';
@@ -36,7 +45,7 @@ export function Page({ shows, error, top, footer, ...screen }: PageProps) {
       top={
         <>
           {top}
-          {(isOffline || isStale) && <Banner isOffline={isOffline} shows={shows} />}
+          {isOffline || isStale ? <Banner isOffline={isOffline} shows={shows} /> : <TextTrouble />}
         </>
       }
       footer={

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { StatusChip } from '../../components/Chip';
+import { StatusChip, UnreachedChip } from '../../components/Chip';
 import { Wrap } from '../../components/layout';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
@@ -21,7 +21,10 @@ export const RequestRow = memo(function RequestRow({ id }: { id: string }) {
     <Row onPress={() => navigation.navigate('Request', { id })}>
       <Wrap spread>
         <Text variant="strong">{request.requestNo}</Text>
-        <StatusChip status={request.status} />
+        <Wrap>
+          {request.unreached && <UnreachedChip />}
+          <StatusChip status={request.status} />
+        </Wrap>
       </Wrap>
       <Wrap spread>
         <Text>{sizeOf(request.tankerSize)}</Text>

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import type { ConsumerContact } from '../../../domain/schemas/account';
 import type { TankerRequest } from '../../../domain/schemas/request';
 import { Button } from '../../components/Button';
-import { StatusChip } from '../../components/Chip';
+import { StatusChip, UnreachedChip } from '../../components/Chip';
 import { Icon } from '../../components/Icon';
 import { Beside, Card, Fact, Stack, Wrap } from '../../components/layout';
 import { Notice } from '../../components/Notice';
@@ -30,7 +30,10 @@ export function RequestHeader({ request, children }: Props) {
         <Heading variant="title" selectable>
           {request.requestNo}
         </Heading>
-        <StatusChip status={request.status} />
+        <Wrap>
+          {request.unreached && <UnreachedChip />}
+          <StatusChip status={request.status} />
+        </Wrap>
       </Wrap>
       {closeReason ? <Text>{strings.closeReason[closeReason]}</Text> : children}
       <Notice tone="waiting" message={reason ? strings.request.reason(reason) : undefined} />

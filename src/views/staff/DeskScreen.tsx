@@ -51,7 +51,7 @@ function Desk({
 }: ScreenProps<'Request'> & { loaded: ReturnType<typeof useRequest>; request: KnownRequest }) {
   const strings = useStrings();
   const text = strings.desk;
-  const { id, version, requestNo, actions, consumer, messages = [] } = request;
+  const { id, version, requestNo, actions, consumer } = request;
   const { currency } = useCity();
   const act = useRequestAction(id);
   const action = useAction(version);
@@ -110,7 +110,7 @@ function Desk({
           ))}
         </Wrap>
       )}
-      <Notice message={messages.at(-1)?.status === 'failed' ? text.textFailed : undefined} />
+      <Notice message={request.unreached ? text.unreached : undefined} />
       {actions.includes('dispatch') || pick.isOpen ? (
         <CrewPicker
           hydrantId={request.hydrantId}
@@ -151,7 +151,7 @@ function Desk({
       <ChargeSlip charge={request} currency={currency} isSettled={request.status !== 'pending'} />
       {consumer && <ConsumerCard consumer={consumer} />}
       <Timeline steps={timelineOf(strings, request)} />
-      <TextsCard messages={messages} />
+      <TextsCard request={request} />
     </Page>
   );
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { openStatuses } from '../../../domain/requestStatus';
+import type { Option } from '../../components/Choices';
 import { FilterTabs } from '../../components/FilterTabs';
 import { Placard } from '../../components/states';
 import { column, metrics } from '../../components/theme';
@@ -11,21 +12,29 @@ import { RequestRow } from '../common/RequestRow';
 import { DayFilter } from './DayFilter';
 import { SearchField, useSearch } from './SearchField';
 
+const statuses = [...openStatuses, 'closed'] as const;
+type Tab = (typeof statuses)[number] | 'unreached';
+
+function filterOf(tab: Tab): RequestFilter {
+  if (tab === 'unreached') return { state: 'open', unreached: true };
+  return tab === 'closed' ? { state: tab } : { status: tab };
+}
+
 export function QueueScreen() {
   const strings = useStrings();
   const text = strings.queue;
-  const tabs = [...openStatuses, 'closed' as const].map((value) => ({ value, label: strings.requestStatus[value] }));
-  const [status, setStatus] = useState<(typeof tabs)[number]['value']>('pending');
+  const [tab, setTab] = useState<Tab>('pending');
+  const tabs: Option<Tab>[] = statuses.map((value) => ({ value, label: strings.requestStatus[value] }));
+  // A sixth tab takes a second line on a phone, so it shows only while there is someone to call.
+  const unreached = useRequests(filterOf('unreached'));
+  if (unreached.data?.length || unreached.more || tab === 'unreached')
+    tabs.push({ value: 'unreached', label: text.unreached });
   const [date, setDate] = useState<string>();
   const search = useSearch();
   const { q } = search;
 
   // A caller's request may be in any state, so a search leaves the filters aside.
-  const filter: RequestFilter = q
-    ? { q, order: 'newest' }
-    : status === 'closed'
-      ? { state: status, date }
-      : { status, date };
+  const filter: RequestFilter = q ? { q, order: 'newest' } : { ...filterOf(tab), date };
 
   return (
     <ListPage
@@ -33,10 +42,10 @@ export function QueueScreen() {
         <>
           <FilterTabs
             options={tabs}
-            value={q ? undefined : status}
+            value={q ? undefined : tab}
             onChange={(next) => {
               search.setTyped('');
-              setStatus(next);
+              setTab(next);
             }}
           />
           <View style={styles.search}>
@@ -44,7 +53,7 @@ export function QueueScreen() {
           </View>
         </>
       }
-      name={`${status} ${date}`}
+      name={`${tab} ${date}`}
       search={q}
       list={useRequests(filter)}
       row={(id) => <RequestRow id={id} />}
@@ -52,7 +61,11 @@ export function QueueScreen() {
         q ? (
           <Placard picture="search" title={text.noMatch} body={text.noMatchBody} />
         ) : (
-          <Placard picture="list" title={text.none(strings.requestStatus[status])} body={text.noneBody} />
+          <Placard
+            picture="list"
+            title={tab === 'unreached' ? text.noneUnreached : text.none(strings.requestStatus[tab])}
+            body={text.noneBody}
+          />
         )
       }
     />

@@ -1,3 +1,4 @@
+import type { TextFault } from '../../../../domain/schemas/account';
 import type { Message } from '../../../../domain/schemas/request';
 
 export const staff = {
@@ -11,6 +12,21 @@ export const staff = {
     noneBody: 'This list refreshes by itself.',
     noMatch: 'No match',
     noMatchBody: 'Type the whole mobile, consumer number or request number.',
+    unreached: 'Not reached',
+    noneUnreached: 'No open request is marked Not reached',
+  },
+  textTrouble: {
+    title: (cause: string) => `Texts are failing: ${cause}`,
+    body: (since: string, advice: string) => `Since ${since}. Sign-in codes fail too. ${advice}`,
+    call: 'Call consumers marked Not reached.',
+    causes: {
+      credit: { name: 'no credit', remedy: 'Top up with the provider, and failed texts go out again.' },
+      sender: { name: 'sender not registered', remedy: 'Register the sender name with the provider.' },
+      key: { name: 'API key refused', remedy: 'Give the service a working key.' },
+      busy: { name: 'provider is busy', remedy: "If it lasts, have the provider's rate limit raised." },
+      unreachable: { name: 'no answer from provider', remedy: "Check the service's connection to it." },
+      provider: { name: 'provider fault', remedy: "The service's log has the details." },
+    } satisfies Record<TextFault, { name: string; remedy: string }>,
   },
   desk: {
     existingNo: 'Bill number (unverified)',
@@ -49,7 +65,10 @@ export const staff = {
     deliver: 'Mark delivered',
     deliverTitle: (number: string) => `Mark ${number} delivered?`,
     texts: 'Texts to the consumer',
-    textFailed: 'A text could not be sent. Call the consumer.',
+    unreached: 'The last text has not reached the consumer. Call them.',
+    resend: 'Resend text',
+    resent: 'A new text was added above.',
+    notResent: 'The last text has just gone out or is about to, so no other was added.',
     attempts: (count: number) => ` after ${count} ${count === 1 ? 'try' : 'tries'}`,
   },
   messageKinds: { reassigned: 'Moved', postponed: 'Postponed' },
@@ -59,6 +78,7 @@ export const staff = {
     failed: 'Failed',
     dropped: 'Replaced',
   } satisfies Record<Message['status'], string>,
+  messageDelivery: { delivered: 'Reached the phone', undelivered: 'Did not reach the phone' },
   fleet: {
     title: 'Fleet',
     tankers: 'Tankers',
