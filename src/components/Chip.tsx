@@ -38,4 +38,15 @@ export function UnreachedChip() {
   return <Chip label={useStrings().queue.unreached} tone="bad" />;
 }
 
+/** Solid, so that it stands out from the statuses beside it. */
+export function NewChip() {
+  return (
+    <View style={[styles.chip, { backgroundColor: useColors().primary }]}>
+      <Text variant="label" color="onPrimary">
+        {useStrings().complaint.unread}
+      </Text>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({ chip: { paddingHorizontal: 8, paddingVertical: 2, borderRadius: 6 } });

@@ -1,27 +1,47 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import type { Complaint, Reply } from '../../domain/schemas/complaint';
 import { formatMoment } from '../utils/dates';
-import { Stack } from './layout';
+import { NewChip } from './Chip';
+import { Stack, Wrap } from './layout';
+import { ScrollStop } from './ScrollStop';
 import { Text } from './Text';
 import { metrics, themed } from './theme';
 import { useStrings } from './useStrings';
 
-/** A complaint and its replies, with the reader's own on the right. */
+/** The places of the entries that were new at any time in this visit, since showing them marks them read. */
+function useNewPlaces(entries: Reply[]): number[] {
+  const [kept, setKept] = useState<number[]>([]);
+  const places = entries.flatMap(({ isNew }, index) => (isNew || kept.includes(index) ? index : []));
+  if (places.length > kept.length) setKept(places);
+  return places;
+}
+
+/** A complaint and its replies, with the reader's own on the right. It opens at what is new, or else at its end. */
 export function ComplaintThread({ complaint, reader }: { complaint: Complaint; reader: Reply['by'] }) {
   const strings = useStrings();
   const styles = useStyles();
-  const entries: Reply[] = [{ by: 'consumer', text: complaint.text, at: complaint.createdAt }, ...complaint.replies];
+  const opening: Reply = { by: 'consumer', text: complaint.text, at: complaint.createdAt, isNew: false };
+  const entries = [opening, ...complaint.replies];
+  const newPlaces = useNewPlaces(entries);
+  const stop = newPlaces[0] ?? entries.length - 1;
   return (
     <Stack gap={8}>
-      {entries.map(({ by, text, at }, index) => (
-        <View key={index} style={[styles.entry, by === reader && styles.own]}>
-          <Text variant="small" color="muted">
-            {by === 'consumer' && by === reader ? strings.complaint.you : strings.complaint.authors[by]} ·{' '}
-            {formatMoment(strings, at)}
-          </Text>
-          <Text selectable>{text}</Text>
-        </View>
-      ))}
+      {entries.map(({ by, text, at }, index) => {
+        const entry = (
+          <View key={index} style={[styles.entry, by === reader && styles.own]}>
+            <Wrap>
+              <Text variant="small" color="muted">
+                {by === 'consumer' && by === reader ? strings.complaint.you : strings.complaint.authors[by]} ·{' '}
+                {formatMoment(strings, at)}
+              </Text>
+              {newPlaces.includes(index) && <NewChip />}
+            </Wrap>
+            <Text selectable>{text}</Text>
+          </View>
+        );
+        return index === stop ? <ScrollStop key={index}>{entry}</ScrollStop> : entry;
+      })}
     </Stack>
   );
 }

@@ -1,7 +1,8 @@
 import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';
+import { RevealContext } from './ScrollStop';
 import { column, metrics, themed } from './theme';
 
 export interface ScreenProps {
@@ -29,6 +30,16 @@ export function Screen({ top, hero, footer, isList, hasTabBar, stage, children }
   const scroll = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
   useEffect(() => void scroll.current?.scrollTo({ y: 0, animated: false }), [stage]);
 
+  const content = useRef<View>(null);
+  const { height } = useWindowDimensions();
+  function reveal(part: View): void {
+    if (!content.current) return;
+    part.measureLayout(content.current, (_x, y) => {
+      // A part in the upper half is in sight already, with the heading above it.
+      if (y > height / 2) scroll.current?.scrollTo({ y: y - 3 * metrics.gutter, animated: false });
+    });
+  }
+
   return (
     <View style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}>
       {top}
@@ -42,7 +53,9 @@ export function Screen({ top, hero, footer, isList, hasTabBar, stage, children }
           contentContainerStyle={[styles.scroll, !footer && { paddingBottom: bottom }]}
         >
           {hero}
-          <View style={styles.content}>{children}</View>
+          <View ref={content} style={styles.content}>
+            <RevealContext value={reveal}>{children}</RevealContext>
+          </View>
         </KeyboardAwareScrollView>
       )}
       {footer && (

@@ -25,6 +25,8 @@ async function takeIn(client: QueryClient, { everything, city, changed }: Change
   if (everything) return reload(client, { predicate: ({ queryKey: [kind] }) => kind !== queryKey[0] });
   return Promise.all([
     ...(city ? ofCity : []).map((kind) => reload(client, { queryKey: [kind] })),
+    // It holds the count of complaints with something new.
+    changed.some(({ kind }) => kind === 'complaints') && reload(client, { queryKey: ['me'] }),
     ...changed.flatMap(({ kind, ids }) => {
       if (kind === 'texts') return reloadRecords(client, '/requests', ids);
       if (kind === 'me' || kind === 'fleet') return reload(client, { queryKey: [kind] });

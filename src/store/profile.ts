@@ -22,5 +22,5 @@ export function useConsumer(): Consumer {
 export const useSaveConsumer = (saved?: Consumer) =>
   useWrite(queryKey, async (input: RegisterInput | ConsumerPatch, write) => {
     const consumer = await save<Consumer>('/consumers', saved, input, write);
-    await showSaved<Me>(write.client, queryKey, () => ({ role: 'consumer', consumer }));
+    await showSaved<Me>(write.client, queryKey, (me) => ({ ...me, role: 'consumer', consumer }));
   });

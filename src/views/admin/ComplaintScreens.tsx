@@ -1,6 +1,6 @@
 import { fields } from '../../../domain/fields';
 import type { Complaint } from '../../../domain/schemas/complaint';
-import { StatusChip } from '../../components/Chip';
+import { NewChip, StatusChip } from '../../components/Chip';
 import { Controlled } from '../../components/Controlled';
 import { FilterTabs } from '../../components/FilterTabs';
 import { Card, Fact } from '../../components/layout';
@@ -16,7 +16,7 @@ import { Page, WaitingPage } from '../common/Page';
 import { useSaveForm } from '../common/useSaveForm';
 import type { ScreenProps } from '../navigation/routes';
 import { useSearch } from '../staff/SearchField';
-import { HydrantChoice, HydrantFilter, SearchTool } from './parts';
+import { HydrantChoice, HydrantFilter, Marked, SearchTool } from './parts';
 import { useOpen } from './routes';
 import { TablePage } from './TablePage';
 
@@ -36,7 +36,11 @@ export function AllComplaintsScreen({ navigation, route: { params } }: ScreenPro
     { title: text.columns.number, width: 80, cell: ({ complaintNo }) => complaintNo },
     { title: admin.status, width: 95, cell: ({ status }) => <StatusChip status={status} /> },
     { title: admin.hydrant, width: 100, cell: ({ hydrant }) => hydrant.name },
-    { title: text.columns.category, width: 130, cell: ({ category }) => strings.categories[category] },
+    {
+      title: text.columns.category,
+      width: 130,
+      cell: ({ category, isNew }) => <Marked text={strings.categories[category]}>{isNew && <NewChip />}</Marked>,
+    },
     { title: admin.requests.columns.consumer, width: 130, cell: ({ consumer }) => consumer?.name },
     {
       title: text.columns.filed,

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import type { ComplaintAction } from '../../../domain/complaintStatus';
 import { fields } from '../../../domain/fields';
@@ -9,7 +10,7 @@ import { Notice } from '../../components/Notice';
 import { Heading, Text } from '../../components/Text';
 import { FormField } from '../../components/TextField';
 import { useStrings } from '../../components/useStrings';
-import { useComplaint, useComplaintAction } from '../../store/complaints';
+import { useComplaint, useComplaintAction, useMarkRead } from '../../store/complaints';
 import type { ScreenProps } from '../navigation/routes';
 import { OnlineButton } from '../common/OnlineButton';
 import { Page, WaitingPage } from '../common/Page';
@@ -23,6 +24,7 @@ export function ComplaintScreen({ navigation, route: { params } }: ScreenProps<'
   const loaded = useComplaint(params.id);
   const act = useComplaintAction();
   const complaint = loaded.data;
+  useMarkRead(complaint, useIsFocused());
   const form = useSaveForm({ text: '' }, { version: complaint?.version });
   const isTyped = useWatch({ control: form.control, name: 'text' }).trim() !== '';
   if (!complaint) return <WaitingPage on={loaded} />;
@@ -91,7 +93,7 @@ export function ComplaintScreen({ navigation, route: { params } }: ScreenProps<'
           )}
         </Wrap>
       )}
-      <ComplaintThread complaint={complaint} reader={consumer ? 'staff' : 'consumer'} />
+      <ComplaintThread key={id} complaint={complaint} reader={consumer ? 'staff' : 'consumer'} />
       {actions.includes('reopen') && <Notice tone="info" message={text.reopenHint} />}
       {actions.includes('reply') ? (
         <FormField control={form.control} name="text" rule={fields.reply} label={text.reply} multiline />

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { StatusChip } from '../../components/Chip';
+import { NewChip, StatusChip } from '../../components/Chip';
 import { FilterTabs } from '../../components/FilterTabs';
 import { Wrap } from '../../components/layout';
 import { Row } from '../../components/Row';
@@ -17,12 +17,15 @@ function ComplaintRow({ id }: { id: string }) {
   const navigation = useNavigation();
   const [complaint] = useListedComplaints([id]);
   if (!complaint) return null;
-  const { category, status, complaintNo, requestNo, createdAt, consumer } = complaint;
+  const { category, status, complaintNo, requestNo, createdAt, consumer, isNew } = complaint;
   return (
     <Row onPress={() => navigation.navigate('Complaint', { id })}>
       <Wrap spread>
         <Text variant="strong">{strings.categories[category]}</Text>
-        <StatusChip status={status} />
+        <Wrap>
+          {isNew && <NewChip />}
+          <StatusChip status={status} />
+        </Wrap>
       </Wrap>
       {consumer && <Text>{consumer.name}</Text>}
       <Text variant="small" color="muted">

@@ -6,6 +6,7 @@ import { ComplaintScreen } from '../complaints/ComplaintScreen';
 import { ConsumerComplaintsScreen } from '../complaints/ComplaintsScreens';
 import { NewComplaintScreen } from '../complaints/NewComplaintScreen';
 import { NotReceivedScreen } from '../complaints/NotReceivedScreen';
+import { useComplaintsBadge } from '../complaints/useComplaintsBadge';
 import { AddressScreen } from '../consumer/AddressScreen';
 import { HomeScreen } from '../consumer/HomeScreen';
 import { NameScreen } from '../consumer/NameScreen';
@@ -18,6 +19,7 @@ import { consumerPaths } from './routes';
 
 function ConsumerTabs() {
   const strings = useStrings();
+  const badge = useComplaintsBadge();
   return (
     <TabBar>
       <Tabs.Screen
@@ -29,7 +31,7 @@ function ConsumerTabs() {
       <Tabs.Screen
         name="Complaints"
         component={ConsumerComplaintsScreen}
-        options={tab(strings.complaint.listTitle, 'complaint')}
+        options={{ ...tab(strings.complaint.listTitle, 'complaint'), ...badge }}
       />
       <Tabs.Screen name="Profile" component={ProfileScreen} options={tab(strings.profile.title, 'user')} />
     </TabBar>

@@ -2,6 +2,7 @@ import { useStrings } from '../../components/useStrings';
 import { PostponeScreen } from '../common/PostponeScreen';
 import { ComplaintScreen } from '../complaints/ComplaintScreen';
 import { StaffComplaintsScreen } from '../complaints/ComplaintsScreens';
+import { useComplaintsBadge } from '../complaints/useComplaintsBadge';
 import { SignOutButton } from '../common/SignOutButton';
 import { DeskScreen } from '../staff/DeskScreen';
 import { DriverScreen, TankerScreen } from '../staff/FleetForms';
@@ -13,6 +14,7 @@ import { staffPaths } from './routes';
 
 function StaffTabs({ hydrantName }: { hydrantName: string }) {
   const strings = useStrings();
+  const badge = useComplaintsBadge();
   return (
     <TabBar options={{ headerRight: () => <SignOutButton kind="onBand" /> }}>
       <Tabs.Screen
@@ -24,7 +26,7 @@ function StaffTabs({ hydrantName }: { hydrantName: string }) {
       <Tabs.Screen
         name="Complaints"
         component={StaffComplaintsScreen}
-        options={tab(strings.complaint.listTitle, 'complaint')}
+        options={{ ...tab(strings.complaint.listTitle, 'complaint'), ...badge }}
       />
     </TabBar>
   );

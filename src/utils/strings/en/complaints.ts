@@ -7,6 +7,8 @@ export const complaints = {
     title: 'Complaint',
     listTitle: 'Complaints',
     new: 'New complaint',
+    unread: 'New',
+    tabWithNews: (count: number) => `Complaints, ${count} new`,
     none: 'No complaints',
     noneBody: 'If a tanker is late, overcharges or never comes, tell the hydrant here.',
     noneForStaff: "Complaints about this hydrant's deliveries appear here.",
