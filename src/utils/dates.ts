@@ -40,7 +40,7 @@ export function dayName(strings: Strings, date: string, today: string): string {
 }
 
 /** A timestamp in the phone's local time. */
-export function formatMoment(strings: Strings, time: string): string {
+export function formatMoment(strings: Strings, time: string | number): string {
   const { locale, timeLocale } = strings.dates;
   const moment = new Date(time);
   return `${dateFormat(locale).format(moment)}, ${timeFormat(timeLocale).format(moment).toLowerCase()}`;

@@ -35,6 +35,17 @@ export function stagesOf(strings: Strings, request: KnownRequest): Step[] {
   return request.closedAt ? steps.filter(({ at }) => at) : steps;
 }
 
+/** One that closed by itself and was then reported as not received ended twice. */
+function withBothEnds(strings: Strings, { events = [] }: KnownRequest, stages: Step[]): Step[] {
+  const [closed, disputed] = ['autoClose', 'dispute'].map((name) => events.find(({ action }) => action === name));
+  if (!closed || !disputed) return stages;
+  return [
+    ...stages.slice(0, -1),
+    { label: strings.closedAutomatically, at: closed.at },
+    { label: strings.closeReason.disputed, at: disputed.at, isFailure: true },
+  ];
+}
+
 /** Its stages, with each move to another day or hydrant in its place among them. */
 export function timelineOf(strings: Strings, request: KnownRequest): Step[] {
   const moves = (request.events ?? []).flatMap(({ action, at, staffName: clerk, details = {} }): Step[] => {
@@ -43,7 +54,7 @@ export function timelineOf(strings: Strings, request: KnownRequest): Step[] {
     if (action !== 'postpone' || !preferredDate || !slot) return [];
     return [{ label: strings.postpone.step(formatVisit(strings, { preferredDate, slot })), at, clerk, reason }];
   });
-  const [requested, ...stages] = stagesOf(strings, request) as [Step, ...Step[]];
+  const [requested, ...stages] = withBothEnds(strings, request, stagesOf(strings, request)) as [Step, ...Step[]];
   const past = [...moves, ...stages.filter(({ at }) => at)].sort(
     (a, b) => Date.parse(a.at ?? '') - Date.parse(b.at ?? ''),
   );

@@ -164,8 +164,9 @@ test('Not received still files what was typed if the request closes by itself me
   await app.tap('Not received');
   await app.type('What happened?', 'No tanker came to our street.');
   await world.pass(DAY);
-  await app.seesNo('Sending this closes');
+  await app.sees('R-100001 was closed automatically. Sending this records it as not received');
   await app.tap('Send complaint');
+  await app.tap('View complaint');
   await app.sees('C-10001');
   expect(await world.rows('complaints')).toMatchObject([
     { category: 'not_delivered', text: 'No tanker came to our street.' },

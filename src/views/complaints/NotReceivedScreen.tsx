@@ -13,12 +13,12 @@ import { useComplaintForm } from './useComplaintForm';
 function NotReceivedForm({ navigation, request }: ScreenProps<'NotReceived'> & { request: TankerRequest }) {
   const strings = useStrings();
   const text = strings.complaint;
-  const { id, version, requestNo, actions, closeReason } = request;
+  const { id, version, requestNo, actions, closeReason, closedAt } = request;
   const act = useRequestAction(id);
   const form = useComplaintForm({ text: text.disputeText(requestNo) }, version);
   const isDisputed = closeReason === 'disputed';
 
-  // If the request closed by itself meanwhile, what was typed still goes, as an ordinary complaint.
+  // If it can no longer be disputed, what was typed still goes, as an ordinary complaint.
   const send = () =>
     (actions.includes('dispute') || isDisputed) && !form.isFiled
       ? form.submit(
@@ -41,7 +41,9 @@ function NotReceivedForm({ navigation, request }: ScreenProps<'NotReceived'> & {
         hint={text.textHint}
         multiline
       />
-      {actions.includes('dispute') && <Notice tone="info" message={text.disputeNotice(requestNo)} />}
+      {actions.includes('dispute') && (
+        <Notice tone="info" message={(closedAt ? text.lateDisputeNotice : text.disputeNotice)(requestNo)} />
+      )}
       {isDisputed && <Notice tone="info" message={text.disputed(requestNo)} />}
     </Page>
   );

@@ -1,11 +1,15 @@
+import { limits } from '../../../domain/limits';
+import { DAY } from '../../../domain/time';
 import { ChargeSlip } from '../../components/ChargeSlip';
 import { Card, Wrap } from '../../components/layout';
+import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { Timeline } from '../../components/Timeline';
 import { useStrings } from '../../components/useStrings';
 import { useCity, useDemo } from '../../store/city';
 import { ask } from '../../store/question';
 import { useRequest, useRequestAction } from '../../store/requests';
+import { formatMoment } from '../../utils/dates';
 import { timelineOf } from '../../utils/timeline';
 import type { ScreenProps } from '../navigation/routes';
 import { DemoTexts } from '../common/DemoTexts';
@@ -38,7 +42,7 @@ export function RequestScreen({ navigation, route: { params } }: ScreenProps<'Re
       onConfirm: () => run('cancel'),
     });
 
-  const footer = actions.includes('confirm') ? (
+  const footer = actions.includes('dispute') ? (
     <Wrap>
       <OnlineButton
         grow
@@ -46,7 +50,9 @@ export function RequestScreen({ navigation, route: { params } }: ScreenProps<'Re
         label={text.dispute}
         onPress={() => navigation.navigate('NotReceived', { id })}
       />
-      <OnlineButton grow label={text.confirm} busy={action.isBusy} onPress={() => run('confirm')} />
+      {actions.includes('confirm') && (
+        <OnlineButton grow label={text.confirm} busy={action.isBusy} onPress={() => run('confirm')} />
+      )}
     </Wrap>
   ) : (
     actions.includes('cancel') && (
@@ -65,6 +71,14 @@ export function RequestScreen({ navigation, route: { params } }: ScreenProps<'Re
       <RequestHeader request={request}>
         <Text>{strings.headline[status]}</Text>
       </RequestHeader>
+      {closedAt && actions.includes('dispute') && (
+        <Notice
+          tone="info"
+          message={strings.complaint.disputeUntil(
+            formatMoment(strings, Date.parse(closedAt) + limits.disputeDays * DAY),
+          )}
+        />
+      )}
       {status === 'dispatched' && crew}
       <ChargeSlip
         charge={request}

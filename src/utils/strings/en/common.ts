@@ -69,6 +69,7 @@ export const common = {
     disputed: 'Reported as not received',
     admin: 'Closed by the utility',
   } satisfies Record<CloseReason, string>,
+  closedAutomatically: 'Closed automatically',
   field: fieldWords,
   dates: {
     locale: 'en-GB',

@@ -21,6 +21,9 @@ export const complaints = {
     send: 'Send complaint',
     disputeText: (number: string) => `The water for request ${number} was not received.`,
     disputeNotice: (number: string) => `Sending this closes ${number} as not received, and you can book again.`,
+    disputeUntil: (moment: string) => `If the water never came, you can report it until ${moment}.`,
+    lateDisputeNotice: (number: string) =>
+      `${number} was closed automatically. Sending this records it as not received, and tells the hydrant.`,
     about: (number: string) => `Request ${number}`,
     reply: 'Your reply',
     sendReply: 'Send reply',
