@@ -13,7 +13,7 @@ import { sendCode } from '../../store/auth';
 import { useDemo } from '../../store/city';
 import { canForgetSession, useSession } from '../../store/session';
 import type { ScreenProps } from '../navigation/routes';
-import { DemoTexts } from '../common/DemoTexts';
+import { DemoOutbox } from '../common/DemoTexts';
 import { OnlineButton } from '../common/OnlineButton';
 import { Page } from '../common/Page';
 import { useSaveForm } from '../common/useSaveForm';
@@ -80,7 +80,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
               </Row>
             ))}
           </Stack>
-          <DemoTexts texts={demo.texts} />
+          <DemoOutbox />
         </>
       )}
     </Page>

@@ -12,6 +12,7 @@ import { FormField } from '../../components/TextField';
 import { useStrings } from '../../components/useStrings';
 import { useComplaint, useComplaintAction, useMarkRead } from '../../store/complaints';
 import type { ScreenProps } from '../navigation/routes';
+import { DemoOutbox } from '../common/DemoTexts';
 import { OnlineButton } from '../common/OnlineButton';
 import { Page, WaitingPage } from '../common/Page';
 import { ConsumerCard } from '../common/requestCards';
@@ -101,6 +102,7 @@ export function ComplaintScreen({ navigation, route: { params } }: ScreenProps<'
         <Notice tone="neutral" message={text.closedHint} />
       )}
       {consumer && <ConsumerCard consumer={consumer} />}
+      <DemoOutbox about={complaint.complaintNo} />
     </Page>
   );
 }

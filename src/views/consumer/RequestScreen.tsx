@@ -6,13 +6,13 @@ import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { Timeline } from '../../components/Timeline';
 import { useStrings } from '../../components/useStrings';
-import { useCity, useDemo } from '../../store/city';
+import { useCity } from '../../store/city';
 import { ask } from '../../store/question';
 import { useRequest, useRequestAction } from '../../store/requests';
 import { formatMoment } from '../../utils/dates';
 import { timelineOf } from '../../utils/timeline';
 import type { ScreenProps } from '../navigation/routes';
-import { DemoTexts } from '../common/DemoTexts';
+import { DemoOutbox } from '../common/DemoTexts';
 import { OnlineButton } from '../common/OnlineButton';
 import { Page, WaitingPage } from '../common/Page';
 import { CallDriverButton, CrewCard, DeliveryFacts, RequestHeader } from '../common/requestCards';
@@ -22,7 +22,6 @@ export function RequestScreen({ navigation, route: { params } }: ScreenProps<'Re
   const strings = useStrings();
   const text = strings.request;
   const { currency } = useCity();
-  const demo = useDemo();
   const loaded = useRequest(params.id);
   const act = useRequestAction(params.id);
   const request = loaded.data;
@@ -107,7 +106,7 @@ export function RequestScreen({ navigation, route: { params } }: ScreenProps<'Re
         label={text.complain}
         onPress={() => navigation.navigate('NewComplaint', { requestId: id })}
       />
-      {demo && <DemoTexts texts={demo.texts.filter(({ body }) => body.includes(requestNo))} />}
+      <DemoOutbox about={requestNo} />
     </Page>
   );
 }

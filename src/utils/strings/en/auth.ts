@@ -25,6 +25,7 @@ export const auth = {
     accounts: 'Demo accounts',
     accountsHint: 'Pick one, or type any other mobile number to register.',
     texts: 'Texts that would have gone out',
+    pushes: 'Pushes that would have gone out',
     noTexts: 'None yet. The demo sends nothing; texts appear here.',
     totp: (code: string) => `Their authenticator app would show ${code}.`,
     useCode: 'Use this code',
