@@ -59,7 +59,7 @@ export function Rule() {
 }
 
 const useStyles = themed((colors) => ({
-  wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
+  wrap: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
   spread: { justifyContent: 'space-between' },
   beside: { flexDirection: 'row', gap: 10 },
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: metrics.gap },

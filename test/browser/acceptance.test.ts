@@ -104,7 +104,7 @@ test('check 7: Not received closes the request as disputed, and both sides see i
   expect(await owner.read(request)).toMatchObject({ status: 'closed', closeReason: 'disputed' });
   await resident.back();
   for (const app of [resident, await openApp(world.url, { as: desk })]) {
-    await app.tab(/^Complaints/);
+    await app.tab(/Complaints$/);
     await app.tap(/Not delivered.*R-100001/);
     await app.sees('The water for request R-100001 was not received.');
   }

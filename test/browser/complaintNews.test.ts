@@ -37,7 +37,7 @@ test('each side sees what the other wrote as new, until it has opened it', async
   const { world, owner, desk, isNewTo } = await filed();
   const [resident, clerk] = [await openApp(world.url, { as: owner }), await openApp(world.url, { as: desk })];
   await resident.tab('Complaints');
-  await clerk.tab('Complaints, 1 new');
+  await clerk.tab('New: 1, Complaints');
   await check(clerk, 'clerk-list', /^New$/);
   await clerk.tap(/New.*C-10001/);
   await clerk.type('Your reply', 'We are asking the driver.');
@@ -47,7 +47,7 @@ test('each side sees what the other wrote as new, until it has opened it', async
   await clerk.role('tab', 'Complaints').waitFor();
   await clerk.seesNo(/^New$/);
 
-  await resident.role('tab', 'Complaints, 1 new').waitFor();
+  await resident.role('tab', 'New: 1, Complaints').waitFor();
   await check(resident, 'resident-list', /^New$/);
   await resident.tap(/New.*C-10001/);
   await expect.poll(() => isNewTo(owner)).toBe(false);
@@ -68,7 +68,7 @@ test('a long thread opens at its first new reply, and once read at its last', as
   await say(owner, 'I am still waiting.');
   for (let count = 1; count <= 9; count++) await say(desk, `Later answer ${count}.`);
   const app = await openApp(world.url, { as: owner });
-  await app.tab('Complaints, 1 new');
+  await app.tab('New: 1, Complaints');
   await app.tap(/C-10001/);
   await expect.poll(() => isInSight(app, 'Later answer 1.')).toBe(true);
   await check(app, 'long-thread', 'Later answer 9.');
@@ -116,10 +116,10 @@ test('a reply is not read while another screen covers its thread', async () => {
 test('a failure to mark it read shows nothing, and is tried again only on the next visit', async () => {
   const { world, owner, desk, say, isNewTo } = await filed();
   await say(desk, 'We are asking the driver.');
-  const app = await openApp(world.url, { as: owner });
+  const app = await openApp(world.url, { as: owner, serviceWorkers: 'block' });
   let tries = 0;
   await app.context.route('**/read', (route) => (++tries === 1 ? route.abort() : route.continue()));
-  await app.tab('Complaints, 1 new');
+  await app.tab('New: 1, Complaints');
   await app.tap(/C-10001/);
   await expect.poll(() => tries).toBe(1);
   await app.isEnabled('Send reply');
@@ -167,7 +167,7 @@ test('the demo shows the pushes about a request and a complaint, and all of them
   await resident.type('What happened?', 'The tanker is hours late.');
   await resident.tap('Send complaint');
   await clerk.back();
-  await clerk.tab('Complaints, 1 new');
+  await clerk.tab('New: 1, Complaints');
   await clerk.tap(/C-10001/);
   await clerk.type('Your reply', 'It is on its way.');
   await clerk.tap('Reply and resolve');

@@ -31,7 +31,7 @@ test('check 9: in airplane mode Requests shows the cached list and a banner, and
   await app.sees('Confirmed as received');
   await app.isDisabled('Complain');
   await app.back();
-  await app.tab(/^Complaints/);
+  await app.tab(/Complaints$/);
   await app.isDisabled('New complaint');
   await app.tap(/C-10001/);
   await app.sees('The tanker came hours late.');
@@ -77,7 +77,7 @@ test('Home on a later start is drawn from cache before any reply', async () => {
 test('when the API hangs, the banner is up within 10 s, what was typed is kept, and nothing is queued', async () => {
   const { world, app, link } = await start();
   await app.page.clock.install();
-  await app.tab(/^Complaints/);
+  await app.tab(/Complaints$/);
   await app.tap('New complaint');
   await app.choose('Overcharged');
   await app.type('What happened?', 'The driver asked for double.');

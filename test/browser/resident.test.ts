@@ -138,7 +138,7 @@ test('a complaint is filed from its request, answered, resolved and reopened', a
   await resident.tap('Send complaint');
   await resident.sees('Request R-100001');
 
-  await clerk.tab(/^Complaints/);
+  await clerk.tab(/Complaints$/);
   await clerk.tap(/Driver unreachable/);
   await clerk.type('Your reply', 'Calling him now.');
   await clerk.tap('Send reply');

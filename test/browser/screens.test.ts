@@ -106,7 +106,7 @@ test.each([
     await check(resident, 'home-last', 'Your last request');
 
     await clerk.back();
-    await clerk.tab(/^Complaints/);
+    await clerk.tab(/Complaints$/);
     await check(clerk, 'staff-complaints', 'C-10001');
     await clerk.tap(/C-10001/);
     await clerk.type('Your reply', 'We are sorry. The driver has been called in.');
@@ -125,7 +125,7 @@ test.each([
     await clerk.tap('Save');
     await check(clerk, 'driver', 'Enter the name.');
 
-    await resident.tab(/^Complaints/);
+    await resident.tab(/Complaints$/);
     await check(resident, 'complaints', 'Resolved');
     await resident.tap(/C-10001/);
     await check(resident, 'complaint', 'The driver has been called in');

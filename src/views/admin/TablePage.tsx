@@ -47,5 +47,6 @@ const styles = StyleSheet.create({
     gap: 8,
     paddingHorizontal: metrics.gutter,
     paddingTop: 12,
+    paddingBottom: 4,
   },
 });

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import type { Hydrant } from '../../../domain/schemas/admin';
 import { Button } from '../../components/Button';
 import { Choices } from '../../components/Choices';
-import { Card } from '../../components/layout';
+import { Card, Wrap } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { Select } from '../../components/Select';
 import { Placard } from '../../components/states';
@@ -44,12 +44,14 @@ export function SearchTool(props: SearchProps) {
   );
 }
 
-/** A table's cell, with room for a chip under its text. */
+/** A table's cell, with room for a chip after its text. */
 export function Marked({ text, children }: { text: string | undefined; children: ReactNode }) {
   return (
-    <View style={{ flexShrink: 1, maxWidth: '100%', alignItems: 'flex-start', gap: 2 }}>
-      <Text variant="small">{text}</Text>
-      {children}
+    <View style={{ flexShrink: 1, maxWidth: '100%' }}>
+      <Wrap>
+        <Text variant="small">{text}</Text>
+        {children}
+      </Wrap>
     </View>
   );
 }

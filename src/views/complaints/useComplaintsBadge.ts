@@ -1,4 +1,5 @@
 import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import { Platform } from 'react-native';
 import { useColors } from '../../components/theme';
 import { useStrings } from '../../components/useStrings';
 import { useMe } from '../../store/profile';
@@ -10,9 +11,11 @@ export function useComplaintsBadge(): BottomTabNavigationOptions {
   const [strings, colors] = [useStrings(), useColors()];
   const count = useMe().data?.newComplaints;
   if (!count) return {};
+  const shown = count > MOST_COUNTED ? `${MOST_COUNTED}+` : `${count}`;
   return {
-    tabBarBadge: count > MOST_COUNTED ? `${MOST_COUNTED}+` : count,
-    tabBarBadgeStyle: { backgroundColor: colors.primary, color: colors.onPrimary, fontFamily: 'System' },
-    tabBarAccessibilityLabel: strings.complaint.tabWithNews(count),
+    // In a page's text the count would otherwise run into the label, as one word.
+    tabBarBadge: Platform.OS === 'web' ? `${shown} ` : shown,
+    tabBarBadgeStyle: { backgroundColor: colors.primary, color: colors.onPrimary, fontWeight: '700' },
+    tabBarAccessibilityLabel: strings.complaint.tabWithNews(shown),
   };
 }

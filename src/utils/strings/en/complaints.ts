@@ -8,7 +8,8 @@ export const complaints = {
     listTitle: 'Complaints',
     new: 'New complaint',
     unread: 'New',
-    tabWithNews: (count: number) => `Complaints, ${count} new`,
+    // In the order in which the tab shows them, which voice control needs.
+    tabWithNews: (count: string) => `New: ${count}, Complaints`,
     none: 'No complaints',
     noneBody: 'If a tanker is late, overcharges or never comes, tell the hydrant here.',
     noneForStaff: "Complaints about this hydrant's deliveries appear here.",

@@ -20,7 +20,7 @@ export const staff = {
     body: (since: string, advice: string) => `Since ${since}. Sign-in codes fail too. ${advice}`,
     call: 'Call consumers marked Not reached.',
     causes: {
-      credit: { name: 'no credit', remedy: 'Top up with the provider, and failed texts go out again.' },
+      credit: { name: 'no credit', remedy: 'Top up with the provider.' },
       sender: { name: 'sender not registered', remedy: 'Register the sender name with the provider.' },
       key: { name: 'API key refused', remedy: 'Give the service a working key.' },
       busy: { name: 'provider is busy', remedy: "If it lasts, have the provider's rate limit raised." },
