@@ -7,6 +7,9 @@ export const complaints = {
     title: 'Complaint',
     listTitle: 'Complaints',
     new: 'New complaint',
+    unread: 'New',
+    // In the order in which the tab shows them, which voice control needs.
+    tabWithNews: (count: string) => `New: ${count}, Complaints`,
     none: 'No complaints',
     noneBody: 'If a tanker is late, overcharges or never comes, tell the hydrant here.',
     noneForStaff: "Complaints about this hydrant's deliveries appear here.",
@@ -19,6 +22,9 @@ export const complaints = {
     send: 'Send complaint',
     disputeText: (number: string) => `The water for request ${number} was not received.`,
     disputeNotice: (number: string) => `Sending this closes ${number} as not received, and you can book again.`,
+    disputeUntil: (moment: string) => `If the water never came, you can report it until ${moment}.`,
+    lateDisputeNotice: (number: string) =>
+      `${number} was closed automatically. Sending this records it as not received, and tells the hydrant.`,
     about: (number: string) => `Request ${number}`,
     reply: 'Your reply',
     sendReply: 'Send reply',
