@@ -24,6 +24,7 @@ export const errorStatus = {
   size_not_offered: 422,
   slot_unavailable: 422,
   wrong_code: 422,
+  wrong_number: 422,
   totp_required: 422,
   driver_required: 422,
   crew_unavailable: 422,

@@ -66,6 +66,8 @@ function digits(count: number, problem: FieldProblem): FieldRule {
   };
 }
 
+const cleanNumber = (typed: string): string => compactNumber(cleanLine(typed)).toUpperCase();
+
 export const fields = {
   name: text('name', 1, 80),
   label: text('label', 1, 40),
@@ -79,7 +81,8 @@ export const fields = {
   /** Whether it is a mobile of the city's country is for the server to say. */
   mobile: text('mobile', 1, 40),
   plateNo: text('plate', 1, 20, (typed) => asciiDigits(cleanLine(typed)).toUpperCase()),
-  existingConsumerNo: text('consumerNo', 0, 40, (typed) => compactNumber(cleanLine(typed)).toUpperCase()),
+  consumerNo: text('consumerNo', 1, 40, cleanNumber),
+  existingConsumerNo: text('consumerNo', 0, 40, cleanNumber),
   code: digits(limits.codeDigits, (words) => words.code(limits.codeDigits)),
   totp: digits(6, (words) => words.totp),
   notice: text('notice', 1, 200),

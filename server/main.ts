@@ -129,7 +129,7 @@ program
   .action((given: string) =>
     inCity(async (ctx) => {
       const mobile = requireMobile(given, ctx.city.country, 'mobile');
-      await unlock(ctx, mobile);
+      await unlock(ctx, { role: 'command' }, mobile);
       return `${mobile} can ask for a new code now.`;
     }),
   );

@@ -1,9 +1,21 @@
 import { z } from 'zod';
 import { fields } from '../fields';
 import { languages } from '../words';
-import { Id, numeric, optional, patchOf, Point, Timestamp, typed, Version } from './common';
+import {
+  Id,
+  ListQuery,
+  numeric,
+  optional,
+  patchOf,
+  Point,
+  rankedPageOf,
+  Seen,
+  Timestamp,
+  typed,
+  Version,
+} from './common';
 
-export const Role = z.enum(['consumer', 'staff', 'admin', 'unregistered']);
+export const Role = z.enum(['consumer', 'staff', 'admin', 'unregistered', 'choosing']);
 export type Role = z.infer<typeof Role>;
 
 export const CodeInput = z.object({
@@ -17,13 +29,20 @@ export const VerifyInput = CodeInput.extend({
 });
 export type VerifyInput = z.infer<typeof VerifyInput>;
 
+export const Match = z.object({ consumerNo: z.string().describe('Of several, only its last two characters.') });
+export type Match = z.infer<typeof Match>;
+
 export const SignIn = z.object({
   token: z.string(),
-  matches: z.array(z.object({ consumerNo: z.string() })),
+  matches: z.array(Match),
   role: Role,
   deviceKey: z.string().describe('Keep it through sign-out, and send it in both sign-in calls.'),
 });
 export type SignIn = z.infer<typeof SignIn>;
+
+export const ChooseInput = z.object({ consumerNo: typed(fields.consumerNo).describe("Ours, or the bill's.") });
+
+export const ForConsumer = z.object({ consumerId: optional(Id).describe('Staff and admins must give it.') });
 
 const noPin = 'Set the pin on the map.';
 export const AddressInput = z.object({
@@ -51,21 +70,30 @@ export const RegisterInput = z.object({
   name: typed(fields.name),
   existingConsumerNo: optional(typed(fields.existingConsumerNo)),
   address: AddressInput,
+  mobile: optional(typed(fields.mobile)).describe("A caller's. Staff and admins must give it."),
 });
 export type RegisterInput = z.infer<typeof RegisterInput>;
 
-export const ConsumerPatch = patchOf(z.object({ name: typed(fields.name), defaultAddressId: Id }));
+export const ConsumerPatch = patchOf(
+  z.object({
+    name: typed(fields.name),
+    defaultAddressId: Id,
+    existingConsumerNo: typed(fields.existingConsumerNo).nullable(),
+    mobile: typed(fields.mobile).describe('Only an admin changes it.'),
+  }),
+);
 export type ConsumerPatch = z.infer<typeof ConsumerPatch>;
 
 export const Link = z.enum(['none', 'claimed', 'verified']);
 export type Link = z.infer<typeof Link>;
 
-/** What staff see of a consumer. */
+/** What staff see of a consumer. The name and mobile of one who was deleted are empty. */
 export const ConsumerContact = z.object({
   name: z.string(),
   consumerNo: z.string(),
   mobile: z.string(),
-  existingConsumerNo: z.string().nullable().describe('Typed by the consumer and never verified.'),
+  existingConsumerNo: z.string().nullable().describe("The bill's number. With a `link` of none, it was refused."),
+  link: Link,
 });
 export type ConsumerContact = z.infer<typeof ConsumerContact>;
 
@@ -76,6 +104,42 @@ export const Consumer = ConsumerContact.extend({
   createdAt: Timestamp,
 });
 export type Consumer = z.infer<typeof Consumer>;
+
+export const RegisterRow = z.object({
+  number: z.string(),
+  name: z.string(),
+  mobile: z.string().nullable(),
+  address: z.string().nullable(),
+});
+export type RegisterRow = z.infer<typeof RegisterRow>;
+
+export const ConsumerRecord = Consumer.extend({
+  usesApp: z.boolean().describe('False for a caller who has never signed in.'),
+  isDeleted: z.boolean(),
+  isLocked: z.boolean().describe('Wrong codes have locked their mobile on some device.'),
+  row: RegisterRow.extend({ isTaken: z.boolean().describe('Another consumer is linked to it.') })
+    .nullable()
+    .describe("The register's row for `existingConsumerNo`."),
+  mayJudge: z.boolean().describe("They have a claim, and it is the caller's to approve or refuse."),
+  mayBookAnyway: z.boolean(),
+  openRequest: z
+    .object({ requestNo: z.string(), id: z.string().nullable().describe("Null for another hydrant's.") })
+    .nullable(),
+});
+export type ConsumerRecord = z.infer<typeof ConsumerRecord>;
+
+export const ConsumerQuery = ListQuery.extend({
+  link: optional(z.literal('claimed')).describe('Lists the claims that wait, oldest first. Otherwise `q` is needed.'),
+});
+export type ConsumerQuery = z.infer<typeof ConsumerQuery>;
+
+export const ConsumerPage = rankedPageOf(ConsumerRecord).extend({
+  rows: z.array(RegisterRow).describe("The register's rows that `q` finds, and that no consumer is linked to."),
+});
+export type ConsumerPage = z.infer<typeof ConsumerPage>;
+
+export const LinkInput = Seen.extend({ approve: z.boolean() });
+export type LinkInput = z.infer<typeof LinkInput>;
 
 export const HydrantRef = z.object({ id: z.string(), name: z.string() });
 
@@ -90,6 +154,8 @@ export const Me = z.object({
     .optional()
     .describe('For staff and admins, while the provider is taking no texts.'),
   consumer: Consumer.optional(),
+  matches: z.array(Match).optional().describe('Where the mobile has several.'),
+  row: RegisterRow.optional().describe('The row that registering will link.'),
   staff: z
     .object({ id: z.string(), name: z.string(), hydrant: HydrantRef.optional().describe('An admin has none.') })
     .optional(),

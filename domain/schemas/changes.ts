@@ -1,7 +1,16 @@
 import { z } from 'zod';
 import { optional } from './common';
 
-export const changeKinds = ['requests', 'texts', 'complaints', 'fleet', 'addresses', 'me', 'audit'] as const;
+export const changeKinds = [
+  'requests',
+  'texts',
+  'complaints',
+  'fleet',
+  'addresses',
+  'consumers',
+  'me',
+  'audit',
+] as const;
 export type ChangeKind = (typeof changeKinds)[number];
 
 export const ChangesQuery = z.object({

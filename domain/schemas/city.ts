@@ -38,7 +38,14 @@ export type PlaceQuery = z.infer<typeof PlaceQuery>;
 const Unsent = z.object({ id: z.string(), to: z.string(), body: z.string(), at: Timestamp });
 
 export const DemoInfo = z.object({
-  accounts: z.array(z.object({ name: z.string(), mobile: z.string(), totp: z.string().optional() })),
+  accounts: z.array(
+    z.object({
+      name: z.string(),
+      mobile: z.string(),
+      totp: z.string().optional(),
+      numbers: z.array(z.string()).optional(),
+    }),
+  ),
   texts: z.array(Unsent),
   pushes: z.array(Unsent),
 });

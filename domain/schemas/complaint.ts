@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { complaintActions, complaintCategories, complaintStatuses } from '../complaintStatus';
 import { fields } from '../fields';
-import { ConsumerContact, HydrantRef } from './account';
+import { ConsumerContact, ForConsumer, HydrantRef } from './account';
 import { Id, optional, Seen, Timestamp, typed, Version } from './common';
 
-export const ComplaintInput = z.object({
+export const ComplaintInput = ForConsumer.extend({
   category: z.enum(complaintCategories, 'Choose what the complaint is about.'),
   requestId: optional(Id),
   text: typed(fields.complaint),
@@ -40,6 +40,7 @@ export const Complaint = z.object({
   createdAt: Timestamp,
   resolvedAt: Timestamp.nullable(),
   actions: z.array(z.enum(complaintActions)).describe('What the caller may do now.'),
+  filedBy: z.string().optional().describe('For staff only: the clerk who filed it for a caller.'),
   consumer: ConsumerContact.optional().describe('For staff only.'),
 });
 export type Complaint = z.infer<typeof Complaint>;

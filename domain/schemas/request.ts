@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { slots } from '../booking';
 import { fields } from '../fields';
 import { closeReasons, parties, requestActions, requestStatuses } from '../requestStatus';
-import { ConsumerContact, HydrantRef } from './account';
+import { ConsumerContact, ForConsumer, HydrantRef } from './account';
 import { BookableDay } from './city';
 import {
   CalendarDate,
@@ -38,8 +38,11 @@ export const Charge = z.object({
 });
 export type Charge = z.infer<typeof Charge>;
 
-export const TariffQuery = HydrantQuery.extend({ addressId: optional(Id).describe("A consumer's, who must give it.") });
-export const QuoteInput = z.object({ addressId: Id, tankerSize: numeric(Size) });
+export const TariffQuery = HydrantQuery.extend({
+  ...ForConsumer.shape,
+  addressId: optional(Id).describe('Gives those in force at that address. All but an admin must give it.'),
+});
+export const QuoteInput = ForConsumer.extend({ addressId: Id, tankerSize: numeric(Size) });
 export type QuoteInput = z.infer<typeof QuoteInput>;
 
 export const Day = BookableDay.extend({ state: z.enum(['open', 'full', 'closed']), notice: z.string().optional() });
@@ -48,11 +51,12 @@ export type Day = z.infer<typeof Day>;
 export const Quote = Charge.extend({ quoteId: z.string(), hydrant: HydrantRef, days: z.array(Day) });
 export type Quote = z.infer<typeof Quote>;
 
-export const BookingInput = z.object({
+export const BookingInput = ForConsumer.extend({
   quoteId: Id,
   preferredDate: CalendarDate,
   slot: z.enum(slots),
   note: optional(typed(fields.note)),
+  anyway: z.boolean().optional().describe("Even if the day is full, where the consumer's `mayBookAnyway` allows it."),
 });
 export type BookingInput = z.infer<typeof BookingInput>;
 
@@ -147,7 +151,7 @@ export const RequestEvent = z.object({
 export type RequestEvent = z.infer<typeof RequestEvent>;
 
 export const Message = z.object({
-  kind: z.enum([...requestStatuses, 'reassigned', 'postponed']).exclude(['pending']),
+  kind: z.enum([...requestStatuses, 'reassigned', 'postponed']),
   status: z.enum(['queued', 'sent', 'failed', 'dropped']),
   attempts: z.int(),
   delivery: z.enum(['unknown', 'delivered', 'undelivered']),

@@ -15,6 +15,7 @@ import { cityRoutes } from '../city/routes';
 import { tariffRoutes } from '../city/tariffRoutes';
 import { zoneRoutes } from '../city/zoneRoutes';
 import { complaintRoutes } from '../complaints/routes';
+import { addressRoutes } from '../consumers/addressRoutes';
 import { consumerRoutes } from '../consumers/routes';
 import type { ServiceContext } from '../core/context';
 import { isWritable } from '../db/health';
@@ -46,6 +47,7 @@ const features = [
   meRoutes,
   notificationRoutes,
   consumerRoutes,
+  addressRoutes,
   quoteRoutes,
   requestRoutes,
   fleetRoutes,

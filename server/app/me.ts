@@ -1,20 +1,31 @@
-import { Me } from '../../domain/schemas/account';
+import { Me, type RegisterRow } from '../../domain/schemas/account';
+import { countOf, matchesOf, presentMatches } from '../auth/matches';
 import { countNew } from '../complaints/news';
 import { readConsumer } from '../consumers/consumers';
 import { anySession } from '../core/access';
 import { hydrantRef } from '../core/city';
 import type { Context } from '../core/context';
 import type { Routes } from '../core/routes';
-import type { Session } from '../core/who';
+import { isDesk, type Session } from '../core/who';
 import { isoTime } from '../db/values';
 import { readTrouble } from '../outbox/trouble';
 
-async function readMe({ db, city }: Context, session: Session): Promise<Me> {
-  const { role } = session;
-  if (role === 'unregistered') return { role };
-  const newComplaints = role === 'admin' ? undefined : await countNew(db, session);
-  if (role === 'consumer') return { role, newComplaints, consumer: await readConsumer(db, session.consumerId) };
+async function readResident({ db }: Context, session: Exclude<Session, { staffId: string }>): Promise<Me> {
+  const all = await matchesOf(db, session.mobile);
+  const me = {
+    role: session.role,
+    matches: countOf(all) > 1 || session.role === 'choosing' ? presentMatches(all) : undefined,
+  };
+  if (session.role === 'consumer')
+    return { ...me, newComplaints: await countNew(db, session), consumer: await readConsumer(db, session.consumerId) };
+  const isOwn = ({ number }: RegisterRow) => (session.registerNo ? number === session.registerNo : !me.matches);
+  return { ...me, row: all.rows.find(isOwn) };
+}
 
+async function readMe(ctx: Context, session: Session): Promise<Me> {
+  if (!isDesk(session)) return readResident(ctx, session);
+  const [{ db, city }, { role }] = [ctx, session];
+  const newComplaints = role === 'admin' ? undefined : await countNew(db, session);
   const [member, trouble] = await Promise.all([
     db.selectFrom('staff').select(['id', 'name']).where('id', '=', session.staffId).executeTakeFirstOrThrow(),
     readTrouble(db),
@@ -22,7 +33,7 @@ async function readMe({ db, city }: Context, session: Session): Promise<Me> {
   return {
     role,
     newComplaints,
-    staff: { ...member, hydrant: role === 'staff' ? hydrantRef(city, session.hydrantId) : undefined },
+    staff: { ...member, hydrant: session.role === 'staff' ? hydrantRef(city, session.hydrantId) : undefined },
     textTrouble: trouble && { cause: trouble.cause, since: isoTime(trouble.since) },
   };
 }

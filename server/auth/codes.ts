@@ -4,6 +4,7 @@ import type { CodeInput, SignIn, VerifyInput } from '../../domain/schemas/accoun
 import { MINUTE, SECOND } from '../../domain/time';
 import { putOnRecord } from '../core/audit';
 import type { Context, ServiceContext } from '../core/context';
+import type { Actor } from '../core/who';
 import { flag, type Db } from '../db/tables';
 import { newId } from '../db/values';
 import { noteFault, noteTaken, readTrouble } from '../outbox/trouble';
@@ -14,7 +15,8 @@ import { checkSendLimits, PAUSE_AFTER_FAILURE } from './codeLimits';
 import { askerOf, rememberDevice } from './devices';
 import { checkLock, countWrongGuess, forgetGuesses } from './guesses';
 import { requireMobile } from '../core/mobile';
-import { accountOf, openSession } from './sessions';
+import { accountOf, countOf } from './matches';
+import { openSession } from './sessions';
 import { factorOf, takeTotp } from './totp';
 
 /** Texts arrive late, so the code before the newest still works. */
@@ -35,7 +37,8 @@ export async function sendCode(ctx: ServiceContext, input: CodeInput, ip: string
     const createdAt = ctx.now();
     const asker = await askerOf(trx, mobile, input.deviceKey, createdAt);
     await checkLock(trx, asker, createdAt);
-    const send = { ...asker, ip, createdAt, registered: flag((await accountOf(trx, mobile)).role !== 'unregistered') };
+    const account = await accountOf(trx, mobile);
+    const send = { ...asker, ip, createdAt, registered: flag(account.staff !== undefined || countOf(account) > 0) };
     await checkSendLimits(trx, ctx.settings, send);
     const row = { ...send, hash: hashCode(ctx.secret, mobile, code), state: 'live' } as const;
     return trx.insertInto('codes').values(row).returning('seq').executeTakeFirstOrThrow();
@@ -63,9 +66,9 @@ export async function sendCode(ctx: ServiceContext, input: CodeInput, ip: string
 }
 
 /** Only the end of the mobile goes on record, since it may be a resident's. */
-function recordSignIn({ now }: Context, trx: Db, action: string, mobile: string) {
+function recordSignIn({ now }: Context, trx: Db, actor: Actor, action: string, mobile: string) {
   const deed = { kind: 'signIn', recordId: '', label: `...${mobile.slice(-4)}`, action } as const;
-  return putOnRecord({ trx, actor: { role: 'command' }, now: now() }, deed);
+  return putOnRecord({ trx, actor, now: now() }, deed);
 }
 
 /** A code for a member of staff, for the operator to read out while texts are down. */
@@ -78,19 +81,19 @@ export function issueStaffCode(ctx: Context, secret: string, mobile: string) {
       .insertInto('codes')
       .values({ ...row, hash: hashCode(secret, mobile, code) })
       .execute();
-    await recordSignIn(ctx, trx, 'code', mobile);
+    await recordSignIn(ctx, trx, { role: 'command' }, 'code', mobile);
     const locks = trx.selectFrom('guesses').select('at').where('mobile', '=', mobile);
     return { code, isLocked: Boolean(await locks.where('lockedUntil', '>', ctx.now()).executeTakeFirst()) };
   });
 }
 
 /** Clears a mobile's locks, wrong guesses and send counts, on every device. Its codes go with their counts. */
-export function unlock(ctx: Context, mobile: string): Promise<void> {
+export function unlock(ctx: Context, actor: Actor, mobile: string): Promise<void> {
   return ctx.transact(async (trx) => {
     await ctx.dialect.lockSignIn(trx);
     await trx.deleteFrom('guesses').where('mobile', '=', mobile).execute();
     await trx.deleteFrom('codes').where('mobile', '=', mobile).where('device', '!=', ANY_DEVICE).execute();
-    await recordSignIn(ctx, trx, 'unlock', mobile);
+    await recordSignIn(ctx, trx, actor, 'unlock', mobile);
   });
 }
 

@@ -1,7 +1,9 @@
-import { CodeInput, SignIn, VerifyInput } from '../../domain/schemas/account';
+import { z } from 'zod';
+import { ChooseInput, CodeInput, Role, SignIn, VerifyInput } from '../../domain/schemas/account';
 import { anySession } from '../core/access';
 import { clientIp } from '../http/clientIp';
 import { noContent, type Routes } from '../core/routes';
+import { choose } from './choose';
 import { sendCode, verifyCode } from './codes';
 import { endSession } from './sessions';
 
@@ -19,6 +21,15 @@ export const authRoutes: Routes = (app, ctx) => {
     '/auth/verify',
     { config: { access: 'public' }, schema: { body: VerifyInput, response: { 200: SignIn } } },
     async ({ body }) => verifyCode(ctx, body),
+  );
+
+  app.post(
+    '/auth/choose',
+    {
+      config: { access: ['choosing', 'unregistered', 'consumer'] },
+      schema: { body: ChooseInput, response: { 200: z.object({ role: Role }) } },
+    },
+    async ({ session, body }) => ({ role: await choose(ctx, session, body.consumerNo) }),
   );
 
   app.post(

@@ -2,7 +2,7 @@
 import { createHash } from 'node:crypto';
 import { limits } from '../../domain/limits';
 import type { ChangeKind, Changes } from '../../domain/schemas/changes';
-import { isInside, scopeOf, type Session } from '../core/who';
+import { isInside, isViewer, scopeOf, type Session } from '../core/who';
 import type { Context } from '../core/context';
 
 /**
@@ -60,14 +60,13 @@ export async function readChanges(ctx: Context, session: Session, typed: string 
     return { cursor: `${horizon}.0.${city}`, everything: true, changed: [] };
   }
 
-  const rows =
-    session.role === 'unregistered'
-      ? []
-      : await changesFrom(ctx, cursor.floor)
-          .select(['position', 'kind', 'id'])
-          .where((eb) => eb.and(scopeOf(session)))
-          .$if(isInside(session), (select) => select.where('hydrantId', 'is not', null))
-          .execute();
+  const rows = !isViewer(session)
+    ? []
+    : await changesFrom(ctx, cursor.floor)
+        .select(['position', 'kind', 'id'])
+        .where((eb) => eb.and(scopeOf(session)))
+        .$if(isInside(session), (select) => select.where('hydrantId', 'is not', null))
+        .execute();
   return {
     cursor: `${horizon}.${rows.filter(({ position }) => position >= horizon).length}.${city}`,
     city: city === cursor.city ? undefined : true,

@@ -1,7 +1,7 @@
 import { limits } from '../../domain/limits';
 import { Changes, ChangesQuery } from '../../domain/schemas/changes';
 import { SECOND } from '../../domain/time';
-import { scopeOf } from '../core/who';
+import { isViewer, scopeOf } from '../core/who';
 import { anySession } from '../core/access';
 import type { Routes } from '../core/routes';
 import { readChanges } from './changes';
@@ -23,7 +23,7 @@ export const changeRoutes: Routes = (app, ctx) => {
       const end = (): void => ((isOver = true), ring());
       const timer = setTimeout(end, limits.waitSeconds * SECOND);
       reply.raw.once('close', end);
-      const leave = room.listen(session.role === 'unregistered' ? { consumerId: '' } : scopeOf(session), () => ring());
+      const leave = room.listen(isViewer(session) ? scopeOf(session) : { consumerId: '' }, () => ring());
       try {
         for (let { cursor } = query; ;) {
           // Made before the read, so that a change during the read still rings.

@@ -1,7 +1,7 @@
 import { StoredTariff, TariffInput } from '../../domain/schemas/admin';
 import { IdParams, pageOf, Seen } from '../../domain/schemas/common';
 import { Tariff, TariffQuery } from '../../domain/schemas/request';
-import { adminOnly as config, viewerOf } from '../core/access';
+import { adminOnly as config, consumerIdOf, viewerOf } from '../core/access';
 import { listedHydrants } from '../core/city';
 import { attemptOf, created, createSchema } from '../core/creates';
 import { freshCity, noContent, whole, type Routes } from '../core/routes';
@@ -16,20 +16,20 @@ export const tariffRoutes: Routes = (app, ctx) => {
     return hydrants.flatMap((hydrant) => presentTariffs(hydrant, ctx.city.calendar(ctx.now()).today));
   }
 
-  // A consumer gets those in force at an address, and an admin all of them with their state.
+  // Those in force at an address. With none, an admin gets all of them with their state.
   const Either = StoredTariff.partial().extend(Tariff.shape);
   app.get(
     '/tariffs',
     {
-      config: { access: ['consumer', 'admin'] },
       schema: { querystring: TariffQuery, response: { 200: pageOf(Either) } },
     },
     async (call) => {
-      const [viewer, { addressId, hydrantId }] = [viewerOf(call), call.query];
+      const [viewer, { addressId, hydrantId, consumerId }] = [viewerOf(call), call.query];
       await freshCity(ctx);
-      if (viewer.role !== 'consumer') return whole(stored(hydrantId));
+      if (viewer.role === 'admin' && addressId === undefined) return whole(stored(hydrantId));
       if (addressId === undefined) throw invalid((say) => say.input.missing('addressId'), 'addressId');
-      return whole((await offerFor(ctx, viewer.consumerId, addressId)).tariffs.map((tariff) => Tariff.parse(tariff)));
+      const { tariffs } = await offerFor(ctx, viewer, consumerIdOf(call, consumerId), addressId);
+      return whole(tariffs.map((tariff) => Tariff.parse(tariff)));
     },
   );
 

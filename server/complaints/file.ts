@@ -1,9 +1,11 @@
 import type { Insertable } from 'kysely';
 import { limits } from '../../domain/limits';
 import type { ComplaintInput } from '../../domain/schemas/complaint';
-import type { ConsumerViewer } from '../core/who';
-import { lockConsumer, ownAddress } from '../consumers/addresses';
-import { readConsumer } from '../consumers/consumers';
+import { putOnRecord } from '../core/audit';
+import { scopeOf, staffIdOf, type Viewer } from '../core/who';
+import { complaintNo } from '../db/values';
+import { ownAddress } from '../consumers/addresses';
+import { lockConsumer, readConsumer } from '../consumers/consumers';
 import type { Context } from '../core/context';
 import type { Db, Tables } from '../db/tables';
 import { answeringHydrant } from '../core/coverage';
@@ -16,13 +18,14 @@ export async function insertComplaint(
   ctx: Context,
   trx: Db,
   values: Omit<Insertable<Tables['complaints']>, 'status' | 'createdAt'>,
-): Promise<void> {
+): Promise<number> {
   const complaint = await trx
     .insertInto('complaints')
     .values({ ...values, status: 'open', createdAt: ctx.now() })
     .returningAll()
     .executeTakeFirstOrThrow();
   await tellOfFiling(ctx, trx, complaint);
+  return complaint.seq;
 }
 
 /** The hydrant that answers for a consumer's default address. */
@@ -31,13 +34,20 @@ export async function nearestToHome({ city }: Context, trx: Db, consumerId: stri
   return answeringHydrant(city, await ownAddress(trx, consumerId, defaultAddressId)).id;
 }
 
-export function fileComplaint(ctx: Context, viewer: ConsumerViewer, input: ComplaintInput, attempt: Attempt) {
-  const { category, requestId, text } = input;
-  const { consumerId } = viewer;
+export function fileComplaint(
+  ctx: Context,
+  viewer: Viewer,
+  input: ComplaintInput & { consumerId: string },
+  attempt: Attempt,
+) {
+  const { consumerId, category, requestId, text } = input;
 
   async function write(trx: Db, id: string): Promise<void> {
     await lockConsumer(ctx, trx, consumerId);
-    const own = trx.selectFrom('requests').select(['seq', 'hydrantId']).where('consumerId', '=', consumerId);
+    const own = trx
+      .selectFrom('requests')
+      .select(['seq', 'hydrantId'])
+      .where((eb) => eb.and({ ...scopeOf(viewer), consumerId }));
     const request = requestId === undefined ? null : await own.where('id', '=', requestId).executeTakeFirst();
     if (request === undefined) throw notFound('request');
 
@@ -55,9 +65,12 @@ export function fileComplaint(ctx: Context, viewer: ConsumerViewer, input: Compl
     const hydrantId =
       request && ctx.city.hydrants.get(request.hydrantId)?.listed
         ? request.hydrantId
-        : await nearestToHome(ctx, trx, consumerId);
+        : (scopeOf(viewer).hydrantId ?? (await nearestToHome(ctx, trx, consumerId)));
     const requestSeq = request?.seq;
-    await insertComplaint(ctx, trx, { id, consumerId, hydrantId, requestSeq, category, text, fromDispute: 0 });
+    const complaint = { id, consumerId, hydrantId, requestSeq, category, text, staffId: staffIdOf(viewer) };
+    const seq = await insertComplaint(ctx, trx, { ...complaint, fromDispute: 0 });
+    const deed = { kind: 'complaint', recordId: id, label: complaintNo(seq), after: { hydrantId } } as const;
+    if (viewer.role === 'admin') await putOnRecord({ trx, actor: viewer, now: ctx.now() }, deed);
   }
 
   return writeOnce(ctx, attempt, {

@@ -5,6 +5,7 @@ import type { Db, Reader, Row } from '../db/tables';
 import { complaintNo } from '../db/values';
 import { tellConsumer, tellStaff, type News } from '../outbox/tell';
 import type { Words } from '../words';
+import type { WayBack } from '../words/en/texts';
 
 type ComplaintRow = Row<'complaints'>;
 
@@ -17,8 +18,13 @@ function newsOf({ id, seq, status }: ComplaintRow, key: keyof Words['push']['ofC
   return { subject: id, push: { topic: 'pushComplaints', say } };
 }
 
-export const tellOfFiling = (ctx: Context, trx: Db, complaint: ComplaintRow): Promise<void> =>
-  tellStaff(ctx, trx, complaint.hydrantId, newsOf(complaint, 'filed'));
+export async function tellOfFiling(ctx: Context, trx: Db, complaint: ComplaintRow): Promise<void> {
+  await tellStaff(ctx, trx, complaint.hydrantId, newsOf(complaint, 'filed'));
+  if (!complaint.staffId) return;
+  const say = ({ text }: Words) => text.complaint.open(complaintNo(complaint.seq));
+  const text = { kind: 'open', say, isOptional: false } as const;
+  await tellConsumer(ctx, trx, complaint.consumerId, { ...newsOf(complaint, 'filedForYou'), text });
+}
 
 export async function tellOfChange(
   ctx: Context,
@@ -30,10 +36,11 @@ export async function tellOfChange(
   const { status, consumerId, hydrantId } = after;
   const isNewStatus = status !== before.status;
   if (role === 'consumer') await tellStaff(ctx, trx, hydrantId, newsOf(after, isNewStatus ? 'open' : 'addedTo'));
-  else if (hydrantId !== before.hydrantId) await tellOfFiling(ctx, trx, after);
+  else if (hydrantId !== before.hydrantId) await tellStaff(ctx, trx, hydrantId, newsOf(after, 'filed'));
 
   if (isNewStatus && (status === 'resolved' || status === 'closed')) {
-    const say = ({ text }: Words) => text.complaint[status](complaintNo(after.seq), words ?? '');
+    const say = ({ text }: Words, wayBack: WayBack) =>
+      text.complaint[status](complaintNo(after.seq), words ?? '', wayBack);
     const text = { kind: status, say, isOptional: true };
     await tellConsumer(ctx, trx, consumerId, { ...newsOf(after, status), text });
   } else if (role !== 'consumer' || isNewStatus) {

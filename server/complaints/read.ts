@@ -25,8 +25,9 @@ function complaintsIn({ db }: Context, { consumerId, hydrantId }: Scope, isFew: 
     .selectFrom('complaints')
     .innerJoin('consumers', 'consumers.id', 'complaints.consumerId')
     .leftJoin('requests', 'requests.seq', 'complaints.requestSeq')
+    .leftJoin('staff', 'staff.id', 'complaints.staffId')
     .selectAll('complaints')
-    .select([...contactColumns, 'requests.id as requestId'])
+    .select([...contactColumns, 'requests.id as requestId', 'staff.name as filedBy'])
     .where((eb) => eb.and({ 'complaints.consumerId': consumerId }));
   if (hydrantId === undefined) return select;
   return select.where(isFew ? unindexed('complaints.hydrantId') : 'complaints.hydrantId', '=', hydrantId);
@@ -65,6 +66,7 @@ async function present(ctx: Context, viewer: Viewer, rows: Rows): Promise<Compla
       createdAt: isoTime(row.createdAt),
       resolvedAt: isoTime(row.resolvedAt),
       actions: allowedComplaintActions[status][viewer.role],
+      filedBy: (isInside(viewer) && row.filedBy) || undefined,
       consumer: isInside(viewer) ? contactOf(row) : undefined,
     };
   });

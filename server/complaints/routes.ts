@@ -11,7 +11,7 @@ import {
   ReplyInput,
 } from '../../domain/schemas/complaint';
 import { ReasonInput } from '../../domain/schemas/request';
-import { adminOnly, consumerOf, consumerOnly, staffOrAdmin, viewerOf } from '../core/access';
+import { adminOnly, consumerIdOf, consumerOnly, staffOrAdmin, viewerOf } from '../core/access';
 import { attemptOf, created, createSchema, IdempotencyHeaders } from '../core/creates';
 import type { Routes } from '../core/routes';
 import { fileComplaint } from './file';
@@ -28,11 +28,10 @@ export const complaintRoutes: Routes = (app, ctx) => {
 
   app.get('/complaints/:id', { schema: one }, (call) => readComplaint(ctx, viewerOf(call), call.params.id));
 
-  app.post(
-    '/complaints',
-    { config: consumerOnly, schema: createSchema(ComplaintInput, Complaint) },
-    async (call, reply) => created(reply, await fileComplaint(ctx, consumerOf(call), call.body, attemptOf(call))),
-  );
+  app.post('/complaints', { schema: createSchema(ComplaintInput, Complaint) }, async (call, reply) => {
+    const input = { ...call.body, consumerId: consumerIdOf(call, call.body.consumerId) };
+    return created(reply, await fileComplaint(ctx, viewerOf(call), input, attemptOf(call)));
+  });
 
   // Not for admins: a look from head office must not hide from the hydrant what is new.
   app.post(

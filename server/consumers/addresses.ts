@@ -1,18 +1,15 @@
 import { limits } from '../../domain/limits';
 import type { Address, AddressInput, AddressPatch } from '../../domain/schemas/account';
+import type { Point } from '../../domain/schemas/common';
 import type { City } from '../core/city';
 import type { Context } from '../core/context';
 import type { Db, Reader, Row } from '../db/tables';
-import { zonesHolding } from '../core/coverage';
+import { servingHydrant, zonesHolding } from '../core/coverage';
 import { notFound, Refusal } from '../refusal';
 import { claimKey, writeOnce, type Attempt } from '../core/once';
 import { checkVersion, edited } from '../core/versions';
-
-/** Holds off every other change to this consumer's addresses or complaints until the transaction ends. */
-export function lockConsumer({ dialect }: Context, trx: Db, id: string): Promise<Row<'consumers'>> {
-  const consumer = trx.selectFrom('consumers').selectAll().where('id', '=', id);
-  return consumer.modifyEnd(dialect.lockRows).executeTakeFirstOrThrow();
-}
+import type { Viewer } from '../core/who';
+import { lockConsumer, readConsumer, recordForConsumer } from './consumers';
 
 const addressesOf = (db: Reader, consumerId: string) =>
   db.selectFrom('addresses').selectAll().where('consumerId', '=', consumerId).orderBy('id');
@@ -28,21 +25,45 @@ export async function ownAddress(db: Reader, consumerId: string, id: string): Pr
   return address;
 }
 
-export async function listAddresses({ db, city }: Context, consumerId: string): Promise<Address[]> {
-  return (await addressesOf(db, consumerId).execute()).map((row) => present(city, row));
+/** A clerk sees and uses only the addresses that their hydrant serves. */
+export function isServedBy(city: City, viewer: Viewer, pin: Point): boolean {
+  return viewer.role !== 'staff' || servingHydrant(city, pin) === city.hydrants.get(viewer.hydrantId);
 }
 
-export function addAddress(ctx: Context, consumerId: string, input: AddressInput, attempt: Attempt) {
+export function checkServed(city: City, viewer: Viewer, pin: Point): void {
+  if (isServedBy(city, viewer, pin)) return;
+  const other = servingHydrant(city, pin);
+  throw other instanceof Refusal
+    ? other
+    : new Refusal('area_not_served', (say) => say.staff.consumers.servedBy(other.name));
+}
+
+export async function listAddresses({ db, city }: Context, viewer: Viewer, consumerId: string): Promise<Address[]> {
+  const addresses = await addressesOf(db, consumerId).execute();
+  // A consumer always has one.
+  if (addresses.length === 0) await readConsumer(db, consumerId);
+  return addresses.filter((row) => isServedBy(city, viewer, row)).map((row) => present(city, row));
+}
+
+export function addAddress(
+  ctx: Context,
+  viewer: Viewer,
+  input: AddressInput & { consumerId: string },
+  attempt: Attempt,
+) {
+  const { consumerId } = input;
+  checkServed(ctx.city, viewer, input);
   return writeOnce(ctx, attempt, {
     async write(trx, id) {
-      await lockConsumer(ctx, trx, consumerId);
+      const consumer = await lockConsumer(ctx, trx, consumerId);
       if ((await addressesOf(trx, consumerId).execute()).length >= limits.addresses) {
         throw new Refusal('address_limit', (say) => say.address.limit);
       }
       await trx
         .insertInto('addresses')
-        .values({ id, consumerId, ...input })
+        .values({ id, ...input })
         .execute();
+      await recordForConsumer(ctx, trx, viewer, consumer, { action: 'addAddress' });
     },
     read: async (id) => present(ctx.city, await ownAddress(ctx.db, consumerId, id)),
     describe: ({ label, text }) => `${label}, ${text}`,

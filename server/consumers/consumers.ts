@@ -1,13 +1,12 @@
-import { randomInt } from 'node:crypto';
-import type { Consumer, ConsumerContact, ConsumerPatch, RegisterInput } from '../../domain/schemas/account';
-import { accountOf } from '../auth/sessions';
+import type { Consumer, ConsumerContact } from '../../domain/schemas/account';
+import { putOnRecord, type Deed } from '../core/audit';
 import type { Context } from '../core/context';
+import type { Viewer } from '../core/who';
 import type { Db, Reader, Row } from '../db/tables';
-import { isoTime, newId } from '../db/values';
-import { Refusal } from '../refusal';
-import { writeOnce, type Attempt } from '../core/once';
-import { edited } from '../core/versions';
-import { lockConsumer, ownAddress } from './addresses';
+import { isoTime } from '../db/values';
+import { notFound } from '../refusal';
+
+export type ConsumerRow = Row<'consumers'>;
 
 /** What staff may see of the consumer on a request or complaint. */
 export const contactColumns = [
@@ -15,50 +14,37 @@ export const contactColumns = [
   'consumers.consumerNo',
   'consumers.mobile',
   'consumers.existingConsumerNo',
+  'consumers.link',
 ] as const;
 
-export function contactOf({ name, consumerNo, mobile, existingConsumerNo }: ConsumerContact): ConsumerContact {
-  return { name, consumerNo, mobile, existingConsumerNo };
+export function contactOf({ name, consumerNo, mobile, existingConsumerNo, link }: ConsumerContact): ConsumerContact {
+  return { name, consumerNo, mobile, existingConsumerNo, link };
 }
 
-const present = (row: Row<'consumers'>): Consumer => ({ ...row, createdAt: isoTime(row.createdAt) });
+export const presentConsumer = (row: ConsumerRow): Consumer => ({ ...row, createdAt: isoTime(row.createdAt) });
+
+const living = (db: Reader, id: string) =>
+  db.selectFrom('consumers').selectAll().where('id', '=', id).where('deletedAt', 'is', null);
+
+const missing = () => notFound('consumer');
 
 export async function readConsumer(db: Reader, id: string): Promise<Consumer> {
-  return present(await db.selectFrom('consumers').selectAll().where('id', '=', id).executeTakeFirstOrThrow());
+  return presentConsumer(await living(db, id).executeTakeFirstOrThrow(missing));
 }
 
-export function register(ctx: Context, mobile: string, input: RegisterInput, attempt: Attempt) {
-  async function write(trx: Db, id: string): Promise<void> {
-    await ctx.dialect.lockSignIn(trx);
-    if ((await accountOf(trx, mobile)).role !== 'unregistered') {
-      throw new Refusal('already_registered', (say) => say.signIn.registered);
-    }
-    const { name, existingConsumerNo, address } = input;
-    const values = { id, mobile, name, existingConsumerNo, defaultAddressId: newId(), createdAt: ctx.now() };
-
-    const insert = () =>
-      trx
-        .insertInto('consumers')
-        .values({ ...values, consumerNo: String(randomInt(10_000_000, 100_000_000)) })
-        .onConflict((conflict) => conflict.column('consumerNo').doNothing())
-        .returning('id')
-        .executeTakeFirst();
-    while (!(await insert()));
-    await trx
-      .insertInto('addresses')
-      .values({ ...address, id: values.defaultAddressId, consumerId: id })
-      .execute();
-    await trx.updateTable('sessions').set({ role: 'consumer', consumerId: id }).where('mobile', '=', mobile).execute();
-  }
-  return writeOnce(ctx, attempt, { write, read: (id) => readConsumer(ctx.db, id), describe: ({ name }) => name });
+/** Holds off every other change to this consumer, their addresses or their complaints until the transaction ends. */
+export function lockConsumer({ dialect }: Context, trx: Db, id: string): Promise<ConsumerRow> {
+  return living(trx, id).modifyEnd(dialect.lockRows).executeTakeFirstOrThrow(missing);
 }
 
-export function updateConsumer(ctx: Context, id: string, patch: ConsumerPatch): Promise<Consumer> {
-  return ctx.transact(async (trx) => {
-    const consumer = await lockConsumer(ctx, trx, id);
-    const columns = edited(consumer, patch, (say) => say.write.yourProfile);
-    if (columns?.defaultAddressId !== undefined) await ownAddress(trx, id, columns.defaultAddressId);
-    if (columns) await trx.updateTable('consumers').set(columns).where('id', '=', id).execute();
-    return present({ ...consumer, ...columns });
-  });
+/** Records what staff do to a consumer, by our number alone, since the record outlasts the account. */
+export async function recordForConsumer(
+  { now }: Context,
+  trx: Db,
+  actor: Viewer,
+  { id, consumerNo }: Pick<ConsumerRow, 'id' | 'consumerNo'>,
+  deed: Pick<Deed, 'action' | 'before' | 'after'>,
+): Promise<void> {
+  if (actor.role === 'consumer') return;
+  await putOnRecord({ trx, actor, now: now() }, { kind: 'consumer', recordId: id, label: consumerNo, ...deed });
 }

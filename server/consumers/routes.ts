@@ -1,55 +1,68 @@
+import type { FastifyContextConfig } from 'fastify';
 import {
-  Address,
-  AddressInput,
-  AddressPatch,
   Consumer,
+  ConsumerPage,
   ConsumerPatch,
+  ConsumerQuery,
+  ConsumerRecord,
+  LinkInput,
   RegisterInput,
 } from '../../domain/schemas/account';
-import { IdParams, pageOf, Seen } from '../../domain/schemas/common';
-import { consumerOf, consumerOnly } from '../core/access';
+import { IdParams, Seen } from '../../domain/schemas/common';
+import { unlock } from '../auth/codes';
+import { adminOnly, consumerIdOf, members, staffOrAdmin, viewerOf } from '../core/access';
 import { attemptOf, created, createSchema } from '../core/creates';
-import { noContent, whole, type Routes } from '../core/routes';
-import { notFound } from '../refusal';
-import { addAddress, deleteAddress, listAddresses, updateAddress } from './addresses';
-import { register, updateConsumer } from './consumers';
+import { noContent, type Routes } from '../core/routes';
+import { judgeClaim } from './claims';
+import { readConsumer } from './consumers';
+import { eraseConsumer } from './erase';
+import { listConsumers, readRecord } from './records';
+import { register } from './register';
+import { updateConsumer } from './update';
+
+const ownOrAdmin: FastifyContextConfig = { access: ['consumer', 'admin'] };
 
 export const consumerRoutes: Routes = (app, ctx) => {
+  const one = { params: IdParams, response: { 200: ConsumerRecord } };
+
   app.post(
     '/consumers',
-    { config: { access: ['unregistered', 'consumer'] }, schema: createSchema(RegisterInput, Consumer) },
-    async (call, reply) => created(reply, await register(ctx, call.session.mobile, call.body, attemptOf(call))),
+    { config: { access: [...members, 'unregistered'] }, schema: createSchema(RegisterInput, Consumer) },
+    async (call, reply) => created(reply, await register(ctx, call.session, call.body, attemptOf(call))),
+  );
+
+  app.get(
+    '/consumers',
+    { config: staffOrAdmin, schema: { querystring: ConsumerQuery, response: { 200: ConsumerPage } } },
+    (call) => listConsumers(ctx, viewerOf(call), call.query),
+  );
+
+  app.get('/consumers/:id', { config: staffOrAdmin, schema: one }, (call) =>
+    readRecord(ctx, viewerOf(call), call.params.id),
   );
 
   app.patch(
     '/consumers/:id',
-    { config: consumerOnly, schema: { params: IdParams, body: ConsumerPatch, response: { 200: Consumer } } },
-    async (call) => {
-      if (call.params.id !== consumerOf(call).consumerId) throw notFound('consumer');
-      return updateConsumer(ctx, call.params.id, call.body);
-    },
-  );
-
-  app.get('/addresses', { config: consumerOnly, schema: { response: { 200: pageOf(Address) } } }, async (call) =>
-    whole(await listAddresses(ctx, consumerOf(call).consumerId)),
-  );
-
-  app.post('/addresses', { config: consumerOnly, schema: createSchema(AddressInput, Address) }, async (call, reply) =>
-    created(reply, await addAddress(ctx, consumerOf(call).consumerId, call.body, attemptOf(call))),
-  );
-
-  app.patch(
-    '/addresses/:id',
-    { config: consumerOnly, schema: { params: IdParams, body: AddressPatch, response: { 200: Address } } },
-    (call) => updateAddress(ctx, consumerOf(call).consumerId, call.params.id, call.body),
+    { config: ownOrAdmin, schema: { params: IdParams, body: ConsumerPatch, response: { 200: Consumer } } },
+    async (call) => updateConsumer(ctx, viewerOf(call), consumerIdOf(call, call.params.id), call.body),
   );
 
   app.delete(
-    '/addresses/:id',
-    { config: consumerOnly, schema: { params: IdParams, body: Seen, response: noContent } },
+    '/consumers/:id',
+    { config: ownOrAdmin, schema: { params: IdParams, body: Seen, response: noContent } },
     async (call, reply) => {
-      await deleteAddress(ctx, consumerOf(call).consumerId, call.params.id, call.body.version);
+      await eraseConsumer(ctx, viewerOf(call), consumerIdOf(call, call.params.id), call.body.version);
       return reply.code(204).send();
     },
   );
+
+  app.post('/consumers/:id/link', { config: staffOrAdmin, schema: { ...one, body: LinkInput } }, async (call) => {
+    await judgeClaim(ctx, viewerOf(call), call.params.id, call.body);
+    return readRecord(ctx, viewerOf(call), call.params.id);
+  });
+
+  app.post('/consumers/:id/unlock', { config: adminOnly, schema: one }, async (call) => {
+    await unlock(ctx, viewerOf(call), (await readConsumer(ctx.db, call.params.id)).mobile);
+    return readRecord(ctx, viewerOf(call), call.params.id);
+  });
 };

@@ -6,7 +6,7 @@ import type { Context } from './context';
 import { toMobile } from './mobile';
 
 interface Search {
-  mobile?: string;
+  'consumers.mobile'?: string;
   consumerNo?: string;
   requestSeq?: number;
 }
@@ -16,7 +16,7 @@ export function searchFor({ city }: Context, typed: string | undefined): Search 
   if (typed === undefined) return {};
   const number = compactNumber(typed);
   const mobile = toMobile(typed, city.country);
-  if (mobile) return { mobile };
+  if (mobile) return { 'consumers.mobile': mobile };
   return /^\d{8}$/.test(number) ? { consumerNo: number } : { requestSeq: requestSeqOf(number) ?? 0 };
 }
 

@@ -7,7 +7,15 @@ export type AdminViewer = { role: 'admin'; mobile: string; staffId: string };
 
 /** Someone who is signed in, and to whom records can be visible. */
 export type Viewer = ConsumerViewer | StaffViewer | AdminViewer;
-export type Session = (Viewer | { role: 'unregistered'; mobile: string }) & { tokenHash: string };
+/** Signed in, but as no consumer yet. */
+type Newcomer = { role: 'unregistered' | 'choosing'; mobile: string; registerNo?: string | null };
+export type Session = (Viewer | Newcomer) & { tokenHash: string };
+
+export const isViewer = (session: Session): session is Session & Viewer =>
+  session.role !== 'unregistered' && session.role !== 'choosing';
+
+export const isDesk = (session: Session): session is Session & (StaffViewer | AdminViewer) =>
+  session.role === 'staff' || session.role === 'admin';
 
 /** Whoever makes a change, which need not be the consumer for whom it is made. */
 export type Actor = Viewer | { role: 'system' } | { role: 'command' };

@@ -209,7 +209,7 @@ export interface Tables {
     subject: string;
     /** A text's mobile, or the `tokenHash` of a push's session. */
     to: string;
-    kind: Message['kind'] | 'resolved' | 'push';
+    kind: Message['kind'] | 'open' | 'resolved' | 'account' | 'push';
     /** A text's words, or a push as JSON. */
     body: string;
     superseded: Flag;

@@ -2,13 +2,14 @@
 import type { Context } from '../core/context';
 import type { Db, Row } from '../db/tables';
 import { en, type Phrase, type Words } from '../words';
+import type { WayBack } from '../words/en/texts';
 import { queuePush, type PushNews } from './pushes';
 import { queueMessage, supersede } from './queue';
 
 export interface News {
   /** The id of the request or complaint. */
   subject: string;
-  text?: { kind: Row<'messages'>['kind']; say: Phrase; isOptional: boolean };
+  text?: { kind: Row<'messages'>['kind']; say(words: Words, wayBack: WayBack): string; isOptional: boolean };
   /** With no new text: the last one is no longer true. */
   withdrawsText?: boolean;
   push: { topic: 'pushRequests' | 'pushComplaints'; say(words: Words): PushNews };
@@ -39,19 +40,31 @@ export async function tellConsumer(ctx: Context, trx: Db, consumerId: string, ne
         .onRef('consumerId', '=', 'consumers.id')
         .on('pushToken', 'is not', null),
     )
-    .select(['consumers.mobile', 'optionalTexts', 'pushRequests', 'pushComplaints', 'tokenHash'])
+    .select(['consumers.mobile', 'usesApp', 'optionalTexts', 'pushRequests', 'pushComplaints', 'tokenHash'])
     .where('consumers.id', '=', consumerId)
     .execute();
   const [consumer] = devices;
   if (!consumer) return;
+  const wayBack = { usesApp: consumer.usesApp === 1, helpline: ctx.city.helpline };
 
   const thread = { channel: 'text', subject, to: consumer.mobile } as const;
   if (text && (!text.isOptional || wants(consumer.optionalTexts)))
-    await queueMessage(ctx, trx, { ...thread, kind: text.kind, body: plain(text.say(en)) });
+    await queueMessage(ctx, trx, { ...thread, kind: text.kind, body: plain(text.say(en, wayBack)) });
   else if (text || news.withdrawsText) await supersede(trx, thread);
   for (const { tokenHash } of wants(consumer[push.topic]) ? devices : []) {
     if (tokenHash) await queuePush(ctx, trx, tokenHash, subject, push.say(en));
   }
+}
+
+/** A text about the account itself, which no setting turns off. */
+export function textAccount(ctx: Context, trx: Db, to: Pick<Row<'consumers'>, 'id' | 'mobile'>, say: Phrase) {
+  return queueMessage(ctx, trx, {
+    channel: 'text',
+    subject: to.id,
+    to: to.mobile,
+    kind: 'account',
+    body: plain(say(en)),
+  });
 }
 
 export async function tellStaff(ctx: Context, trx: Db, hydrantId: string, { subject, push }: News): Promise<void> {

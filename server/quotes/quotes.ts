@@ -3,13 +3,14 @@ import type { Coverage } from '../../domain/schemas/admin';
 import type { Point } from '../../domain/schemas/common';
 import type { Quote, QuoteInput, Tariff } from '../../domain/schemas/request';
 import { MINUTE } from '../../domain/time';
-import { ownAddress } from '../consumers/addresses';
+import { isServedBy, ownAddress } from '../consumers/addresses';
 import type { Hydrant } from '../core/city';
 import type { Context, ServiceContext } from '../core/context';
 import { servingHydrant, zonesHolding } from '../core/coverage';
+import type { Viewer } from '../core/who';
 import { flag } from '../db/tables';
 import { newId } from '../db/values';
-import { Refusal } from '../refusal';
+import { notFound, Refusal } from '../refusal';
 import { daysAt } from './capacity';
 import { tripDistance } from './distance';
 
@@ -28,8 +29,9 @@ export function tariffFor(ctx: Context, hydrant: Hydrant, size: number): Tariff 
 }
 
 /** The hydrant that serves one of a consumer's addresses, and what it offers today. */
-export async function offerFor(ctx: Context, consumerId: string, addressId: string) {
+export async function offerFor(ctx: Context, viewer: Viewer, consumerId: string, addressId: string) {
   const address = await ownAddress(ctx.db, consumerId, addressId);
+  if (!isServedBy(ctx.city, viewer, address)) throw notFound('address');
   const hydrant = servingHydrant(ctx.city, address);
   if (hydrant instanceof Refusal) throw hydrant;
   return { address, hydrant, tariffs: offeredToday(ctx, hydrant) };
@@ -40,8 +42,13 @@ function chargeOf(tariff: Tariff, trip: { distanceKm: number; estimate: boolean 
   return { ...trip, ...parts, totalCharge: totalCharge(parts) };
 }
 
-export async function createQuote(ctx: ServiceContext, consumerId: string, input: QuoteInput): Promise<Quote> {
-  const { address, hydrant } = await offerFor(ctx, consumerId, input.addressId);
+export async function createQuote(
+  ctx: ServiceContext,
+  viewer: Viewer,
+  consumerId: string,
+  input: QuoteInput,
+): Promise<Quote> {
+  const { address, hydrant } = await offerFor(ctx, viewer, consumerId, input.addressId);
   const tariff = tariffFor(ctx, hydrant, input.tankerSize);
   const charge = chargeOf(tariff, await tripDistance(ctx, hydrant, address));
   if (charge.distanceKm > tariff.maxKm) {

@@ -5,6 +5,7 @@ import type { DisputeInput } from '../../domain/schemas/request';
 import { HOUR } from '../../domain/time';
 import type { Viewer } from '../core/who';
 import { insertComplaint } from '../complaints/file';
+import { readConsumer } from '../consumers/consumers';
 import type { Context, ServiceContext } from '../core/context';
 import { newId, requestNo, requestSeqOf } from '../db/values';
 import { tripDistance } from '../quotes/distance';
@@ -46,6 +47,8 @@ export function dispute(ctx: Context, input: DisputeInput): Change {
       return (input.text ?? text) === text ? undefined : { words: (say) => say.write.theComplaint(text), savedId };
     },
     async prepare(trx, { seq, consumerId, hydrantId }) {
+      // The account may have been deleted while this waited for the request.
+      await readConsumer(trx, consumerId);
       const text = input.text ?? `The water for request ${requestNo(seq)} was not received.`;
       const complaint = { id: newId(), consumerId, hydrantId, requestSeq: seq, text };
       await insertComplaint(ctx, trx, { ...complaint, category: 'not_delivered', fromDispute: 1 });

@@ -1,28 +1,33 @@
 import { limits } from '../../domain/limits';
 import type { BookingInput, RequestDetail } from '../../domain/schemas/request';
-import { partyOf, type Viewer } from '../core/who';
+import { mayBookAnyway } from '../consumers/records';
+import { putOnRecord } from '../core/audit';
+import { isInside, scopeOf, type Viewer } from '../core/who';
 import type { Context } from '../core/context';
 import type { Db, Row } from '../db/tables';
-import { isoTime, newId } from '../db/values';
+import { newId, requestNo } from '../db/values';
 import { notFound, Refusal } from '../refusal';
 import { claimKey, savedDifferently, type Attempt } from '../core/once';
 import { holdsAlready } from '../core/versions';
-import { checkSlot, takePlace } from '../quotes/capacity';
-import { addEvent } from './events';
+import { checkOpen, checkSlot, takePlace } from '../quotes/capacity';
+import { addEvent, presentEvent } from './events';
+import { tellOfRequest } from './news';
 import { presentRequest } from './present';
 import { readRequest } from './read';
 
-type Booking = Required<BookingInput> & Pick<Row<'requests'>, 'id' | 'consumerId' | 'createdAt' | 'note'>;
+/** `hydrantId` is a clerk's own, for which alone they can book. */
+type Booking = BookingInput &
+  Pick<Row<'requests'>, 'id' | 'consumerId' | 'createdAt' | 'note'> & { hydrantId?: string };
 
 const quoteExpired = (): Refusal => new Refusal('quote_expired', (say) => say.booking.quoteExpired);
 
 /** The consumer's quote, if it has not expired and its pin has not moved. */
-function liveQuote(db: Db, { quoteId, consumerId, createdAt }: Booking) {
+function liveQuote(db: Db, { quoteId, consumerId, hydrantId, createdAt }: Booking) {
   return db
     .selectFrom('quotes')
     .innerJoin('addresses', 'addresses.id', 'quotes.addressId')
     .where('quotes.id', '=', quoteId)
-    .where('quotes.consumerId', '=', consumerId)
+    .where((eb) => eb.and({ 'quotes.consumerId': consumerId, hydrantId }))
     .where('quotes.expiresAt', '>', createdAt)
     .whereRef('addresses.lat', '=', 'quotes.lat')
     .whereRef('addresses.lng', '=', 'quotes.lng');
@@ -68,14 +73,16 @@ function insertFromQuote(ctx: Context, trx: Db, booking: Booking): Promise<Row<'
         .select(quoted.map((column) => `quotes.${column}` as const))
         .select((eb) => given.map((column) => eb.val(booking[column]).as(column)))
         .select((eb) => ['addresses.text', eb.val('pending').as('status')])
-        .where(hasBookingLeft(ctx, trx, booking.consumerId).$asScalar().$notNull()),
+        .where(hasBookingLeft(ctx, trx, booking.consumerId).$asScalar().$notNull())
+        // Deleting the account waits for this.
+        .modifyEnd(ctx.dialect.lockRows),
     )
     .onConflict((conflict) => conflict.doNothing())
     .returningAll()
     .executeTakeFirst();
 }
 
-async function whyNotInserted(ctx: Context, trx: Db, booking: Booking): Promise<Refusal> {
+async function whyNotInserted(ctx: Context, trx: Db, actor: Viewer, booking: Booking): Promise<Refusal> {
   const { consumerId, quoteId } = booking;
   if (!(await liveQuote(trx, booking).select('quotes.id').executeTakeFirst())) {
     const quote = await trx.selectFrom('quotes').select('consumerId').where('id', '=', quoteId).executeTakeFirst();
@@ -88,11 +95,28 @@ async function whyNotInserted(ctx: Context, trx: Db, booking: Booking): Promise<
     .where('closedAt', 'is', null);
   const { isLeft } = await hasBookingLeft(ctx, trx, booking.consumerId).executeTakeFirstOrThrow();
   return isLeft || (await open.executeTakeFirst())
-    ? new Refusal('open_request_exists', (say) => say.booking.alreadyOpen)
+    ? new Refusal('open_request_exists', (say) =>
+        isInside(actor) ? say.staff.consumers.alreadyOpen : say.booking.alreadyOpen,
+      )
     : bookingLimit();
 }
 
-const detailsOf = ({ hydrantId, preferredDate, slot }: Row<'requests'>) => ({ hydrantId, preferredDate, slot });
+const eventOf = ({ seq, createdAt, hydrantId, preferredDate, slot }: Row<'requests'>, anyway?: true) =>
+  ({ requestSeq: seq, at: createdAt, action: 'book', details: { hydrantId, preferredDate, slot, anyway } }) as const;
+
+async function bookedForCaller(ctx: Context, trx: Db, actor: Viewer, request: Row<'requests'>, anyway?: true) {
+  await tellOfRequest(ctx, trx, { action: 'book', before: request, after: request });
+  if (actor.role !== 'admin') return;
+  const { action, details, at } = eventOf(request, anyway);
+  const deed = {
+    kind: 'request',
+    recordId: request.id,
+    label: requestNo(request.seq),
+    action,
+    after: details,
+  } as const;
+  await putOnRecord({ trx, actor, now: at }, deed);
+}
 
 /** The new request, or the one that an earlier try with this key made. */
 function insertRequest(ctx: Context, actor: Viewer, booking: Booking, attempt: Attempt) {
@@ -100,16 +124,14 @@ function insertRequest(ctx: Context, actor: Viewer, booking: Booking, attempt: A
     const earlier = await claimKey(ctx, trx, attempt, booking.id);
     if (earlier) return earlier;
     checkSlot(ctx, booking);
+    const anyway = (booking.anyway && (await mayBookAnyway(trx, actor, booking.consumerId))) || undefined;
     const request = await insertFromQuote(ctx, trx, booking);
-    if (!request) throw await whyNotInserted(ctx, trx, booking);
-    await addEvent(trx, actor, {
-      requestSeq: request.seq,
-      at: request.createdAt,
-      action: 'book',
-      details: detailsOf(request),
-    });
+    if (!request) throw await whyNotInserted(ctx, trx, actor, booking);
+    checkOpen(ctx, request);
+    await addEvent(trx, actor, eventOf(request, anyway));
+    if (isInside(actor)) await bookedForCaller(ctx, trx, actor, request, anyway);
     // Last, since rival bookings wait on its lock until the commit.
-    await takePlace(ctx, trx, request, { ifPaused: quoteExpired });
+    await takePlace(ctx, trx, request, { anyway, ifPaused: quoteExpired });
     return request;
   });
 }
@@ -134,22 +156,25 @@ export async function book(
   input: BookingInput,
   attempt: Attempt,
 ): Promise<{ record: RequestDetail; isNew: boolean }> {
-  const booking = { ...input, note: input.note ?? '', id: newId(), consumerId, createdAt: ctx.now() };
+  const booking = {
+    ...input,
+    ...scopeOf(viewer),
+    note: input.note ?? '',
+    id: newId(),
+    consumerId,
+    createdAt: ctx.now(),
+  };
   const saved = await insertRequest(ctx, viewer, booking, attempt).catch(async (error: unknown) => {
     const earlier = error instanceof Refusal && (await bookedBefore(ctx, booking));
     if (!earlier) throw error;
     return earlier;
   });
-  if ('seq' in saved) {
-    const event = {
-      at: isoTime(saved.createdAt),
-      action: 'book',
-      by: partyOf(viewer),
-      details: detailsOf(saved),
-    } as const;
-    return { record: { ...presentRequest(ctx, viewer, saved), events: [event] }, isNew: true };
+  // A resident's new request is known whole, and the commonest write is spared three reads.
+  if ('seq' in saved && !isInside(viewer)) {
+    const events = [presentEvent(viewer, { ...eventOf(saved), by: 'consumer' })];
+    return { record: { ...presentRequest(ctx, viewer, saved), events }, isNew: true };
   }
   const record = await readRequest(ctx, viewer, saved.id);
-  if (saved.isSame) return { record, isNew: false };
+  if ('seq' in saved || saved.isSame) return { record, isNew: 'seq' in saved };
   throw savedDifferently(record.id, (say) => say.write.theBooking(record.requestNo, record.preferredDate, record.slot));
 }

@@ -18,7 +18,15 @@ export async function addEvent(trx: Db, actor: Actor, { details, ...event }: Hap
     .execute();
 }
 
-/** A request's history, oldest first. A consumer is not told who acted, of a crew that never left, or of `anyway`. */
+/** A consumer is not told who acted, of a crew that never left, or of `anyway`. */
+export function presentEvent(reader: Actor, stored: Omit<RequestEvent, 'at'> & { at: number }): RequestEvent {
+  const { action, by, details, staffName } = stored;
+  const event = { at: isoTime(stored.at), action, by };
+  if (isInside(reader)) return { ...event, staffName, details };
+  return details && action !== 'assign' ? { ...event, details: { ...details, anyway: undefined } } : event;
+}
+
+/** A request's history, oldest first. */
 export async function readEvents(db: Reader, reader: Actor, requestSeq: number): Promise<RequestEvent[]> {
   const events = await db
     .selectFrom('events')
@@ -27,10 +35,11 @@ export async function readEvents(db: Reader, reader: Actor, requestSeq: number):
     .where('requestSeq', '=', requestSeq)
     .orderBy('seq')
     .execute();
-  return events.map(({ at, action, by, details: stored, name }) => {
-    const event = { at: isoTime(at), action, by };
-    const details = stored ? (JSON.parse(stored) as EventDetails) : undefined;
-    if (isInside(reader)) return { ...event, staffName: name ?? undefined, details };
-    return details && action !== 'assign' ? { ...event, details: { ...details, anyway: undefined } } : event;
-  });
+  return events.map(({ details, name, ...event }) =>
+    presentEvent(reader, {
+      ...event,
+      staffName: name ?? undefined,
+      details: details ? (JSON.parse(details) as EventDetails) : undefined,
+    }),
+  );
 }

@@ -12,12 +12,13 @@ import { queueMessage } from '../outbox/queue';
 import { tellConsumer } from '../outbox/tell';
 import { markUnreached } from '../outbox/unreached';
 import { Refusal } from '../refusal';
-import type { Phrase } from '../words';
+import type { Words } from '../words';
+import type { WayBack } from '../words/en/texts';
 
 type RequestRow = Row<'requests'>;
 
 interface Happening {
-  action: RequestAction;
+  action: RequestAction | 'book';
   before: RequestRow;
   after: RequestRow;
   reason?: string;
@@ -25,6 +26,7 @@ interface Happening {
 
 /** A new crew is news only once it is on the road. */
 function kindOf({ action, after: { status } }: Happening): Message['kind'] | undefined {
+  if (action === 'book') return 'pending';
   if (action === 'reassign') return 'reassigned';
   if (action === 'postpone') return 'postponed';
   return status === 'pending' || (action === 'assign' && status !== 'dispatched') ? undefined : status;
@@ -37,9 +39,10 @@ export async function tellOfRequest(ctx: Context, trx: Db, happening: Happening)
   const [{ city }, { id, status }, number] = [ctx, request, requestNo(request.seq)];
   const [charge, quoted] = [request, before].map((price) => formatMoney(city.currency, totalCharge(price)));
   const key = kind === 'closed' ? (request.closeReason as CloseReason) : kind;
-  const say: Phrase = (words) =>
+  const say = (words: Words, wayBack: WayBack) =>
     words.text[key]({
       ...request,
+      ...wayBack,
       number,
       size: words.size(request.tankerSize, city.unit),
       hydrant: hydrantRef(city, request.hydrantId).name,

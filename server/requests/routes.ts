@@ -2,7 +2,7 @@ import { transitions } from '../../domain/requestStatus';
 import { BulkInput, BulkResult } from '../../domain/schemas/admin';
 import { IdParams, pageOf, rankedPageOf } from '../../domain/schemas/common';
 import { BookingInput, Day, RequestDetail, RequestQuery, TankerRequest } from '../../domain/schemas/request';
-import { consumerOf, consumerOnly, members, staffOrAdmin, viewerOf } from '../core/access';
+import { consumerIdOf, members, staffOrAdmin, viewerOf } from '../core/access';
 import { attemptOf, created, createSchema, IdempotencyHeaders } from '../core/creates';
 import { writeOnce } from '../core/once';
 import { freshCity, whole, type Routes } from '../core/routes';
@@ -19,11 +19,11 @@ import { readRequest } from './read';
 export const requestRoutes: Routes = (app, ctx) => {
   const one = { params: IdParams, response: { 200: RequestDetail } };
 
-  app.post(
-    '/requests',
-    { config: consumerOnly, schema: createSchema(BookingInput, RequestDetail) },
-    async (call, reply) =>
-      created(reply, await book(ctx, viewerOf(call), consumerOf(call).consumerId, call.body, attemptOf(call))),
+  app.post('/requests', { schema: createSchema(BookingInput, RequestDetail) }, async (call, reply) =>
+    created(
+      reply,
+      await book(ctx, viewerOf(call), consumerIdOf(call, call.body.consumerId), call.body, attemptOf(call)),
+    ),
   );
 
   app.get(

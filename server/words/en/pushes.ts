@@ -2,6 +2,7 @@
 export const pushes = {
   request: (number: string) => `Request ${number}`,
   ofRequest: {
+    pending: 'The hydrant has booked it for you.',
     accepted: 'The hydrant has accepted it. See the day and the price.',
     dispatched: 'Your tanker is on its way.',
     delivered: 'It is marked delivered. Did the water arrive?',
@@ -17,6 +18,7 @@ export const pushes = {
   complaint: (number: string) => `Complaint ${number}`,
   ofComplaint: {
     filed: 'A new complaint is waiting.',
+    filedForYou: 'The hydrant has filed it for you.',
     addedTo: 'The consumer has replied.',
     open: 'It is open again.',
     answered: 'The hydrant has replied.',

@@ -12,6 +12,7 @@ export const refusals = {
   things: {
     page: 'page',
     consumer: 'consumer',
+    claim: 'claim',
     address: 'address',
     quote: 'quote',
     request: 'request',
@@ -28,6 +29,7 @@ export const refusals = {
   notFound: (thing: string) => `That ${thing} was not found.`,
   signInAgain: 'Please sign in again.',
   registerFirst: 'Register first.',
+  chooseFirst: 'Enter your consumer number first.',
   forbidden: 'Your account cannot do that.',
   unavailable: 'The service is not available just now. Please try again in a moment.',
   readOnly: 'The database is read-only.',
@@ -73,6 +75,15 @@ export const refusals = {
     expired: 'That code has expired or was used. Ask for a new one.',
     wrong: (left: number) => `That code is not right. ${left === 1 ? '1 try' : `${left} tries`} left.`,
     registered: 'This mobile number is already registered.',
+    wrongNumber: (left: number) =>
+      `That is not one of this mobile's consumer numbers. ${left === 1 ? '1 try' : `${left} tries`} left.`,
+    tooManyNumbers: 'Too many wrong numbers. Please sign in again.',
+  },
+
+  account: {
+    mobileByAdmin: 'Only the utility can change your mobile number.',
+    numberVerified: 'This number is verified, so only the utility can change it.',
+    requestOpen: (number: string) => `${number} is still open. The account can be deleted once it has ended.`,
   },
 
   address: {

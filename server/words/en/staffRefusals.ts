@@ -1,5 +1,14 @@
 /** What only staff and admins can be told. */
 export const staffRefusals = {
+  consumers: {
+    thisClaim: 'this claim',
+    noClaim: 'This consumer has no claim waiting.',
+    noSuchRow: 'The register has no such number, so the claim cannot be approved.',
+    rowTaken: 'Another consumer is linked to that number. An administrator can unlink them.',
+    crowdedMobile: 'That mobile has too many consumers already.',
+    servedBy: (hydrant: string) => `${hydrant} serves that address, so its desk must take this call.`,
+    alreadyOpen: 'This consumer already has an open request.',
+  },
   noText: (number: string) => `${number} has no text to send again.`,
   chooseHydrant: 'Choose a hydrant.',
   crew: {

@@ -1,0 +1,56 @@
+// A typed bill's number is a claim, until the consumer's mobile proves it or staff approve it.
+import type { LinkInput } from '../../domain/schemas/account';
+import { registerRows } from '../auth/matches';
+import { listedHydrants } from '../core/city';
+import type { Context } from '../core/context';
+import { answeringHydrant } from '../core/coverage';
+import { checkVersion, outOfStep } from '../core/versions';
+import { scopeOf, type Viewer } from '../core/who';
+import type { Db } from '../db/tables';
+import { notFound, Refusal } from '../refusal';
+import { ownAddress } from './addresses';
+import { lockConsumer, recordForConsumer, type ConsumerRow } from './consumers';
+import { linkProven } from './proof';
+
+export const dropClaim = (trx: Db, id: string) => trx.deleteFrom('claims').where('consumerId', '=', id).execute();
+
+/** Follows a new number or mobile, under the sign-in lock. A claim that stays goes to the hydrant of the home address. */
+export async function settleLink({ city }: Context, trx: Db, consumer: ConsumerRow): Promise<void> {
+  const { id, link, defaultAddressId } = consumer;
+  await dropClaim(trx, id);
+  if ((await linkProven(trx, (eb) => eb('id', '=', id))) > 0 || link !== 'claimed') return;
+  const home = await ownAddress(trx, id, defaultAddressId);
+  const hydrantId = listedHydrants(city).length > 0 ? answeringHydrant(city, home).id : null;
+  await trx.insertInto('claims').values({ consumerId: id, hydrantId }).execute();
+}
+
+async function checkRowIsFree(trx: Db, number: string | null): Promise<void> {
+  const row = await registerRows(trx).where('number', '=', number).executeTakeFirst();
+  if (!row) throw new Refusal('wrong_status', (say) => say.staff.consumers.noSuchRow);
+  if (row.holderId) throw new Refusal('already_exists', (say) => say.staff.consumers.rowTaken);
+}
+
+/** An admin can also refuse a link that was verified, which frees its row. A refused number stays, to be corrected. */
+export function judgeClaim(ctx: Context, viewer: Viewer, id: string, { approve, version }: LinkInput): Promise<void> {
+  return ctx.transact(async (trx) => {
+    await ctx.dialect.lockSignIn(trx);
+    const consumer = await lockConsumer(ctx, trx, id);
+    const link = approve ? 'verified' : 'none';
+    if (consumer.link === link) return;
+    const claim = await trx.selectFrom('claims').select('hydrantId').where('consumerId', '=', id).executeTakeFirst();
+    if (!claim && (approve || viewer.role !== 'admin'))
+      throw outOfStep(consumer, version, 'wrong_status', (say) => say.staff.consumers.noClaim);
+    if ((scopeOf(viewer).hydrantId ?? claim?.hydrantId) !== claim?.hydrantId) throw notFound('claim');
+    checkVersion(consumer, version, (say) => say.staff.consumers.thisClaim);
+    if (approve) await checkRowIsFree(trx, consumer.existingConsumerNo);
+
+    await trx
+      .updateTable('consumers')
+      .set({ link, version: consumer.version + 1 })
+      .where('id', '=', id)
+      .execute();
+    await dropClaim(trx, id);
+    const deed = { action: approve ? 'approve' : 'refuse', before: { link: consumer.link }, after: { link } };
+    await recordForConsumer(ctx, trx, viewer, consumer, deed);
+  });
+}

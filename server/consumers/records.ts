@@ -1,0 +1,102 @@
+// A consumer as staff and admins see them.
+import { fields } from '../../domain/fields';
+import type { ConsumerPage, ConsumerQuery, ConsumerRecord } from '../../domain/schemas/account';
+import { matchesOf, registerRows } from '../auth/matches';
+import type { Context } from '../core/context';
+import { toMobile } from '../core/mobile';
+import { scopeOf, type Viewer } from '../core/who';
+import type { Reader } from '../db/tables';
+import { readPage, requestNo } from '../db/values';
+import { invalid, notFound } from '../refusal';
+import { presentConsumer, type ConsumerRow } from './consumers';
+
+const lastRequest = (db: Reader, consumerId: string) =>
+  db
+    .selectFrom('requests')
+    .select(['seq', 'id', 'hydrantId', 'closedAt', 'closeReason'])
+    .where('consumerId', '=', consumerId)
+    .orderBy('seq', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+
+/** Whether this viewer may book for the consumer on a day that is full: a clerk only to make up for a lost load. */
+export async function mayBookAnyway(db: Reader, { role }: Viewer, consumerId: string): Promise<boolean> {
+  return role === 'staff' ? (await lastRequest(db, consumerId))?.closeReason === 'disputed' : role === 'admin';
+}
+
+const withClaims = (db: Reader) =>
+  db
+    .selectFrom('consumers')
+    .leftJoin('claims', 'claims.consumerId', 'consumers.id')
+    .selectAll('consumers')
+    .select('claims.hydrantId');
+
+async function present(
+  { db, now }: Context,
+  viewer: Viewer,
+  consumer: ConsumerRow & { hydrantId: string | null },
+): Promise<ConsumerRecord> {
+  const { id, mobile, existingConsumerNo } = consumer;
+  const isVisible = (hydrantId: string | null): boolean => (scopeOf(viewer).hydrantId ?? hydrantId) === hydrantId;
+  const locks = db.selectFrom('guesses').select('at').where('mobile', '=', mobile).where('lockedUntil', '>', now());
+  const [row, last, lock] = await Promise.all([
+    existingConsumerNo ? registerRows(db).where('number', '=', existingConsumerNo).executeTakeFirst() : undefined,
+    lastRequest(db, id),
+    locks.executeTakeFirst(),
+  ]);
+  return {
+    ...presentConsumer(consumer),
+    usesApp: consumer.usesApp === 1,
+    isDeleted: consumer.deletedAt !== null,
+    isLocked: lock !== undefined,
+    row: row ? { ...row, isTaken: (row.holderId ?? id) !== id } : null,
+    mayJudge: consumer.link === 'claimed' && isVisible(consumer.hydrantId),
+    mayBookAnyway: await mayBookAnyway(db, viewer, id),
+    openRequest:
+      last?.closedAt === null
+        ? { requestNo: requestNo(last.seq), id: isVisible(last.hydrantId) ? last.id : null }
+        : null,
+  };
+}
+
+export async function readRecord(ctx: Context, viewer: Viewer, id: string): Promise<ConsumerRecord> {
+  const select = withClaims(ctx.db).where('consumers.id', '=', id);
+  return present(ctx, viewer, await select.executeTakeFirstOrThrow(() => notFound('consumer')));
+}
+
+/** Only a whole mobile or number finds anyone, so that the register cannot be browsed. */
+async function search({ db, city }: Context, typed: string) {
+  const [mobile, number] = [toMobile(typed, city.country), fields.existingConsumerNo.clean(typed)];
+  const found = withClaims(db).where((eb) =>
+    eb.or([eb('consumerNo', '=', number), eb('existingConsumerNo', '=', number), eb('mobile', '=', mobile ?? '-')]),
+  );
+  const byNumber = await registerRows(db).where('number', '=', number).where('holder.id', 'is', null).execute();
+  const byMobile = mobile ? (await matchesOf(db, mobile)).rows : [];
+  return { found, rows: [...byNumber, ...byMobile.filter((row) => row.number !== number)] };
+}
+
+export async function listConsumers(ctx: Context, viewer: Viewer, query: ConsumerQuery): Promise<ConsumerPage> {
+  const { q, link, ids, cursor = 0 } = query;
+  if (q === undefined && link === undefined) throw invalid((say) => say.input.missing('q'), 'q');
+  const { found, rows } = q === undefined ? { found: withClaims(ctx.db), rows: [] } : await search(ctx, q);
+  const select = ids ? found.where(ctx.dialect.isAmong('consumers.id', ids)) : found;
+
+  const page = await readPage(query, true, async (count) => {
+    if (!link) {
+      const few = await select
+        .orderBy('consumers.id')
+        .limit(cursor + count)
+        .execute();
+      return few.map((consumer, index) => ({ ...consumer, seq: index + 1 })).slice(cursor);
+    }
+    return select
+      .select('claims.seq')
+      .$narrowType<{ seq: number }>()
+      .where((eb) => eb.and({ hydrantId: scopeOf(viewer, query.hydrantId).hydrantId }))
+      .where('claims.seq', '>', cursor)
+      .orderBy('claims.seq')
+      .limit(count)
+      .execute();
+  });
+  return { ...page, rows, items: await Promise.all(page.items.map((consumer) => present(ctx, viewer, consumer))) };
+}

@@ -1,0 +1,74 @@
+import { randomInt } from 'node:crypto';
+import type { RegisterInput } from '../../domain/schemas/account';
+import { matchesOf } from '../auth/matches';
+import { markUsesApp } from '../auth/sessions';
+import type { Context } from '../core/context';
+import { requireMobile } from '../core/mobile';
+import { writeOnce, type Attempt } from '../core/once';
+import { isDesk, type Session } from '../core/who';
+import type { Db } from '../db/tables';
+import { newId } from '../db/values';
+import { textAccount } from '../outbox/tell';
+import { Refusal } from '../refusal';
+import { checkServed } from './addresses';
+import { settleLink } from './claims';
+import { readConsumer, recordForConsumer, type ConsumerRow } from './consumers';
+
+type NewConsumer = Omit<ConsumerRow, 'consumerNo' | 'version' | 'deletedAt'>;
+
+async function insertWithNumber(trx: Db, values: NewConsumer): Promise<ConsumerRow> {
+  const consumer = await trx
+    .insertInto('consumers')
+    .values({ ...values, consumerNo: String(randomInt(10_000_000, 100_000_000)) })
+    .onConflict((conflict) => conflict.column('consumerNo').doNothing())
+    .returningAll()
+    .executeTakeFirst();
+  return consumer ?? insertWithNumber(trx, values);
+}
+
+/** Registers the session's own mobile, or for staff a caller's. A mobile's further consumers come only from its rows. */
+export function register(ctx: Context, session: Session, input: RegisterInput, attempt: Attempt) {
+  const { name, address } = input;
+  const clerk = isDesk(session) ? session : undefined;
+  const mobile = clerk ? requireMobile(input.mobile ?? '', ctx.city.country, 'mobile') : session.mobile;
+  if (clerk) checkServed(ctx.city, clerk, address);
+
+  async function write(trx: Db, id: string): Promise<void> {
+    await ctx.dialect.lockSignIn(trx);
+    const { consumers, rows } = await matchesOf(trx, mobile);
+    const number = (session.role === 'unregistered' && session.registerNo) || input.existingConsumerNo || null;
+    if (consumers.length > 0 && !rows.some((row) => row.number === number))
+      throw new Refusal('already_registered', (say) => say.signIn.registered);
+
+    const consumer = await insertWithNumber(trx, {
+      ...{ id, mobile, name, existingConsumerNo: number, link: number ? 'claimed' : 'none' },
+      ...{ defaultAddressId: newId(), usesApp: 0, createdAt: ctx.now() },
+    });
+    await trx
+      .insertInto('addresses')
+      .values({ ...address, id: consumer.defaultAddressId, consumerId: id })
+      .execute();
+    await settleLink(ctx, trx, consumer);
+
+    // Its other devices that are waiting at Register for the same consumer go on too.
+    const signedIn = await trx
+      .updateTable('sessions')
+      .set({ role: 'consumer', consumerId: id, registerNo: null })
+      .where('mobile', '=', mobile)
+      .where((eb) =>
+        eb.or([
+          eb('tokenHash', '=', clerk ? '' : session.tokenHash),
+          eb('role', '=', 'unregistered').and(eb('registerNo', 'is', null).or('registerNo', '=', number ?? '')),
+        ]),
+      )
+      .returning('tokenHash')
+      .execute();
+    if (signedIn.length > 0) await markUsesApp(trx, id);
+    if (!clerk) return;
+    await recordForConsumer(ctx, trx, clerk, consumer, { action: 'add' });
+    await textAccount(ctx, trx, consumer, ({ text }) =>
+      text.account.registered(consumer.consumerNo, ctx.city.helpline),
+    );
+  }
+  return writeOnce(ctx, attempt, { write, read: (id) => readConsumer(ctx.db, id), describe: (saved) => saved.name });
+}
