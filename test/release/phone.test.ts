@@ -1,6 +1,6 @@
 // What can be checked of the phone builds without either platform's SDK.
 import { execFile } from 'node:child_process';
-import { mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { expect, test } from 'vitest';
@@ -77,6 +77,21 @@ test("Xcode's bundling step stops a release build that has no Maps key, and no o
   expect((await build('Debug', unset)).stdout).toBe('bundling\n');
 });
 
+test("Xcode's copying step puts the Firebase file in the app only while there is one", async () => {
+  const project = readFileSync('ios/WaterTanker.xcodeproj/project.pbxproj', 'utf8');
+  const script = JSON.parse(/shellScript = (".*GoogleService-Info.*");/.exec(project)[1]);
+  const [SRCROOT, TARGET_BUILD_DIR] = [scratchDir(), scratchDir()];
+  async function build() {
+    await run('sh', ['-c', script], { SRCROOT, TARGET_BUILD_DIR, UNLOCALIZED_RESOURCES_FOLDER_PATH: '.' });
+    return readdirSync(TARGET_BUILD_DIR);
+  }
+
+  writeFileSync(join(SRCROOT, 'GoogleService-Info.plist'), '<plist/>');
+  expect(await build()).toEqual(['GoogleService-Info.plist']);
+  rmSync(join(SRCROOT, 'GoogleService-Info.plist'));
+  expect(await build()).toEqual([]);
+});
+
 test('the privacy manifest declares what the app sends: linked to its user, for the app to work, with no tracking', () => {
   const manifest = readFileSync('ios/WaterTanker/PrivacyInfo.xcprivacy', 'utf8')
     .replace(/NSPrivacyCollectedData|<\/?(key|string|array)>/g, ' ')
@@ -103,6 +118,8 @@ test('autolinking finds every native library on both platforms', async () => {
     '@react-native-async-storage/async-storage',
     '@react-native-community/geolocation',
     '@react-native-community/netinfo',
+    '@react-native-firebase/app',
+    '@react-native-firebase/messaging',
     'react-native-keyboard-controller',
     'react-native-keychain',
     'react-native-maps',
