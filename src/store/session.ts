@@ -57,7 +57,7 @@ export async function startSession(token: string, isKept: boolean): Promise<void
   await enter(credentials, home);
 }
 
-/** The one teardown, for sign-out and for any 401. */
+/** The one teardown, for sign-out and for any 401. pushToken.ts follows it, and deletes the device's token. */
 export async function endSession({ isUnasked = false } = {}): Promise<void> {
   const { home, id } = useSession.getState()?.signIn ?? {};
   resetAddressBar();

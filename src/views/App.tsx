@@ -7,12 +7,14 @@ import { KeyboardProvider } from '../components/keyboard';
 import { TapShield } from '../components/Tappable';
 import { resetAddressBar } from '../store/addressBar';
 import { watchConnectivity } from '../store/connectivity';
+import { deleteEndedPushTokens } from '../store/pushToken';
 import { restoreSession, useSession } from '../store/session';
 import { QuestionDialog } from './common/QuestionDialog';
 import { SignedIn, SignedOut } from './navigation/Roots';
 
 export function App() {
   const session = useSession();
+  useEffect(() => deleteEndedPushTokens(), []);
   useEffect(() => {
     void restoreSession();
     return watchConnectivity();

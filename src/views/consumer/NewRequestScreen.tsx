@@ -19,6 +19,7 @@ import { daysOnOffer, firstOpenVisit, visitProblem, type Visit } from '../../uti
 import { errorText } from '../common/errorText';
 import { OnlineButton } from '../common/OnlineButton';
 import { Page, WaitingPage } from '../common/Page';
+import { usePushOffer } from '../common/usePushOffer';
 import { useSaveForm } from '../common/useSaveForm';
 import { VisitChoices } from '../common/VisitChoices';
 import type { ScreenProps } from '../navigation/routes';
@@ -39,6 +40,7 @@ export function NewRequestScreen({ navigation, route }: ScreenProps<'NewRequest'
   const addresses = useAddresses();
   const latest = useLatestRequest().data;
   const book = useBook();
+  const offerPush = usePushOffer('resident');
   const form = useSaveForm({ note: '' });
 
   const [defaultAddressId] = useChoice(useConsumer().defaultAddressId);
@@ -68,8 +70,14 @@ export function NewRequestScreen({ navigation, route }: ScreenProps<'NewRequest'
   }
 
   const show = ({ id }: { id: string }): void => navigation.replace('Request', { id });
+  function showBooked(request: { id: string }): void {
+    show(request);
+    offerPush();
+  }
   const confirm = () =>
-    price && visit && form.submit(({ note }) => book({ quoteId: price.quoteId, ...visit, note }).catch(refresh), show);
+    price &&
+    visit &&
+    form.submit(({ note }) => book({ quoteId: price.quoteId, ...visit, note }).catch(refresh), showBooked);
 
   // After a lost answer an open request turns up. Only booking the same quote again tells whether it is this one.
   const open = latest?.closedAt === null && !form.isBusy ? latest : undefined;

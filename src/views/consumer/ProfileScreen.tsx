@@ -26,6 +26,9 @@ export function ProfileScreen() {
         <Fact name={text.mobile} value={consumer.mobile} />
         <OnlineButton kind="secondary" label={text.editName} onPress={() => navigation.navigate('Name')} />
       </Card>
+      <Row onPress={() => navigation.navigate('Notifications')}>
+        <Text variant="strong">{strings.notifications.title}</Text>
+      </Row>
       <Stack gap={8}>
         <Heading>{text.addresses}</Heading>
         {addresses.data?.map(({ id, label, text: address }) => (

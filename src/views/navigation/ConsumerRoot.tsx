@@ -10,6 +10,7 @@ import { AddressScreen } from '../consumer/AddressScreen';
 import { HomeScreen } from '../consumer/HomeScreen';
 import { NameScreen } from '../consumer/NameScreen';
 import { NewRequestScreen } from '../consumer/NewRequestScreen';
+import { NotificationsScreen } from '../consumer/NotificationsScreen';
 import { ProfileScreen } from '../consumer/ProfileScreen';
 import { RequestScreen } from '../consumer/RequestScreen';
 import { RequestsScreen } from '../consumer/RequestsScreen';
@@ -68,6 +69,11 @@ export function ConsumerRoot() {
           options={({ route }) => ({ title: route.params?.id ? strings.address.edit : strings.address.add })}
         />
         <Stack.Screen name="Name" component={NameScreen} options={{ title: strings.profile.editName }} />
+        <Stack.Screen
+          name="Notifications"
+          component={NotificationsScreen}
+          options={{ title: strings.notifications.title }}
+        />
       </RootStack>
     </>
   );

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../../components/Icon';
 import { useColors, useIsDark, type Colors } from '../../components/theme';
 import { useStrings } from '../../components/useStrings';
+import { PushTaps } from './PushTaps';
 import type { Paths, StackParams, TabParams } from './routes';
 
 export const Stack = createNativeStackNavigator<StackParams>();
@@ -46,6 +47,7 @@ export function RootStack({ paths, children }: { paths?: Paths; children: ReactN
   return (
     <Container linking={paths && { config: { initialRouteName: 'Tabs', screens: paths } }}>
       <Stack.Navigator screenOptions={header(useColors())}>{children}</Stack.Navigator>
+      <PushTaps />
     </Container>
   );
 }

@@ -3,6 +3,7 @@ import { useStrings } from '../../components/useStrings';
 import { useCityQuery } from '../../store/city';
 import { useLiveUpdates } from '../../store/live';
 import { useMe } from '../../store/profile';
+import { usePushes } from '../../store/push';
 import { CodeScreen } from '../auth/CodeScreen';
 import { RegisterScreen } from '../auth/RegisterScreen';
 import { SignInScreen } from '../auth/SignInScreen';
@@ -28,6 +29,7 @@ export function SignedIn() {
   const strings = useStrings();
   const me = useMe();
   useLiveUpdates(me.data?.role);
+  usePushes();
   const city = useCityQuery();
   if (!me.data || !city.data) {
     return (

@@ -3,6 +3,7 @@ import { PostponeScreen } from '../common/PostponeScreen';
 import { ComplaintScreen } from '../complaints/ComplaintScreen';
 import { StaffComplaintsScreen } from '../complaints/ComplaintsScreens';
 import { SignOutButton } from '../common/SignOutButton';
+import { usePushOffer } from '../common/usePushOffer';
 import { DeskScreen } from '../staff/DeskScreen';
 import { DriverScreen, TankerScreen } from '../staff/FleetForms';
 import { FleetScreen } from '../staff/FleetScreen';
@@ -13,6 +14,7 @@ import { staffPaths } from './routes';
 
 function StaffTabs({ hydrantName }: { hydrantName: string }) {
   const strings = useStrings();
+  const offerPush = usePushOffer('staff');
   return (
     <TabBar options={{ headerRight: () => <SignOutButton kind="onBand" /> }}>
       <Tabs.Screen
@@ -23,6 +25,7 @@ function StaffTabs({ hydrantName }: { hydrantName: string }) {
       <Tabs.Screen name="Fleet" component={FleetScreen} options={tab(strings.fleet.title, 'truck')} />
       <Tabs.Screen
         name="Complaints"
+        listeners={{ focus: offerPush }}
         component={StaffComplaintsScreen}
         options={tab(strings.complaint.listTitle, 'complaint')}
       />

@@ -20,6 +20,7 @@ export type StackParams = {
   NotReceived: { id: string };
   Address: { id?: string; from?: 'NewRequest' } | undefined;
   Name: undefined;
+  Notifications: undefined;
   Reject: { id: string };
   Postpone: { id: string };
   Tanker: OneOrNew;
@@ -82,6 +83,7 @@ export const consumerPaths: Paths = {
   NotReceived: 'requests/:id/not-received',
   Address: 'address',
   Name: 'name',
+  Notifications: 'notifications',
 };
 
 export const staffPaths: Paths = {
