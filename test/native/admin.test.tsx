@@ -2,7 +2,6 @@ import { expect, test } from '@jest/globals';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from '../../src/views/App';
 import { totpAt } from '../support/authenticator';
-import { people } from '../support/people';
 import { errors, sees, signIn, tap, type, useService } from './support';
 
 const service = useService();
@@ -14,7 +13,7 @@ async function go(section) {
 
 test('an admin signs in with a second factor, draws a zone, pauses a hydrant and moves its requests', async () => {
   const { stdout } = await service.run('admin', 'add', '0300 1110000', '--name', 'Head office');
-  const city = people(service.server.url, service.providers);
+  const city = service.people;
   const trips = [await city.trip(), await city.trip('accepted')];
   render(<App />);
   await signIn(service, '+923001110000');

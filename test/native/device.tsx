@@ -13,6 +13,8 @@ jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 jest.mock('@react-native-community/geolocation', () => ({ getCurrentPosition: jest.fn() }));
+jest.mock('@react-native-firebase/app', () => jest.requireActual('./firebase').app);
+jest.mock('@react-native-firebase/messaging', () => jest.requireActual('./firebase').messaging);
 
 jest.mock('react-native-keychain', () => {
   const entries = new Map();

@@ -7,23 +7,18 @@ import { AccessibilityInfo, Linking } from 'react-native';
 import { entries as keychain } from 'react-native-keychain';
 import { useSession } from '../../src/store/session';
 import { App } from '../../src/views/App';
-import { errors, sees, signIn, tap, type, useService } from './support';
+import { phone } from './firebase';
+import { errors, restart, sees, signIn, tap, type, useService } from './support';
 
 Linking.openURL.mockResolvedValue();
 const service = useService();
-
-/** Ends the app and starts it again, with only what the device stored. */
-function restart() {
-  screen.unmount();
-  useSession.getState().signIn?.stopSaving();
-  useSession.setState(undefined, true);
-  render(<App />);
-}
 
 const savedCache = async () => (await AsyncStorage.getItem('cache')) ?? '';
 
 test('a resident books, a clerk dispatches, and the resident confirms', async () => {
   const { providers, link } = service;
+  // The phone could take pushes, and this service sends none.
+  phone.reset({ hasFiles: true });
   render(<App />);
   await signIn(service, '+923001234567');
   await type('Full name', 'Test resident');
@@ -50,6 +45,8 @@ test('a resident books, a clerk dispatches, and the resident confirms', async ()
   await tap('Confirm for Rs 2,700');
   await sees('Waiting for the hydrant');
   await waitFor(async () => expect(await savedCache()).toContain('R-100001'));
+  expect(screen.queryByText('Turn on')).toBeNull();
+  phone.permission = 'granted';
   const residentPhone = new Map(keychain);
   expect(await savedCache()).not.toContain(JSON.parse(keychain.get('session').password).token);
 
@@ -101,7 +98,7 @@ test('a resident books, a clerk dispatches, and the resident confirms', async ()
   await tap('Sign out');
   await sees('Send code');
   await waitFor(async () => expect([[...keychain.keys()], await savedCache()]).toEqual([['device'], '']));
-  expect(errors).toEqual([]);
+  expect([phone.token, phone.deleted, errors]).toEqual([undefined, [], []]);
 });
 
 test('on a phone: a network fix, a spoken error, a recreated activity and a reinstall', async () => {

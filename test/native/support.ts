@@ -2,10 +2,14 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, beforeAll, expect } from '@jest/globals';
-import { act, configure, fireEvent, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { createElement } from 'react';
+import { useSession } from '../../src/store/session';
+import { App } from '../../src/views/App';
 import { writeCity } from '../support/city';
 import { startTanker, tanker } from '../support/command';
 import { startLink } from '../support/link';
+import { people } from '../support/people';
 import { startProviders } from '../support/providers';
 
 configure({ asyncUtilTimeout: 30_000 });
@@ -15,13 +19,15 @@ export const errors = [];
 console.error = (...parts) => /not wrapped in act/.test(parts[0]) || (errors.push(parts[0]), logError(...parts));
 
 /** The built service with the test city, for the tests of one file. */
-export function useService() {
+export function useService({ push = false } = {}) {
   const cwd = mkdtempSync(join(tmpdir(), 'tanker-native-'));
   const service = { run: (...args) => tanker(args, { cwd, env: service.providers.env }) };
   beforeAll(async () => {
     service.providers = await startProviders();
     await service.run('load', writeCity(cwd));
-    service.server = await startTanker('serve', { cwd, env: service.providers.env });
+    const env = { ...service.providers.env, ...(push && service.providers.pushEnv()), CODES_PER_IP_HOUR: '999' };
+    service.server = await startTanker('serve', { cwd, env });
+    service.people = people(service.server.url, service.providers);
     service.link = await startLink(service.server.url);
     process.env.TANKER_API_URL = service.link.url;
   });
@@ -30,6 +36,22 @@ export function useService() {
     rmSync(cwd, { recursive: true });
   });
   return service;
+}
+
+export function forgetSession() {
+  useSession.getState()?.signIn?.stopSaving();
+  useSession.setState(undefined, true);
+}
+
+/** Ends the app, leaving only what the device stored. */
+export function quit() {
+  screen.unmount();
+  forgetSession();
+}
+
+export function restart() {
+  quit();
+  render(createElement(App));
 }
 
 export const sees = async (text) => expect(await screen.findAllByText(text)).not.toHaveLength(0);
