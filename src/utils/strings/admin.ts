@@ -212,6 +212,7 @@ export const admin = {
     kinds: {
       ...{ city: 'city', hydrant: 'hydrant', zone: 'zone', tariff: 'tariff', closure: 'closure', staff: 'staff' },
       ...{ tanker: 'tanker', driver: 'driver', request: 'request', complaint: 'complaint', signIn: 'sign-in for' },
+      ...{ consumer: 'consumer', register: 'register' },
     } satisfies Record<AuditEntry['kind'], string>,
   },
   calendar: {
