@@ -21,6 +21,11 @@ test.each(Object.keys(routeTable))('%s answers each kind of caller as the table 
     const who = {
       nobody: () => world.nobody,
       unregistered: () => world.signIn(),
+      async choosing() {
+        const mobile = world.newMobile();
+        await world.addRows({ number: 'A1', mobile }, { number: 'A2', mobile });
+        return world.signIn(mobile);
+      },
       owner: () => owner,
       otherConsumer: () => world.resident(),
       staff: () => staff,

@@ -83,6 +83,16 @@ test('every row of a 0.1.0 database is carried over', async () => {
   for (const table of ['consumers', 'addresses', 'tankers', 'drivers', 'quotes', 'requests', 'dayLoads']) {
     expectRows(table, old[table]);
   }
+  const claimants = old.consumers.filter(({ existingConsumerNo }) => existingConsumerNo !== null);
+  expect(claimants).not.toEqual([]);
+  expectRows(
+    'claims',
+    claimants.map(({ id }) => ({ consumerId: id })),
+  );
+  expectRows(
+    'consumers',
+    old.consumers.map((row) => ({ id: row.id, link: claimants.includes(row) ? 'claimed' : 'none', usesApp: 1 })),
+  );
   expectRows(
     'messages',
     old.messages.map(({ requestSeq, ...row }) => ({

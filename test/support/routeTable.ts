@@ -1,17 +1,19 @@
 // Every route, with a call that succeeds for whoever may make it.
 import { box, pins, tariff, zone } from './city';
 
-export const callers = ['nobody', 'unregistered', 'owner', 'otherConsumer', 'staff', 'otherStaff', 'admin'];
+export const callers = ['nobody', 'unregistered', 'choosing', 'owner', 'otherConsumer', 'staff', 'otherStaff', 'admin'];
 
-const open = (status) => Array(7).fill(status);
-const anySession = (status) => [401, ...Array(6).fill(status)];
-const members = [401, 403, 200, 200, 200, 200, 200];
-const consumers = (status) => [401, 403, status, status, 403, 403, 403];
-const anyStaff = (status) => [401, 403, 403, 403, status, status, status];
-const owner = (status = 200) => [401, 403, status, 404, 403, 403, 403];
-const ownStaff = (status = 200) => [401, 403, 403, 403, status, 404, status];
-const allParties = [401, 403, 200, 404, 200, 404, 200];
-const admins = (status = 200) => [401, 403, 403, 403, 403, 403, status];
+const open = (status) => Array(8).fill(status);
+const anySession = (status) => [401, ...Array(7).fill(status)];
+const members = [401, 403, 403, 200, 200, 200, 200, 200];
+const anyStaff = (status) => [401, 403, 403, 403, 403, status, status, status];
+const owner = (status = 200) => [401, 403, 403, status, 404, 403, 403, 403];
+const ownStaff = (status = 200) => [401, 403, 403, 403, 403, status, 404, status];
+const allParties = [401, 403, 403, 200, 404, 200, 404, 200];
+/** The consumer, or for them a clerk whose hydrant serves their address, or an admin. */
+const forOwner = (status, otherStaff = 404) => [401, 403, 403, status, 404, status, otherStaff, status];
+const ownerOrAdmin = (status) => [401, 403, 403, status, 404, 403, 403, status];
+const admins = (status = 200) => [401, 403, 403, 403, 403, 403, 403, status];
 
 const address = { label: 'Shop', text: 'Shop 4', ...pins.east };
 const request =
@@ -29,6 +31,12 @@ const complaint =
   };
 
 let count = 0;
+async function claim({ world, owner }) {
+  const number = `B${++count}`;
+  await world.addRows({ number });
+  await owner.ok('PATCH', `/consumers/${owner.id}`, { existingConsumerNo: number });
+  return { id: owner.id, body: { approve: true } };
+}
 const shape = () => zone('', box(67.1, 24.9, 67.2, 25)).geometry;
 /** For each list of the city's, the body of a record that it does not have yet. */
 const novel = {
@@ -72,6 +80,10 @@ export const routeTable = {
       return { body: { mobile, code: world.providers.lastCode(mobile), totp: '123456' } };
     },
   ],
+  'POST /auth/choose': [
+    [401, 422, 422, 200, 422, 403, 403, 403],
+    ({ owner }) => ({ body: { consumerNo: owner.consumerNo } }),
+  ],
   'POST /auth/sign-out': [anySession(204)],
   'GET /me': [anySession(200)],
   'GET /me/settings': [members],
@@ -79,29 +91,46 @@ export const routeTable = {
     members,
     () => ({ body: { pushRequests: false, pushComplaints: true, optionalTexts: true, language: 'en' } }),
   ],
-  'POST /device-tokens': [[401, 403, ...Array(5).fill(204)], () => ({ body: { token: 'abc', platform: 'ios' } })],
+  'POST /device-tokens': [[401, 403, 403, ...Array(5).fill(204)], () => ({ body: { token: 'abc', platform: 'ios' } })],
   'GET /changes': [anySession(200), () => ({ query: { cursor: '1.0.a', wait: 'false' } })],
   'GET /geo/search': [anySession(200), () => ({ query: { q: 'clifton', source: 'city' } })],
   'POST /consumers': [
-    [401, 201, 409, 409, 403, 403, 403],
-    () => ({ body: { name: 'Name', existingConsumerNo: '1', address } }),
+    [401, 201, 403, 409, 409, 201, 422, 201],
+    ({ world }) => ({ body: { name: 'Name', existingConsumerNo: '1', address, mobile: world.newMobile() } }),
   ],
+  'GET /consumers': [
+    anyStaff(200),
+    ({ owner }) => ({ query: { q: owner.mobile, link: 'claimed', ids: 'a', cursor: '1' } }),
+  ],
+  'GET /consumers/:id': [anyStaff(200), ({ owner }) => ({ id: owner.id })],
   'PATCH /consumers/:id': [
-    owner(),
-    ({ owner }) => ({ id: owner.id, body: { name: 'Name', defaultAddressId: owner.defaultAddressId } }),
+    ownerOrAdmin(200),
+    ({ owner }) => ({
+      id: owner.id,
+      body: { name: 'Name', defaultAddressId: owner.defaultAddressId, existingConsumerNo: '1', mobile: owner.mobile },
+    }),
   ],
-  'GET /addresses': [consumers(200)],
-  'POST /addresses': [consumers(201), () => ({ body: address })],
+  'DELETE /consumers/:id': [ownerOrAdmin(204), ({ owner }) => ({ id: owner.id })],
+  'POST /consumers/:id/link': [ownStaff(), claim],
+  'POST /consumers/:id/unlock': [admins(), ({ owner }) => ({ id: owner.id })],
+  'GET /addresses': [forOwner(200, 200), ({ owner }) => ({ query: { consumerId: owner.id } })],
+  'POST /addresses': [forOwner(201, 422), ({ owner }) => ({ body: { ...address, consumerId: owner.id } })],
   'PATCH /addresses/:id': [owner(), ({ owner }) => ({ id: owner.defaultAddressId, body: address })],
   'DELETE /addresses/:id': [owner(204), ({ owner }) => owner.ok('POST', '/addresses', address)],
   'GET /tariffs': [
-    [401, 403, 200, 404, 403, 403, 200],
-    ({ owner }) => ({ query: { addressId: owner.defaultAddressId, hydrantId: 'nipa' } }),
+    forOwner(200),
+    ({ owner }) => ({ query: { addressId: owner.defaultAddressId, hydrantId: 'nipa', consumerId: owner.id } }),
   ],
-  'POST /quotes': [owner(), ({ owner }) => ({ body: { addressId: owner.defaultAddressId, tankerSize: 1000 } })],
-  'POST /requests': [owner(201), async ({ owner }) => ({ body: await owner.booking({ note: 'Note' }) })],
+  'POST /quotes': [
+    forOwner(200),
+    ({ owner }) => ({ body: { addressId: owner.defaultAddressId, tankerSize: 1000, consumerId: owner.id } }),
+  ],
+  'POST /requests': [
+    forOwner(201, 409),
+    async ({ owner }) => ({ body: await owner.booking({ note: 'Note', consumerId: owner.id }) }),
+  ],
   'GET /requests': [
-    [401, 403, 200, 200, 200, 404, 200],
+    [401, 403, 403, 200, 200, 200, 404, 200],
     () => ({
       query: {
         ids: 'a',
@@ -163,13 +192,18 @@ export const routeTable = {
   ],
   'GET /complaints': [members, () => ({ query: { state: 'open', cursor: '1', ids: 'a', q: 'C-10001' } })],
   'POST /complaints': [
-    owner(201),
-    async ({ trip }) => ({
-      body: { category: 'late', text: 'It came very late', requestId: (await trip('pending')).request.id },
+    forOwner(201),
+    async ({ owner, trip }) => ({
+      body: {
+        consumerId: owner.id,
+        category: 'late',
+        text: 'It came very late',
+        requestId: (await trip('pending')).request.id,
+      },
     }),
   ],
   'GET /complaints/:id': [allParties, complaint()],
-  'POST /complaints/:id/read': [[401, 403, 200, 404, 200, 404, 403], complaint(false, { version: 1 })],
+  'POST /complaints/:id/read': [[401, 403, 403, 200, 404, 200, 404, 403], complaint(false, { version: 1 })],
   'POST /complaints/:id/replies': [allParties, complaint()],
   'POST /complaints/:id/resolve': [ownStaff(), complaint()],
   'POST /complaints/:id/reopen': [owner(), complaint(true)],

@@ -70,6 +70,14 @@ export async function startWorld({ city, env, databaseUrl, push } = {}) {
     routes,
     runJobs,
     rows: (table) => database.db.selectFrom(table).selectAll().execute(),
+    /** Puts rows in the billing register. */
+    addRows: (...rows) =>
+      ctx.transact((trx) =>
+        trx
+          .insertInto('register')
+          .values(rows.map((row) => ({ name: 'Bill payer', mobile: null, address: null, ...row })))
+          .execute(),
+      ),
     setTime: (iso) => void (time = Date.parse(iso)),
     /** Moves the clock on, and does the work that has come due. */
     async pass(span) {
