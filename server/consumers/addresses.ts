@@ -3,7 +3,7 @@ import type { Address, AddressInput, AddressPatch } from '../../domain/schemas/a
 import type { Point } from '../../domain/schemas/common';
 import type { City } from '../core/city';
 import type { Context } from '../core/context';
-import type { Db, Reader, Row } from '../db/tables';
+import type { Reader, Row } from '../db/tables';
 import { servingHydrant, zonesHolding } from '../core/coverage';
 import { notFound, Refusal } from '../refusal';
 import { claimKey, writeOnce, type Attempt } from '../core/once';
