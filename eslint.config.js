@@ -35,6 +35,7 @@ const serverOrder = [
     'quotes',
     'fleet',
     'complaints',
+    'reports',
     'requests',
     'changes',
     'city',

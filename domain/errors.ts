@@ -8,6 +8,8 @@ export const errorStatus = {
   booking_limit: 409,
   fully_booked: 409,
   closed: 409,
+  crew_busy: 409,
+  not_due: 409,
   last_admin: 409,
   quote_expired: 409,
   wrong_status: 409,

@@ -84,6 +84,7 @@ export const fields = {
   consumerNo: text('consumerNo', 1, 40, cleanNumber),
   existingConsumerNo: text('consumerNo', 0, 40, cleanNumber),
   code: digits(limits.codeDigits, (words) => words.code(limits.codeDigits)),
+  deliveryCode: digits(limits.deliveryCodeDigits, (words) => words.deliveryCode(limits.deliveryCodeDigits)),
   totp: digits(6, (words) => words.totp),
   notice: text('notice', 1, 200),
   hydrantCode: text('hydrantCode', 1, 40, (typed) => cleanLine(typed).toLowerCase()),

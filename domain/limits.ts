@@ -19,6 +19,9 @@ export const limits = {
   codeDigits: 6,
   codeMinutes: 10,
   resendSeconds: 60,
+  deliveryCodeDigits: 4,
+  wrongDeliveryCodes: 5,
+  reportDays: 31,
   autoCloseHours: 24,
   reopenDays: 7,
   /** For how long a request that closed by itself can still be reported as not received. */

@@ -12,6 +12,9 @@ export function compactNumber(text: string): string {
   return asciiDigits(text).replace(/[\s\-\u061c\u200b-\u2015\u202a-\u202e\u2060-\u2069]|[\ufe00-\ufe0f]/g, '');
 }
 
+/** A plate's letters and digits, by which "JU-1234" and "JU 1234" are one tanker. */
+export const plateKeyOf = (plateNo: string): string => plateNo.replace(/[^\p{L}\p{N}]/gu, '');
+
 /** Grouped by hand: locale formatting inserts no-break spaces, which cut a text message to 70 characters a part. */
 export function groupThousands(value: number): string {
   return String(value).replace(/\B(?=(\d{3})+$)/g, ',');

@@ -1,14 +1,18 @@
 import { limits } from './limits';
 import { DAY, HOUR } from './time';
 
-export const openStatuses = ['pending', 'accepted', 'dispatched', 'delivered'] as const;
+export const waitingStatuses = ['pending', 'accepted'] as const;
+export const openStatuses = [...waitingStatuses, 'dispatched', 'delivered'] as const;
 export const requestStatuses = [...openStatuses, 'closed', 'rejected', 'cancelled'] as const;
 export type RequestStatus = (typeof requestStatuses)[number];
+
+export const isWaiting = ({ status }: { status: RequestStatus }): boolean =>
+  status === 'pending' || status === 'accepted';
 
 export const closeReasons = ['confirmed', 'auto', 'cancelled', 'rejected', 'disputed', 'admin'] as const;
 export type CloseReason = (typeof closeReasons)[number];
 
-export const parties = ['consumer', 'staff', 'system', 'admin'] as const;
+export const parties = ['consumer', 'staff', 'system', 'admin', 'driver'] as const;
 export type Party = (typeof parties)[number];
 
 export interface Transition {
@@ -18,6 +22,8 @@ export interface Transition {
   whenOverdue?: true;
   /** Also allowed for some days on one that closed by itself, whose consumer may have had no text. */
   whenUnanswered?: true;
+  /** Also allowed on one that was marked delivered with no code. */
+  whenUnproven?: true;
   /** Absent where the status stays as it is. */
   to?: RequestStatus;
   closeReason?: CloseReason;
@@ -31,7 +37,8 @@ const table = {
   reject: { by: desk, from: ['pending', 'accepted'], to: 'rejected', closeReason: 'rejected' },
   assign: { by: desk, from: ['accepted', 'dispatched'] },
   dispatch: { by: desk, from: ['accepted'], to: 'dispatched' },
-  deliver: { by: desk, from: ['dispatched'], to: 'delivered' },
+  deliver: { by: [...desk, 'driver'], from: ['dispatched'], to: 'delivered' },
+  recall: { by: desk, from: ['dispatched'], whenUnproven: true, to: 'accepted' },
   cancel: { by: ['consumer'], from: ['pending', 'accepted'], to: 'cancelled', closeReason: 'cancelled' },
   confirm: { by: ['consumer'], from: ['delivered'], whenOverdue: true, to: 'closed', closeReason: 'confirmed' },
   dispute: {
@@ -55,7 +62,7 @@ export const requestActions = Object.keys(table) as RequestAction[];
 const OVERDUE_AFTER = 6 * HOUR;
 
 export function allowedActions(
-  request: { status: RequestStatus; closeReason: CloseReason | null } & Record<
+  request: { status: RequestStatus; closeReason: CloseReason | null; proven: number } & Record<
     'dispatchedAt' | 'closedAt',
     number | null
   >,
@@ -65,10 +72,15 @@ export function allowedActions(
   const { status, closeReason, dispatchedAt, closedAt } = request;
   const isOverdue = status === 'dispatched' && dispatchedAt !== null && now - dispatchedAt >= OVERDUE_AFTER;
   const isUnanswered = closeReason === 'auto' && closedAt !== null && now - closedAt < limits.disputeDays * DAY;
+  const isUnproven = status === 'delivered' && !request.proven;
   return requestActions.filter((action) => {
-    const { by, from, whenOverdue, whenUnanswered } = transitions[action];
+    const { by, from, whenOverdue, whenUnanswered, whenUnproven } = transitions[action];
     return (
-      by.includes(party) && (from.includes(status) || (isOverdue && whenOverdue) || (isUnanswered && whenUnanswered))
+      by.includes(party) &&
+      (from.includes(status) ||
+        (isOverdue && whenOverdue) ||
+        (isUnanswered && whenUnanswered) ||
+        (isUnproven && whenUnproven))
     );
   });
 }

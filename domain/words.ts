@@ -26,6 +26,7 @@ export const fieldWords = {
   tooLong: (noun: string, length: number, most: number) =>
     `The ${noun} has ${length} characters. The most allowed is ${most}.`,
   code: (digits: number) => `Enter the ${digits} digits from the text.`,
+  deliveryCode: (digits: number) => `Enter the ${digits} digits that the consumer gives.`,
   totp: 'Enter the 6 digits from your authenticator app.',
   whole: 'Enter a whole number, such as 1300.',
   decimal: 'Enter a number, such as 12.5.',

@@ -32,6 +32,7 @@ const CommonSettings = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: count.max(65535, 'must be at most 65535').default(3000),
   TRUST_PROXY: trustProxy.default(['loopback']),
+  PUBLIC_URL: baseUrl.optional(),
   SMS_SENDER: z.string().default('TANKER'),
   SMS_PER_SECOND: count.min(1, 'must be at least 1').default(20),
   FCM_KEY_FILE: z.string().optional(),

@@ -159,7 +159,10 @@ export const HydrantLoad = z.object({
   dailyCapacity: z.int(),
   bookedToday: z.int(),
   openRequests: z.int(),
+  lateRequests: z.int(),
+  disputes: z.int().describe('Among the trips of the last 7 days, today included.'),
   openComplaints: z.int(),
+  reopenedComplaints: z.int().describe('Those of the open ones that a consumer has reopened.'),
 });
 export type HydrantLoad = z.infer<typeof HydrantLoad>;
 

@@ -57,7 +57,7 @@ export const HydrantQuery = z.object({ hydrantId: optional(Id).describe("With no
 const pageSize = `A page holds 1 to ${limits.pageRows} rows.`;
 export const ListQuery = HydrantQuery.extend({
   state: optional(z.enum(['open', 'closed'])),
-  q: optional(z.string().max(80, 'Search by a mobile, consumer number or request number.')),
+  q: optional(z.string().max(80, 'Search for at most 80 characters.')),
   cursor: optional(numeric(z.int('Use the nextCursor of the page before.').min(0))),
   limit: optional(numeric(z.int(pageSize).min(1, pageSize).max(limits.pageRows, pageSize))),
   ids: optional(

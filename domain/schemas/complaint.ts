@@ -39,6 +39,7 @@ export const Complaint = z.object({
   isNew: IsNew,
   createdAt: Timestamp,
   resolvedAt: Timestamp.nullable(),
+  reopenedAt: Timestamp.nullable(),
   actions: z.array(z.enum(complaintActions)).describe('What the caller may do now.'),
   filedBy: z.string().optional().describe('For staff only: the clerk who filed it for a caller.'),
   consumer: ConsumerContact.optional().describe('For staff only.'),

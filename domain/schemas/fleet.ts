@@ -7,6 +7,7 @@ const hydrantId = optional(Id).describe('An admin must say whose fleet a new mem
 export const TankerInput = z.object({
   plateNo: typed(fields.plateNo),
   size: numeric(Size),
+  driverId: Id.nullable().optional().describe('Its usual driver.'),
   active: z.boolean().optional(),
   hydrantId,
 });
@@ -20,9 +21,15 @@ export const DriverInput = z.object({
 });
 export type DriverInput = z.infer<typeof DriverInput>;
 
-const FleetMember = z.object({ id: z.string(), version: Version, hydrantId: z.string(), active: z.boolean() });
+const FleetMember = z.object({
+  id: z.string(),
+  version: Version,
+  hydrantId: z.string(),
+  active: z.boolean(),
+  outOn: z.string().nullable().describe('The number of the request that it is out on.'),
+});
 
-export const Tanker = FleetMember.extend({ plateNo: z.string(), size: Size });
+export const Tanker = FleetMember.extend({ plateNo: z.string(), size: Size, driverId: z.string().nullable() });
 export type Tanker = z.infer<typeof Tanker>;
 
 export const Driver = FleetMember.extend({ name: z.string(), phone: z.string() });

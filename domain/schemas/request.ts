@@ -3,6 +3,7 @@ import { slots } from '../booking';
 import { fields } from '../fields';
 import { closeReasons, parties, requestActions, requestStatuses } from '../requestStatus';
 import { ConsumerContact, ForConsumer, HydrantRef } from './account';
+import { figures } from './report';
 import { BookableDay } from './city';
 import {
   CalendarDate,
@@ -72,17 +73,44 @@ export const PostponeInput = Seen.extend({
   reason: optional(typed(fields.reason)).describe('Staff and admins must give it.'),
 });
 export type PostponeInput = z.infer<typeof PostponeInput>;
-export const CrewInput = Seen.extend({ tankerId: optional(Id), driverId: optional(Id) });
+export const CrewInput = Seen.extend({
+  tankerId: optional(Id),
+  driverId: optional(Id),
+  anyway: z.boolean().optional().describe('Even if the crew is out, or the booked day is still to come.'),
+});
+export const DeliverInput = Seen.extend({ deliveryCode: optional(typed(fields.deliveryCode)) });
+export type DeliverInput = z.infer<typeof DeliverInput>;
 export type CrewInput = z.infer<typeof CrewInput>;
 export const DisputeInput = Seen.extend({ text: optional(typed(fields.complaint)) });
 export type DisputeInput = z.infer<typeof DisputeInput>;
 
-export const RequestQuery = ListQuery.extend({
-  status: optional(z.enum(requestStatuses)),
+export const CountsQuery = HydrantQuery.extend({
   date: optional(CalendarDate),
+  slot: optional(z.enum(slots)),
+  tankerSize: optional(numeric(Size)),
+});
+export type CountsQuery = z.infer<typeof CountsQuery>;
+
+export const QueueCounts = z.object({
+  pending: z.int(),
+  accepted: z.int(),
+  dispatched: z.int(),
+  delivered: z.int(),
+  late: z.int(),
+  unreached: z.int(),
+});
+export type QueueCounts = z.infer<typeof QueueCounts>;
+
+export const RequestQuery = ListQuery.extend({
+  ...CountsQuery.shape,
+  status: optional(z.enum(requestStatuses)),
+  late: optional(z.stringbool()).describe('Only those that are late.'),
+  figure: optional(z.enum(figures)).describe('Those that a report counts in this figure, between `from` and `to`.'),
+  driverId: optional(Id).describe('With `figure`.'),
+  clerkId: optional(Id).describe('With `figure`.'),
   from: optional(CalendarDate),
   to: optional(CalendarDate),
-  order: optional(z.enum(['oldest', 'newest'])),
+  order: optional(z.enum(['oldest', 'newest', 'due'])).describe('`due` is by delivery day, then oldest first.'),
   unreached: optional(z.stringbool()).describe('For staff: only the requests that are marked so.'),
 });
 export type RequestQuery = z.infer<typeof RequestQuery>;
@@ -117,6 +145,13 @@ export const TankerRequest = z.object({
   deliveredAt: Timestamp.nullable(),
   closedAt: Timestamp.nullable(),
   closeReason: z.enum(closeReasons).nullable(),
+  late: z.boolean().describe('It is still waiting, and its day has ended.'),
+  proven: z.boolean().describe('It was delivered with its code.'),
+  ahead: z
+    .int()
+    .optional()
+    .describe("For its consumer while it waits: how many will be served first. Not in a booking's answer."),
+  deliveryCode: z.string().nullable().optional().describe('For its consumer alone, and null unless it is on the road.'),
   actions: z.array(z.enum(requestActions)).describe('What the caller may do now.'),
   consumer: ConsumerContact.optional().describe('For staff only.'),
   unreached: z
@@ -151,7 +186,7 @@ export const RequestEvent = z.object({
 export type RequestEvent = z.infer<typeof RequestEvent>;
 
 export const Message = z.object({
-  kind: z.enum([...requestStatuses, 'reassigned', 'postponed']),
+  kind: z.enum([...requestStatuses, 'reassigned', 'postponed', 'recalled', 'late']),
   status: z.enum(['queued', 'sent', 'failed', 'dropped']),
   attempts: z.int(),
   delivery: z.enum(['unknown', 'delivered', 'undelivered']),
@@ -160,6 +195,7 @@ export type Message = z.infer<typeof Message>;
 
 export const RequestDetail = TankerRequest.extend({
   events: z.array(RequestEvent),
-  messages: z.array(Message).optional().describe('For staff only.'),
+  messages: z.array(Message).optional().describe("For staff only: the consumer's texts."),
+  driverText: Message.nullable().optional().describe('For staff only: the newest text to its driver.'),
 });
 export type RequestDetail = z.infer<typeof RequestDetail>;

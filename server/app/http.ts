@@ -23,6 +23,8 @@ import { fleetRoutes } from '../fleet/routes';
 import { notificationRoutes } from '../outbox/routes';
 import { quoteRoutes } from '../quotes/routes';
 import { notFound, Refusal } from '../refusal';
+import { reportRoutes } from '../reports/routes';
+import { tripRoutes } from '../requests/proof';
 import { requestRoutes } from '../requests/routes';
 import { checkAccess } from '../auth/checkAccess';
 import { sendError, validatorCompiler } from '../http/errors';
@@ -50,6 +52,8 @@ const features = [
   addressRoutes,
   quoteRoutes,
   requestRoutes,
+  tripRoutes,
+  reportRoutes,
   fleetRoutes,
   complaintRoutes,
   overviewRoutes,

@@ -4,6 +4,7 @@ import { refreshCity } from '../core/city';
 import type { ServiceContext } from '../core/context';
 import { purgeExpired } from './purge';
 import { closeUnanswered } from '../requests/actions';
+import { tellLate } from '../requests/late';
 import { checkDeliveries, releaseFailedTexts } from '../outbox/followUps';
 import { sendDuePushes } from '../outbox/pushes';
 import { sendDueTexts } from '../outbox/texts';
@@ -25,6 +26,7 @@ const jobs: Job[] = [
   { name: 'failed texts', every: 5 * SECOND, run: releaseFailedTexts },
   { name: 'deliveries', every: 5 * SECOND, run: checkDeliveries },
   { name: 'auto-close', every: SECOND, run: closeUnanswered },
+  { name: 'late', every: 10 * SECOND, run: tellLate },
   { name: 'city', every: SECOND, run: refreshCity },
   { name: 'purge', every: MINUTE, run: purgeExpired },
 ];

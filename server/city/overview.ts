@@ -1,24 +1,28 @@
+import { sql } from 'kysely';
 import type { AuditEntry, HydrantLoad } from '../../domain/schemas/admin';
 import type { ListQuery, RankedPage } from '../../domain/schemas/common';
+import { DAY } from '../../domain/time';
 import { closureOn, listedHydrants } from '../core/city';
 import type { Context } from '../core/context';
 import { isoTime, readPage } from '../db/values';
+import { tripsIn } from '../reports/figures';
+import { waiting } from '../requests/late';
 
 export async function readOverview({ db, city, now }: Context): Promise<HydrantLoad[]> {
-  const { today } = city.calendar(now());
+  const { today, startOfToday } = city.calendar(now());
   const booked = db.selectFrom('dayLoads').select(['hydrantId', 'booked as count']).where('date', '=', today);
+  const count = sql<number>`count(*)`.as('count');
   // Grouped, the counts read only the indexes of open rows. Asked for one hydrant, SQLite reads its whole history.
   const open = (table: 'requests' | 'complaints', ended: 'closedAt' | 'resolvedAt') =>
-    db
-      .selectFrom(table)
-      .select((eb) => ['hydrantId', eb.fn.countAll<number>().as('count')])
-      .where(ended, 'is', null)
-      .groupBy('hydrantId')
-      .execute();
-  const [loads, requests, complaints] = await Promise.all([
+    db.selectFrom(table).select(['hydrantId', count]).where(ended, 'is', null).groupBy('hydrantId');
+  const week = { start: startOfToday - 6 * DAY, end: now() + 1 };
+  const [loads, requests, late, disputes, complaints, reopened] = await Promise.all([
     booked.execute(),
-    open('requests', 'closedAt'),
-    open('complaints', 'resolvedAt'),
+    open('requests', 'closedAt').execute(),
+    waiting(db).where('preferredDate', '<', today).select(['hydrantId', count]).groupBy('hydrantId').execute(),
+    tripsIn(db, week, {}).where('disputed', '=', 1).select(['hydrantId', count]).groupBy('hydrantId').execute(),
+    open('complaints', 'resolvedAt').execute(),
+    open('complaints', 'resolvedAt').where('reopenedAt', 'is not', null).execute(),
   ]);
   return listedHydrants(city).map((hydrant) => {
     const own = (counts: typeof loads): number => counts.find(({ hydrantId }) => hydrantId === hydrant.id)?.count ?? 0;
@@ -27,7 +31,10 @@ export async function readOverview({ db, city, now }: Context): Promise<HydrantL
       isClosedToday: closureOn(city, hydrant.id, today) !== undefined,
       bookedToday: own(loads),
       openRequests: own(requests),
+      lateRequests: own(late),
+      disputes: own(disputes),
       openComplaints: own(complaints),
+      reopenedComplaints: own(reopened),
     };
   });
 }

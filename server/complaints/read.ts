@@ -1,7 +1,6 @@
 import type { InferResult } from 'kysely';
 import { allowedComplaintActions, type ComplaintStatus } from '../../domain/complaintStatus';
 import { limits } from '../../domain/limits';
-import { compactNumber } from '../../domain/numbers';
 import type { ListQuery, RankedPage } from '../../domain/schemas/common';
 import type { Complaint } from '../../domain/schemas/complaint';
 import { DAY } from '../../domain/time';
@@ -65,11 +64,22 @@ async function present(ctx: Context, viewer: Viewer, rows: Rows): Promise<Compla
       isNew: row.version > read,
       createdAt: isoTime(row.createdAt),
       resolvedAt: isoTime(row.resolvedAt),
+      reopenedAt: isoTime(row.reopenedAt),
       actions: allowedComplaintActions[status][viewer.role],
       filedBy: (isInside(viewer) && row.filedBy) || undefined,
       consumer: isInside(viewer) ? contactOf(row) : undefined,
     };
   });
+}
+
+function complaintsFound(ctx: Context, typed: string) {
+  const { consumers, requestSeq, number } = searchFor(ctx, typed);
+  const complaints = ctx.db.selectFrom('complaints').select('seq');
+  const ownerOfRequest = ctx.db.selectFrom('requests').select('consumerId').where('seq', '=', requestSeq);
+  return complaints
+    .where('consumerId', 'in', consumers)
+    .unionAll(complaints.where('seq', '=', complaintSeqOf(number) ?? 0))
+    .unionAll(complaints.where('consumerId', '=', ownerOfRequest).where('requestSeq', '=', requestSeq));
 }
 
 /** Newest first, but for staff's open complaints: there the longest wait comes first. */
@@ -78,12 +88,11 @@ export async function listComplaints(ctx: Context, viewer: Viewer, query: ListQu
   const isOldestFirst = isInside(viewer) && state === 'open';
   const { consumerId, hydrantId } = scopeOf(viewer, query.hydrantId);
   const isFew = (ids ?? consumerId ?? q) !== undefined;
-  const seq = q && complaintSeqOf(compactNumber(q));
 
   function read(at: string | undefined, count: number) {
     let select = complaintsIn(ctx, { consumerId, hydrantId: at }, isFew);
     if (state) select = select.where('resolvedAt', state === 'open' ? 'is' : 'is not', null);
-    if (q) select = seq ? select.where('complaints.seq', '=', seq) : select.where((eb) => eb.and(searchFor(ctx, q)));
+    if (q) select = select.where('complaints.seq', 'in', complaintsFound(ctx, q));
     if (ids) select = select.where(ctx.dialect.isAmong('complaints.id', ids));
     if (cursor !== undefined) select = select.where('complaints.seq', isOldestFirst ? '>' : '<', cursor);
     return select

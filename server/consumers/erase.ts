@@ -34,7 +34,7 @@ async function eraseRequests(trx: Db, consumerId: string): Promise<void> {
   const requests = await trx
     .updateTable('requests')
     .set((eb) => ({ version: eb('version', '+', 1) }))
-    .set({ addressSnapshot: '', lat: 0, lng: 0, note: '', reason: null, unreached: 0 })
+    .set({ addressSnapshot: '', lat: 0, lng: 0, note: '', reason: null, unreached: 0, tripHash: null })
     .where('consumerId', '=', consumerId)
     .returning(['seq', 'closedAt'])
     .execute();

@@ -1,9 +1,8 @@
 // A consumer as staff and admins see them.
-import { fields } from '../../domain/fields';
 import type { ConsumerPage, ConsumerQuery, ConsumerRecord } from '../../domain/schemas/account';
 import { matchesOf, registerRows } from '../auth/matches';
 import type { Context } from '../core/context';
-import { toMobile } from '../core/mobile';
+import { searchFor } from '../core/search';
 import { scopeOf, type Viewer } from '../core/who';
 import type { Reader } from '../db/tables';
 import { readPage, requestNo } from '../db/values';
@@ -65,11 +64,9 @@ export async function readRecord(ctx: Context, viewer: Viewer, id: string): Prom
 }
 
 /** Only a whole mobile or number finds anyone, so that the register cannot be browsed. */
-async function search({ db, city }: Context, typed: string) {
-  const [mobile, number] = [toMobile(typed, city.country), fields.existingConsumerNo.clean(typed)];
-  const found = withClaims(db).where((eb) =>
-    eb.or([eb('consumerNo', '=', number), eb('existingConsumerNo', '=', number), eb('mobile', '=', mobile ?? '-')]),
-  );
+async function search(ctx: Context, typed: string) {
+  const [{ db }, { consumers, mobile, number }] = [ctx, searchFor(ctx, typed)];
+  const found = withClaims(db).where('consumers.id', 'in', consumers);
   const byNumber = await registerRows(db).where('number', '=', number).where('holder.id', 'is', null).execute();
   const byMobile = mobile ? (await matchesOf(db, mobile)).rows : [];
   return { found, rows: [...byNumber, ...byMobile.filter((row) => row.number !== number)] };

@@ -7,6 +7,7 @@ import { MINUTE } from '../../domain/time';
 export interface Calendar {
   today: string;
   startOfToday: number;
+  hour: number;
   /** The days and slots that can be booked. */
   days: CityInfo['days'];
 }
@@ -20,6 +21,7 @@ function calendarAt(zone: string, now: number): Calendar {
   return {
     today: local.toISODate(),
     startOfToday: local.startOf('day').toMillis(),
+    hour: local.hour,
     days: days.filter((day) => day.slots.length > 0),
   };
 }

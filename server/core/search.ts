@@ -1,24 +1,25 @@
-import { sql, type RawBuilder } from 'kysely';
-import { compactNumber } from '../../domain/numbers';
+import { sql, type ExpressionBuilder, type RawBuilder } from 'kysely';
+import { fields } from '../../domain/fields';
 import type { ListQuery, RankedPage } from '../../domain/schemas/common';
+import type { Reader, Tables } from '../db/tables';
 import { readPage, requestSeqOf } from '../db/values';
 import type { Context } from './context';
 import { toMobile } from './mobile';
 
-interface Search {
-  'consumers.mobile'?: string;
-  consumerNo?: string;
-  requestSeq?: number;
+/** What a clerk typed, as the consumers whose whole mobile or number it is, and as a request's `seq`. */
+export function searchFor({ db, city }: Context, typed: string) {
+  const [mobile, number] = [toMobile(typed, city.country), fields.consumerNo.clean(typed)];
+  const consumers = db.selectFrom('consumers').select('id').where(isConsumer(number, mobile));
+  const requestSeq = requestSeqOf(number);
+  return { consumers, mobile, number, requestSeq: requestSeq ?? 0, isWhole: requestSeq !== undefined };
 }
 
-/** What a clerk typed: a mobile, a consumer number or a request number. Anything else matches nothing. */
-export function searchFor({ city }: Context, typed: string | undefined): Search {
-  if (typed === undefined) return {};
-  const number = compactNumber(typed);
-  const mobile = toMobile(typed, city.country);
-  if (mobile) return { 'consumers.mobile': mobile };
-  return /^\d{8}$/.test(number) ? { consumerNo: number } : { requestSeq: requestSeqOf(number) ?? 0 };
-}
+const isConsumer = (number: string, mobile: string | undefined) => (eb: ExpressionBuilder<Tables, 'consumers'>) =>
+  eb.or([eb('consumerNo', '=', number), eb('existingConsumerNo', '=', number), eb('mobile', '=', mobile ?? null)]);
+
+/** For a filter by hydrant that may be the whole city's, which the indexes that start with the hydrant can still serve. */
+export const hydrantsIn = (db: Reader, hydrantId: string | undefined) =>
+  hydrantId === undefined ? db.selectFrom('hydrants').select('id') : [hydrantId];
 
 /** A column's value in a form that no index holds, for a filter whose index would lead through the whole history. */
 export const unindexed = (column: string): RawBuilder<string> => sql`(${sql.ref(column)} || '')`;
@@ -32,12 +33,18 @@ export function readByHydrant<R extends { seq: number }>(
   query: ListQuery,
   isOldestFirst: boolean,
   read: (hydrantId: string, count: number) => Promise<R[]>,
+  placeOf = (row: R): number => row.seq,
 ): Promise<RankedPage<R>> {
-  return readPage(query, isOldestFirst, async (count) => {
-    const hydrants = await db.selectFrom('hydrants').select('id').execute();
-    const rows = (await Promise.all(hydrants.map(({ id }) => read(id, count)))).flat();
-    // A record that is reassigned between two reads can be in both.
-    const distinct = [...new Map(rows.map((row) => [row.seq, row])).values()];
-    return distinct.sort((a, b) => (isOldestFirst ? a.seq - b.seq : b.seq - a.seq));
-  });
+  return readPage(
+    query,
+    isOldestFirst,
+    async (count) => {
+      const hydrants = await db.selectFrom('hydrants').select('id').execute();
+      const rows = (await Promise.all(hydrants.map(({ id }) => read(id, count)))).flat();
+      // A record that is reassigned between two reads can be in both.
+      const distinct = [...new Map(rows.map((row) => [row.seq, row])).values()];
+      return distinct.sort((a, b) => (placeOf(a) - placeOf(b)) * (isOldestFirst ? 1 : -1));
+    },
+    placeOf,
+  );
 }

@@ -18,10 +18,10 @@ export const isDesk = (session: Session): session is Session & (StaffViewer | Ad
   session.role === 'staff' || session.role === 'admin';
 
 /** Whoever makes a change, which need not be the consumer for whom it is made. */
-export type Actor = Viewer | { role: 'system' } | { role: 'command' };
+export type Actor = Viewer | { role: 'system' } | { role: 'command' } | { role: 'driver'; tripHash: string };
 
 /** The columns and values that mark a record as visible. With none, every record is. */
-export type Scope = { consumerId?: string; hydrantId?: string };
+export type Scope = { consumerId?: string; hydrantId?: string; tripHash?: string };
 
 /** The one rule for what someone may see. `hydrantId` narrows it to a hydrant that they asked for. */
 export function scopeOf(actor: Actor, hydrantId?: string): Scope {
@@ -31,6 +31,8 @@ export function scopeOf(actor: Actor, hydrantId?: string): Scope {
     case 'staff':
       if ((hydrantId ?? actor.hydrantId) !== actor.hydrantId) throw notFound('hydrant');
       return { hydrantId: actor.hydrantId };
+    case 'driver':
+      return { tripHash: actor.tripHash };
     case 'admin':
     case 'command':
     case 'system':
@@ -39,7 +41,7 @@ export function scopeOf(actor: Actor, hydrantId?: string): Scope {
 }
 
 /** Works for the utility, and so sees who the consumer is, the crew before it leaves, and what became of texts. */
-export const isInside = ({ role }: Actor): boolean => role !== 'consumer';
+export const isInside = ({ role }: Actor): boolean => role !== 'consumer' && role !== 'driver';
 
 /** The party of the status table. A command acts as an admin. */
 export const partyOf = ({ role }: Actor): Party => (role === 'command' ? 'admin' : role);

@@ -8,6 +8,7 @@ import { whoActs } from './migrations/003-who-acts';
 import { cityInTables } from './migrations/004-city-in-tables';
 import { oneOutbox } from './migrations/005-one-outbox';
 import { register } from './migrations/006-register';
+import { trips } from './migrations/007-trips';
 
 /** Append only: a released migration never changes. */
 const migrations = (dialect: Dialect): Record<string, Migration> => ({
@@ -17,6 +18,7 @@ const migrations = (dialect: Dialect): Record<string, Migration> => ({
   '004-city-in-tables': cityInTables(dialect),
   '005-one-outbox': oneOutbox(dialect),
   '006-register': register(dialect),
+  '007-trips': trips(dialect),
 });
 
 const NEWER = 'A newer release has upgraded this database. Run that release, or restore a backup.';

@@ -159,6 +159,8 @@ export interface Tables {
     hydrantId: string;
     plateNo: string;
     plateKey: string;
+    /** Its usual driver. */
+    driverId: string | null;
     size: number;
     active: Flag;
   };
@@ -189,6 +191,23 @@ export interface Tables {
     closedAt: Time | null;
     closeReason: CloseReason | null;
     unreached: Generated<Flag>;
+    deliveryCode: string | null;
+    wrongCodes: Generated<number>;
+    proven: Generated<Flag>;
+    /** Of the token in its driver's link. */
+    tripHash: string | null;
+    toldLate: Generated<Flag>;
+  };
+  trips: Record<'proven' | 'disputed', Flag> & {
+    requestSeq: number;
+    at: Time;
+    hydrantId: string;
+    driverId: string | null;
+    /** Who dispatched it. */
+    clerkId: string | null;
+    charge: number;
+    /** From booking to delivery. Null where it was disputed on the road. */
+    took: number | null;
   };
   dayLoads: { hydrantId: string; date: string; booked: number };
   events: {
@@ -212,6 +231,7 @@ export interface Tables {
     kind: Message['kind'] | 'open' | 'resolved' | 'account' | 'push';
     /** A text's words, or a push as JSON. */
     body: string;
+    forDriver: Generated<Flag>;
     superseded: Flag;
     delivery: Generated<Message['delivery']>;
     /** When the next attempt may start. Null where none is to come. */

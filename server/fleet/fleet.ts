@@ -1,16 +1,40 @@
+import { plateKeyOf } from '../../domain/numbers';
 import type { Driver, DriverInput, Fleet, Tanker, TankerInput } from '../../domain/schemas/fleet';
 import { putOnRecord } from '../core/audit';
 import type { Context } from '../core/context';
 import { requireMobile } from '../core/mobile';
 import { writeOnce, type Attempt } from '../core/once';
+import { hydrantsIn } from '../core/search';
 import { edited } from '../core/versions';
 import { scopeOf, type Actor, type Scope } from '../core/who';
 import { flag, type Db, type Reader, type Row } from '../db/tables';
+import { requestNo } from '../db/values';
 import { invalid, notFound, Refusal } from '../refusal';
 
 type Patch<Input> = Partial<Input> & { version?: number };
 
-const present = <R extends Row<'tankers' | 'drivers'>>(row: R) => ({ ...row, active: row.active === 1 });
+/** The number of the request that each tanker and driver is out on, by their id. */
+export async function tripsOut(db: Reader, hydrantId: string | undefined): Promise<Map<string | null, string>> {
+  const trips = await db
+    .selectFrom('requests')
+    .select(['seq', 'tankerId', 'driverId'])
+    .where('hydrantId', 'in', hydrantsIn(db, hydrantId))
+    .where('status', '=', 'dispatched')
+    .execute();
+  return new Map(
+    trips.flatMap(({ seq, tankerId, driverId }) => [tankerId, driverId].map((id) => [id, requestNo(seq)])),
+  );
+}
+
+type MemberRow = Row<'tankers' | 'drivers'>;
+
+const presentWith = <R extends MemberRow>(out: Map<string | null, string>, row: R) => ({
+  ...row,
+  active: row.active === 1,
+  outOn: out.get(row.id) ?? null,
+});
+
+const present = async <R extends MemberRow>(db: Reader, row: R) => presentWith(await tripsOut(db, row.hydrantId), row);
 
 const tankersIn = (db: Reader, match: Scope & { id?: string }) =>
   db
@@ -28,7 +52,9 @@ type Member = Omit<Row<'tankers'>, 'version' | 'plateKey'> | Omit<Row<'drivers'>
 function factsOf(member: Member) {
   const { hydrantId, active } = member;
   const own =
-    'plateNo' in member ? { plateNo: member.plateNo, size: member.size } : { name: member.name, phone: member.phone };
+    'plateNo' in member
+      ? { plateNo: member.plateNo, size: member.size, driverId: member.driverId }
+      : { name: member.name, phone: member.phone };
   return { ...own, hydrantId, active: active === 1 };
 }
 
@@ -39,11 +65,12 @@ async function record(ctx: Context, trx: Db, actor: Actor, after: Member, before
 }
 
 export async function readFleet({ db }: Context, actor: Actor, hydrantId?: string): Promise<Fleet> {
-  const [tankers, drivers] = await Promise.all([
+  const [out, tankers, drivers] = await Promise.all([
+    tripsOut(db, scopeOf(actor, hydrantId).hydrantId),
     tankersIn(db, scopeOf(actor, hydrantId)).orderBy('plateKey').execute(),
     driversIn(db, scopeOf(actor, hydrantId)).orderBy('name').execute(),
   ]);
-  return { tankers: tankers.map(present), drivers: drivers.map(present) };
+  return { tankers: tankers.map((row) => presentWith(out, row)), drivers: drivers.map((row) => presentWith(out, row)) };
 }
 
 /** Makes changes to one hydrant's fleet take turns, so that two clerks cannot add the same member. Gives its id. */
@@ -67,9 +94,8 @@ async function lockMember<R extends { hydrantId: string }>(
   return (await select.executeTakeFirst()) as R;
 }
 
-/** The plate's letters and digits, by which "JU-1234" and "JU 1234" are one tanker. No other may have them. */
 async function freePlateKey(trx: Db, { id, hydrantId, plateNo }: Pick<Tanker, 'id' | 'hydrantId' | 'plateNo'>) {
-  const plateKey = plateNo.replace(/[^\p{L}\p{N}]/gu, '');
+  const plateKey = plateKeyOf(plateNo);
   if (!plateKey) throw invalid((say) => say.staff.fleet.emptyPlate, 'plateNo');
   if (await tankersIn(trx, { hydrantId }).where('plateKey', '=', plateKey).where('id', '!=', id).executeTakeFirst()) {
     throw new Refusal('already_exists', (say) => say.staff.fleet.samePlate, { field: 'plateNo' });
@@ -78,18 +104,27 @@ async function freePlateKey(trx: Db, { id, hydrantId, plateNo }: Pick<Tanker, 'i
 }
 
 /** Two drivers may share a tanker's phone, but not their name as well. */
-async function checkNewDriver(trx: Db, { id, hydrantId, name, phone }: Omit<Driver, 'active' | 'version'>) {
+async function checkNewDriver(
+  trx: Db,
+  { id, hydrantId, name, phone }: Pick<Driver, 'id' | 'hydrantId' | 'name' | 'phone'>,
+) {
   const sharing = await driversIn(trx, { hydrantId }).where('phone', '=', phone).where('id', '!=', id).execute();
   if (sharing.some((other) => other.name.localeCompare(name, 'en', { sensitivity: 'base' }) === 0)) {
     throw new Refusal('already_exists', (say) => say.staff.fleet.sameDriver, { field: 'phone' });
   }
 }
 
+async function checkUsualDriver(trx: Db, { hydrantId, driverId: id }: Pick<Tanker, 'hydrantId' | 'driverId'>) {
+  if (id !== null && !(await driversIn(trx, { hydrantId, id }).executeTakeFirst()))
+    throw invalid((say) => say.staff.crew.foreignDriver, 'driverId');
+}
+
 export function addTanker(ctx: Context, actor: Actor, input: TankerInput, attempt: Attempt) {
   return writeOnce<Tanker>(ctx, attempt, {
     async write(trx, id) {
       const hydrantId = await lockFleet(ctx, trx, scopeOf(actor, input.hydrantId));
-      const tanker = { ...input, id, hydrantId, active: flag(input.active ?? true) };
+      const tanker = { ...input, id, hydrantId, driverId: input.driverId || null, active: flag(input.active ?? true) };
+      await checkUsualDriver(trx, tanker);
       const plateKey = await freePlateKey(trx, tanker);
       await trx
         .insertInto('tankers')
@@ -97,20 +132,22 @@ export function addTanker(ctx: Context, actor: Actor, input: TankerInput, attemp
         .execute();
       await record(ctx, trx, actor, tanker);
     },
-    read: async (id) => present(await tankersIn(ctx.db, { id }).executeTakeFirstOrThrow()),
+    read: async (id) => present(ctx.db, await tankersIn(ctx.db, { id }).executeTakeFirstOrThrow()),
     describe: ({ plateNo, size }, say) => `${plateNo}, ${say.size(size, ctx.city.unit)}`,
   });
 }
 
 export function updateTanker(ctx: Context, actor: Actor, id: string, patch: Patch<TankerInput>): Promise<Tanker> {
   const { plateNo, size, active, version } = patch;
+  const driverId = patch.driverId === '' ? null : patch.driverId;
   return ctx.transact(async (trx) => {
     const tanker = await lockMember(ctx, trx, 'tanker', tankersIn(trx, { ...scopeOf(actor, patch.hydrantId), id }));
-    const columns = edited(tanker, { plateNo, size, active: flag(active), version }, () => tanker.plateNo);
+    const columns = edited(tanker, { plateNo, size, driverId, active: flag(active), version }, () => tanker.plateNo);
+    if (columns?.driverId) await checkUsualDriver(trx, { ...tanker, ...columns });
     if (columns?.plateNo) columns.plateKey = await freePlateKey(trx, { ...tanker, ...columns });
     if (columns) await trx.updateTable('tankers').set(columns).where('id', '=', id).execute();
     if (columns) await record(ctx, trx, actor, { ...tanker, ...columns }, tanker);
-    return present({ ...tanker, ...columns });
+    return present(trx, { ...tanker, ...columns });
   });
 }
 
@@ -124,7 +161,7 @@ export function addDriver(ctx: Context, actor: Actor, input: DriverInput, attemp
       await trx.insertInto('drivers').values(driver).execute();
       await record(ctx, trx, actor, driver);
     },
-    read: async (id) => present(await driversIn(ctx.db, { id }).executeTakeFirstOrThrow()),
+    read: async (id) => present(ctx.db, await driversIn(ctx.db, { id }).executeTakeFirstOrThrow()),
     describe: (driver) => `${driver.name}, ${driver.phone}`,
   });
 }
@@ -138,6 +175,6 @@ export function updateDriver(ctx: Context, actor: Actor, id: string, patch: Patc
     if (columns?.name || columns?.phone) await checkNewDriver(trx, { ...driver, ...columns });
     if (columns) await trx.updateTable('drivers').set(columns).where('id', '=', id).execute();
     if (columns) await record(ctx, trx, actor, { ...driver, ...columns }, driver);
-    return present({ ...driver, ...columns });
+    return present(trx, { ...driver, ...columns });
   });
 }

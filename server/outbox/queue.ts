@@ -1,17 +1,17 @@
 // One outbox holds every text and push. A message is queued in the transaction of the change that it tells of.
 import type { Context } from '../core/context';
-import type { Db, Reader, Row } from '../db/tables';
+import type { Db, Flag, Reader, Row } from '../db/tables';
 import { newId } from '../db/values';
 
 type MessageRow = Row<'messages'>;
 
 /** Messages on one thread go in order, and a newer one replaces an older. */
-export type Thread = Pick<MessageRow, 'channel' | 'subject' | 'to'>;
+export type Thread = Pick<MessageRow, 'channel' | 'subject' | 'to'> & { forDriver?: Flag };
 
 const BATCH = 50;
 
 /** An older message still gets its first attempt, but no other: stale news would mislead. */
-export async function supersede(trx: Db, { channel, subject, to }: Thread): Promise<void> {
+export async function supersede(trx: Db, { channel, subject, to, forDriver = 0 }: Thread): Promise<void> {
   await trx
     .updateTable('messages')
     .set((eb) => ({
@@ -25,16 +25,16 @@ export async function supersede(trx: Db, { channel, subject, to }: Thread): Prom
       dueAt: eb.case().when('attempts', '=', 0).then(eb.ref('dueAt')).end(),
       followUpAt: eb.case().when('status', '=', 'sent').then(eb.ref('followUpAt')).end(),
     }))
-    .where((eb) => eb.and({ channel, subject, to, superseded: 0 }))
+    .where((eb) => eb.and({ channel, subject, to, forDriver, superseded: 0 }))
     .execute();
 }
 
 export async function queueMessage(
   { now }: Context,
   trx: Db,
-  { channel, subject, to, kind, body }: Thread & Pick<MessageRow, 'kind' | 'body'>,
+  { channel, subject, to, forDriver = 0, kind, body }: Thread & Pick<MessageRow, 'kind' | 'body'>,
 ): Promise<void> {
-  await supersede(trx, { channel, subject, to });
+  await supersede(trx, { channel, subject, to, forDriver });
   await trx
     .insertInto('messages')
     .values({
@@ -42,6 +42,7 @@ export async function queueMessage(
       channel,
       subject,
       to,
+      forDriver,
       kind,
       body,
       status: 'queued',

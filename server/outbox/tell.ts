@@ -4,7 +4,7 @@ import type { Db, Row } from '../db/tables';
 import { en, type Phrase, type Words } from '../words';
 import type { WayBack } from '../words/en/texts';
 import { queuePush, type PushNews } from './pushes';
-import { queueMessage, supersede } from './queue';
+import { queueMessage, supersede, type Thread } from './queue';
 
 export interface News {
   /** The id of the request or complaint. */
@@ -25,6 +25,9 @@ const lookAlikes: [RegExp, string][] = [
 
 /** One character outside the GSM alphabet cuts each billed part of a text from 160 characters to 70. */
 const plain = (body: string): string => lookAlikes.reduce((text, [from, to]) => text.replace(from, to), body);
+
+export const queueText = (ctx: Context, trx: Db, thread: Thread, kind: Row<'messages'>['kind'], say: Phrase) =>
+  queueMessage(ctx, trx, { ...thread, kind, body: plain(say(en)) });
 
 /** Whoever has never changed a setting has no row of preferences, and gets everything. */
 const wants = (setting: number | null): boolean => setting !== 0;
@@ -49,7 +52,7 @@ export async function tellConsumer(ctx: Context, trx: Db, consumerId: string, ne
 
   const thread = { channel: 'text', subject, to: consumer.mobile } as const;
   if (text && (!text.isOptional || wants(consumer.optionalTexts)))
-    await queueMessage(ctx, trx, { ...thread, kind: text.kind, body: plain(text.say(en, wayBack)) });
+    await queueText(ctx, trx, thread, text.kind, (words) => text.say(words, wayBack));
   else if (text || news.withdrawsText) await supersede(trx, thread);
   for (const { tokenHash } of wants(consumer[push.topic]) ? devices : []) {
     if (tokenHash) await queuePush(ctx, trx, tokenHash, subject, push.say(en));
@@ -58,13 +61,7 @@ export async function tellConsumer(ctx: Context, trx: Db, consumerId: string, ne
 
 /** A text about the account itself, which no setting turns off. */
 export function textAccount(ctx: Context, trx: Db, to: Pick<Row<'consumers'>, 'id' | 'mobile'>, say: Phrase) {
-  return queueMessage(ctx, trx, {
-    channel: 'text',
-    subject: to.id,
-    to: to.mobile,
-    kind: 'account',
-    body: plain(say(en)),
-  });
+  return queueText(ctx, trx, { channel: 'text', subject: to.id, to: to.mobile }, 'account', say);
 }
 
 export async function tellStaff(ctx: Context, trx: Db, hydrantId: string, { subject, push }: News): Promise<void> {

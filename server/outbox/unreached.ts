@@ -33,5 +33,6 @@ export async function updateText(
   // Setting `attempts` is what tells staff's screens.
   const columns = { attempts: before.attempts, ...(await outcome(before)) };
   await trx.updateTable('messages').set(columns).where('seq', '=', seq).execute();
-  if (request && !before.superseded) await markUnreached(trx, request, isStuck({ ...before, ...columns }));
+  if (request && !before.superseded && !before.forDriver)
+    await markUnreached(trx, request, isStuck({ ...before, ...columns }));
 }

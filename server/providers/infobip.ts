@@ -38,7 +38,9 @@ function statusFault({ groupId, id = -1 }: Status): TextFault | undefined {
 function explain(error: unknown): never {
   if (!(error instanceof HttpError)) throw error;
   const { status, body } = error;
-  const message = `Infobip answered HTTP ${status}: ${(readJson(body, Cause) ?? body).slice(0, 200)}`;
+  // It may quote the text, and so a delivery code or a driver's link.
+  const cause = (readJson(body, Cause) ?? body).replace(/\d{4,}|trip\\?\/\S+/g, '...');
+  const message = `Infobip answered HTTP ${status}: ${cause.slice(0, 200)}`;
   if (status === 429) throw new TooFast(message);
   throw new TextRefused(message, status === 401 || status === 403 ? 'key' : 'provider');
 }

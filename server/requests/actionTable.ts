@@ -2,13 +2,21 @@
 import type { z } from 'zod';
 import type { RequestAction } from '../../domain/requestStatus';
 import { Seen } from '../../domain/schemas/common';
-import { CrewInput, DisputeInput, PostponeInput, ReasonInput, ReassignInput } from '../../domain/schemas/request';
+import {
+  CrewInput,
+  DeliverInput,
+  DisputeInput,
+  PostponeInput,
+  ReasonInput,
+  ReassignInput,
+} from '../../domain/schemas/request';
 import type { ServiceContext } from '../core/context';
 import type { Viewer } from '../core/who';
 import { acceptance, dispute, withReason } from './actions';
 import type { Change } from './change';
 import { crewChange } from './crew';
-import { postponement, reassignment } from './moves';
+import { postponement, reassignment, recall } from './moves';
+import { delivery } from './proof';
 
 interface Call {
   ctx: ServiceContext;
@@ -25,14 +33,15 @@ const action = <Body>(body: z.ZodType<Body>, changeFor: Action<Body>['changeFor'
 
 const plain = action(Seen, (seen) => seen);
 const reasoned = action(ReasonInput, withReason);
-const crewed = action(CrewInput, (body, { ctx }) => crewChange(ctx, body));
+const crewed = (name: 'assign' | 'dispatch') => action(CrewInput, (body, { ctx }) => crewChange(ctx, name, body));
 
 export const actionTable: Record<Exclude<RequestAction, 'autoClose'>, Action> = {
   accept: action(Seen, ({ version }, { ctx, viewer, id }) => acceptance(ctx, viewer, id, version)),
   reject: reasoned,
-  assign: crewed,
-  dispatch: crewed,
-  deliver: plain,
+  assign: crewed('assign'),
+  dispatch: crewed('dispatch'),
+  deliver: action(DeliverInput, (body, { ctx, viewer, id }) => delivery(ctx, viewer, id, body)),
+  recall: action(ReasonInput, recall),
   cancel: plain,
   confirm: plain,
   dispute: action(DisputeInput, (body, { ctx }) => dispute(ctx, body)),

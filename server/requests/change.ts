@@ -8,7 +8,9 @@ import type { Db, Reader, Row } from '../db/tables';
 import { requestNo } from '../db/values';
 import { freePlace } from '../quotes/capacity';
 import { notFound } from '../refusal';
+import { keepTrip } from '../reports/trips';
 import type { Phrase } from '../words';
+import { tellDrivers } from './driverNews';
 import { addEvent } from './events';
 import { tellOfRequest } from './news';
 
@@ -27,6 +29,8 @@ export interface Change {
   savedInstead?(trx: Db, request: RequestRow): Promise<Saved | undefined> | Saved | undefined;
   /** Runs once the action is known to be allowed, and gives further columns to set. */
   prepare?(trx: Db, request: RequestRow): Promise<Partial<RequestRow>> | Partial<RequestRow>;
+  /** For the driver's text, where the change gives the trip to one. */
+  tripLink?: string;
   /** What the event keeps of the change. */
   details?(after: RequestRow): EventDetails;
 }
@@ -76,7 +80,7 @@ export function changeRequest(
     if (change.isDone?.(before) ?? isRepeat(before, action)) {
       const saved = await change.savedInstead?.(trx, before);
       if (!saved) return;
-      const done = change.isDone ? 'moved' : before.status;
+      const done = action === 'reassign' || action === 'postpone' ? 'moved' : before.status;
       const message: Phrase = (say) => say.write.doneAlready(number, done, saved.words(say));
       throw outOfStep(before, change.version, 'wrong_status', message, saved.savedId);
     }
@@ -104,7 +108,7 @@ export function changeRequest(
 
     const details = change.details?.(after);
     await addEvent(trx, actor, { requestSeq: after.seq, at, action, details });
-    if (partyOf(actor) === 'admin') {
+    if (partyOf(actor) === 'admin' || details?.anyway) {
       const values = {
         before: onRecord(before),
         after: { ...onRecord(after), reason: details?.reason, anyway: details?.anyway },
@@ -112,6 +116,8 @@ export function changeRequest(
       await putOnRecord({ trx, actor, now: at }, { kind: 'request', recordId: id, label: number, action, ...values });
     }
     await tellOfRequest(ctx, trx, { action, before, after, reason: details?.reason });
+    await tellDrivers(ctx, trx, [before, after], change.tripLink);
+    await keepTrip(trx, before, after);
     if (after.closedAt !== null && after.dispatchedAt === null) await freePlace(trx, after);
   });
 }

@@ -1,35 +1,48 @@
+import { randomBytes, randomInt } from 'node:crypto';
+import { limits } from '../../domain/limits';
 import type { CrewInput } from '../../domain/schemas/request';
-import type { Db, Row } from '../db/tables';
-import { Refusal } from '../refusal';
-import type { Context } from '../core/context';
+import { hashToken } from '../auth/tokens';
+import type { Context, ServiceContext } from '../core/context';
 import { holdsAlready } from '../core/versions';
+import type { Db, Row } from '../db/tables';
+import { tripsOut } from '../fleet/fleet';
+import { Refusal } from '../refusal';
 import type { Phrase } from '../words';
 import type { Change } from './change';
+
+type RequestRow = Row<'requests'>;
+
+export const noCrew = {
+  tankerId: null,
+  driverId: null,
+  driverName: null,
+  driverPhone: null,
+  plateNo: null,
+  tripHash: null,
+};
 
 const unavailable = (phrase: Phrase, field: keyof CrewInput): Refusal =>
   new Refusal('crew_unavailable', phrase, { field });
 
 /** The named tanker and driver, else those already assigned, checked and copied for the request. */
-async function checkedCrew(
-  { city }: Context,
-  trx: Db,
-  request: Row<'requests'>,
-  input: CrewInput,
-): Promise<Partial<Row<'requests'>>> {
+async function checkedCrew({ city, dialect }: Context, trx: Db, request: RequestRow, input: CrewInput) {
   const { tankerId = request.tankerId, driverId = request.driverId } = input;
   if (!tankerId || !driverId) {
     throw new Refusal('driver_required', (say) => say.staff.crew.missing(Boolean(tankerId), Boolean(driverId)));
   }
+  // Locked, so that two clerks who send the same tanker or driver take turns, and the second is told.
   const member = (id: string) => ({ id, hydrantId: request.hydrantId });
   const tanker = await trx
     .selectFrom('tankers')
     .selectAll()
     .where((eb) => eb.and(member(tankerId)))
+    .modifyEnd(dialect.lockRows)
     .executeTakeFirst();
   const driver = await trx
     .selectFrom('drivers')
     .selectAll()
     .where((eb) => eb.and(member(driverId)))
+    .modifyEnd(dialect.lockRows)
     .executeTakeFirst();
 
   if (!tanker) throw unavailable((say) => say.staff.crew.foreignTanker, 'tankerId');
@@ -50,15 +63,52 @@ async function checkedCrew(
   return { tankerId, driverId, plateNo: tanker.plateNo, driverName: driver.name, driverPhone: driver.phone };
 }
 
-export function crewChange(ctx: Context, input: CrewInput): Change {
+/** What a clerk should be asked about before this crew leaves. It names every cause, since `anyway` passes them all. */
+async function objection(ctx: Context, trx: Db, request: RequestRow, crew: Awaited<ReturnType<typeof checkedCrew>>) {
+  const isOut = request.status === 'dispatched';
+  const out = await tripsOut(trx, request.hydrantId);
+  const busy = [
+    [crew.tankerId, request.tankerId, crew.plateNo],
+    [crew.driverId, request.driverId, crew.driverName],
+  ].flatMap(([id, assigned, name]): Phrase[] => {
+    const trip = isOut && id === assigned ? undefined : out.get(id as string);
+    return trip ? [(say) => say.staff.crew.out(name as string, trip)] : [];
+  });
+  const isEarly = !isOut && request.preferredDate > ctx.city.calendar(ctx.now()).today;
+  const causes = isEarly ? [...busy, ((say) => say.staff.crew.notDue(request.preferredDate)) as Phrase] : busy;
+  if (causes.length === 0) return undefined;
+  return new Refusal(busy.length > 0 ? 'crew_busy' : 'not_due', (say) => causes.map((cause) => cause(say)).join(' '));
+}
+
+const newCode = (): string =>
+  String(randomInt(10 ** limits.deliveryCodeDigits)).padStart(limits.deliveryCodeDigits, '0');
+
+export function crewChange(ctx: ServiceContext, action: 'assign' | 'dispatch', input: CrewInput): Change {
+  const token = randomBytes(16).toString('base64url');
+  let anyway: true | undefined;
   return {
     version: input.version,
+    tripLink: ctx.settings.PUBLIC_URL && `${ctx.settings.PUBLIC_URL}/app/trip/${token}`,
     // Naming others than those who were sent is no repeat: the clerk must hear that their choice did not go.
     savedInstead: (_trx, request) =>
       holdsAlready(request, { tankerId: input.tankerId, driverId: input.driverId })
         ? undefined
         : { words: (say) => say.staff.crew.sent(request.driverName, request.plateNo) },
-    prepare: (trx, request) => checkedCrew(ctx, trx, request, input),
-    details: ({ plateNo, driverName }) => ({ plateNo: plateNo ?? undefined, driverName: driverName ?? undefined }),
+    async prepare(trx, request) {
+      const crew = await checkedCrew(ctx, trx, request, input);
+      if (action === 'assign' && (request.status !== 'dispatched' || holdsAlready(request, crew))) return crew;
+      const refusal = await objection(ctx, trx, request, crew);
+      if (refusal && !input.anyway) throw refusal;
+      anyway = refusal && true;
+      const { driverId, driverPhone } = crew;
+      const isSameDriver = action === 'assign' && holdsAlready(request, { driverId, driverPhone });
+      const tripHash = isSameDriver ? request.tripHash : hashToken(token);
+      return { ...crew, tripHash, deliveryCode: request.deliveryCode ?? newCode() };
+    },
+    details: ({ plateNo, driverName }) => ({
+      plateNo: plateNo ?? undefined,
+      driverName: driverName ?? undefined,
+      anyway,
+    }),
   };
 }

@@ -1,21 +1,22 @@
-// Moving a request to another hydrant or day. It keeps its number and its price.
+// Moving a request to another hydrant or day, or back from the road. It keeps its number and its price.
 import { transitions } from '../../domain/requestStatus';
 import type { EventDetails, PostponeInput, ReassignInput } from '../../domain/schemas/request';
 import type { Context } from '../core/context';
+import { outOfStep } from '../core/versions';
 import type { Viewer } from '../core/who';
 import type { Db } from '../db/tables';
 import { checkOpen, checkSlot, movePlace } from '../quotes/capacity';
 import { tariffFor } from '../quotes/quotes';
+import { requestNo } from '../db/values';
 import { invalid, notFound } from '../refusal';
 import { bookingLimit, hasBookingLeft } from './booking';
 import type { Change, Saved } from './change';
-
-const noCrew = { tankerId: null, driverId: null, driverName: null, driverPhone: null, plateNo: null };
+import { noCrew } from './crew';
 
 async function lastMove(
   trx: Db,
   requestSeq: number,
-  action: 'reassign' | 'postpone',
+  action: 'reassign' | 'postpone' | 'recall',
 ): Promise<EventDetails | undefined> {
   const events = trx
     .selectFrom('events')
@@ -75,8 +76,23 @@ export function postponement(
       const place = { ...request, preferredDate };
       checkOpen(ctx, place);
       await movePlace(ctx, trx, request, place, {});
-      return { preferredDate, slot };
+      return { preferredDate, slot, toldLate: 0 };
     },
     details: () => ({ preferredDate, slot, reason }),
+  };
+}
+
+export function recall({ reason, version }: { reason: string; version?: number }): Change {
+  return {
+    version,
+    async savedInstead(trx, request) {
+      const saved = await lastMove(trx, request.seq, 'recall');
+      if (saved) return otherReason(saved, reason);
+      throw outOfStep(request, version, 'wrong_status', (say) =>
+        say.write.notNow(requestNo(request.seq), request.status),
+      );
+    },
+    prepare: () => ({ ...noCrew, dispatchedAt: null, deliveredAt: null }),
+    details: () => ({ reason }),
   };
 }

@@ -6,7 +6,7 @@ import type { Message } from '../../domain/schemas/request';
 import { MINUTE } from '../../domain/time';
 import { hydrantRef } from '../core/city';
 import type { Context } from '../core/context';
-import type { Db, Reader, Row } from '../db/tables';
+import type { Db, Flag, Reader, Row } from '../db/tables';
 import { requestNo } from '../db/values';
 import { queueMessage } from '../outbox/queue';
 import { tellConsumer } from '../outbox/tell';
@@ -18,17 +18,23 @@ import type { WayBack } from '../words/en/texts';
 type RequestRow = Row<'requests'>;
 
 interface Happening {
-  action: RequestAction | 'book';
+  action: RequestAction | 'book' | 'late';
   before: RequestRow;
   after: RequestRow;
   reason?: string;
 }
 
+const ownKinds = {
+  book: 'pending',
+  late: 'late',
+  reassign: 'reassigned',
+  postpone: 'postponed',
+  recall: 'recalled',
+} as const;
+
 /** A new crew is news only once it is on the road. */
 function kindOf({ action, after: { status } }: Happening): Message['kind'] | undefined {
-  if (action === 'book') return 'pending';
-  if (action === 'reassign') return 'reassigned';
-  if (action === 'postpone') return 'postponed';
+  if (action in ownKinds) return ownKinds[action as keyof typeof ownKinds];
   return status === 'pending' || (action === 'assign' && status !== 'dispatched') ? undefined : status;
 }
 
@@ -63,8 +69,8 @@ export async function tellOfRequest(ctx: Context, trx: Db, happening: Happening)
   });
 }
 
-export function textsAbout(db: Reader, { id }: Pick<RequestRow, 'id'>) {
-  return db.selectFrom('messages').where('subject', '=', id).where('channel', '=', 'text');
+export function textsAbout(db: Reader, { id }: Pick<RequestRow, 'id'>, forDriver: Flag = 0) {
+  return db.selectFrom('messages').where((eb) => eb.and({ subject: id, channel: 'text', forDriver }));
 }
 
 /** Queues the newest text again. While that is still on its way, to ask again is a repeat. */

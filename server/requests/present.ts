@@ -1,4 +1,4 @@
-import { allowedActions } from '../../domain/requestStatus';
+import { allowedActions, isWaiting } from '../../domain/requestStatus';
 import type { ConsumerContact } from '../../domain/schemas/account';
 import type { TankerRequest } from '../../domain/schemas/request';
 import { isInside, type Viewer } from '../core/who';
@@ -13,7 +13,7 @@ export const presentedColumns = [
   'seq', 'id', 'version', 'consumerId', 'addressId', 'addressSnapshot', 'lat', 'lng', 'hydrantId', 'tankerSize', 'preferredDate',
   'slot', 'note', 'distanceKm', 'baseCharge', 'transportCharge', 'estimate', 'status', 'tankerId', 'driverId',
   'driverName', 'driverPhone', 'plateNo', 'reason', 'complaintId', 'createdAt', 'acceptedAt', 'dispatchedAt',
-  'deliveredAt', 'closedAt', 'closeReason', 'unreached',
+  'deliveredAt', 'closedAt', 'closeReason', 'unreached', 'proven', 'deliveryCode',
 ] as const;
 
 /** Field by field, with no spread: a queue page builds fifty of these, and a spread slows each field after it. */
@@ -59,6 +59,9 @@ export function presentRequest(
     deliveredAt: isoTime(row.deliveredAt),
     closedAt: isoTime(row.closedAt),
     closeReason: row.closeReason,
+    late: isWaiting(row) && row.preferredDate < ctx.city.calendar(ctx.now()).today,
+    proven: row.proven === 1,
+    deliveryCode: isInside(viewer) ? undefined : row.status === 'dispatched' ? row.deliveryCode : null,
     actions: allowedActions(row, viewer.role, ctx.now()),
     consumer: isInside(viewer) ? consumer : undefined,
     unreached: isInside(viewer) ? row.unreached === 1 : undefined,

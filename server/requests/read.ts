@@ -1,9 +1,12 @@
+import { isWaiting } from '../../domain/requestStatus';
 import type { Message, RequestDetail } from '../../domain/schemas/request';
 import { contactColumns, contactOf } from '../consumers/consumers';
 import type { Context } from '../core/context';
 import { isInside, scopeOf, type Viewer } from '../core/who';
+import type { Flag } from '../db/tables';
 import { notFound } from '../refusal';
 import { readEvents } from './events';
+import { countAhead } from './late';
 import { textsAbout } from './news';
 import { presentRequest } from './present';
 
@@ -17,12 +20,18 @@ export async function readRequest(ctx: Context, viewer: Viewer, id: string): Pro
     .executeTakeFirst();
   if (!row) throw notFound('request');
 
-  const texts = textsAbout(ctx.db, row)
-    .select(['kind', 'status', 'attempts', 'delivery'])
-    .$narrowType<Pick<Message, 'kind'>>();
-  const [events, messages] = await Promise.all([
-    readEvents(ctx.db, viewer, row.seq),
-    isInside(viewer) ? texts.orderBy('seq').execute() : undefined,
+  const texts = (forDriver: Flag) =>
+    textsAbout(ctx.db, row, forDriver)
+      .select(['kind', 'status', 'attempts', 'delivery'])
+      .$narrowType<Pick<Message, 'kind'>>();
+  const request = {
+    ...presentRequest(ctx, viewer, row, contactOf(row)),
+    events: await readEvents(ctx.db, viewer, row.seq),
+  };
+  if (!isInside(viewer)) return { ...request, ahead: isWaiting(row) ? await countAhead(ctx.db, row) : undefined };
+  const [messages, driverText = null] = await Promise.all([
+    texts(0).orderBy('seq').execute(),
+    row.tripHash ? texts(1).where('to', '=', row.driverPhone).orderBy('seq', 'desc').executeTakeFirst() : undefined,
   ]);
-  return { ...presentRequest(ctx, viewer, row, contactOf(row)), events, messages };
+  return { ...request, messages, driverText };
 }

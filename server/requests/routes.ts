@@ -1,7 +1,15 @@
 import { transitions } from '../../domain/requestStatus';
 import { BulkInput, BulkResult } from '../../domain/schemas/admin';
 import { IdParams, pageOf, rankedPageOf } from '../../domain/schemas/common';
-import { BookingInput, Day, RequestDetail, RequestQuery, TankerRequest } from '../../domain/schemas/request';
+import {
+  BookingInput,
+  CountsQuery,
+  Day,
+  QueueCounts,
+  RequestDetail,
+  RequestQuery,
+  TankerRequest,
+} from '../../domain/schemas/request';
 import { consumerIdOf, members, staffOrAdmin, viewerOf } from '../core/access';
 import { attemptOf, created, createSchema, IdempotencyHeaders } from '../core/creates';
 import { writeOnce } from '../core/once';
@@ -12,7 +20,7 @@ import { actionTable } from './actionTable';
 import { book } from './booking';
 import { actOnMany } from './bulk';
 import { changeRequest, findRequest, lockRequest } from './change';
-import { listRequests } from './list';
+import { countQueue, listRequests } from './list';
 import { resend } from './news';
 import { readRequest } from './read';
 
@@ -30,6 +38,12 @@ export const requestRoutes: Routes = (app, ctx) => {
     '/requests',
     { schema: { querystring: RequestQuery, response: { 200: rankedPageOf(TankerRequest) } } },
     (call) => listRequests(ctx, viewerOf(call), call.query),
+  );
+
+  app.get(
+    '/requests/counts',
+    { config: staffOrAdmin, schema: { querystring: CountsQuery, response: { 200: QueueCounts } } },
+    (call) => countQueue(ctx, viewerOf(call), call.query),
   );
 
   app.get('/requests/:id', { schema: one }, (call) => readRequest(ctx, viewerOf(call), call.params.id));

@@ -8,7 +8,7 @@ test('the table names every route, and so does /openapi.json', async () => {
   const inTable = Object.keys(routeTable).sort();
   expect(world.routes.filter((route) => !route.startsWith('HEAD')).sort()).toEqual(inTable);
   const published = Object.entries((await world.nobody.get('/openapi.json')).paths).flatMap(([path, methods]) =>
-    Object.keys(methods).map((method) => `${method.toUpperCase()} ${path.replace('{id}', ':id')}`),
+    Object.keys(methods).map((method) => `${method.toUpperCase()} ${path.replace(/{(\w+)}/, ':$1')}`),
   );
   expect([...published, 'GET /openapi.json'].sort()).toEqual(inTable);
 });

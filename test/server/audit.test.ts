@@ -7,7 +7,7 @@ import { startWorld } from '../support/world';
 const newest = async (admin) => (await admin.get('/audit?limit=1')).items[0];
 // Their own settings, a price and a text sent again change no record.
 const adminWrites = Object.keys(routeTable).filter(
-  (route) => !/^GET|auth|settings|device-tokens|resend|quotes/.test(route) && routeTable[route][0].at(-1) < 300,
+  (route) => !/^GET|auth|settings|device-tokens|resend|quotes|trips/.test(route) && routeTable[route][0].at(-1) < 300,
 );
 
 test.each(adminWrites)("an admin's %s is on record once, with nothing personal of a resident's", async (route) => {

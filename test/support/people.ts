@@ -77,7 +77,9 @@ export function people(url, providers, operator) {
     const newCrew = async (size = 1000) => {
       const tanker = await session.ok('POST', '/fleet/tankers', { plateNo: `TK-${++count}`, size });
       const driver = await session.ok('POST', '/fleet/drivers', { name: `Driver ${count}`, phone: newMobile() });
-      return { tanker, driver, ids: { tankerId: tanker.id, driverId: driver.id } };
+      const ids = { tankerId: tanker.id, driverId: driver.id };
+      // Tests book for tomorrow, and send one crew on every trip.
+      return { tanker, driver, ids, anyway: { ...ids, anyway: true } };
     };
     const crew = await newCrew();
     /** Takes a request on from where it is, as far as the status given. */
@@ -85,7 +87,7 @@ export function people(url, providers, operator) {
       const steps = { pending: 'accept', accepted: 'dispatch', dispatched: 'deliver' };
       let current = await session.read(request);
       while (current.status !== status) {
-        current = await session.ok('POST', `/requests/${request.id}/${steps[current.status]}`, crew.ids);
+        current = await session.ok('POST', `/requests/${request.id}/${steps[current.status]}`, crew.anyway);
       }
       return current;
     }

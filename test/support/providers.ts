@@ -97,7 +97,8 @@ export async function startProviders() {
     pushes,
     accessTokens: fcm.accessTokens,
     textsAbout: ({ requestNo, complaintNo }) =>
-      texts.map(({ text }) => text).filter((text) => text.includes(complaintNo ?? requestNo)),
+      texts.map(({ text }) => text).filter((text) => text.includes(complaintNo ?? `request ${requestNo}`)),
+    textsTo: (mobile) => texts.flatMap(({ to, text }) => (to === mobile ? text : [])),
     lastCode: (mobile) => texts.findLast(({ to, text }) => to === mobile && /^\d{6} /.test(text)).text.slice(0, 6),
     /** The network reports on a text that Infobip took. */
     deliver(id, isDelivered = true) {
@@ -116,6 +117,7 @@ export async function startProviders() {
       TANKER_SECRET: 'a-secret-for-tests-of-32-or-more-characters',
       INFOBIP_URL: server.url,
       INFOBIP_KEY: 'infobip-test-key',
+      PUBLIC_URL: 'https://tanker.example.org',
       SMS_PER_SECOND: '100000',
       OSRM_URL: server.url,
       GOOGLE_MAPS_KEY: 'google-test-key',

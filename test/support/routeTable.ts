@@ -20,7 +20,7 @@ const request =
   (status, body) =>
   async ({ trip }) => {
     const { request, desk } = await trip(status);
-    return { id: request.id, body: { ...desk.crew.ids, ...body } };
+    return { id: request.id, body: { ...desk.crew.anyway, ...body } };
   };
 const complaint =
   (isResolved, body = { text: 'A few words' }) =>
@@ -31,6 +31,11 @@ const complaint =
   };
 
 let count = 0;
+async function onTheRoad({ world, owner, trip }) {
+  const { desk, request } = await trip('dispatched');
+  const { deliveryCode } = await owner.read(request);
+  return { id: await world.tripToken(desk.crew.driver), body: { deliveryCode } };
+}
 async function claim({ world, owner }) {
   const number = `B${++count}`;
   await world.addRows({ number });
@@ -147,12 +152,23 @@ export const routeTable = {
       },
     }),
   ],
+  'GET /requests/counts': [
+    [401, 403, 403, 403, 403, 200, 404, 200],
+    () => ({ query: { hydrantId: 'nipa', date: '2027-01-05', slot: 'evening', tankerSize: '1000' } }),
+  ],
+  'GET /reports/summary': [
+    [401, 403, 403, 403, 403, 200, 404, 200],
+    () => ({ query: { hydrantId: 'nipa', from: '2027-01-01', to: '2027-01-05', by: 'driver' } }),
+  ],
+  'GET /trips/:token': [open(200), onTheRoad],
+  'POST /trips/:token/deliver': [open(200), onTheRoad],
   'GET /requests/:id': [allParties, request('pending')],
   'POST /requests/:id/accept': [ownStaff(), request('pending')],
   'POST /requests/:id/reject': [ownStaff(), request('pending', { reason: 'No water' })],
   'POST /requests/:id/assign': [ownStaff(), request('accepted')],
   'POST /requests/:id/dispatch': [ownStaff(), request('accepted')],
   'POST /requests/:id/deliver': [ownStaff(), request('dispatched')],
+  'POST /requests/:id/recall': [ownStaff(), request('dispatched', { reason: 'It broke down' })],
   'POST /requests/:id/cancel': [owner(), request('pending')],
   'POST /requests/:id/resend': [ownStaff(), request('accepted')],
   'POST /requests/:id/confirm': [owner(), request('delivered')],
@@ -283,7 +299,7 @@ export async function prepare(world, route) {
   const prepared = (await routeTable[route][1]?.({ world, owner, staff, trip })) ?? {};
   const [method, pattern] = route.split(' ');
   function send(who, { id, query, body } = prepared, headers) {
-    const path = `${pattern.replace(':id', id)}?${new URLSearchParams(query)}`;
+    const path = `${pattern.replace(/:\w+/, id)}?${new URLSearchParams(query)}`;
     return who.call(method, path, method === 'GET' ? undefined : body, headers);
   }
   return { owner, staff, prepared, send };

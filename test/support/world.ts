@@ -9,6 +9,7 @@ import { openDatabase } from '../../server/db/open';
 import { buildApp } from '../../server/app/http';
 import { createLog } from '../../server/log';
 import { closeUnanswered } from '../../server/requests/actions';
+import { tellLate } from '../../server/requests/late';
 import { readServiceSettings } from '../../server/settings';
 import { liveProviders } from '../../server/app/service';
 import { checkDeliveries, releaseFailedTexts } from '../../server/outbox/followUps';
@@ -54,7 +55,15 @@ export async function startWorld({ city, env, databaseUrl, push } = {}) {
   });
 
   async function runJobs() {
-    const jobs = [closeUnanswered, sendDueTexts, releaseFailedTexts, sendDueTexts, sendDuePushes, checkDeliveries];
+    const jobs = [
+      closeUnanswered,
+      tellLate,
+      sendDueTexts,
+      releaseFailedTexts,
+      sendDueTexts,
+      sendDuePushes,
+      checkDeliveries,
+    ];
     for (const job of jobs) while (await job(ctx));
   }
 
@@ -78,6 +87,16 @@ export async function startWorld({ city, env, databaseUrl, push } = {}) {
           .values(rows.map((row) => ({ name: 'Bill payer', mobile: null, address: null, ...row })))
           .execute(),
       ),
+    /** The token in the last link that this driver was texted. */
+    async tripToken({ phone }) {
+      await runJobs();
+      return [
+        ...providers
+          .textsTo(phone)
+          .join('\n')
+          .matchAll(/\/app\/trip\/(\S+)/g),
+      ].at(-1)[1];
+    },
     setTime: (iso) => void (time = Date.parse(iso)),
     /** Moves the clock on, and does the work that has come due. */
     async pass(span) {

@@ -6,6 +6,8 @@ export const pushes = {
     accepted: 'The hydrant has accepted it. See the day and the price.',
     dispatched: 'Your tanker is on its way.',
     delivered: 'It is marked delivered. Did the water arrive?',
+    recalled: 'Its tanker was called back. It is waiting for another.',
+    late: 'It is late, and keeps its place. You can wait, postpone or cancel.',
     reassigned: 'It has moved to another hydrant, at the same price.',
     postponed: 'It has moved to another day or time.',
     confirmed: 'It is closed. Thank you for confirming.',

@@ -13,6 +13,7 @@ export const refusals = {
     page: 'page',
     consumer: 'consumer',
     claim: 'claim',
+    trip: 'trip',
     address: 'address',
     quote: 'quote',
     request: 'request',
@@ -104,6 +105,12 @@ export const refusals = {
     alreadyOpen: 'You already have an open request.',
     limit: `You can book ${limits.bookingsPerDay} times a day. Please try again tomorrow.`,
     full: (hydrant: string) => `${hydrant} is fully booked on that day. Choose another day.`,
+  },
+
+  trip: {
+    noTriesLeft:
+      'Too many wrong codes, so none works for this trip now. The hydrant can mark it delivered without one.',
+    noCode: 'no code',
   },
 
   complaint: {

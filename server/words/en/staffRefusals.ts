@@ -1,3 +1,6 @@
+import { dayName } from './texts';
+import { limits } from '../../../domain/limits';
+
 /** What only staff and admins can be told. */
 export const staffRefusals = {
   consumers: {
@@ -11,7 +14,10 @@ export const staffRefusals = {
   },
   noText: (number: string) => `${number} has no text to send again.`,
   chooseHydrant: 'Choose a hydrant.',
+  reportSpan: `A report covers 1 to ${limits.reportDays} days, from the earlier date to the later.`,
   crew: {
+    out: (name: string, trip: string) => `${name} is out on ${trip}.`,
+    notDue: (date: string) => `It is booked for ${dayName(date)}.`,
     missing: (hasTanker: boolean, hasDriver: boolean) =>
       `Choose ${[!hasTanker && 'a tanker', !hasDriver && 'a driver'].filter(Boolean).join(' and ')} first.`,
     foreignTanker: "That tanker is not in this hydrant's fleet.",

@@ -22,7 +22,12 @@ export interface RequestFacts extends WayBack {
   driverName: string | null;
   driverPhone: string | null;
   plateNo: string | null;
+  deliveryCode: string | null;
 }
+
+export type TripFacts = Record<'number' | 'address' | 'name' | 'mobile' | 'note' | 'charge', string> & {
+  link?: string;
+};
 
 const dayFormat = new Intl.DateTimeFormat('en-GB', {
   weekday: 'short',
@@ -31,7 +36,8 @@ const dayFormat = new Intl.DateTimeFormat('en-GB', {
   timeZone: 'UTC',
 });
 
-const visit = ({ date, slot }: RequestFacts): string => `${dayFormat.format(new Date(date)).replace(',', '')}, ${slot}`;
+export const dayName = (date: string): string => dayFormat.format(new Date(date)).replace(',', '');
+const visit = ({ date, slot }: RequestFacts): string => `${dayName(date)}, ${slot}`;
 
 /** As much of an answer as leaves its text in one part. */
 function excerpt(words: string): string {
@@ -70,9 +76,28 @@ export const texts = {
   ),
   // It repeats the charge because it can replace an accepted text that never went out.
   dispatched: about(
-    ({ driverName, driverPhone, plateNo, charge }) =>
-      `is on its way. Driver ${driverName}, ${driverPhone}, tanker ${plateNo}. Pay ${charge} in cash.`,
+    ({ driverName, driverPhone, plateNo, charge, deliveryCode }) =>
+      `is on its way. ${driverName}, ${driverPhone}, ${plateNo}. Pay ${charge} in cash. Give code ${deliveryCode} only once the water is in.`,
   ),
+  recalled: about(({ charge, reason }) => `is waiting for another tanker. It still costs ${charge}. Reason: ${reason}`),
+  late: about(
+    ({ charge, usesApp, helpline }) =>
+      `is late, and keeps its place and its price of ${charge}. ` +
+      `You can wait, or ${usesApp ? 'postpone or cancel in the app' : `${call(helpline)} to postpone or cancel`}.`,
+  ),
+  driver: {
+    trip: ({ number, address, name, mobile, note, charge, link }: TripFacts) =>
+      [
+        `Trip ${number}: ${address}`,
+        `${name}, ${mobile}`,
+        note,
+        `Collect ${charge}. Ask for the code once the water is in.`,
+        link,
+      ]
+        .filter(Boolean)
+        .join('\n'),
+    recalled: (number: string) => `Trip ${number} is no longer yours. Do not deliver it. Call the hydrant.`,
+  },
   delivered: about(({ usesApp, helpline }) =>
     usesApp
       ? `is marked delivered. In the app, confirm it or tap Not received within ${limits.autoCloseHours} hours.`

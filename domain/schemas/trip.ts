@@ -1,0 +1,23 @@
+import { z } from 'zod';
+import { fields } from '../fields';
+import { Point, Size, typed } from './common';
+
+export const TripParams = z.object({ token: z.string() });
+
+/** What a driver sees. */
+export const Trip = Point.extend({
+  requestNo: z.string(),
+  address: z.string(),
+  note: z.string(),
+  consumer: z.object({ name: z.string(), mobile: z.string() }),
+  tankerSize: Size,
+  totalCharge: z.int(),
+  plateNo: z.string().nullable(),
+  driverName: z.string().nullable(),
+  hydrantName: z.string(),
+  triesLeft: z.int().describe('At the delivery code.'),
+});
+export type Trip = z.infer<typeof Trip>;
+
+export const ProofInput = z.object({ deliveryCode: typed(fields.deliveryCode) });
+export const Proof = z.object({ requestNo: z.string(), proven: z.literal(true) });

@@ -1,0 +1,48 @@
+import { sql, type Migration } from 'kysely';
+import type { Dialect } from '../dialect';
+
+export const trips = (dialect: Dialect): Migration => ({
+  async up(db) {
+    const onTheRoad = (row: string) =>
+      `select 'fleet', ${row}.id, ${row}."hydrantId" where ${row}.status = 'dispatched'`;
+    const statements = [
+      'alter table requests add column "deliveryCode" text',
+      'alter table requests add column "wrongCodes" integer not null default 0',
+      'alter table requests add column proven integer not null default 0',
+      'alter table requests add column "tripHash" text',
+      'alter table requests add column "toldLate" integer not null default 0',
+      'create unique index requests_by_trip on requests ("tripHash") where "tripHash" is not null',
+      'create index requests_due on requests ("hydrantId", status, "preferredDate", seq) where "closedAt" is null',
+      'create index requests_booked on requests ("createdAt", "hydrantId")',
+      `create index requests_rejected on requests ("closedAt", "hydrantId") where status = 'rejected'`,
+      // Who is out is part of the fleet's list.
+      ...dialect.trigger(
+        'log_crews',
+        'update of status, "tankerId", "driverId"',
+        'requests',
+        `insert into changes (kind, id, "hydrantId") ${onTheRoad('old')} union ${onTheRoad('new')}`,
+      ),
+
+      'alter table tankers add column "driverId" text references drivers (id)',
+      'alter table messages add column "forDriver" integer not null default 0',
+
+      `create table trips (
+        "requestSeq" ${dialect.name === 'sqlite' ? 'integer' : 'bigint'} primary key,
+        at bigint not null,
+        "hydrantId" text not null,
+        "driverId" text,
+        "clerkId" text,
+        proven integer not null,
+        disputed integer not null,
+        charge bigint not null,
+        took bigint)`,
+      `insert into trips select seq, coalesce("deliveredAt", "closedAt"), "hydrantId", "driverId",
+          (select "staffId" from events where "requestSeq" = requests.seq and action = 'dispatch' order by seq desc limit 1),
+          0, case "closeReason" when 'disputed' then 1 else 0 end, "baseCharge" + "transportCharge",
+          coalesce("deliveredAt", case "closeReason" when 'confirmed' then "closedAt" end) - "createdAt"
+        from requests where "deliveredAt" is not null or "closeReason" in ('confirmed', 'disputed')`,
+      'create index trips_by_time on trips ("hydrantId", at)',
+    ];
+    for (const statement of statements) await sql.raw(statement).execute(db);
+  },
+});

@@ -1,0 +1,32 @@
+import { formatMoney } from '../../domain/numbers';
+import { totalCharge } from '../../domain/price';
+import type { Context } from '../core/context';
+import type { Db, Row } from '../db/tables';
+import { requestNo } from '../db/values';
+import { supersede } from '../outbox/queue';
+import { queueText } from '../outbox/tell';
+
+/** Texts a trip to the driver who is given it, and stops the one from whom it is taken. */
+export async function tellDrivers(
+  ctx: Context,
+  trx: Db,
+  [before, after]: [Row<'requests'>, Row<'requests'>],
+  link: string | undefined,
+): Promise<void> {
+  const number = requestNo(after.seq);
+  const thread = (to: string) => ({ channel: 'text', subject: after.id, to, forDriver: 1 }) as const;
+
+  if (before.dispatchedAt !== null && before.driverPhone) {
+    const wasOut = before.status === 'dispatched';
+    if (after.driverPhone !== before.driverPhone || (wasOut && after.closeReason === 'admin'))
+      await queueText(ctx, trx, thread(before.driverPhone), 'recalled', ({ text }) => text.driver.recalled(number));
+    else if (wasOut && after.status !== 'dispatched') await supersede(trx, thread(before.driverPhone));
+  }
+
+  if (!after.driverPhone || !after.tripHash || after.tripHash === before.tripHash) return;
+  const consumers = trx.selectFrom('consumers').select(['name', 'mobile']);
+  const consumer = await consumers.where('id', '=', after.consumerId).executeTakeFirstOrThrow();
+  const charge = formatMoney(ctx.city.currency, totalCharge(after));
+  const trip = { ...consumer, number, address: after.addressSnapshot, note: after.note, charge, link };
+  await queueText(ctx, trx, thread(after.driverPhone), 'dispatched', ({ text }) => text.driver.trip(trip));
+}
