@@ -34,7 +34,7 @@ test('200 bookings move off a failed hydrant while clerks work: each resident is
 
   const preferredDate = (await admin.get('/city')).days.at(-1).date;
   const later = { preferredDate, slot: 'morning', reason };
-  const clerkSteps = [['accept'], ['dispatch', desk.crew.ids], ['postpone', later]];
+  const clerkSteps = [['accept'], ['dispatch', desk.crew.anyway], ['postpone', later]];
   const answers = [];
   async function work(who, stepOf, list) {
     for (const [index, { request }] of list.entries()) answers.push(await who.act(request, ...stepOf(index)));

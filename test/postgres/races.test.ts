@@ -36,7 +36,7 @@ test('capacity', async () => {
 test('cancel against dispatch', async () => {
   const site = await start();
   for (const { owner, desk, request } of await times(25, () => site.trip('accepted'))) {
-    const answers = await Promise.all([owner.act(request, 'cancel'), desk.act(request, 'dispatch', desk.crew.ids)]);
+    const answers = await Promise.all([owner.act(request, 'cancel'), desk.act(request, 'dispatch', desk.crew.anyway)]);
     expect(tally(answers)).toEqual({ 200: 1, 409: 1 });
     const winner = answers[0].status === 200 ? 'cancelled' : 'dispatched';
     expect(await desk.read(request)).toMatchObject({

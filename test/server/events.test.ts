@@ -7,7 +7,7 @@ async function longStory() {
   const [admin, elsewhere] = [await world.admin(), await world.clerk(HASSAN_DESK)];
   const { owner, desk, request } = await world.trip('accepted');
   await owner.act(request, 'postpone', { preferredDate: '2027-01-08', slot: 'morning' });
-  await desk.act(request, 'assign', desk.crew.ids);
+  await desk.act(request, 'assign', desk.crew.anyway);
   await admin.act(request, 'reassign', { hydrantId: 'hassan', reason: 'Pump failed', anyway: true });
   await elsewhere.advance(request, 'dispatched');
   await admin.act(request, 'close', { reason: 'Stuck' });

@@ -173,7 +173,7 @@ test.each([1, 2, 3])(
       const crew = pick % 2 ? desk.crew : crews[request.hydrantId];
       const isOwn = ['cancel', 'confirm', 'dispute'].includes(kind) || (kind === 'postpone' && pick < 4);
       const isAdmin = ['close', 'reassign'].includes(kind) || pick > 8;
-      return (isOwn ? owner : isAdmin ? admin : desk).act(request, kind, { ...fields, ...crew.ids });
+      return (isOwn ? owner : isAdmin ? admin : desk).act(request, kind, { ...fields, ...crew.anyway });
     }
 
     // Three steps run at once, so that they race.

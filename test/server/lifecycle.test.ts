@@ -19,7 +19,7 @@ test.each(Object.keys(outcomes))('every action on a request that is %s', async (
   for (const action of ['accept', 'reject', 'assign', 'dispatch', 'deliver', ...consumerActions]) {
     const { owner, desk, request } = await world.trip(status);
     const actor = consumerActions.includes(action) ? owner : desk;
-    const answer = await actor.act(request, action, { reason: 'No water', ...desk.crew.ids });
+    const answer = await actor.act(request, action, { reason: 'No water', ...desk.crew.anyway });
     if (answer.status === 200) seen[action] = answer.body.status;
     else expect(answer).toMatchObject(refusal(409, 'wrong_status'));
   }
@@ -36,7 +36,7 @@ test('a repeated action sends nothing and records nothing; a different one is re
     [desk, 'deliver'],
     [owner, 'confirm'],
   ]) {
-    const answers = await Promise.all([1, 2].map(() => actor.act(request, action, desk.crew.ids)));
+    const answers = await Promise.all([1, 2].map(() => actor.act(request, action, desk.crew.anyway)));
     expect(answers.map(({ status }) => status)).toEqual([200, 200]);
   }
   expect(await owner.act(request, 'dispute')).toMatchObject(refusal(409, 'wrong_status'));

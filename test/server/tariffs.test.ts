@@ -87,7 +87,7 @@ test('a city of litres says litres in its texts and refusals', async () => {
   await world.runJobs();
   expect(world.providers.textsAbout(request)).toEqual([expect.stringContaining('1,000 litres, Tue 5 Jan')]);
   expect(await world.owner.quote({ tankerSize: 5000 })).toMatchObject(saying('5,000 litres'));
-  expect(await desk.act(request, 'dispatch', (await desk.newCrew(5000)).ids)).toMatchObject(
+  expect(await desk.act(request, 'dispatch', (await desk.newCrew(5000)).anyway)).toMatchObject(
     saying('holds 5,000 litres, but 1,000 litres'),
   );
 });

@@ -41,8 +41,8 @@ test('a rejection typed while another clerk accepted is refused, and nobody is t
 test('a crew picked on a stale screen replaces nobody, and its clerk hears who went', async () => {
   const { desk, request } = await (await startWorld()).trip('accepted');
   const [other, { version }] = [await desk.newCrew(), request];
-  const sent = (await desk.act(request, 'dispatch', { ...desk.crew.ids, version })).body;
-  expect(await desk.act(request, 'dispatch', { ...other.ids, version })).toMatchObject(saying(desk.crew.driver.name));
+  const sent = (await desk.act(request, 'dispatch', { ...desk.crew.anyway, version })).body;
+  expect(await desk.act(request, 'dispatch', { ...other.anyway, version })).toMatchObject(saying(desk.crew.driver.name));
   for (const pick of [other.ids, { driverId: other.driver.id }]) {
     expect(await desk.act(request, 'assign', { ...pick, version })).toMatchObject(refusal(409, 'changed'));
   }
@@ -122,7 +122,7 @@ test("a driver's phone, corrected after dispatch, reaches the resident by assign
   const phone = '+923459999999';
   await desk.ok('PATCH', `/fleet/drivers/${desk.crew.driver.id}`, { phone });
   for (let tries = 0; tries < 2; tries++) {
-    expect((await desk.act(request, 'assign', { ...desk.crew.ids, version: request.version })).status).toBe(200);
+    expect((await desk.act(request, 'assign', { ...desk.crew.anyway, version: request.version })).status).toBe(200);
   }
   await world.runJobs();
   expect((await owner.read(request)).driverPhone).toBe(phone);
