@@ -25,12 +25,13 @@ export function Beside({ lead, children }: { lead: ReactNode; children: ReactNod
 }
 
 /** Two fields side by side, or one above the other where they do not fit. */
-export function Pair({ children }: { children: [ReactNode, ReactNode] }) {
+export function Pair({ children, least = 150 }: { children: [ReactNode, ReactNode]; least?: number }) {
   const styles = useStyles();
+  const half = { flexGrow: 1, flexBasis: least };
   return (
     <View style={styles.pair}>
-      <View style={styles.half}>{children[0]}</View>
-      <View style={styles.half}>{children[1]}</View>
+      <View style={half}>{children[0]}</View>
+      <View style={half}>{children[1]}</View>
     </View>
   );
 }
@@ -63,7 +64,6 @@ const useStyles = themed((colors) => ({
   spread: { justifyContent: 'space-between' },
   beside: { flexDirection: 'row', gap: 10 },
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: metrics.gap },
-  half: { flexGrow: 1, flexBasis: 150 },
   rest: { flex: 1, gap: 2 },
   card: {
     gap: 10,

@@ -1,8 +1,22 @@
+import { useQuery } from '@tanstack/react-query';
 import type { Address, AddressInput } from '../../domain/schemas/account';
-import { useCollection, useRemoveFrom, useSaveTo } from './collections';
+import type { Page } from '../../domain/schemas/common';
+import { api } from './api';
+import { unsaved } from './cache';
+import { collectionKey, useRemoveFrom, useSaveTo } from './collections';
 
 const path = '/addresses';
+const keyOf = (consumerId?: string) => [...collectionKey(path), ...(consumerId ? [consumerId] : [])];
 
-export const useAddresses = () => useCollection<Address>(path);
-export const useSaveAddress = (saved?: Address) => useSaveTo<Address, AddressInput>(path, saved);
+/** The resident's own, or with `consumerId` those of a caller that this desk serves. */
+export function useAddresses(consumerId?: string) {
+  const queryFn = async () => (await api<Page<Address>>('GET', path, { query: { consumerId } })).items;
+  return useQuery({ queryKey: keyOf(consumerId), queryFn, ...(consumerId && unsaved) });
+}
+
+export function useSaveAddress(saved?: Address, consumerId?: string) {
+  const save = useSaveTo<Address, AddressInput & { consumerId?: string }>(path, saved, keyOf(consumerId));
+  return (input: AddressInput & { version?: number }) => save({ ...input, ...(consumerId && { consumerId }) });
+}
+
 export const useDeleteAddress = () => useRemoveFrom(path);

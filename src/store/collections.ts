@@ -14,12 +14,14 @@ export function useCollection<T>(path: string, options?: { meta: Record<string, 
 }
 
 /** Adds a record, or changes the saved one. A second factor is shown once, and never cached. */
-export const useSaveTo = <T extends Versioned, Input extends Record<string, unknown>>(path: string, saved?: T) =>
-  useWrite(collectionKey(path), async (input: Input & { version?: number }, write) => {
+export const useSaveTo = <T extends Versioned, Input extends Record<string, unknown>>(
+  path: string,
+  saved?: T,
+  queryKey = collectionKey(path),
+) =>
+  useWrite(queryKey, async (input: Input & { version?: number }, write) => {
     const record = await save<T>(path, saved, input, write);
-    await showSaved<T[]>(write.client, collectionKey(path), (list) =>
-      upsertById(list, { ...record, totpUri: undefined }),
-    );
+    await showSaved<T[]>(write.client, queryKey, (list) => upsertById(list, { ...record, totpUri: undefined }));
     return record;
   });
 

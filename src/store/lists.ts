@@ -4,7 +4,7 @@ import type { RankedPage } from '../../domain/schemas/common';
 import { withChanges, type ListPage } from '../utils/rankedPages';
 import { api } from './api';
 import { reload, settle, unsaved } from './cache';
-import { remember, type Loadable, type Versioned } from './records';
+import { metaOf, remember, type Loadable, type Versioned } from './records';
 
 /** Small, so that a list shows soon on a weak signal. */
 const FIRST_PAGE_ROWS = 20;
@@ -23,7 +23,7 @@ async function readPage(client: QueryClient, path: string, query: object): Promi
   return { entries, nextCursor, lastRank: nextCursor === null ? null : (ranks.at(-1) as number) };
 }
 
-export function listOptions(path: string, filter: { q?: string; state?: string }) {
+export function listOptions(path: string, filter: { q?: string; state?: string; link?: string }) {
   return infiniteQueryOptions({
     queryKey: ['list', path, filter],
     queryFn: ({ client, pageParam: cursor }) =>
@@ -33,6 +33,7 @@ export function listOptions(path: string, filter: { q?: string; state?: string }
       }),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
+    meta: metaOf(path),
     ...(filter.q && unsaved),
   });
 }

@@ -27,13 +27,20 @@ async function takeIn(client: QueryClient, { everything, city, changed }: Change
     ...(city ? ofCity : []).map((kind) => reload(client, { queryKey: [kind] })),
     // It holds the count of complaints with something new.
     changed.some(({ kind }) => kind === 'complaints') && reload(client, { queryKey: ['me'] }),
+    // A consumer's record names their open request.
+    changed.some(({ kind }) => kind === 'requests') && reloadRecords(client, '/consumers', undefined),
     ...changed.flatMap(({ kind, ids }) => {
       if (kind === 'texts') return reloadRecords(client, '/requests', ids);
       if (kind === 'me' || kind === 'fleet') return reload(client, { queryKey: [kind] });
       const path = `/${kind}`;
       if (kind === 'addresses') return reload(client, { queryKey: collectionKey(path) });
       const lists = ids ? updateLists(client, path, ids) : reload(client, { queryKey: ['list', path] });
-      return [lists, reloadRecords(client, path, ids), reload(client, { queryKey: collectionKey('/overview') })];
+      return [
+        lists,
+        reload(client, { queryKey: ['history', path] }),
+        reloadRecords(client, path, ids),
+        reload(client, { queryKey: collectionKey('/overview') }),
+      ];
     }),
   ]);
 }

@@ -8,22 +8,23 @@ import { unsaved } from './cache';
 // The pin is part of each key, so that moving it asks again.
 const pinOf = (address?: Address) => [address?.id, address?.lat, address?.lng];
 
-/** The sizes on offer at an address. */
-export function useTariffs(address?: Address) {
+/** The sizes on offer at an address. Staff say whose it is. */
+export function useTariffs(address?: Address, consumerId?: string) {
   return useQuery({
     queryKey: ['tariffs', ...pinOf(address)],
     queryFn: address
-      ? async () => (await api<Page<Tariff>>('GET', '/tariffs', { query: { addressId: address.id } })).items
+      ? async () => (await api<Page<Tariff>>('GET', '/tariffs', { query: { addressId: address.id, consumerId } })).items
       : skipToken,
+    ...(consumerId && unsaved),
   });
 }
 
-export function useQuote(address?: Address, tankerSize?: number) {
+export function useQuote(address?: Address, tankerSize?: number, consumerId?: string) {
   return useQuery({
     queryKey: ['quote', ...pinOf(address), tankerSize],
     queryFn:
       address && tankerSize
-        ? () => api<Quote>('POST', '/quotes', { body: { addressId: address.id, tankerSize } })
+        ? () => api<Quote>('POST', '/quotes', { body: { addressId: address.id, tankerSize, consumerId } })
         : skipToken,
     // The price must not change unasked, and a retry after a lost answer must book the same quote.
     staleTime: 'static',

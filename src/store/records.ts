@@ -1,9 +1,9 @@
-// A request or complaint is cached once, under ['record', path, id]. Lists hold only ids, so no two screens disagree.
+// A request, complaint or consumer is cached once, under ['record', path, id]. Lists hold only ids, so no two screens disagree.
 import { queryOptions, useQueries, useQuery, type QueryClient } from '@tanstack/react-query';
 import { MINUTE } from '../../domain/time';
 import { api, pathTo } from './api';
 import type { ApiError } from './apiError';
-import { untilItWorks } from './cache';
+import { unsaved, untilItWorks } from './cache';
 
 /** What a record allows can also change with time alone, which no change announces. */
 const REFRESH_EVERY = 10 * MINUTE;
@@ -23,14 +23,19 @@ export interface Loadable<T = unknown> {
   refetch(): unknown;
 }
 
+/** Whoever a desk looks up stays out of the device's storage. */
+export const metaOf = (path: string) => (path === '/consumers' ? unsaved.meta : undefined);
+
 export function recordOptions<T>(path: string, id: string) {
-  return queryOptions({ queryKey: ['record', path, id], queryFn: () => api<T>('GET', pathTo(path, id)) });
+  const queryFn = () => api<T>('GET', pathTo(path, id));
+  return queryOptions({ queryKey: ['record', path, id], queryFn, meta: metaOf(path) });
 }
 
 /** Keeps a record from an answer, unless a newer version came after that answer was asked for. */
 export function remember<T extends Versioned>(client: QueryClient, path: string, record: T, askedAt: number): void {
-  const { queryKey } = recordOptions<Versioned>(path, record.id);
-  const { data: known, dataUpdatedAt = 0 } = client.getQueryState(queryKey) ?? {};
+  const { queryKey, meta } = recordOptions<Versioned>(path, record.id);
+  // Setting the data alone would make a query without its `meta`.
+  const { data: known, dataUpdatedAt } = client.getQueryCache().build<Versioned>(client, { queryKey, meta }).state;
   if (known && known.version > record.version && dataUpdatedAt >= askedAt) return;
   // A list's copy lacks the detail, which stays until it is read again.
   client.setQueryData(queryKey, { ...known, ...record });

@@ -40,12 +40,16 @@ export function useLatestRequest(): Loadable<KnownRequest | null> {
 }
 
 /** It needs no key: a quote is booked once. */
-export const useBook = () =>
-  useWrite(['list', path], async (body: BookingInput, { client }) => {
-    const request = await writeRecord(client, path, api<RequestDetail>('POST', path, { body }));
-    for (const filter of [{}, { state: 'open' }]) showFirst(client, path, filter, request.id);
-    return request;
-  });
+export const useBook = (consumerId?: string) =>
+  useWrite(
+    consumerId ? ['record', '/consumers', consumerId] : ['list', path],
+    async (input: BookingInput, { client }) => {
+      const body = { ...input, consumerId };
+      const request = await writeRecord(client, path, api<RequestDetail>('POST', path, { body }));
+      if (!consumerId) for (const filter of [{}, { state: 'open' }]) showFirst(client, path, filter, request.id);
+      return request;
+    },
+  );
 
 export const useResendText = (id: string) =>
   useWrite(['record', path, id], (_: undefined, { client, idempotencyKey }) =>

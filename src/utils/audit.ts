@@ -14,8 +14,9 @@ function shown(value: unknown): string {
   return parts.join(', ') || 'none';
 }
 
-export function describeEntry({ action, kind, label }: AuditEntry): string {
+export function describeEntry({ action: deed, kind, label, before }: AuditEntry): string {
   const { actions, kinds } = admin.audit;
+  const action = deed === 'refuse' && before?.link === 'verified' ? 'unlink' : deed;
   return `${actions[action] ?? inWords(action)} ${kinds[kind]} ${label}`;
 }
 

@@ -21,7 +21,7 @@ export function stagesOf(strings: Strings, request: KnownRequest): Step[] {
   const clerk = (action: RequestEvent['action']) =>
     request.events?.filter((event) => event.action === action).at(-1)?.staffName;
   const steps: Step[] = [
-    { label: strings.request.requested, at: request.createdAt },
+    { label: strings.request.requested, at: request.createdAt, clerk: clerk('book') },
     { label: requestStatus.accepted, at: request.acceptedAt, clerk: clerk('accept') },
     { label: requestStatus.dispatched, at: request.dispatchedAt, clerk: clerk('dispatch') },
     { label: requestStatus.delivered, at: request.deliveredAt, clerk: clerk('deliver') },

@@ -10,6 +10,10 @@ export function daysOnOffer(city: CityInfo, quoted: Day[] = []): Day[] {
   return city.days.map((day) => ({ state: 'open', ...quoted.find(({ date }) => date === day.date), ...day }));
 }
 
+/** The days as they are to someone who may book past a hydrant's capacity. */
+export const withFullOpen = (days: Day[]): Day[] =>
+  days.map((day) => (day.state === 'full' ? { ...day, state: 'open' } : day));
+
 export function firstOpenVisit(days: Day[]): Visit | undefined {
   const day = days.find(({ state }) => state === 'open');
   return day?.slots[0] && { preferredDate: day.date, slot: day.slots[0] };

@@ -47,6 +47,31 @@ export const admin = {
     select: (number: string) => `Select ${number}`,
     selected: (number: number) => `${groupThousands(number)} selected`,
   },
+  consumers: {
+    title: 'Consumers',
+    claims: 'Claims',
+    account: 'Account',
+    locked: 'Wrong codes have locked this mobile out of signing in.',
+    unlock: 'Lift the lock',
+    unlocked: 'The lock is lifted. They can ask for a new code.',
+    changeMobile: 'Change mobile',
+    newMobile: 'New mobile',
+    mobileEffects:
+      'The old number is signed out everywhere, and both numbers get a text. Whoever holds the new one can sign in to this account, so be sure who is asking.',
+    unlink: {
+      title: 'Unlink this bill number?',
+      body: (number: string) => `${number} is no longer verified as theirs, and another consumer can be linked to it.`,
+      confirm: 'Unlink',
+    },
+    unlinkBill: 'Unlink bill number',
+    delete: 'Delete account',
+    deletion: {
+      title: (name: string) => `Delete the account of ${name}?`,
+      body: 'Their name, mobile, addresses, notes, texts and the words of their complaints are erased for good. Open complaints close, and the bill number is freed.\n\nNumbers, dates and amounts stay, for the reports.',
+      confirm: 'Delete for good',
+    },
+    deleteLater: (number: string) => `It can be deleted once ${number} is closed.`,
+  },
   move: {
     titles: { reassign: 'Reassign', postpone: 'Postpone', close: 'Close' },
     confirm: (verb: string, number: number) => `${verb} ${count(number, 'request')}`,
@@ -208,7 +233,10 @@ export const admin = {
     none: 'No changes yet',
     before: 'Before',
     after: 'After',
-    actions: { add: 'Added', change: 'Changed', remove: 'Removed' } as Record<string, string>,
+    actions: {
+      ...{ add: 'Added', change: 'Changed', remove: 'Removed', book: 'Booked', unlink: 'Unlinked' },
+      ...{ addAddress: 'Added an address for', approve: 'Approved the claim of', refuse: 'Refused the claim of' },
+    } as Record<string, string>,
     kinds: {
       ...{ city: 'city', hydrant: 'hydrant', zone: 'zone', tariff: 'tariff', closure: 'closure', staff: 'staff' },
       ...{ tanker: 'tanker', driver: 'driver', request: 'request', complaint: 'complaint', signIn: 'sign-in for' },

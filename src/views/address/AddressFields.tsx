@@ -27,7 +27,7 @@ export function toAddressInput({ label, text, pin }: AddressValues): AddressInpu
   return { label, text, ...(pin as Point) };
 }
 
-export function AddressFields<Values extends AddressValues>(props: Props<Values>) {
+export function AddressFields<Values extends AddressValues>(props: Props<Values> & { isCallers?: boolean }) {
   const strings = useStrings();
   const control = ownPart(props.control);
   const { field } = useController({ control, name: 'pin' });
@@ -41,10 +41,10 @@ export function AddressFields<Values extends AddressValues>(props: Props<Values>
         label={text.text}
         hint={text.textHint}
         multiline
-        autoComplete="street-address"
+        autoComplete={props.isCallers ? 'off' : 'street-address'}
       />
       <FormField control={control} name="label" rule={fields.label} label={text.label} hint={text.labelHint} />
-      <PinPicker pin={field.value} onChange={field.onChange} />
+      <PinPicker pin={field.value} onChange={field.onChange} isCallers={props.isCallers} />
     </>
   );
 }

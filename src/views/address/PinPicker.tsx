@@ -11,13 +11,20 @@ import { useMapCity } from '../../store/city';
 import { locateDevice } from '../../store/device';
 import { PlaceSearch } from './PlaceSearch';
 
+interface Props {
+  pin: Point | null;
+  onChange(pin: Point | null): void;
+  /** The device is at a desk, so where it is says nothing of the pin. */
+  isCallers?: boolean;
+}
+
 /**
  * A search result, or a fix that is wide or was not asked for, only moves the map. Until the user places the pin there
  * or keeps the old one, there is none, so nobody saves a pin that they have not seen.
  */
-export function PinPicker({ pin, onChange }: { pin: Point | null; onChange(pin: Point | null): void }) {
+export function PinPicker({ pin, onChange, isCallers }: Props) {
   const strings = useStrings();
-  const text = strings.pin;
+  const text = { ...strings.pin, ...(isCallers && strings.callers.pin) };
   const city = useMapCity();
   const [focus, setFocus] = useState(pin ?? undefined);
   /** Where "Place pin here" would put it, and the pin that it would replace. */
@@ -73,7 +80,7 @@ export function PinPicker({ pin, onChange }: { pin: Point | null; onChange(pin: 
     });
   }
 
-  const locateAtStart = useEffectEvent(() => pin === null && locate(false));
+  const locateAtStart = useEffectEvent(() => pin === null && !isCallers && locate(false));
   useEffect(() => void locateAtStart(), []);
 
   const shown = aim?.at ?? pin;
@@ -101,16 +108,18 @@ export function PinPicker({ pin, onChange }: { pin: Point | null; onChange(pin: 
         message={problem ?? (aim ? undefined : pin ? text.placed : text.needed)}
       />
       {old && <Button kind="secondary" label={text.keepOld} onPress={() => placeInView(old)} />}
-      <Button
-        kind="secondary"
-        icon="locate"
-        label={text.useLocation}
-        busy={isLocating}
-        onPress={() => {
-          setIsLocating(true);
-          locate(true);
-        }}
-      />
+      {!isCallers && (
+        <Button
+          kind="secondary"
+          icon="locate"
+          label={text.useLocation}
+          busy={isLocating}
+          onPress={() => {
+            setIsLocating(true);
+            locate(true);
+          }}
+        />
+      )}
     </Stack>
   );
 }

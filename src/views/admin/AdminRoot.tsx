@@ -2,6 +2,7 @@ import { getStateFromPath } from '@react-navigation/native';
 import type { ComponentType } from 'react';
 import { useStrings } from '../../components/useStrings';
 import { admin } from '../../utils/strings/admin';
+import { callerScreens } from '../callers/callerScreens';
 import { PostponeScreen } from '../common/PostponeScreen';
 import { ComplaintScreen } from '../complaints/ComplaintScreen';
 import { Container } from '../navigation/Navigators';
@@ -13,6 +14,7 @@ import { AuditEntryScreen, AuditScreen } from './AuditScreens';
 import { CityScreen } from './CityScreen';
 import { ClosureScreen, ClosuresScreen } from './ClosureScreens';
 import { AllComplaintsScreen, ComplaintMoveScreen } from './ComplaintScreens';
+import { AllClaimsScreen, ConsumerAccountScreen, ConsumerMobileScreen, ConsumersScreen } from './ConsumerScreens';
 import { HydrantScreen } from './HydrantScreen';
 import { HydrantsScreen, OverviewScreen } from './HydrantsScreens';
 import { MoveScreen } from './MoveScreen';
@@ -30,6 +32,8 @@ const sectionScreens = {
   Overview: OverviewScreen,
   AllRequests: AllRequestsScreen,
   AllComplaints: AllComplaintsScreen,
+  Consumers: ConsumersScreen,
+  Claims: AllClaimsScreen,
   Hydrants: HydrantsScreen,
   Closures: ClosuresScreen,
   Zones: ZonesScreen,
@@ -75,6 +79,13 @@ export function AdminRoot() {
           component={ComplaintMoveScreen}
           options={({ route }) => ({ title: admin.complaints.titles[route.params.action] })}
         />
+        <Split.Screen name="Consumer" component={ConsumerAccountScreen} options={{ title: strings.consumers.title }} />
+        <Split.Screen
+          name="ConsumerMobile"
+          component={ConsumerMobileScreen}
+          options={{ title: admin.consumers.changeMobile }}
+        />
+        {callerScreens(Split, strings)}
         <Split.Screen name="Hydrant" component={HydrantScreen} options={{ title: admin.hydrant }} />
         <Split.Screen name="HydrantFleet" component={FleetScreen} options={{ title: admin.hydrants.fleet }} />
         <Split.Screen name="Tanker" component={TankerScreen} options={{ title: strings.request.tanker }} />

@@ -9,6 +9,7 @@ import type { Column } from '../../components/Table';
 import { FormField } from '../../components/TextField';
 import { useStrings } from '../../components/useStrings';
 import { useComplaint, useComplaintAction, useComplaints, useListedComplaints } from '../../store/complaints';
+import { nameOf } from '../../utils/consumers';
 import { formatMoment } from '../../utils/dates';
 import { admin } from '../../utils/strings/admin';
 import { OnlineButton } from '../common/OnlineButton';
@@ -41,7 +42,11 @@ export function AllComplaintsScreen({ navigation, route: { params } }: ScreenPro
       width: 130,
       cell: ({ category, isNew }) => <Marked text={strings.categories[category]}>{isNew && <NewChip />}</Marked>,
     },
-    { title: admin.requests.columns.consumer, width: 130, cell: ({ consumer }) => consumer?.name },
+    {
+      title: admin.requests.columns.consumer,
+      width: 130,
+      cell: ({ consumer }) => consumer && nameOf(strings, consumer),
+    },
     {
       title: text.columns.filed,
       width: 120,

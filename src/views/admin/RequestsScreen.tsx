@@ -13,6 +13,7 @@ import { useStrings } from '../../components/useStrings';
 import { select, useSelection } from '../../store/admin/bulk';
 import { useMoney } from '../../store/city';
 import { useListedRequests, useRequests, type RequestFilter } from '../../store/requests';
+import { nameOf } from '../../utils/consumers';
 import { formatDay } from '../../utils/dates';
 import { admin } from '../../utils/strings/admin';
 import type { KnownRequest } from '../../utils/timeline';
@@ -43,7 +44,9 @@ function useColumns(): Column<KnownRequest>[] {
     {
       title: titles.consumer,
       width: 130,
-      cell: ({ consumer, unreached }) => <Marked text={consumer?.name}>{unreached && <UnreachedChip />}</Marked>,
+      cell: ({ consumer, unreached }) => (
+        <Marked text={consumer && nameOf(strings, consumer)}>{unreached && <UnreachedChip />}</Marked>
+      ),
     },
     { title: titles.size, width: 95, isOptional: true, cell: ({ tankerSize }) => sizeOf(tankerSize) },
     { title: titles.address, width: 200, isOptional: true, cell: ({ addressSnapshot }) => addressSnapshot },

@@ -13,20 +13,22 @@ import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { Stack } from '../../components/layout';
 import { Layer, SideLink, SplitView, TitleBar, useIsWide } from '../../components/SplitView';
+import { useStrings } from '../../components/useStrings';
 import { useCity } from '../../store/city';
+import { useClaimCount } from '../../store/consumers';
 import { admin } from '../../utils/strings/admin';
 import { SignOutButton } from '../common/SignOutButton';
 import type { StackParams } from '../navigation/routes';
 import { sectionNames, sections, shownSection, useOpen, type Section } from './routes';
 
 function Links({ current, onLeave }: { current: Section; onLeave?(): void }) {
-  const open = useOpen();
+  const [strings, open, claims] = [useStrings(), useOpen(), useClaimCount()];
   return (
     <Stack gap={0} role="navigation">
       {sectionNames.map((name) => (
         <SideLink
           key={name}
-          label={sections[name].title}
+          label={name === 'Claims' && claims ? strings.claims.counted(claims) : sections[name].title}
           icon={sections[name].icon}
           isCurrent={name === current}
           onPress={() => (onLeave?.(), open(name))}

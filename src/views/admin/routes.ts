@@ -1,13 +1,19 @@
 import { CommonActions, useNavigation, useNavigationState } from '@react-navigation/native';
 import type { IconName } from '../../components/Icon';
 import { admin } from '../../utils/strings/admin';
-import type { Paths, StackParams } from '../navigation/routes';
+import { callerPaths, type Paths, type StackParams } from '../navigation/routes';
 
 /** What the side bar lists. Every other screen is a panel, which opens beside one of these. */
 export const sections = {
   Overview: { title: admin.overview.title, icon: 'gauge', panels: [] },
   AllRequests: { title: admin.requests.title, icon: 'list', panels: ['Request', 'Reject', 'Postpone', 'Move'] },
   AllComplaints: { title: admin.complaints.title, icon: 'complaint', panels: ['Complaint', 'ComplaintMove'] },
+  Consumers: {
+    title: admin.consumers.title,
+    icon: 'phone',
+    panels: ['Consumer', 'ConsumerMobile', 'NewCaller', 'NewRequest', 'NewComplaint', 'Address'],
+  },
+  Claims: { title: admin.consumers.claims, icon: 'check', panels: ['Claim'] },
   Hydrants: { title: admin.hydrants.title, icon: 'drop', panels: ['Hydrant', 'HydrantFleet', 'Tanker', 'Driver'] },
   Closures: { title: admin.closures.title, icon: 'calendar', panels: ['Closure'] },
   Zones: { title: admin.zones.title, icon: 'pin', panels: ['Zone', 'ZoneImport'] },
@@ -30,6 +36,8 @@ export const adminPaths: Paths = {
   AllComplaints: 'complaints',
   Complaint: 'complaints/:id',
   ComplaintMove: 'complaints/:id/:action',
+  ...callerPaths,
+  ConsumerMobile: 'consumers/:id/mobile',
   Hydrants: 'hydrants',
   Hydrant: 'hydrant',
   HydrantFleet: 'fleet',

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
+import type { TankerRequest } from '../../../domain/schemas/request';
 import { StatusChip, UnreachedChip } from '../../components/Chip';
 import { Wrap } from '../../components/layout';
 import { Row } from '../../components/Row';
@@ -7,18 +8,17 @@ import { Text } from '../../components/Text';
 import { useStrings } from '../../components/useStrings';
 import { useMoney } from '../../store/city';
 import { useListedRequests } from '../../store/requests';
+import { nameOf } from '../../utils/consumers';
 import { formatVisit } from '../../utils/dates';
 import { useSize } from './useSize';
 
-export const RequestRow = memo(function RequestRow({ id }: { id: string }) {
+export function RequestSlip({ request }: { request: TankerRequest }) {
   const strings = useStrings();
   const sizeOf = useSize();
   const navigation = useNavigation();
   const money = useMoney();
-  const [request] = useListedRequests([id]);
-  if (!request) return null;
   return (
-    <Row onPress={() => navigation.navigate('Request', { id })}>
+    <Row onPress={() => navigation.navigate('Request', { id: request.id })}>
       <Wrap spread>
         <Text variant="strong">{request.requestNo}</Text>
         <Wrap>
@@ -31,10 +31,17 @@ export const RequestRow = memo(function RequestRow({ id }: { id: string }) {
         <Text variant="strong">{money(request.totalCharge)}</Text>
       </Wrap>
       <Text variant="small">{formatVisit(strings, request)}</Text>
-      {request.consumer && <Text variant="small">{request.consumer.name}</Text>}
-      <Text variant="small" color="muted">
-        {request.addressSnapshot}
-      </Text>
+      {request.consumer && <Text variant="small">{nameOf(strings, request.consumer)}</Text>}
+      {request.addressSnapshot !== '' && (
+        <Text variant="small" color="muted">
+          {request.addressSnapshot}
+        </Text>
+      )}
     </Row>
   );
+}
+
+export const RequestRow = memo(function RequestRow({ id }: { id: string }) {
+  const [request] = useListedRequests([id]);
+  return request && <RequestSlip request={request} />;
 });

@@ -10,10 +10,11 @@ interface Props {
   days: Day[];
   value: Visit | undefined;
   onChange(visit: Visit): void;
+  allowsFull?: boolean;
 }
 
 /** A delivery day and its slot. Days that take no booking are marked. */
-export function VisitChoices({ days, value, onChange }: Props) {
+export function VisitChoices({ days, value, onChange, allowsFull }: Props) {
   const strings = useStrings();
   const text = strings.booking;
   const { today } = useCity();
@@ -32,7 +33,7 @@ export function VisitChoices({ days, value, onChange }: Props) {
         options={days.map(({ date, state }) => ({
           value: date,
           label: dayName(strings, date, today),
-          ...(state !== 'open' && { detail: text.dayStates[state], disabled: true }),
+          ...(state !== 'open' && { detail: text.dayStates[state], disabled: !(allowsFull && state === 'full') }),
         }))}
         value={value?.preferredDate}
         onChange={chooseDay}

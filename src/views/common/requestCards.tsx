@@ -1,7 +1,6 @@
 // The parts of a request's screen that the consumer and the clerk both see.
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import type { ConsumerContact } from '../../../domain/schemas/account';
 import type { TankerRequest } from '../../../domain/schemas/request';
 import { Button } from '../../components/Button';
 import { StatusChip, UnreachedChip } from '../../components/Chip';
@@ -59,9 +58,11 @@ export function DeliveryFacts({ request }: Props) {
       <Beside lead={<Icon name="calendar" />}>
         <Text>{formatVisit(strings, request)}</Text>
       </Beside>
-      <Beside lead={<Icon name="pin" />}>
-        <Text selectable>{request.addressSnapshot}</Text>
-      </Beside>
+      {request.addressSnapshot !== '' && (
+        <Beside lead={<Icon name="pin" />}>
+          <Text selectable>{request.addressSnapshot}</Text>
+        </Beside>
+      )}
       {request.note !== '' && (
         <Beside lead={<Icon name="complaint" />}>
           <Text selectable>{request.note}</Text>
@@ -93,18 +94,5 @@ export function CallDriverButton({ request: { driverPhone }, isMain }: Props & {
       disabled={!driverPhone}
       onPress={() => driverPhone && dial(driverPhone)}
     />
-  );
-}
-
-/** For staff. */
-export function ConsumerCard({ consumer }: { consumer: ConsumerContact }) {
-  const strings = useStrings();
-  return (
-    <Card title={consumer.name}>
-      <Fact name={strings.profile.consumerNo} value={consumer.consumerNo} />
-      {consumer.existingConsumerNo && <Fact name={strings.desk.existingNo} value={consumer.existingConsumerNo} />}
-      <Fact name={strings.profile.mobile} value={consumer.mobile} />
-      <Button kind="secondary" icon="phone" label={strings.desk.callConsumer} onPress={() => dial(consumer.mobile)} />
-    </Card>
   );
 }

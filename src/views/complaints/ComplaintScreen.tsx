@@ -11,11 +11,12 @@ import { Heading, Text } from '../../components/Text';
 import { FormField } from '../../components/TextField';
 import { useStrings } from '../../components/useStrings';
 import { useComplaint, useComplaintAction, useMarkRead } from '../../store/complaints';
+import { isErased } from '../../utils/consumers';
 import type { ScreenProps } from '../navigation/routes';
+import { ConsumerCard } from '../common/ConsumerCard';
 import { DemoOutbox } from '../common/DemoTexts';
 import { OnlineButton } from '../common/OnlineButton';
 import { Page, WaitingPage } from '../common/Page';
-import { ConsumerCard } from '../common/requestCards';
 import { useSaveForm } from '../common/useSaveForm';
 
 /** One complaint's thread, for its consumer or its hydrant's staff. */
@@ -76,6 +77,11 @@ export function ComplaintScreen({ navigation, route: { params } }: ScreenProps<'
             />
           )}
         </Wrap>
+        {complaint.filedBy && (
+          <Text variant="small" color="muted">
+            {strings.callers.filedBy(complaint.filedBy)}
+          </Text>
+        )}
       </Stack>
       {actions.includes('close') && (
         <Wrap>
@@ -94,14 +100,18 @@ export function ComplaintScreen({ navigation, route: { params } }: ScreenProps<'
           )}
         </Wrap>
       )}
-      <ComplaintThread key={id} complaint={complaint} reader={consumer ? 'staff' : 'consumer'} />
+      {consumer && isErased(consumer) ? (
+        <Text color="muted">{strings.consumers.erased}</Text>
+      ) : (
+        <ComplaintThread key={id} complaint={complaint} reader={consumer ? 'staff' : 'consumer'} />
+      )}
       {actions.includes('reopen') && <Notice tone="info" message={text.reopenHint} />}
       {actions.includes('reply') ? (
         <FormField control={form.control} name="text" rule={fields.reply} label={text.reply} multiline />
       ) : (
         <Notice tone="neutral" message={text.closedHint} />
       )}
-      {consumer && <ConsumerCard consumer={consumer} />}
+      {consumer && <ConsumerCard consumer={consumer} id={complaint.consumerId} />}
       <DemoOutbox about={complaint.complaintNo} />
     </Page>
   );

@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import type { Complaint } from '../../../domain/schemas/complaint';
+import { Button } from '../../components/Button';
 import { NewChip, StatusChip } from '../../components/Chip';
 import { FilterTabs } from '../../components/FilterTabs';
 import { Wrap } from '../../components/layout';
@@ -7,17 +9,18 @@ import { Row } from '../../components/Row';
 import { Placard } from '../../components/states';
 import { Text } from '../../components/Text';
 import { useStrings } from '../../components/useStrings';
+import { useCity } from '../../store/city';
 import { useComplaints, useListedComplaints } from '../../store/complaints';
+import { turnPushOn, usePushPermission } from '../../store/pushPermission';
+import { nameOf } from '../../utils/consumers';
 import { formatMoment } from '../../utils/dates';
 import { ListPage } from '../common/ListPage';
 import { OnlineButton } from '../common/OnlineButton';
 
-function ComplaintRow({ id }: { id: string }) {
+export function ComplaintSlip({ complaint }: { complaint: Complaint }) {
   const strings = useStrings();
   const navigation = useNavigation();
-  const [complaint] = useListedComplaints([id]);
-  if (!complaint) return null;
-  const { category, status, complaintNo, requestNo, createdAt, consumer, isNew } = complaint;
+  const { id, category, status, complaintNo, requestNo, createdAt, consumer, isNew } = complaint;
   return (
     <Row onPress={() => navigation.navigate('Complaint', { id })}>
       <Wrap spread>
@@ -27,12 +30,17 @@ function ComplaintRow({ id }: { id: string }) {
           <StatusChip status={status} />
         </Wrap>
       </Wrap>
-      {consumer && <Text>{consumer.name}</Text>}
+      {consumer && <Text>{nameOf(strings, consumer)}</Text>}
       <Text variant="small" color="muted">
         {[complaintNo, requestNo, formatMoment(strings, createdAt)].filter(Boolean).join(' · ')}
       </Text>
     </Row>
   );
+}
+
+function ComplaintRow({ id }: { id: string }) {
+  const [complaint] = useListedComplaints([id]);
+  return complaint && <ComplaintSlip complaint={complaint} />;
 }
 
 const row = (id: string) => <ComplaintRow id={id} />;
@@ -55,6 +63,8 @@ export function StaffComplaintsScreen() {
   const strings = useStrings();
   const text = strings.complaint;
   const [state, setState] = useState<'open' | 'closed'>('open');
+  const [{ push }, permission] = [useCity(), usePushPermission()];
+  const canTurnOn = push && (permission === 'askable' || permission === 'off');
   const options = [
     { value: 'open' as const, label: strings.filters.open },
     { value: 'closed' as const, label: strings.filters.resolved },
@@ -66,6 +76,7 @@ export function StaffComplaintsScreen() {
       list={useComplaints({ state })}
       row={row}
       empty={<Placard picture="complaint" title={text.none} body={text.noneForStaff} />}
+      footer={canTurnOn && <Button kind="plain" label={strings.notifications.unblock} onPress={turnPushOn} />}
     />
   );
 }

@@ -1,12 +1,15 @@
 import { useController } from 'react-hook-form';
 import { complaintCategories, type ComplaintCategory } from '../../../domain/complaintStatus';
 import { fields } from '../../../domain/fields';
+import type { Consumer } from '../../../domain/schemas/account';
+import type { TankerRequest } from '../../../domain/schemas/request';
 import { Choices } from '../../components/Choices';
 import { FormField } from '../../components/TextField';
 import { useStrings } from '../../components/useStrings';
 import { useListedRequests, useRequests } from '../../store/requests';
 import { formatDay } from '../../utils/dates';
 import type { ScreenProps } from '../navigation/routes';
+import { ForCaller } from '../common/ConsumerCard';
 import { OnlineButton } from '../common/OnlineButton';
 import { Page } from '../common/Page';
 import { useComplaintForm } from './useComplaintForm';
@@ -14,22 +17,32 @@ import { useComplaintForm } from './useComplaintForm';
 /** An older request is complained of from its own screen. */
 const RECENT_REQUESTS = 5;
 
-export function NewComplaintScreen({ route: { params } }: ScreenProps<'NewComplaint'>) {
+interface Props {
+  /** The requests that it can be about. */
+  recent: TankerRequest[];
+  requestId?: string;
+  /** Whom a desk is filing it for. */
+  caller?: Consumer;
+}
+
+export function ComplaintForm({ recent, requestId = '', caller }: Props) {
   const strings = useStrings();
   const text = strings.complaint;
   const categories = complaintCategories.map((value) => ({ value, label: strings.categories[value] }));
-  const form = useComplaintForm({ category: '' as ComplaintCategory, requestId: params?.requestId ?? '', text: '' });
+  const form = useComplaintForm({ category: '' as ComplaintCategory, requestId, text: '' });
   const { control } = form;
   const category = useController({ control, name: 'category', rules: { required: text.chooseCategory } });
   const request = useController({ control, name: 'requestId' });
-  const recent = useRequests({}).data?.slice(0, RECENT_REQUESTS) ?? [];
-  const requests = useListedRequests([...new Set([...recent, ...(params?.requestId ? [params.requestId] : [])])]).map(
-    ({ id, requestNo, preferredDate }) => ({ value: id, label: requestNo, detail: formatDay(strings, preferredDate) }),
-  );
-  const send = () => form.send((values) => values);
+  const requests = recent.map(({ id, requestNo, preferredDate }) => ({
+    value: id,
+    label: requestNo,
+    detail: formatDay(strings, preferredDate),
+  }));
+  const send = () => form.send((values) => ({ ...values, consumerId: caller?.id }));
 
   return (
     <Page error={form.error} footer={<OnlineButton label={form.label} busy={form.isBusy} onPress={send} />}>
+      <ForCaller caller={caller} />
       <Choices
         label={text.category}
         options={categories}
@@ -55,4 +68,11 @@ export function NewComplaintScreen({ route: { params } }: ScreenProps<'NewCompla
       />
     </Page>
   );
+}
+
+export function NewComplaintScreen({ route: { params } }: ScreenProps<'NewComplaint'>) {
+  const requestId = params?.requestId;
+  const ids = useRequests({}).data?.slice(0, RECENT_REQUESTS) ?? [];
+  const recent = useListedRequests([...new Set([...ids, ...(requestId ? [requestId] : [])])]);
+  return <ComplaintForm recent={recent} requestId={requestId} />;
 }

@@ -1,4 +1,5 @@
-import type { Address } from '../../../domain/schemas/account';
+import { useNavigation } from '@react-navigation/native';
+import type { Address, Consumer } from '../../../domain/schemas/account';
 import { Button } from '../../components/Button';
 import { Stack } from '../../components/layout';
 import { Placard } from '../../components/states';
@@ -7,40 +8,64 @@ import { useAddresses, useDeleteAddress, useSaveAddress } from '../../store/addr
 import { useConsumer, useSaveConsumer } from '../../store/profile';
 import { ask } from '../../store/question';
 import { AddressFields, SaveWithPinButton, toAddressInput, type AddressValues } from '../address/AddressFields';
+import { ForCaller } from '../common/ConsumerCard';
 import { OnlineButton } from '../common/OnlineButton';
 import { Page, WaitingPage } from '../common/Page';
 import { useSaveForm } from '../common/useSaveForm';
 import type { ScreenProps } from '../navigation/routes';
 
-function AddressForm({ navigation, route, saved }: ScreenProps<'Address'> & { saved?: Address }) {
-  const strings = useStrings();
-  const text = strings.address;
+function SavedAddressActions({ saved, form }: { saved: Address; form: ReturnType<typeof useSaveForm<AddressValues>> }) {
+  const text = useStrings().address;
+  const navigation = useNavigation();
   const consumer = useConsumer();
-  const saveAddress = useSaveAddress(saved);
   const deleteAddress = useDeleteAddress();
   const saveConsumer = useSaveConsumer(consumer);
+  const remove = (): void =>
+    ask({
+      title: text.deleteTitle,
+      body: saved.text,
+      confirm: text.delete,
+      isDestructive: true,
+      onConfirm: () => form.run(() => deleteAddress(saved).then(() => form.leave(navigation.goBack)), 'delete'),
+    });
+  const isDefault = saved.id === consumer.defaultAddressId;
+  const makeDefault = () =>
+    form.run(() => saveConsumer({ defaultAddressId: saved.id, version: consumer.version }), 'default');
+  return (
+    <Stack gap={8}>
+      <OnlineButton
+        kind="secondary"
+        label={isDefault ? text.isDefault : text.makeDefault}
+        disabled={isDefault}
+        busy={form.running === 'default'}
+        onPress={makeDefault}
+      />
+      <OnlineButton kind="danger" label={text.delete} busy={form.running === 'delete'} onPress={remove} />
+    </Stack>
+  );
+}
+
+/** A desk can add a caller's address, but not change one. */
+export function AddressForm({
+  navigation,
+  route,
+  saved,
+  caller,
+}: ScreenProps<'Address'> & { saved?: Address; caller?: Consumer }) {
+  const text = useStrings().address;
+  const saveAddress = useSaveAddress(saved, caller?.id);
   const form = useSaveForm<AddressValues>(
     { label: saved?.label ?? '', text: saved?.text ?? '', pin: saved ? { lat: saved.lat, lng: saved.lng } : null },
     { version: saved?.version, onSavedEarlier: (id) => navigation.setParams({ id }) },
   );
 
+  const from = route.params?.from;
   const save = () =>
     form.submit(
       (values, version) => saveAddress({ ...toAddressInput(values), version }),
-      ({ id }) => (route.params?.from ? navigation.popTo(route.params.from, { addressId: id }) : navigation.goBack()),
+      ({ id }) => (from ? navigation.popTo(from, { addressId: id, consumerId: caller?.id }) : navigation.goBack()),
       'save',
     );
-  const remove = (address: Address): void =>
-    ask({
-      title: text.deleteTitle,
-      body: address.text,
-      confirm: text.delete,
-      isDestructive: true,
-      onConfirm: () => form.run(() => deleteAddress(address).then(() => form.leave(navigation.goBack)), 'delete'),
-    });
-  const isDefault = saved?.id === consumer.defaultAddressId;
-  const makeDefault = ({ id }: Address) =>
-    form.run(() => saveConsumer({ defaultAddressId: id, version: consumer.version }), 'default');
 
   return (
     <Page
@@ -49,24 +74,9 @@ function AddressForm({ navigation, route, saved }: ScreenProps<'Address'> & { sa
         <SaveWithPinButton control={form.control} label={text.save} busy={form.running === 'save'} onPress={save} />
       }
     >
-      <AddressFields control={form.control} />
-      {saved && (
-        <Stack gap={8}>
-          <OnlineButton
-            kind="secondary"
-            label={isDefault ? text.isDefault : text.makeDefault}
-            disabled={isDefault}
-            busy={form.running === 'default'}
-            onPress={() => makeDefault(saved)}
-          />
-          <OnlineButton
-            kind="danger"
-            label={text.delete}
-            busy={form.running === 'delete'}
-            onPress={() => remove(saved)}
-          />
-        </Stack>
-      )}
+      <ForCaller caller={caller} />
+      <AddressFields control={form.control} isCallers={caller !== undefined} />
+      {saved && <SavedAddressActions saved={saved} form={form} />}
     </Page>
   );
 }

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { fields } from '../../../domain/fields';
+import type { ConsumerRecord } from '../../../domain/schemas/account';
 import { Button } from '../../components/Button';
 import { ChargeSlip } from '../../components/ChargeSlip';
 import { Choices } from '../../components/Choices';
@@ -11,11 +12,14 @@ import { useAddresses } from '../../store/addresses';
 import type { ApiError } from '../../store/apiError';
 import { useCity, useCityQuery, useMoney } from '../../store/city';
 import { useConsumer } from '../../store/profile';
+import { ask } from '../../store/question';
 import { useQuote, useTariffs } from '../../store/quotes';
 import { useBook, useLatestRequest } from '../../store/requests';
+import { sayOpen } from '../../utils/consumers';
 import { wantedOrFirst } from '../../utils/lists';
 import { sizeOptions } from '../../utils/sizes';
-import { daysOnOffer, firstOpenVisit, visitProblem, type Visit } from '../../utils/visits';
+import { daysOnOffer, firstOpenVisit, visitProblem, withFullOpen, type Visit } from '../../utils/visits';
+import { ForCaller } from '../common/ConsumerCard';
 import { errorText } from '../common/errorText';
 import { OnlineButton } from '../common/OnlineButton';
 import { Page, WaitingPage } from '../common/Page';
@@ -31,35 +35,44 @@ function useChoice<T>(likeliest: T | undefined): [T | undefined, (value: T) => v
   return [chosen, choose];
 }
 
-export function NewRequestScreen({ navigation, route }: ScreenProps<'NewRequest'>) {
+interface Props extends ScreenProps<'NewRequest'> {
+  /** Whom a desk is booking for. */
+  caller?: ConsumerRecord;
+  likeliest: { addressId?: string; size?: number };
+  openRequest: ConsumerRecord['openRequest'];
+  onBooked?(): void;
+}
+
+export function BookingForm({ navigation, route, caller, likeliest, openRequest, onBooked }: Props) {
   const strings = useStrings();
   const text = strings.booking;
   const city = useCity();
   const cityQuery = useCityQuery();
   const money = useMoney();
-  const addresses = useAddresses();
-  const latest = useLatestRequest().data;
-  const book = useBook();
-  const offerPush = usePushOffer('resident');
+  const consumerId = caller?.id;
+  const addresses = useAddresses(consumerId);
+  const book = useBook(consumerId);
   const form = useSaveForm({ note: '' });
 
-  const [defaultAddressId] = useChoice(useConsumer().defaultAddressId);
+  const [defaultAddressId] = useChoice(likeliest.addressId);
   const address = addresses.data?.find(({ id }) => id === (route.params?.addressId ?? defaultAddressId));
-  const tariffs = useTariffs(address);
+  const tariffs = useTariffs(address, consumerId);
   const sizes = tariffs.data?.map(({ tankerSize }) => tankerSize);
-  const [wantedSize, chooseSize] = useChoice<number>(wantedOrFirst(sizes, (size) => size === latest?.tankerSize));
+  const [wantedSize, chooseSize] = useChoice<number>(wantedOrFirst(sizes, (size) => size === likeliest.size));
   const size = sizes?.find((offered) => offered === wantedSize);
-  const quote = useQuote(address, size);
+  const quote = useQuote(address, size, consumerId);
   const days = daysOnOffer(city, quote.data?.days);
-  const [visit, chooseVisit] = useChoice<Visit>(quote.data && firstOpenVisit(days));
+  const bookable = caller?.mayBookAnyway ? withFullOpen(days) : days;
+  const [visit, chooseVisit] = useChoice<Visit>(quote.data && (firstOpenVisit(days) ?? firstOpenVisit(bookable)));
 
   const pricing = [tariffs, quote].find(({ error }) => error);
   const price = pricing || quote.isFetching ? undefined : quote.data;
   const problem =
     (pricing?.error ? errorText(strings, pricing.error) : undefined) ??
+    (addresses.data?.length === 0 ? strings.consumers.noneServed : undefined) ??
     (!address ? text.chooseAddress : undefined) ??
     (sizes && !size ? (sizes.length > 0 ? text.chooseSize : text.noSizes) : undefined) ??
-    visitProblem(strings, days, visit);
+    visitProblem(strings, bookable, visit);
 
   function refresh(error: ApiError): never {
     if (error.code === 'slot_unavailable') void cityQuery.refetch();
@@ -69,20 +82,22 @@ export function NewRequestScreen({ navigation, route }: ScreenProps<'NewRequest'
     throw error;
   }
 
-  const show = ({ id }: { id: string }): void => navigation.replace('Request', { id });
+  const show = (id: string): void => navigation.replace('Request', { id });
   function showBooked(request: { id: string }): void {
-    show(request);
-    offerPush();
+    show(request.id);
+    onBooked?.();
   }
-  const confirm = () =>
+  const send = (anyway?: true) =>
     price &&
     visit &&
-    form.submit(({ note }) => book({ quoteId: price.quoteId, ...visit, note }).catch(refresh), showBooked);
+    form.submit(({ note }) => book({ quoteId: price.quoteId, ...visit, note, anyway }).catch(refresh), showBooked);
+  const isFull = days.some(({ date, state }) => date === visit?.preferredDate && state === 'full');
+  const confirm = () => (isFull ? ask({ ...strings.callers.anyway, onConfirm: () => send(true) }) : send());
 
   // After a lost answer an open request turns up. Only booking the same quote again tells whether it is this one.
-  const open = latest?.closedAt === null && !form.isBusy ? latest : undefined;
+  const open = openRequest && !form.isBusy ? openRequest : undefined;
   const mayBeOurs = open !== undefined && form.failure?.code === 'offline';
-  const confirmAgain = useEffectEvent(confirm);
+  const confirmAgain = useEffectEvent(() => send());
   const [hasAsked, setHasAsked] = useState(false);
   if (mayBeOurs && !hasAsked) setHasAsked(true);
   useEffect(() => void (hasAsked && confirmAgain()), [hasAsked]);
@@ -90,8 +105,10 @@ export function NewRequestScreen({ navigation, route }: ScreenProps<'NewRequest'
   if (!addresses.data) return <WaitingPage on={addresses} />;
 
   const canRetry = pricing && !['area_not_served', 'too_far'].includes(pricing.error?.code ?? '');
+  const openId = open?.id;
+  const alreadyOpen = caller && open ? sayOpen(strings, open) : text.alreadyOpen;
   const footer = open ? (
-    <Button label={text.viewOpen(open.requestNo)} onPress={() => show(open)} />
+    openId && <Button label={text.viewOpen(open.requestNo)} onPress={() => show(openId)} />
   ) : (
     <>
       {canRetry && (
@@ -111,10 +128,8 @@ export function NewRequestScreen({ navigation, route }: ScreenProps<'NewRequest'
   );
 
   return (
-    <Page
-      error={open ? (form.failure?.savedId ? form.error : text.alreadyOpen) : (problem ?? form.error)}
-      footer={footer}
-    >
+    <Page error={open ? (form.failure?.savedId ? form.error : alreadyOpen) : (problem ?? form.error)} footer={footer}>
+      <ForCaller caller={caller} />
       <Stack gap={0}>
         <Choices
           label={strings.address.section}
@@ -127,7 +142,7 @@ export function NewRequestScreen({ navigation, route }: ScreenProps<'NewRequest'
           kind="plain"
           icon="add"
           label={strings.address.add}
-          onPress={() => navigation.navigate('Address', { from: 'NewRequest' })}
+          onPress={() => navigation.navigate('Address', { from: 'NewRequest', consumerId })}
         />
       </Stack>
       {sizes && (
@@ -141,6 +156,7 @@ export function NewRequestScreen({ navigation, route }: ScreenProps<'NewRequest'
       <VisitChoices
         days={days}
         value={visit}
+        allowsFull={caller?.mayBookAnyway}
         onChange={(next) => {
           if (form.failure?.code !== 'offline') form.clear();
           chooseVisit(next);
@@ -150,5 +166,17 @@ export function NewRequestScreen({ navigation, route }: ScreenProps<'NewRequest'
       {!price && (tariffs.isFetching || quote.isFetching) && <Loading label={text.pricing} />}
       <FormField control={form.control} name="note" rule={fields.note} label={text.note} multiline />
     </Page>
+  );
+}
+
+export function NewRequestScreen(props: ScreenProps<'NewRequest'>) {
+  const latest = useLatestRequest().data;
+  return (
+    <BookingForm
+      {...props}
+      likeliest={{ addressId: useConsumer().defaultAddressId, size: latest?.tankerSize }}
+      openRequest={latest?.closedAt === null ? latest : null}
+      onBooked={usePushOffer('resident')}
+    />
   );
 }

@@ -1,4 +1,8 @@
 import { useStrings } from '../../components/useStrings';
+import { callerScreens } from '../callers/callerScreens';
+import { ClaimsScreen } from '../callers/ClaimScreens';
+import { ConsumerScreen } from '../callers/ConsumerScreen';
+import { FindScreen } from '../callers/FindScreen';
 import { PostponeScreen } from '../common/PostponeScreen';
 import { ComplaintScreen } from '../complaints/ComplaintScreen';
 import { StaffComplaintsScreen } from '../complaints/ComplaintsScreens';
@@ -48,6 +52,10 @@ export function StaffRoot({ hydrantName }: { hydrantName: string }) {
       <Stack.Screen name="Complaint" component={ComplaintScreen} options={{ title: strings.complaint.title }} />
       <Stack.Screen name="Tanker" component={TankerScreen} options={{ title: strings.request.tanker }} />
       <Stack.Screen name="Driver" component={DriverScreen} options={{ title: strings.request.driver }} />
+      <Stack.Screen name="Consumers" component={FindScreen} options={{ title: strings.callers.title }} />
+      <Stack.Screen name="Consumer" component={ConsumerScreen} options={{ title: strings.consumers.title }} />
+      <Stack.Screen name="Claims" component={ClaimsScreen} options={{ title: strings.claims.title }} />
+      {callerScreens(Stack, strings)}
     </RootStack>
   );
 }

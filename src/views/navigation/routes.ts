@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams, PathConfigMap } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { openStatuses } from '../../../domain/requestStatus';
+import type { RegisterRow } from '../../../domain/schemas/account';
 import type { StoredTariff } from '../../../domain/schemas/admin';
 
 export type TabParams = Record<'Home' | 'Requests' | 'Complaints' | 'Profile' | 'Queue' | 'Fleet', undefined>;
@@ -15,16 +16,21 @@ export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Request: { id: string };
   Complaint: { id: string };
-  NewRequest: { addressId?: string } | undefined;
-  NewComplaint: { requestId?: string } | undefined;
+  NewRequest: { addressId?: string; consumerId?: string } | undefined;
+  NewComplaint: { requestId?: string; consumerId?: string } | undefined;
   NotReceived: { id: string };
-  Address: { id?: string; from?: 'NewRequest' } | undefined;
+  Address: { id?: string; from?: 'NewRequest'; consumerId?: string } | undefined;
   Name: undefined;
   Notifications: undefined;
   Reject: { id: string };
   Postpone: { id: string };
   Tanker: OneOrNew;
   Driver: OneOrNew;
+  Consumers: undefined;
+  Consumer: { id: string };
+  NewCaller: { known?: Partial<RegisterRow> } | undefined;
+  Claims: undefined;
+  Claim: { id: string };
 
   // The administrator's.
   Overview: undefined;
@@ -40,6 +46,7 @@ export type StackParams = {
   Move: { action: 'reassign' | 'postpone' | 'close'; id?: string };
   AllComplaints: { state?: 'open' | 'closed'; hydrantId?: string } | undefined;
   ComplaintMove: { action: 'reassign' | 'close'; id: string };
+  ConsumerMobile: { id: string };
   Hydrants: undefined;
   Hydrant: OneOrNew;
   HydrantFleet: { hydrantId: string };
@@ -58,6 +65,9 @@ export type StackParams = {
 };
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
+
+/** Opens a screen from a list: over it, or for an admin beside it. */
+export type Open = <Name extends keyof StackParams>(name: Name, params: StackParams[Name]) => void;
 
 declare global {
   // eslint-disable-next-line @typescript-eslint/no-namespace -- how React Navigation takes its route types
@@ -86,8 +96,21 @@ export const consumerPaths: Paths = {
   Notifications: 'notifications',
 };
 
+export const callerPaths: Paths = {
+  Consumers: 'consumers',
+  Consumer: 'consumers/:id',
+  // A param that reads "undefined" is left out of the address, and so the caller is out of the browser's history.
+  NewCaller: { path: 'new-caller', stringify: { known: () => 'undefined' } },
+  NewRequest: 'consumers/:consumerId/new-request',
+  NewComplaint: 'consumers/:consumerId/new-complaint',
+  Address: 'consumers/:consumerId/address',
+  Claims: 'claims',
+  Claim: 'claims/:id',
+};
+
 export const staffPaths: Paths = {
   ...sharedPaths,
+  ...callerPaths,
   Tabs: { screens: { Queue: 'queue', Fleet: 'fleet', Complaints: 'complaints' } },
   Reject: 'requests/:id/reject',
   Tanker: 'tanker',

@@ -13,9 +13,10 @@ import { useCity, useMapCity } from '../../store/city';
 import { ask } from '../../store/question';
 import { useRequest, useRequestAction } from '../../store/requests';
 import { timelineOf, type KnownRequest } from '../../utils/timeline';
+import { ConsumerCard } from '../common/ConsumerCard';
 import { OnlineButton } from '../common/OnlineButton';
 import { Page, WaitingPage } from '../common/Page';
-import { ConsumerCard, DeliveryFacts, RequestHeader } from '../common/requestCards';
+import { DeliveryFacts, RequestHeader } from '../common/requestCards';
 import { useAction } from '../common/useAction';
 import { useLeaveGuard } from '../common/useLeaveGuard';
 import type { ScreenProps } from '../navigation/routes';
@@ -146,10 +147,10 @@ function Desk({
       )}
       <Card>
         <DeliveryFacts request={request} />
-        <DeliveryMap lat={request.lat} lng={request.lng} />
+        {request.addressSnapshot !== '' && <DeliveryMap lat={request.lat} lng={request.lng} />}
       </Card>
       <ChargeSlip charge={request} currency={currency} isSettled={request.status !== 'pending'} />
-      {consumer && <ConsumerCard consumer={consumer} />}
+      {consumer && <ConsumerCard consumer={consumer} id={request.consumerId} />}
       <Timeline steps={timelineOf(strings, request)} />
       <TextsCard request={request} />
     </Page>

@@ -1,11 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { openStatuses } from '../../../domain/requestStatus';
+import { Button } from '../../components/Button';
 import type { Option } from '../../components/Choices';
 import { FilterTabs } from '../../components/FilterTabs';
+import { Wrap } from '../../components/layout';
 import { Placard } from '../../components/states';
 import { column, metrics } from '../../components/theme';
 import { useStrings } from '../../components/useStrings';
+import { useClaimCount } from '../../store/consumers';
 import { useRequests, type RequestFilter } from '../../store/requests';
 import { ListPage } from '../common/ListPage';
 import { RequestRow } from '../common/RequestRow';
@@ -18,6 +22,26 @@ type Tab = (typeof statuses)[number] | 'unreached';
 function filterOf(tab: Tab): RequestFilter {
   if (tab === 'unreached') return { state: 'open', unreached: true };
   return tab === 'closed' ? { state: tab } : { status: tab };
+}
+
+function DeskButtons() {
+  const strings = useStrings();
+  const navigation = useNavigation();
+  const claims = useClaimCount();
+  return (
+    <Wrap>
+      <Button
+        grow
+        kind="secondary"
+        icon="phone"
+        label={strings.callers.title}
+        onPress={() => navigation.navigate('Consumers')}
+      />
+      {claims && (
+        <Button kind="secondary" label={strings.claims.counted(claims)} onPress={() => navigation.navigate('Claims')} />
+      )}
+    </Wrap>
+  );
 }
 
 export function QueueScreen() {
@@ -54,6 +78,7 @@ export function QueueScreen() {
         </>
       }
       name={`${tab} ${date}`}
+      footer={<DeskButtons />}
       search={q}
       list={useRequests(filter)}
       row={(id) => <RequestRow id={id} />}

@@ -18,9 +18,12 @@ export interface SearchProps {
   search: ReturnType<typeof useSearch>;
   /** Stands beside the field while it is empty. */
   beside?: ReactNode;
+  /** A bill's number can hold letters. */
+  inputMode?: 'tel' | 'text';
+  autoFocus?: boolean;
 }
 
-export function SearchField({ label, search: { typed, setTyped }, beside }: SearchProps) {
+export function SearchField({ label, search: { typed, setTyped }, beside, inputMode = 'tel', autoFocus }: SearchProps) {
   const text = useStrings().queue;
   const clear = <Button kind="secondary" icon="close" iconOnly label={text.clear} onPress={() => setTyped('')} />;
   return (
@@ -30,7 +33,9 @@ export function SearchField({ label, search: { typed, setTyped }, beside }: Sear
       placeholder={text.searchPlaceholder}
       value={typed}
       onChangeText={setTyped}
-      inputMode="tel"
+      inputMode={inputMode}
+      autoFocus={autoFocus}
+      autoComplete="off"
       action={typed ? clear : beside}
     />
   );

@@ -1,9 +1,10 @@
 import { auth } from './auth';
 import { common } from './common';
 import { complaints } from './complaints';
+import { consumers } from './consumers';
 import { notifications } from './notifications';
 import { resident } from './resident';
 import { staff } from './staff';
 
 /** Every visible string of the app, but for the messages that the server sends. */
-export const en = { ...common, ...auth, ...resident, ...complaints, ...notifications, ...staff };
+export const en = { ...common, ...auth, ...resident, ...complaints, ...notifications, ...staff, ...consumers };

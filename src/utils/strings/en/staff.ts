@@ -29,7 +29,6 @@ export const staff = {
     } satisfies Record<TextFault, { name: string; remedy: string }>,
   },
   desk: {
-    existingNo: 'Bill number (unverified)',
     callConsumer: 'Call consumer',
     accept: 'Accept',
     reject: 'Reject',
@@ -71,7 +70,7 @@ export const staff = {
     notResent: 'The last text has just gone out or is about to, so no other was added.',
     attempts: (count: number) => ` after ${count} ${count === 1 ? 'try' : 'tries'}`,
   },
-  messageKinds: { reassigned: 'Moved', postponed: 'Postponed' },
+  messageKinds: { pending: 'Booked', reassigned: 'Moved', postponed: 'Postponed' },
   messageStatus: {
     queued: 'Waiting',
     sent: 'Sent',

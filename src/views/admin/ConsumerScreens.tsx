@@ -1,0 +1,128 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { fields } from '../../../domain/fields';
+import type { ConsumerRecord } from '../../../domain/schemas/account';
+import { Card, Fact } from '../../components/layout';
+import { Notice } from '../../components/Notice';
+import { FormField } from '../../components/TextField';
+import { Text } from '../../components/Text';
+import { useStrings } from '../../components/useStrings';
+import { useChangeMobile, useDeleteConsumer, useUnlock } from '../../store/admin/consumers';
+import { useJudgeClaim } from '../../store/consumers';
+import { ask } from '../../store/question';
+import { admin } from '../../utils/strings/admin';
+import { ClaimsScreen } from '../callers/ClaimScreens';
+import { ConsumerScreen } from '../callers/ConsumerScreen';
+import { FindScreen } from '../callers/FindScreen';
+import { WithConsumer } from '../callers/WithConsumer';
+import { OnlineButton } from '../common/OnlineButton';
+import { Page } from '../common/Page';
+import { useAction } from '../common/useAction';
+import { useSaveForm } from '../common/useSaveForm';
+import type { ScreenProps } from '../navigation/routes';
+import { useOpen } from './routes';
+
+const text = admin.consumers;
+
+function Account({ consumer }: { consumer: ConsumerRecord }) {
+  const { id, version, name, link, existingConsumerNo, isLocked, openRequest } = consumer;
+  const navigation = useNavigation();
+  const [unlock, judge, remove] = [useUnlock(id), useJudgeClaim(), useDeleteConsumer(id)];
+  const action = useAction(version);
+  const [wasUnlocked, setWasUnlocked] = useState(false);
+
+  const lift = () => action.run(() => unlock(undefined).then(() => setWasUnlocked(true)), 'unlock');
+  const unlink = (): void =>
+    ask({
+      ...text.unlink,
+      body: text.unlink.body(existingConsumerNo ?? ''),
+      isDestructive: true,
+      onConfirm: () => action.run(() => judge({ id, version, approve: false }), 'unlink'),
+    });
+  const erase = (): void =>
+    ask({
+      ...text.deletion,
+      title: text.deletion.title(name),
+      isDestructive: true,
+      onConfirm: () => action.run(() => remove({ version }), 'delete'),
+    });
+
+  return (
+    <Card title={text.account}>
+      <Notice message={action.error} />
+      {isLocked ? (
+        <>
+          <Notice tone="waiting" message={text.locked} />
+          <OnlineButton kind="secondary" label={text.unlock} busy={action.running === 'unlock'} onPress={lift} />
+        </>
+      ) : (
+        wasUnlocked && <Notice tone="good" message={text.unlocked} />
+      )}
+      <OnlineButton
+        kind="secondary"
+        label={text.changeMobile}
+        onPress={() => navigation.navigate('ConsumerMobile', { id })}
+      />
+      {link === 'verified' && (
+        <OnlineButton kind="secondary" label={text.unlinkBill} busy={action.running === 'unlink'} onPress={unlink} />
+      )}
+      <OnlineButton
+        kind="danger"
+        label={text.delete}
+        disabled={openRequest !== null}
+        busy={action.running === 'delete'}
+        onPress={erase}
+      />
+      {openRequest && (
+        <Text variant="small" color="muted">
+          {text.deleteLater(openRequest.requestNo)}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+function MobileForm({ consumer: { id, version, name, consumerNo, mobile } }: { consumer: ConsumerRecord }) {
+  const strings = useStrings();
+  const navigation = useNavigation();
+  const change = useChangeMobile(id);
+  const form = useSaveForm({ mobile: '' }, { version, mindsAnyChange: true });
+  const save = () =>
+    form.submit(
+      (values, seen) => change({ ...values, version: seen }),
+      () => navigation.goBack(),
+    );
+  return (
+    <Page error={form.error} footer={<OnlineButton label={text.changeMobile} busy={form.isBusy} onPress={save} />}>
+      <Card title={name}>
+        <Fact name={strings.profile.consumerNo} value={consumerNo} />
+        <Fact name={strings.profile.mobile} value={mobile} />
+      </Card>
+      <FormField
+        control={form.control}
+        name="mobile"
+        rule={fields.mobile}
+        label={text.newMobile}
+        inputMode="tel"
+        autoComplete="off"
+      />
+      <Notice tone="waiting" message={text.mobileEffects} />
+    </Page>
+  );
+}
+
+export function ConsumersScreen(props: ScreenProps<'Consumers'>) {
+  return <FindScreen {...props} open={useOpen()} />;
+}
+
+export function AllClaimsScreen(props: ScreenProps<'Claims'>) {
+  return <ClaimsScreen {...props} open={useOpen()} />;
+}
+
+export function ConsumerAccountScreen(props: ScreenProps<'Consumer'>) {
+  return <ConsumerScreen {...props} Account={Account} />;
+}
+
+export function ConsumerMobileScreen({ route }: ScreenProps<'ConsumerMobile'>) {
+  return <WithConsumer id={route.params.id}>{(consumer) => <MobileForm consumer={consumer} />}</WithConsumer>;
+}

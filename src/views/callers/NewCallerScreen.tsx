@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import { fields } from '../../../domain/fields';
+import { Button } from '../../components/Button';
+import { Heading } from '../../components/Text';
+import { FormField } from '../../components/TextField';
+import { useStrings } from '../../components/useStrings';
+import { useRegisterCaller } from '../../store/consumers';
+import { AddressFields, SaveWithPinButton, toAddressInput, type AddressValues } from '../address/AddressFields';
+import { Page } from '../common/Page';
+import { useSaveForm } from '../common/useSaveForm';
+import type { ScreenProps } from '../navigation/routes';
+
+export function NewCallerScreen({ navigation, route: { params } }: ScreenProps<'NewCaller'>) {
+  const strings = useStrings();
+  const text = strings.callers;
+  const register = useRegisterCaller();
+  const [savedId, setSavedId] = useState<string>();
+  const { mobile, name = '', number = '', address } = params?.known ?? {};
+  const form = useSaveForm<AddressValues & { mobile: string; name: string; existingConsumerNo: string }>(
+    {
+      mobile: mobile ?? '',
+      name,
+      existingConsumerNo: number,
+      label: strings.address.firstLabel,
+      text: address ?? '',
+      pin: null,
+    },
+    { onSavedEarlier: setSavedId },
+  );
+  const { control } = form;
+  const show = ({ id }: { id: string }): void => navigation.replace('Consumer', { id });
+  const save = () =>
+    form.submit(
+      ({ label, text: words, pin, ...person }) =>
+        register({ ...person, address: toAddressInput({ label, text: words, pin }) }),
+      show,
+    );
+
+  return (
+    <Page
+      error={form.error}
+      footer={
+        savedId ? (
+          <Button label={strings.consumers.open} onPress={() => form.leave(() => show({ id: savedId }))} />
+        ) : (
+          <SaveWithPinButton control={control} label={text.register} busy={form.isBusy} onPress={save} />
+        )
+      }
+    >
+      <FormField
+        control={control}
+        name="mobile"
+        rule={fields.mobile}
+        label={text.mobile}
+        hint={text.mobileHint}
+        inputMode="tel"
+        autoComplete="off"
+      />
+      <FormField
+        control={control}
+        name="name"
+        rule={fields.name}
+        label={text.name}
+        autoComplete="off"
+        autoCapitalize="words"
+      />
+      <FormField
+        control={control}
+        name="existingConsumerNo"
+        rule={fields.existingConsumerNo}
+        label={text.billNo}
+        autoComplete="off"
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <Heading>{strings.address.section}</Heading>
+      <AddressFields control={control} isCallers />
+    </Page>
+  );
+}
