@@ -294,3 +294,12 @@ test('a clerk is asked on first opening Complaints, and a new complaint opens fr
   await act(async () => phone.tap(pushesAbout(complaint)[0]));
   await sees('Reply and resolve');
 });
+
+test('a clerk who said Not now can turn pushes on from Complaints', async () => {
+  startAs(await service.people.clerk());
+  await tab('Complaints');
+  await tap('Not now');
+  await tap('Turn on notifications');
+  await tokenIsSent();
+  expect([phone.questions, screen.queryByText('Turn on notifications')]).toEqual([1, null]);
+});
