@@ -210,3 +210,41 @@ test('a full day is closed to a clerk, and an admin is asked before booking past
   await app.go('Record of changes');
   await app.sees('Booked request R-100002');
 });
+
+test('a clerk may book past a full day for a caller whose last load never came', async () => {
+  const world = await startWorld({ city: (city) => (city.hydrants[0].dailyCapacity = 1) });
+  const { owner, desk, request } = await world.trip('delivered');
+  await owner.ok('POST', `/requests/${request.id}/dispute`, {});
+  const app = await openApp(world.url, { as: desk });
+  await takeCall(app, owner);
+  await app.tap('Book a tanker');
+  await app.choose(/Tomorrow.*Full/);
+  await app.tap(/^Confirm for/);
+  await app.tap('Book anyway');
+  await app.button('Accept').waitFor();
+  expect((await owner.get('/requests?state=open')).items).toMatchObject([{ preferredDate: request.preferredDate }]);
+});
+
+test('an admin registers a caller and adds an address anywhere, and both are on record', async () => {
+  const world = await startWorld();
+  const app = await openApp(world.url, { as: await world.admin(), ...desktop });
+  await app.go('Consumers');
+  await app.type(SEARCH, '0345 1112233');
+  await app.tap('Register caller');
+  await app.type("Caller's name", 'Chand Bibi');
+  await app.type('Address', 'Flat 3, Rabia City');
+  await app.pinBySearch('Gulshan-e-Iqbal');
+  await app.tap('Register caller');
+  await app.tap('Add address');
+  await app.type('Address', 'Shop 12, Boat Basin');
+  await app.type('Label', 'Shop');
+  await app.pinBySearch('Clifton');
+  await app.tap('Save address');
+  await app.button('Book a tanker').waitFor();
+  await app.sees('Shop 12, Boat Basin');
+  await app.seesNo('Nobody found');
+
+  const [{ consumerNo }] = await world.rows('consumers');
+  await app.go('Record of changes');
+  for (const deed of ['Added', 'Added an address for']) await app.sees(`${deed} consumer ${consumerNo}`);
+});

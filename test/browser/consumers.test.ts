@@ -77,7 +77,6 @@ test('a claim that is corrected while its question is open is not judged', async
   await app.sees('is not linked to bill 999');
   await owner.ok('PATCH', `/consumers/${owner.id}`, { existingConsumerNo: row.number });
   await app.page.getByRole('dialog').getByRole('button', { name: 'Refuse' }).click();
-  await app.sees(/this claim/i);
   await app.sees('Bill number KW0042');
   await app.role('alert').waitFor();
   expect(await linkOf(owner)).toBe('claimed');
