@@ -4,6 +4,7 @@ export const errorStatus = {
   forbidden: 403,
   not_found: 404,
   changed: 409,
+  switched: 409,
   open_request_exists: 409,
   booking_limit: 409,
   fully_booked: 409,

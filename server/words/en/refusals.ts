@@ -77,6 +77,7 @@ export const refusals = {
     registered: 'This mobile number is already registered.',
     wrongNumber: (left: number) =>
       `That is not one of this mobile's consumer numbers. ${left === 1 ? '1 try' : `${left} tries`} left.`,
+    switched: 'This session has switched to another consumer.',
     tooManyNumbers: 'Too many wrong numbers. Please sign in again.',
   },
 
