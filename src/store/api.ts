@@ -5,10 +5,11 @@ import type { ErrorBody } from '../../domain/schemas/common';
 import { SECOND } from '../../domain/time';
 import { apiError } from './apiError';
 import { apiUrl } from './apiUrl';
-import { currentToken, endSession } from './session';
+import { changeViewer, currentToken, endSession, useSession } from './session';
+import { mayBeDeleted, viewerOf } from './viewer';
 
 /** Just under ten seconds, so that the offline banner is up by then. */
-const TIMEOUT = 9.5 * SECOND;
+export const TIMEOUT = 9.5 * SECOND;
 
 interface Options {
   query?: object;
@@ -64,8 +65,11 @@ export async function api<T>(
   options: Options = {},
 ): Promise<T> {
   const { query, body, idempotencyKey, heldUntil, token = currentToken() } = options;
+  const client = token && token === currentToken() ? useSession.getState()?.queryClient : undefined;
+  const viewer = client && viewerOf(client);
   const headers = {
     ...(token && { authorization: `Bearer ${token}` }),
+    ...(viewer && { 'acting-for': encodeURIComponent(viewer) }),
     ...(body && { 'content-type': 'application/json' }),
     ...(idempotencyKey && { 'idempotency-key': idempotencyKey }),
   };
@@ -83,7 +87,9 @@ export async function api<T>(
 
   judge(failure?.code !== 'unavailable');
   if (!failure) return answer as T;
-  if (failure.code === 'unauthorized' && token && token === currentToken()) await endSession({ isUnasked: true });
+  if (failure.code === 'unauthorized' && client && token === currentToken())
+    await endSession(mayBeDeleted(client) ? 'deleted' : 'expired');
+  if (failure.code === 'switched' && client === useSession.getState()?.queryClient) await changeViewer();
   throw apiError(failure);
 }
 

@@ -83,29 +83,29 @@ function serialize(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { queries, mutations: [] } });
 }
 
-/** Restores the saved cache if it is this sign-in's, and keeps saving it until the function returned is called. */
-export async function keepCacheSaved(
-  queryClient: QueryClient,
-  storage: Storage,
-  signInId: string,
-): Promise<() => void> {
+function savedIn(storage: Storage, signInId: string) {
+  const persister = createAsyncStoragePersister({ key: CACHE_KEY, throttleTime: SECOND / 4, serialize, storage });
+  return { persister, buster: `${CACHE_FORMAT} ${signInId}` };
+}
+
+/** The saved cache if it is this sign-in's and can be read, or else an empty one. */
+export async function restoreCache(storage: Storage, signInId: string): Promise<QueryClient> {
+  const queryClient = createQueryClient();
+  await persistQueryClientRestore({ queryClient, ...savedIn(storage, signInId), maxAge: Infinity }).catch(() => {});
+  return queryClient;
+}
+
+/** Keeps saving the cache until the function returned is called. */
+export function keepCacheSaved(queryClient: QueryClient, storage: Storage, signInId: string): () => void {
   let isStopped = false;
-  const persister = createAsyncStoragePersister({
-    key: CACHE_KEY,
-    throttleTime: SECOND / 4,
-    serialize,
-    storage: {
-      getItem: (key) => storage.getItem(key),
-      removeItem: (key) => storage.removeItem(key),
-      // A throttled save can come due after sign-out has wiped the storage.
-      setItem: (key, value) => (isStopped ? undefined : storage.setItem(key, value)),
-    },
-  });
-  const options = { queryClient, persister, buster: `${CACHE_FORMAT} ${signInId}` };
-  // A cache that cannot be read is discarded, and the app starts without one.
-  await persistQueryClientRestore({ ...options, maxAge: Infinity }).catch(() => {});
+  const untilStopped: Storage = {
+    ...storage,
+    // A throttled save can come due after sign-out has wiped the storage.
+    setItem: async (key, value) => (isStopped ? undefined : storage.setItem(key, value)),
+  };
   const unsubscribe = persistQueryClientSubscribe({
-    ...options,
+    queryClient,
+    ...savedIn(untilStopped, signInId),
     // By default a failed refetch would drop the saved copy, and a second offline start would show nothing.
     dehydrateOptions: { shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && !meta?.isUnsaved },
   });

@@ -1,9 +1,9 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import type { Consumer, ConsumerPatch, Me, RegisterInput } from '../../domain/schemas/account';
 import { api } from './api';
+import { meKey as queryKey } from './viewer';
 import { save, showSaved, useWrite } from './writes';
 
-const queryKey = ['me'];
 const meOptions = queryOptions({ queryKey, queryFn: () => api<Me>('GET', '/me') });
 
 export const useMe = () => useQuery(meOptions);

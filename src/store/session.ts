@@ -1,7 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { create } from 'zustand';
 import { resetAddressBar } from './addressBar';
-import { createQueryClient, keepCacheSaved, wipeSavedCache } from './cache';
+import { createQueryClient, keepCacheSaved, restoreCache, wipeSavedCache } from './cache';
 import { inTab, isFreshInstall, onDevice, type Home } from './storage';
 import { uniqueId } from './uniqueId';
 
@@ -13,13 +13,17 @@ interface Credentials {
   id: string;
 }
 
+/** Why a session ended, where its user did not sign out. */
+export type Ending = 'expired' | 'deleted' | 'wrongNumbers';
+
 export interface Session {
   /** Absent when signed out. */
   signIn?: Credentials & { home: Home; stopSaving(): void };
-  /** Each sign-in has its own, so that a late answer for one account cannot reach the next. */
+  /** Each viewer has its own, so that a late answer for one account or consumer cannot reach the next. */
   queryClient: QueryClient;
-  /** The last session was ended by the service, not by its user. */
-  wasEnded?: boolean;
+  /** New with each viewer, whose screens then start afresh. */
+  viewKey?: string;
+  ending?: Ending;
 }
 
 /** Undefined until the stored session has been read. */
@@ -32,10 +36,9 @@ function replaceSession(next: Session): void {
   previous?.queryClient.clear();
 }
 
-async function enter(credentials: Credentials, home: Home): Promise<void> {
-  const queryClient = createQueryClient();
-  const stopSaving = await keepCacheSaved(queryClient, home.cache, credentials.id);
-  replaceSession({ signIn: { ...credentials, home, stopSaving }, queryClient });
+function enter(credentials: Credentials, home: Home, queryClient = createQueryClient()): void {
+  const stopSaving = keepCacheSaved(queryClient, home.cache, credentials.id);
+  replaceSession({ signIn: { ...credentials, home, stopSaving }, queryClient, viewKey: uniqueId() });
 }
 
 export async function restoreSession(): Promise<void> {
@@ -44,7 +47,9 @@ export async function restoreSession(): Promise<void> {
   if (await isFreshInstall()) await onDevice.secrets.removeItem(SESSION_KEY);
   for (const home of [inTab, onDevice]) {
     const stored = await home?.secrets.getItem(SESSION_KEY);
-    if (home && stored) return enter(JSON.parse(stored) as Credentials, home);
+    if (!home || !stored) continue;
+    const credentials = JSON.parse(stored) as Credentials;
+    return enter(credentials, home, await restoreCache(home.cache, credentials.id));
   }
   replaceSession({ queryClient: createQueryClient() });
 }
@@ -54,14 +59,23 @@ export const canForgetSession = inTab !== undefined;
 export async function startSession(token: string, isKept: boolean): Promise<void> {
   const [credentials, home] = [{ token, id: uniqueId() }, isKept ? onDevice : (inTab ?? onDevice)];
   await home.secrets.setItem(SESSION_KEY, JSON.stringify(credentials));
-  await enter(credentials, home);
+  enter(credentials, home);
+}
+
+/** The session is now another consumer's. All that was read, saved or opened for the last one goes. */
+export async function changeViewer(): Promise<void> {
+  const signIn = useSession.getState()?.signIn;
+  if (!signIn) return;
+  resetAddressBar();
+  enter(signIn, signIn.home);
+  await wipeSavedCache(signIn.home.cache);
 }
 
 /** The one teardown, for sign-out and for any 401. pushToken.ts follows it, and deletes the device's token. */
-export async function endSession({ isUnasked = false } = {}): Promise<void> {
+export async function endSession(ending?: Ending): Promise<void> {
   const { home, id } = useSession.getState()?.signIn ?? {};
   resetAddressBar();
-  replaceSession({ queryClient: createQueryClient(), wasEnded: isUnasked });
+  replaceSession({ queryClient: createQueryClient(), ending });
   // Another tab may have stored a newer sign-in there.
   if (!id || !(await home?.secrets.getItem(SESSION_KEY))?.includes(id)) return;
   await Promise.all([home?.secrets.removeItem(SESSION_KEY), home && wipeSavedCache(home.cache)]);

@@ -30,7 +30,7 @@ export function App() {
       <KeyboardProvider>
         <StatusBar barStyle="light-content" />
         {session && (
-          <QueryClientProvider key={session.signIn?.id} client={session.queryClient}>
+          <QueryClientProvider key={session.viewKey} client={session.queryClient}>
             <ErrorBoundary onRestart={startAfresh}>
               {session.signIn ? <SignedIn /> : <SignedOut />}
               <QuestionDialog />

@@ -1,24 +1,34 @@
 import { fields } from '../../../domain/fields';
-import { Heading } from '../../components/Text';
+import { Button } from '../../components/Button';
+import { Card, Fact } from '../../components/layout';
+import { Heading, Text } from '../../components/Text';
 import { FormField } from '../../components/TextField';
 import { useStrings } from '../../components/useStrings';
-import { useSaveConsumer } from '../../store/profile';
+import { useMe, useSaveConsumer } from '../../store/profile';
 import { AddressFields, SaveWithPinButton, toAddressInput, type AddressValues } from '../address/AddressFields';
 import { Page } from '../common/Page';
 import { useSaveForm } from '../common/useSaveForm';
+import type { ScreenProps } from '../navigation/routes';
 
-export function RegisterScreen() {
+export function RegisterScreen({ navigation }: ScreenProps<'Register'>) {
   const strings = useStrings();
   const text = strings.register;
+  const { row, matches } = useMe().data ?? {};
   const register = useSaveConsumer();
   const form = useSaveForm<AddressValues & { name: string; existingConsumerNo: string }>(
-    { name: '', existingConsumerNo: '', label: strings.address.firstLabel, text: '', pin: null },
+    {
+      name: row?.name ?? '',
+      existingConsumerNo: '',
+      label: strings.address.firstLabel,
+      text: row?.address ?? '',
+      pin: null,
+    },
     { asksBeforeLeaving: false },
   );
   const { control } = form;
   const save = () =>
     form.submit(({ name, existingConsumerNo, ...place }) =>
-      register({ name, existingConsumerNo, address: toAddressInput(place) }),
+      register({ name, existingConsumerNo: row?.number ?? existingConsumerNo, address: toAddressInput(place) }),
     );
 
   return (
@@ -26,6 +36,15 @@ export function RegisterScreen() {
       error={form.error}
       footer={<SaveWithPinButton control={control} label={text.title} busy={form.isBusy} onPress={save} />}
     >
+      {row && (
+        <Card>
+          <Fact name={strings.bill.title} value={row.number} />
+          <Text variant="small" color="muted">
+            {text.willLink}
+          </Text>
+        </Card>
+      )}
+      {matches && <Button kind="plain" label={text.chooseAnother} onPress={() => navigation.navigate('Choose')} />}
       <FormField
         control={control}
         name="name"
@@ -34,15 +53,17 @@ export function RegisterScreen() {
         autoComplete="name"
         autoCapitalize="words"
       />
-      <FormField
-        control={control}
-        name="existingConsumerNo"
-        rule={fields.existingConsumerNo}
-        label={text.existingNo}
-        hint={text.existingNoHint}
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
+      {!row && (
+        <FormField
+          control={control}
+          name="existingConsumerNo"
+          rule={fields.existingConsumerNo}
+          label={text.existingNo}
+          hint={text.existingNoHint}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+      )}
       <Heading>{strings.address.section}</Heading>
       <AddressFields control={control} />
     </Page>

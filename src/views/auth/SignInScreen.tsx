@@ -22,7 +22,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const strings = useStrings();
   const text = strings.signIn;
   const demo = useDemo();
-  const wasEnded = useSession((session) => session?.wasEnded);
+  const ending = useSession((session) => session?.ending);
   const [isKept, setIsKept] = useState(false);
   const form = useSaveForm({ mobile: '' }, { asksBeforeLeaving: false });
   const toCode = (isSent: boolean) =>
@@ -46,7 +46,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
       error={form.error}
       footer={<OnlineButton label={text.send} busy={form.isBusy} onPress={send} />}
     >
-      <Notice tone="waiting" message={wasEnded ? text.ended : undefined} />
+      <Notice tone={ending === 'deleted' ? 'info' : 'waiting'} message={ending && text.ended[ending]} />
       <FormField
         control={form.control}
         name="mobile"

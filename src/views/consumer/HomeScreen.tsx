@@ -12,7 +12,7 @@ import { useStrings } from '../../components/useStrings';
 import { useAddresses } from '../../store/addresses';
 import { useCity, useMoney } from '../../store/city';
 import { dial } from '../../store/device';
-import { useConsumer } from '../../store/profile';
+import { useConsumer, useMe } from '../../store/profile';
 import { useTariffs } from '../../store/quotes';
 import { useLatestRequest } from '../../store/requests';
 import { formatVisit } from '../../utils/dates';
@@ -66,7 +66,8 @@ export function HomeScreen() {
   const strings = useStrings();
   const text = strings.home;
   const { helpline } = useCity();
-  const { defaultAddressId } = useConsumer();
+  const { defaultAddressId, consumerNo, existingConsumerNo, link } = useConsumer();
+  const hasOthers = useMe().data?.matches !== undefined;
   const address = wantedOrFirst(useAddresses().data, ({ id }) => id === defaultAddressId);
   // Fetched now, so that New request opens with its sizes.
   useTariffs(address);
@@ -79,6 +80,13 @@ export function HomeScreen() {
       shows={latest}
       hero={
         <WaveBand>
+          {hasOthers && (
+            <Beside lead={<Icon name="user" color="onBandMuted" />}>
+              <Text variant="strong" color="onBand">
+                {text.consumer((link === 'verified' && existingConsumerNo) || consumerNo)}
+              </Text>
+            </Beside>
+          )}
           {address && (
             <Beside lead={<Icon name="pin" color="onBandMuted" />}>
               <Text variant="strong" color="onBand">

@@ -1,21 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
+import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { Card, Fact, Stack, Wrap } from '../../components/layout';
 import { Row } from '../../components/Row';
 import { Heading, Text } from '../../components/Text';
 import { useStrings } from '../../components/useStrings';
 import { useAddresses } from '../../store/addresses';
-import { useConsumer } from '../../store/profile';
+import { useConsumer, useMe } from '../../store/profile';
 import { OnlineButton } from '../common/OnlineButton';
 import { Page } from '../common/Page';
 import { SignOutButton } from '../common/SignOutButton';
 import { Waiting } from '../common/Waiting';
+import { BillNumber } from './BillNumber';
 
 export function ProfileScreen() {
   const strings = useStrings();
   const text = strings.profile;
   const navigation = useNavigation();
   const consumer = useConsumer();
+  const matches = useMe().data?.matches;
   const addresses = useAddresses();
 
   return (
@@ -25,7 +28,23 @@ export function ProfileScreen() {
         <Fact name={text.consumerNo} value={consumer.consumerNo} />
         <Fact name={text.mobile} value={consumer.mobile} />
         <OnlineButton kind="secondary" label={text.editName} onPress={() => navigation.navigate('Name')} />
+        {matches && (
+          <OnlineButton kind="secondary" label={strings.choose.switch} onPress={() => navigation.navigate('Choose')} />
+        )}
       </Card>
+      {consumer.link === 'verified' ? (
+        <Card>
+          <BillNumber consumer={consumer} />
+        </Card>
+      ) : (
+        <Row onPress={() => navigation.navigate('BillNumber')}>
+          {consumer.existingConsumerNo ? (
+            <BillNumber consumer={consumer} />
+          ) : (
+            <Text variant="strong">{strings.bill.add}</Text>
+          )}
+        </Row>
+      )}
       <Row onPress={() => navigation.navigate('Notifications')}>
         <Text variant="strong">{strings.notifications.title}</Text>
       </Row>
@@ -48,6 +67,7 @@ export function ProfileScreen() {
         />
       </Stack>
       <SignOutButton kind="plain" />
+      <Button kind="plain" label={strings.deletion.title} onPress={() => navigation.navigate('DeleteAccount')} />
     </Page>
   );
 }

@@ -1,6 +1,7 @@
 import { useStrings } from '../../components/useStrings';
 import { useComplaints } from '../../store/complaints';
 import { useRequests } from '../../store/requests';
+import { ChooseScreen } from '../auth/ChooseScreen';
 import { PostponeScreen } from '../common/PostponeScreen';
 import { ComplaintScreen } from '../complaints/ComplaintScreen';
 import { ConsumerComplaintsScreen } from '../complaints/ComplaintsScreens';
@@ -8,6 +9,8 @@ import { NewComplaintScreen } from '../complaints/NewComplaintScreen';
 import { NotReceivedScreen } from '../complaints/NotReceivedScreen';
 import { useComplaintsBadge } from '../complaints/useComplaintsBadge';
 import { AddressScreen } from '../consumer/AddressScreen';
+import { BillNumberScreen } from '../consumer/BillNumberScreen';
+import { DeleteAccountScreen } from '../consumer/DeleteAccountScreen';
 import { HomeScreen } from '../consumer/HomeScreen';
 import { NameScreen } from '../consumer/NameScreen';
 import { NewRequestScreen } from '../consumer/NewRequestScreen';
@@ -71,6 +74,13 @@ export function ConsumerRoot() {
           options={({ route }) => ({ title: route.params?.id ? strings.address.edit : strings.address.add })}
         />
         <Stack.Screen name="Name" component={NameScreen} options={{ title: strings.profile.editName }} />
+        <Stack.Screen name="BillNumber" component={BillNumberScreen} options={{ title: strings.bill.title }} />
+        <Stack.Screen name="Choose" component={ChooseScreen} options={{ title: strings.choose.switch }} />
+        <Stack.Screen
+          name="DeleteAccount"
+          component={DeleteAccountScreen}
+          options={{ title: strings.deletion.title }}
+        />
         <Stack.Screen
           name="Notifications"
           component={NotificationsScreen}

@@ -4,6 +4,7 @@ import { useCityQuery } from '../../store/city';
 import { useLiveUpdates } from '../../store/live';
 import { useMe } from '../../store/profile';
 import { usePushes } from '../../store/push';
+import { ChooseScreen } from '../auth/ChooseScreen';
 import { CodeScreen } from '../auth/CodeScreen';
 import { RegisterScreen } from '../auth/RegisterScreen';
 import { SignInScreen } from '../auth/SignInScreen';
@@ -24,9 +25,30 @@ export function SignedOut() {
   );
 }
 
+/** Signed in, but as no consumer yet. */
+function Newcomer({ isChoosing }: { isChoosing: boolean }) {
+  const strings = useStrings();
+  const headerRight = () => <SignOutButton kind="onBand" />;
+  return (
+    <RootStack>
+      {!isChoosing && (
+        <Stack.Screen
+          name="Register"
+          component={RegisterScreen}
+          options={{ title: strings.register.title, headerRight }}
+        />
+      )}
+      <Stack.Screen
+        name="Choose"
+        component={ChooseScreen}
+        options={{ title: strings.choose.title, headerRight: isChoosing ? headerRight : undefined }}
+      />
+    </RootStack>
+  );
+}
+
 /** The role decides which screens exist. On a later start, the role and the city come from the saved cache. */
 export function SignedIn() {
-  const strings = useStrings();
   const me = useMe();
   useLiveUpdates(me.data?.role);
   usePushes();
@@ -41,13 +63,5 @@ export function SignedIn() {
   if (me.data.role === 'admin') return <AdminApp />;
   if (me.data.staff?.hydrant) return <StaffRoot hydrantName={me.data.staff.hydrant.name} />;
   if (me.data.consumer) return <ConsumerRoot />;
-  return (
-    <RootStack>
-      <Stack.Screen
-        name="Register"
-        component={RegisterScreen}
-        options={{ title: strings.register.title, headerRight: () => <SignOutButton kind="onBand" /> }}
-      />
-    </RootStack>
-  );
+  return <Newcomer key={me.data.role} isChoosing={me.data.role === 'choosing'} />;
 }

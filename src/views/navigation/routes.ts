@@ -12,6 +12,7 @@ export type StackParams = {
   SignIn: undefined;
   Code: { mobile: string; isSent: boolean; isKept: boolean };
   Register: undefined;
+  Choose: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Request: { id: string };
   Complaint: { id: string };
@@ -20,6 +21,8 @@ export type StackParams = {
   NotReceived: { id: string };
   Address: { id?: string; from?: 'NewRequest' } | undefined;
   Name: undefined;
+  BillNumber: undefined;
+  DeleteAccount: undefined;
   Notifications: undefined;
   Reject: { id: string };
   Postpone: { id: string };
@@ -83,6 +86,9 @@ export const consumerPaths: Paths = {
   NotReceived: 'requests/:id/not-received',
   Address: 'address',
   Name: 'name',
+  BillNumber: 'bill-number',
+  Choose: 'switch',
+  DeleteAccount: 'delete-account',
   Notifications: 'notifications',
 };
 

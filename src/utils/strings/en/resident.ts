@@ -1,5 +1,6 @@
 import { limits } from '../../../../domain/limits';
 import type { RequestStatus } from '../../../../domain/requestStatus';
+import type { Link } from '../../../../domain/schemas/account';
 
 export const resident = {
   address: {
@@ -48,6 +49,7 @@ export const resident = {
     emptyBody: 'You see the full price before you book, and pay the driver in cash.',
     last: 'Your last request',
     defaultAddress: (label: string) => `Default address: ${label}`,
+    consumer: (number: string) => `Consumer ${number}`,
     goingTo: (address: string) => `To ${address}`,
     details: 'View details',
     answer: 'Confirm or report',
@@ -133,5 +135,42 @@ export const resident = {
     mobile: 'Mobile',
     editName: 'Edit name',
     addresses: 'Addresses',
+  },
+  bill: {
+    title: 'Bill number',
+    add: 'Add the number on your water bill',
+    number: 'Consumer number on your water bill',
+    states: { verified: 'Linked', claimed: 'Waiting for approval', none: 'Not approved' } satisfies Record<
+      Link,
+      string
+    >,
+    meanings: {
+      verified: 'Only the utility can change it.',
+      claimed: 'The hydrant is checking it. You can book in the meantime.',
+      none: 'Check it against your bill, then correct or remove it. You can still book.',
+    } satisfies Record<Link, string>,
+    remove: 'Remove number',
+  },
+  deletion: {
+    title: 'Delete my account',
+    goes: 'What is erased',
+    erased: [
+      'Your name and mobile number',
+      'Your addresses, pins and notes',
+      'What you wrote in complaints. Open ones are closed.',
+      'Our copies of the texts that we sent you',
+    ],
+    stays: 'What stays',
+    kept: [
+      'Request numbers, dates and amounts, without your name',
+      "The utility's own billing record. You can link it again later.",
+    ],
+    others: 'The other connections of this mobile',
+    requestOpen: (number: string) => `${number} is still open. You can delete your account once it has ended.`,
+    askTitle: (name: string) => `Delete the account of ${name}?`,
+    askBody: 'This cannot be undone.',
+    confirm: 'Delete for good',
+    keep: 'Keep account',
+    unsure: 'The service did not answer. If the account was deleted, you will be told when the signal is back.',
   },
 };

@@ -1,0 +1,39 @@
+// The two writes that can change or end the session: choosing a consumer, and deleting one.
+import type { Consumer } from '../../domain/schemas/account';
+import { api, pathTo, TIMEOUT } from './api';
+import { isPassing, type ApiError } from './apiError';
+import { changeViewer, currentToken, endSession, useSession, type Ending } from './session';
+import { mayBeDeleted, meKey, noteDeletion } from './viewer';
+import { useWrite } from './writes';
+
+/** Another call's 401 may have ended the session first, without knowing why. */
+async function endBecause(ending: Ending, token: string | undefined): Promise<void> {
+  if (token === currentToken()) await endSession(ending);
+  else if (useSession.getState()?.ending) useSession.setState({ ending });
+}
+
+export const useChooseConsumer = () =>
+  useWrite(meKey, async (body: { consumerNo: string }, { client }) => {
+    const token = currentToken();
+    await api('POST', '/auth/choose', { body }).catch(async (error: ApiError) => {
+      // Only the last wrong number names no field.
+      if (error.code === 'wrong_number' && !error.field) await endBecause('wrongNumbers', token);
+      if (isPassing(error)) void client.invalidateQueries({ queryKey: meKey });
+      throw error;
+    });
+    if (token === currentToken()) await changeViewer();
+  });
+
+export const useDeleteAccount = () =>
+  useWrite(meKey, async ({ id, version }: Consumer, { client }) => {
+    const [token, wasTried] = [currentToken(), mayBeDeleted(client)];
+    noteDeletion(client, Date.now() + TIMEOUT);
+    await api('DELETE', pathTo('/consumers', id), { body: { version } }).catch(async (error: ApiError) => {
+      noteDeletion(client, isPassing(error) ? Date.now() : 0);
+      if (isPassing(error)) void client.invalidateQueries({ queryKey: meKey });
+      // The session had ended before the first try, so the account is still there.
+      if (error.code === 'unauthorized' && !wasTried) await endBecause('expired', token);
+      throw error;
+    });
+    await endBecause('deleted', token);
+  });

@@ -1,0 +1,24 @@
+import type { Consumer } from '../../../domain/schemas/account';
+import { Chip } from '../../components/Chip';
+import { Stack, Wrap } from '../../components/layout';
+import { Text } from '../../components/Text';
+import { useStrings } from '../../components/useStrings';
+
+const tones = { verified: 'good', claimed: 'waiting', none: 'bad' } as const;
+
+/** The bill's number, and what became of it. */
+export function BillNumber({ consumer: { existingConsumerNo, link } }: { consumer: Consumer }) {
+  const text = useStrings().bill;
+  return (
+    <Stack gap={4}>
+      <Text color="muted">{text.title}</Text>
+      <Wrap spread>
+        <Text variant="strong">{existingConsumerNo}</Text>
+        <Chip label={text.states[link]} tone={tones[link]} />
+      </Wrap>
+      <Text variant="small" color="muted">
+        {text.meanings[link]}
+      </Text>
+    </Stack>
+  );
+}

@@ -1,0 +1,62 @@
+import { fields } from '../../../domain/fields';
+import { Card } from '../../components/layout';
+import { FormField } from '../../components/TextField';
+import { useStrings } from '../../components/useStrings';
+import { useConsumer, useSaveConsumer } from '../../store/profile';
+import { OnlineButton } from '../common/OnlineButton';
+import { Page } from '../common/Page';
+import { useSaveForm } from '../common/useSaveForm';
+import type { ScreenProps } from '../navigation/routes';
+import { BillNumber } from './BillNumber';
+
+export function BillNumberScreen({ navigation }: ScreenProps<'BillNumber'>) {
+  const strings = useStrings();
+  const text = strings.bill;
+  const consumer = useConsumer();
+  const saveConsumer = useSaveConsumer(consumer);
+  const isOpen = consumer.link !== 'verified';
+  const form = useSaveForm(
+    { existingConsumerNo: consumer.existingConsumerNo ?? '' },
+    { version: consumer.version, asksBeforeLeaving: isOpen },
+  );
+  const send = (name: 'save' | 'remove') =>
+    form.submit(
+      (values, version) => saveConsumer({ ...(name === 'save' ? values : { existingConsumerNo: '' }), version }),
+      () => navigation.goBack(),
+      name,
+    );
+  const save = () => send('save');
+
+  return (
+    <Page
+      error={form.error}
+      footer={isOpen && <OnlineButton label={strings.save} busy={form.running === 'save'} onPress={save} />}
+    >
+      {consumer.existingConsumerNo && (
+        <Card>
+          <BillNumber consumer={consumer} />
+        </Card>
+      )}
+      {isOpen && (
+        <FormField
+          control={form.control}
+          name="existingConsumerNo"
+          rule={fields.existingConsumerNo}
+          label={text.number}
+          hint={strings.register.existingNoHint}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          onSubmitEditing={save}
+        />
+      )}
+      {isOpen && consumer.existingConsumerNo && (
+        <OnlineButton
+          kind="plain"
+          label={text.remove}
+          busy={form.running === 'remove'}
+          onPress={() => send('remove')}
+        />
+      )}
+    </Page>
+  );
+}
