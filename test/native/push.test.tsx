@@ -5,7 +5,7 @@ import { AppState, Linking, PermissionsAndroid, Platform } from 'react-native';
 import { entries as keychain } from 'react-native-keychain';
 import { useSession } from '../../src/store/session';
 import { App } from '../../src/views/App';
-import { caller } from '../support/people';
+import { caller, people } from '../support/people';
 import { phone } from './firebase';
 import { errors, forgetSession, quit, restart, sees, signIn, tap, type, useService } from './support';
 
@@ -268,6 +268,27 @@ test('a sign-out with no signal deletes the token at the next start, though the 
   await waitFor(() => expect([phone.deleted, phone.token]).toEqual([[token], undefined]));
   service.link.set('up');
   await waitFor(() => expect(keychain.has('signedOut')).toBe(false));
+});
+
+test("after a switch, the phone gets the new consumer's pushes and not the last one's", async () => {
+  const [first, second] = [await service.people.trip(), await service.people.trip()];
+  const addAdmin = async (mobile, name) =>
+    /otpauth:\S+/.exec((await service.run('admin', 'add', mobile, '--name', name)).stdout)[0];
+  const admin = await people(service.server.url, service.providers, { now: Date.now, addAdmin }).admin();
+  await admin.ok('PATCH', `/consumers/${second.owner.id}`, { mobile: first.owner.mobile });
+  phone.permission = 'granted';
+  startAs(first.owner);
+  await tokenIsSent();
+  await tab('Profile');
+  await tap('Switch consumer');
+  await type('Whole consumer number', second.owner.consumerNo);
+  await tap('Continue');
+  await sees(second.request.requestNo);
+  expect(screen.queryByText(first.request.requestNo)).toBeNull();
+
+  await first.desk.advance(first.request, 'accepted');
+  expect((await pushOf(second, 'accepted')).token).toBe(phone.token);
+  expect(pushesAbout(first.request)).toEqual([]);
 });
 
 test('a session that the service ends loses its token too', async () => {
