@@ -18,6 +18,13 @@ export async function choose(ctx: Context, { tokenHash, mobile }: Session, numbe
     if (consumer || rows.some((row) => row.number === number)) {
       const role = consumer ? 'consumer' : 'unregistered';
       await session.set({ role, consumerId: consumer?.id ?? null, registerNo: consumer ? null : number }).execute();
+      // Pushes that still wait are about the consumer that it leaves.
+      await trx
+        .deleteFrom('messages')
+        .where('channel', '=', 'push')
+        .where('dueAt', 'is not', null)
+        .where('to', '=', tokenHash)
+        .execute();
       if (consumer) await markUsesApp(trx, consumer.id);
       return role;
     }

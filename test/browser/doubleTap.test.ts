@@ -6,9 +6,11 @@ useChromium();
 
 /** The second tap lands once the first has brought up what `next` names, with the page's timers held at most 200 ms on. */
 async function doubleTap(app, name, next) {
+  // An earlier tap's timer is a real one, which would end the next shield early.
+  await expect.poll(() => app.page.getByTestId('tap-shield').count()).toBe(0);
   await app.page.clock.install();
   await app.button(name).hover();
-  await app.page.clock.pauseAt(await app.page.evaluate(() => Date.now() + 1000));
+  await app.page.clock.pauseAt(await app.page.evaluate(() => Date.now() + 3000));
   const tap = () => app.page.mouse.down().then(() => app.page.mouse.up());
   await tap();
   let steps = 20;

@@ -182,3 +182,20 @@ test('a consumer who types the number of a row with their own mobile is linked a
     [{ consumerNo: 'C2' }, { consumerNo: 'C1' }],
   ]);
 });
+
+test('after a switch, a call that names the last consumer is refused, and their waiting push is dropped', async () => {
+  const world = await startWorld({ push: true });
+  const { owner, desk, request } = await world.trip();
+  await world.addRows({ number: 'D1', mobile: owner.mobile }, { number: 'D2', mobile: owner.mobile });
+  await owner.ok('POST', '/device-tokens', { token: 'phone', platform: 'ios' });
+  await desk.act(request, 'accept');
+  const me = (named) => owner.call('GET', '/me', undefined, { 'acting-for': named });
+  expect((await me(owner.id)).status).toBe(200);
+  await owner.ok('POST', '/auth/choose', { consumerNo: 'D1' });
+  await world.runJobs();
+  expect([(await me(owner.id)).body.code, (await me('D1')).status, world.providers.pushes]).toEqual([
+    'switched',
+    200,
+    [],
+  ]);
+});
