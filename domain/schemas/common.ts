@@ -58,6 +58,7 @@ const pageSize = `A page holds 1 to ${limits.pageRows} rows.`;
 export const ListQuery = HydrantQuery.extend({
   state: optional(z.enum(['open', 'closed'])),
   q: optional(z.string().max(80, 'Search for at most 80 characters.')),
+  consumerId: optional(Id).describe("For staff: one consumer's."),
   cursor: optional(numeric(z.int('Use the nextCursor of the page before.').min(0))),
   limit: optional(numeric(z.int(pageSize).min(1, pageSize).max(limits.pageRows, pageSize))),
   ids: optional(

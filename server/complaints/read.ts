@@ -4,7 +4,7 @@ import { limits } from '../../domain/limits';
 import type { ListQuery, RankedPage } from '../../domain/schemas/common';
 import type { Complaint } from '../../domain/schemas/complaint';
 import { DAY } from '../../domain/time';
-import { isInside, scopeOf, type Scope, type Viewer } from '../core/who';
+import { isInside, listScope, scopeOf, type Scope, type Viewer } from '../core/who';
 import { contactColumns, contactOf } from '../consumers/consumers';
 import { hydrantRef } from '../core/city';
 import { readByHydrant, searchFor, unindexed } from '../core/search';
@@ -86,7 +86,7 @@ function complaintsFound(ctx: Context, typed: string) {
 export async function listComplaints(ctx: Context, viewer: Viewer, query: ListQuery): Promise<RankedPage<Complaint>> {
   const { state, cursor, ids, q } = query;
   const isOldestFirst = isInside(viewer) && state === 'open';
-  const { consumerId, hydrantId } = scopeOf(viewer, query.hydrantId);
+  const { consumerId, hydrantId } = listScope(viewer, query);
   const isFew = (ids ?? consumerId ?? q) !== undefined;
 
   function read(at: string | undefined, count: number) {

@@ -40,6 +40,11 @@ export function scopeOf(actor: Actor, hydrantId?: string): Scope {
   }
 }
 
+/** As `scopeOf`, with a list's filters. */
+export function listScope(viewer: Viewer, { hydrantId, consumerId }: Scope): Scope {
+  return { consumerId, ...scopeOf(viewer, hydrantId) };
+}
+
 /** Works for the utility, and so sees who the consumer is, the crew before it leaves, and what became of texts. */
 export const isInside = ({ role }: Actor): boolean => role !== 'consumer' && role !== 'driver';
 

@@ -6,7 +6,7 @@ import { DAY } from '../../domain/time';
 import { contactColumns, contactOf } from '../consumers/consumers';
 import type { Context } from '../core/context';
 import { hydrantsIn, readByHydrant, unindexed } from '../core/search';
-import { isInside, scopeOf, type Viewer } from '../core/who';
+import { isInside, listScope, scopeOf, type Viewer } from '../core/who';
 import { flag, type Reader } from '../db/tables';
 import { readPage } from '../db/values';
 import { behind, cityDays } from '../reports/figures';
@@ -62,7 +62,7 @@ export async function listRequests(
   const isOpen = state === 'open' || late || openStatuses.some((open) => open === status);
   const isEnded = state === 'closed' || (status !== undefined && !isOpen);
   const isOldestFirst = order ? order !== 'newest' : isInside(viewer) && !isEnded;
-  const scope = scopeOf(viewer, query.hydrantId);
+  const scope = listScope(viewer, query);
   const { consumerId, hydrantId } = scope;
   // A list that starts from a few rows must stay off the indexes by hydrant, which hold its whole history.
   const isFew = (ids ?? consumerId ?? q ?? figure) !== undefined;

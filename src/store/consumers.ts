@@ -41,12 +41,12 @@ export function useConsumerSearch(q: string | undefined) {
 }
 
 /** It holds the records themselves: those that a list brings are saved, and name their consumer. */
-function useHistory<T>(of: string, { consumerNo: q }: Consumer): List<T> {
+function useHistory<T>(of: string, { id: consumerId }: Consumer): List<T> {
   const { data, dataUpdatedAt, isStale, error, refetch, hasNextPage, isFetchingNextPage, fetchNextPage } =
     useInfiniteQuery({
-      queryKey: ['history', of, q],
+      queryKey: ['history', of, consumerId],
       queryFn: ({ pageParam: cursor }) =>
-        api<Page<T>>('GET', of, { query: { q, order: 'newest', cursor, limit: HISTORY_ROWS } }),
+        api<Page<T>>('GET', of, { query: { consumerId, order: 'newest', cursor, limit: HISTORY_ROWS } }),
       initialPageParam: undefined as string | undefined,
       getNextPageParam: (page) => page.nextCursor,
       select: ({ pages }) => pages.flatMap(({ items }) => items),

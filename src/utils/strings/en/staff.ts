@@ -70,7 +70,7 @@ export const staff = {
     notResent: 'The last text has just gone out or is about to, so no other was added.',
     attempts: (count: number) => ` after ${count} ${count === 1 ? 'try' : 'tries'}`,
   },
-  messageKinds: { pending: 'Booked', reassigned: 'Moved', postponed: 'Postponed' },
+  messageKinds: { pending: 'Booked', reassigned: 'Moved', recalled: 'Recalled', late: 'Late', postponed: 'Postponed' },
   messageStatus: {
     queued: 'Waiting',
     sent: 'Sent',
