@@ -15,7 +15,16 @@ export function searchFor({ db, city }: Context, typed: string) {
 }
 
 const isConsumer = (number: string, mobile: string | undefined) => (eb: ExpressionBuilder<Tables, 'consumers'>) =>
-  eb.or([eb('consumerNo', '=', number), eb('existingConsumerNo', '=', number), eb('mobile', '=', mobile ?? null)]);
+  eb.or([
+    eb('consumerNo', '=', number),
+    // Someone who typed another consumer's own number as their bill's is not found by it.
+    eb('existingConsumerNo', '=', number).and(
+      eb('link', '=', 'verified').or(
+        eb.not(eb.exists(eb.selectFrom('consumers as own').select('own.id').where('own.consumerNo', '=', number))),
+      ),
+    ),
+    eb('mobile', '=', mobile ?? null),
+  ]);
 
 /** For a filter by hydrant that may be the whole city's, which the indexes that start with the hydrant can still serve. */
 export const hydrantsIn = (db: Reader, hydrantId: string | undefined) =>

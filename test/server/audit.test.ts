@@ -47,7 +47,7 @@ test("a clerk's changes to the fleet are on record, and their daily work is not"
   const [admin, desk] = [await world.admin(), await world.clerk()];
   const { id, plateNo } = desk.crew.tanker;
   await desk.ok('PATCH', `/fleet/tankers/${id}`, { plateNo: 'JU-1' });
-  await world.trip('delivered');
+  await desk.advance(await (await world.resident()).book({ preferredDate: '2027-01-04' }), 'delivered');
   expect((await admin.get('/audit?limit=3')).items).toMatchObject([
     {
       by: 'staff',

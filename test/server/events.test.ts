@@ -26,7 +26,7 @@ test('every event is stored with its actor and its details', async () => {
     ['assign', 'staff', 'NIPA desk', crewOf(desk)],
     ['reassign', 'admin', 'Head office', { hydrantId: 'hassan', reason: 'Pump failed', anyway: true }],
     ['accept', 'staff', 'Hassan desk', { totalCharge: 2700 }],
-    ['dispatch', 'staff', 'Hassan desk', crewOf(elsewhere)],
+    ['dispatch', 'staff', 'Hassan desk', { ...crewOf(elsewhere), anyway: true }],
     ['close', 'admin', 'Head office', { reason: 'Stuck' }],
   ]);
 });

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { readOverview } from '../../server/city/overview';
 import { pins, tariff } from '../support/city';
 import { refusal } from '../support/people';
 import { noRoute } from '../support/providers';
@@ -106,9 +107,18 @@ test("the overview gives each hydrant's load today, and what it has open", async
   await world.trip('accepted');
   await desk.ok('POST', `/complaints/${(await owner.complain()).body.id}/resolve`, { text: 'Done' });
   await admin.ok('POST', '/closures', { hydrantId: 'hassan', from: '2027-01-04', to: '2027-01-04', notice: 'Repairs' });
-  const alike = { active: true, dailyCapacity: 600 };
+  const alike = { active: true, dailyCapacity: 600, lateRequests: 0, disputes: 0, reopenedComplaints: 0 };
   expect((await admin.get('/overview')).items).toEqual([
-    { ...alike, id: 'nipa', name: 'NIPA', isClosedToday: false, bookedToday: 1, openRequests: 2, openComplaints: 1 },
+    {
+      ...alike,
+      disputes: 1,
+      id: 'nipa',
+      name: 'NIPA',
+      isClosedToday: false,
+      bookedToday: 1,
+      openRequests: 2,
+      openComplaints: 1,
+    },
     {
       ...alike,
       id: 'hassan',
@@ -119,4 +129,13 @@ test("the overview gives each hydrant's load today, and what it has open", async
       openComplaints: 0,
     },
   ]);
+
+  await owner.ok('POST', `/complaints/${(await owner.get('/complaints')).items[0].id}/reopen`);
+  for (const [time, disputes] of [
+    ['2027-01-10T18:59Z', 1],
+    ['2027-01-10T19:00Z', 0],
+  ]) {
+    world.setTime(time);
+    expect((await readOverview(world.ctx))[0]).toMatchObject({ lateRequests: 2, reopenedComplaints: 1, disputes });
+  }
 });

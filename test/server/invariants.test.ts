@@ -17,6 +17,7 @@ const legal = {
   assign: [['accepted', 'dispatched']],
   dispatch: [['accepted'], 'dispatched'],
   deliver: [['dispatched'], 'delivered'],
+  recall: [['dispatched', 'delivered'], 'accepted'],
   confirm: [['dispatched', 'delivered'], 'closed'],
   dispute: [['dispatched', 'delivered', 'closed'], 'closed'],
   postpone: [['pending', 'accepted']],
@@ -25,7 +26,7 @@ const legal = {
   close: [['pending', 'accepted', 'dispatched', 'delivered'], 'closed'],
 };
 const CAPACITY = 12;
-const moveTexts = { postpone: 'postponed', reassign: 'reassigned' };
+const moveTexts = { postpone: 'postponed', reassign: 'reassigned', recall: 'recalled' };
 const often = ['book', 'accept', 'dispatch', 'deliver', 'wait'];
 const kinds = [
   ...often,
@@ -46,7 +47,7 @@ const kinds = [
   'outage',
   'load',
   'move',
-  ...['postpone', 'postpone', 'reassign', 'reassign', 'bulk', 'closure', 'pause', 'tariff'],
+  ...['postpone', 'postpone', 'reassign', 'reassign', 'bulk', 'closure', 'pause', 'tariff', 'recall'],
 ];
 const step = fc.record({ kind: fc.constantFrom(...kinds), who: fc.nat(4), pick: fc.nat(11) });
 
@@ -76,7 +77,7 @@ function checkHistory(request, seen) {
   const { hydrantId, preferredDate, slot } = Object.assign({}, ...request.events.map(({ details }) => details));
   expect(request).toMatchObject({ hydrantId, preferredDate, slot });
   if (status === 'pending') expect([request.driverId, request.tankerId]).toEqual([null, null]);
-  const { messages } = request;
+  const messages = request.messages.filter(({ kind }) => kind !== 'late');
   // A text that failed can be followed by its copy.
   const isCopy = (index) => messages[index - 1]?.status === 'failed' && messages[index].status === 'sent';
   let next = 0;
@@ -86,7 +87,7 @@ function checkHistory(request, seen) {
     else expect([isCopy(index), kind]).toEqual([true, texts[next - 1]]);
   }
   expect(next).toBe(texts.length);
-  const newest = messages.at(-1);
+  const newest = request.messages.at(-1);
   expect(request.unreached).toBe(newest !== undefined && newest.status !== 'sent');
   expect(request.complaintId !== null).toBe(request.closeReason === 'disputed');
 }

@@ -68,7 +68,7 @@ test("the crew must be active, the hydrant's own and of the booked size, at Assi
       expect(await desk.act(request, action, ids)).toMatchObject(refusal(422, 'crew_unavailable'));
     await desk.ok('PATCH', path, { active: true });
   }
-  expect((await desk.act(request, 'dispatch')).body.status).toBe('dispatched');
+  expect((await desk.act(request, 'dispatch', { anyway: true })).body.status).toBe('dispatched');
 });
 
 test('the consumer sees the crew from dispatch on, as it was then, and never what is for staff', async () => {
@@ -81,7 +81,7 @@ test('the consumer sees the crew from dispatch on, as it was then, and never wha
     plateNo: null,
     driverId: null,
   });
-  await desk.act(request, 'dispatch');
+  await desk.act(request, 'dispatch', { anyway: true });
   await desk.ok('PATCH', `/fleet/drivers/${driver.id}`, { name: 'Renamed' });
   const seen = await owner.read(request);
   expect(seen).toMatchObject({ driverName: driver.name, driverPhone: driver.phone, plateNo: tanker.plateNo });

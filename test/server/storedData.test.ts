@@ -83,6 +83,21 @@ test('every row of a 0.1.0 database is carried over', async () => {
   for (const table of ['consumers', 'addresses', 'tankers', 'drivers', 'quotes', 'requests', 'dayLoads']) {
     expectRows(table, old[table]);
   }
+  const made = old.requests.filter(({ deliveredAt }) => deliveredAt !== null);
+  expect(made).not.toEqual([]);
+  expectRows(
+    'trips',
+    made.map((row) => ({
+      requestSeq: row.seq,
+      at: row.deliveredAt,
+      took: row.deliveredAt - row.createdAt,
+      charge: row.baseCharge + row.transportCharge,
+      disputed: Number(row.closeReason === 'disputed'),
+      proven: 0,
+      driverId: row.driverId,
+      clerkId: expect.any(String),
+    })),
+  );
   const claimants = old.consumers.filter(({ existingConsumerNo }) => existingConsumerNo !== null);
   expect(claimants).not.toEqual([]);
   expectRows(

@@ -42,7 +42,9 @@ test('a crew picked on a stale screen replaces nobody, and its clerk hears who w
   const { desk, request } = await (await startWorld()).trip('accepted');
   const [other, { version }] = [await desk.newCrew(), request];
   const sent = (await desk.act(request, 'dispatch', { ...desk.crew.anyway, version })).body;
-  expect(await desk.act(request, 'dispatch', { ...other.anyway, version })).toMatchObject(saying(desk.crew.driver.name));
+  expect(await desk.act(request, 'dispatch', { ...other.anyway, version })).toMatchObject(
+    saying(desk.crew.driver.name),
+  );
   for (const pick of [other.ids, { driverId: other.driver.id }]) {
     expect(await desk.act(request, 'assign', { ...pick, version })).toMatchObject(refusal(409, 'changed'));
   }
@@ -57,7 +59,7 @@ test('an exact repeat of an action succeeds whatever its version, and adds no ev
     let request = await owner.book();
     for (const action of actions) {
       const who = ['cancel', 'confirm', 'dispute'].includes(action) ? owner : desk;
-      const body = { ...desk.crew.ids, reason: 'No water', text: 'Nothing ever came', version: request.version };
+      const body = { ...desk.crew.anyway, reason: 'No water', text: 'Nothing ever came', version: request.version };
       expect((await who.act(request, action, body)).body.version, action).toBe(request.version + 1);
       request = await desk.read(request);
       expect((await who.act(request, action, body)).status, action).toBe(200);

@@ -39,7 +39,7 @@ test('cleaned text is stable, and storable on either engine', () => {
   fc.assert(
     fc.property(
       fc.array(units),
-      fc.constantFrom(...Object.keys(fields).filter((name) => name !== 'code' && name !== 'totp')),
+      fc.constantFrom(...Object.keys(fields).filter((name) => !['code', 'totp', 'deliveryCode'].includes(name))),
       (codes, name) => {
         const cleaned = fields[name].clean(String.fromCharCode(...codes));
         expect(fields[name].clean(cleaned)).toBe(cleaned);

@@ -1,0 +1,38 @@
+import { sql } from 'kysely';
+import { expect, test } from 'vitest';
+import { waitForBlocked } from '../support/locks';
+import { startSite } from '../support/site';
+
+const times = (count, work) => Promise.all(Array.from({ length: count }, work));
+const codesOf = (answers) => answers.map(({ body }) => body.code ?? 'done').sort();
+
+test.each(['tankerId', 'driverId'])(
+  'clerks who send one %s on several trips at once are asked, but for the first',
+  async (shared) => {
+    const site = await startSite({ processes: 2 });
+    const desk = await site.clerk();
+    const trips = await times(6, async () => ({ ...(await site.trip('accepted')), crew: await desk.newCrew() }));
+    await site.db.updateTable('requests').set({ preferredDate: '2020-01-01', toldLate: 1 }).execute();
+    let answers;
+    // Each has looked for the crew's other trips, or is waiting to, before any can record its own.
+    await site.db.transaction().execute(async (trx) => {
+      await sql`lock table events in exclusive mode`.execute(trx);
+      answers = Promise.all(
+        trips.map(({ request, crew }) =>
+          desk.act(request, 'dispatch', { ...crew.ids, [shared]: desk.crew.ids[shared] }),
+        ),
+      );
+      await waitForBlocked(site, trips.length);
+    });
+    expect(codesOf(await answers)).toEqual([...Array(5).fill('crew_busy'), 'done']);
+  },
+);
+
+test('guesses at a delivery code that arrive together are five in all', async () => {
+  const site = await startSite({ processes: 2 });
+  const { owner, desk, request } = await site.trip('dispatched');
+  const deliveryCode = (await owner.read(request)).deliveryCode === '0000' ? '1111' : '0000';
+  const answers = await times(20, () => desk.act(request, 'deliver', { deliveryCode }));
+  expect(answers.filter(({ body }) => / left\.$/.test(body.message))).toHaveLength(4);
+  expect(await site.rows('requests')).toMatchObject([{ wrongCodes: 5, status: 'dispatched' }]);
+});
