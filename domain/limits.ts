@@ -4,6 +4,11 @@ export const limits = {
   cityFileBytes: 1.5 * 1024 * 1024,
   zoneFileBytes: 20 * 1024 * 1024,
   zoneBytes: 2 * 1024 * 1024,
+  importBytes: 100 * 1024 * 1024,
+  uploadBytes: 20 * 1024 * 1024,
+  /** A workbook may unpack to this many times the limit on its file. */
+  unpackFactor: 5,
+  billNumber: 20,
   bulkRequests: 200,
   addresses: 10,
   /** A mobile on more rows of the register than this is a clerk's or a driver's, and matches none of them. */

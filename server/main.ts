@@ -114,6 +114,21 @@ program
   );
 
 program
+  .command('import')
+  .description('read a CSV or .xlsx file')
+  .command('register')
+  .description("add and update rows of the utility's billing register")
+  .argument('<file>')
+  .option('--dry-run', 'print what would change, and change nothing')
+  .action((file: string, { dryRun = false }) =>
+    inCity(async (ctx) => {
+      const { importFile } = await import('./sheets/command');
+      const { registerImport } = await import('./register/import');
+      return importFile(file, registerImport(ctx, { role: 'command' }), dryRun);
+    }),
+  );
+
+program
   .command('close')
   .description('close an open request and text its consumer')
   .argument('<request-no>')

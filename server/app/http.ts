@@ -22,6 +22,7 @@ import { fleetRoutes } from '../fleet/routes';
 import { notificationRoutes } from '../outbox/routes';
 import { quoteRoutes } from '../quotes/routes';
 import { notFound, Refusal } from '../refusal';
+import { registerRoutes } from '../register/routes';
 import { requestRoutes } from '../requests/routes';
 import { checkAccess } from '../auth/checkAccess';
 import { sendError, validatorCompiler } from '../http/errors';
@@ -56,6 +57,7 @@ const features = [
   tariffRoutes,
   closureRoutes,
   staffRoutes,
+  registerRoutes,
 ];
 
 function describeApi(app: FastifyInstance) {

@@ -23,6 +23,8 @@ export interface Dialect {
   lockCity(trx: Db): Promise<unknown>;
   /** `column in (…)` as one statement, however many values there are, so that it is prepared once. */
   isAmong(column: string, values: readonly (string | number)[]): RawBuilder<SqlBool>;
+  /** A select of these rows of text, as one statement however many there are. */
+  selectRows(columns: readonly string[], rows: (string | null)[][]): RawBuilder<unknown>;
   /** The statements that make `statement` run after each such change to a row. */
   trigger(name: string, event: string, table: string, statement: string): string[];
   changeLog: {

@@ -25,6 +25,9 @@ const dialect: Dialect = {
   lockSignIn: (trx) => sql`select pg_advisory_xact_lock(1)`.execute(trx),
   lockCity: (trx) => sql`select pg_advisory_xact_lock(2)`.execute(trx),
   isAmong: (column, values) => sql`${sql.ref(column)} = any(${values})`,
+  selectRows: (columns, rows) =>
+    sql`select ${sql.join(columns.map((_, index) => sql`value ->> ${sql.lit(index)}`))}
+      from jsonb_array_elements(${JSON.stringify(rows)}::jsonb)`,
   trigger: (name, event, table, statement) => [
     `create function ${name}() returns trigger language plpgsql as $$ begin ${statement}; return null; end $$`,
     `create trigger ${name} after ${event} on "${table}" for each row execute function ${name}()`,

@@ -39,6 +39,10 @@ const dialect: Dialect = {
   lockSignIn: async () => {},
   lockCity: async () => {},
   isAmong: (column, values) => sql`${sql.ref(column)} in (select value from json_each(${JSON.stringify(values)}))`,
+  // Without a `where`, SQLite would take the `on` of an `on conflict` for a join's.
+  selectRows: (columns, rows) =>
+    sql`select ${sql.join(columns.map((_, index) => sql`value ->> ${sql.lit(index)}`))}
+      from json_each(${JSON.stringify(rows)}) where true`,
   trigger: (name, event, table, statement) => [
     `create trigger ${name} after ${event} on "${table}" begin ${statement}; end`,
   ],

@@ -207,6 +207,7 @@ export const routeTable = {
       },
     }),
   ],
+  'POST /register/import': [admins(), () => ({ query: { dryRun: 'false' }, body: `Cons No,Name\n${++count},A` })],
   'POST /tariffs': [admins(201), adding('/tariffs')],
   'DELETE /tariffs/:id': [admins(204), added('/tariffs')],
   'GET /closures': [admins()],

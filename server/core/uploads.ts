@@ -1,0 +1,17 @@
+import { limits } from '../../domain/limits';
+import type { Api } from './routes';
+
+/** Adds routes whose body is a file's own bytes, whatever type the sender calls them. */
+export function withUploads(app: Api, addRoutes: (uploads: Api) => void): void {
+  void app.register(async (uploads: Api) => {
+    uploads.removeAllContentTypeParsers();
+    uploads.addContentTypeParser('*', { parseAs: 'buffer' }, (_call, body, done) => done(null, body));
+    uploads.addHook('onRoute', (route) => {
+      route.bodyLimit = limits.uploadBytes;
+      route.schema = { ...route.schema, description: 'The body is the bytes of a CSV or .xlsx file.' };
+    });
+    addRoutes(uploads);
+  });
+}
+
+export const fileOf = ({ body }: { body: unknown }): Buffer => (body as Buffer | undefined) ?? Buffer.alloc(0);

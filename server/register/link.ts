@@ -1,0 +1,38 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { sql } from 'kysely';
+import { limits } from '../../domain/limits';
+import { linkProven } from '../consumers/proof';
+import type { Context } from '../core/context';
+import type { Db } from '../db/tables';
+
+const BATCH = 1000;
+
+/** Counted no further than matters, since a billing clerk's mobile can be on thousands of rows. */
+const rowsOfMobile = sql<number>`(select count(*) from
+  (select 1 from register where register.mobile = consumers.mobile limit ${sql.lit(limits.matches + 1)}) few)`;
+
+/** Links every consumer whom the register now proves. `write` runs each step in a transaction. */
+export async function linkConsumers(ctx: Context, write: (link: (trx: Db) => Promise<number>) => Promise<void>) {
+  for (let after: string | undefined = ''; after !== undefined;) {
+    const started = performance.now();
+    const page: { id: string; link: string; rows: number }[] = await ctx.db
+      .selectFrom('consumers')
+      .select(['id', 'link', rowsOfMobile.as('rows')])
+      .where('id', '>', after)
+      .orderBy('id')
+      .limit(BATCH)
+      .execute();
+    const ids = page
+      .filter(({ link, rows }) => link !== 'verified' && rows > 0 && rows <= limits.matches)
+      .map(({ id }) => id);
+    if (ids.length > 0) {
+      await write(async (trx) => {
+        await ctx.dialect.lockSignIn(trx);
+        return linkProven(trx, ctx.dialect.isAmong('consumers.id', ids));
+      });
+    }
+    // The locks stay free for half of the time.
+    await sleep(ids.length > 0 ? performance.now() - started : 0);
+    after = page.at(-1)?.id;
+  }
+}

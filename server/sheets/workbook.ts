@@ -1,0 +1,107 @@
+// Streamed here, since the ready-made readers hold a whole sheet in memory or hide a cell's format, and so its zeros.
+import { posix } from 'node:path';
+import { plainNumber, readNumberFormats, type ShowNumber } from './numberFormats';
+import { badFile, CHUNK, type Line, type Sheet } from './sheet';
+import type { Listener, Zip } from './zippedXml';
+
+/** Gathers the text of each `element`, less its formula and its phonetic guide. */
+function textOf(element: string, hear: (text: string) => void): Required<Listener> {
+  let [text, isWanted, isGuide] = ['', false, false];
+  return {
+    open(name) {
+      isGuide ||= name === 'rPh';
+      isWanted = !isGuide && (name === 't' || name === 'v');
+    },
+    text(more) {
+      if (isWanted && text.length < CHUNK) text += more;
+    },
+    close(name) {
+      isWanted = false;
+      isGuide &&= name !== 'rPh';
+      if (name !== element) return;
+      hear(text.replace(/_x([\dA-F]{4})_/gi, (_, code: string) => String.fromCharCode(parseInt(code, 16))));
+      text = '';
+    },
+  };
+}
+
+/** Kept as bytes, since a few million strings would take several times the memory. Unused room is never touched. */
+async function readSharedStrings(zip: Zip, path: string): Promise<(index: number) => string> {
+  const bytes = Buffer.allocUnsafeSlow(zip.sizeOf(path));
+  const starts = new Uint32Array(Math.ceil(bytes.length / '<si/>'.length) + 1);
+  let [count, end] = [0, 0];
+  await zip.read(
+    path,
+    textOf('si', (text) => (starts[++count] = end += bytes.write(text, end))),
+  );
+  return (index) => {
+    if (!(index < count)) throw badFile((say) => say.notWorkbook);
+    return bytes.toString('utf8', starts[index], starts[index + 1]);
+  };
+}
+
+/** A is 0, and AA is 26. */
+function columnOf(reference: string): number {
+  let column = 0;
+  for (let at = 0; at < 3 && reference.charCodeAt(at) > 64; at++)
+    column = column * 26 + (reference.charCodeAt(at) & 31);
+  return column - 1;
+}
+
+async function* linesOf(zip: Zip, path: string, styles: ShowNumber[], shared?: (index: number) => string) {
+  const lines: Line[] = [];
+  let row: Line = { line: 0, cells: [] };
+  let [column, type, style, length] = [0, 'n', 0, 0];
+  const cell = textOf('c', (value) => {
+    if (value === '') return;
+    const show = styles[style] ?? plainNumber;
+    const text = type === 's' ? (shared?.(Number(value)) ?? '') : type === 'n' ? show(Number(value)) : value;
+    if ((length += text.length) > CHUNK) throw badFile((say) => say.longRow(row.line));
+    row.cells[column] = type === 'b' ? (value === '0' ? 'FALSE' : 'TRUE') : text;
+  });
+  const pieces = zip.stream(path, {
+    text: cell.text,
+    open(name, attribute) {
+      if (name === 'row') [row, column, length] = [{ line: Number(attribute('r') ?? row.line + 1), cells: [] }, -1, 0];
+      cell.open(name, attribute);
+      if (name !== 'c') return;
+      const reference = attribute('r');
+      column = reference ? columnOf(reference) : column + 1;
+      type = attribute('t') ?? 'n';
+      style = Number(attribute('s') ?? 0);
+    },
+    close(name) {
+      cell.close(name);
+      if (name === 'row' && row.cells.length > 0) lines.push(row);
+    },
+  });
+  try {
+    while (!(await pieces.next()).done) yield lines.splice(0);
+  } finally {
+    await pieces.return(undefined);
+  }
+}
+
+/** The sheets that are not hidden. A cell is the text that it stands for, and a date is written year first. */
+export async function sheetsOf(zip: Zip): Promise<Sheet[]> {
+  const parts: { id?: string; type?: string; path: string }[] = [];
+  await zip.read('xl/_rels/workbook.xml.rels', {
+    open(_, attribute) {
+      const path = posix.resolve('/xl', attribute('Target') ?? '').slice(1);
+      parts.push({ id: attribute('Id'), type: attribute('Type')?.split('/').at(-1), path });
+    },
+  });
+  const [stylesAt, stringsAt] = ['styles', 'sharedStrings'].map((type) => parts.find((part) => part.type === type));
+  const styles = stylesAt ? await readNumberFormats(zip, stylesAt.path) : [];
+  const shared = stringsAt && (await readSharedStrings(zip, stringsAt.path));
+
+  const sheets: Sheet[] = [];
+  await zip.read('xl/workbook.xml', {
+    open(name, attribute) {
+      if (name !== 'sheet' || (attribute('state') ?? 'visible') !== 'visible') return;
+      const { path = '' } = parts.find(({ id }) => id === attribute('id')) ?? {};
+      sheets.push({ name: attribute('name') ?? '', lines: () => linesOf(zip, path, styles, shared) });
+    },
+  });
+  return sheets;
+}
