@@ -138,7 +138,7 @@ test('a complaint is filed from its request, answered, resolved and reopened', a
   await resident.tap('Send complaint');
   await resident.sees('Request R-100001');
 
-  await clerk.tab('Complaints');
+  await clerk.tab(/Complaints$/);
   await clerk.tap(/Driver unreachable/);
   await clerk.type('Your reply', 'Calling him now.');
   await clerk.tap('Send reply');
@@ -164,8 +164,9 @@ test('Not received still files what was typed if the request closes by itself me
   await app.tap('Not received');
   await app.type('What happened?', 'No tanker came to our street.');
   await world.pass(DAY);
-  await app.seesNo('Sending this closes');
+  await app.sees('R-100001 was closed automatically. Sending this records it as not received');
   await app.tap('Send complaint');
+  await app.tap('View complaint');
   await app.sees('C-10001');
   expect(await world.rows('complaints')).toMatchObject([
     { category: 'not_delivered', text: 'No tanker came to our street.' },

@@ -6,10 +6,12 @@ import { ComplaintScreen } from '../complaints/ComplaintScreen';
 import { ConsumerComplaintsScreen } from '../complaints/ComplaintsScreens';
 import { NewComplaintScreen } from '../complaints/NewComplaintScreen';
 import { NotReceivedScreen } from '../complaints/NotReceivedScreen';
+import { useComplaintsBadge } from '../complaints/useComplaintsBadge';
 import { AddressScreen } from '../consumer/AddressScreen';
 import { HomeScreen } from '../consumer/HomeScreen';
 import { NameScreen } from '../consumer/NameScreen';
 import { NewRequestScreen } from '../consumer/NewRequestScreen';
+import { NotificationsScreen } from '../consumer/NotificationsScreen';
 import { ProfileScreen } from '../consumer/ProfileScreen';
 import { RequestScreen } from '../consumer/RequestScreen';
 import { RequestsScreen } from '../consumer/RequestsScreen';
@@ -18,6 +20,7 @@ import { consumerPaths } from './routes';
 
 function ConsumerTabs() {
   const strings = useStrings();
+  const badge = useComplaintsBadge();
   return (
     <TabBar>
       <Tabs.Screen
@@ -29,7 +32,7 @@ function ConsumerTabs() {
       <Tabs.Screen
         name="Complaints"
         component={ConsumerComplaintsScreen}
-        options={tab(strings.complaint.listTitle, 'complaint')}
+        options={{ ...tab(strings.complaint.listTitle, 'complaint'), ...badge }}
       />
       <Tabs.Screen name="Profile" component={ProfileScreen} options={tab(strings.profile.title, 'user')} />
     </TabBar>
@@ -68,6 +71,11 @@ export function ConsumerRoot() {
           options={({ route }) => ({ title: route.params?.id ? strings.address.edit : strings.address.add })}
         />
         <Stack.Screen name="Name" component={NameScreen} options={{ title: strings.profile.editName }} />
+        <Stack.Screen
+          name="Notifications"
+          component={NotificationsScreen}
+          options={{ title: strings.notifications.title }}
+        />
       </RootStack>
     </>
   );
