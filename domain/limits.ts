@@ -7,7 +7,7 @@ export const limits = {
   importBytes: 100 * 1024 * 1024,
   uploadBytes: 20 * 1024 * 1024,
   /** A workbook may unpack to this many times the limit on its file. */
-  unpackFactor: 5,
+  unpackFactor: 4,
   billNumber: 20,
   bulkRequests: 200,
   addresses: 10,

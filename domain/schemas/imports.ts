@@ -21,7 +21,7 @@ export const ImportReport = z.object({
   skipped: z.int(),
   columns: z.array(z.string()).describe('The columns that the file has, by their standard names.'),
   notes: z.array(z.string()),
-  samples: z.array(Sample).describe('The first few rows of each outcome.'),
+  samples: z.array(Sample).describe('A few rows of each outcome.'),
   skippedCsv: z.string().describe('The skipped rows with their lines and causes, as a file that imports again.'),
 });
 export type ImportReport = z.infer<typeof ImportReport>;

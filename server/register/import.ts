@@ -41,10 +41,7 @@ async function compare({ db, dialect }: Context, rows: Row[], lengths: number[])
 
 function upsert({ dialect }: Context, trx: Db, rows: Row[]) {
   const keys = Object.keys(rows[0] as Row) as Field[];
-  // In one order, so that two imports cannot each wait for a row of the other's.
-  const values = rows
-    .map((row) => keys.map((key) => row[key] ?? null))
-    .sort(([a], [b]) => ((a ?? '') < (b ?? '') ? -1 : 1));
+  const values = rows.map((row) => keys.map((key) => row[key] ?? null));
   const changeable = keys.filter((key) => key !== 'number');
   return trx
     .insertInto('register')
@@ -54,6 +51,17 @@ function upsert({ dialect }: Context, trx: Db, rows: Row[]) {
       same.column('number').doUpdateSet(Object.fromEntries(changeable.map((key) => [key, sql.ref(`excluded.${key}`)]))),
     )
     .execute();
+}
+
+/** The change log's trigger hears only of new entries, so open screens are told here. */
+async function amendRecord(trx: Db, recordId: string, after: object): Promise<void> {
+  await trx
+    .updateTable('audit')
+    .set({ after: JSON.stringify(after) })
+    .where('recordId', '=', recordId)
+    .execute();
+  await sql`insert into changes (kind, id, "hydrantId")
+    select 'audit', cast(seq as text), 'CITY' from audit where "recordId" = ${recordId}`.execute(trx);
 }
 
 export function registerImport(ctx: Context, actor: Actor): Importer<Field> {
@@ -69,12 +77,7 @@ export function registerImport(ctx: Context, actor: Actor): Importer<Field> {
       const after = { added: total.added + added, changed: total.changed + changed, linked: total.linked + linked };
       const deed = { kind: 'register', recordId, label: '', action: 'import', after } as const;
       if (total.added + total.changed + total.linked === 0) await putOnRecord({ trx, actor, now: ctx.now() }, deed);
-      else
-        await trx
-          .updateTable('audit')
-          .set({ after: JSON.stringify(after) })
-          .where('recordId', '=', recordId)
-          .execute();
+      else await amendRecord(trx, recordId, after);
       return after;
     });
   }
@@ -85,12 +88,12 @@ export function registerImport(ctx: Context, actor: Actor): Importer<Field> {
     read: rowReader(ctx.city.country),
     async save(rows, dryRun) {
       const outcomes = await compare(ctx, rows, await (lengths ??= paddedLengths(ctx)));
-      const those = (outcome: Outcome): Row[] => rows.filter((_, index) => outcomes[index] === outcome);
-      const [added, changed] = [those('added'), those('changed')];
-      if (dryRun || added.length + changed.length === 0) return outcomes;
+      const differing = rows.filter((_, index) => outcomes[index] === 'added' || outcomes[index] === 'changed');
+      if (dryRun || differing.length === 0) return outcomes;
+      const added = outcomes.filter((outcome) => outcome === 'added').length;
       await write(async (trx) => {
-        await upsert(ctx, trx, [...added, ...changed]);
-        return { added: added.length, changed: changed.length };
+        await upsert(ctx, trx, differing);
+        return { added, changed: differing.length - added };
       });
       return outcomes;
     },

@@ -1,8 +1,9 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import type { ImportCounts, ImportSample } from '../../domain/schemas/imports';
 import { en, type Phrase } from '../words';
-import { firstLines } from './firstLines';
 import type { Columns } from './header';
 import type { Source } from './sheet';
+import { openStaging } from './staging';
 import { withTable, type Row } from './table';
 
 /** A row as it would be stored. */
@@ -30,52 +31,56 @@ export interface Run {
   dryRun: boolean;
   /** How many rows go in one transaction. */
   batch: number;
-  /** Hears of every row, in the file's order. */
+  /** Hears of every row: the bad ones as they are read, then the rest in the order of their keys. */
   onRow(row: ImportSample): void;
-  onProgress?(done: number, count: number): void;
+  onRead?(count: number): void;
+  onSaved?(done: number, count: number): void;
 }
 
 export type Summary = ImportCounts & { columns: string[]; notes: string[] };
 
-export const runImport = <Key extends string>(importer: Importer<Key>, run: Run): Promise<Summary> =>
-  withTable(run.source, importer.columns, run.mostBytes, async ({ keys, notRead, count, rows }) => {
-    const counts = { added: 0, changed: 0, unchanged: 0, skipped: 0 };
-    const noted = new Map<string, { count: number; line: number }>();
-    const seen = firstLines();
-    const waiting: (Row<Key> & { values?: Values<Key>; note?: Phrase })[] = [];
-    let done = 0;
+/** Reads the whole file before it saves a row, so a fault of the file itself leaves everything as it was. */
+export async function runImport<Key extends string>(importer: Importer<Key>, run: Run): Promise<Summary> {
+  const counts = { added: 0, changed: 0, unchanged: 0, skipped: 0 };
+  const noted = new Map<string, { count: number; line: number }>();
+  const staging = openStaging<Values<Key>>();
+  let [keys, count] = [[] as Key[], 0];
 
-    function judge({ line, cells, fault }: Row<Key>): (typeof waiting)[0] {
-      const read = fault ?? importer.read(cells);
-      if (typeof read === 'function') return { line, cells, fault: read };
-      const earlier = seen.earlier(read.values[importer.key] as string, line);
-      if (earlier === undefined) return { line, cells, values: read.values, note: read.note };
-      return { line, cells, fault: (say) => say.imports.row.repeated(importer.columns[importer.key].title, earlier) };
-    }
+  function report(line: number, values: Values<Key>, result: Outcome): void {
+    const [outcome, cause] = typeof result === 'function' ? (['skipped', result(en)] as const) : [result];
+    counts[outcome]++;
+    run.onRow({ outcome, line, cause, cells: keys.map((key) => values[key] ?? '') });
+  }
 
-    async function save(): Promise<void> {
-      const sound = waiting.flatMap(({ values }) => values ?? []);
-      const outcomes = (await importer.save(sound, run.dryRun)).values();
-      done += waiting.length;
-      for (const { line, cells, values, fault, note } of waiting.splice(0)) {
-        const result = fault ?? (outcomes.next().value as Outcome);
-        const [outcome, cause] = typeof result === 'function' ? (['skipped', result(en)] as const) : [result];
-        counts[outcome]++;
-        run.onRow({ outcome, line, cause, cells: keys.map((key) => (cause ? cells : values)?.[key] ?? '') });
-        if (!note || cause) continue;
-        const before = noted.get(note(en)) ?? { count: 0, line };
-        noted.set(note(en), { ...before, count: before.count + 1 });
+  function stage({ line, cells, fault }: Row<Key>): void {
+    const read = fault ?? importer.read(cells);
+    if (typeof read === 'function') return report(line, cells, read);
+    const earlier = staging.add(line, read.values[importer.key] as string, read.values);
+    if (earlier !== undefined)
+      return report(line, cells, (say) => say.imports.row.repeated(importer.columns[importer.key].title, earlier));
+    if (!read.note) return;
+    const before = noted.get(read.note(en)) ?? { count: 0, line };
+    noted.set(read.note(en), { ...before, count: before.count + 1 });
+  }
+
+  try {
+    const notRead = await withTable(run.source, importer.columns, run.mostBytes, async (table) => {
+      keys = table.keys;
+      for await (const rows of table.rows()) {
+        rows.forEach(stage);
+        run.onRead?.((count += rows.length));
       }
-      run.onProgress?.(done, count);
-    }
-
-    try {
-      for await (const some of rows()) {
-        for (const row of some) if (waiting.push(judge(row)) === run.batch) await save();
-      }
-      if (waiting.length > 0) await save();
-    } finally {
-      seen.close();
+      return table.notRead;
+    });
+    let done = counts.skipped;
+    for (const rows of staging.batches(run.batch)) {
+      const outcomes = await importer.save(
+        rows.map(({ values }) => values),
+        run.dryRun,
+      );
+      rows.forEach(({ line, values }, index) => report(line, values, outcomes[index] as Outcome));
+      run.onSaved?.((done += rows.length), count);
+      await letOthersRun();
     }
     const last = run.dryRun ? undefined : await importer.finish?.();
     const notes = [
@@ -84,4 +89,7 @@ export const runImport = <Key extends string>(importer: Importer<Key>, run: Run)
       ...(last ? [last(en)] : []),
     ];
     return { ...counts, columns: keys.map((key) => importer.columns[key].title), notes };
-  });
+  } finally {
+    staging.close();
+  }
+}

@@ -25,8 +25,7 @@ export interface Table<Key extends string> {
   keys: Key[];
   /** The headers of the file's other columns. */
   notRead: string[];
-  count: number;
-  /** Some hundreds at a time, without titles, headers, totals and empty rows. */
+  /** Some hundreds at a time, without titles, headers, totals and empty rows. Throws at a fault of the file. */
   rows(): AsyncIterable<Row<Key>[]>;
 }
 
@@ -106,16 +105,11 @@ async function tableIn<Key extends string>(sheets: Sheet[], columns: Columns<Key
     }
   }
 
-  let count = 0;
-  for await (const some of rows()) count += some.length;
   const notRead = header.cells.filter((cell, place) => isFilled(cell) && !firstLayout.some(([, at]) => at === place));
-  return { keys, notRead: notRead.map((cell) => cell.trim()), count, rows };
+  return { keys, notRead: notRead.map((cell) => cell.trim()), rows };
 }
 
-/**
- * Finds the table with these columns in a CSV file or a workbook. The whole file is read once before `use` is called, so
- * any fault of the file itself is thrown first. `mostBytes` is the limit that the caller has held the file to.
- */
+/** Finds the table with these columns in a CSV file or a workbook. The caller has held the file to `mostBytes`. */
 export async function withTable<Key extends string, Result>(
   source: Source,
   columns: Columns<Key>,

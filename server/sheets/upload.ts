@@ -19,7 +19,7 @@ export async function importUpload<Key extends string>(
   importer: Importer<Key>,
   dryRun: boolean,
 ): Promise<ImportReport> {
-  const samples = { added: [], changed: [], skipped: [], unchanged: [] } as Record<string, ImportSample[]>;
+  const samples = { skipped: [], changed: [], added: [], unchanged: [] } as Record<string, ImportSample[]>;
   let [skipped, listed] = ['', 0];
 
   function onRow(row: ImportSample): void {

@@ -13,6 +13,8 @@ const TIMEOUT = 9.5 * SECOND;
 interface Options {
   query?: object;
   body?: object;
+  /** Sent as it is, in place of a JSON body. */
+  bytes?: ArrayBuffer;
   idempotencyKey?: string;
   /** For a call that is known to take long, such as an upload. */
   timeout?: number;
@@ -63,10 +65,11 @@ export async function api<T>(
   path: string,
   options: Options = {},
 ): Promise<T> {
-  const { query, body, idempotencyKey, heldUntil, token = currentToken() } = options;
+  const { query, body, bytes, idempotencyKey, heldUntil, token = currentToken() } = options;
   const headers = {
     ...(token && { authorization: `Bearer ${token}` }),
     ...(body && { 'content-type': 'application/json' }),
+    ...(bytes && { 'content-type': 'application/octet-stream' }),
     ...(idempotencyKey && { 'idempotency-key': idempotencyKey }),
   };
   const call = ++callsStarted;
@@ -75,7 +78,7 @@ export async function api<T>(
   const judge = (isOnline: boolean): void => (heldUntil ? undefined : judgeConnection(call, isOnline, read));
 
   const url = apiUrl() + path + stringify(query, { addQueryPrefix: true, arrayFormat: 'comma' });
-  const init = { method, headers, body: body && JSON.stringify(body) };
+  const init = { method, headers, body: bytes ?? (body && JSON.stringify(body)) };
   const { answer, failure } = await exchange(url, init, options).catch(() => {
     judge(false);
     throw apiError({ code: 'offline', message: '', isWrite: !read });

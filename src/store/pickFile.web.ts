@@ -1,3 +1,4 @@
+import { MINUTE } from '../../domain/time';
 import type { PickedFile } from './pickFile';
 
 export function pickFile(): Promise<PickedFile | undefined> {
@@ -6,4 +7,11 @@ export function pickFile(): Promise<PickedFile | undefined> {
     input.onchange = input.oncancel = () => resolve(input.files?.[0]);
     input.click();
   });
+}
+
+export function saveCsv(name: string, text: string): void {
+  const href = URL.createObjectURL(new Blob([text], { type: 'text/csv' }));
+  Object.assign(document.createElement('a'), { href, download: name }).click();
+  // Safari starts a download some time after the click.
+  setTimeout(() => URL.revokeObjectURL(href), MINUTE);
 }

@@ -67,7 +67,7 @@ test('each doubtful row is told of, and the skipped ones import once they are me
   const report = await upload(
     csv(
       ...['1,Ali,021-34567890,', '2,Sara,N/A,', '3,Omar,+923001234567 / 03011234567,', '4,Hina,030012345,'],
-      ...['1,Other,,', `${'9'.repeat(21)},Long,,`, 'none,Nobody,,', '77,Zia,,', `5,${'x'.repeat(81)},,`],
+      ...['1,Other,,', `${'9'.repeat(21)},Long,,`, 'none,Nobody,,', `5,${'x'.repeat(81)},,`, '77,Zia,,'],
     ),
   );
   expect(report).toMatchObject({ added: 2, skipped: 7 });
@@ -81,8 +81,8 @@ test('each doubtful row is told of, and the skipped ones import once they are me
     'Line 2 has the same',
     'most allowed is 20',
     'no digit',
-    'has 0077',
     'most allowed is 80',
+    'has 0077',
   ];
   expect(report.skippedCsv.trim().split('\r\n').slice(1)).toEqual(
     causes.map((cause, index) => expect.stringMatching(`,${index + 4},".*${cause}`)),
@@ -107,7 +107,7 @@ test('an upload is held to its limits', async () => {
     refusal(413, 'too_large', { message: expect.stringContaining('20 MB') }),
   );
   const padding = new Uint8Array(limits.uploadBytes * limits.unpackFactor);
-  expect((await upload(workbook({ A: [] }, { padding }))).message).toContain('unpacks to over 100 MB');
+  expect((await upload(workbook({ A: [] }, { padding }))).message).toContain('unpacks to over 80 MB');
   expect(await send(undefined)).toMatchObject(refusal(422, 'invalid_input'));
 
   const many = await upload(csv(...Array(3000).fill(`1,,,${'x'.repeat(2000)}`)));

@@ -208,7 +208,7 @@ export const admin = {
     none: 'No changes yet',
     before: 'Before',
     after: 'After',
-    actions: { add: 'Added', change: 'Changed', remove: 'Removed' } as Record<string, string>,
+    actions: { add: 'Added', change: 'Changed', remove: 'Removed', import: 'Imported' } as Record<string, string>,
     kinds: {
       ...{ city: 'city', hydrant: 'hydrant', zone: 'zone', tariff: 'tariff', closure: 'closure', staff: 'staff' },
       ...{ tanker: 'tanker', driver: 'driver', request: 'request', complaint: 'complaint', signIn: 'sign-in for' },

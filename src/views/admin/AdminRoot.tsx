@@ -10,6 +10,7 @@ import { DriverScreen, TankerScreen } from '../staff/FleetForms';
 import { FleetScreen } from '../staff/FleetScreen';
 import { RejectScreen } from '../staff/RejectScreen';
 import { AuditEntryScreen, AuditScreen } from './AuditScreens';
+import { BillingRegisterScreen } from './BillingRegisterScreen';
 import { CityScreen } from './CityScreen';
 import { ClosureScreen, ClosuresScreen } from './ClosureScreens';
 import { AllComplaintsScreen, ComplaintMoveScreen } from './ComplaintScreens';
@@ -35,6 +36,7 @@ const sectionScreens = {
   Zones: ZonesScreen,
   Tariffs: TariffsScreen,
   Staff: StaffScreen,
+  BillingRegister: BillingRegisterScreen,
   City: CityScreen,
   Audit: AuditScreen,
 };

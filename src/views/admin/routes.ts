@@ -1,6 +1,7 @@
 import { CommonActions, useNavigation, useNavigationState } from '@react-navigation/native';
 import type { IconName } from '../../components/Icon';
 import { admin } from '../../utils/strings/admin';
+import { imports } from '../../utils/strings/imports';
 import type { Paths, StackParams } from '../navigation/routes';
 
 /** What the side bar lists. Every other screen is a panel, which opens beside one of these. */
@@ -13,6 +14,7 @@ export const sections = {
   Zones: { title: admin.zones.title, icon: 'pin', panels: ['Zone', 'ZoneImport'] },
   Tariffs: { title: admin.tariffs.title, icon: 'money', panels: ['Tariff'] },
   Staff: { title: admin.staff.title, icon: 'user', panels: ['StaffMember'] },
+  BillingRegister: { title: imports.register.title, icon: 'list', panels: [] },
   City: { title: admin.city.title, icon: 'home', panels: [] },
   Audit: { title: admin.audit.title, icon: 'history', panels: ['AuditEntry'] },
 } satisfies Partial<Record<keyof StackParams, { title: string; icon: IconName; panels: (keyof StackParams)[] }>>;
@@ -44,6 +46,7 @@ export const adminPaths: Paths = {
   Tariff: 'tariff',
   Staff: 'staff',
   StaffMember: 'member',
+  BillingRegister: 'register',
   City: 'city',
   Audit: 'changes',
   AuditEntry: 'change',

@@ -52,6 +52,7 @@ export type StackParams = {
   Tariff: OneOrNew;
   Staff: undefined;
   StaffMember: OneOrNew;
+  BillingRegister: undefined;
   City: undefined;
   Audit: undefined;
   AuditEntry: { id: string };

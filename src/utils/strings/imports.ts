@@ -1,0 +1,33 @@
+import { limits } from '../../../domain/limits';
+import { groupThousands } from '../../../domain/numbers';
+import type { ImportCounts } from '../../../domain/schemas/imports';
+
+const rows = (count: number): string => `${groupThousands(count)} ${count === 1 ? 'row' : 'rows'}`;
+
+/** For staff and admins, so English only. */
+export const imports = {
+  register: {
+    title: 'Register',
+    heading: "Import the utility's billing register",
+    body: 'Choose a CSV or .xlsx file with the columns Consumer No and Name, and Mobile and Address if you have them. You see what would change before anything is saved. No row is ever removed.',
+  },
+  browserOnly: 'Open the app in a browser to import a file.',
+  choose: 'Choose a file',
+  chooseAnother: 'Choose another file',
+  tooLarge: `That file is over ${limits.uploadBytes / 2 ** 20} MB. Split it, or ask the operator to run "tanker import".`,
+  unreadable: 'That file could not be opened. Choose it again.',
+  noPreview: 'The service did not answer, and nothing was saved. Choose the file again.',
+  preview: ({ added, changed }: ImportCounts) =>
+    added + changed > 0 ? 'This is a preview. Nothing is saved until you import.' : 'This file would change no row.',
+  done: ({ added, changed }: ImportCounts) => `Imported: ${rows(added)} added and ${rows(changed)} changed.`,
+  import: ({ added, changed }: ImportCounts) =>
+    added + changed > 0 ? `Import ${rows(added + changed)}` : 'Import anyway',
+  planned: { added: 'To add', changed: 'To change', unchanged: 'Unchanged', skipped: 'To skip' },
+  outcomes: { added: 'Added', changed: 'Changed', unchanged: 'Unchanged', skipped: 'Skipped' },
+  samples: 'A few rows of each kind, as they were read',
+  line: 'Line',
+  lineNo: (line: number) => `Line ${line}`,
+  outcome: 'Outcome',
+  download: (count: number) => `Download the ${count === 1 ? 'skipped row' : `${groupThousands(count)} skipped rows`}`,
+  skippedFile: (name: string) => `${name.replace(/\.\w+$/, '')}-skipped.csv`,
+};

@@ -1,0 +1,66 @@
+import { readFileSync } from 'node:fs';
+import { expect, test } from 'vitest';
+import { limits } from '../../domain/limits';
+import { desktop, openApp, useChromium } from '../support/browser';
+import { inspector } from '../support/inspect';
+import { workbook } from '../support/workbook';
+import { startWorld } from '../support/world';
+
+useChromium();
+
+const register = workbook({
+  Register: [
+    ['Billing register'],
+    ['Consumer No', 'Name', 'Mobile', 'Address', 'Arrears'],
+    ['001', 'Ali Khan', 3001234567, 'House 14, Street 2, Block 7, near the water tower, Gulshan-e-Iqbal'],
+    ['002', 'Sara Ahmed', '021-34567890', 'Flat 2'],
+    ['003', 'Omar Farooq', '3.00123E+09', 'Plot 7'],
+    ...Array.from({ length: 1200 }, (_, index) => [{ value: 100 + index, format: '00000000' }, `Resident ${index}`]),
+  ],
+});
+
+test.each([
+  ['desk', desktop],
+  ['phone', { colorScheme: 'dark' }],
+])('an admin previews a register, downloads its skipped rows and imports it: %s', async (look, options) => {
+  const world = await startWorld();
+  const [admin, check] = [await world.admin(), inspector(`register-${look}`)];
+  await admin.ok('POST', '/register/import', 'Consumer No,Name\n001,Ali');
+  const app = await openApp(world.url, { as: admin, ...options });
+  async function choose(name, buffer) {
+    const [chooser] = await Promise.all([app.page.waitForEvent('filechooser'), app.tap(/^Choose (a|another) file/)]);
+    await chooser.setFiles({ name, buffer, mimeType: 'application/octet-stream' });
+  }
+  await app.go('Record of changes');
+  await app.sees('Imported register');
+  await app.go('Register');
+  await check(app, 'start', 'Choose a CSV or .xlsx file');
+
+  await choose('huge.csv', Buffer.alloc(limits.uploadBytes + 1));
+  await app.sees('over 20 MB');
+  await choose('other.csv', Buffer.from('Sr,Name\n1,Ali'));
+  await check(app, 'refused', 'has no column named "Consumer No"');
+
+  await choose('January.xlsx', register);
+  await check(app, 'preview', 'To add: 1,201');
+  expect(await world.rows('register')).toHaveLength(1);
+  const [download] = await Promise.all([app.page.waitForEvent('download'), app.tap('Download the skipped row')]);
+  expect(download.suggestedFilename()).toBe('January-skipped.csv');
+  expect(readFileSync(await download.path(), 'utf8')).toMatch(/^\ufeff"Consumer No".*\r\n"003",.*,5,"Mobile is 3/);
+  await app.text('rounded it').scrollIntoViewIfNeeded();
+  await check(app, 'rows', 'rounded it');
+
+  await app.button('Import 1,202 rows').dblclick();
+  await check(app, 'done', 'Imported: 1,201 rows added and 1 row changed.');
+  expect(await world.rows('register')).toHaveLength(1202);
+  await app.go('Record of changes');
+  await app
+    .role('button', /Imported register/)
+    .nth(1)
+    .waitFor();
+  await app
+    .role('button', /Imported register/)
+    .first()
+    .click();
+  await app.sees('1201');
+});
