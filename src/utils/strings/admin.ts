@@ -234,7 +234,7 @@ export const admin = {
     before: 'Before',
     after: 'After',
     actions: {
-      ...{ add: 'Added', change: 'Changed', remove: 'Removed', book: 'Booked', unlink: 'Unlinked' },
+      ...{ add: 'Added', change: 'Changed', remove: 'Removed', book: 'Booked', import: 'Imported', unlink: 'Unlinked' },
       ...{ addAddress: 'Added an address for', approve: 'Approved the claim of', refuse: 'Refused the claim of' },
     } as Record<string, string>,
     kinds: {

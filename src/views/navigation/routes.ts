@@ -62,6 +62,7 @@ export type StackParams = {
   Tariff: OneOrNew;
   Staff: undefined;
   StaffMember: OneOrNew;
+  BillingRegister: undefined;
   City: undefined;
   Audit: undefined;
   AuditEntry: { id: string };
