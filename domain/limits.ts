@@ -9,6 +9,7 @@ export const limits = {
   /** A workbook may unpack to this many times the limit on its file. */
   unpackFactor: 4,
   billNumber: 20,
+  fleetRows: 2000,
   bulkRequests: 200,
   addresses: 10,
   /** A mobile on more rows of the register than this is a clerk's or a driver's, and matches none of them. */

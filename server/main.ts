@@ -113,9 +113,9 @@ program
     }),
   );
 
-program
-  .command('import')
-  .description('read a CSV or .xlsx file')
+const imports = program.command('import').description('read a CSV or .xlsx file');
+
+imports
   .command('register')
   .description("add and update rows of the utility's billing register")
   .argument('<file>')
@@ -125,6 +125,20 @@ program
       const { importFile } = await import('./sheets/command');
       const { registerImport } = await import('./register/import');
       return importFile(file, registerImport(ctx, { role: 'command' }), dryRun);
+    }),
+  );
+
+imports
+  .command('fleet')
+  .description("add and update a hydrant's tankers and their usual drivers")
+  .argument('<file>')
+  .requiredOption('--hydrant <code>')
+  .option('--dry-run', 'print what would change, and change nothing')
+  .action((file: string, { hydrant, dryRun = false }: { hydrant: string; dryRun?: boolean }) =>
+    inCity(async (ctx) => {
+      const { importFile } = await import('./sheets/command');
+      const { fleetImport } = await import('./fleet/import');
+      return importFile(file, fleetImport(ctx, { role: 'command' }, fields.hydrantCode.clean(hydrant)), dryRun);
     }),
   );
 

@@ -103,13 +103,16 @@ async function freePlateKey(trx: Db, { id, hydrantId, plateNo }: Pick<Tanker, 'i
   return plateKey;
 }
 
+const names = new Intl.Collator('en', { sensitivity: 'base' });
+export const isSameName = (a: string, b: string): boolean => names.compare(a, b) === 0;
+
 /** Two drivers may share a tanker's phone, but not their name as well. */
 async function checkNewDriver(
   trx: Db,
   { id, hydrantId, name, phone }: Pick<Driver, 'id' | 'hydrantId' | 'name' | 'phone'>,
 ) {
   const sharing = await driversIn(trx, { hydrantId }).where('phone', '=', phone).where('id', '!=', id).execute();
-  if (sharing.some((other) => other.name.localeCompare(name, 'en', { sensitivity: 'base' }) === 0)) {
+  if (sharing.some((other) => isSameName(other.name, name))) {
     throw new Refusal('already_exists', (say) => say.staff.fleet.sameDriver, { field: 'phone' });
   }
 }

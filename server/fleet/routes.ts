@@ -1,13 +1,26 @@
 import { HydrantQuery, IdParams, patchOf } from '../../domain/schemas/common';
 import { Driver, DriverInput, Fleet, Tanker, TankerInput } from '../../domain/schemas/fleet';
+import { ImportQuery, ImportReport } from '../../domain/schemas/imports';
 import { staffOrAdmin as config, viewerOf } from '../core/access';
 import { attemptOf, created, createSchema } from '../core/creates';
 import type { Routes } from '../core/routes';
+import { fileOf, withUploads } from '../core/uploads';
+import { importUpload } from '../sheets/upload';
+import { fleetImport } from './import';
 import { addDriver, addTanker, readFleet, updateDriver, updateTanker } from './fleet';
 
 export const fleetRoutes: Routes = (app, ctx) => {
   app.get('/fleet', { config, schema: { querystring: HydrantQuery, response: { 200: Fleet } } }, (call) =>
     readFleet(ctx, viewerOf(call), call.query.hydrantId),
+  );
+
+  withUploads(app, (uploads) =>
+    uploads.post(
+      '/fleet/import',
+      { config, schema: { querystring: ImportQuery.extend(HydrantQuery.shape), response: { 200: ImportReport } } },
+      async (call) =>
+        importUpload(fileOf(call), fleetImport(ctx, viewerOf(call), call.query.hydrantId), call.query.dryRun),
+    ),
   );
 
   app.post('/fleet/tankers', { config, schema: createSchema(TankerInput, Tanker) }, async (call, reply) =>

@@ -164,3 +164,24 @@ test('a report covers 1 to 31 days', async () => {
     expect(await report(to)).toMatchObject(refusal(422, 'invalid_input', { field: 'to' }));
   expect((await desk.call('GET', '/requests?figure=proven')).status).toBe(422);
 });
+
+test('the CSV is marked as UTF-8, keeps Urdu names, and holds no formula', async () => {
+  const world = await startWorld();
+  const { desk, request } = await world.trip('accepted');
+  await desk.patch(`/fleet/drivers/${desk.crew.driver.id}`, { name: '=گل "خان", 1' });
+  await desk.advance(request, 'delivered');
+  const response = await fetch(`${world.url}/reports/summary?from=2027-01-04&to=2027-01-04&by=driver&format=csv`, {
+    headers: { authorization: `Bearer ${desk.token}` },
+  });
+  expect(response.headers.get('content-type')).toBe('text/csv; charset=utf-8');
+  expect(
+    Buffer.from(await response.arrayBuffer())
+      .toString()
+      .split('\r\n'),
+  ).toEqual([
+    '\ufeff"Driver","Delivered","Proved by code","Disputed","Median hours to deliver","Cash due (Rs)"',
+    `"'=گل ""خان"", 1",1,0,0,0,2700`,
+    '"Total",1,0,0,0,2700',
+    '',
+  ]);
+});

@@ -257,6 +257,10 @@ export const routeTable = {
       },
     }),
   ],
+  'POST /fleet/import': [
+    ownStaff(),
+    () => ({ query: { dryRun: 'false', hydrantId: 'nipa' }, body: `Plate,Size\nJU-${++count},1000` }),
+  ],
   'POST /register/import': [admins(), () => ({ query: { dryRun: 'false' }, body: `Cons No,Name\n${++count},A` })],
   'POST /tariffs': [admins(201), adding('/tariffs')],
   'DELETE /tariffs/:id': [admins(204), added('/tariffs')],

@@ -34,6 +34,10 @@ export const imports = {
     date: (title: string, text: string) => `${title} is a date, ${text}. Export it again with that column as text.`,
     repeated: (title: string, line: number) => `Line ${line} has the same ${title}, and is the one that counts.`,
   },
+  fleet: {
+    notSize: (unit: string) => `A size is a whole number of ${unit}, such as 1000.`,
+    tooMany: (most: number) => `A fleet file holds at most ${counted(most, 'tanker')}.`,
+  },
   register: {
     notNumber: (text: string) => `"${text}" is not a consumer number, since it has no digit.`,
     lostZeros: (stored: string) =>

@@ -14,6 +14,19 @@ export const staffRefusals = {
   },
   noText: (number: string) => `${number} has no text to send again.`,
   chooseHydrant: 'Choose a hydrant.',
+  report: {
+    groups: { day: 'Day', hydrant: 'Hydrant', driver: 'Driver', clerk: 'Clerk' },
+    figures: (currency: string) => ({
+      booked: 'Booked',
+      rejected: 'Rejected',
+      delivered: 'Delivered',
+      proven: 'Proved by code',
+      disputed: 'Disputed',
+      medianHours: 'Median hours to deliver',
+      cashDue: `Cash due (${currency})`,
+    }),
+    total: 'Total',
+  },
   reportSpan: `A report covers 1 to ${limits.reportDays} days, from the earlier date to the later.`,
   crew: {
     out: (name: string, trip: string) => `${name} is out on ${trip}.`,

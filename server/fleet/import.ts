@@ -1,0 +1,109 @@
+// A row is a tanker, with its usual driver where it names one. It is saved by the same rules as on screen.
+import { setImmediate } from 'node:timers/promises';
+import { fields } from '../../domain/fields';
+import { limits } from '../../domain/limits';
+import { plateKeyOf } from '../../domain/numbers';
+import { readWhole } from '../../domain/reading';
+import { Size } from '../../domain/schemas/common';
+import type { Fleet } from '../../domain/schemas/fleet';
+import type { Context } from '../core/context';
+import { toMobile } from '../core/mobile';
+import { scopeOf, type Actor } from '../core/who';
+import { invalid, notFound, Refusal } from '../refusal';
+import type { Columns } from '../sheets/header';
+import type { Importer, Outcome, Values } from '../sheets/importer';
+import { addDriver, addTanker, isSameName, readFleet, updateDriver, updateTanker } from './fleet';
+
+type Field = 'plate' | 'size' | 'driver' | 'phone';
+
+const columns: Columns<Field> = {
+  plate: {
+    title: 'Plate',
+    names: [
+      'Plate No',
+      'Number Plate',
+      'Tanker',
+      'Tanker No',
+      'Vehicle No',
+      'Reg No',
+      'Registration',
+      'Registration No',
+    ],
+    isRequired: true,
+  },
+  size: {
+    title: 'Size',
+    names: ['Tanker Size', 'Capacity', 'Size (gallons)', 'Size (litres)', 'Capacity (gallons)', 'Capacity (litres)'],
+    isRequired: true,
+  },
+  driver: { title: 'Driver', names: ['Driver Name', "Driver's Name"] },
+  phone: {
+    title: 'Phone',
+    names: ['Phone No', 'Mobile', 'Mobile No', 'Cell', 'Cell No', 'Contact No', 'Driver Phone', 'Driver Mobile'],
+    isCode: true,
+  },
+};
+
+const unitWords = { gallons: /\s*(gallons?|gals?|g)\.?$/i, litres: /\s*(lit(re|er)s?|ltrs?|l)\.?$/i };
+const once = { content: {} };
+
+function rowReader({ city }: Context): Importer<Field>['read'] {
+  const plates = new Map<string, string>();
+  return (cells) => {
+    const [plate, driver] = [fields.plateNo.clean(cells.plate ?? ''), fields.name.clean(cells.driver ?? '')];
+    const size = Size.safeParse(readWhole((cells.size ?? '').trim().replace(unitWords[city.unit], ''))).data;
+    const phone = toMobile(cells.phone ?? '', city.country);
+    const problem = fields.plateNo.problem(plate) ?? (driver || phone ? fields.name.problem(driver) : undefined);
+    if (problem) return (say) => problem(say.field);
+    if (!plateKeyOf(plate)) return (say) => say.staff.fleet.emptyPlate;
+    if (!size) return (say) => say.imports.fleet.notSize(city.unit);
+    if (!phone && (driver || cells.phone?.trim())) return (say) => say.input.notMobile(city.country);
+
+    // Another spelling of a plate is given the first, by which it is found to be a repeat.
+    if (!plates.has(plateKeyOf(plate))) plates.set(plateKeyOf(plate), plate);
+    if (plates.size > limits.fleetRows) throw invalid((say) => say.imports.fleet.tooMany(limits.fleetRows));
+    return { values: { plate: plates.get(plateKeyOf(plate)), size: String(size), driver, phone } };
+  };
+}
+
+export function fleetImport(ctx: Context, actor: Actor, named: string | undefined): Importer<Field> {
+  const { hydrantId } = scopeOf(actor, named);
+  if (hydrantId === undefined) throw invalid((say) => say.staff.chooseHydrant, 'hydrantId');
+  if (!ctx.city.hydrants.get(hydrantId)?.listed) throw notFound('hydrant');
+
+  async function saveRow({ tankers, drivers }: Fleet, row: Values<Field>, dryRun: boolean): Promise<Outcome> {
+    const [plateNo, size, name, phone] = [row.plate as string, Number(row.size), row.driver as string, row.phone];
+    const tanker = tankers.find((one) => plateKeyOf(one.plateNo) === plateKeyOf(plateNo));
+    const namesakes = drivers.filter((one) => isSameName(one.name, name));
+    // The tanker's own driver under another phone has a new number. Any other namesake is another person.
+    let driver = namesakes.find((one) => one.phone === phone) ?? namesakes.find(({ id }) => id === tanker?.driverId);
+    const isSameDriver = !phone || (driver?.phone === phone && driver.id === tanker?.driverId);
+    const outcome = !tanker ? 'added' : tanker.size === size && isSameDriver ? 'unchanged' : 'changed';
+    if (dryRun || outcome === 'unchanged') return outcome;
+
+    if (phone && driver) Object.assign(driver, await updateDriver(ctx, actor, driver.id, { phone }));
+    else if (phone) drivers.push((driver = (await addDriver(ctx, actor, { hydrantId, name, phone }, once)).record));
+    if (tanker) await updateTanker(ctx, actor, tanker.id, { size, driverId: driver?.id });
+    else await addTanker(ctx, actor, { hydrantId, plateNo, size, driverId: driver?.id }, once);
+    return outcome;
+  }
+
+  return {
+    columns,
+    key: 'plate',
+    read: rowReader(ctx),
+    async save(rows, dryRun) {
+      const [fleet, outcomes] = [await readFleet(ctx, actor, hydrantId), [] as Outcome[]];
+      for (const row of rows) {
+        const outcome = await saveRow(fleet, row, dryRun).catch((error: unknown) => {
+          if (error instanceof Refusal) return error.phrase;
+          throw error;
+        });
+        outcomes.push(outcome);
+        // SQLite answers without yielding to the event loop, so other calls get their turn here.
+        await setImmediate();
+      }
+      return outcomes;
+    },
+  };
+}

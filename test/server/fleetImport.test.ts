@@ -1,0 +1,70 @@
+import { writeFileSync } from 'node:fs';
+import { expect, test } from 'vitest';
+import { refusal } from '../support/people';
+import { startSite } from '../support/site';
+import { startWorld } from '../support/world';
+
+async function fleetOf(desk) {
+  const { tankers, drivers } = await desk.get('/fleet');
+  return tankers.slice(0, -1).map(({ plateNo, size, driverId }) => {
+    const driver = drivers.find(({ id }) => id === driverId);
+    return [plateNo, size, driver?.name, driver?.phone].join(' ').trim();
+  });
+}
+
+const saved = `Fleet of NIPA\n\nVehicle No;CAPACITY;Driver Name;Mobile
+ju-1;1,000 gallons;گل خان;3001234501
+JU-2;2000;Ali;0300-1234502
+JU-3;۳۰۰۰;;
+JU-4;1000;Ali;0300-1234502
+JU 2;1000;Other;03001234509
+JU-5;5000 litres;Asad;03001234505
+JU-6;1000;Asad;
+`;
+
+test('an upload previews, then adds tankers with their usual drivers, and a second one updates them', async () => {
+  const desk = await (await startWorld()).clerk();
+  const upload = (file, query = '') => desk.ok('POST', `/fleet/import?${query}`, file);
+  const preview = await upload(saved, 'dryRun=true');
+  expect([preview, await fleetOf(desk)]).toMatchObject([{ added: 4, skipped: 3 }, []]);
+  expect(preview.samples.flatMap(({ line, cause }) => (cause ? `${line}: ${cause}` : []))).toEqual([
+    '8: Line 5 has the same Plate, and is the one that counts.',
+    '9: A size is a whole number of gallons, such as 1000.',
+    '10: That is not a mobile number in Pakistan. Check the digits.',
+  ]);
+
+  expect([await upload(saved), await upload(saved)]).toMatchObject([
+    { added: 4 },
+    { added: 0, changed: 0, unchanged: 4 },
+  ]);
+  const next = 'Plate,Size,Driver,Phone\nJU1,1000,گل خان,03001234511\nJU-2,3000,,\nJU-3,3000,Ali,03001234533';
+  expect(await upload(next)).toMatchObject({ added: 0, changed: 3 });
+  expect(await fleetOf(desk)).toEqual([
+    'JU-1 1000 گل خان +923001234511',
+    'JU-2 3000 Ali +923001234502',
+    'JU-3 3000 Ali +923001234533',
+    'JU-4 1000 Ali +923001234502',
+  ]);
+  expect((await desk.get('/fleet')).drivers).toHaveLength(4);
+});
+
+test('a file of more tankers than any hydrant has is refused whole', async () => {
+  const desk = await (await startWorld()).clerk();
+  const rows = Array.from({ length: 2001 }, (_, index) => `JU-${index},1000`);
+  expect(await desk.post('/fleet/import', `Plate,Size\n${rows.join('\n')}`)).toMatchObject(
+    refusal(422, 'invalid_input', { message: expect.stringContaining('2,000') }),
+  );
+  expect(await fleetOf(desk)).toEqual([]);
+});
+
+test('the command imports to the hydrant named, and exits 1 where it skipped a row', async () => {
+  const site = await startSite();
+  writeFileSync(`${site.cwd}/fleet.csv`, saved);
+  const run = (code) => site.run('import', 'fleet', 'fleet.csv', '--hydrant', code);
+  expect(await run('nowhere')).toMatchObject({ status: 1, stderr: 'That hydrant was not found.\n' });
+  expect(await run('NIPA')).toMatchObject({
+    status: 1,
+    stdout: expect.stringContaining('4 added, 0 changed, 0 unchanged, 3 skipped.'),
+  });
+  expect(await fleetOf(await site.clerk())).toHaveLength(4);
+});
