@@ -47,7 +47,19 @@ const kinds = [
   'outage',
   'load',
   'move',
-  ...['postpone', 'postpone', 'reassign', 'reassign', 'bulk', 'closure', 'pause', 'tariff', 'recall'],
+  ...[
+    'postpone',
+    'postpone',
+    'reassign',
+    'reassign',
+    'bulk',
+    'closure',
+    'pause',
+    'tariff',
+    'recall',
+    'recall',
+    'recall',
+  ],
 ];
 const step = fc.record({ kind: fc.constantFrom(...kinds), who: fc.nat(4), pick: fc.nat(11) });
 
@@ -79,7 +91,10 @@ function checkHistory(request, seen) {
   if (status === 'pending') expect([request.driverId, request.tankerId]).toEqual([null, null]);
   const messages = request.messages.filter(({ kind }) => kind !== 'late');
   // A text that failed can be followed by its copy.
-  const isCopy = (index) => messages[index - 1]?.status === 'failed' && messages[index].status === 'sent';
+  const isCopy = (index) =>
+    messages[index - 1]?.status === 'failed' &&
+    messages[index].status === 'sent' &&
+    messages[index].kind === messages[index - 1].kind;
   let next = 0;
   for (const [index, { kind }] of messages.entries()) {
     const isNext = kind === texts[next] && !(isCopy(index) && messages.length - index > texts.length - next);

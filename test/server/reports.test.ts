@@ -34,7 +34,8 @@ async function liveMonth(world, seed) {
   const desks = { nipa: await world.clerk(), hassan: await world.clerk(HASSAN_DESK) };
   const crews = {};
   for (const [id, desk] of Object.entries(desks)) crews[id] = [desk.crew, await desk.newCrew()];
-  const owners = [await world.resident(), await world.resident({ pin: pins.west }), await world.resident()];
+  const owners = [];
+  while (owners.length < 6) owners.push(await world.resident({ pin: owners.length % 3 ? pins.east : pins.west }));
   await world.ctx.transact((trx) =>
     trx
       .updateTable('sessions')
@@ -47,7 +48,7 @@ async function liveMonth(world, seed) {
   for (const [turn, { ending, detour, pick, waits }] of fc
     .sample(story, { seed, numRuns: 130, unbiased: true })
     .entries()) {
-    const owner = owners[turn % 3];
+    const owner = owners[turn % 6];
     const request = await owner.book();
     const act = (who, action, body) => who.ok('POST', `/requests/${request.id}/${action}`, { reason: 'Why', ...body });
     const entry = {
