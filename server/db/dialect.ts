@@ -25,6 +25,8 @@ export interface Dialect {
   isAmong(column: string, values: readonly (string | number)[]): RawBuilder<SqlBool>;
   /** A select of these rows of text, as one statement however many there are. */
   selectRows(columns: readonly string[], rows: (string | null)[][]): RawBuilder<unknown>;
+  /** Tells the planner that a table has grown a great deal. */
+  analyze(trx: Db, table: string): Promise<unknown>;
   /** The statements that make `statement` run after each such change to a row. */
   trigger(name: string, event: string, table: string, statement: string): string[];
   changeLog: {

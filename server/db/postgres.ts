@@ -28,6 +28,7 @@ const dialect: Dialect = {
   selectRows: (columns, rows) =>
     sql`select ${sql.join(columns.map((_, index) => sql`value ->> ${sql.lit(index)}`))}
       from jsonb_array_elements(${JSON.stringify(rows)}::jsonb)`,
+  analyze: (trx, table) => sql`analyze (skip_locked) ${sql.table(table)}`.execute(trx),
   trigger: (name, event, table, statement) => [
     `create function ${name}() returns trigger language plpgsql as $$ begin ${statement}; return null; end $$`,
     `create trigger ${name} after ${event} on "${table}" for each row execute function ${name}()`,

@@ -43,6 +43,7 @@ const dialect: Dialect = {
   selectRows: (columns, rows) =>
     sql`select ${sql.join(columns.map((_, index) => sql`value ->> ${sql.lit(index)}`))}
       from json_each(${JSON.stringify(rows)}) where true`,
+  analyze: async () => {},
   trigger: (name, event, table, statement) => [
     `create trigger ${name} after ${event} on "${table}" begin ${statement}; end`,
   ],

@@ -99,6 +99,7 @@ export function registerImport(ctx: Context, actor: Actor): Importer<Field> {
     },
     // Also where no row changed: an import that was cut short may have written them all and linked nobody.
     async finish() {
+      if (total.added > 0) await ctx.transact((trx) => ctx.dialect.analyze(trx, 'register'));
       await linkConsumers(ctx, (link) => write(async (trx) => ({ linked: await link(trx) })));
       return total.linked > 0 ? (say) => say.imports.register.linked(total.linked) : undefined;
     },

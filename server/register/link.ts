@@ -5,7 +5,9 @@ import { linkProven } from '../consumers/proof';
 import type { Context } from '../core/context';
 import type { Db } from '../db/tables';
 
-const BATCH = 1000;
+const BATCH = 2000;
+/** Longer than a writer waits between its tries at SQLite's lock, in milliseconds. */
+const PAUSE = 50;
 
 /** Counted no further than matters, since a billing clerk's mobile can be on thousands of rows. */
 const rowsOfMobile = sql<number>`(select count(*) from
@@ -14,7 +16,6 @@ const rowsOfMobile = sql<number>`(select count(*) from
 /** Links every consumer whom the register now proves. `write` runs each step in a transaction. */
 export async function linkConsumers(ctx: Context, write: (link: (trx: Db) => Promise<number>) => Promise<void>) {
   for (let after: string | undefined = ''; after !== undefined;) {
-    const started = performance.now();
     const page: { id: string; link: string; rows: number }[] = await ctx.db
       .selectFrom('consumers')
       .select(['id', 'link', rowsOfMobile.as('rows')])
@@ -31,8 +32,7 @@ export async function linkConsumers(ctx: Context, write: (link: (trx: Db) => Pro
         return linkProven(trx, ctx.dialect.isAmong('consumers.id', ids));
       });
     }
-    // The locks stay free for half of the time.
-    await sleep(ids.length > 0 ? performance.now() - started : 0);
+    await sleep(ids.length > 0 ? PAUSE : 0);
     after = page.at(-1)?.id;
   }
 }
