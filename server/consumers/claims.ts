@@ -15,12 +15,12 @@ import { linkProven } from './proof';
 export const dropClaim = (trx: Db, id: string) => trx.deleteFrom('claims').where('consumerId', '=', id).execute();
 
 /** Follows a new number or mobile, under the sign-in lock. A claim that stays goes to the hydrant of the home address. */
-export async function settleLink({ city }: Context, trx: Db, consumer: ConsumerRow): Promise<void> {
+export async function settleLink(ctx: Context, trx: Db, consumer: ConsumerRow): Promise<void> {
   const { id, link, defaultAddressId } = consumer;
   await dropClaim(trx, id);
-  if ((await linkProven(trx, (eb) => eb('id', '=', id))) > 0 || link !== 'claimed') return;
+  if ((await linkProven(ctx, trx, [id])) > 0 || link !== 'claimed') return;
   const home = await ownAddress(trx, id, defaultAddressId);
-  const hydrantId = listedHydrants(city).length > 0 ? answeringHydrant(city, home).id : null;
+  const hydrantId = listedHydrants(ctx.city).length > 0 ? answeringHydrant(ctx.city, home).id : null;
   await trx.insertInto('claims').values({ consumerId: id, hydrantId }).execute();
 }
 

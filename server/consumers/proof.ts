@@ -1,16 +1,20 @@
-import { sql, type ExpressionOrFactory, type SqlBool } from 'kysely';
+import { sql } from 'kysely';
 import { limits } from '../../domain/limits';
-import type { Db, Tables } from '../db/tables';
+import type { Context } from '../core/context';
+import type { Db } from '../db/tables';
+
+/** Counted no further than matters, since a billing clerk's mobile can be on thousands of rows. */
+export const rowsOfMobile = sql<number>`(select count(*) from
+  (select 1 from register alike where alike.mobile = consumers.mobile limit ${sql.lit(limits.matches + 1)}) few)`;
 
 /**
  * Links each of these consumers whose mobile proves a row of the register to be theirs: they typed its number, or each
  * is that mobile's only one. The caller holds the sign-in lock. Answers with how many it linked.
  */
-export async function linkProven(trx: Db, among: ExpressionOrFactory<Tables, 'consumers', SqlBool>): Promise<number> {
-  const rowsOfMobile = sql`(select count(*) from register alike where alike.mobile = consumers.mobile)`;
+export async function linkProven({ dialect }: Context, trx: Db, among: string[]): Promise<number> {
   const linked = await trx
     .updateTable('consumers')
-    .where(among)
+    .where(dialect.isAmong('consumers.id', among))
     .from('register')
     .set((eb) => ({
       link: 'verified',
@@ -29,6 +33,7 @@ export async function linkProven(trx: Db, among: ExpressionOrFactory<Tables, 'co
     )
     .returning('id')
     .execute();
-  for (const { id } of linked) await trx.deleteFrom('claims').where('consumerId', '=', id).execute();
+  const ids = linked.map(({ id }) => id);
+  if (ids.length > 0) await trx.deleteFrom('claims').where(dialect.isAmong('consumerId', ids)).execute();
   return linked.length;
 }

@@ -1,17 +1,12 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { sql } from 'kysely';
 import { limits } from '../../domain/limits';
-import { linkProven } from '../consumers/proof';
+import { linkProven, rowsOfMobile } from '../consumers/proof';
 import type { Context } from '../core/context';
 import type { Db } from '../db/tables';
 
 const BATCH = 2000;
 /** Longer than a writer waits between its tries at SQLite's lock, in milliseconds. */
 const PAUSE = 50;
-
-/** Counted no further than matters, since a billing clerk's mobile can be on thousands of rows. */
-const rowsOfMobile = sql<number>`(select count(*) from
-  (select 1 from register where register.mobile = consumers.mobile limit ${sql.lit(limits.matches + 1)}) few)`;
 
 /** Links every consumer whom the register now proves. `write` runs each step in a transaction. */
 export async function linkConsumers(ctx: Context, write: (link: (trx: Db) => Promise<number>) => Promise<void>) {
@@ -29,7 +24,7 @@ export async function linkConsumers(ctx: Context, write: (link: (trx: Db) => Pro
     if (ids.length > 0) {
       await write(async (trx) => {
         await ctx.dialect.lockSignIn(trx);
-        return linkProven(trx, ctx.dialect.isAmong('consumers.id', ids));
+        return linkProven(ctx, trx, ids);
       });
     }
     await sleep(ids.length > 0 ? PAUSE : 0);
