@@ -31,6 +31,8 @@ export function cityDays({ timeZone: zone }: City, from = '', to = ''): (Span & 
   }));
 }
 
+export const spanOf = (days: Span[]): Span => ({ start: days[0]?.start ?? 0, end: days.at(-1)?.end ?? 0 });
+
 export function tripsIn(db: Reader, { start, end }: Span, { hydrantId, driverId, clerkId }: Among) {
   return db
     .selectFrom('trips')

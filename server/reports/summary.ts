@@ -7,7 +7,7 @@ import type { Context } from '../core/context';
 import { whole } from '../core/routes';
 import { unindexed } from '../core/search';
 import { scopeOf, type Viewer } from '../core/who';
-import { bookingsIn, cityDays, tripsIn } from './figures';
+import { bookingsIn, cityDays, spanOf, tripsIn } from './figures';
 
 const keyColumns = { day: 'hydrantId', hydrant: 'hydrantId', driver: 'driverId', clerk: 'clerkId' } as const;
 const hydrant = unindexed('hydrantId');
@@ -56,9 +56,17 @@ export async function readReport(ctx: Context, viewer: Viewer, query: ReportQuer
     }
   }
 
-  // A day at a time, since SQLite holds the whole process while it reads.
-  for (const day of days) {
-    const trips = tripsIn(ctx.db, day, { hydrantId })
+  // A day or a hydrant at a time, since SQLite holds the whole process while it reads.
+  const parts =
+    by === 'day'
+      ? days.map((day) => ({ ...day, hydrantId }))
+      : (hydrantId ? [hydrantId] : [...ctx.city.hydrants.keys()]).map((id) => ({
+          ...spanOf(days),
+          date: '',
+          hydrantId: id,
+        }));
+  for (const part of parts) {
+    const trips = tripsIn(ctx.db, part, part)
       .select((eb) => [
         eb.ref(keyColumns[by]).as('key'),
         eb.fn.sum<number>('proven').as('proven'),
@@ -67,14 +75,17 @@ export async function readReport(ctx: Context, viewer: Viewer, query: ReportQuer
         sql<string | null>`string_agg(cast(took as text), ',')`.as('times'),
       ])
       .groupBy(keyColumns[by]);
-    const bookings = (hasBookings ? (['booked', 'rejected'] as const) : []).map((figure) =>
-      bookingsIn(ctx.db, figure, day)
+    for (const row of await trips.execute()) add(part.date, row);
+    await setImmediate();
+  }
+  for (const day of hasBookings ? days : []) {
+    for (const figure of ['booked', 'rejected'] as const) {
+      const counts = bookingsIn(ctx.db, figure, day)
         .select((eb) => [hydrant.as('key'), eb.fn.countAll<number>().as(figure)])
         .$if(hydrantId !== undefined, (select) => select.where(hydrant, '=', hydrantId as string))
-        .groupBy(hydrant)
-        .execute(),
-    );
-    for (const row of (await Promise.all([trips.execute(), ...bookings])).flat()) add(day.date, row);
+        .groupBy(hydrant);
+      for (const row of await counts.execute()) add(day.date, row);
+    }
     await setImmediate();
   }
 

@@ -16,7 +16,11 @@ function tripOf(request: Row<'requests'>) {
 export async function keepTrip(trx: Db, before: Row<'requests'>, after: Row<'requests'>): Promise<void> {
   const [old, trip, requestSeq] = [tripOf(before), tripOf(after), after.seq];
   if (old?.disputed === trip?.disputed) return;
-  if (old) await trx.deleteFrom('trips').where('requestSeq', '=', requestSeq).execute();
+  if (old)
+    await trx
+      .deleteFrom('trips')
+      .where((eb) => eb.and({ hydrantId: old.hydrantId, at: old.at, requestSeq }))
+      .execute();
   if (!trip) return;
   const dispatches = trx.selectFrom('events').where((eb) => eb.and({ requestSeq, action: 'dispatch' }));
   const clerkId = dispatches.select('staffId').orderBy('seq', 'desc').limit(sql.lit(1));

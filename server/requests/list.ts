@@ -9,7 +9,7 @@ import { hydrantsIn, readByHydrant, unindexed } from '../core/search';
 import { isInside, listScope, scopeOf, type Viewer } from '../core/who';
 import { flag, type Reader } from '../db/tables';
 import { readPage } from '../db/values';
-import { behind, cityDays } from '../reports/figures';
+import { behind, cityDays, spanOf } from '../reports/figures';
 import { countAhead } from './late';
 import { presentedColumns, presentRequest } from './present';
 import { requestsFound } from './search';
@@ -41,16 +41,6 @@ function endOfDays(db: Reader, end: 'min' | 'max', hydrantId: string, { from = '
     .where((eb) => eb.between('date', from, to));
 }
 
-function behindFigure(
-  { db, city }: Context,
-  { figure = 'booked', from, to, ...query }: RequestQuery,
-  hydrantId?: string,
-) {
-  const days = cityDays(city, from, to);
-  const span = { start: days[0]?.start ?? 0, end: days.at(-1)?.end ?? 0 };
-  return behind(db, figure, span, { ...query, hydrantId });
-}
-
 export async function listRequests(
   ctx: Context,
   viewer: Viewer,
@@ -74,12 +64,19 @@ export async function listRequests(
       .innerJoin('consumers', 'consumers.id', 'requests.consumerId')
       .select(listedColumns)
       .where((eb) => eb.and({ consumerId, status, preferredDate: date, slot, tankerSize }))
-      .$if(order === 'due', (all) => all.orderBy('preferredDate'))
+      .$if(order === 'due', (all) =>
+        all.orderBy(isFew || (isOpen && !status) ? unindexed('preferredDate') : 'preferredDate'),
+      )
       .orderBy('seq', isOldestFirst ? 'asc' : 'desc');
     if (at !== undefined) select = select.where(isFew ? unindexed('hydrantId') : 'hydrantId', '=', at);
     if (ids) select = select.where(ctx.dialect.isAmong('requests.id', ids));
     if (q) select = select.where('seq', 'in', requestsFound(ctx, scope, q));
-    if (figure) select = select.where('seq', 'in', behindFigure(ctx, query, hydrantId));
+    if (figure)
+      select = select.where(
+        'seq',
+        'in',
+        behind(ctx.db, figure, spanOf(cityDays(ctx.city, query.from, query.to)), { ...query, hydrantId }),
+      );
     if (isOpen) select = select.where('closedAt', 'is', null);
     if (state === 'closed') select = select.where('closedAt', 'is not', null);
     if (late) select = select.where('dispatchedAt', 'is', null).where(unindexed('preferredDate'), '<', today);

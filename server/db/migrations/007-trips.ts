@@ -27,7 +27,7 @@ export const trips = (dialect: Dialect): Migration => ({
       'alter table messages add column "forDriver" integer not null default 0',
 
       `create table trips (
-        "requestSeq" ${dialect.name === 'sqlite' ? 'integer' : 'bigint'} primary key,
+        "requestSeq" bigint not null,
         at bigint not null,
         "hydrantId" text not null,
         "driverId" text,
@@ -35,13 +35,13 @@ export const trips = (dialect: Dialect): Migration => ({
         proven integer not null,
         disputed integer not null,
         charge bigint not null,
-        took bigint)`,
+        took bigint,
+        primary key ("hydrantId", at, "requestSeq"))${dialect.name === 'sqlite' ? ' without rowid' : ''}`,
       `insert into trips select seq, coalesce("deliveredAt", "closedAt"), "hydrantId", "driverId",
           (select "staffId" from events where "requestSeq" = requests.seq and action = 'dispatch' order by seq desc limit 1),
           0, case "closeReason" when 'disputed' then 1 else 0 end, "baseCharge" + "transportCharge",
           coalesce("deliveredAt", case "closeReason" when 'confirmed' then "closedAt" end) - "createdAt"
         from requests where "deliveredAt" is not null or "closeReason" in ('confirmed', 'disputed')`,
-      'create index trips_by_time on trips ("hydrantId", at)',
     ];
     for (const statement of statements) await sql.raw(statement).execute(db);
   },
