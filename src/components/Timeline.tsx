@@ -14,7 +14,7 @@ export function Timeline({ steps }: { steps: Step[] }) {
   return (
     <Card title={strings.request.progress}>
       <View>
-        {steps.map(({ label, at, clerk, reason, isFailure }, index) => {
+        {steps.map(({ label, at, clerk, note, anyway, isFailure }, index) => {
           const next = steps[index + 1];
           return (
             <View key={index} style={styles.step}>
@@ -35,7 +35,12 @@ export function Timeline({ steps }: { steps: Step[] }) {
                     </Text>
                   )}
                 </Wrap>
-                {reason && <Text variant="small">{reason}</Text>}
+                {note && <Text variant="small">{note}</Text>}
+                {anyway && (
+                  <Text variant="label" color="waiting">
+                    {strings.steps.anyway}
+                  </Text>
+                )}
                 {clerk && (
                   <Text variant="small" color="muted">
                     {clerk}

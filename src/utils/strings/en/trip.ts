@@ -1,0 +1,46 @@
+export const trip = {
+  /** The driver's page. */
+  trip: {
+    title: (number: string) => `Trip ${number}`,
+    open: "Open the driver's page",
+    directions: 'Directions',
+    call: 'Call',
+    collect: 'Collect in cash',
+    code: 'Delivery code',
+    codeHint: 'Ask for it once the water is in.',
+    triesLeft: (count: number) => `${count} ${count === 1 ? 'try' : 'tries'} left.`,
+    confirm: 'Confirm',
+    noTries: (hydrant: string) => `Too many wrong codes. Call the hydrant (${hydrant}) to have it marked delivered.`,
+    ends: {
+      delivered: { title: 'Delivered', body: 'The code was right, and the hydrant knows. You can close this page.' },
+      gone: {
+        title: 'This trip is over',
+        body: 'It has ended, or went to another driver. If you still have the water, call the hydrant before you deliver.',
+      },
+    },
+  },
+  /** Where a consumer's open request stands. */
+  standing: {
+    ahead: (count: number) =>
+      count === 0 ? 'You are next in line' : `${count} ${count === 1 ? 'request is' : 'requests are'} ahead of yours`,
+    booked: (visit: string) => `Booked for ${visit}`,
+    next: 'When the tanker leaves, you get a text with a delivery code.',
+    late: 'Your tanker is late',
+    lateBody: 'It keeps its place in line and its price. To wait, do nothing. You can also change the day, or cancel.',
+    choices: 'Wait, change the day or cancel',
+    recalled: (reason: string) => `The hydrant called this trip back, and will send a tanker again. Reason: ${reason}`,
+    code: 'Your delivery code',
+    codeHint: 'Give it to the driver only once the water is in.',
+    proven: 'Your code was entered for this delivery. If the water did not come, you can still report it.',
+    unproven: 'The hydrant marked it delivered without your code. If the water did not come, report it.',
+  },
+  steps: {
+    crew: (driver: string, plate: string) => `${driver}, tanker ${plate}`,
+    crewChanged: 'Tanker or driver changed',
+    recalled: 'Recalled',
+    byDriver: 'By the driver, with the code',
+    byStaffWithCode: 'Marked by staff, with the code',
+    byStaffWithNone: 'Marked by staff, with no code',
+    anyway: 'Done anyway, after a warning',
+  },
+};
