@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import type { Page } from '../../domain/schemas/common';
-import type { RequestAction } from '../../domain/requestStatus';
+import { isWaiting, type RequestAction } from '../../domain/requestStatus';
 import type {
   BookingInput,
   CrewInput,
@@ -11,11 +11,12 @@ import type {
   RequestDetail,
   RequestQuery,
 } from '../../domain/schemas/request';
+import { MINUTE } from '../../domain/time';
 import type { KnownRequest } from '../utils/timeline';
 import { api, pathTo } from './api';
 import { unsaved } from './cache';
 import { showFirst, useList } from './lists';
-import { useListed, useRecord, writeRecord, type Loadable } from './records';
+import { recordOptions, useListed, useRecord, writeRecord, type Loadable } from './records';
 import { useWrite } from './writes';
 
 export type RequestFilter = Omit<RequestQuery, 'cursor' | 'limit' | 'ids'>;
@@ -25,6 +26,16 @@ const path = '/requests';
 export const useRequests = (filter: RequestFilter) => useList(path, filter);
 export const useListedRequests = (ids: string[]) => useListed<KnownRequest>(path, ids);
 export const useRequest = (id: string) => useRecord<KnownRequest>(path, id);
+
+/** Keeps a consumer's open request fresh while it is in sight. No change announces a new place in line, or lateness. */
+export function useWatchRequest(request: KnownRequest, isInSight: boolean): void {
+  useQuery({
+    ...recordOptions(path, request.id),
+    enabled: isInSight,
+    staleTime: 0,
+    refetchInterval: isWaiting(request) && MINUTE,
+  });
+}
 
 /** The days to which a request could be postponed. */
 export function useRequestDays(id: string) {

@@ -7,7 +7,6 @@ import { Icon } from '../../components/Icon';
 import { Beside, Card, Rule, Stack, Wrap } from '../../components/layout';
 import { Placard } from '../../components/states';
 import { Heading, Text } from '../../components/Text';
-import { ProgressPipe } from '../../components/Timeline';
 import { useStrings } from '../../components/useStrings';
 import { useAddresses } from '../../store/addresses';
 import { useCity, useMoney } from '../../store/city';
@@ -15,18 +14,18 @@ import { dial } from '../../store/device';
 import { useConsumer, useMe } from '../../store/profile';
 import { useTariffs } from '../../store/quotes';
 import { useLatestRequest } from '../../store/requests';
-import { formatVisit } from '../../utils/dates';
 import { wantedOrFirst } from '../../utils/lists';
-import { stagesOf } from '../../utils/timeline';
 import { Page } from '../common/Page';
 import { CallDriverButton } from '../common/requestCards';
 import { RequestRow } from '../common/RequestRow';
 import { Waiting } from '../common/Waiting';
 import { RequestTankerButton } from './RequestTankerButton';
+import { Standing } from './Standing';
 import { useSize } from '../common/useSize';
 
 function OpenRequest({ request }: { request: TankerRequest }) {
   const strings = useStrings();
+  const text = strings.home;
   const sizeOf = useSize();
   const navigation = useNavigation();
   const money = useMoney();
@@ -38,13 +37,9 @@ function OpenRequest({ request }: { request: TankerRequest }) {
         </Text>
         <StatusChip status={request.status} />
       </Wrap>
-      <Heading variant="title">{strings.headline[request.status]}</Heading>
-      <ProgressPipe steps={stagesOf(strings, request).slice(0, -1)} />
-      <Stack gap={2}>
-        <Text>{strings.home.goingTo(request.addressSnapshot)}</Text>
-        <Text color="muted">{formatVisit(strings, request)}</Text>
-      </Stack>
+      <Standing request={request} />
       <Rule />
+      <Text>{text.goingTo(request.addressSnapshot)}</Text>
       <Wrap spread>
         <Wrap>
           <Text>{sizeOf(request.tankerSize)}</Text>
@@ -55,7 +50,7 @@ function OpenRequest({ request }: { request: TankerRequest }) {
       {request.status === 'dispatched' && <CallDriverButton request={request} isMain />}
       <Button
         kind={request.status === 'delivered' ? 'primary' : 'secondary'}
-        label={request.status === 'delivered' ? strings.home.answer : strings.home.details}
+        label={request.status === 'delivered' ? text.answer : request.late ? strings.standing.choices : text.details}
         onPress={() => navigation.navigate('Request', { id: request.id })}
       />
     </Card>

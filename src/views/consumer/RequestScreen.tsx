@@ -17,6 +17,7 @@ import { OnlineButton } from '../common/OnlineButton';
 import { Page, WaitingPage } from '../common/Page';
 import { CallDriverButton, CrewCard, DeliveryFacts, RequestHeader } from '../common/requestCards';
 import { useAction } from '../common/useAction';
+import { Standing } from './Standing';
 
 export function RequestScreen({ navigation, route: { params } }: ScreenProps<'Request'>) {
   const strings = useStrings();
@@ -29,7 +30,7 @@ export function RequestScreen({ navigation, route: { params } }: ScreenProps<'Re
   const run = (name: 'cancel' | 'confirm') => action.run(() => act({ action: name }));
   if (!request) return <WaitingPage on={loaded} />;
 
-  const { id, requestNo, status, actions, closedAt } = request;
+  const { id, requestNo, status, actions, closedAt, late } = request;
   const isCalledOff = status === 'cancelled' || status === 'rejected';
   const cancel = (): void =>
     ask({
@@ -41,7 +42,7 @@ export function RequestScreen({ navigation, route: { params } }: ScreenProps<'Re
       onConfirm: () => run('cancel'),
     });
 
-  const footer = actions.includes('dispute') ? (
+  const footer = actions.includes('dispute') && (
     <Wrap>
       <OnlineButton
         grow
@@ -53,10 +54,17 @@ export function RequestScreen({ navigation, route: { params } }: ScreenProps<'Re
         <OnlineButton grow label={text.confirm} busy={action.isBusy} onPress={() => run('confirm')} />
       )}
     </Wrap>
-  ) : (
-    actions.includes('cancel') && (
-      <OnlineButton kind="danger" label={text.cancel} busy={action.isBusy} onPress={cancel} />
-    )
+  );
+  const postponeButton = actions.includes('postpone') && (
+    <OnlineButton
+      kind="secondary"
+      icon="calendar"
+      label={strings.postpone.title}
+      onPress={() => navigation.navigate('Postpone', { id })}
+    />
+  );
+  const cancelButton = actions.includes('cancel') && (
+    <OnlineButton kind="plain" label={text.cancel} busy={action.isBusy} onPress={cancel} />
   );
   const crew = (
     <CrewCard request={request}>
@@ -67,9 +75,14 @@ export function RequestScreen({ navigation, route: { params } }: ScreenProps<'Re
 
   return (
     <Page shows={loaded} error={action.error} footer={footer}>
-      <RequestHeader request={request}>
-        <Text>{strings.headline[status]}</Text>
-      </RequestHeader>
+      <RequestHeader request={request} />
+      {!closedAt && (
+        <Card>
+          <Standing request={request} />
+          {late && postponeButton}
+          {late && cancelButton}
+        </Card>
+      )}
       {closedAt && actions.includes('dispute') && (
         <Notice
           tone="info"
@@ -90,14 +103,7 @@ export function RequestScreen({ navigation, route: { params } }: ScreenProps<'Re
       <Timeline steps={timelineOf(strings, request)} />
       <Card title={text.delivery}>
         <DeliveryFacts request={request} />
-        {actions.includes('postpone') && (
-          <OnlineButton
-            kind="secondary"
-            icon="calendar"
-            label={strings.postpone.title}
-            onPress={() => navigation.navigate('Postpone', { id })}
-          />
-        )}
+        {!late && postponeButton}
       </Card>
       {status !== 'dispatched' && (request.driverPhone || !closedAt) && crew}
       <OnlineButton
@@ -106,6 +112,7 @@ export function RequestScreen({ navigation, route: { params } }: ScreenProps<'Re
         label={text.complain}
         onPress={() => navigation.navigate('NewComplaint', { requestId: id })}
       />
+      {!late && cancelButton}
       <DemoOutbox about={requestNo} />
     </Page>
   );

@@ -1,0 +1,52 @@
+import { useIsFocused } from '@react-navigation/native';
+import { isWaiting } from '../../../domain/requestStatus';
+import { DeliveryCode } from '../../components/DeliveryCode';
+import { Stack } from '../../components/layout';
+import { Notice } from '../../components/Notice';
+import { Heading, Text } from '../../components/Text';
+import { ProgressPipe } from '../../components/Timeline';
+import { useStrings } from '../../components/useStrings';
+import { useWatchRequest } from '../../store/requests';
+import { formatVisit } from '../../utils/dates';
+import { causeOfStatus, stagesOf, type KnownRequest } from '../../utils/timeline';
+
+function InLine({ request }: { request: KnownRequest }) {
+  const strings = useStrings();
+  const text = strings.standing;
+  const cause = causeOfStatus(request);
+  const recalledFor = cause?.action === 'recall' ? cause.details?.reason : undefined;
+  return (
+    <>
+      <Notice tone="waiting" message={recalledFor && text.recalled(recalledFor)} />
+      <Stack gap={2}>
+        {request.ahead !== undefined && <Text variant="strong">{text.ahead(request.ahead)}</Text>}
+        <Text>{text.booked(formatVisit(strings, request))}</Text>
+      </Stack>
+      {request.late ? (
+        <Notice tone="waiting" message={text.lateBody} />
+      ) : (
+        <Text variant="small" color="muted">
+          {text.next}
+        </Text>
+      )}
+    </>
+  );
+}
+
+/** What is happening to an open request and what comes next, on Home and on its own screen. */
+export function Standing({ request }: { request: KnownRequest }) {
+  const strings = useStrings();
+  const text = strings.standing;
+  const { status, driverName, plateNo, deliveryCode } = request;
+  useWatchRequest(request, useIsFocused());
+  return (
+    <>
+      <Heading variant="title">{request.late ? text.late : strings.headline[status]}</Heading>
+      <ProgressPipe steps={stagesOf(strings, request).slice(0, -1)} />
+      {isWaiting(request) && <InLine request={request} />}
+      {status === 'dispatched' && driverName && plateNo && <Text>{strings.steps.crew(driverName, plateNo)}</Text>}
+      {deliveryCode && <DeliveryCode code={deliveryCode} />}
+      {status === 'delivered' && <Text>{request.proven ? text.proven : text.unproven}</Text>}
+    </>
+  );
+}
