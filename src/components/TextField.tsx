@@ -29,7 +29,7 @@ export function TextField({ label, hideLabel, hint, error, action, ...input }: P
           aria-label={label}
           placeholderTextColor={useColors().muted}
           {...input}
-          style={[styles.input, input.multiline && styles.tall, error !== undefined && styles.wrong]}
+          style={[styles.input, input.multiline && styles.tall, error !== undefined && styles.wrong, input.style]}
         />
         {action}
       </View>

@@ -1,0 +1,79 @@
+// The one trip that this page's address names. The tab keeps what was read, until the trip ends.
+import { useQuery } from '@tanstack/react-query';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import type { CityInfo } from '../../domain/schemas/city';
+import type { Trip } from '../../domain/schemas/trip';
+import { MINUTE } from '../../domain/time';
+import { api, pathTo } from './api';
+import { isPassing, type ApiError } from './apiError';
+import { untilItWorks } from './cache';
+
+export type KnownTrip = Trip & Pick<CityInfo, 'currency' | 'unit'>;
+export type TripEnd = 'delivered' | 'gone';
+
+interface Kept {
+  trip?: KnownTrip;
+  readAt?: number;
+  /** A code that was sent, and may have been taken. */
+  unanswered?: string;
+  end?: TripEnd;
+}
+
+const path = pathTo('/trips', location.pathname.split('/trip/')[1]?.split('/')[0] ?? '');
+const useKept = create(persist((): Kept => ({}), { name: path, storage: createJSONStorage(() => sessionStorage) }));
+
+/** An answer that comes after the end must not bring the trip back. */
+function keep(news: Kept): void {
+  if (!useKept.getState().end) useKept.setState(news);
+}
+
+function finish(end: TripEnd): void {
+  if (useKept.getState().end !== 'delivered') useKept.setState({ end }, true);
+}
+
+export const forgetTrip = (): void => void useKept.setState({}, true);
+
+export async function deliverTrip(deliveryCode: string): Promise<void> {
+  keep({ unanswered: deliveryCode });
+  try {
+    await api('POST', `${path}/deliver`, { body: { deliveryCode } });
+    finish('delivered');
+  } catch (error) {
+    const failure = error as ApiError;
+    if (failure.code === 'not_found') return finish('gone');
+    if (!isPassing(failure)) keep({ unanswered: undefined });
+    throw failure;
+  }
+}
+
+async function readTrip(): Promise<null> {
+  try {
+    const [trip, { currency, unit }] = await Promise.all([
+      api<Trip>('GET', path),
+      useKept.getState().trip ?? api<CityInfo>('GET', '/city', { query: { brief: true } }),
+    ]);
+    keep({ trip: { ...trip, currency, unit }, readAt: Date.now() });
+  } catch (error) {
+    if ((error as ApiError).code !== 'not_found') throw error;
+    // Only a repeat of that code can tell whether it is what ended the trip.
+    const { unanswered } = useKept.getState();
+    if (unanswered) await deliverTrip(unanswered);
+    else finish('gone');
+  }
+  return null;
+}
+
+export function useTrip() {
+  const kept = useKept();
+  const { error, refetch } = useQuery({
+    queryKey: [path],
+    queryFn: readTrip,
+    enabled: !kept.end,
+    staleTime: 0,
+    // Nothing else on this page would find out that the signal is back.
+    networkMode: 'always',
+    refetchInterval: (query) => untilItWorks(query) || MINUTE,
+  });
+  return { ...kept, error, refetch };
+}

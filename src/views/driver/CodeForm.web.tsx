@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { fields } from '../../../domain/fields';
+import { limits } from '../../../domain/limits';
+import { Button } from '../../components/Button';
+import { TextField } from '../../components/TextField';
+import { useStrings } from '../../components/useStrings';
+import { deliverTrip } from '../../store/trip.web';
+import { useAction } from '../common/useAction';
+
+const rule = fields.deliveryCode;
+
+export function CodeForm({ triesLeft, onFailure }: { triesLeft: number; onFailure(): unknown }) {
+  const strings = useStrings();
+  const text = strings.trip;
+  const [typed, setTyped] = useState('');
+  const [problem, setProblem] = useState<string>();
+  const action = useAction();
+  // Sending the same wrong code again would only use up a try.
+  const isRefused = action.failure?.code === 'wrong_code';
+
+  function change(value: string): void {
+    setTyped(value);
+    setProblem(undefined);
+    action.clear();
+  }
+
+  function send(): void {
+    const code = rule.clean(typed);
+    const found = rule.problem(code)?.(strings.field);
+    setProblem(found);
+    if (found || isRefused) return;
+    void action.run(() =>
+      deliverTrip(code).catch((error: unknown) => {
+        onFailure();
+        throw error;
+      }),
+    );
+  }
+
+  return (
+    <TextField
+      label={text.code}
+      hint={triesLeft < limits.wrongDeliveryCodes ? text.triesLeft(triesLeft) : text.codeHint}
+      error={problem ?? action.error}
+      value={typed}
+      readOnly={action.isBusy}
+      inputMode="numeric"
+      autoComplete="off"
+      style={styles.input}
+      onChangeText={change}
+      onSubmitEditing={send}
+      action={
+        <Button grow icon="check" label={text.confirm} disabled={isRefused} busy={action.isBusy} onPress={send} />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { flex: 6, minHeight: 64, fontSize: 28, fontWeight: '700', letterSpacing: 6, textAlign: 'center' },
+});

@@ -1,0 +1,22 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ErrorBoundary } from '../../components/ErrorBoundary';
+import { TapShield } from '../../components/Tappable';
+import { createQueryClient } from '../../store/cache';
+import { forgetTrip } from '../../store/trip.web';
+import { TripScreen } from './TripScreen.web';
+
+const queryClient = createQueryClient();
+
+export function DriverApp() {
+  return (
+    <SafeAreaProvider>
+      <QueryClientProvider client={queryClient}>
+        <ErrorBoundary onRestart={forgetTrip}>
+          <TripScreen />
+        </ErrorBoundary>
+      </QueryClientProvider>
+      <TapShield />
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,116 @@
+import { StyleSheet, View } from 'react-native';
+import { formatMoney } from '../../../domain/numbers';
+import { SECOND } from '../../../domain/time';
+import { WaveBand } from '../../components/art';
+import { Button } from '../../components/Button';
+import { Icon } from '../../components/Icon';
+import { Beside, Card, Fact, Rule, Wrap } from '../../components/layout';
+import { Notice } from '../../components/Notice';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { Screen } from '../../components/Screen';
+import { Loading, Placard } from '../../components/states';
+import { Heading, Text } from '../../components/Text';
+import { metrics } from '../../components/theme';
+import { useStrings } from '../../components/useStrings';
+import { useNow } from '../../store/clock';
+import { dial, showDirections } from '../../store/device';
+import { useTrip, type KnownTrip, type TripEnd } from '../../store/trip.web';
+import { formatSize } from '../../utils/sizes';
+import { errorText } from '../common/errorText';
+import { CodeForm } from './CodeForm.web';
+
+function Band({ title }: { title: string }) {
+  return (
+    <WaveBand>
+      <Heading aria-level={1} variant="title" color="onBand" style={styles.title}>
+        {title}
+      </Heading>
+    </WaveBand>
+  );
+}
+
+function TripCards({ trip }: { trip: KnownTrip }) {
+  const strings = useStrings();
+  const text = strings.trip;
+  const { name, mobile } = trip.consumer;
+  return (
+    <>
+      <Card>
+        <Heading variant="title" selectable>
+          {trip.address}
+        </Heading>
+        {trip.note !== '' && (
+          <Beside lead={<Icon name="complaint" />}>
+            <Text variant="strong">{trip.note}</Text>
+          </Beside>
+        )}
+        <Beside lead={<Icon name="user" />}>
+          <Text variant="strong">{name}</Text>
+          <Text selectable>{mobile}</Text>
+        </Beside>
+        <View style={styles.actions}>
+          <Button grow icon="pin" label={text.directions} onPress={() => showDirections(trip)} />
+          <Button grow kind="secondary" icon="phone" label={text.call} onPress={() => dial(mobile)} />
+        </View>
+      </Card>
+      <Card>
+        <Wrap spread>
+          <Text variant="strong">{text.collect}</Text>
+          <Text variant="figure">{formatMoney(trip.currency, trip.totalCharge)}</Text>
+        </Wrap>
+        <Rule />
+        <Fact name={strings.booking.size} value={formatSize(strings, trip.tankerSize, trip.unit)} />
+        {trip.plateNo && <Fact name={strings.request.tanker} value={trip.plateNo} />}
+        <Fact name={strings.charge.hydrant} value={trip.hydrantName} />
+      </Card>
+    </>
+  );
+}
+
+function Ended({ end }: { end: TripEnd }) {
+  const picture = end === 'delivered' ? <Icon name="check" color="good" size={88} /> : 'info';
+  return <Placard picture={picture} {...useStrings().trip.ends[end]} />;
+}
+
+export function TripScreen() {
+  const strings = useStrings();
+  const text = strings.trip;
+  const { trip, readAt, end, error, refetch } = useTrip();
+  const now = useNow(20 * SECOND);
+
+  if (!trip) {
+    return (
+      <Screen hero={<Band title={strings.appName} />}>
+        {end ? (
+          <Ended end={end} />
+        ) : error ? (
+          <Placard picture="offline" title={strings.failedToLoad} body={errorText(strings, error)}>
+            <Button kind="secondary" label={strings.retry} onPress={refetch} />
+          </Placard>
+        ) : (
+          <Loading />
+        )}
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      top={error && <OfflineBanner isOffline={error.code === 'offline'} age={readAt && now - readAt} />}
+      hero={<Band title={text.title(trip.requestNo)} />}
+      footer={
+        trip.triesLeft > 0 ? (
+          <CodeForm triesLeft={trip.triesLeft} onFailure={refetch} />
+        ) : (
+          <Notice message={text.noTries(trip.hydrantName)} />
+        )
+      }
+    >
+      <TripCards trip={trip} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { paddingTop: metrics.gutter },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', alignContent: 'stretch', gap: 8, minHeight: 64 },
+});

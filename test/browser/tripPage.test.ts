@@ -1,0 +1,182 @@
+import { expect, onTestFinished, test } from 'vitest';
+import { MINUTE } from '../../domain/time';
+import { openApp, openLinkedApp, useChromium } from '../support/browser';
+import { startTanker } from '../support/command';
+import { inspector } from '../support/inspect';
+import { caller } from '../support/people';
+import { scratchDir } from '../support/scratch';
+import { startWorld } from '../support/world';
+
+useChromium();
+
+const ADDRESS = 'House 1, Street 2';
+const NOTE = 'Green gate, behind the mosque';
+
+async function onTheRoad(options) {
+  const world = await startWorld();
+  const [owner, desk] = [await world.resident({ name: 'Ayesha Khan' }), await world.clerk()];
+  const request = await desk.advance(await owner.book({ note: NOTE }), 'dispatched');
+  const token = await world.tripToken(desk.crew.driver);
+  const { deliveryCode: code } = await owner.read(request);
+  const { app, link } = await openLinkedApp(world, options);
+  const open = () => app.page.goto(`${link.url}/app/trip/${token}`);
+  const wrong = ['1111', '2222', '3333', '4444', '5555', '6666'].filter((guess) => guess !== code).slice(0, 5);
+  return { world, owner, desk, request, token, code, wrong, app, link, open };
+}
+
+async function enter(app, code) {
+  await app.type('Delivery code', code);
+  await app.tap('Confirm');
+}
+
+const stored = (app) => app.page.evaluate(() => JSON.stringify([{ ...sessionStorage }, { ...localStorage }]));
+
+test.each(['light', 'dark'])('a driver finds the gate, and delivers with the code: %s', async (colorScheme) => {
+  const { owner, desk, request, code, wrong, app, open } = await onTheRoad({ colorScheme });
+  const check = inspector(colorScheme);
+  await open();
+  await check(app, 'trip', ADDRESS);
+  for (const words of [NOTE, 'Ayesha Khan', 'Rs 2,700', '1,000 gallons', desk.crew.tanker.plateNo])
+    await app.sees(words);
+
+  await app.page.evaluate(() => {
+    window.opened = [];
+    window.open = (url) => void window.opened.push(url);
+    navigation.onnavigate = (event) => {
+      event.preventDefault();
+      window.opened.push(event.destination.url);
+    };
+  });
+  await app.tap('Directions');
+  await app.tap('Call');
+  await expect
+    .poll(() => app.page.evaluate('opened'))
+    .toEqual([
+      `https://www.google.com/maps/dir/?api=1&destination=${request.lat},${request.lng}`,
+      `tel:${owner.mobile}`,
+    ]);
+
+  await enter(app, '12');
+  await app.sees(/4.digit/);
+  await enter(app, wrong[0]);
+  await check(app, 'trip-wrong', '4 tries left');
+  await app.isDisabled('Confirm');
+  await enter(app, code);
+  await check(app, 'trip-delivered', 'The code was right');
+  expect(await owner.read(request)).toMatchObject({ status: 'delivered', proven: true });
+
+  await app.page.reload();
+  await app.sees('The code was right');
+  expect(await stored(app)).not.toContain(ADDRESS);
+});
+
+test('after five wrong codes it says to call the hydrant', async () => {
+  const { wrong, app, open } = await onTheRoad();
+  await open();
+  for (const [index, guess] of wrong.entries()) {
+    await enter(app, guess);
+    if (index < 4) await app.sees(new RegExp(`${4 - index} tr(y|ies) left`));
+  }
+  await inspector('light')(app, 'trip-no-tries', 'Call the hydrant');
+  expect(await app.field('Delivery code').count()).toBe(0);
+  await app.sees(ADDRESS);
+});
+
+test.each([
+  ['within a minute', (page) => page.clock.fastForward(MINUTE)],
+  [
+    'on coming to the front',
+    (page) => page.evaluate(() => document.dispatchEvent(new Event('visibilitychange', { bubbles: true }))),
+  ],
+])('an open page notices a recall %s, and forgets the trip', async (_when, happen) => {
+  const { desk, request, app, open } = await onTheRoad();
+  await app.page.clock.install();
+  await open();
+  await app.sees(ADDRESS);
+  await desk.ok('POST', `/requests/${request.id}/recall`, { reason: 'Breakdown' });
+  await happen(app.page);
+  await app.sees('went to another driver');
+  await app.seesNo(ADDRESS);
+  expect(await stored(app)).not.toContain(ADDRESS);
+  await inspector('light')(app, 'trip-over', 'This trip is over');
+});
+
+test('a code for a trip that has gone to another driver delivers nothing', async () => {
+  const { owner, desk, request, code, app, open } = await onTheRoad();
+  await open();
+  await app.sees(ADDRESS);
+  await desk.ok('POST', `/requests/${request.id}/assign`, (await desk.newCrew()).ids);
+  await enter(app, code);
+  await app.sees('went to another driver');
+  expect((await owner.read(request)).status).toBe('dispatched');
+});
+
+test('on a weak signal the trip stays over a reload, and a lost answer still ends in Delivered', async () => {
+  const { owner, request, code, app, link, open } = await onTheRoad();
+  link.set('down', /^GET \/trips/);
+  await open();
+  await app.sees('This could not be loaded');
+  link.set('up');
+  await app.sees(ADDRESS);
+
+  await app.page.waitForFunction(() => navigator.serviceWorker.controller);
+  link.set('down');
+  await app.page.reload();
+  await app.sees(ADDRESS);
+  await enter(app, code);
+  await app.sees('safe to try again');
+  await inspector('light')(app, 'trip-offline', 'You are offline');
+
+  link.set('lose-answers');
+  await app.tap('Confirm');
+  await expect.poll(async () => (await owner.read(request)).proven).toBe(true);
+  await app.page.reload();
+  await app.sees(ADDRESS);
+  link.set('up');
+  await app.sees('The code was right');
+});
+
+test("the page neither uses nor disturbs the browser's session, and loads none of its screens", async () => {
+  const { owner, code, app, link, open } = await onTheRoad({ serviceWorkers: 'block' });
+  await app.becomes(owner);
+  await app.sees('Your tanker is on its way');
+  await open();
+  await app.sees(NOTE);
+  const calls = [];
+  app.page.on('request', (call) => calls.push(call));
+  await app.page.reload();
+  await enter(app, code);
+  await app.sees('The code was right');
+  expect(calls.filter((call) => call.headers().authorization)).toEqual([]);
+  expect(calls.map((call) => call.url()).filter((url) => /assets\/(Driver)?App/.test(url))).toEqual([
+    expect.stringContaining('DriverApp'),
+  ]);
+
+  await app.page.goto(`${link.url}/app/`);
+  await app.sees('Did your water arrive?');
+});
+
+test("the demo's texts open the driver's page", async () => {
+  const demo = await startTanker('demo', { cwd: scratchDir() });
+  onTestFinished(() => demo.stop());
+  const [resident, clerk] = [await openApp(demo.url), await openApp(demo.url)];
+  for (const [app, account] of [
+    [resident, 'Sample resident'],
+    [clerk, 'NIPA desk'],
+  ]) {
+    await app.tap(account);
+    await app.tap('Use this code');
+  }
+  await resident.tap('Request tanker');
+  await resident.tap(/^Confirm for/);
+  await Promise.all([resident.sees('You are next in line'), clerk.sees('Sample resident')]);
+  const desk = caller(demo.url, await clerk.page.evaluate(() => JSON.parse(sessionStorage.session).token));
+  const [{ id, tankerSize }] = (await desk.get('/requests?status=pending')).items;
+  const tanker = (await desk.get('/fleet')).tankers.find(({ size }) => size === tankerSize);
+  await desk.ok('POST', `/requests/${id}/accept`);
+  await desk.ok('POST', `/requests/${id}/dispatch`, { tankerId: tanker.id, driverId: tanker.driverId, anyway: true });
+
+  const [page] = await Promise.all([resident.context.waitForEvent('page'), resident.tap("Open the driver's page")]);
+  await page.getByText('Collect in cash').waitFor();
+  expect(page.url()).toContain(`${demo.url}/app/trip/`);
+});
