@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { addDays, formatDate, formatMonth } from '../utils/dates';
-import { admin } from '../utils/strings/admin';
+import { calendar as text } from '../utils/strings/calendar';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
 import { Stack, Wrap } from './layout';
@@ -23,7 +23,7 @@ interface Props {
 const monthOf = (date: string): string => `${date.slice(0, 8)}01`;
 
 function Calendar({ value, first, onChange }: Omit<Props, 'label'>) {
-  const [strings, styles, text] = [useStrings(), useStyles(), admin.calendar];
+  const [strings, styles] = [useStrings(), useStyles()];
   const [month, setMonth] = useState(monthOf(value));
   const blanks = (new Date(month).getUTCDay() + 6) % 7;
   const dates = Array.from({ length: 31 }, (_, index) => addDays(month, index)).filter(

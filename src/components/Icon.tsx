@@ -1,5 +1,6 @@
 // One import an icon: Metro would bundle the whole set from the package's index.
 import calendar from 'lucide-react-native/icons/calendar';
+import chart from 'lucide-react-native/icons/chart-column';
 import check from 'lucide-react-native/icons/check';
 import next from 'lucide-react-native/icons/chevron-right';
 import alert from 'lucide-react-native/icons/circle-alert';
@@ -12,6 +13,7 @@ import pin from 'lucide-react-native/icons/map-pin';
 import complaint from 'lucide-react-native/icons/message-square-text';
 import phone from 'lucide-react-native/icons/phone';
 import add from 'lucide-react-native/icons/plus';
+import refresh from 'lucide-react-native/icons/refresh-cw';
 import search from 'lucide-react-native/icons/search';
 import truck from 'lucide-react-native/icons/truck';
 import user from 'lucide-react-native/icons/user';
@@ -30,6 +32,7 @@ const icons = {
   add,
   alert,
   calendar,
+  chart,
   check,
   close,
   complaint,
@@ -42,6 +45,7 @@ const icons = {
   offline,
   phone,
   pin,
+  refresh,
   search,
   truck,
   user,

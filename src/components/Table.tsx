@@ -7,7 +7,7 @@ import { Text } from './Text';
 import { metrics, themed } from './theme';
 
 /** Narrower than this, each row becomes a slip with its cells stacked. */
-const LEAST_TABLE_WIDTH = 600;
+export const LEAST_TABLE_WIDTH = 600;
 const CELL_GAP = 12;
 
 export interface Column<T> {

@@ -51,6 +51,8 @@ async function exchange(url: string, init: RequestInit, { timeout = TIMEOUT, hel
   heldUntil?.addEventListener('abort', () => abort.abort());
   try {
     const response = await fetch(url, { ...init, signal: abort.signal });
+    if (response.ok && response.headers.get('content-type')?.startsWith('text/csv'))
+      return { answer: await response.text() };
     const answer: unknown = response.status === 204 ? undefined : await response.json();
     if (response.ok) return { answer };
     const failure = answer as ErrorBody;

@@ -23,7 +23,7 @@ async function readPage(client: QueryClient, path: string, query: object): Promi
   return { entries, nextCursor, lastRank: nextCursor === null ? null : (ranks.at(-1) as number) };
 }
 
-export function listOptions(path: string, filter: { q?: string; state?: string; link?: string }) {
+export function listOptions(path: string, filter: { q?: string; state?: string; link?: string; figure?: string }) {
   return infiniteQueryOptions({
     queryKey: ['list', path, filter],
     queryFn: ({ client, pageParam: cursor }) =>
@@ -34,7 +34,7 @@ export function listOptions(path: string, filter: { q?: string; state?: string; 
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     meta: metaOf(path),
-    ...(filter.q && unsaved),
+    ...((filter.q || filter.figure) && unsaved),
   });
 }
 

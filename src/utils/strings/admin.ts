@@ -27,6 +27,10 @@ export const admin = {
     complaints: 'Open complaints',
     openRequests: (number: number) => count(number, 'request'),
     openComplaints: (number: number) => count(number, 'complaint'),
+    late: (number: number) => `${groupThousands(number)} late`,
+    reopened: (number: number) => `${groupThousands(number)} reopened`,
+    lastWeek: 'Last 7 days',
+    disputes: (number: number) => count(number, 'dispute'),
     none: 'No hydrants yet',
     noneBody: 'Draw a zone, add a hydrant that serves it, then give the hydrant a tariff, a clerk and a tanker.',
   },
@@ -242,10 +246,5 @@ export const admin = {
       ...{ tanker: 'tanker', driver: 'driver', request: 'request', complaint: 'complaint', signIn: 'sign-in for' },
       ...{ consumer: 'consumer', register: 'register' },
     } satisfies Record<AuditEntry['kind'], string>,
-  },
-  calendar: {
-    earlier: 'Earlier month',
-    later: 'Later month',
-    weekdays: ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'],
   },
 };

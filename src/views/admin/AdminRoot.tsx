@@ -7,9 +7,11 @@ import { PostponeScreen } from '../common/PostponeScreen';
 import { ComplaintScreen } from '../complaints/ComplaintScreen';
 import { Container } from '../navigation/Navigators';
 import { DeskScreen } from '../staff/DeskScreen';
+import { FigureScreen, figureOptions } from '../staff/FigureScreen';
 import { DriverScreen, TankerScreen } from '../staff/FleetForms';
 import { FleetScreen } from '../staff/FleetScreen';
 import { RejectScreen } from '../staff/RejectScreen';
+import { AllReportsScreen } from './AllReportsScreen';
 import { AuditEntryScreen, AuditScreen } from './AuditScreens';
 import { BillingRegisterScreen } from './BillingRegisterScreen';
 import { CityScreen } from './CityScreen';
@@ -33,6 +35,7 @@ const sectionScreens = {
   Overview: OverviewScreen,
   AllRequests: AllRequestsScreen,
   AllComplaints: AllComplaintsScreen,
+  AllReports: AllReportsScreen,
   Consumers: ConsumersScreen,
   Claims: AllClaimsScreen,
   Hydrants: HydrantsScreen,
@@ -87,6 +90,7 @@ export function AdminRoot() {
           component={ConsumerMobileScreen}
           options={{ title: admin.consumers.changeMobile }}
         />
+        <Split.Screen name="Figure" component={FigureScreen} options={figureOptions} />
         {callerScreens(Split, strings)}
         <Split.Screen name="Hydrant" component={HydrantScreen} options={{ title: admin.hydrant }} />
         <Split.Screen name="HydrantFleet" component={FleetScreen} options={{ title: admin.hydrants.fleet }} />

@@ -2,13 +2,16 @@ import { groupThousands } from '../../../domain/numbers';
 import type { Hydrant, HydrantLoad } from '../../../domain/schemas/admin';
 import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
+import { FigureLink } from '../../components/FigureLink';
 import { Gauge } from '../../components/Gauge';
+import { Wrap } from '../../components/layout';
 import { Placard } from '../../components/states';
 import type { Column } from '../../components/Table';
 import { useHydrants, useOverview } from '../../store/admin/hydrants';
 import { useAllTariffs } from '../../store/admin/tariffs';
 import { useZones } from '../../store/admin/zones';
 import { useCity } from '../../store/city';
+import { periodsUpTo } from '../../utils/reports';
 import { admin } from '../../utils/strings/admin';
 import { OnlineButton } from '../common/OnlineButton';
 import { useOpen } from './routes';
@@ -38,13 +41,16 @@ export function OverviewScreen() {
   const open = useOpen();
   const { today } = useCity();
   const list = useOverview();
-  const link = (label: string, onPress: () => void) => <Button kind="plain" label={label} onPress={onPress} />;
+  const link = (label: string, onPress: () => void) => <FigureLink value={label} onPress={onPress} />;
+  const trouble = (count: number, words: (count: number) => string, onPress: () => void) => (
+    <FigureLink value={words(count)} isBad={count > 0} onPress={count > 0 ? onPress : undefined} />
+  );
   const columns: Column<HydrantLoad>[] = [
-    { title: admin.hydrant, width: 140, cell: ({ id, name }) => link(name, () => open('Hydrant', { id })) },
-    { title: admin.status, width: 130, cell: (load) => <HydrantState {...load} /> },
+    { title: admin.hydrant, width: 110, cell: ({ id, name }) => link(name, () => open('Hydrant', { id })) },
+    { title: admin.status, width: 110, cell: (load) => <HydrantState {...load} /> },
     {
       title: text.today,
-      width: 180,
+      width: 190,
       cell: ({ id, bookedToday, dailyCapacity }) => (
         <Gauge
           share={bookedToday / dailyCapacity || 0}
@@ -55,15 +61,34 @@ export function OverviewScreen() {
     },
     {
       title: text.requests,
-      width: 130,
-      cell: ({ id, openRequests }) =>
-        link(text.openRequests(openRequests), () => open('AllRequests', { hydrantId: id })),
+      width: 150,
+      cell: ({ id, name, openRequests, lateRequests }) => (
+        <Wrap>
+          {link(text.openRequests(openRequests), () => open('AllRequests', { hydrantId: id }))}
+          {trouble(lateRequests, text.late, () => open('Figure', { figure: 'late', hydrantId: id, name }))}
+        </Wrap>
+      ),
     },
     {
       title: text.complaints,
-      width: 140,
-      cell: ({ id, openComplaints }) =>
-        link(text.openComplaints(openComplaints), () => open('AllComplaints', { hydrantId: id })),
+      width: 190,
+      cell: ({ id, openComplaints, reopenedComplaints }) => {
+        const show = () => open('AllComplaints', { hydrantId: id });
+        return (
+          <Wrap>
+            {link(text.openComplaints(openComplaints), show)}
+            {trouble(reopenedComplaints, text.reopened, show)}
+          </Wrap>
+        );
+      },
+    },
+    {
+      title: text.lastWeek,
+      width: 110,
+      cell: ({ id, name, disputes }) =>
+        trouble(disputes, text.disputes, () =>
+          open('Figure', { figure: 'disputed', hydrantId: id, name, ...periodsUpTo(today).week }),
+        ),
     },
   ];
   return <TablePage list={list} items={list.data} columns={columns} empty={<NoHydrants />} />;

@@ -2,6 +2,7 @@ import { CommonActions, useNavigation, useNavigationState } from '@react-navigat
 import type { IconName } from '../../components/Icon';
 import { admin } from '../../utils/strings/admin';
 import { imports } from '../../utils/strings/imports';
+import { reports } from '../../utils/strings/reports';
 import { callerPaths, type Paths, type StackParams } from '../navigation/routes';
 
 /** What the side bar lists. Every other screen is a panel, which opens beside one of these. */
@@ -9,6 +10,7 @@ export const sections = {
   Overview: { title: admin.overview.title, icon: 'gauge', panels: [] },
   AllRequests: { title: admin.requests.title, icon: 'list', panels: ['Request', 'Reject', 'Postpone', 'Move'] },
   AllComplaints: { title: admin.complaints.title, icon: 'complaint', panels: ['Complaint', 'ComplaintMove'] },
+  AllReports: { title: reports.title, icon: 'chart', panels: ['Figure'] },
   Consumers: {
     title: admin.consumers.title,
     icon: 'phone',
@@ -38,6 +40,8 @@ export const adminPaths: Paths = {
   AllComplaints: 'complaints',
   Complaint: 'complaints/:id',
   ComplaintMove: 'complaints/:id/:action',
+  AllReports: 'reports',
+  Figure: 'reports/:figure',
   ...callerPaths,
   ConsumerMobile: 'consumers/:id/mobile',
   Hydrants: 'hydrants',

@@ -1,4 +1,5 @@
 import { useStrings } from '../../components/useStrings';
+import { reports } from '../../utils/strings/reports';
 import { callerScreens } from '../callers/callerScreens';
 import { ClaimsScreen } from '../callers/ClaimScreens';
 import { ConsumerScreen } from '../callers/ConsumerScreen';
@@ -10,10 +11,12 @@ import { useComplaintsBadge } from '../complaints/useComplaintsBadge';
 import { SignOutButton } from '../common/SignOutButton';
 import { usePushOffer } from '../common/usePushOffer';
 import { DeskScreen } from '../staff/DeskScreen';
+import { FigureScreen, figureOptions } from '../staff/FigureScreen';
 import { DriverScreen, TankerScreen } from '../staff/FleetForms';
 import { FleetScreen } from '../staff/FleetScreen';
 import { QueueScreen } from '../staff/QueueScreen';
 import { RejectScreen } from '../staff/RejectScreen';
+import { ReportsScreen } from '../staff/ReportsScreen';
 import { RootStack, Stack, tab, TabBar, Tabs } from './Navigators';
 import { staffPaths } from './routes';
 
@@ -35,6 +38,7 @@ function StaffTabs({ hydrantName }: { hydrantName: string }) {
         component={StaffComplaintsScreen}
         options={{ ...tab(strings.complaint.listTitle, 'complaint'), ...badge }}
       />
+      <Tabs.Screen name="Reports" component={ReportsScreen} options={tab(reports.title, 'chart')} />
     </TabBar>
   );
 }
@@ -55,6 +59,7 @@ export function StaffRoot({ hydrantName }: { hydrantName: string }) {
       <Stack.Screen name="Consumers" component={FindScreen} options={{ title: strings.callers.title }} />
       <Stack.Screen name="Consumer" component={ConsumerScreen} options={{ title: strings.consumers.title }} />
       <Stack.Screen name="Claims" component={ClaimsScreen} options={{ title: strings.claims.title }} />
+      <Stack.Screen name="Figure" component={FigureScreen} options={figureOptions} />
       {callerScreens(Stack, strings)}
     </RootStack>
   );

@@ -3,8 +3,12 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { openStatuses } from '../../../domain/requestStatus';
 import type { RegisterRow } from '../../../domain/schemas/account';
 import type { StoredTariff } from '../../../domain/schemas/admin';
+import type { Figure } from '../../../domain/schemas/report';
 
-export type TabParams = Record<'Home' | 'Requests' | 'Complaints' | 'Profile' | 'Queue' | 'Fleet', undefined>;
+export type TabParams = Record<
+  'Home' | 'Requests' | 'Complaints' | 'Profile' | 'Queue' | 'Fleet' | 'Reports',
+  undefined
+>;
 
 /** A record, or with no id a new one, perhaps for a hydrant. */
 type OneOrNew = { id?: string; hydrantId?: string } | undefined;
@@ -34,9 +38,14 @@ export type StackParams = {
   NewCaller: { known?: Partial<RegisterRow> } | undefined;
   Claims: undefined;
   Claim: { id: string };
+  /** `name` says whose the figure is. */
+  Figure: { figure: Figure | 'late' } & Partial<
+    Record<'from' | 'to' | 'hydrantId' | 'driverId' | 'clerkId' | 'name', string>
+  >;
 
   // The administrator's.
   Overview: undefined;
+  AllReports: undefined;
   AllRequests:
     | {
         tab?: (typeof openStatuses)[number] | 'open' | 'closed' | 'all';
@@ -118,7 +127,8 @@ export const callerPaths: Paths = {
 export const staffPaths: Paths = {
   ...sharedPaths,
   ...callerPaths,
-  Tabs: { screens: { Queue: 'queue', Fleet: 'fleet', Complaints: 'complaints' } },
+  Tabs: { screens: { Queue: 'queue', Fleet: 'fleet', Complaints: 'complaints', Reports: 'reports' } },
+  Figure: 'reports/:figure',
   Reject: 'requests/:id/reject',
   Tanker: 'tanker',
   Driver: 'driver',

@@ -1,0 +1,5 @@
+export const calendar = {
+  earlier: 'Earlier month',
+  later: 'Later month',
+  weekdays: ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'],
+};
