@@ -10,7 +10,7 @@ interface Props {
   /** For screen readers, where the value alone says too little. */
   label?: string;
   isBad?: boolean;
-  /** It ends a column of numbers, and so keeps to the right. */
+  /** It is in a column of numbers, and so keeps to the right. */
   isNumber?: boolean;
   /** With none, there is nothing behind the figure. */
   onPress?(): void;
@@ -28,7 +28,7 @@ export function FigureLink({ value, title, label, isBad, isNumber, onPress }: Pr
     >
       {title && (
         <Text variant="small" color="muted">
-          {title}
+          {title}{' '}
         </Text>
       )}
       <Text variant={onPress ? 'strong' : 'body'} color={isBad ? 'bad' : onPress ? 'primary' : 'muted'}>

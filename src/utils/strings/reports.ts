@@ -28,7 +28,7 @@ export const reports = {
     delivered: 'Trips',
     proven: 'Proved',
     disputed: 'Disputes',
-    medianHours: 'Hours to deliver',
+    medianHours: 'Median hours',
     cashDue: 'Cash due',
     booked: 'Booked',
     rejected: 'Rejected',
@@ -36,7 +36,7 @@ export const reports = {
   figure: (row: string, title: string, value: string) => `${row}, ${title}: ${value}`,
   doubts: { unproved: 'Often unproved', disputed: 'Often disputed' },
   notes:
-    "A trip is proved by its consumer's delivery code. Hours are the median, from booking to delivery. Cash due leaves out disputed trips.",
+    "A trip is proved by its consumer's delivery code. Hours run from booking to delivery. Cash due leaves out disputed trips.",
   doubtsNote: (least: number) => `“Often” is ${least} trips or more, at twice the rate of the others or worse.`,
   charts: {
     trips: 'Trips a day',

@@ -39,10 +39,10 @@ export function linesOf(strings: Strings, { items, total }: Report, { by, ...all
   };
 }
 
+const isOfBookings = (measure: Measure): boolean => measure === 'booked' || measure === 'rejected';
+
 const measuresOf = (by: Grouping): Measure[] =>
-  (Object.keys(reports.figures) as Measure[]).filter(
-    (measure) => !(isOfPeople(by) && (measure === 'booked' || measure === 'rejected')),
-  );
+  (Object.keys(reports.figures) as Measure[]).filter((measure) => !(isOfPeople(by) && isOfBookings(measure)));
 
 interface Props {
   line: Line;
@@ -92,7 +92,7 @@ export function Tiles(props: Props) {
   return (
     <View style={styles.tiles}>
       {measuresOf(props.by).map((measure) => (
-        <View key={measure} style={[styles.tile, (measure === 'cashDue' || measure === 'medianHours') && styles.long]}>
+        <View key={measure} style={styles.tile}>
           <Value {...props} measure={measure} isTile />
         </View>
       ))}
@@ -114,8 +114,9 @@ export function columnsOf(props: Omit<Props, 'line'>, isNarrow: boolean): Column
     { ...first, cell: (line) => <Name line={line} /> },
     ...measuresOf(props.by).map((measure) => ({
       title: reports.figures[measure],
-      width: measure === 'cashDue' ? 120 : 75,
+      width: measure === 'cashDue' || measure === 'medianHours' ? 110 : 65,
       isNumber: true,
+      isOptional: isOfBookings(measure),
       cell: (line: Line) => <Value {...props} line={line} measure={measure} />,
     })),
   ];
@@ -124,6 +125,5 @@ export function columnsOf(props: Omit<Props, 'line'>, isNarrow: boolean): Column
 const styles = StyleSheet.create({
   slip: { flex: 1 },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
-  tile: { flexGrow: 1, flexBasis: 64 },
-  long: { flexBasis: 112 },
+  tile: { width: '31%', maxWidth: 120 },
 });
