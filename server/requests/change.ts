@@ -92,9 +92,9 @@ export function changeRequest(
     if (action !== 'assign') checkVersion(before, change.version, () => number);
     const { to, closeReason } = transitions[action];
     const columns = {
-      ...(await change.prepare?.(trx, before)),
       ...(to && { status: to, closeReason }),
       ...(to && to !== 'pending' && { [timeColumn[to]]: at }),
+      ...(await change.prepare?.(trx, before)),
     };
     if (holdsAlready(before, columns)) return;
     checkVersion(before, change.version, () => number);

@@ -92,7 +92,7 @@ export function recall({ reason, version }: { reason: string; version?: number }
         say.write.notNow(requestNo(request.seq), request.status),
       );
     },
-    prepare: () => ({ ...noCrew, dispatchedAt: null, deliveredAt: null }),
+    prepare: (_trx, { acceptedAt }) => ({ ...noCrew, acceptedAt, dispatchedAt: null, deliveredAt: null }),
     details: () => ({ reason }),
   };
 }
