@@ -1,5 +1,6 @@
 // A row is a tanker, with its usual driver where it names one. It is saved by the same rules as on screen.
 import { setImmediate } from 'node:timers/promises';
+import type { Unit } from '../../domain/booking';
 import { fields } from '../../domain/fields';
 import { limits } from '../../domain/limits';
 import { plateKeyOf } from '../../domain/numbers';
@@ -16,7 +17,8 @@ import { addDriver, addTanker, isSameName, readFleet, updateDriver, updateTanker
 
 type Field = 'plate' | 'size' | 'driver' | 'phone';
 
-const columns: Columns<Field> = {
+/** A header that names the other unit is not the city's size. */
+const columnsIn = (unit: Unit): Columns<Field> => ({
   plate: {
     title: 'Plate',
     names: [
@@ -33,7 +35,7 @@ const columns: Columns<Field> = {
   },
   size: {
     title: 'Size',
-    names: ['Tanker Size', 'Capacity', 'Size (gallons)', 'Size (litres)', 'Capacity (gallons)', 'Capacity (litres)'],
+    names: ['Tanker Size', 'Capacity', `Size (${unit})`, `Capacity (${unit})`],
     isRequired: true,
   },
   driver: { title: 'Driver', names: ['Driver Name', "Driver's Name"] },
@@ -42,7 +44,7 @@ const columns: Columns<Field> = {
     names: ['Phone No', 'Mobile', 'Mobile No', 'Cell', 'Cell No', 'Contact No', 'Driver Phone', 'Driver Mobile'],
     isCode: true,
   },
-};
+});
 
 const unitWords = { gallons: /\s*(gallons?|gals?|g)\.?$/i, litres: /\s*(lit(re|er)s?|ltrs?|l)\.?$/i };
 const once = { content: {} };
@@ -89,7 +91,7 @@ export function fleetImport(ctx: Context, actor: Actor, named: string | undefine
   }
 
   return {
-    columns,
+    columns: columnsIn(ctx.city.unit),
     key: 'plate',
     read: rowReader(ctx),
     async save(rows, dryRun) {

@@ -48,12 +48,13 @@ test('an upload previews, then adds tankers with their usual drivers, and a seco
   expect((await desk.get('/fleet')).drivers).toHaveLength(4);
 });
 
-test('a file of more tankers than any hydrant has is refused whole', async () => {
+test('a file of more tankers than any hydrant has, or in another unit, is refused whole', async () => {
   const desk = await (await startWorld()).clerk();
   const rows = Array.from({ length: 2001 }, (_, index) => `JU-${index},1000`);
   expect(await desk.post('/fleet/import', `Plate,Size\n${rows.join('\n')}`)).toMatchObject(
     refusal(422, 'invalid_input', { message: expect.stringContaining('2,000') }),
   );
+  expect((await desk.post('/fleet/import', 'Plate,Size (litres)\nJU-1,5000')).body.message).toContain('"Size"');
   expect(await fleetOf(desk)).toEqual([]);
 });
 
