@@ -89,6 +89,7 @@ export const fields = {
   notice: text('notice', 1, 200),
   hydrantCode: text('hydrantCode', 1, 40, (typed) => cleanLine(typed).toLowerCase()),
   currency: text('currency', 1, 8),
+  utility: text('name', 0, 80),
   helpline: text('helpline', 0, 40, (typed) => asciiDigits(cleanLine(typed))),
   timeZone: text('timeZone', 1, 80),
   whole: spelled(readWhole, (words) => words.whole),

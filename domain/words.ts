@@ -1,4 +1,4 @@
-export const languages = ['en'] as const;
+export const languages = ['en', 'ur'] as const;
 export type Language = (typeof languages)[number];
 
 /** What the field rules say, in English. Another language is another object of this type. */

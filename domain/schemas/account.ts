@@ -70,6 +70,7 @@ export const RegisterInput = z.object({
   name: typed(fields.name),
   existingConsumerNo: optional(typed(fields.existingConsumerNo)),
   address: AddressInput,
+  language: optional(z.enum(languages)).describe('Of their texts and pushes.'),
   mobile: optional(typed(fields.mobile)).describe("A caller's. Staff and admins must give it."),
 });
 export type RegisterInput = z.infer<typeof RegisterInput>;
@@ -115,6 +116,7 @@ export type RegisterRow = z.infer<typeof RegisterRow>;
 
 export const ConsumerRecord = Consumer.extend({
   usesApp: z.boolean().describe('False for a caller who has never signed in.'),
+  language: z.enum(languages),
   isDeleted: z.boolean(),
   isLocked: z.boolean().describe('Wrong codes have locked their mobile on some device.'),
   row: RegisterRow.extend({ isTaken: z.boolean().describe('Another consumer is linked to it.') })
@@ -137,6 +139,8 @@ export const ConsumerPage = rankedPageOf(ConsumerRecord).extend({
   rows: z.array(RegisterRow).describe("The register's rows that `q` finds, and that no consumer is linked to."),
 });
 export type ConsumerPage = z.infer<typeof ConsumerPage>;
+
+export const LanguageInput = z.object({ language: z.enum(languages) });
 
 export const LinkInput = Seen.extend({ approve: z.boolean() });
 export type LinkInput = z.infer<typeof LinkInput>;

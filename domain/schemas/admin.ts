@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { units } from '../booking';
 import { fields } from '../fields';
 import { limits } from '../limits';
-import type { Bounds } from './city';
+import { Languages, type Bounds } from './city';
 import { CalendarDate, Id, numeric, optional, patchOf, Point, Seen, Size, Timestamp, typed, Version } from './common';
 import { Charge, Tariff } from './request';
 
@@ -20,6 +20,8 @@ export const DetailsPatch = patchOf(
     currency: typed(fields.currency),
     unit: z.enum(units),
     helpline: typed(fields.helpline).nullable(),
+    utility: typed(fields.utility).nullable(),
+    languages: Languages,
     bounds: z.object({
       south: degrees(90),
       west: degrees(180),

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { slots, units } from '../booking';
 import { fields } from '../fields';
+import { languages } from '../words';
 import { CalendarDate, optional, Point, Timestamp, typed, Version } from './common';
 
 export const Place = Point.extend({ text: z.string() });
@@ -9,7 +10,14 @@ export type Place = z.infer<typeof Place>;
 export const Bounds = z.object({ south: z.number(), west: z.number(), north: z.number(), east: z.number() });
 export type Bounds = z.infer<typeof Bounds>;
 
-export const CityQuery = z.object({ brief: optional(z.stringbool()).describe('Leaves `places` empty.') });
+export const Languages = z
+  .array(z.enum(languages))
+  .min(1, 'Choose at least one language.')
+  .overwrite((listed) => [...new Set(listed)]);
+
+export const CityQuery = z.object({
+  brief: optional(z.stringbool()).describe('Leaves `places`, `zones` and `hydrants` empty.'),
+});
 
 export const BookableDay = z.object({ date: CalendarDate, slots: z.array(z.enum(slots)) });
 
@@ -22,8 +30,13 @@ export const CityInfo = z.object({
   sizes: z.array(z.int()).describe('Every size that has a tariff in force or to come, at any hydrant.'),
   timeZone: z.string(),
   helpline: z.string().nullable(),
+  utility: z.string().nullable(),
+  languages: Languages,
   bounds: Bounds,
   places: z.array(Place),
+  zones: z.array(z.object({ name: z.string(), outlines: z.array(z.array(Point)) })).describe('Thinned, for drawing.'),
+  hydrants: z.array(Place),
+  routing: z.boolean().describe('Whether road distances are looked up, so that an estimate can change.'),
   tileUrl: z.string().nullable(),
   today: CalendarDate,
   days: z.array(BookableDay).describe('Bookable now.'),

@@ -33,7 +33,7 @@ export const Complaint = z.object({
   hydrantId: z.string(),
   hydrant: HydrantRef,
   category: z.enum(complaintCategories),
-  text: z.string(),
+  text: z.string().describe('Empty where Not received was sent with no words, and after a deletion.'),
   status: z.enum(complaintStatuses),
   replies: z.array(Reply),
   isNew: IsNew,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { fields } from '../fields';
+import { languages } from '../words';
 import { Id, numeric, optional, Size, typed, Version } from './common';
 
 const hydrantId = optional(Id).describe('An admin must say whose fleet a new member joins.');
@@ -16,6 +17,7 @@ export type TankerInput = z.infer<typeof TankerInput>;
 export const DriverInput = z.object({
   name: typed(fields.name),
   phone: typed(fields.mobile),
+  language: optional(z.enum(languages)).describe('Of his texts and his trip page.'),
   active: z.boolean().optional(),
   hydrantId,
 });
@@ -32,7 +34,11 @@ const FleetMember = z.object({
 export const Tanker = FleetMember.extend({ plateNo: z.string(), size: Size, driverId: z.string().nullable() });
 export type Tanker = z.infer<typeof Tanker>;
 
-export const Driver = FleetMember.extend({ name: z.string(), phone: z.string() });
+export const Driver = FleetMember.extend({
+  name: z.string(),
+  phone: z.string(),
+  language: z.enum(languages).nullable().describe("Null for the city's first."),
+});
 export type Driver = z.infer<typeof Driver>;
 
 export const Fleet = z.object({ tankers: z.array(Tanker), drivers: z.array(Driver) });

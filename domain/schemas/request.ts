@@ -49,7 +49,14 @@ export type QuoteInput = z.infer<typeof QuoteInput>;
 export const Day = BookableDay.extend({ state: z.enum(['open', 'full', 'closed']), notice: z.string().optional() });
 export type Day = z.infer<typeof Day>;
 
-export const Quote = Charge.extend({ quoteId: z.string(), hydrant: HydrantRef, days: z.array(Day) });
+export const Quote = Charge.extend({
+  quoteId: z.string(),
+  hydrant: HydrantRef,
+  days: z.array(Day),
+  prices: z
+    .array(z.object({ tankerSize: Size, totalCharge: z.int(), isTooFar: z.boolean() }))
+    .describe('Of every size that the hydrant offers, at this address.'),
+});
 export type Quote = z.infer<typeof Quote>;
 
 export const BookingInput = ForConsumer.extend({

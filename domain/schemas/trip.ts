@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { fields } from '../fields';
+import { languages } from '../words';
 import { Point, Size, typed } from './common';
 
 export const TripParams = z.object({ token: z.string() });
@@ -15,6 +16,7 @@ export const Trip = Point.extend({
   plateNo: z.string().nullable(),
   driverName: z.string().nullable(),
   hydrantName: z.string(),
+  language: z.enum(languages).describe("Its driver's."),
   triesLeft: z.int().describe('At the delivery code.'),
 });
 export type Trip = z.infer<typeof Trip>;

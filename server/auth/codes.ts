@@ -2,6 +2,8 @@ import { createHmac, randomInt } from 'node:crypto';
 import { limits } from '../../domain/limits';
 import type { CodeInput, SignIn, VerifyInput } from '../../domain/schemas/account';
 import { MINUTE, SECOND } from '../../domain/time';
+import type { Language } from '../../domain/words';
+import { languageIn } from '../core/language';
 import { putOnRecord } from '../core/audit';
 import type { Context, ServiceContext } from '../core/context';
 import type { Actor } from '../core/who';
@@ -10,7 +12,7 @@ import { newId } from '../db/values';
 import { noteFault, noteTaken, readTrouble } from '../outbox/trouble';
 import { isTimeout } from '../providers/call';
 import { Fault, Refusal } from '../refusal';
-import { en } from '../words';
+import { wordsIn } from '../words';
 import { checkSendLimits, PAUSE_AFTER_FAILURE } from './codeLimits';
 import { askerOf, rememberDevice } from './devices';
 import { checkLock, countWrongGuess, forgetGuesses } from './guesses';
@@ -30,7 +32,7 @@ function hashCode(secret: string, mobile: string, code: string): string {
   return createHmac('sha256', secret).update(`${mobile} ${code}`).digest('base64url');
 }
 
-export async function sendCode(ctx: ServiceContext, input: CodeInput, ip: string): Promise<void> {
+export async function sendCode(ctx: ServiceContext, input: CodeInput, ip: string, language?: Language): Promise<void> {
   const [mobile, code] = [requireMobile(input.mobile, ctx.city.country, 'mobile'), newCode()];
   const { seq } = await ctx.transact(async (trx) => {
     await ctx.dialect.lockSignIn(trx);
@@ -45,7 +47,12 @@ export async function sendCode(ctx: ServiceContext, input: CodeInput, ip: string
   });
 
   try {
-    const text = { id: newId(), to: mobile, body: en.text.code(code), validMinutes: limits.codeMinutes };
+    const text = {
+      id: newId(),
+      to: mobile,
+      body: wordsIn(languageIn(ctx.city, language)).text.code(code),
+      validMinutes: limits.codeMinutes,
+    };
     await ctx.sms.send(text, { goesFirst: true });
   } catch (err) {
     ctx.log.warn({ err }, 'a sign-in code could not be sent');

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { ChooseInput, CodeInput, Role, SignIn, VerifyInput } from '../../domain/schemas/account';
 import { anySession } from '../core/access';
 import { clientIp } from '../http/clientIp';
+import { languageOf } from '../http/language';
 import { noContent, type Routes } from '../core/routes';
 import { choose } from './choose';
 import { sendCode, verifyCode } from './codes';
@@ -11,8 +12,8 @@ export const authRoutes: Routes = (app, ctx) => {
   app.post(
     '/auth/otp',
     { config: { access: 'public' }, schema: { body: CodeInput, response: noContent } },
-    async ({ body, ip }, reply) => {
-      await sendCode(ctx, body, clientIp(ip));
+    async (call, reply) => {
+      await sendCode(ctx, call.body, clientIp(call.ip), languageOf(call));
       return reply.code(204).send();
     },
   );

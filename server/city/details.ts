@@ -37,8 +37,18 @@ export async function saveDetails(edit: CityEdit, patch: Partial<CityDetails>, s
   const changes = differences<Partial<CityDetails>>(before ?? {}, patch);
   if (Object.keys(changes).length === 0) return;
   edit.details = { ...edit.details, ...changes };
-  const { name, country, timeZone, currency, unit, helpline, bounds } = edit.details;
-  const columns = { name, country, timeZone, currency, unit, helpline, bounds: JSON.stringify(bounds) };
+  const { name, country, timeZone, currency, unit, helpline, utility, languages, bounds } = edit.details;
+  const columns = {
+    name,
+    country,
+    timeZone,
+    currency,
+    unit,
+    helpline,
+    utility,
+    languages: JSON.stringify(languages),
+    bounds: JSON.stringify(bounds),
+  };
 
   if (before) {
     checkVersion(before, seen, () => before.name);

@@ -10,6 +10,7 @@ import { freshCity, type Routes } from '../core/routes';
 import { invalid } from '../refusal';
 import { checkBounds, saveDetails, timeZoneOf } from './details';
 import { changeCity } from './edit';
+import { sketchOf } from './sketch';
 import { presentTariffs } from './tariffs';
 
 export const cityRoutes: Routes = (app, ctx) => {
@@ -24,7 +25,8 @@ export const cityRoutes: Routes = (app, ctx) => {
     const sizes = [...new Set(offered.map(({ tankerSize }) => tankerSize))].sort((a, b) => a - b);
     return {
       ...city,
-      places: isBrief ? [] : city.places,
+      ...(isBrief ? { places: [], zones: [], hydrants: [] } : sketchOf(city)),
+      routing: ctx.settings.OSRM_URL !== undefined,
       sizes,
       tileUrl: ctx.settings.TILE_URL ?? null,
       today,
@@ -48,8 +50,10 @@ export const cityRoutes: Routes = (app, ctx) => {
       const timeZone = patch.timeZone && timeZoneOf(patch.timeZone);
       if (patch.timeZone && !timeZone) throw invalid((say) => say.staff.city.notTimeZone, 'timeZone');
       if (patch.bounds) checkBounds(await freshCity(ctx), patch.bounds);
-      const helpline = patch.helpline === '' ? null : patch.helpline;
-      await changeCity(ctx, viewerOf(call), (edit) => saveDetails(edit, { ...patch, timeZone, helpline }, version));
+      const [helpline, utility] = [patch.helpline, patch.utility].map((text) => (text === '' ? null : text));
+      await changeCity(ctx, viewerOf(call), (edit) =>
+        saveDetails(edit, { ...patch, timeZone, helpline, utility }, version),
+      );
       return cityInfo(true);
     },
   );

@@ -14,7 +14,7 @@ export async function exportCity({ db, city }: Context, dir: string): Promise<st
   const taken = files.find((file) => existsSync(file));
   if (taken) throw new Fault(`${taken} already exists. An export never replaces a file: choose another folder.`);
 
-  const { name, country, timeZone, currency, unit, helpline, bounds, places, zones } = city;
+  const { name, country, timeZone, currency, unit, helpline, utility, languages, bounds, places, zones } = city;
   const staff = await staffWhere(db, { role: 'staff', active: 1 }).execute();
   const hydrants = listedHydrants(city).map(
     ({ id, name: hydrantName, lat, lng, zoneIds, active, dailyCapacity, tariffs }) => ({
@@ -30,7 +30,17 @@ export async function exportCity({ db, city }: Context, dir: string): Promise<st
         .map((member) => ({ name: member.name, mobile: member.mobile })),
     }),
   );
-  const details = { name, country, timeZone, currency, unit, helpline: helpline ?? undefined, bounds };
+  const details = {
+    name,
+    country,
+    timeZone,
+    currency,
+    unit,
+    helpline: helpline ?? undefined,
+    utility: utility ?? undefined,
+    languages,
+    bounds,
+  };
   const document = new Document({ ...details, zones: 'zones.geojson', hydrants, places });
   visit(document, {
     Map: (_key, map) => void (map.flow = map.items.every(({ value }) => isScalar(value))),

@@ -10,6 +10,8 @@ timeZone: Asia/Karachi
 currency: Rs
 unit: gallons # or litres
 # helpline: 021 0000 0000
+# utility: Karachi Water
+# languages: [en, ur]
 bounds: { south: 24.75, west: 66.9, north: 25.1, east: 67.35 } # every hydrant and zone lies inside
 
 places: # what place search finds

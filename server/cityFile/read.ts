@@ -92,7 +92,7 @@ async function zonesOf(file: string, { zones: path, zoneName, hydrants, bounds }
 /** Reads a city file and its zone file, or refuses with every problem found. */
 export async function readCityFile(file: string): Promise<CityPlan> {
   const { data, refuse } = await readYamlFile(file, CityFile);
-  const { name, country, timeZone, currency, unit = 'gallons', helpline = null, bounds, places } = data;
+  const { name, country, timeZone, currency, unit = 'gallons', helpline = null, utility = null, bounds, places } = data;
 
   const problems: Problem[] = [];
   const report: Report = (path, message) => void (message && problems.push({ path, message }));
@@ -108,5 +108,21 @@ export async function readCityFile(file: string): Promise<CityPlan> {
       tariffs: tariffs.map((tariff) => ({ ...tariff, hydrantId: code })),
     }),
   );
-  return { details: { name, country, timeZone, currency, unit, helpline, bounds }, places, hydrants, staff, ...zones };
+  return {
+    details: {
+      name,
+      country,
+      timeZone,
+      currency,
+      unit,
+      helpline,
+      utility,
+      languages: data.languages ?? ['en'],
+      bounds,
+    },
+    places,
+    hydrants,
+    staff,
+    ...zones,
+  };
 }

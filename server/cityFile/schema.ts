@@ -3,6 +3,7 @@ import { isSupportedCountry, type CountryCode } from 'libphonenumber-js/max';
 import { z } from 'zod';
 import type { Unit } from '../../domain/booking';
 import { cleanLine, fields } from '../../domain/fields';
+import { Languages } from '../../domain/schemas/city';
 import { asciiDigits } from '../../domain/numbers';
 import { readDate, readDegrees, readWhole } from '../../domain/reading';
 import { optional, Size, typed } from '../../domain/schemas/common';
@@ -108,6 +109,10 @@ export const CityFile = entry({
   timeZone,
   currency: line.max(8, 'has more than 8 characters'),
   unit: optional(unit),
+  utility: optional(line.max(80, 'has more than 80 characters')),
+  languages: optional(
+    z.preprocess((value) => [value].flat().map((code) => String(code).trim().toLowerCase()), Languages),
+  ),
   helpline: optional(line.overwrite(asciiDigits).max(40, 'has more than 40 characters')),
   bounds: entry({ south: lat, west: lng, north: lat, east: lng }).refine(
     ({ south, west, north, east }) => south < north && west < east,

@@ -6,6 +6,7 @@ import { searchFor } from '../core/search';
 import { scopeOf, type Viewer } from '../core/who';
 import type { Reader } from '../db/tables';
 import { readPage, requestNo } from '../db/values';
+import { readPreferences } from '../outbox/preferences';
 import { invalid, notFound } from '../refusal';
 import { presentConsumer, type ConsumerRow } from './consumers';
 
@@ -31,7 +32,7 @@ const withClaims = (db: Reader) =>
     .select('claims.hydrantId');
 
 async function present(
-  { db, now }: Context,
+  { db, city, now }: Context,
   viewer: Viewer,
   consumer: ConsumerRow & { hydrantId: string | null },
 ): Promise<ConsumerRecord> {
@@ -46,6 +47,7 @@ async function present(
   return {
     ...presentConsumer(consumer),
     usesApp: consumer.usesApp === 1,
+    language: (await readPreferences(city, db, id)).language,
     isDeleted: consumer.deletedAt !== null,
     isLocked: lock !== undefined,
     row: row ? { ...row, isTaken: (row.holderId ?? id) !== id } : null,

@@ -8,6 +8,7 @@ import { writeOnce, type Attempt } from '../core/once';
 import { isDesk, type Session } from '../core/who';
 import type { Db } from '../db/tables';
 import { newId } from '../db/values';
+import { savePreferences } from '../outbox/preferences';
 import { textAccount } from '../outbox/tell';
 import { Refusal } from '../refusal';
 import { checkServed } from './addresses';
@@ -48,6 +49,7 @@ export function register(ctx: Context, session: Session, input: RegisterInput, a
       .insertInto('addresses')
       .values({ ...address, id: consumer.defaultAddressId, consumerId: id })
       .execute();
+    if (input.language) await savePreferences(ctx.city, trx, id, { language: input.language });
     await settleLink(ctx, trx, consumer);
 
     // Its other devices that are waiting at Register for the same consumer go on too.

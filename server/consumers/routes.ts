@@ -5,6 +5,7 @@ import {
   ConsumerPatch,
   ConsumerQuery,
   ConsumerRecord,
+  LanguageInput,
   LinkInput,
   RegisterInput,
 } from '../../domain/schemas/account';
@@ -13,8 +14,9 @@ import { unlock } from '../auth/codes';
 import { adminOnly, consumerIdOf, members, staffOrAdmin, viewerOf } from '../core/access';
 import { attemptOf, created, createSchema } from '../core/creates';
 import { noContent, type Routes } from '../core/routes';
+import { readPreferences, savePreferences } from '../outbox/preferences';
 import { judgeClaim } from './claims';
-import { readConsumer } from './consumers';
+import { lockConsumer, readConsumer, recordForConsumer } from './consumers';
 import { eraseConsumer } from './erase';
 import { listConsumers, readRecord } from './records';
 import { register } from './register';
@@ -60,6 +62,25 @@ export const consumerRoutes: Routes = (app, ctx) => {
     await judgeClaim(ctx, viewerOf(call), call.params.id, call.body);
     return readRecord(ctx, viewerOf(call), call.params.id);
   });
+
+  app.post(
+    '/consumers/:id/language',
+    { config: staffOrAdmin, schema: { ...one, body: LanguageInput } },
+    async (call) => {
+      const [viewer, { id }] = [viewerOf(call), call.params];
+      await ctx.transact(async (trx) => {
+        const [consumer, { language }] = [await lockConsumer(ctx, trx, id), await readPreferences(ctx.city, trx, id)];
+        if (language === call.body.language) return;
+        await savePreferences(ctx.city, trx, id, call.body);
+        await recordForConsumer(ctx, trx, viewer, consumer, {
+          action: 'change',
+          before: { language },
+          after: call.body,
+        });
+      });
+      return readRecord(ctx, viewer, id);
+    },
+  );
 
   app.post('/consumers/:id/unlock', { config: adminOnly, schema: one }, async (call) => {
     await unlock(ctx, viewerOf(call), (await readConsumer(ctx.db, call.params.id)).mobile);

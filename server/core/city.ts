@@ -4,6 +4,7 @@ import type { CountryCode } from 'libphonenumber-js/max';
 import type { Unit } from '../../domain/booking';
 import type { Closure, Hydrant as HydrantFacts } from '../../domain/schemas/admin';
 import type { Bounds, Place } from '../../domain/schemas/city';
+import type { Language } from '../../domain/words';
 import type { Reader, Row } from '../db/tables';
 import { Fault } from '../refusal';
 import { calendarOf, type Calendar } from './calendar';
@@ -17,6 +18,9 @@ export interface CityDetails {
   currency: string;
   unit: Unit;
   helpline: string | null;
+  utility: string | null;
+  /** The first is that of whoever has chosen none. */
+  languages: Language[];
   bounds: Bounds;
 }
 
@@ -45,7 +49,14 @@ export interface City extends CityDetails {
 
 export async function readDetails(db: Reader) {
   const row = await db.selectFrom('city').selectAll().executeTakeFirst();
-  return row && { ...row, country: row.country as CountryCode, bounds: JSON.parse(row.bounds) as Bounds };
+  return (
+    row && {
+      ...row,
+      country: row.country as CountryCode,
+      bounds: JSON.parse(row.bounds) as Bounds,
+      languages: JSON.parse(row.languages) as Language[],
+    }
+  );
 }
 
 export async function readHydrants(db: Reader, only?: string): Promise<Hydrant[]> {

@@ -9,6 +9,7 @@ import { cityInTables } from './migrations/004-city-in-tables';
 import { oneOutbox } from './migrations/005-one-outbox';
 import { register } from './migrations/006-register';
 import { trips } from './migrations/007-trips';
+import { languages } from './migrations/008-languages';
 
 /** Append only: a released migration never changes. */
 const migrations = (dialect: Dialect): Record<string, Migration> => ({
@@ -19,6 +20,7 @@ const migrations = (dialect: Dialect): Record<string, Migration> => ({
   '005-one-outbox': oneOutbox(dialect),
   '006-register': register(dialect),
   '007-trips': trips(dialect),
+  '008-languages': languages,
 });
 
 const NEWER = 'A newer release has upgraded this database. Run that release, or restore a backup.';

@@ -52,6 +52,8 @@ export interface Tables {
     currency: string;
     unit: Unit;
     helpline: string | null;
+    utility: string | null;
+    languages: Json;
     bounds: Json;
   };
   places: { seq: number; text: string; lat: number; lng: number };
@@ -164,7 +166,15 @@ export interface Tables {
     size: number;
     active: Flag;
   };
-  drivers: { id: string; version: Version; hydrantId: string; name: string; phone: string; active: Flag };
+  drivers: {
+    id: string;
+    version: Version;
+    hydrantId: string;
+    name: string;
+    phone: string;
+    language: Language | null;
+    active: Flag;
+  };
   quotes: Priced & { id: string; expiresAt: Time };
   requests: Priced & {
     seq: Generated<number>;
@@ -245,7 +255,7 @@ export interface Tables {
   preferences: Record<'pushRequests' | 'pushComplaints' | 'optionalTexts', Generated<Flag>> & {
     /** A consumer's id, or a member of staff's. */
     ownerId: string;
-    language: Generated<Language>;
+    language: Language | null;
   };
   complaints: {
     seq: Generated<number>;

@@ -1,7 +1,9 @@
 import { plateKeyOf } from '../../domain/numbers';
 import type { Driver, DriverInput, Fleet, Tanker, TankerInput } from '../../domain/schemas/fleet';
+import type { Language } from '../../domain/words';
 import { putOnRecord } from '../core/audit';
 import type { Context } from '../core/context';
+import { checkLanguage, languageIn } from '../core/language';
 import { requireMobile } from '../core/mobile';
 import { writeOnce, type Attempt } from '../core/once';
 import { hydrantsIn } from '../core/search';
@@ -23,6 +25,13 @@ export async function tripsOut(db: Reader, hydrantId: string | undefined): Promi
     .execute();
   return new Map(
     trips.flatMap(({ seq, tankerId, driverId }) => [tankerId, driverId].map((id) => [id, requestNo(seq)])),
+  );
+}
+
+export async function languageOfDriver({ city }: Context, db: Reader, id: string | null): Promise<Language> {
+  return languageIn(
+    city,
+    (await db.selectFrom('drivers').select('language').where('id', '=', id).executeTakeFirst())?.language,
   );
 }
 
@@ -54,7 +63,7 @@ function factsOf(member: Member) {
   const own =
     'plateNo' in member
       ? { plateNo: member.plateNo, size: member.size, driverId: member.driverId }
-      : { name: member.name, phone: member.phone };
+      : { name: member.name, phone: member.phone, language: member.language };
   return { ...own, hydrantId, active: active === 1 };
 }
 
@@ -156,10 +165,18 @@ export function updateTanker(ctx: Context, actor: Actor, id: string, patch: Patc
 
 export function addDriver(ctx: Context, actor: Actor, input: DriverInput, attempt: Attempt) {
   const phone = requireMobile(input.phone, ctx.city.country, 'phone');
+  checkLanguage(ctx.city, input.language);
   return writeOnce<Driver>(ctx, attempt, {
     async write(trx, id) {
       const hydrantId = await lockFleet(ctx, trx, scopeOf(actor, input.hydrantId));
-      const driver = { ...input, id, hydrantId, phone, active: flag(input.active ?? true) };
+      const driver = {
+        ...input,
+        id,
+        hydrantId,
+        phone,
+        language: input.language ?? null,
+        active: flag(input.active ?? true),
+      };
       await checkNewDriver(trx, driver);
       await trx.insertInto('drivers').values(driver).execute();
       await record(ctx, trx, actor, driver);
@@ -170,11 +187,12 @@ export function addDriver(ctx: Context, actor: Actor, input: DriverInput, attemp
 }
 
 export function updateDriver(ctx: Context, actor: Actor, id: string, patch: Patch<DriverInput>): Promise<Driver> {
-  const { name, active, version } = patch;
+  const { name, language, active, version } = patch;
+  checkLanguage(ctx.city, language);
   const phone = patch.phone && requireMobile(patch.phone, ctx.city.country, 'phone');
   return ctx.transact(async (trx) => {
     const driver = await lockMember(ctx, trx, 'driver', driversIn(trx, { ...scopeOf(actor, patch.hydrantId), id }));
-    const columns = edited(driver, { name, phone, active: flag(active), version }, () => driver.name);
+    const columns = edited(driver, { name, phone, language, active: flag(active), version }, () => driver.name);
     if (columns?.name || columns?.phone) await checkNewDriver(trx, { ...driver, ...columns });
     if (columns) await trx.updateTable('drivers').set(columns).where('id', '=', id).execute();
     if (columns) await record(ctx, trx, actor, { ...driver, ...columns }, driver);

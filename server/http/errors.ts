@@ -6,7 +6,8 @@ import { limits } from '../../domain/limits';
 import type { FieldProblem } from '../../domain/words';
 import type { Dialect } from '../db/dialect';
 import { invalid, Refusal, tooLarge } from '../refusal';
-import { en } from '../words';
+import { en, wordsIn } from '../words';
+import { languageOf } from './language';
 
 /** Words the faults that a schema has no message of its own for. */
 const plainWords: z.core.$ZodErrorMap = (issue) => {
@@ -61,5 +62,5 @@ function asRefusal(ctx: Service, error: FastifyError, reply: FastifyReply): Refu
 export function sendError(ctx: Service, error: FastifyError | Refusal, reply: FastifyReply): FastifyReply {
   const { code, phrase, details } = asRefusal(ctx, error as FastifyError, reply);
   if (details.retryAfter !== undefined) reply.header('retry-after', details.retryAfter);
-  return reply.code(errorStatus[code]).send({ code, message: phrase(en), ...details });
+  return reply.code(errorStatus[code]).send({ code, message: phrase(wordsIn(languageOf(reply.request))), ...details });
 }

@@ -1,8 +1,10 @@
 // Who hears of a change, and by which channel.
 import type { Context } from '../core/context';
+import { languageIn } from '../core/language';
 import type { Db, Row } from '../db/tables';
-import { en, type Phrase, type Words } from '../words';
+import { en, wordsIn, type Phrase, type Words } from '../words';
 import type { WayBack } from '../words/en/texts';
+import { readPreferences } from './preferences';
 import { queuePush, type PushNews } from './pushes';
 import { queueMessage, supersede, type Thread } from './queue';
 
@@ -26,8 +28,8 @@ const lookAlikes: [RegExp, string][] = [
 /** One character outside the GSM alphabet cuts each billed part of a text from 160 characters to 70. */
 const plain = (body: string): string => lookAlikes.reduce((text, [from, to]) => text.replace(from, to), body);
 
-export const queueText = (ctx: Context, trx: Db, thread: Thread, kind: Row<'messages'>['kind'], say: Phrase) =>
-  queueMessage(ctx, trx, { ...thread, kind, body: plain(say(en)) });
+export const queueText = (ctx: Context, trx: Db, thread: Thread, kind: Row<'messages'>['kind'], body: string) =>
+  queueMessage(ctx, trx, { ...thread, kind, body: plain(body) });
 
 /** Whoever has never changed a setting has no row of preferences, and gets everything. */
 const wants = (setting: number | null): boolean => setting !== 0;
@@ -43,25 +45,27 @@ export async function tellConsumer(ctx: Context, trx: Db, consumerId: string, ne
         .onRef('consumerId', '=', 'consumers.id')
         .on('pushToken', 'is not', null),
     )
-    .select(['consumers.mobile', 'usesApp', 'optionalTexts', 'pushRequests', 'pushComplaints', 'tokenHash'])
+    .select(['consumers.mobile', 'usesApp', 'language', 'optionalTexts', 'pushRequests', 'pushComplaints', 'tokenHash'])
     .where('consumers.id', '=', consumerId)
     .execute();
   const [consumer] = devices;
   if (!consumer) return;
+  const words = wordsIn(languageIn(ctx.city, consumer.language));
   const wayBack = { usesApp: consumer.usesApp === 1, helpline: ctx.city.helpline };
 
   const thread = { channel: 'text', subject, to: consumer.mobile } as const;
   if (text && (!text.isOptional || wants(consumer.optionalTexts)))
-    await queueText(ctx, trx, thread, text.kind, (words) => text.say(words, wayBack));
+    await queueText(ctx, trx, thread, text.kind, text.say(words, wayBack));
   else if (text || news.withdrawsText) await supersede(trx, thread);
   for (const { tokenHash } of wants(consumer[push.topic]) ? devices : []) {
-    if (tokenHash) await queuePush(ctx, trx, tokenHash, subject, push.say(en));
+    if (tokenHash) await queuePush(ctx, trx, tokenHash, subject, push.say(words));
   }
 }
 
 /** A text about the account itself, which no setting turns off. */
-export function textAccount(ctx: Context, trx: Db, to: Pick<Row<'consumers'>, 'id' | 'mobile'>, say: Phrase) {
-  return queueText(ctx, trx, { channel: 'text', subject: to.id, to: to.mobile }, 'account', say);
+export async function textAccount(ctx: Context, trx: Db, to: Pick<Row<'consumers'>, 'id' | 'mobile'>, say: Phrase) {
+  const words = wordsIn((await readPreferences(ctx.city, trx, to.id)).language);
+  await queueText(ctx, trx, { channel: 'text', subject: to.id, to: to.mobile }, 'account', say(words));
 }
 
 export async function tellStaff(ctx: Context, trx: Db, hydrantId: string, { subject, push }: News): Promise<void> {

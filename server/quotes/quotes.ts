@@ -42,6 +42,14 @@ function chargeOf(tariff: Tariff, trip: { distanceKm: number; estimate: boolean 
   return { ...trip, ...parts, totalCharge: totalCharge(parts) };
 }
 
+function pricesOf(ctx: Context, hydrant: Hydrant, trip: Parameters<typeof chargeOf>[1]) {
+  return offeredToday(ctx, hydrant).map((tariff) => ({
+    ...chargeOf(tariff, trip),
+    tankerSize: tariff.tankerSize,
+    isTooFar: trip.distanceKm > tariff.maxKm,
+  }));
+}
+
 export async function createQuote(
   ctx: ServiceContext,
   viewer: Viewer,
@@ -50,7 +58,8 @@ export async function createQuote(
 ): Promise<Quote> {
   const { address, hydrant } = await offerFor(ctx, viewer, consumerId, input.addressId);
   const tariff = tariffFor(ctx, hydrant, input.tankerSize);
-  const charge = chargeOf(tariff, await tripDistance(ctx, hydrant, address));
+  const trip = await tripDistance(ctx, hydrant, address);
+  const charge = chargeOf(tariff, trip);
   if (charge.distanceKm > tariff.maxKm) {
     throw new Refusal('too_far', (say) => say.booking.tooFar(charge.distanceKm, hydrant.name, tariff.maxKm));
   }
@@ -72,7 +81,13 @@ export async function createQuote(
     expiresAt: ctx.now() + QUOTE_LIFE,
   };
   await ctx.transact((trx) => trx.insertInto('quotes').values(quote).execute());
-  return { ...charge, quoteId: quote.id, hydrant, days: await daysAt(ctx, hydrant) };
+  return {
+    ...charge,
+    quoteId: quote.id,
+    hydrant,
+    days: await daysAt(ctx, hydrant),
+    prices: pricesOf(ctx, hydrant, trip),
+  };
 }
 
 /** What a resident at this pin would be offered today. */
@@ -81,10 +96,5 @@ export async function coverageAt(ctx: ServiceContext, pin: Point): Promise<Cover
   const hydrant = servingHydrant(ctx.city, pin);
   if (hydrant instanceof Refusal) return { zones, notServed: hydrant.message, prices: [] };
   const trip = await tripDistance(ctx, hydrant, pin);
-  const prices = offeredToday(ctx, hydrant).map((tariff) => ({
-    ...chargeOf(tariff, trip),
-    tankerSize: tariff.tankerSize,
-    isTooFar: trip.distanceKm > tariff.maxKm,
-  }));
-  return { zones, hydrant: hydrant.name, prices };
+  return { zones, hydrant: hydrant.name, prices: pricesOf(ctx, hydrant, trip) };
 }

@@ -49,8 +49,7 @@ export function dispute(ctx: Context, input: DisputeInput): Change {
     async prepare(trx, { seq, consumerId, hydrantId }) {
       // The account may have been deleted while this waited for the request.
       await readConsumer(trx, consumerId);
-      const text = input.text ?? `The water for request ${requestNo(seq)} was not received.`;
-      const complaint = { id: newId(), consumerId, hydrantId, requestSeq: seq, text };
+      const complaint = { id: newId(), consumerId, hydrantId, requestSeq: seq, text: input.text ?? '' };
       await insertComplaint(ctx, trx, { ...complaint, category: 'not_delivered', fromDispute: 1 });
       return { complaintId: complaint.id };
     },

@@ -3,8 +3,10 @@ import { totalCharge } from '../../domain/price';
 import type { Context } from '../core/context';
 import type { Db, Row } from '../db/tables';
 import { requestNo } from '../db/values';
+import { languageOfDriver } from '../fleet/fleet';
 import { supersede } from '../outbox/queue';
 import { queueText } from '../outbox/tell';
+import { wordsIn } from '../words';
 
 /** Texts a trip to the driver who is given it, and stops the one from whom it is taken. */
 export async function tellDrivers(
@@ -15,11 +17,13 @@ export async function tellDrivers(
 ): Promise<void> {
   const number = requestNo(after.seq);
   const thread = (to: string) => ({ channel: 'text', subject: after.id, to, forDriver: 1 }) as const;
+  const wordsFor = async ({ driverId }: Row<'requests'>) =>
+    wordsIn(await languageOfDriver(ctx, trx, driverId)).text.driver;
 
   if (before.dispatchedAt !== null && before.driverPhone) {
     const wasOut = before.status === 'dispatched';
     if (after.driverPhone !== before.driverPhone || (wasOut && after.closeReason === 'admin'))
-      await queueText(ctx, trx, thread(before.driverPhone), 'recalled', ({ text }) => text.driver.recalled(number));
+      await queueText(ctx, trx, thread(before.driverPhone), 'recalled', (await wordsFor(before)).recalled(number));
     else if (wasOut && after.status !== 'dispatched') await supersede(trx, thread(before.driverPhone));
   }
 
@@ -28,5 +32,5 @@ export async function tellDrivers(
   const consumer = await consumers.where('id', '=', after.consumerId).executeTakeFirstOrThrow();
   const charge = formatMoney(ctx.city.currency, totalCharge(after));
   const trip = { ...consumer, number, address: after.addressSnapshot, note: after.note, charge, link };
-  await queueText(ctx, trx, thread(after.driverPhone), 'dispatched', ({ text }) => text.driver.trip(trip));
+  await queueText(ctx, trx, thread(after.driverPhone), 'dispatched', (await wordsFor(after)).trip(trip));
 }

@@ -9,6 +9,7 @@ import type { Routes } from '../core/routes';
 import { checkVersion } from '../core/versions';
 import type { Actor } from '../core/who';
 import { requestNo } from '../db/values';
+import { languageOfDriver } from '../fleet/fleet';
 import { notFound, Refusal } from '../refusal';
 import { changeRequest, lockRequest, type Change } from './change';
 
@@ -75,6 +76,7 @@ export const tripRoutes: Routes = (app, ctx) => {
       consumer: trip,
       totalCharge: totalCharge(trip),
       hydrantName: hydrantRef(ctx.city, trip.hydrantId).name,
+      language: await languageOfDriver(ctx, ctx.db, trip.driverId),
       triesLeft: triesLeft(trip),
     };
   });

@@ -6,7 +6,7 @@ import { Text } from './Text';
 import { useStrings } from './useStrings';
 
 interface Props {
-  charge: Omit<Quote, 'quoteId' | 'days'>;
+  charge: Omit<Quote, 'quoteId' | 'days' | 'prices'>;
   currency: string;
   /** Once the hydrant accepts, even an estimate is the price. */
   isSettled: boolean;

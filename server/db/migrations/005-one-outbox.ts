@@ -45,7 +45,7 @@ export const oneOutbox = (dialect: Dialect): Migration => ({
         "pushRequests" integer not null default 1,
         "pushComplaints" integer not null default 1,
         "optionalTexts" integer not null default 1,
-        language text not null default 'en')`,
+        language text)`,
 
       // What was filed before counts as read, but for a complaint that still waits for the hydrant.
       'alter table complaints add column "readByConsumer" integer not null default 1',

@@ -1,0 +1,3 @@
+import type { ResidentWords } from '..';
+
+export const ur: Partial<ResidentWords> = {};
