@@ -39,10 +39,15 @@ const dayFormat = new Intl.DateTimeFormat('en-GB', {
 export const dayName = (date: string): string => dayFormat.format(new Date(date)).replace(',', '');
 const visit = ({ date, slot }: RequestFacts): string => `${dayName(date)}, ${slot}`;
 
-/** As much of an answer as leaves its text in one part. */
-function excerpt(words: string): string {
+/** As much of an answer as adds no part to its text. */
+export function excerpt(words: string, most = 75): string {
   const letters = Array.from(words.replace(/\s+/g, ' '));
-  return letters.length > 75 ? `${letters.slice(0, 72).join('').trimEnd()}...` : letters.join('');
+  return letters.length > most
+    ? `${letters
+        .slice(0, most - 3)
+        .join('')
+        .trimEnd()}...`
+    : letters.join('');
 }
 
 const call = (helpline: string | null): string => `call ${helpline ?? 'your hydrant'}`;
