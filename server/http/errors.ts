@@ -6,27 +6,29 @@ import { limits } from '../../domain/limits';
 import type { FieldProblem } from '../../domain/words';
 import type { Dialect } from '../db/dialect';
 import { invalid, Refusal, tooLarge } from '../refusal';
-import { en, wordsIn } from '../words';
+import { en, wordsIn, type Phrase, type Words } from '../words';
 import { languageOf } from './language';
 
 /** Words the faults that a schema has no message of its own for. */
-const plainWords: z.core.$ZodErrorMap = (issue) => {
-  const field = issue.path?.join('.') || 'The body';
-  if (issue.input === undefined) return en.input.missing(field);
-  if (issue.code === 'invalid_type') return en.input.wrongType(field, issue.expected);
-  if (issue.code === 'invalid_value') return en.input.notAmong(field, issue.values.join(', '));
-  return en.input.invalid(field);
-};
+function plainWords({ input: say }: Words, issue: z.core.$ZodRawIssue | z.core.$ZodIssue): string {
+  const field = issue.path?.join('.') || say.body;
+  if (issue.input === undefined) return say.missing(field);
+  if (issue.code === 'invalid_type') return say.wrongType(field, issue.expected);
+  if (issue.code === 'invalid_value') return say.notAmong(field, issue.values.join(', '));
+  return say.invalid(field);
+}
 
 /** The input as its schema reads it, or a refusal that names the first fault. */
 export function validated<T>(schema: z.ZodType<T>, input: unknown): T {
   // A call with nothing to say may leave its body out.
-  const result = schema.safeParse(input ?? {}, { error: plainWords });
+  const result = schema.safeParse(input ?? {}, { error: (issue) => plainWords(en, issue), reportInput: true });
   if (result.success) return result.data;
   const issue = result.error.issues[0] as z.core.$ZodIssue;
   // A field's own rule is what a person typing can break. The other faults are a program's.
   const problem = issue.code === 'custom' ? (issue.params?.problem as FieldProblem | undefined) : undefined;
-  throw invalid((say) => problem?.(say.field) ?? issue.message, issue.path.join('.') || undefined);
+  // A schema's own messages are in English alone.
+  const phrase: Phrase = (say) => problem?.(say.field) ?? (say === en ? issue.message : plainWords(say, issue));
+  throw invalid(phrase, issue.path.join('.') || undefined);
 }
 
 export const validatorCompiler: FastifySchemaCompiler<z.ZodType> =

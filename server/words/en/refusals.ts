@@ -45,6 +45,7 @@ export const refusals = {
       `That is too long. The limit is ${bytes < 2 ** 20 ? `${bytes / 1024} kB` : `${bytes / 2 ** 20} MB`}.`,
     notJson: 'The body must be JSON, sent as application/json.',
     unreadable: 'That call could not be read.',
+    body: 'The body',
     missing: (field: string) => `${field} is missing.`,
     wrongType: (field: string, type: string) => `${field} must be a JSON ${type}.`,
     notAmong: (field: string, values: string) => `${field} must be one of: ${values}.`,

@@ -58,6 +58,7 @@ export const refusals: typeof english = {
       `یہ بہت لمبا ہے۔ حد ${bytes < 2 ** 20 ? `${ltr(bytes / 1024)} کلو بائٹ` : `${ltr(bytes / 2 ** 20)} میگا بائٹ`} ہے۔`,
     notJson: `ڈیٹا ${ltr('application/json')} کی شکل میں بھیجیں۔`,
     unreadable: 'بھیجی گئی معلومات پڑھی نہیں جا سکیں۔',
+    body: 'ڈیٹا',
     missing: (field) => `${typed(field)} موجود نہیں ہے۔`,
     wrongType: (field, type) => `${typed(field)} کی قسم ${ltr(type)} ہونی چاہیے۔`,
     notAmong: (field, values) => `${typed(field)} کے لیے ان میں سے ایک چنیں: ${ltr(values)}۔`,
