@@ -22,7 +22,7 @@ const about =
 
 export const texts: typeof english = {
   code: (code) =>
-    `آپ کا واٹر ٹینکر کوڈ ${code} ہے۔ یہ ${limits.codeMinutes} منٹ تک چلے گا۔ کسی کو نہ بتائیں، ڈرائیور کو بھی نہیں۔`,
+    `${code} آپ کا واٹر ٹینکر کوڈ ہے۔ یہ ${limits.codeMinutes} منٹ تک چلے گا۔ کسی کو نہ بتائیں، ڈرائیور کو بھی نہیں۔`,
   account: {
     registered: (number, helpline) =>
       `واٹر ٹینکر کے لیے آپ رجسٹر ہو گئے۔ کنزیومر نمبر ${number} ہے۔ آپ نے نہیں کہا تھا تو ${call(helpline)}۔`,
