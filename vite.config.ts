@@ -37,7 +37,15 @@ export default defineConfig({
       injectRegister: 'script-defer',
       workbox: {
         globPatterns: ['**/*.{html,js,svg}'],
-        globIgnores: ['**/LeafletMap*', '**/AdminRoot*'],
+        globIgnores: ['**/LeafletMap*', '**/AdminRoot*', '**/urdu*'],
+        // Urdu's strings and font are kept only by those who have asked for them.
+        runtimeCaching: [
+          {
+            urlPattern: /\/assets\/(urdu|noto-naskh)/,
+            handler: 'CacheFirst',
+            options: { cacheName: 'urdu', matchOptions: { ignoreVary: true }, expiration: { maxEntries: 6 } },
+          },
+        ],
         inlineWorkboxRuntime: true,
         skipWaiting: true,
         clientsClaim: true,

@@ -17,11 +17,12 @@ function useNewPlaces(entries: Reply[]): number[] {
   return places;
 }
 
-/** A complaint and its replies, with the reader's own on the right. It opens at what is new, or else at its end. */
+/** A complaint and its replies, with the reader's own at the far side. It opens at what is new, or else at its end. */
 export function ComplaintThread({ complaint, reader }: { complaint: Complaint; reader: Reply['by'] }) {
   const strings = useStrings();
   const styles = useStyles();
-  const opening: Reply = { by: 'consumer', text: complaint.text, at: complaint.createdAt, isNew: false };
+  const words = complaint.text || strings.complaint.disputeText(complaint.requestNo ?? '');
+  const opening: Reply = { by: 'consumer', text: words, at: complaint.createdAt, isNew: false };
   const entries = [opening, ...complaint.replies];
   const newPlaces = useNewPlaces(entries);
   const stop = newPlaces[0] ?? entries.length - 1;

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { Modal, ScrollView } from 'react-native';
+import { Directed, useDirection } from './Direction';
 import { TapShield } from './Tappable';
 import { metrics, themed } from './theme';
 
@@ -8,11 +9,11 @@ export function Dialog({ label, onDismiss, children }: { label: string; onDismis
   const styles = useStyles();
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onDismiss}>
-      <View style={styles.scrim}>
+      <Directed direction={useDirection()} style={styles.scrim}>
         <ScrollView style={styles.box} contentContainerStyle={styles.content}>
           {children}
         </ScrollView>
-      </View>
+      </Directed>
       <TapShield />
     </Modal>
   );

@@ -25,7 +25,9 @@ import history from 'lucide-react-native/icons/history';
 import menu from 'lucide-react-native/icons/menu';
 import money from 'lucide-react-native/icons/banknote';
 import previous from 'lucide-react-native/icons/chevron-left';
+import language from 'lucide-react-native/icons/globe';
 import { View } from 'react-native';
+import { useMirror } from './Direction';
 import { useColors, type Colors } from './theme';
 
 const icons = {
@@ -39,6 +41,7 @@ const icons = {
   crosshair,
   home,
   info,
+  language,
   list,
   locate,
   next,
@@ -59,11 +62,14 @@ const icons = {
 
 export type IconName = keyof typeof icons;
 
+const pointing: IconName[] = ['next', 'previous', 'truck', 'list', 'complaint'];
+
 /** Always beside words, so hidden from screen readers. */
 export function Icon({ name, color = 'muted', size = 22 }: { name: IconName; color?: keyof Colors; size?: number }) {
   const Shape = icons[name];
+  const mirror = useMirror();
   return (
-    <View aria-hidden>
+    <View aria-hidden style={pointing.includes(name) && mirror}>
       <Shape color={useColors()[color]} size={size} />
     </View>
   );

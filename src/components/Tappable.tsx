@@ -1,8 +1,9 @@
 // The second tap of a double tap would land on whatever the first one brought up. So for a moment after each tap an
 // invisible shield covers that spot, and only that spot.
 import { useEffect } from 'react';
-import { Pressable, View, type GestureResponderEvent, type PressableProps } from 'react-native';
+import { Pressable, StyleSheet, View, type GestureResponderEvent, type PressableProps } from 'react-native';
 import { create } from 'zustand';
+import { Directed } from './Direction';
 
 const SHIELD_MILLISECONDS = 450;
 const SHIELD_SIZE = 72;
@@ -35,12 +36,20 @@ export function TapShield() {
     width: SHIELD_SIZE,
     height: SHIELD_SIZE,
   };
+  // A phone that is set to Urdu would take `left` to mean right.
   return (
-    <View
-      aria-hidden
-      testID="tap-shield"
-      onStartShouldSetResponder={() => true}
-      style={[{ position: 'absolute' }, place]}
-    />
+    <Directed direction="ltr" style={styles.layer}>
+      {' '}
+      <View
+        aria-hidden
+        testID="tap-shield"
+        onStartShouldSetResponder={() => true}
+        style={[{ position: 'absolute' }, place]}
+      />
+    </Directed>
   );
 }
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'box-none' },
+});

@@ -1,5 +1,8 @@
+import { Children } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
-import { useColors, type Colors } from './theme';
+import { directionOfText } from '../utils/language';
+import { useIsRtl } from './Direction';
+import { urduType, useColors, type Colors } from './theme';
 
 const variants = StyleSheet.create({
   figure: { fontSize: 28, lineHeight: 34, fontWeight: '700' },
@@ -13,6 +16,9 @@ const variants = StyleSheet.create({
 // An Urdu name keeps its own direction, but lines up with the English around it.
 const base = { flexShrink: 1, textAlign: 'left' } as const;
 
+/** Urdu's letters reach further above and below the line. */
+const URDU_LEADING = 1.25;
+
 interface Props extends TextProps {
   variant?: keyof typeof variants;
   color?: keyof Colors;
@@ -21,7 +27,12 @@ interface Props extends TextProps {
 
 export function Text({ variant = 'body', color = 'ink', centred, style, ...props }: Props) {
   const look = { color: useColors()[color], ...(centred && { textAlign: 'center' as const }) };
-  return <NativeText {...props} style={[base, variants[variant], look, style]} />;
+  const urdu = useIsRtl() && {
+    ...urduType,
+    lineHeight: Math.round(variants[variant].lineHeight * URDU_LEADING),
+    writingDirection: directionOfText(Children.toArray(props.children).join('')),
+  };
+  return <NativeText {...props} style={[base, variants[variant], urdu, look, style]} />;
 }
 
 export function Heading(props: Props) {

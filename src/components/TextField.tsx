@@ -2,9 +2,11 @@ import type { ReactNode, Ref } from 'react';
 import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import type { FieldRule } from '../../domain/fields';
+import { directionOfText } from '../utils/language';
+import { useIsRtl } from './Direction';
 import { Stack } from './layout';
 import { Text } from './Text';
-import { metrics, themed, useColors } from './theme';
+import { metrics, themed, urduType, useColors } from './theme';
 import { useAnnouncement } from './useAnnouncement';
 import { useStrings } from './useStrings';
 
@@ -21,6 +23,15 @@ interface Props extends TextInputProps {
 
 export function TextField({ label, hideLabel, hint, error, action, ...input }: Props) {
   const styles = useStyles();
+  // A number is typed left to right, or its groups would swap places. Unlike a text's, an input's sides never swap.
+  const isNumber = input.inputMode === 'tel' || input.inputMode === 'numeric';
+  const urdu =
+    useIsRtl() &&
+    ({
+      fontFamily: urduType.fontFamily,
+      textAlign: 'right',
+      writingDirection: isNumber ? 'ltr' : input.value ? directionOfText(input.value) : 'rtl',
+    } as const);
   return (
     <Stack gap={6}>
       {!hideLabel && <Text variant="label">{label}</Text>}
@@ -29,7 +40,7 @@ export function TextField({ label, hideLabel, hint, error, action, ...input }: P
           aria-label={label}
           placeholderTextColor={useColors().muted}
           {...input}
-          style={[styles.input, input.multiline && styles.tall, error !== undefined && styles.wrong, input.style]}
+          style={[styles.input, urdu, input.multiline && styles.tall, error !== undefined && styles.wrong, input.style]}
         />
         {action}
       </View>
@@ -60,16 +71,9 @@ export function FormField<Values extends FieldValues>({ control, name, rule, ...
   const validate = (value: string) => rule.problem(rule.clean(value))?.(strings.field);
   const { field, fieldState } = useController({ control, name, rules: { validate } });
   const { ref, value, onChange, onBlur } = field;
-  return (
-    <TextField
-      {...props}
-      ref={ref}
-      value={value}
-      onChangeText={onChange}
-      onBlur={onBlur}
-      error={fieldState.error?.message}
-    />
-  );
+  // Worded again, since the language may have changed since the check.
+  const error = (fieldState.error?.type === 'validate' && validate(value)) || fieldState.error?.message;
+  return <TextField {...props} ref={ref} value={value} onChangeText={onChange} onBlur={onBlur} error={error} />;
 }
 
 const useStyles = themed((colors) => ({

@@ -45,7 +45,7 @@ export function Card({ title, children }: { title?: string; children: ReactNode 
   );
 }
 
-/** A name on the left and its value on the right. */
+/** A name at the start of a line and its value at the end. */
 export function Fact({ name, value }: { name: string; value: string }) {
   return (
     <Wrap spread>

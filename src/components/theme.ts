@@ -1,4 +1,4 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { Platform, StyleSheet, useColorScheme } from 'react-native';
 
 const light = {
   band: '#0A3D6B',
@@ -53,6 +53,12 @@ export type Colors = typeof light;
 export type Tone = 'info' | 'waiting' | 'good' | 'bad' | 'neutral';
 
 export const metrics = { gutter: 16, gap: 12, radius: 10, target: 48, column: 680 };
+
+/** Phones have an Urdu font, and swap left for right by themselves. A browser is given both. */
+export const urduType = Platform.select({
+  web: { fontFamily: 'Naskh,System', textAlign: 'right' } as const,
+  default: { fontFamily: 'System', textAlign: 'left' } as const,
+});
 
 /** Centres content in a wide window. */
 export const column = { width: '100%', maxWidth: metrics.column, alignSelf: 'center' } as const;

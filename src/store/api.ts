@@ -5,6 +5,7 @@ import type { ErrorBody } from '../../domain/schemas/common';
 import { SECOND } from '../../domain/time';
 import { apiError } from './apiError';
 import { apiUrl } from './apiUrl';
+import { useLanguage } from './language';
 import { changeViewer, currentToken, endSession, useSession } from './session';
 import { mayBeDeleted, viewerOf } from './viewer';
 
@@ -72,6 +73,8 @@ export async function api<T>(
   const client = token && token === currentToken() ? useSession.getState()?.queryClient : undefined;
   const viewer = client && viewerOf(client);
   const headers = {
+    // Always, or a browser would send its own.
+    'accept-language': useLanguage.getState().language,
     ...(token && { authorization: `Bearer ${token}` }),
     ...(viewer && { 'acting-for': encodeURIComponent(viewer) }),
     ...(body && { 'content-type': 'application/json' }),

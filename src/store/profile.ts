@@ -1,6 +1,7 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import type { Consumer, ConsumerPatch, Me, RegisterInput } from '../../domain/schemas/account';
 import { api } from './api';
+import { useLanguage } from './language';
 import { meKey as queryKey } from './viewer';
 import { save, showSaved, useWrite } from './writes';
 
@@ -18,9 +19,10 @@ export function useConsumer(): Consumer {
   return consumer;
 }
 
-/** Registers, or changes the saved consumer. */
+/** Registers in the language on screen, or changes the saved consumer. */
 export const useSaveConsumer = (saved?: Consumer) =>
   useWrite(queryKey, async (input: RegisterInput | ConsumerPatch, write) => {
-    const consumer = await save<Consumer>('/consumers', saved, input, write);
+    const body = saved ? input : { ...input, language: useLanguage.getState().language };
+    const consumer = await save<Consumer>('/consumers', saved, body, write);
     await showSaved<Me>(write.client, queryKey, (me) => ({ ...me, role: 'consumer', consumer }));
   });

@@ -5,9 +5,13 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 import type { CityInfo } from '../../domain/schemas/city';
 import type { Trip } from '../../domain/schemas/trip';
 import { MINUTE } from '../../domain/time';
+import type { Language } from '../../domain/words';
+import { firstListed } from '../utils/language';
 import { api, pathTo } from './api';
 import { isPassing, type ApiError } from './apiError';
 import { untilItWorks } from './cache';
+import { useShowLanguage } from './language';
+import { deviceLocale } from './locale';
 
 export type KnownTrip = Trip & Pick<CityInfo, 'currency' | 'unit'>;
 export type TripEnd = 'delivered' | 'gone';
@@ -21,7 +25,11 @@ interface Kept {
 }
 
 const path = pathTo('/trips', location.pathname.split('/trip/')[1]?.split('/')[0] ?? '');
-const useKept = create(persist((): Kept => ({}), { name: path, storage: createJSONStorage(() => sessionStorage) }));
+const inTab = <State extends object>(name: string) =>
+  create(persist(() => ({}) as State, { name, storage: createJSONStorage(() => sessionStorage) }));
+const useKept = inTab<Kept>(path);
+/** Apart from the trip, since the page that follows its end needs them too. */
+const useLanguages = inTab<{ listed?: Language[]; drivers?: Language; chosen?: Language }>('tripLanguages');
 
 /** An answer that comes after the end must not bring the trip back. */
 function keep(news: Kept): void {
@@ -47,12 +55,19 @@ export async function deliverTrip(deliveryCode: string): Promise<void> {
   }
 }
 
+async function readCity(): Promise<CityInfo> {
+  const city = await api<CityInfo>('GET', '/city', { query: { brief: true } });
+  useLanguages.setState({ listed: city.languages });
+  return city;
+}
+
 async function readTrip(): Promise<null> {
   try {
     const [trip, { currency, unit }] = await Promise.all([
       api<Trip>('GET', path),
-      useKept.getState().trip ?? api<CityInfo>('GET', '/city', { query: { brief: true } }),
+      useKept.getState().trip ?? readCity(),
     ]);
+    useLanguages.setState({ drivers: trip.language });
     keep({ trip: { ...trip, currency, unit }, readAt: Date.now() });
   } catch (error) {
     if ((error as ApiError).code !== 'not_found') throw error;
@@ -76,4 +91,11 @@ export function useTrip() {
     refetchInterval: (query) => untilItWorks(query) || MINUTE,
   });
   return { ...kept, error, refetch };
+}
+
+/** Shows the page in its driver's language, until he chooses another. */
+export function useTripLanguage() {
+  const { listed, drivers, chosen } = useLanguages();
+  useShowLanguage(listed && firstListed(listed, [chosen, drivers, deviceLocale()]));
+  return { listed, onChoose: (language: Language) => void useLanguages.setState({ chosen: language }) };
 }

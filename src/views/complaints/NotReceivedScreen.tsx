@@ -15,14 +15,16 @@ function NotReceivedForm({ navigation, request }: ScreenProps<'NotReceived'> & {
   const text = strings.complaint;
   const { id, version, requestNo, actions, closeReason, closedAt } = request;
   const act = useRequestAction(id);
-  const form = useComplaintForm({ text: text.disputeText(requestNo) }, version);
+  const suggested = text.disputeText(requestNo);
+  const form = useComplaintForm({ text: suggested }, version);
   const isDisputed = closeReason === 'disputed';
 
   // If it can no longer be disputed, what was typed still goes, as an ordinary complaint.
   const send = () =>
     (actions.includes('dispute') || isDisputed) && !form.isFiled
       ? form.submit(
-          (values) => act({ action: 'dispute', ...values }),
+          // The suggested sentence is not sent, so that each reader gets it in their own language.
+          ({ text: typed }) => act({ action: 'dispute', text: typed === suggested ? undefined : typed }),
           () => navigation.goBack(),
         )
       : form.send((values) => ({ category: 'not_delivered', requestId: id, ...values }));

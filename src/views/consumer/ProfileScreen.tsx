@@ -6,7 +6,10 @@ import { Row } from '../../components/Row';
 import { Heading, Text } from '../../components/Text';
 import { useStrings } from '../../components/useStrings';
 import { useAddresses } from '../../store/addresses';
+import { useCity } from '../../store/city';
+import { chooseLanguage } from '../../store/languageChoice';
 import { useConsumer, useMe } from '../../store/profile';
+import { LanguageSwitch } from '../common/LanguageSwitch';
 import { OnlineButton } from '../common/OnlineButton';
 import { Page } from '../common/Page';
 import { SignOutButton } from '../common/SignOutButton';
@@ -32,6 +35,7 @@ export function ProfileScreen() {
           <OnlineButton kind="secondary" label={strings.choose.switch} onPress={() => navigation.navigate('Choose')} />
         )}
       </Card>
+      <LanguageSwitch kind="secondary" listed={useCity().languages} onChoose={chooseLanguage} />
       {consumer.link === 'verified' ? (
         <Card>
           <BillNumber consumer={consumer} />

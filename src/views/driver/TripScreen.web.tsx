@@ -14,17 +14,23 @@ import { metrics } from '../../components/theme';
 import { useStrings } from '../../components/useStrings';
 import { useNow } from '../../store/clock';
 import { dial, showDirections } from '../../store/device';
-import { useTrip, type KnownTrip, type TripEnd } from '../../store/trip.web';
+import { useTrip, useTripLanguage, type KnownTrip, type TripEnd } from '../../store/trip.web';
 import { formatSize } from '../../utils/sizes';
 import { errorText } from '../common/errorText';
+import { LanguageSwitch } from '../common/LanguageSwitch';
 import { CodeForm } from './CodeForm.web';
 
 function Band({ title }: { title: string }) {
   return (
     <WaveBand>
-      <Heading aria-level={1} variant="title" color="onBand" style={styles.title}>
-        {title}
-      </Heading>
+      <View style={styles.title}>
+        <Wrap spread>
+          <Heading aria-level={1} variant="title" color="onBand">
+            {title}
+          </Heading>
+          <LanguageSwitch kind="onBand" {...useTripLanguage()} />
+        </Wrap>
+      </View>
     </WaveBand>
   );
 }
@@ -111,6 +117,6 @@ export function TripScreen() {
 }
 
 const styles = StyleSheet.create({
-  title: { paddingTop: metrics.gutter },
+  title: { minHeight: metrics.target, justifyContent: 'flex-end', paddingTop: 4 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', alignContent: 'stretch', gap: 8, minHeight: 64 },
 });

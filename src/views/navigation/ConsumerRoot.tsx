@@ -1,3 +1,5 @@
+import { useIsRtl } from '../../components/Direction';
+import type { IconName } from '../../components/Icon';
 import { useStrings } from '../../components/useStrings';
 import { useComplaints } from '../../store/complaints';
 import { useRequests } from '../../store/requests';
@@ -24,20 +26,26 @@ import { consumerPaths } from './routes';
 function ConsumerTabs() {
   const strings = useStrings();
   const badge = useComplaintsBadge();
+  const isRtl = useIsRtl();
+  // Left to itself, the tab bar tells VoiceOver "tab, 1 of 4" in English.
+  const named = (title: string, icon: IconName) => ({
+    ...tab(title, icon),
+    ...(isRtl && { tabBarAccessibilityLabel: title }),
+  });
   return (
     <TabBar>
       <Tabs.Screen
         name="Home"
         component={HomeScreen}
-        options={{ ...tab(strings.home.title, 'home'), headerTitle: strings.appName }}
+        options={{ ...named(strings.home.title, 'home'), headerTitle: strings.appName }}
       />
-      <Tabs.Screen name="Requests" component={RequestsScreen} options={tab(strings.request.listTitle, 'list')} />
+      <Tabs.Screen name="Requests" component={RequestsScreen} options={named(strings.request.listTitle, 'list')} />
       <Tabs.Screen
         name="Complaints"
         component={ConsumerComplaintsScreen}
-        options={{ ...tab(strings.complaint.listTitle, 'complaint'), ...badge }}
+        options={{ ...named(strings.complaint.listTitle, 'complaint'), ...badge }}
       />
-      <Tabs.Screen name="Profile" component={ProfileScreen} options={tab(strings.profile.title, 'user')} />
+      <Tabs.Screen name="Profile" component={ProfileScreen} options={named(strings.profile.title, 'user')} />
     </TabBar>
   );
 }

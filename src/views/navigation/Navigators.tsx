@@ -1,11 +1,19 @@
 import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
-import { DarkTheme, DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigation,
+  type LinkingOptions,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '../../components/Button';
+import { useDirection, useIsRtl } from '../../components/Direction';
 import { Icon, type IconName } from '../../components/Icon';
-import { useColors, useIsDark, type Colors } from '../../components/theme';
+import { urduType, useColors, useIsDark } from '../../components/theme';
 import { useStrings } from '../../components/useStrings';
 import { PushTaps } from './PushTaps';
 import type { Paths, StackParams, TabParams } from './routes';
@@ -13,16 +21,33 @@ import type { Paths, StackParams, TabParams } from './routes';
 export const Stack = createNativeStackNavigator<StackParams>();
 export const Tabs = createBottomTabNavigator<TabParams>();
 
-const header = (colors: Colors) =>
-  ({
+const useFontFamily = (): string => (useIsRtl() ? urduType.fontFamily : 'System');
+
+function useHeader() {
+  const colors = useColors();
+  return {
     headerStyle: { backgroundColor: colors.band },
     headerTintColor: colors.onBand,
-    headerTitleStyle: { fontFamily: 'System', fontWeight: '700', fontSize: 20 },
+    headerTitleStyle: {
+      fontFamily: useFontFamily(),
+      fontWeight: '700',
+      fontSize: 20,
+      ...(Platform.OS === 'web' && { lineHeight: 40 }),
+    },
     headerShadowVisible: false,
     headerBackButtonDisplayMode: 'minimal',
     // iOS's long-press menu would skip the question about unsaved text.
     headerBackButtonMenuEnabled: false,
-  }) as const;
+  } as const;
+}
+
+/** In place of the navigator's own, which a browser's screen reader would name in English. */
+function BackButton() {
+  const navigation = useNavigation();
+  return <Button kind="onBand" icon="previous" iconOnly label={useStrings().goBack} onPress={navigation.goBack} />;
+}
+
+const headerLeft = ({ canGoBack }: { canGoBack?: boolean }) => canGoBack && <BackButton />;
 
 type Linking = Pick<LinkingOptions<StackParams>, 'config' | 'getStateFromPath'>;
 
@@ -34,6 +59,7 @@ export function Container({ linking, children }: { linking?: Linking; children: 
   const config = linking?.config && { ...linking.config, path: 'app' };
   return (
     <NavigationContainer
+      direction={useDirection()}
       theme={{ ...base, colors: { ...base.colors, primary, background, card, text, border } }}
       linking={{ ...linking, enabled: Platform.OS === 'web' && config !== undefined, prefixes: [], config }}
       documentTitle={{ formatter: (options) => [options?.title, strings.appName].filter(Boolean).join(' · ') }}
@@ -44,9 +70,10 @@ export function Container({ linking, children }: { linking?: Linking; children: 
 }
 
 export function RootStack({ paths, children }: { paths?: Paths; children: ReactNode }) {
+  const screenOptions = { ...useHeader(), ...(useIsRtl() && Platform.OS === 'web' && { headerLeft }) };
   return (
     <Container linking={paths && { config: { initialRouteName: 'Tabs', screens: paths } }}>
-      <Stack.Navigator screenOptions={header(useColors())}>{children}</Stack.Navigator>
+      <Stack.Navigator screenOptions={screenOptions}>{children}</Stack.Navigator>
       <PushTaps />
     </Container>
   );
@@ -55,13 +82,18 @@ export function RootStack({ paths, children }: { paths?: Paths; children: ReactN
 export function TabBar({ options, children }: { options?: BottomTabNavigationOptions; children: ReactNode }) {
   const colors = useColors();
   const screenOptions: BottomTabNavigationOptions = {
-    ...header(colors),
+    ...useHeader(),
     headerTitleAlign: 'left',
     tabBarHideOnKeyboard: true,
     tabBarInactiveTintColor: colors.muted,
     // Four labels share 320 dp, so larger text would be cut off.
     tabBarAllowFontScaling: false,
-    tabBarLabelStyle: { fontFamily: 'System', fontSize: 12, lineHeight: 18, fontWeight: '600' },
+    tabBarLabelStyle: {
+      fontFamily: useFontFamily(),
+      fontSize: 12,
+      lineHeight: useIsRtl() ? 22 : 18,
+      fontWeight: '600',
+    },
     tabBarStyle: { height: 60 + useSafeAreaInsets().bottom },
     ...options,
   };

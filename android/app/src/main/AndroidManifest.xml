@@ -13,7 +13,7 @@
       android:dataExtractionRules="@xml/data_extraction_rules"
       android:theme="@style/AppTheme"
       android:usesCleartextTraffic="${usesCleartextTraffic}"
-      android:supportsRtl="false">
+      android:supportsRtl="true">
       <meta-data android:name="com.google.android.geo.API_KEY" android:value="${mapsApiKey}" />
       <meta-data
         android:name="com.google.firebase.messaging.default_notification_icon"

@@ -1,0 +1,56 @@
+// Which language the app is in: this device's choice, then the account's, then the device's own.
+import { useEffect } from 'react';
+import { create } from 'zustand';
+import type { Language } from '../../domain/words';
+import { firstListed } from '../utils/language';
+import { useCityQuery } from './city';
+import { loadLanguage, showLanguage, useShowLanguage } from './language';
+import { deviceLocale } from './locale';
+import { useAccountLanguage } from './preferences';
+import { useKnownMe } from './profile';
+import { onDevice } from './storage';
+
+const LANGUAGE_KEY = 'language';
+
+/** It outlasts sign-out. `last` is what the next start shows until the city and the account are known. */
+interface Kept {
+  chosen?: Language;
+  last?: Language;
+}
+
+const useKept = create<Kept>(() => ({}));
+
+function keep(news: Kept): void {
+  useKept.setState(news);
+  onDevice.cache.setItem(LANGUAGE_KEY, JSON.stringify(useKept.getState())).catch(() => {});
+}
+
+export const chooseLanguage = (chosen: Language): void => keep({ chosen });
+
+/** Never fails: the app can always start in English. */
+export async function restoreLanguage(): Promise<void> {
+  try {
+    useKept.setState(JSON.parse((await onDevice.cache.getItem(LANGUAGE_KEY)) ?? '{}') as Kept, true);
+    const { last = 'en' } = useKept.getState();
+    await loadLanguage(last);
+    showLanguage(last);
+  } catch {
+    showLanguage('en');
+  }
+}
+
+export function useAppLanguage(): void {
+  const { chosen, last = 'en' } = useKept();
+  const listed = useCityQuery().data?.languages;
+  const me = useKnownMe();
+  const hasChoice = me?.consumer !== undefined && listed !== undefined && listed.length > 1;
+  const ofAccount = useAccountLanguage(
+    hasChoice,
+    listed?.find((language) => language === chosen),
+  );
+  const wanted = me?.staff ? 'en' : listed && firstListed(listed, [chosen, ofAccount, deviceLocale()]);
+  useShowLanguage(wanted);
+  useEffect(() => {
+    if (wanted && wanted !== last) keep({ last: wanted });
+  }, [wanted]);
+}
