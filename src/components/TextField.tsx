@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import { useEffect, useEffectEvent, type ReactNode, type Ref } from 'react';
 import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import type { FieldRule } from '../../domain/fields';
@@ -71,9 +71,19 @@ export function FormField<Values extends FieldValues>({ control, name, rule, ...
   const validate = (value: string) => rule.problem(rule.clean(value))?.(strings.field);
   const { field, fieldState } = useController({ control, name, rules: { validate } });
   const { ref, value, onChange, onBlur } = field;
-  // Worded again, since the language may have changed since the check.
-  const error = (fieldState.error?.type === 'validate' && validate(value)) || fieldState.error?.message;
-  return <TextField {...props} ref={ref} value={value} onChangeText={onChange} onBlur={onBlur} error={error} />;
+  // A problem was worded in the language before, so the field is checked again.
+  const recheck = useEffectEvent(() => fieldState.error && onChange(value));
+  useEffect(() => void recheck(), [strings]);
+  return (
+    <TextField
+      {...props}
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={fieldState.error?.message}
+    />
+  );
 }
 
 const useStyles = themed((colors) => ({

@@ -12,11 +12,14 @@ function byLocale(options: Intl.DateTimeFormatOptions): (locale: string) => Intl
 const dayFormat = byLocale({ weekday: 'short', day: 'numeric', month: 'short', timeZone: 'UTC' });
 const monthFormat = byLocale({ month: 'long', year: 'numeric', timeZone: 'UTC' });
 const dateFormat = byLocale({ day: 'numeric', month: 'short' });
-const timeFormat = byLocale({ hour: 'numeric', minute: '2-digit' });
+
+export const onClock = (hour: number): number => hour % 12 || 12;
 
 export function formatDay(strings: Strings, date: string): string {
   // Engines differ on whether a comma follows the weekday.
-  return dayFormat(strings.dates.locale).format(new Date(date)).replace(',', '');
+  return dayFormat(strings.dates.locale)
+    .format(new Date(date))
+    .replace(/[,\u060c]/, '');
 }
 
 /** With its year. */
@@ -41,18 +44,18 @@ export function dayName(strings: Strings, date: string, today: string): string {
 
 /** A timestamp in the phone's local time. */
 export function formatMoment(strings: Strings, time: string | number): string {
-  const { locale, timeLocale } = strings.dates;
+  const { dates } = strings;
   const moment = new Date(time);
-  return `${dateFormat(locale).format(moment)}, ${timeFormat(timeLocale).format(moment).toLowerCase()}`;
+  const minutes = String(moment.getMinutes()).padStart(2, '0');
+  return dates.dayAndTime(dateFormat(dates.locale).format(moment), dates.time(moment.getHours(), minutes));
 }
 
 export function slotTimes(strings: Strings, slot: Slot): string {
-  const clock = (hour: number): string => `${hour % 12 || 12} ${hour < 12 ? strings.dates.am : strings.dates.pm}`;
-  return `${clock(slotHours[slot].from)}–${clock(slotHours[slot].to)}`;
+  return strings.dates.hours(slotHours[slot].from, slotHours[slot].to);
 }
 
 export function formatVisit(strings: Strings, { preferredDate, slot }: { preferredDate: string; slot: Slot }): string {
-  return `${formatDay(strings, preferredDate)}, ${slotTimes(strings, slot)}`;
+  return strings.dates.dayAndTime(formatDay(strings, preferredDate), slotTimes(strings, slot));
 }
 
 export function formatAge(strings: Strings, elapsed: number): string {

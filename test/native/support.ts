@@ -19,12 +19,12 @@ export const errors = [];
 console.error = (...parts) => /not wrapped in act/.test(parts[0]) || (errors.push(parts[0]), logError(...parts));
 
 /** The built service with the test city, for the tests of one file. */
-export function useService({ push = false } = {}) {
+export function useService({ push = false, city } = {}) {
   const cwd = mkdtempSync(join(tmpdir(), 'tanker-native-'));
   const service = { run: (...args) => tanker(args, { cwd, env: service.providers.env }) };
   beforeAll(async () => {
     service.providers = await startProviders();
-    await service.run('load', writeCity(cwd));
+    await service.run('load', writeCity(cwd, city));
     const env = { ...service.providers.env, ...(push && service.providers.pushEnv()), CODES_PER_IP_HOUR: '999' };
     service.server = await startTanker('serve', { cwd, env });
     service.people = people(service.server.url, service.providers);

@@ -71,11 +71,11 @@ test('a helper given other strings uses them, and their locale', () => {
   const other: Strings = {
     ...en,
     days: { ...en.days, today: 'Hoy' },
-    dates: { locale: 'es', timeLocale: 'es', am: 'a. m.', pm: 'p. m.' },
+    dates: { ...en.dates, locale: 'es', hours: (from, to) => `de ${from} a ${to}` },
   };
   const visit = { preferredDate: '2027-01-06', slot: 'morning' } as const;
   expect(dayName(other, '2027-01-04', '2027-01-04')).toBe('Hoy');
-  expect(formatVisit(other, visit)).toMatch(/^mié 6 ene, \d+ a\. m\.–12 p\. m\.$/);
+  expect(formatVisit(other, visit)).toBe('mié 6 ene, de 6 a 12');
   expect(formatVisit(en, visit)).toMatch(/^Wed 6 Jan, \d+ am–12 pm$/);
 });
 

@@ -37,6 +37,7 @@ export function LeafletMap(props: PinMapProps) {
     const map = L.map(container, {
       scrollWheelZoom: false,
       attributionControl: false,
+      zoomControl: false,
       // Leaflet throws if the map is removed during a zoom animation.
       zoomAnimation: false,
       maxZoom: 19,
@@ -44,6 +45,7 @@ export function LeafletMap(props: PinMapProps) {
       zoomSnap: city.tileUrl ? 1 : 0.25,
       dragging: editing !== undefined || !L.Browser.mobile,
     });
+    L.control.zoom({ zoomInTitle: strings.pin.zoomIn, zoomOutTitle: strings.pin.zoomOut }).addTo(map);
     if (city.tileUrl) {
       L.tileLayer(city.tileUrl, { maxZoom: 19 }).addTo(map);
       L.control.attribution({ prefix: false }).addAttribution(strings.pin.credit).addTo(map);

@@ -1,21 +1,22 @@
 import { View } from 'react-native';
+import { Directed } from '../Direction';
 import { Icon } from '../Icon';
 import { metrics, themed } from '../theme';
 import { MapCanvas } from './MapCanvas';
 import type { PinMapProps } from './types';
 
-/** Google's map on a phone, Leaflet in a browser. */
+/** Google's map on a phone, Leaflet in a browser. It is never mirrored. */
 export function PinMap({ showCentre, isTall, ...props }: PinMapProps & { showCentre?: boolean; isTall?: boolean }) {
   const styles = useStyles();
   return (
-    <View style={[styles.frame, { height: isTall ? 380 : props.editing ? 260 : 180 }]}>
+    <Directed direction="ltr" style={[styles.frame, { height: isTall ? 380 : props.editing ? 260 : 180 }]}>
       <MapCanvas {...props} />
       {showCentre && (
         <View style={styles.centre}>
           <Icon name="crosshair" color="band" size={28} />
         </View>
       )}
-    </View>
+    </Directed>
   );
 }
 

@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { SECOND } from '../../../domain/time';
 import { useStrings } from '../../components/useStrings';
 import type { ApiError } from '../../store/apiError';
+import type { Strings } from '../../utils/strings';
 import { errorText } from './errorText';
 
 /**
@@ -11,7 +12,7 @@ import { errorText } from './errorText';
 export function useAction(version?: number) {
   const strings = useStrings();
   const [running, setRunning] = useState<string>();
-  const [failed, setFailed] = useState<{ error: ApiError; version?: number }>();
+  const [failed, setFailed] = useState<{ error: ApiError; version?: number; strings: Strings }>();
   const isRunning = useRef(false);
 
   const retryAfter = failed?.error.retryAfter;
@@ -26,7 +27,7 @@ export function useAction(version?: number) {
     isRunning.current = true;
     setRunning(name);
     setFailed(undefined);
-    await work().catch((error: ApiError) => setFailed({ error, version: error.version ?? version }));
+    await work().catch((error: ApiError) => setFailed({ error, version: error.version ?? version, strings }));
     isRunning.current = false;
     setRunning(undefined);
   }
@@ -38,7 +39,8 @@ export function useAction(version?: number) {
     running,
     isBusy: running !== undefined,
     failure,
-    error: failure && errorText(strings, failure),
+    // The service worded it in the language of the time.
+    error: failure && failed?.strings === strings ? errorText(strings, failure) : undefined,
     clear: () => setFailed(undefined),
   };
 }

@@ -32,7 +32,7 @@ export function ComplaintSlip({ complaint }: { complaint: Complaint }) {
       </Wrap>
       {consumer && <Text>{nameOf(strings, consumer)}</Text>}
       <Text variant="small" color="muted">
-        {[complaintNo, requestNo, formatMoment(strings, createdAt)].filter(Boolean).join(' · ')}
+        {strings.dotted([complaintNo, requestNo ?? [], formatMoment(strings, createdAt)].flat())}
       </Text>
     </Row>
   );

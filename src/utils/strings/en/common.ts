@@ -2,8 +2,11 @@ import type { Slot } from '../../../../domain/booking';
 import { limits } from '../../../../domain/limits';
 import type { CloseReason, RequestStatus } from '../../../../domain/requestStatus';
 import { fieldWords } from '../../../../domain/words';
+import { onClock } from '../../dates';
 
 const span = (count: number, unit: 'second' | 'minute' | 'hour' | 'day') => `${count} ${unit}${count === 1 ? '' : 's'}`;
+
+const half = (hour: number) => (hour < 12 ? 'am' : 'pm');
 
 export const common = {
   appName: 'Water Tanker',
@@ -12,6 +15,7 @@ export const common = {
   save: 'Save',
   cancel: 'Cancel',
   nowSays: (message: string, values: string[]) => `${message} It now says: ${values.join('; ')}`,
+  dotted: (parts: string[]) => parts.join(' · '),
   crash: {
     title: 'Something went wrong',
     body: 'This screen could not be shown. What you saved is safe.',
@@ -73,9 +77,8 @@ export const common = {
   field: fieldWords,
   dates: {
     locale: 'en-GB',
-    // Not en-GB with hour12, which older engines print as 0:30 pm.
-    timeLocale: 'en-US',
-    am: 'am',
-    pm: 'pm',
+    time: (hour: number, minutes: string) => `${onClock(hour)}:${minutes} ${half(hour)}`,
+    hours: (from: number, to: number) => `${onClock(from)} ${half(from)}–${onClock(to)} ${half(to)}`,
+    dayAndTime: (day: string, time: string) => `${day}, ${time}`,
   },
 };

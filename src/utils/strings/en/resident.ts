@@ -24,6 +24,8 @@ export const resident = {
     section: 'Pin on the map',
     map: 'Map',
     marker: 'Delivery pin',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
     search: 'Find your area',
     find: 'Search',
     noPlaces: 'No place matches. Try a nearby area, or move the map by hand.',

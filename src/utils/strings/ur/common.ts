@@ -1,10 +1,16 @@
 import { limits } from '../../../../domain/limits';
 import { ltr, typed, urduFieldWords } from '../../../../domain/urdu';
+import { onClock } from '../../dates';
 import type { common as english } from '../en/common';
 
 // Every sentence puts بعد, پہلے or کے لیے after a span, so one hour is گھنٹے too.
 const units = { second: 'سیکنڈ', minute: 'منٹ', hour: 'گھنٹے', day: 'دن' };
 const span = (count: number, unit: keyof typeof units): string => `${ltr(count)} ${units[unit]}`;
+
+function partOfDay(hour: number): string {
+  if (hour < 4 || hour >= 20) return 'رات';
+  return hour < 12 ? 'صبح' : hour < 17 ? 'دوپہر' : 'شام';
+}
 
 export const common: typeof english = {
   appName: 'واٹر ٹینکر',
@@ -13,6 +19,7 @@ export const common: typeof english = {
   save: 'محفوظ کریں',
   cancel: 'رہنے دیں',
   nowSays: (message, values) => `${message} اب یہ لکھا ہے: ${values.map(typed).join('؛ ')}`,
+  dotted: (parts) => `\u200f${parts.map(typed).join(' · ')}`,
   crash: {
     title: 'کچھ گڑبڑ ہو گئی',
     body: 'یہ اسکرین نہیں کھل سکی۔ آپ نے جو محفوظ کیا تھا وہ موجود ہے۔',
@@ -75,8 +82,8 @@ export const common: typeof english = {
   dates: {
     // Not ur-IN, which writes Urdu digits.
     locale: 'ur-PK',
-    timeLocale: 'en-US',
-    am: 'بجے صبح',
-    pm: 'بجے',
+    time: (hour, minutes) => `${partOfDay(hour)} ${ltr(`${onClock(hour)}:${minutes}`)} بجے`,
+    hours: (from, to) => `${partOfDay(from)} ${onClock(from)} سے ${onClock(to)} بجے`,
+    dayAndTime: (day, time) => `${day}، ${time}`,
   },
 };

@@ -23,6 +23,8 @@ export const resident: typeof english = {
   pin: {
     section: 'نقشے پر پن',
     map: 'نقشہ',
+    zoomIn: 'نقشہ بڑا کریں',
+    zoomOut: 'نقشہ چھوٹا کریں',
     marker: 'ڈیلیوری کی پن',
     search: 'اپنا علاقہ تلاش کریں',
     find: 'تلاش',
