@@ -19,6 +19,8 @@ export const resident = {
     delete: 'Delete address',
     deleteTitle: 'Delete this address?',
     deleted: 'This address has been deleted',
+    atLimit: `You can keep up to ${limits.addresses} addresses. Delete one to add another.`,
+    only: 'This is your only address. Add another before you delete it.',
   },
   pin: {
     section: 'Pin on the map',
@@ -39,6 +41,7 @@ export const resident = {
     outside: (city: string) => `This is outside ${city}. Tankers may not come here.`,
     abroad: (city: string) => `You seem to be outside ${city}. Search for your area, or tap the map.`,
     mapFailed: 'The map could not be loaded. It needs a connection.',
+    hydrant: (name: string) => `${name} hydrant`,
     credit: '© OpenStreetMap contributors',
   },
   home: {
@@ -48,6 +51,9 @@ export const resident = {
     emptyTitle: 'No open request',
     emptyBody: 'You see the full price before you book, and pay the driver in cash.',
     last: 'Your last request',
+    again: 'Book the same again',
+    registered: 'You are registered. Your consumer number is',
+    keepNumber: 'Give it when you call about a tanker.',
     defaultAddress: (label: string) => `Default address: ${label}`,
     consumer: (number: string) => `Consumer ${number}`,
     goingTo: (address: string) => `To ${address}`,
@@ -58,6 +64,7 @@ export const resident = {
   booking: {
     title: 'New request',
     size: 'Tanker size',
+    tooFar: 'Too far',
     noSizes: 'No tanker size is on offer at this address yet.',
     date: `Day (up to ${limits.daysAhead} days ahead)`,
     slot: 'Time',
@@ -109,7 +116,10 @@ export const resident = {
     none: 'No requests yet',
     noneBody: 'Your tanker requests will be listed here.',
     noneOpen: 'No open requests',
+    noneOpenBody: 'Your earlier requests are under Closed.',
     noneClosed: 'No closed requests',
+    overdue: (moment: string) =>
+      `The tanker left on ${moment}, and no delivery has been recorded. Confirm it or report it, and you can book again.`,
     requested: 'Requested',
     progress: 'Progress',
     delivery: 'Delivery',
