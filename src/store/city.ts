@@ -20,16 +20,25 @@ export function useCity(): CityInfo {
   return data;
 }
 
-/** The city, with its places where the map has nothing else to draw. They can be thousands, so they load apart. */
+/** The city, with its zones, places and hydrants where the map has nothing else to draw. They can be thousands, so they load apart. */
 export function useMapCity(): CityInfo {
   const city = useCity();
-  const { data: places = city.places } = useQuery({
+  const { data: sketch } = useQuery({
     queryKey: ['places'],
-    queryFn: async () => (await api<CityInfo>('GET', '/city')).places,
+    queryFn: async () => {
+      const { places, zones, hydrants } = await api<CityInfo>('GET', '/city');
+      return { places, zones, hydrants };
+    },
     enabled: Platform.OS === 'web' && !city.tileUrl,
     meta: unsaved.meta,
   });
-  return { ...city, places };
+  return { ...city, ...sketch };
+}
+
+/** An estimate can change on acceptance only where the service looks up road distances. */
+export function useMayRise(): (charge: { estimate: boolean }) => boolean {
+  const { routing } = useCity();
+  return ({ estimate }) => estimate && routing;
 }
 
 export function useMoney(): (amount: number) => string {

@@ -2,10 +2,7 @@
 .map.leaflet-container {
   height: 100%;
   font-family: system-ui, Roboto, sans-serif;
-  background:
-    linear-gradient(#d3e1d8 1px, transparent 1px) 0 0 / 32px 32px,
-    linear-gradient(90deg, #d3e1d8 1px, transparent 1px) 0 0 / 32px 32px,
-    #e9f0e8;
+  background: #d3e3ee;
 }
 
 .map.leaflet-container .leaflet-bar a {
@@ -21,12 +18,25 @@
 
 .map-place span {
   position: absolute;
-  top: 16px;
+  top: 10px;
   left: 50%;
   transform: translateX(-50%);
   white-space: nowrap;
   font-weight: 600;
   color: #22384d;
+  text-shadow:
+    0 0 2px #fff,
+    0 0 3px #fff;
+}
+
+.map-zone {
+  background: none;
+}
+
+.map-zone span {
+  top: -4px;
+  font-weight: 400;
+  text-transform: uppercase;
 }
 
 .map-mark {

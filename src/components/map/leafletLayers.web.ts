@@ -1,7 +1,8 @@
 import L from 'leaflet';
-import { useEffect, useEffectEvent, type RefObject } from 'react';
-import type { Place } from '../../../domain/schemas/city';
+import { useEffect, useEffectEvent, useMemo, type RefObject } from 'react';
+import type { CityInfo, Place } from '../../../domain/schemas/city';
 import type { Outline } from '../../utils/outline';
+import { useStrings } from '../useStrings';
 import { mapColors, type PinMapProps } from './types';
 
 function label(place: Place, className: string): L.Marker {
@@ -14,19 +15,22 @@ function label(place: Place, className: string): L.Marker {
   });
 }
 
-/** Names that would overlap wait for a closer zoom. Marks come before places. */
-function showNames(map: L.Map, marks: Place[], places: Place[]): () => void {
+/** Names that would overlap wait for a closer zoom. Marks come before places, and zones last. */
+function showNames(map: L.Map, marks: Place[], places: Place[], zones: CityInfo['zones']): () => void {
+  const districts = zones.map(({ name, outlines }) => ({ text: name, ...L.latLngBounds(outlines.flat()).getCenter() }));
   const labels = L.layerGroup().addTo(map);
   function draw(): void {
     labels.clearLayers();
     const taken: L.Point[] = [];
     const view = map.getBounds();
-    for (const place of [...marks, ...places].filter((candidate) => view.contains(candidate))) {
+    for (const place of [...marks, ...places, ...districts].filter((candidate) => view.contains(candidate))) {
       const at = map.latLngToContainerPoint(place);
       const isMark = marks.includes(place);
-      if (!isMark && taken.some(({ x, y }) => Math.abs(x - at.x) < 96 && Math.abs(y - at.y) < 28)) continue;
+      const isCrowded = taken.some(({ x, y }) => Math.abs(x - at.x) < 84 && Math.abs(y - at.y) < 28);
+      if (isCrowded && !isMark) continue;
       taken.push(at);
-      label(place, isMark ? 'map-place map-mark' : 'map-place').addTo(labels);
+      const kind = isMark ? 'map-mark' : districts.includes(place) ? 'map-zone' : '';
+      label(isCrowded ? { ...place, text: '' } : place, `map-place ${kind}`).addTo(labels);
     }
   }
   draw();
@@ -45,11 +49,30 @@ function show(map: L.Map | undefined, layers: L.Layer[]): (() => void) | undefin
 const area = (outline: Outline, color: string) =>
   L.polygon(outline, { color, weight: 2, fillOpacity: 0.1, interactive: false });
 
+const land = ({ outlines }: CityInfo['zones'][number], index: number) =>
+  L.polygon(
+    outlines.map((ring) => [ring]),
+    {
+      color: mapColors.border,
+      weight: 1.5,
+      fillColor: mapColors.land[index % mapColors.land.length],
+      fillOpacity: 1,
+      interactive: false,
+    },
+  );
+
 /** Keeps everything but the pin drawn on the map. */
 export function useLayers(parts: RefObject<{ map: L.Map } | undefined>, props: PinMapProps): void {
-  const { areas, chosenArea, marks, handles } = props;
-  const { places } = props.city;
-  useEffect(() => parts.current && showNames(parts.current.map, marks ?? [], places), [parts, marks, places]);
+  const { areas, chosenArea, handles } = props;
+  const { places, zones, hydrants } = props.city;
+  const nameOf = useStrings().pin.hydrant;
+  const marks = useMemo(
+    () => props.marks ?? hydrants.map((at) => ({ ...at, text: nameOf(at.text) })),
+    [props.marks, hydrants, nameOf],
+  );
+  useEffect(() => parts.current && showNames(parts.current.map, marks, places, zones), [parts, marks, places, zones]);
+  const hasAreas = areas !== undefined;
+  useEffect(() => show(parts.current?.map, hasAreas ? [] : zones.map(land)), [parts, hasAreas, zones]);
   useEffect(
     () => show(parts.current?.map, areas?.map((outline) => area(outline, mapColors.area)) ?? []),
     [parts, areas],

@@ -29,4 +29,9 @@ export interface PinMapProps {
 }
 
 /** The map stays light in both colour schemes, as its tiles do. */
-export const mapColors = { area: '#0B5CAD', chosen: '#C62828' };
+export const mapColors = {
+  area: '#0B5CAD',
+  chosen: '#C62828',
+  border: '#A9A58F',
+  land: ['#F6F1E1', '#E6EFD9', '#F7E8D8', '#EEEBE4', '#F3F0CF'],
+};
