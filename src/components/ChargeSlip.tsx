@@ -8,7 +8,7 @@ import { useStrings } from './useStrings';
 interface Props {
   charge: Omit<Quote, 'quoteId' | 'days' | 'prices'>;
   currency: string;
-  /** Once the hydrant accepts, even an estimate is the price. */
+  /** Once the hydrant accepts, or where no road distance can be looked up, even an estimate is the price. */
   isSettled: boolean;
   note?: string;
 }

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import type { ComplaintStatus } from '../../domain/complaintStatus';
-import type { RequestStatus } from '../../domain/requestStatus';
+import type { CloseReason, RequestStatus } from '../../domain/requestStatus';
 import { Text } from './Text';
 import { useColors, type Tone } from './theme';
 import { useStrings } from './useStrings';
@@ -28,8 +28,15 @@ const tones: Record<RequestStatus | ComplaintStatus, Tone> = {
   resolved: 'good',
 };
 
-export function StatusChip({ status }: { status: RequestStatus | ComplaintStatus }) {
+export function StatusChip({
+  status,
+  closeReason,
+}: {
+  status: RequestStatus | ComplaintStatus;
+  closeReason?: CloseReason | null;
+}) {
   const strings = useStrings();
+  if (closeReason === 'disputed') return <Chip label={strings.request.dispute} tone="bad" />;
   const labels = { ...strings.requestStatus, ...strings.complaintStatus };
   return <Chip label={labels[status]} tone={tones[status]} />;
 }

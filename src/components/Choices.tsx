@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Stack } from './layout';
 import { Tappable } from './Tappable';
@@ -9,6 +10,8 @@ export interface Option<T> {
   value: T;
   label: string;
   detail?: string;
+  /** Leads the words, in a list. */
+  picture?: ReactNode;
   disabled?: boolean;
 }
 
@@ -40,19 +43,31 @@ export function Choices<T>({ label, options, value, onChange, layout = 'tiles', 
             onPress={() => onChange(option.value)}
             style={(state) => [
               styles.option,
+              option.picture !== undefined && styles.pictured,
               isChosen && styles.chosen,
               option.disabled && styles.disabled,
               state.pressed && pressed,
             ]}
           >
-            <Text variant="strong" color={isChosen ? 'onPrimary' : option.disabled ? 'muted' : 'ink'} centred={!isList}>
-              {option.label}
-            </Text>
-            {option.detail !== undefined && (
-              <Text variant="small" color={isChosen ? 'onPrimary' : 'muted'} centred={!isList}>
-                {option.detail}
+            {option.picture && <View style={styles.picture}>{option.picture}</View>}
+            <View style={option.picture !== undefined && styles.words}>
+              <Text
+                variant="strong"
+                color={isChosen ? 'onPrimary' : option.disabled ? 'muted' : 'ink'}
+                centred={!isList}
+              >
+                {option.label}
               </Text>
-            )}
+              {option.detail !== undefined && (
+                <Text
+                  variant={option.picture ? 'strong' : 'small'}
+                  color={isChosen ? 'onPrimary' : 'muted'}
+                  centred={!isList}
+                >
+                  {option.detail}
+                </Text>
+              )}
+            </View>
           </Tappable>
         );
       })}
@@ -90,6 +105,9 @@ const useStyles = themed((colors) => ({
     borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
+  pictured: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingStart: 6 },
+  picture: { padding: 4, borderRadius: 6, backgroundColor: colors.ground },
+  words: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 8 },
   disabled: { borderColor: colors.line, backgroundColor: colors.neutralGround },
   chosen: { borderColor: colors.primary, backgroundColor: colors.primary },
 }));

@@ -1,4 +1,5 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 import type { Address } from '../../domain/schemas/account';
 import type { Page } from '../../domain/schemas/common';
 import type { Quote, Tariff } from '../../domain/schemas/request';
@@ -30,4 +31,12 @@ export function useQuote(address?: Address, tankerSize?: number, consumerId?: st
     staleTime: 'static',
     ...unsaved,
   });
+}
+
+/** Every size's price from the last quote at this pin, so that they stay in sight while another size is quoted. */
+export function usePrices(address?: Address, quote?: Quote): Quote['prices'] | undefined {
+  const pin = pinOf(address).join();
+  const [last, setLast] = useState<{ pin: string; quote: Quote }>();
+  if (quote && quote !== last?.quote) setLast({ pin, quote });
+  return last?.pin === pin ? last.quote.prices : undefined;
 }

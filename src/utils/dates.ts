@@ -51,8 +51,14 @@ export function slotTimes(strings: Strings, slot: Slot): string {
   return `${clock(slotHours[slot].from)}–${clock(slotHours[slot].to)}`;
 }
 
-export function formatVisit(strings: Strings, { preferredDate, slot }: { preferredDate: string; slot: Slot }): string {
-  return `${formatDay(strings, preferredDate)}, ${slotTimes(strings, slot)}`;
+/** Given `today`, a visit in another year says which. */
+export function formatVisit(
+  strings: Strings,
+  { preferredDate, slot }: { preferredDate: string; slot: Slot },
+  today = preferredDate,
+): string {
+  const format = preferredDate.slice(0, 4) === today.slice(0, 4) ? formatDay : formatDate;
+  return `${format(strings, preferredDate)}, ${slotTimes(strings, slot)}`;
 }
 
 export function formatAge(strings: Strings, elapsed: number): string {

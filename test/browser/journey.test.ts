@@ -20,7 +20,7 @@ test('the demo: a newcomer books in 3 taps, dispatches in 8 and confirms, with n
   await clerk.sees('No pending requests');
 
   await resident.tap('Request tanker');
-  await resident.tap('Confirm for about Rs 1,390');
+  await resident.tap('Confirm for Rs 1,390');
   await resident.sees('Waiting for the hydrant');
   expect(resident.taps).toBeLessThanOrEqual(3);
   await resident.isDisabled('Call driver');

@@ -104,8 +104,7 @@ test('the profile: rename, add an address, make it the default, delete one', asy
   await app.tap('Save');
   await app.sees('<i>نیا نام</i>');
   await app.tap(/Default/);
-  await app.tap('Delete address');
-  await app.tap('Delete address');
+  await app.isDisabled('Delete address');
   await app.sees('This is your only address');
   await app.back();
 

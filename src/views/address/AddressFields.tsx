@@ -27,24 +27,41 @@ export function toAddressInput({ label, text, pin }: AddressValues): AddressInpu
   return { label, text, ...(pin as Point) };
 }
 
-export function AddressFields<Values extends AddressValues>(props: Props<Values> & { isCallers?: boolean }) {
-  const strings = useStrings();
-  const control = ownPart(props.control);
-  const { field } = useController({ control, name: 'pin' });
-  const text = strings.address;
+type FieldProps<Values extends AddressValues> = Props<Values> & { isCallers?: boolean };
+
+export function AddressTextField<Values extends AddressValues>({ control, isCallers }: FieldProps<Values>) {
+  const text = useStrings().address;
+  return (
+    <FormField
+      control={ownPart(control)}
+      name="text"
+      rule={fields.address}
+      label={text.text}
+      hint={text.textHint}
+      multiline
+      autoComplete={isCallers ? 'off' : 'street-address'}
+    />
+  );
+}
+
+export function PinField<Values extends AddressValues>({ control, isCallers }: FieldProps<Values>) {
+  const { field } = useController({ control: ownPart(control), name: 'pin' });
+  return <PinPicker pin={field.value} onChange={field.onChange} isCallers={isCallers} />;
+}
+
+export function AddressFields<Values extends AddressValues>(props: FieldProps<Values>) {
+  const text = useStrings().address;
   return (
     <>
+      <AddressTextField {...props} />
       <FormField
-        control={control}
-        name="text"
-        rule={fields.address}
-        label={text.text}
-        hint={text.textHint}
-        multiline
-        autoComplete={props.isCallers ? 'off' : 'street-address'}
+        control={ownPart(props.control)}
+        name="label"
+        rule={fields.label}
+        label={text.label}
+        hint={text.labelHint}
       />
-      <FormField control={control} name="label" rule={fields.label} label={text.label} hint={text.labelHint} />
-      <PinPicker pin={field.value} onChange={field.onChange} isCallers={props.isCallers} />
+      <PinField {...props} />
     </>
   );
 }

@@ -1,11 +1,17 @@
 import { fields } from '../../../domain/fields';
 import { Button } from '../../components/Button';
 import { Card, Fact } from '../../components/layout';
-import { Heading, Text } from '../../components/Text';
+import { Text } from '../../components/Text';
 import { FormField } from '../../components/TextField';
 import { useStrings } from '../../components/useStrings';
 import { useMe, useSaveConsumer } from '../../store/profile';
-import { AddressFields, SaveWithPinButton, toAddressInput, type AddressValues } from '../address/AddressFields';
+import {
+  AddressTextField,
+  PinField,
+  SaveWithPinButton,
+  toAddressInput,
+  type AddressValues,
+} from '../address/AddressFields';
 import { Page } from '../common/Page';
 import { useSaveForm } from '../common/useSaveForm';
 import type { ScreenProps } from '../navigation/routes';
@@ -45,6 +51,7 @@ export function RegisterScreen({ navigation }: ScreenProps<'Register'>) {
         </Card>
       )}
       {matches && <Button kind="plain" label={text.chooseAnother} onPress={() => navigation.navigate('Choose')} />}
+      <PinField control={control} />
       <FormField
         control={control}
         name="name"
@@ -53,6 +60,7 @@ export function RegisterScreen({ navigation }: ScreenProps<'Register'>) {
         autoComplete="name"
         autoCapitalize="words"
       />
+      <AddressTextField control={control} />
       {!row && (
         <FormField
           control={control}
@@ -64,8 +72,6 @@ export function RegisterScreen({ navigation }: ScreenProps<'Register'>) {
           autoCorrect={false}
         />
       )}
-      <Heading>{strings.address.section}</Heading>
-      <AddressFields control={control} />
     </Page>
   );
 }

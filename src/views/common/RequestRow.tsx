@@ -6,7 +6,7 @@ import { Wrap } from '../../components/layout';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { useStrings } from '../../components/useStrings';
-import { useMoney } from '../../store/city';
+import { useCity, useMoney } from '../../store/city';
 import { useListedRequests } from '../../store/requests';
 import { nameOf } from '../../utils/consumers';
 import { formatVisit } from '../../utils/dates';
@@ -23,14 +23,14 @@ export function RequestSlip({ request }: { request: TankerRequest }) {
         <Text variant="strong">{request.requestNo}</Text>
         <Wrap>
           {request.unreached && <UnreachedChip />}
-          <StatusChip status={request.status} />
+          <StatusChip status={request.status} closeReason={request.closeReason} />
         </Wrap>
       </Wrap>
       <Wrap spread>
         <Text>{sizeOf(request.tankerSize)}</Text>
         <Text variant="strong">{money(request.totalCharge)}</Text>
       </Wrap>
-      <Text variant="small">{formatVisit(strings, request)}</Text>
+      <Text variant="small">{formatVisit(strings, request, useCity().today)}</Text>
       {request.consumer && <Text variant="small">{nameOf(strings, request.consumer)}</Text>}
       {request.addressSnapshot !== '' && (
         <Text variant="small" color="muted">

@@ -9,6 +9,7 @@ import { Beside, Card, Fact, Stack, Wrap } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { Heading, Text } from '../../components/Text';
 import { useStrings } from '../../components/useStrings';
+import { useCity } from '../../store/city';
 import { dial } from '../../store/device';
 import { formatVisit } from '../../utils/dates';
 import { useSize } from './useSize';
@@ -31,7 +32,7 @@ export function RequestHeader({ request, children }: Props) {
         </Heading>
         <Wrap>
           {request.unreached && <UnreachedChip />}
-          <StatusChip status={request.status} />
+          <StatusChip status={request.status} closeReason={closeReason} />
         </Wrap>
       </Wrap>
       {closeReason ? <Text>{strings.closeReason[closeReason]}</Text> : children}
@@ -50,13 +51,14 @@ export function RequestHeader({ request, children }: Props) {
 export function DeliveryFacts({ request }: Props) {
   const strings = useStrings();
   const sizeOf = useSize();
+  const { today } = useCity();
   return (
     <>
       <Beside lead={<Icon name="truck" />}>
         <Text>{sizeOf(request.tankerSize)}</Text>
       </Beside>
       <Beside lead={<Icon name="calendar" />}>
-        <Text>{formatVisit(strings, request)}</Text>
+        <Text>{formatVisit(strings, request, today)}</Text>
       </Beside>
       {request.addressSnapshot !== '' && (
         <Beside lead={<Icon name="pin" />}>

@@ -3,6 +3,7 @@ import type { Address, Consumer } from '../../../domain/schemas/account';
 import { Button } from '../../components/Button';
 import { Stack } from '../../components/layout';
 import { Placard } from '../../components/states';
+import { Text } from '../../components/Text';
 import { useStrings } from '../../components/useStrings';
 import { useAddresses, useDeleteAddress, useSaveAddress } from '../../store/addresses';
 import { useConsumer, useSaveConsumer } from '../../store/profile';
@@ -18,6 +19,7 @@ function SavedAddressActions({ saved, form }: { saved: Address; form: ReturnType
   const text = useStrings().address;
   const navigation = useNavigation();
   const consumer = useConsumer();
+  const isOnly = useAddresses().data?.length === 1;
   const deleteAddress = useDeleteAddress();
   const saveConsumer = useSaveConsumer(consumer);
   const remove = (): void =>
@@ -40,7 +42,18 @@ function SavedAddressActions({ saved, form }: { saved: Address; form: ReturnType
         busy={form.running === 'default'}
         onPress={makeDefault}
       />
-      <OnlineButton kind="danger" label={text.delete} busy={form.running === 'delete'} onPress={remove} />
+      <OnlineButton
+        kind="danger"
+        label={text.delete}
+        disabled={isOnly}
+        busy={form.running === 'delete'}
+        onPress={remove}
+      />
+      {isOnly && (
+        <Text variant="small" color="muted" centred>
+          {text.only}
+        </Text>
+      )}
     </Stack>
   );
 }

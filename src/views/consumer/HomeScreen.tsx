@@ -7,20 +7,22 @@ import { Icon } from '../../components/Icon';
 import { Beside, Card, Rule, Stack, Wrap } from '../../components/layout';
 import { Placard } from '../../components/states';
 import { Heading, Text } from '../../components/Text';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { useStrings } from '../../components/useStrings';
 import { useAddresses } from '../../store/addresses';
-import { useCity, useMoney } from '../../store/city';
+import { useCity, useMayRise, useMoney } from '../../store/city';
 import { dial } from '../../store/device';
-import { useConsumer, useMe } from '../../store/profile';
+import { useConsumer } from '../../store/profile';
 import { useTariffs } from '../../store/quotes';
 import { useLatestRequest } from '../../store/requests';
 import { wantedOrFirst } from '../../utils/lists';
+import { OnlineButton } from '../common/OnlineButton';
 import { Page } from '../common/Page';
 import { CallDriverButton } from '../common/requestCards';
 import { RequestRow } from '../common/RequestRow';
 import { Waiting } from '../common/Waiting';
 import { RequestTankerButton } from './RequestTankerButton';
-import { Standing } from './Standing';
+import { isOverdue, Standing } from './Standing';
 import { useSize } from '../common/useSize';
 
 function OpenRequest({ request }: { request: TankerRequest }) {
@@ -29,6 +31,7 @@ function OpenRequest({ request }: { request: TankerRequest }) {
   const sizeOf = useSize();
   const navigation = useNavigation();
   const money = useMoney();
+  const mayRise = useMayRise();
   return (
     <Card>
       <Wrap spread>
@@ -43,11 +46,11 @@ function OpenRequest({ request }: { request: TankerRequest }) {
       <Wrap spread>
         <Wrap>
           <Text>{sizeOf(request.tankerSize)}</Text>
-          {request.estimate && request.status === 'pending' && <Chip label={strings.charge.estimate} tone="waiting" />}
+          {mayRise(request) && request.status === 'pending' && <Chip label={strings.charge.estimate} tone="waiting" />}
         </Wrap>
         <Text variant="figure">{money(request.totalCharge)}</Text>
       </Wrap>
-      {request.status === 'dispatched' && <CallDriverButton request={request} isMain />}
+      {request.status === 'dispatched' && <CallDriverButton request={request} isMain={!isOverdue(request)} />}
       <Button
         kind={request.status === 'delivered' ? 'primary' : 'secondary'}
         label={request.status === 'delivered' ? text.answer : request.late ? strings.standing.choices : text.details}
@@ -57,12 +60,32 @@ function OpenRequest({ request }: { request: TankerRequest }) {
   );
 }
 
+/** Stays until the first booking, so that a lost answer or a closed app cannot hide the number. */
+function Registered({ number }: { number: string }) {
+  const text = useStrings().home;
+  useAnnouncement(`${text.registered} ${number}`);
+  return (
+    <Card>
+      <Stack gap={2}>
+        <Text>{text.registered}</Text>
+        <Text variant="figure" selectable>
+          {number}
+        </Text>
+        <Text variant="small" color="muted">
+          {text.keepNumber}
+        </Text>
+      </Stack>
+    </Card>
+  );
+}
+
 export function HomeScreen() {
   const strings = useStrings();
   const text = strings.home;
-  const { helpline } = useCity();
+  const navigation = useNavigation();
+  const { helpline, utility, name } = useCity();
   const { defaultAddressId, consumerNo, existingConsumerNo, link } = useConsumer();
-  const hasOthers = useMe().data?.matches !== undefined;
+  const number = (link === 'verified' && existingConsumerNo) || consumerNo;
   const address = wantedOrFirst(useAddresses().data, ({ id }) => id === defaultAddressId);
   // Fetched now, so that New request opens with its sizes.
   useTariffs(address);
@@ -75,13 +98,14 @@ export function HomeScreen() {
       shows={latest}
       hero={
         <WaveBand>
-          {hasOthers && (
-            <Beside lead={<Icon name="user" color="onBandMuted" />}>
-              <Text variant="strong" color="onBand">
-                {text.consumer((link === 'verified' && existingConsumerNo) || consumerNo)}
-              </Text>
-            </Beside>
-          )}
+          <Beside lead={<Icon name="user" color="onBandMuted" />}>
+            <Text variant="strong" color="onBand">
+              {utility || name}
+            </Text>
+            <Text color="onBandMuted" selectable>
+              {text.consumer(number)}
+            </Text>
+          </Beside>
           {address && (
             <Beside lead={<Icon name="pin" color="onBandMuted" />}>
               <Text variant="strong" color="onBand">
@@ -92,19 +116,35 @@ export function HomeScreen() {
           )}
         </WaveBand>
       }
-      footer={<RequestTankerButton latest={request} />}
+      footer={
+        request && isOverdue(request) ? (
+          <Button label={text.answer} onPress={() => navigation.navigate('Request', { id: request.id })} />
+        ) : (
+          <RequestTankerButton latest={request} />
+        )
+      }
     >
+      {request === null && <Registered number={number} />}
       {request === undefined ? (
         <Waiting on={latest} />
       ) : isOpen ? (
         <OpenRequest request={request} />
       ) : (
-        <Placard picture={<TankerArt width={request ? 130 : 200} />} title={text.emptyTitle} body={text.emptyBody} />
+        <Placard
+          picture={<TankerArt width={request ? 100 : 130} />}
+          title={text.emptyTitle}
+          body={request ? undefined : text.emptyBody}
+        />
       )}
       {request && !isOpen && (
         <Stack gap={8}>
           <Heading>{text.last}</Heading>
           <RequestRow id={request.id} />
+          <OnlineButton
+            kind="secondary"
+            label={text.again}
+            onPress={() => navigation.navigate('NewRequest', { again: request.id })}
+          />
         </Stack>
       )}
       {helpline && <Button kind="plain" icon="phone" label={text.helpline(helpline)} onPress={() => dial(helpline)} />}

@@ -10,15 +10,15 @@ import { FormField } from '../../components/TextField';
 import { useStrings } from '../../components/useStrings';
 import { useAddresses } from '../../store/addresses';
 import type { ApiError } from '../../store/apiError';
-import { useCity, useCityQuery, useMoney } from '../../store/city';
+import { useCity, useCityQuery, useMayRise, useMoney } from '../../store/city';
 import { useConsumer } from '../../store/profile';
 import { ask } from '../../store/question';
-import { useQuote, useTariffs } from '../../store/quotes';
+import { usePrices, useQuote, useTariffs } from '../../store/quotes';
 import { useBook, useLatestRequest } from '../../store/requests';
 import { sayOpen } from '../../utils/consumers';
 import { wantedOrFirst } from '../../utils/lists';
-import { sizeOptions } from '../../utils/sizes';
 import { daysOnOffer, firstOpenVisit, visitProblem, withFullOpen, type Visit } from '../../utils/visits';
+import { AddAddressButton } from '../address/AddAddressButton';
 import { ForCaller } from '../common/ConsumerCard';
 import { errorText } from '../common/errorText';
 import { OnlineButton } from '../common/OnlineButton';
@@ -27,6 +27,7 @@ import { usePushOffer } from '../common/usePushOffer';
 import { useSaveForm } from '../common/useSaveForm';
 import { VisitChoices } from '../common/VisitChoices';
 import type { ScreenProps } from '../navigation/routes';
+import { SizeChoices } from './SizeChoices';
 
 /** Each choice starts at the likeliest answer, so that booking is one more tap. From then on only the user changes it. */
 function useChoice<T>(likeliest: T | undefined): [T | undefined, (value: T) => void] {
@@ -38,7 +39,7 @@ function useChoice<T>(likeliest: T | undefined): [T | undefined, (value: T) => v
 interface Props extends ScreenProps<'NewRequest'> {
   /** Whom a desk is booking for. */
   caller?: ConsumerRecord;
-  likeliest: { addressId?: string; size?: number };
+  likeliest: { addressId?: string; size?: number; note?: string };
   openRequest: ConsumerRecord['openRequest'];
   onBooked?(): void;
 }
@@ -49,10 +50,11 @@ export function BookingForm({ navigation, route, caller, likeliest, openRequest,
   const city = useCity();
   const cityQuery = useCityQuery();
   const money = useMoney();
+  const mayRise = useMayRise();
   const consumerId = caller?.id;
   const addresses = useAddresses(consumerId);
   const book = useBook(consumerId);
-  const form = useSaveForm({ note: '' });
+  const form = useSaveForm({ note: likeliest.note ?? '' });
 
   const [defaultAddressId] = useChoice(likeliest.addressId);
   const address = addresses.data?.find(({ id }) => id === (route.params?.addressId ?? defaultAddressId));
@@ -61,6 +63,7 @@ export function BookingForm({ navigation, route, caller, likeliest, openRequest,
   const [wantedSize, chooseSize] = useChoice<number>(wantedOrFirst(sizes, (size) => size === likeliest.size));
   const size = sizes?.find((offered) => offered === wantedSize);
   const quote = useQuote(address, size, consumerId);
+  const prices = usePrices(address, quote.data);
   const days = daysOnOffer(city, quote.data?.days);
   const bookable = caller?.mayBookAnyway ? withFullOpen(days) : days;
   const [visit, chooseVisit] = useChoice<Visit>(quote.data && (firstOpenVisit(days) ?? firstOpenVisit(bookable)));
@@ -119,7 +122,7 @@ export function BookingForm({ navigation, route, caller, likeliest, openRequest,
         />
       )}
       <OnlineButton
-        label={price ? text.confirmAt(money(price.totalCharge), price.estimate) : text.confirm}
+        label={price ? text.confirmAt(money(price.totalCharge), mayRise(price)) : text.confirm}
         disabled={!price || problem !== undefined}
         busy={form.isBusy}
         onPress={confirm}
@@ -138,21 +141,13 @@ export function BookingForm({ navigation, route, caller, likeliest, openRequest,
           value={address?.id}
           onChange={(addressId) => navigation.setParams({ addressId })}
         />
-        <OnlineButton
+        <AddAddressButton
           kind="plain"
-          icon="add"
-          label={strings.address.add}
+          count={addresses.data.length}
           onPress={() => navigation.navigate('Address', { from: 'NewRequest', consumerId })}
         />
       </Stack>
-      {sizes && (
-        <Choices
-          label={text.size}
-          options={sizeOptions(strings, sizes, city.unit)}
-          value={size}
-          onChange={chooseSize}
-        />
-      )}
+      {sizes && <SizeChoices sizes={sizes} prices={prices} value={size} onChange={chooseSize} />}
       <VisitChoices
         days={days}
         value={visit}
@@ -162,7 +157,9 @@ export function BookingForm({ navigation, route, caller, likeliest, openRequest,
           chooseVisit(next);
         }}
       />
-      {price && <ChargeSlip charge={price} currency={city.currency} isSettled={false} note={strings.charge.cash} />}
+      {price && (
+        <ChargeSlip charge={price} currency={city.currency} isSettled={!mayRise(price)} note={strings.charge.cash} />
+      )}
       {!price && (tariffs.isFetching || quote.isFetching) && <Loading label={text.pricing} />}
       <FormField control={form.control} name="note" rule={fields.note} label={text.note} multiline />
     </Page>
@@ -170,13 +167,19 @@ export function BookingForm({ navigation, route, caller, likeliest, openRequest,
 }
 
 export function NewRequestScreen(props: ScreenProps<'NewRequest'>) {
-  const latest = useLatestRequest().data;
+  const loaded = useLatestRequest();
+  const { defaultAddressId } = useConsumer();
+  const offerPush = usePushOffer('resident');
+  const [latest, again] = [loaded.data, props.route.params?.again];
+  // The form takes its note only as it opens.
+  if (again && latest === undefined) return <WaitingPage on={loaded} />;
+  const repeated = latest?.id === again ? latest : undefined;
   return (
     <BookingForm
       {...props}
-      likeliest={{ addressId: useConsumer().defaultAddressId, size: latest?.tankerSize }}
+      likeliest={{ addressId: repeated?.addressId ?? defaultAddressId, size: latest?.tankerSize, note: repeated?.note }}
       openRequest={latest?.closedAt === null ? latest : null}
-      onBooked={usePushOffer('resident')}
+      onBooked={offerPush}
     />
   );
 }

@@ -7,6 +7,7 @@ import { Heading, Text } from '../../components/Text';
 import { useStrings } from '../../components/useStrings';
 import { useAddresses } from '../../store/addresses';
 import { useConsumer, useMe } from '../../store/profile';
+import { AddAddressButton } from '../address/AddAddressButton';
 import { OnlineButton } from '../common/OnlineButton';
 import { Page } from '../common/Page';
 import { SignOutButton } from '../common/SignOutButton';
@@ -59,10 +60,9 @@ export function ProfileScreen() {
             <Text color="muted">{address}</Text>
           </Row>
         )) ?? <Waiting on={addresses} />}
-        <OnlineButton
+        <AddAddressButton
           kind="secondary"
-          icon="add"
-          label={strings.address.add}
+          count={addresses.data?.length}
           onPress={() => navigation.navigate('Address')}
         />
       </Stack>

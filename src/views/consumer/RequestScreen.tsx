@@ -6,7 +6,7 @@ import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { Timeline } from '../../components/Timeline';
 import { useStrings } from '../../components/useStrings';
-import { useCity } from '../../store/city';
+import { useCity, useMayRise } from '../../store/city';
 import { ask } from '../../store/question';
 import { useRequest, useRequestAction } from '../../store/requests';
 import { formatMoment } from '../../utils/dates';
@@ -23,6 +23,7 @@ export function RequestScreen({ navigation, route: { params } }: ScreenProps<'Re
   const strings = useStrings();
   const text = strings.request;
   const { currency } = useCity();
+  const mayRise = useMayRise();
   const loaded = useRequest(params.id);
   const act = useRequestAction(params.id);
   const request = loaded.data;
@@ -95,7 +96,7 @@ export function RequestScreen({ navigation, route: { params } }: ScreenProps<'Re
       <ChargeSlip
         charge={request}
         currency={currency}
-        isSettled={status !== 'pending'}
+        isSettled={status !== 'pending' || !mayRise(request)}
         note={
           isCalledOff ? strings.charge.nothingToPay : closedAt || request.deliveredAt ? undefined : strings.charge.cash
         }

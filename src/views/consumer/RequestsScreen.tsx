@@ -17,13 +17,14 @@ export function RequestsScreen() {
   const [state, setState] = useState<(typeof filters)[number]['value']>();
   const filter = filters.find(({ value }) => value === state) ?? filters[0];
   const latest = useLatestRequest().data;
+  const body = latest && state === 'open' ? strings.request.noneOpenBody : strings.request.noneBody;
   return (
     <ListPage
       top={<FilterTabs options={filters} value={state} onChange={setState} />}
       name={state}
       list={useRequests({ state })}
       row={(id) => <RequestRow id={id} />}
-      empty={<Placard picture="list" title={filter.empty} body={strings.request.noneBody} />}
+      empty={<Placard picture="list" title={filter.empty} body={body} />}
       footer={latest?.closedAt !== null && <RequestTankerButton latest={latest} />}
     />
   );

@@ -7,8 +7,12 @@ import { Heading, Text } from '../../components/Text';
 import { ProgressPipe } from '../../components/Timeline';
 import { useStrings } from '../../components/useStrings';
 import { useWatchRequest } from '../../store/requests';
-import { formatVisit } from '../../utils/dates';
+import { formatMoment, formatVisit } from '../../utils/dates';
 import { causeOfStatus, stagesOf, type KnownRequest } from '../../utils/timeline';
+
+/** Dispatched so long ago that the resident may end it. */
+export const isOverdue = ({ status, actions }: KnownRequest): boolean =>
+  status === 'dispatched' && actions.includes('dispute');
 
 function InLine({ request }: { request: KnownRequest }) {
   const strings = useStrings();
@@ -37,12 +41,14 @@ function InLine({ request }: { request: KnownRequest }) {
 export function Standing({ request }: { request: KnownRequest }) {
   const strings = useStrings();
   const text = strings.standing;
-  const { status, driverName, plateNo, deliveryCode } = request;
+  const { status, driverName, plateNo, deliveryCode, dispatchedAt } = request;
+  const leftAt = isOverdue(request) && dispatchedAt;
   useWatchRequest(request, useIsFocused());
   return (
     <>
-      <Heading variant="title">{request.late ? text.late : strings.headline[status]}</Heading>
+      <Heading variant="title">{request.late ? text.late : strings.headline[leftAt ? 'delivered' : status]}</Heading>
       <ProgressPipe steps={stagesOf(strings, request).slice(0, -1)} />
+      {leftAt && <Notice tone="waiting" message={strings.request.overdue(formatMoment(strings, leftAt))} />}
       {isWaiting(request) && <InLine request={request} />}
       {status === 'dispatched' && driverName && plateNo && <Text>{strings.steps.crew(driverName, plateNo)}</Text>}
       {deliveryCode && <DeliveryCode code={deliveryCode} />}

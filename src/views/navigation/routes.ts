@@ -21,7 +21,8 @@ export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Request: { id: string };
   Complaint: { id: string };
-  NewRequest: { addressId?: string; consumerId?: string } | undefined;
+  /** `again` is the id of the request to repeat. */
+  NewRequest: { addressId?: string; consumerId?: string; again?: string } | undefined;
   NewComplaint: { requestId?: string; consumerId?: string } | undefined;
   NotReceived: { id: string };
   Address: { id?: string; from?: 'NewRequest'; consumerId?: string } | undefined;
