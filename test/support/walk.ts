@@ -1,6 +1,7 @@
 // Every screen of the resident's and the driver's, found by the labels of one language.
 import { expect } from 'vitest';
 import { MINUTE } from '../../domain/time';
+import { formatVisit } from '../../src/utils/dates';
 
 const MOBILE = '+923001234567';
 export const NAME = 'صاحبزادہ محمد عبدالرحمٰن خان یوسفزئی';
@@ -61,16 +62,10 @@ export async function walk({ world, strings: s, open, check }) {
   await at('cancel', s.request.cancelBody);
   await app.tap(s.request.keep);
   await app.tap(s.postpone.title);
+  await app.choose(s.days.tomorrow);
   await app.choose(within(s.slots.afternoon));
   await at('postpone', s.slots.afternoon);
-  await app.tap(
-    within(
-      s.postpone
-        .to('\0')
-        .split('\0')
-        .sort((a, b) => b.length - a.length)[0],
-    ),
-  );
+  await app.tap(s.postpone.to(formatVisit(s, { preferredDate: first.preferredDate, slot: 'afternoon' })));
   await app.sees(s.headline.pending);
   await desk.ok('PATCH', `/fleet/drivers/${desk.crew.driver.id}`, { name: 'غلام مصطفیٰ' });
   await world.pass(12 * MINUTE);

@@ -9,6 +9,7 @@ import { useAddresses } from '../../store/addresses';
 import { useCity } from '../../store/city';
 import { chooseLanguage } from '../../store/languageChoice';
 import { useConsumer, useMe } from '../../store/profile';
+import { AddAddressButton } from '../address/AddAddressButton';
 import { LanguageSwitch } from '../common/LanguageSwitch';
 import { OnlineButton } from '../common/OnlineButton';
 import { Page } from '../common/Page';
@@ -63,10 +64,9 @@ export function ProfileScreen() {
             <Text color="muted">{address}</Text>
           </Row>
         )) ?? <Waiting on={addresses} />}
-        <OnlineButton
+        <AddAddressButton
           kind="secondary"
-          icon="add"
-          label={strings.address.add}
+          count={addresses.data?.length}
           onPress={() => navigation.navigate('Address')}
         />
       </Stack>

@@ -19,6 +19,8 @@ export const resident: typeof english = {
     delete: 'پتہ ڈیلیٹ کریں',
     deleteTitle: 'یہ پتہ ڈیلیٹ کر دیں؟',
     deleted: 'یہ پتہ ڈیلیٹ ہو چکا ہے',
+    atLimit: `آپ زیادہ سے زیادہ ${limits.addresses} پتے رکھ سکتے ہیں۔ نیا پتہ شامل کرنے کے لیے ایک ڈیلیٹ کریں۔`,
+    only: 'یہ آپ کا واحد پتہ ہے۔ اسے ڈیلیٹ کرنے سے پہلے دوسرا پتہ شامل کریں۔',
   },
   pin: {
     section: 'نقشے پر پن',
@@ -31,7 +33,7 @@ export const resident: typeof english = {
     noPlaces: 'یہ جگہ نہیں ملی۔ کوئی قریبی علاقہ لکھیں، یا نقشہ خود ہلائیں۔',
     needed: 'نقشے پر اپنے گیٹ کی جگہ دبا کر پن لگائیں۔',
     neededToSave: 'آگے بڑھنے کے لیے نقشے پر پن لگائیں۔',
-    placed: 'پن لگ گئی۔ اسے اپنے گیٹ پر لانے کے لیے نقشے پر دبائیں یا نقشہ ہلائیں۔',
+    placed: 'پن لگ گئی۔ اسے اپنے گیٹ پر لانے کے لیے نقشے پر دبائیں یا پن کو کھینچیں۔',
     placeHere: 'پن یہاں لگائیں',
     useLocation: 'میری لوکیشن لیں',
     noLocation: 'آپ کی لوکیشن نہیں مل سکی۔ اپنا علاقہ تلاش کریں، یا نقشے پر دبائیں۔',
@@ -41,6 +43,7 @@ export const resident: typeof english = {
     outside: (city) => `یہ جگہ ${typed(city)} سے باہر ہے۔ شاید ٹینکر یہاں نہ آئے۔`,
     abroad: (city) => `لگتا ہے آپ ${typed(city)} سے باہر ہیں۔ اپنا علاقہ تلاش کریں، یا نقشے پر دبائیں۔`,
     mapFailed: 'نقشہ لوڈ نہیں ہو سکا۔ اس کے لیے انٹرنیٹ چاہیے۔',
+    hydrant: (name) => `${typed(name)} ہائیڈرنٹ`,
     credit: ltr('© OpenStreetMap contributors'),
   },
   home: {
@@ -50,6 +53,9 @@ export const resident: typeof english = {
     emptyTitle: 'ابھی کوئی بکنگ نہیں',
     emptyBody: 'بکنگ سے پہلے پوری قیمت دیکھیں، اور پیسے ڈرائیور کو نقد دیں۔',
     last: 'آپ کی پچھلی بکنگ',
+    again: 'یہی بکنگ دوبارہ کریں',
+    registered: 'آپ رجسٹر ہو گئے ہیں۔ آپ کا کنزیومر نمبر یہ ہے',
+    keepNumber: 'ٹینکر کے بارے میں کال کریں تو یہ نمبر بتائیں۔',
     defaultAddress: (label) => `مین پتہ: ${typed(label)}`,
     consumer: (number) => `کنزیومر نمبر ${ltr(number)}`,
     goingTo: (address) => `پتہ: ${typed(address)}`,
@@ -60,6 +66,7 @@ export const resident: typeof english = {
   booking: {
     title: 'نئی بکنگ',
     size: 'ٹینکر کا سائز',
+    tooFar: 'بہت دور',
     noSizes: 'اس پتے کے لیے ابھی کسی سائز کا ٹینکر دستیاب نہیں۔',
     date: `دن (اگلے ${limits.daysAhead} دن تک)`,
     slot: 'وقت',
@@ -111,6 +118,9 @@ export const resident: typeof english = {
     none: 'ابھی تک کوئی بکنگ نہیں',
     noneBody: 'آپ کی ہر بکنگ یہاں نظر آئے گی۔',
     noneOpen: 'کوئی بکنگ جاری نہیں',
+    noneOpenBody: 'آپ کی پچھلی بکنگز «بند» میں ہیں۔',
+    overdue: (moment) =>
+      `ٹینکر ${moment} نکلا تھا، اور ڈیلیوری درج نہیں ہوئی۔ تصدیق یا شکایت کریں، پھر آپ نئی بکنگ کر سکتے ہیں۔`,
     noneClosed: 'کوئی بند بکنگ نہیں',
     requested: 'بکنگ ہوئی',
     progress: 'اب تک کیا ہوا',
