@@ -4,8 +4,8 @@ import { MINUTE } from '../../domain/time';
 import { formatVisit } from '../../src/utils/dates';
 
 const MOBILE = '+923001234567';
-export const NAME = 'صاحبزادہ محمد عبدالرحمٰن خان یوسفزئی';
-export const ADDRESS = 'مکان 12، بلاک 7، گلستانِ جوہر، پارک کے سامنے';
+const NAME = 'صاحبزادہ محمد عبدالرحمٰن خان یوسفزئی';
+const ADDRESS = 'مکان 12، بلاک 7، گلستانِ جوہر، پارک کے سامنے';
 const REPLY = 'ہم معذرت چاہتے ہیں۔ ڈرائیور کو بلا لیا گیا ہے۔';
 
 const within = (words) => new RegExp(words.replace(/[.*+?^${}()|[\]\\]/g, '\\$&'));
@@ -31,8 +31,8 @@ export async function walk({ world, strings: s, open, check }) {
     await app.tap(s.signIn.title);
   }
 
-  async function book(start) {
-    await app.tap(start);
+  async function book() {
+    await app.tap(s.home.request);
     await app.choose(within(s.days.tomorrow));
     await at('new-request', s.booking.confirmAt('Rs 2,700', false));
     await app.type(s.booking.note, 'نیلا گیٹ');
@@ -56,7 +56,7 @@ export async function walk({ world, strings: s, open, check }) {
   await app.tab(s.request.listTitle);
   await at('requests-empty', s.request.none);
 
-  const first = await book(s.home.request);
+  const first = await book();
   await at('request-pending', s.headline.pending);
   await app.tap(s.request.cancel);
   await at('cancel', s.request.cancelBody);
@@ -94,7 +94,7 @@ export async function walk({ world, strings: s, open, check }) {
   await back();
   await at('home-last', s.home.last);
 
-  await desk.advance(await book(s.home.request), 'delivered');
+  await desk.advance(await book(), 'delivered');
   await app.tap(s.request.dispute);
   await at('not-received', s.complaint.disputeNotice('R-100002'));
   await app.tap(s.complaint.send);
@@ -118,7 +118,7 @@ export async function walk({ world, strings: s, open, check }) {
   await at('profile', s.profile.consumerNo);
   for (const [screen, button, words] of [
     ['name', s.profile.editName, s.register.name],
-    ['bill-number', /A-0451/, s.bill.remove],
+    ['bill-number', within(s.bill.states.claimed), s.bill.remove],
     ['notifications', s.notifications.title, s.notifications.alwaysTexted],
     ['address', within(s.address.default), s.pin.placed],
     ['delete-account', s.deletion.title, s.deletion.goes],
@@ -135,5 +135,4 @@ export async function walk({ world, strings: s, open, check }) {
   await app.page.reload();
   await app.tap(s.choose.switch);
   await at('choose', s.choose.body);
-  return app;
 }

@@ -1,4 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { InLanguage } from '../../components/Direction';
 import { ErrorBoundary } from '../../components/ErrorBoundary';
@@ -11,10 +12,14 @@ import { TripScreen } from './TripScreen.web';
 const queryClient = createQueryClient();
 
 export function DriverApp() {
+  const language = useLanguage();
+  useEffect(() => {
+    document.title = language.strings.appName;
+  }, [language]);
   return (
     <SafeAreaProvider>
       <QueryClientProvider client={queryClient}>
-        <InLanguage {...useLanguage()}>
+        <InLanguage {...language}>
           <ErrorBoundary onRestart={forgetTrip}>
             <TripScreen />
           </ErrorBoundary>
