@@ -87,7 +87,7 @@ export function FormField<Values extends FieldValues>({ control, name, rule, ...
 }
 
 const useStyles = themed((colors) => ({
-  row: { flexDirection: 'row', gap: 8 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   input: {
     flex: 1,
     minWidth: 0,

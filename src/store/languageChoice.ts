@@ -52,5 +52,5 @@ export function useAppLanguage(): void {
   useShowLanguage(wanted);
   useEffect(() => {
     if (wanted && wanted !== last) keep({ last: wanted });
-  }, [wanted]);
+  }, [wanted, last]);
 }

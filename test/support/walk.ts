@@ -70,6 +70,7 @@ export async function walk({ world, strings: s, open, check }) {
   await desk.ok('PATCH', `/fleet/drivers/${desk.crew.driver.id}`, { name: 'غلام مصطفیٰ' });
   await world.pass(12 * MINUTE);
   await desk.advance(first, 'dispatched');
+  await app.text(s.headline.dispatched).scrollIntoViewIfNeeded();
   await at('request-dispatched', s.headline.dispatched);
   const code = await app.text(/^\d{4}$/).innerText();
   await back();

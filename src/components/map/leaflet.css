@@ -22,6 +22,8 @@
   left: 50%;
   transform: translateX(-50%);
   white-space: nowrap;
+  /* The map is left to right, and an Urdu label is not. */
+  unicode-bidi: plaintext;
   font-weight: 600;
   color: #22384d;
   text-shadow:

@@ -3,17 +3,19 @@ import { fields } from '../../../domain/fields';
 import { TankerArt, WaveBand } from '../../components/art';
 import { Button } from '../../components/Button';
 import { Check } from '../../components/Check';
-import { Stack } from '../../components/layout';
+import { Stack, Wrap } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { Heading, Text } from '../../components/Text';
 import { FormField } from '../../components/TextField';
 import { useStrings } from '../../components/useStrings';
 import { sendCode } from '../../store/auth';
-import { useDemo } from '../../store/city';
+import { useCityQuery, useDemo } from '../../store/city';
+import { chooseLanguage } from '../../store/languageChoice';
 import { canForgetSession, useSession } from '../../store/session';
 import type { ScreenProps } from '../navigation/routes';
 import { DemoOutbox } from '../common/DemoTexts';
+import { LanguageSwitch } from '../common/LanguageSwitch';
 import { OnlineButton } from '../common/OnlineButton';
 import { Page } from '../common/Page';
 import { useSaveForm } from '../common/useSaveForm';
@@ -21,6 +23,7 @@ import { useSaveForm } from '../common/useSaveForm';
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const strings = useStrings();
   const text = strings.signIn;
+  const languages = useCityQuery().data?.languages;
   const demo = useDemo();
   const ending = useSession((session) => session?.ending);
   const [isKept, setIsKept] = useState(false);
@@ -36,7 +39,10 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
     <Page
       hero={
         <WaveBand>
-          <TankerArt width={160} />
+          <Wrap spread>
+            <TankerArt width={160} />
+            <LanguageSwitch kind="onBand" listed={languages} onChoose={chooseLanguage} />
+          </Wrap>
           <Heading variant="figure" color="onBand">
             {strings.appName}
           </Heading>

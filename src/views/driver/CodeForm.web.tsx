@@ -58,5 +58,14 @@ export function CodeForm({ triesLeft, onFailure }: { triesLeft: number; onFailur
 }
 
 const styles = StyleSheet.create({
-  input: { flex: 6, minHeight: 64, fontSize: 28, fontWeight: '700', letterSpacing: 6, textAlign: 'center' },
+  input: {
+    flex: 6,
+    minWidth: 104,
+    minHeight: 64,
+    paddingHorizontal: 4,
+    fontSize: 28,
+    fontWeight: '700',
+    letterSpacing: 6,
+    textAlign: 'center',
+  },
 });

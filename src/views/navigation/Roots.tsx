@@ -1,7 +1,6 @@
 import { Screen } from '../../components/Screen';
 import { useStrings } from '../../components/useStrings';
 import { useCityQuery } from '../../store/city';
-import { chooseLanguage } from '../../store/languageChoice';
 import { useLiveUpdates } from '../../store/live';
 import { useMe } from '../../store/profile';
 import { usePushes } from '../../store/push';
@@ -9,7 +8,6 @@ import { ChooseScreen } from '../auth/ChooseScreen';
 import { CodeScreen } from '../auth/CodeScreen';
 import { RegisterScreen } from '../auth/RegisterScreen';
 import { SignInScreen } from '../auth/SignInScreen';
-import { LanguageSwitch } from '../common/LanguageSwitch';
 import { SignOutButton } from '../common/SignOutButton';
 import { Waiting } from '../common/Waiting';
 import { AdminApp } from './AdminApp';
@@ -19,15 +17,9 @@ import { StaffRoot } from './StaffRoot';
 
 export function SignedOut() {
   const strings = useStrings();
-  const listed = useCityQuery().data?.languages;
-  const headerRight = () => <LanguageSwitch kind="onBand" listed={listed} onChoose={chooseLanguage} />;
   return (
     <RootStack>
-      <Stack.Screen
-        name="SignIn"
-        component={SignInScreen}
-        options={{ title: strings.signIn.title, headerTitle: '', headerRight }}
-      />
+      <Stack.Screen name="SignIn" component={SignInScreen} options={{ title: strings.signIn.title, headerTitle: '' }} />
       <Stack.Screen name="Code" component={CodeScreen} options={{ title: strings.signIn.codeTitle }} />
     </RootStack>
   );
