@@ -43,14 +43,15 @@ export const texts: typeof english = {
   dispatched: ({ number, driverName, driverPhone, plateNo, charge, deliveryCode }) =>
     `بکنگ ${number} کا ٹینکر روانہ۔ ${driverName}، فون ${inOrder(driverPhone)}، گاڑی ${inOrder(plateNo)}۔ ` +
     `نقد ${charge} دیں۔ کوڈ ${deliveryCode} پانی ملنے کے بعد ہی دیں۔`,
-  recalled: ({ number, charge, reason }) => `بکنگ ${number} کے لیے اب دوسرا ٹینکر آئے گا۔ قیمت وہی ${charge} ہے۔ وجہ: ${reason}`,
+  recalled: ({ number, charge, reason }) =>
+    `بکنگ ${number} کے لیے اب دوسرا ٹینکر آئے گا۔ قیمت وہی ${charge} ہے۔ وجہ: ${reason}`,
   late: ({ number, charge, usesApp, helpline }) =>
     `بکنگ ${number} کا ٹینکر لیٹ ہے۔ باری وہی، قیمت وہی ${charge}۔ انتظار کریں، یا ` +
     (usesApp ? 'ایپ میں دن بدلیں یا کینسل کریں۔' : `دن بدلنے یا کینسل کے لیے ${call(helpline)}۔`),
   driver: {
     trip: ({ number, address, name, mobile, note, charge, link }) =>
       [
-        `ٹرپ ${number} کا پتہ: ${address}`,
+        `ٹرپ ${number} کا پتہ: ${inOrder(address)}`,
         `نام ${name}، فون ${inOrder(mobile)}`,
         note,
         `نقد ${charge} وصول کریں۔ پانی ڈالنے کے بعد کوڈ مانگیں۔`,
