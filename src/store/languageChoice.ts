@@ -1,6 +1,7 @@
 // Which language the app is in: this device's choice, then the account's, then the device's own.
 import { useEffect } from 'react';
 import { create } from 'zustand';
+import { SECOND } from '../../domain/time';
 import type { Language } from '../../domain/words';
 import { firstListed } from '../utils/language';
 import { useCityQuery } from './city';
@@ -11,6 +12,8 @@ import { useKnownMe } from './profile';
 import { onDevice } from './storage';
 
 const LANGUAGE_KEY = 'language';
+/** A browser fetches Urdu again after each release, and a weak signal must not leave the screen blank. */
+const LONGEST_WAIT = 3 * SECOND;
 
 /** It outlasts sign-out. `last` is what the next start shows until the city and the account are known. */
 interface Kept {
@@ -32,7 +35,7 @@ export async function restoreLanguage(): Promise<void> {
   try {
     useKept.setState(JSON.parse((await onDevice.cache.getItem(LANGUAGE_KEY)) ?? '{}') as Kept, true);
     const { last = 'en' } = useKept.getState();
-    await loadLanguage(last);
+    await Promise.race([loadLanguage(last), new Promise<void>((resolve) => setTimeout(resolve, LONGEST_WAIT))]);
     showLanguage(last);
   } catch {
     showLanguage('en');
