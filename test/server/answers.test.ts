@@ -11,7 +11,7 @@ test('an answer holds only what its schema names, nulls included', async () => {
   expect(keysOf(desk.crew.tanker)).toBe('active driverId hydrantId id outOn plateNo size version');
   expect((await desk.get('/fleet')).tankers).toEqual([desk.crew.tanker]);
   expect(keysOf(await world.nobody.get('/city'))).toBe(
-    'bounds country currency days demo helpline name places push sizes tileUrl timeZone today unit version',
+    'bounds country currency days demo helpline hydrants languages name places push routing sizes tileUrl timeZone today unit utility version zones',
   );
   const [own] = (await owner.get('/requests')).items;
   expect(own).toMatchObject({ driverName: null, acceptedAt: null, closeReason: null, note: '', estimate: false });
@@ -22,7 +22,7 @@ test('the brief city is the city without its places', async () => {
   const { nobody } = await startWorld();
   const city = await nobody.get('/city');
   expect(city.places).toHaveLength(3);
-  expect(await nobody.get('/city?brief=true')).toEqual({ ...city, places: [] });
+  expect(await nobody.get('/city?brief=true')).toEqual({ ...city, places: [], zones: [], hydrants: [] });
 });
 
 test('ids picks the rows that a list holds for its caller, with the ranks that they have in it', async () => {
@@ -64,4 +64,19 @@ test('the fleet takes no plate without letters or digits, and no driver twice', 
   expect(await desk.post('/fleet/drivers', { name: name.toLowerCase(), phone })).toMatchObject(twice);
   const mate = await desk.ok('POST', '/fleet/drivers', { name: 'His mate', phone });
   expect(await desk.call('PATCH', `/fleet/drivers/${mate.id}`, { name: name.toUpperCase() })).toMatchObject(twice);
+});
+
+test("the city's sketch thins a large outline, and keeps a small one whole", async () => {
+  const world = await startWorld();
+  const admin = await world.admin();
+  const ring = Array.from({ length: 40_000 }, (_, step) => {
+    const angle = (step * 2 * Math.PI) / 40_000;
+    return [67.1 + Math.cos(angle) / 20, 24.9 + Math.sin(angle) / 20].map((degrees) => Number(degrees.toFixed(8)));
+  });
+  await admin.ok('POST', '/zones', { name: 'Round', shape: { type: 'Polygon', coordinates: [[...ring, ring[0]]] } });
+  const { zones, hydrants } = await world.nobody.get('/city');
+  const points = (name) => zones.find((zone) => zone.name === name).outlines[0].length;
+  expect([points('East'), hydrants.map(({ text }) => text)]).toEqual([5, ['NIPA', 'Sakhi Hassan']]);
+  expect(points('Round')).toBeGreaterThan(3000);
+  expect(points('Round')).toBeLessThanOrEqual(4000);
 });

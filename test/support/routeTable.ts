@@ -117,6 +117,13 @@ export const routeTable = {
   ],
   'DELETE /consumers/:id': [ownerOrAdmin(204), ({ owner }) => ({ id: owner.id })],
   'POST /consumers/:id/link': [ownStaff(), claim],
+  'POST /consumers/:id/language': [
+    anyStaff(200),
+    async ({ world, owner }) => {
+      await world.loadCity((city) => (city.languages = ['en', 'ur']));
+      return { id: owner.id, body: { language: 'ur' } };
+    },
+  ],
   'POST /consumers/:id/unlock': [admins(), ({ owner }) => ({ id: owner.id })],
   'GET /addresses': [forOwner(200, 200), ({ owner }) => ({ query: { consumerId: owner.id } })],
   'POST /addresses': [forOwner(201, 422), ({ owner }) => ({ body: { ...address, consumerId: owner.id } })],
