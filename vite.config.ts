@@ -19,6 +19,11 @@ export default defineConfig({
     reportCompressedSize: false,
     // Libraries mark their files "use client", which means nothing here.
     rolldownOptions: {
+      // What only staff and admins load is named so, for the service worker to leave out.
+      output: {
+        chunkFileNames: ({ moduleIds }) =>
+          `assets/${moduleIds.some((id) => /views\/(staff|admin)\//.test(id)) ? 'desk-' : ''}[name]-[hash].js`,
+      },
       onLog: (level, log, show) => (log.code === 'MODULE_LEVEL_DIRECTIVE' ? undefined : show(level, log)),
     },
   },
@@ -37,7 +42,7 @@ export default defineConfig({
       injectRegister: 'script-defer',
       workbox: {
         globPatterns: ['**/*.{html,js,svg}'],
-        globIgnores: ['**/LeafletMap*', '**/AdminRoot*'],
+        globIgnores: ['**/LeafletMap*', '**/desk-*'],
         inlineWorkboxRuntime: true,
         skipWaiting: true,
         clientsClaim: true,

@@ -32,7 +32,7 @@ export function Check({ label, hideLabel, value, onChange }: Props) {
 
 const useStyles = themed((colors) => ({
   row: { minHeight: metrics.target, flexDirection: 'row', alignItems: 'center', gap: 12 },
-  alone: { width: metrics.target, justifyContent: 'center' },
+  alone: { minHeight: metrics.row, width: metrics.target, justifyContent: 'center' },
   box: {
     width: 24,
     height: 24,

@@ -1,6 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import type { ComplaintStatus } from '../../domain/complaintStatus';
 import type { RequestStatus } from '../../domain/requestStatus';
+import type { TankerRequest } from '../../domain/schemas/request';
+import { Wrap } from './layout';
 import { Text } from './Text';
 import { useColors, type Tone } from './theme';
 import { useStrings } from './useStrings';
@@ -36,6 +38,23 @@ export function StatusChip({ status }: { status: RequestStatus | ComplaintStatus
 
 export function UnreachedChip() {
   return <Chip label={useStrings().queue.unreached} tone="bad" />;
+}
+
+/** What a request's status alone would hide. */
+export function RequestMarks({ request: { late, deliveredAt, proven } }: { request: TankerRequest }) {
+  const text = useStrings().queue;
+  if (late) return <Chip label={text.late} tone="bad" />;
+  return deliveredAt !== null && !proven && <Chip label={text.noCode} tone="waiting" />;
+}
+
+export function RequestChips({ request }: { request: TankerRequest }) {
+  return (
+    <Wrap>
+      {request.unreached && <UnreachedChip />}
+      <RequestMarks request={request} />
+      <StatusChip status={request.status} />
+    </Wrap>
+  );
 }
 
 /** Solid, so that it stands out from the statuses beside it. */

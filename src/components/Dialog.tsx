@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { TapShield } from './Tappable';
 import { metrics, themed } from './theme';
 
@@ -8,23 +8,25 @@ export function Dialog({ label, onDismiss, children }: { label: string; onDismis
   const styles = useStyles();
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onDismiss}>
-      <View style={styles.scrim}>
-        <ScrollView style={styles.box} contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
-      </View>
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <View style={styles.room}>
+          <ScrollView keyboardShouldPersistTaps="handled" style={styles.box} contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
       <TapShield />
     </Modal>
   );
 }
 
 const useStyles = themed((colors) => ({
-  scrim: {
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  room: {
     flex: 1,
     justifyContent: 'center',
     paddingHorizontal: metrics.gutter,
     paddingVertical: 56,
-    backgroundColor: colors.scrim,
   },
   box: {
     flexGrow: 0,

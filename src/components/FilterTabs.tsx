@@ -10,9 +10,10 @@ interface Props<T> {
   onChange(value: T): void;
 }
 
-/** A list's filters, continuing the header's band. */
+/** A list's filters, continuing the header's band. An option's `detail` is its count. */
 export function FilterTabs<T>({ options, value, onChange }: Props<T>) {
   const styles = useStyles();
+  const hasCounts = options.some(({ detail }) => detail !== undefined);
   return (
     <View style={styles.band}>
       <View role="tablist" style={styles.tabs}>
@@ -27,6 +28,7 @@ export function FilterTabs<T>({ options, value, onChange }: Props<T>) {
               style={(state) => [
                 styles.tab,
                 options.length > 5 && styles.spaced,
+                hasCounts && styles.counted,
                 isChosen && styles.chosen,
                 state.pressed && pressed,
               ]}
@@ -34,6 +36,11 @@ export function FilterTabs<T>({ options, value, onChange }: Props<T>) {
               <Text variant="label" color={isChosen ? 'onBand' : 'onBandMuted'}>
                 {option.label}
               </Text>
+              {option.detail !== undefined && (
+                <Text variant="label" color="onBand">
+                  {option.detail}
+                </Text>
+              )}
             </Tappable>
           );
         })}
@@ -57,5 +64,7 @@ const useStyles = themed((colors) => ({
   },
   // Five fit across a phone. More wrap, and so have room to stand apart.
   spaced: { paddingHorizontal: 12 },
+  // A label with no count lines up with the others.
+  counted: { justifyContent: 'flex-start', paddingTop: 2 },
   chosen: { borderColor: colors.water },
 }));

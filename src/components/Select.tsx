@@ -6,7 +6,7 @@ import type { IconName } from './Icon';
 
 interface Props<T> {
   label: string;
-  icon: IconName;
+  icon?: IconName;
   /** The first is the one that narrows nothing. */
   options: Option<T>[];
   value: T;

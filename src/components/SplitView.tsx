@@ -15,7 +15,7 @@ export const IsBesideContext = createContext(false);
 
 interface Props {
   /** Shown only in a wide window. */
-  sideBar: ReactNode;
+  sideBar?: ReactNode;
   main: ReactNode;
   /** Beside the main part in a wide window, and in its place in a narrow one. */
   panel?: ReactNode;
@@ -29,7 +29,7 @@ export function SplitView({ sideBar, main, panel, isPanelWide }: Props) {
   const isBeside = isWide && !isPanelWide;
   return (
     <View style={styles.split}>
-      {isWide && <ScrollView style={styles.sideBar}>{sideBar}</ScrollView>}
+      {isWide && sideBar && <ScrollView style={styles.sideBar}>{sideBar}</ScrollView>}
       <Layer isShown={!panel || isBeside}>{main}</Layer>
       {panel && (
         <View style={isBeside ? styles.panel : styles.fill}>

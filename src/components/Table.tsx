@@ -1,7 +1,9 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 import { Check } from './Check';
 import { listKeyboardProps } from './keyboard';
+import { bringIntoView } from './keys';
+import { Wrap } from './layout';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { metrics, themed } from './theme';
@@ -23,6 +25,8 @@ export interface Column<T> {
 export interface TableProps<T> {
   columns: Column<T>[];
   items: T[] | undefined;
+  /** What a row says in a narrow space, in place of its cells. */
+  summary?(item: T): ReactNode;
   onOpen?(item: T): void;
   openId?: string;
   selection?: {
@@ -52,11 +56,33 @@ function Value({ value, isFirst }: { value: ReactNode; isFirst: boolean }) {
   return typeof value === 'string' ? <Text variant={isFirst ? 'label' : 'small'}>{value}</Text> : value;
 }
 
+/** A cell with room for a chip after its text. */
+export function Marked({
+  text,
+  isFirst = false,
+  children,
+}: {
+  text: string | undefined;
+  isFirst?: boolean;
+  children: ReactNode;
+}) {
+  return (
+    <View style={{ flexShrink: 1, maxWidth: '100%' }}>
+      <Wrap>
+        <Value value={text} isFirst={isFirst} />
+        {children}
+      </Wrap>
+    </View>
+  );
+}
+
 /** Rows and columns in a wide space, and the same cells stacked in a narrow one. */
 export function Table<T extends { id: string }>(props: TableProps<T>) {
-  const { items, onOpen, openId, selection, header, empty, footer, onEndReached } = props;
+  const { items, summary, onOpen, openId, selection, header, empty, footer, onEndReached } = props;
   const styles = useStyles();
   const [width, setWidth] = useState(0);
+  const openRow = useRef<View>(null);
+  useEffect(() => bringIntoView(openRow.current), [openId]);
   const isWide = width >= LEAST_TABLE_WIDTH;
   const columns = isWide
     ? fitting(props.columns, width - 4 * metrics.gutter - (selection ? metrics.target : 0))
@@ -68,19 +94,23 @@ export function Table<T extends { id: string }>(props: TableProps<T>) {
   ];
 
   function row(item: T) {
-    const cells = columns.map((column, index) => (
-      <View key={column.title} style={isWide ? cellStyle(column) : styles.fact}>
-        {!isWide && index > 0 && (
-          <Text variant="small" color="muted" style={styles.factName}>
-            {column.title}
-          </Text>
-        )}
-        <Value value={column.cell(item)} isFirst={index === 0} />
-      </View>
-    ));
+    const cells =
+      !isWide && summary
+        ? summary(item)
+        : columns.map((column, index) => (
+            <View key={column.title} style={isWide ? cellStyle(column) : styles.fact}>
+              {!isWide && index > 0 && (
+                <Text variant="small" color="muted" style={styles.factName}>
+                  {column.title}
+                </Text>
+              )}
+              <Value value={column.cell(item)} isFirst={index === 0} />
+            </View>
+          ));
     const inside = isWide ? styles.cells : styles.facts;
     return (
       <View
+        ref={item.id === openId ? openRow : undefined}
         style={[
           isWide ? styles.row : styles.slip,
           (item.id === openId || selection?.ids.has(item.id)) && styles.marked,
@@ -153,7 +183,7 @@ export function Table<T extends { id: string }>(props: TableProps<T>) {
 const useStyles = themed((colors) => {
   const surface = { flexDirection: 'row', borderColor: colors.line, backgroundColor: colors.surface } as const;
   return {
-    content: { flexGrow: 1, paddingHorizontal: metrics.gutter, paddingVertical: 12 },
+    content: { flexGrow: 1, paddingHorizontal: metrics.gutter, paddingTop: 4, paddingBottom: 12 },
     head: { ...surface, borderWidth: 1, borderTopLeftRadius: metrics.radius, borderTopRightRadius: metrics.radius },
     row: { ...surface, borderWidth: 1, borderTopWidth: 0 },
     slip: { ...surface, marginBottom: 8, overflow: 'hidden', borderWidth: 1, borderRadius: metrics.radius },
@@ -163,9 +193,9 @@ const useStyles = themed((colors) => {
       flexDirection: 'row',
       alignItems: 'center',
       gap: CELL_GAP,
-      minHeight: metrics.target,
+      minHeight: metrics.row,
       paddingHorizontal: 12,
-      paddingVertical: 4,
+      paddingVertical: 2,
     },
     cell: { flexBasis: 0, minWidth: 0, alignItems: 'flex-start' },
     number: { alignItems: 'flex-end' },

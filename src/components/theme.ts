@@ -52,7 +52,7 @@ const dark: Colors = {
 export type Colors = typeof light;
 export type Tone = 'info' | 'waiting' | 'good' | 'bad' | 'neutral';
 
-export const metrics = { gutter: 16, gap: 12, radius: 10, target: 48, column: 680 };
+export const metrics = { gutter: 16, gap: 12, radius: 10, target: 48, row: 44, column: 680 };
 
 /** Centres content in a wide window. */
 export const column = { width: '100%', maxWidth: metrics.column, alignSelf: 'center' } as const;

@@ -1,6 +1,7 @@
 import { focusManager, onlineManager, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import type { Changes } from '../../domain/schemas/changes';
+import type { CityInfo } from '../../domain/schemas/city';
 import { SECOND } from '../../domain/time';
 import { api } from './api';
 import { reload } from './cache';
@@ -21,14 +22,25 @@ function reloadRecords(client: QueryClient, path: string, ids: string[] | undefi
   });
 }
 
+async function reloadCity(client: QueryClient): Promise<unknown> {
+  const today = () => client.getQueryData<CityInfo>(['city'])?.today;
+  const before = today();
+  await Promise.all(ofCity.map((kind) => reload(client, { queryKey: [kind] })));
+  if (today() === before) return;
+  // Requests turn late at midnight, which no change announces.
+  const keys = [['list', '/requests'], ['record', '/requests'], ['counts']];
+  return Promise.all(keys.map((key) => reload(client, { queryKey: key })));
+}
+
 async function takeIn(client: QueryClient, { everything, city, changed }: Changes): Promise<unknown> {
   if (everything) return reload(client, { predicate: ({ queryKey: [kind] }) => kind !== queryKey[0] });
   return Promise.all([
-    ...(city ? ofCity : []).map((kind) => reload(client, { queryKey: [kind] })),
+    city && reloadCity(client),
     // It holds the count of complaints with something new.
     changed.some(({ kind }) => kind === 'complaints') && reload(client, { queryKey: ['me'] }),
     // A consumer's record names their open request.
     changed.some(({ kind }) => kind === 'requests') && reloadRecords(client, '/consumers', undefined),
+    changed.some(({ kind }) => kind === 'requests') && reload(client, { queryKey: ['counts'] }),
     ...changed.flatMap(({ kind, ids }) => {
       if (kind === 'texts') return reloadRecords(client, '/requests', ids);
       if (kind === 'me' || kind === 'fleet') return reload(client, { queryKey: [kind] });

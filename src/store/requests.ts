@@ -3,10 +3,13 @@ import type { Page } from '../../domain/schemas/common';
 import type { RequestAction } from '../../domain/requestStatus';
 import type {
   BookingInput,
+  CountsQuery,
   CrewInput,
   Day,
+  DeliverInput,
   DisputeInput,
   PostponeInput,
+  QueueCounts,
   ReassignInput,
   RequestDetail,
   RequestQuery,
@@ -25,6 +28,9 @@ const path = '/requests';
 export const useRequests = (filter: RequestFilter) => useList(path, filter);
 export const useListedRequests = (ids: string[]) => useListed<KnownRequest>(path, ids);
 export const useRequest = (id: string) => useRecord<KnownRequest>(path, id);
+
+export const useQueueCounts = (query: CountsQuery) =>
+  useQuery({ queryKey: ['counts', query], queryFn: () => api<QueueCounts>('GET', `${path}/counts`, { query }) }).data;
 
 /** The days to which a request could be postponed. */
 export function useRequestDays(id: string) {
@@ -56,7 +62,8 @@ export const useResendText = (id: string) =>
     writeRecord(client, path, api<RequestDetail>('POST', `${pathTo(path, id)}/resend`, { idempotencyKey })),
   );
 
-export type ActionInput = { action: RequestAction } & CrewInput & Partial<ReassignInput & PostponeInput & DisputeInput>;
+export type ActionInput = { action: RequestAction } & CrewInput &
+  Partial<ReassignInput & PostponeInput & DisputeInput & DeliverInput>;
 
 export const useRequestAction = (id: string) =>
   useWrite(['record', path, id], ({ action, ...body }: ActionInput, { client }) =>

@@ -87,6 +87,7 @@ test("check 6: Dispatch is refused without a driver, then succeeds and texts the
   await app.tap('Assign');
   await app.isDisabled('Assigned');
   await app.tap('Dispatch');
+  await app.tap('Send anyway');
   await app.isEnabled('Mark delivered');
   await world.runJobs();
   const dispatched = (await world.rows('messages')).filter(({ kind }) => kind === 'dispatched');

@@ -137,10 +137,10 @@ test("the demo's administrator signs in with the factor that it shows", async ()
   expect(app.errors).toEqual([]);
 });
 
-test("a resident's browser downloads none of the administrator's screens", async () => {
+test("a resident's browser downloads neither the clerk's screens nor the administrator's", async () => {
   const world = await startWorld();
   const [resident, admin] = [await world.resident(), await world.admin()];
-  const holdsAdminCode = async (as, words) => {
+  const holdsDeskCode = async (as, words) => {
     const app = await openApp(world.url, { as });
     await app.sees(words);
     await app.page.evaluate(() => navigator.serviceWorker.ready);
@@ -156,6 +156,7 @@ test("a resident's browser downloads none of the administrator's screens", async
       return ['Record of changes', '/requests/bulk'].map((words) => scripts.some((script) => script.includes(words)));
     });
   };
-  expect(await holdsAdminCode(resident, 'No open request')).toEqual([false, false]);
-  expect(await holdsAdminCode(admin, 'NIPA')).toEqual([true, true]);
+  expect(await holdsDeskCode(resident, 'No open request')).toEqual([false, false]);
+  expect(await holdsDeskCode(await world.clerk(), 'No pending requests')).toEqual([false, true]);
+  expect(await holdsDeskCode(admin, 'NIPA')).toEqual([true, true]);
 });

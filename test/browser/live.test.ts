@@ -19,8 +19,6 @@ async function scrollTo(app, number) {
   await expect
     .poll(async () => {
       await app.page.mouse.wheel(0, 600);
-      // Found and clicked in one step, since the button goes when the last page arrives.
-      await app.role('button', 'Show more').evaluateAll((buttons) => buttons.forEach((button) => button.click()));
       return row(app, number).count();
     })
     .toBe(1);
@@ -41,8 +39,8 @@ test("a colleague's change reaches a long queue without its pages being read aga
   await expect
     .poll(() => reads().sort())
     .toEqual([
-      ...Array(2).fill('GET /requests?state=open&unreached=true&ids'),
-      ...Array(2).fill('GET /requests?status=pending&ids'),
+      ...Array(2).fill('GET /requests/counts'),
+      ...Array(2).fill('GET /requests?status=pending&order=due&ids'),
     ]);
 });
 
@@ -64,9 +62,9 @@ test('each list keeps its own place through a search, another filter, another ta
   const top = async (number) => Math.round((await row(app, number).boundingBox()).y);
   const place = await top(43);
 
-  await app.tab('Accepted');
+  await app.tab(/^Accepted/);
   expect(await top(51)).toBeGreaterThan(100);
-  await app.tab('Pending');
+  await app.tab(/^Pending/);
   await app.type(/Search by/, '100007');
   await row(app, 7).waitFor();
   await app.tap('Clear search');

@@ -84,6 +84,8 @@ test.each([
     await check(clerk, 'desk-assign', 'Tanker of 1,000 gallons');
     await world.pass(35 * MINUTE);
     await clerk.tap('Dispatch');
+    await check(clerk, 'desk-anyway', 'It is booked for');
+    await clerk.tap('Send anyway');
     await check(clerk, 'desk-dispatched', 'Change tanker or driver');
     await clerk.text('Texts to the consumer').scrollIntoViewIfNeeded();
     await check(clerk, 'desk-history', 'Texts to the consumer');

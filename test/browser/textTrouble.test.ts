@@ -33,14 +33,14 @@ test.each(sizes)('on a %s, a clerk sees texts fail, finds who was missed, and se
   const check = inspector(`trouble-${look}`);
   const { world, desk, runOut } = await beforeOutage();
   const app = await openApp(world.url, { as: desk, ...size });
-  await app.tab('Accepted');
+  await app.tab(/^Accepted/);
   await app.sees('R-100001');
   expect(await app.text(/Texts are failing|Not reached/).count()).toBe(0);
 
   await runOut();
   await app.sees(/Since 4 Jan, 9:0\d am. Sign-in codes fail too. Call consumers/);
   await app.role('button', /^R-100002.*Not reached/).waitFor();
-  await app.tab('Not reached');
+  await app.tab(/^Not reached/);
   await expect.poll(() => listed(app)).toEqual(['R-100002']);
   await check(app, 'queue', BANNER);
   await app.tap(/^R-100002/);

@@ -30,13 +30,14 @@ eitherWay('a clerk who was picking a crew sees who went and who sent them: %s', 
     [app, desk.crew],
     [colleague, other.crew],
   ]) {
-    await screen.tab('Accepted');
+    await screen.tab(/^Accepted/);
     await screen.tap(/R-100001/);
     await screen.choose(tanker.plateNo);
     await screen.choose(driver.name);
   }
   link.set(state, NEWS);
   await colleague.tap('Dispatch');
+  await colleague.tap('Send anyway');
   await colleague.isEnabled('Mark delivered');
   if (state === 'late') await app.tap('Assign');
 
@@ -49,12 +50,13 @@ eitherWay('a clerk who was picking a crew sees who went and who sent them: %s', 
 
 test("half a pick does not merge with a colleague's", async () => {
   const { desk, request, other, app } = await twoClerks('accepted');
-  await app.tab('Accepted');
+  await app.tab(/^Accepted/);
   await app.tap(/R-100001/);
   await app.choose(desk.crew.driver.name);
   await other.act(request, 'assign', other.crew.ids);
   await app.sees('that you picked was not saved');
   await app.tap('Dispatch');
+  await app.tap('Send anyway');
   await app.isEnabled('Mark delivered');
   expect(await desk.read(request)).toMatchObject(other.crew.ids);
 });
@@ -127,7 +129,7 @@ test('an address edited on two phones keeps both changes, and a clash in one fie
 
 test('a new crew that was picked and not assigned is asked about, and can be cancelled', async () => {
   const { desk, other, app } = await twoClerks('dispatched');
-  await app.tab('Dispatched');
+  await app.tab(/^Dispatched/);
   await app.tap(/R-100001/);
   await app.tap('Change tanker or driver');
   await app.choose(other.crew.driver.name);
@@ -145,7 +147,7 @@ test('a new crew that was picked and not assigned is asked about, and can be can
 
 test("a driver's phone that was corrected after dispatch can be sent to the resident", async () => {
   const { world, desk, request, other, app } = await twoClerks('dispatched');
-  await app.tab('Dispatched');
+  await app.tab(/^Dispatched/);
   await app.tap(/R-100001/);
   await other.ok('PATCH', `/fleet/drivers/${desk.crew.driver.id}`, { phone: '0300 9998887' });
   await app.tap('Text the new details');

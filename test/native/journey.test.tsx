@@ -79,6 +79,9 @@ test('a resident books, a clerk dispatches, and the resident confirms', async ()
   await tap('JU 1234', 'radio');
   await tap('First driver', 'radio');
   await tap('Dispatch');
+  // The service runs on the real clock, and late in the evening its first slot is tomorrow's.
+  await screen.findByRole('button', { name: /^(Send anyway|Mark delivered)$/ });
+  if (screen.queryByText('Send anyway')) await tap('Send anyway');
   await tap('Mark delivered');
   await sees('Mark R-100001 delivered?');
   await tap('Mark delivered');

@@ -50,7 +50,7 @@ test.each(Object.keys(sources))(
 
 test("the browser's first load is at most 500 kB gzipped", () => {
   const files = readdirSync('dist/web', { recursive: true }).filter(
-    (file) => /\.\w+$/.test(file) && !/\.(gz|br)$|LeafletMap|AdminRoot/.test(file),
+    (file) => /\.\w+$/.test(file) && !/\.(gz|br)$|LeafletMap|desk-/.test(file),
   );
   const bytes = files.reduce((sum, file) => sum + gzipSync(readFileSync(join('dist/web', file))).length, 0);
   console.log(`${bytes} bytes in ${files.join(', ')}`);

@@ -3,13 +3,11 @@ import type { ComponentType } from 'react';
 import { useStrings } from '../../components/useStrings';
 import { admin } from '../../utils/strings/admin';
 import { callerScreens } from '../callers/callerScreens';
-import { PostponeScreen } from '../common/PostponeScreen';
 import { ComplaintScreen } from '../complaints/ComplaintScreen';
 import { Container } from '../navigation/Navigators';
-import { DeskScreen } from '../staff/DeskScreen';
 import { DriverScreen, TankerScreen } from '../staff/FleetForms';
 import { FleetScreen } from '../staff/FleetScreen';
-import { RejectScreen } from '../staff/RejectScreen';
+import { requestScreens } from '../staff/requestScreens';
 import { AuditEntryScreen, AuditScreen } from './AuditScreens';
 import { CityScreen } from './CityScreen';
 import { ClosureScreen, ClosuresScreen } from './ClosureScreens';
@@ -17,10 +15,9 @@ import { AllComplaintsScreen, ComplaintMoveScreen } from './ComplaintScreens';
 import { AllClaimsScreen, ConsumerAccountScreen, ConsumerMobileScreen, ConsumersScreen } from './ConsumerScreens';
 import { HydrantScreen } from './HydrantScreen';
 import { HydrantsScreen, OverviewScreen } from './HydrantsScreens';
-import { MoveScreen } from './MoveScreen';
-import { AllRequestsScreen } from './RequestsScreen';
+import { AdminMoveScreen, AllRequestsScreen } from './RequestsScreen';
 import { adminPaths, sectionNames, sections } from './routes';
-import { Split } from './SplitNavigator';
+import { Split } from './frame';
 import { StaffMemberScreen, StaffScreen } from './StaffScreens';
 import { TariffScreen } from './TariffScreen';
 import { TariffsScreen } from './TariffsScreen';
@@ -65,14 +62,7 @@ export function AdminRoot() {
             options={{ title: sections[name].title }}
           />
         ))}
-        <Split.Screen name="Request" component={DeskScreen} options={{ title: strings.request.title }} />
-        <Split.Screen name="Reject" component={RejectScreen} options={{ title: strings.desk.rejectTitle }} />
-        <Split.Screen name="Postpone" component={PostponeScreen} options={{ title: strings.postpone.title }} />
-        <Split.Screen
-          name="Move"
-          component={MoveScreen}
-          options={({ route }) => ({ title: admin.move.titles[route.params.action] })}
-        />
+        {requestScreens(Split, strings, AdminMoveScreen)}
         <Split.Screen name="Complaint" component={ComplaintScreen} options={{ title: strings.complaint.title }} />
         <Split.Screen
           name="ComplaintMove"

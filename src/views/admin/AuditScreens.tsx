@@ -9,8 +9,8 @@ import { formatMoment } from '../../utils/dates';
 import { admin } from '../../utils/strings/admin';
 import { Page, WaitingPage } from '../common/Page';
 import type { ScreenProps } from '../navigation/routes';
-import { useOpen } from './routes';
-import { TablePage } from './TablePage';
+import { useOpen } from '../navigation/panels';
+import { TablePage } from '../staff/TablePage';
 
 const text = admin.audit;
 const who = ({ staffName }: AuditEntry): string => staffName ?? text.command;

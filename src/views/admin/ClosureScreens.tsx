@@ -22,8 +22,8 @@ import { useLeaveGuard } from '../common/useLeaveGuard';
 import { useSaveForm } from '../common/useSaveForm';
 import type { ScreenProps } from '../navigation/routes';
 import { Affected, HydrantChoice, HydrantFilter, RecordPanel } from './parts';
-import { useOpen } from './routes';
-import { TablePage } from './TablePage';
+import { useOpen } from '../navigation/panels';
+import { TablePage } from '../staff/TablePage';
 
 const text = admin.closures;
 

@@ -5,7 +5,7 @@ import { Controlled } from '../../components/Controlled';
 import { FilterTabs } from '../../components/FilterTabs';
 import { Card, Fact } from '../../components/layout';
 import { Placard } from '../../components/states';
-import type { Column } from '../../components/Table';
+import { Marked, type Column } from '../../components/Table';
 import { FormField } from '../../components/TextField';
 import { useStrings } from '../../components/useStrings';
 import { useComplaint, useComplaintAction, useComplaints, useListedComplaints } from '../../store/complaints';
@@ -16,10 +16,10 @@ import { OnlineButton } from '../common/OnlineButton';
 import { Page, WaitingPage } from '../common/Page';
 import { useSaveForm } from '../common/useSaveForm';
 import type { ScreenProps } from '../navigation/routes';
-import { useSearch } from '../staff/SearchField';
-import { HydrantChoice, HydrantFilter, Marked, SearchTool } from './parts';
-import { useOpen } from './routes';
-import { TablePage } from './TablePage';
+import { SearchTool, useSearch } from '../staff/SearchField';
+import { HydrantChoice, HydrantFilter } from './parts';
+import { useOpen } from '../navigation/panels';
+import { TablePage } from '../staff/TablePage';
 
 export function AllComplaintsScreen({ navigation, route: { params } }: ScreenProps<'AllComplaints'>) {
   const [strings, text] = [useStrings(), admin.complaints];
@@ -43,7 +43,7 @@ export function AllComplaintsScreen({ navigation, route: { params } }: ScreenPro
       cell: ({ category, isNew }) => <Marked text={strings.categories[category]}>{isNew && <NewChip />}</Marked>,
     },
     {
-      title: admin.requests.columns.consumer,
+      title: strings.queue.columns.consumer,
       width: 130,
       cell: ({ consumer }) => consumer && nameOf(strings, consumer),
     },
@@ -70,7 +70,7 @@ export function AllComplaintsScreen({ navigation, route: { params } }: ScreenPro
       }
       tools={
         <>
-          <SearchTool label={text.search} search={search} />
+          <SearchTool label={strings.queue.searchComplaints} search={search} />
           <HydrantFilter value={hydrantId} onChange={(id) => navigation.setParams({ hydrantId: id })} />
         </>
       }

@@ -20,7 +20,7 @@ import { Page } from '../common/Page';
 import { useAction } from '../common/useAction';
 import { useSaveForm } from '../common/useSaveForm';
 import type { ScreenProps } from '../navigation/routes';
-import { useOpen } from './routes';
+import { useOpen } from '../navigation/panels';
 
 const text = admin.consumers;
 

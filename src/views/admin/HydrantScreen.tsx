@@ -20,7 +20,7 @@ import { Page } from '../common/Page';
 import { useSaveForm } from '../common/useSaveForm';
 import type { ScreenProps } from '../navigation/routes';
 import { Affected, RecordPanel, useCityLayers } from './parts';
-import { useOpen } from './routes';
+import { useOpen } from '../navigation/panels';
 
 /** A city of wards gets a field to narrow them. */
 const MOST_ZONES_SHOWN = 8;

@@ -11,8 +11,8 @@ import { useZones } from '../../store/admin/zones';
 import { useCity } from '../../store/city';
 import { admin } from '../../utils/strings/admin';
 import { OnlineButton } from '../common/OnlineButton';
-import { useOpen } from './routes';
-import { TablePage } from './TablePage';
+import { useOpen } from '../navigation/panels';
+import { TablePage } from '../staff/TablePage';
 
 function HydrantState({ id, active, isClosedToday }: { id: string; active: boolean; isClosedToday?: boolean }) {
   const text = admin.hydrants;

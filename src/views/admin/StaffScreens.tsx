@@ -24,8 +24,8 @@ import { useSaveForm } from '../common/useSaveForm';
 import type { ScreenProps } from '../navigation/routes';
 import { StatusChoice } from '../staff/FleetForms';
 import { HydrantChoice, RecordPanel } from './parts';
-import { useOpen } from './routes';
-import { TablePage } from './TablePage';
+import { useOpen } from '../navigation/panels';
+import { TablePage } from '../staff/TablePage';
 
 const text = admin.staff;
 const roles = (['staff', 'admin'] as const).map((value) => ({ value, label: text.roles[value] }));
@@ -64,7 +64,7 @@ export function StaffScreen() {
 
 function NewFactor({ name, totpUri = '', onDone }: StaffMember & { onDone(): void }) {
   return (
-    <Page footer={<Button label={admin.done} onPress={onDone} />}>
+    <Page footer={<Button label={useStrings().panel.done} onPress={onDone} />}>
       <Notice tone="waiting" message={text.scan(name)} />
       <QrCode text={totpUri} label={text.qr} />
       <Card title={text.key}>

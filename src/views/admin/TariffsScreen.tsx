@@ -13,8 +13,8 @@ import { OnlineButton } from '../common/OnlineButton';
 import { useSize } from '../common/useSize';
 import type { ScreenProps } from '../navigation/routes';
 import { HydrantFilter } from './parts';
-import { useOpen } from './routes';
-import { TablePage } from './TablePage';
+import { useOpen } from '../navigation/panels';
+import { TablePage } from '../staff/TablePage';
 
 const text = admin.tariffs;
 const states = Object.keys(text.states) as StoredTariff['state'][];
@@ -33,7 +33,7 @@ export function TariffsScreen({ navigation, route: { params } }: ScreenProps<'Ta
   });
   const columns: Column<StoredTariff>[] = [
     { title: admin.hydrant, width: 110, cell: (tariff) => nameOf(tariff.hydrantId) },
-    { title: admin.requests.columns.size, width: 100, cell: ({ tankerSize }) => sizeOf(tankerSize) },
+    { title: strings.queue.columns.size, width: 100, cell: ({ tankerSize }) => sizeOf(tankerSize) },
     { title: text.from, width: 115, cell: ({ effectiveFrom }) => formatDate(strings, effectiveFrom) },
     rate(text.baseCharge, ({ baseCharge }) => money(baseCharge)),
     rate(text.perKm, ({ perKm }) => money(perKm)),

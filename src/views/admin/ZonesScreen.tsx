@@ -15,8 +15,8 @@ import { errorText } from '../common/errorText';
 import { OnlineButton } from '../common/OnlineButton';
 import { useSize } from '../common/useSize';
 import { useCityLayers } from './parts';
-import { useOpen } from './routes';
-import { TablePage } from './TablePage';
+import { useOpen } from '../navigation/panels';
+import { TablePage } from '../staff/TablePage';
 
 const text = admin.zones;
 

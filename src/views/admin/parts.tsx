@@ -1,11 +1,10 @@
 // What several of the administrator's screens share.
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useMemo, type ReactNode } from 'react';
-import { View } from 'react-native';
 import type { Hydrant } from '../../../domain/schemas/admin';
 import { Button } from '../../components/Button';
 import { Choices } from '../../components/Choices';
-import { Card, Wrap } from '../../components/layout';
+import { Card } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { Select } from '../../components/Select';
 import { Placard } from '../../components/states';
@@ -19,8 +18,7 @@ import { useRequests } from '../../store/requests';
 import { fromCoordinates } from '../../utils/outline';
 import { admin } from '../../utils/strings/admin';
 import { Page, WaitingPage } from '../common/Page';
-import { SearchField, type SearchProps } from '../staff/SearchField';
-import { useOpen } from './routes';
+import { useOpen } from '../navigation/panels';
 
 const MOST_COUNTED = 1000;
 
@@ -33,26 +31,6 @@ export function HydrantFilter(choice: { value: string | undefined; onChange(id: 
       icon="drop"
       options={[{ value: undefined, label: admin.allHydrants }, ...options]}
     />
-  );
-}
-
-export function SearchTool(props: SearchProps) {
-  return (
-    <View style={{ flexGrow: 1, flexBasis: 220, maxWidth: 360 }}>
-      <SearchField {...props} />
-    </View>
-  );
-}
-
-/** A table's cell, with room for a chip after its text. */
-export function Marked({ text, children }: { text: string | undefined; children: ReactNode }) {
-  return (
-    <View style={{ flexShrink: 1, maxWidth: '100%' }}>
-      <Wrap>
-        <Text variant="small">{text}</Text>
-        {children}
-      </Wrap>
-    </View>
   );
 }
 

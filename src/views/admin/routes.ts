@@ -1,4 +1,3 @@
-import { CommonActions, useNavigation, useNavigationState } from '@react-navigation/native';
 import type { IconName } from '../../components/Icon';
 import { admin } from '../../utils/strings/admin';
 import { callerPaths, type Paths, type StackParams } from '../navigation/routes';
@@ -6,7 +5,11 @@ import { callerPaths, type Paths, type StackParams } from '../navigation/routes'
 /** What the side bar lists. Every other screen is a panel, which opens beside one of these. */
 export const sections = {
   Overview: { title: admin.overview.title, icon: 'gauge', panels: [] },
-  AllRequests: { title: admin.requests.title, icon: 'list', panels: ['Request', 'Reject', 'Postpone', 'Move'] },
+  AllRequests: {
+    title: admin.requests.title,
+    icon: 'list',
+    panels: ['Request', 'Reject', 'Recall', 'Postpone', 'Move'],
+  },
   AllComplaints: { title: admin.complaints.title, icon: 'complaint', panels: ['Complaint', 'ComplaintMove'] },
   Consumers: {
     title: admin.consumers.title,
@@ -31,6 +34,7 @@ export const adminPaths: Paths = {
   AllRequests: 'requests',
   Request: 'requests/:id',
   Reject: 'requests/:id/reject',
+  Recall: 'requests/:id/recall',
   Postpone: 'requests/:id/postpone',
   Move: 'move/:action',
   AllComplaints: 'complaints',
@@ -41,7 +45,7 @@ export const adminPaths: Paths = {
   Hydrants: 'hydrants',
   Hydrant: 'hydrant',
   HydrantFleet: 'fleet',
-  Tanker: 'tanker',
+  Tanker: { path: 'tanker', parse: { size: Number } },
   Driver: 'driver',
   Closures: 'closures',
   Closure: 'closure',
@@ -56,26 +60,3 @@ export const adminPaths: Paths = {
   Audit: 'changes',
   AuditEntry: 'change',
 };
-
-/** Earlier sections stay in the stack, for Back. The last is the one on show, and what follows it is its panel. */
-export const shownSection = (routes: { name: string }[]): number =>
-  routes.map(({ name }) => name in sections).lastIndexOf(true);
-
-/** Closes the panel, which asks first if it holds something unsaved, and then opens a section or another panel. */
-export function useOpen() {
-  const navigation = useNavigation();
-  return <Name extends keyof StackParams>(name?: Name, params?: StackParams[Name]): void =>
-    navigation.dispatch((state) => {
-      // City is a form, and a form asks only when it is taken out of the stack.
-      const kept = state.routes.slice(0, shownSection(state.routes) + 1).filter((route) => route.name !== 'City');
-      const routes = [...kept, ...(name ? [{ name, params }] : [])];
-      return CommonActions.reset({ index: routes.length - 1, routes } as Parameters<typeof CommonActions.reset>[0]);
-    });
-}
-
-/** The id of the record that the panel opened on. */
-export function useOpenId(): string | undefined {
-  return useNavigationState(
-    ({ routes }) => (routes[shownSection(routes) + 1]?.params as { id?: string } | undefined)?.id,
-  );
-}

@@ -17,7 +17,11 @@ import { useSaveForm } from './useSaveForm';
 import { VisitChoices } from './VisitChoices';
 
 /** Moves a request to another day or time, for its consumer or for staff, who must say why. */
-export function PostponeScreen({ navigation, route: { params } }: ScreenProps<'Postpone'>) {
+export function PostponeScreen({
+  navigation,
+  route: { params },
+  onDone,
+}: ScreenProps<'Postpone'> & { onDone?(): void }) {
   const strings = useStrings();
   const text = strings.postpone;
   const city = useCity();
@@ -43,7 +47,7 @@ export function PostponeScreen({ navigation, route: { params } }: ScreenProps<'P
     form.submit(
       ({ reason }, version) =>
         act({ action: 'postpone', ...visit, reason, version: isStaff ? version : undefined }).catch(refresh),
-      () => navigation.goBack(),
+      () => (onDone ?? navigation.goBack)(),
     );
 
   return (

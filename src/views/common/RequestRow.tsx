@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import type { TankerRequest } from '../../../domain/schemas/request';
-import { StatusChip, UnreachedChip } from '../../components/Chip';
+import { RequestChips } from '../../components/Chip';
 import { Wrap } from '../../components/layout';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
@@ -9,22 +9,18 @@ import { useStrings } from '../../components/useStrings';
 import { useMoney } from '../../store/city';
 import { useListedRequests } from '../../store/requests';
 import { nameOf } from '../../utils/consumers';
-import { formatVisit } from '../../utils/dates';
+import { formatMoment, formatVisit } from '../../utils/dates';
 import { useSize } from './useSize';
 
-export function RequestSlip({ request }: { request: TankerRequest }) {
+export function RequestSummary({ request }: { request: TankerRequest }) {
   const strings = useStrings();
   const sizeOf = useSize();
-  const navigation = useNavigation();
   const money = useMoney();
   return (
-    <Row onPress={() => navigation.navigate('Request', { id: request.id })}>
+    <>
       <Wrap spread>
         <Text variant="strong">{request.requestNo}</Text>
-        <Wrap>
-          {request.unreached && <UnreachedChip />}
-          <StatusChip status={request.status} />
-        </Wrap>
+        <RequestChips request={request} />
       </Wrap>
       <Wrap spread>
         <Text>{sizeOf(request.tankerSize)}</Text>
@@ -32,11 +28,25 @@ export function RequestSlip({ request }: { request: TankerRequest }) {
       </Wrap>
       <Text variant="small">{formatVisit(strings, request)}</Text>
       {request.consumer && <Text variant="small">{nameOf(strings, request.consumer)}</Text>}
+      {request.consumer && request.status === 'dispatched' && request.dispatchedAt && (
+        <Text variant="label">
+          {[request.plateNo, request.driverName, formatMoment(strings, request.dispatchedAt)].join(' · ')}
+        </Text>
+      )}
       {request.addressSnapshot !== '' && (
         <Text variant="small" color="muted">
           {request.addressSnapshot}
         </Text>
       )}
+    </>
+  );
+}
+
+export function RequestSlip({ request }: { request: TankerRequest }) {
+  const navigation = useNavigation();
+  return (
+    <Row onPress={() => navigation.navigate('Request', { id: request.id })}>
+      <RequestSummary request={request} />
     </Row>
   );
 }

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { TankerRequest } from '../../../domain/schemas/request';
 import { Button } from '../../components/Button';
-import { StatusChip, UnreachedChip } from '../../components/Chip';
+import { RequestChips } from '../../components/Chip';
 import { Icon } from '../../components/Icon';
 import { Beside, Card, Fact, Stack, Wrap } from '../../components/layout';
 import { Notice } from '../../components/Notice';
@@ -29,10 +29,7 @@ export function RequestHeader({ request, children }: Props) {
         <Heading variant="title" selectable>
           {request.requestNo}
         </Heading>
-        <Wrap>
-          {request.unreached && <UnreachedChip />}
-          <StatusChip status={request.status} />
-        </Wrap>
+        <RequestChips request={request} />
       </Wrap>
       {closeReason ? <Text>{strings.closeReason[closeReason]}</Text> : children}
       <Notice tone="waiting" message={reason ? strings.request.reason(reason) : undefined} />

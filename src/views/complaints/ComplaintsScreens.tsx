@@ -1,17 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import type { Complaint } from '../../../domain/schemas/complaint';
-import { Button } from '../../components/Button';
 import { NewChip, StatusChip } from '../../components/Chip';
-import { FilterTabs } from '../../components/FilterTabs';
 import { Wrap } from '../../components/layout';
 import { Row } from '../../components/Row';
 import { Placard } from '../../components/states';
 import { Text } from '../../components/Text';
 import { useStrings } from '../../components/useStrings';
-import { useCity } from '../../store/city';
 import { useComplaints, useListedComplaints } from '../../store/complaints';
-import { turnPushOn, usePushPermission } from '../../store/pushPermission';
 import { nameOf } from '../../utils/consumers';
 import { formatMoment } from '../../utils/dates';
 import { ListPage } from '../common/ListPage';
@@ -43,7 +38,7 @@ function ComplaintRow({ id }: { id: string }) {
   return complaint && <ComplaintSlip complaint={complaint} />;
 }
 
-const row = (id: string) => <ComplaintRow id={id} />;
+export const complaintRow = (id: string) => <ComplaintRow id={id} />;
 
 export function ConsumerComplaintsScreen() {
   const strings = useStrings();
@@ -52,31 +47,9 @@ export function ConsumerComplaintsScreen() {
   return (
     <ListPage
       list={useComplaints({})}
-      row={row}
+      row={complaintRow}
       empty={<Placard picture="complaint" title={text.none} body={text.noneBody} />}
       footer={<OnlineButton icon="add" label={text.new} onPress={() => navigation.navigate('NewComplaint')} />}
-    />
-  );
-}
-
-export function StaffComplaintsScreen() {
-  const strings = useStrings();
-  const text = strings.complaint;
-  const [state, setState] = useState<'open' | 'closed'>('open');
-  const [{ push }, permission] = [useCity(), usePushPermission()];
-  const canTurnOn = push && (permission === 'askable' || permission === 'off');
-  const options = [
-    { value: 'open' as const, label: strings.filters.open },
-    { value: 'closed' as const, label: strings.filters.resolved },
-  ];
-  return (
-    <ListPage
-      top={<FilterTabs options={options} value={state} onChange={setState} />}
-      name={state}
-      list={useComplaints({ state })}
-      row={row}
-      empty={<Placard picture="complaint" title={text.none} body={text.noneForStaff} />}
-      footer={canTurnOn && <Button kind="plain" label={strings.notifications.unblock} onPress={turnPushOn} />}
     />
   );
 }

@@ -1,7 +1,7 @@
 import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import { DarkTheme, DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../../components/Icon';
@@ -43,16 +43,26 @@ export function Container({ linking, children }: { linking?: Linking; children: 
   );
 }
 
-export function RootStack({ paths, children }: { paths?: Paths; children: ReactNode }) {
+export function RootStack({
+  paths,
+  stack: { Navigator } = Stack,
+  children,
+}: {
+  paths?: Paths;
+  stack?: typeof Stack;
+  children: ReactNode;
+}) {
   return (
     <Container linking={paths && { config: { initialRouteName: 'Tabs', screens: paths } }}>
-      <Stack.Navigator screenOptions={header(useColors())}>{children}</Stack.Navigator>
+      <Navigator screenOptions={header(useColors())}>{children}</Navigator>
       <PushTaps />
     </Container>
   );
 }
 
-export function TabBar({ options, children }: { options?: BottomTabNavigationOptions; children: ReactNode }) {
+type TabBarProps = Pick<ComponentProps<typeof Tabs.Navigator>, 'screenListeners' | 'children'>;
+
+export function TabBar({ options, ...tabs }: TabBarProps & { options?: BottomTabNavigationOptions }) {
   const colors = useColors();
   const screenOptions: BottomTabNavigationOptions = {
     ...header(colors),
@@ -65,7 +75,7 @@ export function TabBar({ options, children }: { options?: BottomTabNavigationOpt
     tabBarStyle: { height: 60 + useSafeAreaInsets().bottom },
     ...options,
   };
-  return <Tabs.Navigator screenOptions={screenOptions}>{children}</Tabs.Navigator>;
+  return <Tabs.Navigator {...tabs} screenOptions={screenOptions} />;
 }
 
 export function tab(title: string, icon: IconName): BottomTabNavigationOptions {

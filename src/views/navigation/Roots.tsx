@@ -10,10 +10,9 @@ import { RegisterScreen } from '../auth/RegisterScreen';
 import { SignInScreen } from '../auth/SignInScreen';
 import { SignOutButton } from '../common/SignOutButton';
 import { Waiting } from '../common/Waiting';
-import { AdminApp } from './AdminApp';
 import { ConsumerRoot } from './ConsumerRoot';
+import { AdminApp, StaffApp } from './desks';
 import { RootStack, Stack } from './Navigators';
-import { StaffRoot } from './StaffRoot';
 
 export function SignedOut() {
   const strings = useStrings();
@@ -61,7 +60,7 @@ export function SignedIn() {
     );
   }
   if (me.data.role === 'admin') return <AdminApp />;
-  if (me.data.staff?.hydrant) return <StaffRoot hydrantName={me.data.staff.hydrant.name} />;
+  if (me.data.staff?.hydrant) return <StaffApp hydrantName={me.data.staff.hydrant.name} />;
   if (me.data.consumer) return <ConsumerRoot />;
   return <Newcomer key={me.data.role} isChoosing={me.data.role === 'choosing'} />;
 }

@@ -1,28 +1,63 @@
+import { getFocusedRouteNameFromRoute, StackActions, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { Platform } from 'react-native';
+import { Wrap } from '../../components/layout';
+import { useIsWide } from '../../components/SplitView';
 import { useStrings } from '../../components/useStrings';
 import { callerScreens } from '../callers/callerScreens';
 import { ClaimsScreen } from '../callers/ClaimScreens';
 import { ConsumerScreen } from '../callers/ConsumerScreen';
 import { FindScreen } from '../callers/FindScreen';
-import { PostponeScreen } from '../common/PostponeScreen';
 import { ComplaintScreen } from '../complaints/ComplaintScreen';
-import { StaffComplaintsScreen } from '../complaints/ComplaintsScreens';
 import { useComplaintsBadge } from '../complaints/useComplaintsBadge';
 import { SignOutButton } from '../common/SignOutButton';
 import { usePushOffer } from '../common/usePushOffer';
-import { DeskScreen } from '../staff/DeskScreen';
+import { CallerButtons } from '../staff/CallerButtons';
+import { StaffComplaintsScreen } from '../staff/ComplaintsScreen';
 import { DriverScreen, TankerScreen } from '../staff/FleetForms';
 import { FleetScreen } from '../staff/FleetScreen';
 import { QueueScreen } from '../staff/QueueScreen';
-import { RejectScreen } from '../staff/RejectScreen';
+import { requestScreens } from '../staff/requestScreens';
 import { RootStack, Stack, tab, TabBar, Tabs } from './Navigators';
 import { staffPaths } from './routes';
+import { createSplit } from './SplitNavigator';
+
+const Split = createSplit({
+  sections: ['Tabs'],
+  isPanelWide: (tabs) => (getFocusedRouteNameFromRoute(tabs) ?? 'Queue') !== 'Queue',
+});
+
+/** In a wide window the tabs stand at the side, which leaves the height to the queue. */
+const rail = {
+  tabBarPosition: 'left',
+  tabBarVariant: 'material',
+  tabBarLabelPosition: 'below-icon',
+  tabBarStyle: undefined,
+} as const;
 
 function StaffTabs({ hydrantName }: { hydrantName: string }) {
   const strings = useStrings();
   const badge = useComplaintsBadge();
   const offerPush = usePushOffer('staff');
+  const [stack, isWide] = [useNavigation(), useIsWide()];
+  const headerRight = () => (
+    <Wrap>
+      {isWide && <CallerButtons kind="onBand" />}
+      <SignOutButton kind="onBand" />
+    </Wrap>
+  );
   return (
-    <TabBar options={{ headerRight: () => <SignOutButton kind="onBand" /> }}>
+    <TabBar
+      options={{ headerRight, ...(isWide && rail) }}
+      screenListeners={({ route }) => ({
+        // Left to itself, a tab would close the panel without asking about what was typed there.
+        tabPress(event) {
+          if (stack.isFocused()) return;
+          event.preventDefault();
+          stack.dispatch(StackActions.popTo('Tabs', { screen: route.name }));
+        },
+      })}
+    >
       <Tabs.Screen
         name="Queue"
         component={QueueScreen}
@@ -41,14 +76,14 @@ function StaffTabs({ hydrantName }: { hydrantName: string }) {
 
 export function StaffRoot({ hydrantName }: { hydrantName: string }) {
   const strings = useStrings();
+  // Chosen once, since another navigator would start afresh. A phone keeps its own stack, with its gestures.
+  const [stack] = useState(useIsWide() || Platform.OS === 'web' ? Split : Stack);
   return (
-    <RootStack paths={staffPaths}>
+    <RootStack paths={staffPaths} stack={stack}>
       <Stack.Screen name="Tabs" options={{ headerShown: false, title: strings.queue.title }}>
         {() => <StaffTabs hydrantName={hydrantName} />}
       </Stack.Screen>
-      <Stack.Screen name="Request" component={DeskScreen} options={{ title: strings.request.title }} />
-      <Stack.Screen name="Reject" component={RejectScreen} options={{ title: strings.desk.rejectTitle }} />
-      <Stack.Screen name="Postpone" component={PostponeScreen} options={{ title: strings.postpone.title }} />
+      {requestScreens(Stack, strings)}
       <Stack.Screen name="Complaint" component={ComplaintScreen} options={{ title: strings.complaint.title }} />
       <Stack.Screen name="Tanker" component={TankerScreen} options={{ title: strings.request.tanker }} />
       <Stack.Screen name="Driver" component={DriverScreen} options={{ title: strings.request.driver }} />

@@ -2,7 +2,7 @@ import type { NavigatorScreenParams, PathConfigMap } from '@react-navigation/nat
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { openStatuses } from '../../../domain/requestStatus';
 import type { RegisterRow } from '../../../domain/schemas/account';
-import type { StoredTariff } from '../../../domain/schemas/admin';
+import type { BulkInput, StoredTariff } from '../../../domain/schemas/admin';
 
 export type TabParams = Record<'Home' | 'Requests' | 'Complaints' | 'Profile' | 'Queue' | 'Fleet', undefined>;
 
@@ -15,7 +15,8 @@ export type StackParams = {
   Register: undefined;
   Choose: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  Request: { id: string };
+  /** `after` is the request that a clerk has just dealt with. */
+  Request: { id: string; after?: string };
   Complaint: { id: string };
   NewRequest: { addressId?: string; consumerId?: string } | undefined;
   NewComplaint: { requestId?: string; consumerId?: string } | undefined;
@@ -26,8 +27,11 @@ export type StackParams = {
   DeleteAccount: undefined;
   Notifications: undefined;
   Reject: { id: string };
+  Recall: { id: string };
+  /** With no id, the requests that are ticked. */
+  Move: { action: BulkInput['action']; id?: string };
   Postpone: { id: string };
-  Tanker: OneOrNew;
+  Tanker: (OneOrNew & { size?: number }) | undefined;
   Driver: OneOrNew;
   Consumers: undefined;
   Consumer: { id: string };
@@ -45,8 +49,6 @@ export type StackParams = {
         to?: string;
       }
     | undefined;
-  /** With no id, the requests that are ticked. */
-  Move: { action: 'reassign' | 'postpone' | 'close'; id?: string };
   AllComplaints: { state?: 'open' | 'closed'; hydrantId?: string } | undefined;
   ComplaintMove: { action: 'reassign' | 'close'; id: string };
   ConsumerMobile: { id: string };
@@ -119,6 +121,8 @@ export const staffPaths: Paths = {
   ...callerPaths,
   Tabs: { screens: { Queue: 'queue', Fleet: 'fleet', Complaints: 'complaints' } },
   Reject: 'requests/:id/reject',
-  Tanker: 'tanker',
+  Recall: 'requests/:id/recall',
+  Move: 'move/:action',
+  Tanker: { path: 'tanker', parse: { size: Number } },
   Driver: 'driver',
 };

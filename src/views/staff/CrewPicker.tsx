@@ -1,66 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
-import { compactNumber } from '../../../domain/numbers';
+import type { ReactNode } from 'react';
+import type { Driver, Tanker } from '../../../domain/schemas/fleet';
 import type { CrewInput } from '../../../domain/schemas/request';
 import { Button } from '../../components/Button';
-import { Choices, type Option } from '../../components/Choices';
 import { Card } from '../../components/layout';
-import { TextField } from '../../components/TextField';
 import { useStrings } from '../../components/useStrings';
 import { useFleet } from '../../store/fleet';
+import type { KnownRequest } from '../../utils/timeline';
 import { Waiting } from '../common/Waiting';
 import { useSize } from '../common/useSize';
-
-/** A larger fleet gets a field to narrow it. */
-const MOST_SHOWN = 9;
-const searchKey = (text: string): string => compactNumber(text).toLowerCase();
-
-interface MembersProps {
-  label: string;
-  filterLabel: string;
-  options: Option<string>[];
-  value: string | undefined;
-  onChange(id: string): void;
-  none: string;
-  add: ReactNode;
-}
-
-function Members({ filterLabel, options, none, add, ...choice }: MembersProps) {
-  const strings = useStrings();
-  const [typed, setTyped] = useState('');
-  const matches = options.filter(({ label, detail = '' }) => searchKey(label + detail).includes(searchKey(typed)));
-  const shown = options.filter(
-    (option) => option.value === choice.value || matches.slice(0, MOST_SHOWN).includes(option),
-  );
-  return (
-    <>
-      <Choices {...choice} options={shown} hint={options.length === 0 ? none : undefined} />
-      {options.length === 0 && add}
-      {options.length > MOST_SHOWN && (
-        <TextField
-          label={filterLabel}
-          hideLabel
-          placeholder={filterLabel}
-          hint={strings.desk.showing(shown.length, options.length)}
-          value={typed}
-          onChangeText={setTyped}
-          autoCorrect={false}
-        />
-      )}
-    </>
-  );
-}
+import { Members } from './Members';
 
 interface Props {
-  hydrantId: string;
-  size: number;
+  request: KnownRequest;
   crew: CrewInput;
   onChange(crew: CrewInput): void;
   children: ReactNode;
 }
 
-/** Offers the active drivers, and the active tankers of the booked size. */
-export function CrewPicker({ hydrantId, size, crew, onChange, children }: Props) {
+/** Offers the active drivers, and the active tankers of the booked size, with those that are free first. */
+export function CrewPicker({ request, crew, onChange, children }: Props) {
+  const { hydrantId, tankerSize: size } = request;
   const strings = useStrings();
   const sizeOf = useSize();
   const text = strings.desk;
@@ -68,8 +28,18 @@ export function CrewPicker({ hydrantId, size, crew, onChange, children }: Props)
   const fleet = useFleet(hydrantId);
   if (!fleet.data) return <Waiting on={fleet} />;
 
-  const tankers = fleet.data.tankers.filter((tanker) => tanker.active && tanker.size === size);
-  const drivers = fleet.data.drivers.filter(({ active }) => active);
+  const trip = ({ outOn }: Tanker | Driver) => (outOn && outOn !== request.requestNo ? text.outOn(outOn) : undefined);
+  const offered = <Member extends Tanker | Driver>(members: Member[]): Member[] =>
+    members.filter(({ active }) => active).sort((a, b) => Number(Boolean(trip(a))) - Number(Boolean(trip(b))));
+  const tankers = offered(fleet.data.tankers).filter((tanker) => tanker.size === size);
+  const drivers = offered(fleet.data.drivers);
+  const usualDriver = (tankerId?: string) =>
+    drivers.find(({ id }) => id === tankers.find((tanker) => tanker.id === tankerId)?.driverId)?.id;
+  function chooseTanker(tankerId: string): void {
+    // A driver whom the clerk chose apart from the tanker stays.
+    const follows = crew.driverId === undefined || crew.driverId === usualDriver(crew.tankerId);
+    onChange({ tankerId, driverId: (follows && usualDriver(tankerId)) || crew.driverId });
+  }
   const hasNamesake = (name: string): boolean => drivers.filter((driver) => driver.name === name).length > 1;
 
   return (
@@ -77,26 +47,27 @@ export function CrewPicker({ hydrantId, size, crew, onChange, children }: Props)
       <Members
         label={text.tankerOf(sizeOf(size))}
         filterLabel={text.findTanker}
-        options={tankers.map(({ id, plateNo }) => ({ value: id, label: plateNo }))}
+        options={tankers.map((tanker) => ({ value: tanker.id, label: tanker.plateNo, detail: trip(tanker) }))}
         value={crew.tankerId}
-        onChange={(tankerId) => onChange({ tankerId })}
+        onChange={chooseTanker}
+        hasKeys
         none={text.noTankers}
         add={
           <Button
             kind="secondary"
             icon="add"
             label={strings.fleet.addTanker}
-            onPress={() => navigation.navigate('Tanker', { hydrantId })}
+            onPress={() => navigation.navigate('Tanker', { hydrantId, size })}
           />
         }
       />
       <Members
         label={strings.request.driver}
         filterLabel={text.findDriver}
-        options={drivers.map(({ id, name, phone }) => ({
-          value: id,
-          label: name,
-          detail: hasNamesake(name) ? phone : undefined,
+        options={drivers.map((driver) => ({
+          value: driver.id,
+          label: driver.name,
+          detail: [hasNamesake(driver.name) && driver.phone, trip(driver)].filter(Boolean).join(' · ') || undefined,
         }))}
         value={crew.driverId}
         onChange={(driverId) => onChange({ driverId })}

@@ -1,17 +1,25 @@
-import { useMemo, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useContext, useMemo, useState } from 'react';
 import type { RequestAction } from '../../../domain/requestStatus';
 import type { Point } from '../../../domain/schemas/common';
 import type { CrewInput } from '../../../domain/schemas/request';
-import { Button } from '../../components/Button';
+import { Button, type ButtonProps } from '../../components/Button';
 import { ChargeSlip } from '../../components/ChargeSlip';
+import { hasKeys, useKeys } from '../../components/keys';
 import { Card, Wrap } from '../../components/layout';
 import { PinMap } from '../../components/map/PinMap';
 import { Notice } from '../../components/Notice';
+import { IsBesideContext } from '../../components/SplitView';
+import { Text } from '../../components/Text';
 import { Timeline } from '../../components/Timeline';
 import { useStrings } from '../../components/useStrings';
+import type { ApiError } from '../../store/apiError';
 import { useCity, useMapCity } from '../../store/city';
+import { useIsOffline } from '../../store/connectivity';
+import { useKnownMe } from '../../store/profile';
 import { ask } from '../../store/question';
-import { useRequest, useRequestAction } from '../../store/requests';
+import { useListedRequests, useRequest, useRequestAction, type ActionInput } from '../../store/requests';
+import { formatVisit } from '../../utils/dates';
 import { timelineOf, type KnownRequest } from '../../utils/timeline';
 import { ConsumerCard } from '../common/ConsumerCard';
 import { OnlineButton } from '../common/OnlineButton';
@@ -21,32 +29,29 @@ import { useAction } from '../common/useAction';
 import { useLeaveGuard } from '../common/useLeaveGuard';
 import type { ScreenProps } from '../navigation/routes';
 import { CrewPicker } from './CrewPicker';
+import { DeliverDialog } from './DeliverDialog';
 import { SentCrew } from './SentCrew';
 import { TextsCard } from './TextsCard';
+import { useMoveOn } from './useMoveOn';
+import { usePick } from './usePick';
 
 function DeliveryMap({ lat, lng }: Point) {
   const pin = useMemo(() => ({ lat, lng }), [lat, lng]);
   return <PinMap city={useMapCity()} pin={pin} focus={pin} />;
 }
 
-/** The clerk's unsaved choice of tanker or driver. It holds only for the version on which it was made. */
-function usePick({ version, tankerId, driverId, closedAt }: KnownRequest) {
-  const [made, setMade] = useState<CrewInput>();
-  const saved = { tankerId: tankerId ?? undefined, driverId: driverId ?? undefined };
-  const picked = made?.version === version ? made : undefined;
-  const differs = (made?.tankerId ?? tankerId) !== tankerId || (made?.driverId ?? driverId) !== driverId;
-  return {
-    crew: { ...saved, ...picked },
-    isOpen: picked !== undefined,
-    isUnsaved: picked !== undefined && differs,
-    wasOvertaken: picked === undefined && differs && closedAt === null,
-    choose: (choice: CrewInput): void => setMade({ ...picked, ...choice, version }),
-    drop: (): void => setMade(undefined),
-  };
+/** Says what became of the request before this one, whose place it has taken. */
+function DealtWith({ id }: { id: string }) {
+  const strings = useStrings();
+  const [last] = useListedRequests([id]);
+  const message =
+    last && strings.desk.dealtWith(last.requestNo, strings.requestStatus[last.status], formatVisit(strings, last));
+  return <Notice tone="good" message={message} />;
 }
 
 function Desk({
   navigation,
+  route,
   loaded,
   request,
 }: ScreenProps<'Request'> & { loaded: ReturnType<typeof useRequest>; request: KnownRequest }) {
@@ -57,22 +62,56 @@ function Desk({
   const act = useRequestAction(id);
   const action = useAction(version);
   const pick = usePick(request);
-  useLeaveGuard(pick.isUnsaved && !action.isBusy ? text.dropPick : undefined);
+  const leave = useLeaveGuard(pick.isUnsaved && !action.isBusy ? text.dropPick : undefined);
+  const moveOn = useMoveOn(id);
+  // The trip that the dialog was opened for, so that it closes when that trip ends.
+  const [delivering, setDelivering] = useState<string | null>();
 
-  const run = (name: RequestAction, crew?: CrewInput) =>
-    action.run(() => act({ action: name, ...crew, version }).then(pick.drop), name);
-  const button = (name: RequestAction, label: string, onPress: () => void) =>
-    actions.includes(name) && <OnlineButton grow label={label} busy={action.running === name} onPress={onPress} />;
-  const deliver = (): void =>
-    ask({
-      title: text.deliverTitle(requestNo),
-      body: [request.addressSnapshot, ...(pick.isUnsaved ? [text.pickNotAssigned(request.driverName)] : [])].join(
-        '\n\n',
-      ),
-      confirm: text.deliver,
-      onConfirm: () => run('deliver'),
-    });
-  const moves = (['postpone', 'reassign', 'close'] as const).filter((move) => actions.includes(move));
+  async function send(input: ActionInput): Promise<void> {
+    await act(input);
+    pick.drop();
+    if (input.action !== 'assign') leave(moveOn);
+  }
+  function run(name: RequestAction, crew?: CrewInput): Promise<void> {
+    function askAnyway(error: ApiError): void {
+      if ((error.code !== 'crew_busy' && error.code !== 'not_due') || !navigation.isFocused()) throw error;
+      const onConfirm = () => run(name, { ...crew, anyway: true });
+      ask({ title: text.anywayTitle(requestNo), body: error.message, confirm: text.anyway, onConfirm });
+    }
+    return action.run(() => send({ action: name, ...crew, version }).catch(askAnyway), name);
+  }
+
+  const steps = {
+    accept: () => run('accept'),
+    dispatch: () => run('dispatch', pick.crew),
+    deliver: () => setDelivering(request.dispatchedAt),
+    reject: () => navigation.navigate('Reject', { id }),
+    recall: () => navigation.navigate('Recall', { id }),
+    postpone: () => navigation.navigate('Postpone', { id }),
+    reassign: () => navigation.navigate('Move', { action: 'reassign', id }),
+    close: () => navigation.navigate('Move', { action: 'close', id }),
+  };
+  const step = (name: keyof typeof steps) => actions.includes(name) && steps[name];
+  const button = (name: keyof typeof steps, kind?: ButtonProps['kind']) =>
+    step(name) && (
+      <OnlineButton
+        key={name}
+        grow={kind !== 'danger'}
+        kind={kind}
+        label={text[name]}
+        busy={action.running === name}
+        onPress={steps[name]}
+      />
+    );
+  const moves = (['postpone', 'reassign', 'close'] as const).filter(step);
+  // An admin's table has no keys, so neither has its panel.
+  const isClerk = useKnownMe()?.role === 'staff';
+  const takesKeys = useContext(IsBesideContext) && hasKeys && isClerk;
+  const [isFocused, isOffline] = [useIsFocused(), useIsOffline()];
+  useKeys(
+    { a: step('accept'), r: step('reject'), p: step('postpone'), d: step('dispatch') || step('deliver') },
+    takesKeys && isFocused && !isOffline,
+  );
   const isAssigned = request.driverId !== null && !pick.isUnsaved;
 
   return (
@@ -82,40 +121,38 @@ function Desk({
       error={action.error ?? (pick.wasOvertaken ? text.pickOvertaken : undefined)}
       footer={
         actions.length > 0 && (
-          <Wrap>
-            {actions.includes('reject') && (
-              <OnlineButton kind="danger" label={text.reject} onPress={() => navigation.navigate('Reject', { id })} />
+          <>
+            <Wrap>
+              {button('reject', 'danger')}
+              {button('recall', 'danger')}
+              {button('accept')}
+              {button('dispatch')}
+              {button('deliver')}
+            </Wrap>
+            {takesKeys && (
+              <Text variant="small" color="muted">
+                {text.keys}
+              </Text>
             )}
-            {button('accept', text.accept, () => run('accept'))}
-            {button('dispatch', text.dispatch, () => run('dispatch', pick.crew))}
-            {button('deliver', text.deliver, deliver)}
-          </Wrap>
+          </>
         )
       }
     >
-      <RequestHeader request={request} />
-      {moves.length > 0 && (
-        <Wrap>
-          {moves.map((move) => (
-            <OnlineButton
-              key={move}
-              grow
-              kind="secondary"
-              label={text[move]}
-              onPress={() =>
-                move === 'postpone'
-                  ? navigation.navigate('Postpone', { id })
-                  : navigation.navigate('Move', { action: move, id })
-              }
-            />
-          ))}
-        </Wrap>
+      {step('deliver') && delivering === request.dispatchedAt && (
+        <DeliverDialog
+          request={request}
+          warning={pick.isUnsaved ? text.pickNotAssigned(request.driverName) : undefined}
+          onDeliver={(input) => send({ action: 'deliver', ...input })}
+          onDismiss={() => setDelivering(undefined)}
+        />
       )}
+      {route.params.after && <DealtWith id={route.params.after} />}
+      <RequestHeader request={request} />
+      {moves.length > 0 && <Wrap>{moves.map((move) => button(move, 'secondary'))}</Wrap>}
       <Notice message={request.unreached ? text.unreached : undefined} />
       {actions.includes('dispatch') || pick.isOpen ? (
         <CrewPicker
-          hydrantId={request.hydrantId}
-          size={request.tankerSize}
+          request={request}
           crew={pick.crew}
           onChange={(choice) => {
             action.clear();

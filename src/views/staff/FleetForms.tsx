@@ -12,6 +12,7 @@ import type { ScreenProps } from '../navigation/routes';
 import { OnlineButton } from '../common/OnlineButton';
 import { Page, WaitingPage } from '../common/Page';
 import { useSaveForm } from '../common/useSaveForm';
+import { Members } from './Members';
 
 export function StatusChoice(field: { value: boolean; onChange(value: boolean): void; hint?: string }) {
   const text = useStrings().fleet;
@@ -41,12 +42,13 @@ function useMemberForm<Values extends TankerInput | DriverInput>(
   return { control: form.control, page: { error: form.error, footer } };
 }
 
-function TankerForm({ saved }: { saved?: Tanker }) {
+function TankerForm({ saved, drivers, wanted }: { saved?: Tanker; drivers: Driver[]; wanted?: number }) {
   const strings = useStrings();
   const text = strings.fleet;
   const { sizes, unit } = useCity();
-  const { plateNo = '', size = sizes[0] ?? 0, active = true } = saved ?? {};
-  const form = useMemberForm('tankers', { plateNo, size, active }, saved);
+  const { plateNo = '', size = wanted ?? sizes[0] ?? 0, driverId = null, active = true } = saved ?? {};
+  const form = useMemberForm('tankers', { plateNo, size, driverId, active }, saved);
+  const offered = drivers.filter((driver) => driver.active || driver.id === driverId);
   return (
     <Page {...form.page}>
       <FormField
@@ -67,6 +69,22 @@ function TankerForm({ saved }: { saved?: Tanker }) {
           />
         )}
       </Controlled>
+      {offered.length > 0 && (
+        <Controlled control={form.control} name="driverId">
+          {({ value, onChange }) => (
+            <Members
+              label={text.usualDriver}
+              filterLabel={strings.desk.findDriver}
+              options={[
+                { value: '', label: text.noUsualDriver },
+                ...offered.map(({ id, name, phone }) => ({ value: id, label: name, detail: phone })),
+              ]}
+              value={value ?? ''}
+              onChange={(id) => onChange(id || null)}
+            />
+          )}
+        </Controlled>
+      )}
       {saved && (
         <Controlled control={form.control} name="active">
           {(field) => <StatusChoice {...field} />}
@@ -104,7 +122,11 @@ function DriverForm({ saved }: { saved?: Driver }) {
 export function TankerScreen({ route: { params } }: ScreenProps<'Tanker'>) {
   const fleet = useFleet(params?.hydrantId);
   return fleet.data ? (
-    <TankerForm saved={fleet.data.tankers.find(({ id }) => id === params?.id)} />
+    <TankerForm
+      drivers={fleet.data.drivers}
+      wanted={params?.size}
+      saved={fleet.data.tankers.find(({ id }) => id === params?.id)}
+    />
   ) : (
     <WaitingPage on={fleet} />
   );

@@ -27,23 +27,25 @@ export function FleetScreen() {
   const fleet = useFleet(hydrantId);
   const members =
     screen === 'Tanker'
-      ? fleet.data?.tankers.map(({ id, active, plateNo, size }) => ({
-          id,
-          active,
+      ? fleet.data?.tankers.map(({ plateNo, size, driverId, ...member }) => ({
+          ...member,
           title: plateNo,
-          detail: sizeOf(size),
+          detail: [sizeOf(size), fleet.data.drivers.find(({ id }) => id === driverId)?.name]
+            .filter(Boolean)
+            .join(' · '),
         }))
-      : fleet.data?.drivers.map(({ id, active, name, phone }) => ({ id, active, title: name, detail: phone }));
+      : fleet.data?.drivers.map(({ name, phone, ...member }) => ({ ...member, title: name, detail: phone }));
 
   return (
     <ListPage
       top={<FilterTabs options={kinds} value={screen} onChange={setScreen} />}
       name={screen}
       list={{ ...fleet, data: members?.sort((a, b) => Number(b.active) - Number(a.active)) }}
-      row={({ id, active, title, detail }) => (
+      row={({ id, active, outOn, title, detail }) => (
         <Row onPress={() => navigation.navigate(screen, { id, hydrantId })}>
           <Wrap spread>
             <Text variant="strong">{title}</Text>
+            {outOn && <Chip label={strings.desk.outOn(outOn)} tone="info" />}
             {!active && <Chip label={text.inactive} tone="neutral" />}
           </Wrap>
           <Text color="muted">{detail}</Text>

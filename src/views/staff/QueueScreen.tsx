@@ -1,102 +1,114 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { openStatuses } from '../../../domain/requestStatus';
-import { Button } from '../../components/Button';
-import type { Option } from '../../components/Choices';
+import { useNavigationState } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { groupThousands } from '../../../domain/numbers';
+import type { CountsQuery } from '../../../domain/schemas/request';
 import { FilterTabs } from '../../components/FilterTabs';
+import { useKeys } from '../../components/keys';
 import { Wrap } from '../../components/layout';
+import { useIsWide } from '../../components/SplitView';
 import { Placard } from '../../components/states';
-import { column, metrics } from '../../components/theme';
 import { useStrings } from '../../components/useStrings';
-import { useClaimCount } from '../../store/consumers';
-import { useRequests, type RequestFilter } from '../../store/requests';
-import { ListPage } from '../common/ListPage';
-import { RequestRow } from '../common/RequestRow';
-import { DayFilter } from './DayFilter';
-import { SearchField, useSearch } from './SearchField';
+import { setQueueOrder } from '../../store/queue';
+import { useListedRequests, useQueueCounts, useRequests } from '../../store/requests';
+import { RequestSummary } from '../common/RequestRow';
+import { useOpen, useOpenId } from '../navigation/panels';
+import { CallerButtons } from './CallerButtons';
+import { DayFilter, SizeFilter, SlotFilter } from './filters';
+import { queueTabs, searched, type Tab } from './queueTabs';
+import { SearchTool, useSearch } from './SearchField';
+import { TablePage } from './TablePage';
+import { useRequestColumns } from './useRequestColumns';
+import { useTicks } from './useTicks';
 
-const statuses = [...openStatuses, 'closed'] as const;
-type Tab = (typeof statuses)[number] | 'unreached';
-
-function filterOf(tab: Tab): RequestFilter {
-  if (tab === 'unreached') return { state: 'open', unreached: true };
-  return tab === 'closed' ? { state: tab } : { status: tab };
-}
-
-function DeskButtons() {
-  const strings = useStrings();
-  const navigation = useNavigation();
-  const claims = useClaimCount();
-  return (
-    <Wrap>
-      <Button
-        grow
-        kind="secondary"
-        icon="phone"
-        label={strings.callers.title}
-        onPress={() => navigation.navigate('Consumers')}
-      />
-      {claims && (
-        <Button kind="secondary" label={strings.claims.counted(claims)} onPress={() => navigation.navigate('Claims')} />
-      )}
-    </Wrap>
+function useQueueKeys(ids: string[], selection: ReturnType<typeof useTicks>['selection']): void {
+  const [open, openId, isWide] = [useOpen(), useOpenId(), useIsWide()];
+  const isShown = useNavigationState(({ routes, index }) => routes[index]?.name === 'Queue');
+  const place = ids.indexOf(openId ?? '');
+  const openAt = (id: string | undefined) => () => id && open('Request', { id });
+  useKeys(
+    {
+      arrowdown: openAt(ids[place + 1]),
+      arrowup: openAt(ids[place - 1]),
+      x: () => openId && selection?.onChange(openId, !selection.ids.has(openId)),
+      escape: () => open(),
+    },
+    isWide && isShown,
   );
 }
 
 export function QueueScreen() {
-  const strings = useStrings();
+  const [strings, open, isWide, search] = [useStrings(), useOpen(), useIsWide(), useSearch()];
   const text = strings.queue;
-  const [tab, setTab] = useState<Tab>('pending');
-  const tabs: Option<Tab>[] = statuses.map((value) => ({ value, label: strings.requestStatus[value] }));
-  // A sixth tab takes a second line on a phone, so it shows only while there is someone to call.
-  const unreached = useRequests(filterOf('unreached'));
-  if (unreached.data?.length || unreached.more || tab === 'unreached')
-    tabs.push({ value: 'unreached', label: text.unreached });
-  const [date, setDate] = useState<string>();
-  const search = useSearch();
   const { q } = search;
+  const [tab, setTab] = useState<Tab>('pending');
+  const [narrowed, setNarrowed] = useState<CountsQuery>({});
+  const narrow = (more: CountsQuery): void => setNarrowed({ ...narrowed, ...more });
 
-  // A caller's request may be in any state, so a search leaves the filters aside.
-  const filter: RequestFilter = q ? { q, order: 'newest' } : { ...filterOf(tab), date };
+  const shown = q ? searched(q) : queueTabs[tab];
+  const filter = { ...shown.filter, ...(!q && narrowed) };
+  const name = JSON.stringify(filter);
+  const list = useRequests(filter);
+  const items = useListedRequests(list.data ?? []);
+  const ticks = useTicks(list, name, shown.actions);
+  const columns = useRequestColumns();
+  useQueueKeys(list.data ?? [], ticks.selection);
+  useEffect(() => {
+    if (!q) setQueueOrder(list.data);
+    return setQueueOrder;
+  }, [q, list.data]);
+
+  const counts: Partial<Record<Tab, number>> = useQueueCounts(narrowed) ?? {};
+  const labels = { ...strings.requestStatus, late: text.late, unreached: text.unreached };
+  const tabs = (Object.keys(queueTabs) as Tab[])
+    // More than five take a second line on a phone, so these two show only while they hold something.
+    .filter((value) => (value !== 'late' && value !== 'unreached') || value === tab || counts[value])
+    .map((value) => ({
+      value,
+      label: labels[value],
+      detail: counts[value] === undefined ? undefined : groupThousands(counts[value]),
+    }));
 
   return (
-    <ListPage
-      top={
+    <TablePage
+      list={list}
+      name={name}
+      search={q}
+      items={list.data && items}
+      columns={shown.columns.map((column) => columns[column])}
+      summary={(request) => <RequestSummary request={request} />}
+      onOpen={({ id }) => open('Request', { id })}
+      selection={ticks.selection}
+      tabs={
+        <FilterTabs
+          options={tabs}
+          value={q ? undefined : tab}
+          onChange={(next) => (search.setTyped(''), setTab(next))}
+        />
+      }
+      tools={
         <>
-          <FilterTabs
-            options={tabs}
-            value={q ? undefined : tab}
-            onChange={(next) => {
-              search.setTyped('');
-              setTab(next);
-            }}
-          />
-          <View style={styles.search}>
-            <SearchField label={text.search} search={search} beside={<DayFilter value={date} onChange={setDate} />} />
-          </View>
+          <SearchTool label={text.search} placeholder={text.searchAnything} inputMode="text" search={search} />
+          {!q && (
+            <Wrap>
+              <DayFilter value={narrowed.date} onChange={(date) => narrow({ date })} />
+              <SlotFilter value={narrowed.slot} onChange={(slot) => narrow({ slot })} />
+              <SizeFilter value={narrowed.tankerSize} onChange={(tankerSize) => narrow({ tankerSize })} />
+            </Wrap>
+          )}
         </>
       }
-      name={`${tab} ${date}`}
-      footer={<DeskButtons />}
-      search={q}
-      list={useRequests(filter)}
-      row={(id) => <RequestRow id={id} />}
       empty={
         q ? (
           <Placard picture="search" title={text.noMatch} body={text.noMatchBody} />
         ) : (
           <Placard
             picture="list"
-            title={tab === 'unreached' ? text.noneUnreached : text.none(strings.requestStatus[tab])}
+            title={tab === 'unreached' ? text.noneUnreached : text.none(labels[tab])}
             body={text.noneBody}
           />
         )
       }
+      footer={ticks.bar || (!isWide && <CallerButtons kind="secondary" />)}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  search: { ...column, paddingHorizontal: metrics.gutter, paddingTop: 12, paddingBottom: 4 },
-});

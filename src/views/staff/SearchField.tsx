@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
+import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { TextField } from '../../components/TextField';
 import { useStrings } from '../../components/useStrings';
@@ -16,27 +17,41 @@ export function useSearch() {
 export interface SearchProps {
   label: string;
   search: ReturnType<typeof useSearch>;
-  /** Stands beside the field while it is empty. */
-  beside?: ReactNode;
+  placeholder?: string;
   /** A bill's number can hold letters. */
   inputMode?: 'tel' | 'text';
   autoFocus?: boolean;
 }
 
-export function SearchField({ label, search: { typed, setTyped }, beside, inputMode = 'tel', autoFocus }: SearchProps) {
+export function SearchField({
+  label,
+  search: { typed, setTyped },
+  placeholder,
+  inputMode = 'tel',
+  autoFocus,
+}: SearchProps) {
   const text = useStrings().queue;
   const clear = <Button kind="secondary" icon="close" iconOnly label={text.clear} onPress={() => setTyped('')} />;
   return (
     <TextField
       label={label}
       hideLabel
-      placeholder={text.searchPlaceholder}
+      placeholder={placeholder ?? text.searchPlaceholder}
       value={typed}
       onChangeText={setTyped}
       inputMode={inputMode}
       autoFocus={autoFocus}
       autoComplete="off"
-      action={typed ? clear : beside}
+      action={typed !== '' && clear}
     />
+  );
+}
+
+/** Among a table's tools. */
+export function SearchTool(props: SearchProps) {
+  return (
+    <View style={{ flexGrow: 1, flexBasis: 220, maxWidth: 360 }}>
+      <SearchField {...props} />
+    </View>
   );
 }

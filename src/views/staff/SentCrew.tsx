@@ -6,6 +6,7 @@ import { useFleet } from '../../store/fleet';
 import type { KnownRequest } from '../../utils/timeline';
 import { OnlineButton } from '../common/OnlineButton';
 import { CallDriverButton, CrewCard } from '../common/requestCards';
+import { SlipButton } from './SlipButton';
 
 interface Props {
   request: KnownRequest;
@@ -26,6 +27,8 @@ export function SentCrew({ request, isSending, onChange, onSendAgain }: Props) {
     now !== undefined && now !== [request.driverName, request.driverPhone, request.plateNo].join(', ');
   const sender = request.events?.filter(({ action }) => action === 'assign' || action === 'dispatch').at(-1)?.staffName;
   const canAssign = request.actions.includes('assign');
+  const { status, attempts = 0, delivery } = request.driverText ?? {};
+  const isUnreached = status === 'failed' || (status === 'queued' && attempts > 0) || delivery === 'undelivered';
 
   return (
     <CrewCard request={request}>
@@ -36,7 +39,9 @@ export function SentCrew({ request, isSending, onChange, onSendAgain }: Props) {
           <OnlineButton kind="secondary" label={text.sendCorrected} busy={isSending} onPress={onSendAgain} />
         </>
       )}
+      <Notice message={canAssign && isUnreached ? text.driverUnreached : undefined} />
       <CallDriverButton request={request} />
+      {canAssign && <SlipButton request={request} />}
       {canAssign && <Button kind="plain" label={text.changeCrew} onPress={onChange} />}
     </CrewCard>
   );

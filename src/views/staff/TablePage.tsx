@@ -1,16 +1,19 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { KeptPanes } from '../../components/KeptPanes';
 import { Table, type TableProps } from '../../components/Table';
 import { metrics } from '../../components/theme';
 import type { List } from '../../store/lists';
 import { useListEnds } from '../common/ListPage';
 import { Page } from '../common/Page';
-import { useOpenId } from './routes';
+import { useOpenId } from '../navigation/panels';
 
-interface Props<T> extends Pick<TableProps<T>, 'columns' | 'items' | 'onOpen' | 'selection' | 'header'> {
+interface Props<T> extends Pick<TableProps<T>, 'columns' | 'items' | 'summary' | 'onOpen' | 'selection' | 'header'> {
   list: List<unknown>;
-  /** Another name starts the table at its first row. */
+  /** Which of the screen's lists this is. Each keeps its own place. */
   name?: string;
+  /** What was searched for. A new search starts at its first row. */
+  search?: string;
   tabs?: ReactNode;
   /** Filters and actions, above the table. */
   tools?: ReactNode;
@@ -18,7 +21,16 @@ interface Props<T> extends Pick<TableProps<T>, 'columns' | 'items' | 'onOpen' | 
   footer?: ReactNode;
 }
 
-export function TablePage<T extends { id: string }>({ list, name, tabs, tools, empty, footer, ...table }: Props<T>) {
+export function TablePage<T extends { id: string }>({
+  list,
+  name = '',
+  search,
+  tabs,
+  tools,
+  empty,
+  footer,
+  ...table
+}: Props<T>) {
   const ends = useListEnds(list, empty);
   const top = (
     <>
@@ -28,13 +40,15 @@ export function TablePage<T extends { id: string }>({ list, name, tabs, tools, e
   );
   return (
     <Page shows={list} top={top} footer={footer} isList>
-      <Table
-        key={name}
-        {...table}
-        {...ends}
-        openId={useOpenId()}
-        onEndReached={list.error ? undefined : list.more?.load}
-      />
+      <KeptPanes id={search ? 'search' : name}>
+        <Table
+          key={search}
+          {...table}
+          {...ends}
+          openId={useOpenId()}
+          onEndReached={list.error ? undefined : list.more?.load}
+        />
+      </KeptPanes>
     </Page>
   );
 }
@@ -46,7 +60,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 8,
     paddingHorizontal: metrics.gutter,
-    paddingTop: 12,
+    paddingTop: 8,
     paddingBottom: 4,
   },
 });

@@ -1,9 +1,9 @@
 import { create } from 'zustand';
-import { limits } from '../../../domain/limits';
-import type { BulkInput, BulkResult } from '../../../domain/schemas/admin';
-import { MINUTE } from '../../../domain/time';
-import { api } from '../api';
-import type { Versioned } from '../records';
+import { limits } from '../../domain/limits';
+import type { BulkInput, BulkResult } from '../../domain/schemas/admin';
+import { MINUTE } from '../../domain/time';
+import { api } from './api';
+import type { Versioned } from './records';
 
 /** The ids that are ticked in the list of requests. */
 export const useSelection = create<{ ids: string[] }>(() => ({ ids: [] }));

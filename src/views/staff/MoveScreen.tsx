@@ -1,18 +1,18 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
+import type { Control } from 'react-hook-form';
 import { fields } from '../../../domain/fields';
 import type { BulkResult } from '../../../domain/schemas/admin';
 import { Button } from '../../components/Button';
-import { Check } from '../../components/Check';
 import { Controlled } from '../../components/Controlled';
 import { Card, Stack } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { FieldNote, FormField } from '../../components/TextField';
 import { useStrings } from '../../components/useStrings';
-import { actOnMany, useSelection } from '../../store/admin/bulk';
+import { actOnMany, useSelection } from '../../store/bulk';
 import { useCity } from '../../store/city';
 import { useListedRequests, useRequestAction } from '../../store/requests';
-import { admin } from '../../utils/strings/admin';
+import type { KnownRequest } from '../../utils/timeline';
 import { daysOnOffer, type Visit } from '../../utils/visits';
 import { OnlineButton } from '../common/OnlineButton';
 import { Page } from '../common/Page';
@@ -20,10 +20,17 @@ import { RequestHeader } from '../common/requestCards';
 import { useSaveForm } from '../common/useSaveForm';
 import { VisitChoices } from '../common/VisitChoices';
 import type { ScreenProps } from '../navigation/routes';
-import { HydrantChoice } from './parts';
+
+const blank = { hydrantId: '', anyway: false, visit: null as Visit | null, reason: '' };
+
+interface Props extends ScreenProps<'Move'> {
+  /** The fields that say where to reassign, which only an admin has. */
+  destination?(control: Control<typeof blank>, requests: KnownRequest[]): ReactNode;
+}
 
 /** Refusals with the same words are listed once, with their requests. */
 function Refusals({ refused }: Pick<BulkResult, 'refused'>) {
+  const text = useStrings().move;
   const requests = useListedRequests(refused.map(({ id }) => id));
   const numbersOf = (message: string): string =>
     requests
@@ -32,7 +39,7 @@ function Refusals({ refused }: Pick<BulkResult, 'refused'>) {
       )
       .join(', ');
   return (
-    <Card title={admin.move.refused(refused.length)}>
+    <Card title={text.refused(refused.length)}>
       {[...new Set(refused.map(({ message }) => message))].map((message) => (
         <Stack key={message} gap={2}>
           <FieldNote error={message} />
@@ -45,9 +52,10 @@ function Refusals({ refused }: Pick<BulkResult, 'refused'>) {
   );
 }
 
-/** Reassigns, postpones or closes one request, or those that are ticked in the list. */
-export function MoveScreen({ navigation, route: { params } }: ScreenProps<'Move'>) {
-  const [strings, text, { action, id }] = [useStrings(), admin.move, params];
+/** Acts on one request, or on those that are ticked in the list. */
+export function MoveScreen({ navigation, route: { params }, destination }: Props) {
+  const [strings, { action, id }] = [useStrings(), params];
+  const text = strings.move;
   const city = useCity();
   const ticked = useSelection(({ ids }) => ids);
   const [result, setResult] = useState<BulkResult>();
@@ -55,10 +63,11 @@ export function MoveScreen({ navigation, route: { params } }: ScreenProps<'Move'
   const requests = selected.filter(({ actions }) => actions.includes(action));
   const one = id ? selected[0] : undefined;
   const actOnOne = useRequestAction(id ?? '');
-  const form = useSaveForm(
-    { hydrantId: '', anyway: false, visit: null as Visit | null, reason: '' },
-    { version: one?.version, mindsAnyChange: true, asksBeforeLeaving: result === undefined },
-  );
+  const form = useSaveForm(blank, {
+    version: one?.version,
+    mindsAnyChange: true,
+    asksBeforeLeaving: result === undefined,
+  });
   const { control } = form;
 
   const send = () =>
@@ -77,7 +86,7 @@ export function MoveScreen({ navigation, route: { params } }: ScreenProps<'Move'
   );
   if (!form.isBusy && !one && requests.length === 0) {
     return (
-      <Page footer={<Button label={admin.done} onPress={navigation.goBack} />}>
+      <Page footer={<Button label={strings.panel.done} onPress={navigation.goBack} />}>
         {outcome || <Notice tone="info" message={selected.length > 0 ? text.leftOut(selected.length) : text.nothing} />}
         {result && result.refused.length > 0 && <Refusals refused={result.refused} />}
       </Page>
@@ -89,8 +98,8 @@ export function MoveScreen({ navigation, route: { params } }: ScreenProps<'Move'
       error={form.error}
       footer={
         <OnlineButton
-          kind={action === 'close' ? 'danger' : 'primary'}
-          label={text.confirm(text.titles[action], one ? 1 : requests.length)}
+          kind={action === 'close' || action === 'reject' ? 'danger' : 'primary'}
+          label={text.confirm(strings.desk[action], one ? 1 : requests.length)}
           busy={form.isBusy}
           onPress={send}
         />
@@ -106,23 +115,7 @@ export function MoveScreen({ navigation, route: { params } }: ScreenProps<'Move'
           message={selected.length > requests.length ? text.leftOut(selected.length - requests.length) : undefined}
         />
       )}
-      {action === 'reassign' && (
-        <>
-          <Controlled control={control} name="hydrantId" required={admin.chooseHydrant}>
-            {(field) => (
-              <HydrantChoice
-                {...field}
-                label={text.to}
-                none={text.noOther}
-                only={({ id: other, active }) => active && selected.some(({ hydrantId }) => hydrantId !== other)}
-              />
-            )}
-          </Controlled>
-          <Controlled control={control} name="anyway">
-            {(field) => <Check {...field} label={text.anyway} />}
-          </Controlled>
-        </>
-      )}
+      {action === 'reassign' && destination?.(control, selected)}
       {action === 'postpone' && (
         <Controlled control={control} name="visit" required={strings.postpone.choose}>
           {({ value, onChange, error }) => (
@@ -133,14 +126,16 @@ export function MoveScreen({ navigation, route: { params } }: ScreenProps<'Move'
           )}
         </Controlled>
       )}
-      <FormField
-        control={control}
-        name="reason"
-        rule={fields.reason}
-        label={strings.desk.reason}
-        hint={text.reasonHint}
-        multiline
-      />
+      {action !== 'accept' && (
+        <FormField
+          control={control}
+          name="reason"
+          rule={fields.reason}
+          label={strings.desk.reason}
+          hint={text.reasonHint}
+          multiline
+        />
+      )}
     </Page>
   );
 }

@@ -8,8 +8,12 @@ import { OnlineButton } from '../common/OnlineButton';
 import { Page, WaitingPage } from '../common/Page';
 import { CrewCard, DeliveryFacts, RequestHeader } from '../common/requestCards';
 import { useSaveForm } from '../common/useSaveForm';
+import { useMoveOn } from './useMoveOn';
 
-export function RejectScreen({ navigation, route: { params } }: ScreenProps<'Reject'>) {
+/** Rejects a request, or recalls its trip. */
+export function ReasonScreen({ navigation, route: { name, params } }: ScreenProps<'Reject' | 'Recall'>) {
+  const action = name === 'Reject' ? 'reject' : 'recall';
+  const moveOn = useMoveOn(params.id, navigation.goBack);
   const strings = useStrings();
   const text = strings.desk;
   const loaded = useRequest(params.id);
@@ -17,15 +21,11 @@ export function RejectScreen({ navigation, route: { params } }: ScreenProps<'Rej
   const form = useSaveForm({ reason: '' }, { version: loaded.data?.version, mindsAnyChange: true });
   if (!loaded.data) return <WaitingPage on={loaded} />;
 
-  const reject = () =>
-    form.submit(
-      (values, version) => act({ action: 'reject', ...values, version }),
-      () => navigation.goBack(),
-    );
+  const send = () => form.submit((values, version) => act({ action, ...values, version }), moveOn);
   return (
     <Page
       error={form.error}
-      footer={<OnlineButton kind="danger" label={text.rejectTitle} busy={form.isBusy} onPress={reject} />}
+      footer={<OnlineButton kind="danger" label={text[`${action}Title`]} busy={form.isBusy} onPress={send} />}
     >
       <RequestHeader request={loaded.data} />
       {loaded.data.driverId && <CrewCard request={loaded.data} />}
@@ -37,7 +37,7 @@ export function RejectScreen({ navigation, route: { params } }: ScreenProps<'Rej
         name="reason"
         rule={fields.reason}
         label={text.reason}
-        hint={text.reasonHint}
+        hint={action === 'reject' ? text.reasonHint : text.recallHint}
         multiline
         autoFocus
       />

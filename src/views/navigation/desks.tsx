@@ -1,1 +1,2 @@
 export { AdminRoot as AdminApp } from '../admin/AdminRoot';
+export { StaffRoot as StaffApp } from './StaffRoot';
