@@ -47,14 +47,17 @@ export function useList(
 ): List & { upTo(count: number): Promise<string[]> } {
   const query = useInfiniteQuery({ ...listOptions(path, filter), select: idsOf });
   const { data, dataUpdatedAt, isStale, error, refetch, hasNextPage, isFetching, fetchNextPage } = query;
-  const load = () => fetchNextPage({ cancelRefetch: false });
   /** Loads pages until the list has this many, and gives their ids. */
   async function upTo(count: number): Promise<string[]> {
     let last = query;
-    while (last.hasNextPage && (last.data?.length ?? 0) < count && !last.isError && last.fetchStatus !== 'paused')
-      last = await load();
+    while (last.hasNextPage && (last.data?.length ?? 0) < count) {
+      last = await fetchNextPage({ cancelRefetch: false });
+      if (last.isError || last.fetchStatus === 'paused') break;
+    }
     return last.data?.slice(0, count) ?? [];
   }
+  // One try may only join a reload that is under way, and a list tells of its end just once.
+  const load = () => upTo((data?.length ?? 0) + 1);
   return {
     upTo,
     data,

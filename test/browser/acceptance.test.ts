@@ -72,7 +72,7 @@ test('check 5: with a Pending request, "Request tanker" is disabled, until it is
 
 test("check 6: Dispatch is refused without a driver, then succeeds and texts the driver's phone", async () => {
   const world = await startWorld();
-  const { desk, request } = await world.trip();
+  const { owner, desk, request } = await world.trip();
   const { tanker, driver } = desk.crew;
   const app = await openApp(world.url, { as: desk });
   await app.tap(/R-100001/);
@@ -90,8 +90,7 @@ test("check 6: Dispatch is refused without a driver, then succeeds and texts the
   await app.tap('Send anyway');
   await app.isEnabled('Mark delivered');
   await world.runJobs();
-  const dispatched = (await world.rows('messages')).filter(({ kind }) => kind === 'dispatched');
-  expect(dispatched).toMatchObject([{ status: 'sent', body: expect.stringContaining(driver.phone) }]);
+  expect(world.providers.textsTo(owner.mobile).filter((text) => text.includes(driver.phone))).toHaveLength(1);
 });
 
 test('check 7: Not received closes the request as disputed, and both sides see its complaint', async () => {

@@ -157,10 +157,12 @@ test('the demo shows the pushes about a request and a complaint, and all of them
   }
   await resident.tap('Request tanker');
   await resident.tap(/^Confirm for/);
-  await clerk.tap(/R-100001/);
+  const requestNo = await resident.text(/^R-\d+$/).innerText();
+  const push = new RegExp(`^Request ${requestNo}: `);
+  await clerk.tap(new RegExp(requestNo));
   await clerk.tap('Accept');
   await resident.sees('Pushes that would have gone out');
-  await resident.sees(/^Request R-100001: /);
+  await resident.sees(push);
 
   await resident.tap('Complain');
   await resident.choose('Late');
@@ -172,11 +174,11 @@ test('the demo shows the pushes about a request and a complaint, and all of them
   await clerk.type('Your reply', 'It is on its way.');
   await clerk.tap('Reply and resolve');
   await resident.sees(/^Complaint C-10001: /);
-  await resident.seesNo(/^Request R-100001: /);
+  await resident.seesNo(push);
   await resident.text('Pushes that would have gone out').scrollIntoViewIfNeeded();
   await check(resident, 'demo', 'It is on its way.');
 
   const visitor = await openApp(demo.url);
-  await visitor.sees(/^Request R-100001: /);
+  await visitor.sees(push);
   await visitor.sees(/^Complaint C-10001: /);
 });

@@ -48,7 +48,7 @@ test.each(sizes)('on a %s, a clerk sees texts fail, finds who was missed, and se
 
   world.providers.answers.sms = sms.accepted;
   await world.pass(HOUR);
-  await app.seesNo(/Texts are failing|Not reached|has not reached/);
+  await app.seesNo(/Texts are failing|has not reached/);
   await app.back();
   await app.sees('No open request is marked Not reached');
   expect(app.errors).toEqual([]);

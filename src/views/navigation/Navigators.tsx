@@ -2,7 +2,7 @@ import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@reac
 import { DarkTheme, DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentProps, ReactNode } from 'react';
-import { Platform } from 'react-native';
+import { Platform, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../../components/Icon';
 import { useColors, useIsDark, type Colors } from '../../components/theme';
@@ -60,6 +60,9 @@ export function RootStack({
   );
 }
 
+/** A browser only stacks the other tabs behind the open one, where its Tab key would still reach them. */
+const behind = Platform.OS === 'web' && ({ visibility: 'hidden' } as ViewStyle);
+
 type TabBarProps = Pick<ComponentProps<typeof Tabs.Navigator>, 'screenListeners' | 'children'>;
 
 export function TabBar({ options, ...tabs }: TabBarProps & { options?: BottomTabNavigationOptions }) {
@@ -75,7 +78,15 @@ export function TabBar({ options, ...tabs }: TabBarProps & { options?: BottomTab
     tabBarStyle: { height: 60 + useSafeAreaInsets().bottom },
     ...options,
   };
-  return <Tabs.Navigator {...tabs} screenOptions={screenOptions} />;
+  return (
+    <Tabs.Navigator
+      {...tabs}
+      screenOptions={({ navigation, route }) => {
+        const { routes, index } = navigation.getState();
+        return { ...screenOptions, sceneStyle: routes[index]?.key !== route.key && behind };
+      }}
+    />
+  );
 }
 
 export function tab(title: string, icon: IconName): BottomTabNavigationOptions {
