@@ -25,6 +25,7 @@ import { quoteRoutes } from '../quotes/routes';
 import { notFound, Refusal } from '../refusal';
 import { reportRoutes } from '../reports/routes';
 import { tripRoutes } from '../requests/proof';
+import { registerRoutes } from '../register/routes';
 import { requestRoutes } from '../requests/routes';
 import { checkAccess } from '../auth/checkAccess';
 import { sendError, validatorCompiler } from '../http/errors';
@@ -62,6 +63,7 @@ const features = [
   tariffRoutes,
   closureRoutes,
   staffRoutes,
+  registerRoutes,
 ];
 
 function describeApi(app: FastifyInstance) {

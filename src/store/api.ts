@@ -14,6 +14,8 @@ export const TIMEOUT = 9.5 * SECOND;
 interface Options {
   query?: object;
   body?: object;
+  /** Sent as it is, in place of a JSON body. */
+  bytes?: ArrayBuffer;
   idempotencyKey?: string;
   /** For a call that is known to take long, such as an upload. */
   timeout?: number;
@@ -49,6 +51,8 @@ async function exchange(url: string, init: RequestInit, { timeout = TIMEOUT, hel
   heldUntil?.addEventListener('abort', () => abort.abort());
   try {
     const response = await fetch(url, { ...init, signal: abort.signal });
+    if (response.ok && response.headers.get('content-type')?.startsWith('text/csv'))
+      return { answer: await response.text() };
     const answer: unknown = response.status === 204 ? undefined : await response.json();
     if (response.ok) return { answer };
     const failure = answer as ErrorBody;
@@ -64,13 +68,14 @@ export async function api<T>(
   path: string,
   options: Options = {},
 ): Promise<T> {
-  const { query, body, idempotencyKey, heldUntil, token = currentToken() } = options;
+  const { query, body, bytes, idempotencyKey, heldUntil, token = currentToken() } = options;
   const client = token && token === currentToken() ? useSession.getState()?.queryClient : undefined;
   const viewer = client && viewerOf(client);
   const headers = {
     ...(token && { authorization: `Bearer ${token}` }),
     ...(viewer && { 'acting-for': encodeURIComponent(viewer) }),
     ...(body && { 'content-type': 'application/json' }),
+    ...(bytes && { 'content-type': 'application/octet-stream' }),
     ...(idempotencyKey && { 'idempotency-key': idempotencyKey }),
   };
   const call = ++callsStarted;
@@ -79,7 +84,7 @@ export async function api<T>(
   const judge = (isOnline: boolean): void => (heldUntil ? undefined : judgeConnection(call, isOnline, read));
 
   const url = apiUrl() + path + stringify(query, { addQueryPrefix: true, arrayFormat: 'comma' });
-  const init = { method, headers, body: body && JSON.stringify(body) };
+  const init = { method, headers, body: bytes ?? (body && JSON.stringify(body)) };
   const { answer, failure } = await exchange(url, init, options).catch(() => {
     judge(false);
     throw apiError({ code: 'offline', message: '', isWrite: !read });

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import type { Page } from '../../domain/schemas/common';
-import type { RequestAction } from '../../domain/requestStatus';
+import { isWaiting, type RequestAction } from '../../domain/requestStatus';
 import type {
   BookingInput,
   CountsQuery,
@@ -14,11 +14,12 @@ import type {
   RequestDetail,
   RequestQuery,
 } from '../../domain/schemas/request';
+import { MINUTE } from '../../domain/time';
 import type { KnownRequest } from '../utils/timeline';
 import { api, pathTo } from './api';
 import { unsaved } from './cache';
 import { showFirst, useList } from './lists';
-import { useListed, useRecord, writeRecord, type Loadable } from './records';
+import { recordOptions, useListed, useRecord, writeRecord, type Loadable } from './records';
 import { useWrite } from './writes';
 
 export type RequestFilter = Omit<RequestQuery, 'cursor' | 'limit' | 'ids'>;
@@ -31,6 +32,16 @@ export const useRequest = (id: string) => useRecord<KnownRequest>(path, id);
 
 export const useQueueCounts = (query: CountsQuery) =>
   useQuery({ queryKey: ['counts', query], queryFn: () => api<QueueCounts>('GET', `${path}/counts`, { query }) }).data;
+
+/** Keeps a consumer's open request fresh while it is in sight. No change announces a new place in line, or lateness. */
+export function useWatchRequest(request: KnownRequest, isInSight: boolean): void {
+  useQuery({
+    ...recordOptions(path, request.id),
+    enabled: isInSight,
+    staleTime: 0,
+    refetchInterval: isWaiting(request) && MINUTE,
+  });
+}
 
 /** The days to which a request could be postponed. */
 export function useRequestDays(id: string) {

@@ -17,6 +17,7 @@ const legal = {
   assign: [['accepted', 'dispatched']],
   dispatch: [['accepted'], 'dispatched'],
   deliver: [['dispatched'], 'delivered'],
+  recall: [['dispatched', 'delivered'], 'accepted'],
   confirm: [['dispatched', 'delivered'], 'closed'],
   dispute: [['dispatched', 'delivered', 'closed'], 'closed'],
   postpone: [['pending', 'accepted']],
@@ -25,7 +26,7 @@ const legal = {
   close: [['pending', 'accepted', 'dispatched', 'delivered'], 'closed'],
 };
 const CAPACITY = 12;
-const moveTexts = { postpone: 'postponed', reassign: 'reassigned' };
+const moveTexts = { postpone: 'postponed', reassign: 'reassigned', recall: 'recalled' };
 const often = ['book', 'accept', 'dispatch', 'deliver', 'wait'];
 const kinds = [
   ...often,
@@ -46,7 +47,19 @@ const kinds = [
   'outage',
   'load',
   'move',
-  ...['postpone', 'postpone', 'reassign', 'reassign', 'bulk', 'closure', 'pause', 'tariff'],
+  ...[
+    'postpone',
+    'postpone',
+    'reassign',
+    'reassign',
+    'bulk',
+    'closure',
+    'pause',
+    'tariff',
+    'recall',
+    'recall',
+    'recall',
+  ],
 ];
 const step = fc.record({ kind: fc.constantFrom(...kinds), who: fc.nat(4), pick: fc.nat(11) });
 
@@ -76,9 +89,12 @@ function checkHistory(request, seen) {
   const { hydrantId, preferredDate, slot } = Object.assign({}, ...request.events.map(({ details }) => details));
   expect(request).toMatchObject({ hydrantId, preferredDate, slot });
   if (status === 'pending') expect([request.driverId, request.tankerId]).toEqual([null, null]);
-  const { messages } = request;
+  const messages = request.messages.filter(({ kind }) => kind !== 'late');
   // A text that failed can be followed by its copy.
-  const isCopy = (index) => messages[index - 1]?.status === 'failed' && messages[index].status === 'sent';
+  const isCopy = (index) =>
+    messages[index - 1]?.status === 'failed' &&
+    messages[index].status === 'sent' &&
+    messages[index].kind === messages[index - 1].kind;
   let next = 0;
   for (const [index, { kind }] of messages.entries()) {
     const isNext = kind === texts[next] && !(isCopy(index) && messages.length - index > texts.length - next);
@@ -86,7 +102,7 @@ function checkHistory(request, seen) {
     else expect([isCopy(index), kind]).toEqual([true, texts[next - 1]]);
   }
   expect(next).toBe(texts.length);
-  const newest = messages.at(-1);
+  const newest = request.messages.at(-1);
   expect(request.unreached).toBe(newest !== undefined && newest.status !== 'sent');
   expect(request.complaintId !== null).toBe(request.closeReason === 'disputed');
 }

@@ -24,6 +24,10 @@ export const admin = {
     complaints: 'Open complaints',
     openRequests: (number: number) => count(number, 'request'),
     openComplaints: (number: number) => count(number, 'complaint'),
+    late: (number: number) => `${groupThousands(number)} late`,
+    reopened: (number: number) => `${groupThousands(number)} reopened`,
+    lastWeek: 'Last 7 days',
+    disputes: (number: number) => count(number, 'dispute'),
     none: 'No hydrants yet',
     noneBody: 'Draw a zone, add a hydrant that serves it, then give the hydrant a tariff, a clerk and a tanker.',
   },
@@ -205,7 +209,7 @@ export const admin = {
     before: 'Before',
     after: 'After',
     actions: {
-      ...{ add: 'Added', change: 'Changed', remove: 'Removed', book: 'Booked', unlink: 'Unlinked' },
+      ...{ add: 'Added', change: 'Changed', remove: 'Removed', book: 'Booked', import: 'Imported', unlink: 'Unlinked' },
       ...{ addAddress: 'Added an address for', approve: 'Approved the claim of', refuse: 'Refused the claim of' },
     } as Record<string, string>,
     kinds: {
@@ -213,10 +217,5 @@ export const admin = {
       ...{ tanker: 'tanker', driver: 'driver', request: 'request', complaint: 'complaint', signIn: 'sign-in for' },
       ...{ consumer: 'consumer', register: 'register' },
     } satisfies Record<AuditEntry['kind'], string>,
-  },
-  calendar: {
-    earlier: 'Earlier month',
-    later: 'Later month',
-    weekdays: ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'],
   },
 };

@@ -5,10 +5,13 @@ import { admin } from '../../utils/strings/admin';
 import { callerScreens } from '../callers/callerScreens';
 import { ComplaintScreen } from '../complaints/ComplaintScreen';
 import { Container } from '../navigation/Navigators';
+import { FigureScreen, figureOptions } from '../staff/FigureScreen';
 import { DriverScreen, TankerScreen } from '../staff/FleetForms';
 import { FleetScreen } from '../staff/FleetScreen';
 import { requestScreens } from '../staff/requestScreens';
+import { AllReportsScreen } from './AllReportsScreen';
 import { AuditEntryScreen, AuditScreen } from './AuditScreens';
+import { BillingRegisterScreen } from './BillingRegisterScreen';
 import { CityScreen } from './CityScreen';
 import { ClosureScreen, ClosuresScreen } from './ClosureScreens';
 import { AllComplaintsScreen, ComplaintMoveScreen } from './ComplaintScreens';
@@ -29,6 +32,7 @@ const sectionScreens = {
   Overview: OverviewScreen,
   AllRequests: AllRequestsScreen,
   AllComplaints: AllComplaintsScreen,
+  AllReports: AllReportsScreen,
   Consumers: ConsumersScreen,
   Claims: AllClaimsScreen,
   Hydrants: HydrantsScreen,
@@ -36,6 +40,7 @@ const sectionScreens = {
   Zones: ZonesScreen,
   Tariffs: TariffsScreen,
   Staff: StaffScreen,
+  BillingRegister: BillingRegisterScreen,
   City: CityScreen,
   Audit: AuditScreen,
 };
@@ -75,6 +80,7 @@ export function AdminRoot() {
           component={ConsumerMobileScreen}
           options={{ title: admin.consumers.changeMobile }}
         />
+        <Split.Screen name="Figure" component={FigureScreen} options={figureOptions} />
         {callerScreens(Split, strings)}
         <Split.Screen name="Hydrant" component={HydrantScreen} options={{ title: admin.hydrant }} />
         <Split.Screen name="HydrantFleet" component={FleetScreen} options={{ title: admin.hydrants.fleet }} />

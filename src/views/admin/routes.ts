@@ -1,5 +1,7 @@
 import type { IconName } from '../../components/Icon';
 import { admin } from '../../utils/strings/admin';
+import { imports } from '../../utils/strings/imports';
+import { reports } from '../../utils/strings/reports';
 import { callerPaths, type Paths, type StackParams } from '../navigation/routes';
 
 /** What the side bar lists. Every other screen is a panel, which opens beside one of these. */
@@ -11,6 +13,7 @@ export const sections = {
     panels: ['Request', 'Reject', 'Recall', 'Postpone', 'Move'],
   },
   AllComplaints: { title: admin.complaints.title, icon: 'complaint', panels: ['Complaint', 'ComplaintMove'] },
+  AllReports: { title: reports.title, icon: 'chart', panels: ['Figure'] },
   Consumers: {
     title: admin.consumers.title,
     icon: 'phone',
@@ -22,6 +25,7 @@ export const sections = {
   Zones: { title: admin.zones.title, icon: 'pin', panels: ['Zone', 'ZoneImport'] },
   Tariffs: { title: admin.tariffs.title, icon: 'money', panels: ['Tariff'] },
   Staff: { title: admin.staff.title, icon: 'user', panels: ['StaffMember'] },
+  BillingRegister: { title: imports.register.title, icon: 'list', panels: [] },
   City: { title: admin.city.title, icon: 'home', panels: [] },
   Audit: { title: admin.audit.title, icon: 'history', panels: ['AuditEntry'] },
 } satisfies Partial<Record<keyof StackParams, { title: string; icon: IconName; panels: (keyof StackParams)[] }>>;
@@ -40,6 +44,8 @@ export const adminPaths: Paths = {
   AllComplaints: 'complaints',
   Complaint: 'complaints/:id',
   ComplaintMove: 'complaints/:id/:action',
+  AllReports: 'reports',
+  Figure: 'reports/:figure',
   ...callerPaths,
   ConsumerMobile: 'consumers/:id/mobile',
   Hydrants: 'hydrants',
@@ -56,6 +62,7 @@ export const adminPaths: Paths = {
   Tariff: 'tariff',
   Staff: 'staff',
   StaffMember: 'member',
+  BillingRegister: 'register',
   City: 'city',
   Audit: 'changes',
   AuditEntry: 'change',

@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { Wrap } from '../../components/layout';
 import { useIsWide } from '../../components/SplitView';
 import { useStrings } from '../../components/useStrings';
+import { reports } from '../../utils/strings/reports';
 import { callerScreens } from '../callers/callerScreens';
 import { ClaimsScreen } from '../callers/ClaimScreens';
 import { ConsumerScreen } from '../callers/ConsumerScreen';
@@ -14,9 +15,11 @@ import { SignOutButton } from '../common/SignOutButton';
 import { usePushOffer } from '../common/usePushOffer';
 import { CallerButtons } from '../staff/CallerButtons';
 import { StaffComplaintsScreen } from '../staff/ComplaintsScreen';
+import { FigureScreen, figureOptions } from '../staff/FigureScreen';
 import { DriverScreen, TankerScreen } from '../staff/FleetForms';
 import { FleetScreen } from '../staff/FleetScreen';
 import { QueueScreen } from '../staff/QueueScreen';
+import { ReportsScreen } from '../staff/ReportsScreen';
 import { requestScreens } from '../staff/requestScreens';
 import { RootStack, Stack, tab, TabBar, Tabs } from './Navigators';
 import { staffPaths } from './routes';
@@ -70,6 +73,7 @@ function StaffTabs({ hydrantName }: { hydrantName: string }) {
         component={StaffComplaintsScreen}
         options={{ ...tab(strings.complaint.listTitle, 'complaint'), ...badge }}
       />
+      <Tabs.Screen name="Reports" component={ReportsScreen} options={tab(reports.title, 'chart')} />
     </TabBar>
   );
 }
@@ -90,6 +94,7 @@ export function StaffRoot({ hydrantName }: { hydrantName: string }) {
       <Stack.Screen name="Consumers" component={FindScreen} options={{ title: strings.callers.title }} />
       <Stack.Screen name="Consumer" component={ConsumerScreen} options={{ title: strings.consumers.title }} />
       <Stack.Screen name="Claims" component={ClaimsScreen} options={{ title: strings.claims.title }} />
+      <Stack.Screen name="Figure" component={FigureScreen} options={figureOptions} />
       {callerScreens(Stack, strings)}
     </RootStack>
   );

@@ -3,8 +3,12 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { openStatuses } from '../../../domain/requestStatus';
 import type { RegisterRow } from '../../../domain/schemas/account';
 import type { BulkInput, StoredTariff } from '../../../domain/schemas/admin';
+import type { Figure } from '../../../domain/schemas/report';
 
-export type TabParams = Record<'Home' | 'Requests' | 'Complaints' | 'Profile' | 'Queue' | 'Fleet', undefined>;
+export type TabParams = Record<
+  'Home' | 'Requests' | 'Complaints' | 'Profile' | 'Queue' | 'Fleet' | 'Reports',
+  undefined
+>;
 
 /** A record, or with no id a new one, perhaps for a hydrant. */
 type OneOrNew = { id?: string; hydrantId?: string } | undefined;
@@ -38,9 +42,14 @@ export type StackParams = {
   NewCaller: { known?: Partial<RegisterRow> } | undefined;
   Claims: undefined;
   Claim: { id: string };
+  /** `name` says whose the figure is. */
+  Figure: { figure: Figure | 'late' } & Partial<
+    Record<'from' | 'to' | 'hydrantId' | 'driverId' | 'clerkId' | 'name', string>
+  >;
 
   // The administrator's.
   Overview: undefined;
+  AllReports: undefined;
   AllRequests:
     | {
         tab?: (typeof openStatuses)[number] | 'open' | 'closed' | 'all';
@@ -64,6 +73,7 @@ export type StackParams = {
   Tariff: OneOrNew;
   Staff: undefined;
   StaffMember: OneOrNew;
+  BillingRegister: undefined;
   City: undefined;
   Audit: undefined;
   AuditEntry: { id: string };
@@ -119,7 +129,8 @@ export const callerPaths: Paths = {
 export const staffPaths: Paths = {
   ...sharedPaths,
   ...callerPaths,
-  Tabs: { screens: { Queue: 'queue', Fleet: 'fleet', Complaints: 'complaints' } },
+  Tabs: { screens: { Queue: 'queue', Fleet: 'fleet', Complaints: 'complaints', Reports: 'reports' } },
+  Figure: 'reports/:figure',
   Reject: 'requests/:id/reject',
   Recall: 'requests/:id/recall',
   Move: 'move/:action',
