@@ -4,7 +4,8 @@ import { VitePWA } from 'vite-plugin-pwa';
 
 export default defineConfig({
   base: '/app/',
-  define: { __DEV__: 'false', global: 'globalThis' },
+  // A list draws its next rows when the browser is idle, which a busy one never is. Without the call it uses a timer.
+  define: { __DEV__: 'false', global: 'globalThis', 'window.requestIdleCallback': 'undefined' },
   resolve: {
     alias: [
       { find: /^react-native$/, replacement: 'react-native-web' },

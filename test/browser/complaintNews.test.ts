@@ -168,17 +168,19 @@ test('the demo shows the pushes about a request and a complaint, and all of them
   await resident.choose('Late');
   await resident.type('What happened?', 'The tanker is hours late.');
   await resident.tap('Send complaint');
+  const complaintNo = /C-\d+/.exec(await resident.text(/^C-\d+/).innerText())[0];
+  const reply = new RegExp(`^Complaint ${complaintNo}: `);
   await clerk.back();
   await clerk.tab('New: 1, Complaints');
-  await clerk.tap(/C-10001/);
+  await clerk.tap(new RegExp(complaintNo));
   await clerk.type('Your reply', 'It is on its way.');
   await clerk.tap('Reply and resolve');
-  await resident.sees(/^Complaint C-10001: /);
+  await resident.sees(reply);
   await resident.seesNo(push);
   await resident.text('Pushes that would have gone out').scrollIntoViewIfNeeded();
   await check(resident, 'demo', 'It is on its way.');
 
   const visitor = await openApp(demo.url);
   await visitor.sees(push);
-  await visitor.sees(/^Complaint C-10001: /);
+  await visitor.sees(reply);
 });

@@ -115,29 +115,75 @@ function Desk({
   const isAssigned = request.driverId !== null && !pick.isUnsaved;
 
   return (
-    <Page
-      shows={loaded}
-      stage={request.status}
-      error={action.error ?? (pick.wasOvertaken ? text.pickOvertaken : undefined)}
-      footer={
-        actions.length > 0 && (
-          <>
+    <>
+      <Page
+        shows={loaded}
+        stage={request.status}
+        error={action.error ?? (pick.wasOvertaken ? text.pickOvertaken : undefined)}
+        footer={
+          actions.length > 0 && (
+            <>
+              <Wrap>
+                {button('reject', 'danger')}
+                {button('recall', 'danger')}
+                {button('accept')}
+                {button('dispatch')}
+                {button('deliver')}
+              </Wrap>
+              {takesKeys && (
+                <Text variant="small" color="muted">
+                  {text.keys}
+                </Text>
+              )}
+            </>
+          )
+        }
+      >
+        {route.params.after && <DealtWith id={route.params.after} />}
+        <RequestHeader request={request} />
+        {moves.length > 0 && <Wrap>{moves.map((move) => button(move, 'secondary'))}</Wrap>}
+        <Notice message={request.unreached ? text.unreached : undefined} />
+        {actions.includes('dispatch') || pick.isOpen ? (
+          <CrewPicker
+            request={request}
+            crew={pick.crew}
+            onChange={(choice) => {
+              action.clear();
+              pick.choose(choice);
+            }}
+          >
+            {request.dispatchedAt && <Notice tone="info" message={text.changeCrewHint} />}
             <Wrap>
-              {button('reject', 'danger')}
-              {button('recall', 'danger')}
-              {button('accept')}
-              {button('dispatch')}
-              {button('deliver')}
+              {pick.isOpen && <Button kind="plain" label={strings.cancel} onPress={pick.drop} />}
+              <OnlineButton
+                grow
+                kind="secondary"
+                label={isAssigned ? text.assigned : text.assign}
+                disabled={isAssigned}
+                busy={action.running === 'assign'}
+                onPress={() => run('assign', pick.crew)}
+              />
             </Wrap>
-            {takesKeys && (
-              <Text variant="small" color="muted">
-                {text.keys}
-              </Text>
-            )}
-          </>
-        )
-      }
-    >
+          </CrewPicker>
+        ) : (
+          request.dispatchedAt && (
+            <SentCrew
+              request={request}
+              isSending={action.running === 'assign'}
+              onChange={() => pick.choose({})}
+              onSendAgain={() => run('assign')}
+            />
+          )
+        )}
+        <Card>
+          <DeliveryFacts request={request} />
+          {request.addressSnapshot !== '' && <DeliveryMap lat={request.lat} lng={request.lng} />}
+        </Card>
+        <ChargeSlip charge={request} currency={currency} isSettled={request.status !== 'pending'} />
+        {consumer && <ConsumerCard consumer={consumer} id={request.consumerId} />}
+        <Timeline steps={timelineOf(strings, request)} />
+        <TextsCard request={request} />
+      </Page>
       {step('deliver') && delivering === request.dispatchedAt && (
         <DeliverDialog
           request={request}
@@ -146,51 +192,7 @@ function Desk({
           onDismiss={() => setDelivering(undefined)}
         />
       )}
-      {route.params.after && <DealtWith id={route.params.after} />}
-      <RequestHeader request={request} />
-      {moves.length > 0 && <Wrap>{moves.map((move) => button(move, 'secondary'))}</Wrap>}
-      <Notice message={request.unreached ? text.unreached : undefined} />
-      {actions.includes('dispatch') || pick.isOpen ? (
-        <CrewPicker
-          request={request}
-          crew={pick.crew}
-          onChange={(choice) => {
-            action.clear();
-            pick.choose(choice);
-          }}
-        >
-          {request.dispatchedAt && <Notice tone="info" message={text.changeCrewHint} />}
-          <Wrap>
-            {pick.isOpen && <Button kind="plain" label={strings.cancel} onPress={pick.drop} />}
-            <OnlineButton
-              grow
-              kind="secondary"
-              label={isAssigned ? text.assigned : text.assign}
-              disabled={isAssigned}
-              busy={action.running === 'assign'}
-              onPress={() => run('assign', pick.crew)}
-            />
-          </Wrap>
-        </CrewPicker>
-      ) : (
-        request.dispatchedAt && (
-          <SentCrew
-            request={request}
-            isSending={action.running === 'assign'}
-            onChange={() => pick.choose({})}
-            onSendAgain={() => run('assign')}
-          />
-        )
-      )}
-      <Card>
-        <DeliveryFacts request={request} />
-        {request.addressSnapshot !== '' && <DeliveryMap lat={request.lat} lng={request.lng} />}
-      </Card>
-      <ChargeSlip charge={request} currency={currency} isSettled={request.status !== 'pending'} />
-      {consumer && <ConsumerCard consumer={consumer} id={request.consumerId} />}
-      <Timeline steps={timelineOf(strings, request)} />
-      <TextsCard request={request} />
-    </Page>
+    </>
   );
 }
 
