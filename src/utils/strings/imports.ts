@@ -11,6 +11,12 @@ export const imports = {
     heading: "Import the utility's billing register",
     body: 'Choose a CSV or .xlsx file with the columns Consumer No and Name, and Mobile and Address if you have them. You see what would change before anything is saved. No row is ever removed.',
   },
+  fleet: {
+    title: 'Import a fleet',
+    action: 'Import',
+    heading: 'Add tankers and drivers from a spreadsheet',
+    body: 'Choose a CSV or .xlsx file with a row for each tanker: its Plate and Size, and its usual Driver and his Phone if you have them. You see what would change before anything is saved. Nobody is removed.',
+  },
   browserOnly: 'Open the app in a browser to import a file.',
   choose: 'Choose a file',
   chooseAnother: 'Choose another file',

@@ -2,11 +2,13 @@ import { getStateFromPath } from '@react-navigation/native';
 import type { ComponentType } from 'react';
 import { useStrings } from '../../components/useStrings';
 import { admin } from '../../utils/strings/admin';
+import { imports } from '../../utils/strings/imports';
 import { callerScreens } from '../callers/callerScreens';
 import { ComplaintScreen } from '../complaints/ComplaintScreen';
 import { Container } from '../navigation/Navigators';
 import { FigureScreen, figureOptions } from '../staff/FigureScreen';
 import { DriverScreen, TankerScreen } from '../staff/FleetForms';
+import { FleetImportScreen } from '../staff/FleetImportScreen';
 import { FleetScreen } from '../staff/FleetScreen';
 import { requestScreens } from '../staff/requestScreens';
 import { AllReportsScreen } from './AllReportsScreen';
@@ -84,6 +86,7 @@ export function AdminRoot() {
         {callerScreens(Split, strings)}
         <Split.Screen name="Hydrant" component={HydrantScreen} options={{ title: admin.hydrant }} />
         <Split.Screen name="HydrantFleet" component={FleetScreen} options={{ title: admin.hydrants.fleet }} />
+        <Split.Screen name="FleetImport" component={FleetImportScreen} options={{ title: imports.fleet.title }} />
         <Split.Screen name="Tanker" component={TankerScreen} options={{ title: strings.request.tanker }} />
         <Split.Screen name="Driver" component={DriverScreen} options={{ title: strings.request.driver }} />
         <Split.Screen name="Closure" component={ClosureScreen} options={{ title: admin.closures.one }} />

@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { Wrap } from '../../components/layout';
 import { useIsWide } from '../../components/SplitView';
 import { useStrings } from '../../components/useStrings';
+import { imports } from '../../utils/strings/imports';
 import { reports } from '../../utils/strings/reports';
 import { callerScreens } from '../callers/callerScreens';
 import { ClaimsScreen } from '../callers/ClaimScreens';
@@ -17,6 +18,7 @@ import { CallerButtons } from '../staff/CallerButtons';
 import { StaffComplaintsScreen } from '../staff/ComplaintsScreen';
 import { FigureScreen, figureOptions } from '../staff/FigureScreen';
 import { DriverScreen, TankerScreen } from '../staff/FleetForms';
+import { FleetImportScreen } from '../staff/FleetImportScreen';
 import { FleetScreen } from '../staff/FleetScreen';
 import { QueueScreen } from '../staff/QueueScreen';
 import { ReportsScreen } from '../staff/ReportsScreen';
@@ -89,6 +91,7 @@ export function StaffRoot({ hydrantName }: { hydrantName: string }) {
       </Stack.Screen>
       {requestScreens(Stack, strings)}
       <Stack.Screen name="Complaint" component={ComplaintScreen} options={{ title: strings.complaint.title }} />
+      <Stack.Screen name="FleetImport" component={FleetImportScreen} options={{ title: imports.fleet.title }} />
       <Stack.Screen name="Tanker" component={TankerScreen} options={{ title: strings.request.tanker }} />
       <Stack.Screen name="Driver" component={DriverScreen} options={{ title: strings.request.driver }} />
       <Stack.Screen name="Consumers" component={FindScreen} options={{ title: strings.callers.title }} />

@@ -35,6 +35,7 @@ export type StackParams = {
   /** With no id, the requests that are ticked. */
   Move: { action: BulkInput['action']; id?: string };
   Postpone: { id: string };
+  FleetImport: { hydrantId?: string } | undefined;
   Tanker: (OneOrNew & { size?: number }) | undefined;
   Driver: OneOrNew;
   Consumers: undefined;
@@ -134,6 +135,7 @@ export const staffPaths: Paths = {
   Reject: 'requests/:id/reject',
   Recall: 'requests/:id/recall',
   Move: 'move/:action',
+  FleetImport: 'import-fleet',
   Tanker: { path: 'tanker', parse: { size: Number } },
   Driver: 'driver',
 };

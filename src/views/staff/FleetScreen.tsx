@@ -8,6 +8,8 @@ import { Placard } from '../../components/states';
 import { Text } from '../../components/Text';
 import { useStrings } from '../../components/useStrings';
 import { useFleet } from '../../store/fleet';
+import { pickFile } from '../../store/pickFile';
+import { imports } from '../../utils/strings/imports';
 import { ListPage } from '../common/ListPage';
 import { OnlineButton } from '../common/OnlineButton';
 import { useSize } from '../common/useSize';
@@ -52,7 +54,18 @@ export function FleetScreen() {
         </Row>
       )}
       empty={<Placard picture={kind.icon} title={kind.none} body={text.noneBody} />}
-      footer={<OnlineButton icon="add" label={kind.add} onPress={() => navigation.navigate(screen, { hydrantId })} />}
+      footer={
+        <Wrap>
+          {pickFile && (
+            <OnlineButton
+              kind="secondary"
+              label={imports.fleet.action}
+              onPress={() => navigation.navigate('FleetImport', { hydrantId })}
+            />
+          )}
+          <OnlineButton grow icon="add" label={kind.add} onPress={() => navigation.navigate(screen, { hydrantId })} />
+        </Wrap>
+      }
     />
   );
 }

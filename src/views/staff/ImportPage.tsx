@@ -3,7 +3,7 @@ import { limits } from '../../../domain/limits';
 import type { ImportReport } from '../../../domain/schemas/imports';
 import { Notice } from '../../components/Notice';
 import { Heading, Text } from '../../components/Text';
-import type { SendFile } from '../../store/admin/imports';
+import type { SendFile } from '../../store/imports';
 import { pickFile, saveCsv } from '../../store/pickFile';
 import { imports as text } from '../../utils/strings/imports';
 import { OnlineButton } from '../common/OnlineButton';
