@@ -4,7 +4,8 @@ import { VitePWA } from 'vite-plugin-pwa';
 
 export default defineConfig({
   base: '/app/',
-  define: { __DEV__: 'false', global: 'globalThis' },
+  // A list draws its next rows when the browser is idle, which a busy one never is. Without the call it uses a timer.
+  define: { __DEV__: 'false', global: 'globalThis', 'window.requestIdleCallback': 'undefined' },
   resolve: {
     alias: [
       { find: /^react-native$/, replacement: 'react-native-web' },
@@ -19,6 +20,11 @@ export default defineConfig({
     reportCompressedSize: false,
     // Libraries mark their files "use client", which means nothing here.
     rolldownOptions: {
+      // What only staff and admins load is named so, for the service worker to leave out.
+      output: {
+        chunkFileNames: ({ moduleIds }) =>
+          `assets/${moduleIds.some((id) => /views\/(staff|admin)\//.test(id)) ? 'desk-' : ''}[name]-[hash].js`,
+      },
       onLog: (level, log, show) => (log.code === 'MODULE_LEVEL_DIRECTIVE' ? undefined : show(level, log)),
     },
   },
@@ -37,7 +43,7 @@ export default defineConfig({
       injectRegister: 'script-defer',
       workbox: {
         globPatterns: ['**/*.{html,js,svg}'],
-        globIgnores: ['**/LeafletMap*', '**/AdminRoot*'],
+        globIgnores: ['**/LeafletMap*', '**/desk-*'],
         inlineWorkboxRuntime: true,
         skipWaiting: true,
         clientsClaim: true,

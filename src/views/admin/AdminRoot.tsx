@@ -2,15 +2,15 @@ import { getStateFromPath } from '@react-navigation/native';
 import type { ComponentType } from 'react';
 import { useStrings } from '../../components/useStrings';
 import { admin } from '../../utils/strings/admin';
+import { imports } from '../../utils/strings/imports';
 import { callerScreens } from '../callers/callerScreens';
-import { PostponeScreen } from '../common/PostponeScreen';
 import { ComplaintScreen } from '../complaints/ComplaintScreen';
 import { Container } from '../navigation/Navigators';
-import { DeskScreen } from '../staff/DeskScreen';
 import { FigureScreen, figureOptions } from '../staff/FigureScreen';
 import { DriverScreen, TankerScreen } from '../staff/FleetForms';
+import { FleetImportScreen } from '../staff/FleetImportScreen';
 import { FleetScreen } from '../staff/FleetScreen';
-import { RejectScreen } from '../staff/RejectScreen';
+import { requestScreens } from '../staff/requestScreens';
 import { AllReportsScreen } from './AllReportsScreen';
 import { AuditEntryScreen, AuditScreen } from './AuditScreens';
 import { BillingRegisterScreen } from './BillingRegisterScreen';
@@ -20,10 +20,9 @@ import { AllComplaintsScreen, ComplaintMoveScreen } from './ComplaintScreens';
 import { AllClaimsScreen, ConsumerAccountScreen, ConsumerMobileScreen, ConsumersScreen } from './ConsumerScreens';
 import { HydrantScreen } from './HydrantScreen';
 import { HydrantsScreen, OverviewScreen } from './HydrantsScreens';
-import { MoveScreen } from './MoveScreen';
-import { AllRequestsScreen } from './RequestsScreen';
+import { AdminMoveScreen, AllRequestsScreen } from './RequestsScreen';
 import { adminPaths, sectionNames, sections } from './routes';
-import { Split } from './SplitNavigator';
+import { Split } from './frame';
 import { StaffMemberScreen, StaffScreen } from './StaffScreens';
 import { TariffScreen } from './TariffScreen';
 import { TariffsScreen } from './TariffsScreen';
@@ -70,14 +69,7 @@ export function AdminRoot() {
             options={{ title: sections[name].title }}
           />
         ))}
-        <Split.Screen name="Request" component={DeskScreen} options={{ title: strings.request.title }} />
-        <Split.Screen name="Reject" component={RejectScreen} options={{ title: strings.desk.rejectTitle }} />
-        <Split.Screen name="Postpone" component={PostponeScreen} options={{ title: strings.postpone.title }} />
-        <Split.Screen
-          name="Move"
-          component={MoveScreen}
-          options={({ route }) => ({ title: admin.move.titles[route.params.action] })}
-        />
+        {requestScreens(Split, strings, AdminMoveScreen)}
         <Split.Screen name="Complaint" component={ComplaintScreen} options={{ title: strings.complaint.title }} />
         <Split.Screen
           name="ComplaintMove"
@@ -94,6 +86,7 @@ export function AdminRoot() {
         {callerScreens(Split, strings)}
         <Split.Screen name="Hydrant" component={HydrantScreen} options={{ title: admin.hydrant }} />
         <Split.Screen name="HydrantFleet" component={FleetScreen} options={{ title: admin.hydrants.fleet }} />
+        <Split.Screen name="FleetImport" component={FleetImportScreen} options={{ title: imports.fleet.title }} />
         <Split.Screen name="Tanker" component={TankerScreen} options={{ title: strings.request.tanker }} />
         <Split.Screen name="Driver" component={DriverScreen} options={{ title: strings.request.driver }} />
         <Split.Screen name="Closure" component={ClosureScreen} options={{ title: admin.closures.one }} />

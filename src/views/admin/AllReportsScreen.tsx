@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useHydrantName } from '../../store/admin/hydrants';
 import { Reports } from '../staff/ReportsScreen';
+import { useOpen } from '../navigation/panels';
 import { HydrantFilter } from './parts';
-import { useOpen } from './routes';
 
 export function AllReportsScreen() {
   const [open, nameOf] = [useOpen(), useHydrantName()];
