@@ -4,6 +4,7 @@ import type { Consumer, ConsumerPage, ConsumerRecord, RegisterInput } from '../.
 import type { Page } from '../../domain/schemas/common';
 import type { Complaint } from '../../domain/schemas/complaint';
 import type { TankerRequest } from '../../domain/schemas/request';
+import type { Language } from '../../domain/words';
 import { api, pathTo } from './api';
 import { reload, unsaved } from './cache';
 import { useList, type List } from './lists';
@@ -70,4 +71,9 @@ export const useRegisterCaller = () =>
 export const useJudgeClaim = () =>
   useWrite(['record', path], ({ id, ...body }: Versioned & { approve: boolean }, { client }) =>
     writeRecord(client, path, api<ConsumerRecord>('POST', `${pathTo(path, id)}/link`, { body })),
+  );
+
+export const useSetLanguage = (id: string) =>
+  useWrite(['record', path, id], (language: Language, { client }) =>
+    writeRecord(client, path, api<ConsumerRecord>('POST', `${pathTo(path, id)}/language`, { body: { language } })),
   );

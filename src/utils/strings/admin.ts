@@ -191,7 +191,9 @@ export const admin = {
   },
   city: {
     title: 'City',
+    utility: "The utility's name (optional)",
     helpline: 'Helpline (optional)',
+    languages: 'Languages for residents and drivers',
     currency: 'Currency',
     currencyHint: 'Keep to plain letters, or each text costs two or three.',
     timeZone: 'Time zone',

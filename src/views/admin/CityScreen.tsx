@@ -2,6 +2,8 @@ import { units } from '../../../domain/booking';
 import { fields } from '../../../domain/fields';
 import { readDegrees } from '../../../domain/reading';
 import type { Bounds, CityInfo } from '../../../domain/schemas/city';
+import { languages } from '../../../domain/words';
+import { Check } from '../../components/Check';
 import { Choices } from '../../components/Choices';
 import { Controlled } from '../../components/Controlled';
 import { Pair, Stack } from '../../components/layout';
@@ -15,10 +17,13 @@ import { OnlineButton } from '../common/OnlineButton';
 import { Page } from '../common/Page';
 import { useSaveForm } from '../common/useSaveForm';
 
-function valuesOf({ name, helpline, currency, timeZone, unit, bounds: { south, west, north, east } }: CityInfo) {
+function valuesOf({ name, utility, helpline, languages, currency, timeZone, unit, bounds }: CityInfo) {
+  const { south, west, north, east } = bounds;
   return {
     name,
+    utility: utility ?? '',
     helpline: helpline ?? '',
+    languages,
     currency,
     timeZone,
     unit,
@@ -37,14 +42,16 @@ export function CityScreen() {
   const { control } = form;
 
   const save = () =>
-    form.submit(async ({ south, west, north, east, helpline, ...details }, version) => {
+    form.submit(async ({ south, west, north, east, utility, helpline, ...details }, version) => {
       const bounds = {
         south: readDegrees(south),
         west: readDegrees(west),
         north: readDegrees(north),
         east: readDegrees(east),
       } as Bounds;
-      form.reset(valuesOf(await write({ ...details, helpline: helpline || null, bounds, version })));
+      form.reset(
+        valuesOf(await write({ ...details, utility: utility || null, helpline: helpline || null, bounds, version })),
+      );
     });
   const side = (name: keyof Bounds) => (
     <FormField control={control} name={name} rule={fields.degrees} label={text.sides[name]} />
@@ -63,6 +70,7 @@ export function CityScreen() {
       }
     >
       <FormField control={control} name="name" rule={fields.name} label={admin.name} />
+      <FormField control={control} name="utility" rule={fields.utility} label={text.utility} />
       <FormField control={control} name="helpline" rule={fields.helpline} label={text.helpline} inputMode="tel" />
       <Pair>
         <FormField
@@ -87,6 +95,23 @@ export function CityScreen() {
             label={text.unit}
             options={units.map((value) => ({ value, label: strings.units[value] }))}
           />
+        )}
+      </Controlled>
+      <Controlled control={control} name="languages">
+        {({ value, onChange }) => (
+          <Stack gap={0}>
+            <Text variant="label">{text.languages}</Text>
+            {languages.map((language) => (
+              <Check
+                key={language}
+                label={strings.desk.languages[language]}
+                value={value.includes(language)}
+                onChange={(isListed) =>
+                  onChange(isListed ? [...value, language] : value.filter((other) => other !== language))
+                }
+              />
+            ))}
+          </Stack>
         )}
       </Controlled>
       <Stack gap={2}>

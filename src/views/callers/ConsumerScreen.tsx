@@ -7,7 +7,7 @@ import { Notice } from '../../components/Notice';
 import { Heading, Text } from '../../components/Text';
 import { useStrings } from '../../components/useStrings';
 import { useAddresses } from '../../store/addresses';
-import { useComplaintsOf, useConsumerRecord, useRequestsOf } from '../../store/consumers';
+import { useComplaintsOf, useConsumerRecord, useRequestsOf, useSetLanguage } from '../../store/consumers';
 import type { List } from '../../store/lists';
 import { sayOpen } from '../../utils/consumers';
 import { ConsumerCard } from '../common/ConsumerCard';
@@ -15,9 +15,11 @@ import { useListEnds } from '../common/ListPage';
 import { OnlineButton } from '../common/OnlineButton';
 import { Page, WaitingPage } from '../common/Page';
 import { RequestSlip } from '../common/RequestRow';
+import { useAction } from '../common/useAction';
 import { Waiting } from '../common/Waiting';
 import { ComplaintSlip } from '../complaints/ComplaintsScreens';
 import type { ScreenProps } from '../navigation/routes';
+import { TheirLanguage } from '../staff/TheirLanguage';
 
 type Props = { consumer: ConsumerRecord };
 
@@ -42,6 +44,11 @@ function Addresses({ consumer: { id: consumerId } }: Props) {
       />
     </Card>
   );
+}
+
+function TextsLanguage({ consumer: { id, language } }: Props) {
+  const [action, save] = [useAction(), useSetLanguage(id)];
+  return <TheirLanguage value={language} error={action.error} onChange={(next) => action.run(() => save(next))} />;
 }
 
 function Past<T extends { id: string }>({
@@ -142,6 +149,7 @@ export function ConsumerScreen({
             />
           )}
           <Addresses consumer={consumer} />
+          <TextsLanguage consumer={consumer} />
           {Account && <Account consumer={consumer} />}
         </>
       )}

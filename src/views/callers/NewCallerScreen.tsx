@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { fields } from '../../../domain/fields';
+import type { Language } from '../../../domain/words';
 import { Button } from '../../components/Button';
+import { Controlled } from '../../components/Controlled';
 import { Heading } from '../../components/Text';
 import { FormField } from '../../components/TextField';
 import { useStrings } from '../../components/useStrings';
@@ -9,6 +11,7 @@ import { AddressFields, SaveWithPinButton, toAddressInput, type AddressValues } 
 import { Page } from '../common/Page';
 import { useSaveForm } from '../common/useSaveForm';
 import type { ScreenProps } from '../navigation/routes';
+import { TheirLanguage } from '../staff/TheirLanguage';
 
 export function NewCallerScreen({ navigation, route: { params } }: ScreenProps<'NewCaller'>) {
   const strings = useStrings();
@@ -16,7 +19,9 @@ export function NewCallerScreen({ navigation, route: { params } }: ScreenProps<'
   const register = useRegisterCaller();
   const [savedId, setSavedId] = useState<string>();
   const { mobile, name = '', number = '', address } = params?.known ?? {};
-  const form = useSaveForm<AddressValues & { mobile: string; name: string; existingConsumerNo: string }>(
+  const form = useSaveForm<
+    AddressValues & { mobile: string; name: string; existingConsumerNo: string; language?: Language }
+  >(
     {
       mobile: mobile ?? '',
       name,
@@ -24,6 +29,7 @@ export function NewCallerScreen({ navigation, route: { params } }: ScreenProps<'
       label: strings.address.firstLabel,
       text: address ?? '',
       pin: null,
+      language: undefined,
     },
     { onSavedEarlier: setSavedId },
   );
@@ -73,6 +79,9 @@ export function NewCallerScreen({ navigation, route: { params } }: ScreenProps<'
         autoCapitalize="characters"
         autoCorrect={false}
       />
+      <Controlled control={control} name="language">
+        {(field) => <TheirLanguage {...field} />}
+      </Controlled>
       <Heading>{strings.address.section}</Heading>
       <AddressFields control={control} isCallers />
     </Page>

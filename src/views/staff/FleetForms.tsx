@@ -13,6 +13,7 @@ import { OnlineButton } from '../common/OnlineButton';
 import { Page, WaitingPage } from '../common/Page';
 import { useSaveForm } from '../common/useSaveForm';
 import { Members } from './Members';
+import { TheirLanguage } from './TheirLanguage';
 
 export function StatusChoice(field: { value: boolean; onChange(value: boolean): void; hint?: string }) {
   const text = useStrings().fleet;
@@ -97,8 +98,8 @@ function TankerForm({ saved, drivers, wanted }: { saved?: Tanker; drivers: Drive
 function DriverForm({ saved }: { saved?: Driver }) {
   const strings = useStrings();
   const text = strings.fleet;
-  const { name = '', phone = '', active = true } = saved ?? {};
-  const form = useMemberForm('drivers', { name, phone, active }, saved);
+  const { name = '', phone = '', language, active = true } = saved ?? {};
+  const form = useMemberForm('drivers', { name, phone, language: language ?? undefined, active }, saved);
   return (
     <Page {...form.page}>
       <FormField control={form.control} name="name" rule={fields.name} label={text.driverName} autoCapitalize="words" />
@@ -110,6 +111,9 @@ function DriverForm({ saved }: { saved?: Driver }) {
         hint={text.driverPhoneHint}
         inputMode="tel"
       />
+      <Controlled control={form.control} name="language">
+        {(field) => <TheirLanguage {...field} />}
+      </Controlled>
       {saved && (
         <Controlled control={form.control} name="active">
           {(field) => <StatusChoice {...field} />}

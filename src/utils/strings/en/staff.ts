@@ -71,6 +71,8 @@ export const staff = {
     } satisfies Record<TextFault, { name: string; remedy: string }>,
   },
   desk: {
+    theirLanguage: 'Language of their texts',
+    languages: { en: 'English', ur: 'Urdu' },
     callConsumer: 'Call consumer',
     accept: 'Accept',
     reject: 'Reject',
