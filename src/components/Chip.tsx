@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import type { ComplaintStatus } from '../../domain/complaintStatus';
-import type { RequestStatus } from '../../domain/requestStatus';
+import type { CloseReason, RequestStatus } from '../../domain/requestStatus';
 import type { TankerRequest } from '../../domain/schemas/request';
 import { Wrap } from './layout';
 import { Text } from './Text';
@@ -30,8 +30,15 @@ const tones: Record<RequestStatus | ComplaintStatus, Tone> = {
   resolved: 'good',
 };
 
-export function StatusChip({ status }: { status: RequestStatus | ComplaintStatus }) {
+export function StatusChip({
+  status,
+  closeReason,
+}: {
+  status: RequestStatus | ComplaintStatus;
+  closeReason?: CloseReason | null;
+}) {
   const strings = useStrings();
+  if (closeReason === 'disputed') return <Chip label={strings.request.dispute} tone="bad" />;
   const labels = { ...strings.requestStatus, ...strings.complaintStatus };
   return <Chip label={labels[status]} tone={tones[status]} />;
 }
@@ -42,7 +49,7 @@ export function UnreachedChip() {
 
 /** What a request's status alone would hide. */
 export function RequestMarks({ request: { late, deliveredAt, proven } }: { request: TankerRequest }) {
-  const text = useStrings().queue;
+  const text = useStrings().marks;
   if (late) return <Chip label={text.late} tone="bad" />;
   return deliveredAt !== null && !proven && <Chip label={text.noCode} tone="waiting" />;
 }
@@ -52,7 +59,7 @@ export function RequestChips({ request }: { request: TankerRequest }) {
     <Wrap>
       {request.unreached && <UnreachedChip />}
       <RequestMarks request={request} />
-      <StatusChip status={request.status} />
+      <StatusChip status={request.status} closeReason={request.closeReason} />
     </Wrap>
   );
 }

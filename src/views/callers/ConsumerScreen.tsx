@@ -10,6 +10,7 @@ import { useAddresses } from '../../store/addresses';
 import { useComplaintsOf, useConsumerRecord, useRequestsOf, useSetLanguage } from '../../store/consumers';
 import type { List } from '../../store/lists';
 import { sayOpen } from '../../utils/consumers';
+import { AddAddressButton } from '../address/AddAddressButton';
 import { ConsumerCard } from '../common/ConsumerCard';
 import { useListEnds } from '../common/ListPage';
 import { OnlineButton } from '../common/OnlineButton';
@@ -36,10 +37,9 @@ function Addresses({ consumer: { id: consumerId } }: Props) {
         </Stack>
       )) ?? <Waiting on={addresses} />}
       {addresses.data?.length === 0 && <Text color="muted">{strings.consumers.noneServed}</Text>}
-      <OnlineButton
+      <AddAddressButton
         kind="plain"
-        icon="add"
-        label={strings.address.add}
+        count={addresses.data?.length}
         onPress={() => navigation.navigate('Address', { consumerId })}
       />
     </Card>

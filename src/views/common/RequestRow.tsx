@@ -6,7 +6,7 @@ import { Wrap } from '../../components/layout';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { useStrings } from '../../components/useStrings';
-import { useMoney } from '../../store/city';
+import { useCity, useMoney } from '../../store/city';
 import { useListedRequests } from '../../store/requests';
 import { nameOf } from '../../utils/consumers';
 import { formatMoment, formatVisit } from '../../utils/dates';
@@ -26,7 +26,7 @@ export function RequestSummary({ request }: { request: TankerRequest }) {
         <Text>{sizeOf(request.tankerSize)}</Text>
         <Text variant="strong">{money(request.totalCharge)}</Text>
       </Wrap>
-      <Text variant="small">{formatVisit(strings, request)}</Text>
+      <Text variant="small">{formatVisit(strings, request, useCity().today)}</Text>
       {request.consumer && <Text variant="small">{nameOf(strings, request.consumer)}</Text>}
       {request.consumer && request.status === 'dispatched' && request.dispatchedAt && (
         <Text variant="label">

@@ -22,7 +22,8 @@ export type StackParams = {
   /** `after` is the request that a clerk has just dealt with. */
   Request: { id: string; after?: string };
   Complaint: { id: string };
-  NewRequest: { addressId?: string; consumerId?: string } | undefined;
+  /** `again` is the id of the request to repeat. */
+  NewRequest: { addressId?: string; consumerId?: string; again?: string } | undefined;
   NewComplaint: { requestId?: string; consumerId?: string } | undefined;
   NotReceived: { id: string };
   Address: { id?: string; from?: 'NewRequest'; consumerId?: string } | undefined;

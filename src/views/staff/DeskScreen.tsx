@@ -58,7 +58,7 @@ function Desk({
   const strings = useStrings();
   const text = strings.desk;
   const { id, version, requestNo, actions, consumer } = request;
-  const { currency } = useCity();
+  const { currency, routing } = useCity();
   const act = useRequestAction(id);
   const action = useAction(version);
   const pick = usePick(request);
@@ -179,7 +179,7 @@ function Desk({
           <DeliveryFacts request={request} />
           {request.addressSnapshot !== '' && <DeliveryMap lat={request.lat} lng={request.lng} />}
         </Card>
-        <ChargeSlip charge={request} currency={currency} isSettled={request.status !== 'pending'} />
+        <ChargeSlip charge={request} currency={currency} isSettled={request.status !== 'pending' || !routing} />
         {consumer && <ConsumerCard consumer={consumer} id={request.consumerId} />}
         <Timeline steps={timelineOf(strings, request)} />
         <TextsCard request={request} />
