@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native';
+import { Directed, useDirection } from './Direction';
 import { TapShield } from './Tappable';
 import { metrics, themed } from './theme';
 
@@ -9,11 +10,11 @@ export function Dialog({ label, onDismiss, children }: { label: string; onDismis
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onDismiss}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <View style={styles.room}>
+        <Directed direction={useDirection()} style={styles.room}>
           <ScrollView keyboardShouldPersistTaps="handled" style={styles.box} contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
-        </View>
+        </Directed>
       </KeyboardAvoidingView>
       <TapShield />
     </Modal>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
+import { useMirror } from './Direction';
 import { column, metrics, themed, useColors } from './theme';
 
 /** `share` is its capacity beside the largest tanker's. A smaller one has a shorter tank, and then fewer wheels. */
@@ -11,7 +12,7 @@ export function TankerArt({ width = 200, share = 1 }: { width?: number; share?: 
   // The tanker keeps its colours on every ground.
   const [steel, navy] = ['#8FB0CC', '#12304D'];
   return (
-    <View aria-hidden>
+    <View aria-hidden style={[{ width }, useMirror()]}>
       <Svg width={width} height={width / 2} viewBox={`${cut / 2} 0 200 100`}>
         <Rect x={58 + cut / 2} y={8} width={24} height={10} rx={3} fill={steel} />
         <Rect x={6 + cut} y={15} width={128 - cut} height={54} rx={25} fill={water} />

@@ -18,7 +18,6 @@ export const staff = {
     anySlot: 'Any time',
     anySize: 'Any size',
     late: 'Late',
-    noCode: 'No code',
     columns: {
       number: 'Request',
       status: 'Status',
