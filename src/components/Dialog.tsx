@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Modal, ScrollView } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native';
 import { Directed, useDirection } from './Direction';
 import { TapShield } from './Tappable';
 import { metrics, themed } from './theme';
@@ -9,23 +9,25 @@ export function Dialog({ label, onDismiss, children }: { label: string; onDismis
   const styles = useStyles();
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onDismiss}>
-      <Directed direction={useDirection()} style={styles.scrim}>
-        <ScrollView style={styles.box} contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
-      </Directed>
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <Directed direction={useDirection()} style={styles.room}>
+          <ScrollView keyboardShouldPersistTaps="handled" style={styles.box} contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        </Directed>
+      </KeyboardAvoidingView>
       <TapShield />
     </Modal>
   );
 }
 
 const useStyles = themed((colors) => ({
-  scrim: {
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  room: {
     flex: 1,
     justifyContent: 'center',
     paddingHorizontal: metrics.gutter,
     paddingVertical: 56,
-    backgroundColor: colors.scrim,
   },
   box: {
     flexGrow: 0,

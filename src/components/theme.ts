@@ -52,7 +52,7 @@ const dark: Colors = {
 export type Colors = typeof light;
 export type Tone = 'info' | 'waiting' | 'good' | 'bad' | 'neutral';
 
-export const metrics = { gutter: 16, gap: 12, radius: 10, target: 48, column: 680 };
+export const metrics = { gutter: 16, gap: 12, radius: 10, target: 48, row: 44, column: 680 };
 
 /** Phones have an Urdu font, and swap left for right by themselves. A browser is given both. */
 export const urduType = Platform.select({

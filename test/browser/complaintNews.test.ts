@@ -157,26 +157,30 @@ test('the demo shows the pushes about a request and a complaint, and all of them
   }
   await resident.tap('Request tanker');
   await resident.tap(/^Confirm for/);
-  await clerk.tap(/R-100001/);
+  const requestNo = await resident.text(/^R-\d+$/).innerText();
+  const push = new RegExp(`^Request ${requestNo}: `);
+  await clerk.tap(new RegExp(requestNo));
   await clerk.tap('Accept');
   await resident.sees('Pushes that would have gone out');
-  await resident.sees(/^Request R-100001: /);
+  await resident.sees(push);
 
   await resident.tap('Complain');
   await resident.choose('Late');
   await resident.type('What happened?', 'The tanker is hours late.');
   await resident.tap('Send complaint');
+  const complaintNo = /C-\d+/.exec(await resident.text(/^C-\d+/).innerText())[0];
+  const reply = new RegExp(`^Complaint ${complaintNo}: `);
   await clerk.back();
   await clerk.tab('New: 1, Complaints');
-  await clerk.tap(/C-10001/);
+  await clerk.tap(new RegExp(complaintNo));
   await clerk.type('Your reply', 'It is on its way.');
   await clerk.tap('Reply and resolve');
-  await resident.sees(/^Complaint C-10001: /);
-  await resident.seesNo(/^Request R-100001: /);
+  await resident.sees(reply);
+  await resident.seesNo(push);
   await resident.text('Pushes that would have gone out').scrollIntoViewIfNeeded();
   await check(resident, 'demo', 'It is on its way.');
 
   const visitor = await openApp(demo.url);
-  await visitor.sees(/^Request R-100001: /);
-  await visitor.sees(/^Complaint C-10001: /);
+  await visitor.sees(push);
+  await visitor.sees(reply);
 });

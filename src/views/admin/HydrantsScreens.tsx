@@ -14,8 +14,8 @@ import { useCity } from '../../store/city';
 import { periodsUpTo } from '../../utils/reports';
 import { admin } from '../../utils/strings/admin';
 import { OnlineButton } from '../common/OnlineButton';
-import { useOpen } from './routes';
-import { TablePage } from './TablePage';
+import { useOpen } from '../navigation/panels';
+import { TablePage } from '../staff/TablePage';
 
 function HydrantState({ id, active, isClosedToday }: { id: string; active: boolean; isClosedToday?: boolean }) {
   const text = admin.hydrants;

@@ -7,17 +7,20 @@ import { Notice } from '../../components/Notice';
 import { Heading, Text } from '../../components/Text';
 import { useStrings } from '../../components/useStrings';
 import { useAddresses } from '../../store/addresses';
-import { useComplaintsOf, useConsumerRecord, useRequestsOf } from '../../store/consumers';
+import { useComplaintsOf, useConsumerRecord, useRequestsOf, useSetLanguage } from '../../store/consumers';
 import type { List } from '../../store/lists';
 import { sayOpen } from '../../utils/consumers';
+import { AddAddressButton } from '../address/AddAddressButton';
 import { ConsumerCard } from '../common/ConsumerCard';
 import { useListEnds } from '../common/ListPage';
 import { OnlineButton } from '../common/OnlineButton';
 import { Page, WaitingPage } from '../common/Page';
 import { RequestSlip } from '../common/RequestRow';
+import { useAction } from '../common/useAction';
 import { Waiting } from '../common/Waiting';
 import { ComplaintSlip } from '../complaints/ComplaintsScreens';
 import type { ScreenProps } from '../navigation/routes';
+import { TheirLanguage } from '../staff/TheirLanguage';
 
 type Props = { consumer: ConsumerRecord };
 
@@ -34,14 +37,18 @@ function Addresses({ consumer: { id: consumerId } }: Props) {
         </Stack>
       )) ?? <Waiting on={addresses} />}
       {addresses.data?.length === 0 && <Text color="muted">{strings.consumers.noneServed}</Text>}
-      <OnlineButton
+      <AddAddressButton
         kind="plain"
-        icon="add"
-        label={strings.address.add}
+        count={addresses.data?.length}
         onPress={() => navigation.navigate('Address', { consumerId })}
       />
     </Card>
   );
+}
+
+function TextsLanguage({ consumer: { id, language } }: Props) {
+  const [action, save] = [useAction(), useSetLanguage(id)];
+  return <TheirLanguage value={language} error={action.error} onChange={(next) => action.run(() => save(next))} />;
 }
 
 function Past<T extends { id: string }>({
@@ -142,6 +149,7 @@ export function ConsumerScreen({
             />
           )}
           <Addresses consumer={consumer} />
+          <TextsLanguage consumer={consumer} />
           {Account && <Account consumer={consumer} />}
         </>
       )}

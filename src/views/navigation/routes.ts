@@ -2,7 +2,7 @@ import type { NavigatorScreenParams, PathConfigMap } from '@react-navigation/nat
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { openStatuses } from '../../../domain/requestStatus';
 import type { RegisterRow } from '../../../domain/schemas/account';
-import type { StoredTariff } from '../../../domain/schemas/admin';
+import type { BulkInput, StoredTariff } from '../../../domain/schemas/admin';
 import type { Figure } from '../../../domain/schemas/report';
 
 export type TabParams = Record<
@@ -19,7 +19,8 @@ export type StackParams = {
   Register: undefined;
   Choose: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
-  Request: { id: string };
+  /** `after` is the request that a clerk has just dealt with. */
+  Request: { id: string; after?: string };
   Complaint: { id: string };
   /** `again` is the id of the request to repeat. */
   NewRequest: { addressId?: string; consumerId?: string; again?: string } | undefined;
@@ -31,8 +32,12 @@ export type StackParams = {
   DeleteAccount: undefined;
   Notifications: undefined;
   Reject: { id: string };
+  Recall: { id: string };
+  /** With no id, the requests that are ticked. */
+  Move: { action: BulkInput['action']; id?: string };
   Postpone: { id: string };
-  Tanker: OneOrNew;
+  FleetImport: { hydrantId?: string } | undefined;
+  Tanker: (OneOrNew & { size?: number }) | undefined;
   Driver: OneOrNew;
   Consumers: undefined;
   Consumer: { id: string };
@@ -55,8 +60,6 @@ export type StackParams = {
         to?: string;
       }
     | undefined;
-  /** With no id, the requests that are ticked. */
-  Move: { action: 'reassign' | 'postpone' | 'close'; id?: string };
   AllComplaints: { state?: 'open' | 'closed'; hydrantId?: string } | undefined;
   ComplaintMove: { action: 'reassign' | 'close'; id: string };
   ConsumerMobile: { id: string };
@@ -131,6 +134,9 @@ export const staffPaths: Paths = {
   Tabs: { screens: { Queue: 'queue', Fleet: 'fleet', Complaints: 'complaints', Reports: 'reports' } },
   Figure: 'reports/:figure',
   Reject: 'requests/:id/reject',
-  Tanker: 'tanker',
+  Recall: 'requests/:id/recall',
+  Move: 'move/:action',
+  FleetImport: 'import-fleet',
+  Tanker: { path: 'tanker', parse: { size: Number } },
   Driver: 'driver',
 };
