@@ -35,7 +35,12 @@ export async function restoreLanguage(): Promise<void> {
   try {
     useKept.setState(JSON.parse((await onDevice.cache.getItem(LANGUAGE_KEY)) ?? '{}') as Kept, true);
     const { last = 'en' } = useKept.getState();
-    await Promise.race([loadLanguage(last), new Promise<void>((resolve) => setTimeout(resolve, LONGEST_WAIT))]);
+    await new Promise<void>((resolve) => {
+      const timer = setTimeout(resolve, LONGEST_WAIT);
+      void loadLanguage(last)
+        .then(resolve, () => resolve())
+        .then(() => clearTimeout(timer));
+    });
     showLanguage(last);
   } catch {
     showLanguage('en');

@@ -92,5 +92,8 @@ test("a resident's whole journey on a phone that is set to Urdu", async () => {
   link.set('down');
   restart();
   await sees('Request tanker');
+  await sees('You are offline');
+  link.set('up');
+  await waitFor(() => expect(screen.queryByText('You are offline')).toBeNull());
   expect(errors).toEqual([]);
 });
