@@ -1,6 +1,7 @@
 import { expect, onTestFinished, test } from 'vitest';
 import { totpAt } from '../support/authenticator';
 import { desktop, openApp, useChromium } from '../support/browser';
+import { startDemo } from '../support/demo';
 import { startTanker, tanker } from '../support/command';
 import { people } from '../support/people';
 import { startProviders } from '../support/providers';
@@ -127,8 +128,7 @@ test('200 bookings move off a failed hydrant in at most 8 clicks', async () => {
 }, 300_000);
 
 test("the demo's administrator signs in with the factor that it shows", async () => {
-  const demo = await startTanker('demo', { cwd: scratchDir() });
-  onTestFinished(() => demo.stop());
+  const demo = await startDemo();
   const app = await openApp(demo.url, desktop);
   await app.tap('Sample administrator');
   await app.sees(/authenticator app would show \d{6}/);

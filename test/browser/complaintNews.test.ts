@@ -1,8 +1,7 @@
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { desktop, openApp, openLinkedApp, useChromium } from '../support/browser';
-import { startTanker } from '../support/command';
+import { startDemo } from '../support/demo';
 import { inspector } from '../support/inspect';
-import { scratchDir } from '../support/scratch';
 import { startWorld } from '../support/world';
 
 useChromium();
@@ -145,16 +144,8 @@ test.each([
 });
 
 test('the demo shows the pushes about a request and a complaint, and all of them at sign-in', async () => {
-  const demo = await startTanker('demo', { cwd: scratchDir() });
-  onTestFinished(() => demo.stop());
-  const [resident, clerk] = [await openApp(demo.url), await openApp(demo.url)];
-  for (const [app, account] of [
-    [resident, 'Sample resident'],
-    [clerk, 'NIPA desk'],
-  ]) {
-    await app.tap(account);
-    await app.tap('Use this code');
-  }
+  const demo = await startDemo();
+  const [resident, clerk] = [await demo.openAs('Sample resident'), await demo.openAs('NIPA desk')];
   await resident.tap('Request tanker');
   await resident.tap(/^Confirm for/);
   const requestNo = await resident.text(/^R-\d+$/).innerText();

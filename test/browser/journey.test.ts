@@ -1,22 +1,12 @@
-import { expect, onTestFinished, test } from 'vitest';
-import { openApp, useChromium } from '../support/browser';
-import { startTanker } from '../support/command';
-import { scratchDir } from '../support/scratch';
+import { expect, test } from 'vitest';
+import { useChromium } from '../support/browser';
+import { startDemo } from '../support/demo';
 
 useChromium();
 
 test('the demo: a newcomer books in 3 taps, dispatches in 7 and confirms, with no console error', async () => {
-  const demo = await startTanker('demo', { cwd: scratchDir() });
-  onTestFinished(() => demo.stop());
-  const [resident, clerk] = [await openApp(demo.url), await openApp(demo.url)];
-  for (const [app, account] of [
-    [resident, 'Sample resident'],
-    [clerk, 'NIPA desk'],
-  ]) {
-    await app.tap(account);
-    await app.tap('Use this code');
-    app.taps = 0;
-  }
+  const demo = await startDemo();
+  const [resident, clerk] = [await demo.openAs('Sample resident'), await demo.openAs('NIPA desk')];
   await clerk.sees('No pending requests');
 
   await resident.tap('Request tanker');

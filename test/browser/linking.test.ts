@@ -1,10 +1,9 @@
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { MINUTE } from '../../domain/time';
 import { openApp, openLinkedApp, useChromium } from '../support/browser';
+import { startDemo } from '../support/demo';
 import { pins } from '../support/city';
-import { startTanker } from '../support/command';
 import { inspector } from '../support/inspect';
-import { scratchDir } from '../support/scratch';
 import { startWorld } from '../support/world';
 
 useChromium();
@@ -295,11 +294,8 @@ test('nor is one that ends after a deletion that never arrived', async () => {
 });
 
 test("the demo shows its landlord's numbers", async () => {
-  const demo = await startTanker('demo', { cwd: scratchDir() });
-  onTestFinished(() => demo.stop());
-  const app = await openApp(demo.url);
-  await app.tap('Sample landlord');
-  await app.tap('Use this code');
+  const demo = await startDemo();
+  const app = await demo.openAs('Sample landlord');
   await check(app, 'demo', 'Numbers that the bills would show');
   await app.tap('Use 0100477');
   await valueOf(app, 'Address').toBe('Shop 9, Block 13, Gulistan-e-Jauhar');

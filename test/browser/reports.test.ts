@@ -1,11 +1,10 @@
 import { readFileSync } from 'node:fs';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { DAY, HOUR } from '../../domain/time';
 import { desktop, openApp, openLinkedApp, useChromium } from '../support/browser';
+import { startDemo } from '../support/demo';
 import { HASSAN_DESK, pins } from '../support/city';
-import { startTanker } from '../support/command';
 import { inspector } from '../support/inspect';
-import { scratchDir } from '../support/scratch';
 import { startWorld } from '../support/world';
 
 useChromium();
@@ -176,11 +175,8 @@ test.each([
 ])(
   "the demo's reports pass axe and clip nothing: %s",
   async (look, account, options) => {
-    const demo = await startTanker('demo', { cwd: scratchDir() });
-    onTestFinished(() => demo.stop());
-    const [app, check] = [await openApp(demo.url, options), inspector(`reports-${look}`)];
-    await app.tap(account);
-    await app.tap('Use this code');
+    const demo = await startDemo();
+    const [app, check] = [await demo.openAs(account, options), inspector(`reports-${look}`)];
     if (look === 'dark') await check(app, 'overview', 'Last 7 days');
     await (look === 'phone' ? app.tab(/Reports/) : app.go('Reports'));
     await check(app, 'days', 'Trips a day');

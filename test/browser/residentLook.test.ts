@@ -1,12 +1,11 @@
 // What a resident sees before, between and after bookings.
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { limits } from '../../domain/limits';
 import { DAY } from '../../domain/time';
 import { openApp, useChromium } from '../support/browser';
+import { startDemo } from '../support/demo';
 import { pins } from '../support/city';
-import { startTanker } from '../support/command';
 import { inspector } from '../support/inspect';
-import { scratchDir } from '../support/scratch';
 import { startWorld } from '../support/world';
 
 useChromium();
@@ -104,8 +103,7 @@ test('a rise is warned of where routing has failed', async () => {
 });
 
 test.each(looks)('the demo draws its city, and with no routing warns of no rise: %s', async (colorScheme) => {
-  const demo = await startTanker('demo', { cwd: scratchDir() });
-  onTestFinished(() => demo.stop());
+  const demo = await startDemo();
   const check = inspector(colorScheme);
   const app = await openApp(demo.url, { colorScheme });
   await app.tap('Sample resident');

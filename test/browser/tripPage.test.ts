@@ -1,10 +1,9 @@
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { MINUTE } from '../../domain/time';
-import { openApp, openLinkedApp, useChromium } from '../support/browser';
-import { startTanker } from '../support/command';
+import { openLinkedApp, useChromium } from '../support/browser';
+import { startDemo } from '../support/demo';
 import { inspector } from '../support/inspect';
 import { caller } from '../support/people';
-import { scratchDir } from '../support/scratch';
 import { startWorld } from '../support/world';
 
 useChromium();
@@ -157,16 +156,8 @@ test("the page neither uses nor disturbs the browser's session, and loads none o
 });
 
 test("the demo's texts open the driver's page", async () => {
-  const demo = await startTanker('demo', { cwd: scratchDir() });
-  onTestFinished(() => demo.stop());
-  const [resident, clerk] = [await openApp(demo.url), await openApp(demo.url)];
-  for (const [app, account] of [
-    [resident, 'Sample resident'],
-    [clerk, 'NIPA desk'],
-  ]) {
-    await app.tap(account);
-    await app.tap('Use this code');
-  }
+  const demo = await startDemo();
+  const [resident, clerk] = [await demo.openAs('Sample resident'), await demo.openAs('NIPA desk')];
   await resident.tap('Request tanker');
   await resident.tap(/^Confirm for/);
   await Promise.all([resident.sees('You are next in line'), clerk.sees('Sample resident')]);

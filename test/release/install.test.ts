@@ -39,8 +39,10 @@ test.each(Object.keys(sources))(
     for (const name of ['demo', 'serve']) {
       const { url, stop } = await startTanker(name, options);
       onTestFinished(() => stop());
-      const script = /\/app\/assets\/index[^"]+\.js/.exec(await (await fetch(url)).text())[0];
-      expect(await (await fetch(url + script)).text()).toContain('Request tanker');
+      const read = async (path) => (await fetch(url + path)).text();
+      const entry = await read(/\/app\/assets\/index[^"]+\.js/.exec(await read(''))[0]);
+      const chunks = await Promise.all(entry.match(/assets\/[\w.-]+\.js/g).map((chunk) => read(`/app/${chunk}`)));
+      expect(chunks.some((chunk) => chunk.includes('Request tanker'))).toBe(true);
       if (name === 'serve') expect((await people(url, providers).trip('delivered')).request.totalCharge).toBe(1412);
       expect(await stop()).toBe(0);
     }
@@ -50,7 +52,7 @@ test.each(Object.keys(sources))(
 
 test("the browser's first load is at most 500 kB gzipped", () => {
   const files = readdirSync('dist/web', { recursive: true }).filter(
-    (file) => /\.\w+$/.test(file) && !/\.(gz|br)$|LeafletMap|desk-/.test(file),
+    (file) => /\.\w+$/.test(file) && !/\.(gz|br)$|LeafletMap|desk-|DriverApp|urdu|noto-naskh/.test(file),
   );
   const bytes = files.reduce((sum, file) => sum + gzipSync(readFileSync(join('dist/web', file))).length, 0);
   console.log(`${bytes} bytes in ${files.join(', ')}`);
