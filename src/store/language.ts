@@ -17,10 +17,11 @@ export const useLanguage = create<{ language: Language; direction: Direction; st
   strings: en,
 }));
 
+const loaders: Record<Language, () => Promise<Strings>> = { en: async () => en, ur: loadUrdu };
 const loaded: Partial<Record<Language, Strings>> = { en };
 
 export async function loadLanguage(language: Language): Promise<void> {
-  loaded[language] ??= await loadUrdu().catch(() => {
+  loaded[language] ??= await loaders[language]().catch(() => {
     throw apiError({ code: 'offline', message: '' });
   });
 }
