@@ -48,7 +48,7 @@ export interface Sms extends SmsProvider {
 export function paced(provider: SmsProvider, perSecond: number): Sms {
   // A timer is too coarse to space more than a hundred a second.
   const intervalCap = Math.ceil(perSecond / 100);
-  const turns = new PQueue({ intervalCap, interval: Math.ceil((intervalCap * SECOND) / perSecond) });
+  const turns = new PQueue({ intervalCap, interval: Math.ceil((intervalCap * SECOND) / perSecond), strict: true });
   let taken = 0;
 
   async function send(text: Text, { goesFirst } = { goesFirst: false }): Promise<void> {
