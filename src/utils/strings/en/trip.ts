@@ -35,7 +35,8 @@ export const trip = {
     unproven: 'The hydrant marked it delivered without your code. If the water did not come, report it.',
   },
   steps: {
-    crew: (driver: string, plate: string) => `${driver}, tanker ${plate}`,
+    // The mark keeps the line left to right where the name is in Urdu.
+    crew: (driver: string, plate: string) => `\u200e${driver}, tanker ${plate}`,
     crewChanged: 'Tanker or driver changed',
     recalled: 'Recalled',
     byDriver: 'By the driver, with the code',
