@@ -1,5 +1,5 @@
 // What is still to do for a text once its attempts are over.
-import { HOUR } from '../../domain/time';
+import { DAY, HOUR } from '../../domain/time';
 import type { Context, ServiceContext } from '../core/context';
 import type { Reader } from '../db/tables';
 import { FIRST_DELIVERY_CHECK } from './texts';
@@ -7,6 +7,8 @@ import { readTrouble } from './trouble';
 import { updateText } from './unreached';
 
 const BATCH = 50;
+/** Older news is not sent again. */
+const GIVE_UP = 7 * DAY;
 const PROVIDER_KEEPS_LOGS = 48 * HOUR;
 
 function dueFor(db: Reader, status: 'sent' | 'failed', now: number) {
@@ -17,7 +19,14 @@ function release({ transact, dialect, now }: Context, count: number) {
   return transact((trx) =>
     trx
       .updateTable('messages')
-      .set({ dueAt: now(), followUpAt: null })
+      .set((eb) => ({
+        dueAt: eb
+          .case()
+          .when('firstTriedAt', '>', now() - GIVE_UP)
+          .then(eb.cast<number>(eb.val(now()), 'bigint'))
+          .end(),
+        followUpAt: null,
+      }))
       .where('seq', 'in', dueFor(trx, 'failed', now()).select('seq').limit(count).modifyEnd(dialect.lockFreeRows))
       .execute(),
   );

@@ -12,8 +12,8 @@ type TextRow = Row<'messages'>;
 const RETRIES = [3 * MINUTE, 9 * MINUTE];
 /** Longer than the wait for a turn and an attempt together. */
 const LEASE = 15 * SECOND;
-/** A failed text rests this long before it is tried as a new message, and is given up at that age. */
-const [REST, GIVE_UP] = [2 * MINUTE, 7 * DAY];
+/** A failed text rests this long before it is tried as a new message. */
+const REST = 2 * MINUTE;
 export const FIRST_DELIVERY_CHECK = MINUTE;
 
 /** For how long the network tries a phone that is off. "On its way" is soon untrue. */
@@ -28,7 +28,7 @@ function afterFailure(text: TextRow, error: unknown, now: number): Partial<TextR
   const attempts = text.status === 'failed' ? text.attempts : text.attempts + 1;
   const retry = RETRIES[attempts - 1];
   if (retry === undefined) {
-    const goesAgain = faultOf(error) && !text.superseded && now < firstTriedAt + GIVE_UP;
+    const goesAgain = faultOf(error) && !text.superseded;
     return { attempts, status: 'failed', dueAt: null, followUpAt: goesAgain ? now + REST : null };
   }
   if (text.superseded) return { attempts, firstTriedAt, status: 'dropped', dueAt: null };

@@ -106,6 +106,8 @@ test('a failed text stays unsent once there is newer news, or after a week', asy
   await world.fail();
   await desk.advance(old, 'dispatched');
   await world.fail();
+  // No attempt falls in the week, so its age must be judged when it would go out.
+  world.providers.answers.sms = 'drop';
   await world.pass(7 * DAY);
   world.providers.answers.sms = sms.accepted;
   await world.signIn();
