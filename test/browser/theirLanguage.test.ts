@@ -8,7 +8,7 @@ useChromium();
 test("once an admin lists Urdu, a clerk sets a driver's and a caller's language", async () => {
   const world = await startWorld();
   const [desk, owner, check] = [await world.clerk(), await world.resident(), inspector('language')];
-  const app = await openApp(world.url, { as: desk });
+  let app = await openApp(world.url, { as: desk });
   await app.tab('Fleet');
   await app.tab('Drivers');
   await app.tap(new RegExp(desk.crew.driver.name));
@@ -30,6 +30,9 @@ test("once an admin lists Urdu, a clerk sets a driver's and a caller's language"
   await app.tap('Save');
   await expect.poll(async () => (await desk.get('/fleet')).drivers[0].language).toBe('ur');
 
+  // Another window, since the first may still be going back from the saved form.
+  app = await openApp(world.url, { as: desk });
+  await app.sees('No pending requests');
   await app.page.goto(`${world.url}/app/consumers/${owner.id}`);
   await app.choose('Urdu');
   await expect.poll(async () => (await owner.get('/me/settings')).language).toBe('ur');
