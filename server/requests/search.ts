@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import { cleanLine } from '../../domain/fields';
 import { asciiDigits, plateKeyOf } from '../../domain/numbers';
 import type { Context } from '../core/context';
@@ -8,8 +8,8 @@ import type { Scope } from '../core/who';
 /** As a pattern that holds the text anywhere, with its own % and _ made plain. */
 const anywhere = (text: string): string => `%${text.replace(/[!%_]/g, '!$&')}%`;
 
-const holds = (column: string, text: string) =>
-  sql<boolean>`lower(${sql.ref(column)}) like lower(${anywhere(text)}) escape '!'`;
+const holds = (column: Expression<unknown>, text: string) =>
+  sql<boolean>`lower(${column}) like lower(${anywhere(text)}) escape '!'`;
 
 /**
  * The `seq` of each request that was searched for. A whole mobile or number is looked up in the whole history. Part of a
@@ -30,15 +30,11 @@ export function requestsFound(ctx: Context, { hydrantId, consumerId }: Scope, ty
   const plates = db
     .selectFrom('tankers')
     .select('id')
-    .where(holds('plateKey', plateKeyOf(asciiDigits(text)) || '%'));
+    .where(holds(sql.ref('plateKey'), plateKeyOf(asciiDigits(text)) || '%'));
+  // Looked up row by row: given a join, PostgreSQL reads every consumer.
+  const name = sql`(select name from consumers where consumers.id = requests."consumerId")`;
+  const columns = [name, sql.ref('addressSnapshot'), sql.ref('driverName')];
   return found.unionAll(
-    open
-      .innerJoin('consumers', 'consumers.id', 'consumerId')
-      .where((eb) =>
-        eb.or([
-          ...['name', 'addressSnapshot', 'driverName'].map((column) => holds(column, text)),
-          eb('tankerId', 'in', plates),
-        ]),
-      ),
+    open.where((eb) => eb.or([...columns.map((column) => holds(column, text)), eb('tankerId', 'in', plates)])),
   );
 }
