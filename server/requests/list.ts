@@ -67,7 +67,8 @@ export async function listRequests(
       .$if(order === 'due', (all) =>
         all.orderBy(isFew || (isOpen && !status) ? unindexed('preferredDate') : 'preferredDate'),
       )
-      .orderBy('seq', isOldestFirst ? 'asc' : 'desc');
+      // What a search finds is sorted, where PostgreSQL would walk the whole history in order to meet it.
+      .orderBy(q ? sql`seq + 0` : 'seq', isOldestFirst ? 'asc' : 'desc');
     if (at !== undefined) select = select.where(isFew ? unindexed('hydrantId') : 'hydrantId', '=', at);
     if (ids) select = select.where(ctx.dialect.isAmong('requests.id', ids));
     if (q) select = select.where('seq', 'in', requestsFound(ctx, scope, q));
