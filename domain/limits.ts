@@ -16,6 +16,8 @@ export const limits = {
   matches: 5,
   wrongChoices: 5,
   pageRows: 50,
+  /** Few, so that a list shows soon on a weak signal. */
+  firstPageRows: 20,
   callsPerMinute: 30,
   bookingsPerDay: 5,
   complaintsPerDay: 3,

@@ -6,9 +6,6 @@ import { api } from './api';
 import { reload, settle, unsaved } from './cache';
 import { metaOf, remember, type Loadable, type Versioned } from './records';
 
-/** Small, so that a list shows soon on a weak signal. */
-const FIRST_PAGE_ROWS = 20;
-
 export interface List<T = string> extends Loadable<T[]> {
   more?: { isLoading: boolean; load(): unknown };
 }
@@ -29,7 +26,7 @@ export function listOptions(path: string, filter: { q?: string; state?: string; 
     queryFn: ({ client, pageParam: cursor }) =>
       readPage(client, path, {
         ...filter,
-        ...(cursor ? { cursor, limit: limits.pageRows } : { limit: FIRST_PAGE_ROWS }),
+        ...(cursor ? { cursor, limit: limits.pageRows } : { limit: limits.firstPageRows }),
       }),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
