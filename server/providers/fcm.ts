@@ -72,7 +72,8 @@ function accessTokens(account: Awaited<ReturnType<typeof readKey>>, now: () => n
       .setExpirationTime(new Date(at + 60 * MINUTE))
       .sign(account.key);
     const body = new URLSearchParams({ grant_type: 'urn:ietf:params:oauth:grant-type:jwt-bearer', assertion });
-    const grant = await callProvider(account.token_uri, Grant, { method: 'POST', body }, TIMEOUT).catch((error) => {
+    const init = { method: 'POST', headers: { 'content-type': 'application/x-www-form-urlencoded' }, body: `${body}` };
+    const grant = await callProvider(account.token_uri, Grant, init, TIMEOUT).catch((error) => {
       const cause = error instanceof HttpError && readJson(error.body, GrantError);
       throw new Error(`Google gave no access token: ${cause ? Object.values(cause).join(', ') : error}`);
     });
@@ -91,7 +92,7 @@ function refusalOf({ status, headers, body }: HttpError, { token }: Push, now: n
   const detail = (type: string) => error?.details.find((entry) => entry['@type']?.endsWith(type));
   const code = detail('FcmError')?.errorCode;
   const cause = `${code ?? error?.status ?? ''} ${error?.message.replaceAll(token, '[token]') ?? ''}`;
-  const wait = headers.get('retry-after') ?? '0';
+  const wait = String(headers['retry-after'] ?? 0);
   const retryAfter = (/^\d+$/.test(wait) ? Number(wait) * SECOND : Date.parse(wait) - now) || 0;
   return new PushRefused(`FCM answered HTTP ${status}: ${cause.trim()}`, {
     // A bare 404 may be a wrong FCM_URL, and a 403 a wrong key file. Neither may wipe every token.
