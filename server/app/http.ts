@@ -1,6 +1,5 @@
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
-import fastJson, { type Schema } from 'fast-json-stringify';
 import Fastify, { type FastifyError, type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { z } from 'zod';
@@ -27,9 +26,10 @@ import { reportRoutes } from '../reports/routes';
 import { tripRoutes } from '../requests/proof';
 import { registerRoutes } from '../register/routes';
 import { requestRoutes } from '../requests/routes';
-import { checkAccess } from '../auth/checkAccess';
+import { accessCheck } from '../auth/checkAccess';
 import { sendError, validatorCompiler } from '../http/errors';
 import type { Api, Routes } from '../core/routes';
+import { serializerCompiler } from '../http/serializer';
 import { serveWebApp } from '../http/web';
 import { meRoutes } from './me';
 
@@ -87,10 +87,7 @@ function acceptJson(app: FastifyInstance): void {
   app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
     body === '' ? done(null, undefined) : void parse(request, body, done),
   );
-  // Whatever a response schema does not name is left out of the answer. OpenAPI's form of "or null" is the fast one.
-  app.setSerializerCompiler<z.ZodType>(({ schema }) =>
-    fastJson(z.toJSONSchema(schema, { target: 'openapi-3.0', unrepresentable: 'any' }) as Schema),
-  );
+  app.setSerializerCompiler(serializerCompiler);
   app.setValidatorCompiler(validatorCompiler);
 }
 
@@ -124,9 +121,10 @@ export async function buildApp(ctx: ServiceContext, extraRoutes: Routes[] = []):
   await app.register(async (api: Api) => {
     acceptJson(api);
     api.decorateRequest('session');
+    const checkAccess = accessCheck(ctx);
     api.addHook('onRequest', (request, reply) => {
       reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
-      return checkAccess(ctx, request);
+      return checkAccess(request);
     });
     await api.register(rateLimit, { global: false });
     for (const routes of [...extraRoutes, ...features]) routes(api, ctx);

@@ -3,7 +3,7 @@ import { forbidden, members } from '../core/access';
 import type { Context } from '../core/context';
 import type { Session } from '../core/who';
 import { Refusal } from '../refusal';
-import { findSession } from './sessions';
+import { sessionFinder } from './sessions';
 
 /** `Acting-For` names the consumer, or the chosen row, that the caller shows. Another tab may have switched since. */
 function checkActingFor(named: unknown, session: Session): void {
@@ -11,13 +11,16 @@ function checkActingFor(named: unknown, session: Session): void {
   if (named && named !== encodeURIComponent(own || '')) throw new Refusal('switched', (say) => say.signIn.switched);
 }
 
-export async function checkAccess(ctx: Context, request: FastifyRequest): Promise<void> {
-  const { access = members } = request.routeOptions.config;
-  if (access === 'public') return;
-  const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-  const session = token && (await findSession(ctx, token));
-  if (!session) throw new Refusal('unauthorized', (say) => say.signInAgain);
-  checkActingFor(request.headers['acting-for'], session);
-  if (!access.includes(session.role)) throw forbidden(session);
-  request.session = session;
+export function accessCheck(ctx: Context): (request: FastifyRequest) => Promise<void> {
+  const findSession = sessionFinder(ctx);
+  return async (request) => {
+    const { access = members } = request.routeOptions.config;
+    if (access === 'public') return;
+    const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+    const session = token && (await findSession(token));
+    if (!session) throw new Refusal('unauthorized', (say) => say.signInAgain);
+    checkActingFor(request.headers['acting-for'], session);
+    if (!access.includes(session.role)) throw forbidden(session);
+    request.session = session;
+  };
 }

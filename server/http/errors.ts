@@ -21,9 +21,11 @@ function plainWords({ input: say }: Words, issue: z.core.$ZodRawIssue | z.core.$
 /** The input as its schema reads it, or a refusal that names the first fault. */
 export function validated<T>(schema: z.ZodType<T>, input: unknown): T {
   // A call with nothing to say may leave its body out.
-  const result = schema.safeParse(input ?? {}, { error: (issue) => plainWords(en, issue), reportInput: true });
+  const result = schema.safeParse(input ?? {});
   if (result.success) return result.data;
-  const issue = result.error.issues[0] as z.core.$ZodIssue;
+  // Read again for its words, since options slow every parse.
+  const { error } = schema.safeParse(input ?? {}, { error: (issue) => plainWords(en, issue), reportInput: true });
+  const issue = error?.issues[0] as z.core.$ZodIssue;
   // A field's own rule is what a person typing can break. The other faults are a program's.
   const problem = issue.code === 'custom' ? (issue.params?.problem as FieldProblem | undefined) : undefined;
   // A schema's own messages are in English alone.
