@@ -1,7 +1,9 @@
 import { resolve } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { ConnectOptions, Dialect, Engine } from './dialect';
+import type { Compilable, CompiledQuery } from 'kysely';
+import type { Chain, ConnectOptions, Dialect, Engine } from './dialect';
 import { connectPostgres } from './postgres';
+import { filled, statementCache, type Slots } from './prepared';
 import { connectSqlite } from './sqlite';
 import type { Db, Reader } from './tables';
 
@@ -13,10 +15,28 @@ export interface Database {
   db: Reader;
   /** Every write is made in here. Use only the handle given, and make no network call. */
   transact<T>(work: (trx: Db) => Promise<T>): Promise<T>;
+  /** For a busy read. `build` runs once for each shape of the values. */
+  readPrepared<Values extends object, R>(
+    build: (db: Reader, slots: Slots<Values>) => Compilable<R>,
+    values: Values,
+  ): Promise<R[]>;
+  /** For a busy write: makes all of a chain or throws `BrokenChain`. It needs no transaction, and can be part of one. */
+  writeChain<Values extends object, R>(
+    build: (db: Db, slots: Slots<Values>, dialect: Dialect) => Chain<R>,
+    values: Values,
+    trx?: Db,
+  ): Promise<R>;
   dialect: Dialect;
   /** Set when a write finds the disk full or the database read-only, and cleared by the health check. */
   trouble: { isUnwritable: boolean };
   close(): Promise<unknown>;
+}
+
+/** One of a chain's writes gave no row. */
+export class BrokenChain extends Error {
+  constructor(readonly at: 'first' | 'later') {
+    super(`The ${at} write of a chain gave no row`);
+  }
 }
 
 export const isPostgresUrl = (url: string): boolean => /^postgres(ql)?:\/\//i.test(url);
@@ -25,14 +45,26 @@ export function connectEngine(url: string, options: ConnectOptions): Engine {
   return isPostgresUrl(url) ? connectPostgres(url, options) : connectSqlite(resolve(url), options);
 }
 
+async function runChain<R>(db: Db, dialect: Dialect, [first, ...later]: CompiledQuery[], values: object): Promise<R> {
+  const { rows } = await db.executeQuery(filled(first as CompiledQuery<object>, values)).catch((error: unknown) => {
+    throw dialect.isBrokenChain(error) ? new BrokenChain('later') : error;
+  });
+  const [row] = rows;
+  if (!row) throw new BrokenChain('first');
+  for (const query of later)
+    if ((await db.executeQuery(filled(query, { ...values, ...row }))).rows.length === 0) throw new BrokenChain('later');
+  return row as R;
+}
+
 export function connect(url: string, options: ConnectOptions = {}): Database {
   const { reader, writer, dialect, mustWait } = connectEngine(url, options);
   const trouble = { isUnwritable: false };
+  const [reads, chains] = [statementCache<CompiledQuery>(), statementCache<CompiledQuery[]>()];
 
-  async function transact<T>(work: (trx: Db) => Promise<T>): Promise<T> {
+  async function write<T>(work: () => Promise<T>): Promise<T> {
     for (let tries = 1; ; tries++) {
       try {
-        return await writer.transaction().execute(work);
+        return await work();
       } catch (error) {
         trouble.isUnwritable ||= dialect.isUnwritable(error);
         if (!mustWait(error) || tries === TRIES) throw error;
@@ -40,5 +72,26 @@ export function connect(url: string, options: ConnectOptions = {}): Database {
       }
     }
   }
-  return { db: reader, transact, dialect, trouble, close: () => Promise.all([reader.destroy(), writer.destroy()]) };
+  const transact: Database['transact'] = (work) => write(() => writer.transaction().execute(work));
+
+  return {
+    db: reader,
+    transact,
+    async readPrepared(build, values) {
+      const query = reads(build, values, (slots) => build(reader, slots).compile());
+      return (await reader.executeQuery(filled(query as CompiledQuery<never>, values))).rows;
+    },
+    writeChain<Values extends object, R>(
+      build: (db: Db, slots: Slots<Values>, dialect: Dialect) => Chain<R>,
+      values: Values,
+      trx?: Db,
+    ) {
+      const queries = chains(build, values, (slots) => dialect.compileChain(writer, build(writer, slots, dialect)));
+      const run = (db: Db) => runChain<R>(db, dialect, queries, values);
+      return trx ? run(trx) : queries.length > 1 ? transact(run) : write(() => run(writer));
+    },
+    dialect,
+    trouble,
+    close: () => Promise.all([reader.destroy(), writer.destroy()]),
+  };
 }

@@ -1,6 +1,14 @@
 // What the two engines do differently. postgres.ts and sqlite.ts are the only files that know which one is in use.
-import type { Expression, Kysely, RawBuilder, SqlBool } from 'kysely';
+import type { Compilable, CompiledQuery, Expression, Kysely, OperationNodeSource, RawBuilder, SqlBool } from 'kysely';
 import type { Db } from './tables';
+
+type Write<R = unknown> = Compilable<R> & OperationNodeSource;
+
+/** Writes of which each returns one row, or none to refuse them all. Where the first gives none, the others must too. */
+export interface Chain<R> {
+  first: Write<R>;
+  later(ofFirst: <Column extends keyof R & string>(column: Column) => Expression<R[Column]>): Write[];
+}
 
 export interface Dialect {
   /** For migrations alone. */
@@ -23,8 +31,14 @@ export interface Dialect {
   lockCity(trx: Db): Promise<unknown>;
   /** `column in (…)` as one statement, however many values there are, so that it is prepared once. */
   isAmong(column: string, values: readonly (string | number)[]): RawBuilder<SqlBool>;
+  /** A JSON object's text, with one more field. */
+  withField(json: Expression<string>, name: string, text: Expression<string>): RawBuilder<string>;
   /** A select of these rows of text, as one statement however many there are. */
   selectRows(columns: readonly string[], rows: (string | null)[][]): RawBuilder<unknown>;
+  /** A chain as the fewest statements. The first of them answers with its first write's row. */
+  compileChain<R>(db: Db, chain: Chain<R>): CompiledQuery[];
+  /** A chain that is one statement has undone itself, since a later write gave no row. */
+  isBrokenChain(error: unknown): boolean;
   /** Tells the planner that a table has grown a great deal. */
   analyze(trx: Db, table: string): Promise<unknown>;
   /** The statements that make `statement` run after each such change to a row. */

@@ -1,4 +1,4 @@
-import { CompiledQuery, Kysely, PostgresDialect, sql, type PostgresPoolClient } from 'kysely';
+import { CompiledQuery, Kysely, PostgresDialect, sql, type Expression, type PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 import { SECOND } from '../../domain/time';
 import { codeOf, type ConnectOptions, type Dialect, type Engine } from './dialect';
@@ -25,9 +25,22 @@ const dialect: Dialect = {
   lockSignIn: (trx) => sql`select pg_advisory_xact_lock(1)`.execute(trx),
   lockCity: (trx) => sql`select pg_advisory_xact_lock(2)`.execute(trx),
   isAmong: (column, values) => sql`${sql.ref(column)} = any(${values})`,
+  withField: (json, name, text) => sql`(${json}::jsonb || jsonb_build_object(${sql.lit(name)}, ${text}))::text`,
   selectRows: (columns, rows) =>
     sql`select ${sql.join(columns.map((_, index) => sql`value ->> ${sql.lit(index)}`))}
       from jsonb_array_elements(${JSON.stringify(rows)}::jsonb)`,
+  // One round trip, and no lock is held across one. Plain SQL can fail on purpose only by such means as a division by 0.
+  compileChain(db, { first, later }) {
+    const writes = later((column) => sql`(select ${sql.ref(column)} from first)`);
+    const aliasOf = (index: number) => sql.table(`later${index}`);
+    const named = writes.map((write, index) => sql`${aliasOf(index)} as (${write})`);
+    const rowsOf = (name: Expression<unknown>) => sql`(select count(*) from ${name})`;
+    const isWhole = writes.map((_, index) => sql`${rowsOf(aliasOf(index))} = ${rowsOf(sql`first`)}`);
+    const statement = sql`with first as (${first}), ${sql.join(named)}
+      select * from first where 1 / (${sql.join(isWhole, sql` and `)})::integer = 1`;
+    return [statement.compile(db)];
+  },
+  isBrokenChain: (error) => codeOf(error) === '22012',
   analyze: (trx, table) => sql`analyze (skip_locked) ${sql.table(table)}`.execute(trx),
   trigger: (name, event, table, statement) => [
     `create function ${name}() returns trigger language plpgsql as $$ begin ${statement}; return null; end $$`,
@@ -49,22 +62,34 @@ const dialect: Dialect = {
     isUnwritable(error) ||
     /^(08|53|57|55P03|25P03|40P01|0A000|ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN)/.test(codeOf(error)) ||
     // node-postgres gives its own connection errors no code.
-    (error instanceof Error && /connection (terminated|error)|trying to connect|read timeout/i.test(error.message)),
+    (error instanceof Error && /connection (terminated|error)|trying to connect/i.test(error.message)),
 };
 
 /** Values are always parameters, so the service has only so many statements, and each keeps its name for good. */
 const statementNames = new Map<string, string>();
 
-function withPreparedStatements(client: pg.PoolClient): PostgresPoolClient {
-  function query(text: string, values: unknown[]) {
-    if (values.length === 0) return client.query(text);
-    if (!statementNames.has(text)) statementNames.set(text, `tanker${statementNames.size}`);
-    return client.query({ name: statementNames.get(text), text, values });
-  }
+function nameOf(text: string): string {
+  if (!statementNames.has(text)) statementNames.set(text, `tanker${statementNames.size}`);
+  return statementNames.get(text) as string;
+}
+
+/**
+ * Prepares each statement, and gives up on a connection that has gone silent. With node-postgres's own promises or its
+ * `query_timeout`, every row that is read stays in memory until a full collection.
+ */
+function forKysely(client: pg.PoolClient, { isPatient }: ConnectOptions): PostgresPoolClient {
+  const query = (text: string, values: unknown[]) =>
+    new Promise((resolve, reject) => {
+      const timer = isPatient ? undefined : setTimeout(() => void client.end(), 9 * SECOND);
+      client.query(values.length > 0 ? { name: nameOf(text), text, values } : { text }, (error, result) => {
+        clearTimeout(timer);
+        return error ? reject(error) : resolve(result);
+      });
+    });
   return { query: query as unknown as PostgresPoolClient['query'], release: (...cause) => client.release(...cause) };
 }
 
-function openPool(connectionString: string, { isPatient }: ConnectOptions): Db {
+function openPool(connectionString: string, options: ConnectOptions): Db {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
   const pool = new pg.Pool({
@@ -72,7 +97,6 @@ function openPool(connectionString: string, { isPatient }: ConnectOptions): Db {
     types,
     max: CONNECTIONS_A_POOL,
     connectionTimeoutMillis: 5 * SECOND,
-    query_timeout: isPatient ? undefined : 9 * SECOND,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10 * SECOND,
   });
@@ -82,7 +106,7 @@ function openPool(connectionString: string, { isPatient }: ConnectOptions): Db {
   pool.on('connect', (client) =>
     clients.set(
       client.on('error', () => {}),
-      withPreparedStatements(client),
+      forKysely(client, options),
     ),
   );
 
@@ -90,7 +114,7 @@ function openPool(connectionString: string, { isPatient }: ConnectOptions): Db {
     dialect: new PostgresDialect({
       pool: { connect: async () => clients.get(await pool.connect()) as PostgresPoolClient, end: () => pool.end() },
       async onCreateConnection(connection) {
-        if (!isPatient) await connection.executeQuery(CompiledQuery.raw(TIMEOUTS));
+        if (!options.isPatient) await connection.executeQuery(CompiledQuery.raw(TIMEOUTS));
       },
     }),
   });

@@ -12,6 +12,7 @@ import {
 import { MINUTE } from '../../domain/time';
 import { Fault } from '../refusal';
 import { codeOf, type ConnectOptions, type Dialect, type Engine } from './dialect';
+import { slot } from './prepared';
 import type { Tables } from './tables';
 
 /** The whole process stands still while SQLite waits for a lock, so it waits briefly and the transaction tries again. */
@@ -39,10 +40,13 @@ const dialect: Dialect = {
   lockSignIn: async () => {},
   lockCity: async () => {},
   isAmong: (column, values) => sql`${sql.ref(column)} in (select value from json_each(${JSON.stringify(values)}))`,
+  withField: (json, name, text) => sql`json_set(${json}, ${sql.lit(`$.${name}`)}, ${text})`,
   // Without a `where`, SQLite would take the `on` of an `on conflict` for a join's.
   selectRows: (columns, rows) =>
     sql`select ${sql.join(columns.map((_, index) => sql`value ->> ${sql.lit(index)}`))}
       from json_each(${JSON.stringify(rows)}) where true`,
+  compileChain: (_db, { first, later }) => [first, ...later(slot)].map((write) => write.compile()),
+  isBrokenChain: () => false,
   analyze: async () => {},
   trigger: (name, event, table, statement) => [
     `create trigger ${name} after ${event} on "${table}" begin ${statement}; end`,

@@ -1,7 +1,8 @@
+import { sql, type Expression, type SqlBool } from 'kysely';
 import type { BookingInput, Day } from '../../domain/schemas/request';
 import { closureOn, hydrantRef, type Hydrant } from '../core/city';
 import type { Context } from '../core/context';
-import type { Db, Row } from '../db/tables';
+import type { Db, Reader, Row } from '../db/tables';
 import { Refusal } from '../refusal';
 
 export type Place = Pick<Row<'requests'>, 'hydrantId' | 'preferredDate'>;
@@ -15,11 +16,11 @@ export async function daysAt(ctx: Context, { id, dailyCapacity }: Hydrant): Prom
     .where('hydrantId', '=', id)
     .where('date', '>=', today)
     .execute();
-  return days.map((day) => {
-    const closure = closureOn(ctx.city, id, day.date);
-    if (closure) return { ...day, state: 'closed', notice: closure.notice };
-    const booked = loads.find(({ date }) => date === day.date)?.booked ?? 0;
-    return { ...day, state: booked < dailyCapacity ? 'open' : 'full' };
+  return days.map(({ date, slots }) => {
+    const closure = closureOn(ctx.city, id, date);
+    if (closure) return { date, slots, state: 'closed', notice: closure.notice };
+    const booked = loads.find((load) => load.date === date)?.booked ?? 0;
+    return { date, slots, state: booked < dailyCapacity ? 'open' : 'full' };
   });
 }
 
@@ -44,22 +45,27 @@ interface Terms {
   ifPaused?(): Refusal;
 }
 
+type Given<T> = T | Expression<T>;
+
 /**
- * Takes one of the hydrant's places for the day. Its capacity and pause are read from the database, since they may just
- * have changed. The counter's row lock makes rivals take turns.
+ * Takes one of the hydrant's places for the day, or gives no row. Its capacity and pause are read from the database, since
+ * they may just have changed. The counter's row lock makes rivals take turns.
  */
-export async function takePlace(ctx: Context, trx: Db, place: Place, { anyway, ifPaused }: Terms): Promise<void> {
-  const { hydrantId, preferredDate } = place;
-  if (!anyway) checkOpen(ctx, place);
-  const hydrant = trx.selectFrom('hydrants').where('id', '=', hydrantId);
-  const taken = await trx
+export function placeTaking(
+  db: Db,
+  { hydrantId, preferredDate }: Record<keyof Place, Given<string>>,
+  { anyway, mustBeActive, onlyIf }: { anyway?: boolean; mustBeActive: boolean; onlyIf?: Expression<SqlBool> },
+) {
+  const hydrant = db.selectFrom('hydrants').where('id', '=', hydrantId);
+  return db
     .insertInto('dayLoads')
     .columns(['hydrantId', 'date', 'booked'])
     .expression(
       hydrant
-        .select((eb) => ['id', eb.val(preferredDate).as('date'), eb.lit(1).as('booked')])
-        .where('active', '>=', ifPaused ? 1 : 0)
-        .where('dailyCapacity', '>=', anyway ? 0 : 1),
+        .select((eb) => ['id', sql`${preferredDate}`.as('date'), eb.lit(1).as('booked')])
+        .where('active', '>=', mustBeActive ? 1 : 0)
+        .where('dailyCapacity', '>=', anyway ? 0 : 1)
+        .where(onlyIf ?? sql.lit(true)),
     )
     .onConflict((conflict) => {
       const count = conflict
@@ -67,11 +73,19 @@ export async function takePlace(ctx: Context, trx: Db, place: Place, { anyway, i
         .doUpdateSet((eb) => ({ booked: eb('dayLoads.booked', '+', 1) }));
       return anyway ? count : count.where('dayLoads.booked', '<', hydrant.select('dailyCapacity'));
     })
-    .returning('booked')
-    .executeTakeFirst();
-  if (taken) return;
-  const { name, active } = await hydrant.select(['name', 'active']).executeTakeFirstOrThrow();
-  throw !active && ifPaused ? ifPaused() : new Refusal('fully_booked', (say) => say.booking.full(name));
+    .returning('booked');
+}
+
+export async function whyNoPlace(db: Reader, hydrantId: string, ifPaused: Terms['ifPaused']): Promise<Refusal> {
+  const hydrant = db.selectFrom('hydrants').select(['name', 'active']).where('id', '=', hydrantId);
+  const { name, active } = await hydrant.executeTakeFirstOrThrow();
+  return !active && ifPaused ? ifPaused() : new Refusal('fully_booked', (say) => say.booking.full(name));
+}
+
+async function takePlace(ctx: Context, trx: Db, place: Place, { anyway, ifPaused }: Terms): Promise<void> {
+  if (!anyway) checkOpen(ctx, place);
+  const taken = await placeTaking(trx, place, { anyway, mustBeActive: ifPaused !== undefined }).executeTakeFirst();
+  if (!taken) throw await whyNoPlace(trx, place.hydrantId, ifPaused);
 }
 
 export async function freePlace(trx: Db, { hydrantId, preferredDate }: Place): Promise<void> {

@@ -71,8 +71,7 @@ export function postponement(
     savedInstead: async (trx, { seq }) => otherReason(await lastMove(trx, seq, 'postpone'), reason),
     async prepare(trx, request) {
       checkSlot(ctx, { preferredDate, slot });
-      const left = isOwn && (await hasBookingLeft(ctx, trx, request.consumerId).executeTakeFirstOrThrow());
-      if (left && !left.isLeft) throw bookingLimit();
+      if (isOwn && !(await hasBookingLeft(ctx, trx, request.consumerId))) throw bookingLimit();
       const place = { ...request, preferredDate };
       checkOpen(ctx, place);
       await movePlace(ctx, trx, request, place, {});
