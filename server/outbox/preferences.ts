@@ -1,17 +1,22 @@
 import type { Preferences } from '../../domain/schemas/account';
 import type { City } from '../core/city';
 import { checkLanguage, languageIn } from '../core/language';
-import { flag, type Db, type Reader } from '../db/tables';
+import { flag, type Db, type Reader, type Row } from '../db/tables';
+
+type Stored = { [Name in keyof Preferences]?: Row<'preferences'>[Name] | null };
+
+/** Whoever has never changed a setting has no row of preferences, and gets everything in the city's first language. */
+export const preferencesOf = (city: City, stored: Stored = {}): Preferences => ({
+  pushRequests: stored.pushRequests !== 0,
+  pushComplaints: stored.pushComplaints !== 0,
+  optionalTexts: stored.optionalTexts !== 0,
+  language: languageIn(city, stored.language),
+});
 
 /** `ownerId` is a consumer's id, or a member of staff's. */
 export async function readPreferences(city: City, db: Reader, ownerId: string): Promise<Preferences> {
   const row = await db.selectFrom('preferences').selectAll().where('ownerId', '=', ownerId).executeTakeFirst();
-  return {
-    pushRequests: row?.pushRequests !== 0,
-    pushComplaints: row?.pushComplaints !== 0,
-    optionalTexts: row?.optionalTexts !== 0,
-    language: languageIn(city, row?.language),
-  };
+  return preferencesOf(city, row);
 }
 
 export async function savePreferences(

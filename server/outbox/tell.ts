@@ -1,10 +1,9 @@
 // Who hears of a change, and by which channel.
 import type { Context } from '../core/context';
-import { languageIn } from '../core/language';
 import type { Db, Row } from '../db/tables';
 import { en, wordsIn, type Phrase, type Words } from '../words';
 import type { WayBack } from '../words/en/texts';
-import { readPreferences } from './preferences';
+import { preferencesOf, readPreferences } from './preferences';
 import { queuePush, type PushNews } from './pushes';
 import { queueMessage, supersede, type Thread } from './queue';
 
@@ -31,9 +30,6 @@ const plain = (body: string): string => lookAlikes.reduce((text, [from, to]) => 
 export const queueText = (ctx: Context, trx: Db, thread: Thread, kind: Row<'messages'>['kind'], body: string) =>
   queueMessage(ctx, trx, { ...thread, kind, body: plain(body) });
 
-/** Whoever has never changed a setting has no row of preferences, and gets everything. */
-const wants = (setting: number | null): boolean => setting !== 0;
-
 export async function tellConsumer(ctx: Context, trx: Db, consumerId: string, news: News): Promise<void> {
   const { subject, text, push } = news;
   const devices = await trx
@@ -50,14 +46,15 @@ export async function tellConsumer(ctx: Context, trx: Db, consumerId: string, ne
     .execute();
   const [consumer] = devices;
   if (!consumer) return;
-  const words = wordsIn(languageIn(ctx.city, consumer.language));
+  const preferences = preferencesOf(ctx.city, consumer);
+  const words = wordsIn(preferences.language);
   const wayBack = { usesApp: consumer.usesApp === 1, helpline: ctx.city.helpline };
 
   const thread = { channel: 'text', subject, to: consumer.mobile } as const;
-  if (text && (!text.isOptional || wants(consumer.optionalTexts)))
+  if (text && (!text.isOptional || preferences.optionalTexts))
     await queueText(ctx, trx, thread, text.kind, text.say(words, wayBack));
   else if (text || news.withdrawsText) await supersede(trx, thread);
-  for (const { tokenHash } of wants(consumer[push.topic]) ? devices : []) {
+  for (const { tokenHash } of preferences[push.topic] ? devices : []) {
     if (tokenHash) await queuePush(ctx, trx, tokenHash, subject, push.say(words));
   }
 }
@@ -77,6 +74,6 @@ export async function tellStaff(ctx: Context, trx: Db, hydrantId: string, { subj
     .where('pushToken', 'is not', null)
     .execute();
   for (const device of devices) {
-    if (wants(device[push.topic])) await queuePush(ctx, trx, device.tokenHash, subject, push.say(en));
+    if (preferencesOf(ctx.city, device)[push.topic]) await queuePush(ctx, trx, device.tokenHash, subject, push.say(en));
   }
 }
