@@ -10,6 +10,12 @@ import { note, type CityEdit } from './edit';
 
 const PLACES_A_STATEMENT = 100;
 
+/** The details alone, out of a record that holds more, in the order that an exported file lists them. */
+export function detailsOf(city: CityDetails): CityDetails {
+  const { name, country, timeZone, currency, unit, helpline, utility, languages, bounds } = city;
+  return { name, country, timeZone, currency, unit, helpline, utility, languages, bounds };
+}
+
 export function timeZoneOf(typed: string): string | undefined {
   return IANAZone.isValidZone(typed)
     ? new Intl.DateTimeFormat('en', { timeZone: typed }).resolvedOptions().timeZone
@@ -37,18 +43,8 @@ export async function saveDetails(edit: CityEdit, patch: Partial<CityDetails>, s
   const changes = differences<Partial<CityDetails>>(before ?? {}, patch);
   if (Object.keys(changes).length === 0) return;
   edit.details = { ...edit.details, ...changes };
-  const { name, country, timeZone, currency, unit, helpline, utility, languages, bounds } = edit.details;
-  const columns = {
-    name,
-    country,
-    timeZone,
-    currency,
-    unit,
-    helpline,
-    utility,
-    languages: JSON.stringify(languages),
-    bounds: JSON.stringify(bounds),
-  };
+  const details = detailsOf(edit.details);
+  const columns = { ...details, languages: JSON.stringify(details.languages), bounds: JSON.stringify(details.bounds) };
 
   if (before) {
     checkVersion(before, seen, () => before.name);
@@ -66,7 +62,7 @@ export async function saveDetails(edit: CityEdit, patch: Partial<CityDetails>, s
       .values({ id: 1, ...columns })
       .execute();
   }
-  await note(edit, { kind: 'city', recordId: 'details', label: name, before, after: changes });
+  await note(edit, { kind: 'city', recordId: 'details', label: details.name, before, after: changes });
 }
 
 export async function savePlaces(edit: CityEdit, places: Place[]): Promise<void> {

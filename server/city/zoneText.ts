@@ -5,7 +5,7 @@ import { cleanLine } from '../../domain/fields';
 import { type Feature, featuresOf, mustBeNamed } from './zoneFeatures';
 import { isProjected, polygonsOf, projected, ZoneFault } from './zoneShape';
 
-export interface ZoneText {
+interface ZoneText {
   /** Each geometry is unchecked: see `shapeOf`. */
   zones: { name: string; geometry: unknown }[];
   /** Sentences on what was merged or left out. */

@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Document, isScalar, visit } from 'yaml';
+import { detailsOf } from '../city/details';
 import { staffWhere } from '../city/staff';
 import { listedHydrants } from '../core/city';
 import type { Context } from '../core/context';
@@ -14,33 +15,21 @@ export async function exportCity({ db, city }: Context, dir: string): Promise<st
   const taken = files.find((file) => existsSync(file));
   if (taken) throw new Fault(`${taken} already exists. An export never replaces a file: choose another folder.`);
 
-  const { name, country, timeZone, currency, unit, helpline, utility, languages, bounds, places, zones } = city;
+  const { places, zones } = city;
   const staff = await staffWhere(db, { role: 'staff', active: 1 }).execute();
-  const hydrants = listedHydrants(city).map(
-    ({ id, name: hydrantName, lat, lng, zoneIds, active, dailyCapacity, tariffs }) => ({
-      ...{ code: id, name: hydrantName, lat, lng, active, dailyCapacity },
-      zone: zones.filter((zone) => zoneIds.includes(zone.id)).map((zone) => zone.name),
-      tariffs: tariffs.map(({ tankerSize, baseCharge, perKm, minKm, maxKm, effectiveFrom, withdrawn }) =>
-        withdrawn
-          ? { tankerSize, withdrawn: true, effectiveFrom }
-          : { tankerSize, baseCharge, perKm, minKm, maxKm, effectiveFrom },
-      ),
-      staff: staff
-        .filter(({ hydrantId }) => hydrantId === id)
-        .map((member) => ({ name: member.name, mobile: member.mobile })),
-    }),
-  );
-  const details = {
-    name,
-    country,
-    timeZone,
-    currency,
-    unit,
-    helpline: helpline ?? undefined,
-    utility: utility ?? undefined,
-    languages,
-    bounds,
-  };
+  const hydrants = listedHydrants(city).map(({ id, name, lat, lng, zoneIds, active, dailyCapacity, tariffs }) => ({
+    ...{ code: id, name, lat, lng, active, dailyCapacity },
+    zone: zones.filter((zone) => zoneIds.includes(zone.id)).map((zone) => zone.name),
+    tariffs: tariffs.map(({ tankerSize, baseCharge, perKm, minKm, maxKm, effectiveFrom, withdrawn }) =>
+      withdrawn
+        ? { tankerSize, withdrawn: true, effectiveFrom }
+        : { tankerSize, baseCharge, perKm, minKm, maxKm, effectiveFrom },
+    ),
+    staff: staff
+      .filter(({ hydrantId }) => hydrantId === id)
+      .map((member) => ({ name: member.name, mobile: member.mobile })),
+  }));
+  const details = Object.fromEntries(Object.entries(detailsOf(city)).filter(([, value]) => value !== null));
   const document = new Document({ ...details, zones: 'zones.geojson', hydrants, places });
   visit(document, {
     Map: (_key, map) => void (map.flow = map.items.every(({ value }) => isScalar(value))),

@@ -3,6 +3,7 @@ import { limits } from '../../domain/limits';
 import type { HydrantInput, TariffInput } from '../../domain/schemas/admin';
 import type { Place } from '../../domain/schemas/city';
 import { boundsProblem } from '../city/bounds';
+import { detailsOf } from '../city/details';
 import { readZones, type ZoneFile } from '../city/zoneImport';
 import { zoneKey } from '../city/zoneText';
 import type { CityDetails } from '../core/city';
@@ -92,7 +93,7 @@ async function zonesOf(file: string, { zones: path, zoneName, hydrants, bounds }
 /** Reads a city file and its zone file, or refuses with every problem found. */
 export async function readCityFile(file: string): Promise<CityPlan> {
   const { data, refuse } = await readYamlFile(file, CityFile);
-  const { name, country, timeZone, currency, unit = 'gallons', helpline = null, utility = null, bounds, places } = data;
+  const { unit = 'gallons', helpline = null, utility = null, languages = ['en'], bounds, places } = data;
 
   const problems: Problem[] = [];
   const report: Report = (path, message) => void (message && problems.push({ path, message }));
@@ -102,27 +103,9 @@ export async function readCityFile(file: string): Promise<CityPlan> {
   const zones = await zonesOf(file, data, report);
   if (problems.length > 0) throw refuse(problems);
 
-  const hydrants = data.hydrants.map(
-    ({ code, name: hydrantName, lat, lng, zone, active = true, dailyCapacity, tariffs }) => ({
-      ...{ code, name: hydrantName, lat, lng, active, dailyCapacity, zones: zone.map(zoneKey) },
-      tariffs: tariffs.map((tariff) => ({ ...tariff, hydrantId: code })),
-    }),
-  );
-  return {
-    details: {
-      name,
-      country,
-      timeZone,
-      currency,
-      unit,
-      helpline,
-      utility,
-      languages: data.languages ?? ['en'],
-      bounds,
-    },
-    places,
-    hydrants,
-    staff,
-    ...zones,
-  };
+  const hydrants = data.hydrants.map(({ code, name, lat, lng, zone, active = true, dailyCapacity, tariffs }) => ({
+    ...{ code, name, lat, lng, active, dailyCapacity, zones: zone.map(zoneKey) },
+    tariffs: tariffs.map((tariff) => ({ ...tariff, hydrantId: code })),
+  }));
+  return { details: detailsOf({ ...data, unit, helpline, utility, languages }), places, hydrants, staff, ...zones };
 }

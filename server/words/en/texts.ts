@@ -25,7 +25,7 @@ export interface RequestFacts extends WayBack {
   deliveryCode: string | null;
 }
 
-export type TripFacts = Record<'number' | 'address' | 'name' | 'mobile' | 'note' | 'charge', string> & {
+type TripFacts = Record<'number' | 'address' | 'name' | 'mobile' | 'note' | 'charge', string> & {
   link?: string;
 };
 
