@@ -18,7 +18,7 @@ async function start() {
   return { world, link, owner, app };
 }
 
-test('check 9: in airplane mode Requests shows the cached list and a banner, and submit is disabled', async () => {
+test('in airplane mode Requests shows the cached list and a banner, and submit is disabled', async () => {
   const { app, link } = await start();
   link.set('down');
   await app.context.setOffline(true);

@@ -124,7 +124,7 @@ test('a rejection needs a reason, which is texted, and the clerk is recorded', a
   });
 });
 
-test('check 8: a delivered request with no action for 24 h closes as auto, with a text', async () => {
+test('a delivered request with no action for 24 h closes as auto, with a text', async () => {
   const world = await startWorld();
   const { owner, request } = await world.trip('delivered');
   await world.pass(24 * HOUR - 1);

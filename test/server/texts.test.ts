@@ -13,7 +13,7 @@ async function accepted(answer) {
   return { ...world, ...trip, messages: async () => (await trip.desk.read(trip.request)).messages };
 }
 
-test('check 12: with the provider unreachable, the text fails after 3 attempts and the request is Accepted', async () => {
+test('with the provider unreachable, the text fails after 3 attempts and the request is Accepted', async () => {
   const world = await startWorld();
   const { desk, request } = await world.trip();
   world.providers.answers.sms = 'drop';

@@ -1,4 +1,4 @@
-// The specification's checks that name a screen. Checks 8 and 12 are in test/server, and 9 is in offline.test.ts.
+// The basic journeys of a resident and a clerk, on screen.
 import { expect, test } from 'vitest';
 import { MINUTE } from '../../domain/time';
 import { openApp, useChromium } from '../support/browser';
@@ -9,7 +9,7 @@ useChromium();
 
 const MOBILE = '+923001234567';
 
-test('check 1: an unknown number signs in, registers with a pin and finds Home empty', async () => {
+test('an unknown number signs in, registers with a pin and finds Home empty', async () => {
   const world = await startWorld();
   const geolocation = { latitude: pins.east.lat, longitude: pins.east.lng };
   const app = await openApp(world.url, { permissions: ['geolocation'], geolocation });
@@ -28,7 +28,7 @@ test('check 1: an unknown number signs in, registers with a pin and finds Home e
   expect(app.errors).toEqual([]);
 });
 
-test('check 2: an existing consumer on a new device gets their profile without registering', async () => {
+test('an existing consumer on a new device gets their profile without registering', async () => {
   const world = await startWorld();
   const { consumerNo } = await world.resident({ mobile: MOBILE, name: 'Known resident' });
   await world.pass(MINUTE);
@@ -39,14 +39,14 @@ test('check 2: an existing consumer on a new device gets their profile without r
   await app.sees(consumerNo);
 });
 
-test('check 3: inside a zone, at 12 km, New request shows 2,700 and names the hydrant', async () => {
+test('inside a zone, at 12 km, New request shows 2,700 and names the hydrant', async () => {
   const world = await startWorld();
   const app = await openApp(world.url, { as: await world.resident({ pin: pins.west }) });
   await app.tap('Request tanker');
   for (const shown of [/^Rs 2,700$/, 'Rs 2,000', /^Rs 700$/, '12 km', 'Sakhi Hassan']) await app.sees(shown);
 });
 
-test('check 4: outside all zones, "Area not served" appears and nothing is saved', async () => {
+test('outside all zones, "Area not served" appears and nothing is saved', async () => {
   const world = await startWorld();
   const app = await openApp(world.url, { as: await world.resident({ pin: pins.desert }) });
   await app.tap('Request tanker');
@@ -55,7 +55,7 @@ test('check 4: outside all zones, "Area not served" appears and nothing is saved
   expect([await world.rows('requests'), await world.rows('quotes')]).toEqual([[], []]);
 });
 
-test('check 5: with a Pending request, "Request tanker" is disabled, until it is cancelled', async () => {
+test('with a Pending request, "Request tanker" is disabled, until it is cancelled', async () => {
   const world = await startWorld();
   const app = await openApp(world.url, { as: (await world.trip()).owner });
   await app.sees('Pending');
@@ -70,7 +70,7 @@ test('check 5: with a Pending request, "Request tanker" is disabled, until it is
   await app.sees('R-100002');
 });
 
-test("check 6: Dispatch is refused without a driver, then succeeds and texts the driver's phone", async () => {
+test("Dispatch is refused without a driver, then succeeds and texts the driver's phone", async () => {
   const world = await startWorld();
   const { owner, desk, request } = await world.trip();
   const { tanker, driver } = desk.crew;
@@ -93,7 +93,7 @@ test("check 6: Dispatch is refused without a driver, then succeeds and texts the
   expect(world.providers.textsTo(owner.mobile).filter((text) => text.includes(driver.phone))).toHaveLength(1);
 });
 
-test('check 7: Not received closes the request as disputed, and both sides see its complaint', async () => {
+test('Not received closes the request as disputed, and both sides see its complaint', async () => {
   const world = await startWorld();
   const { owner, desk, request } = await world.trip('delivered');
   const resident = await openApp(world.url, { as: owner });
@@ -110,7 +110,7 @@ test('check 7: Not received closes the request as disputed, and both sides see i
   }
 });
 
-test('check 10: with location denied, search places the pin, and saving is blocked until it does', async () => {
+test('with location denied, search places the pin, and saving is blocked until it does', async () => {
   const world = await startWorld();
   const resident = await world.resident();
   const app = await openApp(world.url, { as: resident, permissions: [] });
@@ -135,7 +135,7 @@ test('check 10: with location denied, search places the pin, and saving is block
   expect(world.providers.calls.places).toEqual([]);
 });
 
-test('check 11: editing the default address updates the profile, and the open request keeps its snapshot', async () => {
+test('editing the default address updates the profile, and the open request keeps its snapshot', async () => {
   const world = await startWorld();
   const app = await openApp(world.url, { as: (await world.trip()).owner });
   await app.tab('Profile');
