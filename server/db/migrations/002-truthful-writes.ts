@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { sql, type Kysely, type Migration } from 'kysely';
 import type { Dialect } from '../dialect';
 import { logChanges } from './changeLog';
+import { run } from './statements';
 
 const versioned = ['consumers', 'addresses', 'tankers', 'drivers', 'requests', 'complaints'];
 const NOBODY = 'cast(null as text)';
@@ -30,11 +31,8 @@ async function carryKeys(db: Kysely<unknown>): Promise<void> {
 
 export const truthfulWrites = (dialect: Dialect): Migration => ({
   async up(db) {
-    const run = async (...statements: string[]): Promise<void> => {
-      for (const statement of statements) await sql.raw(statement).execute(db);
-    };
-
     await run(
+      db,
       ...versioned.map((table) => `alter table ${table} add column version integer not null default 1`),
       `create table "writeKeys" (
         id text primary key, digest text not null, "recordId" text not null, "createdAt" bigint not null)`,
@@ -42,6 +40,7 @@ export const truthfulWrites = (dialect: Dialect): Migration => ({
     );
     await carryKeys(db);
     await run(
+      db,
       'alter table complaints drop column "idempotencyKey"',
       'alter table replies drop column "idempotencyKey"',
 
@@ -59,10 +58,10 @@ export const truthfulWrites = (dialect: Dialect): Migration => ({
       'drop table "wrongGuesses"',
 
       // The operator's close kept the place of a request that was never dispatched.
-      `update "dayLoads" set booked = booked - (
-        select count(*) from requests
-        where "hydrantId" = "dayLoads"."hydrantId" and "preferredDate" = date
-          and "closeReason" = 'admin' and "dispatchedAt" is null)`,
+      `update "dayLoads" set booked = booked - kept.places
+        from (select "hydrantId", "preferredDate", count(*) as places from requests
+          where "closeReason" = 'admin' and "dispatchedAt" is null group by 1, 2) kept
+        where kept."hydrantId" = "dayLoads"."hydrantId" and "preferredDate" = date`,
 
       ...dialect.changeLog.create('kind text not null, id text not null, "consumerId" text, "hydrantId" text'),
       // The oldest row says how far back the log is whole. This one is nobody's.
@@ -77,7 +76,6 @@ export const truthfulWrites = (dialect: Dialect): Migration => ({
         kind: 'addresses',
         select: (row) => `${row}.id, ${row}."consumerId", ${NOBODY}`,
       }),
-      ...logChanges(dialect, 'consumers', { kind: 'me', select: (row) => `${row}.id, ${row}.id, ${NOBODY}` }),
     );
   },
 });

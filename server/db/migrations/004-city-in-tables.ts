@@ -3,6 +3,7 @@ import { sql, type Kysely, type Migration } from 'kysely';
 import { v7 as newId } from 'uuid';
 import type { Dialect } from '../dialect';
 import { logChanges } from './changeLog';
+import { run } from './statements';
 
 type Values = Record<string, unknown>;
 
@@ -31,12 +32,10 @@ async function carryCity(db: Kysely<Record<string, Values>>): Promise<void> {
 
 export const cityInTables = (dialect: Dialect): Migration => ({
   async up(db) {
-    const run = async (...statements: string[]): Promise<void> => {
-      for (const statement of statements) await sql.raw(statement).execute(db);
-    };
     const version = 'version integer not null default 1';
 
     await run(
+      db,
       'alter table city rename to city_before',
       `create table city (
         id integer not null unique, ${version},
@@ -48,6 +47,8 @@ export const cityInTables = (dialect: Dialect): Migration => ({
         currency text not null,
         unit text not null,
         helpline text,
+        utility text,
+        languages text not null default '["en"]',
         bounds text not null)`,
       `create table places (
         seq integer primary key, text text not null, lat double precision not null, lng double precision not null)`,
@@ -87,6 +88,7 @@ export const cityInTables = (dialect: Dialect): Migration => ({
       after text)`.execute(db);
     await carryCity(db as Kysely<Record<string, Values>>);
     await run(
+      db,
       'drop table city_before',
       'create index complaints_of_request on complaints ("requestSeq")',
       'alter table hydrants drop column zone',
@@ -99,6 +101,5 @@ export const cityInTables = (dialect: Dialect): Migration => ({
         events: ['insert'],
       }),
     );
-    await dialect.checkReferences(db);
   },
 });

@@ -1,23 +1,35 @@
-import { sql, type Migration } from 'kysely';
+import type { Migration } from 'kysely';
 import type { Dialect } from '../dialect';
 import { logChanges } from './changeLog';
+import { rebuild, run } from './statements';
 
 export const oneOutbox = (dialect: Dialect): Migration => ({
   async up(db) {
-    const statements = [
-      'drop index messages_of_request',
-      'drop index messages_due',
-      `alter table messages add column subject text not null default ''`,
-      `alter table messages add column channel text not null default 'text'`,
-      `alter table messages add column delivery text not null default 'unknown'`,
-      'alter table messages add column "followUpAt" bigint',
+    await rebuild(db, dialect, 'messages', {
+      columns: `id text not null,
+        channel text not null default 'text',
+        subject text not null,
+        "to" text not null,
+        "forDriver" integer not null default 0,
+        kind text not null,
+        body text not null,
+        status text not null,
+        delivery text not null default 'unknown',
+        attempts integer not null,
+        superseded integer not null,
+        "dueAt" bigint,
+        "followUpAt" bigint,
+        "firstTriedAt" bigint,
+        "sentAt" bigint`,
       // Only queued texts were marked as superseded. Those that failed long ago get no follow-up, and stay as they are.
-      'create index messages_of_request on messages ("requestSeq", seq)',
-      `update messages set subject = (select id from requests where seq = "requestSeq"), superseded = case when exists (
-        select 1 from messages newer where newer."requestSeq" = messages."requestSeq" and newer.seq > messages.seq
-      ) then 1 else superseded end`,
-      'drop index messages_of_request',
-      'alter table messages drop column "requestSeq"',
+      fill: `(seq, id, subject, "to", kind, body, status, attempts, superseded, "dueAt", "firstTriedAt", "sentAt")
+        select m.seq, m.id, r.id, "to", kind, body, m.status, attempts,
+          case when m.seq < newest then 1 else superseded end, "dueAt", "firstTriedAt", "sentAt"
+        from (select "requestSeq", max(seq) as newest from messages group by 1) threads
+          join requests r on r.seq = threads."requestSeq" join messages m on m."requestSeq" = r.seq`,
+    });
+    await run(
+      db,
       'create index messages_by_subject on messages (subject)',
       'create index messages_due on messages (channel, "dueAt") where "dueAt" is not null',
       'create index messages_to_follow_up on messages (status, "followUpAt") where "followUpAt" is not null',
@@ -52,7 +64,6 @@ export const oneOutbox = (dialect: Dialect): Migration => ({
       'alter table complaints add column "readByStaff" integer not null default 0',
       `update complaints set "readByStaff" = 1 where status != 'open'`,
       'alter table replies add column version integer not null default 0',
-    ];
-    for (const statement of statements) await sql.raw(statement).execute(db);
+    );
   },
 });

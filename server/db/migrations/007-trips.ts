@@ -1,11 +1,13 @@
-import { sql, type Migration } from 'kysely';
+import type { Migration } from 'kysely';
 import type { Dialect } from '../dialect';
+import { run } from './statements';
 
 export const trips = (dialect: Dialect): Migration => ({
   async up(db) {
     const onTheRoad = (row: string) =>
       `select 'fleet', ${row}.id, ${row}."hydrantId" where ${row}.status = 'dispatched'`;
-    const statements = [
+    await run(
+      db,
       'alter table requests add column "deliveryCode" text',
       'alter table requests add column "wrongCodes" integer not null default 0',
       'alter table requests add column proven integer not null default 0',
@@ -24,7 +26,7 @@ export const trips = (dialect: Dialect): Migration => ({
       ),
 
       'alter table tankers add column "driverId" text references drivers (id)',
-      'alter table messages add column "forDriver" integer not null default 0',
+      'alter table drivers add column language text',
 
       `create table trips (
         "requestSeq" bigint not null,
@@ -37,12 +39,12 @@ export const trips = (dialect: Dialect): Migration => ({
         charge bigint not null,
         took bigint,
         primary key ("hydrantId", at, "requestSeq"))${dialect.name === 'sqlite' ? ' without rowid' : ''}`,
-      `insert into trips select seq, coalesce("deliveredAt", "closedAt"), "hydrantId", "driverId",
-          (select "staffId" from events where "requestSeq" = requests.seq and action = 'dispatch' order by seq desc limit 1),
+      // Nothing could be recalled, so a request was dispatched once.
+      `insert into trips select requests.seq, coalesce("deliveredAt", "closedAt"), "hydrantId", "driverId", "staffId",
           0, case "closeReason" when 'disputed' then 1 else 0 end, "baseCharge" + "transportCharge",
           coalesce("deliveredAt", case "closeReason" when 'confirmed' then "closedAt" end) - "createdAt"
-        from requests where "deliveredAt" is not null or "closeReason" in ('confirmed', 'disputed')`,
-    ];
-    for (const statement of statements) await sql.raw(statement).execute(db);
+        from requests left join events on "requestSeq" = requests.seq and action = 'dispatch'
+        where "deliveredAt" is not null or "closeReason" in ('confirmed', 'disputed')`,
+    );
   },
 });

@@ -1,0 +1,67 @@
+// Migrations run in the caller's transaction, so a crash or a dry run undoes them all. Kysely's migrator always commits.
+import { sql, type Kysely, type Migration } from 'kysely';
+import { Fault } from '../../refusal';
+import type { Dialect } from '../dialect';
+import type { Db, Reader } from '../tables';
+import { firstSchema } from './001-first-schema';
+import { truthfulWrites } from './002-truthful-writes';
+import { whoActs } from './003-who-acts';
+import { cityInTables } from './004-city-in-tables';
+import { oneOutbox } from './005-one-outbox';
+import { register } from './006-register';
+import { trips } from './007-trips';
+import { run } from './statements';
+
+/** Append only: a released migration never changes. The operator is told what each is about. */
+const migrations: [name: string, about: string, (dialect: Dialect) => Migration][] = [
+  ['001-first-schema', 'the first tables', firstSchema],
+  ['002-truthful-writes', 'versions and sign-in', truthfulWrites],
+  ['003-who-acts', 'staff, and the history of each request', whoActs],
+  ['004-city-in-tables', 'the city', cityInTables],
+  ['005-one-outbox', 'texts', oneOutbox],
+  ['006-register', 'consumers', register],
+  ['007-trips', 'trips, for the reports', trips],
+];
+
+const BEGIN_ON_POSTGRES = [
+  // A killed client's statement would otherwise run to its end, holding every lock. Not every server can watch for that.
+  `do $$ begin set local client_connection_check_interval = '1s';
+    exception when undefined_object or invalid_parameter_value then null; end $$`,
+  `set local statement_timeout = 0; set local lock_timeout = 0; set local work_mem = '64MB'`,
+  // The lock of Kysely's migrator, so that 0.1.0 waits for it too.
+  'select pg_advisory_xact_lock(3853314791062309107)',
+];
+
+export async function appliedMigrations(db: Reader): Promise<string[]> {
+  return (await db.selectFrom('kysely_migration').select('name').execute()).map(({ name }) => name);
+}
+
+export function pendingAfter(applied: string[]): typeof migrations {
+  if (applied.some((one) => !migrations.some(([name]) => name === one)))
+    throw new Fault('A newer release has upgraded this database. Run that release, or restore a backup.');
+  return migrations.filter(([name]) => !applied.includes(name));
+}
+
+/** Waits for any other process that is doing the same, and then does what is left. */
+export async function runPending(trx: Db, dialect: Dialect, onStep?: (step: string) => void): Promise<void> {
+  const db = trx as Kysely<unknown>;
+  await run(
+    db,
+    ...(dialect.name === 'postgres' ? BEGIN_ON_POSTGRES : []),
+    'create table if not exists kysely_migration (name varchar(255) not null primary key, timestamp varchar(255) not null)',
+  );
+  const applied = await appliedMigrations(trx);
+  const pending = pendingAfter(applied);
+  const begin = (index: number, about: string) => onStep?.(`Step ${index + 1} of ${pending.length + 1}: ${about}`);
+  for (const [index, [name, about, migration]] of pending.entries()) {
+    begin(index, about);
+    await migration(dialect).up(db);
+    await sql`insert into kysely_migration values (${name}, ${new Date().toISOString()})`.execute(db);
+  }
+  if (applied.length === 0 || pending.length === 0) return;
+
+  begin(pending.length, 'checking and saving');
+  await dialect.checkReferences(db);
+  // The planner knows nothing of the rebuilt tables and new columns until then.
+  if (dialect.name === 'postgres') await run(db, 'analyze (skip_locked)');
+}
