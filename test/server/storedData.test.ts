@@ -1,47 +1,23 @@
-// The fixtures are dumps of a database that 0.1.0 wrote, and what its API then answered. They never change.
-import { readFileSync } from 'node:fs';
-import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
-import pg from 'pg';
-import { expect, test } from 'vitest';
+import { beforeEach, expect, test, vi } from 'vitest';
 import { DAY, MINUTE } from '../../domain/time';
-import { connect, isPostgresUrl } from '../../server/db/database';
 import { openDatabase } from '../../server/db/open';
 import { writeCity } from '../support/city';
 import { tanker } from '../support/command';
+import { contents, restore } from '../support/fixtures';
 import { caller, refusal } from '../support/people';
-import { scratchDatabase, scratchDir } from '../support/scratch';
+import { scratchDir } from '../support/scratch';
 import { startWorld } from '../support/world';
 
-/** `more` is SQL that adds what that release could also have written. */
-async function restore(release, more = '') {
-  const databaseUrl = await scratchDatabase(scratchDir());
-  const fixture = `test/fixtures/${release}/${isPostgresUrl(databaseUrl) ? 'postgres' : 'sqlite'}`;
-  const dump = readFileSync(`${fixture}.sql`, 'utf8');
-  if (isPostgresUrl(databaseUrl)) {
-    const client = new pg.Client(databaseUrl);
-    await client.connect();
-    await client.query(`${dump}; set search_path = public; ${more}`);
-    await client.end();
-  } else {
-    new Sqlite(databaseUrl).exec(dump).exec(more).close();
-  }
-  return { databaseUrl, ...JSON.parse(readFileSync(`${fixture}.json`, 'utf8')) };
-}
+// Keeps each upgrade's progress out of the test report.
+beforeEach(() => {
+  const errors = vi.spyOn(console, 'error').mockReturnValue();
+  return () => errors.mockRestore();
+});
 
 /** A later release may offer more actions, but no fewer. */
 const allowingMoreActions = (answer) =>
   JSON.parse(JSON.stringify(answer), (key, value) => (key === 'actions' ? expect.arrayContaining(value) : value));
-
-/** Every row of every table, with no migration run. */
-async function contents(databaseUrl) {
-  const { db, close } = connect(databaseUrl);
-  const tables = {};
-  for (const { name } of await db.introspection.getTables())
-    tables[name] = await db.selectFrom(name).selectAll().execute();
-  await close();
-  return tables;
-}
 
 test('a 0.1.0 database opens whole, and its unfinished work goes on', async () => {
   const { databaseUrl, time, tokens, answers } = await restore('0.1.0');

@@ -22,25 +22,29 @@ export function tanker(args: string[], options: Options): Promise<{ status: unkn
   );
 }
 
-/** Starts `tanker serve` or `tanker demo` on a free port, and waits until it says where. */
-export async function startTanker(name: string, options: Options) {
+/** Starts `tanker serve` or `tanker demo` on a free port. */
+export function spawnTanker(name: string, options: Options) {
   const child = spawn(...invocation([name], { ...options, env: { PORT: '0', ...options.env } }));
   const exited = once(child, 'close');
+  const streams = [child.stdout, child.stderr];
   let output = '';
-  const url = await new Promise<string>((found, failed) => {
-    const read = (chunk: Buffer): void => {
-      output += chunk;
-      const address = output.length < 100_000 && /http:\/\/127\.0\.0\.1:\d+(?=\/app\/)/.exec(output);
-      if (address) found(address[0]);
-    };
-    child.stdout.on('data', read);
-    child.stderr.on('data', read);
-    void exited.then(() => failed(new Error(`tanker ${name} ended: ${output}`)));
-  });
+  for (const stream of streams) stream.on('data', (chunk: Buffer) => (output += chunk));
   return {
-    url,
     pid: child.pid,
     output: (): string => output,
+    /** Waits until it has printed a match, and answers with that. */
+    says: (pattern: RegExp): Promise<string> =>
+      new Promise((found, failed) => {
+        function look(): void {
+          const match = pattern.exec(output);
+          if (!match) return;
+          for (const stream of streams) stream.off('data', look);
+          found(match[0]);
+        }
+        for (const stream of streams) stream.on('data', look);
+        void exited.then(() => failed(new Error(`tanker ${name} ended: ${output}`)));
+        look();
+      }),
     exitCode: async (): Promise<unknown> => (await exited)[0],
     /** Answers with the exit code. */
     async stop(signal: NodeJS.Signals = 'SIGTERM'): Promise<unknown> {
@@ -48,4 +52,12 @@ export async function startTanker(name: string, options: Options) {
       return (await exited)[0];
     },
   };
+}
+
+export const ADDRESS = /http:\/\/127\.0\.0\.1:\d+(?=\/app\/)/;
+
+/** As `spawnTanker`, and waits until it says where it listens. */
+export async function startTanker(name: string, options: Options) {
+  const started = spawnTanker(name, options);
+  return { ...started, url: await started.says(ADDRESS) };
 }
