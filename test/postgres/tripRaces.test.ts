@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
-import { waitForBlocked } from '../support/locks';
+import { overlap, statusesOf, waitForBlocked } from '../support/locks';
 import { startSite } from '../support/site';
+import { startWorld } from '../support/world';
 
 const times = (count, work) => Promise.all(Array.from({ length: count }, work));
 const codesOf = (answers) => answers.map(({ body }) => body.code ?? 'done').sort();
@@ -35,4 +36,14 @@ test('guesses at a delivery code that arrive together are five in all', async ()
   const answers = await times(20, () => desk.act(request, 'deliver', { deliveryCode }));
   expect(answers.filter(({ body }) => / left\.$/.test(body.message))).toHaveLength(4);
   expect(await site.rows('requests')).toMatchObject([{ wrongCodes: 5, status: 'dispatched' }]);
+});
+
+test.each([
+  ['tankers', { plateNo: 'A-1', size: 1000 }],
+  ['drivers', { name: 'Akram', phone: '+923211234567' }],
+])('two clerks who add the same one to the %s at once add it once', async (table, member) => {
+  const world = await startWorld();
+  const desk = await world.clerk();
+  const add = () => desk.post(`/fleet/${table}`, member);
+  expect(statusesOf(await overlap(world, table, add, add))).toEqual([201, 409]);
 });
