@@ -30,6 +30,16 @@ test("a phone's token that two sessions send at once gets the pushes of the late
   expect(world.providers.pushes).toMatchObject([{ data: { requestId: trips[1].request.id } }]);
 });
 
+test('a text that two clerks send again at once goes once more', async () => {
+  const world = await startWorld();
+  const { desk, request } = await world.trip('accepted');
+  await world.runJobs();
+  await world.pass(MINUTE);
+  await twice(world, 'messages', () => desk.ok('POST', `/requests/${request.id}/resend`));
+  await world.runJobs();
+  expect(world.providers.textsAbout(request)).toHaveLength(2);
+});
+
 test('a late request is texted once', async () => {
   const world = await startWorld();
   const { request } = await world.trip();

@@ -30,12 +30,13 @@ test.each(['tankerId', 'driverId'])(
 );
 
 test('guesses at a delivery code that arrive together are five in all', async () => {
-  const site = await startSite({ processes: 2 });
-  const { owner, desk, request } = await site.trip('dispatched');
+  const world = await startWorld();
+  const { owner, desk, request } = await world.trip('dispatched');
   const deliveryCode = (await owner.read(request)).deliveryCode === '0000' ? '1111' : '0000';
-  const answers = await times(20, () => desk.act(request, 'deliver', { deliveryCode }));
+  const guess = () => desk.act(request, 'deliver', { deliveryCode });
+  const answers = (await overlap(world, 'requests', guess, () => times(19, guess))).flat();
   expect(answers.filter(({ body }) => / left\.$/.test(body.message))).toHaveLength(4);
-  expect(await site.rows('requests')).toMatchObject([{ wrongCodes: 5, status: 'dispatched' }]);
+  expect(await world.rows('requests')).toMatchObject([{ wrongCodes: 5, status: 'dispatched' }]);
 });
 
 test.each([

@@ -30,7 +30,7 @@ export async function overlap({ ctx }, table, first, second, { isAtOnce = false 
       let hasEnded = false;
       outcomes.push(call().finally(() => (hasEnded = call === second)));
       outcomes.at(-1).catch(() => {});
-      const isHeld = async () => hasEnded || (await countBlocked(ctx)) === outcomes.length;
+      const isHeld = async () => hasEnded || (await countBlocked(ctx)) >= outcomes.length;
       await expect.poll(isHeld, { interval: 10 }).toBe(true);
     }
   });
