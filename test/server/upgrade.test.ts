@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 import { connectEngine } from '../../server/db/database';
 import { writeCity } from '../support/city';
@@ -6,12 +5,8 @@ import { spawnTanker, tanker } from '../support/command';
 import { contents, restore } from '../support/fixtures';
 import { startProviders } from '../support/providers';
 import { scratchDatabase, scratchDir } from '../support/scratch';
+import { stall } from '../support/stall';
 
-/** Statements that never end. */
-const endless = {
-  sqlite: 'select count(*) from (with recursive n (i) as (select 1 union all select i from n) select i from n)',
-  postgres: 'perform pg_sleep(3600)',
-};
 const counts = (tables) => Object.fromEntries(Object.entries(tables).map(([name, rows]) => [name, rows.length]));
 
 test('an upgrade that is killed halfway changes nothing, and of two commands that follow, one does it', async () => {
@@ -21,15 +16,15 @@ test('an upgrade that is killed halfway changes nothing, and of two commands tha
   const exportFrom = (DATABASE_URL, dir) => tanker(['export', dir], { cwd, env: { DATABASE_URL } });
 
   // Complaints are updated just after the events and the texts have been rewritten.
-  for (const statement of dialect.trigger('stall', 'update', 'complaints', endless[dialect.name]))
-    await sql.raw(statement).execute(db);
+  const { reached, lift } = await stall({ db, dialect }, databaseUrl, 'update', 'complaints');
   const service = spawnTanker('serve', { cwd, env: { ...providers.env, DATABASE_URL: databaseUrl } });
   onTestFinished(() => Promise.all([service.stop('SIGKILL'), providers.stop(), db.destroy()]));
+  await reached();
   await service.says(/^Upgrading the database\.[^]*\nStep 4 of \d+: texts\n {2}still working, \d+ s\n/);
   await service.stop('SIGKILL');
 
   // On PostgreSQL this also waits for the killed client's statement to give up its locks.
-  await sql.raw(`drop trigger stall ${dialect.name === 'postgres' ? 'on complaints' : ''}`).execute(db);
+  await lift();
   expect(await contents(databaseUrl)).toEqual(before);
 
   const runs = await Promise.all([exportFrom(databaseUrl, 'one'), exportFrom(databaseUrl, 'two')]);
