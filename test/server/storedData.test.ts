@@ -2,11 +2,11 @@ import { sql } from 'kysely';
 import { beforeEach, expect, test, vi } from 'vitest';
 import { DAY, MINUTE } from '../../domain/time';
 import { openDatabase } from '../../server/db/open';
-import { writeCity } from '../support/city';
+import { ADMIN, writeCity } from '../support/city';
 import { tanker } from '../support/command';
 import { contents, restore } from '../support/fixtures';
 import { caller, refusal } from '../support/people';
-import { scratchDir } from '../support/scratch';
+import { scratchDatabase, scratchDir } from '../support/scratch';
 import { startWorld } from '../support/world';
 
 // Keeps each upgrade's progress out of the test report.
@@ -19,16 +19,67 @@ beforeEach(() => {
 const allowingMoreActions = (answer) =>
   JSON.parse(JSON.stringify(answer), (key, value) => (key === 'actions' ? expect.arrayContaining(value) : value));
 
-test('a 0.1.0 database opens whole, and its unfinished work goes on', async () => {
-  const { databaseUrl, time, tokens, answers } = await restore('0.1.0');
-  const world = await startWorld({ databaseUrl });
+/** Serves a release's database at the moment of its dump, and checks that the API answers as it did then. */
+async function reopen(release) {
+  const { databaseUrl, time, tokens, answers, env, ...fixture } = await restore(release);
+  const world = await startWorld({ databaseUrl, env, push: fixture.push });
   world.setTime(time);
-  const [resident, clerk] = [caller(world.url, tokens.resident), caller(world.url, tokens.clerk)];
+  const people = Object.fromEntries(Object.entries(tokens).map(([who, token]) => [who, caller(world.url, token)]));
   for (const [call, answer] of Object.entries(answers)) {
     const [who, path] = call.split(' ');
-    expect(await { resident, clerk }[who].get(path), call).toMatchObject(allowingMoreActions(answer));
+    expect(await people[who].get(path), call).toMatchObject(allowingMoreActions(answer));
   }
+  return { world, ...people, ...fixture };
+}
 
+/** The columns, indexes and triggers that a database has once it has been opened. */
+async function schemaOf(databaseUrl) {
+  const { db, dialect, close } = await openDatabase(databaseUrl, { create: true });
+  const names = {
+    sqlite: sql`select name from sqlite_schema where type != 'table' and sql is not null`,
+    postgres: sql`select indexname as name from pg_indexes where schemaname = 'public' and tablename not like 'kysely%'
+      union all select tgname from pg_trigger where not tgisinternal`,
+  };
+  const [{ rows }, tables] = [await names[dialect.name].execute(db), await db.introspection.getTables()];
+  await close();
+  const columns = tables.flatMap(({ name, columns }) => columns.map((one) => `${name}.${one.name} ${one.dataType}`));
+  return [...rows.map(({ name }) => name), ...columns].sort();
+}
+
+test.each(['0.1.0', '0.2.0'])('a %s database ends with the schema of a new one', async (release) => {
+  const { databaseUrl } = await restore(release);
+  expect(await schemaOf(databaseUrl)).toEqual(await schemaOf(await scratchDatabase(scratchDir())));
+});
+
+test('every row of a 0.2.0 database is carried over', async () => {
+  const { databaseUrl } = await restore('0.2.0');
+  const old = await contents(databaseUrl);
+  await (await openDatabase(databaseUrl)).close();
+  const now = await contents(databaseUrl);
+  for (const [table, rows] of Object.entries(old)) {
+    expect(rows, table).not.toEqual([]);
+    expect(now[table], table).toEqual(expect.arrayContaining(rows.map((row) => expect.objectContaining(row))));
+  }
+});
+
+test('a 0.2.0 database opens whole, and its secrets, keys and unfinished work go on', async () => {
+  const { world, resident, totpUri, driverLink, deliveryCode, keyed } = await reopen('0.2.0');
+  const [onTheRoad] = (await resident.get('/requests?state=open')).items;
+  expect(await resident.post(keyed.path, keyed.body, keyed.headers)).toMatchObject({ status: 200, body: keyed.answer });
+
+  await world.pass(3 * MINUTE);
+  expect(world.providers.textsTo((await resident.get('/me')).consumer.mobile)).toEqual([
+    expect.stringMatching(new RegExp(`\\p{Script=Arabic}[^]*${deliveryCode}`, 'u')),
+  ]);
+  expect(world.providers.pushes).toMatchObject([{ data: { requestId: onTheRoad.id, status: 'dispatched' } }]);
+  await world.nobody.ok('POST', `${driverLink}/deliver`, { deliveryCode });
+  expect(await resident.read(onTheRoad)).toMatchObject({ status: 'delivered', proven: true });
+  expect((await (await world.signIn(ADMIN, totpUri)).get('/me')).role).toBe('admin');
+  expect((await (await world.resident({ mobile: '+923451234567' })).book()).requestNo).toBe('R-100006');
+});
+
+test('a 0.1.0 database opens whole, and its unfinished work goes on', async () => {
+  const { world, resident } = await reopen('0.1.0');
   const [delivered] = (await resident.get('/requests?state=open')).items;
   for (const span of [3 * MINUTE, DAY]) await world.pass(span);
   expect(world.providers.textsAbout(delivered)).toEqual([
