@@ -83,6 +83,8 @@ test('after tanker restored, an app that was open loads everything again, once',
   const site = await startSite();
   const owner = await site.resident();
   const next = await follow(owner);
+  // A real restore writes too, so on PostgreSQL the log never starts again exactly at an app's cursor.
+  await site.signIn();
   await site.run('restored');
   await settled(site);
   expect(await next()).toMatchObject({ everything: true });
