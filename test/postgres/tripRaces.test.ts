@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
-import { waitForBlocked } from '../support/locks';
+import { overlap, statusesOf, waitForBlocked } from '../support/locks';
 import { startSite } from '../support/site';
+import { startWorld } from '../support/world';
 
 const times = (count, work) => Promise.all(Array.from({ length: count }, work));
 const codesOf = (answers) => answers.map(({ body }) => body.code ?? 'done').sort();
@@ -29,10 +30,21 @@ test.each(['tankerId', 'driverId'])(
 );
 
 test('guesses at a delivery code that arrive together are five in all', async () => {
-  const site = await startSite({ processes: 2 });
-  const { owner, desk, request } = await site.trip('dispatched');
+  const world = await startWorld();
+  const { owner, desk, request } = await world.trip('dispatched');
   const deliveryCode = (await owner.read(request)).deliveryCode === '0000' ? '1111' : '0000';
-  const answers = await times(20, () => desk.act(request, 'deliver', { deliveryCode }));
+  const guess = () => desk.act(request, 'deliver', { deliveryCode });
+  const answers = (await overlap(world, 'requests', guess, () => times(19, guess))).flat();
   expect(answers.filter(({ body }) => / left\.$/.test(body.message))).toHaveLength(4);
-  expect(await site.rows('requests')).toMatchObject([{ wrongCodes: 5, status: 'dispatched' }]);
+  expect(await world.rows('requests')).toMatchObject([{ wrongCodes: 5, status: 'dispatched' }]);
+});
+
+test.each([
+  ['tankers', { plateNo: 'A-1', size: 1000 }],
+  ['drivers', { name: 'Akram', phone: '+923211234567' }],
+])('two clerks who add the same one to the %s at once add it once', async (table, member) => {
+  const world = await startWorld();
+  const desk = await world.clerk();
+  const add = () => desk.post(`/fleet/${table}`, member);
+  expect(statusesOf(await overlap(world, table, add, add))).toEqual([201, 409]);
 });
