@@ -1,5 +1,5 @@
 // What only an admin reads and writes.
-import { z } from 'zod';
+import * as z from 'zod';
 import { units } from '../booking';
 import { fields } from '../fields';
 import { limits } from '../limits';

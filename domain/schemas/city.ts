@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { slots, units } from '../booking';
 import { fields } from '../fields';
 import { languages } from '../words';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { errorStatus, type ErrorCode } from '../errors';
 import { cleanLine, type FieldRule } from '../fields';
 import { limits } from '../limits';

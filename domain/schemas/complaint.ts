@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { complaintActions, complaintCategories, complaintStatuses } from '../complaintStatus';
 import { fields } from '../fields';
 import { ConsumerContact, ForConsumer, HydrantRef } from './account';

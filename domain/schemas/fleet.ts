@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { fields } from '../fields';
 import { languages } from '../words';
 import { Id, numeric, optional, Size, typed, Version } from './common';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 export const ImportQuery = z.object({
   dryRun: z.stringbool().default(false).describe('Report what would change, and change nothing.'),

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { CalendarDate, HydrantQuery, optional, pageOf } from './common';
 
 export const groupings = ['day', 'hydrant', 'driver', 'clerk'] as const;

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { slots } from '../booking';
 import { fields } from '../fields';
 import { closeReasons, parties, requestActions, requestStatuses } from '../requestStatus';

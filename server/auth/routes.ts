@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { ChooseInput, CodeInput, Role, SignIn, VerifyInput } from '../../domain/schemas/account';
 import { anySession } from '../core/access';
 import { clientIp } from '../http/clientIp';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { coordinatesIn } from '../../domain/coordinates';
 import { DetailsPatch } from '../../domain/schemas/admin';
 import { CityInfo, CityQuery, Place, PlaceQuery } from '../../domain/schemas/city';

@@ -1,6 +1,6 @@
 import { kml } from '@tmcw/togeojson';
 import { DOMParser } from '@xmldom/xmldom';
-import { z } from 'zod';
+import * as z from 'zod';
 import { cleanLine } from '../../domain/fields';
 import { polygonsOf, ZoneFault } from './zoneShape';
 

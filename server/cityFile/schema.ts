@@ -1,6 +1,6 @@
 // The shape of a city file. YAML is read with its failsafe schema, so every value arrives as the text that was typed.
 import { isSupportedCountry, type CountryCode } from 'libphonenumber-js/max';
-import { z } from 'zod';
+import * as z from 'zod';
 import type { Unit } from '../../domain/booking';
 import { cleanLine, fields } from '../../domain/fields';
 import { Languages } from '../../domain/schemas/city';

@@ -1,5 +1,5 @@
 import { isNode, LineCounter, parseDocument, visit } from 'yaml';
-import type { z } from 'zod';
+import type * as z from 'zod';
 import { limits } from '../../domain/limits';
 import { Fault } from '../refusal';
 import { readText } from './readText';

@@ -1,5 +1,5 @@
 import type { FastifyContextConfig } from 'fastify';
-import type { z } from 'zod';
+import type * as z from 'zod';
 import type { ComplaintAction } from '../../domain/complaintStatus';
 import { IdParams, ListQuery, rankedPageOf } from '../../domain/schemas/common';
 import {

@@ -1,5 +1,5 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { z } from 'zod';
+import * as z from 'zod';
 import { optional } from '../../domain/schemas/common';
 import type { Attempt } from './once';
 

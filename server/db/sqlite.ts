@@ -1,14 +1,6 @@
 import { closeSync, existsSync, openSync } from 'node:fs';
 import Sqlite from 'better-sqlite3';
-import {
-  CompiledQuery,
-  Kysely,
-  sql,
-  SqliteAdapter,
-  SqliteDialect,
-  SqliteDriver,
-  type DatabaseConnection,
-} from 'kysely';
+import { CompiledQuery, Kysely, sql, SqliteDialect, SqliteDriver, type DatabaseConnection } from 'kysely';
 import { MINUTE } from '../../domain/time';
 import { Fault } from '../refusal';
 import { codeOf, type ConnectOptions, type Dialect, type Engine } from './dialect';
@@ -62,13 +54,6 @@ const dialect: Dialect = {
   isOutage: (error) => isBusy(error) || isUnwritable(error),
 };
 
-class TransactionalDdlAdapter extends SqliteAdapter {
-  /** Puts migrations in a transaction, so that a crash leaves no half-made schema. */
-  override get supportsTransactionalDdl(): boolean {
-    return true;
-  }
-}
-
 export function connectSqlite(file: string, { create, isPatient, isMigrating }: ConnectOptions): Engine {
   if (!existsSync(file)) {
     if (!create)
@@ -103,7 +88,6 @@ export function connectSqlite(file: string, { create, isPatient, isMigrating }: 
 
   class KyselyDialect extends SqliteDialect {
     override createDriver = () => new Driver({ database });
-    override createAdapter = () => new TransactionalDdlAdapter();
   }
 
   const db = new Kysely<Tables>({ dialect: new KyselyDialect({ database }) });

@@ -1,6 +1,6 @@
 import type { FastifyError, FastifyReply, FastifySchemaCompiler } from 'fastify';
 import type { Logger } from 'pino';
-import type { z } from 'zod';
+import type * as z from 'zod';
 import { errorStatus } from '../../domain/errors';
 import { limits } from '../../domain/limits';
 import type { FieldProblem } from '../../domain/words';

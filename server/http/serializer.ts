@@ -1,5 +1,5 @@
 import fastJson, { type Schema } from 'fast-json-stringify';
-import { z } from 'zod';
+import * as z from 'zod';
 
 const compiled = new WeakMap<z.ZodType, (answer: unknown) => string>();
 

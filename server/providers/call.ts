@@ -1,5 +1,5 @@
 import { Agent, request, type Dispatcher } from 'undici';
-import type { z } from 'zod';
+import type * as z from 'zod';
 import { SECOND } from '../../domain/time';
 
 /** The provider answered with an error. Its body can quote the call, so only the adapter that knows it reads it. */

@@ -1,7 +1,7 @@
 // Firebase Cloud Messaging's HTTP v1 API.
 import { readFile } from 'node:fs/promises';
 import { importPKCS8, SignJWT } from 'jose';
-import { z } from 'zod';
+import * as z from 'zod';
 import { MINUTE, SECOND } from '../../domain/time';
 import { Fault } from '../refusal';
 import type { Settings } from '../settings';

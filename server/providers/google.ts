@@ -1,5 +1,5 @@
 import type { Logger } from 'pino';
-import { z } from 'zod';
+import * as z from 'zod';
 import { isWithin } from '../../domain/bounds';
 import type { Bounds, Place } from '../../domain/schemas/city';
 import { Point } from '../../domain/schemas/common';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import type { TextFault } from '../../domain/schemas/account';
 import type { Message } from '../../domain/schemas/request';
 import type { ServiceSettings } from '../settings';

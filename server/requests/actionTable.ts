@@ -1,5 +1,5 @@
 // Each action's body, and the change that it asks for. A single call and a bulk one both go through here.
-import type { z } from 'zod';
+import type * as z from 'zod';
 import type { RequestAction } from '../../domain/requestStatus';
 import { Seen } from '../../domain/schemas/common';
 import {
