@@ -4,6 +4,7 @@ import type { Point } from '../../domain/schemas/common';
 import type { Quote, QuoteInput, Tariff } from '../../domain/schemas/request';
 import { MINUTE } from '../../domain/time';
 import { isServedBy, ownAddress } from '../consumers/addresses';
+import { lockConsumer } from '../consumers/consumers';
 import type { Hydrant } from '../core/city';
 import type { Context, ServiceContext } from '../core/context';
 import { servingHydrant, zonesHolding } from '../core/coverage';
@@ -80,7 +81,11 @@ export async function createQuote(
     estimate: flag(charge.estimate),
     expiresAt: ctx.now() + QUOTE_LIFE,
   };
-  await ctx.transact((trx) => trx.insertInto('quotes').values(quote).execute());
+  await ctx.transact(async (trx) => {
+    // A quote holds a pin, which must not outlast an account that is deleted while its route is fetched.
+    await lockConsumer(ctx, trx, consumerId);
+    await trx.insertInto('quotes').values(quote).execute();
+  });
   return {
     ...charge,
     quoteId: quote.id,

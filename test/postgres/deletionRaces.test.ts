@@ -60,6 +60,12 @@ test('a deletion that is under way stops a booking', async () => {
   expect(await world.rows('requests')).toHaveLength(1);
 });
 
+test('a quote that is asked for during a deletion leaves no pin', async () => {
+  const { owner, erase, ...world } = await start();
+  expect(statusesOf(await overlap(world, 'consumers', erase, () => owner.quote()))).toEqual([204, 404]);
+  expect(await world.rows('quotes')).toEqual([]);
+});
+
 test('a sign-in that is under way does not outlive a deletion', async () => {
   const { owner, erase, ...world } = await start();
   const [session] = await overlap(world, 'sessions', () => world.signIn(owner.mobile), erase);

@@ -1,9 +1,12 @@
+import { once } from 'node:events';
+import { connect, createServer } from 'node:net';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 import { waitForBlocked } from '../support/locks';
 import { caller, refusal } from '../support/people';
 import { startPostgres } from '../support/postgres';
 import { startSite } from '../support/site';
+import { startWorld } from '../support/world';
 
 const unavailable = refusal(503, 'unavailable');
 
@@ -15,7 +18,8 @@ test('when one of two processes freezes in the middle of a booking, reads go on 
     Array.from({ length: 13 }, async () => {
       const owner = await site.resident();
       const booking = await owner.booking();
-      return ({ url }) => caller(url, owner.token).post('/requests', booking);
+      // With a key it is a transaction of several statements. Without one, a frozen process would hold no lock.
+      return ({ url }) => caller(url, owner.token).call('POST', '/requests', booking, { 'idempotency-key': 'one' });
     }),
   );
 
@@ -57,4 +61,26 @@ test('a read-only database is a 503 with its real cause in the log, until it can
   expect((await owner.read(request)).status).toBe('pending');
   await setReadOnly('off', 200);
   expect((await desk.act(request, 'accept')).status).toBe(200);
+});
+
+test('a connection that goes silent is a 503, and is replaced', async () => {
+  const world = await startWorld();
+  const { owner, request } = await world.trip();
+  const url = new URL(world.databaseUrl);
+  const [port, links] = [Number(url.port), []];
+  const relay = createServer((near) => {
+    const far = connect(port, '127.0.0.1');
+    links.push({ near, far });
+    near.on('error', () => {}).on('close', () => far.destroy());
+    near.pipe(far.on('error', () => {})).pipe(near);
+  }).listen(0, '127.0.0.1');
+  await once(relay, 'listening');
+  onTestFinished(() => void relay.close());
+  url.port = relay.address().port;
+  const through = caller((await startWorld({ databaseUrl: url.href })).url, owner.token);
+  expect((await through.read(request)).status).toBe('pending');
+
+  for (const { near, far } of links) far.unpipe(near);
+  expect(await through.call('GET', `/requests/${request.id}`)).toMatchObject(unavailable);
+  await expect.poll(async () => (await through.call('GET', `/requests/${request.id}`)).status).toBe(200);
 });

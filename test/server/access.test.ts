@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { HASSAN_DESK } from '../support/city';
+import { caller } from '../support/people';
 import { callers, prepare, routeTable } from '../support/routeTable';
 import { startWorld } from '../support/world';
 
@@ -48,4 +49,14 @@ test("lists hold nothing of another consumer's or another hydrant's", async () =
   ]) {
     for (const path of paths) expect(JSON.stringify(await who.get(path))).not.toMatch(secrets);
   }
+});
+
+test('calls that arrive together are each answered as their own caller', async () => {
+  const world = await startWorld();
+  const residents = [await world.resident(), await world.resident(), await world.resident()];
+  const everyone = Array(10)
+    .fill([...residents, caller(world.url, 'forged')])
+    .flat();
+  const answers = await Promise.all(everyone.map((who) => who.call('GET', '/me')));
+  expect(answers.map(({ status, body }) => body.consumer?.id ?? status)).toEqual(everyone.map(({ id }) => id ?? 401));
 });

@@ -120,3 +120,15 @@ test('a capacity of 0 takes no booking', async () => {
   const resident = await (await startWorld({ city: (city) => (city.hydrants[0].dailyCapacity = 0) })).resident();
   expect(await resident.post('/requests', await resident.booking())).toMatchObject(refusal(409, 'fully_booked'));
 });
+
+test('a booking that finds no place leaves no request, event or change behind', async () => {
+  const world = await startWorld({ city: (city) => void (city.hydrants[0].dailyCapacity = 1) });
+  await world.trip();
+  const resident = await world.resident();
+  const booking = await resident.booking();
+  const tables = () => Promise.all(['requests', 'events', 'dayLoads', 'changes', 'writeKeys'].map(world.rows));
+  const before = await tables();
+  for (const headers of [{}, { 'idempotency-key': 'one' }])
+    expect(await resident.call('POST', '/requests', booking, headers)).toMatchObject(refusal(409, 'fully_booked'));
+  expect(await tables()).toEqual(before);
+});

@@ -28,7 +28,8 @@ export async function startWorld({ city, env, databaseUrl, push } = {}) {
   const dir = scratchDir();
   const providers = await startProviders();
   const settings = readServiceSettings({ ...providers.env, ...(push && providers.pushEnv(push.keys)), ...env });
-  const database = await openDatabase(databaseUrl ?? (await scratchDatabase(dir)), { create: true });
+  const address = databaseUrl ?? (await scratchDatabase(dir));
+  const database = await openDatabase(address, { create: true });
   const apply = async (edit, options) => applyCity(database, await readCityFile(writeCity(dir, edit)), options);
   if (!databaseUrl) await apply(city);
 
@@ -73,6 +74,7 @@ export async function startWorld({ city, env, databaseUrl, push } = {}) {
   return {
     ...people(url, providers, { now: ctx.now, addAdmin }),
     url,
+    databaseUrl: address,
     ctx,
     providers,
     logs,
