@@ -8,8 +8,6 @@ const LOOK_EVERY = 250;
 const WHOLE_CITY = 'CITY';
 const EVERYONE = Symbol();
 
-export type WaitingRoom = ReturnType<typeof waitingRoom>;
-
 /** Wakes the calls that wait for a change. However many wait, the process reads the log for all of them at once. */
 export function waitingRoom(ctx: Context) {
   const bell = new EventEmitter().setMaxListeners(0);
