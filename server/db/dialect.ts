@@ -21,6 +21,10 @@ export interface Dialect {
   lockSignIn(trx: Db): Promise<unknown>;
   /** Gives the transaction sole use of the city's tables. */
   lockCity(trx: Db): Promise<unknown>;
+  /** Makes the transaction the only one that writes the billing register. */
+  lockRegister(trx: Db): Promise<unknown>;
+  /** The milliseconds between two transactions in which a writer that is waiting is sure to get its turn. */
+  turnForOthers: number;
   /** `column in (…)` as one statement, however many values there are, so that it is prepared once. */
   isAmong(column: string, values: readonly (string | number)[]): RawBuilder<SqlBool>;
   /** A select of these rows of text, as one statement however many there are. */

@@ -24,6 +24,8 @@ const dialect: Dialect = {
   lockFreeRows: sql`for no key update skip locked`,
   lockSignIn: (trx) => sql`select pg_advisory_xact_lock(1)`.execute(trx),
   lockCity: (trx) => sql`select pg_advisory_xact_lock(2)`.execute(trx),
+  lockRegister: (trx) => sql`select pg_advisory_xact_lock(3)`.execute(trx),
+  turnForOthers: 0,
   isAmong: (column, values) => sql`${sql.ref(column)} = any(${values})`,
   selectRows: (columns, rows) =>
     sql`select ${sql.join(columns.map((_, index) => sql`value ->> ${sql.lit(index)}`))}

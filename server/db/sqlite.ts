@@ -38,6 +38,8 @@ const dialect: Dialect = {
   lockFreeRows: sql``,
   lockSignIn: async () => {},
   lockCity: async () => {},
+  lockRegister: async () => {},
+  turnForOthers: 50,
   isAmong: (column, values) => sql`${sql.ref(column)} in (select value from json_each(${JSON.stringify(values)}))`,
   // Without a `where`, SQLite would take the `on` of an `on conflict` for a join's.
   selectRows: (columns, rows) =>
