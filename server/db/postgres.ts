@@ -58,10 +58,13 @@ const dialect: Dialect = {
 const statementNames = new Map<string, string>();
 
 function withPreparedStatements(client: pg.PoolClient): PostgresPoolClient {
-  function query(text: string, values: unknown[]) {
+  async function query(text: string, values: unknown[]) {
     if (values.length === 0) return client.query(text);
     if (!statementNames.has(text)) statementNames.set(text, `tanker${statementNames.size}`);
-    return client.query({ name: statementNames.get(text), text, values });
+    const result = await client.query({ name: statementNames.get(text), text, values });
+    // The driver's callbacks keep both arrays until V8's next full collection, so they are left empty.
+    values.length = 0;
+    return { ...result, rows: result.rows.splice(0) };
   }
   return { query: query as unknown as PostgresPoolClient['query'], release: (...cause) => client.release(...cause) };
 }
