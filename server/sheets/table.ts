@@ -5,6 +5,7 @@ import type { Phrase } from '../words';
 import { cellFault, isTotal, plainText } from './cells';
 import { csvReadings } from './csv';
 import { headerReader, type Columns } from './header';
+import { openSharedStrings } from './sharedStrings';
 import { badFile, chunksOf, type Line, type Sheet, type Source } from './sheet';
 import { sheetsOf } from './workbook';
 import { openZip } from './zippedXml';
@@ -123,9 +124,11 @@ export async function withTable<Key extends string, Result>(
   }
   if (!isZip) return use(await tableIn(csvReadings(source), columns, false));
   const zip = await openZip(source, mostBytes * limits.unpackFactor);
+  const shared = openSharedStrings();
   try {
-    return await use(await tableIn(await sheetsOf(zip), columns, true));
+    return await use(await tableIn(await sheetsOf(zip, shared), columns, true));
   } finally {
+    shared.close();
     zip.close();
   }
 }

@@ -1,8 +1,12 @@
 // Streamed here, since the ready-made readers hold a whole sheet in memory or hide a cell's format, and so its zeros.
 import { posix } from 'node:path';
 import { plainNumber, readNumberFormats, type ShowNumber } from './numberFormats';
+import type { SharedStrings } from './sharedStrings';
 import { badFile, CHUNK, type Line, type Sheet } from './sheet';
 import type { Listener, Zip } from './zippedXml';
+
+const fromCode = (_: string, code: string): string => String.fromCharCode(parseInt(code, 16));
+const unescaped = (text: string): string => (text.includes('_') ? text.replace(/_x([\dA-F]{4})_/gi, fromCode) : text);
 
 /** Gathers the text of each `element`, less its formula and its phonetic guide. */
 function textOf(element: string, hear: (text: string) => void): Required<Listener> {
@@ -19,24 +23,9 @@ function textOf(element: string, hear: (text: string) => void): Required<Listene
       isWanted = false;
       isGuide &&= name !== 'rPh';
       if (name !== element) return;
-      hear(text.replace(/_x([\dA-F]{4})_/gi, (_, code: string) => String.fromCharCode(parseInt(code, 16))));
+      hear(text);
       text = '';
     },
-  };
-}
-
-/** Kept as bytes, since a few million strings would take several times the memory. Unused room is never touched. */
-async function readSharedStrings(zip: Zip, path: string): Promise<(index: number) => string> {
-  const bytes = Buffer.allocUnsafeSlow(zip.sizeOf(path));
-  const starts = new Uint32Array(Math.ceil(bytes.length / '<si/>'.length) + 1);
-  let [count, end] = [0, 0];
-  await zip.read(
-    path,
-    textOf('si', (text) => (starts[++count] = end += bytes.write(text, end))),
-  );
-  return (index) => {
-    if (!(index < count)) throw badFile((say) => say.notWorkbook);
-    return bytes.toString('utf8', starts[index], starts[index + 1]);
   };
 }
 
@@ -48,14 +37,14 @@ function columnOf(reference: string): number {
   return column - 1;
 }
 
-async function* linesOf(zip: Zip, path: string, styles: ShowNumber[], shared?: (index: number) => string) {
+async function* linesOf(zip: Zip, path: string, styles: ShowNumber[], shared: SharedStrings) {
   const lines: Line[] = [];
   let row: Line = { line: 0, cells: [] };
   let [column, type, style, length] = [0, 'n', 0, 0];
   const cell = textOf('c', (value) => {
     if (value === '') return;
     const show = styles[style] ?? plainNumber;
-    const text = type === 's' ? (shared?.(Number(value)) ?? '') : type === 'n' ? show(Number(value)) : value;
+    const text = type === 'n' ? show(Number(value)) : unescaped(type === 's' ? shared.at(Number(value)) : value);
     if ((length += text.length) > CHUNK) throw badFile((say) => say.longRow(row.line));
     row.cells[column] = type === 'b' ? (value === '0' ? 'FALSE' : 'TRUE') : text;
   });
@@ -83,7 +72,7 @@ async function* linesOf(zip: Zip, path: string, styles: ShowNumber[], shared?: (
 }
 
 /** The sheets that are not hidden. A cell is the text that it stands for, and a date is written year first. */
-export async function sheetsOf(zip: Zip): Promise<Sheet[]> {
+export async function sheetsOf(zip: Zip, shared: SharedStrings): Promise<Sheet[]> {
   const parts: { id?: string; type?: string; path: string }[] = [];
   await zip.read('xl/_rels/workbook.xml.rels', {
     open(_, attribute) {
@@ -93,13 +82,13 @@ export async function sheetsOf(zip: Zip): Promise<Sheet[]> {
   });
   const [stylesAt, stringsAt] = ['styles', 'sharedStrings'].map((type) => parts.find((part) => part.type === type));
   const styles = stylesAt ? await readNumberFormats(zip, stylesAt.path) : [];
-  const shared = stringsAt && (await readSharedStrings(zip, stringsAt.path));
+  if (stringsAt) await zip.read(stringsAt.path, textOf('si', shared.add));
 
   const sheets: Sheet[] = [];
   await zip.read('xl/workbook.xml', {
     open(name, attribute) {
       if (name !== 'sheet' || (attribute('state') ?? 'visible') !== 'visible') return;
-      const { path = '' } = parts.find(({ id }) => id === attribute('id')) ?? {};
+      const { path = '' } = parts.find(({ id }) => id === attribute(':id')) ?? {};
       sheets.push({ name: attribute('name') ?? '', lines: () => linesOf(zip, path, styles, shared) });
     },
   });

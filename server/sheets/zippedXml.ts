@@ -1,4 +1,5 @@
-import { Parser } from 'saxen';
+import Sqlite from 'better-sqlite3';
+import { decode, Parser } from 'saxen';
 import yauzl, { type Entry } from 'yauzl';
 import { Refusal } from '../refusal';
 import { badFile, decoded, type Source } from './sheet';
@@ -7,7 +8,7 @@ import { badFile, decoded, type Source } from './sheet';
 const LONGEST_TOKEN = 2 ** 20;
 
 export interface Listener {
-  /** Names come without their prefix, and an attribute as `attribute('id')`. */
+  /** Names come without their prefix. An attribute is asked for as `id`, or as `:id` where it has a prefix. */
   open?(name: string, attribute: (name: string) => string | undefined): void;
   text?(text: string): void;
   close?(name: string): void;
@@ -17,20 +18,26 @@ const local = (name: string): string => name.slice(name.indexOf(':') + 1);
 
 function parserFor({ open, text, close }: Listener, onToken: () => void): Parser {
   const parser = new Parser();
-  parser.on('openTag', (name, attributes, decode) => {
+  let attributes: () => Record<string, string>;
+  function attribute(wanted: string): string | undefined {
+    const all = attributes();
+    const value = all[wanted[0] === ':' ? (Object.keys(all).find((key) => key.endsWith(wanted)) ?? wanted) : wanted];
+    return value && decode(value);
+  }
+  parser.on('openTag', (name, ofTag) => {
     onToken();
-    open?.(local(name), (wanted) => {
-      const all = attributes();
-      for (const key in all) if (local(key) === wanted) return decode(all[key] as string);
-    });
+    attributes = ofTag;
+    open?.(local(name), attribute);
   });
-  parser.on('text', (value, decode) => text?.(decode(value)));
+  parser.on('text', (value) => text?.(decode(value)));
+  parser.on('cdata', (value) => text?.(value));
   parser.on('closeTag', (name) => close?.(local(name)));
   return parser;
 }
 
 function fail(error: unknown): never {
-  throw error instanceof Refusal ? error : badFile((say) => say.notWorkbook);
+  // A full disk under a scratch file is no fault of the workbook's.
+  throw error instanceof Refusal || error instanceof Sqlite.SqliteError ? error : badFile((say) => say.notWorkbook);
 }
 
 /** The XML files in a zip. Their sizes are added up before any is unpacked, and yauzl holds each to its word. */
@@ -70,7 +77,7 @@ export async function openZip(source: Source, mostUnpacked: number) {
     const pieces = stream(path, listener);
     while (!(await pieces.next()).done);
   }
-  return { stream, read, sizeOf: (path: string) => entries.get(path)?.uncompressedSize ?? 0, close: () => zip.close() };
+  return { stream, read, close: () => zip.close() };
 }
 
 export type Zip = Awaited<ReturnType<typeof openZip>>;

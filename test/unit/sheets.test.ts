@@ -41,6 +41,12 @@ test.each([
   ],
   ['an untidy workbook', workbook({ Notes: [['Read me']], '.Old': [HEADER, ALI], Register: untidy })],
   [
+    'a workbook of escaped texts',
+    workbook({
+      Register: [HEADER, [ALI[0], 'Ali_x0020_& Sons', { xml: 't="str"><v><![CDATA[03001234567]]></v>' }], SARA],
+    }),
+  ],
+  [
     'a workbook of numbers, formulas and rich text',
     workbook({
       Register: [
@@ -67,6 +73,14 @@ test("lines are the file's own, wherever its pieces end", async () => {
     expect(Buffer.byteLength(file)).toBeGreaterThan(4 * CHUNK);
     expect(await read(file)).toEqual(rows.map(([at]) => ({ line: 3 + 2 * at, number: `${at}`, name: 'سارہ\nعلی' })));
   }
+});
+
+test("a workbook's cells find their texts in any order", async () => {
+  const names = Array.from({ length: 3000 }, (_, index) => (index % 7 ? `نام ${index}` : ''));
+  const scattered = names.map((_, index) => (index * 1009) % names.length);
+  const rows = scattered.map((place) => [place, { xml: `t="s"><v>${place}</v>` }]);
+  const file = workbook({ '.Texts': names.map((name) => [name]), Register: [HEADER.slice(0, 2), ...rows] });
+  expect(await read(file)).toMatchObject(scattered.map((place) => ({ number: `${place}`, name: names[place] })));
 });
 
 test.each([
@@ -107,6 +121,8 @@ test.each([
   ['an .xls', Buffer.from('d0cf11e0a1b11ae1', 'hex'), 'as .xlsx with no password'],
   ['another zip', zipSync({ 'content.xml': new Uint8Array(1) }), 'not an .xlsx workbook'],
   ['half a workbook', book.subarray(0, book.length / 2), 'damaged'],
+  ['a text that is not there', workbook({ A: [HEADER, [1, { xml: 't="s"><v>99</v>' }]] }), 'damaged'],
+  ['a text that XML cannot hold', workbook({ A: [HEADER, [1, 'A\0li']] }), 'damaged'],
   ['two sheets', workbook({ East: [HEADER, ALI], West: [HEADER, SARA] }), '"East" and "West"'],
   ['too much inside', workbook({ A: [HEADER] }, { more: new Uint8Array(6 * 2 ** 20) }), 'unpacks to over 4 MB'],
 ])('a file with %s is refused', async (_, file, message) => {
