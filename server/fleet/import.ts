@@ -90,22 +90,24 @@ export function fleetImport(ctx: Context, actor: Actor, named: string | undefine
     return outcome;
   }
 
+  async function save(rows: Values<Field>[], dryRun: boolean): Promise<Outcome[]> {
+    const [fleet, outcomes] = [await readFleet(ctx, actor, hydrantId), [] as Outcome[]];
+    for (const row of rows) {
+      const outcome = await saveRow(fleet, row, dryRun).catch((error: unknown) => {
+        if (error instanceof Refusal) return error.phrase;
+        throw error;
+      });
+      outcomes.push(outcome);
+      // SQLite answers without yielding to the event loop, so other calls get their turn here.
+      await setImmediate();
+    }
+    return outcomes;
+  }
+
   return {
     columns: columnsIn(ctx.city.unit),
     key: 'plate',
     read: rowReader(ctx),
-    async save(rows, dryRun) {
-      const [fleet, outcomes] = [await readFleet(ctx, actor, hydrantId), [] as Outcome[]];
-      for (const row of rows) {
-        const outcome = await saveRow(fleet, row, dryRun).catch((error: unknown) => {
-          if (error instanceof Refusal) return error.phrase;
-          throw error;
-        });
-        outcomes.push(outcome);
-        // SQLite answers without yielding to the event loop, so other calls get their turn here.
-        await setImmediate();
-      }
-      return outcomes;
-    },
+    inBatch: (dryRun, work) => work((rows) => save(rows, dryRun)),
   };
 }

@@ -1,33 +1,41 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { limits } from '../../domain/limits';
 import { linkProven, rowsOfMobile } from '../consumers/proof';
 import type { Context } from '../core/context';
-import type { Db } from '../db/tables';
+import type { Write } from './record';
 
 const BATCH = 2000;
-/** Longer than a writer waits between its tries at SQLite's lock, in milliseconds. */
-const PAUSE = 50;
 
-/** Links every consumer whom the register now proves. `write` runs each step in a transaction. */
-export async function linkConsumers(ctx: Context, write: (link: (trx: Db) => Promise<number>) => Promise<void>) {
+type Page = { id: string; link: string; rows: number }[];
+
+async function* pagesOf({ db, dialect }: Context, mobiles: string[] | undefined): AsyncGenerator<Page> {
+  const consumers = db.selectFrom('consumers').select(['id', 'link', rowsOfMobile.as('rows')]);
+  if (mobiles) {
+    for (let at = 0; at < mobiles.length; at += BATCH)
+      yield consumers.where(dialect.isAmong('mobile', mobiles.slice(at, at + BATCH))).execute();
+    return;
+  }
   for (let after: string | undefined = ''; after !== undefined;) {
-    const page: { id: string; link: string; rows: number }[] = await ctx.db
-      .selectFrom('consumers')
-      .select(['id', 'link', rowsOfMobile.as('rows')])
-      .where('id', '>', after)
-      .orderBy('id')
-      .limit(BATCH)
-      .execute();
+    const page: Page = await consumers.where('id', '>', after).orderBy('id').limit(BATCH).execute();
+    yield page;
+    after = page.at(-1)?.id;
+  }
+}
+
+/** Links the consumers whom the register now proves: those of these mobiles, or with none given, of any. */
+export async function linkConsumers(ctx: Context, mobiles: string[] | undefined, write: Write): Promise<void> {
+  // Waits out a registration that read the register before its last rows came, and cannot be seen yet itself.
+  await ctx.transact((trx) => ctx.dialect.lockSignIn(trx));
+  for await (const page of pagesOf(ctx, mobiles)) {
     const ids = page
       .filter(({ link, rows }) => link !== 'verified' && rows > 0 && rows <= limits.matches)
       .map(({ id }) => id);
     if (ids.length > 0) {
       await write(async (trx) => {
         await ctx.dialect.lockSignIn(trx);
-        return linkProven(ctx, trx, ids);
+        return { linked: await linkProven(ctx, trx, ids) };
       });
     }
-    await sleep(ids.length > 0 ? PAUSE : 0);
-    after = page.at(-1)?.id;
+    await letOthersRun();
   }
 }

@@ -3,14 +3,19 @@ import type { ImportCounts, ImportSample } from '../../domain/schemas/imports';
 import { en, type Phrase } from '../words';
 import type { Columns } from './header';
 import type { Source } from './sheet';
-import { openStaging } from './staging';
+import { openStaging, type Values } from './staging';
 import { withTable, type Row } from './table';
 
-/** A row as it would be stored. */
-export type Values<Key extends string> = Partial<Record<Key, string | null>>;
+export type { Values };
 
 /** What becomes of a row. A phrase is the cause for skipping it. */
 export type Outcome = 'added' | 'changed' | 'unchanged' | Phrase;
+
+/** Compares rows with what is stored, and writes those that differ unless it is a dry run. */
+export type Save<Key extends string> = (rows: Values<Key>[]) => Promise<Outcome[]>;
+
+/** Rows are saved so few at a time that V8 collects them young. Older garbage grows to several times what is in use. */
+const PIECE = 500;
 
 /** One kind of import, for one run. */
 export interface Importer<Key extends string> {
@@ -19,8 +24,8 @@ export interface Importer<Key extends string> {
   key: Key;
   /** A row's clean values, or the cause for skipping it. Rows that have a note are counted under it. */
   read(cells: Row<Key>['cells']): { values: Values<Key>; note?: Phrase } | Phrase;
-  /** Compares rows with what is stored, and writes those that differ unless it is a dry run. */
-  save(rows: Values<Key>[], dryRun: boolean): Promise<Outcome[]>;
+  /** Runs the saves of one batch, which may share a transaction. */
+  inBatch(dryRun: boolean, work: (save: Save<Key>) => Promise<void>): Promise<void>;
   /** Follows the last row of a real run, and may add a note. */
   finish?(): Promise<Phrase | undefined>;
 }
@@ -29,9 +34,9 @@ export interface Run {
   source: Source;
   mostBytes: number;
   dryRun: boolean;
-  /** How many rows go in one transaction. */
+  /** How many rows go in one batch. */
   batch: number;
-  /** Hears of every row: the bad ones as they are read, then the rest in the order of their keys. */
+  /** Hears of every row: the bad ones as they are read, then the rest in the order of their keys. It must not block. */
   onRow(row: ImportSample): void;
   onRead?(count: number): void;
   onSaved?(done: number, count: number): void;
@@ -43,7 +48,7 @@ export type Summary = ImportCounts & { columns: string[]; notes: string[] };
 export async function runImport<Key extends string>(importer: Importer<Key>, run: Run): Promise<Summary> {
   const counts = { added: 0, changed: 0, unchanged: 0, skipped: 0 };
   const noted = new Map<string, { count: number; line: number }>();
-  const staging = openStaging<Values<Key>>();
+  const staging = openStaging(importer.key, Object.keys(importer.columns) as Key[], run.mostBytes);
   let [keys, count] = [[] as Key[], 0];
 
   function report(line: number, values: Values<Key>, result: Outcome): void {
@@ -55,7 +60,7 @@ export async function runImport<Key extends string>(importer: Importer<Key>, run
   function stage({ line, cells, fault }: Row<Key>): void {
     const read = fault ?? importer.read(cells);
     if (typeof read === 'function') return report(line, cells, read);
-    const earlier = staging.add(line, read.values[importer.key] as string, read.values);
+    const earlier = staging.add(line, read.values);
     if (earlier !== undefined)
       return report(line, cells, (say) => say.imports.row.repeated(importer.columns[importer.key].title, earlier));
     if (!read.note) return;
@@ -68,19 +73,24 @@ export async function runImport<Key extends string>(importer: Importer<Key>, run
       keys = table.keys;
       for await (const rows of table.rows()) {
         rows.forEach(stage);
-        run.onRead?.((count += rows.length));
+        count += rows.length;
+        run.onRead?.(count);
       }
       return table.notRead;
     });
-    let done = counts.skipped;
-    for (const rows of staging.batches(run.batch)) {
-      const outcomes = await importer.save(
-        rows.map(({ values }) => values),
-        run.dryRun,
-      );
-      rows.forEach(({ line, values }, index) => report(line, values, outcomes[index] as Outcome));
-      run.onSaved?.((done += rows.length), count);
-      await letOthersRun();
+    let ahead = staging.next(PIECE);
+    const readAhead = () => letOthersRun().then(() => (ahead = staging.next(PIECE)));
+    for (let done = counts.skipped; done < count;) {
+      const end = Math.min(done + run.batch, count);
+      await importer.inBatch(run.dryRun, async (save) => {
+        while (done < end) {
+          const rows = ahead;
+          const [outcomes] = await Promise.all([save(rows.map(({ values }) => values)), readAhead()]);
+          rows.forEach(({ line, values }, index) => report(line, values, outcomes[index] as Outcome));
+          done += rows.length;
+        }
+      });
+      run.onSaved?.(done, count);
     }
     const last = run.dryRun ? undefined : await importer.finish?.();
     const notes = [

@@ -1,30 +1,43 @@
-import Sqlite from 'better-sqlite3';
+import { openScratch } from './scratch';
+
+/** A row as it would be stored. */
+export type Values<Key extends string> = Partial<Record<Key, string | null>>;
+
+/** Stands for a value that a row does not have, as null stands for an empty one. */
+const ABSENT = 0;
 
 /**
  * Holds a file's rows outside memory until all of it has been read. They come back in the order of their keys, which
- * the database writes several times faster, and in which two imports cannot each wait for a row of the other's.
+ * the database writes several times faster.
  */
-export function openStaging<T>() {
-  // With no name, it is a scratch file that goes when the process does.
-  const scratch = new Sqlite('');
-  // Room for the index of a million keys.
-  scratch.pragma('cache_size = -28000');
-  scratch.exec('create table staged (line integer primary key, key text unique, json text); begin');
-  const add = scratch.prepare('insert or ignore into staged values (?, ?, ?)');
-  const find = scratch.prepare<[string], number>('select line from staged where key = ?').pluck();
-  const page = scratch.prepare<[string, number], { line: number; key: string; json: string }>(
-    'select * from staged where key > ? order by key limit ?',
-  );
+export function openStaging<Key extends string>(key: Key, fields: Key[], mostBytes: number) {
+  const table = `staged (line integer primary key, ${fields.map((field) => `"${field}"`).join()}, unique ("${key}"))`;
+  // Room for the index of a full file's keys.
+  const scratch = openScratch(table, mostBytes / 4);
+  const add = scratch.prepare(`insert or ignore into staged values (?${', ?'.repeat(fields.length)})`);
+  const find = scratch.prepare<[unknown], number>(`select line from staged where "${key}" = ?`).pluck();
+  const page = scratch
+    .prepare<[unknown, number], unknown[]>(`select * from staged where "${key}" > ? order by "${key}" limit ?`)
+    .raw();
+  let after: unknown = '';
+
+  function rowOf(stored: unknown[]): { line: number; values: Values<Key> } {
+    const values: Values<Key> = {};
+    fields.forEach((field, at) => stored[at + 1] !== ABSENT && (values[field] = stored[at + 1] as string | null));
+    return { line: stored[0] as number, values };
+  }
   return {
     /** Keeps a row, or answers with the earlier line that has its key. */
-    add: (line: number, key: string, values: T): number | undefined =>
-      add.run(line, key, JSON.stringify(values)).changes ? undefined : find.get(key),
-    *batches(size: number): Generator<{ line: number; values: T }[]> {
-      for (let after: string | undefined = ''; after !== undefined;) {
-        const rows: { line: number; key: string; json: string }[] = page.all(after, size);
-        after = rows.at(-1)?.key;
-        if (rows.length > 0) yield rows.splice(0).map(({ line, json }) => ({ line, values: JSON.parse(json) as T }));
-      }
+    add(line: number, values: Values<Key>): number | undefined {
+      const cells = fields.map((field) => (values[field] === undefined ? ABSENT : values[field]));
+      return add.run(line, ...cells).changes ? undefined : find.get(values[key]);
+    },
+    next(count: number) {
+      // The index is now read once, in order, so its room can go to the database that is being written.
+      if (after === '') scratch.pragma('cache_size = -2000');
+      const rows = page.all(after, count).map(rowOf);
+      after = rows.at(-1)?.values[key] ?? after;
+      return rows;
     },
     close: () => void scratch.close(),
   };

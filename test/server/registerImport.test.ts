@@ -147,3 +147,25 @@ test('an import links a typed number and a lone match, but no shared mobile', as
     [clerk.id, stranger.id].sort(),
   );
 });
+
+test('an import links where a mobile has lost its other row, and not on rows that it has yet to save', async () => {
+  const { world, upload } = await start();
+  const [moved, twice] = [await world.resident(), await world.resident()];
+  const between = Array.from({ length: 600 }, (_, index) => `2${index},Name,,`);
+  const first = csv(`10,A,${moved.mobile},`, `11,A,${moved.mobile},`, `12,A,${twice.mobile},`, ...between);
+  expect((await upload(`${first}\n9,A,${twice.mobile},`)).notes).toEqual([]);
+
+  expect((await upload(csv('10,A,03451234567,'))).notes).toEqual(['1 consumer linked to the register.']);
+  expect((await world.rows('consumers')).filter(({ link }) => link === 'verified')).toMatchObject([
+    { id: moved.id, existingConsumerNo: '11' },
+  ]);
+});
+
+test('a link that was undone is made again only by a file that has its row or its mobile', async () => {
+  const { world, upload } = await start();
+  const owner = await world.resident();
+  await upload(csv(`1,Ali,${owner.mobile},`));
+  await (await world.admin()).ok('POST', `/consumers/${owner.id}/link`, { approve: false });
+  expect((await upload(csv('2,Sara,03451234567,'))).notes).toEqual([]);
+  expect((await upload('Consumer No,Name\n1,Ali')).notes).toEqual(['1 consumer linked to the register.']);
+});
