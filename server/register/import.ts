@@ -15,26 +15,23 @@ export function registerImport(ctx: Context, actor: Actor): Importer<Field> {
   const compare = comparer(dialect);
   /** Those that the file's rows have or had. A mobile that loses one row may now prove another. */
   const mobiles = new Set<string>();
-  const note = (mobile?: string | null): unknown => mobile && mobiles.size <= MOST_MOBILES && mobiles.add(mobile);
 
   return {
     columns,
     key: 'number',
     read: rowReader(ctx.city.country),
     inBatch(dryRun, work) {
-      if (dryRun) return work(async (rows) => (await compare(ctx.db, rows)).map(({ outcome }) => outcome));
+      if (dryRun) return work(async (rows) => (await compare(ctx.db, rows)).outcomes);
       return write(async (trx) => {
         await dialect.lockRegister(trx);
         const counts = { added: 0, changed: 0 };
         await work(async (rows) => {
           const compared = await compare(trx, rows);
-          await writeRows(dialect, trx, compared);
-          for (const { row, before, outcome } of compared) {
-            if (outcome === 'added' || outcome === 'changed') counts[outcome]++;
-            note(row.mobile);
-            note(before?.mobile);
-          }
-          return compared.map(({ outcome }) => outcome);
+          await writeRows(dialect, trx, rows, compared);
+          for (const { mobile } of [...rows, ...compared.stored.values()])
+            if (mobile && mobiles.size <= MOST_MOBILES) mobiles.add(mobile);
+          for (const outcome of compared.outcomes) if (outcome === 'added' || outcome === 'changed') counts[outcome]++;
+          return compared.outcomes;
         });
         return counts;
       });

@@ -7,9 +7,9 @@ import type { Field } from './rows';
 type Row = Values<Field>;
 
 export interface Compared {
-  row: Row;
-  before?: Tables['register'];
-  outcome: Outcome;
+  outcomes: Outcome[];
+  /** What the register had, by number. */
+  stored: Map<unknown, Tables['register']>;
 }
 
 /** The lengths of the stored numbers that start with a zero. */
@@ -23,7 +23,7 @@ async function paddedLengths(db: Reader): Promise<number[]> {
 }
 
 /** Compares one import's rows with the register. */
-export function comparer(dialect: Dialect): (db: Reader, rows: Row[]) => Promise<Compared[]> {
+export function comparer(dialect: Dialect): (db: Reader, rows: Row[]) => Promise<Compared> {
   let lengths: number[] | undefined;
   const withZeros = (number: string): string[] =>
     (lengths ?? []).filter((length) => length > number.length).map((length) => number.padStart(length, '0'));
@@ -39,23 +39,22 @@ export function comparer(dialect: Dialect): (db: Reader, rows: Row[]) => Promise
     if (unknown.length > 0) lengths ??= await paddedLengths(db);
     const padded = await find(unknown.flatMap(withZeros));
 
-    return rows.map((row): Compared => {
+    const outcomes = rows.map((row): Outcome => {
       const before = stored.get(row.number as string);
-      if (before) {
-        const isSame = (Object.keys(row) as Field[]).every((key) => row[key] === before[key]);
-        return { row, before, outcome: isSame ? 'unchanged' : 'changed' };
-      }
+      if (before)
+        return (Object.keys(row) as Field[]).every((key) => row[key] === before[key]) ? 'unchanged' : 'changed';
       const twin = withZeros(row.number as string).find((number) => padded.get(number)?.name === row.name);
-      return { row, outcome: twin ? (say) => say.imports.register.lostZeros(twin) : 'added' };
+      return twin ? (say) => say.imports.register.lostZeros(twin) : 'added';
     });
+    return { outcomes, stored };
   };
 }
 
 /** Writes the rows that differ. The caller has held the register's lock since they were compared. */
-export async function writeRows(dialect: Dialect, trx: Db, compared: Compared[]): Promise<void> {
-  async function upsert(some: Compared[], keys: Field[]): Promise<void> {
+export async function writeRows(dialect: Dialect, trx: Db, rows: Row[], { outcomes, stored }: Compared): Promise<void> {
+  async function upsert(some: Row[], keys: Field[]): Promise<void> {
     if (some.length === 0) return;
-    const values = some.map(({ row }) => keys.map((key) => row[key] ?? null));
+    const values = some.map((row) => keys.map((key) => row[key] ?? null));
     const changes = keys.filter((key) => key !== 'number').map((key) => [key, sql.ref(`excluded.${key}`)]);
     await trx
       .insertInto('register')
@@ -64,16 +63,16 @@ export async function writeRows(dialect: Dialect, trx: Db, compared: Compared[])
       .onConflict((same) => same.column('number').doUpdateSet(Object.fromEntries(changes)))
       .execute();
   }
-  const keys = Object.keys(compared[0]?.row ?? {}) as Field[];
-  const differing = compared.filter(({ outcome }) => outcome === 'added' || outcome === 'changed');
+  const keys = Object.keys(rows[0] ?? {}) as Field[];
+  const differing = rows.filter((_, at) => outcomes[at] === 'added' || outcomes[at] === 'changed');
   // To set a mobile rewrites a page of its index, even where it stays the same.
-  const keepsMobile = ({ row, before }: Compared): boolean => row.mobile === before?.mobile;
+  const keepsMobile = ({ number, mobile }: Row): boolean => mobile === stored.get(number)?.mobile;
   await upsert(
     differing.filter(keepsMobile),
     keys.filter((key) => key !== 'mobile'),
   );
   await upsert(
-    differing.filter((one) => !keepsMobile(one)),
+    differing.filter((row) => !keepsMobile(row)),
     keys,
   );
 }

@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { badFile, CHUNK, chunksOf, decoded, type Line, type Sheet, type Source } from './sheet';
+import { badFile, chunksOf, decoded, LONGEST_ROW, type Line, type Sheet, type Source } from './sheet';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 
@@ -17,7 +17,7 @@ async function* linesOf(source: Source, delimiter: string): AsyncGenerator<Line[
       return row;
     });
     rest = text.slice(meta.cursor);
-    if (sound === data.length && rest.length <= CHUNK) return;
+    if (sound === data.length && rest.length <= LONGEST_ROW) return;
     throw badFile((say) => (sound < data.length || rest.includes('\n') ? say.openQuote(line) : say.longRow(line)));
   }
 

@@ -84,9 +84,9 @@ export async function runImport<Key extends string>(importer: Importer<Key>, run
       const end = Math.min(done + run.batch, count);
       await importer.inBatch(run.dryRun, async (save) => {
         while (done < end) {
-          const rows = ahead;
-          const [outcomes] = await Promise.all([save(rows.map(({ values }) => values)), readAhead()]);
-          rows.forEach(({ line, values }, index) => report(line, values, outcomes[index] as Outcome));
+          const { lines, rows } = ahead;
+          const [outcomes] = await Promise.all([save(rows), readAhead()]);
+          rows.forEach((values, at) => report(lines[at] as number, values, outcomes[at] as Outcome));
           done += rows.length;
         }
       });

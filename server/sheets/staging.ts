@@ -21,10 +21,10 @@ export function openStaging<Key extends string>(key: Key, fields: Key[], mostByt
     .raw();
   let after: unknown = '';
 
-  function rowOf(stored: unknown[]): { line: number; values: Values<Key> } {
+  function valuesOf(stored: unknown[]): Values<Key> {
     const values: Values<Key> = {};
     fields.forEach((field, at) => stored[at + 1] !== ABSENT && (values[field] = stored[at + 1] as string | null));
-    return { line: stored[0] as number, values };
+    return values;
   }
   return {
     /** Keeps a row, or answers with the earlier line that has its key. */
@@ -32,12 +32,13 @@ export function openStaging<Key extends string>(key: Key, fields: Key[], mostByt
       const cells = fields.map((field) => (values[field] === undefined ? ABSENT : values[field]));
       return add.run(line, ...cells).changes ? undefined : find.get(values[key]);
     },
-    next(count: number) {
+    next(count: number): { lines: number[]; rows: Values<Key>[] } {
       // The index is now read once, in order, so its room can go to the database that is being written.
       if (after === '') scratch.pragma('cache_size = -2000');
-      const rows = page.all(after, count).map(rowOf);
-      after = rows.at(-1)?.values[key] ?? after;
-      return rows;
+      const stored = page.all(after, count);
+      const rows = stored.map(valuesOf);
+      after = rows.at(-1)?.[key] ?? after;
+      return { lines: stored.map(([line]) => line as number), rows };
     },
     close: () => void scratch.close(),
   };

@@ -26,7 +26,7 @@ export interface Table<Key extends string> {
   keys: Key[];
   /** The headers of the file's other columns. */
   notRead: string[];
-  /** Some hundreds at a time, without titles, headers, totals and empty rows. Throws at a fault of the file. */
+  /** Some dozens at a time, without titles, headers, totals and empty rows. Throws at a fault of the file. */
   rows(): AsyncIterable<Row<Key>[]>;
 }
 

@@ -2,7 +2,7 @@
 import { posix } from 'node:path';
 import { plainNumber, readNumberFormats, type ShowNumber } from './numberFormats';
 import type { SharedStrings } from './sharedStrings';
-import { badFile, CHUNK, type Line, type Sheet } from './sheet';
+import { badFile, LONGEST_ROW, type Line, type Sheet } from './sheet';
 import type { Listener, Zip } from './zippedXml';
 
 const fromCode = (_: string, code: string): string => String.fromCharCode(parseInt(code, 16));
@@ -17,7 +17,7 @@ function textOf(element: string, hear: (text: string) => void): Required<Listene
       isWanted = !isGuide && (name === 't' || name === 'v');
     },
     text(more) {
-      if (isWanted && text.length < CHUNK) text += more;
+      if (isWanted && text.length < LONGEST_ROW) text += more;
     },
     close(name) {
       isWanted = false;
@@ -45,7 +45,7 @@ async function* linesOf(zip: Zip, path: string, styles: ShowNumber[], shared: Sh
     if (value === '') return;
     const show = styles[style] ?? plainNumber;
     const text = type === 'n' ? show(Number(value)) : unescaped(type === 's' ? shared.at(Number(value)) : value);
-    if ((length += text.length) > CHUNK) throw badFile((say) => say.longRow(row.line));
+    if ((length += text.length) > LONGEST_ROW) throw badFile((say) => say.longRow(row.line));
     row.cells[column] = type === 'b' ? (value === '0' ? 'FALSE' : 'TRUE') : text;
   });
   const pieces = zip.stream(path, {

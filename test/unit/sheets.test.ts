@@ -2,7 +2,7 @@ import { zipSync } from 'fflate';
 import { expect, test } from 'vitest';
 import { columns } from '../../server/register/rows';
 import { csvFile } from '../../server/sheets/csv';
-import { CHUNK } from '../../server/sheets/sheet';
+import { LONGEST_ROW } from '../../server/sheets/sheet';
 import { withTable } from '../../server/sheets/table';
 import { en } from '../../server/words';
 import { workbook } from '../support/workbook';
@@ -70,7 +70,7 @@ test("lines are the file's own, wherever its pieces end", async () => {
   const rows = Array.from({ length: 12_000 }, (_, index) => [index, '"سارہ\r\nعلی"']);
   for (const title of ['', 'a', 'ab', 'abc', 'abcd', 'abcde']) {
     const file = csv([[title], HEADER.slice(0, 2), ...rows], ',', '\r\n');
-    expect(Buffer.byteLength(file)).toBeGreaterThan(4 * CHUNK);
+    expect(Buffer.byteLength(file)).toBeGreaterThan(4 * LONGEST_ROW);
     expect(await read(file)).toEqual(rows.map(([at]) => ({ line: 3 + 2 * at, number: `${at}`, name: 'سارہ\nعلی' })));
   }
 });
@@ -115,7 +115,7 @@ test.each([
   ['an unclosed quote', csv([HEADER, ALI, ['1', '"Ali'], SARA]), 'On line 3, a cell starts with a quotation'],
   ['an unclosed quote before another', csv([HEADER, ['1', '"Ali'], ['2', '"Sara"']], ';'), 'On line 2'],
   ['an unclosed quote in a long file', csv([HEADER, ['1', '"Ali'], ...Array(9000).fill(ALI)]), 'On line 2'],
-  ['an endless line', 'a'.repeat(3 * CHUNK), 'Line 1 is too long'],
+  ['an endless line', 'a'.repeat(3 * LONGEST_ROW), 'Line 1 is too long'],
   ['Latin-1', Buffer.from(csv([HEADER, ['1', 'José', '']]), 'latin1'), 'CSV UTF-8'],
   ['UTF-16', Buffer.from(csv([HEADER, ALI]), 'utf16le'), 'CSV UTF-8'],
   ['an .xls', Buffer.from('d0cf11e0a1b11ae1', 'hex'), 'as .xlsx with no password'],
