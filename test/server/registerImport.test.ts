@@ -169,3 +169,10 @@ test('a link that was undone is made again only by a file that has its row or it
   expect((await upload(csv('2,Sara,03451234567,'))).notes).toEqual([]);
   expect((await upload('Consumer No,Name\n1,Ali')).notes).toEqual(['1 consumer linked to the register.']);
 });
+
+test('a file with more mobiles than an import keeps in mind links by its last row too', async () => {
+  const { world, upload } = await start();
+  const rows = Array.from({ length: 50_010 }, (_, index) => `1${index},Name,0345${1_000_000 + index},`);
+  const report = await upload(`${csv(...rows)}\n2,Ali,${(await world.resident()).mobile},`);
+  expect(report.notes).toEqual(['1 consumer linked to the register.']);
+});
