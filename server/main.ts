@@ -14,6 +14,7 @@ import { writeStartingFile } from './cityFile/init';
 import { createContext, type Context } from './core/context';
 import { backUp } from './db/backup';
 import type { Database } from './db/database';
+import type { ConnectOptions } from './db/dialect';
 import { openDatabase } from './db/open';
 import { qrCode } from './app/qrCode';
 import { skipIssuedNumbers } from './app/restored';
@@ -37,8 +38,9 @@ async function withDatabase<T>(opening: Promise<Database>, work: (database: Data
 const databaseUrl = (): string => readSettings(process.env).DATABASE_URL;
 
 /** Runs a command on the loaded city, and prints what it answers. */
-async function inCity(work: (ctx: Context) => Promise<string>): Promise<void> {
-  console.log(await withDatabase(openDatabase(databaseUrl()), async (database) => work(await createContext(database))));
+async function inCity(work: (ctx: Context) => Promise<string>, options?: ConnectOptions): Promise<void> {
+  const opening = openDatabase(databaseUrl(), options);
+  console.log(await withDatabase(opening, async (database) => work(await createContext(database))));
 }
 
 program
@@ -121,11 +123,14 @@ imports
   .argument('<file>')
   .option('--dry-run', 'print what would change, and change nothing')
   .action((file: string, { dryRun = false }) =>
-    inCity(async (ctx) => {
-      const { importFile } = await import('./sheets/command');
-      const { registerImport } = await import('./register/import');
-      return importFile(file, registerImport(ctx, { role: 'command' }), dryRun);
-    }),
+    inCity(
+      async (ctx) => {
+        const { importFile } = await import('./sheets/command');
+        const { registerImport } = await import('./register/import');
+        return importFile(file, registerImport(ctx, { role: 'command' }), dryRun);
+      },
+      { isImporting: true },
+    ),
   );
 
 imports

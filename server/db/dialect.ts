@@ -64,6 +64,8 @@ export interface ConnectOptions {
   /** For migrations and backups, which may take minutes and have nobody else to serve. */
   isPatient?: boolean;
   isMigrating?: boolean;
+  /** For a command whose transactions each change much of a large index. */
+  isImporting?: boolean;
 }
 
 export const codeOf = (error: unknown): string => String((error as { code?: unknown } | null)?.code);

@@ -67,7 +67,7 @@ class TransactionalDdlAdapter extends SqliteAdapter {
   }
 }
 
-export function connectSqlite(file: string, { create, isPatient, isMigrating }: ConnectOptions): Engine {
+export function connectSqlite(file: string, { create, isPatient, isMigrating, isImporting }: ConnectOptions): Engine {
   if (!existsSync(file)) {
     if (!create)
       throw new Fault(`There is no database at ${file}. Check DATABASE_URL, or load a city: tanker load FILE`);
@@ -78,6 +78,8 @@ export function connectSqlite(file: string, { create, isPatient, isMigrating }: 
   connection.pragma('synchronous = FULL');
   connection.pragma(`foreign_keys = ${isMigrating ? 'OFF' : 'ON'}`);
   if (!isPatient) connection.pragma(`busy_timeout = ${BUSY_MILLISECONDS}`);
+  // In kilobytes: the index of a million mobiles, so that a transaction writes each of its pages once.
+  if (isImporting) connection.pragma('cache_size = -44000');
 
   // Values are always parameters, so the service has only so many statements, and each is kept for good.
   const statements = new Map<string, Sqlite.Statement>();
