@@ -19,7 +19,7 @@ export interface Sheet {
 /** In characters. */
 export const LONGEST_ROW = 64 * 1024;
 /** Small, since V8 treats all of a literal's objects as long-lived once it has seen a hundred outlast a collection. */
-const PIECE = 8 * 1024;
+const PIECE = 4 * 1024;
 
 export const badFile = (cause: (say: Words['imports']['file']) => string): Refusal =>
   invalid((say) => cause(say.imports.file));
