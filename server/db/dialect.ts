@@ -29,6 +29,10 @@ export interface Dialect {
   lockSignIn(trx: Db): Promise<unknown>;
   /** Gives the transaction sole use of the city's tables. */
   lockCity(trx: Db): Promise<unknown>;
+  /** Makes the transaction the only one that writes the billing register. */
+  lockRegister(trx: Db): Promise<unknown>;
+  /** The milliseconds between two transactions in which a writer that is waiting is sure to get its turn. */
+  turnForOthers: number;
   /** `column in (…)` as one statement, however many values there are, so that it is prepared once. */
   isAmong(column: string, values: readonly (string | number)[]): RawBuilder<SqlBool>;
   /** A JSON object's text, with one more field. */
@@ -74,6 +78,8 @@ export interface ConnectOptions {
   /** For migrations and backups, which may take minutes and have nobody else to serve. */
   isPatient?: boolean;
   isMigrating?: boolean;
+  /** For a command whose transactions each change much of a large index. */
+  isImporting?: boolean;
 }
 
 export const codeOf = (error: unknown): string => String((error as { code?: unknown } | null)?.code);
