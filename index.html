@@ -18,10 +18,23 @@
       #root {
         display: flex;
       }
+      #failed {
+        margin: auto;
+        font: 600 20px system-ui;
+      }
+      #failed a {
+        display: block;
+        padding: 16px;
+        color: #fff;
+      }
     </style>
   </head>
   <body>
-    <div id="root"></div>
+    <div id="root">
+      <p id="failed" hidden>
+        <a href="">Try again · <span lang="ur">دوبارہ کوشش کریں</span></a>
+      </p>
+    </div>
     <script type="module" src="./index.web.tsx"></script>
   </body>
 </html>

@@ -1,15 +1,33 @@
-import { defineConfig } from 'vite';
+import { defineConfig, type Plugin } from 'vite';
 import { compression } from 'vite-plugin-compression2';
 import { VitePWA } from 'vite-plugin-pwa';
 
+const base = '/app/';
+/** The chunk of React and the parts that both the app and the driver's page are made of. */
+const SHARED = 'ui';
+
+/** Has the page ask for that chunk at once. Vite does so only for what the entry cannot start without. */
+const preloadShared: Plugin = {
+  name: 'preload-shared',
+  transformIndexHtml: (_html, { bundle = {} }) =>
+    Object.values(bundle)
+      .filter((file) => file.type === 'chunk' && file.name === SHARED)
+      .map(({ fileName }) => ({
+        tag: 'link',
+        attrs: { rel: 'modulepreload', crossorigin: true, href: base + fileName },
+        injectTo: 'head',
+      })),
+};
+
 export default defineConfig({
-  base: '/app/',
+  base,
   // A list draws its next rows when the browser is idle, which a busy one never is. Without the call it uses a timer.
   define: { __DEV__: 'false', global: 'globalThis', 'window.requestIdleCallback': 'undefined' },
   resolve: {
     alias: [
       { find: /^react-native$/, replacement: 'react-native-web' },
       { find: /^react-native-web\/dist\/cjs\//, replacement: 'react-native-web/dist/' },
+      { find: /^lucide-react-native\//, replacement: 'lucide-react/' },
     ],
     extensions: ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'],
   },
@@ -18,18 +36,29 @@ export default defineConfig({
     outDir: 'dist/web',
     chunkSizeWarningLimit: 1000,
     reportCompressedSize: false,
-    // Libraries mark their files "use client", which means nothing here.
     rolldownOptions: {
-      // What only staff and admins load is named so, for the service worker to leave out.
       output: {
+        // Few files, since each costs a round trip. A group takes its modules' imports too, less those of the groups above.
+        codeSplitting: {
+          groups: [
+            { name: 'store', tags: ['$initial'] },
+            { name: 'DriverApp', test: /views.driver|trip\.web|middleware/, includeDependenciesRecursively: false },
+            { name: SHARED, test: /views.driver|react-dom/ },
+            { name: 'App', test: /views.App\./ },
+            { name: 'residentScreens', test: /residentScreens/ },
+          ],
+        },
+        // What only staff and admins load is named so, for the service worker to leave out.
         chunkFileNames: ({ moduleIds }) =>
           `assets/${moduleIds.some((id) => /views\/(staff|admin)\//.test(id)) ? 'desk-' : ''}[name]-[hash].js`,
       },
+      // Libraries mark their files "use client", which means nothing here.
       onLog: (level, log, show) => (log.code === 'MODULE_LEVEL_DIRECTIVE' ? undefined : show(level, log)),
     },
   },
   logLevel: 'warn',
   plugins: [
+    preloadShared,
     // A service worker keeps the app's own files, so that a tab reloads with no signal. It never sees an API answer.
     VitePWA({
       manifest: {
@@ -40,7 +69,7 @@ export default defineConfig({
         background_color: '#0A3D6B',
         icons: [{ src: 'icon.svg', sizes: 'any', type: 'image/svg+xml' }],
       },
-      injectRegister: 'script-defer',
+      injectRegister: false,
       workbox: {
         globPatterns: ['**/*.{html,js,svg}'],
         globIgnores: ['**/LeafletMap*', '**/desk-*', '**/urdu*'],

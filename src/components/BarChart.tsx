@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import Svg, { Rect } from 'react-native-svg';
 import { groupThousands } from '../../domain/numbers';
 import { Card, Rule, Wrap } from './layout';
+import { Rect, Svg } from './svg';
 import { Heading, Text } from './Text';
 import { themed, useColors } from './theme';
 

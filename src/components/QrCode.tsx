@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import Svg, { Path, Rect } from 'react-native-svg';
 import { encode } from 'uqr';
+import { Path, Rect, Svg } from './svg';
 
 const SIZE = 240;
 

@@ -1,16 +1,13 @@
-import { useEffect, useEffectEvent, type ReactNode, type Ref } from 'react';
-import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
+import { type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import type { FieldRule } from '../../domain/fields';
 import { directionOfText } from '../utils/language';
 import { useIsRtl } from './Direction';
 import { Stack } from './layout';
 import { Text } from './Text';
 import { metrics, themed, urduType, useColors } from './theme';
 import { useAnnouncement } from './useAnnouncement';
-import { useStrings } from './useStrings';
 
-interface Props extends TextInputProps {
+export interface TextFieldProps extends TextInputProps {
   label: string;
   /** Where the surroundings say what the field is. Screen readers still hear the label. */
   hideLabel?: boolean;
@@ -21,7 +18,7 @@ interface Props extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
-export function TextField({ label, hideLabel, hint, error, action, ...input }: Props) {
+export function TextField({ label, hideLabel, hint, error, action, ...input }: TextFieldProps) {
   const styles = useStyles();
   // A number is typed left to right, or its groups would swap places. Unlike a text's, an input's sides never swap.
   const isNumber = input.inputMode === 'tel' || input.inputMode === 'numeric';
@@ -56,33 +53,6 @@ export function FieldNote({ error, hint }: { error?: string; hint?: string }) {
     <Text variant="small" color={error ? 'bad' : 'muted'} role={error ? 'alert' : undefined}>
       {error ?? hint}
     </Text>
-  );
-}
-
-interface FormProps<Values extends FieldValues> extends Props {
-  control: Control<Values>;
-  name: FieldPathByValue<Values, string>;
-  rule: FieldRule;
-}
-
-/** A form's text field, checked by the same rule that the server applies. */
-export function FormField<Values extends FieldValues>({ control, name, rule, ...props }: FormProps<Values>) {
-  const strings = useStrings();
-  const validate = (value: string) => rule.problem(rule.clean(value))?.(strings.field);
-  const { field, fieldState } = useController({ control, name, rules: { validate } });
-  const { ref, value, onChange, onBlur } = field;
-  // A problem was worded in the language before, so the field is checked again.
-  const recheck = useEffectEvent(() => fieldState.error && onChange(value));
-  useEffect(() => void recheck(), [strings]);
-  return (
-    <TextField
-      {...props}
-      ref={ref}
-      value={value}
-      onChangeText={onChange}
-      onBlur={onBlur}
-      error={fieldState.error?.message}
-    />
   );
 }
 

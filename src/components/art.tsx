@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { useMirror } from './Direction';
+import { Circle, G, Path, Rect, Svg } from './svg';
 import { column, metrics, themed, useColors } from './theme';
 
 /** `share` is its capacity beside the largest tanker's. A smaller one has a shorter tank, and then fewer wheels. */

@@ -1,5 +1,4 @@
 import { onlineManager } from '@tanstack/react-query';
-import { stringify } from 'qs';
 import { limits } from '../../domain/limits';
 import type { ErrorBody } from '../../domain/schemas/common';
 import { SECOND } from '../../domain/time';
@@ -64,6 +63,12 @@ async function exchange(url: string, init: RequestInit, { timeout = TIMEOUT, hel
   }
 }
 
+/** A list goes as its items with commas between them. */
+function queryString(query: object = {}): string {
+  const given = Object.entries(query).filter(([, value]) => value !== undefined && value !== null);
+  return given.length > 0 ? `?${given.map(([name, value]) => `${name}=${encodeURIComponent(value)}`).join('&')}` : '';
+}
+
 export async function api<T>(
   method: 'GET' | 'POST' | 'PATCH' | 'DELETE',
   path: string,
@@ -86,7 +91,7 @@ export async function api<T>(
   // A proxy may cut a held call short, which says nothing of the connection.
   const judge = (isOnline: boolean): void => (heldUntil ? undefined : judgeConnection(call, isOnline, read));
 
-  const url = apiUrl() + path + stringify(query, { addQueryPrefix: true, arrayFormat: 'comma' });
+  const url = apiUrl() + path + queryString(query);
   const init = { method, headers, body: bytes ?? (body && JSON.stringify(body)) };
   const { answer, failure } = await exchange(url, init, options).catch(() => {
     judge(false);

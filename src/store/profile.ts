@@ -5,7 +5,7 @@ import { useLanguage } from './language';
 import { meKey as queryKey } from './viewer';
 import { save, showSaved, useWrite } from './writes';
 
-const meOptions = queryOptions({ queryKey, queryFn: () => api<Me>('GET', '/me') });
+export const meOptions = queryOptions({ queryKey, queryFn: () => api<Me>('GET', '/me') });
 
 export const useMe = () => useQuery(meOptions);
 

@@ -42,8 +42,6 @@ function enter(credentials: Credentials, home: Home, queryClient = createQueryCl
 }
 
 export async function restoreSession(): Promise<void> {
-  // Android can mount the app again while this state lives on.
-  if (useSession.getState()) return;
   if (await isFreshInstall()) await onDevice.secrets.removeItem(SESSION_KEY);
   for (const home of [inTab, onDevice]) {
     const stored = await home?.secrets.getItem(SESSION_KEY);

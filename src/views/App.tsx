@@ -9,9 +9,10 @@ import { TapShield } from '../components/Tappable';
 import { resetAddressBar } from '../store/addressBar';
 import { watchConnectivity } from '../store/connectivity';
 import { useLanguage } from '../store/language';
-import { restoreLanguage, useAppLanguage } from '../store/languageChoice';
+import { useAppLanguage } from '../store/languageChoice';
 import { deleteEndedPushTokens } from '../store/pushToken';
-import { restoreSession, useSession } from '../store/session';
+import { useSession } from '../store/session';
+import { restoreApp } from '../store/start';
 import { QuestionDialog } from './common/QuestionDialog';
 import { SignedIn, SignedOut } from './navigation/Roots';
 
@@ -25,7 +26,7 @@ export function App() {
   const session = useSession();
   useEffect(() => deleteEndedPushTokens(), []);
   useEffect(() => {
-    void restoreLanguage().then(restoreSession);
+    void restoreApp();
     return watchConnectivity();
   }, []);
 

@@ -7,7 +7,7 @@ import { PinMap } from '../../components/map/PinMap';
 import { Notice } from '../../components/Notice';
 import { Heading } from '../../components/Text';
 import { useStrings } from '../../components/useStrings';
-import { useMapCity } from '../../store/city';
+import { useMapCity } from '../../store/places';
 import { locateDevice } from '../../store/device';
 import { PlaceSearch } from './PlaceSearch';
 

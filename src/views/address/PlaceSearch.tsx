@@ -9,7 +9,7 @@ import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { useStrings } from '../../components/useStrings';
-import { searchPlaces } from '../../store/city';
+import { searchPlaces } from '../../store/places';
 import { OnlineButton } from '../common/OnlineButton';
 import { useAction } from '../common/useAction';
 

@@ -6,13 +6,13 @@ import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { Choices } from '../../components/Choices';
 import { Controlled } from '../../components/Controlled';
+import { FormField } from '../../components/FormField';
 import { Card } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { QrCode } from '../../components/QrCode';
 import { Placard } from '../../components/states';
 import type { Column } from '../../components/Table';
 import { Text } from '../../components/Text';
-import { FormField } from '../../components/TextField';
 import { useStrings } from '../../components/useStrings';
 import { useHydrantName } from '../../store/admin/hydrants';
 import { useSaveStaff, useStaff } from '../../store/admin/staff';
@@ -20,6 +20,7 @@ import { ask } from '../../store/question';
 import { admin } from '../../utils/strings/admin';
 import { OnlineButton } from '../common/OnlineButton';
 import { Page } from '../common/Page';
+import { NameField } from '../common/personFields';
 import { useSaveForm } from '../common/useSaveForm';
 import type { ScreenProps } from '../navigation/routes';
 import { StatusChoice } from '../staff/FleetForms';
@@ -109,7 +110,7 @@ function StaffForm({
       error={form.error}
       footer={<OnlineButton label={strings.save} busy={form.running === 'save'} onPress={save} />}
     >
-      <FormField control={control} name="name" rule={fields.name} label={admin.name} autoCapitalize="words" />
+      <NameField control={control} name="name" label={admin.name} />
       <FormField
         control={control}
         name="mobile"

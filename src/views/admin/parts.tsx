@@ -12,7 +12,7 @@ import { Text } from '../../components/Text';
 import { useStrings } from '../../components/useStrings';
 import { useHydrants } from '../../store/admin/hydrants';
 import { useZones } from '../../store/admin/zones';
-import { useMapCity } from '../../store/city';
+import { useMapCity } from '../../store/places';
 import type { Loadable } from '../../store/records';
 import { useRequests } from '../../store/requests';
 import { fromCoordinates } from '../../utils/outline';

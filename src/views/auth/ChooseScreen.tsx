@@ -1,8 +1,8 @@
 import { fields } from '../../../domain/fields';
 import { Button } from '../../components/Button';
+import { FormField } from '../../components/FormField';
 import { Card } from '../../components/layout';
 import { Heading, Text } from '../../components/Text';
-import { FormField } from '../../components/TextField';
 import { useStrings } from '../../components/useStrings';
 import { useChooseConsumer } from '../../store/account';
 import { useDemo } from '../../store/city';

@@ -1,8 +1,6 @@
-import { fields } from '../../../domain/fields';
 import { Button } from '../../components/Button';
 import { Card, Fact } from '../../components/layout';
 import { Text } from '../../components/Text';
-import { FormField } from '../../components/TextField';
 import { useStrings } from '../../components/useStrings';
 import { useMe, useSaveConsumer } from '../../store/profile';
 import {
@@ -13,6 +11,7 @@ import {
   type AddressValues,
 } from '../address/AddressFields';
 import { Page } from '../common/Page';
+import { BillNumberField, NameField } from '../common/personFields';
 import { useSaveForm } from '../common/useSaveForm';
 import type { ScreenProps } from '../navigation/routes';
 
@@ -52,24 +51,14 @@ export function RegisterScreen({ navigation }: ScreenProps<'Register'>) {
       )}
       {matches && <Button kind="plain" label={text.chooseAnother} onPress={() => navigation.navigate('Choose')} />}
       <PinField control={control} />
-      <FormField
-        control={control}
-        name="name"
-        rule={fields.name}
-        label={text.name}
-        autoComplete="name"
-        autoCapitalize="words"
-      />
+      <NameField control={control} name="name" label={text.name} autoComplete="name" />
       <AddressTextField control={control} />
       {!row && (
-        <FormField
+        <BillNumberField
           control={control}
           name="existingConsumerNo"
-          rule={fields.existingConsumerNo}
           label={text.existingNo}
           hint={text.existingNoHint}
-          autoCapitalize="characters"
-          autoCorrect={false}
         />
       )}
     </Page>

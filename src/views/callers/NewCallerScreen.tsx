@@ -3,12 +3,13 @@ import { fields } from '../../../domain/fields';
 import type { Language } from '../../../domain/words';
 import { Button } from '../../components/Button';
 import { Controlled } from '../../components/Controlled';
+import { FormField } from '../../components/FormField';
 import { Heading } from '../../components/Text';
-import { FormField } from '../../components/TextField';
 import { useStrings } from '../../components/useStrings';
 import { useRegisterCaller } from '../../store/consumers';
 import { AddressFields, SaveWithPinButton, toAddressInput, type AddressValues } from '../address/AddressFields';
 import { Page } from '../common/Page';
+import { BillNumberField, NameField } from '../common/personFields';
 import { useSaveForm } from '../common/useSaveForm';
 import type { ScreenProps } from '../navigation/routes';
 import { TheirLanguage } from '../staff/TheirLanguage';
@@ -62,23 +63,8 @@ export function NewCallerScreen({ navigation, route: { params } }: ScreenProps<'
         inputMode="tel"
         autoComplete="off"
       />
-      <FormField
-        control={control}
-        name="name"
-        rule={fields.name}
-        label={text.name}
-        autoComplete="off"
-        autoCapitalize="words"
-      />
-      <FormField
-        control={control}
-        name="existingConsumerNo"
-        rule={fields.existingConsumerNo}
-        label={text.billNo}
-        autoComplete="off"
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
+      <NameField control={control} name="name" label={text.name} autoComplete="off" />
+      <BillNumberField control={control} name="existingConsumerNo" label={text.billNo} autoComplete="off" />
       <Controlled control={control} name="language">
         {(field) => <TheirLanguage {...field} />}
       </Controlled>

@@ -1,8 +1,8 @@
 import { useWatch } from 'react-hook-form';
 import { fields } from '../../../domain/fields';
 import { Controlled } from '../../components/Controlled';
+import { FormField } from '../../components/FormField';
 import { Text } from '../../components/Text';
-import { FormField } from '../../components/TextField';
 import { useStrings } from '../../components/useStrings';
 import type { ApiError } from '../../store/apiError';
 import { useCity } from '../../store/city';

@@ -4,7 +4,7 @@ import { fields } from '../../../domain/fields';
 import type { Consumer } from '../../../domain/schemas/account';
 import type { TankerRequest } from '../../../domain/schemas/request';
 import { Choices } from '../../components/Choices';
-import { FormField } from '../../components/TextField';
+import { FormField } from '../../components/FormField';
 import { useStrings } from '../../components/useStrings';
 import { useListedRequests, useRequests } from '../../store/requests';
 import { formatDay } from '../../utils/dates';

@@ -1,8 +1,8 @@
 import { fields } from '../../../domain/fields';
 import type { TankerRequest } from '../../../domain/schemas/request';
+import { FormField } from '../../components/FormField';
 import { Card, Fact } from '../../components/layout';
 import { Notice } from '../../components/Notice';
-import { FormField } from '../../components/TextField';
 import { useStrings } from '../../components/useStrings';
 import { useRequest, useRequestAction } from '../../store/requests';
 import type { ScreenProps } from '../navigation/routes';

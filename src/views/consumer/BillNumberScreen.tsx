@@ -1,10 +1,9 @@
-import { fields } from '../../../domain/fields';
 import { Card } from '../../components/layout';
-import { FormField } from '../../components/TextField';
 import { useStrings } from '../../components/useStrings';
 import { useConsumer, useSaveConsumer } from '../../store/profile';
 import { OnlineButton } from '../common/OnlineButton';
 import { Page } from '../common/Page';
+import { BillNumberField } from '../common/personFields';
 import { useSaveForm } from '../common/useSaveForm';
 import type { ScreenProps } from '../navigation/routes';
 import { BillNumber } from './BillNumber';
@@ -38,14 +37,11 @@ export function BillNumberScreen({ navigation }: ScreenProps<'BillNumber'>) {
         </Card>
       )}
       {isOpen && (
-        <FormField
+        <BillNumberField
           control={form.control}
           name="existingConsumerNo"
-          rule={fields.existingConsumerNo}
           label={text.number}
           hint={strings.register.existingNoHint}
-          autoCapitalize="characters"
-          autoCorrect={false}
           onSubmitEditing={save}
         />
       )}

@@ -1,10 +1,9 @@
-import { fields } from '../../../domain/fields';
-import { FormField } from '../../components/TextField';
 import { useStrings } from '../../components/useStrings';
 import { useConsumer, useSaveConsumer } from '../../store/profile';
 import type { ScreenProps } from '../navigation/routes';
 import { OnlineButton } from '../common/OnlineButton';
 import { Page } from '../common/Page';
+import { NameField } from '../common/personFields';
 import { useSaveForm } from '../common/useSaveForm';
 
 export function NameScreen({ navigation }: ScreenProps<'Name'>) {
@@ -19,15 +18,7 @@ export function NameScreen({ navigation }: ScreenProps<'Name'>) {
     );
   return (
     <Page error={form.error} footer={<OnlineButton label={strings.save} busy={form.isBusy} onPress={save} />}>
-      <FormField
-        control={form.control}
-        name="name"
-        rule={fields.name}
-        label={strings.register.name}
-        autoCapitalize="words"
-        autoFocus
-        onSubmitEditing={save}
-      />
+      <NameField control={form.control} name="name" label={strings.register.name} autoFocus onSubmitEditing={save} />
     </Page>
   );
 }

@@ -4,22 +4,22 @@ import { useCityQuery } from '../../store/city';
 import { useLiveUpdates } from '../../store/live';
 import { useMe } from '../../store/profile';
 import { usePushes } from '../../store/push';
-import { ChooseScreen } from '../auth/ChooseScreen';
-import { CodeScreen } from '../auth/CodeScreen';
-import { RegisterScreen } from '../auth/RegisterScreen';
-import { SignInScreen } from '../auth/SignInScreen';
 import { SignOutButton } from '../common/SignOutButton';
 import { Waiting } from '../common/Waiting';
 import { ConsumerRoot } from './ConsumerRoot';
-import { AdminApp, StaffApp } from './desks';
 import { RootStack, Stack } from './Navigators';
+import { admin, resident, staff } from './screens';
 
 export function SignedOut() {
   const strings = useStrings();
   return (
     <RootStack>
-      <Stack.Screen name="SignIn" component={SignInScreen} options={{ title: strings.signIn.title, headerTitle: '' }} />
-      <Stack.Screen name="Code" component={CodeScreen} options={{ title: strings.signIn.codeTitle }} />
+      <Stack.Screen
+        name="SignIn"
+        component={resident.SignInScreen}
+        options={{ title: strings.signIn.title, headerTitle: '' }}
+      />
+      <Stack.Screen name="Code" component={resident.CodeScreen} options={{ title: strings.signIn.codeTitle }} />
     </RootStack>
   );
 }
@@ -33,13 +33,13 @@ function Newcomer({ isChoosing }: { isChoosing: boolean }) {
       {!isChoosing && (
         <Stack.Screen
           name="Register"
-          component={RegisterScreen}
+          component={resident.RegisterScreen}
           options={{ title: strings.register.title, headerRight }}
         />
       )}
       <Stack.Screen
         name="Choose"
-        component={ChooseScreen}
+        component={resident.ChooseScreen}
         options={{ title: strings.choose.title, headerRight: isChoosing ? headerRight : undefined }}
       />
     </RootStack>
@@ -59,8 +59,8 @@ export function SignedIn() {
       </Screen>
     );
   }
-  if (me.data.role === 'admin') return <AdminApp />;
-  if (me.data.staff?.hydrant) return <StaffApp hydrantName={me.data.staff.hydrant.name} />;
+  if (me.data.role === 'admin') return <admin.AdminRoot />;
+  if (me.data.staff?.hydrant) return <staff.StaffRoot hydrantName={me.data.staff.hydrant.name} />;
   if (me.data.consumer) return <ConsumerRoot />;
   return <Newcomer key={me.data.role} isChoosing={me.data.role === 'choosing'} />;
 }

@@ -1,2 +1,5 @@
-export { AdminRoot as AdminApp } from '../admin/AdminRoot';
-export { StaffRoot as StaffApp } from './StaffRoot';
+import * as admin from '../admin/AdminRoot';
+import * as resident from './residentScreens';
+import * as staff from './StaffRoot';
+
+export { admin, resident, staff };

@@ -1,20 +1,28 @@
-// Each is fetched only for its role, so that a resident's browser downloads none of these screens.
-import type { ReactNode } from 'react';
+import { createElement, type ComponentType } from 'react';
 import { OnDemand } from '../../components/OnDemand.web';
 import { Screen } from '../../components/Screen';
 import { useStrings } from '../../components/useStrings';
+import type { Chunk } from '../../utils/chunk';
+import { chunks } from './chunks.web';
 
-function onDemand<Props extends object>(load: () => Promise<{ Root(props: Props): ReactNode }>) {
-  return function App(props: Props) {
-    return (
-      <Screen isList>
-        <OnDemand load={load} failure={useStrings().failedToLoad}>
-          {({ Root }) => <Root {...props} />}
-        </OnDemand>
-      </Screen>
-    );
-  };
+/** Stands for a module of screens: each name gives a screen that shows the real one once the module has come. */
+function onDemand<Module extends object>(chunk: Chunk<Module>): Module {
+  const standIn = (name: keyof Module) =>
+    function Awaited(props: object) {
+      return (
+        <Screen isList>
+          <OnDemand chunk={chunk} failure={useStrings().failedToLoad}>
+            {(module) => createElement(module[name] as ComponentType, props)}
+          </OnDemand>
+        </Screen>
+      );
+    };
+  const screens: Partial<Record<keyof Module, ComponentType>> = {};
+  return new Proxy({} as Module, {
+    get: (_, name) => (screens[name as keyof Module] ??= standIn(name as keyof Module)),
+  });
 }
 
-export const AdminApp = onDemand(async () => ({ Root: (await import('../admin/AdminRoot')).AdminRoot }));
-export const StaffApp = onDemand(async () => ({ Root: (await import('./StaffRoot')).StaffRoot }));
+export const resident = onDemand(chunks.resident);
+export const staff = onDemand(chunks.staff);
+export const admin = onDemand(chunks.admin);

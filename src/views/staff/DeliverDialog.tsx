@@ -1,10 +1,10 @@
 import { fields, type FieldRule } from '../../../domain/fields';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
+import { FormField } from '../../components/FormField';
 import { Wrap } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { Heading, Text } from '../../components/Text';
-import { FormField } from '../../components/TextField';
 import { useStrings } from '../../components/useStrings';
 import type { KnownRequest } from '../../utils/timeline';
 import { OnlineButton } from '../common/OnlineButton';

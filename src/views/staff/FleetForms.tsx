@@ -3,7 +3,7 @@ import { fields } from '../../../domain/fields';
 import type { Driver, DriverInput, Fleet, Tanker, TankerInput } from '../../../domain/schemas/fleet';
 import { Choices } from '../../components/Choices';
 import { Controlled } from '../../components/Controlled';
-import { FormField } from '../../components/TextField';
+import { FormField } from '../../components/FormField';
 import { useStrings } from '../../components/useStrings';
 import { useCity } from '../../store/city';
 import { useFleet, useSaveToFleet } from '../../store/fleet';
@@ -11,6 +11,7 @@ import { sizeOptions } from '../../utils/sizes';
 import type { ScreenProps } from '../navigation/routes';
 import { OnlineButton } from '../common/OnlineButton';
 import { Page, WaitingPage } from '../common/Page';
+import { NameField } from '../common/personFields';
 import { useSaveForm } from '../common/useSaveForm';
 import { Members } from './Members';
 import { TheirLanguage } from './TheirLanguage';
@@ -102,7 +103,7 @@ function DriverForm({ saved }: { saved?: Driver }) {
   const form = useMemberForm('drivers', { name, phone, language: language ?? undefined, active }, saved);
   return (
     <Page {...form.page}>
-      <FormField control={form.control} name="name" rule={fields.name} label={text.driverName} autoCapitalize="words" />
+      <NameField control={form.control} name="name" label={text.driverName} />
       <FormField
         control={form.control}
         name="phone"

@@ -1,6 +1,6 @@
 import { fields } from '../../../domain/fields';
+import { FormField } from '../../components/FormField';
 import { Card } from '../../components/layout';
-import { FormField } from '../../components/TextField';
 import { useStrings } from '../../components/useStrings';
 import { useRequest, useRequestAction } from '../../store/requests';
 import type { ScreenProps } from '../navigation/routes';

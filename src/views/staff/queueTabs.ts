@@ -1,4 +1,5 @@
 import type { BulkInput } from '../../../domain/schemas/admin';
+import { pendingFilter } from '../../store/queue';
 import type { RequestFilter } from '../../store/requests';
 import type { useRequestColumns } from './useRequestColumns';
 
@@ -15,7 +16,7 @@ const trip: QueueTab['columns'] = ['plate', 'driver', 'timeOut', 'consumer', 'ad
 const order = 'due';
 
 export const queueTabs = {
-  pending: { filter: { status: 'pending', order }, columns: waiting, actions: ['accept', 'reject', 'postpone'] },
+  pending: { filter: pendingFilter, columns: waiting, actions: ['accept', 'reject', 'postpone'] },
   accepted: { filter: { status: 'accepted', order }, columns: waiting, actions: ['reject', 'postpone'] },
   dispatched: { filter: { status: 'dispatched', order }, columns: ['number', ...trip], actions: [] },
   delivered: { filter: { status: 'delivered', order }, columns: ['markedNumber', ...trip], actions: [] },

@@ -1,0 +1,8 @@
+// Each role's screens are a file of their own, so that a browser fetches only those that its user can open.
+import { chunk } from '../../utils/chunk';
+
+export const chunks = {
+  resident: chunk(() => import('./residentScreens')),
+  staff: chunk(() => import('./StaffRoot')),
+  admin: chunk(() => import('../admin/AdminRoot')),
+};

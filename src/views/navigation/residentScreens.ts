@@ -1,0 +1,19 @@
+// Every screen of a resident's but Home, which a browser draws without waiting for these.
+export { ChooseScreen } from '../auth/ChooseScreen';
+export { CodeScreen } from '../auth/CodeScreen';
+export { RegisterScreen } from '../auth/RegisterScreen';
+export { SignInScreen } from '../auth/SignInScreen';
+export { PostponeScreen } from '../common/PostponeScreen';
+export { ComplaintScreen } from '../complaints/ComplaintScreen';
+export { ConsumerComplaintsScreen } from '../complaints/ComplaintsScreens';
+export { NewComplaintScreen } from '../complaints/NewComplaintScreen';
+export { NotReceivedScreen } from '../complaints/NotReceivedScreen';
+export { AddressScreen } from '../consumer/AddressScreen';
+export { BillNumberScreen } from '../consumer/BillNumberScreen';
+export { DeleteAccountScreen } from '../consumer/DeleteAccountScreen';
+export { NameScreen } from '../consumer/NameScreen';
+export { NewRequestScreen } from '../consumer/NewRequestScreen';
+export { NotificationsScreen } from '../consumer/NotificationsScreen';
+export { ProfileScreen } from '../consumer/ProfileScreen';
+export { RequestScreen } from '../consumer/RequestScreen';
+export { RequestsScreen } from '../consumer/RequestsScreen';
