@@ -1,5 +1,5 @@
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { FlatList, View } from 'react-native';
+import { memo, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { FlatList, useWindowDimensions, View } from 'react-native';
 import { Check } from './Check';
 import { listKeyboardProps } from './keyboard';
 import { bringIntoView } from './keys';
@@ -76,36 +76,55 @@ export function Marked({
   );
 }
 
+const cellStyle = ({ width, isNumber }: Omit<Column<never>, 'cell'>) =>
+  ({ flexGrow: width, flexBasis: 0, minWidth: 0, alignItems: isNumber ? 'flex-end' : 'flex-start' }) as const;
+
+function PlainCell<T>({
+  column,
+  item,
+  isFirst,
+  isWide,
+}: {
+  column: Column<T>;
+  item: T;
+  isFirst: boolean;
+  isWide: boolean;
+}) {
+  const styles = useStyles();
+  return (
+    <View style={isWide ? cellStyle(column) : styles.fact}>
+      {!isWide && !isFirst && (
+        <Text variant="small" color="muted" style={styles.factName}>
+          {column.title}
+        </Text>
+      )}
+      <Value value={column.cell(item)} isFirst={isFirst} />
+    </View>
+  );
+}
+
+/** Drawn again only when its item or its column is another. */
+const Cell = memo(PlainCell) as typeof PlainCell;
+
 /** Rows and columns in a wide space, and the same cells stacked in a narrow one. */
 export function Table<T extends { id: string }>(props: TableProps<T>) {
   const { items, summary, onOpen, openId, selection, header, empty, footer, onEndReached } = props;
   const styles = useStyles();
-  const [width, setWidth] = useState(0);
+  // A guess until it is measured, so that a wide table is not first drawn as slips.
+  const [width, setWidth] = useState(useWindowDimensions().width);
   const openRow = useRef<View>(null);
   useEffect(() => bringIntoView(openRow.current), [openId]);
   const isWide = width >= LEAST_TABLE_WIDTH;
   const columns = isWide
     ? fitting(props.columns, width - 4 * metrics.gutter - (selection ? metrics.target : 0))
     : props.columns;
-  const cellStyle = ({ width: share, isNumber }: Column<T>) => [
-    styles.cell,
-    { flexGrow: share },
-    isNumber && styles.number,
-  ];
 
   function row(item: T) {
     const cells =
       !isWide && summary
         ? summary(item)
         : columns.map((column, index) => (
-            <View key={column.title} style={isWide ? cellStyle(column) : styles.fact}>
-              {!isWide && index > 0 && (
-                <Text variant="small" color="muted" style={styles.factName}>
-                  {column.title}
-                </Text>
-              )}
-              <Value value={column.cell(item)} isFirst={index === 0} />
-            </View>
+            <Cell key={column.title} column={column} item={item} isFirst={index === 0} isWide={isWide} />
           ));
     const inside = isWide ? styles.cells : styles.facts;
     return (
@@ -197,8 +216,6 @@ const useStyles = themed((colors) => {
       paddingHorizontal: 12,
       paddingVertical: 2,
     },
-    cell: { flexBasis: 0, minWidth: 0, alignItems: 'flex-start' },
-    number: { alignItems: 'flex-end' },
     facts: { flex: 1, gap: 4, padding: 12 },
     fact: { flexDirection: 'row', alignItems: 'center', gap: 8 },
     factName: { width: 88, flexShrink: 0 },

@@ -67,10 +67,12 @@ export const pressed = { opacity: 0.7 };
 export const useIsDark = (): boolean => useColorScheme() === 'dark';
 export const useColors = (): Colors => (useIsDark() ? dark : light);
 
-/** Builds a style sheet once for each colour scheme, and gives a hook that picks between them. */
+/** Gives a hook for a style sheet, which is built once for each colour scheme, when it is first drawn. */
 export function themed<T extends StyleSheet.NamedStyles<T>>(build: (colors: Colors) => T): () => T {
-  const [lightStyles, darkStyles] = [StyleSheet.create(build(light)), StyleSheet.create(build(dark))];
+  const sheets = new Map<Colors, T>();
   return function useStyles() {
-    return useIsDark() ? darkStyles : lightStyles;
+    const colors = useColors();
+    if (!sheets.has(colors)) sheets.set(colors, StyleSheet.create(build(colors)));
+    return sheets.get(colors) as T;
   };
 }

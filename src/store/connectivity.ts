@@ -1,10 +1,10 @@
-import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { SECOND } from '../../domain/time';
 import { probeConnection } from './api';
 import { sendSignOuts } from './auth';
+import { watchRadio } from './radio';
 
 const PROBE_EVERY = 3 * SECOND;
 
@@ -13,10 +13,8 @@ export function watchConnectivity(): () => void {
   const probe = (): void => {
     if (!onlineManager.isOnline() && focusManager.isFocused()) probeConnection();
   };
-  // Its own reachability test would call a Google host.
-  NetInfo.configure({ reachabilityShouldRun: () => false });
   onlineManager.setEventListener((setOnline) =>
-    NetInfo.addEventListener(({ isConnected }) => (isConnected === false ? setOnline(false) : probe())),
+    watchRadio((mayBeConnected) => (mayBeConnected ? probe() : setOnline(false))),
   );
   focusManager.setEventListener((setFocused) => {
     const subscription = AppState.addEventListener('change', (state) => setFocused(state === 'active'));

@@ -7,7 +7,7 @@ const PERMISSION_DENIED = 1;
 /** Any wider, and a fix cannot tell one gate from the next street's. */
 const EXACT_METRES = 100;
 
-export interface Fix {
+interface Fix {
   point: Point;
   isExact: boolean;
 }

@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { queryOptions, usePrefetchQuery, useQuery } from '@tanstack/react-query';
 import type { DriverInput, Fleet, TankerInput } from '../../domain/schemas/fleet';
 import { upsertById } from '../utils/lists';
 import { api } from './api';
@@ -9,18 +9,21 @@ import { save, showSaved, useWrite } from './writes';
 /** A clerk's own hydrant, whichever is named. An admin must name one. */
 const useFleetOwner = (named?: string): string | undefined => useMe().data?.staff?.hydrant?.id ?? named;
 
-export function useFleet(named?: string) {
-  const hydrantId = useFleetOwner(named);
-  return useQuery({
+const fleetOptions = (hydrantId?: string) =>
+  queryOptions({
     queryKey: ['fleet', hydrantId],
     queryFn: () => api<Fleet>('GET', '/fleet', { query: { hydrantId } }),
   });
-}
+
+export const useFleet = (named?: string) => useQuery(fleetOptions(useFleetOwner(named)));
+
+/** Reads the fleet once, ahead of the screen that will show it. */
+export const useFleetAhead = (named?: string): void => usePrefetchQuery(fleetOptions(useFleetOwner(named)));
 
 /** Adds a tanker or driver, or changes the saved one. */
 export function useSaveToFleet(kind: keyof Fleet, named?: string, saved?: Versioned) {
   const hydrantId = useFleetOwner(named);
-  const queryKey = ['fleet', hydrantId];
+  const { queryKey } = fleetOptions(hydrantId);
   return useWrite(queryKey, async (input: (TankerInput | DriverInput) & { version?: number }, write) => {
     const member = await save<Versioned>(`/fleet/${kind}`, saved, { ...input, hydrantId }, write);
     await showSaved<Fleet>(write.client, queryKey, (fleet) => ({

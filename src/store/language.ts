@@ -29,7 +29,9 @@ export async function loadLanguage(language: Language): Promise<void> {
 /** False if it has yet to be loaded. */
 export function showLanguage(language: Language): boolean {
   const strings = loaded[language];
-  if (strings) useLanguage.setState({ language, direction: directions[language], strings });
+  // Setting it again would draw the whole app again.
+  if (strings && strings !== useLanguage.getState().strings)
+    useLanguage.setState({ language, direction: directions[language], strings });
   return strings !== undefined;
 }
 

@@ -18,7 +18,7 @@ import { PermissionsAndroid, Platform } from 'react-native';
 
 /** `askable`: the system may still put its question. `off`: only its settings can allow pushes. */
 export type Permission = 'on' | 'askable' | 'off' | 'unavailable';
-export type PushListener = (data: Record<string, unknown> | undefined) => void;
+type PushListener = (data: Record<string, unknown> | undefined) => void;
 
 function withFirebase<T>(work: (messaging: Messaging) => T): T | undefined {
   try {

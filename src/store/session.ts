@@ -16,7 +16,7 @@ interface Credentials {
 /** Why a session ended, where its user did not sign out. */
 export type Ending = 'expired' | 'deleted' | 'wrongNumbers';
 
-export interface Session {
+interface Session {
   /** Absent when signed out. */
   signIn?: Credentials & { home: Home; stopSaving(): void };
   /** Each viewer has its own, so that a late answer for one account or consumer cannot reach the next. */

@@ -1,6 +1,7 @@
 import type { Me } from '../../domain/schemas/account';
 import { addressesOptions } from './addresses';
 import { cityOptions } from './city';
+import { showLanguage } from './language';
 import { restoreLanguage } from './languageChoice';
 import { listOptions } from './lists';
 import { meOptions } from './profile';
@@ -20,6 +21,7 @@ export async function readAhead(): Promise<Me | undefined> {
   if (!client) return undefined;
   void client.prefetchQuery(cityOptions);
   const me = signIn && (await client.ensureQueryData(meOptions));
+  if (me?.staff) showLanguage('en');
   if (me?.role === 'staff') void client.prefetchInfiniteQuery(listOptions('/requests', pendingFilter as object));
   if (me?.consumer) {
     void client.prefetchInfiniteQuery(listOptions('/requests', {}));

@@ -4,10 +4,10 @@ import type { Point } from '../../domain/schemas/common';
 
 /** Parts, each of rings, each of corners. */
 export type Outline = Point[][][];
-export type Coordinates = number[][][][];
+type Coordinates = number[][][][];
 
 /** Its place among all of an outline's corners, counted from 0. */
-export type CornerIndex = number;
+type CornerIndex = number;
 
 export const fromCoordinates = (coordinates: Coordinates): Outline =>
   coordinates.map((part) => part.map((ring) => ring.slice(0, -1).map(([lng = 0, lat = 0]) => ({ lat, lng }))));

@@ -6,9 +6,9 @@
 }
 
 .map.leaflet-container .leaflet-bar a {
-  width: 44px;
-  height: 44px;
-  line-height: 44px;
+  width: 48px;
+  height: 48px;
+  line-height: 48px;
 }
 
 .map-place {

@@ -2,6 +2,7 @@ import L from 'leaflet';
 import { useEffect, useEffectEvent, useMemo, type RefObject } from 'react';
 import type { CityInfo, Place } from '../../../domain/schemas/city';
 import type { Outline } from '../../utils/outline';
+import { metrics } from '../theme';
 import { useStrings } from '../useStrings';
 import { mapColors, type PinMapProps } from './types';
 
@@ -87,7 +88,10 @@ export function useLayers(parts: RefObject<{ map: L.Map } | undefined>, props: P
   const items = handles?.items;
   useEffect(() => {
     const markers = items?.map(({ index, at, label: title, isChosen }) => {
-      const icon = L.divIcon({ className: `map-corner${isChosen ? ' map-chosen' : ''}`, iconSize: [32, 32] });
+      const icon = L.divIcon({
+        className: `map-corner${isChosen ? ' map-chosen' : ''}`,
+        iconSize: [metrics.target, metrics.target],
+      });
       const marker = L.marker(at, { icon, title, draggable: true });
       return marker.on('click', () => onPress(index)).on('dragend', () => onMove(index, marker.getLatLng()));
     });

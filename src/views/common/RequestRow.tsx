@@ -12,7 +12,7 @@ import { nameOf } from '../../utils/consumers';
 import { formatMoment, formatVisit } from '../../utils/dates';
 import { useSize } from './useSize';
 
-export function RequestSummary({ request }: { request: TankerRequest }) {
+export const RequestSummary = memo(function RequestSummary({ request }: { request: TankerRequest }) {
   const strings = useStrings();
   const sizeOf = useSize();
   const money = useMoney();
@@ -40,7 +40,7 @@ export function RequestSummary({ request }: { request: TankerRequest }) {
       )}
     </>
   );
-}
+});
 
 export function RequestSlip({ request }: { request: TankerRequest }) {
   const navigation = useNavigation();

@@ -41,7 +41,7 @@ function useHeader() {
   } as const;
 }
 
-/** In place of the navigator's own, which a browser's screen reader would name in English. */
+/** In place of the navigator's own, which in a browser is too small for a thumb and is named in English. */
 function BackButton() {
   const navigation = useNavigation();
   return <Button kind="onBand" icon="previous" iconOnly label={useStrings().goBack} onPress={navigation.goBack} />;
@@ -78,7 +78,7 @@ export function RootStack({
   stack?: typeof Stack;
   children: ReactNode;
 }) {
-  const screenOptions = { ...useHeader(), ...(useIsRtl() && Platform.OS === 'web' && { headerLeft }) };
+  const screenOptions = { ...useHeader(), ...(Platform.OS === 'web' && { headerLeft }) };
   return (
     <Container linking={paths && { config: { initialRouteName: 'Tabs', screens: paths } }}>
       <Navigator screenOptions={screenOptions}>{children}</Navigator>

@@ -17,6 +17,7 @@ import type { ApiError } from '../../store/apiError';
 import { useCity } from '../../store/city';
 import { useMapCity } from '../../store/places';
 import { useIsOffline } from '../../store/connectivity';
+import { useFleetAhead } from '../../store/fleet';
 import { useKnownMe } from '../../store/profile';
 import { ask } from '../../store/question';
 import { useListedRequests, useRequest, useRequestAction, type ActionInput } from '../../store/requests';
@@ -65,6 +66,8 @@ function Desk({
   const pick = usePick(request);
   const leave = useLeaveGuard(pick.isUnsaved && !action.isBusy ? text.dropPick : undefined);
   const moveOn = useMoveOn(id);
+  // So that Accept leads straight to the tankers.
+  useFleetAhead(request.hydrantId);
   // The trip that the dialog was opened for, so that it closes when that trip ends.
   const [delivering, setDelivering] = useState<string | null>();
 

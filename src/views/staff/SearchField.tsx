@@ -14,7 +14,7 @@ export function useSearch() {
   return { typed, setTyped, q: (typed && settled) || undefined };
 }
 
-export interface SearchProps {
+interface SearchProps {
   label: string;
   search: ReturnType<typeof useSearch>;
   placeholder?: string;

@@ -23,7 +23,7 @@ export interface Line extends ReportRow {
   among: Omit<StackParams['Figure'], 'figure'>;
 }
 
-export const isOfPeople = (by: Grouping): boolean => by === 'driver' || by === 'clerk';
+const isOfPeople = (by: Grouping): boolean => by === 'driver' || by === 'clerk';
 
 export function linesOf(strings: Strings, { items, total }: Report, { by, ...all }: Line['among'] & { by: Grouping }) {
   const lineOf = (row: ReportRow): Line => {

@@ -1,16 +1,19 @@
+import { useMemo } from 'react';
+import { formatMoney } from '../../../domain/numbers';
+import type { CityInfo } from '../../../domain/schemas/city';
 import { RequestMarks, StatusChip, UnreachedChip } from '../../components/Chip';
 import { Wrap } from '../../components/layout';
 import { Marked, type Column } from '../../components/Table';
 import { useStrings } from '../../components/useStrings';
-import { useMoney } from '../../store/city';
+import { useCity } from '../../store/city';
 import { nameOf } from '../../utils/consumers';
 import { formatDay, formatMoment } from '../../utils/dates';
+import { formatSize } from '../../utils/sizes';
+import type { Strings } from '../../utils/strings';
 import type { KnownRequest } from '../../utils/timeline';
-import { useSize } from '../common/useSize';
 
 /** Every column that a table of requests may have. It takes `number` and `status`, or else `markedNumber`. */
-export function useRequestColumns() {
-  const [strings, money, sizeOf] = [useStrings(), useMoney(), useSize()];
+function requestColumns(strings: Strings, { currency, unit }: CityInfo) {
   const titles = strings.queue.columns;
   return {
     number: { title: titles.number, width: 80, cell: ({ requestNo }) => requestNo },
@@ -52,14 +55,25 @@ export function useRequestColumns() {
       width: 105,
       cell: ({ dispatchedAt }) => dispatchedAt && formatMoment(strings, dispatchedAt),
     },
-    size: { title: titles.size, width: 90, isOptional: true, cell: ({ tankerSize }) => sizeOf(tankerSize) },
+    size: {
+      title: titles.size,
+      width: 90,
+      isOptional: true,
+      cell: ({ tankerSize }) => formatSize(strings, tankerSize, unit),
+    },
     address: { title: titles.address, width: 185, isOptional: true, cell: ({ addressSnapshot }) => addressSnapshot },
     charge: {
       title: titles.charge,
       width: 70,
       isOptional: true,
       isNumber: true,
-      cell: ({ totalCharge }) => money(totalCharge),
+      cell: ({ totalCharge }) => formatMoney(currency, totalCharge),
     },
   } satisfies Record<string, Column<KnownRequest>>;
+}
+
+/** The same columns from one render to the next, so that a table draws only the rows that changed. */
+export function useRequestColumns() {
+  const [strings, city] = [useStrings(), useCity()];
+  return useMemo(() => requestColumns(strings, city), [strings, city]);
 }
