@@ -1,8 +1,11 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+import { brotliCompressSync, gzipSync } from 'node:zlib';
 import { defineConfig, type Plugin } from 'vite';
 import { compression } from 'vite-plugin-compression2';
 import { VitePWA } from 'vite-plugin-pwa';
 
 const base = '/app/';
+const outDir = 'dist/web';
 /** The chunk of React and the parts that both the app and the driver's page are made of. */
 const SHARED = 'ui';
 
@@ -19,6 +22,21 @@ const preloadShared: Plugin = {
       })),
 };
 
+/** The service worker is written after the other files have been compressed. */
+const compressWorker: Plugin = {
+  name: 'compress-worker',
+  closeBundle: {
+    order: 'post',
+    sequential: true,
+    handler(error) {
+      if (error) return;
+      const worker = `${outDir}/sw.js`;
+      writeFileSync(`${worker}.br`, brotliCompressSync(readFileSync(worker)));
+      writeFileSync(`${worker}.gz`, gzipSync(readFileSync(worker)));
+    },
+  },
+};
+
 export default defineConfig({
   base,
   // A list draws its next rows when the browser is idle, which a busy one never is. Without the call it uses a timer.
@@ -33,7 +51,7 @@ export default defineConfig({
   },
   oxc: { jsx: { runtime: 'automatic' } },
   build: {
-    outDir: 'dist/web',
+    outDir,
     chunkSizeWarningLimit: 1000,
     reportCompressedSize: false,
     rolldownOptions: {
@@ -90,5 +108,6 @@ export default defineConfig({
       },
     }),
     compression({ algorithms: ['gzip', 'brotliCompress'] }),
+    compressWorker,
   ],
 });

@@ -2,15 +2,9 @@ import { getStateFromPath } from '@react-navigation/native';
 import type { ComponentType } from 'react';
 import { useStrings } from '../../components/useStrings';
 import { admin } from '../../utils/strings/admin';
-import { imports } from '../../utils/strings/imports';
-import { callerScreens } from '../callers/callerScreens';
-import { ComplaintScreen } from '../complaints/ComplaintScreen';
 import { Container } from '../navigation/Navigators';
-import { FigureScreen, figureOptions } from '../staff/FigureScreen';
-import { DriverScreen, TankerScreen } from '../staff/FleetForms';
-import { FleetImportScreen } from '../staff/FleetImportScreen';
 import { FleetScreen } from '../staff/FleetScreen';
-import { requestScreens } from '../staff/requestScreens';
+import { deskScreens } from '../staff/deskScreens';
 import { AllReportsScreen } from './AllReportsScreen';
 import { AuditEntryScreen, AuditScreen } from './AuditScreens';
 import { BillingRegisterScreen } from './BillingRegisterScreen';
@@ -69,8 +63,7 @@ export function AdminRoot() {
             options={{ title: sections[name].title }}
           />
         ))}
-        {requestScreens(Split, strings, AdminMoveScreen)}
-        <Split.Screen name="Complaint" component={ComplaintScreen} options={{ title: strings.complaint.title }} />
+        {deskScreens(Split, strings, AdminMoveScreen)}
         <Split.Screen
           name="ComplaintMove"
           component={ComplaintMoveScreen}
@@ -82,13 +75,8 @@ export function AdminRoot() {
           component={ConsumerMobileScreen}
           options={{ title: admin.consumers.changeMobile }}
         />
-        <Split.Screen name="Figure" component={FigureScreen} options={figureOptions} />
-        {callerScreens(Split, strings)}
         <Split.Screen name="Hydrant" component={HydrantScreen} options={{ title: admin.hydrant }} />
         <Split.Screen name="HydrantFleet" component={FleetScreen} options={{ title: admin.hydrants.fleet }} />
-        <Split.Screen name="FleetImport" component={FleetImportScreen} options={{ title: imports.fleet.title }} />
-        <Split.Screen name="Tanker" component={TankerScreen} options={{ title: strings.request.tanker }} />
-        <Split.Screen name="Driver" component={DriverScreen} options={{ title: strings.request.driver }} />
         <Split.Screen name="Closure" component={ClosureScreen} options={{ title: admin.closures.one }} />
         <Split.Screen name="Zone" component={ZoneScreen} options={{ title: admin.zones.one }} />
         <Split.Screen name="ZoneImport" component={ZoneImportScreen} options={{ title: admin.zones.import }} />

@@ -7,19 +7,17 @@ import { Check } from '../../components/Check';
 import { Controlled } from '../../components/Controlled';
 import { DatePicker } from '../../components/DatePicker';
 import { FormField } from '../../components/FormField';
-import { Card, Fact, Pair, Wrap } from '../../components/layout';
+import { Card, Fact, Pair } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { useStrings } from '../../components/useStrings';
 import { useAllTariffs, useDeleteTariff, useSetTariff } from '../../store/admin/tariffs';
 import { useCity, useMoney } from '../../store/city';
-import { ask } from '../../store/question';
 import { formatDate } from '../../utils/dates';
 import { admin } from '../../utils/strings/admin';
-import { OnlineButton } from '../common/OnlineButton';
 import { Page } from '../common/Page';
 import { useSaveForm } from '../common/useSaveForm';
 import type { ScreenProps } from '../navigation/routes';
-import { HydrantChoice, RecordPanel } from './parts';
+import { HydrantChoice, RecordPanel, SaveOrRemove } from './parts';
 
 const text = admin.tariffs;
 
@@ -89,35 +87,16 @@ function TariffForm({ navigation, route: { params }, saved }: ScreenProps<'Tarif
       () => navigation.goBack(),
       'save',
     );
-  const confirm = (tariff: StoredTariff): void =>
-    ask({
-      title: text.removeTitle,
-      body: `${text.from} ${formatDate(strings, tariff.effectiveFrom)}`,
-      confirm: text.remove,
-      isDestructive: true,
-      onConfirm: () => form.run(() => remove(tariff).then(() => form.leave(navigation.goBack)), 'remove'),
-    });
+  const removal =
+    saved?.state === 'scheduled'
+      ? { text, body: `${text.from} ${formatDate(strings, saved.effectiveFrom)}`, remove: () => remove(saved) }
+      : undefined;
   const rate = (name: keyof Typed, rule = fields.whole) => (
     <FormField control={control} name={name} rule={rule} label={text[name]} inputMode="decimal" />
   );
 
   return (
-    <Page
-      error={form.error}
-      footer={
-        <Wrap>
-          {saved?.state === 'scheduled' && (
-            <OnlineButton
-              kind="danger"
-              label={text.remove}
-              busy={form.running === 'remove'}
-              onPress={() => confirm(saved)}
-            />
-          )}
-          <OnlineButton grow label={strings.save} busy={form.running === 'save'} onPress={save} />
-        </Wrap>
-      }
-    >
+    <Page error={form.error} footer={<SaveOrRemove form={form} onSave={save} removal={removal} />}>
       <Controlled control={control} name="hydrantId" required={admin.chooseHydrant}>
         {(field) => <HydrantChoice {...field} />}
       </Controlled>

@@ -3,21 +3,17 @@ import { fields } from '../../../domain/fields';
 import type { Zone } from '../../../domain/schemas/admin';
 import { Controlled } from '../../components/Controlled';
 import { FormField } from '../../components/FormField';
-import { Wrap } from '../../components/layout';
 import { ZoneEditor } from '../../components/map/ZoneEditor';
-import { useStrings } from '../../components/useStrings';
 import { useDeleteZone, useSaveZone, useZones } from '../../store/admin/zones';
-import { ask } from '../../store/question';
 import { fromCoordinates, toCoordinates } from '../../utils/outline';
 import { admin } from '../../utils/strings/admin';
-import { OnlineButton } from '../common/OnlineButton';
 import { Page } from '../common/Page';
 import { useSaveForm } from '../common/useSaveForm';
 import type { ScreenProps } from '../navigation/routes';
-import { RecordPanel, useCityLayers } from './parts';
+import { RecordPanel, SaveOrRemove, useCityLayers } from './parts';
 
 function ZoneForm({ navigation, saved }: ScreenProps<'Zone'> & { saved?: Zone }) {
-  const [strings, text] = [useStrings(), admin.zones];
+  const text = admin.zones;
   const layers = useCityLayers(saved?.id);
   const [write, remove] = [useSaveZone(saved), useDeleteZone()];
   // One string to the form, which would otherwise copy and compare every corner as a field of its own.
@@ -34,32 +30,10 @@ function ZoneForm({ navigation, saved }: ScreenProps<'Zone'> & { saved?: Zone })
       () => navigation.goBack(),
       'save',
     );
-  const confirm = (zone: Zone): void =>
-    ask({
-      title: text.removeTitle,
-      body: zone.name,
-      confirm: text.remove,
-      isDestructive: true,
-      onConfirm: () => form.run(() => remove(zone).then(() => form.leave(navigation.goBack)), 'remove'),
-    });
+  const removal = saved && { text, body: saved.name, remove: () => remove(saved) };
 
   return (
-    <Page
-      error={form.error}
-      footer={
-        <Wrap>
-          {saved && (
-            <OnlineButton
-              kind="danger"
-              label={text.remove}
-              busy={form.running === 'remove'}
-              onPress={() => confirm(saved)}
-            />
-          )}
-          <OnlineButton grow label={strings.save} busy={form.running === 'save'} onPress={save} />
-        </Wrap>
-      }
-    >
+    <Page error={form.error} footer={<SaveOrRemove form={form} onSave={save} removal={removal} />}>
       <FormField control={form.control} name="name" rule={fields.name} label={admin.name} />
       <Controlled control={form.control} name="corners" validate={(corners) => hasCorners(corners) || text.tooFew}>
         {(field) => <Corners {...field} layers={layers} isNew={!saved} />}

@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent, useMemo, type ReactNode } from 'react';
 import type { Hydrant } from '../../../domain/schemas/admin';
 import { Button } from '../../components/Button';
 import { Choices } from '../../components/Choices';
-import { Card } from '../../components/layout';
+import { Card, Wrap } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { Select } from '../../components/Select';
 import { Placard } from '../../components/states';
@@ -13,11 +13,14 @@ import { useStrings } from '../../components/useStrings';
 import { useHydrants } from '../../store/admin/hydrants';
 import { useZones } from '../../store/admin/zones';
 import { useMapCity } from '../../store/places';
+import { ask } from '../../store/question';
 import type { Loadable } from '../../store/records';
 import { useRequests } from '../../store/requests';
 import { fromCoordinates } from '../../utils/outline';
 import { admin } from '../../utils/strings/admin';
+import { OnlineButton } from '../common/OnlineButton';
 import { Page, WaitingPage } from '../common/Page';
+import type { useSaveForm } from '../common/useSaveForm';
 import { useOpen } from '../navigation/panels';
 
 const MOST_COUNTED = 1000;
@@ -81,6 +84,35 @@ export function RecordPanel<T extends { id: string }>({
         <Button kind="secondary" label={strings.goBack} onPress={navigation.goBack} />
       </Placard>
     </Page>
+  );
+}
+
+interface SaveOrRemoveProps {
+  form: Pick<ReturnType<typeof useSaveForm>, 'run' | 'running' | 'leave'>;
+  onSave(): void;
+  /** Where the record can be removed: the words that ask, and the call. */
+  removal?: { text: { remove: string; removeTitle: string }; body: string; remove(): Promise<unknown> };
+}
+
+/** The foot of a form whose save runs under the name `save`. */
+export function SaveOrRemove({ form, onSave, removal }: SaveOrRemoveProps) {
+  const [strings, navigation] = [useStrings(), useNavigation()];
+  function confirm({ text, body, remove }: NonNullable<typeof removal>): void {
+    const onConfirm = () => form.run(() => remove().then(() => form.leave(navigation.goBack)), 'remove');
+    ask({ title: text.removeTitle, body, confirm: text.remove, isDestructive: true, onConfirm });
+  }
+  return (
+    <Wrap>
+      {removal && (
+        <OnlineButton
+          kind="danger"
+          label={removal.text.remove}
+          busy={form.running === 'remove'}
+          onPress={() => confirm(removal)}
+        />
+      )}
+      <OnlineButton grow label={strings.save} busy={form.running === 'save'} onPress={onSave} />
+    </Wrap>
   );
 }
 

@@ -4,25 +4,19 @@ import { Platform } from 'react-native';
 import { Wrap } from '../../components/layout';
 import { useIsWide } from '../../components/SplitView';
 import { useStrings } from '../../components/useStrings';
-import { imports } from '../../utils/strings/imports';
 import { reports } from '../../utils/strings/reports';
-import { callerScreens } from '../callers/callerScreens';
 import { ClaimsScreen } from '../callers/ClaimScreens';
 import { ConsumerScreen } from '../callers/ConsumerScreen';
 import { FindScreen } from '../callers/FindScreen';
-import { ComplaintScreen } from '../complaints/ComplaintScreen';
 import { useComplaintsBadge } from '../complaints/useComplaintsBadge';
 import { SignOutButton } from '../common/SignOutButton';
 import { usePushOffer } from '../common/usePushOffer';
 import { CallerButtons } from '../staff/CallerButtons';
 import { StaffComplaintsScreen } from '../staff/ComplaintsScreen';
-import { FigureScreen, figureOptions } from '../staff/FigureScreen';
-import { DriverScreen, TankerScreen } from '../staff/FleetForms';
-import { FleetImportScreen } from '../staff/FleetImportScreen';
 import { FleetScreen } from '../staff/FleetScreen';
 import { QueueScreen } from '../staff/QueueScreen';
 import { ReportsScreen } from '../staff/ReportsScreen';
-import { requestScreens } from '../staff/requestScreens';
+import { deskScreens } from '../staff/deskScreens';
 import { RootStack, Stack, tab, TabBar, Tabs } from './Navigators';
 import { staffPaths } from './routes';
 import { createSplit } from './SplitNavigator';
@@ -89,16 +83,10 @@ export function StaffRoot({ hydrantName }: { hydrantName: string }) {
       <Stack.Screen name="Tabs" options={{ headerShown: false, title: strings.queue.title }}>
         {() => <StaffTabs hydrantName={hydrantName} />}
       </Stack.Screen>
-      {requestScreens(Stack, strings)}
-      <Stack.Screen name="Complaint" component={ComplaintScreen} options={{ title: strings.complaint.title }} />
-      <Stack.Screen name="FleetImport" component={FleetImportScreen} options={{ title: imports.fleet.title }} />
-      <Stack.Screen name="Tanker" component={TankerScreen} options={{ title: strings.request.tanker }} />
-      <Stack.Screen name="Driver" component={DriverScreen} options={{ title: strings.request.driver }} />
+      {deskScreens(Stack, strings)}
       <Stack.Screen name="Consumers" component={FindScreen} options={{ title: strings.callers.title }} />
       <Stack.Screen name="Consumer" component={ConsumerScreen} options={{ title: strings.consumers.title }} />
       <Stack.Screen name="Claims" component={ClaimsScreen} options={{ title: strings.claims.title }} />
-      <Stack.Screen name="Figure" component={FigureScreen} options={figureOptions} />
-      {callerScreens(Stack, strings)}
     </RootStack>
   );
 }

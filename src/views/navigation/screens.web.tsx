@@ -11,7 +11,7 @@ function onDemand<Module extends object>(chunk: Chunk<Module>): Module {
     function Awaited(props: object) {
       return (
         <Screen isList>
-          <OnDemand chunk={chunk} failure={useStrings().failedToLoad}>
+          <OnDemand chunk={chunk} failure={useStrings().failedToLoad} mayReload>
             {(module) => createElement(module[name] as ComponentType, props)}
           </OnDemand>
         </Screen>
