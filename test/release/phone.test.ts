@@ -1,10 +1,14 @@
-// What can be checked of the phone builds without either platform's SDK.
+// What a phone is sent: the native builds, as far as they can be checked without either SDK, and the browser's.
 import { execFile } from 'node:child_process';
 import { mkdirSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
+import { HOUR } from '../../domain/time';
+import { openApp, useChromium } from '../support/browser';
+import { startMeter } from '../support/meter';
 import { scratchDir } from '../support/scratch';
+import { startWorld } from '../support/world';
 
 const API_URL = 'https://tanker.example.org';
 const hermesc = `node_modules/hermes-compiler/hermesc/${process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin'}/hermesc`;
@@ -52,6 +56,35 @@ test.each(['android', 'ios'])(
     expect(statSync(bytecode).size).toBeLessThanOrEqual(4_000_000);
   },
 );
+
+describe("in a resident's browser", () => {
+  useChromium();
+
+  /** The bytes that a new browser receives, from opening the app through signing in to Home. */
+  async function firstLoad(options) {
+    const world = await startWorld();
+    const { mobile } = await world.resident();
+    await world.pass(HOUR);
+    const { url, bytes } = await startMeter(world.url);
+    const app = await openApp(url, options);
+    // Home has read all that it will by the time that it waits for news.
+    const isIdle = app.page.waitForRequest(/wait=true/);
+    await app.signIn(mobile, () => world.providers.lastCode(mobile));
+    await Promise.all([app.sees('No open request'), isIdle]);
+    if (!options) await app.page.evaluate(() => navigator.serviceWorker.ready);
+    return bytes.received;
+  }
+
+  test("the first load is at most 240 kB on the wire, with every one of the resident's screens", async () => {
+    const brotli = await firstLoad({ serviceWorkers: 'block' });
+    const gzip = await firstLoad({ serviceWorkers: 'block', extraHTTPHeaders: { 'accept-encoding': 'gzip' } });
+    const later = (await firstLoad()) - brotli;
+    console.log(`first load: ${brotli} bytes, or ${gzip} with only gzip; the service worker then adds ${later}`);
+    expect(brotli).toBeGreaterThan(100_000);
+    expect(brotli).toBeLessThanOrEqual(240_000);
+    expect(gzip).toBeGreaterThan(brotli);
+  });
+});
 
 test('a release bundle is refused without an https address', async () => {
   const made = bundle('android', join(scratchDir(), 'index.js'), { TANKER_API_URL: 'http://plain.example.org' });

@@ -11,6 +11,9 @@ export function useChromium() {
 
 export const desktop = { viewport: { width: 1366, height: 768 } };
 
+/** Stores a session that was opened through the API, as the app stores its own. It runs in the page. */
+const storeSession = (token) => sessionStorage.setItem('session', JSON.stringify({ token, id: 'test' }));
+
 /** The app in a window the size of a cheap phone, with ways to use it as a person does. */
 export async function openApp(url, { as, ...options } = {}) {
   const context = await browser.newContext({
@@ -23,7 +26,10 @@ export async function openApp(url, { as, ...options } = {}) {
   const errors = [];
   page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
   page.on('pageerror', (error) => errors.push(error.message));
+  // For the first load only, so that a sign-out holds over a reload.
+  const seeding = as && (await page.addInitScript(storeSession, as.token));
   await page.goto(`${url}/app/`);
+  await seeding?.dispose();
 
   const visible = (locator) => locator.filter({ visible: true });
   const role = (kind, name) => visible(page.getByRole(kind, { name, exact: typeof name === 'string' }));
@@ -44,8 +50,7 @@ export async function openApp(url, { as, ...options } = {}) {
     choose: (name) => app.tap(name, 'radio'),
     tab: (name) => app.tap(name, 'tab'),
     back: () =>
-      role('link', /back/i)
-        .or(role('button', /, back$|^Go back$|^Back$|^Close panel$/))
+      role('button', /^(Go back|Back|Close panel)$/)
         .last()
         .click(),
     type: (label, value) => app.field(label).fill(value),
@@ -54,12 +59,8 @@ export async function openApp(url, { as, ...options } = {}) {
     isDisabled: (name) => expect.poll(() => app.button(name).isDisabled(), { message: name }).toBe(true),
     isEnabled: (name) => expect.poll(() => app.button(name).isEnabled(), { message: name }).toBe(true),
 
-    /** Takes on a session that was opened through the API, stored as the app stores its own. */
     async becomes({ token }) {
-      await page.evaluate(
-        (session) => sessionStorage.setItem('session', session),
-        JSON.stringify({ token, id: 'test' }),
-      );
+      await page.evaluate(storeSession, token);
       await page.reload();
     },
     /** Opens one of an admin's sections, from the side bar or the menu. */
@@ -91,7 +92,6 @@ export async function openApp(url, { as, ...options } = {}) {
       await app.tap('Place pin here');
     },
   };
-  if (as) await app.becomes(as);
   return app;
 }
 

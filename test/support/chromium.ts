@@ -1,8 +1,10 @@
-import { execFileSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { chromium, type Browser } from 'playwright-core';
 
-/** The browser in CHROMIUM, or else `chromium` on the PATH. */
+/** The browser in CHROMIUM, or else one on the PATH. The headless shell opens a window for a third of the work. */
 export function launchChromium(): Promise<Browser> {
-  const executablePath = process.env.CHROMIUM ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
+  const found = spawnSync('which', ['chromium-headless-shell', 'chromium'], { encoding: 'utf8' }).stdout;
+  const executablePath = process.env.CHROMIUM ?? found.split('\n')[0];
+  if (!executablePath) throw new Error('No Chromium is on the PATH, and CHROMIUM is not set');
   return chromium.launch({ executablePath });
 }

@@ -18,17 +18,47 @@ function clippedText() {
     .map((element) => element.textContent);
 }
 
-/** Gives a check that a screen passes axe and clips nothing. With SCREENSHOTS set to a folder, it saves a picture too. */
+/** What can be tapped and is smaller than LOOK.md says. It runs in the page. */
+function smallTargets() {
+  const roles = ['button', 'link', 'tab', 'radio', 'checkbox', 'switch'].map((role) => `[role=${role}]`);
+  // A desk's table has rows of 44, and a calendar's days share its width.
+  const leastHeight = innerWidth >= 1000 ? 44 : 48;
+  const isCalendarDay = (name) => /^\w{3} \d+ \w{3} \d{4}$/.test(name);
+  return [...document.querySelectorAll(['a', 'button', 'input', 'textarea', ...roles].join())]
+    .filter((element) => element.checkVisibility() && !element.closest('[aria-hidden=true]'))
+    .map((element) => ({ name: element.ariaLabel ?? element.textContent, box: element.getBoundingClientRect() }))
+    .filter(({ name, box }) => box.height < leastHeight - 0.5 || (box.width < 47.5 && !isCalendarDay(name)))
+    .map(({ name, box }) => `${name}: ${box.width} by ${box.height}`);
+}
+
+/** Ends once nothing has changed or moved for three frames, as when a pressed button has faded. It runs in the page. */
+async function stillness() {
+  let stillFrames = 0;
+  const changes = new MutationObserver(() => (stillFrames = 0));
+  changes.observe(document.body, { subtree: true, childList: true, attributes: true });
+  while (stillFrames < 3) {
+    await new Promise(requestAnimationFrame);
+    const isMoving = document.getAnimations().some((animation) => animation instanceof CSSTransition);
+    stillFrames = isMoving ? 0 : stillFrames + 1;
+  }
+  changes.disconnect();
+}
+
+/**
+ * Gives a check that a screen passes axe, clips nothing and has no small target. With SCREENSHOTS set to a folder, it
+ * saves a picture too.
+ */
 export function inspector(look) {
   return async function check(app, screen, words) {
     await app.sees(words);
     await expect.poll(() => app.role('progressbar').count()).toBe(0);
-    // A button fades for a moment after it is pressed.
-    await app.page.waitForTimeout(300);
+    await app.page.evaluate(stillness);
     if (process.env.SCREENSHOTS)
       await app.page.screenshot({ path: `${process.env.SCREENSHOTS}/${look}-${screen}.png` });
-    await app.page.evaluate(axe.source);
-    const { violations } = await app.page.evaluate('axe.run()');
+    if (!(await app.page.evaluate('Boolean(window.axe)'))) await app.page.evaluate(axe.source);
+    const violations = await app.page.evaluate(
+      "axe.run({ resultTypes: ['violations'] }).then((all) => all.violations)",
+    );
     const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
     expect
       .soft(
@@ -37,5 +67,6 @@ export function inspector(look) {
       )
       .toEqual([]);
     expect.soft(await app.page.evaluate(clippedText), screen).toEqual([]);
+    expect.soft(await app.page.evaluate(smallTargets), screen).toEqual([]);
   };
 }

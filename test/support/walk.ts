@@ -14,7 +14,7 @@ const within = (words) => new RegExp(words.replace(/[.*+?^${}()|[\]\\]/g, '\\$&'
 export async function walk({ world, strings: s, open, check }) {
   const app = await open('');
   const at = (screen, words) => check(app, screen, words);
-  const back = () => app.role('button', s.goBack).or(app.role('link', /back/i)).last().click();
+  const back = () => app.role('button', s.goBack).last().click();
   const desk = await world.clerk();
 
   async function signIn() {
