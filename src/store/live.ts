@@ -1,4 +1,11 @@
-import { focusManager, onlineManager, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
+import {
+  focusManager,
+  onlineManager,
+  queryOptions,
+  useQuery,
+  useQueryClient,
+  type QueryClient,
+} from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import type { Changes } from '../../domain/schemas/changes';
 import type { CityInfo } from '../../domain/schemas/city';
@@ -57,24 +64,31 @@ async function takeIn(client: QueryClient, { everything, city, changed }: Change
   ]);
 }
 
+/** How far each cache has followed the changes. */
+const feeds = new WeakMap<QueryClient, { cursor?: string; mayWait?: boolean }>();
+
+/** One step of the feed. The first has no cursor, so all that was read before it is read again. */
+export const feedOptions = queryOptions({
+  queryKey,
+  async queryFn({ client, signal }) {
+    const { cursor, mayWait: wait } = feeds.get(client) ?? {};
+    // After a failure the next call does not wait, and so tells whether the service can be reached.
+    feeds.set(client, { cursor });
+    const changes = await api<Changes>('GET', '/changes', {
+      query: { cursor, wait },
+      heldUntil: wait ? signal : undefined,
+    });
+    await takeIn(client, changes);
+    feeds.set(client, { cursor: changes.cursor, mayWait: true });
+    return true;
+  },
+});
+
 /** Keeps one call waiting at the service for the next change, and reads again only what it names. `viewer` is whose changes they are. */
 export function useLiveUpdates(viewer: string | undefined): void {
   const client = useQueryClient();
-  const feed = useRef<{ cursor?: string; mayWait?: boolean }>({});
   useQuery({
-    queryKey,
-    async queryFn({ signal }) {
-      const { cursor, mayWait: wait } = feed.current;
-      // After a failure the next call does not wait, and so tells whether the service can be reached.
-      feed.current = { cursor };
-      const changes = await api<Changes>('GET', '/changes', {
-        query: { cursor, wait },
-        heldUntil: wait ? signal : undefined,
-      });
-      await takeIn(client, changes);
-      feed.current = { cursor: changes.cursor, mayWait: true };
-      return true;
-    },
+    ...feedOptions,
     staleTime: 0,
     notifyOnChangeProps: [],
     refetchInterval: ({ state }) => state.fetchStatus === 'idle' && (state.error ? PAUSE_AFTER_FAILURE : PAUSE),

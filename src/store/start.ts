@@ -1,9 +1,11 @@
+import type { QueryClient } from '@tanstack/react-query';
 import type { Me } from '../../domain/schemas/account';
 import { addressesOptions } from './addresses';
 import { cityOptions } from './city';
 import { showLanguage } from './language';
 import { restoreLanguage } from './languageChoice';
 import { listOptions } from './lists';
+import { feedOptions } from './live';
 import { meOptions } from './profile';
 import { pendingFilter } from './queue';
 import { restoreSession, useSession } from './session';
@@ -15,17 +17,25 @@ export async function restoreApp(): Promise<void> {
   await restoreSession();
 }
 
-/** Asks for what the first screen will show and no cache holds, and gives who is signed in. */
-export async function readAhead(): Promise<Me | undefined> {
-  const { queryClient: client, signIn } = useSession.getState() ?? {};
-  if (!client) return undefined;
-  void client.prefetchQuery(cityOptions);
-  const me = signIn && (await client.ensureQueryData(meOptions));
-  if (me?.staff) showLanguage('en');
-  if (me?.role === 'staff') void client.prefetchInfiniteQuery(listOptions('/requests', pendingFilter as object));
-  if (me?.consumer) {
+function readFirstScreen(client: QueryClient, me: Me): void {
+  if (me.role === 'staff') {
+    showLanguage('en');
+    void client.prefetchInfiniteQuery(listOptions('/requests', pendingFilter as object));
+  } else if (me.consumer) {
     void client.prefetchInfiniteQuery(listOptions('/requests', {}));
     void client.prefetchQuery(addressesOptions());
   }
+}
+
+/** Gives who is signed in. Where no saved cache can be drawn, it asks for what the first screen will show. */
+export async function readAhead(): Promise<Me | undefined> {
+  const { queryClient: client, signIn } = useSession.getState() ?? {};
+  const saved = client?.getQueryData(meOptions.queryKey);
+  if (!client || saved) return saved;
+  void client.prefetchQuery(cityOptions);
+  if (!signIn) return undefined;
+  // What is read after the feed's first step need not be read twice.
+  const [me] = await Promise.all([client.fetchQuery(meOptions), client.prefetchQuery(feedOptions)]);
+  readFirstScreen(client, me);
   return me;
 }

@@ -15,13 +15,16 @@ async function open(state, pattern, options) {
   return { link, app: await openApp(link.url, { as: await world.resident(), ...options }) };
 }
 
-test("Home's calls are made while its code is still on the way", async () => {
+test("Home's calls are made while its code is still on the way, and its list is read once", async () => {
   const { app, link } = await open('late', /assets\/App/);
   const reads = ['GET /city?brief=true', 'GET /me', 'GET /requests?limit=20', 'GET /addresses'];
   await expect.poll(() => link.calls).toEqual(expect.arrayContaining(reads));
   link.set('late', /^GET \/(?!app)/);
   await app.sees('No open request');
   await app.sees('House 1, Street 2');
+  link.set('up');
+  await expect.poll(() => link.calls.some((call) => call.endsWith('wait=true'))).toBe(true);
+  expect(link.calls.filter((call) => call === 'GET /requests?limit=20')).toHaveLength(1);
 });
 
 test('a start that fails offers to try again', async () => {
