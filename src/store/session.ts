@@ -16,7 +16,7 @@ interface Credentials {
 /** Why a session ended, where its user did not sign out. */
 export type Ending = 'expired' | 'deleted' | 'wrongNumbers';
 
-export interface Session {
+interface Session {
   /** Absent when signed out. */
   signIn?: Credentials & { home: Home; stopSaving(): void };
   /** Each viewer has its own, so that a late answer for one account or consumer cannot reach the next. */
@@ -42,8 +42,6 @@ function enter(credentials: Credentials, home: Home, queryClient = createQueryCl
 }
 
 export async function restoreSession(): Promise<void> {
-  // Android can mount the app again while this state lives on.
-  if (useSession.getState()) return;
   if (await isFreshInstall()) await onDevice.secrets.removeItem(SESSION_KEY);
   for (const home of [inTab, onDevice]) {
     const stored = await home?.secrets.getItem(SESSION_KEY);

@@ -1,2 +1,0 @@
-export { AdminRoot as AdminApp } from '../admin/AdminRoot';
-export { StaffRoot as StaffApp } from './StaffRoot';
