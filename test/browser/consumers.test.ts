@@ -122,7 +122,7 @@ test.each([
   await app.role('alert').waitFor();
   await check(app, 'mobile', 'The old number is signed out everywhere');
   await app.type('New mobile', '0345 1112233');
-  await app.tap('Change mobile');
+  await app.field('New mobile').press('Enter');
   await app.seesNo('The old number is signed out');
   await app.sees('+923451112233');
   expect((await owner.call('GET', '/me')).status).toBe(401);

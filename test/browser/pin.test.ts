@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { openApp, useChromium } from '../support/browser';
+import { desktop, openApp, useChromium } from '../support/browser';
 import { pins } from '../support/city';
 import { startWorld } from '../support/world';
 
@@ -89,4 +89,21 @@ test('coordinates or a map link move the map there, and a pin outside the city s
   await app.tap('Save address');
   await app.sees('Consumer number');
   expect(await world.rows('addresses')).toMatchObject([near(24.9213, 67.0921)]);
+});
+
+test('a click on a map that is partly out of sight puts the pin under the pointer', async () => {
+  const world = await startWorld();
+  const app = await openApp(world.url, { as: await world.admin(), ...desktop });
+  await app.go('Hydrants');
+  await app.tap(/NIPA/);
+  const map = app.role('group', 'Map').last();
+  await map.locator('.leaflet-marker-draggable').waitFor();
+  const { x, y, height } = await map.boundingBox();
+  expect(y + height).toBeGreaterThan(desktop.viewport.height - 60);
+  await app.page.mouse.click(x + 120, y + 40);
+  const tip = async () => {
+    const pin = await map.locator('.leaflet-marker-draggable').boundingBox();
+    return [pin.x + pin.width / 2 - x, pin.y + pin.height - 1 - (await map.boundingBox()).y];
+  };
+  await expect.poll(tip, { timeout: 10_000 }).toEqual([expect.closeTo(120, -0.5), expect.closeTo(40, -0.5)]);
 });

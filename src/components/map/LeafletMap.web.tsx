@@ -89,5 +89,9 @@ export function LeafletMap(props: PinMapProps) {
     if (focus) parts.current?.map.setView(focus, closeZoom, { animate: false });
   }, [focus, closeZoom]);
 
-  return <div ref={element} className="map" role="group" aria-label={strings.pin.map} />;
+  // Leaflet's own focus would scroll a half-hidden map under the pointer, between the press and the click.
+  const focusInPlace = (): void => element.current?.focus({ preventScroll: true });
+  return (
+    <div ref={element} className="map" role="group" aria-label={strings.pin.map} onMouseDownCapture={focusInPlace} />
+  );
 }

@@ -105,6 +105,7 @@ function MobileForm({ consumer: { id, version, name, consumerNo, mobile } }: { c
         label={text.newMobile}
         inputMode="tel"
         autoComplete="off"
+        onSubmitEditing={save}
       />
       <Notice tone="waiting" message={text.mobileEffects} />
     </Page>
