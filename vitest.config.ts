@@ -13,7 +13,7 @@ export default defineConfig({
       { extends: true, test: { name: 'postgres', include: ['test/{server,postgres}/*.test.ts'], ...postgres } },
       {
         extends: true,
-        test: { name: 'browser', include: ['test/browser/*.test.ts'], maxWorkers: 2, sequence: { groupOrder: 1 } },
+        test: { name: 'browser', include: ['test/browser/*.test.ts'], maxWorkers: 4, sequence: { groupOrder: 1 } },
       },
       { extends: true, test: { name: 'release', include: ['test/release/*.test.ts'], testTimeout: 1_200_000 } },
     ],
