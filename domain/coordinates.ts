@@ -13,7 +13,7 @@ const decimalForms = [
 ].map((form) => new RegExp(form, 'i'));
 
 /** As Google Maps shows a dropped pin: 24°55'16.7"N 67°05'31.6"E. */
-const sexagesimal = /(\d{1,3})°\s*(\d\d?)['′’]\s*([\d.]+)["″”]?\s*([NSEW])/gi;
+const sexagesimal = /(\d{1,3})°\s*(\d\d?)['\u2032\u2019]\s*([\d.]+)["\u2033\u201d]?\s*([NSEW])/gi;
 
 function pairIn(text: string): number[] {
   const angles = [...text.matchAll(sexagesimal)].map(

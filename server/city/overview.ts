@@ -8,7 +8,8 @@ import { isoTime, readPage } from '../db/values';
 import { tripsIn } from '../reports/figures';
 import { waiting } from '../requests/late';
 
-export async function readOverview({ db, city, now }: Context): Promise<HydrantLoad[]> {
+export async function readOverview(ctx: Context): Promise<HydrantLoad[]> {
+  const { db, city, now } = ctx;
   const { today, startOfToday } = city.calendar(now());
   const booked = db.selectFrom('dayLoads').select(['hydrantId', 'booked as count']).where('date', '=', today);
   const count = sql<number>`count(*)`.as('count');
@@ -20,7 +21,7 @@ export async function readOverview({ db, city, now }: Context): Promise<HydrantL
     booked.execute(),
     open('requests', 'closedAt').execute(),
     waiting(db).where('preferredDate', '<', today).select(['hydrantId', count]).groupBy('hydrantId').execute(),
-    tripsIn(db, week, {}).where('disputed', '=', 1).select(['hydrantId', count]).groupBy('hydrantId').execute(),
+    tripsIn(ctx, week, {}).where('disputed', '=', 1).select(['hydrantId', count]).groupBy('hydrantId').execute(),
     open('complaints', 'resolvedAt').execute(),
     open('complaints', 'resolvedAt').where('reopenedAt', 'is not', null).execute(),
   ]);

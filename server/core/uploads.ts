@@ -1,4 +1,6 @@
 import { limits } from '../../domain/limits';
+import type { ImportReport } from '../../domain/schemas/imports';
+import type { Importer } from '../sheets/importer';
 import type { Api } from './routes';
 
 /** Adds routes whose body is a file's own bytes, whatever type the sender calls them. */
@@ -14,4 +16,11 @@ export function withUploads(app: Api, addRoutes: (uploads: Api) => void): void {
   });
 }
 
-export const fileOf = ({ body }: { body: unknown }): Buffer => (body as Buffer | undefined) ?? Buffer.alloc(0);
+/** The readers of files are loaded at the first upload, since most days have none. */
+export async function importBody<Key extends string>(
+  { body, query }: { body: unknown; query: { dryRun: boolean } },
+  importer: Importer<Key>,
+): Promise<ImportReport> {
+  const { importUpload } = await import('../sheets/upload');
+  return importUpload((body as Buffer | undefined) ?? Buffer.alloc(0), importer, query.dryRun);
+}

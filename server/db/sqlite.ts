@@ -67,8 +67,8 @@ export function connectSqlite(file: string, { create, isPatient, isMigrating, is
   connection.pragma('synchronous = FULL');
   connection.pragma(`foreign_keys = ${isMigrating ? 'OFF' : 'ON'}`);
   if (!isPatient) connection.pragma(`busy_timeout = ${BUSY_MILLISECONDS}`);
-  // In kilobytes: the index of a million mobiles, so that a transaction writes each of its pages once.
-  if (isImporting) connection.pragma('cache_size = -44000');
+  // In kilobytes. An import's holds the index of a million mobiles, so that a transaction writes each of its pages once.
+  connection.pragma(`cache_size = -${isImporting ? 44_000 : 8000}`);
 
   // Values are always parameters, so the service has only so many statements, and each is kept for good.
   const statements = new Map<string, Sqlite.Statement>();

@@ -38,9 +38,9 @@ export async function languageOfDriver({ city }: Context, db: Reader, id: string
 type MemberRow = Row<'tankers' | 'drivers'>;
 
 const presentWith = <R extends MemberRow>(out: Map<string | null, string>, row: R) => ({
+  outOn: out.get(row.id) ?? null,
   ...row,
   active: row.active === 1,
-  outOn: out.get(row.id) ?? null,
 });
 
 const present = async <R extends MemberRow>(db: Reader, row: R) => presentWith(await tripsOut(db, row.hydrantId), row);

@@ -4,8 +4,7 @@ import { ImportQuery, ImportReport } from '../../domain/schemas/imports';
 import { staffOrAdmin as config, viewerOf } from '../core/access';
 import { attemptOf, created, createSchema } from '../core/creates';
 import type { Routes } from '../core/routes';
-import { fileOf, withUploads } from '../core/uploads';
-import { importUpload } from '../sheets/upload';
+import { importBody, withUploads } from '../core/uploads';
 import { fleetImport } from './import';
 import { addDriver, addTanker, readFleet, updateDriver, updateTanker } from './fleet';
 
@@ -18,8 +17,7 @@ export const fleetRoutes: Routes = (app, ctx) => {
     uploads.post(
       '/fleet/import',
       { config, schema: { querystring: ImportQuery.extend(HydrantQuery.shape), response: { 200: ImportReport } } },
-      async (call) =>
-        importUpload(fileOf(call), fleetImport(ctx, viewerOf(call), call.query.hydrantId), call.query.dryRun),
+      async (call) => importBody(call, fleetImport(ctx, viewerOf(call), call.query.hydrantId)),
     ),
   );
 

@@ -1,4 +1,6 @@
-import { Agent, request, type Dispatcher } from 'undici';
+import http, { type IncomingHttpHeaders, type IncomingMessage } from 'node:http';
+import https from 'node:https';
+import { text as readText } from 'node:stream/consumers';
 import type * as z from 'zod';
 import { SECOND } from '../../domain/time';
 
@@ -6,7 +8,7 @@ import { SECOND } from '../../domain/time';
 export class HttpError extends Error {
   constructor(
     readonly status: number,
-    readonly headers: Dispatcher.ResponseData['headers'],
+    readonly headers: IncomingHttpHeaders,
     readonly body: string,
   ) {
     super(`The provider answered HTTP ${status}`);
@@ -21,9 +23,6 @@ export function readJson<T>(text: string, form: z.ZodType<T>): T | undefined {
   }
 }
 
-/** A signal does not end a call that is still connecting. */
-const dispatcher = new Agent({ connectTimeout: 4 * SECOND });
-
 /**
  * Calls an outside service and reads its JSON. What it throws never holds the URL, which can carry a key or a pin. It
  * uses neither `fetch` nor `AbortSignal.timeout`, whose weak references hold each call's memory until a full collection.
@@ -31,18 +30,26 @@ const dispatcher = new Agent({ connectTimeout: 4 * SECOND });
 export async function callProvider<T>(
   url: string,
   form: z.ZodType<T>,
-  init?: { method?: string; headers?: Record<string, string>; body?: string },
+  { body, ...options }: { method?: string; headers?: Record<string, string>; body?: string } = {},
   timeout = 5 * SECOND,
 ): Promise<T> {
-  const patience = new AbortController();
-  const timer = setTimeout(() => patience.abort(new DOMException('No answer in time', 'TimeoutError')), timeout);
+  const call = (/^https:/i.test(url) ? https : http).request(url, options);
+  let timedOut: Error | undefined;
+  const timer = setTimeout(
+    () => call.destroy((timedOut = new DOMException('No answer in time', 'TimeoutError'))),
+    timeout,
+  );
   try {
-    const response = await request(url, { ...init, dispatcher, signal: patience.signal });
-    const body = await response.body.text();
-    if (response.statusCode >= 300) throw new HttpError(response.statusCode, response.headers, body);
-    const answer = readJson(body, form);
+    const response = await new Promise<IncomingMessage>((resolve, reject) =>
+      call.on('response', resolve).on('error', reject).end(body),
+    );
+    const [{ statusCode = 0, headers }, text] = [response, await readText(response)];
+    if (statusCode >= 300) throw new HttpError(statusCode, headers, text);
+    const answer = readJson(text, form);
     if (answer === undefined) throw new Error("The provider's answer was not in its documented form");
     return answer;
+  } catch (error) {
+    throw timedOut ?? error;
   } finally {
     clearTimeout(timer);
   }

@@ -1,8 +1,7 @@
 import { ImportQuery, ImportReport } from '../../domain/schemas/imports';
 import { adminOnly as config, viewerOf } from '../core/access';
 import type { Routes } from '../core/routes';
-import { fileOf, withUploads } from '../core/uploads';
-import { importUpload } from '../sheets/upload';
+import { importBody, withUploads } from '../core/uploads';
 import { registerImport } from './import';
 
 export const registerRoutes: Routes = (app, ctx) =>
@@ -10,6 +9,6 @@ export const registerRoutes: Routes = (app, ctx) =>
     uploads.post(
       '/register/import',
       { config, schema: { querystring: ImportQuery, response: { 200: ImportReport } } },
-      (call) => importUpload(fileOf(call), registerImport(ctx, viewerOf(call)), call.query.dryRun),
+      (call) => importBody(call, registerImport(ctx, viewerOf(call))),
     ),
   );

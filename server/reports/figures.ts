@@ -4,7 +4,7 @@ import { DateTime } from 'luxon';
 import { limits } from '../../domain/limits';
 import type { Figure } from '../../domain/schemas/report';
 import type { City } from '../core/city';
-import { hydrantsIn } from '../core/search';
+import type { Context } from '../core/context';
 import type { Reader } from '../db/tables';
 import { invalid } from '../refusal';
 
@@ -33,10 +33,12 @@ export function cityDays({ timeZone: zone }: City, from = '', to = ''): (Span & 
 
 export const spanOf = (days: Span[]): Span => ({ start: days[0]?.start ?? 0, end: days.at(-1)?.end ?? 0 });
 
-export function tripsIn(db: Reader, { start, end }: Span, { hydrantId, driverId, clerkId }: Among) {
+export function tripsIn({ db, dialect, city }: Context, { start, end }: Span, { hydrantId, driverId, clerkId }: Among) {
+  // Named one by one: given a subquery, PostgreSQL reads every trip there ever was.
+  const everywhere = dialect.isAmong('hydrantId', [...city.hydrants.keys()]);
   return db
     .selectFrom('trips')
-    .where('hydrantId', 'in', hydrantsIn(db, hydrantId))
+    .where((eb) => (hydrantId === undefined ? everywhere : eb('hydrantId', '=', hydrantId)))
     .where('at', '>=', start)
     .where('at', '<', end)
     .where((eb) => eb.and({ driverId, clerkId }));
@@ -49,8 +51,8 @@ export function bookingsIn(db: Reader, figure: 'booked' | 'rejected', { start, e
 }
 
 /** The `seq` of each request that a figure counts. */
-export function behind(db: Reader, figure: Figure, span: Span, among: Among) {
-  if (figure === 'booked' || figure === 'rejected') return bookingsIn(db, figure, span).select('seq');
-  const trips = tripsIn(db, span, among).select('requestSeq as seq');
+export function behind(ctx: Context, figure: Figure, span: Span, among: Among) {
+  if (figure === 'booked' || figure === 'rejected') return bookingsIn(ctx.db, figure, span).select('seq');
+  const trips = tripsIn(ctx, span, among).select('requestSeq as seq');
   return figure === 'delivered' ? trips.where('took', 'is not', null) : trips.where(figure, '=', 1);
 }

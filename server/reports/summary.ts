@@ -24,7 +24,7 @@ function rowOf(
   { times, booked, rejected, ...sums }: Tally,
   hasBookings: boolean,
 ): ReportRow {
-  const took = Float64Array.from(times.length > 0 ? times.join().split(',') : [], Number).sort();
+  const took = new Float64Array(JSON.parse(`[${times}]`) as number[]).sort();
   const middle = ((took[(took.length - 1) >> 1] ?? NaN) + (took[took.length >> 1] ?? NaN)) / 2;
   const medianHours = took.length > 0 ? Math.round((middle * 10) / HOUR) / 10 : null;
   return { key, name, delivered: took.length, ...sums, medianHours, ...(hasBookings && { booked, rejected }) };
@@ -66,7 +66,7 @@ export async function readReport(ctx: Context, viewer: Viewer, query: ReportQuer
           hydrantId: id,
         }));
   for (const part of parts) {
-    const trips = tripsIn(ctx.db, part, part)
+    const trips = tripsIn(ctx, part, part)
       .select((eb) => [
         eb.ref(keyColumns[by]).as('key'),
         eb.fn.sum<number>('proven').as('proven'),

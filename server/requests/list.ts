@@ -98,7 +98,7 @@ function chosen(ctx: Context, scope: Scope, query: RequestQuery): Expression<Sql
   const { ids, q, figure, from, to } = query;
   const sets = [
     q && requestsFound(ctx, scope, q),
-    figure && behind(ctx.db, figure, spanOf(cityDays(ctx.city, from, to)), { ...query, hydrantId: scope.hydrantId }),
+    figure && behind(ctx, figure, spanOf(cityDays(ctx.city, from, to)), { ...query, hydrantId: scope.hydrantId }),
   ];
   const conditions = sets.flatMap((set) => (set ? sql<SqlBool>`seq in ${set}` : []));
   if (ids) conditions.push(ctx.dialect.isAmong('requests.id', ids));

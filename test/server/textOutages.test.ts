@@ -30,7 +30,7 @@ test.each([
   ['key', sms.wrongKey, 'HTTP 401: UNAUTHORIZED, Invalid login details'],
   ['provider', { status: 400, body: { errorCode: 'E400', description: 'Bad sender' } }, 'HTTP 400: E400, Bad sender'],
   ['provider', { status: 502, body: 'Bad gateway' }, 'HTTP 502: Bad gateway'],
-  ['unreachable', 'drop', 'other side closed'],
+  ['unreachable', 'drop', 'socket hang up'],
 ])("staff and admins are told the cause, %s, and the log has the provider's own", async (cause, answer, logged) => {
   const world = await accepted(sms.accepted);
   const admin = await world.admin();
