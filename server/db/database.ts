@@ -1,7 +1,7 @@
 import { resolve } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { Compilable, CompiledQuery } from 'kysely';
-import type { Chain, ConnectOptions, Dialect, Engine } from './dialect';
+import type { CompiledQuery } from 'kysely';
+import type { Chain, ConnectOptions, Dialect, Engine, Statement } from './dialect';
 import { connectPostgres } from './postgres';
 import { filled, statementCache, type Slots } from './prepared';
 import { connectSqlite } from './sqlite';
@@ -17,7 +17,7 @@ export interface Database {
   transact<T>(work: (trx: Db) => Promise<T>): Promise<T>;
   /** For a busy read. `build` runs once for each shape of the values. */
   readPrepared<Values extends object, R>(
-    build: (db: Reader, slots: Slots<Values>) => Compilable<R>,
+    build: (db: Reader, slots: Slots<Values>) => Statement<R>,
     values: Values,
   ): Promise<R[]>;
   /** For a busy write: makes all of a chain or throws `BrokenChain`. It needs no transaction, and can be part of one. */
@@ -78,8 +78,8 @@ export function connect(url: string, options: ConnectOptions = {}): Database {
     db: reader,
     transact,
     async readPrepared(build, values) {
-      const query = reads(build, values, (slots) => build(reader, slots).compile());
-      return (await reader.executeQuery(filled(query as CompiledQuery<never>, values))).rows;
+      const query = reads(build, values, (slots) => dialect.compileRead(reader, build(reader, slots)));
+      return dialect.rowsOf((await reader.executeQuery(filled(query, values))).rows) as never[];
     },
     writeChain<Values extends object, R>(
       build: (db: Db, slots: Slots<Values>, dialect: Dialect) => Chain<R>,

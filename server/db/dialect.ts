@@ -2,12 +2,12 @@
 import type { Compilable, CompiledQuery, Expression, Kysely, OperationNodeSource, RawBuilder, SqlBool } from 'kysely';
 import type { Db } from './tables';
 
-type Write<R = unknown> = Compilable<R> & OperationNodeSource;
+export type Statement<R = unknown> = Compilable<R> & OperationNodeSource;
 
 /** Writes of which each returns one row, or none to refuse them all. Where the first gives none, the others must too. */
 export interface Chain<R> {
-  first: Write<R>;
-  later(ofFirst: <Column extends keyof R & string>(column: Column) => Expression<R[Column]>): Write[];
+  first: Statement<R>;
+  later(ofFirst: <Column extends keyof R & string>(column: Column) => Expression<R[Column]>): Statement[];
 }
 
 export interface Dialect {
@@ -39,6 +39,9 @@ export interface Dialect {
   withField(json: Expression<string>, name: string, text: Expression<string>): RawBuilder<string>;
   /** A select of these rows of text, as one statement however many there are. */
   selectRows(columns: readonly string[], rows: (string | null)[][]): RawBuilder<unknown>;
+  /** A select in the form that is quickest to read, and how to get its rows from that. */
+  compileRead<R>(db: Db, select: Statement<R>): CompiledQuery;
+  rowsOf(answer: unknown[]): unknown[];
   /** A chain as the fewest statements. The first of them answers with its first write's row. */
   compileChain<R>(db: Db, chain: Chain<R>): CompiledQuery[];
   /** A chain that is one statement has undone itself, since a later write gave no row. */

@@ -31,6 +31,9 @@ const dialect: Dialect = {
   selectRows: (columns, rows) =>
     sql`select ${sql.join(columns.map((_, index) => sql`value ->> ${sql.lit(index)}`))}
       from jsonb_array_elements(${JSON.stringify(rows)}::jsonb)`,
+  // The driver takes far longer over a row's forty fields than over the same row as JSON.
+  compileRead: (db, select) => sql`select row_to_json(found) as row from ${select} as found`.compile(db),
+  rowsOf: (answer) => (answer as { row: unknown }[]).map(({ row }) => row),
   // One round trip, and no lock is held across one. Plain SQL can fail on purpose only by such means as a division by 0.
   compileChain(db, { first, later }) {
     const writes = later((column) => sql`(select ${sql.ref(column)} from first)`);

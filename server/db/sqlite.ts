@@ -39,6 +39,8 @@ const dialect: Dialect = {
   selectRows: (columns, rows) =>
     sql`select ${sql.join(columns.map((_, index) => sql`value ->> ${sql.lit(index)}`))}
       from json_each(${JSON.stringify(rows)}) where true`,
+  compileRead: (_db, select) => select.compile(),
+  rowsOf: (answer) => answer,
   compileChain: (_db, { first, later }) => [first, ...later(slot)].map((write) => write.compile()),
   isBrokenChain: () => false,
   analyze: async () => {},
