@@ -11,7 +11,7 @@ import type { Db, Reader } from './tables';
 const TRIES = 100;
 const PAUSE = 40;
 
-export interface Database {
+interface Access {
   db: Reader;
   /** Every write is made in here. Use only the handle given, and make no network call. */
   transact<T>(work: (trx: Db) => Promise<T>): Promise<T>;
@@ -20,12 +20,16 @@ export interface Database {
     build: (db: Reader, slots: Slots<Values>) => Statement<R>,
     values: Values,
   ): Promise<R[]>;
-  /** For a busy write: makes all of a chain or throws `BrokenChain`. It needs no transaction, and can be part of one. */
+  /** For a busy write: makes all of a chain, or throws `BrokenChain`. */
   writeChain<Values extends object, R>(
     build: (db: Db, slots: Slots<Values>, dialect: Dialect) => Chain<R>,
     values: Values,
-    trx?: Db,
   ): Promise<R>;
+}
+
+export interface Database extends Access {
+  /** The same ways in, as part of a transaction that has begun. */
+  within(trx: Db): Access;
   dialect: Dialect;
   /** Set when a write finds the disk full or the database read-only, and cleared by the health check. */
   trouble: { isUnwritable: boolean };
@@ -45,7 +49,7 @@ export function connectEngine(url: string, options: ConnectOptions): Engine {
   return isPostgresUrl(url) ? connectPostgres(url, options) : connectSqlite(resolve(url), options);
 }
 
-async function runChain<R>(db: Db, dialect: Dialect, [first, ...later]: CompiledQuery[], values: object): Promise<R> {
+async function runChain(db: Db, dialect: Dialect, [first, ...later]: CompiledQuery[], values: object): Promise<object> {
   const { rows } = await db.executeQuery(filled(first as CompiledQuery<object>, values)).catch((error: unknown) => {
     throw dialect.isBrokenChain(error) ? new BrokenChain('later') : error;
   });
@@ -53,7 +57,7 @@ async function runChain<R>(db: Db, dialect: Dialect, [first, ...later]: Compiled
   if (!row) throw new BrokenChain('first');
   for (const query of later)
     if ((await db.executeQuery(filled(query, { ...values, ...row }))).rows.length === 0) throw new BrokenChain('later');
-  return row as R;
+  return row;
 }
 
 export function connect(url: string, options: ConnectOptions = {}): Database {
@@ -72,24 +76,28 @@ export function connect(url: string, options: ConnectOptions = {}): Database {
       }
     }
   }
-  const transact: Database['transact'] = (work) => write(() => writer.transaction().execute(work));
+
+  function access(trx?: Db): Access {
+    const db = trx ?? reader;
+    const transact: Access['transact'] = (work) => (trx ? work(trx) : write(() => writer.transaction().execute(work)));
+    return {
+      db,
+      transact,
+      async readPrepared(build, values) {
+        const query = reads(build, values, (slots) => dialect.compileRead(reader, build(reader, slots)));
+        return dialect.rowsOf((await db.executeQuery(filled(query, values))).rows) as never[];
+      },
+      writeChain(build, values) {
+        const queries = chains(build, values, (slots) => dialect.compileChain(writer, build(writer, slots, dialect)));
+        const run = (on: Db) => runChain(on, dialect, queries, values) as Promise<never>;
+        return trx || queries.length > 1 ? transact(run) : write(() => run(writer));
+      },
+    };
+  }
 
   return {
-    db: reader,
-    transact,
-    async readPrepared(build, values) {
-      const query = reads(build, values, (slots) => dialect.compileRead(reader, build(reader, slots)));
-      return dialect.rowsOf((await reader.executeQuery(filled(query, values))).rows) as never[];
-    },
-    writeChain<Values extends object, R>(
-      build: (db: Db, slots: Slots<Values>, dialect: Dialect) => Chain<R>,
-      values: Values,
-      trx?: Db,
-    ) {
-      const queries = chains(build, values, (slots) => dialect.compileChain(writer, build(writer, slots, dialect)));
-      const run = (db: Db) => runChain<R>(db, dialect, queries, values);
-      return trx ? run(trx) : queries.length > 1 ? transact(run) : write(() => run(writer));
-    },
+    ...access(),
+    within: access,
     dialect,
     trouble,
     close: () => Promise.all([reader.destroy(), writer.destroy()]),

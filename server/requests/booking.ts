@@ -157,7 +157,7 @@ async function bookedForCaller(ctx: Context, trx: Db, actor: Viewer, request: Ro
   await putOnRecord({ trx, actor, now: at }, deed);
 }
 
-async function writeBooking(ctx: Context, actor: Viewer, booking: Booking, anyway?: true, trx?: Db) {
+async function writeBooking(ctx: Context, actor: Viewer, booking: Booking, anyway?: true) {
   const [{ city }, { preferredDate, slot, createdAt }] = [ctx, booking];
   checkSlot(ctx, booking);
   const closed = [...city.hydrants.keys()].filter((id) => closureOn(city, id, preferredDate));
@@ -170,7 +170,7 @@ async function writeBooking(ctx: Context, actor: Viewer, booking: Booking, anywa
     details: JSON.stringify({ preferredDate, slot, anyway }),
     isOpenThen: closed.length > 0 ? sql`not (${ctx.dialect.isAmong('hydrants.id', closed)})` : undefined,
   };
-  return ctx.writeChain(bookingChain, terms, trx);
+  return ctx.writeChain(bookingChain, terms);
 }
 
 /** The new request, or the one that an earlier try with this key made. */
@@ -180,7 +180,7 @@ function insertRequest(ctx: Context, actor: Viewer, booking: Booking, attempt: A
     const earlier = await claimKey(ctx, trx, attempt, booking.id);
     if (earlier) return earlier;
     const anyway = (booking.anyway && (await mayBookAnyway(trx, actor, booking.consumerId))) || undefined;
-    const request = await writeBooking(ctx, actor, booking, anyway, trx);
+    const request = await writeBooking({ ...ctx, ...ctx.within(trx) }, actor, booking, anyway);
     if (isInside(actor)) await bookedForCaller(ctx, trx, actor, request, anyway);
     return request;
   });
