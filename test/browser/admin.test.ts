@@ -160,6 +160,8 @@ test("a ring that crosses itself is refused, saying where; a saved zone's corner
 
   await app.tap(/^East/);
   await app.page.getByTitle('Corner 1').click();
+  // A corner near the edge is panned into view.
+  await app.page.locator('.leaflet-pan-anim').waitFor({ state: 'detached' });
   await app.tap('Remove corner');
   await app.sees('3 corners');
   await app.tapMap(0.5, 0.03);

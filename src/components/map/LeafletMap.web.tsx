@@ -38,6 +38,7 @@ export function LeafletMap(props: PinMapProps) {
       scrollWheelZoom: false,
       attributionControl: false,
       zoomControl: false,
+      keyboard: false,
       // Leaflet throws if the map is removed during a zoom animation.
       zoomAnimation: false,
       maxZoom: 19,
@@ -45,6 +46,8 @@ export function LeafletMap(props: PinMapProps) {
       zoomSnap: city.tileUrl ? 1 : 0.25,
       dragging: editing !== undefined || !L.Browser.mobile,
     });
+    // Ahead of the keyboard handler, whose own focus would scroll a half-hidden map between the press and the click.
+    map.on('mousedown', () => container.focus({ preventScroll: true })).keyboard.enable();
     L.control.zoom({ zoomInTitle: strings.pin.zoomIn, zoomOutTitle: strings.pin.zoomOut }).addTo(map);
     if (city.tileUrl) {
       L.tileLayer(city.tileUrl, { maxZoom: 19 }).addTo(map);
@@ -89,9 +92,5 @@ export function LeafletMap(props: PinMapProps) {
     if (focus) parts.current?.map.setView(focus, closeZoom, { animate: false });
   }, [focus, closeZoom]);
 
-  // Leaflet's own focus would scroll a half-hidden map under the pointer, between the press and the click.
-  const focusInPlace = (): void => element.current?.focus({ preventScroll: true });
-  return (
-    <div ref={element} className="map" role="group" aria-label={strings.pin.map} onMouseDownCapture={focusInPlace} />
-  );
+  return <div ref={element} className="map" role="group" aria-label={strings.pin.map} />;
 }
