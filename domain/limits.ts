@@ -8,6 +8,9 @@ export const limits = {
   uploadBytes: 20 * 1024 * 1024,
   /** A workbook may unpack to this many times the limit on its file. */
   unpackFactor: 4,
+  /** That one process reads or works on at a time. */
+  uploads: 2,
+  zones: 5000,
   billNumber: 20,
   fleetRows: 2000,
   bulkRequests: 200,
@@ -37,4 +40,6 @@ export const limits = {
   estimateRisePercent: 20,
   /** How long a call waits for a change. Proxies give up on a silent one after 30 or 60 seconds. */
   waitSeconds: 20,
+  /** Calls that one account may have waiting for a change, in each process. */
+  waits: 20,
 } as const;

@@ -81,6 +81,24 @@ export function connectSqlite(file: string, { create, isPatient, isMigrating, is
   const database = { prepare, close: () => connection.close() };
 
   class Driver extends SqliteDriver {
+    private lastInLine = Promise.resolve();
+    private letNextIn = (): void => {};
+
+    /** Callers wait in line here. Kysely's own lock wakes all who wait at each release, which in a rush takes seconds. */
+    override async acquireConnection(): Promise<DatabaseConnection> {
+      const turn = this.lastInLine;
+      let release = (): void => {};
+      this.lastInLine = new Promise((resolve) => (release = resolve));
+      await turn;
+      this.letNextIn = release;
+      return super.acquireConnection();
+    }
+
+    override async releaseConnection(): Promise<void> {
+      await super.releaseConnection();
+      this.letNextIn();
+    }
+
     /** A plain `begin` fails midway, where it should wait, when another process writes first. */
     override async beginTransaction(held: DatabaseConnection): Promise<void> {
       await held.executeQuery(CompiledQuery.raw('begin immediate'));

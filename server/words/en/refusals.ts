@@ -39,6 +39,7 @@ export const refusals = {
     `${cause} Try again in ${count(number, unit)}.`,
   tooManySearches: 'Too many searches.',
   tooManyQuotes: 'Too many price checks.',
+  tooManyWaits: 'This account has too many windows open.',
 
   input: {
     tooLarge: (bytes: number) =>

@@ -11,6 +11,7 @@ export const staffRefusals = {
     crowdedMobile: 'That mobile has too many consumers already.',
     servedBy: (hydrant: string) => `${hydrant} serves that address, so its desk must take this call.`,
     alreadyOpen: 'This consumer already has an open request.',
+    tooManyLookUps: 'You have looked up too many numbers this hour. You can still search by mobile.',
   },
   noText: (number: string) => `${number} has no text to send again.`,
   chooseHydrant: 'Choose a hydrant.',

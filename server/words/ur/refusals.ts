@@ -51,6 +51,7 @@ export const refusals: typeof english = {
   internal: 'ہماری طرف کچھ گڑبڑ ہو گئی۔ دوبارہ کوشش کریں۔',
   tryAgainIn: (cause, number, unit) => `${cause} ${ltr(number)} ${units[unit]} بعد دوبارہ کوشش کریں۔`,
   tooManySearches: 'بہت زیادہ بار تلاش کی گئی ہے۔',
+  tooManyWaits: 'اس اکاؤنٹ کی بہت سی ونڈوز کھلی ہوئی ہیں۔',
   tooManyQuotes: 'بہت زیادہ بار قیمت دیکھی گئی ہے۔',
 
   input: {
