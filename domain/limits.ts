@@ -17,7 +17,10 @@ export const limits = {
   addresses: 10,
   /** A mobile on more rows of the register than this is a clerk's or a driver's, and matches none of them. */
   matches: 5,
-  wrongChoices: 5,
+  /** At any one secret: a sign-in's codes, a mobile's consumer numbers or a delivery code. */
+  wrongGuesses: 5,
+  /** Different consumers and register rows that one account may find by number. */
+  lookUpsPerHour: 120,
   pageRows: 50,
   /** Few, so that a list shows soon on a weak signal. */
   firstPageRows: 20,
@@ -31,7 +34,6 @@ export const limits = {
   codeMinutes: 10,
   resendSeconds: 60,
   deliveryCodeDigits: 4,
-  wrongDeliveryCodes: 5,
   reportDays: 31,
   autoCloseHours: 24,
   reopenDays: 7,

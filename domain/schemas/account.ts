@@ -32,6 +32,18 @@ export type VerifyInput = z.infer<typeof VerifyInput>;
 export const Match = z.object({ consumerNo: z.string().describe('Of several, only its last two characters.') });
 export type Match = z.infer<typeof Match>;
 
+export const Opened = z.object({
+  match: z.int().describe('Its place in `matches`, from 0.'),
+  consumerNo: z.string().describe('Whole. Sending it to /auth/choose costs no try.'),
+  name: z.string(),
+  isCurrent: z.boolean(),
+});
+export type Opened = z.infer<typeof Opened>;
+
+export const SignOutInput = z.object({
+  everywhere: z.boolean().optional().describe("Ends all of this mobile's sessions, and forgets its known devices."),
+});
+
 export const SignIn = z.object({
   token: z.string(),
   matches: z.array(Match),
@@ -118,7 +130,7 @@ export const ConsumerRecord = Consumer.extend({
   usesApp: z.boolean().describe('False for a caller who has never signed in.'),
   language: z.enum(languages),
   isDeleted: z.boolean(),
-  isLocked: z.boolean().describe('Wrong codes have locked their mobile on some device.'),
+  isLocked: z.boolean().describe('Wrong codes or consumer numbers have locked their mobile on some device.'),
   row: RegisterRow.extend({ isTaken: z.boolean().describe('Another consumer is linked to it.') })
     .nullable()
     .describe("The register's row for `existingConsumerNo`."),
@@ -159,6 +171,7 @@ export const Me = z.object({
     .describe('For staff and admins, while the provider is taking no texts.'),
   consumer: Consumer.optional(),
   matches: z.array(Match).optional().describe('Where the mobile has several.'),
+  opened: z.array(Opened).optional().describe('Those of `matches` that this session has had open.'),
   row: RegisterRow.optional().describe('The row that registering will link.'),
   staff: z
     .object({ id: z.string(), name: z.string(), hydrant: HydrantRef.optional().describe('An admin has none.') })

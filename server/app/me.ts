@@ -1,5 +1,6 @@
 import { Me, type RegisterRow } from '../../domain/schemas/account';
-import { countOf, matchesOf, presentMatches } from '../auth/matches';
+import { openedAmong } from '../auth/choose';
+import { choicesOf, countOf, matchesOf, presentMatches } from '../auth/matches';
 import { countNew } from '../complaints/news';
 import { readConsumer } from '../consumers/consumers';
 import { anySession } from '../core/access';
@@ -12,9 +13,12 @@ import { readTrouble } from '../outbox/trouble';
 
 async function readResident({ db }: Context, session: Exclude<Session, { staffId: string }>): Promise<Me> {
   const all = await matchesOf(db, session.mobile);
+  const hasSeveral = countOf(all) > 1 || session.role === 'choosing';
+  const opened = hasSeveral ? await openedAmong(db, session, choicesOf(all)) : [];
   const me = {
     role: session.role,
-    matches: countOf(all) > 1 || session.role === 'choosing' ? presentMatches(all) : undefined,
+    matches: hasSeveral ? presentMatches(all) : undefined,
+    opened: opened.length > 0 ? opened : undefined,
   };
   if (session.role === 'consumer')
     return { ...me, newComplaints: await countNew(db, session), consumer: await readConsumer(db, session.consumerId) };

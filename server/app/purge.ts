@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { DAY } from '../../domain/time';
+import { DAY, HOUR } from '../../domain/time';
 import type { Context } from '../core/context';
 
 const BATCH = 5000;
@@ -18,10 +18,12 @@ export async function purgeExpired({ db, dialect, transact, now }: Context): Pro
     .limit(1)
     .offset(CHANGES_KEPT)
     .executeTakeFirst();
-  // Codes and guesses are kept for the day over which they count toward a limit.
+  // Codes, locks and look-ups are kept for as long as they count toward a limit.
   const expired = [
     ['codes', 'createdAt', now() - DAY],
-    ['guesses', 'at', now() - DAY],
+    ['locks', 'at', now() - DAY],
+    ['lookUps', 'at', now() - HOUR],
+    ['guesses', 'expiresAt', now()],
     ['devices', 'expiresAt', now()],
     ['sessions', 'expiresAt', now()],
     ['quotes', 'expiresAt', now()],

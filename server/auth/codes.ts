@@ -15,7 +15,8 @@ import { Fault, Refusal } from '../refusal';
 import { wordsIn } from '../words';
 import { checkSendLimits, PAUSE_AFTER_FAILURE } from './codeLimits';
 import { askerOf, rememberDevice } from './devices';
-import { checkLock, countWrongGuess, forgetGuesses } from './guesses';
+import { forgetGuesses, judgeGuess, transactWithGuess, WrongGuess } from './guesses';
+import { checkLock, clearLocks, findLock, lockOut, signInSecret } from './locks';
 import { requireMobile } from '../core/mobile';
 import { accountOf, countOf } from './matches';
 import { openSession } from './sessions';
@@ -89,8 +90,7 @@ export function issueStaffCode(ctx: Context, secret: string, mobile: string) {
       .values({ ...row, hash: hashCode(secret, mobile, code) })
       .execute();
     await recordSignIn(ctx, trx, { role: 'command' }, 'code', mobile);
-    const locks = trx.selectFrom('guesses').select('at').where('mobile', '=', mobile);
-    return { code, isLocked: Boolean(await locks.where('lockedUntil', '>', ctx.now()).executeTakeFirst()) };
+    return { code, isLocked: Boolean(await findLock(trx, { mobile }, ctx.now())) };
   });
 }
 
@@ -98,7 +98,7 @@ export function issueStaffCode(ctx: Context, secret: string, mobile: string) {
 export function unlock(ctx: Context, actor: Actor, mobile: string): Promise<void> {
   return ctx.transact(async (trx) => {
     await ctx.dialect.lockSignIn(trx);
-    await trx.deleteFrom('guesses').where('mobile', '=', mobile).execute();
+    await clearLocks(trx, mobile);
     await trx.deleteFrom('codes').where('mobile', '=', mobile).where('device', '!=', ANY_DEVICE).execute();
     await recordSignIn(ctx, trx, actor, 'unlock', mobile);
   });
@@ -106,11 +106,11 @@ export function unlock(ctx: Context, actor: Actor, mobile: string): Promise<void
 
 export async function verifyCode(ctx: ServiceContext, input: VerifyInput): Promise<SignIn> {
   const mobile = requireMobile(input.mobile, ctx.city.country, 'mobile');
-  const outcome = await ctx.transact(async (trx) => {
+  return transactWithGuess(ctx, async (trx) => {
     await ctx.dialect.lockSignIn(trx);
     const now = ctx.now();
     const asker = await askerOf(trx, mobile, input.deviceKey, now);
-    const guesses = await checkLock(trx, asker, now);
+    await checkLock(trx, asker, now);
     const newest = await trx
       .selectFrom('codes')
       .select(['seq', 'hash', 'state'])
@@ -122,30 +122,34 @@ export async function verifyCode(ctx: ServiceContext, input: VerifyInput): Promi
       .limit(LIVE_CODES)
       .execute();
     const live = newest.filter(({ state }) => state === 'live');
-    if (live.length === 0) {
-      return new Refusal('wrong_code', (say) => say.signIn.expired, { field: 'code' });
+    if (live.length === 0) throw new Refusal('wrong_code', (say) => say.signIn.expired, { field: 'code' });
+
+    async function check(field: 'code' | 'totp', isRight: () => boolean | Promise<boolean>): Promise<void> {
+      const guess = { value: `${field} ${input[field]}`, isRight };
+      const { outcome, triesLeft } = await judgeGuess(ctx, trx, signInSecret(asker), guess);
+      if (outcome === 'right') return;
+      if (triesLeft === 0) throw await lockOut(trx, asker, now);
+      throw new WrongGuess('wrong_code', (say) => say.signIn.wrong(triesLeft), { field });
     }
 
     const hash = hashCode(ctx.secret, mobile, input.code);
-    const match = live.find((row) => row.hash === hash);
-    if (!match) return countWrongGuess(trx, asker, guesses, now);
+    const used = live.filter((row) => row.hash === hash).map(({ seq }) => seq);
+    await check('code', () => used.length > 0);
 
     // Asked for only after a right code, so that a stranger cannot learn whose mobiles are admins'.
     const { staff } = await accountOf(trx, mobile);
     if (staff?.role === 'admin') {
-      if (input.totp === undefined)
-        return new Refusal('totp_required', (say) => say.staff.people.totpRequired, { field: 'totp' });
+      const { totp } = input;
+      if (totp === undefined)
+        throw new Refusal('totp_required', (say) => say.staff.people.totpRequired, { field: 'totp' });
       const factor = factorOf(ctx.secret, staff);
-      if (!factor) return new Refusal('wrong_code', (say) => say.staff.people.totpUnreadable, { field: 'totp' });
-      if (!(await takeTotp(trx, factor, staff, input.totp, now)))
-        return countWrongGuess(trx, asker, guesses, now, 'totp');
+      if (!factor) throw new Refusal('wrong_code', (say) => say.staff.people.totpUnreadable, { field: 'totp' });
+      await check('totp', () => takeTotp(trx, factor, staff, totp, now));
     }
 
-    await trx.updateTable('codes').set({ state: 'void' }).where('seq', '=', match.seq).execute();
-    if (guesses.length > 0) await forgetGuesses(trx, asker);
+    await trx.updateTable('codes').set({ state: 'void' }).where('seq', 'in', used).execute();
+    await forgetGuesses(trx, signInSecret(asker));
     const deviceKey = await rememberDevice(trx, mobile, input.deviceKey, now);
     return { ...(await openSession(trx, mobile, now)), deviceKey };
   });
-  if (outcome instanceof Refusal) throw outcome;
-  return outcome;
 }

@@ -4,8 +4,8 @@ import type { Match, Role } from '../../domain/schemas/account';
 import type { Reader, Row } from '../db/tables';
 
 export interface Matches {
-  consumers: Pick<Row<'consumers'>, 'id' | 'consumerNo' | 'existingConsumerNo' | 'link'>[];
-  /** Its rows of the register that no consumer is linked to. */
+  consumers: Pick<Row<'consumers'>, 'id' | 'name' | 'consumerNo' | 'existingConsumerNo' | 'link'>[];
+  /** Its rows of the register that no consumer is linked to, and that no admin has unlinked from this mobile. */
   rows: Row<'register'>[];
 }
 
@@ -20,24 +20,48 @@ export function registerRows(db: Reader) {
 }
 
 export async function matchesOf(db: Reader, mobile: string): Promise<Matches> {
-  const own = db.selectFrom('consumers').select(['id', 'consumerNo', 'existingConsumerNo', 'link']);
+  const own = db.selectFrom('consumers').select(['id', 'name', 'consumerNo', 'existingConsumerNo', 'link']);
   const consumers = await own.where('mobile', '=', mobile).orderBy('id').execute();
   const rows = await registerRows(db)
+    .select((eb) => {
+      const unlinks = eb.selectFrom('unlinks').select('unlinks.number').where('unlinks.mobile', '=', mobile);
+      return eb.exists(unlinks.whereRef('unlinks.number', '=', 'register.number')).as('isUnlinked');
+    })
     .where('register.mobile', '=', mobile)
     .limit(limits.matches + 1)
     .execute();
-  return { consumers, rows: rows.length > limits.matches ? [] : rows.filter(({ holderId }) => holderId === null) };
+  const free = rows.filter(({ holderId, isUnlinked }) => holderId === null && !isUnlinked);
+  return { consumers, rows: rows.length > limits.matches ? [] : free };
 }
 
 export const countOf = ({ consumers, rows }: Matches): number => consumers.length + rows.length;
 
-/** Several show only their ends, and by the bill's number where there is one: that is the paper that people have. */
+/** One of a mobile's matches, whether it is a consumer or a row. */
+export interface Choice {
+  consumerId: string | null;
+  registerNo: string | null;
+  name: string;
+  /** Each of these names it. The first is the bill's where there is one: that is the paper that people have. */
+  numbers: [string, ...string[]];
+}
+
+export function choicesOf({ consumers, rows }: Matches): Choice[] {
+  const ofConsumers = consumers.map(({ id, name, consumerNo, existingConsumerNo, link }): Choice => {
+    const bill = link === 'verified' ? existingConsumerNo : null;
+    return { consumerId: id, registerNo: null, name, numbers: bill ? [bill, consumerNo] : [consumerNo] };
+  });
+  const ofRows = rows
+    .toSorted((a, b) => (a.number < b.number ? -1 : 1))
+    .map(({ number, name }): Choice => ({ consumerId: null, registerNo: number, name, numbers: [number] }));
+  return [...ofConsumers, ...ofRows];
+}
+
+/** Several show only their ends. */
 export function presentMatches(matches: Matches): Match[] {
-  const isOnly = countOf(matches) === 1;
-  return [
-    ...matches.consumers.map((one) => (!isOnly && one.link === 'verified' && one.existingConsumerNo) || one.consumerNo),
-    ...matches.rows.map(({ number }) => number).sort(),
-  ].map((number) => ({ consumerNo: isOnly ? number : number.slice(-2) }));
+  const choices = choicesOf(matches);
+  return choices.map(({ numbers }) => ({
+    consumerNo: choices.length === 1 ? (numbers.at(-1) as string) : numbers[0].slice(-2),
+  }));
 }
 
 export async function accountOf(db: Reader, mobile: string): Promise<Matches & { role: Role; staff?: Row<'staff'> }> {

@@ -1,12 +1,12 @@
 import * as z from 'zod';
-import { ChooseInput, CodeInput, Role, SignIn, VerifyInput } from '../../domain/schemas/account';
+import { ChooseInput, CodeInput, Role, SignIn, SignOutInput, VerifyInput } from '../../domain/schemas/account';
 import { anySession } from '../core/access';
 import { clientIp } from '../http/clientIp';
 import { languageOf } from '../http/language';
 import { noContent, type Routes } from '../core/routes';
 import { choose } from './choose';
 import { sendCode, verifyCode } from './codes';
-import { endSession } from './sessions';
+import { endSession, signOutEverywhere } from './sessions';
 
 export const authRoutes: Routes = (app, ctx) => {
   app.post(
@@ -35,9 +35,10 @@ export const authRoutes: Routes = (app, ctx) => {
 
   app.post(
     '/auth/sign-out',
-    { config: { access: anySession }, schema: { response: noContent } },
-    async ({ session }, reply) => {
-      await endSession(ctx, session);
+    { config: { access: anySession }, schema: { body: SignOutInput, response: noContent } },
+    async ({ session, body }, reply) => {
+      if (body.everywhere) await ctx.transact((trx) => signOutEverywhere(ctx, trx, session.mobile));
+      else await endSession(ctx, session);
       return reply.code(204).send();
     },
   );

@@ -63,3 +63,16 @@ export async function endSession({ transact }: Context, { tokenHash }: Session):
 export async function endSessionsOf(trx: Db, mobile: string): Promise<void> {
   await trx.deleteFrom('sessions').where('mobile', '=', mobile).execute();
 }
+
+/** For a lost phone. Its device is no longer known, and a code that was already texted to it stops working. */
+export async function signOutEverywhere({ dialect }: Context, trx: Db, mobile: string): Promise<void> {
+  await dialect.lockSignIn(trx);
+  await endSessionsOf(trx, mobile);
+  await trx.deleteFrom('devices').where('mobile', '=', mobile).execute();
+  await trx
+    .updateTable('codes')
+    .set({ state: 'void' })
+    .where('mobile', '=', mobile)
+    .where('state', '=', 'live')
+    .execute();
+}

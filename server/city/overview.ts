@@ -42,11 +42,7 @@ export async function readOverview(ctx: Context): Promise<HydrantLoad[]> {
 
 /** The record of changes, newest first. */
 export async function listAudit({ db, dialect }: Context, query: ListQuery): Promise<RankedPage<AuditEntry>> {
-  let select = db
-    .selectFrom('audit')
-    .leftJoin('staff', 'staff.id', 'audit.staffId')
-    .selectAll('audit')
-    .select('name as staffName');
+  let select = db.selectFrom('audit').selectAll();
   if (query.cursor !== undefined) select = select.where('seq', '<', query.cursor);
   if (query.ids) select = select.where(dialect.isAmong('seq', query.ids.map(Number).filter(Number.isSafeInteger)));
   const page = await readPage(query, false, (count) => select.orderBy('seq', 'desc').limit(count).execute());

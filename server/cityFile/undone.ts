@@ -37,11 +37,11 @@ function fileKey(kind: Deed['kind'], { name, mobile }: { name?: string; mobile?:
 export async function undoneScreenChanges({ trx, deeds, details }: CityEdit): Promise<string[]> {
   const rows = await trx
     .selectFrom('audit')
-    .innerJoin('staff', 'staff.id', 'audit.staffId')
-    .selectAll('audit')
-    .select('staff.name')
+    .selectAll()
+    .where('staffId', 'is not', null)
     .where('seq', '>', trx.selectFrom('city').select('loadedSeq'))
     .where('kind', 'in', SHARED)
+    .where('action', 'in', ['add', 'change', 'remove'])
     .orderBy('seq')
     .execute();
   const byRecord = new Map(deeds.map((deed) => [`${deed.kind} ${deed.recordId}`, deed]));
@@ -56,7 +56,7 @@ export async function undoneScreenChanges({ trx, deeds, details }: CityEdit): Pr
     const ours = byRecord.get(`${row.kind} ${row.recordId}`);
     if (!(ours && overlap(ours, theirs)) && !added.has(fileKey(row.kind, theirs.before))) return [];
     const when = DateTime.fromMillis(row.at, { zone: details.timeZone }).toFormat('yyyy-MM-dd HH:mm');
-    return `  ${when}, ${row.name}: ${describeDeed(theirs)}`;
+    return `  ${when}, ${row.staffName}: ${describeDeed(theirs)}`;
   });
 }
 

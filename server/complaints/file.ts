@@ -1,8 +1,8 @@
-import type { Insertable } from 'kysely';
+import type { InsertObject } from 'kysely';
 import { limits } from '../../domain/limits';
 import type { ComplaintInput } from '../../domain/schemas/complaint';
-import { putOnRecord } from '../core/audit';
-import { scopeOf, staffIdOf, type Viewer } from '../core/who';
+import { putOnRecord, staffColumns } from '../core/audit';
+import { scopeOf, type Viewer } from '../core/who';
 import { complaintNo } from '../db/values';
 import { ownAddress } from '../consumers/addresses';
 import { lockConsumer, readConsumer } from '../consumers/consumers';
@@ -17,7 +17,7 @@ import { readComplaint } from './read';
 export async function insertComplaint(
   ctx: Context,
   trx: Db,
-  values: Omit<Insertable<Tables['complaints']>, 'status' | 'createdAt'>,
+  values: Omit<InsertObject<Tables, 'complaints'>, 'status' | 'createdAt'>,
 ): Promise<number> {
   const complaint = await trx
     .insertInto('complaints')
@@ -28,8 +28,18 @@ export async function insertComplaint(
   return complaint.seq;
 }
 
-/** The hydrant that answers for a consumer's default address. */
-export async function nearestToHome({ city }: Context, trx: Db, consumerId: string): Promise<string> {
+/**
+ * The hydrant that hears a complaint: the first of `preferred` that the city still has, since one that has gone has no
+ * staff to answer. Otherwise it is the one that answers for the consumer's default address.
+ */
+export async function complaintHydrant(
+  { city }: Context,
+  trx: Db,
+  consumerId: string,
+  ...preferred: (string | undefined)[]
+): Promise<string> {
+  const listed = preferred.find((id) => id !== undefined && city.hydrants.get(id)?.listed);
+  if (listed) return listed;
   const { defaultAddressId } = await readConsumer(trx, consumerId);
   return answeringHydrant(city, await ownAddress(trx, consumerId, defaultAddressId)).id;
 }
@@ -61,13 +71,9 @@ export function fileComplaint(
       throw new Refusal('complaint_limit', (say) => say.complaint.limit);
     }
 
-    // A hydrant that left the city file has no staff to answer.
-    const hydrantId =
-      request && ctx.city.hydrants.get(request.hydrantId)?.listed
-        ? request.hydrantId
-        : (scopeOf(viewer).hydrantId ?? (await nearestToHome(ctx, trx, consumerId)));
+    const hydrantId = await complaintHydrant(ctx, trx, consumerId, request?.hydrantId, scopeOf(viewer).hydrantId);
     const requestSeq = request?.seq;
-    const complaint = { id, consumerId, hydrantId, requestSeq, category, text, staffId: staffIdOf(viewer) };
+    const complaint = { id, consumerId, hydrantId, requestSeq, category, text, ...staffColumns(trx, viewer) };
     const seq = await insertComplaint(ctx, trx, { ...complaint, fromDispute: 0 });
     const deed = { kind: 'complaint', recordId: id, label: complaintNo(seq), after: { hydrantId } } as const;
     if (viewer.role === 'admin') await putOnRecord({ trx, actor: viewer, now: ctx.now() }, deed);

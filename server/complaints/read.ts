@@ -24,9 +24,8 @@ function complaintsIn({ db }: Context, { consumerId, hydrantId }: Scope, isFew: 
     .selectFrom('complaints')
     .innerJoin('consumers', 'consumers.id', 'complaints.consumerId')
     .leftJoin('requests', 'requests.seq', 'complaints.requestSeq')
-    .leftJoin('staff', 'staff.id', 'complaints.staffId')
     .selectAll('complaints')
-    .select([...contactColumns, 'requests.id as requestId', 'staff.name as filedBy'])
+    .select([...contactColumns, 'requests.id as requestId'])
     .where((eb) => eb.and({ 'complaints.consumerId': consumerId }));
   if (hydrantId === undefined) return select;
   return select.where(isFew ? unindexed('complaints.hydrantId') : 'complaints.hydrantId', '=', hydrantId);
@@ -66,7 +65,7 @@ async function present(ctx: Context, viewer: Viewer, rows: Rows): Promise<Compla
       resolvedAt: isoTime(row.resolvedAt),
       reopenedAt: isoTime(row.reopenedAt),
       actions: allowedComplaintActions[status][viewer.role],
-      filedBy: (isInside(viewer) && row.filedBy) || undefined,
+      filedBy: (isInside(viewer) && row.staffName) || undefined,
       consumer: isInside(viewer) ? contactOf(row) : undefined,
     };
   });

@@ -9,7 +9,7 @@ import { isInside, scopeOf, staffIdOf, type Viewer } from '../core/who';
 import type { Db, Row } from '../db/tables';
 import { complaintNo } from '../db/values';
 import { notFound, Refusal } from '../refusal';
-import { nearestToHome } from './file';
+import { complaintHydrant } from './file';
 import { readColumn, tellOfChange } from './news';
 import { readComplaint, statusAt } from './read';
 
@@ -84,11 +84,9 @@ async function change(ctx: Context, trx: Db, viewer: Viewer, id: string, action:
       .execute();
   }
   const columns = columnsAfter(complaint, viewer, action, said, at);
-  const isListed = (hydrantId: string) => ctx.city.hydrants.get(hydrantId)?.listed;
-  if (columns.hydrantId !== undefined && !isListed(columns.hydrantId)) throw notFound('hydrant');
-  // Reopened at a hydrant that has gone since, it would have nobody to answer it.
-  if (columns.reopenedAt && !isListed(complaint.hydrantId))
-    columns.hydrantId = await nearestToHome(ctx, trx, complaint.consumerId);
+  if (columns.hydrantId !== undefined && !ctx.city.hydrants.get(columns.hydrantId)?.listed) throw notFound('hydrant');
+  if (columns.reopenedAt)
+    columns.hydrantId = await complaintHydrant(ctx, trx, complaint.consumerId, complaint.hydrantId);
   // What an admin does is news to the hydrant too.
   if (viewer.role !== 'admin') columns[readColumn(viewer)] = next;
   const changed = await trx

@@ -14,20 +14,43 @@ import { linkProven } from './proof';
 
 export const dropClaim = (trx: Db, id: string) => trx.deleteFrom('claims').where('consumerId', '=', id).execute();
 
-/** Follows a new number or mobile, under the sign-in lock. A claim that stays goes to the hydrant of the home address. */
-export async function settleLink(ctx: Context, trx: Db, consumer: ConsumerRow): Promise<void> {
+/**
+ * Follows a new number or mobile, under the sign-in lock, and answers whether that linked the consumer. A claim that stays
+ * goes to the hydrant of the home address.
+ */
+export async function settleLink(ctx: Context, trx: Db, consumer: ConsumerRow): Promise<boolean> {
   const { id, link, defaultAddressId } = consumer;
   await dropClaim(trx, id);
-  if ((await linkProven(ctx, trx, [id])) > 0 || link !== 'claimed') return;
+  const isLinked = (await linkProven(ctx, trx, [id])) > 0;
+  if (isLinked || link !== 'claimed') return isLinked;
   const home = await ownAddress(trx, id, defaultAddressId);
   const hydrantId = listedHydrants(ctx.city).length > 0 ? answeringHydrant(ctx.city, home).id : null;
   await trx.insertInto('claims').values({ consumerId: id, hydrantId }).execute();
+  return false;
 }
 
 async function checkRowIsFree(trx: Db, number: string | null): Promise<void> {
   const row = await registerRows(trx).where('number', '=', number).executeTakeFirst();
   if (!row) throw new Refusal('wrong_status', (say) => say.staff.consumers.noSuchRow);
   if (row.holderId) throw new Refusal('already_exists', (say) => say.staff.consumers.rowTaken);
+}
+
+/** The mobile is kept too, so that deleting the account and registering again does not bring the link back. */
+async function holdUnlink(trx: Db, { id, mobile, existingConsumerNo }: ConsumerRow): Promise<void> {
+  const number = existingConsumerNo as string;
+  const proof = trx
+    .selectFrom('register')
+    .select('mobile')
+    .where((eb) => eb.and({ number, mobile }));
+  await trx.insertInto('unlinks').values({ number, consumerId: id, mobile: proof }).execute();
+}
+
+async function liftUnlink(trx: Db, { id, mobile, existingConsumerNo }: ConsumerRow): Promise<void> {
+  await trx
+    .deleteFrom('unlinks')
+    .where('number', '=', existingConsumerNo)
+    .where((eb) => eb.or({ consumerId: id, mobile }))
+    .execute();
 }
 
 /** An admin can also refuse a link that was verified, which frees its row. A refused number stays, to be corrected. */
@@ -50,6 +73,8 @@ export function judgeClaim(ctx: Context, viewer: Viewer, id: string, { approve, 
       .where('id', '=', id)
       .execute();
     await dropClaim(trx, id);
+    if (approve) await liftUnlink(trx, consumer);
+    else if (consumer.link === 'verified') await holdUnlink(trx, consumer);
     const deed = { action: approve ? 'approve' : 'refuse', before: { link: consumer.link }, after: { link } };
     await recordForConsumer(ctx, trx, viewer, consumer, deed);
   });

@@ -1,4 +1,5 @@
 // Deleting an account. Its rows stay for the reports, with their numbers, times and amounts, and nothing else.
+import { clearLocks } from '../auth/locks';
 import type { Context } from '../core/context';
 import { checkVersion } from '../core/versions';
 import type { Viewer } from '../core/who';
@@ -22,8 +23,9 @@ export function aboutConsumer(trx: Db, id: string) {
 export async function forgetMobile(trx: Db, mobile: string): Promise<void> {
   for (const table of ['consumers', 'staff'] as const)
     if (await trx.selectFrom(table).select('id').where('mobile', '=', mobile).executeTakeFirst()) return;
-  for (const table of ['sessions', 'codes', 'guesses', 'devices'] as const)
+  for (const table of ['sessions', 'codes', 'devices'] as const)
     await trx.deleteFrom(table).where('mobile', '=', mobile).execute();
+  await clearLocks(trx, mobile);
 }
 
 /** A reason is whatever someone typed, and can hold a name or a number. */
@@ -73,6 +75,9 @@ export function eraseConsumer(ctx: Context, viewer: Viewer, id: string, version?
     await eraseRequests(trx, id);
     await eraseComplaints(trx, id, ctx.now());
     await trx.deleteFrom('messages').where('subject', 'in', aboutConsumer(trx, id)).execute();
+    // An Unlink goes on holding against the mobile only where the register has that mobile anyway.
+    const ownRows = trx.selectFrom('register').select('number').where('mobile', '=', consumer.mobile);
+    await trx.deleteFrom('unlinks').where('consumerId', '=', id).where('number', 'not in', ownRows).execute();
     await trx.deleteFrom('preferences').where('ownerId', '=', id).execute();
     const deeds = trx.selectFrom('audit').select(['seq', 'before', 'after']);
     for (const { seq, before, after } of await deeds.where('recordId', 'in', aboutConsumer(trx, id)).execute()) {

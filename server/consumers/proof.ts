@@ -9,7 +9,8 @@ export const rowsOfMobile = sql<number>`(select count(*) from
 
 /**
  * Links each of these consumers whose mobile proves a row of the register to be theirs: they typed its number, or each
- * is that mobile's only one. The caller holds the sign-in lock. Answers with how many it linked.
+ * is that mobile's only one. A link that an admin has undone is left for staff to approve. The caller holds the sign-in
+ * lock. Answers with how many it linked.
  */
 export async function linkProven({ dialect }: Context, trx: Db, among: string[]): Promise<number> {
   const linked = await trx
@@ -30,6 +31,10 @@ export async function linkProven({ dialect }: Context, trx: Db, among: string[])
     .where(
       sql<boolean>`not exists (select 1 from consumers rival where rival."existingConsumerNo" = register.number
         and (rival.link = 'verified' or (rival.mobile = consumers.mobile and rival.id < consumers.id)))`,
+    )
+    .where(
+      sql<boolean>`not exists (select 1 from unlinks where unlinks.number = register.number
+        and (unlinks."consumerId" = consumers.id or unlinks.mobile = consumers.mobile))`,
     )
     .returning('id')
     .execute();

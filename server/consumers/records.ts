@@ -1,5 +1,8 @@
 // A consumer as staff and admins see them.
 import type { ConsumerPage, ConsumerQuery, ConsumerRecord } from '../../domain/schemas/account';
+import { numberSecret } from '../auth/choose';
+import { triesLeftAt } from '../auth/guesses';
+import { findLock } from '../auth/locks';
 import { matchesOf, registerRows } from '../auth/matches';
 import type { Context } from '../core/context';
 import { searchFor } from '../core/search';
@@ -9,6 +12,7 @@ import { readPage, requestNo } from '../db/values';
 import { readPreferences } from '../outbox/preferences';
 import { invalid, notFound } from '../refusal';
 import { presentConsumer, type ConsumerRow } from './consumers';
+import { countLookUps } from './lookUps';
 
 const lastRequest = (db: Reader, consumerId: string) =>
   db
@@ -38,18 +42,18 @@ async function present(
 ): Promise<ConsumerRecord> {
   const { id, mobile, existingConsumerNo } = consumer;
   const isVisible = (hydrantId: string | null): boolean => (scopeOf(viewer).hydrantId ?? hydrantId) === hydrantId;
-  const locks = db.selectFrom('guesses').select('at').where('mobile', '=', mobile).where('lockedUntil', '>', now());
-  const [row, last, lock] = await Promise.all([
+  const [row, last, lock, numberTries] = await Promise.all([
     existingConsumerNo ? registerRows(db).where('number', '=', existingConsumerNo).executeTakeFirst() : undefined,
     lastRequest(db, id),
-    locks.executeTakeFirst(),
+    findLock(db, { mobile }, now()),
+    triesLeftAt(db, numberSecret(mobile), now()),
   ]);
   return {
     ...presentConsumer(consumer),
     usesApp: consumer.usesApp === 1,
     language: (await readPreferences(city, db, id)).language,
     isDeleted: consumer.deletedAt !== null,
-    isLocked: lock !== undefined,
+    isLocked: lock !== undefined || numberTries === 0,
     row: row ? { ...row, isTaken: (row.holderId ?? id) !== id } : null,
     mayJudge: consumer.link === 'claimed' && isVisible(consumer.hydrantId),
     mayBookAnyway: await mayBookAnyway(db, viewer, id),
@@ -66,10 +70,13 @@ export async function readRecord(ctx: Context, viewer: Viewer, id: string): Prom
 }
 
 /** Only a whole mobile or number finds anyone, so that the register cannot be browsed. */
-async function search(ctx: Context, typed: string) {
+async function search(ctx: Context, viewer: Viewer, typed: string) {
   const [{ db }, { consumers, mobile, number }] = [ctx, searchFor(ctx, typed)];
   const found = withClaims(db).where('consumers.id', 'in', consumers);
   const byNumber = await registerRows(db).where('number', '=', number).where('holder.id', 'is', null).execute();
+  const people = [...(await found.execute()), ...byNumber.map((row) => ({ ...row, id: row.number }))];
+  const foundByNumber = people.filter((person) => person.mobile !== mobile).map(({ id }) => id);
+  await countLookUps(ctx, viewer, foundByNumber);
   const byMobile = mobile ? (await matchesOf(db, mobile)).rows : [];
   return { found, rows: [...byNumber, ...byMobile.filter((row) => row.number !== number)] };
 }
@@ -77,7 +84,7 @@ async function search(ctx: Context, typed: string) {
 export async function listConsumers(ctx: Context, viewer: Viewer, query: ConsumerQuery): Promise<ConsumerPage> {
   const { q, link, ids, cursor = 0 } = query;
   if (q === undefined && link === undefined) throw invalid((say) => say.input.missing('q'), 'q');
-  const { found, rows } = q === undefined ? { found: withClaims(ctx.db), rows: [] } : await search(ctx, q);
+  const { found, rows } = q === undefined ? { found: withClaims(ctx.db), rows: [] } : await search(ctx, viewer, q);
   const select = ids ? found.where(ctx.dialect.isAmong('consumers.id', ids)) : found;
 
   const page = await readPage(query, true, async (count) => {

@@ -2,10 +2,10 @@ import { randomInt } from 'node:crypto';
 import type { RegisterInput } from '../../domain/schemas/account';
 import { matchesOf } from '../auth/matches';
 import { markUsesApp } from '../auth/sessions';
-import type { Context } from '../core/context';
+import type { Context, ServiceContext } from '../core/context';
 import { requireMobile } from '../core/mobile';
 import { writeOnce, type Attempt } from '../core/once';
-import { isDesk, type Session } from '../core/who';
+import { isDesk, type Session, type Viewer } from '../core/who';
 import type { Db } from '../db/tables';
 import { newId } from '../db/values';
 import { savePreferences } from '../outbox/preferences';
@@ -14,6 +14,7 @@ import { Refusal } from '../refusal';
 import { checkServed } from './addresses';
 import { settleLink } from './claims';
 import { readConsumer, recordForConsumer, type ConsumerRow } from './consumers';
+import { countTypedNumber } from './typedNumber';
 
 type NewConsumer = Omit<ConsumerRow, 'consumerNo' | 'version' | 'deletedAt'>;
 
@@ -27,17 +28,32 @@ async function insertWithNumber(trx: Db, values: NewConsumer): Promise<ConsumerR
   return consumer ?? insertWithNumber(trx, values);
 }
 
+/** Only the clerk's word says that the caller holds that mobile, so the link is their approval, under the bill's name. */
+async function recordApproval(ctx: Context, trx: Db, clerk: Viewer, consumer: ConsumerRow): Promise<void> {
+  await trx
+    .updateTable('consumers')
+    .set((eb) => ({
+      name: eb.selectFrom('register').select('register.name').whereRef('number', '=', 'existingConsumerNo'),
+    }))
+    .where('id', '=', consumer.id)
+    .execute();
+  const approval = { action: 'approve', before: { link: consumer.link }, after: { link: 'verified' } };
+  await recordForConsumer(ctx, trx, clerk, consumer, approval);
+}
+
 /** Registers the session's own mobile, or for staff a caller's. A mobile's further consumers come only from its rows. */
-export function register(ctx: Context, session: Session, input: RegisterInput, attempt: Attempt) {
+export async function register(ctx: ServiceContext, session: Session, input: RegisterInput, attempt: Attempt) {
   const { name, address } = input;
   const clerk = isDesk(session) ? session : undefined;
   const mobile = clerk ? requireMobile(input.mobile ?? '', ctx.city.country, 'mobile') : session.mobile;
   if (clerk) checkServed(ctx.city, clerk, address);
+  const chosen = session.role === 'unregistered' && session.registerNo;
+  const number = chosen || input.existingConsumerNo || null;
+  if (!chosen) await countTypedNumber(ctx, session, mobile, number);
 
   async function write(trx: Db, id: string): Promise<void> {
     await ctx.dialect.lockSignIn(trx);
     const { consumers, rows } = await matchesOf(trx, mobile);
-    const number = (session.role === 'unregistered' && session.registerNo) || input.existingConsumerNo || null;
     if (consumers.length > 0 && !rows.some((row) => row.number === number))
       throw new Refusal('already_registered', (say) => say.signIn.registered);
 
@@ -50,7 +66,7 @@ export function register(ctx: Context, session: Session, input: RegisterInput, a
       .values({ ...address, id: consumer.defaultAddressId, consumerId: id })
       .execute();
     if (input.language) await savePreferences(ctx.city, trx, id, { language: input.language });
-    await settleLink(ctx, trx, consumer);
+    const isLinked = await settleLink(ctx, trx, consumer);
 
     // Its other devices that are waiting at Register for the same consumer go on too.
     const signedIn = await trx
@@ -68,6 +84,7 @@ export function register(ctx: Context, session: Session, input: RegisterInput, a
     if (signedIn.length > 0) await markUsesApp(trx, id);
     if (!clerk) return;
     await recordForConsumer(ctx, trx, clerk, consumer, { action: 'add' });
+    if (isLinked) await recordApproval(ctx, trx, clerk, consumer);
     await textAccount(ctx, trx, consumer, ({ text }) =>
       text.account.registered(consumer.consumerNo, ctx.city.helpline),
     );

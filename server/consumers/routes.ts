@@ -11,6 +11,7 @@ import {
 } from '../../domain/schemas/account';
 import { IdParams, Seen } from '../../domain/schemas/common';
 import { unlock } from '../auth/codes';
+import { signOutEverywhere } from '../auth/sessions';
 import { adminOnly, consumerIdOf, members, staffOrAdmin, viewerOf } from '../core/access';
 import { attemptOf, created, createSchema } from '../core/creates';
 import { noContent, type Routes } from '../core/routes';
@@ -20,6 +21,7 @@ import { lockConsumer, readConsumer, recordForConsumer } from './consumers';
 import { eraseConsumer } from './erase';
 import { listConsumers, readRecord } from './records';
 import { register } from './register';
+import { countTypedNumber } from './typedNumber';
 import { updateConsumer } from './update';
 
 const ownOrAdmin: FastifyContextConfig = { access: ['consumer', 'admin'] };
@@ -46,7 +48,11 @@ export const consumerRoutes: Routes = (app, ctx) => {
   app.patch(
     '/consumers/:id',
     { config: ownOrAdmin, schema: { params: IdParams, body: ConsumerPatch, response: { 200: Consumer } } },
-    async (call) => updateConsumer(ctx, viewerOf(call), consumerIdOf(call, call.params.id), call.body),
+    async (call) => {
+      const { id, mobile } = await readConsumer(ctx.db, consumerIdOf(call, call.params.id));
+      await countTypedNumber(ctx, call.session, mobile, call.body.existingConsumerNo);
+      return updateConsumer(ctx, viewerOf(call), id, call.body);
+    },
   );
 
   app.delete(
@@ -81,6 +87,17 @@ export const consumerRoutes: Routes = (app, ctx) => {
       return readRecord(ctx, viewer, id);
     },
   );
+
+  app.post('/consumers/:id/sign-out', { config: adminOnly, schema: one }, async (call) => {
+    await ctx.transact(async (trx) => {
+      // Before the consumer is read, since a change of mobile takes this lock too.
+      await ctx.dialect.lockSignIn(trx);
+      const consumer = await readConsumer(trx, call.params.id);
+      await signOutEverywhere(ctx, trx, consumer.mobile);
+      await recordForConsumer(ctx, trx, viewerOf(call), consumer, { action: 'signOut' });
+    });
+    return readRecord(ctx, viewerOf(call), call.params.id);
+  });
 
   app.post('/consumers/:id/unlock', { config: adminOnly, schema: one }, async (call) => {
     await unlock(ctx, viewerOf(call), (await readConsumer(ctx.db, call.params.id)).mobile);

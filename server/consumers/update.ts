@@ -46,14 +46,14 @@ export function updateConsumer(ctx: Context, viewer: Viewer, id: string, input: 
     if (mobile !== undefined || patch.existingConsumerNo !== undefined) await ctx.dialect.lockSignIn(trx);
     const before = await lockConsumer(ctx, trx, id);
     const isOwn = viewer.role === 'consumer';
-    const columns = edited(before, patch, (say) => (isOwn ? say.write.yourProfile : before.consumerNo));
+    // A number that was refused or unlinked is a new claim when it is saved again.
+    const link = patch.existingConsumerNo && before.link === 'none' ? 'claimed' : undefined;
+    const columns = edited(before, { ...patch, link }, (say) => (isOwn ? say.write.yourProfile : before.consumerNo));
     if (!columns) return readConsumer(trx, id);
 
     const after = { ...before, ...columns };
-    const [isNewMobile, isNewNumber] = [
-      after.mobile !== before.mobile,
-      after.existingConsumerNo !== before.existingConsumerNo,
-    ];
+    const isNewMobile = after.mobile !== before.mobile;
+    const isNewNumber = after.existingConsumerNo !== before.existingConsumerNo || link !== undefined;
     if (isNewMobile && isOwn) throw new Refusal('forbidden', (say) => say.account.mobileByAdmin);
     if (isNewNumber && before.link === 'verified')
       throw new Refusal('wrong_status', (say) => say.account.numberVerified, { version: before.version });

@@ -22,6 +22,12 @@ export function differences<T extends object>(before: T, after: Partial<T>): Par
   return Object.fromEntries(Object.entries(after).filter(differs)) as Partial<T>;
 }
 
+/** The columns that say who acted. History keeps the name of the time, whatever they are called later. */
+export function staffColumns(trx: Db, actor: Actor) {
+  const staffId = staffIdOf(actor);
+  return { staffId, staffName: staffId && trx.selectFrom('staff').select('name').where('id', '=', staffId) };
+}
+
 /** Records a change in its own transaction. Of an edit it keeps only the fields that changed, and answers with that. */
 export async function putOnRecord({ trx, actor, now }: Recorder, deed: Deed): Promise<Deed> {
   const { before: whole, kind, recordId, label } = deed;
@@ -35,7 +41,7 @@ export async function putOnRecord({ trx, actor, now }: Recorder, deed: Deed): Pr
   await trx
     .insertInto('audit')
     .values({
-      ...{ at: now, by, staffId: staffIdOf(actor), kind, recordId, label, action },
+      ...{ at: now, by, ...staffColumns(trx, actor), kind, recordId, label, action },
       ...{ before: before && JSON.stringify(before), after: after && JSON.stringify(after) },
     })
     .execute();

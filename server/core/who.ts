@@ -52,3 +52,6 @@ export const isInside = ({ role }: Actor): boolean => role !== 'consumer' && rol
 export const partyOf = ({ role }: Actor): Party => (role === 'command' ? 'admin' : role);
 
 export const staffIdOf = (actor: Actor): string | null => ('staffId' in actor ? actor.staffId : null);
+
+/** The id of the consumer, or of the member of staff. */
+export const ownerIdOf = (viewer: Viewer): string => (viewer.role === 'consumer' ? viewer.consumerId : viewer.staffId);

@@ -77,6 +77,8 @@ export interface Tables {
     seq: Generated<number>;
     at: Time;
     staffId: string | null;
+    /** As it was at the time, here and on events and complaints. */
+    staffName: string | null;
     before: Json | null;
     after: Json | null;
   };
@@ -134,8 +136,14 @@ export interface Tables {
     timedOut: Generated<Flag>;
     createdAt: Time;
   };
-  /** One row a wrong guess. `lockedUntil` is 0 but for the guess that brought a lock. */
-  guesses: { mobile: string; device: string; at: Time; lockedUntil: Time };
+  /** One row a wrong guess. Its owner is a mobile, or a request's id. With no `expiresAt`, it counts for good. */
+  guesses: { owner: string; secret: string; valueHash: string; expiresAt: Time | null };
+  /** Of sign-in, after too many wrong codes. */
+  locks: { mobile: string; device: string; at: Time; lockedUntil: Time };
+  /** The consumers and register rows that an account has lately found by number. */
+  lookUps: { account: string; found: string; at: Time };
+  /** The links that an admin has undone. `mobile` is the row's, where that is what had proved the link. */
+  unlinks: { number: string; consumerId: string; mobile: string | null };
   devices: { mobile: string; hash: string; expiresAt: Time };
   /** Hashes of an Idempotency-Key and of what was sent with it. */
   writeKeys: { id: string; digest: string; recordId: string; createdAt: Time };
@@ -150,7 +158,8 @@ export interface Tables {
     hydrantId: string | null;
     /** The row of the register that it chose, and has yet to register. */
     registerNo: string | null;
-    wrongChoices: Generated<number>;
+    /** The consumers' ids and the rows' numbers that it had open before its present one. */
+    opened: Generated<Json>;
     pushToken: string | null;
     platform: DeviceTokenInput['platform'] | null;
     expiresAt: Time;
@@ -202,7 +211,6 @@ export interface Tables {
     closeReason: CloseReason | null;
     unreached: Generated<Flag>;
     deliveryCode: string | null;
-    wrongCodes: Generated<number>;
     proven: Generated<Flag>;
     /** Of the token in its driver's link. */
     tripHash: string | null;
@@ -227,6 +235,7 @@ export interface Tables {
     action: RequestAction | 'book';
     by: Party;
     staffId: string | null;
+    staffName: string | null;
     /** Null where there are none, and on events from 0.1.0. */
     details: Json | null;
   };
@@ -271,6 +280,7 @@ export interface Tables {
     fromDispute: Flag;
     /** Who filed it for a caller. */
     staffId: string | null;
+    staffName: string | null;
     createdAt: Time;
     resolvedAt: Time | null;
     reopenedAt: Time | null;

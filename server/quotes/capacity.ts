@@ -32,8 +32,10 @@ export function checkSlot(ctx: Context, { preferredDate, slot }: Pick<BookingInp
     : new Refusal('slot_unavailable', (say) => say.booking.tooFarAhead, { field: 'preferredDate' });
 }
 
-export function checkOpen({ city }: Context, { hydrantId, preferredDate }: Place): void {
-  const closure = closureOn(city, hydrantId, preferredDate);
+/** A late request is served today at the earliest, so today's closure is the one that stands in its way. */
+export function checkOpen({ city, now }: Context, { hydrantId, preferredDate }: Place): void {
+  const { today } = city.calendar(now());
+  const closure = closureOn(city, hydrantId, preferredDate < today ? today : preferredDate);
   if (closure)
     throw new Refusal('closed', (say) => say.booking.closed(hydrantRef(city, hydrantId).name, closure.notice));
 }

@@ -40,7 +40,7 @@ export const actionTable: Record<Exclude<RequestAction, 'autoClose'>, Action> = 
   reject: reasoned,
   assign: crewed('assign'),
   dispatch: crewed('dispatch'),
-  deliver: action(DeliverInput, (body, { ctx, viewer, id }) => delivery(ctx, viewer, id, body)),
+  deliver: action(DeliverInput, (body, { ctx }) => delivery(ctx, body)),
   recall: action(ReasonInput, recall),
   cancel: plain,
   confirm: plain,

@@ -4,7 +4,7 @@ import { compactNumber } from '../../domain/numbers';
 import type { DisputeInput } from '../../domain/schemas/request';
 import { HOUR } from '../../domain/time';
 import type { Viewer } from '../core/who';
-import { insertComplaint } from '../complaints/file';
+import { complaintHydrant, insertComplaint } from '../complaints/file';
 import { readConsumer } from '../consumers/consumers';
 import type { Context, ServiceContext } from '../core/context';
 import { newId, requestNo, requestSeqOf } from '../db/values';
@@ -46,9 +46,11 @@ export function dispute(ctx: Context, input: DisputeInput): Change {
       const { id: savedId, text } = await complaint.executeTakeFirstOrThrow();
       return (input.text ?? text) === text ? undefined : { words: (say) => say.write.theComplaint(text), savedId };
     },
-    async prepare(trx, { seq, consumerId, hydrantId }) {
+    async prepare(trx, request) {
+      const { seq, consumerId } = request;
       // The account may have been deleted while this waited for the request.
       await readConsumer(trx, consumerId);
+      const hydrantId = await complaintHydrant(ctx, trx, consumerId, request.hydrantId);
       const complaint = { id: newId(), consumerId, hydrantId, requestSeq: seq, text: input.text ?? '' };
       await insertComplaint(ctx, trx, { ...complaint, category: 'not_delivered', fromDispute: 1 });
       return { complaintId: complaint.id };

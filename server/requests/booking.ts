@@ -101,9 +101,10 @@ function bookingChain(db: Db, terms: Slots<Terms>, dialect: Dialect): Chain<Row<
     later: (ofRequest) => [
       db
         .insertInto('events')
-        .columns(['requestSeq', 'at', 'action', 'by', 'staffId', 'details'])
+        .columns(['requestSeq', 'at', 'action', 'by', 'staffId', 'staffName', 'details'])
         .expression(
           sql`select ${ofRequest('seq')}, ${createdAt}, 'book', ${by}, ${staffId},
+            (select name from staff where id = ${staffId}),
             ${dialect.withField(details, 'hydrantId', ofRequest('hydrantId'))} where ${ofRequest('seq')} is not null`,
         )
         .returning('seq'),

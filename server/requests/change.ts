@@ -1,5 +1,6 @@
 import { allowedActions, isRepeat, transitions, type RequestAction } from '../../domain/requestStatus';
 import type { EventDetails } from '../../domain/schemas/request';
+import { transactWithGuess } from '../auth/guesses';
 import { putOnRecord } from '../core/audit';
 import type { Context } from '../core/context';
 import { checkVersion, holdsAlready, outOfStep } from '../core/versions';
@@ -27,7 +28,7 @@ export interface Change {
    * id of the record that holds them, where that is not the request.
    */
   savedInstead?(trx: Db, request: RequestRow): Promise<Saved | undefined> | Saved | undefined;
-  /** Runs once the action is known to be allowed, and gives further columns to set. */
+  /** Runs once the action is known to be allowed, before anything is written, and gives further columns to set. */
   prepare?(trx: Db, request: RequestRow): Promise<Partial<RequestRow>> | Partial<RequestRow>;
   /** For the driver's text, where the change gives the trip to one. */
   tripLink?: string;
@@ -74,7 +75,7 @@ export function changeRequest(
   action: RequestAction,
   change: Change = {},
 ): Promise<void> {
-  return ctx.transact(async (trx) => {
+  return transactWithGuess(ctx, async (trx) => {
     const before = await lockRequest(ctx, trx, actor, id);
     const [at, number] = [ctx.now(), requestNo(before.seq)];
     if (change.isDone?.(before) ?? isRepeat(before, action)) {

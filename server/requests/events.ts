@@ -1,6 +1,7 @@
 import { transitions } from '../../domain/requestStatus';
 import type { EventDetails, RequestEvent } from '../../domain/schemas/request';
-import { isInside, partyOf, staffIdOf, type Actor } from '../core/who';
+import { staffColumns } from '../core/audit';
+import { isInside, partyOf, type Actor } from '../core/who';
 import type { Db, Reader } from '../db/tables';
 import { isoTime } from '../db/values';
 
@@ -14,7 +15,7 @@ interface Happening {
 export async function addEvent(trx: Db, actor: Actor, { details, ...event }: Happening): Promise<void> {
   await trx
     .insertInto('events')
-    .values({ ...event, by: partyOf(actor), staffId: staffIdOf(actor), details: details && JSON.stringify(details) })
+    .values({ ...event, by: partyOf(actor), ...staffColumns(trx, actor), details: details && JSON.stringify(details) })
     .execute();
 }
 
@@ -30,15 +31,14 @@ export function presentEvent(reader: Actor, stored: Omit<RequestEvent, 'at'> & {
 export async function readEvents(db: Reader, reader: Actor, requestSeq: number): Promise<RequestEvent[]> {
   const events = await db
     .selectFrom('events')
-    .leftJoin('staff', 'staff.id', 'events.staffId')
-    .select(['at', 'action', 'by', 'details', 'staff.name'])
+    .select(['at', 'action', 'by', 'details', 'staffName'])
     .where('requestSeq', '=', requestSeq)
     .orderBy('seq')
     .execute();
-  return events.map(({ details, name, ...event }) =>
+  return events.map(({ details, staffName, ...event }) =>
     presentEvent(reader, {
       ...event,
-      staffName: name ?? undefined,
+      staffName: staffName ?? undefined,
       details: details ? (JSON.parse(details) as EventDetails) : undefined,
     }),
   );

@@ -1,56 +1,53 @@
 // The delivery code, which only the consumer is given, and the driver's page, where it is entered.
-import { limits } from '../../domain/limits';
 import { totalCharge } from '../../domain/price';
+import type { DeliverInput } from '../../domain/schemas/request';
 import { Proof, ProofInput, Trip, TripParams } from '../../domain/schemas/trip';
+import { judgeGuess, triesLeftAt, WrongGuess, type Secret, type Verdict } from '../auth/guesses';
 import { hashToken } from '../auth/tokens';
 import { hydrantRef } from '../core/city';
-import type { Context } from '../core/context';
+import type { ServiceContext } from '../core/context';
 import type { Routes } from '../core/routes';
-import { checkVersion } from '../core/versions';
-import type { Actor } from '../core/who';
+import type { Db, Row } from '../db/tables';
 import { requestNo } from '../db/values';
 import { languageOfDriver } from '../fleet/fleet';
-import { notFound, Refusal } from '../refusal';
-import { changeRequest, lockRequest, type Change } from './change';
+import { notFound } from '../refusal';
+import { changeRequest, type Change } from './change';
 
-interface Delivery {
-  deliveryCode?: string;
-  version?: number;
+/** The code and its tries belong to the request, so a recall brings no new ones. */
+const deliverySecret = ({ id }: { id: string }): Secret => ({ owner: id, name: 'deliveryCode' });
+
+function judgeCode(ctx: ServiceContext, trx: Db, request: Row<'requests'>, value: string): Promise<Verdict> {
+  return judgeGuess(ctx, trx, deliverySecret(request), { value, isRight: () => value === request.deliveryCode });
 }
 
-const triesLeft = ({ wrongCodes }: { wrongCodes: number }): number => limits.wrongDeliveryCodes - wrongCodes;
-
-const wrongCode = (left: number): Refusal =>
-  new Refusal('wrong_code', (say) => (left > 0 ? say.signIn.wrong(left) : say.trip.noTriesLeft), {
-    field: 'deliveryCode',
-  });
-
-/** A wrong code is counted in a transaction of its own, which its refusal does not undo. */
-async function checkCode(ctx: Context, actor: Actor, id: string, { deliveryCode, version }: Delivery): Promise<void> {
-  const left = await ctx.transact(async (trx) => {
-    const request = await lockRequest(ctx, trx, actor, id);
-    if (request.status !== 'dispatched') return undefined;
-    checkVersion(request, version, () => requestNo(request.seq));
-    if (triesLeft(request) === 0) return 0;
-    if (request.deliveryCode === deliveryCode) return undefined;
-    const wrongCodes = request.wrongCodes + 1;
-    await trx.updateTable('requests').set({ wrongCodes }).where('seq', '=', request.seq).execute();
-    return triesLeft({ wrongCodes });
-  });
-  if (left !== undefined) throw wrongCode(left);
-}
-
-export async function delivery(ctx: Context, actor: Actor, id: string, input: Delivery): Promise<Change> {
-  const { deliveryCode, version } = input;
-  if (deliveryCode !== undefined) await checkCode(ctx, actor, id, input);
+export function delivery(ctx: ServiceContext, { deliveryCode, version }: DeliverInput): Change {
   return {
     version,
     savedInstead: (_trx, { proven }) => (deliveryCode && !proven ? { words: (say) => say.trip.noCode } : undefined),
-    prepare(_trx, request) {
+    async prepare(trx, request) {
       if (deliveryCode === undefined) return {};
-      // It may have been dispatched, or its last try used, only after the check.
-      if (request.deliveryCode !== deliveryCode || triesLeft(request) === 0) throw wrongCode(triesLeft(request));
-      return { proven: 1 };
+      const { outcome, triesLeft } = await judgeCode(ctx, trx, request, deliveryCode);
+      if (outcome === 'right') return { proven: 1 };
+      throw new WrongGuess(
+        'wrong_code',
+        (say) => (triesLeft > 0 ? say.signIn.wrong(triesLeft) : say.trip.noTriesLeft),
+        {
+          field: 'deliveryCode',
+        },
+      );
+    },
+  };
+}
+
+/** A trip that has ended is gone for its driver, unless he repeats the code that ended it: his answer may have been lost. */
+function driversDelivery(ctx: ServiceContext, deliveryCode: string): Change {
+  return {
+    ...delivery(ctx, { deliveryCode }),
+    isDone: ({ status }) => status !== 'dispatched',
+    async savedInstead(trx, request) {
+      if (request.proven && (await judgeCode(ctx, trx, request, deliveryCode)).outcome === 'right') return undefined;
+      const { code, phrase } = notFound('trip');
+      throw new WrongGuess(code, phrase);
     },
   };
 }
@@ -61,8 +58,10 @@ export const tripRoutes: Routes = (app, ctx) => {
     ctx.db
       .selectFrom('requests')
       .innerJoin('consumers', 'consumers.id', 'consumerId')
+      // The link went to one phone, and stops as soon as that is no longer the driver's.
+      .innerJoin('drivers', (join) => join.onRef('drivers.id', '=', 'driverId').onRef('phone', '=', 'driverPhone'))
       .selectAll('requests')
-      .select(['name', 'mobile'])
+      .select(['consumers.name', 'mobile'])
       .where('tripHash', '=', tripHash)
       .executeTakeFirst();
 
@@ -77,7 +76,7 @@ export const tripRoutes: Routes = (app, ctx) => {
       totalCharge: totalCharge(trip),
       hydrantName: hydrantRef(ctx.city, trip.hydrantId).name,
       language: await languageOfDriver(ctx, ctx.db, trip.driverId),
-      triesLeft: triesLeft(trip),
+      triesLeft: await triesLeftAt(ctx.db, deliverySecret(trip), ctx.now()),
     };
   });
 
@@ -87,10 +86,8 @@ export const tripRoutes: Routes = (app, ctx) => {
     async ({ params, body }) => {
       const driver = { role: 'driver', tripHash: hashToken(params.token) } as const;
       const trip = await tripOf(driver.tripHash);
-      // The driver's answer may have been lost.
-      const isRepeat = trip?.proven && trip.deliveryCode === body.deliveryCode;
-      if (!trip || (trip.status !== 'dispatched' && !isRepeat)) throw notFound('trip');
-      if (!isRepeat) await changeRequest(ctx, driver, trip.id, 'deliver', await delivery(ctx, driver, trip.id, body));
+      if (!trip) throw notFound('trip');
+      await changeRequest(ctx, driver, trip.id, 'deliver', driversDelivery(ctx, body.deliveryCode));
       return { requestNo: requestNo(trip.seq), proven: true as const };
     },
   );

@@ -56,10 +56,32 @@ test('every row of a 0.2.0 database is carried over', async () => {
   const old = await contents(databaseUrl);
   await (await openDatabase(databaseUrl)).close();
   const now = await contents(databaseUrl);
-  for (const [table, rows] of Object.entries(old)) {
+  // Counts of wrong guesses are rows of their own now, which the test after this one follows.
+  const uncounted = (row) => Object.fromEntries(Object.entries(row).filter(([name]) => !name.startsWith('wrong')));
+  const { guesses, ...others } = old;
+  expect(now.guesses.filter(({ owner }) => owner.startsWith('+')).length + now.locks.length).toBe(guesses.length);
+  for (const [table, stored] of Object.entries(others)) {
+    const rows = stored.map(uncounted);
     expect(rows, table).not.toEqual([]);
     expect(now[table], table).toEqual(expect.arrayContaining(rows.map((row) => expect.objectContaining(row))));
   }
+});
+
+test("0.2.0's wrong delivery codes still count, and its Unlink holds", async () => {
+  const { databaseUrl, time, tokens, driverLink } = await restore(
+    '0.2.0',
+    `update requests set "wrongCodes" = 3 where status = 'dispatched';
+     insert into audit (at, "by", kind, "recordId", label, action, before, after)
+       select 0, 'admin', 'consumer', id, '', 'refuse', '{"link":"verified"}', '{"link":"none"}' from consumers;
+     update consumers set link = 'none', "existingConsumerNo" = 'U1' where id = (select "consumerId" from requests where status = 'dispatched');
+     insert into register select 'U1', 'Bill payer', mobile, null from consumers where "existingConsumerNo" = 'U1'`,
+  );
+  const world = await startWorld({ databaseUrl });
+  world.setTime(time);
+  expect((await world.nobody.get(driverLink)).triesLeft).toBe(2);
+  const resident = caller(world.url, tokens.resident);
+  const { id } = (await resident.get('/me')).consumer;
+  expect((await resident.patch(`/consumers/${id}`, { existingConsumerNo: 'U1' })).body.link).toBe('claimed');
 });
 
 test('a 0.2.0 database opens whole, and its secrets, keys and unfinished work go on', async () => {

@@ -17,9 +17,9 @@ export function device({ nobody, providers }, deviceKey) {
   async function lockOut(mobile) {
     await newCode(mobile);
     const sent = providers.texts.map(({ text }) => text.slice(0, 6));
-    const wrong = ['000000', '111111', '222222'].find((code) => !sent.includes(code));
-    for (let guesses = 0; guesses < 4; guesses++) await verify(mobile, wrong);
-    return verify(mobile, wrong);
+    const wrong = [...'0123456789'].map((digit) => digit.repeat(6)).filter((code) => !sent.includes(code));
+    for (const code of wrong.slice(0, 4)) await verify(mobile, code);
+    return verify(mobile, wrong[4]);
   }
 
   return { ask, verify, lockOut, signIn: async (mobile) => verify(mobile, await newCode(mobile)) };

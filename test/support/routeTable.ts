@@ -89,7 +89,7 @@ export const routeTable = {
     [401, 422, 422, 200, 422, 403, 403, 403],
     ({ owner }) => ({ body: { consumerNo: owner.consumerNo } }),
   ],
-  'POST /auth/sign-out': [anySession(204)],
+  'POST /auth/sign-out': [anySession(204), () => ({ body: { everywhere: false } })],
   'GET /me': [anySession(200)],
   'GET /me/settings': [members],
   'PATCH /me/settings': [
@@ -124,6 +124,7 @@ export const routeTable = {
       return { id: owner.id, body: { language: 'ur' } };
     },
   ],
+  'POST /consumers/:id/sign-out': [admins(), async ({ world }) => ({ id: (await world.resident()).id })],
   'POST /consumers/:id/unlock': [admins(), ({ owner }) => ({ id: owner.id })],
   'GET /addresses': [forOwner(200, 200), ({ owner }) => ({ query: { consumerId: owner.id } })],
   'POST /addresses': [forOwner(201, 422), ({ owner }) => ({ body: { ...address, consumerId: owner.id } })],

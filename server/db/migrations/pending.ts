@@ -10,6 +10,7 @@ import { cityInTables } from './004-city-in-tables';
 import { oneOutbox } from './005-one-outbox';
 import { register } from './006-register';
 import { trips } from './007-trips';
+import { guards } from './008-guards';
 import { run } from './statements';
 
 /** Append only: a released migration never changes. The operator is told what each is about. */
@@ -21,6 +22,7 @@ const migrations: [name: string, about: string, (dialect: Dialect) => Migration]
   ['005-one-outbox', 'texts', oneOutbox],
   ['006-register', 'consumers', register],
   ['007-trips', 'trips, for the reports', trips],
+  ['008-guards', 'wrong guesses, and who did what', guards],
 ];
 
 const BEGIN_ON_POSTGRES = [

@@ -81,7 +81,8 @@ export const refusals = {
     wrongNumber: (left: number) =>
       `That is not one of this mobile's consumer numbers. ${left === 1 ? '1 try' : `${left} tries`} left.`,
     switched: 'This session has switched to another consumer.',
-    tooManyNumbers: 'Too many wrong numbers. Please sign in again.',
+    lastNumber: 'That number is wrong too, and it was the last try. Try again tomorrow, or call the helpline.',
+    numbersLocked: 'Too many wrong consumer numbers.',
   },
 
   account: {

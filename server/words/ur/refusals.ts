@@ -93,7 +93,8 @@ export const refusals: typeof english = {
     registered: 'یہ موبائل نمبر پہلے سے رجسٹرڈ ہے۔',
     wrongNumber: (left) => `یہ کنزیومر نمبر اس موبائل کا نہیں ہے۔ ${triesLeft(left)}`,
     switched: 'یہاں اب دوسرا کنکشن کھلا ہوا ہے۔',
-    tooManyNumbers: 'کئی بار غلط نمبر لکھا گیا۔ دوبارہ لاگ اِن کریں۔',
+    lastNumber: 'یہ نمبر بھی غلط ہے، اور یہ آخری کوشش تھی۔ کل دوبارہ کوشش کریں، یا ہیلپ لائن پر کال کریں۔',
+    numbersLocked: 'کئی بار غلط کنزیومر نمبر لکھا گیا۔',
   },
 
   account: {

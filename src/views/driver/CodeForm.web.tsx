@@ -41,7 +41,7 @@ export function CodeForm({ triesLeft, onFailure }: { triesLeft: number; onFailur
   return (
     <TextField
       label={text.code}
-      hint={triesLeft < limits.wrongDeliveryCodes ? text.triesLeft(triesLeft) : text.codeHint}
+      hint={triesLeft < limits.wrongGuesses ? text.triesLeft(triesLeft) : text.codeHint}
       error={problem ?? action.error}
       value={typed}
       readOnly={action.isBusy}

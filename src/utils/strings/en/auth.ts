@@ -13,7 +13,7 @@ export const auth = {
     ended: {
       expired: 'You were signed out, because your session expired or was ended. Sign in again to go on.',
       deleted: 'Your account was deleted.',
-      wrongNumbers: `You were signed out after ${limits.wrongChoices} wrong consumer numbers. Have your water bill at hand, and sign in again.`,
+      wrongNumbers: `You were signed out after ${limits.wrongGuesses} wrong consumer numbers. Have your water bill at hand, and sign in again.`,
     },
     codeFor: 'Enter the code for',
     totp: 'Code from your authenticator app',
@@ -43,7 +43,7 @@ export const auth = {
     body: 'Each has its own requests and addresses. Type the whole number of the one that you want.',
     endsIn: (ending: string) => `Number ending in ${ending}`,
     number: 'Whole consumer number',
-    numberHint: `It is on your water bill. The number that this app gave you works too. ${limits.wrongChoices} wrong tries sign you out.`,
+    numberHint: `It is on your water bill. The number that this app gave you works too. ${limits.wrongGuesses} wrong tries sign you out.`,
     action: 'Continue',
   },
   register: {

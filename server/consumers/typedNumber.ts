@@ -1,0 +1,28 @@
+import { judgeNumber } from '../auth/choose';
+import { countOf, matchesOf } from '../auth/matches';
+import type { ServiceContext } from '../core/context';
+import { isDesk, isViewer, type Session } from '../core/who';
+import { countLookUps } from './lookUps';
+
+/**
+ * A bill number that is saved on an account is no way round the limits. It links its row if the mobile proves it, so it is
+ * a guess. Otherwise it is a claim, which shows staff the row, so it is a look-up. `mobile` is that of the account.
+ */
+export async function countTypedNumber(
+  ctx: ServiceContext,
+  session: Session,
+  mobile: string,
+  number: string | null | undefined,
+): Promise<void> {
+  if (!number) return;
+  if (!isDesk(session)) {
+    const matches = await matchesOf(ctx.db, mobile);
+    if (matches.rows.length > 0 && countOf(matches) > 1)
+      await ctx.transact((trx) => judgeNumber(ctx, trx, session, number));
+  }
+  if (!isViewer(session)) return;
+  const row = await ctx.db.selectFrom('register').select('mobile').where('number', '=', number).executeTakeFirst();
+  // A resident's number counts whether or not it has a row, since they must not learn which.
+  const isLookUp = !isDesk(session) || (row !== undefined && row.mobile !== mobile);
+  if (isLookUp) await countLookUps(ctx, session, [number]);
+}
