@@ -35,7 +35,6 @@ export type Match = z.infer<typeof Match>;
 export const Opened = z.object({
   match: z.int().describe('Its place in `matches`, from 0.'),
   consumerNo: z.string().describe('Whole. Sending it to /auth/choose costs no try.'),
-  name: z.string(),
   isCurrent: z.boolean(),
 });
 export type Opened = z.infer<typeof Opened>;

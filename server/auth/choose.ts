@@ -29,9 +29,7 @@ async function historyOf(db: Reader, { tokenHash }: Session) {
 export async function openedAmong(db: Reader, session: Session, choices: Choice[]): Promise<Opened[]> {
   const { current, opened } = await historyOf(db, session);
   return choices.flatMap((choice, match) =>
-    opened.has(keyOf(choice))
-      ? { match, consumerNo: choice.numbers[0], name: choice.name, isCurrent: keyOf(choice) === current }
-      : [],
+    opened.has(keyOf(choice)) ? { match, consumerNo: choice.numbers[0], isCurrent: keyOf(choice) === current } : [],
   );
 }
 

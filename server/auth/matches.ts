@@ -4,7 +4,7 @@ import type { Match, Role } from '../../domain/schemas/account';
 import type { Reader, Row } from '../db/tables';
 
 export interface Matches {
-  consumers: Pick<Row<'consumers'>, 'id' | 'name' | 'consumerNo' | 'existingConsumerNo' | 'link'>[];
+  consumers: Pick<Row<'consumers'>, 'id' | 'consumerNo' | 'existingConsumerNo' | 'link'>[];
   /** Its rows of the register that no consumer is linked to, and that no admin has unlinked from this mobile. */
   rows: Row<'register'>[];
 }
@@ -20,7 +20,7 @@ export function registerRows(db: Reader) {
 }
 
 export async function matchesOf(db: Reader, mobile: string): Promise<Matches> {
-  const own = db.selectFrom('consumers').select(['id', 'name', 'consumerNo', 'existingConsumerNo', 'link']);
+  const own = db.selectFrom('consumers').select(['id', 'consumerNo', 'existingConsumerNo', 'link']);
   const consumers = await own.where('mobile', '=', mobile).orderBy('id').execute();
   const rows = await registerRows(db)
     .select((eb) => {
@@ -40,19 +40,18 @@ export const countOf = ({ consumers, rows }: Matches): number => consumers.lengt
 export interface Choice {
   consumerId: string | null;
   registerNo: string | null;
-  name: string;
   /** Each of these names it. The first is the bill's where there is one: that is the paper that people have. */
   numbers: [string, ...string[]];
 }
 
 export function choicesOf({ consumers, rows }: Matches): Choice[] {
-  const ofConsumers = consumers.map(({ id, name, consumerNo, existingConsumerNo, link }): Choice => {
+  const ofConsumers = consumers.map(({ id, consumerNo, existingConsumerNo, link }): Choice => {
     const bill = link === 'verified' ? existingConsumerNo : null;
-    return { consumerId: id, registerNo: null, name, numbers: bill ? [bill, consumerNo] : [consumerNo] };
+    return { consumerId: id, registerNo: null, numbers: bill ? [bill, consumerNo] : [consumerNo] };
   });
   const ofRows = rows
     .toSorted((a, b) => (a.number < b.number ? -1 : 1))
-    .map(({ number, name }): Choice => ({ consumerId: null, registerNo: number, name, numbers: [number] }));
+    .map(({ number }): Choice => ({ consumerId: null, registerNo: number, numbers: [number] }));
   return [...ofConsumers, ...ofRows];
 }
 

@@ -2,15 +2,9 @@
 import type { Consumer } from '../../domain/schemas/account';
 import { api, pathTo, TIMEOUT } from './api';
 import { isPassing, type ApiError } from './apiError';
-import { changeViewer, currentToken, endSession, useSession, type Ending } from './session';
+import { changeViewer, currentToken, endBecause } from './session';
 import { mayBeDeleted, meKey, noteDeletion } from './viewer';
 import { useWrite } from './writes';
-
-/** Another call's 401 may have ended the session first, without knowing why. */
-async function endBecause(ending: Ending, token: string | undefined): Promise<void> {
-  if (token === currentToken()) await endSession(ending);
-  else if (useSession.getState()?.ending) useSession.setState({ ending });
-}
 
 export const useChooseConsumer = () =>
   useWrite(meKey, async (body: { consumerNo: string }, { client }) => {

@@ -1,7 +1,7 @@
 import type { SignIn } from '../../domain/schemas/account';
 import { api } from './api';
 import { isPassing } from './apiError';
-import { currentToken, endSession, startSession } from './session';
+import { currentToken, endBecause, endSession, startSession } from './session';
 import { onDevice } from './storage';
 
 /** Outlasts sign-out. With it, a stranger's wrong codes cannot lock this device out. */
@@ -44,4 +44,11 @@ export async function signOut(): Promise<void> {
   if (token) await keepUnsent([...(await unsentSignOuts()), token]);
   await endSession();
   await sendSignOuts();
+}
+
+/** It needs a signal, and this device stays signed in until the service has answered, so that a failure can be retried. */
+export async function signOutEverywhere(): Promise<void> {
+  const token = currentToken();
+  await api('POST', '/auth/sign-out', { body: { everywhere: true } });
+  await endBecause('everywhere', token);
 }

@@ -23,6 +23,8 @@ export function useConsumer(): Consumer {
 export const useSaveConsumer = (saved?: Consumer) =>
   useWrite(queryKey, async (input: RegisterInput | ConsumerPatch, write) => {
     const body = saved ? input : { ...input, language: useLanguage.getState().language };
-    const consumer = await save<Consumer>('/consumers', saved, body, write);
+    // A bill number that was refused is sent though it is the same, since that makes a new claim.
+    const known = saved?.link === 'none' ? { ...saved, existingConsumerNo: undefined } : saved;
+    const consumer = await save<Consumer>('/consumers', known, body, write);
     await showSaved<Me>(write.client, queryKey, (me) => ({ ...me, role: 'consumer', consumer }));
   });

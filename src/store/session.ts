@@ -13,8 +13,8 @@ interface Credentials {
   id: string;
 }
 
-/** Why a session ended, where its user did not sign out. */
-export type Ending = 'expired' | 'deleted' | 'wrongNumbers';
+/** Why a session ended, where its user did not just sign out of this device. */
+export type Ending = 'expired' | 'deleted' | 'wrongNumbers' | 'everywhere';
 
 interface Session {
   /** Absent when signed out. */
@@ -80,3 +80,9 @@ export async function endSession(ending?: Ending): Promise<void> {
 }
 
 export const currentToken = (): string | undefined => useSession.getState()?.signIn?.token;
+
+/** Ends the session of this token. Another call's 401 may have ended it first, without knowing why. */
+export async function endBecause(ending: Ending, token: string | undefined): Promise<void> {
+  if (token === currentToken()) await endSession(ending);
+  else if (useSession.getState()?.ending) useSession.setState({ ending });
+}

@@ -1,5 +1,6 @@
 // Claims on a bill's number, and what an admin does with a consumer's account.
 import { expect, test } from 'vitest';
+import { wrongCodes } from '../support/codes';
 import { desktop, openApp, useChromium } from '../support/browser';
 import { inspector } from '../support/inspect';
 import { startWorld } from '../support/world';
@@ -94,8 +95,8 @@ test.each([
   await world.pass(5 * 60_000);
   const { mobile } = owner;
   await world.nobody.ok('POST', '/auth/otp', { mobile });
-  const code = world.providers.lastCode(mobile) === '000000' ? '111111' : '000000';
-  for (let count = 0; count < 5; count++) await world.nobody.post('/auth/verify', { mobile, code });
+  for (const code of wrongCodes(5, world.providers.lastCode(mobile)))
+    await world.nobody.post('/auth/verify', { mobile, code });
 
   const app = await openApp(world.url, { as: await world.admin(), ...options });
   await app.go('Claims (1)');
@@ -110,11 +111,16 @@ test.each([
   await app.isDisabled('Delete account');
   await app.tap('Lift the lock');
   await check(app, 'unlocked', 'The lock is lifted');
-  expect(await world.rows('guesses')).toEqual([]);
+  expect(await world.rows('locks')).toEqual([]);
   await app.tap('Unlink bill number');
   await app.tap('Unlink');
   await app.sees(/^Refused$/);
   expect(await linkOf(owner)).toBe('none');
+  await app.tap('Sign out everywhere');
+  await check(app, 'sign-out', `signed in with ${mobile}`);
+  await app.tap('Sign them out');
+  await check(app, 'signed-out', 'They are signed out on every device');
+  expect((await owner.call('GET', '/me')).status).toBe(401);
 
   await app.tap('Change mobile');
   await app.type('New mobile', '12345');

@@ -48,7 +48,7 @@ async function choose(app, number) {
 async function switchTo(app, { number }) {
   await app.tab('Profile');
   await app.tap('Switch consumer');
-  await choose(app, number);
+  await app.tap(`Open ${number}`);
 }
 
 async function register(app) {
@@ -111,13 +111,23 @@ test('wrong numbers count down, and the fifth says why it signed out', async () 
   const world = await startWith([house, shop, strangers]);
   const app = await openApp(world.url, { as: await world.signIn(MOBILE) });
   for (const left of ['4 tries', '3 tries', '2 tries', '1 try']) {
-    await choose(app, strangers.number);
+    await choose(app, strangers.number + left[0]);
     await app.sees(`${left} left`);
   }
   await check(app, 'wrong-number', '1 try left');
   await choose(app, '31');
   await check(app, 'too-many', 'signed out after 5 wrong consumer numbers');
   expect(await world.rows('sessions')).toEqual([]);
+});
+
+test('a landlord sees which connection is open, and goes back to another with one tap', async () => {
+  const { app, request } = await startLandlord();
+  await app.tab('Profile');
+  await app.tap('Switch consumer');
+  await check(app, 'switch', 'Open now');
+  await app.seesNo('Whole consumer number');
+  await app.tap(`Open ${shop.number}`);
+  await seesOnlyTheShop(app, request);
 });
 
 test('someone who cannot choose can sign out', async () => {

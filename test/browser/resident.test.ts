@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { DAY, MINUTE } from '../../domain/time';
+import { wrongCodes } from '../support/codes';
 import { openApp, useChromium } from '../support/browser';
 import { pins } from '../support/city';
 import { route } from '../support/providers';
@@ -21,14 +22,13 @@ test('sign-in counts down to a resend, and shows the 15-minute lock', async () =
   await app.tap('Send a new code');
   await expect.poll(() => world.providers.texts).toHaveLength(2);
 
-  await app.type(
-    '6-digit code',
-    ['000000', '111111', '222222'].find((code) => !JSON.stringify(world.providers.texts).includes(`"${code} `)),
-  );
+  const wrong = wrongCodes(5, ...world.providers.texts.map(({ text }) => text.slice(0, 6)));
   for (const left of ['4 tries', '3 tries', '2 tries', '1 try']) {
+    await app.type('6-digit code', wrong.pop());
     await app.tap('Sign in');
     await app.sees(`${left} left`);
   }
+  await app.type('6-digit code', wrong.pop());
   await app.tap('Sign in');
   await app.sees('Sign-in is locked for 15 minutes');
   await app.isDisabled('Sign in');

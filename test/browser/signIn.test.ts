@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { DAY, MINUTE } from '../../domain/time';
+import { wrongCodes } from '../support/codes';
 import { openApp, openLinkedApp, useChromium } from '../support/browser';
 import { sms } from '../support/providers';
 import { startWorld } from '../support/world';
@@ -46,9 +47,9 @@ test("a stranger's wrong codes do not lock out the owner's own device", async ()
   await signOut();
   await world.pass(MINUTE);
   await world.nobody.post('/auth/otp', { mobile: MOBILE });
-  const code = world.providers.lastCode(MOBILE) === '000000' ? '111111' : '000000';
   const statuses = [];
-  while (statuses.length < 5) statuses.push((await world.nobody.post('/auth/verify', { mobile: MOBILE, code })).status);
+  for (const code of wrongCodes(5, world.providers.lastCode(MOBILE)))
+    statuses.push((await world.nobody.post('/auth/verify', { mobile: MOBILE, code })).status);
   expect(statuses.at(-1)).toBe(423);
   await signIn();
 });

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { MINUTE } from '../../domain/time';
+import { wrongCodes } from '../support/codes';
 import { NIPA_DESK, pins } from '../support/city';
 import { overlap, statusesOf } from '../support/locks';
 import { startWorld } from '../support/world';
@@ -72,7 +73,8 @@ test('an unlock lifts a lock that a guess under way is bringing', async () => {
   const [admin, { id, mobile }] = [await world.admin(), await world.resident()];
   await world.pass(MINUTE);
   const verify = await withCode(world, mobile);
-  const guess = () => verify(world.providers.lastCode(mobile) === '000000' ? '111111' : '000000');
+  const codes = wrongCodes(5, world.providers.lastCode(mobile));
+  const guess = () => verify(codes.pop());
   for (let count = 0; count < 4; count++) await guess();
   const answers = await overlap(world, 'guesses', guess, () => admin.post(`/consumers/${id}/unlock`));
   expect(statusesOf(answers)).toEqual([423, 200]);

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { DAY, MINUTE } from '../../domain/time';
 import { closeUnanswered } from '../../server/requests/actions';
+import { wrongCodes } from '../support/codes';
 import { overlap, statusesOf, waitForBlocked } from '../support/locks';
 import { sms } from '../support/providers';
 import { creates, prepare, senderOf } from '../support/routeTable';
@@ -78,8 +79,8 @@ test('the code limits', async () => {
   const verify = (mobile, code) => site.nobody.post('/auth/verify', { mobile, code });
   const [guessed, used] = [site.newMobile(), site.newMobile()];
   expect(tally(await times(20, () => send(guessed)))).toEqual({ 204: 1, 429: 19 });
-  const wrong = site.providers.lastCode(guessed) === '000000' ? '111111' : '000000';
-  expect(tally(await times(20, () => verify(guessed, wrong)))).toEqual({ 422: 4, 423: 16 });
+  const wrong = wrongCodes(20, site.providers.lastCode(guessed));
+  expect(tally(await times(20, () => verify(guessed, wrong.pop())))).toEqual({ 422: 4, 423: 16 });
   await send(used);
   expect(tally(await times(20, () => verify(used, site.providers.lastCode(used))))).toEqual({ 200: 1, 422: 19 });
   expect(tally(await times(20, () => send(site.newMobile())))).toEqual({ 204: 4, 429: 16 });

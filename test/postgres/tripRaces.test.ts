@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
+import { wrongCodes } from '../support/codes';
 import { overlap, statusesOf, waitForBlocked } from '../support/locks';
 import { startSite } from '../support/site';
 import { startWorld } from '../support/world';
@@ -32,11 +33,11 @@ test.each(['tankerId', 'driverId'])(
 test('guesses at a delivery code that arrive together are five in all', async () => {
   const world = await startWorld();
   const { owner, desk, request } = await world.trip('dispatched');
-  const deliveryCode = (await owner.read(request)).deliveryCode === '0000' ? '1111' : '0000';
-  const guess = () => desk.act(request, 'deliver', { deliveryCode });
-  const answers = (await overlap(world, 'requests', guess, () => times(19, guess))).flat();
+  const codes = wrongCodes(20, (await owner.read(request)).deliveryCode);
+  const guess = () => desk.act(request, 'deliver', { deliveryCode: codes.pop() });
+  const answers = (await overlap(world, 'guesses', guess, () => times(19, guess))).flat();
   expect(answers.filter(({ body }) => / left\.$/.test(body.message))).toHaveLength(4);
-  expect(await world.rows('requests')).toMatchObject([{ wrongCodes: 5, status: 'dispatched' }]);
+  expect(await world.rows('guesses')).toHaveLength(5);
 });
 
 test.each([

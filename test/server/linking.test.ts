@@ -199,3 +199,52 @@ test('after a switch, a call that names the last consumer is refused, and their 
     [],
   ]);
 });
+
+test('an Unlink holds through an import, a typed number and a new account, until staff approve it', async () => {
+  const world = await withRows('B1');
+  const [desk, admin] = [await world.clerk(), await world.admin()];
+  let phone = await world.signIn();
+  let { id } = (await phone.register()).body;
+  await admin.ok('POST', `/consumers/${id}/link`, { approve: false });
+  const type = async (existingConsumerNo) => (await phone.patch(`/consumers/${id}`, { existingConsumerNo })).body.link;
+  const importRow = (name) => admin.ok('POST', '/register/import', `Consumer No,Name,Mobile\nB1,${name},${MOBILE}`);
+
+  await importRow('Bill payer');
+  await importRow('New name');
+  expect((await phone.get('/me')).consumer.link).toBe('none');
+  expect([await type('B1'), await type('X9'), await type(''), await type('B1')]).toEqual([
+    'claimed',
+    'claimed',
+    'none',
+    'claimed',
+  ]);
+
+  await phone.ok('DELETE', `/consumers/${id}`);
+  phone = await world.signIn();
+  expect(await phone.get('/me')).toEqual({ role: 'unregistered' });
+  ({ id } = (await phone.register({ existingConsumerNo: 'B1' })).body);
+  expect((await desk.get('/consumers?link=claimed')).items).toMatchObject([{ id }]);
+  expect((await desk.ok('POST', `/consumers/${id}/link`, { approve: true })).link).toBe('verified');
+  expect((await admin.ok('POST', `/consumers/${id}/link`, { approve: false })).link).toBe('none');
+});
+
+test('a row that was unlinked from one mobile links by itself to the mobile that replaces it', async () => {
+  const world = await withRows('B1');
+  const [admin, owner] = [await world.admin(), await world.resident()];
+  const { id } = (await (await world.signIn()).register()).body;
+  await admin.ok('POST', `/consumers/${id}/link`, { approve: false });
+  await admin.ok('POST', '/register/import', `Consumer No,Name,Mobile\nB1,Bill payer,${owner.mobile}`);
+  expect((await owner.get('/me')).consumer).toMatchObject({ link: 'verified', existingConsumerNo: 'B1' });
+});
+
+test("a link made while a clerk registers a caller is on record as the clerk's approval, under the bill's name", async () => {
+  const world = await withRows('B1');
+  const desk = await world.clerk();
+  const consumer = await desk.ok('POST', '/consumers', { name: 'A reseller', mobile: MOBILE, address });
+  expect(consumer).toMatchObject({ name: 'Bill payer', link: 'verified', existingConsumerNo: 'B1' });
+  const { items } = await (await world.admin()).get('/audit');
+  expect(items.filter(({ recordId }) => recordId === consumer.id)).toMatchObject([
+    { action: 'approve', staffName: 'NIPA desk', after: { link: 'verified' } },
+    { action: 'add' },
+  ]);
+});

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { DAY } from '../../domain/time';
 import { acceptance } from '../../server/requests/actions';
 import { changeRequest } from '../../server/requests/change';
 import { HASSAN_DESK, pins } from '../support/city';
@@ -111,4 +112,25 @@ test('a stale move is refused, a repeat changes nothing, and one with another re
     refusal(409, 'changed', { message: expect.stringContaining('Pump failed') }),
   );
   expect(await loadsOf(world)).toEqual({ 'hassan 01-05': 1 });
+});
+
+test('a late request is not moved to a hydrant that is closed today, but for `anyway`', async () => {
+  const world = await startWorld();
+  const { request } = await world.trip();
+  world.setTime('2027-01-07T04:00:00Z');
+  const admin = await world.admin();
+  await admin.ok('POST', '/closures', { hydrantId: 'hassan', from: '2027-01-07', to: '2027-01-08', notice: 'Pump' });
+  const move = (anyway) => admin.act(request, 'reassign', { hydrantId: 'hassan', reason: 'Backlog', anyway });
+  expect(await move()).toMatchObject(refusal(409, 'closed'));
+  expect((await move(true)).body.hydrantId).toBe('hassan');
+});
+
+test('Not received, about a hydrant that has gone since, reaches one that exists', async () => {
+  const world = await startWorld();
+  const { owner, request } = await world.trip('delivered');
+  await world.pass(DAY);
+  await world.loadCity((city) => city.hydrants.shift(), { overwrite: true });
+  const { complaintId } = await owner.ok('POST', `/requests/${request.id}/dispute`);
+  const { items } = await (await world.clerk(HASSAN_DESK)).get('/complaints?state=open');
+  expect(items).toMatchObject([{ id: complaintId, category: 'not_delivered' }]);
 });

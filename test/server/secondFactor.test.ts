@@ -41,7 +41,7 @@ test("a wrong texted code does not show that the mobile is an admin's, and a rig
 
 test('a wrong factor counts as a guess, and the fifth locks the mobile', async () => {
   const { verify, factor } = await start();
-  for (let tries = 0; tries < 4; tries++) expect(await verify(factor(9))).toMatchObject(wrongFactor);
+  for (const step of [5, 5, 6, 7, 8]) expect(await verify(factor(step))).toMatchObject(wrongFactor);
   expect(await verify(factor(9))).toMatchObject(refusal(423, 'locked'));
   expect(await verify(factor())).toMatchObject(refusal(423, 'locked'));
 });

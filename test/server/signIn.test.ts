@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { DAY, HOUR, MINUTE } from '../../domain/time';
 import { purgeExpired } from '../../server/app/purge';
+import { wrongCodes } from '../support/codes';
 import { caller, refusal } from '../support/people';
 import { sms } from '../support/providers';
 import { startWorld } from '../support/world';
@@ -16,11 +17,11 @@ async function start(options) {
     expect((await send()).status).toBe(204);
     return world.providers.lastCode(MOBILE);
   }
+  let guesses = 0;
   async function guessWrong(times) {
     const sent = world.providers.texts.map(({ text }) => text.slice(0, 6));
-    const wrong = ['000000', '111111', '222222'].find((code) => !sent.includes(code));
     let answer;
-    while (times--) answer = await verify(wrong);
+    while (times--) answer = await verify(wrongCodes(++guesses, '999999', ...sent).at(-1));
     return answer;
   }
   return { ...world, send, verify, newCode, guessWrong };

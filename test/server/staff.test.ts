@@ -120,3 +120,17 @@ test('the last active admin cannot be deactivated or demoted', async () => {
   await admin.ok('PATCH', `/staff/${spare.id}`, { active: true });
   expect((await admin.patch(path, { active: false })).status).toBe(200);
 });
+
+test("a clerk's past entries keep the name of the time", async () => {
+  const world = await startWorld();
+  const { owner, desk, request } = await world.trip('accepted');
+  const admin = await world.admin();
+  const filed = { consumerId: owner.id, category: 'late', text: 'It has not come yet.' };
+  const complaint = await desk.ok('POST', '/complaints', filed);
+  await admin.ok('PATCH', `/staff/${(await desk.get('/me')).staff.id}`, { name: 'Night desk' });
+
+  const { events } = await desk.advance(request, 'dispatched');
+  expect(events.map(({ staffName }) => staffName)).toEqual([undefined, 'NIPA desk', 'Night desk']);
+  expect((await desk.get(`/complaints/${complaint.id}`)).filedBy).toBe('NIPA desk');
+  expect((await admin.get('/audit')).items.find(({ kind }) => kind === 'tanker').staffName).toBe('NIPA desk');
+});

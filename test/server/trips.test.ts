@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { DAY, HOUR } from '../../domain/time';
+import { wrongCodes } from '../support/codes';
 import { follow } from '../support/follower';
 import { refusal } from '../support/people';
 import { startWorld } from '../support/world';
@@ -59,8 +60,8 @@ test('the driver is texted the trip, sees it with no sign-in, and proves it with
 test('after five wrong codes, from driver and clerk together, only a delivery with none is left', async () => {
   const { desk, request, deliveryCode, wrong, enter, owner, tripToken } = await onTheRoad();
   const read = (code) => desk.act(request, 'deliver', { deliveryCode: code });
-  for (const attempt of [enter, read, enter, read, enter])
-    expect(await attempt(wrong)).toMatchObject(refusal(422, 'wrong_code'));
+  for (const [index, code] of wrongCodes(5, deliveryCode).entries())
+    expect(await [enter, read][index % 2](code)).toMatchObject(refusal(422, 'wrong_code'));
   await desk.act(request, 'recall', { reason: 'To try again' });
   await desk.advance(request, 'dispatched');
   for (const answer of [await read(deliveryCode), await enter(deliveryCode, await tripToken(desk.crew.driver))])
@@ -244,4 +245,19 @@ test('a request is late once its day has ended, and its consumer is texted once,
   );
   await world.pass(2 * DAY + HOUR);
   expect(lateTexts()).toEqual([2, 0]);
+});
+
+test('a wrong code that is sent again, as after a lost answer, costs one try', async () => {
+  const { deliveryCode, wrong, enter } = await onTheRoad();
+  for (let tries = 0; tries < 8; tries++) expect((await enter(wrong)).body.message).toMatch(/4 tries left/);
+  expect((await enter(deliveryCode)).status).toBe(200);
+});
+
+test("a link stops when its driver's phone changes, and the new phone is texted its own", async () => {
+  const { desk, request, deliveryCode, page, enter, newMobile, tripToken } = await onTheRoad();
+  const phone = newMobile();
+  await desk.ok('PATCH', `/fleet/drivers/${desk.crew.driver.id}`, { phone });
+  expect([await page(), (await enter(deliveryCode)).status]).toEqual([404, 404]);
+  await desk.act(request, 'assign');
+  expect([await page(), (await enter(deliveryCode, await tripToken({ phone }))).status]).toEqual([404, 200]);
 });

@@ -1,3 +1,5 @@
+import { wrongCodes } from './codes';
+
 /** A phone at the sign-in screens. It keeps the key that it is given, and sends it in both calls. */
 export function device({ nobody, providers }, deviceKey) {
   const ask = (mobile) => nobody.post('/auth/otp', { mobile, deviceKey });
@@ -17,7 +19,7 @@ export function device({ nobody, providers }, deviceKey) {
   async function lockOut(mobile) {
     await newCode(mobile);
     const sent = providers.texts.map(({ text }) => text.slice(0, 6));
-    const wrong = [...'0123456789'].map((digit) => digit.repeat(6)).filter((code) => !sent.includes(code));
+    const wrong = wrongCodes(5, ...sent);
     for (const code of wrong.slice(0, 4)) await verify(mobile, code);
     return verify(mobile, wrong[4]);
   }

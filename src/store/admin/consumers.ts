@@ -6,9 +6,9 @@ import { useWrite } from '../writes';
 
 const path = '/consumers';
 
-export const useUnlock = (id: string) =>
-  useWrite(['record', path, id], (_: undefined, { client }) =>
-    writeRecord(client, path, api<ConsumerRecord>('POST', `${pathTo(path, id)}/unlock`)),
+export const useAccountAction = (id: string) =>
+  useWrite(['record', path, id], (action: 'unlock' | 'sign-out', { client }) =>
+    writeRecord(client, path, api<ConsumerRecord>('POST', `${pathTo(path, id)}/${action}`)),
   );
 
 /** Neither call answers with the whole record, so it is read again. */

@@ -48,9 +48,17 @@ export const admin = {
     newMobile: 'New mobile',
     mobileEffects:
       'The old number is signed out everywhere, and both numbers get a text. Whoever holds the new one can sign in to this account, so be sure who is asking.',
+    signOutEverywhere: 'Sign out everywhere',
+    signOut: {
+      title: 'Sign them out everywhere?',
+      body: (mobile: string) => `Every phone and browser that is signed in with ${mobile} will need a new code.`,
+      confirm: 'Sign them out',
+    },
+    signedOut: 'They are signed out on every device.',
     unlink: {
       title: 'Unlink this bill number?',
-      body: (number: string) => `${number} is no longer verified as theirs, and another consumer can be linked to it.`,
+      body: (number: string) =>
+        `${number} is no longer verified as theirs, and another consumer can be linked to it. Only a claim that staff approve links it to them again.`,
       confirm: 'Unlink',
     },
     unlinkBill: 'Unlink bill number',
@@ -213,6 +221,8 @@ export const admin = {
     actions: {
       ...{ add: 'Added', change: 'Changed', remove: 'Removed', book: 'Booked', import: 'Imported', unlink: 'Unlinked' },
       ...{ addAddress: 'Added an address for', approve: 'Approved the claim of', refuse: 'Refused the claim of' },
+      signOut: 'Signed out all devices of',
+      lookUpLimit: 'Look-ups by number were stopped for',
     } as Record<string, string>,
     kinds: {
       ...{ city: 'city', hydrant: 'hydrant', zone: 'zone', tariff: 'tariff', closure: 'closure', staff: 'staff' },

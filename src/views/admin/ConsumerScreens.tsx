@@ -7,7 +7,7 @@ import { Card, Fact } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { useStrings } from '../../components/useStrings';
-import { useChangeMobile, useDeleteConsumer, useUnlock } from '../../store/admin/consumers';
+import { useAccountAction, useChangeMobile, useDeleteConsumer } from '../../store/admin/consumers';
 import { useJudgeClaim } from '../../store/consumers';
 import { ask } from '../../store/question';
 import { admin } from '../../utils/strings/admin';
@@ -25,13 +25,18 @@ import { useOpen } from '../navigation/panels';
 const text = admin.consumers;
 
 function Account({ consumer }: { consumer: ConsumerRecord }) {
-  const { id, version, name, link, existingConsumerNo, isLocked, openRequest } = consumer;
+  const { id, version, name, mobile, link, existingConsumerNo, isLocked, openRequest } = consumer;
   const navigation = useNavigation();
-  const [unlock, judge, remove] = [useUnlock(id), useJudgeClaim(), useDeleteConsumer(id)];
+  const send = useAccountAction(id);
+  const judge = useJudgeClaim();
+  const remove = useDeleteConsumer(id);
   const action = useAction(version);
-  const [wasUnlocked, setWasUnlocked] = useState(false);
+  const [done, setDone] = useState<Parameters<typeof send>[0]>();
 
-  const lift = () => action.run(() => unlock(undefined).then(() => setWasUnlocked(true)), 'unlock');
+  const run = (name: Parameters<typeof send>[0]) => action.run(() => send(name).then(() => setDone(name)), name);
+  const lift = () => run('unlock');
+  const signOut = (): void =>
+    ask({ ...text.signOut, body: text.signOut.body(mobile), onConfirm: () => run('sign-out') });
   const unlink = (): void =>
     ask({
       ...text.unlink,
@@ -56,13 +61,20 @@ function Account({ consumer }: { consumer: ConsumerRecord }) {
           <OnlineButton kind="secondary" label={text.unlock} busy={action.running === 'unlock'} onPress={lift} />
         </>
       ) : (
-        wasUnlocked && <Notice tone="good" message={text.unlocked} />
+        done === 'unlock' && <Notice tone="good" message={text.unlocked} />
       )}
       <OnlineButton
         kind="secondary"
         label={text.changeMobile}
         onPress={() => navigation.navigate('ConsumerMobile', { id })}
       />
+      <OnlineButton
+        kind="secondary"
+        label={text.signOutEverywhere}
+        busy={action.running === 'sign-out'}
+        onPress={signOut}
+      />
+      {done === 'sign-out' && <Notice tone="good" message={text.signedOut} />}
       {link === 'verified' && (
         <OnlineButton kind="secondary" label={text.unlinkBill} busy={action.running === 'unlink'} onPress={unlink} />
       )}

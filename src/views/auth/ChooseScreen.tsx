@@ -1,7 +1,10 @@
 import { fields } from '../../../domain/fields';
+import type { Opened } from '../../../domain/schemas/account';
 import { Button } from '../../components/Button';
+import { Chip } from '../../components/Chip';
 import { FormField } from '../../components/FormField';
-import { Card } from '../../components/layout';
+import { Card, Wrap } from '../../components/layout';
+import { Notice } from '../../components/Notice';
 import { Heading, Text } from '../../components/Text';
 import { useStrings } from '../../components/useStrings';
 import { useChooseConsumer } from '../../store/account';
@@ -9,6 +12,7 @@ import { useDemo } from '../../store/city';
 import { useMe } from '../../store/profile';
 import { OnlineButton } from '../common/OnlineButton';
 import { Page } from '../common/Page';
+import { useAction } from '../common/useAction';
 import { useSaveForm } from '../common/useSaveForm';
 
 /** In the demo, the numbers that would be on this mobile's bills. */
@@ -26,35 +30,74 @@ function DemoNumbers({ endings, onUse }: { endings: string[]; onUse(number: stri
   );
 }
 
+/** One that this session has had open, and so goes back to without its number being typed again. */
+function OpenedConsumer({ consumerNo, isCurrent }: Opened) {
+  const text = useStrings().choose;
+  const chooseConsumer = useChooseConsumer();
+  const action = useAction();
+  return (
+    <Card>
+      {isCurrent ? (
+        <Wrap>
+          <Text variant="strong">{consumerNo}</Text>
+          <Chip label={text.current} tone="good" />
+        </Wrap>
+      ) : (
+        <OnlineButton
+          kind="secondary"
+          label={text.open(consumerNo)}
+          busy={action.isBusy}
+          onPress={() => action.run(() => chooseConsumer({ consumerNo }))}
+        />
+      )}
+      <Notice message={action.error} />
+    </Card>
+  );
+}
+
 /** Picks one of a mobile's several consumers, after sign-in or later. */
 export function ChooseScreen() {
   const text = useStrings().choose;
-  const endings = useMe().data?.matches?.map(({ consumerNo }) => consumerNo) ?? [];
+  const { matches = [], opened = [] } = useMe().data ?? {};
+  const endings = matches.flatMap(({ consumerNo }, index) =>
+    opened.some(({ match }) => match === index) ? [] : consumerNo,
+  );
+  const needsTyping = endings.length > 0;
   const chooseConsumer = useChooseConsumer();
   const form = useSaveForm({ consumerNo: '' }, { asksBeforeLeaving: false });
   const choose = () => form.submit(chooseConsumer);
 
   return (
-    <Page error={form.error} footer={<OnlineButton label={text.action} busy={form.isBusy} onPress={choose} />}>
-      <Card>
-        <Heading variant="title">{text.count(endings.length)}</Heading>
-        {endings.map((ending, index) => (
-          <Text key={index} variant="strong">
-            {text.endsIn(ending)}
-          </Text>
-        ))}
-        <Text color="muted">{text.body}</Text>
-      </Card>
-      <FormField
-        control={form.control}
-        name="consumerNo"
-        rule={fields.consumerNo}
-        label={text.number}
-        hint={text.numberHint}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        onSubmitEditing={choose}
-      />
+    <Page
+      error={form.error}
+      footer={needsTyping && <OnlineButton label={text.action} busy={form.isBusy} onPress={choose} />}
+    >
+      <Heading variant="title">{text.count(matches.length)}</Heading>
+      {opened.map((consumer) => (
+        <OpenedConsumer key={consumer.consumerNo} {...consumer} />
+      ))}
+      {needsTyping && (
+        <>
+          <Card>
+            {endings.map((ending, index) => (
+              <Text key={index} variant="strong">
+                {text.endsIn(ending)}
+              </Text>
+            ))}
+            <Text color="muted">{text.body}</Text>
+          </Card>
+          <FormField
+            control={form.control}
+            name="consumerNo"
+            rule={fields.consumerNo}
+            label={text.number}
+            hint={text.numberHint}
+            autoCapitalize="characters"
+            autoCorrect={false}
+            onSubmitEditing={choose}
+          />
+        </>
+      )}
       <DemoNumbers
         endings={endings}
         onUse={(number) => {

@@ -52,7 +52,10 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
       error={form.error}
       footer={<OnlineButton label={text.send} busy={form.isBusy} onPress={send} />}
     >
-      <Notice tone={ending === 'deleted' ? 'info' : 'waiting'} message={ending && text.ended[ending]} />
+      <Notice
+        tone={ending === 'deleted' || ending === 'everywhere' ? 'info' : 'waiting'}
+        message={ending && text.ended[ending]}
+      />
       <FormField
         control={form.control}
         name="mobile"

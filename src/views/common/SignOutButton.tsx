@@ -1,12 +1,44 @@
+import { useState } from 'react';
 import { Button, type ButtonProps } from '../../components/Button';
+import { Check } from '../../components/Check';
+import { Dialog } from '../../components/Dialog';
+import { Wrap } from '../../components/layout';
+import { Notice } from '../../components/Notice';
+import { Heading, Text } from '../../components/Text';
 import { useStrings } from '../../components/useStrings';
-import { signOut } from '../../store/auth';
-import { ask } from '../../store/question';
+import { signOut, signOutEverywhere } from '../../store/auth';
+import { useAction } from './useAction';
+
+function SignOutDialog({ onDismiss }: { onDismiss(): void }) {
+  const strings = useStrings();
+  const text = strings.signOut;
+  const [isEverywhere, setIsEverywhere] = useState(false);
+  const action = useAction();
+  return (
+    <Dialog label={text.title} onDismiss={onDismiss}>
+      <Heading variant="title">{text.title}</Heading>
+      <Text>{isEverywhere ? text.everywhereBody : text.body}</Text>
+      <Check label={text.alsoOthers} value={isEverywhere} onChange={setIsEverywhere} />
+      <Notice message={action.error} />
+      <Wrap>
+        <Button grow kind="secondary" label={strings.goBack} onPress={onDismiss} />
+        <Button
+          grow
+          label={isEverywhere ? text.everywhere : text.action}
+          busy={action.isBusy}
+          onPress={() => action.run(isEverywhere ? signOutEverywhere : signOut)}
+        />
+      </Wrap>
+    </Dialog>
+  );
+}
 
 export function SignOutButton({ kind }: Pick<ButtonProps, 'kind'>) {
-  const strings = useStrings();
-  const { action, title, body } = strings.signOut;
+  const [isAsking, setIsAsking] = useState(false);
   return (
-    <Button kind={kind} label={action} onPress={() => ask({ title, body, confirm: action, onConfirm: signOut })} />
+    <>
+      <Button kind={kind} label={useStrings().signOut.action} onPress={() => setIsAsking(true)} />
+      {isAsking && <SignOutDialog onDismiss={() => setIsAsking(false)} />}
+    </>
   );
 }

@@ -1,7 +1,15 @@
 import { limits } from '../../../../domain/limits';
 
 export const auth = {
-  signOut: { action: 'Sign out', title: 'Sign out?', body: 'You will need a new code to sign in again.' },
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out?',
+    body: 'You will need a new code to sign in again.',
+    alsoOthers: 'On my other devices too',
+    everywhere: 'Sign out everywhere',
+    everywhereBody:
+      'For a lost phone. Every phone and browser that is signed in with this mobile will need a new code.',
+  },
   signIn: {
     title: 'Sign in',
     tagline: 'Book a tanker at a fair, known price.',
@@ -12,8 +20,9 @@ export const auth = {
     keep: 'Keep me signed in on this device',
     ended: {
       expired: 'You were signed out, because your session expired or was ended. Sign in again to go on.',
+      everywhere: 'You are signed out on every device.',
       deleted: 'Your account was deleted.',
-      wrongNumbers: `You were signed out after ${limits.wrongGuesses} wrong consumer numbers. Have your water bill at hand, and sign in again.`,
+      wrongNumbers: `You were signed out after ${limits.wrongGuesses} wrong consumer numbers. Try again tomorrow with your water bill at hand, or call the helpline.`,
     },
     codeFor: 'Enter the code for',
     totp: 'Code from your authenticator app',
@@ -42,8 +51,10 @@ export const auth = {
     count: (count: number) => `This mobile has ${count} ${count === 1 ? 'connection' : 'connections'}`,
     body: 'Each has its own requests and addresses. Type the whole number of the one that you want.',
     endsIn: (ending: string) => `Number ending in ${ending}`,
+    current: 'Open now',
+    open: (number: string) => `Open ${number}`,
     number: 'Whole consumer number',
-    numberHint: `It is on your water bill. The number that this app gave you works too. ${limits.wrongGuesses} wrong tries sign you out.`,
+    numberHint: `It is on your water bill. The number that this app gave you works too. You have ${limits.wrongGuesses} tries a day.`,
     action: 'Continue',
   },
   register: {

@@ -87,7 +87,8 @@ export const staff = {
     close: 'Close',
     assigned: 'Assigned',
     sentBy: 'Sent by',
-    corrected: (details: string) => `The fleet now says: ${details}. The consumer has the older details.`,
+    corrected: (details: string) =>
+      `The fleet now says: ${details}. The consumer has the older details, and a driver with a new phone has no link until you text them.`,
     sendCorrected: 'Text the new details',
     pickOvertaken: 'Someone else changed this request, so the tanker or driver that you picked was not saved.',
     pickNotAssigned: (driver: string | null) =>
