@@ -4,6 +4,9 @@ import { text as readText } from 'node:stream/consumers';
 import type * as z from 'zod';
 import { SECOND } from '../../domain/time';
 
+/** Node gives each of a host's addresses but the last only 250 ms, which is too little on a slow link. */
+const CONNECTING = { autoSelectFamilyAttemptTimeout: 2 * SECOND };
+
 /** The provider answered with an error. Its body can quote the call, so only the adapter that knows it reads it. */
 export class HttpError extends Error {
   constructor(
@@ -33,7 +36,7 @@ export async function callProvider<T>(
   { body, ...options }: { method?: string; headers?: Record<string, string>; body?: string } = {},
   timeout = 5 * SECOND,
 ): Promise<T> {
-  const call = (/^https:/i.test(url) ? https : http).request(url, options);
+  const call = (/^https:/i.test(url) ? https : http).request(url, { ...CONNECTING, ...options });
   let timedOut: Error | undefined;
   const timer = setTimeout(
     () => call.destroy((timedOut = new DOMException('No answer in time', 'TimeoutError'))),

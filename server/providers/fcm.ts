@@ -92,8 +92,9 @@ function refusalOf({ status, headers, body }: HttpError, { token }: Push, now: n
   const detail = (type: string) => error?.details.find((entry) => entry['@type']?.endsWith(type));
   const code = detail('FcmError')?.errorCode;
   const cause = `${code ?? error?.status ?? ''} ${error?.message.replaceAll(token, '[token]') ?? ''}`;
-  const wait = String(headers['retry-after'] ?? 0);
-  const retryAfter = (/^\d+$/.test(wait) ? Number(wait) * SECOND : Date.parse(wait) - now) || 0;
+  const wait = headers['retry-after'] ?? '';
+  const usualWait = status === 429 ? MINUTE : 0;
+  const retryAfter = (/^\d+$/.test(wait) ? Number(wait) * SECOND : Date.parse(wait) - now) || usualWait;
   return new PushRefused(`FCM answered HTTP ${status}: ${cause.trim()}`, {
     // A bare 404 may be a wrong FCM_URL, and a 403 a wrong key file. Neither may wipe every token.
     isTokenGone: code === 'UNREGISTERED' || (code === 'INVALID_ARGUMENT' && !detail('BadRequest')),

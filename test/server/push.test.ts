@@ -127,6 +127,7 @@ test.each([
   ['a 500', fcmError(500, 'INTERNAL', 'INTERNAL'), 10],
   ['a 503 with a date', { status: 503, body: '', headers: { 'retry-after': 'Mon, 04 Jan 2027 04:05:00 GMT' } }, 300],
   ['a 429', { ...fcmError(429, 'RESOURCE_EXHAUSTED', 'QUOTA_EXCEEDED'), headers: { 'retry-after': '120' } }, 120],
+  ['a 429 that names no wait', fcmError(429, 'RESOURCE_EXHAUSTED', 'QUOTA_EXCEEDED'), 60],
   ['a dropped connection', 'drop', 10],
 ])('%s is tried again after its wait', async (_name, answer, seconds) => {
   const world = await withPhone();

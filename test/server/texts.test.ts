@@ -1,4 +1,5 @@
-import { expect, test } from 'vitest';
+import { globalAgent } from 'node:http';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { DAY, MINUTE, SECOND } from '../../domain/time';
 import { closeAsAdmin } from '../../server/requests/actions';
 import { sendDueTexts } from '../../server/outbox/texts';
@@ -63,6 +64,13 @@ test('Infobip is called as its reference says', async () => {
       },
     ],
   });
+});
+
+test("each of a provider's addresses gets 2 s to connect", async () => {
+  const connect = vi.spyOn(globalAgent, 'createConnection');
+  onTestFinished(() => connect.mockRestore());
+  await (await startWorld()).signIn();
+  expect(connect.mock.calls[0][0]).toMatchObject({ autoSelectFamilyAttemptTimeout: 2000 });
 });
 
 test.each(['after', 'during'])('a text that failed is dropped when a newer one comes %s its attempt', async (when) => {
