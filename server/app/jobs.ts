@@ -5,6 +5,7 @@ import type { ServiceContext } from '../core/context';
 import { purgeExpired } from './purge';
 import { closeUnanswered } from '../requests/actions';
 import { tellLate } from '../requests/late';
+import { eraseOldTexts } from '../outbox/erase';
 import { checkDeliveries, releaseFailedTexts } from '../outbox/followUps';
 import { sendDuePushes } from '../outbox/pushes';
 import { sendDueTexts } from '../outbox/texts';
@@ -24,7 +25,8 @@ const jobs: Job[] = [
   { name: 'texts', every: SECOND / 2, overlap: 12, run: sendDueTexts },
   { name: 'pushes', every: SECOND / 2, overlap: 12, run: sendDuePushes },
   { name: 'failed texts', every: 5 * SECOND, run: releaseFailedTexts },
-  { name: 'deliveries', every: 5 * SECOND, run: checkDeliveries },
+  { name: 'deliveries', every: SECOND, run: checkDeliveries },
+  { name: 'old texts', every: SECOND / 2, run: eraseOldTexts },
   { name: 'auto-close', every: SECOND, run: closeUnanswered },
   { name: 'late', every: 10 * SECOND, run: tellLate },
   { name: 'city', every: SECOND, run: refreshCity },

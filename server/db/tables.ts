@@ -248,11 +248,17 @@ export interface Tables {
     /** A text's mobile, or the `tokenHash` of a push's session. */
     to: string;
     kind: Message['kind'] | 'open' | 'resolved' | 'account' | 'push';
-    /** A text's words, or a push as JSON. */
+    /** A text's words, or a push as JSON. Once it is old, this and `to` are empty. */
     body: string;
     forDriver: Generated<Flag>;
     superseded: Flag;
     delivery: Generated<Message['delivery']>;
+    /** The highest goes first. */
+    priority: number;
+    /** How many times the same words have been sent again after an outage. */
+    resends: Generated<number>;
+    /** Null for what an earlier release had finished with. */
+    queuedAt: Time | null;
     /** When the next attempt may start. Null where none is to come. */
     dueAt: Time | null;
     /** When to ask whether a sent text was delivered, or to send a failed one again. */
@@ -260,7 +266,15 @@ export interface Tables {
     firstTriedAt: Time | null;
     sentAt: Time | null;
   };
-  textTrouble: { id: 1; cause: TextFault; since: Time };
+  textTrouble: {
+    id: 1;
+    cause: TextFault;
+    since: Time;
+    /** Where the provider takes texts and refuses them in its logs: when it took the newest of those. */
+    lastRefusedSentAt: Time | null;
+  };
+  /** When any process last did a job that must not be done too often. */
+  jobTurns: { job: 'deliveries' | 'probe'; takenAt: Time };
   preferences: Record<'pushRequests' | 'pushComplaints' | 'optionalTexts', Generated<Flag>> & {
     /** A consumer's id, or a member of staff's. */
     ownerId: string;

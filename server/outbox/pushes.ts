@@ -4,7 +4,8 @@ import type { Context, ServiceContext } from '../core/context';
 import type { Session } from '../core/who';
 import type { Db, Row } from '../db/tables';
 import { PushRefused, type Push } from '../providers/fcm';
-import { claimDue, queueMessage } from './queue';
+import { claimDue } from './claim';
+import { queueMessage, type NewMessage } from './queue';
 
 /** Longer than an attempt can take, with two access tokens and two calls. */
 const LEASE = MINUTE;
@@ -16,9 +17,15 @@ export type PushNews = Pick<Push, 'title' | 'body' | 'data'>;
 type Stored = Omit<Push, 'token' | 'tag'>;
 
 /** A push is addressed to a session, so it goes nowhere once that has ended or has lost its token to another. */
-export function queuePush(ctx: Context, trx: Db, tokenHash: string, subject: string, news: PushNews): Promise<void> {
+export function queuePush(
+  ctx: Context,
+  trx: Db,
+  tokenHash: string,
+  { subject, priority }: Pick<NewMessage, 'subject' | 'priority'>,
+  news: PushNews,
+): Promise<void> {
   const body = JSON.stringify({ ...news, expiresAt: ctx.now() + LIFE } satisfies Stored);
-  return queueMessage(ctx, trx, { channel: 'push', subject, to: tokenHash, kind: 'push', body });
+  return queueMessage(ctx, trx, { channel: 'push', subject, to: tokenHash, kind: 'push', body, priority });
 }
 
 const forgetToken = (trx: Db, token: string) =>

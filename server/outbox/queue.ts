@@ -1,6 +1,6 @@
 // One outbox holds every text and push. A message is queued in the transaction of the change that it tells of.
 import type { Context } from '../core/context';
-import type { Db, Flag, Reader, Row } from '../db/tables';
+import type { Db, Flag, Row } from '../db/tables';
 import { newId } from '../db/values';
 
 type MessageRow = Row<'messages'>;
@@ -8,7 +8,10 @@ type MessageRow = Row<'messages'>;
 /** Messages on one thread go in order, and a newer one replaces an older. */
 export type Thread = Pick<MessageRow, 'channel' | 'subject' | 'to'> & { forDriver?: Flag };
 
-const BATCH = 50;
+/** The highest goes first. These are stored. A sign-in code skips the outbox, and goes before them all. */
+export const priorities = { late: 0, usual: 1, trip: 2 } as const;
+
+export type NewMessage = Thread & Pick<MessageRow, 'kind' | 'body' | 'priority'>;
 
 /** An older message still gets its first attempt, but no other: stale news would mislead. */
 export async function supersede(trx: Db, { channel, subject, to, forDriver = 0 }: Thread): Promise<void> {
@@ -32,7 +35,7 @@ export async function supersede(trx: Db, { channel, subject, to, forDriver = 0 }
 export async function queueMessage(
   { now }: Context,
   trx: Db,
-  { channel, subject, to, forDriver = 0, kind, body }: Thread & Pick<MessageRow, 'kind' | 'body'>,
+  { channel, subject, to, forDriver = 0, kind, body, priority }: NewMessage,
 ): Promise<void> {
   await supersede(trx, { channel, subject, to, forDriver });
   await trx
@@ -45,53 +48,12 @@ export async function queueMessage(
       forDriver,
       kind,
       body,
+      priority,
       status: 'queued',
       attempts: 0,
       superseded: 0,
+      queuedAt: now(),
       dueAt: now(),
     })
     .execute();
-}
-
-function due(db: Reader, channel: MessageRow['channel'], now: number) {
-  return db
-    .selectFrom('messages as due')
-    .select('due.seq')
-    .where('due.channel', '=', channel)
-    .where('due.dueAt', '<=', now)
-    .where(({ not, exists, selectFrom }) =>
-      not(
-        exists(
-          selectFrom('messages as earlier')
-            .select('earlier.seq')
-            .whereRef('earlier.subject', '=', 'due.subject')
-            .whereRef('earlier.to', '=', 'due.to')
-            .whereRef('earlier.seq', '<', 'due.seq')
-            .where('earlier.status', '=', 'queued'),
-        ),
-      ),
-    )
-    .orderBy('due.dueAt');
-}
-
-/**
- * Leases a channel's due messages in one statement, so that no two processes take the same one. With none due it
- * writes nothing. One whose sender died is claimed again after the lease, with no attempt counted.
- */
-export async function claimDue(
-  { db, dialect, transact, now }: Context,
-  channel: MessageRow['channel'],
-  lease: number,
-  most = BATCH,
-): Promise<MessageRow[]> {
-  const at = now();
-  if (most < 1 || !(await due(db, channel, at).limit(1).executeTakeFirst())) return [];
-  return transact((trx) =>
-    trx
-      .updateTable('messages')
-      .set({ dueAt: at + lease })
-      .where('seq', 'in', due(trx, channel, at).limit(Math.min(most, BATCH)).modifyEnd(dialect.lockFreeRows))
-      .returningAll()
-      .execute(),
-  );
 }

@@ -5,11 +5,13 @@ import { en, wordsIn, type Phrase, type Words } from '../words';
 import type { WayBack } from '../words/en/texts';
 import { preferencesOf, readPreferences } from './preferences';
 import { queuePush, type PushNews } from './pushes';
-import { queueMessage, supersede, type Thread } from './queue';
+import { priorities, queueMessage, supersede, type NewMessage } from './queue';
 
 export interface News {
   /** The id of the request or complaint. */
   subject: string;
+  /** One of `priorities`, where it is not the usual. */
+  priority?: number;
   text?: { kind: Row<'messages'>['kind']; say(words: Words, wayBack: WayBack): string; isOptional: boolean };
   /** With no new text: the last one is no longer true. */
   withdrawsText?: boolean;
@@ -27,11 +29,11 @@ const lookAlikes: [RegExp, string][] = [
 /** One character outside the GSM alphabet cuts each billed part of a text from 160 characters to 70. */
 const plain = (body: string): string => lookAlikes.reduce((text, [from, to]) => text.replace(from, to), body);
 
-export const queueText = (ctx: Context, trx: Db, thread: Thread, kind: Row<'messages'>['kind'], body: string) =>
-  queueMessage(ctx, trx, { ...thread, kind, body: plain(body) });
+export const queueText = (ctx: Context, trx: Db, text: Omit<NewMessage, 'channel'>) =>
+  queueMessage(ctx, trx, { ...text, channel: 'text', body: plain(text.body) });
 
 export async function tellConsumer(ctx: Context, trx: Db, consumerId: string, news: News): Promise<void> {
-  const { subject, text, push } = news;
+  const { subject, text, push, priority = priorities.usual } = news;
   const devices = await trx
     .selectFrom('consumers')
     .leftJoin('preferences', 'ownerId', 'consumers.id')
@@ -52,20 +54,27 @@ export async function tellConsumer(ctx: Context, trx: Db, consumerId: string, ne
 
   const thread = { channel: 'text', subject, to: consumer.mobile } as const;
   if (text && (!text.isOptional || preferences.optionalTexts))
-    await queueText(ctx, trx, thread, text.kind, text.say(words, wayBack));
+    await queueText(ctx, trx, { ...thread, priority, kind: text.kind, body: text.say(words, wayBack) });
   else if (text || news.withdrawsText) await supersede(trx, thread);
   for (const { tokenHash } of preferences[push.topic] ? devices : []) {
-    if (tokenHash) await queuePush(ctx, trx, tokenHash, subject, push.say(words));
+    if (tokenHash) await queuePush(ctx, trx, tokenHash, { subject, priority }, push.say(words));
   }
 }
 
 /** A text about the account itself, which no setting turns off. */
 export async function textAccount(ctx: Context, trx: Db, to: Pick<Row<'consumers'>, 'id' | 'mobile'>, say: Phrase) {
   const words = wordsIn((await readPreferences(ctx.city, trx, to.id)).language);
-  await queueText(ctx, trx, { channel: 'text', subject: to.id, to: to.mobile }, 'account', say(words));
+  await queueText(ctx, trx, {
+    subject: to.id,
+    to: to.mobile,
+    priority: priorities.usual,
+    kind: 'account',
+    body: say(words),
+  });
 }
 
-export async function tellStaff(ctx: Context, trx: Db, hydrantId: string, { subject, push }: News): Promise<void> {
+export async function tellStaff(ctx: Context, trx: Db, hydrantId: string, news: News): Promise<void> {
+  const { subject, push, priority = priorities.usual } = news;
   const devices = await trx
     .selectFrom('sessions')
     .leftJoin('preferences', 'ownerId', 'staffId')
@@ -74,6 +83,7 @@ export async function tellStaff(ctx: Context, trx: Db, hydrantId: string, { subj
     .where('pushToken', 'is not', null)
     .execute();
   for (const device of devices) {
-    if (preferencesOf(ctx.city, device)[push.topic]) await queuePush(ctx, trx, device.tokenHash, subject, push.say(en));
+    if (preferencesOf(ctx.city, device)[push.topic])
+      await queuePush(ctx, trx, device.tokenHash, { subject, priority }, push.say(en));
   }
 }

@@ -1,9 +1,8 @@
 import * as z from 'zod';
 import type { TextFault } from '../../domain/schemas/account';
-import type { Message } from '../../domain/schemas/request';
 import type { ServiceSettings } from '../settings';
 import { callProvider, HttpError, readJson } from './call';
-import { TextRefused, TooFast, type SmsProvider } from './sms';
+import { TextRefused, TooFast, type Report, type SmsProvider } from './sms';
 
 const Status = z.object({ groupId: z.number(), id: z.number(), name: z.string() }).partial();
 type Status = z.infer<typeof Status>;
@@ -20,19 +19,30 @@ const Cause = z.union([
     .transform(({ errorCode, description }) => `${errorCode}, ${description}`),
 ]);
 
-const [UNDELIVERABLE, DELIVERED, EXPIRED] = [2, 3, 4];
-const ACCEPTED_GROUPS = [0, 1, DELIVERED];
+// Groups of statuses.
+const ACCEPTED = 0;
+const PENDING = 1;
+const UNDELIVERABLE = 2;
+const DELIVERED = 3;
+const EXPIRED = 4;
+
+/** The operator has the text and says no more: delivered to it (2), its report awaited (3) or unreadable (29). */
+const WITH_OPERATOR = [2, 3, 29];
 /** Rejected as a duplicate: an earlier attempt went out. */
 const DUPLICATE = 23;
-/** Refusals of one number or one text, such as the flood filter (20) and a bad destination (52). */
-const OF_THIS_TEXT = [6, 8, 10, 14, 20, 25, 51, 52];
-const accountFaults: Record<number, TextFault> = { 11: 'sender', 12: 'credit' };
+/** Refusals of one number or one text, such as one that a trial account may not text (18) and the flood filter (20). */
+const OF_THIS_TEXT = [6, 8, 10, 14, 18, 20, 25, 51, 52];
+/** The sender is not registered (11) or is blocked (13). The credit is spent (12) or has expired (17). */
+const accountFaults: Record<number, TextFault> = { 11: 'sender', 12: 'credit', 13: 'sender', 17: 'credit' };
 
-const isAccepted = ({ groupId = -1 }: Status): boolean => ACCEPTED_GROUPS.includes(groupId);
+const isWithOperator = ({ id = -1 }: Status): boolean => WITH_OPERATOR.includes(id);
+const isUndelivered = ({ groupId }: Status): boolean => groupId === UNDELIVERABLE || groupId === EXPIRED;
+const isAccepted = ({ groupId = -1 }: Status): boolean => [ACCEPTED, PENDING, DELIVERED].includes(groupId);
 
-function statusFault({ groupId, id = -1 }: Status): TextFault | undefined {
-  if (groupId === UNDELIVERABLE || groupId === EXPIRED || OF_THIS_TEXT.includes(id)) return undefined;
-  return accountFaults[id] ?? 'provider';
+function refusalOf(status: Status): TextRefused {
+  const { id = -1, name = 'no status' } = status;
+  const isOfThisText = isUndelivered(status) || OF_THIS_TEXT.includes(id);
+  return new TextRefused(`Infobip refused: ${name}`, isOfThisText ? undefined : (accountFaults[id] ?? 'provider'));
 }
 
 function explain(error: unknown): never {
@@ -46,10 +56,13 @@ function explain(error: unknown): never {
 }
 
 /** Each attempt at a text is in the logs under its one id, so a refused attempt does not speak for a later one. */
-function deliveryOf(attempts: Status[]): Message['delivery'] {
-  if (attempts.some(({ groupId }) => groupId === DELIVERED)) return 'delivered';
-  const hasFailed = attempts.some(({ groupId, id }) => groupId !== undefined && id !== DUPLICATE);
-  return hasFailed && !attempts.some(isAccepted) ? 'undelivered' : 'unknown';
+function reportOf(attempts: Status[]): Report {
+  if (attempts.some((status) => status.groupId === DELIVERED && !isWithOperator(status))) return 'delivered';
+  if (attempts.some(isWithOperator)) return 'withOperator';
+  if (attempts.some(isAccepted)) return 'unknown';
+  if (attempts.some(isUndelivered)) return 'undelivered';
+  const refusals = attempts.filter(({ groupId, id }) => groupId !== undefined && id !== DUPLICATE).map(refusalOf);
+  return refusals.find(({ fault }) => fault) ?? refusals[0] ?? 'unknown';
 }
 
 export function infobip({ INFOBIP_URL, INFOBIP_KEY, SMS_SENDER }: ServiceSettings): SmsProvider {
@@ -66,8 +79,8 @@ export function infobip({ INFOBIP_URL, INFOBIP_KEY, SMS_SENDER }: ServiceSetting
       }).catch(explain);
       // A refusal, such as for lack of credit, arrives inside a 200.
       const status = messages[0]?.status ?? {};
-      if (isAccepted(status) || status.id === DUPLICATE) return;
-      throw new TextRefused(`Infobip refused: ${status.name ?? 'no status'}`, statusFault(status));
+      if (isAccepted(status) || isWithOperator(status) || status.id === DUPLICATE) return;
+      throw refusalOf(status);
     },
 
     async deliveries(ids) {
@@ -75,7 +88,7 @@ export function infobip({ INFOBIP_URL, INFOBIP_KEY, SMS_SENDER }: ServiceSetting
       for (const id of ids) query.append('messageId', id);
       const { results } = await callProvider(`${INFOBIP_URL}/sms/3/logs?${query}`, Logs, { headers }).catch(explain);
       const attemptsAt = (id: string) => results.flatMap(({ messageId, status }) => (messageId === id && status) || []);
-      return new Map(ids.map((id) => [id, deliveryOf(attemptsAt(id))]));
+      return new Map(ids.map((id) => [id, reportOf(attemptsAt(id))]));
     },
   };
 }

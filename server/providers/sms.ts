@@ -15,11 +15,14 @@ export interface Text {
   validMinutes: number;
 }
 
+/** What became of a text that the provider took. It may refuse the text afterwards, as it may at sending. */
+export type Report = Message['delivery'] | 'withOperator' | TextRefused;
+
 export interface SmsProvider {
   /** Resolves once the provider has taken the text. */
   send(text: Text): Promise<void>;
   /** What became of these texts, as far as the provider knows. */
-  deliveries(ids: string[]): Promise<Map<string, Message['delivery']>>;
+  deliveries(ids: string[]): Promise<Map<string, Report>>;
 }
 
 export class TextRefused extends Error {
@@ -38,8 +41,17 @@ export class TooFast extends TextRefused {}
 export const faultOf = (error: unknown): TextFault | undefined =>
   error instanceof TextRefused ? error.fault : 'unreachable';
 
+interface Turn {
+  /** Before every other text, whatever its priority. */
+  goesFirst?: boolean;
+  /** The highest goes next. */
+  priority?: number;
+  /** Runs when the text's turn has come, and throws if it must no longer go. */
+  check?(): Promise<void>;
+}
+
 export interface Sms extends SmsProvider {
-  send(text: Text, options?: { goesFirst: boolean }): Promise<void>;
+  send(text: Text, turn?: Turn): Promise<void>;
   /** How many more texts would get their turn within a second. */
   room(): number;
 }
@@ -51,14 +63,16 @@ export function paced(provider: SmsProvider, perSecond: number): Sms {
   const turns = new PQueue({ intervalCap, interval: Math.ceil((intervalCap * SECOND) / perSecond), strict: true });
   let taken = 0;
 
-  async function send(text: Text, { goesFirst } = { goesFirst: false }): Promise<void> {
-    const [signal, takenBefore] = [AbortSignal.timeout(LONGEST_WAIT), taken];
+  async function send(text: Text, { goesFirst, priority = 0, check }: Turn = {}): Promise<void> {
+    const signal = AbortSignal.timeout(LONGEST_WAIT);
+    const takenBefore = taken;
     for (;;) {
       await turns
-        .add(() => {}, { priority: Number(goesFirst), signal })
+        .add(() => {}, { priority: goesFirst ? Number.MAX_SAFE_INTEGER : priority, signal })
         .catch(() => {
           throw new TooFast("The provider's rate limit left no turn", taken === takenBefore ? 'busy' : undefined);
         });
+      await check?.();
       try {
         await provider.send(text);
         return void (taken += 1);

@@ -4,7 +4,7 @@ import type { Context } from '../core/context';
 import type { Db, Row } from '../db/tables';
 import { requestNo } from '../db/values';
 import { languageOfDriver } from '../fleet/fleet';
-import { supersede } from '../outbox/queue';
+import { priorities, supersede } from '../outbox/queue';
 import { queueText } from '../outbox/tell';
 import { wordsIn } from '../words';
 
@@ -17,13 +17,15 @@ export async function tellDrivers(
 ): Promise<void> {
   const number = requestNo(after.seq);
   const thread = (to: string) => ({ channel: 'text', subject: after.id, to, forDriver: 1 }) as const;
+  const text = (to: string, kind: 'dispatched' | 'recalled', body: string) =>
+    queueText(ctx, trx, { ...thread(to), priority: priorities.trip, kind, body });
   const wordsFor = async ({ driverId }: Row<'requests'>) =>
     wordsIn(await languageOfDriver(ctx, trx, driverId)).text.driver;
 
   if (before.dispatchedAt !== null && before.driverPhone) {
     const wasOut = before.status === 'dispatched';
     if (after.driverPhone !== before.driverPhone || (wasOut && after.closeReason === 'admin'))
-      await queueText(ctx, trx, thread(before.driverPhone), 'recalled', (await wordsFor(before)).recalled(number));
+      await text(before.driverPhone, 'recalled', (await wordsFor(before)).recalled(number));
     else if (wasOut && after.status !== 'dispatched') await supersede(trx, thread(before.driverPhone));
   }
 
@@ -32,5 +34,5 @@ export async function tellDrivers(
   const consumer = await consumers.where('id', '=', after.consumerId).executeTakeFirstOrThrow();
   const charge = formatMoney(ctx.city.currency, totalCharge(after));
   const trip = { ...consumer, number, address: after.addressSnapshot, note: after.note, charge, link };
-  await queueText(ctx, trx, thread(after.driverPhone), 'dispatched', (await wordsFor(after)).trip(trip));
+  await text(after.driverPhone, 'dispatched', (await wordsFor(after)).trip(trip));
 }

@@ -8,11 +8,13 @@ import { hydrantRef } from '../core/city';
 import type { Context } from '../core/context';
 import type { Db, Flag, Reader, Row } from '../db/tables';
 import { requestNo } from '../db/values';
-import { queueMessage } from '../outbox/queue';
+import { ERASED, WORDS_KEPT_DAYS } from '../outbox/erase';
+import { priorities, queueMessage } from '../outbox/queue';
 import { tellConsumer } from '../outbox/tell';
 import { markUnreached } from '../outbox/unreached';
 import { Refusal } from '../refusal';
 import type { Words } from '../words';
+import { textErased } from '../words/en/textRefusals';
 import type { WayBack } from '../words/en/texts';
 
 type RequestRow = Row<'requests'>;
@@ -38,6 +40,13 @@ function kindOf({ action, after: { status } }: Happening): Message['kind'] | und
   return status === 'pending' || (action === 'assign' && status !== 'dispatched') ? undefined : status;
 }
 
+/** What sends, changes or stops a trip is urgent. That it has been made is not. */
+function priorityOf(kind: Message['kind'], { action, before }: Happening): number {
+  if (kind === 'late') return priorities.late;
+  const stopsTrip = before.status === 'dispatched' && !['deliver', 'confirm', 'dispute'].includes(action);
+  return stopsTrip || kind === 'dispatched' || kind === 'recalled' ? priorities.trip : priorities.usual;
+}
+
 export async function tellOfRequest(ctx: Context, trx: Db, happening: Happening): Promise<void> {
   const kind = kindOf(happening);
   if (!kind) return;
@@ -61,6 +70,7 @@ export async function tellOfRequest(ctx: Context, trx: Db, happening: Happening)
   await markUnreached(trx, request, false);
   await tellConsumer(ctx, trx, request.consumerId, {
     subject: id,
+    priority: priorityOf(kind, happening),
     text: { kind, say, isOptional: kind === 'closed' || kind === 'cancelled' },
     push: {
       topic: 'pushRequests',
@@ -75,8 +85,10 @@ export function textsAbout(db: Reader, { id }: Pick<RequestRow, 'id'>, forDriver
 
 /** Queues the newest text again. While that is still on its way, to ask again is a repeat. */
 export async function resend(ctx: Context, trx: Db, request: RequestRow): Promise<void> {
-  const text = await textsAbout(trx, request).selectAll().where('superseded', '=', 0).executeTakeFirst();
-  if (!text) throw new Refusal('wrong_status', (say) => say.staff.noText(requestNo(request.seq)));
+  const number = requestNo(request.seq);
+  const text = await textsAbout(trx, request).selectAll().orderBy('seq', 'desc').executeTakeFirst();
+  if (text?.body === ERASED) throw new Refusal('wrong_status', () => textErased(number, WORDS_KEPT_DAYS));
+  if (!text || text.superseded) throw new Refusal('wrong_status', (say) => say.staff.noText(number));
   if (!request.unreached && ctx.now() < (text.sentAt ?? Infinity) + MINUTE) return;
   await markUnreached(trx, request, false);
   await queueMessage(ctx, trx, text);

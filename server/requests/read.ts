@@ -4,6 +4,7 @@ import { contactColumns, contactOf } from '../consumers/consumers';
 import type { Context } from '../core/context';
 import { isInside, scopeOf, type Viewer } from '../core/who';
 import type { Flag } from '../db/tables';
+import { ERASED } from '../outbox/erase';
 import { notFound } from '../refusal';
 import { readEvents } from './events';
 import { countAhead } from './late';
@@ -31,7 +32,9 @@ export async function readRequest(ctx: Context, viewer: Viewer, id: string): Pro
   if (!isInside(viewer)) return { ...request, ahead: isWaiting(row) ? await countAhead(ctx.db, row) : undefined };
   const [messages, driverText = null] = await Promise.all([
     texts(0).orderBy('seq').execute(),
-    row.tripHash ? texts(1).where('to', '=', row.driverPhone).orderBy('seq', 'desc').executeTakeFirst() : undefined,
+    row.tripHash
+      ? texts(1).where('to', 'in', [row.driverPhone, ERASED]).orderBy('seq', 'desc').executeTakeFirst()
+      : undefined,
   ]);
   return { ...request, messages, driverText };
 }

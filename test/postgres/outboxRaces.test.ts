@@ -1,10 +1,12 @@
 // Two runs of a job in one process meet in the database as those of two processes do.
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { DAY, MINUTE } from '../../domain/time';
 import { checkDeliveries, releaseFailedTexts } from '../../server/outbox/followUps';
 import { sendDuePushes } from '../../server/outbox/pushes';
 import { sendDueTexts } from '../../server/outbox/texts';
 import { tellLate } from '../../server/requests/late';
+import { queueLateNotices } from '../support/backlog';
 import { overlap, statusesOf } from '../support/locks';
 import { sms } from '../support/providers';
 import { startWorld } from '../support/world';
@@ -102,4 +104,21 @@ test('a text that fails while its complaint is reopened is not tried again', asy
   providers.answers.sms = sms.accepted;
   await world.pass(3 * MINUTE);
   expect(providers.textsAbout(complaint)).toEqual([]);
+});
+
+test('a backlog of 20,000 goes out of a table that was analysed while empty', async () => {
+  const world = await startWorld();
+  const run = (statement) => world.ctx.transact((trx) => sql.raw(statement).execute(trx));
+  await run('alter table messages set (autovacuum_enabled = false)');
+  // The table has held a text, and the service has run for long enough that PostgreSQL keeps its plans.
+  await world.trip('accepted');
+  await world.runJobs();
+  await run('delete from messages');
+  await run('analyze messages');
+  for (let count = 0; count < 20; count++) await world.runJobs();
+
+  await queueLateNotices(world, 20_000);
+  const before = world.providers.texts.length;
+  await sendDueTexts(world.ctx);
+  expect(world.providers.texts.length - before).toBe(50);
 });

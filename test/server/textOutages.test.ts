@@ -27,6 +27,8 @@ async function accepted(answer, options) {
 test.each([
   ['credit', sms.noCredit, 'REJECTED_NOT_ENOUGH_CREDITS'],
   ['sender', smsStatus(5, 11, 'REJECTED_SOURCE'), 'REJECTED_SOURCE'],
+  ['credit', smsStatus(5, 17, 'REJECTED_PREPAID_PACKAGE_EXPIRED'), 'REJECTED_PREPAID_PACKAGE_EXPIRED'],
+  ['sender', smsStatus(5, 13, 'REJECTED_SENDER'), 'REJECTED_SENDER'],
   ['key', sms.wrongKey, 'HTTP 401: UNAUTHORIZED, Invalid login details'],
   ['provider', { status: 400, body: { errorCode: 'E400', description: 'Bad sender' } }, 'HTTP 400: E400, Bad sender'],
   ['provider', { status: 502, body: 'Bad gateway' }, 'HTTP 502: Bad gateway'],
@@ -64,15 +66,21 @@ test('a sign-in code raises the alarm and ends it, and open apps hear of both', 
   }
 });
 
-test('a number that is refused marks its request, raises no alarm and is not tried for ever', async () => {
-  const world = await accepted(smsStatus(5, 52, 'INVALID_DESTINATION_ADDRESS'));
-  await world.fail();
-  expect([await world.trouble(), await world.unreached()]).toEqual([undefined, [world.request.id]]);
-  world.providers.answers.sms = sms.accepted;
-  await world.signIn();
-  await world.pass(HOUR);
-  expect(await world.statuses()).toEqual(['failed']);
-});
+test.each([
+  [52, 'INVALID_DESTINATION_ADDRESS'],
+  [18, 'REJECTED_DESTINATION_NOT_REGISTERED'],
+])(
+  'a number that is refused with id %i marks its request, raises no alarm and is not tried for ever',
+  async (id, name) => {
+    const world = await accepted(smsStatus(5, id, name));
+    await world.fail();
+    expect([await world.trouble(), await world.unreached()]).toEqual([undefined, [world.request.id]]);
+    world.providers.answers.sms = sms.accepted;
+    await world.signIn();
+    await world.pass(HOUR);
+    expect(await world.statuses()).toEqual(['failed']);
+  },
+);
 
 test.each(['drop', sms.noCredit, sms.serverError])(
   'a failed text goes out once as a new message, though nothing else is being sent: %j',

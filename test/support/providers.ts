@@ -24,7 +24,7 @@ export const route = (distance, snap = 4) => ({
 });
 export const noRoute = { status: 400, body: { code: 'NoRoute', message: 'Impossible route between points' } };
 
-/** Set `answers` to a `{status, body, headers}`, to 'hang' or to 'drop'. */
+/** Set `answers` to a `{status, body, headers}`, to 'hang' or to 'drop'. `smsLater` is what the logs say of a text. */
 export async function startProviders() {
   const answers = {
     sms: sms.accepted,
@@ -45,8 +45,9 @@ export async function startProviders() {
     const at = performance.now();
     if (at - texts[texts.length - limits.textsPerSecond]?.at < 1000) return sms.tooMany;
     const status = answers.sms.body?.messages?.[0].status;
-    if (status) smsLog.push({ messageId, status });
-    if (answers.sms === sms.accepted) texts.push({ to: `+${to}`, id: messageId, text, at });
+    const loggedRefusal = answers.smsLater?.body.messages[0].status;
+    if (status) smsLog.push({ messageId, status: loggedRefusal ?? status });
+    if (answers.sms === sms.accepted && !loggedRefusal) texts.push({ to: `+${to}`, id: messageId, text, at });
     return answers.sms;
   }
 

@@ -12,6 +12,7 @@ import { closeUnanswered } from '../../server/requests/actions';
 import { tellLate } from '../../server/requests/late';
 import { readServiceSettings } from '../../server/settings';
 import { liveProviders } from '../../server/app/service';
+import { eraseOldTexts } from '../../server/outbox/erase';
 import { checkDeliveries, releaseFailedTexts } from '../../server/outbox/followUps';
 import { sendDuePushes } from '../../server/outbox/pushes';
 import { sendDueTexts } from '../../server/outbox/texts';
@@ -64,6 +65,7 @@ export async function startWorld({ city, env, databaseUrl, push } = {}) {
       sendDueTexts,
       sendDuePushes,
       checkDeliveries,
+      eraseOldTexts,
     ];
     for (const job of jobs) while (await job(ctx));
   }

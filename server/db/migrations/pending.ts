@@ -11,6 +11,7 @@ import { oneOutbox } from './005-one-outbox';
 import { register } from './006-register';
 import { trips } from './007-trips';
 import { guards } from './008-guards';
+import { texts } from './009-texts';
 import { run } from './statements';
 
 /** Append only: a released migration never changes. The operator is told what each is about. */
@@ -23,6 +24,7 @@ const migrations: [name: string, about: string, (dialect: Dialect) => Migration]
   ['006-register', 'consumers', register],
   ['007-trips', 'trips, for the reports', trips],
   ['008-guards', 'wrong guesses, and who did what', guards],
+  ['009-texts', 'the order and age of texts', texts],
 ];
 
 const BEGIN_ON_POSTGRES = [
