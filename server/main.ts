@@ -14,10 +14,9 @@ import { writeStartingFile } from './cityFile/init';
 import { createContext, type Context } from './core/context';
 import { backUp } from './db/backup';
 import type { Database } from './db/database';
-import type { ConnectOptions } from './db/dialect';
-import { openDatabase } from './db/open';
+import { openDatabase, type OpenOptions } from './db/open';
 import { qrCode } from './app/qrCode';
-import { skipIssuedNumbers } from './app/restored';
+import { recoverFromRestore } from './app/restored';
 import { validated } from './http/errors';
 import { createLog } from './log';
 import { Fault } from './refusal';
@@ -38,7 +37,7 @@ async function withDatabase<T>(opening: Promise<Database>, work: (database: Data
 const databaseUrl = (): string => readSettings(process.env).DATABASE_URL;
 
 /** Runs a command on the loaded city, and prints what it answers. */
-async function inCity(work: (ctx: Context) => Promise<string>, options?: ConnectOptions): Promise<void> {
+async function inCity(work: (ctx: Context) => Promise<string>, options?: OpenOptions): Promise<void> {
   const opening = openDatabase(databaseUrl(), options);
   console.log(await withDatabase(opening, async (database) => work(await createContext(database))));
 }
@@ -98,7 +97,9 @@ program
   .command('export')
   .description('write the city as it is now to city.yaml and zones.geojson')
   .argument('<dir>')
-  .action((dir: string) => inCity(async (ctx) => `Wrote ${(await exportCity(ctx, dir)).join(' and ')}.`));
+  .action((dir: string) =>
+    inCity(async (ctx) => `Wrote ${(await exportCity(ctx, dir)).join(' and ')}.`, { onlyReads: true }),
+  );
 
 program
   .command('admin')
@@ -129,7 +130,7 @@ imports
         const { registerImport } = await import('./register/import');
         return importFile(file, registerImport(ctx, { role: 'command' }), dryRun);
       },
-      { isImporting: true },
+      { isImporting: true, onlyReads: dryRun },
     ),
   );
 
@@ -140,11 +141,14 @@ imports
   .requiredOption('--hydrant <code>')
   .option('--dry-run', 'print what would change, and change nothing')
   .action((file: string, { hydrant, dryRun = false }: { hydrant: string; dryRun?: boolean }) =>
-    inCity(async (ctx) => {
-      const { importFile } = await import('./sheets/command');
-      const { fleetImport } = await import('./fleet/import');
-      return importFile(file, fleetImport(ctx, { role: 'command' }, fields.hydrantCode.clean(hydrant)), dryRun);
-    }),
+    inCity(
+      async (ctx) => {
+        const { importFile } = await import('./sheets/command');
+        const { fleetImport } = await import('./fleet/import');
+        return importFile(file, fleetImport(ctx, { role: 'command' }, fields.hydrantCode.clean(hydrant)), dryRun);
+      },
+      { onlyReads: dryRun },
+    ),
   );
 
 program
@@ -185,8 +189,8 @@ program
 
 program
   .command('restored')
-  .description('after a restore, skip the request and complaint numbers issued since the backup')
-  .action(() => inCity(async (ctx) => `Request numbers go on from ${await skipIssuedNumbers(ctx)} or later.`));
+  .description('after a restore: skip issued numbers, sign staff out, and drop the texts that were waiting')
+  .action(() => inCity(recoverFromRestore, { isPatient: true }));
 
 program
   .command('backup')

@@ -33,6 +33,9 @@ export interface Database extends Access {
   dialect: Dialect;
   /** Set when a write finds the disk full or the database read-only, and cleared by the health check. */
   trouble: { isUnwritable: boolean };
+  /** The two writes that cannot be made in a transaction. See `Dialect`. */
+  rewrite(): Promise<unknown>;
+  emptyLog(): Promise<unknown>;
   close(): Promise<unknown>;
 }
 
@@ -100,6 +103,8 @@ export function connect(url: string, options: ConnectOptions = {}): Database {
     within: access,
     dialect,
     trouble,
+    rewrite: () => write(() => dialect.rewrite(writer)),
+    emptyLog: () => dialect.emptyLog(writer),
     close: () => Promise.all([reader.destroy(), writer.destroy()]),
   };
 }

@@ -1,6 +1,6 @@
 // What the two engines do differently. postgres.ts and sqlite.ts are the only files that know which one is in use.
 import type { Compilable, CompiledQuery, Expression, Kysely, OperationNodeSource, RawBuilder, SqlBool } from 'kysely';
-import type { Db } from './tables';
+import type { Db, Reader } from './tables';
 
 export type Statement<R = unknown> = Compilable<R> & OperationNodeSource;
 
@@ -11,7 +11,7 @@ export interface Chain<R> {
 }
 
 export interface Dialect {
-  /** For migrations alone. */
+  /** For upgrades alone. */
   name: 'sqlite' | 'postgres';
   /** Ends a migration that rebuilt a table, which SQLite can do only with its foreign keys off. */
   checkReferences(db: Kysely<unknown>): Promise<void>;
@@ -60,7 +60,18 @@ export interface Dialect {
     /** Where the log starts again after a restore: past any cursor that was given out since the backup. */
     restart(now: number): RawBuilder<number>;
   };
+  /** The mark that `tanker backup` leaves in its copy. It is in no table, so a copy of any release can carry it. */
+  backupMark: {
+    /** When the copy was made, to the minute. Undefined where this is no such copy. */
+    read(db: Reader): Promise<number | undefined>;
+    write(db: Db, takenAt: number | undefined): Promise<unknown>;
+  };
+  /** Rewrites the file without its unused space, where deleted rows may still be readable. Not in a transaction. */
+  rewrite(db: Db): Promise<unknown>;
+  /** Empties the write-ahead log, which holds pages as they were before a deletion. Not in a transaction. */
+  emptyLog(db: Db): Promise<unknown>;
   isReadOnly: RawBuilder<SqlBool>;
+  isMissingTable(error: unknown): boolean;
   /** The database is down, restarting, too busy or unwritable; the same call may work later. */
   isOutage(error: unknown): boolean;
   /** Its disk is full or it is read-only, so reads may work while every write fails. */
@@ -81,6 +92,8 @@ export interface ConnectOptions {
   /** For migrations and backups, which may take minutes and have nobody else to serve. */
   isPatient?: boolean;
   isMigrating?: boolean;
+  /** Leaves a backup as one plain file, where connecting would otherwise rewrite its header for WAL. */
+  keepsJournalMode?: boolean;
   /** For a command whose transactions each change much of a large index. */
   isImporting?: boolean;
 }

@@ -61,7 +61,12 @@ const dialect: Dialect = {
     end: sql`pg_snapshot_xmax(pg_current_snapshot())::text::bigint`,
     restart: () => sql`pg_current_xact_id()::text::bigint`,
   },
+  // Backups, and what becomes of deleted rows, are the database server's business.
+  backupMark: { read: async () => undefined, write: async () => {} },
+  rewrite: async () => {},
+  emptyLog: async () => {},
   isReadOnly: sql`current_setting('transaction_read_only') = 'on'`,
+  isMissingTable: (error) => codeOf(error) === '42P01',
   isUnwritable,
   isOutage: (error) =>
     isUnwritable(error) ||

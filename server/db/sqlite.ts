@@ -53,19 +53,33 @@ const dialect: Dialect = {
     end: nextPosition,
     restart: (now) => sql`${now}`,
   },
+  backupMark: {
+    async read(db) {
+      const mark = db.selectNoFrom(sql<number>`(select user_version from pragma_user_version)`.as('minutes'));
+      return (await mark.executeTakeFirstOrThrow()).minutes * MINUTE || undefined;
+    },
+    // A number in the file's header that SQLite leaves to the application. It has 32 bits, so it holds minutes.
+    write: (db, takenAt = 0) => sql`pragma user_version = ${sql.lit(Math.floor(takenAt / MINUTE))}`.execute(db),
+  },
+  rewrite: (db) => sql`vacuum`.execute(db),
+  // While another process is reading, as for a backup, this does what it can and reports no error.
+  emptyLog: (db) => sql`pragma wal_checkpoint(truncate)`.execute(db),
   isReadOnly: sql`0`,
+  isMissingTable: (error) => error instanceof Error && error.message.startsWith('no such table'),
   isUnwritable,
   isOutage: (error) => isBusy(error) || isUnwritable(error),
 };
 
-export function connectSqlite(file: string, { create, isPatient, isMigrating, isImporting }: ConnectOptions): Engine {
+export function connectSqlite(file: string, options: ConnectOptions): Engine {
+  const { create, isPatient, isMigrating, isImporting, keepsJournalMode } = options;
   if (!existsSync(file)) {
     if (!create)
       throw new Fault(`There is no database at ${file}. Check DATABASE_URL, or load a city: tanker load FILE`);
     closeSync(openSync(file, 'a', 0o600));
   }
   const connection = new Sqlite(file, { timeout: MINUTE });
-  connection.pragma('journal_mode = WAL');
+  if (!keepsJournalMode) connection.pragma('journal_mode = WAL');
+  connection.pragma('secure_delete = ON');
   connection.pragma('synchronous = FULL');
   connection.pragma(`foreign_keys = ${isMigrating ? 'OFF' : 'ON'}`);
   if (!isPatient) connection.pragma(`busy_timeout = ${BUSY_MILLISECONDS}`);

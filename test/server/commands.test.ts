@@ -1,7 +1,7 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
-import { DAY } from '../../domain/time';
+import { DAY, MINUTE } from '../../domain/time';
 import { NIPA_DESK } from '../support/city';
 import { tanker } from '../support/command';
 import { device } from '../support/device';
@@ -10,6 +10,7 @@ import { refusal } from '../support/people';
 import { sms } from '../support/providers';
 import { scratchDatabase, scratchDir } from '../support/scratch';
 import { startSite } from '../support/site';
+import { startWorld } from '../support/world';
 
 const failure = (words) => ({ status: 1, stdout: '', stderr: expect.stringContaining(words) });
 const digitsOf = (number) => Number(number.slice(2));
@@ -91,4 +92,37 @@ test('after tanker restored, an app that was open loads everything again, once',
   const request = await owner.book();
   const news = await next();
   expect([news.everything, idsOf(news, 'requests')]).toEqual([undefined, [request.id]]);
+});
+
+test('tanker restored signs staff and admins out, keeps residents in, and says what to do again', async () => {
+  const site = await startSite();
+  const people = [await site.clerk(), await site.admin(), await site.resident()];
+  expect((await site.run('restored')).stdout).toMatch(/dismissals[^]*deletions[^]*changes of mobile[^]*sign-outs/);
+  expect(await Promise.all(people.map(async ({ call }) => (await call('GET', '/me')).status))).toEqual([401, 401, 200]);
+});
+
+test('after tanker restored no old text or push goes out, and whoever was not told shows as not reached', async () => {
+  const world = await startWorld({ push: true });
+  const told = await world.trip('accepted');
+  await world.runJobs();
+  const failed = await world.trip('accepted');
+  world.providers.answers.sms = sms.noCredit;
+  for (const minutes of [0, 3, 6]) await world.pass(minutes * MINUTE);
+  world.providers.answers.sms = sms.accepted;
+  const waiting = await world.trip();
+  await waiting.owner.ok('POST', '/device-tokens', { token: 'phone', platform: 'android' });
+  await waiting.desk.advance(waiting.request, 'dispatched');
+
+  expect((await tanker(['restored'], { cwd: scratchDir(), env: { DATABASE_URL: world.databaseUrl } })).status).toBe(0);
+  const calls = world.providers.calls.sms.length;
+  for (const minutes of [0, 5, 5, 60]) await world.pass(minutes * MINUTE);
+  expect([world.providers.calls.sms.length, world.providers.pushes]).toEqual([calls, []]);
+
+  const desk = await world.signIn(NIPA_DESK);
+  const requests = await Promise.all([told, failed, waiting].map(({ request }) => desk.read(request)));
+  expect(requests.map(({ unreached }) => unreached)).toEqual([false, true, true]);
+  await desk.ok('POST', `/requests/${waiting.request.id}/resend`);
+  await world.runJobs();
+  expect(world.providers.textsAbout(waiting.request)).not.toEqual([]);
+  expect((await desk.read(waiting.request)).unreached).toBe(false);
 });

@@ -1,5 +1,7 @@
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
-import { connectEngine } from '../../server/db/database';
+import { connectEngine, isPostgresUrl } from '../../server/db/database';
 import { writeCity } from '../support/city';
 import { spawnTanker, tanker } from '../support/command';
 import { contents, restore } from '../support/fixtures';
@@ -13,7 +15,7 @@ test('an upgrade that is killed halfway changes nothing, and of two commands tha
   const [{ databaseUrl }, untroubled] = [await restore('0.1.0'), await restore('0.1.0')];
   const [cwd, providers, before] = [scratchDir(), await startProviders(), await contents(databaseUrl)];
   const { writer: db, dialect } = connectEngine(databaseUrl, { isPatient: true });
-  const exportFrom = (DATABASE_URL, dir) => tanker(['export', dir], { cwd, env: { DATABASE_URL } });
+  const unlock = (DATABASE_URL) => tanker(['unlock', '03001110001'], { cwd, env: { DATABASE_URL } });
 
   // Complaints are updated just after the events and the texts have been rewritten.
   const { reached, lift } = await stall({ db, dialect }, databaseUrl, 'update', 'complaints');
@@ -27,12 +29,13 @@ test('an upgrade that is killed halfway changes nothing, and of two commands tha
   await lift();
   expect(await contents(databaseUrl)).toEqual(before);
 
-  const runs = await Promise.all([exportFrom(databaseUrl, 'one'), exportFrom(databaseUrl, 'two')]);
+  const runs = await Promise.all([unlock(databaseUrl), unlock(databaseUrl)]);
   expect(runs).toMatchObject([{ status: 0 }, { status: 0 }]);
   expect(runs.filter(({ stderr }) => stderr.includes('Step '))).toMatchObject([
     { stderr: expect.stringMatching(/\nStep 1 of [^]*\nStep (\d+) of \1: [^]*\nThe database is up to date/) },
   ]);
-  await exportFrom(untroubled.databaseUrl, 'three');
+  await unlock(untroubled.databaseUrl);
+  await unlock(untroubled.databaseUrl);
   expect(counts(await contents(databaseUrl))).toEqual(counts(await contents(untroubled.databaseUrl)));
 });
 
@@ -41,4 +44,36 @@ test('nothing is said of an upgrade where the database is new or up to date', as
   const env = { DATABASE_URL: await scratchDatabase(cwd) };
   const load = () => tanker(['load', writeCity(cwd)], { cwd, env });
   expect([await load(), await load()]).toMatchObject(Array(2).fill({ status: 0, stderr: '' }));
+});
+
+test('a command that only reads leaves an earlier release’s database untouched, and says how to upgrade it', async () => {
+  const [{ databaseUrl }, cwd] = [await restore('0.1.0'), scratchDir()];
+  const run = (...args) => tanker(args, { cwd, env: { DATABASE_URL: databaseUrl } });
+  const stored = async () => (isPostgresUrl(databaseUrl) ? contents(databaseUrl) : readFileSync(databaseUrl, 'base64'));
+  const before = await stored();
+  writeFileSync(join(cwd, 'register.csv'), 'Consumer No,Name\n0100231,Sana Awan\n');
+  writeFileSync(join(cwd, 'fleet.csv'), 'Plate,Size\nTK-1,1000\n');
+  for (const command of [
+    'export out',
+    'import register register.csv --dry-run',
+    'import fleet fleet.csv --hydrant nipa --dry-run',
+  ]) {
+    expect(await run(...command.split(' '))).toEqual({
+      status: 1,
+      stdout: '',
+      stderr: expect.stringMatching(/earlier release.*Nothing was changed.*\n.*tanker backup.*tanker serve/),
+    });
+  }
+  expect(existsSync(join(cwd, 'out'))).toBe(false);
+  expect(
+    (
+      await run(
+        'load',
+        writeCity(cwd, (city) => (city.name = 'Sukkur')),
+        '--dry-run',
+      )
+    ).stdout,
+  ).toContain('Nothing is saved');
+  expect((await run('backup', 'copy.db')).status).toBe(isPostgresUrl(databaseUrl) ? 1 : 0);
+  expect(await stored()).toEqual(before);
 });
