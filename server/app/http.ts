@@ -21,17 +21,21 @@ import { isWritable } from '../db/health';
 import { fleetRoutes } from '../fleet/routes';
 import { notificationRoutes } from '../outbox/routes';
 import { quoteRoutes } from '../quotes/routes';
-import { notFound, Refusal } from '../refusal';
+import { invalid, notFound, Refusal } from '../refusal';
 import { reportRoutes } from '../reports/routes';
 import { tripRoutes } from '../requests/proof';
 import { registerRoutes } from '../register/routes';
 import { requestRoutes } from '../requests/routes';
 import { accessCheck } from '../auth/checkAccess';
 import { sendError, validatorCompiler } from '../http/errors';
+import { excessIn } from '../http/jsonSize';
 import type { Api, Routes } from '../core/routes';
 import { serializerCompiler } from '../http/serializer';
 import { serveWebApp } from '../http/web';
 import { meRoutes } from './me';
+
+/** For the whole of a call, its body included. */
+const ARRIVAL_TIME = 30 * SECOND;
 
 const serviceRoutes: Routes = (app, ctx) => {
   const config = { access: 'public' } as const;
@@ -84,9 +88,12 @@ function acceptJson(app: FastifyInstance): void {
   const parse = app.getDefaultJsonParser('error', 'error');
   app.removeAllContentTypeParsers();
   // Many clients label every POST as JSON, also one with no body.
-  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
-    body === '' ? done(null, undefined) : void parse(request, body, done),
-  );
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) => {
+    if (body === '') return done(null, undefined);
+    const excess = excessIn(body);
+    if (excess) return done(invalid((say) => say.bounds.json[excess]));
+    void parse(request, body, done);
+  });
   app.setSerializerCompiler(serializerCompiler);
   app.setValidatorCompiler(validatorCompiler);
 }
@@ -98,7 +105,9 @@ export async function buildApp(ctx: ServiceContext, extraRoutes: Routes[] = []):
     bodyLimit: limits.bodyBytes,
     // A zone's id is a name, which can be 80 letters of another script.
     routerOptions: { maxParamLength: 1000 },
-    requestTimeout: 30 * SECOND,
+    requestTimeout: ARRIVAL_TIME,
+    // Node's defaults allow 60 s for the headers, whatever `requestTimeout` is, and look only every 30 s.
+    http: { headersTimeout: ARRIVAL_TIME, connectionsCheckingInterval: SECOND / 2 },
     trustProxy: typeof proxies === 'number' ? proxies > 0 && ((_address, hop) => hop < proxies) : proxies,
     frameworkErrors: (error, _request, reply) => void sendError(ctx, error, reply),
   });

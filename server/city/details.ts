@@ -1,4 +1,3 @@
-import { bbox } from '@turf/bbox';
 import { IANAZone } from 'luxon';
 import { isWithin } from '../../domain/bounds';
 import type { Bounds, Place } from '../../domain/schemas/city';
@@ -6,6 +5,7 @@ import { differences } from '../core/audit';
 import { listedHydrants, readDetails, type City, type CityDetails } from '../core/city';
 import { checkVersion } from '../core/versions';
 import { invalid } from '../refusal';
+import { cornersOf } from './bounds';
 import { note, type CityEdit } from './edit';
 
 const PLACES_A_STATEMENT = 100;
@@ -25,13 +25,7 @@ export function timeZoneOf(typed: string): string | undefined {
 /** New bounds must hold all that the city has, or its file would not load again. */
 export function checkBounds(city: City, bounds: Bounds): void {
   if (bounds.south >= bounds.north || bounds.west >= bounds.east) throw invalid((say) => say.staff.city.boundsOrder);
-  const corners = city.zones.flatMap(({ name, shape }) => {
-    const [west, south, east, north] = bbox(shape);
-    return [
-      { name, lat: south, lng: west },
-      { name, lat: north, lng: east },
-    ];
-  });
+  const corners = city.zones.flatMap(({ name, shape }) => cornersOf(shape).map((corner) => ({ name, ...corner })));
   const places = city.places.map((place) => ({ ...place, name: place.text }));
   const outside = [...listedHydrants(city), ...corners, ...places].find((point) => !isWithin(bounds, point));
   if (outside) throw invalid((say) => say.staff.city.leftOutside(outside.name));

@@ -4,7 +4,7 @@ import { DetailsPatch } from '../../domain/schemas/admin';
 import { CityInfo, CityQuery, Place, PlaceQuery } from '../../domain/schemas/city';
 import { geocode } from '../providers/google';
 import { adminOnly, anySession, viewerOf } from '../core/access';
-import { listedHydrants } from '../core/city';
+import { listedHydrants, readCity } from '../core/city';
 import { perAccountLimit } from '../core/rateLimit';
 import { freshCity, type Routes } from '../core/routes';
 import { invalid } from '../refusal';
@@ -49,11 +49,11 @@ export const cityRoutes: Routes = (app, ctx) => {
       const { version, ...patch } = call.body;
       const timeZone = patch.timeZone && timeZoneOf(patch.timeZone);
       if (patch.timeZone && !timeZone) throw invalid((say) => say.staff.city.notTimeZone, 'timeZone');
-      if (patch.bounds) checkBounds(await freshCity(ctx), patch.bounds);
       const [helpline, utility] = [patch.helpline, patch.utility].map((text) => (text === '' ? null : text));
-      await changeCity(ctx, viewerOf(call), (edit) =>
-        saveDetails(edit, { ...patch, timeZone, helpline, utility }, version),
-      );
+      await changeCity(ctx, viewerOf(call), async (edit) => {
+        if (patch.bounds) checkBounds(await readCity(edit.trx, ctx.city), patch.bounds);
+        await saveDetails(edit, { ...patch, timeZone, helpline, utility }, version);
+      });
       return cityInfo(true);
     },
   );

@@ -2,20 +2,28 @@ import { kml } from '@tmcw/togeojson';
 import { DOMParser } from '@xmldom/xmldom';
 import * as z from 'zod';
 import { cleanLine } from '../../domain/fields';
+import { limits } from '../../domain/limits';
+import { groupThousands } from '../../domain/numbers';
+import { excessIn } from '../http/jsonSize';
 import { polygonsOf, ZoneFault } from './zoneShape';
 
 const Feature = z.object({
   properties: z.record(z.string(), z.unknown()).nullish().catch(null),
   geometry: z.looseObject({ type: z.string() }).nullable(),
 });
+/** It stops at the first item that is no feature. `z.array` would describe each of them, and there can be millions. */
+const FeatureList = z
+  .custom<unknown[]>((list) => Array.isArray(list) && list.every((item) => Feature.safeParse(item).success))
+  .pipe(z.array(Feature));
 const Features = z.union([
-  z.object({ features: z.array(Feature) }).transform(({ features }) => features),
-  z.array(Feature),
+  z.object({ features: FeatureList }).transform(({ features }) => features),
+  FeatureList,
   Feature.transform((feature) => [feature]),
 ]);
 export type Feature = z.infer<typeof Feature>;
 
 export const mustBeNamed = 'each zone must be a named feature';
+export const zoneLimit = `A city has at most ${groupThousands(limits.zones)} zones`;
 
 /** The XML parser's memory goes by tags and attributes more than by size. This many fit in 512 MB. */
 const MOST_KML_NODES = 100_000;
@@ -40,6 +48,9 @@ function fromKml(text: string): unknown {
 }
 
 function fromJson(text: string): unknown {
+  const excess = excessIn(text);
+  if (excess === 'depth') throw new ZoneFault('its lists or geometries are nested too deeply. Export the zones again');
+  if (excess === 'items') throw new ZoneFault(`it has too many features or points. ${zoneLimit}`);
   try {
     return JSON.parse(text);
   } catch (error) {

@@ -4,6 +4,7 @@ import { IdParams, pageOf, patchOf, Seen } from '../../domain/schemas/common';
 import { adminOnly as config, viewerOf } from '../core/access';
 import { attemptOf, created, createSchema } from '../core/creates';
 import { freshCity, noContent, whole, type Routes } from '../core/routes';
+import { withUploadLimit } from '../core/uploads';
 import { coverageAt } from '../quotes/quotes';
 import { invalid, tooLarge } from '../refusal';
 import { addToCity, changeCity, found } from './edit';
@@ -56,21 +57,23 @@ export const zoneRoutes: Routes = (app, ctx) => {
     },
   );
 
-  app.post(
-    '/zones/import',
-    // As a JSON string, a file's quotes and line ends take two bytes each.
-    {
-      config,
-      bodyLimit: 2 * limits.zoneFileBytes,
-      schema: { body: ZoneImportInput, response: { 200: ZoneImport } },
-    },
-    async (call) => {
-      if (Buffer.byteLength(call.body.text) > limits.zoneFileBytes) throw tooLarge(limits.zoneFileBytes);
-      const file = readZones(call.body.text, call.body.zoneName, (await freshCity(ctx)).bounds);
-      if (typeof file === 'string') throw invalid((say) => say.staff.city.badZoneFile(file), 'text');
-      const { counts } = await changeCity(ctx, viewerOf(call), (edit) => putZones(edit, file.zones));
-      return { ...counts, notes: file.notes };
-    },
+  withUploadLimit(app, (uploads) =>
+    uploads.post(
+      '/zones/import',
+      // As a JSON string, a file's quotes and line ends take two bytes each.
+      {
+        config,
+        bodyLimit: 2 * limits.zoneFileBytes,
+        schema: { body: ZoneImportInput, response: { 200: ZoneImport } },
+      },
+      async (call) => {
+        if (Buffer.byteLength(call.body.text) > limits.zoneFileBytes) throw tooLarge(limits.zoneFileBytes);
+        const file = readZones(call.body.text, call.body.zoneName, (await freshCity(ctx)).bounds);
+        if (typeof file === 'string') throw invalid((say) => say.staff.city.badZoneFile(file), 'text');
+        const { counts } = await changeCity(ctx, viewerOf(call), (edit) => putZones(edit, file.zones));
+        return { ...counts, notes: file.notes };
+      },
+    ),
   );
 
   app.get('/coverage', { config, schema: { querystring: PinInput, response: { 200: Coverage } } }, async ({ query }) =>

@@ -2,7 +2,8 @@ import { bbox } from '@turf/bbox';
 import type { Position } from 'geojson';
 import MiniSearch from 'minisearch';
 import { cleanLine } from '../../domain/fields';
-import { type Feature, featuresOf, mustBeNamed } from './zoneFeatures';
+import { limits } from '../../domain/limits';
+import { type Feature, featuresOf, mustBeNamed, zoneLimit } from './zoneFeatures';
 import { isProjected, polygonsOf, projected, ZoneFault } from './zoneShape';
 
 interface ZoneText {
@@ -16,8 +17,6 @@ interface ZoneText {
 
 const MOST_NAMES = 5;
 const MOST_FIELDS = 30;
-/** The search index takes about a kilobyte a name. */
-const MOST_SEARCHED = 20_000;
 /** In degrees: about a kilometre, which is wider than a road or most rivers. */
 const FAR_APART = 0.01;
 
@@ -78,7 +77,7 @@ function nearestNames(names: string[], wanted: string): string[] {
   // Two letters typed the wrong way round are two edits, but Ward 13 is not another spelling of Ward 12.
   const fuzzy = (term: string) => /^\D{4}/.test(term) && 2;
   const index = new MiniSearch({ fields: ['name'], searchOptions: { prefix: true, fuzzy } });
-  index.addAll(names.slice(0, MOST_SEARCHED).map((name) => ({ id: name, name: zoneKey(name) })));
+  index.addAll(names.map((name) => ({ id: name, name: zoneKey(name) })));
   return index.search(zoneKey(wanted)).map(({ id }) => id as string);
 }
 
@@ -94,6 +93,7 @@ export function readZoneText(text: string, nameProperty = 'name'): ZoneText {
     else if (!name) nameless.push(feature);
     else if (groups.has(key)) groups.get(key)?.features.push(feature);
     else groups.set(key, { name, features: [feature] });
+    if (groups.size > limits.zones) throw new ZoneFault(`it has too many zones. ${zoneLimit}`);
   }
   if (groups.size === 0 && nameless.length > 0) throw noNames(nameless, nameProperty);
 

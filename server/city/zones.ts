@@ -1,10 +1,12 @@
 import { createHash } from 'node:crypto';
+import { limits } from '../../domain/limits';
 import type { ZoneImport } from '../../domain/schemas/admin';
 import type { Bounds } from '../../domain/schemas/city';
 import { checkVersion } from '../core/versions';
 import type { Db, Row } from '../db/tables';
 import { newId } from '../db/values';
 import { invalid, Refusal } from '../refusal';
+import { boundsProblem, cornersOf } from './bounds';
 import { fitsPath, found, isToRemove, note, type CityEdit } from './edit';
 import { checkOutline, shapeOf, ZoneFault } from './zoneShape';
 import { zoneKey } from './zoneText';
@@ -13,6 +15,7 @@ import { zoneKey } from './zoneText';
 export interface Outline {
   json: string;
   digest: string;
+  corners: ReturnType<typeof cornersOf>;
   /** Where it crosses itself. That refuses a new outline, and not one that the city already has. */
   crossing?: string;
 }
@@ -35,16 +38,19 @@ export function outlineOf(geometry: unknown, bounds: Bounds): Outline | string {
     const shape = shapeOf(geometry, bounds);
     const json = JSON.stringify(shape);
     const crossing = orCause(() => void checkOutline(shape));
-    return { json, digest: createHash('sha256').update(json).digest('hex'), crossing };
+    return { json, digest: createHash('sha256').update(json).digest('hex'), corners: cornersOf(shape), crossing };
   });
 }
 
 const badZone = (name: string, cause: string): Refusal =>
   invalid((say) => say.staff.city.badZone(name, cause), 'shape');
 
-function checked(name: string, outline: Outline | string): Outline {
+function checked({ details }: CityEdit, name: string, outline: Outline | string): Outline {
   if (typeof outline === 'string') throw badZone(name, outline);
   if (outline.crossing) throw badZone(name, outline.crossing);
+  // The bounds may have changed since the outline was made.
+  const outside = outline.corners.map(({ lat, lng }) => boundsProblem(details.bounds, lat, lng)).find(Boolean);
+  if (outside) throw badZone(name, outside);
   return outline;
 }
 
@@ -65,7 +71,7 @@ async function storedJson(trx: Db, id: string): Promise<string> {
 const idFor = (name: string, taken: Set<string>): string => (taken.has(name) || !fitsPath(name) ? newId() : name);
 
 async function insertZone(edit: CityEdit, id: string, name: string, outline: Outline | string): Promise<void> {
-  const { json, digest } = checked(name, outline);
+  const { json, digest } = checked(edit, name, outline);
   await edit.trx.insertInto('zones').values({ id, name, digest, shape: json }).execute();
   await note(edit, { kind: 'zone', recordId: id, label: name, after: { name, shape: summary(json, digest) } });
 }
@@ -83,7 +89,7 @@ async function updateZone(edit: CityEdit, zone: Stored, name: string, outline?: 
   if (name === zone.name && isSame) return false;
   checkVersion(zone, seen, () => zone.name);
 
-  const next = isSame ? { json: old, digest: zone.digest } : checked(name, outline);
+  const next = isSame ? { json: old, digest: zone.digest } : checked(edit, name, outline);
   const columns = { name, shape: next.json, digest: next.digest, version: zone.version + 1 };
   await edit.trx.updateTable('zones').set(columns).where('id', '=', zone.id).execute();
   const before = { name: zone.name, shape: summary(old, zone.digest) };
@@ -103,11 +109,18 @@ function checkNameIsFree(zones: Stored[], name: string, id?: string): void {
   }
 }
 
+/** Only to add is refused, since an earlier release let a city have more. */
+function checkRoom(count: number, added: number): void {
+  if (added > 0 && count + added > limits.zones) throw invalid((say) => say.bounds.tooManyZones(count + added));
+}
+
 export const newZoneId = (zones: { id: string }[], name: string): string =>
   idFor(name, new Set(zones.map(({ id }) => id)));
 
 export async function addZone(edit: CityEdit, id: string, name: string, outline: Outline | string): Promise<void> {
-  checkNameIsFree(await storedZones(edit.trx).execute(), name);
+  const zones = await storedZones(edit.trx).execute();
+  checkNameIsFree(zones, name);
+  checkRoom(zones.length, 1);
   await insertZone(edit, id, name, outline);
 }
 
@@ -126,13 +139,22 @@ export async function saveZone(
   await updateZone(edit, zone, name, outline, version);
 }
 
-/** Adds these zones, or replaces the outlines of those that have their names. Answers with their ids by `zoneKey`. */
-export async function putZones(edit: CityEdit, zones: { name: string; outline: Outline }[]) {
+/**
+ * Adds these zones, or replaces the outlines of those that have their names. Answers with their ids by `zoneKey`.
+ * `isLeaving` picks, by `zoneKey`, the zones that the same edit goes on to remove, and so take no room.
+ */
+export async function putZones(
+  edit: CityEdit,
+  zones: { name: string; outline: Outline }[],
+  isLeaving: (key: string) => boolean = () => false,
+) {
   const stored = await storedZones(edit.trx).execute();
   const [byKey, taken] = [
     new Map(stored.map((zone) => [zoneKey(zone.name), zone])),
     new Set(stored.map(({ id }) => id)),
   ];
+  const staying = [...byKey.keys()].filter((key) => !isLeaving(key));
+  checkRoom(staying.length, zones.filter(({ name }) => !byKey.has(zoneKey(name))).length);
   const counts: Omit<ZoneImport, 'notes'> = { added: 0, changed: 0, unchanged: 0 };
   const ids = new Map<string, string>();
   for (const { name, outline } of zones) {

@@ -31,7 +31,9 @@ async function applyStaff(edit: CityEdit, staff: CityPlan['staff']): Promise<str
 async function applyPlan(edit: CityEdit, plan: CityPlan): Promise<string[]> {
   await saveDetails(edit, plan.details);
   await savePlaces(edit, plan.places);
-  const { ids } = await putZones(edit, plan.zones);
+  const zonesInFile = new Set([...plan.zones.map(({ name }) => zoneKey(name)), ...plan.skippedZones]);
+  const isLeaving = (key: string): boolean => !zonesInFile.has(key);
+  const { ids } = await putZones(edit, plan.zones, isLeaving);
 
   const stored = new Map((await readHydrants(edit.trx)).map((hydrant) => [hydrant.id, hydrant]));
   for (const { zones, tariffs, ...facts } of plan.hydrants) {
@@ -44,7 +46,7 @@ async function applyPlan(edit: CityEdit, plan: CityPlan): Promise<string[]> {
   }
   for (const hydrant of stored.values()) if (hydrant.listed) await removeHydrant(edit, hydrant);
   for (const { id, name } of await edit.trx.selectFrom('zones').select(['id', 'name']).execute()) {
-    if (!ids.has(zoneKey(name)) && !plan.skippedZones.has(zoneKey(name))) await removeZone(edit, id);
+    if (isLeaving(zoneKey(name))) await removeZone(edit, id);
   }
   // Last, since sign-in waits from the first change to the staff until the commit.
   return applyStaff(edit, plan.staff);

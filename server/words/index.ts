@@ -1,4 +1,5 @@
 import { fieldWords, type Language } from '../../domain/words';
+import { bounds } from './en/bounds';
 import { imports } from './en/imports';
 import { pushes } from './en/pushes';
 import { refusals } from './en/refusals';
@@ -7,11 +8,11 @@ import { texts } from './en/texts';
 import { ur } from './ur';
 
 /** Everything that the service says to people, in English. */
-export const en = { ...refusals, staff: staffRefusals, imports, text: texts, push: pushes, field: fieldWords };
+export const en = { ...refusals, staff: staffRefusals, imports, bounds, text: texts, push: pushes, field: fieldWords };
 export type Words = typeof en;
 
 /** What each other language must have. Staff and admins are spoken to in English. */
-export type ResidentWords = Omit<Words, 'staff' | 'imports'>;
+export type ResidentWords = Omit<Words, 'staff' | 'imports' | 'bounds'>;
 
 const catalogues: Record<Language, Words> = { en, ur: { ...en, ...ur } };
 export const wordsIn = (language: Language = 'en'): Words => catalogues[language];

@@ -1,7 +1,8 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { box, pins, zone } from '../support/city';
 import { refusal } from '../support/people';
 import { startWorld } from '../support/world';
+import { nestedArrays, nestedCollections, nestedKml, smallZones, zoneFile } from '../support/zoneFiles';
 
 const MB = 1024 * 1024;
 const aroundDesert = box(67.5, 25.4, 67.65, 25.6);
@@ -14,7 +15,8 @@ const bowTie = [
 ];
 const polygon = (ring) => ({ type: 'Polygon', coordinates: [ring] });
 const geojson = (...features) => JSON.stringify({ type: 'FeatureCollection', features });
-const saying = (words, field) => refusal(422, 'invalid_input', { field, message: expect.stringContaining(words) });
+const saying = (words, field) =>
+  refusal(422, 'invalid_input', { ...(field && { field }), message: expect.stringContaining(words) });
 
 async function start() {
   const world = await startWorld();
@@ -123,4 +125,84 @@ test('an import reads KML, and a name from the property that is asked for', asyn
   expect((await upload(published, 'Ward Title')).body.added).toBe(1);
   expect((await desert()).zones).toEqual(['Drawn', 'Published']);
   expect(await upload('name,lat,lng')).toMatchObject(saying('cannot be read', 'text'));
+});
+
+test('a city has at most 5,000 zones, however they are added, and can still replace them', async () => {
+  const { admin, draw, upload, names, loadCity } = await start();
+  expect(await upload(smallZones(4999))).toMatchObject(saying('would make 5,001 zones'));
+  expect((await upload(smallZones(4997))).body.added).toBe(4997);
+  const rivals = await Promise.all([draw('One'), draw('Two'), upload(smallZones(1, 'Three'))]);
+  expect(rivals.filter(({ status }) => status >= 300)).toMatchObject(Array(2).fill(saying('at most 5,000')));
+  expect(await names()).toHaveLength(5000);
+  expect((await upload(geojson(zone('Ward 1', aroundDesert)))).body.changed).toBe(1);
+  await admin.ok('PATCH', '/zones/East', { name: 'Old East' });
+
+  const withMore = (count) => (_city, zones) => zones.features.push(...JSON.parse(smallZones(count, 'Block')).features);
+  await expect(loadCity(withMore(4999), { overwrite: true })).rejects.toThrow('A city has at most 5,000 zones');
+  await loadCity(withMore(2), { overwrite: true });
+  expect(await names()).toEqual(['Block 0', 'Block 1', 'East', 'West']);
+});
+
+test('zones that are too many or too deeply nested are refused, saying which', async () => {
+  const { admin, upload, names } = await start();
+  for (const [text, cause] of [
+    [smallZones(5001), 'at most 5,000 zones'],
+    [smallZones(100_000), 'at most 5,000 zones'],
+    [`[${'[],'.repeat(2_000_000)}[]]`, 'too many features or points'],
+    [`[${'1,'.repeat(5_000_001)}1]`, 'too many features or points'],
+    [zoneFile(nestedCollections(10_000)), 'nested too deeply'],
+    [zoneFile(nestedArrays(10_000)), 'nested too deeply'],
+    [nestedKml(10_000), 'not valid KML'],
+  ])
+    expect(await upload(text)).toMatchObject(saying(cause, 'text'));
+  for (const shape of [nestedCollections(10_000), nestedArrays(10_000)]) {
+    const body = `{"name":"Deep","shape":${shape}}`;
+    const answers = [
+      await admin.post('/zones', body, { 'idempotency-key': 'key' }),
+      await admin.patch('/zones/East', body),
+    ];
+    expect(answers).toMatchObject(Array(2).fill(saying('nested too deeply')));
+  }
+  expect(await names()).toEqual(['East', 'West']);
+
+  expect((await upload(zoneFile(nestedCollections(5)))).body.added).toBe(1);
+  const brackets = { ...zone('', aroundDesert), properties: { name: 'Brackets', note: `"${'[{'.repeat(100)}` } };
+  expect((await upload(geojson(brackets))).body.added).toBe(1);
+});
+
+/** Lets `rival` run to its end just before the transaction of `call` begins. Answers with both statuses. */
+async function overtake({ ctx }, call, rival) {
+  const { transact } = ctx;
+  let overtaker;
+  ctx.transact = async (work) => {
+    ctx.transact = transact;
+    overtaker = await rival();
+    return transact(work);
+  };
+  return [(await call()).status, overtaker.status];
+}
+
+describe.each(
+  Object.entries({
+    'a drawn zone': ({ draw }) => draw('Desert'),
+    'an imported zone': ({ upload }) => upload(geojson(zone('Desert', aroundDesert))),
+    'a moved zone': ({ admin }) => admin.patch('/zones/East', { shape: polygon(aroundDesert) }),
+    'a moved hydrant': ({ admin }) => admin.patch('/hydrants/nipa', { lat: 25.65 }),
+  }),
+)('%s and bounds that would leave it out', (_name, add) => {
+  const shrink = ({ admin }) => admin.patch('/city', { bounds: { south: 24.5, west: 66.5, north: 25.55, east: 67.7 } });
+
+  test.each([
+    ['the bounds', shrink, add],
+    ['it', add, shrink],
+  ])('refuses %s, if the other is saved meanwhile', async (_which, slower, faster) => {
+    const world = await start();
+    expect(
+      await overtake(
+        world,
+        () => slower(world),
+        () => faster(world),
+      ),
+    ).toEqual([422, expect.toBeOneOf([200, 201])]);
+  });
 });
