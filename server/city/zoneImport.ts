@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { fields } from '../../domain/fields';
 import type { Bounds } from '../../domain/schemas/city';
 import { orCause, outlineOf, type Outline } from './zones';
@@ -17,18 +18,20 @@ export interface ZoneFile {
  * The zones of a GeoJSON or KML file, or why it has none. A published file often reaches past the city, so a bad zone is
  * skipped with a note, unless its `zoneKey` is among the `needed`.
  */
-export function readZones(
+export async function readZones(
   text: string,
   zoneName: string | undefined,
   bounds: Bounds,
   needed = new Set<string>(),
-): ZoneFile | string {
+): Promise<ZoneFile | string> {
   const file = orCause(() => readZoneText(text, zoneName));
   if (typeof file === 'string') return file;
 
   const result: ZoneFile = { zones: [], faults: new Map(), notes: [...file.notes], whyNot: file.whyNot };
   const skipped: string[] = [];
   for (const { name, geometry } of file.zones) {
+    // Checking a large file takes seconds, so other calls get their turn between zones.
+    await setImmediate();
     const isNeeded = needed.has(zoneKey(name));
     const outline =
       fields.name.problem(name) && !isNeeded

@@ -68,7 +68,7 @@ export const zoneRoutes: Routes = (app, ctx) => {
       },
       async (call) => {
         if (Buffer.byteLength(call.body.text) > limits.zoneFileBytes) throw tooLarge(limits.zoneFileBytes);
-        const file = readZones(call.body.text, call.body.zoneName, (await freshCity(ctx)).bounds);
+        const file = await readZones(call.body.text, call.body.zoneName, (await freshCity(ctx)).bounds);
         if (typeof file === 'string') throw invalid((say) => say.staff.city.badZoneFile(file), 'text');
         const { counts } = await changeCity(ctx, viewerOf(call), (edit) => putZones(edit, file.zones));
         return { ...counts, notes: file.notes };

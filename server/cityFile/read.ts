@@ -69,7 +69,9 @@ function staffOf({ hydrants, country }: CityFile, report: Report): CityPlan['sta
 async function zonesOf(file: string, { zones: path, zoneName, hydrants, bounds }: CityFile, report: Report) {
   const beside = path && (isAbsolute(path) ? path : join(dirname(file), path.replaceAll('\\', '/')));
   const needed = new Set(hydrants.flatMap(({ zone }) => zone.map(zoneKey)));
-  const read = beside ? readZones(await readText(beside, limits.zoneFileBytes), zoneName, bounds, needed) : undefined;
+  const read = beside
+    ? await readZones(await readText(beside, limits.zoneFileBytes), zoneName, bounds, needed)
+    : undefined;
   if (typeof read === 'string') {
     throw new Fault(
       `${beside}: ${read}.${/\bfields\b/.test(read) ? ` Name the one to use in ${file}, as "zoneName:".` : ''}`,

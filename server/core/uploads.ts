@@ -1,5 +1,6 @@
 import { finished } from 'node:stream';
 import type { FastifyReply, FastifyRequest } from 'fastify';
+import PQueue from 'p-queue';
 import { limits } from '../../domain/limits';
 import type { ImportReport } from '../../domain/schemas/imports';
 import { SECOND } from '../../domain/time';
@@ -10,7 +11,10 @@ import type { Api } from './routes';
 const RETRY_AFTER = 10 * SECOND;
 
 /** The uploads that are in this process's memory. */
-const held = new Map<FastifyRequest, 'arriving' | 'at work'>();
+const held = new Map<FastifyRequest, 'arriving' | 'arrived'>();
+
+/** They are worked on one at a time, which bounds the memory, and lets a file that was sent twice find itself unchanged. */
+const turns = new PQueue({ concurrency: 1 });
 
 async function takePlace(call: FastifyRequest, reply: FastifyReply): Promise<void> {
   if (held.size >= limits.uploads) throw waitRefusal('rate_limited', (say) => say.bounds.tooManyUploads, RETRY_AFTER);
@@ -35,9 +39,9 @@ export function withUploadLimit(app: Api, addRoutes: (uploads: Api) => void): vo
     uploads.addHook('onRoute', (route) => {
       const { handler } = route;
       route.handler = async function (call, reply) {
-        held.set(call, 'at work');
+        held.set(call, 'arrived');
         try {
-          return await handler.call(this, call, reply);
+          return await turns.add(async () => handler.call(this, call, reply));
         } finally {
           held.delete(call);
         }

@@ -1,4 +1,3 @@
-import PQueue from 'p-queue';
 import { limits } from '../../domain/limits';
 import type { ImportReport, ImportSample } from '../../domain/schemas/imports';
 import { en } from '../words';
@@ -10,9 +9,6 @@ const BATCH = 500;
 const SAMPLES = 5;
 const SAMPLE_CHARACTERS = 300;
 const SKIPPED_CHARACTERS = 5_000_000;
-
-/** One at a time, which bounds the memory, and lets a file that was sent twice find its rows unchanged. */
-const uploads = new PQueue({ concurrency: 1 });
 
 export async function importUpload<Key extends string>(
   source: Buffer,
@@ -31,9 +27,7 @@ export async function importUpload<Key extends string>(
     listed++;
   }
 
-  const summary = await uploads.add(() =>
-    runImport(importer, { source, mostBytes: limits.uploadBytes, dryRun, batch: BATCH, onRow }),
-  );
+  const summary = await runImport(importer, { source, mostBytes: limits.uploadBytes, dryRun, batch: BATCH, onRow });
   return {
     ...summary,
     notes: [...summary.notes, ...(listed < summary.skipped ? [en.imports.firstSkipped(listed)] : [])],
