@@ -13,7 +13,7 @@ test('of two processes that find an upgrade to do, one does it', async () => {
   let runs;
   await db.transaction().execute(async (trx) => {
     await sql`lock table consumers`.execute(trx);
-    runs = ['one', 'two'].map((dir) => tanker(['export', dir], { cwd, env: { DATABASE_URL: databaseUrl } }));
+    runs = [1, 2].map(() => tanker(['unlock', '03001110001'], { cwd, env: { DATABASE_URL: databaseUrl } }));
     await waitForBlocked({ db }, 2);
   });
   const outcomes = (await Promise.all(runs)).map(({ status, stderr }) => [status, stderr.includes('Step 1 of')]);
