@@ -1,9 +1,9 @@
 // Triggers write each change to the `changes` table. An app holds a cursor into it, which works in any process.
-import { createHash } from 'node:crypto';
 import { limits } from '../../domain/limits';
 import type { ChangeKind, Changes } from '../../domain/schemas/changes';
 import { isInside, isViewer, scopeOf, type Session } from '../core/who';
 import type { Context } from '../core/context';
+import { catchUpWith, cityNews, cityStamp } from './cityNews';
 
 /**
  * The app has heard of every change below `floor`, and of `heard` at or above it, where some may still be committing.
@@ -20,14 +20,7 @@ function parseCursor(text: string): Cursor {
   return { floor: Number(floor), heard: Number(heard), city };
 }
 
-/** Differs when the city changes, a slot ends or the day turns. */
-export function cityStamp({ city, now }: Context): string {
-  const { today, days } = city.calendar(now());
-  return createHash('sha1')
-    .update(`${city.revision} ${today} ${days[0]?.date} ${days[0]?.slots}`)
-    .digest('hex')
-    .slice(0, 8);
-}
+export const stampIn = (cursor: string): string => parseCursor(cursor).city;
 
 /** The log holds every change from `oldest` on. That lies below the horizon, so a new cursor is never too old. */
 export function readSpan({ db, dialect }: Context): Promise<{ horizon: number; oldest: number | null }> {
@@ -51,13 +44,13 @@ function byKind(rows: { kind: ChangeKind; id: string }[]): Changes['changed'] {
 
 /** What has changed for this session since its cursor. A change can be told twice, and is never missed. */
 export async function readChanges(ctx: Context, session: Session, typed: string | undefined): Promise<Changes> {
-  const city = cityStamp(ctx);
+  const cursor = typed === undefined ? undefined : parseCursor(typed);
+  if (cursor) await catchUpWith(ctx, cursor.city);
   // Read first, so that whatever lies below it is in the rows read next.
   const { horizon, oldest } = await readSpan(ctx);
-  const cursor = typed === undefined ? undefined : parseCursor(typed);
   // Past the horizon, it is from before a restore. Below the oldest row, what it missed has been purged.
   if (!cursor || cursor.floor > horizon || cursor.floor < (oldest ?? 0)) {
-    return { cursor: `${horizon}.0.${city}`, everything: true, changed: [] };
+    return { cursor: `${horizon}.0.${cityStamp(ctx)}`, everything: true, changed: [] };
   }
 
   const rows = !isViewer(session)
@@ -68,8 +61,14 @@ export async function readChanges(ctx: Context, session: Session, typed: string 
         .$if(isInside(session), (select) => select.where('hydrantId', 'is not', null))
         .execute();
   return {
-    cursor: `${horizon}.${rows.filter(({ position }) => position >= horizon).length}.${city}`,
-    city: city === cursor.city ? undefined : true,
+    cursor: `${horizon}.${rows.filter(({ position }) => position >= horizon).length}.${cityStamp(ctx)}`,
+    ...cityNews(ctx, session, cursor.city),
     changed: rows.length > cursor.heard ? byKind(rows) : [],
   };
+}
+
+/** The city's news alone, with no read. The cursor keeps its place in the log, so the next call finds what is there. */
+export function cityChanges(ctx: Context, session: Session, typed: string): Changes {
+  const { floor, heard, city } = parseCursor(typed);
+  return { cursor: `${floor}.${heard}.${cityStamp(ctx)}`, ...cityNews(ctx, session, city), changed: [] };
 }

@@ -1,11 +1,18 @@
-import { limits } from '../../domain/limits';
+import type { ServerResponse } from 'node:http';
 import { Changes, ChangesQuery } from '../../domain/schemas/changes';
 import { SECOND } from '../../domain/time';
-import { isViewer, scopeOf } from '../core/who';
 import { anySession } from '../core/access';
 import type { Routes } from '../core/routes';
+import { waitRefusal } from '../refusal';
 import { readChanges } from './changes';
 import { waitingRoom } from './waiting';
+
+const tooManyWaits = waitRefusal('rate_limited', (say) => say.tooManyWaits, 10 * SECOND);
+
+/** A caller can hang up before its route is reached, while its session is being read. */
+function closeOf(response: ServerResponse): Promise<void> {
+  return response.destroyed ? Promise.resolve() : new Promise((resolve) => response.once('close', resolve));
+}
 
 export const changeRoutes: Routes = (app, ctx) => {
   const room = waitingRoom(ctx);
@@ -17,26 +24,10 @@ export const changeRoutes: Routes = (app, ctx) => {
     { config: { access: anySession }, schema: { querystring: ChangesQuery, response: { 200: Changes } } },
     async ({ session, query }, reply) => {
       if (!query.wait) return readChanges(ctx, session, query.cursor);
-
-      let isOver = false;
-      let ring = (): void => {};
-      const end = (): void => ((isOver = true), ring());
-      const timer = setTimeout(end, limits.waitSeconds * SECOND);
-      reply.raw.once('close', end);
-      const leave = room.listen(isViewer(session) ? scopeOf(session) : { consumerId: '' }, () => ring());
-      try {
-        for (let { cursor } = query; ;) {
-          // Made before the read, so that a change during the read still rings.
-          const rung = new Promise<void>((resolve) => (ring = resolve));
-          const answer = await readChanges(ctx, session, cursor);
-          if (answer.everything || answer.city || answer.changed.length > 0 || isOver || room.isClosed()) return answer;
-          cursor = answer.cursor;
-          await rung;
-        }
-      } finally {
-        clearTimeout(timer);
-        leave();
-      }
+      if (room.hasPlaceFor(session)) return room.wait(session, query.cursor, closeOf(reply.raw));
+      // Kept alive, a refused call's connection would hold most of the memory that its wait would have.
+      reply.header('connection', 'close');
+      throw tooManyWaits;
     },
   );
 };

@@ -1,56 +1,155 @@
-import { EventEmitter } from 'node:events';
+import { limits } from '../../domain/limits';
+import type { Changes } from '../../domain/schemas/changes';
+import { SECOND } from '../../domain/time';
 import type { Context } from '../core/context';
-import type { Scope } from '../core/who';
-import { changesFrom, cityStamp, readSpan } from './changes';
+import { isDesk, type Session } from '../core/who';
+import { cityChanges, readChanges, stampIn } from './changes';
+import { cityNews, cityStamp } from './cityNews';
+import { ownerOf, watchLog } from './watch';
 
-const LOOK_EVERY = 250;
-/** No hydrant's code, since those are lower case. */
-const WHOLE_CITY = 'CITY';
-const EVERYONE = Symbol();
+// An app that is let go calls again at once. So when all must go, residents go a few at each step: 400 a second.
+const STEP = 50;
+const RESIDENTS_A_STEP = 20;
+/** While the process is at work for more than this share of its time, one goes at each step. Their time still runs out. */
+const BUSY = 0.8;
+/** However many wait, a process that is stopping lets them all go in five seconds. */
+const STEPS_TO_CLOSE = 100;
 
-/** Wakes the calls that wait for a change. However many wait, the process reads the log for all of them at once. */
+interface Waiter {
+  session: Session;
+  owner: string;
+  /** The city's stamp when it last held no news for this call. Absent during the call's first read. */
+  stamp?: string;
+  /** The log may hold something for it that it has not read. */
+  mustRead: boolean;
+  isOver: boolean;
+  wake(): void;
+}
+
+const isNews = ({ everything, city, changed }: Changes): boolean => everything ?? city ?? changed.length > 0;
+
+function end(waiter: Waiter): void {
+  waiter.isOver = true;
+  waiter.wake();
+}
+
+/** Holds a process's calls that wait for a change. A call reads the database again only for news of its own. */
 export function waitingRoom(ctx: Context) {
-  const bell = new EventEmitter().setMaxListeners(0);
-  let seen: { floor: number; city: string } | undefined;
-  let timer: NodeJS.Timeout | undefined;
+  const waiters = new Set<Waiter>();
+  const waitsOfMobile = new Map<string, number>();
+  let watching: AbortController | undefined;
+  /** Why the log cannot be read, for as long as it cannot. */
+  let failure: unknown;
   let isClosed = false;
+  let waitingAtClose = 0;
+  let lastLoad = performance.eventLoopUtilization();
 
-  async function look(): Promise<void> {
-    const [before, city] = [seen, cityStamp(ctx)];
-    seen = undefined;
-    const { horizon } = await readSpan(ctx);
-    if (before?.city === city) {
-      const rows = await changesFrom(ctx, before.floor).select(['consumerId', 'hydrantId']).distinct().execute();
-      for (const owner of new Set(rows.flatMap(Object.values))) bell.emit(`of ${owner}`);
-      if (rows.some(({ hydrantId }) => hydrantId)) bell.emit(`of ${WHOLE_CITY}`);
-    } else {
-      bell.emit(EVERYONE);
+  function onLook(mayHaveNews: (owner: string) => boolean): void {
+    failure = undefined;
+    for (const waiter of waiters) {
+      if (!mayHaveNews(waiter.owner)) continue;
+      waiter.mustRead = true;
+      waiter.wake();
     }
-    seen = { floor: horizon, city };
   }
 
-  async function keepLooking(): Promise<void> {
-    // Woken by a failure, each call meets it for itself and reports it.
-    await look().catch(() => bell.emit(EVERYONE));
-    const isWanted = !isClosed && bell.listenerCount(EVERYONE) > 0;
-    timer = isWanted ? setTimeout(keepLooking, LOOK_EVERY) : (seen = undefined);
+  function mustGo(waiter: Waiter, stamp: string): boolean {
+    if (isClosed || failure) return true;
+    if (waiter.stamp === undefined || waiter.stamp === stamp) return false;
+    if (cityNews(ctx, waiter.session, waiter.stamp).city) return true;
+    waiter.stamp = stamp;
+    return false;
+  }
+
+  function residentsThisStep(): number {
+    if (isClosed) return Math.max(RESIDENTS_A_STEP, waitingAtClose / STEPS_TO_CLOSE);
+    const { utilization } = performance.eventLoopUtilization(lastLoad);
+    lastLoad = performance.eventLoopUtilization();
+    return utilization > BUSY ? 1 : RESIDENTS_A_STEP;
+  }
+
+  /** Of those who must go, lets go all staff, and the residents who have waited longest. */
+  function letSomeGo(): void {
+    const stamp = cityStamp(ctx);
+    let residentsLeft = residentsThisStep();
+    for (const waiter of waiters) {
+      const isResident = !isDesk(waiter.session);
+      if (waiter.isOver || (isResident && residentsLeft <= 0) || !mustGo(waiter, stamp)) continue;
+      if (isResident) residentsLeft -= 1;
+      end(waiter);
+    }
+  }
+
+  /** Watches the log and the city until nobody is waiting. */
+  function startWatching(): AbortController {
+    const control = new AbortController();
+    failure = undefined;
+    void watchLog(ctx, { onLook, onFailure: (error) => (failure = error) }, control.signal);
+    const steps = setInterval(() => {
+      if (waiters.size > 0) return letSomeGo();
+      clearInterval(steps);
+      control.abort();
+      watching = undefined;
+    }, STEP);
+    return control;
+  }
+
+  const waitsOf = ({ mobile }: Session): number => waitsOfMobile.get(mobile) ?? 0;
+
+  function enter(session: Session): Waiter {
+    waitsOfMobile.set(session.mobile, waitsOf(session) + 1);
+    const waiter = { session, owner: ownerOf(session), mustRead: false, isOver: isClosed, wake: () => {} };
+    waiters.add(waiter);
+    watching ??= startWatching();
+    return waiter;
+  }
+
+  function leave(waiter: Waiter): void {
+    const { mobile } = waiter.session;
+    const held = waitsOf(waiter.session) - 1;
+    if (held > 0) waitsOfMobile.set(mobile, held);
+    else waitsOfMobile.delete(mobile);
+    waiters.delete(waiter);
+  }
+
+  async function nextNews(waiter: Waiter, cursor: string | undefined): Promise<Changes> {
+    let answer = await readChanges(ctx, waiter.session, cursor);
+    while (!isNews(answer)) {
+      waiter.stamp = stampIn(answer.cursor);
+      if (waiter.mustRead) {
+        // Cleared before the read, so that a change during the read is not lost.
+        waiter.mustRead = false;
+        answer = await readChanges(ctx, waiter.session, answer.cursor);
+      } else if (waiter.isOver) {
+        if (failure) throw failure;
+        return cityChanges(ctx, waiter.session, answer.cursor);
+      } else {
+        await new Promise<void>((resolve) => (waiter.wake = resolve));
+      }
+    }
+    return answer;
   }
 
   return {
-    isClosed: (): boolean => isClosed,
+    hasPlaceFor: (session: Session): boolean => waitsOf(session) < limits.waits,
 
-    /** Calls `wake` whenever there may be news within this scope, until the function returned is called. */
-    listen({ consumerId, hydrantId }: Scope, wake: () => void): () => void {
-      const owner = consumerId ?? hydrantId ?? WHOLE_CITY;
-      bell.on(`of ${owner}`, wake).on(EVERYONE, wake);
-      timer ??= setTimeout(keepLooking, LOOK_EVERY);
-      return () => void bell.off(`of ${owner}`, wake).off(EVERYONE, wake);
+    /** Answers once there is news, the time is up, or `hungUp` settles. */
+    async wait(session: Session, cursor: string | undefined, hungUp: Promise<unknown>): Promise<Changes> {
+      const waiter = enter(session);
+      const timer = setTimeout(end, limits.waitSeconds * SECOND, waiter);
+      void hungUp.then(() => end(waiter));
+      try {
+        return await nextNews(waiter, cursor);
+      } finally {
+        clearTimeout(timer);
+        leave(waiter);
+      }
     },
 
     close(): void {
       isClosed = true;
-      clearTimeout(timer);
-      bell.emit(EVERYONE);
+      waitingAtClose = waiters.size;
+      watching?.abort();
     },
   };
 }

@@ -1,6 +1,7 @@
 import { bbox } from '@turf/bbox';
 import type { MultiPolygon } from 'geojson';
 import type { CountryCode } from 'libphonenumber-js/max';
+import PQueue from 'p-queue';
 import type { Unit } from '../../domain/booking';
 import type { Closure, Hydrant as HydrantFacts } from '../../domain/schemas/admin';
 import type { Bounds, Place } from '../../domain/schemas/city';
@@ -8,6 +9,7 @@ import type { Language } from '../../domain/words';
 import type { Reader, Row } from '../db/tables';
 import { Fault } from '../refusal';
 import { calendarOf, type Calendar } from './calendar';
+import { revisionsOfParts, type PartRevisions } from './cityParts';
 import type { Context } from './context';
 import { placeFinder } from './places';
 
@@ -38,6 +40,8 @@ export interface City extends CityDetails {
   version: number;
   /** Goes up with any change to the city. */
   revision: number;
+  /** The revision at which each part that residents see may last have changed. */
+  changedAt: PartRevisions;
   places: Place[];
   zones: Zone[];
   /** By code. */
@@ -100,28 +104,39 @@ function middleOf({ name, shape }: Zone): Place {
   return { text: name, lat: (south + north) / 2, lng: (west + east) / 2 };
 }
 
+async function readRevision(db: Reader): Promise<number> {
+  return (await db.selectFrom('city').select('revision').executeTakeFirstOrThrow()).revision;
+}
+
 export async function readCity(db: Reader, before?: City): Promise<City> {
-  // The revision is read first: if a change lands between the reads, the next refresh sees a newer one.
   const details = await readDetails(db);
   if (!details) throw new Fault('No city is loaded. Run: tanker load FILE');
-  const places = await db.selectFrom('places').select(['text', 'lat', 'lng']).orderBy('seq').execute();
-  const zones = await readZones(db, before?.zones ?? []);
-  return {
+  const tables = {
     ...details,
-    places,
-    zones,
+    places: await db.selectFrom('places').select(['text', 'lat', 'lng']).orderBy('seq').execute(),
+    zones: await readZones(db, before?.zones ?? []),
     hydrants: new Map((await readHydrants(db)).map((hydrant) => [hydrant.id, hydrant])),
     closures: await db.selectFrom('closures').selectAll().orderBy('from').orderBy('id').execute(),
+  };
+  // An edit that landed between these reads would be taken for part of the revision before it.
+  if ((await readRevision(db)) !== details.revision) return readCity(db, before);
+  return {
+    ...tables,
+    changedAt: revisionsOfParts(tables, before),
     calendar: calendarOf(details.timeZone),
-    findPlaces: placeFinder([...places, ...zones.map(middleOf)], details.name),
+    findPlaces: placeFinder([...tables.places, ...tables.zones.map(middleOf)], details.name),
   };
 }
 
+/** Many calls can notice one edit at the same moment. They take turns, so that only the first reads the city. */
+const refreshes = new PQueue({ concurrency: 1 });
+
 export async function refreshCity(ctx: Context): Promise<void> {
-  const { revision } = await ctx.db.selectFrom('city').select('revision').executeTakeFirstOrThrow();
+  const revision = await readRevision(ctx.db);
   if (revision <= ctx.city.revision) return;
-  const city = await readCity(ctx.db, ctx.city);
-  if (city.revision > ctx.city.revision) ctx.city = city;
+  await refreshes.add(async () => {
+    if (revision > ctx.city.revision) ctx.city = await readCity(ctx.db, ctx.city);
+  });
 }
 
 export const listedHydrants = (city: City): Hydrant[] => [...city.hydrants.values()].filter(({ listed }) => listed);

@@ -8,19 +8,17 @@ import {
 } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import type { Changes } from '../../domain/schemas/changes';
-import type { CityInfo } from '../../domain/schemas/city';
 import { SECOND } from '../../domain/time';
 import { api } from './api';
+import type { ApiError } from './apiError';
 import { reload } from './cache';
+import { reloadCity } from './cityNews';
 import { collectionKey } from './collections';
 import { updateLists } from './lists';
 
 const PAUSE = 50;
 const PAUSE_AFTER_FAILURE = 2 * SECOND;
 const queryKey = ['live'];
-
-/** What a change to the city can alter. */
-const ofCity = ['city', 'places', 'tariffs', 'days', 'me', 'all'];
 
 function reloadRecords(client: QueryClient, path: string, ids: string[] | undefined): Promise<void> {
   return reload(client, {
@@ -29,20 +27,10 @@ function reloadRecords(client: QueryClient, path: string, ids: string[] | undefi
   });
 }
 
-async function reloadCity(client: QueryClient): Promise<unknown> {
-  const today = () => client.getQueryData<CityInfo>(['city'])?.today;
-  const before = today();
-  await Promise.all(ofCity.map((kind) => reload(client, { queryKey: [kind] })));
-  if (today() === before) return;
-  // Requests turn late at midnight, which no change announces.
-  const keys = [['list', '/requests'], ['record', '/requests'], ['counts']];
-  return Promise.all(keys.map((key) => reload(client, { queryKey: key })));
-}
-
-async function takeIn(client: QueryClient, { everything, city, changed }: Changes): Promise<unknown> {
+async function takeIn(client: QueryClient, { everything, cityParts, changed }: Changes): Promise<unknown> {
   if (everything) return reload(client, { predicate: ({ queryKey: [kind] }) => kind !== queryKey[0] });
   return Promise.all([
-    city && reloadCity(client),
+    cityParts && reloadCity(client, cityParts),
     // It holds the count of complaints with something new.
     changed.some(({ kind }) => kind === 'complaints') && reload(client, { queryKey: ['me'] }),
     // A consumer's record names their open request.
@@ -84,6 +72,12 @@ export const feedOptions = queryOptions({
   },
 });
 
+/** An account with too many calls waiting is told when to try again. The call after that pause brings what it missed. */
+function pauseAfter(error: ApiError | null): number {
+  if (!error) return PAUSE;
+  return error.retryAfter ? error.retryAfter * SECOND : PAUSE_AFTER_FAILURE;
+}
+
 /** Keeps one call waiting at the service for the next change, and reads again only what it names. `viewer` is whose changes they are. */
 export function useLiveUpdates(viewer: string | undefined): void {
   const client = useQueryClient();
@@ -91,7 +85,7 @@ export function useLiveUpdates(viewer: string | undefined): void {
     ...feedOptions,
     staleTime: 0,
     notifyOnChangeProps: [],
-    refetchInterval: ({ state }) => state.fetchStatus === 'idle' && (state.error ? PAUSE_AFTER_FAILURE : PAUSE),
+    refetchInterval: ({ state }) => state.fetchStatus === 'idle' && pauseAfter(state.error),
   });
 
   // The call under way waits for the last viewer's changes, as when someone has just registered.

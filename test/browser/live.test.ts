@@ -1,5 +1,8 @@
 import { expect, test } from 'vitest';
+import { HOUR, SECOND } from '../../domain/time';
+import { hashToken } from '../../server/auth/tokens';
 import { openApp, openLinkedApp, useChromium } from '../support/browser';
+import { follow } from '../support/follower';
 import { startWorld } from '../support/world';
 
 useChromium();
@@ -134,4 +137,39 @@ test('lists whose first fetch failed are fetched again, and so are there offline
   await expect.poll(() => link.calls).toContain('GET /complaints?limit=20');
   link.set('up');
   await expect.poll(() => savedCache(app)).toContain('C-10001');
+});
+
+test('an app whose account has too many waits stays online, pauses, and then hears what it missed', async () => {
+  const world = await startWorld();
+  const { owner, desk, request } = await world.trip();
+  await world.pass(HOUR);
+  // Other windows of the same mobile. They are of no consumer, so that no news ends their waits.
+  const other = await world.signIn(owner.mobile);
+  await world.ctx.transact((trx) =>
+    trx
+      .updateTable('sessions')
+      .set({ role: 'choosing', consumerId: null })
+      .where('tokenHash', '=', hashToken(other.token))
+      .execute(),
+  );
+  const next = await follow(other);
+  async function keepWaiting() {
+    for (;;) await next(true);
+  }
+  for (let window = 0; window < 20; window++) keepWaiting().catch(() => {});
+
+  const { app, link } = await openLinkedApp(world, { as: owner });
+  await app.sees('Waiting for the hydrant');
+  await expect.poll(() => world.logs.join()).toContain('"route":"/changes","status":429');
+  await app.page.evaluate(() => {
+    const note = () => (window.wasOffline ||= document.body.textContent.includes('You are offline'));
+    new MutationObserver(note).observe(document.body, { childList: true, subtree: true });
+  });
+  const refusedAt = Date.now();
+  await desk.advance(request, 'accepted');
+  await app.sees('The hydrant has accepted');
+  // It was told to pause for 10 seconds. After other failures it pauses for 2.
+  expect(Date.now() - refusedAt).toBeGreaterThan(4 * SECOND);
+  expect(link.calls.filter((call) => call.endsWith('wait=true')).length).toBeLessThanOrEqual(2);
+  expect(await app.page.evaluate(() => window.wasOffline)).toBeFalsy();
 });

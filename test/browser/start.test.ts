@@ -18,7 +18,8 @@ async function open(state, pattern, options) {
 test("Home's calls are made while its code is still on the way, and its list is read once", async () => {
   const { app, link } = await open('late', /assets\/App/);
   const reads = ['GET /city?brief=true', 'GET /me', 'GET /requests?limit=20', 'GET /addresses'];
-  await expect.poll(() => link.calls).toEqual(expect.arrayContaining(reads));
+  const answered = () => app.page.evaluate(() => performance.getEntriesByType('resource').map(({ name }) => name));
+  await expect.poll(answered).toEqual(expect.arrayContaining(reads.map((call) => call.replace('GET ', link.url))));
   link.set('late', /^GET \/(?!app)/);
   await app.sees('No open request');
   await app.sees('House 1, Street 2');

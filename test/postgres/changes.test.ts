@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
-import { follow, idsOf } from '../support/follower';
+import { countReads, follow, idsOf, settled } from '../support/follower';
 import { startSite } from '../support/site';
+import { startWorld } from '../support/world';
 
 test('a change that commits after a later one is not missed', async () => {
   const site = await startSite();
@@ -28,4 +29,26 @@ test("a log restored from a busier cluster's dump does not make apps load everyt
   await desk.newCrew();
   expect(await next()).not.toEqual({ changed: [] });
   await expect.poll(next).toEqual({ changed: [] });
+});
+
+test('while a long transaction holds the log back, a change wakes its waiter once', async () => {
+  const world = await startWorld();
+  const owner = await world.resident();
+  await settled(world.ctx);
+  const next = await follow(owner);
+  const counts = await countReads(world);
+  await world.ctx.transact(async (trx) => {
+    await sql`set local idle_in_transaction_session_timeout = 0; select pg_current_xact_id()`.execute(trx);
+    const request = await owner.book();
+    expect(idsOf(await next(true), 'requests')).toEqual([request.id]);
+    await counts.afterLooks(2);
+
+    counts.reads = 0;
+    const waiting = next(true);
+    await counts.afterLooks(4);
+    expect(counts.reads).toBe(1);
+    const { body: complaint } = await owner.complain();
+    expect(idsOf(await waiting, 'complaints')).toEqual([complaint.id]);
+    expect(counts.reads).toBe(2);
+  });
 });

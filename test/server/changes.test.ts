@@ -95,7 +95,7 @@ test('the city is news when a slot ends, and not in between', async () => {
   expect(await next()).toEqual(nothing);
   const waiting = next(true);
   await world.pass(1);
-  expect(await waiting).toEqual({ city: true, changed: [] });
+  expect(await waiting).toEqual({ city: true, cityParts: ['slots'], changed: [] });
   expect(await next()).toEqual(nothing);
 });
 
@@ -115,7 +115,11 @@ test('a waiting call is woken by a change made through another process, or by a 
     expect(idsOf(news, 'requests')).toEqual([request.id]);
   }
   const file = writeCity(site.cwd, (city) => (city.name = 'Hyderabad'));
-  expect((await Promise.all([next(true), site.run('load', file)]))[0]).toEqual({ city: true, changed: [] });
+  expect((await Promise.all([next(true), site.run('load', file)]))[0]).toEqual({
+    city: true,
+    cityParts: ['details'],
+    changed: [],
+  });
   expect(await other.stop()).toBe(0);
   expect(other.output()).not.toMatch(RAN_OUT);
 });
