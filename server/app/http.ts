@@ -9,6 +9,7 @@ import { SECOND } from '../../domain/time';
 import { version } from '../../package.json';
 import { authRoutes } from '../auth/routes';
 import { changeRoutes } from '../changes/routes';
+import { limitWaitsByToken } from '../changes/tokenLimit';
 import { closureRoutes, hydrantRoutes, overviewRoutes, staffRoutes } from '../city/adminRoutes';
 import { cityRoutes } from '../city/routes';
 import { tariffRoutes } from '../city/tariffRoutes';
@@ -130,6 +131,7 @@ export async function buildApp(ctx: ServiceContext, extraRoutes: Routes[] = []):
   await app.register(async (api: Api) => {
     acceptJson(api);
     api.decorateRequest('session');
+    api.addHook('onRequest', limitWaitsByToken());
     const checkAccess = accessCheck(ctx);
     api.addHook('onRequest', (request, reply) => {
       reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');

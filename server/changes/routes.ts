@@ -1,3 +1,4 @@
+import type { FastifyReply } from 'fastify';
 import type { ServerResponse } from 'node:http';
 import { Changes, ChangesQuery } from '../../domain/schemas/changes';
 import { SECOND } from '../../domain/time';
@@ -8,6 +9,12 @@ import { readChanges } from './changes';
 import { waitingRoom } from './waiting';
 
 const tooManyWaits = waitRefusal('rate_limited', (say) => say.tooManyWaits, 10 * SECOND);
+
+export function refuseWait(reply: FastifyReply): Error {
+  // Kept alive, a refused call's connection would hold most of the memory that its wait would have.
+  reply.header('connection', 'close');
+  return tooManyWaits;
+}
 
 /** A caller can hang up before its route is reached, while its session is being read. */
 function closeOf(response: ServerResponse): Promise<void> {
@@ -25,9 +32,7 @@ export const changeRoutes: Routes = (app, ctx) => {
     async ({ session, query }, reply) => {
       if (!query.wait) return readChanges(ctx, session, query.cursor);
       if (room.hasPlaceFor(session)) return room.wait(session, query.cursor, closeOf(reply.raw));
-      // Kept alive, a refused call's connection would hold most of the memory that its wait would have.
-      reply.header('connection', 'close');
-      throw tooManyWaits;
+      throw refuseWait(reply);
     },
   );
 };

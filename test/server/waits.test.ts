@@ -42,6 +42,18 @@ test("an account's 21st wait is refused unread, and one that ends or is broken o
   expect(await Promise.all(times(20, () => statusOf(owner)))).toEqual(times(20, () => 200));
 });
 
+test("a token's surplus waits are refused before its session is read", async () => {
+  const world = await startWorld();
+  const owner = await world.resident();
+  const path = await waitPath(world, owner);
+  const counts = await countReads(world);
+  times(20, () => owner.get(path).catch(() => {}));
+  await expect.poll(() => counts.reads).toBe(20);
+  // A read of the session would now find none, and answer 401.
+  await world.ctx.transact((trx) => trx.deleteFrom('sessions').execute());
+  expect(await owner.call('GET', path)).toMatchObject(refusal(429, 'rate_limited', { retryAfter: 10 }));
+});
+
 test('at midnight staff are let go ahead of a crowd, and nobody reads the log again', async () => {
   const world = await startWorld();
   const desk = await world.clerk();
