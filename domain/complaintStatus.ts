@@ -15,12 +15,10 @@ export type ComplaintStatus = (typeof complaintStatuses)[number];
 export const complaintActions = ['reply', 'resolve', 'reopen', 'reassign', 'close'] as const;
 export type ComplaintAction = (typeof complaintActions)[number];
 
-export const allowedComplaintActions: Record<
-  ComplaintStatus,
-  Record<'consumer' | 'staff' | 'admin', ComplaintAction[]>
-> = {
-  open: { consumer: ['reply'], staff: ['reply', 'resolve'], admin: ['reply', 'resolve', 'reassign', 'close'] },
-  in_progress: { consumer: ['reply'], staff: ['reply', 'resolve'], admin: ['reply', 'resolve', 'reassign', 'close'] },
-  resolved: { consumer: ['reply', 'reopen'], staff: ['reply'], admin: ['reply', 'close'] },
-  closed: { consumer: [], staff: [], admin: [] },
+/** What can be done in each status, by one role or another. */
+export const possibleComplaintActions: Record<ComplaintStatus, ComplaintAction[]> = {
+  open: ['reply', 'resolve', 'reassign', 'close'],
+  in_progress: ['reply', 'resolve', 'reassign', 'close'],
+  resolved: ['reply', 'reopen', 'close'],
+  closed: [],
 };

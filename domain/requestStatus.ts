@@ -16,7 +16,6 @@ export const parties = ['consumer', 'staff', 'system', 'admin', 'driver'] as con
 export type Party = (typeof parties)[number];
 
 export interface Transition {
-  by: readonly Party[];
   from: readonly RequestStatus[];
   /** Also allowed on a dispatched request that is overdue, so that no household is stuck with it. */
   whenOverdue?: true;
@@ -29,30 +28,27 @@ export interface Transition {
   closeReason?: CloseReason;
 }
 
-/** An admin can do all that staff can. */
-const desk = ['staff', 'admin'] as const;
-
+/** Who may take each action is in the server's table of roles. */
 const table = {
-  accept: { by: desk, from: ['pending'], to: 'accepted' },
-  reject: { by: desk, from: ['pending', 'accepted'], to: 'rejected', closeReason: 'rejected' },
-  assign: { by: desk, from: ['accepted', 'dispatched'] },
-  dispatch: { by: desk, from: ['accepted'], to: 'dispatched' },
-  deliver: { by: [...desk, 'driver'], from: ['dispatched'], to: 'delivered' },
-  recall: { by: desk, from: ['dispatched'], whenUnproven: true, to: 'accepted' },
-  cancel: { by: ['consumer'], from: ['pending', 'accepted'], to: 'cancelled', closeReason: 'cancelled' },
-  confirm: { by: ['consumer'], from: ['delivered'], whenOverdue: true, to: 'closed', closeReason: 'confirmed' },
+  accept: { from: ['pending'], to: 'accepted' },
+  reject: { from: ['pending', 'accepted'], to: 'rejected', closeReason: 'rejected' },
+  assign: { from: ['accepted', 'dispatched'] },
+  dispatch: { from: ['accepted'], to: 'dispatched' },
+  deliver: { from: ['dispatched'], to: 'delivered' },
+  recall: { from: ['dispatched'], whenUnproven: true, to: 'accepted' },
+  cancel: { from: ['pending', 'accepted'], to: 'cancelled', closeReason: 'cancelled' },
+  confirm: { from: ['delivered'], whenOverdue: true, to: 'closed', closeReason: 'confirmed' },
   dispute: {
-    by: ['consumer'],
     from: ['delivered'],
     whenOverdue: true,
     whenUnanswered: true,
     to: 'closed',
     closeReason: 'disputed',
   },
-  postpone: { by: ['consumer', ...desk], from: ['pending', 'accepted'] },
-  reassign: { by: ['admin'], from: ['pending', 'accepted', 'dispatched'], to: 'pending' },
-  autoClose: { by: ['system'], from: ['delivered'], to: 'closed', closeReason: 'auto' },
-  close: { by: ['admin'], from: openStatuses, to: 'closed', closeReason: 'admin' },
+  postpone: { from: ['pending', 'accepted'] },
+  reassign: { from: ['pending', 'accepted', 'dispatched'], to: 'pending' },
+  autoClose: { from: ['delivered'], to: 'closed', closeReason: 'auto' },
+  close: { from: openStatuses, to: 'closed', closeReason: 'admin' },
 } as const satisfies Record<string, Transition>;
 
 export type RequestAction = keyof typeof table;
@@ -61,12 +57,12 @@ export const requestActions = Object.keys(table) as RequestAction[];
 
 const OVERDUE_AFTER = 6 * HOUR;
 
-export function allowedActions(
+/** What can be done to the request now, by one role or another. */
+export function possibleActions(
   request: { status: RequestStatus; closeReason: CloseReason | null; proven: number } & Record<
     'dispatchedAt' | 'closedAt',
     number | null
   >,
-  party: Party,
   now: number,
 ): RequestAction[] {
   const { status, closeReason, dispatchedAt, closedAt } = request;
@@ -74,13 +70,12 @@ export function allowedActions(
   const isUnanswered = closeReason === 'auto' && closedAt !== null && now - closedAt < limits.disputeDays * DAY;
   const isUnproven = status === 'delivered' && !request.proven;
   return requestActions.filter((action) => {
-    const { by, from, whenOverdue, whenUnanswered, whenUnproven } = transitions[action];
+    const { from, whenOverdue, whenUnanswered, whenUnproven } = transitions[action];
     return (
-      by.includes(party) &&
-      (from.includes(status) ||
-        (isOverdue && whenOverdue) ||
-        (isUnanswered && whenUnanswered) ||
-        (isUnproven && whenUnproven))
+      from.includes(status) ||
+      (isOverdue && whenOverdue) ||
+      (isUnanswered && whenUnanswered) ||
+      (isUnproven && whenUnproven)
     );
   });
 }

@@ -7,6 +7,7 @@ import { limits } from '../../domain/limits';
 import { ErrorBody } from '../../domain/schemas/common';
 import { SECOND } from '../../domain/time';
 import { version } from '../../package.json';
+import { checkAccess } from '../auth/checkAccess';
 import { authRoutes } from '../auth/routes';
 import { changeRoutes } from '../changes/routes';
 import { limitWaitsByToken } from '../changes/tokenLimit';
@@ -17,29 +18,29 @@ import { zoneRoutes } from '../city/zoneRoutes';
 import { complaintRoutes } from '../complaints/routes';
 import { addressRoutes } from '../consumers/addressRoutes';
 import { consumerRoutes } from '../consumers/routes';
+import { isPublic, requireAccess } from '../core/access';
 import type { ServiceContext } from '../core/context';
+import type { Api, Routes } from '../core/routes';
 import { isWritable } from '../db/health';
 import { fleetRoutes } from '../fleet/routes';
+import { sendError, validatorCompiler } from '../http/errors';
+import { excessIn } from '../http/jsonSize';
+import { serializerCompiler } from '../http/serializer';
+import { serveWebApp } from '../http/web';
 import { notificationRoutes } from '../outbox/routes';
 import { quoteRoutes } from '../quotes/routes';
 import { invalid, notFound, Refusal } from '../refusal';
+import { registerRoutes } from '../register/routes';
 import { reportRoutes } from '../reports/routes';
 import { tripRoutes } from '../requests/proof';
-import { registerRoutes } from '../register/routes';
 import { requestRoutes } from '../requests/routes';
-import { accessCheck } from '../auth/checkAccess';
-import { sendError, validatorCompiler } from '../http/errors';
-import { excessIn } from '../http/jsonSize';
-import type { Api, Routes } from '../core/routes';
-import { serializerCompiler } from '../http/serializer';
-import { serveWebApp } from '../http/web';
 import { meRoutes } from './me';
 
 /** For the whole of a call, its body included. */
 const ARRIVAL_TIME = 30 * SECOND;
 
 const serviceRoutes: Routes = (app, ctx) => {
-  const config = { access: 'public' } as const;
+  const config = isPublic;
   app.get('/health', { config, schema: { response: { 200: z.object({ status: z.literal('ok') }) } } }, async () => {
     if (!(await isWritable(ctx))) throw new Refusal('unavailable', (say) => say.readOnly);
     return { status: 'ok' as const };
@@ -112,6 +113,7 @@ export async function buildApp(ctx: ServiceContext, extraRoutes: Routes[] = []):
     trustProxy: typeof proxies === 'number' ? proxies > 0 && ((_address, hop) => hop < proxies) : proxies,
     frameworkErrors: (error, _request, reply) => void sendError(ctx, error, reply),
   });
+  app.addHook('onRoute', requireAccess);
   app.setErrorHandler<FastifyError>((error, _request, reply) => sendError(ctx, error, reply));
   app.setNotFoundHandler((_request, reply) =>
     sendError(ctx, notFound('page'), reply.header('cache-control', 'no-store')),
@@ -130,12 +132,11 @@ export async function buildApp(ctx: ServiceContext, extraRoutes: Routes[] = []):
   await app.register(serveWebApp);
   await app.register(async (api: Api) => {
     acceptJson(api);
-    api.decorateRequest('session');
+    api.decorateRequest('caller');
     api.addHook('onRequest', limitWaitsByToken());
-    const checkAccess = accessCheck(ctx);
     api.addHook('onRequest', (request, reply) => {
       reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
-      return checkAccess(request);
+      return checkAccess(ctx, request);
     });
     await api.register(rateLimit, { global: false });
     for (const routes of [...extraRoutes, ...features]) routes(api, ctx);

@@ -3,15 +3,16 @@ import { openedAmong } from '../auth/choose';
 import { choicesOf, countOf, matchesOf, presentMatches } from '../auth/matches';
 import { countNew } from '../complaints/news';
 import { readConsumer } from '../consumers/consumers';
-import { anySession } from '../core/access';
+import { needs, sessionOf } from '../core/access';
 import { hydrantRef } from '../core/city';
 import type { Context } from '../core/context';
+import { may } from '../core/roles';
 import type { Routes } from '../core/routes';
-import { isDesk, type Session } from '../core/who';
+import { isDesk, scopeOf, type Session } from '../core/who';
 import { isoTime } from '../db/values';
 import { readTrouble } from '../outbox/trouble';
 
-async function readResident({ db }: Context, session: Exclude<Session, { staffId: string }>): Promise<Me> {
+async function readResident({ db }: Context, session: Session): Promise<Me> {
   const all = await matchesOf(db, session.mobile);
   const hasSeveral = countOf(all) > 1 || session.role === 'choosing';
   const opened = hasSeveral ? await openedAmong(db, session, choicesOf(all)) : [];
@@ -22,28 +23,26 @@ async function readResident({ db }: Context, session: Exclude<Session, { staffId
   };
   if (session.role === 'consumer')
     return { ...me, newComplaints: await countNew(db, session), consumer: await readConsumer(db, session.consumerId) };
-  const isOwn = ({ number }: RegisterRow) => (session.registerNo ? number === session.registerNo : !me.matches);
+  const chosen = 'registerNo' in session && session.registerNo;
+  const isOwn = ({ number }: RegisterRow) => (chosen ? number === chosen : !me.matches);
   return { ...me, row: all.rows.find(isOwn) };
 }
 
 async function readMe(ctx: Context, session: Session): Promise<Me> {
   if (!isDesk(session)) return readResident(ctx, session);
-  const [{ db, city }, { role }] = [ctx, session];
-  const newComplaints = role === 'admin' ? undefined : await countNew(db, session);
-  const [member, trouble] = await Promise.all([
-    db.selectFrom('staff').select(['id', 'name']).where('id', '=', session.staffId).executeTakeFirstOrThrow(),
-    readTrouble(db),
-  ]);
+  const { db, city } = ctx;
+  const { hydrantId } = scopeOf(session);
+  const trouble = await readTrouble(db);
   return {
-    role,
-    newComplaints,
-    staff: { ...member, hydrant: session.role === 'staff' ? hydrantRef(city, session.hydrantId) : undefined },
+    role: session.role,
+    newComplaints: may(session, 'complaints.markRead') ? await countNew(db, session) : undefined,
+    staff: { id: session.staffId, name: session.name, hydrant: hydrantId ? hydrantRef(city, hydrantId) : undefined },
     textTrouble: trouble && { cause: trouble.cause, since: isoTime(trouble.since) },
   };
 }
 
 export const meRoutes: Routes = (app, ctx) => {
-  app.get('/me', { config: { access: anySession }, schema: { response: { 200: Me } } }, ({ session }) =>
-    readMe(ctx, session),
+  app.get('/me', { config: needs('session.use'), schema: { response: { 200: Me } } }, (call) =>
+    readMe(ctx, sessionOf(call)),
   );
 };

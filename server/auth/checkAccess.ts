@@ -1,9 +1,9 @@
 import type { FastifyRequest } from 'fastify';
-import { forbidden, members } from '../core/access';
 import type { Context } from '../core/context';
-import type { Session } from '../core/who';
+import { may } from '../core/roles';
+import { forbidden, type Session } from '../core/who';
 import { Refusal } from '../refusal';
-import { sessionFinder } from './sessions';
+import { findSession } from './sessions';
 
 /** `Acting-For` names the consumer, or the chosen row, that the caller shows. Another tab may have switched since. */
 function checkActingFor(named: unknown, session: Session): void {
@@ -11,16 +11,13 @@ function checkActingFor(named: unknown, session: Session): void {
   if (named && named !== encodeURIComponent(own || '')) throw new Refusal('switched', (say) => say.signIn.switched);
 }
 
-export function accessCheck(ctx: Context): (request: FastifyRequest) => Promise<void> {
-  const findSession = sessionFinder(ctx);
-  return async (request) => {
-    const { access = members } = request.routeOptions.config;
-    if (access === 'public') return;
-    const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    const session = token && (await findSession(token));
-    if (!session) throw new Refusal('unauthorized', (say) => say.signInAgain);
-    checkActingFor(request.headers['acting-for'], session);
-    if (!access.includes(session.role)) throw forbidden(session);
-    request.session = session;
-  };
+export async function checkAccess(ctx: Context, request: FastifyRequest): Promise<void> {
+  const { access } = request.routeOptions.config;
+  if (access === 'public') return;
+  const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+  const caller = token && (await findSession(ctx, token));
+  if (!caller) throw new Refusal('unauthorized', (say) => say.signInAgain);
+  checkActingFor(request.headers['acting-for'], caller);
+  if (!may(caller, access)) throw forbidden(caller);
+  request.caller = caller;
 }

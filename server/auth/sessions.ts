@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import type { SignIn } from '../../domain/schemas/account';
 import { DAY, HOUR } from '../../domain/time';
 import type { Context } from '../core/context';
@@ -28,32 +27,17 @@ export async function openSession(trx: Db, mobile: string, now: number): Promise
   return { token, matches: presentMatches(matches), role };
 }
 
-/**
- * A session is read on every call and never cached, so that a sign-out holds at once in every process. Calls that arrive
- * in one turn of the event loop share the read.
- */
-export function sessionFinder({ db, dialect, now }: Context): (token: string) => Promise<Session | undefined> {
-  let batch: { hashes: string[]; sessions: Promise<Session[]> } | undefined;
-
-  async function readSoon(hashes: string[]): Promise<Session[]> {
-    await setImmediate();
-    batch = undefined;
-    const sessions = db
-      .selectFrom('sessions')
-      .select(['tokenHash', 'role', 'mobile', 'consumerId', 'staffId', 'hydrantId', 'registerNo'])
-      .where(dialect.isAmong('tokenHash', hashes))
-      .where('expiresAt', '>', now());
-    // A row holds the ids that go with its role, and a change of role or hydrant ends it.
-    return sessions.$castTo<Session>().execute();
-  }
-
-  return async (token) => {
-    const hash = hashToken(token);
-    const hashes = batch?.hashes ?? [];
-    hashes.push(hash);
-    batch ??= { hashes, sessions: readSoon(hashes) };
-    return (await batch.sessions).find(({ tokenHash }) => tokenHash === hash);
-  };
+/** A session is read on every call and never cached, so that a sign-out holds at once in every process. */
+export function findSession({ db, now }: Context, token: string): Promise<Session | undefined> {
+  const session = db
+    .selectFrom('sessions')
+    .leftJoin('staff', 'staff.id', 'staffId')
+    .select(['tokenHash', 'sessions.role', 'sessions.mobile', 'sessions.mobile as account', 'staff.name'])
+    .select(['consumerId', 'staffId', 'sessions.hydrantId', 'registerNo'])
+    .where('tokenHash', '=', hashToken(token))
+    .where('expiresAt', '>', now());
+  // A row holds the ids that go with its role, and a change of role or hydrant ends it.
+  return session.$castTo<Session>().executeTakeFirst();
 }
 
 export async function endSession({ transact }: Context, { tokenHash }: Session): Promise<void> {

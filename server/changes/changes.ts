@@ -1,9 +1,9 @@
 // Triggers write each change to the `changes` table. An app holds a cursor into it, which works in any process.
 import { limits } from '../../domain/limits';
 import type { ChangeKind, Changes } from '../../domain/schemas/changes';
-import { isInside, isViewer, scopeOf, type Session } from '../core/who';
 import type { Context } from '../core/context';
 import { catchUpWith, cityNews, cityStamp } from './cityNews';
+import { isStaffSide, isViewer, scopeOf, type Caller } from '../core/who';
 
 /**
  * The app has heard of every change below `floor`, and of `heard` at or above it, where some may still be committing.
@@ -43,7 +43,7 @@ function byKind(rows: { kind: ChangeKind; id: string }[]): Changes['changed'] {
 }
 
 /** What has changed for this session since its cursor. A change can be told twice, and is never missed. */
-export async function readChanges(ctx: Context, session: Session, typed: string | undefined): Promise<Changes> {
+export async function readChanges(ctx: Context, caller: Caller, typed: string | undefined): Promise<Changes> {
   const cursor = typed === undefined ? undefined : parseCursor(typed);
   if (cursor) await catchUpWith(ctx, cursor.city);
   // Read first, so that whatever lies below it is in the rows read next.
@@ -53,22 +53,22 @@ export async function readChanges(ctx: Context, session: Session, typed: string 
     return { cursor: `${horizon}.0.${cityStamp(ctx)}`, everything: true, changed: [] };
   }
 
-  const rows = !isViewer(session)
+  const rows = !isViewer(caller)
     ? []
     : await changesFrom(ctx, cursor.floor)
         .select(['position', 'kind', 'id'])
-        .where((eb) => eb.and(scopeOf(session)))
-        .$if(isInside(session), (select) => select.where('hydrantId', 'is not', null))
+        .where((eb) => eb.and(scopeOf(caller)))
+        .$if(isStaffSide(caller), (select) => select.where('hydrantId', 'is not', null))
         .execute();
   return {
     cursor: `${horizon}.${rows.filter(({ position }) => position >= horizon).length}.${cityStamp(ctx)}`,
-    ...cityNews(ctx, session, cursor.city),
+    ...cityNews(ctx, caller, cursor.city),
     changed: rows.length > cursor.heard ? byKind(rows) : [],
   };
 }
 
 /** The city's news alone, with no read. The cursor keeps its place in the log, so the next call finds what is there. */
-export function cityChanges(ctx: Context, session: Session, typed: string): Changes {
+export function cityChanges(ctx: Context, caller: Caller, typed: string): Changes {
   const { floor, heard, city } = parseCursor(typed);
-  return { cursor: `${floor}.${heard}.${cityStamp(ctx)}`, ...cityNews(ctx, session, city), changed: [] };
+  return { cursor: `${floor}.${heard}.${cityStamp(ctx)}`, ...cityNews(ctx, caller, city), changed: [] };
 }

@@ -2,7 +2,7 @@
 import { cityParts, type Changes, type CityPart } from '../../domain/schemas/changes';
 import { refreshCity } from '../core/city';
 import type { Context } from '../core/context';
-import { isDesk, type Session } from '../core/who';
+import { isStaffSide, type Caller } from '../core/who';
 
 interface Moment {
   revision: number;
@@ -59,7 +59,7 @@ function partsChangedSince(ctx: Context, stamp: string): readonly CityPart[] {
 }
 
 /** What has changed since the stamp, of what this session can see. */
-export function cityNews(ctx: Context, session: Session, stamp: string): Pick<Changes, 'city' | 'cityParts'> {
-  const parts = partsChangedSince(ctx, stamp).filter((part) => part !== 'desk' || isDesk(session));
+export function cityNews(ctx: Context, caller: Caller, stamp: string): Pick<Changes, 'city' | 'cityParts'> {
+  const parts = partsChangedSince(ctx, stamp).filter((part) => part !== 'desk' || isStaffSide(caller));
   return parts.length > 0 ? { city: true, cityParts: parts } : {};
 }

@@ -2,7 +2,7 @@ import type { FastifyReply } from 'fastify';
 import type { ServerResponse } from 'node:http';
 import { Changes, ChangesQuery } from '../../domain/schemas/changes';
 import { SECOND } from '../../domain/time';
-import { anySession } from '../core/access';
+import { needs } from '../core/access';
 import type { Routes } from '../core/routes';
 import { waitRefusal } from '../refusal';
 import { readChanges } from './changes';
@@ -28,10 +28,10 @@ export const changeRoutes: Routes = (app, ctx) => {
   // A plain call that is answered late, which any proxy passes on. A stream would need each proxy set up for it.
   app.get(
     '/changes',
-    { config: { access: anySession }, schema: { querystring: ChangesQuery, response: { 200: Changes } } },
-    async ({ session, query }, reply) => {
-      if (!query.wait) return readChanges(ctx, session, query.cursor);
-      if (room.hasPlaceFor(session)) return room.wait(session, query.cursor, closeOf(reply.raw));
+    { config: needs('session.use'), schema: { querystring: ChangesQuery, response: { 200: Changes } } },
+    async ({ caller, query }, reply) => {
+      if (!query.wait) return readChanges(ctx, caller, query.cursor);
+      if (room.hasPlaceFor(caller)) return room.wait(caller, query.cursor, closeOf(reply.raw));
       throw refuseWait(reply);
     },
   );

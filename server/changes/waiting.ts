@@ -2,7 +2,7 @@ import { limits } from '../../domain/limits';
 import type { Changes } from '../../domain/schemas/changes';
 import { SECOND } from '../../domain/time';
 import type { Context } from '../core/context';
-import { isDesk, type Session } from '../core/who';
+import { isStaffSide, type Caller } from '../core/who';
 import { cityChanges, readChanges, stampIn } from './changes';
 import { cityNews, cityStamp } from './cityNews';
 import { ownerOf, watchLog } from './watch';
@@ -16,7 +16,7 @@ const BUSY = 0.8;
 const STEPS_TO_CLOSE = 100;
 
 interface Waiter {
-  session: Session;
+  caller: Caller;
   owner: string;
   /** The city's stamp when it last held no news for this call. Absent during the call's first read. */
   stamp?: string;
@@ -36,7 +36,7 @@ function end(waiter: Waiter): void {
 /** Holds a process's calls that wait for a change. A call reads the database again only for news of its own. */
 export function waitingRoom(ctx: Context) {
   const waiters = new Set<Waiter>();
-  const waitsOfMobile = new Map<string, number>();
+  const waitsOfAccount = new Map<string, number>();
   let watching: AbortController | undefined;
   /** Why the log cannot be read, for as long as it cannot. */
   let failure: unknown;
@@ -56,7 +56,7 @@ export function waitingRoom(ctx: Context) {
   function mustGo(waiter: Waiter, stamp: string): boolean {
     if (isClosed || failure) return true;
     if (waiter.stamp === undefined || waiter.stamp === stamp) return false;
-    if (cityNews(ctx, waiter.session, waiter.stamp).city) return true;
+    if (cityNews(ctx, waiter.caller, waiter.stamp).city) return true;
     waiter.stamp = stamp;
     return false;
   }
@@ -73,7 +73,7 @@ export function waitingRoom(ctx: Context) {
     const stamp = cityStamp(ctx);
     let residentsLeft = residentsThisStep();
     for (const waiter of waiters) {
-      const isResident = !isDesk(waiter.session);
+      const isResident = !isStaffSide(waiter.caller);
       if (waiter.isOver || (isResident && residentsLeft <= 0) || !mustGo(waiter, stamp)) continue;
       if (isResident) residentsLeft -= 1;
       end(waiter);
@@ -94,35 +94,35 @@ export function waitingRoom(ctx: Context) {
     return control;
   }
 
-  const waitsOf = ({ mobile }: Session): number => waitsOfMobile.get(mobile) ?? 0;
+  const waitsOf = ({ account }: Caller): number => waitsOfAccount.get(account) ?? 0;
 
-  function enter(session: Session): Waiter {
-    waitsOfMobile.set(session.mobile, waitsOf(session) + 1);
-    const waiter = { session, owner: ownerOf(session), mustRead: false, isOver: isClosed, wake: () => {} };
+  function enter(caller: Caller): Waiter {
+    waitsOfAccount.set(caller.account, waitsOf(caller) + 1);
+    const waiter = { caller, owner: ownerOf(caller), mustRead: false, isOver: isClosed, wake: () => {} };
     waiters.add(waiter);
     watching ??= startWatching();
     return waiter;
   }
 
   function leave(waiter: Waiter): void {
-    const { mobile } = waiter.session;
-    const held = waitsOf(waiter.session) - 1;
-    if (held > 0) waitsOfMobile.set(mobile, held);
-    else waitsOfMobile.delete(mobile);
+    const { account } = waiter.caller;
+    const held = waitsOf(waiter.caller) - 1;
+    if (held > 0) waitsOfAccount.set(account, held);
+    else waitsOfAccount.delete(account);
     waiters.delete(waiter);
   }
 
   async function nextNews(waiter: Waiter, cursor: string | undefined): Promise<Changes> {
-    let answer = await readChanges(ctx, waiter.session, cursor);
+    let answer = await readChanges(ctx, waiter.caller, cursor);
     while (!isNews(answer)) {
       waiter.stamp = stampIn(answer.cursor);
       if (waiter.mustRead) {
         // Cleared before the read, so that a change during the read is not lost.
         waiter.mustRead = false;
-        answer = await readChanges(ctx, waiter.session, answer.cursor);
+        answer = await readChanges(ctx, waiter.caller, answer.cursor);
       } else if (waiter.isOver) {
         if (failure) throw failure;
-        return cityChanges(ctx, waiter.session, answer.cursor);
+        return cityChanges(ctx, waiter.caller, answer.cursor);
       } else {
         await new Promise<void>((resolve) => (waiter.wake = resolve));
       }
@@ -131,11 +131,11 @@ export function waitingRoom(ctx: Context) {
   }
 
   return {
-    hasPlaceFor: (session: Session): boolean => waitsOf(session) < limits.waits,
+    hasPlaceFor: (caller: Caller): boolean => waitsOf(caller) < limits.waits,
 
     /** Answers once there is news, the time is up, or `hungUp` settles. */
-    async wait(session: Session, cursor: string | undefined, hungUp: Promise<unknown>): Promise<Changes> {
-      const waiter = enter(session);
+    async wait(caller: Caller, cursor: string | undefined, hungUp: Promise<unknown>): Promise<Changes> {
+      const waiter = enter(caller);
       const timer = setTimeout(end, limits.waitSeconds * SECOND, waiter);
       void hungUp.then(() => end(waiter));
       try {

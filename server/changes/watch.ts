@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Context } from '../core/context';
-import { isViewer, scopeOf, type Session } from '../core/who';
+import { isViewer, scopeOf, type Caller } from '../core/who';
 import { changesFrom, readSpan } from './changes';
 
 const LOOK_EVERY = 250;
@@ -8,9 +8,9 @@ const LOOK_EVERY = 250;
 const WHOLE_CITY = 'CITY';
 
 /** The consumer or hydrant whose changes a session hears of. A newcomer hears of nobody's. */
-export function ownerOf(session: Session): string {
-  if (!isViewer(session)) return '';
-  const { consumerId, hydrantId } = scopeOf(session);
+export function ownerOf(caller: Caller): string {
+  if (!isViewer(caller)) return '';
+  const { consumerId, hydrantId } = scopeOf(caller);
   return consumerId ?? hydrantId ?? WHOLE_CITY;
 }
 

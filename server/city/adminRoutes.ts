@@ -12,7 +12,7 @@ import {
   StaffPatch,
 } from '../../domain/schemas/admin';
 import { IdParams, ListQuery, pageOf, rankedPageOf } from '../../domain/schemas/common';
-import { adminOnly as config, viewerOf } from '../core/access';
+import { needs, viewerOf } from '../core/access';
 import { listedHydrants } from '../core/city';
 import { attemptOf, created, createSchema } from '../core/creates';
 import { freshCity, noContent, whole, type Routes } from '../core/routes';
@@ -22,7 +22,11 @@ import { addHydrant, saveHydrant } from './hydrants';
 import { listAudit, readOverview } from './overview';
 import { addStaff, presentStaff, saveStaff, staffWhere } from './staff';
 
-const listOf = <T extends z.ZodType>(item: T) => ({ config, schema: { response: { 200: pageOf(item) } } });
+const config = needs('city.edit');
+const listOf = <T extends z.ZodType>(item: T) => ({
+  config: needs('city.read'),
+  schema: { response: { 200: pageOf(item) } },
+});
 
 export const overviewRoutes: Routes = (app, ctx) => {
   app.get('/overview', listOf(HydrantLoad), async () =>
@@ -31,7 +35,7 @@ export const overviewRoutes: Routes = (app, ctx) => {
 
   app.get(
     '/audit',
-    { config, schema: { querystring: ListQuery, response: { 200: rankedPageOf(AuditEntry) } } },
+    { config: needs('city.read'), schema: { querystring: ListQuery, response: { 200: rankedPageOf(AuditEntry) } } },
     (call) => listAudit(ctx, call.query),
   );
 };

@@ -6,7 +6,7 @@ import { closureOn, listedHydrants } from '../core/city';
 import type { Context } from '../core/context';
 import { isoTime, readPage } from '../db/values';
 import { tripsIn } from '../reports/figures';
-import { waiting } from '../requests/late';
+import { lateInCity } from '../requests/line';
 
 export async function readOverview(ctx: Context): Promise<HydrantLoad[]> {
   const { db, city, now } = ctx;
@@ -20,7 +20,7 @@ export async function readOverview(ctx: Context): Promise<HydrantLoad[]> {
   const [loads, requests, late, disputes, complaints, reopened] = await Promise.all([
     booked.execute(),
     open('requests', 'closedAt').execute(),
-    waiting(db).where('preferredDate', '<', today).select(['hydrantId', count]).groupBy('hydrantId').execute(),
+    lateInCity(db, today).select(['hydrantId', count]).groupBy('hydrantId').execute(),
     tripsIn(ctx, week, {}).where('disputed', '=', 1).select(['hydrantId', count]).groupBy('hydrantId').execute(),
     open('complaints', 'resolvedAt').execute(),
     open('complaints', 'resolvedAt').where('reopenedAt', 'is not', null).execute(),

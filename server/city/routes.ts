@@ -2,11 +2,11 @@ import * as z from 'zod';
 import { coordinatesIn } from '../../domain/coordinates';
 import { DetailsPatch } from '../../domain/schemas/admin';
 import { CityInfo, CityQuery, Place, PlaceQuery } from '../../domain/schemas/city';
-import { geocode } from '../providers/google';
-import { adminOnly, anySession, viewerOf } from '../core/access';
+import { isPublic, needs, viewerOf } from '../core/access';
 import { listedHydrants, readCity } from '../core/city';
 import { perAccountLimit } from '../core/rateLimit';
 import { freshCity, type Routes } from '../core/routes';
+import { geocode } from '../providers/google';
 import { invalid } from '../refusal';
 import { checkBounds, saveDetails, timeZoneOf } from './details';
 import { changeCity } from './edit';
@@ -36,15 +36,13 @@ export const cityRoutes: Routes = (app, ctx) => {
     };
   }
 
-  app.get(
-    '/city',
-    { config: { access: 'public' }, schema: { querystring: CityQuery, response: { 200: CityInfo } } },
-    ({ query }) => cityInfo(query.brief),
+  app.get('/city', { config: isPublic, schema: { querystring: CityQuery, response: { 200: CityInfo } } }, ({ query }) =>
+    cityInfo(query.brief),
   );
 
   app.patch(
     '/city',
-    { config: adminOnly, schema: { body: DetailsPatch, response: { 200: CityInfo } } },
+    { config: needs('city.edit'), schema: { body: DetailsPatch, response: { 200: CityInfo } } },
     async (call) => {
       const { version, ...patch } = call.body;
       const timeZone = patch.timeZone && timeZoneOf(patch.timeZone);
@@ -61,7 +59,7 @@ export const cityRoutes: Routes = (app, ctx) => {
   app.get(
     '/geo/search',
     {
-      config: { access: anySession, rateLimit: perAccountLimit((say) => say.tooManySearches) },
+      config: { ...needs('places.search'), rateLimit: perAccountLimit((say) => say.tooManySearches) },
       schema: { querystring: PlaceQuery, response: { 200: z.array(Place) } },
     },
     async ({ query: { q, source } }) => {

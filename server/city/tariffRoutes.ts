@@ -1,9 +1,10 @@
 import { StoredTariff, TariffInput } from '../../domain/schemas/admin';
 import { IdParams, pageOf, Seen } from '../../domain/schemas/common';
 import { Tariff, TariffQuery } from '../../domain/schemas/request';
-import { adminOnly as config, consumerIdOf, viewerOf } from '../core/access';
+import { consumerIdOf, needs, viewerOf } from '../core/access';
 import { listedHydrants } from '../core/city';
 import { attemptOf, created, createSchema } from '../core/creates';
+import { may } from '../core/roles';
 import { freshCity, noContent, whole, type Routes } from '../core/routes';
 import { offerFor } from '../quotes/quotes';
 import { invalid } from '../refusal';
@@ -20,37 +21,39 @@ export const tariffRoutes: Routes = (app, ctx) => {
   const Either = StoredTariff.partial().extend(Tariff.shape);
   app.get(
     '/tariffs',
-    {
-      schema: { querystring: TariffQuery, response: { 200: pageOf(Either) } },
-    },
+    { config: needs('tariffs.read'), schema: { querystring: TariffQuery, response: { 200: pageOf(Either) } } },
     async (call) => {
       const [viewer, { addressId, hydrantId, consumerId }] = [viewerOf(call), call.query];
       await freshCity(ctx);
-      if (viewer.role === 'admin' && addressId === undefined) return whole(stored(hydrantId));
+      if (may(viewer, 'city.read') && addressId === undefined) return whole(stored(hydrantId));
       if (addressId === undefined) throw invalid((say) => say.input.missing('addressId'), 'addressId');
       const { tariffs } = await offerFor(ctx, viewer, consumerIdOf(call, consumerId), addressId);
       return whole(tariffs.map((tariff) => Tariff.parse(tariff)));
     },
   );
 
-  app.post('/tariffs', { config, schema: createSchema(TariffInput, StoredTariff) }, async (call, reply) => {
-    let isChanged = false;
-    const { record } = await addToCity(ctx, viewerOf(call), attemptOf(call), {
-      id: tariffKey(call.body),
-      add: (edit) => setTariff(edit, call.body).then(() => (isChanged = edit.deeds.length > 0)),
-      read: (key) =>
-        found(
-          'tariff',
-          stored().find((tariff) => tariffKey(tariff) === key),
-        ),
-      describe: ({ tankerSize, effectiveFrom }, say) => `${say.size(tankerSize, ctx.city.unit)}, ${effectiveFrom}`,
-    });
-    return created(reply, { record, isNew: isChanged });
-  });
+  app.post(
+    '/tariffs',
+    { config: needs('city.edit'), schema: createSchema(TariffInput, StoredTariff) },
+    async (call, reply) => {
+      let isChanged = false;
+      const { record } = await addToCity(ctx, viewerOf(call), attemptOf(call), {
+        id: tariffKey(call.body),
+        add: (edit) => setTariff(edit, call.body).then(() => (isChanged = edit.deeds.length > 0)),
+        read: (key) =>
+          found(
+            'tariff',
+            stored().find((tariff) => tariffKey(tariff) === key),
+          ),
+        describe: ({ tankerSize, effectiveFrom }, say) => `${say.size(tankerSize, ctx.city.unit)}, ${effectiveFrom}`,
+      });
+      return created(reply, { record, isNew: isChanged });
+    },
+  );
 
   app.delete(
     '/tariffs/:id',
-    { config, schema: { params: IdParams, body: Seen, response: noContent } },
+    { config: needs('city.edit'), schema: { params: IdParams, body: Seen, response: noContent } },
     async (call, reply) => {
       await changeCity(ctx, viewerOf(call), (edit) => removeTariff(edit, call.params.id, call.body.version));
       return reply.code(204).send();

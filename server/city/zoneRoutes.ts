@@ -1,7 +1,7 @@
 import { limits } from '../../domain/limits';
 import { Coverage, PinInput, Zone, ZoneImport, ZoneImportInput, ZoneInput } from '../../domain/schemas/admin';
 import { IdParams, pageOf, patchOf, Seen } from '../../domain/schemas/common';
-import { adminOnly as config, viewerOf } from '../core/access';
+import { needs, viewerOf } from '../core/access';
 import { attemptOf, created, createSchema } from '../core/creates';
 import { freshCity, noContent, whole, type Routes } from '../core/routes';
 import { withUploadLimit } from '../core/uploads';
@@ -11,6 +11,8 @@ import { addToCity, changeCity, found } from './edit';
 import { readZones } from './zoneImport';
 import { addZone, newZoneId, outlineOf, putZones, removeZone, saveZone } from './zones';
 
+const config = needs('city.edit');
+
 export const zoneRoutes: Routes = (app, ctx) => {
   const large = { config, bodyLimit: limits.zoneBytes };
   const read = (id: string) =>
@@ -19,7 +21,7 @@ export const zoneRoutes: Routes = (app, ctx) => {
       ctx.city.zones.find((zone) => zone.id === id),
     );
 
-  app.get('/zones', { config, schema: { response: { 200: pageOf(Zone) } } }, async () =>
+  app.get('/zones', { config: needs('city.read'), schema: { response: { 200: pageOf(Zone) } } }, async () =>
     whole((await freshCity(ctx)).zones),
   );
 
@@ -76,7 +78,9 @@ export const zoneRoutes: Routes = (app, ctx) => {
     ),
   );
 
-  app.get('/coverage', { config, schema: { querystring: PinInput, response: { 200: Coverage } } }, async ({ query }) =>
-    freshCity(ctx).then(() => coverageAt(ctx, query)),
+  app.get(
+    '/coverage',
+    { config: needs('city.read'), schema: { querystring: PinInput, response: { 200: Coverage } } },
+    async ({ query }) => freshCity(ctx).then(() => coverageAt(ctx, query)),
   );
 };

@@ -1,23 +1,23 @@
-import type { InsertObject } from 'kysely';
+import type { Insertable } from 'kysely';
 import { limits } from '../../domain/limits';
 import type { ComplaintInput } from '../../domain/schemas/complaint';
-import { putOnRecord, staffColumns } from '../core/audit';
-import { scopeOf, type Viewer } from '../core/who';
-import { complaintNo } from '../db/values';
 import { ownAddress } from '../consumers/addresses';
 import { lockConsumer, readConsumer } from '../consumers/consumers';
+import { putOnRecord } from '../core/audit';
 import type { Context } from '../core/context';
-import type { Db, Tables } from '../db/tables';
 import { answeringHydrant } from '../core/coverage';
-import { notFound, Refusal } from '../refusal';
 import { writeOnce, type Attempt } from '../core/once';
+import { partyOf, scopeOf, staffColumns, type Viewer } from '../core/who';
+import type { Db, Tables } from '../db/tables';
+import { complaintNo } from '../db/values';
+import { notFound, Refusal } from '../refusal';
 import { tellOfFiling } from './news';
 import { readComplaint } from './read';
 
 export async function insertComplaint(
   ctx: Context,
   trx: Db,
-  values: Omit<InsertObject<Tables, 'complaints'>, 'status' | 'createdAt'>,
+  values: Omit<Insertable<Tables['complaints']>, 'status' | 'createdAt'>,
 ): Promise<number> {
   const complaint = await trx
     .insertInto('complaints')
@@ -73,10 +73,10 @@ export function fileComplaint(
 
     const hydrantId = await complaintHydrant(ctx, trx, consumerId, request?.hydrantId, scopeOf(viewer).hydrantId);
     const requestSeq = request?.seq;
-    const complaint = { id, consumerId, hydrantId, requestSeq, category, text, ...staffColumns(trx, viewer) };
+    const complaint = { id, consumerId, hydrantId, requestSeq, category, text, ...staffColumns(viewer) };
     const seq = await insertComplaint(ctx, trx, { ...complaint, fromDispute: 0 });
     const deed = { kind: 'complaint', recordId: id, label: complaintNo(seq), after: { hydrantId } } as const;
-    if (viewer.role === 'admin') await putOnRecord({ trx, actor: viewer, now: ctx.now() }, deed);
+    if (partyOf(viewer) === 'admin') await putOnRecord({ trx, actor: viewer, now: ctx.now() }, deed);
   }
 
   return writeOnce(ctx, attempt, {

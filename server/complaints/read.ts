@@ -1,14 +1,15 @@
 import type { InferResult } from 'kysely';
-import { allowedComplaintActions, type ComplaintStatus } from '../../domain/complaintStatus';
+import { possibleComplaintActions, type ComplaintAction, type ComplaintStatus } from '../../domain/complaintStatus';
 import { limits } from '../../domain/limits';
 import type { ListQuery, RankedPage } from '../../domain/schemas/common';
 import type { Complaint } from '../../domain/schemas/complaint';
 import { DAY } from '../../domain/time';
-import { isInside, listScope, scopeOf, type Scope, type Viewer } from '../core/who';
 import { contactColumns, contactOf } from '../consumers/consumers';
 import { hydrantRef } from '../core/city';
-import { readByHydrant, searchFor, unindexed } from '../core/search';
 import type { Context } from '../core/context';
+import { may } from '../core/roles';
+import { readByHydrant, searchFor, unindexed } from '../core/search';
+import { isStaffSide, listScope, scopeOf, type Scope, type Viewer } from '../core/who';
 import type { Row } from '../db/tables';
 import { complaintNo, complaintSeqOf, isoTime, readPage, requestNo } from '../db/values';
 import { notFound } from '../refusal';
@@ -17,6 +18,9 @@ import { readColumn } from './news';
 export function statusAt({ status, resolvedAt }: Row<'complaints'>, now: number): ComplaintStatus {
   return resolvedAt !== null && now >= resolvedAt + limits.reopenDays * DAY ? 'closed' : status;
 }
+
+export const allowedComplaintActions = (viewer: Viewer, status: ComplaintStatus): ComplaintAction[] =>
+  possibleComplaintActions[status].filter((action) => may(viewer, `complaints.${action}`));
 
 /** A select that starts from a few rows must stay off the indexes by hydrant, which hold its whole history. */
 function complaintsIn({ db }: Context, { consumerId, hydrantId }: Scope, isFew: boolean) {
@@ -64,9 +68,9 @@ async function present(ctx: Context, viewer: Viewer, rows: Rows): Promise<Compla
       createdAt: isoTime(row.createdAt),
       resolvedAt: isoTime(row.resolvedAt),
       reopenedAt: isoTime(row.reopenedAt),
-      actions: allowedComplaintActions[status][viewer.role],
-      filedBy: (isInside(viewer) && row.staffName) || undefined,
-      consumer: isInside(viewer) ? contactOf(row) : undefined,
+      actions: allowedComplaintActions(viewer, status),
+      filedBy: (isStaffSide(viewer) && row.staffName) || undefined,
+      consumer: isStaffSide(viewer) ? contactOf(row) : undefined,
     };
   });
 }
@@ -84,7 +88,7 @@ function complaintsFound(ctx: Context, typed: string) {
 /** Newest first, but for staff's open complaints: there the longest wait comes first. */
 export async function listComplaints(ctx: Context, viewer: Viewer, query: ListQuery): Promise<RankedPage<Complaint>> {
   const { state, cursor, ids, q } = query;
-  const isOldestFirst = isInside(viewer) && state === 'open';
+  const isOldestFirst = isStaffSide(viewer) && state === 'open';
   const { consumerId, hydrantId } = listScope(viewer, query);
   const isFew = (ids ?? consumerId ?? q) !== undefined;
 

@@ -1,4 +1,3 @@
-import type { FastifyContextConfig } from 'fastify';
 import type * as z from 'zod';
 import type { ComplaintAction } from '../../domain/complaintStatus';
 import { IdParams, ListQuery, rankedPageOf } from '../../domain/schemas/common';
@@ -11,7 +10,7 @@ import {
   ReplyInput,
 } from '../../domain/schemas/complaint';
 import { ReasonInput } from '../../domain/schemas/request';
-import { adminOnly, consumerIdOf, consumerOnly, staffOrAdmin, viewerOf } from '../core/access';
+import { consumerIdOf, needs, viewerOf } from '../core/access';
 import { attemptOf, created, createSchema, IdempotencyHeaders } from '../core/creates';
 import type { Routes } from '../core/routes';
 import { fileComplaint } from './file';
@@ -22,43 +21,48 @@ import { changeComplaint, type Said } from './thread';
 export const complaintRoutes: Routes = (app, ctx) => {
   const one = { params: IdParams, response: { 200: Complaint } };
 
-  app.get('/complaints', { schema: { querystring: ListQuery, response: { 200: rankedPageOf(Complaint) } } }, (call) =>
-    listComplaints(ctx, viewerOf(call), call.query),
+  app.get(
+    '/complaints',
+    {
+      config: needs('complaints.read'),
+      schema: { querystring: ListQuery, response: { 200: rankedPageOf(Complaint) } },
+    },
+    (call) => listComplaints(ctx, viewerOf(call), call.query),
   );
 
-  app.get('/complaints/:id', { schema: one }, (call) => readComplaint(ctx, viewerOf(call), call.params.id));
+  app.get('/complaints/:id', { config: needs('complaints.read'), schema: one }, (call) =>
+    readComplaint(ctx, viewerOf(call), call.params.id),
+  );
 
-  app.post('/complaints', { schema: createSchema(ComplaintInput, Complaint) }, async (call, reply) => {
-    const input = { ...call.body, consumerId: consumerIdOf(call, call.body.consumerId) };
-    return created(reply, await fileComplaint(ctx, viewerOf(call), input, attemptOf(call)));
-  });
+  app.post(
+    '/complaints',
+    { config: needs('complaints.file'), schema: createSchema(ComplaintInput, Complaint) },
+    async (call, reply) => {
+      const input = { ...call.body, consumerId: consumerIdOf(call, call.body.consumerId) };
+      return created(reply, await fileComplaint(ctx, viewerOf(call), input, attemptOf(call)));
+    },
+  );
 
-  // Not for admins: a look from head office must not hide from the hydrant what is new.
   app.post(
     '/complaints/:id/read',
-    { config: { access: ['consumer', 'staff'] }, schema: { ...one, body: ReadInput } },
+    { config: needs('complaints.markRead'), schema: { ...one, body: ReadInput } },
     async (call) => {
       await markRead(ctx, viewerOf(call), call.params.id, call.body.version);
       return readComplaint(ctx, viewerOf(call), call.params.id);
     },
   );
 
-  function action<Body>(
-    path: string,
-    name: ComplaintAction,
-    config: FastifyContextConfig,
-    body: z.ZodType<Body>,
-    said: (body: Body) => Said,
-  ) {
+  function action<Body>(path: string, name: ComplaintAction, body: z.ZodType<Body>, said: (body: Body) => Said) {
+    const config = needs(`complaints.${name}`);
     app.post(`/complaints/:id/${path}`, { config, schema: { ...one, headers: IdempotencyHeaders, body } }, (call) =>
       changeComplaint(ctx, viewerOf(call), call.params.id, name, said(call.body as Body), attemptOf(call)),
     );
   }
   const asSent = (body: Said): Said => body;
-  action('replies', 'reply', {}, ReplyInput, asSent);
-  action('resolve', 'resolve', staffOrAdmin, ReplyInput, asSent);
-  action('reopen', 'reopen', consumerOnly, ReopenInput, asSent);
-  action('reassign', 'reassign', adminOnly, ComplaintMoveInput, asSent);
+  action('replies', 'reply', ReplyInput, asSent);
+  action('resolve', 'resolve', ReplyInput, asSent);
+  action('reopen', 'reopen', ReopenInput, asSent);
+  action('reassign', 'reassign', ComplaintMoveInput, asSent);
   // The reason joins the thread, where the consumer reads it.
-  action('close', 'close', adminOnly, ReasonInput, ({ reason, version }) => ({ text: reason, version }));
+  action('close', 'close', ReasonInput, ({ reason, version }) => ({ text: reason, version }));
 };

@@ -1,17 +1,18 @@
-import { allowedComplaintActions, type ComplaintAction } from '../../domain/complaintStatus';
+import { type ComplaintAction } from '../../domain/complaintStatus';
 import { limits } from '../../domain/limits';
 import type { Complaint } from '../../domain/schemas/complaint';
 import { putOnRecord } from '../core/audit';
 import type { Context } from '../core/context';
 import { writeOnce, type Attempt } from '../core/once';
+import { may } from '../core/roles';
 import { checkVersion, outOfStep } from '../core/versions';
-import { isInside, scopeOf, staffIdOf, type Viewer } from '../core/who';
+import { isStaffSide, partyOf, scopeOf, staffIdOf, type Viewer } from '../core/who';
 import type { Db, Row } from '../db/tables';
 import { complaintNo } from '../db/values';
 import { notFound, Refusal } from '../refusal';
 import { complaintHydrant } from './file';
 import { readColumn, tellOfChange } from './news';
-import { readComplaint, statusAt } from './read';
+import { allowedComplaintActions, readComplaint, statusAt } from './read';
 
 type ComplaintRow = Row<'complaints'>;
 
@@ -22,7 +23,7 @@ export interface Said {
   version?: number;
 }
 
-const sideOf = (viewer: Viewer) => (isInside(viewer) ? 'staff' : 'consumer');
+const sideOf = (viewer: Viewer) => (isStaffSide(viewer) ? 'staff' : 'consumer');
 
 /** Whether the complaint is already as this action would leave it. */
 function isDone(complaint: ComplaintRow, action: ComplaintAction, { hydrantId }: Said): boolean {
@@ -47,7 +48,7 @@ function columnsAfter(
   if (action === 'resolve') return { status: 'resolved', resolvedAt: now };
   if (action === 'close') return { status: 'closed', resolvedAt: complaint.resolvedAt ?? now };
   if (action === 'reassign') return { status: 'open', hydrantId: said.hydrantId };
-  if (isInside(viewer)) return complaint.status === 'open' ? { status: 'in_progress' } : {};
+  if (isStaffSide(viewer)) return complaint.status === 'open' ? { status: 'in_progress' } : {};
   // Staff watch only open complaints, so whatever a consumer adds to a resolved one reopens it.
   return complaint.status === 'resolved' ? { status: 'open', resolvedAt: null, reopenedAt: now } : {};
 }
@@ -67,7 +68,7 @@ async function change(ctx: Context, trx: Db, viewer: Viewer, id: string, action:
 
   const [at, number] = [ctx.now(), complaintNo(complaint.seq)];
   const status = statusAt(complaint, at);
-  if (!allowedComplaintActions[status][viewer.role].includes(action)) {
+  if (!allowedComplaintActions(viewer, status).includes(action)) {
     throw outOfStep(complaint, version, 'wrong_status', (say) => say.write.notNow(number, status));
   }
   checkVersion(complaint, version, () => number);
@@ -88,7 +89,7 @@ async function change(ctx: Context, trx: Db, viewer: Viewer, id: string, action:
   if (columns.reopenedAt)
     columns.hydrantId = await complaintHydrant(ctx, trx, complaint.consumerId, complaint.hydrantId);
   // What an admin does is news to the hydrant too.
-  if (viewer.role !== 'admin') columns[readColumn(viewer)] = next;
+  if (may(viewer, 'complaints.markRead')) columns[readColumn(viewer)] = next;
   const changed = await trx
     .updateTable('complaints')
     .set({ ...columns, version: next })
@@ -97,7 +98,7 @@ async function change(ctx: Context, trx: Db, viewer: Viewer, id: string, action:
     .executeTakeFirstOrThrow();
   await tellOfChange(ctx, trx, viewer, [complaint, changed], text);
 
-  if (viewer.role === 'admin') {
+  if (partyOf(viewer) === 'admin') {
     const [before, after] = [complaint, columns].map((row) => ({ status: row.status, hydrantId: row.hydrantId }));
     await putOnRecord(
       { trx, actor: viewer, now: at },

@@ -1,18 +1,20 @@
 import { Address, AddressInput, AddressPatch, ForConsumer } from '../../domain/schemas/account';
 import { IdParams, pageOf, Seen } from '../../domain/schemas/common';
-import { consumerIdOf, consumerOnly, viewerOf } from '../core/access';
+import { consumerIdOf, needs, viewerOf } from '../core/access';
 import { attemptOf, created, createSchema } from '../core/creates';
 import { noContent, whole, type Routes } from '../core/routes';
 import { addAddress, deleteAddress, listAddresses, updateAddress } from './addresses';
 
 export const addressRoutes: Routes = (app, ctx) => {
-  app.get('/addresses', { schema: { querystring: ForConsumer, response: { 200: pageOf(Address) } } }, async (call) =>
-    whole(await listAddresses(ctx, viewerOf(call), consumerIdOf(call, call.query.consumerId))),
+  app.get(
+    '/addresses',
+    { config: needs('addresses.read'), schema: { querystring: ForConsumer, response: { 200: pageOf(Address) } } },
+    async (call) => whole(await listAddresses(ctx, viewerOf(call), consumerIdOf(call, call.query.consumerId))),
   );
 
   app.post(
     '/addresses',
-    { schema: createSchema(AddressInput.extend(ForConsumer.shape), Address) },
+    { config: needs('addresses.add'), schema: createSchema(AddressInput.extend(ForConsumer.shape), Address) },
     async (call, reply) => {
       const consumerId = consumerIdOf(call, call.body.consumerId);
       return created(reply, await addAddress(ctx, viewerOf(call), { ...call.body, consumerId }, attemptOf(call)));
@@ -21,13 +23,13 @@ export const addressRoutes: Routes = (app, ctx) => {
 
   app.patch(
     '/addresses/:id',
-    { config: consumerOnly, schema: { params: IdParams, body: AddressPatch, response: { 200: Address } } },
+    { config: needs('addresses.edit'), schema: { params: IdParams, body: AddressPatch, response: { 200: Address } } },
     (call) => updateAddress(ctx, consumerIdOf(call), call.params.id, call.body),
   );
 
   app.delete(
     '/addresses/:id',
-    { config: consumerOnly, schema: { params: IdParams, body: Seen, response: noContent } },
+    { config: needs('addresses.edit'), schema: { params: IdParams, body: Seen, response: noContent } },
     async (call, reply) => {
       await deleteAddress(ctx, consumerIdOf(call), call.params.id, call.body.version);
       return reply.code(204).send();

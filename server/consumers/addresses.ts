@@ -3,12 +3,12 @@ import type { Address, AddressInput, AddressPatch } from '../../domain/schemas/a
 import type { Point } from '../../domain/schemas/common';
 import type { City } from '../core/city';
 import type { Context } from '../core/context';
-import type { Reader, Row } from '../db/tables';
 import { servingHydrant, zonesHolding } from '../core/coverage';
-import { notFound, Refusal } from '../refusal';
 import { claimKey, writeOnce, type Attempt } from '../core/once';
 import { checkVersion, edited } from '../core/versions';
-import type { Viewer } from '../core/who';
+import { scopeOf, type Viewer } from '../core/who';
+import type { Reader, Row } from '../db/tables';
+import { notFound, Refusal } from '../refusal';
 import { lockConsumer, readConsumer, recordForConsumer } from './consumers';
 
 const addressesOf = (db: Reader, consumerId: string) =>
@@ -27,7 +27,8 @@ export async function ownAddress(db: Reader, consumerId: string, id: string): Pr
 
 /** A clerk sees and uses only the addresses that their hydrant serves. */
 export function isServedBy(city: City, viewer: Viewer, pin: Point): boolean {
-  return viewer.role !== 'staff' || servingHydrant(city, pin) === city.hydrants.get(viewer.hydrantId);
+  const { hydrantId } = scopeOf(viewer);
+  return hydrantId === undefined || servingHydrant(city, pin) === city.hydrants.get(hydrantId);
 }
 
 export function checkServed(city: City, viewer: Viewer, pin: Point): void {

@@ -4,6 +4,7 @@ import { registerRows } from '../auth/matches';
 import { listedHydrants } from '../core/city';
 import type { Context } from '../core/context';
 import { answeringHydrant } from '../core/coverage';
+import { may } from '../core/roles';
 import { checkVersion, outOfStep } from '../core/versions';
 import { scopeOf, type Viewer } from '../core/who';
 import type { Db } from '../db/tables';
@@ -61,7 +62,7 @@ export function judgeClaim(ctx: Context, viewer: Viewer, id: string, { approve, 
     const link = approve ? 'verified' : 'none';
     if (consumer.link === link) return;
     const claim = await trx.selectFrom('claims').select('hydrantId').where('consumerId', '=', id).executeTakeFirst();
-    if (!claim && (approve || viewer.role !== 'admin'))
+    if (!claim && (approve || !may(viewer, 'claims.unlink')))
       throw outOfStep(consumer, version, 'wrong_status', (say) => say.staff.consumers.noClaim);
     if ((scopeOf(viewer).hydrantId ?? claim?.hydrantId) !== claim?.hydrantId) throw notFound('claim');
     checkVersion(consumer, version, (say) => say.staff.consumers.thisClaim);

@@ -16,9 +16,10 @@ async function recordLimit(trx: Db, viewer: Viewer, now: number): Promise<void> 
     .select('seq')
     .where((eb) => eb.and(entry));
   if (await entries.where('at', '>', now - HOUR).executeTakeFirst()) return;
-  const staff = trx.selectFrom('staff').select('name').where('id', '=', viewer.staffId);
-  const { name } = await staff.executeTakeFirstOrThrow();
-  await putOnRecord({ trx, actor: viewer, now }, { ...entry, label: name, after: { lookUps: limits.lookUpsPerHour } });
+  await putOnRecord(
+    { trx, actor: viewer, now },
+    { ...entry, label: viewer.name, after: { lookUps: limits.lookUpsPerHour } },
+  );
 }
 
 /** Counts what a number has found, as consumers' ids and rows' numbers, or refuses it. Finding one again is free. */

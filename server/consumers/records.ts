@@ -5,6 +5,7 @@ import { triesLeftAt } from '../auth/guesses';
 import { findLock } from '../auth/locks';
 import { matchesOf, registerRows } from '../auth/matches';
 import type { Context } from '../core/context';
+import { may } from '../core/roles';
 import { searchFor } from '../core/search';
 import { scopeOf, type Viewer } from '../core/who';
 import type { Reader } from '../db/tables';
@@ -24,8 +25,9 @@ const lastRequest = (db: Reader, consumerId: string) =>
     .executeTakeFirst();
 
 /** Whether this viewer may book for the consumer on a day that is full: a clerk only to make up for a lost load. */
-export async function mayBookAnyway(db: Reader, { role }: Viewer, consumerId: string): Promise<boolean> {
-  return role === 'staff' ? (await lastRequest(db, consumerId))?.closeReason === 'disputed' : role === 'admin';
+export async function mayBookAnyway(db: Reader, viewer: Viewer, consumerId: string): Promise<boolean> {
+  if (may(viewer, 'requests.bookPastFull')) return true;
+  return may(viewer, 'requests.makeUpLostLoad') && (await lastRequest(db, consumerId))?.closeReason === 'disputed';
 }
 
 const withClaims = (db: Reader) =>

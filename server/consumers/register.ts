@@ -2,10 +2,11 @@ import { randomInt } from 'node:crypto';
 import type { RegisterInput } from '../../domain/schemas/account';
 import { matchesOf } from '../auth/matches';
 import { markUsesApp } from '../auth/sessions';
+import { sessionOf } from '../core/access';
 import type { Context, ServiceContext } from '../core/context';
 import { requireMobile } from '../core/mobile';
 import { writeOnce, type Attempt } from '../core/once';
-import { isDesk, type Session, type Viewer } from '../core/who';
+import { isDesk, type Caller, type Viewer } from '../core/who';
 import type { Db } from '../db/tables';
 import { newId } from '../db/values';
 import { savePreferences } from '../outbox/preferences';
@@ -42,14 +43,15 @@ async function recordApproval(ctx: Context, trx: Db, clerk: Viewer, consumer: Co
 }
 
 /** Registers the session's own mobile, or for staff a caller's. A mobile's further consumers come only from its rows. */
-export async function register(ctx: ServiceContext, session: Session, input: RegisterInput, attempt: Attempt) {
+export async function register(ctx: ServiceContext, caller: Caller, input: RegisterInput, attempt: Attempt) {
   const { name, address } = input;
-  const clerk = isDesk(session) ? session : undefined;
-  const mobile = clerk ? requireMobile(input.mobile ?? '', ctx.city.country, 'mobile') : session.mobile;
+  const clerk = isDesk(caller) ? caller : undefined;
+  const session = clerk ? undefined : sessionOf({ caller });
+  const mobile = session?.mobile ?? requireMobile(input.mobile ?? '', ctx.city.country, 'mobile');
   if (clerk) checkServed(ctx.city, clerk, address);
-  const chosen = session.role === 'unregistered' && session.registerNo;
+  const chosen = caller.role === 'unregistered' && caller.registerNo;
   const number = chosen || input.existingConsumerNo || null;
-  if (!chosen) await countTypedNumber(ctx, session, mobile, number);
+  if (!chosen) await countTypedNumber(ctx, caller, mobile, number);
 
   async function write(trx: Db, id: string): Promise<void> {
     await ctx.dialect.lockSignIn(trx);
@@ -75,7 +77,7 @@ export async function register(ctx: ServiceContext, session: Session, input: Reg
       .where('mobile', '=', mobile)
       .where((eb) =>
         eb.or([
-          eb('tokenHash', '=', clerk ? '' : session.tokenHash),
+          eb('tokenHash', '=', session?.tokenHash ?? ''),
           eb('role', '=', 'unregistered').and(eb('registerNo', 'is', null).or('registerNo', '=', number ?? '')),
         ]),
       )

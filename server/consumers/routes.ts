@@ -1,4 +1,3 @@
-import type { FastifyContextConfig } from 'fastify';
 import {
   Consumer,
   ConsumerPage,
@@ -12,7 +11,7 @@ import {
 import { IdParams, Seen } from '../../domain/schemas/common';
 import { unlock } from '../auth/codes';
 import { signOutEverywhere } from '../auth/sessions';
-import { adminOnly, consumerIdOf, members, staffOrAdmin, viewerOf } from '../core/access';
+import { consumerIdOf, needs, viewerOf } from '../core/access';
 import { attemptOf, created, createSchema } from '../core/creates';
 import { noContent, type Routes } from '../core/routes';
 import { readPreferences, savePreferences } from '../outbox/preferences';
@@ -24,54 +23,56 @@ import { register } from './register';
 import { countTypedNumber } from './typedNumber';
 import { updateConsumer } from './update';
 
-const ownOrAdmin: FastifyContextConfig = { access: ['consumer', 'admin'] };
-
 export const consumerRoutes: Routes = (app, ctx) => {
   const one = { params: IdParams, response: { 200: ConsumerRecord } };
 
   app.post(
     '/consumers',
-    { config: { access: [...members, 'unregistered'] }, schema: createSchema(RegisterInput, Consumer) },
-    async (call, reply) => created(reply, await register(ctx, call.session, call.body, attemptOf(call))),
+    { config: needs('consumers.add'), schema: createSchema(RegisterInput, Consumer) },
+    async (call, reply) => created(reply, await register(ctx, call.caller, call.body, attemptOf(call))),
   );
 
   app.get(
     '/consumers',
-    { config: staffOrAdmin, schema: { querystring: ConsumerQuery, response: { 200: ConsumerPage } } },
+    { config: needs('consumers.read'), schema: { querystring: ConsumerQuery, response: { 200: ConsumerPage } } },
     (call) => listConsumers(ctx, viewerOf(call), call.query),
   );
 
-  app.get('/consumers/:id', { config: staffOrAdmin, schema: one }, (call) =>
+  app.get('/consumers/:id', { config: needs('consumers.read'), schema: one }, (call) =>
     readRecord(ctx, viewerOf(call), call.params.id),
   );
 
   app.patch(
     '/consumers/:id',
-    { config: ownOrAdmin, schema: { params: IdParams, body: ConsumerPatch, response: { 200: Consumer } } },
+    { config: needs('consumers.edit'), schema: { params: IdParams, body: ConsumerPatch, response: { 200: Consumer } } },
     async (call) => {
       const { id, mobile } = await readConsumer(ctx.db, consumerIdOf(call, call.params.id));
-      await countTypedNumber(ctx, call.session, mobile, call.body.existingConsumerNo);
+      await countTypedNumber(ctx, call.caller, mobile, call.body.existingConsumerNo);
       return updateConsumer(ctx, viewerOf(call), id, call.body);
     },
   );
 
   app.delete(
     '/consumers/:id',
-    { config: ownOrAdmin, schema: { params: IdParams, body: Seen, response: noContent } },
+    { config: needs('consumers.delete'), schema: { params: IdParams, body: Seen, response: noContent } },
     async (call, reply) => {
       await eraseConsumer(ctx, viewerOf(call), consumerIdOf(call, call.params.id), call.body.version);
       return reply.code(204).send();
     },
   );
 
-  app.post('/consumers/:id/link', { config: staffOrAdmin, schema: { ...one, body: LinkInput } }, async (call) => {
-    await judgeClaim(ctx, viewerOf(call), call.params.id, call.body);
-    return readRecord(ctx, viewerOf(call), call.params.id);
-  });
+  app.post(
+    '/consumers/:id/link',
+    { config: needs('claims.judge'), schema: { ...one, body: LinkInput } },
+    async (call) => {
+      await judgeClaim(ctx, viewerOf(call), call.params.id, call.body);
+      return readRecord(ctx, viewerOf(call), call.params.id);
+    },
+  );
 
   app.post(
     '/consumers/:id/language',
-    { config: staffOrAdmin, schema: { ...one, body: LanguageInput } },
+    { config: needs('consumers.setLanguage'), schema: { ...one, body: LanguageInput } },
     async (call) => {
       const [viewer, { id }] = [viewerOf(call), call.params];
       await ctx.transact(async (trx) => {
@@ -88,7 +89,7 @@ export const consumerRoutes: Routes = (app, ctx) => {
     },
   );
 
-  app.post('/consumers/:id/sign-out', { config: adminOnly, schema: one }, async (call) => {
+  app.post('/consumers/:id/sign-out', { config: needs('consumers.signOut'), schema: one }, async (call) => {
     await ctx.transact(async (trx) => {
       // Before the consumer is read, since a change of mobile takes this lock too.
       await ctx.dialect.lockSignIn(trx);
@@ -99,7 +100,7 @@ export const consumerRoutes: Routes = (app, ctx) => {
     return readRecord(ctx, viewerOf(call), call.params.id);
   });
 
-  app.post('/consumers/:id/unlock', { config: adminOnly, schema: one }, async (call) => {
+  app.post('/consumers/:id/unlock', { config: needs('consumers.unlock'), schema: one }, async (call) => {
     await unlock(ctx, viewerOf(call), (await readConsumer(ctx.db, call.params.id)).mobile);
     return readRecord(ctx, viewerOf(call), call.params.id);
   });

@@ -1,7 +1,8 @@
 import { judgeNumber } from '../auth/choose';
 import { countOf, matchesOf } from '../auth/matches';
+import { sessionOf } from '../core/access';
 import type { ServiceContext } from '../core/context';
-import { isDesk, isViewer, type Session } from '../core/who';
+import { isStaffSide, isViewer, type Caller } from '../core/who';
 import { countLookUps } from './lookUps';
 
 /**
@@ -10,19 +11,19 @@ import { countLookUps } from './lookUps';
  */
 export async function countTypedNumber(
   ctx: ServiceContext,
-  session: Session,
+  caller: Caller,
   mobile: string,
   number: string | null | undefined,
 ): Promise<void> {
   if (!number) return;
-  if (!isDesk(session)) {
+  if (!isStaffSide(caller)) {
     const matches = await matchesOf(ctx.db, mobile);
     if (matches.rows.length > 0 && countOf(matches) > 1)
-      await ctx.transact((trx) => judgeNumber(ctx, trx, session, number));
+      await ctx.transact((trx) => judgeNumber(ctx, trx, sessionOf({ caller }), number));
   }
-  if (!isViewer(session)) return;
+  if (!isViewer(caller)) return;
   const row = await ctx.db.selectFrom('register').select('mobile').where('number', '=', number).executeTakeFirst();
   // A resident's number counts whether or not it has a row, since they must not learn which.
-  const isLookUp = !isDesk(session) || (row !== undefined && row.mobile !== mobile);
-  if (isLookUp) await countLookUps(ctx, session, [number]);
+  const isLookUp = !isStaffSide(caller) || (row !== undefined && row.mobile !== mobile);
+  if (isLookUp) await countLookUps(ctx, caller, [number]);
 }

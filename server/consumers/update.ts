@@ -3,6 +3,7 @@ import type { Consumer, ConsumerPatch } from '../../domain/schemas/account';
 import { matchesOf } from '../auth/matches';
 import type { Context } from '../core/context';
 import { requireMobile } from '../core/mobile';
+import { may } from '../core/roles';
 import { edited } from '../core/versions';
 import type { Viewer } from '../core/who';
 import type { Db } from '../db/tables';
@@ -54,7 +55,8 @@ export function updateConsumer(ctx: Context, viewer: Viewer, id: string, input: 
     const after = { ...before, ...columns };
     const isNewMobile = after.mobile !== before.mobile;
     const isNewNumber = after.existingConsumerNo !== before.existingConsumerNo || link !== undefined;
-    if (isNewMobile && isOwn) throw new Refusal('forbidden', (say) => say.account.mobileByAdmin);
+    if (isNewMobile && !may(viewer, 'consumers.changeMobile'))
+      throw new Refusal('forbidden', (say) => say.account.mobileByAdmin);
     if (isNewNumber && before.link === 'verified')
       throw new Refusal('wrong_status', (say) => say.account.numberVerified, { version: before.version });
     if (isNewNumber) columns.link = after.link = after.existingConsumerNo ? 'claimed' : 'none';

@@ -1,39 +1,44 @@
-import type { FastifyContextConfig, FastifyRequest } from 'fastify';
-import type { Role } from '../../domain/schemas/account';
-import { invalid, notFound, Refusal } from '../refusal';
-import { isViewer, type Session, type Viewer } from './who';
+// Who is making a call, as a route's handler needs them.
+import type { FastifyRequest, RouteOptions } from 'fastify';
+import { invalid, notFound } from '../refusal';
+import type { Permission } from './roles';
+import { forbidden, isViewer, type Caller, type Session, type Viewer } from './who';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
-    /** Who may call the route. Left out, it is every member. */
-    access?: 'public' | readonly Role[];
+    /** What a caller must be allowed to do. */
+    access: 'public' | Permission;
   }
   interface FastifyRequest {
     /** Set on every route that is not public. */
-    session: Session;
+    caller: Caller;
   }
 }
 
-export const members: readonly Role[] = ['consumer', 'staff', 'admin'];
-export const anySession: readonly Role[] = [...members, 'unregistered', 'choosing'];
-export const consumerOnly: FastifyContextConfig = { access: ['consumer'] };
-/** An admin can do all that staff can. */
-export const staffOrAdmin: FastifyContextConfig = { access: ['staff', 'admin'] };
-export const adminOnly: FastifyContextConfig = { access: ['admin'] };
+type Call = Pick<FastifyRequest, 'caller'>;
 
-export function forbidden({ role }: Pick<Session, 'role'>): Refusal {
-  return new Refusal('forbidden', (say) =>
-    role === 'unregistered' ? say.registerFirst : role === 'choosing' ? say.chooseFirst : say.forbidden,
-  );
+/** A route's `config`. */
+export const needs = (access: Permission) => ({ access });
+export const isPublic = { access: 'public' } as const;
+
+/** Keeps the service from starting with a route that does not say who may call it. */
+export function requireAccess({ method, url, config }: RouteOptions): void {
+  if (!config?.access) throw new Error(`${method} ${url} has no \`access\` in its config`);
 }
 
-export function viewerOf({ session }: Pick<FastifyRequest, 'session'>): Viewer {
-  if (!isViewer(session)) throw forbidden(session);
-  return session;
+export function viewerOf({ caller }: Call): Viewer {
+  if (!isViewer(caller)) throw forbidden(caller);
+  return caller;
+}
+
+/** For a call about the caller's own mobile or device. */
+export function sessionOf({ caller }: Call): Session {
+  if (!('tokenHash' in caller)) throw forbidden(caller);
+  return caller as Session;
 }
 
 /** The consumer for whom a call is made: the caller, or the one that staff name. */
-export function consumerIdOf(call: Pick<FastifyRequest, 'session'>, named?: string): string {
+export function consumerIdOf(call: Call, named?: string): string {
   const viewer = viewerOf(call);
   const id = viewer.role === 'consumer' ? viewer.consumerId : named;
   if (id === undefined) throw invalid((say) => say.input.missing('consumerId'), 'consumerId');

@@ -1,6 +1,6 @@
 import type { AuditEntry } from '../../domain/schemas/admin';
 import type { Db } from '../db/tables';
-import { staffIdOf, type Actor } from './who';
+import { staffColumns, type Actor } from './who';
 
 /** A change, as it goes on record. `before` is absent for what was added, and `after` for what was removed. */
 export interface Deed extends Pick<AuditEntry, 'kind' | 'recordId' | 'label'> {
@@ -22,14 +22,8 @@ export function differences<T extends object>(before: T, after: Partial<T>): Par
   return Object.fromEntries(Object.entries(after).filter(differs)) as Partial<T>;
 }
 
-/** The columns that say who acted. History keeps the name of the time, whatever they are called later. */
-export function staffColumns(trx: Db, actor: Actor) {
-  const staffId = staffIdOf(actor);
-  return { staffId, staffName: staffId && trx.selectFrom('staff').select('name').where('id', '=', staffId) };
-}
-
 /** Records a change in its own transaction. Of an edit it keeps only the fields that changed, and answers with that. */
-export async function putOnRecord({ trx, actor, now }: Recorder, deed: Deed): Promise<Deed> {
+export async function putOnRecord({ trx, actor, now }: Recorder, deed: Deed): Promise<Deed & { seq: number }> {
   const { before: whole, kind, recordId, label } = deed;
   const after = whole && deed.after ? differences(whole, deed.after) : deed.after;
   const before =
@@ -37,13 +31,14 @@ export async function putOnRecord({ trx, actor, now }: Recorder, deed: Deed): Pr
       ? Object.fromEntries(Object.keys(after).map((name) => [name, whole[name as keyof object] ?? null]))
       : whole;
   const action = deed.action ?? (!before ? 'add' : !after ? 'remove' : 'change');
-  const by = actor.role === 'admin' || actor.role === 'staff' ? actor.role : 'command';
-  await trx
+  const by = 'name' in actor ? actor.role : 'command';
+  const { seq } = await trx
     .insertInto('audit')
     .values({
-      ...{ at: now, by, ...staffColumns(trx, actor), kind, recordId, label, action },
+      ...{ at: now, by, ...staffColumns(actor), kind, recordId, label, action },
       ...{ before: before && JSON.stringify(before), after: after && JSON.stringify(after) },
     })
-    .execute();
-  return { ...deed, action, before, after };
+    .returning('seq')
+    .executeTakeFirstOrThrow();
+  return { ...deed, seq, action, before, after };
 }

@@ -13,9 +13,9 @@ export function createSchema<Body extends z.ZodType, Answer extends z.ZodType>(b
 }
 
 /** A key holds for its sender and its call alone. */
-export function attemptOf({ session, routeOptions, params, headers, body }: FastifyRequest): Attempt {
+export function attemptOf({ caller, routeOptions, params, headers, body }: FastifyRequest): Attempt {
   const key = headers['idempotency-key'];
-  return { key: key ? [session.mobile, routeOptions.url, params, key] : undefined, content: body as object };
+  return { key: key ? [caller.account, routeOptions.url, params, key] : undefined, content: body as object };
 }
 
 export function created<T>(reply: FastifyReply, { record, isNew }: { record: T; isNew: boolean }): T {

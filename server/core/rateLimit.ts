@@ -9,7 +9,7 @@ export function perAccountLimit(cause: Phrase): RateLimitOptions {
   return {
     max: limits.callsPerMinute,
     timeWindow: MINUTE,
-    keyGenerator: ({ session }) => (session.role === 'consumer' ? session.consumerId : session.mobile),
+    keyGenerator: ({ caller }) => (caller.role === 'consumer' ? caller.consumerId : caller.account),
     errorResponseBuilder: (_request, { ttl }) => waitRefusal('rate_limited', cause, ttl),
   };
 }

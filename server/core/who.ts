@@ -1,43 +1,49 @@
 import type { Party } from '../../domain/requestStatus';
-import { notFound } from '../refusal';
+import { notFound, Refusal } from '../refusal';
+import { rightsOf } from './roles';
 
-export type ConsumerViewer = { role: 'consumer'; mobile: string; consumerId: string };
-export type StaffViewer = { role: 'staff'; mobile: string; staffId: string; hydrantId: string };
-export type AdminViewer = { role: 'admin'; mobile: string; staffId: string };
+export type ConsumerViewer = { role: 'consumer'; consumerId: string };
+export type StaffViewer = { role: 'staff'; name: string; staffId: string; hydrantId: string };
+export type AdminViewer = { role: 'admin'; name: string; staffId: string };
 
-/** Someone who is signed in, and to whom records can be visible. */
+/** Someone to whom records can be visible. */
 export type Viewer = ConsumerViewer | StaffViewer | AdminViewer;
 /** Signed in, but as no consumer yet. */
-type Newcomer = { role: 'unregistered' | 'choosing'; mobile: string; registerNo?: string | null };
-export type Session = (Viewer | Newcomer) & { tokenHash: string };
+type Newcomer = { role: 'unregistered' | 'choosing'; registerNo?: string | null };
 
-export const isViewer = (session: Session): session is Session & Viewer =>
-  session.role !== 'unregistered' && session.role !== 'choosing';
+/** Whoever makes a call to the API. Idempotency keys and rate limits go by `account`. */
+export type Caller = (Viewer | Newcomer) & { account: string };
+/** A caller who signed in with a mobile, which is then their `account`. */
+export type Session = Caller & { mobile: string; tokenHash: string };
 
-export const isDesk = (session: Session): session is Session & (StaffViewer | AdminViewer) =>
-  session.role === 'staff' || session.role === 'admin';
-
-/** Whoever makes a change, which need not be the consumer for whom it is made. */
+/** Whoever makes a change, which need not be the consumer for whom it is made. History goes by `name`. */
 export type Actor = Viewer | { role: 'system' } | { role: 'command' } | { role: 'driver'; tripHash: string };
 
+export function forbidden({ role }: Caller | Actor): Refusal {
+  return new Refusal('forbidden', (say) =>
+    role === 'unregistered' ? say.registerFirst : role === 'choosing' ? say.chooseFirst : say.forbidden,
+  );
+}
+
+export const isViewer = (caller: Caller): caller is Caller & Viewer => rightsOf(caller).reach !== 'nothing';
+
+export const isStaffSide = (actor: Caller | Actor): boolean => rightsOf(actor).side === 'staff';
+
+export const isDesk = (caller: Caller): caller is Caller & (StaffViewer | AdminViewer) => isStaffSide(caller);
+
 /** The columns and values that mark a record as visible. With none, every record is. */
-export type Scope = { consumerId?: string; hydrantId?: string; tripHash?: string };
+export type Scope = { consumerId?: string; hydrantId?: string };
 
 /** The one rule for what someone may see. `hydrantId` narrows it to a hydrant that they asked for. */
 export function scopeOf(actor: Actor, hydrantId?: string): Scope {
-  switch (actor.role) {
-    case 'consumer':
-      return { consumerId: actor.consumerId, hydrantId };
-    case 'staff':
-      if ((hydrantId ?? actor.hydrantId) !== actor.hydrantId) throw notFound('hydrant');
-      return { hydrantId: actor.hydrantId };
-    case 'driver':
-      return { tripHash: actor.tripHash };
-    case 'admin':
-    case 'command':
-    case 'system':
-      return { hydrantId };
+  const { reach } = rightsOf(actor);
+  if (reach === 'city') return { hydrantId };
+  if (reach === 'own' && 'consumerId' in actor) return { consumerId: actor.consumerId, hydrantId };
+  if (reach === 'hydrant' && 'hydrantId' in actor) {
+    if ((hydrantId ?? actor.hydrantId) !== actor.hydrantId) throw notFound('hydrant');
+    return { hydrantId: actor.hydrantId };
   }
+  throw forbidden(actor);
 }
 
 /** As `scopeOf`, with a list's filters. */
@@ -45,13 +51,19 @@ export function listScope(viewer: Viewer, { hydrantId, consumerId }: Scope): Sco
   return { consumerId, ...scopeOf(viewer, hydrantId) };
 }
 
-/** Works for the utility, and so sees who the consumer is, the crew before it leaves, and what became of texts. */
-export const isInside = ({ role }: Actor): boolean => role !== 'consumer' && role !== 'driver';
-
-/** The party of the status table. A command acts as an admin. */
-export const partyOf = ({ role }: Actor): Party => (role === 'command' ? 'admin' : role);
+export function partyOf(actor: Actor): Party {
+  const { party } = rightsOf(actor);
+  if (!party) throw forbidden(actor);
+  return party;
+}
 
 export const staffIdOf = (actor: Actor): string | null => ('staffId' in actor ? actor.staffId : null);
+
+/** The columns that say who acted. They keep the name of the time, whatever that person is called later. */
+export const staffColumns = (actor: Actor) => ({
+  staffId: staffIdOf(actor),
+  staffName: 'name' in actor ? actor.name : null,
+});
 
 /** The id of the consumer, or of the member of staff. */
 export const ownerIdOf = (viewer: Viewer): string => (viewer.role === 'consumer' ? viewer.consumerId : viewer.staffId);

@@ -1,14 +1,8 @@
 // What the two engines do differently. postgres.ts and sqlite.ts are the only files that know which one is in use.
-import type { Compilable, CompiledQuery, Expression, Kysely, OperationNodeSource, RawBuilder, SqlBool } from 'kysely';
+import type { Expression, Kysely, RawBuilder, SqlBool } from 'kysely';
 import type { Db, Reader } from './tables';
 
-export type Statement<R = unknown> = Compilable<R> & OperationNodeSource;
-
-/** Writes of which each returns one row, or none to refuse them all. Where the first gives none, the others must too. */
-export interface Chain<R> {
-  first: Statement<R>;
-  later(ofFirst: <Column extends keyof R & string>(column: Column) => Expression<R[Column]>): Statement[];
-}
+export type Transact = <T>(work: (trx: Db) => Promise<T>) => Promise<T>;
 
 export interface Dialect {
   /** For upgrades alone. */
@@ -35,17 +29,8 @@ export interface Dialect {
   turnForOthers: number;
   /** `column in (…)` as one statement, however many values there are, so that it is prepared once. */
   isAmong(column: string, values: readonly (string | number)[]): RawBuilder<SqlBool>;
-  /** A JSON object's text, with one more field. */
-  withField(json: Expression<string>, name: string, text: Expression<string>): RawBuilder<string>;
   /** A select of these rows of text, as one statement however many there are. */
   selectRows(columns: readonly string[], rows: (string | null)[][]): RawBuilder<unknown>;
-  /** A select in the form that is quickest to read, and how to get its rows from that. */
-  compileRead<R>(db: Db, select: Statement<R>): CompiledQuery;
-  rowsOf(answer: unknown[]): unknown[];
-  /** A chain as the fewest statements. The first of them answers with its first write's row. */
-  compileChain<R>(db: Db, chain: Chain<R>): CompiledQuery[];
-  /** A chain that is one statement has undone itself, since a later write gave no row. */
-  isBrokenChain(error: unknown): boolean;
   /** Tells the planner that a table has grown a great deal. */
   analyze(trx: Db, table: string): Promise<unknown>;
   /** The statements that make `statement` run after each such change to a row. */
@@ -81,6 +66,8 @@ export interface Dialect {
 export interface Engine {
   reader: Db;
   writer: Db;
+  /** Resolves once the work is committed. */
+  transact: Transact;
   dialect: Dialect;
   /** Whether a transaction that failed so has not begun, and should be tried again in a moment. */
   mustWait(error: unknown): boolean;

@@ -1,7 +1,7 @@
-import { CompiledQuery, Kysely, PostgresDialect, sql, type Expression, type PostgresPoolClient } from 'kysely';
+import { CompiledQuery, Kysely, PostgresDialect, sql, type PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 import { SECOND } from '../../domain/time';
-import { codeOf, type ConnectOptions, type Dialect, type Engine } from './dialect';
+import { codeOf, type ConnectOptions, type Dialect, type Engine, type Transact } from './dialect';
 import type { Db, Tables } from './tables';
 
 const CONNECTIONS_A_POOL = 5;
@@ -27,25 +27,9 @@ const dialect: Dialect = {
   lockRegister: (trx) => sql`select pg_advisory_xact_lock(3)`.execute(trx),
   turnForOthers: 0,
   isAmong: (column, values) => sql`${sql.ref(column)} = any(${values})`,
-  withField: (json, name, text) => sql`(${json}::jsonb || jsonb_build_object(${sql.lit(name)}, ${text}))::text`,
   selectRows: (columns, rows) =>
     sql`select ${sql.join(columns.map((_, index) => sql`value ->> ${sql.lit(index)}`))}
       from jsonb_array_elements(${JSON.stringify(rows)}::jsonb)`,
-  // The driver takes far longer over a row's forty fields than over the same row as JSON.
-  compileRead: (db, select) => sql`select row_to_json(found) as row from ${select} as found`.compile(db),
-  rowsOf: (answer) => (answer as { row: unknown }[]).map(({ row }) => row),
-  // One round trip, and no lock is held across one. Plain SQL can fail on purpose only by such means as a division by 0.
-  compileChain(db, { first, later }) {
-    const writes = later((column) => sql`(select ${sql.ref(column)} from first)`);
-    const aliasOf = (index: number) => sql.table(`later${index}`);
-    const named = writes.map((write, index) => sql`${aliasOf(index)} as (${write})`);
-    const rowsOf = (name: Expression<unknown>) => sql`(select count(*) from ${name})`;
-    const isWhole = writes.map((_, index) => sql`${rowsOf(aliasOf(index))} = ${rowsOf(sql`first`)}`);
-    const statement = sql`with first as (${first}), ${sql.join(named)}
-      select * from first where 1 / (${sql.join(isWhole, sql` and `)})::integer = 1`;
-    return [statement.compile(db)];
-  },
-  isBrokenChain: (error) => codeOf(error) === '22012',
   analyze: (trx, table) => sql`analyze (skip_locked) ${sql.table(table)}`.execute(trx),
   trigger: (name, event, table, statement) => [
     `create function ${name}() returns trigger language plpgsql as $$ begin ${statement}; return null; end $$`,
@@ -132,5 +116,7 @@ function openPool(connectionString: string, options: ConnectOptions): Db {
 
 /** Reads have a pool of their own, so that writes which wait on a lock cannot take every connection. */
 export function connectPostgres(url: string, options: ConnectOptions): Engine {
-  return { reader: openPool(url, options), writer: openPool(url, options), dialect, mustWait: () => false };
+  const writer = openPool(url, options);
+  const transact: Transact = (work) => writer.transaction().execute(work);
+  return { reader: openPool(url, options), writer, transact, dialect, mustWait: () => false };
 }

@@ -1,10 +1,10 @@
-import { closeSync, existsSync, openSync } from 'node:fs';
 import Sqlite from 'better-sqlite3';
 import { CompiledQuery, Kysely, sql, SqliteDialect, SqliteDriver, type DatabaseConnection } from 'kysely';
+import { closeSync, existsSync, openSync } from 'node:fs';
 import { MINUTE } from '../../domain/time';
 import { Fault } from '../refusal';
 import { codeOf, type ConnectOptions, type Dialect, type Engine } from './dialect';
-import { slot } from './prepared';
+import { groupCommit } from './groupCommit';
 import type { Tables } from './tables';
 
 /** The whole process stands still while SQLite waits for a lock, so it waits briefly and the transaction tries again. */
@@ -34,15 +34,10 @@ const dialect: Dialect = {
   lockRegister: async () => {},
   turnForOthers: 50,
   isAmong: (column, values) => sql`${sql.ref(column)} in (select value from json_each(${JSON.stringify(values)}))`,
-  withField: (json, name, text) => sql`json_set(${json}, ${sql.lit(`$.${name}`)}, ${text})`,
   // Without a `where`, SQLite would take the `on` of an `on conflict` for a join's.
   selectRows: (columns, rows) =>
     sql`select ${sql.join(columns.map((_, index) => sql`value ->> ${sql.lit(index)}`))}
       from json_each(${JSON.stringify(rows)}) where true`,
-  compileRead: (_db, select) => select.compile(),
-  rowsOf: (answer) => answer,
-  compileChain: (_db, { first, later }) => [first, ...later(slot)].map((write) => write.compile()),
-  isBrokenChain: () => false,
   analyze: async () => {},
   trigger: (name, event, table, statement) => [
     `create trigger ${name} after ${event} on "${table}" begin ${statement}; end`,
@@ -129,5 +124,6 @@ export function connectSqlite(file: string, options: ConnectOptions): Engine {
   }
 
   const db = new Kysely<Tables>({ dialect: new KyselyDialect({ database }) });
-  return { reader: db, writer: db, dialect, mustWait: isBusy };
+  const transact = groupCommit(db, () => connection.inTransaction);
+  return { reader: db, writer: db, transact, dialect, mustWait: isBusy };
 }

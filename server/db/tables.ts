@@ -112,6 +112,8 @@ export interface Tables {
   };
   /** The utility's billing register, by the bill's consumer number. */
   register: { number: string; name: string; mobile: string | null; address: string | null };
+  /** Imports that have saved rows, and have yet to link the consumers whom those prove. */
+  unfinishedImports: { id: string; writes: number };
   /** One for each consumer whose `link` is `claimed`, with the hydrant that hears it. */
   claims: { seq: Generated<number>; consumerId: string; hydrantId: string | null };
   addresses: {

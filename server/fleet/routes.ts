@@ -1,43 +1,58 @@
 import { HydrantQuery, IdParams, patchOf } from '../../domain/schemas/common';
 import { Driver, DriverInput, Fleet, Tanker, TankerInput } from '../../domain/schemas/fleet';
 import { ImportQuery, ImportReport } from '../../domain/schemas/imports';
-import { staffOrAdmin as config, viewerOf } from '../core/access';
+import { needs, viewerOf } from '../core/access';
 import { attemptOf, created, createSchema } from '../core/creates';
 import type { Routes } from '../core/routes';
 import { importBody, withUploads } from '../core/uploads';
-import { fleetImport } from './import';
 import { addDriver, addTanker, readFleet, updateDriver, updateTanker } from './fleet';
+import { fleetImport } from './import';
 
 export const fleetRoutes: Routes = (app, ctx) => {
-  app.get('/fleet', { config, schema: { querystring: HydrantQuery, response: { 200: Fleet } } }, (call) =>
-    readFleet(ctx, viewerOf(call), call.query.hydrantId),
+  app.get(
+    '/fleet',
+    { config: needs('fleet.read'), schema: { querystring: HydrantQuery, response: { 200: Fleet } } },
+    (call) => readFleet(ctx, viewerOf(call), call.query.hydrantId),
   );
 
   withUploads(app, (uploads) =>
     uploads.post(
       '/fleet/import',
-      { config, schema: { querystring: ImportQuery.extend(HydrantQuery.shape), response: { 200: ImportReport } } },
+      {
+        config: needs('fleet.edit'),
+        schema: { querystring: ImportQuery.extend(HydrantQuery.shape), response: { 200: ImportReport } },
+      },
       async (call) => importBody(call, fleetImport(ctx, viewerOf(call), call.query.hydrantId)),
     ),
   );
 
-  app.post('/fleet/tankers', { config, schema: createSchema(TankerInput, Tanker) }, async (call, reply) =>
-    created(reply, await addTanker(ctx, viewerOf(call), call.body, attemptOf(call))),
+  app.post(
+    '/fleet/tankers',
+    { config: needs('fleet.edit'), schema: createSchema(TankerInput, Tanker) },
+    async (call, reply) => created(reply, await addTanker(ctx, viewerOf(call), call.body, attemptOf(call))),
   );
 
   app.patch(
     '/fleet/tankers/:id',
-    { config, schema: { params: IdParams, body: patchOf(TankerInput), response: { 200: Tanker } } },
+    {
+      config: needs('fleet.edit'),
+      schema: { params: IdParams, body: patchOf(TankerInput), response: { 200: Tanker } },
+    },
     (call) => updateTanker(ctx, viewerOf(call), call.params.id, call.body),
   );
 
-  app.post('/fleet/drivers', { config, schema: createSchema(DriverInput, Driver) }, async (call, reply) =>
-    created(reply, await addDriver(ctx, viewerOf(call), call.body, attemptOf(call))),
+  app.post(
+    '/fleet/drivers',
+    { config: needs('fleet.edit'), schema: createSchema(DriverInput, Driver) },
+    async (call, reply) => created(reply, await addDriver(ctx, viewerOf(call), call.body, attemptOf(call))),
   );
 
   app.patch(
     '/fleet/drivers/:id',
-    { config, schema: { params: IdParams, body: patchOf(DriverInput), response: { 200: Driver } } },
+    {
+      config: needs('fleet.edit'),
+      schema: { params: IdParams, body: patchOf(DriverInput), response: { 200: Driver } },
+    },
     (call) => updateDriver(ctx, viewerOf(call), call.params.id, call.body),
   );
 };

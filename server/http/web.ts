@@ -26,7 +26,7 @@ export async function serveWebApp(app: FastifyInstance): Promise<void> {
   });
   await app.register(fastifyStatic, { root: webBuildDir, serve: false, preCompressed: true, cacheControl: false });
 
-  const hidden = { schema: { hide: true } };
+  const hidden = { config: { access: 'public' as const }, schema: { hide: true } };
   app.get('/', hidden, (_request, reply) => reply.redirect('/app/'));
   app.get('/app', hidden, (_request, reply) => reply.redirect('/app/'));
   app.get<{ Params: { '*': string } }>('/app/*', hidden, ({ params }, reply) => {

@@ -1,5 +1,5 @@
 import { Quote, QuoteInput } from '../../domain/schemas/request';
-import { consumerIdOf, viewerOf } from '../core/access';
+import { consumerIdOf, needs, viewerOf } from '../core/access';
 import { perAccountLimit } from '../core/rateLimit';
 import type { Routes } from '../core/routes';
 import { createQuote } from './quotes';
@@ -8,7 +8,7 @@ export const quoteRoutes: Routes = (app, ctx) => {
   app.post(
     '/quotes',
     {
-      config: { rateLimit: perAccountLimit((say) => say.tooManyQuotes) },
+      config: { ...needs('requests.book'), rateLimit: perAccountLimit((say) => say.tooManyQuotes) },
       schema: { body: QuoteInput, response: { 200: Quote } },
     },
     async (call) => createQuote(ctx, viewerOf(call), consumerIdOf(call, call.body.consumerId), call.body),

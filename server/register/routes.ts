@@ -1,5 +1,5 @@
 import { ImportQuery, ImportReport } from '../../domain/schemas/imports';
-import { adminOnly as config, viewerOf } from '../core/access';
+import { needs, viewerOf } from '../core/access';
 import type { Routes } from '../core/routes';
 import { importBody, withUploads } from '../core/uploads';
 import { registerImport } from './import';
@@ -8,7 +8,7 @@ export const registerRoutes: Routes = (app, ctx) =>
   withUploads(app, (uploads) =>
     uploads.post(
       '/register/import',
-      { config, schema: { querystring: ImportQuery, response: { 200: ImportReport } } },
+      { config: needs('register.import'), schema: { querystring: ImportQuery, response: { 200: ImportReport } } },
       (call) => importBody(call, registerImport(ctx, viewerOf(call))),
     ),
   );

@@ -1,5 +1,5 @@
 import { Report, ReportQuery, type ReportRow } from '../../domain/schemas/report';
-import { staffOrAdmin as config, viewerOf } from '../core/access';
+import { needs, viewerOf } from '../core/access';
 import type { Routes } from '../core/routes';
 import { csvFile } from '../sheets/csv';
 import { en } from '../words';
@@ -18,7 +18,7 @@ function asCsv({ items, total }: Report, by: NonNullable<ReportQuery['by']>, cur
 export const reportRoutes: Routes = (app, ctx) => {
   app.get(
     '/reports/summary',
-    { config, schema: { querystring: ReportQuery, response: { 200: Report } } },
+    { config: needs('reports.read'), schema: { querystring: ReportQuery, response: { 200: Report } } },
     async (call, reply) => {
       const { from, to, by = 'day', format } = call.query;
       const report = await readReport(ctx, viewerOf(call), call.query);

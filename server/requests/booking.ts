@@ -1,203 +1,123 @@
-import { sql, type Expression, type SqlBool } from 'kysely';
-import { limits } from '../../domain/limits';
-import type { Party } from '../../domain/requestStatus';
+// Booking a tanker: the checks in `saveBooking`, and then the request, its event and its place, in one transaction.
 import type { BookingInput, RequestDetail } from '../../domain/schemas/request';
+import { lockConsumer } from '../consumers/consumers';
 import { mayBookAnyway } from '../consumers/records';
 import { putOnRecord } from '../core/audit';
-import { closureOn } from '../core/city';
-import { isInside, partyOf, scopeOf, staffIdOf, type Viewer } from '../core/who';
 import type { Context } from '../core/context';
-import { BrokenChain } from '../db/database';
-import type { Chain, Dialect } from '../db/dialect';
-import type { Slots } from '../db/prepared';
-import type { Db, Reader, Row } from '../db/tables';
-import { newId, requestNo } from '../db/values';
-import { notFound, Refusal } from '../refusal';
 import { claimKey, savedDifferently, type Attempt } from '../core/once';
 import { holdsAlready } from '../core/versions';
-import { checkOpen, checkSlot, placeTaking, whyNoPlace } from '../quotes/capacity';
-import { presentEvent } from './events';
+import { isStaffSide, partyOf, scopeOf, type Viewer } from '../core/who';
+import type { Db, Row } from '../db/tables';
+import { newId, requestNo } from '../db/values';
+import { checkOpen, checkSlot, takePlace } from '../quotes/capacity';
+import { notFound, Refusal } from '../refusal';
+import { checkBookingLeft } from './bookingLimit';
+import { addEvent, lastDetails, presentEvent } from './events';
 import { tellOfRequest } from './news';
 import { presentRequest } from './present';
 import { readRequest } from './read';
 
-/** `hydrantId` is a clerk's own, for which alone they can book. */
-type Booking = BookingInput &
-  Pick<Row<'requests'>, 'id' | 'consumerId' | 'createdAt' | 'note'> & { hydrantId?: string };
+type Booking = BookingInput & Pick<Row<'requests'>, 'id' | 'consumerId' | 'note' | 'createdAt'>;
+
+/** What an earlier try of the same booking made. */
+interface Earlier {
+  id: string;
+  isSame: boolean;
+}
 
 const quoteExpired = (): Refusal => new Refusal('quote_expired', (say) => say.booking.quoteExpired);
 
-/** The consumer's quote, if it has not expired and its pin has not moved. */
-function liveQuote(db: Reader, { quoteId, consumerId, hydrantId, createdAt }: Booking | Slots<Booking>) {
-  return db
-    .selectFrom('quotes')
-    .innerJoin('addresses', 'addresses.id', 'quotes.addressId')
-    .where('quotes.id', '=', quoteId)
-    .where((eb) => eb.and({ 'quotes.consumerId': consumerId, hydrantId }))
-    .where('quotes.expiresAt', '>', createdAt)
-    .whereRef('addresses.lat', '=', 'quotes.lat')
-    .whereRef('addresses.lng', '=', 'quotes.lng');
-}
-
-const quoted = [
-  'addressId',
-  'lat',
-  'lng',
-  'hydrantId',
-  'tankerSize',
-  'distanceKm',
-  'baseCharge',
-  'transportCharge',
-  'perKm',
-  'minKm',
-  'estimate',
-] as const;
-const given = ['id', 'quoteId', 'consumerId', 'preferredDate', 'slot', 'note', 'createdAt'] as const;
-
-/** Each booking can cost the utility several texts, so a consumer's day has only so many. Their own postponing counts. */
-function bookingLeft(db: Reader, consumerId: string | Expression<string>, startOfToday: number | Expression<number>) {
-  return db
+/** The consumer's requests that bear on a booking: the one of its quote, one that is open, and those that ended today. */
+function recentRequests({ city }: Context, trx: Db, { consumerId, quoteId, createdAt }: Booking) {
+  const { startOfToday } = city.calendar(createdAt);
+  return trx
     .selectFrom('requests')
-    .innerJoin('events', 'events.requestSeq', 'requests.seq')
-    .select((eb) => eb(eb.fn.countAll(), '<', limits.bookingsPerDay).as('isLeft'))
+    .select(['seq', 'id', 'quoteId', 'preferredDate', 'slot', 'note', 'closedAt'])
     .where('consumerId', '=', consumerId)
-    .where((eb) => eb('closedAt', 'is', null).or('closedAt', '>=', startOfToday))
-    .where('at', '>=', startOfToday)
-    .where((eb) => eb('action', '=', 'book').or(eb.and({ action: 'postpone', by: 'consumer' })));
+    .where((eb) => eb('quoteId', '=', quoteId).or('closedAt', 'is', null).or('closedAt', '>=', startOfToday))
+    .execute();
 }
 
-export async function hasBookingLeft({ city, now }: Context, db: Reader, consumerId: string): Promise<boolean> {
-  const { isLeft } = await bookingLeft(db, consumerId, city.calendar(now()).startOfToday).executeTakeFirstOrThrow();
-  return Boolean(isLeft);
-}
+type Recent = Awaited<ReturnType<typeof recentRequests>>;
 
-export const bookingLimit = (): Refusal => new Refusal('booking_limit', (say) => say.booking.limit);
-
-type Terms = Booking & { startOfToday: number; by: Party; staffId: string | null; details: string } & {
-  isOpenThen?: Expression<SqlBool>;
-};
-
-/**
- * Copies a live quote into a request, notes its event and takes its place. Unique indexes allow one request a quote, and
- * one open request a consumer.
- */
-function bookingChain(db: Db, terms: Slots<Terms>, dialect: Dialect): Chain<Row<'requests'>> {
-  const { consumerId, startOfToday, createdAt, by, staffId, details, preferredDate, anyway, isOpenThen } = terms;
-  return {
-    first: db
-      .insertInto('requests')
-      .columns([...quoted, ...given, 'addressSnapshot', 'status'])
-      .expression(
-        liveQuote(db, terms)
-          .select(quoted.map((column) => `quotes.${column}` as const))
-          .select(given.map((column) => sql`${terms[column]}`.as(column)))
-          .select((eb) => ['addresses.text', eb.val('pending').as('status')])
-          .where(bookingLeft(db, consumerId, startOfToday).$asScalar().$notNull())
-          // Deleting the account waits for this.
-          .modifyEnd(dialect.lockRows),
-      )
-      .onConflict((conflict) => conflict.doNothing())
-      .returningAll(),
-    later: (ofRequest) => [
-      db
-        .insertInto('events')
-        .columns(['requestSeq', 'at', 'action', 'by', 'staffId', 'staffName', 'details'])
-        .expression(
-          sql`select ${ofRequest('seq')}, ${createdAt}, 'book', ${by}, ${staffId},
-            (select name from staff where id = ${staffId}),
-            ${dialect.withField(details, 'hydrantId', ofRequest('hydrantId'))} where ${ofRequest('seq')} is not null`,
-        )
-        .returning('seq'),
-      // Last, since rival bookings wait on its lock until the commit.
-      placeTaking(
-        db,
-        { hydrantId: ofRequest('hydrantId'), preferredDate },
-        { anyway, mustBeActive: true, onlyIf: isOpenThen },
-      ),
-    ],
-  };
-}
-
-async function whyNotBooked(ctx: Context, actor: Viewer, booking: Booking, { at }: BrokenChain): Promise<Refusal> {
-  const [{ db }, { consumerId, quoteId, preferredDate }] = [ctx, booking];
-  const live = await liveQuote(db, booking).select('hydrantId').executeTakeFirst();
-  if (!live) {
-    const quote = await db.selectFrom('quotes').select('consumerId').where('id', '=', quoteId).executeTakeFirst();
-    return quote && quote.consumerId !== consumerId ? notFound('quote') : quoteExpired();
-  }
-  if (at === 'later') {
-    checkOpen(ctx, { ...live, preferredDate });
-    return whyNoPlace(db, live.hydrantId, quoteExpired);
-  }
-  const open = db
-    .selectFrom('requests')
-    .select('id')
-    .where('consumerId', '=', consumerId)
-    .where('closedAt', 'is', null);
-  return (await hasBookingLeft(ctx, db, consumerId)) || (await open.executeTakeFirst())
-    ? new Refusal('open_request_exists', (say) =>
-        isInside(actor) ? say.staff.consumers.alreadyOpen : say.booking.alreadyOpen,
-      )
-    : bookingLimit();
-}
-
-const eventOf = ({ createdAt, hydrantId, preferredDate, slot }: Row<'requests'>, anyway?: true) =>
-  ({ at: createdAt, action: 'book', details: { hydrantId, preferredDate, slot, anyway } }) as const;
-
-async function bookedForCaller(ctx: Context, trx: Db, actor: Viewer, request: Row<'requests'>, anyway?: true) {
-  await tellOfRequest(ctx, trx, { action: 'book', before: request, after: request });
-  if (actor.role !== 'admin') return;
-  const { action, details, at } = eventOf(request, anyway);
-  const deed = {
-    kind: 'request',
-    recordId: request.id,
-    label: requestNo(request.seq),
-    action,
-    after: details,
-  } as const;
-  await putOnRecord({ trx, actor, now: at }, deed);
-}
-
-async function writeBooking(ctx: Context, actor: Viewer, booking: Booking, anyway?: true) {
-  const [{ city }, { preferredDate, slot, createdAt }] = [ctx, booking];
-  checkSlot(ctx, booking);
-  const closed = [...city.hydrants.keys()].filter((id) => closureOn(city, id, preferredDate));
-  const terms: Terms = {
-    ...booking,
-    anyway,
-    startOfToday: city.calendar(createdAt).startOfToday,
-    by: partyOf(actor),
-    staffId: staffIdOf(actor),
-    details: JSON.stringify({ preferredDate, slot, anyway }),
-    isOpenThen: closed.length > 0 ? sql`not (${ctx.dialect.isAmong('hydrants.id', closed)})` : undefined,
-  };
-  return ctx.writeChain(bookingChain, terms);
-}
-
-/** The new request, or the one that an earlier try with this key made. */
-function insertRequest(ctx: Context, actor: Viewer, booking: Booking, attempt: Attempt) {
-  if (!attempt.key && !isInside(actor)) return writeBooking(ctx, actor, booking);
-  return ctx.transact(async (trx) => {
-    const earlier = await claimKey(ctx, trx, attempt, booking.id);
-    if (earlier) return earlier;
-    const anyway = (booking.anyway && (await mayBookAnyway(trx, actor, booking.consumerId))) || undefined;
-    const request = await writeBooking({ ...ctx, ...ctx.within(trx) }, actor, booking, anyway);
-    if (isInside(actor)) await bookedForCaller(ctx, trx, actor, request, anyway);
-    return request;
-  });
-}
-
-/** Whatever stands in the way now, a quote that was booked before answers with its request. */
-async function bookedBefore({ db }: Context, { quoteId, consumerId, preferredDate, slot, note }: Booking) {
-  const booked = await db
-    .selectFrom('requests')
-    .innerJoin('events', 'events.requestSeq', 'requests.seq')
-    .select(['id', 'preferredDate', 'slot', 'note', 'details'])
-    .where((eb) => eb.and({ quoteId, consumerId, action: 'book' }))
-    .executeTakeFirst();
+/** A quote is booked once. Whatever stands in the way now, to book it again answers with its request. */
+async function bookedBefore(trx: Db, recent: Recent, booking: Booking): Promise<Earlier | undefined> {
+  const { quoteId, preferredDate, slot, note } = booking;
+  const request = recent.find((one) => one.quoteId === quoteId);
+  if (!request) return undefined;
   // It may have been postponed since.
-  const asBooked = booked && { ...booked, ...(JSON.parse(booked.details ?? '{}') as object) };
-  return asBooked && { id: asBooked.id, isSame: holdsAlready(asBooked, { preferredDate, slot, note }) };
+  const asBooked = { ...request, ...(await lastDetails(trx, request.seq, 'book')) };
+  return { id: request.id, isSame: holdsAlready(asBooked, { preferredDate, slot, note }) };
+}
+
+/** The consumer's quote, if it has not expired and its pin has not moved. A clerk books only for their own hydrant. */
+async function liveQuote(trx: Db, viewer: Viewer, { quoteId, consumerId, createdAt }: Booking) {
+  const quote = await trx
+    .selectFrom('quotes')
+    .leftJoin('addresses', (join) =>
+      join
+        .onRef('addresses.id', '=', 'addressId')
+        .onRef('addresses.lat', '=', 'quotes.lat')
+        .onRef('addresses.lng', '=', 'quotes.lng'),
+    )
+    .selectAll('quotes')
+    .select('addresses.text as addressSnapshot')
+    .where('quotes.id', '=', quoteId)
+    .executeTakeFirst();
+  if (!quote) throw quoteExpired();
+  if (quote.consumerId !== consumerId) throw notFound('quote');
+
+  const { expiresAt, addressSnapshot, ...terms } = quote;
+  const isOtherHydrant = (scopeOf(viewer).hydrantId ?? quote.hydrantId) !== quote.hydrantId;
+  if (expiresAt <= createdAt || addressSnapshot === null || isOtherHydrant) throw quoteExpired();
+  return { ...terms, addressSnapshot };
+}
+
+function checkNoOpenRequest(viewer: Viewer, recent: Recent): void {
+  if (!recent.some(({ closedAt }) => closedAt === null)) return;
+  throw new Refusal('open_request_exists', (say) =>
+    isStaffSide(viewer) ? say.staff.consumers.alreadyOpen : say.booking.alreadyOpen,
+  );
+}
+
+/** Writes the booking's event. A consumer is told of one that staff made, and an admin's goes on record. */
+async function recordBooking(ctx: Context, trx: Db, actor: Viewer, request: Row<'requests'>, anyway?: true) {
+  const { seq, id, hydrantId, preferredDate, slot, createdAt: at } = request;
+  const details = { hydrantId, preferredDate, slot, anyway };
+  const event = await addEvent(trx, actor, { requestSeq: seq, at, action: 'book', details });
+  if (isStaffSide(actor)) await tellOfRequest(ctx, trx, { action: 'book', before: request, after: request });
+  if (partyOf(actor) === 'admin') {
+    const entry = { kind: 'request', recordId: id, label: requestNo(seq), action: 'book', after: details } as const;
+    await putOnRecord({ trx, actor, now: at }, entry);
+  }
+  return event;
+}
+
+async function saveBooking(ctx: Context, trx: Db, viewer: Viewer, booking: Booking, attempt: Attempt) {
+  const { id, consumerId, quoteId, preferredDate, slot, note, createdAt } = booking;
+  // One consumer's bookings take turns, with each other and with the deletion of their account.
+  await lockConsumer(ctx, trx, consumerId);
+  const recent = await recentRequests(ctx, trx, booking);
+  const earlier = (await bookedBefore(trx, recent, booking)) ?? (await claimKey(ctx, trx, attempt, id));
+  if (earlier) return { earlier };
+
+  checkSlot(ctx, booking);
+  const quote = await liveQuote(trx, viewer, booking);
+  checkNoOpenRequest(viewer, recent);
+  if (recent.length > 0) await checkBookingLeft(ctx, trx, consumerId);
+  const day = { hydrantId: quote.hydrantId, preferredDate };
+  checkOpen(ctx, day);
+  const anyway = (booking.anyway && (await mayBookAnyway(trx, viewer, consumerId))) || undefined;
+
+  const request = await trx
+    .insertInto('requests')
+    .values({ ...quote, id, quoteId, preferredDate, slot, note, createdAt, status: 'pending' })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  const event = await recordBooking(ctx, trx, viewer, request, anyway);
+  // Last, since every other booking for that day waits on its lock until the commit.
+  await takePlace(trx, day, { anyway, ifPaused: quoteExpired });
+  return { request, event };
 }
 
 export async function book(
@@ -207,25 +127,13 @@ export async function book(
   input: BookingInput,
   attempt: Attempt,
 ): Promise<{ record: RequestDetail; isNew: boolean }> {
-  const booking = {
-    ...input,
-    ...scopeOf(viewer),
-    note: input.note ?? '',
-    id: newId(),
-    consumerId,
-    createdAt: ctx.now(),
-  };
-  const saved = await insertRequest(ctx, viewer, booking, attempt).catch(async (error: unknown) => {
-    const earlier = (error instanceof Refusal || error instanceof BrokenChain) && (await bookedBefore(ctx, booking));
-    if (earlier) return earlier;
-    throw error instanceof BrokenChain ? await whyNotBooked(ctx, viewer, booking, error) : error;
-  });
-  // A resident's new request is known whole, and the commonest write is spared three reads.
-  if ('seq' in saved && !isInside(viewer)) {
-    const events = [presentEvent(viewer, { by: 'consumer', ...eventOf(saved) })];
-    return { record: { events, ...presentRequest(ctx, viewer, saved) }, isNew: true };
-  }
-  const record = await readRequest(ctx, viewer, saved.id);
-  if ('seq' in saved || saved.isSame) return { record, isNew: 'seq' in saved };
+  const booking = { ...input, id: newId(), consumerId, note: input.note ?? '', createdAt: ctx.now() };
+  const { earlier, request, event } = await ctx.transact((trx) => saveBooking(ctx, trx, viewer, booking, attempt));
+  // A resident's new request is known whole, so the commonest write is spared three reads.
+  if (request && !isStaffSide(viewer))
+    return { record: { events: [presentEvent(viewer, event)], ...presentRequest(ctx, viewer, request) }, isNew: true };
+
+  const record = await readRequest(ctx, viewer, earlier?.id ?? booking.id);
+  if (!earlier || earlier.isSame) return { record, isNew: !earlier };
   throw savedDifferently(record.id, (say) => say.write.theBooking(record.requestNo, record.preferredDate, record.slot));
 }

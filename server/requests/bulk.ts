@@ -1,9 +1,8 @@
 import { setImmediate } from 'node:timers/promises';
-import { transitions } from '../../domain/requestStatus';
 import type { BulkInput, BulkResult } from '../../domain/schemas/admin';
-import { forbidden } from '../core/access';
 import type { ServiceContext } from '../core/context';
-import type { Viewer } from '../core/who';
+import { may } from '../core/roles';
+import { forbidden, type Viewer } from '../core/who';
 import { validated } from '../http/errors';
 import { Refusal } from '../refusal';
 import { actionTable } from './actionTable';
@@ -12,7 +11,7 @@ import { changeRequest, type Change } from './change';
 /** Acts on each request in its own transaction, in the order given, so the first get the last places of a day. */
 export async function actOnMany(ctx: ServiceContext, viewer: Viewer, input: BulkInput): Promise<BulkResult> {
   const { action, ids, versions } = input;
-  if (!transitions[action].by.includes(viewer.role)) throw forbidden(viewer);
+  if (!may(viewer, `requests.${action}`)) throw forbidden(viewer);
   const { body: schema, changeFor } = actionTable[action];
   const body = validated(schema, input) as object;
   // Accepting may ask for a route, which must not be waited for 200 times over.

@@ -1,4 +1,4 @@
-import { allowedActions, isRepeat, transitions, type RequestAction } from '../../domain/requestStatus';
+import { isRepeat, transitions, type RequestAction } from '../../domain/requestStatus';
 import type { EventDetails } from '../../domain/schemas/request';
 import { transactWithGuess } from '../auth/guesses';
 import { putOnRecord } from '../core/audit';
@@ -14,6 +14,7 @@ import type { Phrase } from '../words';
 import { tellDrivers } from './driverNews';
 import { addEvent } from './events';
 import { tellOfRequest } from './news';
+import { allowedActions } from './present';
 
 type RequestRow = Row<'requests'>;
 
@@ -50,11 +51,13 @@ const timeColumn = {
   cancelled: 'closedAt',
 } as const;
 
+/** A driver sees nothing but the trip that his link names. */
 export function findRequest(db: Reader, actor: Actor, id: string) {
+  const scope = actor.role === 'driver' ? { tripHash: actor.tripHash } : scopeOf(actor);
   return db
     .selectFrom('requests')
     .selectAll()
-    .where((eb) => eb.and({ ...scopeOf(actor), id }));
+    .where((eb) => eb.and({ ...scope, id }));
 }
 
 export async function lockRequest({ dialect }: Context, trx: Db, actor: Actor, id: string): Promise<RequestRow> {
@@ -85,7 +88,7 @@ export function changeRequest(
       const message: Phrase = (say) => say.write.doneAlready(number, done, saved.words(say));
       throw outOfStep(before, change.version, 'wrong_status', message, saved.savedId);
     }
-    if (!allowedActions(before, partyOf(actor), at).includes(action)) {
+    if (!allowedActions(actor, before, at).includes(action)) {
       throw outOfStep(before, change.version, 'wrong_status', (say) => say.write.notNow(number, before.status));
     }
 

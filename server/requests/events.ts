@@ -1,7 +1,6 @@
 import { transitions } from '../../domain/requestStatus';
 import type { EventDetails, RequestEvent } from '../../domain/schemas/request';
-import { staffColumns } from '../core/audit';
-import { isInside, partyOf, type Actor } from '../core/who';
+import { isStaffSide, partyOf, staffColumns, type Actor } from '../core/who';
 import type { Db, Reader } from '../db/tables';
 import { isoTime } from '../db/values';
 
@@ -12,18 +11,36 @@ interface Happening {
   details?: EventDetails;
 }
 
-export async function addEvent(trx: Db, actor: Actor, { details, ...event }: Happening): Promise<void> {
+type StoredEvent = Omit<RequestEvent, 'at'> & { at: number };
+
+export async function addEvent(trx: Db, actor: Actor, { details, ...happening }: Happening): Promise<StoredEvent> {
+  const event = { ...happening, by: partyOf(actor) };
   await trx
     .insertInto('events')
-    .values({ ...event, by: partyOf(actor), ...staffColumns(trx, actor), details: details && JSON.stringify(details) })
+    .values({ ...event, ...staffColumns(actor), details: details && JSON.stringify(details) })
     .execute();
+  return { ...event, details };
+}
+
+/** What was asked for when this action was last taken, if it ever was. */
+export async function lastDetails(
+  db: Reader,
+  requestSeq: number,
+  action: Happening['action'],
+): Promise<EventDetails | undefined> {
+  const events = db
+    .selectFrom('events')
+    .select('details')
+    .where((eb) => eb.and({ requestSeq, action }));
+  const event = await events.orderBy('seq', 'desc').executeTakeFirst();
+  return event && (JSON.parse(event.details ?? '{}') as EventDetails);
 }
 
 /** A consumer is not told who acted, of a crew that never left, or of `anyway`. */
-export function presentEvent(reader: Actor, stored: Omit<RequestEvent, 'at'> & { at: number }): RequestEvent {
+export function presentEvent(reader: Actor, stored: StoredEvent): RequestEvent {
   const { action, by, details, staffName } = stored;
   const event = { at: isoTime(stored.at), action, by };
-  if (isInside(reader)) return { ...event, staffName, details };
+  if (isStaffSide(reader)) return { ...event, staffName, details };
   return details && action !== 'assign' ? { ...event, details: { ...details, anyway: undefined } } : event;
 }
 

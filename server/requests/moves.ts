@@ -4,27 +4,14 @@ import type { EventDetails, PostponeInput, ReassignInput } from '../../domain/sc
 import type { Context } from '../core/context';
 import { outOfStep } from '../core/versions';
 import type { Viewer } from '../core/who';
-import type { Db } from '../db/tables';
+import { requestNo } from '../db/values';
 import { checkOpen, checkSlot, movePlace } from '../quotes/capacity';
 import { tariffFor } from '../quotes/quotes';
-import { requestNo } from '../db/values';
 import { invalid, notFound } from '../refusal';
-import { bookingLimit, hasBookingLeft } from './booking';
+import { checkBookingLeft } from './bookingLimit';
 import type { Change, Saved } from './change';
 import { noCrew } from './crew';
-
-async function lastMove(
-  trx: Db,
-  requestSeq: number,
-  action: 'reassign' | 'postpone' | 'recall',
-): Promise<EventDetails | undefined> {
-  const events = trx
-    .selectFrom('events')
-    .select('details')
-    .where((eb) => eb.and({ requestSeq, action }));
-  const event = await events.orderBy('seq', 'desc').executeTakeFirst();
-  return event && (JSON.parse(event.details ?? '{}') as EventDetails);
-}
+import { lastDetails } from './events';
 
 function otherReason(saved: EventDetails | undefined, reason: string | undefined): Saved | undefined {
   return saved && saved.reason !== reason && reason !== undefined
@@ -39,7 +26,7 @@ export function reassignment(ctx: Context, { hydrantId, reason, anyway, version 
     version,
     isDone: (request) => request.hydrantId === hydrantId,
     async savedInstead(trx, { seq }) {
-      const saved = await lastMove(trx, seq, 'reassign');
+      const saved = await lastDetails(trx, seq, 'reassign');
       if (!saved) throw invalid((say) => say.staff.moves.sameHydrant(hydrant.name), 'hydrantId');
       return otherReason(saved, reason);
     },
@@ -68,10 +55,10 @@ export function postponement(
       transitions.postpone.from.includes(request.status) &&
       request.preferredDate === preferredDate &&
       request.slot === slot,
-    savedInstead: async (trx, { seq }) => otherReason(await lastMove(trx, seq, 'postpone'), reason),
+    savedInstead: async (trx, { seq }) => otherReason(await lastDetails(trx, seq, 'postpone'), reason),
     async prepare(trx, request) {
       checkSlot(ctx, { preferredDate, slot });
-      if (isOwn && !(await hasBookingLeft(ctx, trx, request.consumerId))) throw bookingLimit();
+      if (isOwn) await checkBookingLeft(ctx, trx, request.consumerId);
       const place = { ...request, preferredDate };
       checkOpen(ctx, place);
       await movePlace(ctx, trx, request, place, {});
@@ -85,7 +72,7 @@ export function recall({ reason, version }: { reason: string; version?: number }
   return {
     version,
     async savedInstead(trx, request) {
-      const saved = await lastMove(trx, request.seq, 'recall');
+      const saved = await lastDetails(trx, request.seq, 'recall');
       if (saved) return otherReason(saved, reason);
       throw outOfStep(request, version, 'wrong_status', (say) =>
         say.write.notNow(requestNo(request.seq), request.status),

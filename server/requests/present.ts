@@ -1,12 +1,14 @@
-import { allowedActions, isWaiting } from '../../domain/requestStatus';
+import { totalCharge } from '../../domain/price';
+import { possibleActions } from '../../domain/requestStatus';
 import type { ConsumerContact } from '../../domain/schemas/account';
 import type { TankerRequest } from '../../domain/schemas/request';
-import { isInside, type Viewer } from '../core/who';
 import { hydrantRef } from '../core/city';
 import type { Context } from '../core/context';
+import { may } from '../core/roles';
+import { isStaffSide, type Actor, type Viewer } from '../core/who';
 import type { Row } from '../db/tables';
 import { isoTime, requestNo } from '../db/values';
-import { totalCharge } from '../../domain/price';
+import { isLate } from './line';
 
 // prettier-ignore
 export const presentedColumns = [
@@ -16,6 +18,9 @@ export const presentedColumns = [
   'deliveredAt', 'closedAt', 'closeReason', 'unreached', 'proven', 'deliveryCode',
 ] as const;
 
+export const allowedActions = (actor: Actor, request: Parameters<typeof possibleActions>[0], now: number) =>
+  possibleActions(request, now).filter((action) => may(actor, `requests.${action}`));
+
 /** Field by field, with no spread: a queue page builds fifty of these, and a spread slows each field after it. */
 export function presentRequest(
   ctx: Context,
@@ -23,7 +28,8 @@ export function presentRequest(
   row: Pick<Row<'requests'>, (typeof presentedColumns)[number]>,
   consumer?: ConsumerContact,
 ): TankerRequest {
-  const crew = isInside(viewer) || row.dispatchedAt !== null ? row : undefined;
+  const crew = isStaffSide(viewer) || row.dispatchedAt !== null ? row : undefined;
+  const codeOnTheRoad = row.status === 'dispatched' ? row.deliveryCode : null;
   return {
     id: row.id,
     version: row.version,
@@ -59,11 +65,11 @@ export function presentRequest(
     deliveredAt: isoTime(row.deliveredAt),
     closedAt: isoTime(row.closedAt),
     closeReason: row.closeReason,
-    late: isWaiting(row) && row.preferredDate < ctx.city.calendar(ctx.now()).today,
+    late: isLate(row, ctx.city.calendar(ctx.now()).today),
     proven: row.proven === 1,
-    deliveryCode: isInside(viewer) ? undefined : row.status === 'dispatched' ? row.deliveryCode : null,
-    actions: allowedActions(row, viewer.role, ctx.now()),
-    consumer: isInside(viewer) ? consumer : undefined,
-    unreached: isInside(viewer) ? row.unreached === 1 : undefined,
+    deliveryCode: viewer.role === 'consumer' ? codeOnTheRoad : undefined,
+    actions: allowedActions(viewer, row, ctx.now()),
+    consumer: isStaffSide(viewer) ? consumer : undefined,
+    unreached: isStaffSide(viewer) ? row.unreached === 1 : undefined,
   };
 }

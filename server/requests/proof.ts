@@ -4,6 +4,7 @@ import type { DeliverInput } from '../../domain/schemas/request';
 import { Proof, ProofInput, Trip, TripParams } from '../../domain/schemas/trip';
 import { judgeGuess, triesLeftAt, WrongGuess, type Secret, type Verdict } from '../auth/guesses';
 import { hashToken } from '../auth/tokens';
+import { isPublic } from '../core/access';
 import { hydrantRef } from '../core/city';
 import type { ServiceContext } from '../core/context';
 import type { Routes } from '../core/routes';
@@ -53,7 +54,7 @@ function driversDelivery(ctx: ServiceContext, deliveryCode: string): Change {
 }
 
 export const tripRoutes: Routes = (app, ctx) => {
-  const config = { access: 'public' } as const;
+  const config = isPublic;
   const tripOf = (tripHash: string) =>
     ctx.db
       .selectFrom('requests')

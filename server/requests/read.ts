@@ -2,12 +2,12 @@ import { isWaiting } from '../../domain/requestStatus';
 import type { Message, RequestDetail } from '../../domain/schemas/request';
 import { contactColumns, contactOf } from '../consumers/consumers';
 import type { Context } from '../core/context';
-import { isInside, scopeOf, type Viewer } from '../core/who';
+import { isStaffSide, scopeOf, type Viewer } from '../core/who';
 import type { Flag } from '../db/tables';
 import { ERASED } from '../outbox/erase';
 import { notFound } from '../refusal';
 import { readEvents } from './events';
-import { countAhead } from './late';
+import { countAhead } from './line';
 import { textsAbout } from './news';
 import { presentRequest } from './present';
 
@@ -29,7 +29,7 @@ export async function readRequest(ctx: Context, viewer: Viewer, id: string): Pro
     ...presentRequest(ctx, viewer, row, contactOf(row)),
     events: await readEvents(ctx.db, viewer, row.seq),
   };
-  if (!isInside(viewer)) return { ...request, ahead: isWaiting(row) ? await countAhead(ctx.db, row) : undefined };
+  if (!isStaffSide(viewer)) return { ...request, ahead: isWaiting(row) ? await countAhead(ctx.db, row) : undefined };
   const [messages, driverText = null] = await Promise.all([
     texts(0).orderBy('seq').execute(),
     row.tripHash

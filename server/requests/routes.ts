@@ -1,4 +1,3 @@
-import { transitions } from '../../domain/requestStatus';
 import { BulkInput, BulkResult } from '../../domain/schemas/admin';
 import { IdParams, pageOf, rankedPageOf } from '../../domain/schemas/common';
 import {
@@ -10,7 +9,7 @@ import {
   RequestQuery,
   TankerRequest,
 } from '../../domain/schemas/request';
-import { consumerIdOf, members, staffOrAdmin, viewerOf } from '../core/access';
+import { consumerIdOf, needs, viewerOf } from '../core/access';
 import { attemptOf, created, createSchema, IdempotencyHeaders } from '../core/creates';
 import { writeOnce } from '../core/once';
 import { freshCity, whole, type Routes } from '../core/routes';
@@ -20,52 +19,65 @@ import { actionTable } from './actionTable';
 import { book } from './booking';
 import { actOnMany } from './bulk';
 import { changeRequest, findRequest, lockRequest } from './change';
-import { countQueue, listRequests } from './list';
+import { countQueue } from './counts';
+import { listRequests } from './list';
 import { resend } from './news';
 import { readRequest } from './read';
 
 export const requestRoutes: Routes = (app, ctx) => {
   const one = { params: IdParams, response: { 200: RequestDetail } };
 
-  app.post('/requests', { schema: createSchema(BookingInput, RequestDetail) }, async (call, reply) =>
-    created(
-      reply,
-      await book(ctx, viewerOf(call), consumerIdOf(call, call.body.consumerId), call.body, attemptOf(call)),
-    ),
+  app.post(
+    '/requests',
+    { config: needs('requests.book'), schema: createSchema(BookingInput, RequestDetail) },
+    async (call, reply) =>
+      created(
+        reply,
+        await book(ctx, viewerOf(call), consumerIdOf(call, call.body.consumerId), call.body, attemptOf(call)),
+      ),
   );
 
   app.get(
     '/requests',
-    { schema: { querystring: RequestQuery, response: { 200: rankedPageOf(TankerRequest) } } },
+    {
+      config: needs('requests.read'),
+      schema: { querystring: RequestQuery, response: { 200: rankedPageOf(TankerRequest) } },
+    },
     (call) => listRequests(ctx, viewerOf(call), call.query),
   );
 
   app.get(
     '/requests/counts',
-    { config: staffOrAdmin, schema: { querystring: CountsQuery, response: { 200: QueueCounts } } },
+    { config: needs('requests.count'), schema: { querystring: CountsQuery, response: { 200: QueueCounts } } },
     (call) => countQueue(ctx, viewerOf(call), call.query),
   );
 
-  app.get('/requests/:id', { schema: one }, (call) => readRequest(ctx, viewerOf(call), call.params.id));
+  app.get('/requests/:id', { config: needs('requests.read'), schema: one }, (call) =>
+    readRequest(ctx, viewerOf(call), call.params.id),
+  );
 
   // The days to which it could be postponed. Its own is never full to it.
-  app.get('/requests/:id/days', { schema: { params: IdParams, response: { 200: pageOf(Day) } } }, async (call) => {
-    const request = await findRequest(ctx.db, viewerOf(call), call.params.id).executeTakeFirst();
-    const hydrant = request && (await freshCity(ctx)).hydrants.get(request.hydrantId);
-    if (!hydrant) throw notFound('request');
-    const isOwn = ({ date, state }: Day): boolean => state === 'full' && date === request.preferredDate;
-    return whole((await daysAt(ctx, hydrant)).map((day) => (isOwn(day) ? { ...day, state: 'open' as const } : day)));
-  });
+  app.get(
+    '/requests/:id/days',
+    { config: needs('requests.read'), schema: { params: IdParams, response: { 200: pageOf(Day) } } },
+    async (call) => {
+      const request = await findRequest(ctx.db, viewerOf(call), call.params.id).executeTakeFirst();
+      const hydrant = request && (await freshCity(ctx)).hydrants.get(request.hydrantId);
+      if (!hydrant) throw notFound('request');
+      const isOwn = ({ date, state }: Day): boolean => state === 'full' && date === request.preferredDate;
+      return whole((await daysAt(ctx, hydrant)).map((day) => (isOwn(day) ? { ...day, state: 'open' as const } : day)));
+    },
+  );
 
   app.post(
     '/requests/bulk',
-    { config: staffOrAdmin, schema: { body: BulkInput, response: { 200: BulkResult } } },
+    { config: needs('requests.actOnMany'), schema: { body: BulkInput, response: { 200: BulkResult } } },
     (call) => actOnMany(ctx, viewerOf(call), call.body),
   );
 
   app.post(
     '/requests/:id/resend',
-    { config: staffOrAdmin, schema: { ...one, headers: IdempotencyHeaders } },
+    { config: needs('requests.resendText'), schema: { ...one, headers: IdempotencyHeaders } },
     async (call) => {
       const [viewer, { id }] = [viewerOf(call), call.params];
       const { record } = await writeOnce(ctx, attemptOf(call), {
@@ -78,14 +90,17 @@ export const requestRoutes: Routes = (app, ctx) => {
     },
   );
 
-  // An action is open to the roles that the status table gives it to, and answers with the request.
+  // Each action answers with the request.
   for (const action of Object.keys(actionTable) as (keyof typeof actionTable)[]) {
     const { body, changeFor } = actionTable[action];
-    const access = members.filter((role) => transitions[action].by.some((party) => party === role));
-    app.post(`/requests/:id/${action}`, { config: { access }, schema: { ...one, body } }, async (call) => {
-      const [viewer, { id }] = [viewerOf(call), call.params];
-      await changeRequest(ctx, viewer, id, action, await changeFor(call.body, { ctx, viewer, id }));
-      return readRequest(ctx, viewer, id);
-    });
+    app.post(
+      `/requests/:id/${action}`,
+      { config: needs(`requests.${action}`), schema: { ...one, body } },
+      async (call) => {
+        const [viewer, { id }] = [viewerOf(call), call.params];
+        await changeRequest(ctx, viewer, id, action, await changeFor(call.body, { ctx, viewer, id }));
+        return readRequest(ctx, viewer, id);
+      },
+    );
   }
 };

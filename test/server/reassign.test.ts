@@ -62,7 +62,7 @@ test('an estimate is priced no more, even by an Accept that fetched its route be
   world.providers.answers.route = noRoute;
   const { request } = await world.trip();
   world.providers.answers.route = route(9000);
-  const actor = { role: 'admin', mobile: world.admin.mobile, staffId: (await world.admin.get('/me')).staff.id };
+  const actor = { role: 'admin', name: 'Head office', staffId: (await world.admin.get('/me')).staff.id };
   const underWay = await acceptance(world.ctx, actor, request.id);
   expect([request.estimate, (await world.move(request)).body.estimate]).toEqual([true, false]);
   await changeRequest(world.ctx, actor, request.id, 'accept', underWay);

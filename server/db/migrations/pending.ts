@@ -12,6 +12,7 @@ import { register } from './006-register';
 import { trips } from './007-trips';
 import { guards } from './008-guards';
 import { texts } from './009-texts';
+import { imports } from './010-imports';
 import { run } from './statements';
 
 /** Append only: a released migration never changes. The operator is told what each is about. */
@@ -25,6 +26,7 @@ const migrations: [name: string, about: string, (dialect: Dialect) => Migration]
   ['007-trips', 'trips, for the reports', trips],
   ['008-guards', 'wrong guesses, and who did what', guards],
   ['009-texts', 'the order and age of texts', texts],
+  ['010-imports', 'unfinished imports', imports],
 ];
 
 const BEGIN_ON_POSTGRES = [
