@@ -1,22 +1,22 @@
 #!/usr/bin/env node
 import { program } from 'commander';
 import { fields } from '../domain/fields';
-import { optional, typed } from '../domain/schemas/common';
 import { limits } from '../domain/limits';
+import { optional, typed } from '../domain/schemas/common';
 import { version } from '../package.json';
+import { qrCode } from './app/qrCode';
+import { recoverFromRestore } from './app/restored';
 import { issueStaffCode, unlock } from './auth/codes';
-import { requireMobile } from './core/mobile';
 import { changeCity } from './city/edit';
 import { makeAdmin } from './city/staff';
 import { exportCity } from './cityFile/export';
-import { loadCity } from './cityFile/load';
 import { writeStartingFile } from './cityFile/init';
+import { loadCity } from './cityFile/load';
 import { createContext, type Context } from './core/context';
+import { requireMobile } from './core/lookup/mobile';
 import { backUp } from './db/backup';
 import type { Database } from './db/database';
 import { openDatabase, type OpenOptions } from './db/open';
-import { qrCode } from './app/qrCode';
-import { recoverFromRestore } from './app/restored';
 import { validated } from './http/errors';
 import { createLog } from './log';
 import { Fault } from './refusal';
@@ -66,7 +66,8 @@ program
     const settings = readServiceSettings(process.env);
     const { liveProviders, runService } = await import('./app/service');
     await withDatabase(openDatabase(settings.DATABASE_URL), async (database) => {
-      const [ctx, log] = [await createContext(database), createLog('info')];
+      const ctx = await createContext(database);
+      const log = createLog('info');
       const service = { settings, secret: settings.TANKER_SECRET, log };
       await runService({ ...ctx, ...service, ...(await liveProviders(settings, ctx.now)) }, (address) =>
         log.info({ address, app: `${address}/app/` }, 'listening'),
@@ -110,7 +111,8 @@ program
   .option('--name <name>', 'needed for a new one')
   .action((mobile: string, options: { name?: string }) =>
     inCity(async (ctx) => {
-      const [secret, name] = [readSecret(process.env), validated(optional(typed(fields.name)), options.name ?? '')];
+      const secret = readSecret(process.env);
+      const name = validated(optional(typed(fields.name)), options.name ?? '');
       const address = await changeCity(ctx, { role: 'command' }, (edit) => makeAdmin(edit, mobile, name, secret));
       return `${qrCode(address)}\n${address}\n\nScan this with an authenticator app. It is not shown again.`;
     }),

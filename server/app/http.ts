@@ -18,9 +18,9 @@ import { zoneRoutes } from '../city/zoneRoutes';
 import { complaintRoutes } from '../complaints/routes';
 import { addressRoutes } from '../consumers/addressRoutes';
 import { consumerRoutes } from '../consumers/routes';
-import { isPublic, requireAccess } from '../core/access';
+import { isPublic, requireAccess } from '../core/access/callers';
+import type { Api, Routes } from '../core/api/routes';
 import type { ServiceContext } from '../core/context';
-import type { Api, Routes } from '../core/routes';
 import { isWritable } from '../db/health';
 import { fleetRoutes } from '../fleet/routes';
 import { sendError, validatorCompiler } from '../http/errors';
@@ -32,8 +32,8 @@ import { quoteRoutes } from '../quotes/routes';
 import { invalid, notFound, Refusal } from '../refusal';
 import { registerRoutes } from '../register/routes';
 import { reportRoutes } from '../reports/routes';
-import { tripRoutes } from '../requests/proof';
 import { requestRoutes } from '../requests/routes';
+import { tripRoutes } from '../requests/tripRoutes';
 import { meRoutes } from './me';
 
 /** For the whole of a call, its body included. */

@@ -1,14 +1,14 @@
 import { setImmediate } from 'node:timers/promises';
 import { MINUTE, SECOND } from '../../domain/time';
-import { refreshCity } from '../core/city';
 import type { ServiceContext } from '../core/context';
-import { purgeExpired } from './purge';
-import { closeUnanswered } from '../requests/actions';
-import { tellLate } from '../requests/late';
+import { refreshCity } from '../core/loadedCity/city';
 import { eraseOldTexts } from '../outbox/erase';
 import { checkDeliveries, releaseFailedTexts } from '../outbox/followUps';
 import { sendDuePushes } from '../outbox/pushes';
 import { sendDueTexts } from '../outbox/texts';
+import { closeUnanswered } from '../requests/actions';
+import { notifyLate } from '../requests/lateNotices';
+import { purgeExpired } from './purge';
 
 interface Job {
   name: string;
@@ -28,7 +28,7 @@ const jobs: Job[] = [
   { name: 'deliveries', every: SECOND, run: checkDeliveries },
   { name: 'old texts', every: SECOND / 2, run: eraseOldTexts },
   { name: 'auto-close', every: SECOND, run: closeUnanswered },
-  { name: 'late', every: 10 * SECOND, run: tellLate },
+  { name: 'late', every: 10 * SECOND, run: notifyLate },
   { name: 'city', every: SECOND, run: refreshCity },
   { name: 'purge', every: MINUTE, run: purgeExpired },
 ];

@@ -1,14 +1,14 @@
 import { Me, type RegisterRow } from '../../domain/schemas/account';
 import { openedAmong } from '../auth/choose';
 import { choicesOf, countOf, matchesOf, presentMatches } from '../auth/matches';
-import { countNew } from '../complaints/news';
+import { countNew } from '../complaints/unread';
 import { readConsumer } from '../consumers/consumers';
-import { needs, sessionOf } from '../core/access';
-import { hydrantRef } from '../core/city';
+import { isDesk, scopeOf, type Session } from '../core/access/actors';
+import { needs, sessionOf } from '../core/access/callers';
+import { may } from '../core/access/roles';
+import type { Routes } from '../core/api/routes';
 import type { Context } from '../core/context';
-import { may } from '../core/roles';
-import type { Routes } from '../core/routes';
-import { isDesk, scopeOf, type Session } from '../core/who';
+import { hydrantRef } from '../core/loadedCity/city';
 import { isoTime } from '../db/values';
 import { readTrouble } from '../outbox/trouble';
 

@@ -1,8 +1,8 @@
 // A restored database knows nothing of what happened after its backup was taken. This makes it safe to serve.
 import { DateTime } from 'luxon';
 import { SECOND } from '../../domain/time';
-import { putOnRecord } from '../core/audit';
 import type { Context } from '../core/context';
+import { writeAudit } from '../core/writes/audit';
 import type { Db } from '../db/tables';
 import { requestNo } from '../db/values';
 
@@ -61,7 +61,7 @@ async function recover(ctx: Context, trx: Db): Promise<string> {
   await trx.deleteFrom('sessions').where('staffId', 'is not', null).execute();
   const texts = await dropWaitingMessages(trx);
   await restartChangeLog(ctx, trx);
-  await putOnRecord(
+  await writeAudit(
     { trx, actor: { role: 'command' }, now: now() },
     { kind: 'city', recordId: 'numbers', label: city.name, action: 'restored', after: { skipped } },
   );

@@ -1,18 +1,18 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import type { FastifyInstance } from 'fastify';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { setFlagsFromString } from 'node:v8';
 import { SECOND } from '../../domain/time';
+import type { Routes } from '../core/api/routes';
 import type { ServiceContext } from '../core/context';
 import { watchSchema } from '../db/health';
-import { buildApp } from './http';
-import type { Routes } from '../core/routes';
-import { startJobs } from './jobs';
-import { recoverIfBackup } from './restored';
 import { fcm } from '../providers/fcm';
 import { infobip } from '../providers/infobip';
 import { paced } from '../providers/sms';
 import { Fault } from '../refusal';
 import type { ServiceSettings } from '../settings';
+import { buildApp } from './http';
+import { startJobs } from './jobs';
+import { recoverIfBackup } from './restored';
 
 export async function liveProviders(settings: ServiceSettings, now: () => number) {
   return { sms: paced(infobip(settings), settings.SMS_PER_SECOND), sendPush: await fcm(settings, now) };

@@ -1,7 +1,7 @@
 import type { FastifyRequest } from 'fastify';
+import { forbidden, type Session } from '../core/access/actors';
+import { may } from '../core/access/roles';
 import type { Context } from '../core/context';
-import { may } from '../core/roles';
-import { forbidden, type Session } from '../core/who';
 import { Refusal } from '../refusal';
 import { findSession } from './sessions';
 

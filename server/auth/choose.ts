@@ -1,8 +1,8 @@
 // A mobile can have several consumers, and whoever holds it opens one by knowing its number.
 import type { Opened, Role } from '../../domain/schemas/account';
 import { DAY } from '../../domain/time';
+import type { Session } from '../core/access/actors';
 import type { ServiceContext } from '../core/context';
-import type { Session } from '../core/who';
 import type { Db, Reader } from '../db/tables';
 import { Refusal, waitRefusal } from '../refusal';
 import { judgeGuess, transactWithGuess, WrongGuess, wrongGuesses, type Secret } from './guesses';

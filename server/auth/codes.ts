@@ -3,10 +3,11 @@ import { limits } from '../../domain/limits';
 import type { CodeInput, SignIn, VerifyInput } from '../../domain/schemas/account';
 import { MINUTE, SECOND } from '../../domain/time';
 import type { Language } from '../../domain/words';
-import { languageIn } from '../core/language';
-import { putOnRecord } from '../core/audit';
+import type { Actor } from '../core/access/actors';
 import type { Context, ServiceContext } from '../core/context';
-import type { Actor } from '../core/who';
+import { languageIn } from '../core/loadedCity/language';
+import { requireMobile } from '../core/lookup/mobile';
+import { writeAudit } from '../core/writes/audit';
 import { flag, type Db } from '../db/tables';
 import { newId } from '../db/values';
 import { noteFault, noteTaken, readTrouble } from '../outbox/trouble';
@@ -17,7 +18,6 @@ import { checkSendLimits, PAUSE_AFTER_FAILURE } from './codeLimits';
 import { askerOf, rememberDevice } from './devices';
 import { forgetGuesses, judgeGuess, transactWithGuess, WrongGuess } from './guesses';
 import { checkLock, clearLocks, findLock, lockOut, signInSecret } from './locks';
-import { requireMobile } from '../core/mobile';
 import { accountOf, countOf } from './matches';
 import { openSession } from './sessions';
 import { factorOf, takeTotp } from './totp';
@@ -34,7 +34,8 @@ function hashCode(secret: string, mobile: string, code: string): string {
 }
 
 export async function sendCode(ctx: ServiceContext, input: CodeInput, ip: string, language?: Language): Promise<void> {
-  const [mobile, code] = [requireMobile(input.mobile, ctx.city.country, 'mobile'), newCode()];
+  const mobile = requireMobile(input.mobile, ctx.city.country, 'mobile');
+  const code = newCode();
   const { seq } = await ctx.transact(async (trx) => {
     await ctx.dialect.lockSignIn(trx);
     const createdAt = ctx.now();
@@ -75,8 +76,8 @@ export async function sendCode(ctx: ServiceContext, input: CodeInput, ip: string
 
 /** Only the end of the mobile goes on record, since it may be a resident's. */
 function recordSignIn({ now }: Context, trx: Db, actor: Actor, action: string, mobile: string) {
-  const deed = { kind: 'signIn', recordId: '', label: `...${mobile.slice(-4)}`, action } as const;
-  return putOnRecord({ trx, actor, now: now() }, deed);
+  const entry = { kind: 'signIn', recordId: '', label: `...${mobile.slice(-4)}`, action } as const;
+  return writeAudit({ trx, actor, now: now() }, entry);
 }
 
 /** A code for a member of staff, for the operator to read out while texts are down. */

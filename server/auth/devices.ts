@@ -31,7 +31,8 @@ export async function askerOf(trx: Db, mobile: string, deviceKey: string | undef
 export async function rememberDevice(trx: Db, mobile: string, sent: string | undefined, now: number): Promise<string> {
   const devices = trx.selectFrom('devices').select('hash');
   const deviceKey = sent && (await devices.where('hash', '=', hashToken(sent)).executeTakeFirst()) ? sent : newToken();
-  const [hash, expiresAt] = [hashToken(deviceKey), now + KNOWN_FOR];
+  const hash = hashToken(deviceKey);
+  const expiresAt = now + KNOWN_FOR;
   await trx
     .insertInto('devices')
     .values({ mobile, hash, expiresAt })

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { ChooseInput, CodeInput, Role, SignIn, SignOutInput, VerifyInput } from '../../domain/schemas/account';
-import { isPublic, needs, sessionOf } from '../core/access';
-import { noContent, type Routes } from '../core/routes';
+import { isPublic, needs, sessionOf } from '../core/access/callers';
+import { noContent, type Routes } from '../core/api/routes';
 import { clientIp } from '../http/clientIp';
 import { languageOf } from '../http/language';
 import { choose } from './choose';

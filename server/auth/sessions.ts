@@ -1,7 +1,7 @@
 import type { SignIn } from '../../domain/schemas/account';
 import { DAY, HOUR } from '../../domain/time';
+import type { Session } from '../core/access/actors';
 import type { Context } from '../core/context';
-import type { Session } from '../core/who';
 import type { Db } from '../db/tables';
 import { accountOf, presentMatches } from './matches';
 import { hashToken, newToken } from './tokens';

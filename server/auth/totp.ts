@@ -5,7 +5,8 @@ import { SECOND } from '../../domain/time';
 import type { Db, Row } from '../db/tables';
 
 const STEP = 30 * SECOND;
-const [IV_BYTES, TAG_BYTES] = [12, 16];
+const IV_BYTES = 12;
+const TAG_BYTES = 16;
 
 type Holder = Pick<Row<'staff'>, 'id' | 'totpSecret' | 'totpStep'>;
 
@@ -14,7 +15,8 @@ const keyOf = (serviceSecret: string): Buffer =>
 
 /** A new factor: what to store, and the address that an authenticator app scans. */
 export function newFactor(serviceSecret: string, mobile: string): { totpSecret: string; totpUri: string } {
-  const [secret, iv] = [new Secret({ size: 20 }), randomBytes(IV_BYTES)];
+  const secret = new Secret({ size: 20 });
+  const iv = randomBytes(IV_BYTES);
   const cipher = createCipheriv('aes-256-gcm', keyOf(serviceSecret), iv);
   const sealed = Buffer.concat([iv, cipher.update(secret.base32), cipher.final(), cipher.getAuthTag()]);
   return {

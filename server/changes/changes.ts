@@ -1,9 +1,9 @@
 // Triggers write each change to the `changes` table. An app holds a cursor into it, which works in any process.
 import { limits } from '../../domain/limits';
 import type { ChangeKind, Changes } from '../../domain/schemas/changes';
+import { isStaffSide, isViewer, scopeOf, type Caller } from '../core/access/actors';
 import type { Context } from '../core/context';
 import { catchUpWith, cityNews, cityStamp } from './cityNews';
-import { isStaffSide, isViewer, scopeOf, type Caller } from '../core/who';
 
 /**
  * The app has heard of every change below `floor`, and of `heard` at or above it, where some may still be committing.

@@ -1,8 +1,8 @@
 // The city is held in memory, so its news needs no read. A cursor carries a stamp of the city that its app last heard of.
 import { cityParts, type Changes, type CityPart } from '../../domain/schemas/changes';
-import { refreshCity } from '../core/city';
+import { isStaffSide, type Caller } from '../core/access/actors';
 import type { Context } from '../core/context';
-import { isStaffSide, type Caller } from '../core/who';
+import { refreshCity } from '../core/loadedCity/city';
 
 interface Moment {
   revision: number;

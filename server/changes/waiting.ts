@@ -1,8 +1,8 @@
 import { limits } from '../../domain/limits';
 import type { Changes } from '../../domain/schemas/changes';
 import { SECOND } from '../../domain/time';
+import { isStaffSide, type Caller } from '../core/access/actors';
 import type { Context } from '../core/context';
-import { isStaffSide, type Caller } from '../core/who';
 import { cityChanges, readChanges, stampIn } from './changes';
 import { cityNews, cityStamp } from './cityNews';
 import { ownerOf, watchLog } from './watch';

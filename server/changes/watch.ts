@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { isViewer, scopeOf, type Caller } from '../core/access/actors';
 import type { Context } from '../core/context';
-import { isViewer, scopeOf, type Caller } from '../core/who';
 import { changesFrom, readSpan } from './changes';
 
 const LOOK_EVERY = 250;

@@ -12,10 +12,10 @@ import {
   StaffPatch,
 } from '../../domain/schemas/admin';
 import { IdParams, ListQuery, pageOf, rankedPageOf } from '../../domain/schemas/common';
-import { needs, viewerOf } from '../core/access';
-import { listedHydrants } from '../core/city';
-import { attemptOf, created, createSchema } from '../core/creates';
-import { freshCity, noContent, whole, type Routes } from '../core/routes';
+import { needs, viewerOf } from '../core/access/callers';
+import { attemptOf, created, createSchema } from '../core/api/creates';
+import { freshCity, noContent, whole, type Routes } from '../core/api/routes';
+import { listedHydrants } from '../core/loadedCity/city';
 import { addClosure, removeClosure } from './closures';
 import { addToCity, changeCity, found } from './edit';
 import { addHydrant, saveHydrant } from './hydrants';

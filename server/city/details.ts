@@ -1,9 +1,9 @@
 import { IANAZone } from 'luxon';
 import { isWithin } from '../../domain/bounds';
 import type { Bounds, Place } from '../../domain/schemas/city';
-import { differences } from '../core/audit';
-import { listedHydrants, readDetails, type City, type CityDetails } from '../core/city';
-import { checkVersion } from '../core/versions';
+import { listedHydrants, readDetails, type City, type CityDetails } from '../core/loadedCity/city';
+import { differences } from '../core/writes/audit';
+import { checkVersion } from '../core/writes/versions';
 import { invalid } from '../refusal';
 import { cornersOf } from './bounds';
 import { note, type CityEdit } from './edit';
@@ -74,7 +74,8 @@ export async function savePlaces(edit: CityEdit, places: Place[]): Promise<void>
   };
   const few = (names: string[]): string =>
     names.slice(0, 10).join('; ') + (names.length > 10 ? ` (+${names.length - 10})` : '');
-  const [gone, come] = [few(without(before, places)), few(without(places, before))];
+  const gone = few(without(before, places));
+  const come = few(without(places, before));
   await note(edit, {
     kind: 'city',
     recordId: 'places',

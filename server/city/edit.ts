@@ -1,10 +1,10 @@
 // Every change to the city, from a screen or a file, is a command that takes a CityEdit.
-import { putOnRecord, type Deed, type Recorder } from '../core/audit';
-import { calendarOf } from '../core/calendar';
-import { readDetails, refreshCity, type CityDetails } from '../core/city';
+import type { Actor } from '../core/access/actors';
 import type { Context } from '../core/context';
-import { claimKey, writeOnce, type Attempt } from '../core/once';
-import type { Actor } from '../core/who';
+import { calendarOf } from '../core/loadedCity/calendar';
+import { readDetails, refreshCity, type CityDetails } from '../core/loadedCity/city';
+import { writeAudit, type AuditEntry, type Recorder } from '../core/writes/audit';
+import { claimKey, writeOnce, type Attempt } from '../core/writes/idempotency';
 import type { Dialect } from '../db/dialect';
 import type { Db } from '../db/tables';
 import { notFound } from '../refusal';
@@ -15,13 +15,13 @@ export interface CityEdit extends Recorder {
   /** As they are in this transaction. */
   details: CityDetails;
   /** What has been changed so far. */
-  deeds: Deed[];
+  entries: AuditEntry[];
 }
 
 export const todayIn = ({ details, now }: CityEdit): string => calendarOf(details.timeZone)(now).today;
 
-export async function note(edit: CityEdit, deed: Deed): Promise<void> {
-  edit.deeds.push(await putOnRecord(edit, deed));
+export async function note(edit: CityEdit, entry: AuditEntry): Promise<void> {
+  edit.entries.push(await writeAudit(edit, entry));
 }
 
 /** Runs commands with sole use of the city, and tells every process if they changed it. `first` founds a new one. */
@@ -34,9 +34,9 @@ export async function editCity<T>(
 ): Promise<T> {
   await dialect.lockCity(trx);
   const details = (await readDetails(trx)) ?? (first as CityDetails);
-  const edit = { trx, dialect, actor, now: now(), details, deeds: [] };
+  const edit = { trx, dialect, actor, now: now(), details, entries: [] };
   const result = await work(edit);
-  if (edit.deeds.length > 0) {
+  if (edit.entries.length > 0) {
     await trx
       .updateTable('city')
       .set((eb) => ({ revision: eb('revision', '+', 1) }))

@@ -1,7 +1,7 @@
 import type { HydrantInput, HydrantPatch } from '../../domain/schemas/admin';
-import { differences } from '../core/audit';
-import { readHydrants, type Hydrant } from '../core/city';
-import { checkVersion } from '../core/versions';
+import { readHydrants, type Hydrant } from '../core/loadedCity/city';
+import { differences } from '../core/writes/audit';
+import { checkVersion } from '../core/writes/versions';
 import { flag } from '../db/tables';
 import { invalid, Refusal } from '../refusal';
 import { boundsProblem } from './bounds';
@@ -50,7 +50,8 @@ export async function addHydrant(edit: CityEdit, input: HydrantInput): Promise<v
 export async function saveHydrant(edit: CityEdit, id: string, { code = id, version, ...patch }: HydrantPatch) {
   const hydrant = await listedHydrant(edit, id);
   if (code !== id) throw invalid((say) => say.staff.city.codeFixed, 'code');
-  const [before, after] = [factsOf(hydrant), factsOf({ ...hydrant, ...patch })];
+  const before = factsOf(hydrant);
+  const after = factsOf({ ...hydrant, ...patch });
   if (Object.keys(differences(before, after)).length === 0) return;
   checkVersion(hydrant, version, () => hydrant.name);
   await store(edit, id, hydrant.version + 1, after);

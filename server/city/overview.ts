@@ -2,8 +2,8 @@ import { sql } from 'kysely';
 import type { AuditEntry, HydrantLoad } from '../../domain/schemas/admin';
 import type { ListQuery, RankedPage } from '../../domain/schemas/common';
 import { DAY } from '../../domain/time';
-import { closureOn, listedHydrants } from '../core/city';
 import type { Context } from '../core/context';
+import { closureOn, listedHydrants } from '../core/loadedCity/city';
 import { isoTime, readPage } from '../db/values';
 import { tripsIn } from '../reports/figures';
 import { lateInCity } from '../requests/line';
@@ -49,7 +49,11 @@ export async function listAudit({ db, dialect }: Context, query: ListQuery): Pro
   const values = (json: string | null) => JSON.parse(json ?? 'null') as AuditEntry['before'];
   const items = page.items.map((row) => ({
     ...row,
-    ...{ id: String(row.seq), version: 1, at: isoTime(row.at), before: values(row.before), after: values(row.after) },
+    id: String(row.seq),
+    version: 1,
+    at: isoTime(row.at),
+    before: values(row.before),
+    after: values(row.after),
   }));
   return { ...page, items };
 }

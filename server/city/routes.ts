@@ -2,15 +2,15 @@ import * as z from 'zod';
 import { coordinatesIn } from '../../domain/coordinates';
 import { DetailsPatch } from '../../domain/schemas/admin';
 import { CityInfo, CityQuery, Place, PlaceQuery } from '../../domain/schemas/city';
-import { isPublic, needs, viewerOf } from '../core/access';
-import { listedHydrants, readCity } from '../core/city';
-import { perAccountLimit } from '../core/rateLimit';
-import { freshCity, type Routes } from '../core/routes';
+import { isPublic, needs, viewerOf } from '../core/access/callers';
+import { perAccountLimit } from '../core/api/rateLimit';
+import { freshCity, type Routes } from '../core/api/routes';
+import { listedHydrants, readCity } from '../core/loadedCity/city';
 import { geocode } from '../providers/google';
 import { invalid } from '../refusal';
 import { checkBounds, saveDetails, timeZoneOf } from './details';
 import { changeCity } from './edit';
-import { sketchOf } from './sketch';
+import { mapOutlineOf } from './mapOutline';
 import { presentTariffs } from './tariffs';
 
 export const cityRoutes: Routes = (app, ctx) => {
@@ -25,7 +25,7 @@ export const cityRoutes: Routes = (app, ctx) => {
     const sizes = [...new Set(offered.map(({ tankerSize }) => tankerSize))].sort((a, b) => a - b);
     return {
       ...city,
-      ...(isBrief ? { places: [], zones: [], hydrants: [] } : sketchOf(city)),
+      ...(isBrief ? { places: [], zones: [], hydrants: [] } : mapOutlineOf(city)),
       routing: ctx.settings.OSRM_URL !== undefined,
       sizes,
       tileUrl: ctx.settings.TILE_URL ?? null,

@@ -1,10 +1,10 @@
 import type { StaffInput, StaffMember, StaffPatch } from '../../domain/schemas/admin';
 import { endSessionsOf } from '../auth/sessions';
 import { newFactor } from '../auth/totp';
-import { differences } from '../core/audit';
-import { requireMobile } from '../core/mobile';
-import { checkVersion } from '../core/versions';
-import { staffIdOf } from '../core/who';
+import { staffIdOf } from '../core/access/actors';
+import { requireMobile } from '../core/lookup/mobile';
+import { differences } from '../core/writes/audit';
+import { checkVersion } from '../core/writes/versions';
 import { flag, type Reader, type Row } from '../db/tables';
 import { newId } from '../db/values';
 import { invalid, Refusal } from '../refusal';

@@ -1,11 +1,11 @@
 import { StoredTariff, TariffInput } from '../../domain/schemas/admin';
 import { IdParams, pageOf, Seen } from '../../domain/schemas/common';
 import { Tariff, TariffQuery } from '../../domain/schemas/request';
-import { consumerIdOf, needs, viewerOf } from '../core/access';
-import { listedHydrants } from '../core/city';
-import { attemptOf, created, createSchema } from '../core/creates';
-import { may } from '../core/roles';
-import { freshCity, noContent, whole, type Routes } from '../core/routes';
+import { consumerIdOf, needs, viewerOf } from '../core/access/callers';
+import { may } from '../core/access/roles';
+import { attemptOf, created, createSchema } from '../core/api/creates';
+import { freshCity, noContent, whole, type Routes } from '../core/api/routes';
+import { listedHydrants } from '../core/loadedCity/city';
 import { offerFor } from '../quotes/quotes';
 import { invalid } from '../refusal';
 import { addToCity, changeCity, found } from './edit';
@@ -23,7 +23,8 @@ export const tariffRoutes: Routes = (app, ctx) => {
     '/tariffs',
     { config: needs('tariffs.read'), schema: { querystring: TariffQuery, response: { 200: pageOf(Either) } } },
     async (call) => {
-      const [viewer, { addressId, hydrantId, consumerId }] = [viewerOf(call), call.query];
+      const viewer = viewerOf(call);
+      const { addressId, hydrantId, consumerId } = call.query;
       await freshCity(ctx);
       if (may(viewer, 'city.read') && addressId === undefined) return whole(stored(hydrantId));
       if (addressId === undefined) throw invalid((say) => say.input.missing('addressId'), 'addressId');
@@ -39,7 +40,7 @@ export const tariffRoutes: Routes = (app, ctx) => {
       let isChanged = false;
       const { record } = await addToCity(ctx, viewerOf(call), attemptOf(call), {
         id: tariffKey(call.body),
-        add: (edit) => setTariff(edit, call.body).then(() => (isChanged = edit.deeds.length > 0)),
+        add: (edit) => setTariff(edit, call.body).then(() => (isChanged = edit.entries.length > 0)),
         read: (key) =>
           found(
             'tariff',

@@ -1,7 +1,7 @@
 import { startedTariffs } from '../../domain/price';
 import type { StoredTariff, TariffInput } from '../../domain/schemas/admin';
-import type { Hydrant } from '../core/city';
-import { checkVersion, holdsAlready } from '../core/versions';
+import type { Hydrant } from '../core/loadedCity/city';
+import { checkVersion, holdsAlready } from '../core/writes/versions';
 import { flag, type Row } from '../db/tables';
 import { newId } from '../db/values';
 import { invalid, Refusal } from '../refusal';
@@ -30,7 +30,7 @@ function ratesOf(tariff: Pick<Row<'tariffs'>, (typeof rateNames)[number] | 'with
   return { baseCharge, perKm, minKm, maxKm, withdrawn: withdrawn === 1 };
 }
 
-function deedOf({ details }: CityEdit, hydrant: Hydrant, tariff: Identity) {
+function entryOf({ details }: CityEdit, hydrant: Hydrant, tariff: Identity) {
   const label = `${hydrant.name}, ${en.size(tariff.tankerSize, details.unit)}, ${tariff.effectiveFrom}`;
   return { kind: 'tariff', recordId: tariffKey(tariff), label } as const;
 }
@@ -58,7 +58,7 @@ export async function setTariff(edit: CityEdit, input: TariffInput): Promise<voi
     .values({ id: newId(), hydrantId, tankerSize, effectiveFrom, ...columns })
     .onConflict((conflict) => conflict.columns(['hydrantId', 'tankerSize', 'effectiveFrom']).doUpdateSet(columns))
     .execute();
-  await note(edit, { ...deedOf(edit, hydrant, input), before: old && ratesOf(old), after: ratesOf(rates) });
+  await note(edit, { ...entryOf(edit, hydrant, input), before: old && ratesOf(old), after: ratesOf(rates) });
 }
 
 export async function removeTariff(edit: CityEdit, id: string, seen?: number): Promise<void> {
@@ -70,5 +70,5 @@ export async function removeTariff(edit: CityEdit, id: string, seen?: number): P
     throw new Refusal('wrong_status', (say) => say.staff.city.tariffStarted);
   }
   await edit.trx.deleteFrom('tariffs').where('id', '=', id).execute();
-  await note(edit, { ...deedOf(edit, await listedHydrant(edit, tariff.hydrantId), tariff), before: ratesOf(tariff) });
+  await note(edit, { ...entryOf(edit, await listedHydrant(edit, tariff.hydrantId), tariff), before: ratesOf(tariff) });
 }

@@ -42,7 +42,8 @@ export function crossingOf(ring: Position[]): Position | undefined {
 
   function runOf(first: number, end: number): Run {
     if (end - first === 1) {
-      const [[x1, y1], [x2, y2]] = [at(first), at(end)];
+      const [x1, y1] = at(first);
+      const [x2, y2] = at(end);
       return { first, end, west: min(x1, x2), south: min(y1, y2), east: max(x1, x2), north: max(y1, y2) };
     }
     const [a, b] = split(first, end);
@@ -66,7 +67,9 @@ export function crossingOf(ring: Position[]): Position | undefined {
 
   /** Point `i`, if the ring passes there from one side of edge `j` to the other. */
   function throughCorner(i: number, j: number): Point | undefined {
-    const [corner, from, to] = [at(i), at(j), at(j + 1)];
+    const corner = at(i);
+    const from = at(j);
+    const to = at(j + 1);
     const along = (corner[0] - from[0]) * (to[0] - corner[0]) + (corner[1] - from[1]) * (to[1] - corner[1]);
     const shared = corner[0] === from[0] && corner[1] === from[1];
     if (along <= 0 && !shared) return undefined;
@@ -75,7 +78,10 @@ export function crossingOf(ring: Position[]): Position | undefined {
   }
 
   function ofEdges(i: number, j: number): Point | undefined {
-    const [a, b, c, d] = [at(i), at(i + 1), at(j), at(j + 1)];
+    const a = at(i);
+    const b = at(i + 1);
+    const c = at(j);
+    const d = at(j + 1);
     if (side(c, d, a) === 0) return throughCorner(i, j);
     if (side(a, b, c) === 0) return throughCorner(j, i);
     if (side(a, b, c) * side(a, b, d) >= 0 || side(c, d, a) * side(c, d, b) >= 0) return undefined;

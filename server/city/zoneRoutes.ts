@@ -1,10 +1,10 @@
 import { limits } from '../../domain/limits';
 import { Coverage, PinInput, Zone, ZoneImport, ZoneImportInput, ZoneInput } from '../../domain/schemas/admin';
 import { IdParams, pageOf, patchOf, Seen } from '../../domain/schemas/common';
-import { needs, viewerOf } from '../core/access';
-import { attemptOf, created, createSchema } from '../core/creates';
-import { freshCity, noContent, whole, type Routes } from '../core/routes';
-import { withUploadLimit } from '../core/uploads';
+import { needs, viewerOf } from '../core/access/callers';
+import { attemptOf, created, createSchema } from '../core/api/creates';
+import { freshCity, noContent, whole, type Routes } from '../core/api/routes';
+import { withUploadLimit } from '../core/api/uploads';
 import { coverageAt } from '../quotes/quotes';
 import { invalid, tooLarge } from '../refusal';
 import { addToCity, changeCity, found } from './edit';

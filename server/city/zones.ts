@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { limits } from '../../domain/limits';
 import type { ZoneImport } from '../../domain/schemas/admin';
 import type { Bounds } from '../../domain/schemas/city';
-import { checkVersion } from '../core/versions';
+import { checkVersion } from '../core/writes/versions';
 import type { Db, Row } from '../db/tables';
 import { newId } from '../db/values';
 import { invalid, Refusal } from '../refusal';
@@ -149,10 +149,8 @@ export async function putZones(
   isLeaving: (key: string) => boolean = () => false,
 ) {
   const stored = await storedZones(edit.trx).execute();
-  const [byKey, taken] = [
-    new Map(stored.map((zone) => [zoneKey(zone.name), zone])),
-    new Set(stored.map(({ id }) => id)),
-  ];
+  const byKey = new Map(stored.map((zone) => [zoneKey(zone.name), zone]));
+  const taken = new Set(stored.map(({ id }) => id));
   const staying = [...byKey.keys()].filter((key) => !isLeaving(key));
   checkRoom(staying.length, zones.filter(({ name }) => !byKey.has(zoneKey(name))).length);
   const counts: Omit<ZoneImport, 'notes'> = { added: 0, changed: 0, unchanged: 0 };

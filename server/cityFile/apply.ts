@@ -5,8 +5,8 @@ import { addStaff, saveStaff, staffWhere } from '../city/staff';
 import { removeTariff, setTariff, tariffKey } from '../city/tariffs';
 import { putZones, removeZone } from '../city/zones';
 import { zoneKey } from '../city/zoneText';
-import type { Deed } from '../core/audit';
-import { readHydrants } from '../core/city';
+import { readHydrants } from '../core/loadedCity/city';
+import type { AuditEntry } from '../core/writes/audit';
 import type { Database } from '../db/database';
 import { newId } from '../db/values';
 import { Fault } from '../refusal';
@@ -37,7 +37,8 @@ async function applyPlan(edit: CityEdit, plan: CityPlan): Promise<string[]> {
 
   const stored = new Map((await readHydrants(edit.trx)).map((hydrant) => [hydrant.id, hydrant]));
   for (const { zones, tariffs, ...facts } of plan.hydrants) {
-    const [old, input] = [stored.get(facts.code), { ...facts, zoneIds: zones.map((key) => ids.get(key) as string) }];
+    const old = stored.get(facts.code);
+    const input = { ...facts, zoneIds: zones.map((key) => ids.get(key) as string) };
     stored.delete(facts.code);
     await (old?.listed ? saveHydrant(edit, old.id, input) : addHydrant(edit, input));
     for (const tariff of tariffs) await setTariff(edit, tariff);
@@ -53,7 +54,7 @@ async function applyPlan(edit: CityEdit, plan: CityPlan): Promise<string[]> {
 }
 
 export interface Loaded {
-  deeds: Deed[];
+  entries: AuditEntry[];
   /** The changes made on screen that the file undoes. */
   undone: string[];
   notes: string[];
@@ -72,7 +73,7 @@ export async function applyCity(
   async function work(edit: CityEdit): Promise<void> {
     const notes = await applyPlan(edit, plan);
     const undone = await undoneScreenChanges(edit);
-    loaded = { deeds: edit.deeds, undone, notes: [...plan.notes, ...notes] };
+    loaded = { entries: edit.entries, undone, notes: [...plan.notes, ...notes] };
     if (dryRun) throw new RolledBack();
     if (undone.length > 0 && !overwrite) {
       const advice = 'To keep them, start from: tanker export DIR. To let this file win, add --overwrite.';

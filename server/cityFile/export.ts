@@ -4,8 +4,8 @@ import { join } from 'node:path';
 import { Document, isScalar, visit } from 'yaml';
 import { detailsOf } from '../city/details';
 import { staffWhere } from '../city/staff';
-import { listedHydrants } from '../core/city';
 import type { Context } from '../core/context';
+import { listedHydrants } from '../core/loadedCity/city';
 import { Fault } from '../refusal';
 import { meansNothing } from './yamlFile';
 
@@ -18,7 +18,12 @@ export async function exportCity({ db, city }: Context, dir: string): Promise<st
   const { places, zones } = city;
   const staff = await staffWhere(db, { role: 'staff', active: 1 }).execute();
   const hydrants = listedHydrants(city).map(({ id, name, lat, lng, zoneIds, active, dailyCapacity, tariffs }) => ({
-    ...{ code: id, name, lat, lng, active, dailyCapacity },
+    code: id,
+    name,
+    lat,
+    lng,
+    active,
+    dailyCapacity,
     zone: zones.filter((zone) => zoneIds.includes(zone.id)).map((zone) => zone.name),
     tariffs: tariffs.map(({ tankerSize, baseCharge, perKm, minKm, maxKm, effectiveFrom, withdrawn }) =>
       withdrawn

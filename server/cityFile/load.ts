@@ -5,9 +5,9 @@ import { isPostgresUrl } from '../db/database';
 import { openDatabase, openRehearsal } from '../db/open';
 import { applyCity, type Loaded } from './apply';
 import { readCityFile, type CityPlan } from './read';
-import { describeDeed } from './undone';
+import { describeEntry } from './undone';
 
-function describeLoad(plan: CityPlan, { deeds, undone, notes }: Loaded, where: string, dryRun: boolean): string {
+function describeLoad(plan: CityPlan, { entries, undone, notes }: Loaded, where: string, dryRun: boolean): string {
   const { details, hydrants, staff, zones, places } = plan;
   const counts = `hydrants ${hydrants.length}, staff ${staff.length}, zones ${zones.length}, places ${places.length}`;
   const undoing =
@@ -15,10 +15,10 @@ function describeLoad(plan: CityPlan, { deeds, undone, notes }: Loaded, where: s
       ? [`That ${dryRun ? 'needs --overwrite, as it would undo' : 'undid'} these changes made on screen:`, ...undone]
       : [];
   const lines =
-    deeds.length === 0
+    entries.length === 0
       ? [`${where} already has this file. Nothing changed.`]
       : dryRun
-        ? [`Nothing is saved. A load into ${where} would:`, ...deeds.map((deed) => `  ${describeDeed(deed)}`)]
+        ? [`Nothing is saved. A load into ${where} would:`, ...entries.map((entry) => `  ${describeEntry(entry)}`)]
         : [`Loaded ${details.name} into ${where}: ${counts}.`];
   return [...lines, ...undoing, ...notes].join('\n');
 }

@@ -6,8 +6,8 @@ import { boundsProblem } from '../city/bounds';
 import { detailsOf } from '../city/details';
 import { readZones, type ZoneFile } from '../city/zoneImport';
 import { zoneKey } from '../city/zoneText';
-import type { CityDetails } from '../core/city';
-import { toMobile } from '../core/mobile';
+import type { CityDetails } from '../core/loadedCity/city';
+import { toMobile } from '../core/lookup/mobile';
 import { Fault } from '../refusal';
 import { readText } from './readText';
 import { CityFile } from './schema';
@@ -106,7 +106,13 @@ export async function readCityFile(file: string): Promise<CityPlan> {
   if (problems.length > 0) throw refuse(problems);
 
   const hydrants = data.hydrants.map(({ code, name, lat, lng, zone, active = true, dailyCapacity, tariffs }) => ({
-    ...{ code, name, lat, lng, active, dailyCapacity, zones: zone.map(zoneKey) },
+    code,
+    name,
+    lat,
+    lng,
+    active,
+    dailyCapacity,
+    zones: zone.map(zoneKey),
     tariffs: tariffs.map((tariff) => ({ ...tariff, hydrantId: code })),
   }));
   return { details: detailsOf({ ...data, unit, helpline, utility, languages }), places, hydrants, staff, ...zones };

@@ -1,14 +1,14 @@
 import { DateTime } from 'luxon';
 import type { CityEdit } from '../city/edit';
 import { zoneKey } from '../city/zoneText';
-import type { Deed } from '../core/audit';
+import type { AuditEntry } from '../core/writes/audit';
 
 /** What both a file and a screen can change. */
 const SHARED = ['city', 'hydrant', 'zone', 'tariff', 'staff'] as const;
 
 const shown = (value: unknown): string => JSON.stringify(value ?? null);
 
-export function describeDeed({ action, kind, label, before, after }: Deed): string {
+export function describeEntry({ action, kind, label, before, after }: AuditEntry): string {
   const changes =
     before && after
       ? Object.entries(after).map(
@@ -18,23 +18,27 @@ export function describeDeed({ action, kind, label, before, after }: Deed): stri
   return [`${action} ${kind} ${label}`, changes.join(', ')].filter(Boolean).join(': ');
 }
 
-/** The fields that a deed touched. Adding, removing or deactivating a record touches them all. */
-function fieldsOf({ kind, before, after }: Deed): string[] | undefined {
+/** The fields that an entry touched. Adding, removing or deactivating a record touches them all. */
+function fieldsOf({ kind, before, after }: AuditEntry): string[] | undefined {
   return before && after && !(kind === 'staff' && 'active' in after) ? Object.keys(after) : undefined;
 }
 
-function overlap(ours: Deed, theirs: Deed): boolean {
-  const [ourFields, theirFields] = [fieldsOf(ours), fieldsOf(theirs)];
+function overlap(ours: AuditEntry, theirs: AuditEntry): boolean {
+  const ourFields = fieldsOf(ours);
+  const theirFields = fieldsOf(theirs);
   return !ourFields || !theirFields || ourFields.some((name) => theirFields.includes(name));
 }
 
 /** A file knows a zone by its name and a clerk by their mobile, so it brings back under a new id what lost one of those. */
-function fileKey(kind: Deed['kind'], { name, mobile }: { name?: string; mobile?: string } = {}): string | undefined {
+function fileKey(
+  kind: AuditEntry['kind'],
+  { name, mobile }: { name?: string; mobile?: string } = {},
+): string | undefined {
   return kind === 'zone' ? name && zoneKey(name) : mobile;
 }
 
-/** The changes that admins made since the last load, and that this edit's deeds go against. One a line. */
-export async function undoneScreenChanges({ trx, deeds, details }: CityEdit): Promise<string[]> {
+/** The changes that admins made since the last load, and that this edit's entries go against. One a line. */
+export async function undoneScreenChanges({ trx, entries, details }: CityEdit): Promise<string[]> {
   const rows = await trx
     .selectFrom('audit')
     .selectAll()
@@ -44,11 +48,11 @@ export async function undoneScreenChanges({ trx, deeds, details }: CityEdit): Pr
     .where('action', 'in', ['add', 'change', 'remove'])
     .orderBy('seq')
     .execute();
-  const byRecord = new Map(deeds.map((deed) => [`${deed.kind} ${deed.recordId}`, deed]));
-  const added = new Set(deeds.map(({ kind, before, after }) => !before && fileKey(kind, after)).filter(Boolean));
+  const byRecord = new Map(entries.map((entry) => [`${entry.kind} ${entry.recordId}`, entry]));
+  const added = new Set(entries.map(({ kind, before, after }) => !before && fileKey(kind, after)).filter(Boolean));
 
   return rows.flatMap((row) => {
-    const theirs: Deed = {
+    const theirs: AuditEntry = {
       ...row,
       before: JSON.parse(row.before ?? 'null') ?? undefined,
       after: JSON.parse(row.after ?? 'null') ?? undefined,
@@ -56,7 +60,7 @@ export async function undoneScreenChanges({ trx, deeds, details }: CityEdit): Pr
     const ours = byRecord.get(`${row.kind} ${row.recordId}`);
     if (!(ours && overlap(ours, theirs)) && !added.has(fileKey(row.kind, theirs.before))) return [];
     const when = DateTime.fromMillis(row.at, { zone: details.timeZone }).toFormat('yyyy-MM-dd HH:mm');
-    return `  ${when}, ${row.staffName}: ${describeDeed(theirs)}`;
+    return `  ${when}, ${row.staffName}: ${describeEntry(theirs)}`;
   });
 }
 

@@ -3,15 +3,15 @@ import { limits } from '../../domain/limits';
 import type { ComplaintInput } from '../../domain/schemas/complaint';
 import { ownAddress } from '../consumers/addresses';
 import { lockConsumer, readConsumer } from '../consumers/consumers';
-import { putOnRecord } from '../core/audit';
+import { partyOf, scopeOf, staffColumns, type Viewer } from '../core/access/actors';
 import type { Context } from '../core/context';
-import { answeringHydrant } from '../core/coverage';
-import { writeOnce, type Attempt } from '../core/once';
-import { partyOf, scopeOf, staffColumns, type Viewer } from '../core/who';
+import { answeringHydrant } from '../core/loadedCity/coverage';
+import { writeAudit } from '../core/writes/audit';
+import { writeOnce, type Attempt } from '../core/writes/idempotency';
 import type { Db, Tables } from '../db/tables';
 import { complaintNo } from '../db/values';
 import { notFound, Refusal } from '../refusal';
-import { tellOfFiling } from './news';
+import { notifyOfFiling } from './notifications';
 import { readComplaint } from './read';
 
 export async function insertComplaint(
@@ -24,7 +24,7 @@ export async function insertComplaint(
     .values({ ...values, status: 'open', createdAt: ctx.now() })
     .returningAll()
     .executeTakeFirstOrThrow();
-  await tellOfFiling(ctx, trx, complaint);
+  await notifyOfFiling(ctx, trx, complaint);
   return complaint.seq;
 }
 
@@ -75,8 +75,8 @@ export function fileComplaint(
     const requestSeq = request?.seq;
     const complaint = { id, consumerId, hydrantId, requestSeq, category, text, ...staffColumns(viewer) };
     const seq = await insertComplaint(ctx, trx, { ...complaint, fromDispute: 0 });
-    const deed = { kind: 'complaint', recordId: id, label: complaintNo(seq), after: { hydrantId } } as const;
-    if (partyOf(viewer) === 'admin') await putOnRecord({ trx, actor: viewer, now: ctx.now() }, deed);
+    const entry = { kind: 'complaint', recordId: id, label: complaintNo(seq), after: { hydrantId } } as const;
+    if (partyOf(viewer) === 'admin') await writeAudit({ trx, actor: viewer, now: ctx.now() }, entry);
   }
 
   return writeOnce(ctx, attempt, {

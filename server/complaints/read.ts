@@ -5,15 +5,15 @@ import type { ListQuery, RankedPage } from '../../domain/schemas/common';
 import type { Complaint } from '../../domain/schemas/complaint';
 import { DAY } from '../../domain/time';
 import { contactColumns, contactOf } from '../consumers/consumers';
-import { hydrantRef } from '../core/city';
+import { isStaffSide, listScope, scopeOf, type Scope, type Viewer } from '../core/access/actors';
+import { may } from '../core/access/roles';
 import type { Context } from '../core/context';
-import { may } from '../core/roles';
-import { readByHydrant, searchFor, unindexed } from '../core/search';
-import { isStaffSide, listScope, scopeOf, type Scope, type Viewer } from '../core/who';
+import { hydrantRef } from '../core/loadedCity/city';
+import { readByHydrant, searchFor, unindexed } from '../core/lookup/search';
 import type { Row } from '../db/tables';
 import { complaintNo, complaintSeqOf, isoTime, readPage, requestNo } from '../db/values';
 import { notFound } from '../refusal';
-import { readColumn } from './news';
+import { readColumn } from './unread';
 
 export function statusAt({ status, resolvedAt }: Row<'complaints'>, now: number): ComplaintStatus {
   return resolvedAt !== null && now >= resolvedAt + limits.reopenDays * DAY ? 'closed' : status;
@@ -48,7 +48,8 @@ async function present(ctx: Context, viewer: Viewer, rows: Rows): Promise<Compla
     .execute();
 
   return rows.map((row) => {
-    const [status, read] = [statusAt(row, ctx.now()), row[readColumn(viewer)]];
+    const status = statusAt(row, ctx.now());
+    const read = row[readColumn(viewer)];
     return {
       id: row.id,
       version: row.version,

@@ -10,13 +10,13 @@ import {
   ReplyInput,
 } from '../../domain/schemas/complaint';
 import { ReasonInput } from '../../domain/schemas/request';
-import { consumerIdOf, needs, viewerOf } from '../core/access';
-import { attemptOf, created, createSchema, IdempotencyHeaders } from '../core/creates';
-import type { Routes } from '../core/routes';
+import { consumerIdOf, needs, viewerOf } from '../core/access/callers';
+import { attemptOf, created, createSchema, IdempotencyHeaders } from '../core/api/creates';
+import type { Routes } from '../core/api/routes';
 import { fileComplaint } from './file';
-import { markRead } from './news';
 import { listComplaints, readComplaint } from './read';
 import { changeComplaint, type Said } from './thread';
+import { markRead } from './unread';
 
 export const complaintRoutes: Routes = (app, ctx) => {
   const one = { params: IdParams, response: { 200: Complaint } };

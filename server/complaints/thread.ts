@@ -1,18 +1,19 @@
 import { type ComplaintAction } from '../../domain/complaintStatus';
 import { limits } from '../../domain/limits';
 import type { Complaint } from '../../domain/schemas/complaint';
-import { putOnRecord } from '../core/audit';
+import { isStaffSide, partyOf, scopeOf, staffIdOf, type Viewer } from '../core/access/actors';
+import { may } from '../core/access/roles';
 import type { Context } from '../core/context';
-import { writeOnce, type Attempt } from '../core/once';
-import { may } from '../core/roles';
-import { checkVersion, outOfStep } from '../core/versions';
-import { isStaffSide, partyOf, scopeOf, staffIdOf, type Viewer } from '../core/who';
+import { writeAudit } from '../core/writes/audit';
+import { writeOnce, type Attempt } from '../core/writes/idempotency';
+import { checkVersion, outOfStep } from '../core/writes/versions';
 import type { Db, Row } from '../db/tables';
 import { complaintNo } from '../db/values';
 import { notFound, Refusal } from '../refusal';
 import { complaintHydrant } from './file';
-import { readColumn, tellOfChange } from './news';
+import { notifyOfChange } from './notifications';
 import { allowedComplaintActions, readComplaint, statusAt } from './read';
+import { readColumn } from './unread';
 
 type ComplaintRow = Row<'complaints'>;
 
@@ -66,7 +67,8 @@ async function change(ctx: Context, trx: Db, viewer: Viewer, id: string, action:
   const own = await thread.where('by', '=', sideOf(viewer)).execute();
   if (isDone(complaint, action, said) && (text === undefined || own.some((reply) => reply.text === text))) return;
 
-  const [at, number] = [ctx.now(), complaintNo(complaint.seq)];
+  const at = ctx.now();
+  const number = complaintNo(complaint.seq);
   const status = statusAt(complaint, at);
   if (!allowedComplaintActions(viewer, status).includes(action)) {
     throw outOfStep(complaint, version, 'wrong_status', (say) => say.write.notNow(number, status));
@@ -96,11 +98,11 @@ async function change(ctx: Context, trx: Db, viewer: Viewer, id: string, action:
     .where('seq', '=', complaint.seq)
     .returningAll()
     .executeTakeFirstOrThrow();
-  await tellOfChange(ctx, trx, viewer, [complaint, changed], text);
+  await notifyOfChange(ctx, trx, viewer, [complaint, changed], text);
 
   if (partyOf(viewer) === 'admin') {
     const [before, after] = [complaint, columns].map((row) => ({ status: row.status, hydrantId: row.hydrantId }));
-    await putOnRecord(
+    await writeAudit(
       { trx, actor: viewer, now: at },
       { kind: 'complaint', recordId: id, label: number, action, before, after },
     );

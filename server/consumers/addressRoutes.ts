@@ -1,8 +1,8 @@
 import { Address, AddressInput, AddressPatch, ForConsumer } from '../../domain/schemas/account';
 import { IdParams, pageOf, Seen } from '../../domain/schemas/common';
-import { consumerIdOf, needs, viewerOf } from '../core/access';
-import { attemptOf, created, createSchema } from '../core/creates';
-import { noContent, whole, type Routes } from '../core/routes';
+import { consumerIdOf, needs, viewerOf } from '../core/access/callers';
+import { attemptOf, created, createSchema } from '../core/api/creates';
+import { noContent, whole, type Routes } from '../core/api/routes';
 import { addAddress, deleteAddress, listAddresses, updateAddress } from './addresses';
 
 export const addressRoutes: Routes = (app, ctx) => {

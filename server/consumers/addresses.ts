@@ -1,12 +1,12 @@
 import { limits } from '../../domain/limits';
 import type { Address, AddressInput, AddressPatch } from '../../domain/schemas/account';
 import type { Point } from '../../domain/schemas/common';
-import type { City } from '../core/city';
+import { scopeOf, type Viewer } from '../core/access/actors';
 import type { Context } from '../core/context';
-import { servingHydrant, zonesHolding } from '../core/coverage';
-import { claimKey, writeOnce, type Attempt } from '../core/once';
-import { checkVersion, edited } from '../core/versions';
-import { scopeOf, type Viewer } from '../core/who';
+import type { City } from '../core/loadedCity/city';
+import { servingHydrant, zonesHolding } from '../core/loadedCity/coverage';
+import { claimKey, writeOnce, type Attempt } from '../core/writes/idempotency';
+import { checkVersion, edited } from '../core/writes/versions';
 import type { Reader, Row } from '../db/tables';
 import { notFound, Refusal } from '../refusal';
 import { lockConsumer, readConsumer, recordForConsumer } from './consumers';

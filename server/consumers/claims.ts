@@ -1,17 +1,17 @@
 // A typed bill's number is a claim, until the consumer's mobile proves it or staff approve it.
 import type { LinkInput } from '../../domain/schemas/account';
 import { registerRows } from '../auth/matches';
-import { listedHydrants } from '../core/city';
+import { scopeOf, type Viewer } from '../core/access/actors';
+import { may } from '../core/access/roles';
 import type { Context } from '../core/context';
-import { answeringHydrant } from '../core/coverage';
-import { may } from '../core/roles';
-import { checkVersion, outOfStep } from '../core/versions';
-import { scopeOf, type Viewer } from '../core/who';
+import { listedHydrants } from '../core/loadedCity/city';
+import { answeringHydrant } from '../core/loadedCity/coverage';
+import { checkVersion, outOfStep } from '../core/writes/versions';
 import type { Db } from '../db/tables';
 import { notFound, Refusal } from '../refusal';
 import { ownAddress } from './addresses';
+import { linkProven } from './autoLink';
 import { lockConsumer, recordForConsumer, type ConsumerRow } from './consumers';
-import { linkProven } from './proof';
 
 export const dropClaim = (trx: Db, id: string) => trx.deleteFrom('claims').where('consumerId', '=', id).execute();
 
@@ -76,7 +76,7 @@ export function judgeClaim(ctx: Context, viewer: Viewer, id: string, { approve, 
     await dropClaim(trx, id);
     if (approve) await liftUnlink(trx, consumer);
     else if (consumer.link === 'verified') await holdUnlink(trx, consumer);
-    const deed = { action: approve ? 'approve' : 'refuse', before: { link: consumer.link }, after: { link } };
-    await recordForConsumer(ctx, trx, viewer, consumer, deed);
+    const entry = { action: approve ? 'approve' : 'refuse', before: { link: consumer.link }, after: { link } };
+    await recordForConsumer(ctx, trx, viewer, consumer, entry);
   });
 }

@@ -1,7 +1,7 @@
 import type { Consumer, ConsumerContact } from '../../domain/schemas/account';
-import { putOnRecord, type Deed } from '../core/audit';
+import type { Viewer } from '../core/access/actors';
 import type { Context } from '../core/context';
-import type { Viewer } from '../core/who';
+import { writeAudit, type AuditEntry } from '../core/writes/audit';
 import type { Db, Reader, Row } from '../db/tables';
 import { isoTime } from '../db/values';
 import { notFound } from '../refusal';
@@ -43,8 +43,8 @@ export async function recordForConsumer(
   trx: Db,
   actor: Viewer,
   { id, consumerNo }: Pick<ConsumerRow, 'id' | 'consumerNo'>,
-  deed: Pick<Deed, 'action' | 'before' | 'after'>,
+  entry: Pick<AuditEntry, 'action' | 'before' | 'after'>,
 ): Promise<void> {
   if (actor.role === 'consumer') return;
-  await putOnRecord({ trx, actor, now: now() }, { kind: 'consumer', recordId: id, label: consumerNo, ...deed });
+  await writeAudit({ trx, actor, now: now() }, { kind: 'consumer', recordId: id, label: consumerNo, ...entry });
 }

@@ -1,8 +1,8 @@
 // Deleting an account. Its rows stay for the reports, with their numbers, times and amounts, and nothing else.
 import { clearLocks } from '../auth/locks';
+import type { Viewer } from '../core/access/actors';
 import type { Context } from '../core/context';
-import { checkVersion } from '../core/versions';
-import type { Viewer } from '../core/who';
+import { checkVersion } from '../core/writes/versions';
 import type { Db } from '../db/tables';
 import { requestNo } from '../db/values';
 import { notFound, Refusal } from '../refusal';
@@ -79,8 +79,8 @@ export function eraseConsumer(ctx: Context, viewer: Viewer, id: string, version?
     const ownRows = trx.selectFrom('register').select('number').where('mobile', '=', consumer.mobile);
     await trx.deleteFrom('unlinks').where('consumerId', '=', id).where('number', 'not in', ownRows).execute();
     await trx.deleteFrom('preferences').where('ownerId', '=', id).execute();
-    const deeds = trx.selectFrom('audit').select(['seq', 'before', 'after']);
-    for (const { seq, before, after } of await deeds.where('recordId', 'in', aboutConsumer(trx, id)).execute()) {
+    const entries = trx.selectFrom('audit').select(['seq', 'before', 'after']);
+    for (const { seq, before, after } of await entries.where('recordId', 'in', aboutConsumer(trx, id)).execute()) {
       const values = { before: withoutWords(before), after: withoutWords(after) };
       await trx.updateTable('audit').set(values).where('seq', '=', seq).execute();
     }

@@ -1,9 +1,9 @@
 // Bill numbers run in order, so finding people by number is limited: otherwise a desk could copy the whole register.
 import { limits } from '../../domain/limits';
 import { HOUR } from '../../domain/time';
-import { putOnRecord } from '../core/audit';
+import { ownerIdOf, type Viewer } from '../core/access/actors';
 import type { Context } from '../core/context';
-import { ownerIdOf, type Viewer } from '../core/who';
+import { writeAudit } from '../core/writes/audit';
 import type { Db } from '../db/tables';
 import { waitRefusal } from '../refusal';
 
@@ -16,7 +16,7 @@ async function recordLimit(trx: Db, viewer: Viewer, now: number): Promise<void> 
     .select('seq')
     .where((eb) => eb.and(entry));
   if (await entries.where('at', '>', now - HOUR).executeTakeFirst()) return;
-  await putOnRecord(
+  await writeAudit(
     { trx, actor: viewer, now },
     { ...entry, label: viewer.name, after: { lookUps: limits.lookUpsPerHour } },
   );

@@ -4,10 +4,10 @@ import { numberSecret } from '../auth/choose';
 import { triesLeftAt } from '../auth/guesses';
 import { findLock } from '../auth/locks';
 import { matchesOf, registerRows } from '../auth/matches';
+import { scopeOf, type Viewer } from '../core/access/actors';
+import { may } from '../core/access/roles';
 import type { Context } from '../core/context';
-import { may } from '../core/roles';
-import { searchFor } from '../core/search';
-import { scopeOf, type Viewer } from '../core/who';
+import { searchFor } from '../core/lookup/search';
 import type { Reader } from '../db/tables';
 import { readPage, requestNo } from '../db/values';
 import { readPreferences } from '../outbox/preferences';
@@ -73,7 +73,8 @@ export async function readRecord(ctx: Context, viewer: Viewer, id: string): Prom
 
 /** Only a whole mobile or number finds anyone, so that the register cannot be browsed. */
 async function search(ctx: Context, viewer: Viewer, typed: string) {
-  const [{ db }, { consumers, mobile, number }] = [ctx, searchFor(ctx, typed)];
+  const { db } = ctx;
+  const { consumers, mobile, number } = searchFor(ctx, typed);
   const found = withClaims(db).where('consumers.id', 'in', consumers);
   const byNumber = await registerRows(db).where('number', '=', number).where('holder.id', 'is', null).execute();
   const people = [...(await found.execute()), ...byNumber.map((row) => ({ ...row, id: row.number }))];

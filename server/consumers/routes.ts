@@ -11,15 +11,15 @@ import {
 import { IdParams, Seen } from '../../domain/schemas/common';
 import { unlock } from '../auth/codes';
 import { signOutEverywhere } from '../auth/sessions';
-import { consumerIdOf, needs, viewerOf } from '../core/access';
-import { attemptOf, created, createSchema } from '../core/creates';
-import { noContent, type Routes } from '../core/routes';
+import { consumerIdOf, needs, viewerOf } from '../core/access/callers';
+import { attemptOf, created, createSchema } from '../core/api/creates';
+import { noContent, type Routes } from '../core/api/routes';
 import { readPreferences, savePreferences } from '../outbox/preferences';
 import { judgeClaim } from './claims';
 import { lockConsumer, readConsumer, recordForConsumer } from './consumers';
 import { eraseConsumer } from './erase';
 import { listConsumers, readRecord } from './records';
-import { register } from './register';
+import { signUp } from './signUp';
 import { countTypedNumber } from './typedNumber';
 import { updateConsumer } from './update';
 
@@ -29,7 +29,7 @@ export const consumerRoutes: Routes = (app, ctx) => {
   app.post(
     '/consumers',
     { config: needs('consumers.add'), schema: createSchema(RegisterInput, Consumer) },
-    async (call, reply) => created(reply, await register(ctx, call.caller, call.body, attemptOf(call))),
+    async (call, reply) => created(reply, await signUp(ctx, call.caller, call.body, attemptOf(call))),
   );
 
   app.get(
@@ -74,9 +74,11 @@ export const consumerRoutes: Routes = (app, ctx) => {
     '/consumers/:id/language',
     { config: needs('consumers.setLanguage'), schema: { ...one, body: LanguageInput } },
     async (call) => {
-      const [viewer, { id }] = [viewerOf(call), call.params];
+      const viewer = viewerOf(call);
+      const { id } = call.params;
       await ctx.transact(async (trx) => {
-        const [consumer, { language }] = [await lockConsumer(ctx, trx, id), await readPreferences(ctx.city, trx, id)];
+        const consumer = await lockConsumer(ctx, trx, id);
+        const { language } = await readPreferences(ctx.city, trx, id);
         if (language === call.body.language) return;
         await savePreferences(ctx.city, trx, id, call.body);
         await recordForConsumer(ctx, trx, viewer, consumer, {

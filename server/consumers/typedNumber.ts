@@ -1,8 +1,8 @@
 import { judgeNumber } from '../auth/choose';
 import { countOf, matchesOf } from '../auth/matches';
-import { sessionOf } from '../core/access';
+import { isStaffSide, isViewer, type Caller } from '../core/access/actors';
+import { sessionOf } from '../core/access/callers';
 import type { ServiceContext } from '../core/context';
-import { isStaffSide, isViewer, type Caller } from '../core/who';
 import { countLookUps } from './lookUps';
 
 /**

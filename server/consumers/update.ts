@@ -1,13 +1,13 @@
 import { limits } from '../../domain/limits';
 import type { Consumer, ConsumerPatch } from '../../domain/schemas/account';
 import { matchesOf } from '../auth/matches';
+import type { Viewer } from '../core/access/actors';
+import { may } from '../core/access/roles';
 import type { Context } from '../core/context';
-import { requireMobile } from '../core/mobile';
-import { may } from '../core/roles';
-import { edited } from '../core/versions';
-import type { Viewer } from '../core/who';
+import { requireMobile } from '../core/lookup/mobile';
+import { edited } from '../core/writes/versions';
 import type { Db } from '../db/tables';
-import { textAccount } from '../outbox/tell';
+import { textAccount } from '../outbox/notify';
 import { invalid, Refusal } from '../refusal';
 import { ownAddress } from './addresses';
 import { settleLink } from './claims';
@@ -30,7 +30,8 @@ async function followMobile(ctx: Context, trx: Db, before: ConsumerRow, mobile: 
     .where('subject', 'in', aboutConsumer(trx, before.id))
     .where('to', '=', before.mobile)
     .execute();
-  const [{ consumerNo }, { helpline }] = [before, ctx.city];
+  const { consumerNo } = before;
+  const { helpline } = ctx.city;
   await textAccount(ctx, trx, before, ({ text }) => text.account.movedAway(consumerNo, helpline));
   await textAccount(ctx, trx, { ...before, mobile }, ({ text }) => text.account.movedHere(consumerNo, helpline));
 }

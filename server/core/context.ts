@@ -1,9 +1,9 @@
 import type { Logger } from 'pino';
-import { readCity, type City } from './city';
 import type { Database } from '../db/database';
-import type { Settings } from '../settings';
 import type { SendPush } from '../providers/fcm';
 import type { Sms } from '../providers/sms';
+import type { Settings } from '../settings';
+import { readCity, type City } from './loadedCity/city';
 
 /** What the rules need. It is enough for a command that runs without the service. */
 export interface Context extends Database {

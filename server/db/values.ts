@@ -28,10 +28,10 @@ export async function readPage<R extends { seq: number }>(
   { limit = limits.pageRows }: ListQuery,
   isOldestFirst: boolean,
   read: (count: number) => Promise<R[]>,
-  placeOf = (row: R): number => row.seq,
+  positionOf = (row: R): number => row.seq,
 ): Promise<RankedPage<R>> {
   const rows = await read(limit + 1);
   const items = rows.slice(0, limit);
-  const ranks = items.map((row) => (isOldestFirst ? placeOf(row) : -placeOf(row)));
-  return { items, ranks, nextCursor: rows.length > limit ? String(placeOf(items.at(-1) as R)) : null };
+  const ranks = items.map((row) => (isOldestFirst ? positionOf(row) : -positionOf(row)));
+  return { items, ranks, nextCursor: rows.length > limit ? String(positionOf(items.at(-1) as R)) : null };
 }

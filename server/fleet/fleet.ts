@@ -1,14 +1,14 @@
 import { plateKeyOf } from '../../domain/numbers';
 import type { Driver, DriverInput, Fleet, Tanker, TankerInput } from '../../domain/schemas/fleet';
 import type { Language } from '../../domain/words';
-import { putOnRecord } from '../core/audit';
+import { scopeOf, type Actor, type Scope } from '../core/access/actors';
 import type { Context } from '../core/context';
-import { checkLanguage, languageIn } from '../core/language';
-import { requireMobile } from '../core/mobile';
-import { writeOnce, type Attempt } from '../core/once';
-import { hydrantsIn } from '../core/search';
-import { edited } from '../core/versions';
-import { scopeOf, type Actor, type Scope } from '../core/who';
+import { checkLanguage, languageIn } from '../core/loadedCity/language';
+import { requireMobile } from '../core/lookup/mobile';
+import { hydrantsIn } from '../core/lookup/search';
+import { writeAudit } from '../core/writes/audit';
+import { writeOnce, type Attempt } from '../core/writes/idempotency';
+import { edited } from '../core/writes/versions';
 import { flag, type Db, type Reader, type Row } from '../db/tables';
 import { requestNo } from '../db/values';
 import { invalid, notFound, Refusal } from '../refusal';
@@ -70,7 +70,7 @@ function factsOf(member: Member) {
 async function record(ctx: Context, trx: Db, actor: Actor, after: Member, before?: Member): Promise<void> {
   const [kind, label] = 'plateNo' in after ? (['tanker', after.plateNo] as const) : (['driver', after.name] as const);
   const values = { before: before && factsOf(before), after: factsOf(after) };
-  await putOnRecord({ trx, actor, now: ctx.now() }, { kind, recordId: after.id, label, ...values });
+  await writeAudit({ trx, actor, now: ctx.now() }, { kind, recordId: after.id, label, ...values });
 }
 
 export async function readFleet({ db }: Context, actor: Actor, hydrantId?: string): Promise<Fleet> {

@@ -7,9 +7,10 @@ import { plateKeyOf } from '../../domain/numbers';
 import { readWhole } from '../../domain/reading';
 import { Size } from '../../domain/schemas/common';
 import type { Fleet } from '../../domain/schemas/fleet';
+import { scopeOf, type Actor } from '../core/access/actors';
 import type { Context } from '../core/context';
-import { toMobile } from '../core/mobile';
-import { scopeOf, type Actor } from '../core/who';
+import { toMobile } from '../core/lookup/mobile';
+import { noKey } from '../core/writes/idempotency';
 import { invalid, notFound, Refusal } from '../refusal';
 import type { Columns } from '../sheets/header';
 import type { Importer, Outcome, Values } from '../sheets/importer';
@@ -47,12 +48,12 @@ const columnsIn = (unit: Unit): Columns<Field> => ({
 });
 
 const unitWords = { gallons: /\s*(gallons?|gals?|g)\.?$/i, litres: /\s*(lit(re|er)s?|ltrs?|l)\.?$/i };
-const once = { content: {} };
 
 function rowReader({ city }: Context): Importer<Field>['read'] {
   const plates = new Map<string, string>();
   return (cells) => {
-    const [plate, driver] = [fields.plateNo.clean(cells.plate ?? ''), fields.name.clean(cells.driver ?? '')];
+    const plate = fields.plateNo.clean(cells.plate ?? '');
+    const driver = fields.name.clean(cells.driver ?? '');
     const size = Size.safeParse(readWhole((cells.size ?? '').trim().replace(unitWords[city.unit], ''))).data;
     const phone = toMobile(cells.phone ?? '', city.country);
     const problem = fields.plateNo.problem(plate) ?? (driver || phone ? fields.name.problem(driver) : undefined);
@@ -74,7 +75,10 @@ export function fleetImport(ctx: Context, actor: Actor, named: string | undefine
   if (!ctx.city.hydrants.get(hydrantId)?.listed) throw notFound('hydrant');
 
   async function saveRow({ tankers, drivers }: Fleet, row: Values<Field>, dryRun: boolean): Promise<Outcome> {
-    const [plateNo, size, name, phone] = [row.plate as string, Number(row.size), row.driver as string, row.phone];
+    const plateNo = row.plate as string;
+    const size = Number(row.size);
+    const name = row.driver as string;
+    const phone = row.phone;
     const tanker = tankers.find((one) => plateKeyOf(one.plateNo) === plateKeyOf(plateNo));
     const namesakes = drivers.filter((one) => isSameName(one.name, name));
     // The tanker's own driver under another phone has a new number. Any other namesake is another person.
@@ -84,14 +88,15 @@ export function fleetImport(ctx: Context, actor: Actor, named: string | undefine
     if (dryRun || outcome === 'unchanged') return outcome;
 
     if (phone && driver) Object.assign(driver, await updateDriver(ctx, actor, driver.id, { phone }));
-    else if (phone) drivers.push((driver = (await addDriver(ctx, actor, { hydrantId, name, phone }, once)).record));
+    else if (phone) drivers.push((driver = (await addDriver(ctx, actor, { hydrantId, name, phone }, noKey)).record));
     if (tanker) await updateTanker(ctx, actor, tanker.id, { size, driverId: driver?.id });
-    else await addTanker(ctx, actor, { hydrantId, plateNo, size, driverId: driver?.id }, once);
+    else await addTanker(ctx, actor, { hydrantId, plateNo, size, driverId: driver?.id }, noKey);
     return outcome;
   }
 
   async function save(rows: Values<Field>[], dryRun: boolean): Promise<Outcome[]> {
-    const [fleet, outcomes] = [await readFleet(ctx, actor, hydrantId), [] as Outcome[]];
+    const fleet = await readFleet(ctx, actor, hydrantId);
+    const outcomes = [] as Outcome[];
     for (const row of rows) {
       const outcome = await saveRow(fleet, row, dryRun).catch((error: unknown) => {
         if (error instanceof Refusal) return error.phrase;

@@ -1,10 +1,10 @@
 import { HydrantQuery, IdParams, patchOf } from '../../domain/schemas/common';
 import { Driver, DriverInput, Fleet, Tanker, TankerInput } from '../../domain/schemas/fleet';
 import { ImportQuery, ImportReport } from '../../domain/schemas/imports';
-import { needs, viewerOf } from '../core/access';
-import { attemptOf, created, createSchema } from '../core/creates';
-import type { Routes } from '../core/routes';
-import { importBody, withUploads } from '../core/uploads';
+import { needs, viewerOf } from '../core/access/callers';
+import { attemptOf, created, createSchema } from '../core/api/creates';
+import type { Routes } from '../core/api/routes';
+import { importBody, withUploads } from '../core/api/uploads';
 import { addDriver, addTanker, readFleet, updateDriver, updateTanker } from './fleet';
 import { fleetImport } from './import';
 

@@ -1,6 +1,6 @@
 import type { Preferences } from '../../domain/schemas/account';
-import type { City } from '../core/city';
-import { checkLanguage, languageIn } from '../core/language';
+import type { City } from '../core/loadedCity/city';
+import { checkLanguage, languageIn } from '../core/loadedCity/language';
 import { flag, type Db, type Reader, type Row } from '../db/tables';
 
 type Stored = { [Name in keyof Preferences]?: Row<'preferences'>[Name] | null };

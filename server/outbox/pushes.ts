@@ -1,7 +1,7 @@
 import type { DeviceTokenInput } from '../../domain/schemas/account';
 import { HOUR, MINUTE, SECOND } from '../../domain/time';
+import type { Session } from '../core/access/actors';
 import type { Context, ServiceContext } from '../core/context';
-import type { Session } from '../core/who';
 import type { Db, Row } from '../db/tables';
 import { PushRefused, type Push } from '../providers/fcm';
 import { claimDue } from './claim';
@@ -13,7 +13,7 @@ const FIRST_RETRY = 10 * SECOND;
 /** A phone that is off for longer gets the text, and the app reads the record when it opens. */
 const LIFE = HOUR;
 
-export type PushNews = Pick<Push, 'title' | 'body' | 'data'>;
+export type PushContent = Pick<Push, 'title' | 'body' | 'data'>;
 type Stored = Omit<Push, 'token' | 'tag'>;
 
 /** A push is addressed to a session, so it goes nowhere once that has ended or has lost its token to another. */
@@ -22,9 +22,9 @@ export function queuePush(
   trx: Db,
   tokenHash: string,
   { subject, priority }: Pick<NewMessage, 'subject' | 'priority'>,
-  news: PushNews,
+  content: PushContent,
 ): Promise<void> {
-  const body = JSON.stringify({ ...news, expiresAt: ctx.now() + LIFE } satisfies Stored);
+  const body = JSON.stringify({ ...content, expiresAt: ctx.now() + LIFE } satisfies Stored);
   return queueMessage(ctx, trx, { channel: 'push', subject, to: tokenHash, kind: 'push', body, priority });
 }
 

@@ -1,7 +1,7 @@
 import { DeviceTokenInput, Preferences } from '../../domain/schemas/account';
-import { needs, sessionOf, viewerOf } from '../core/access';
-import { noContent, type Routes } from '../core/routes';
-import { ownerIdOf } from '../core/who';
+import { ownerIdOf } from '../core/access/actors';
+import { needs, sessionOf, viewerOf } from '../core/access/callers';
+import { noContent, type Routes } from '../core/api/routes';
 import { readPreferences, savePreferences } from './preferences';
 import { saveDeviceToken } from './pushes';
 

@@ -46,7 +46,8 @@ export async function callProvider<T>(
     const response = await new Promise<IncomingMessage>((resolve, reject) =>
       call.on('response', resolve).on('error', reject).end(body),
     );
-    const [{ statusCode = 0, headers }, text] = [response, await readText(response)];
+    const { statusCode = 0, headers } = response;
+    const text = await readText(response);
     if (statusCode >= 300) throw new HttpError(statusCode, headers, text);
     const answer = readJson(text, form);
     if (answer === undefined) throw new Error("The provider's answer was not in its documented form");

@@ -1,6 +1,6 @@
 import type { BookingInput, Day } from '../../domain/schemas/request';
-import { closureOn, hydrantRef, type Hydrant } from '../core/city';
 import type { Context } from '../core/context';
+import { closureOn, hydrantRef, type Hydrant } from '../core/loadedCity/city';
 import type { Db, Row } from '../db/tables';
 import { Refusal } from '../refusal';
 

@@ -1,6 +1,6 @@
 import type { Point } from '../../domain/schemas/common';
 import type { ServiceContext } from '../core/context';
-import { straightMetres } from '../core/coverage';
+import { straightMetres } from '../core/loadedCity/coverage';
 import { routeMetres } from '../providers/osrm';
 
 const DETOUR_FACTOR = 1.3;

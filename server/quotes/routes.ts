@@ -1,7 +1,7 @@
 import { Quote, QuoteInput } from '../../domain/schemas/request';
-import { consumerIdOf, needs, viewerOf } from '../core/access';
-import { perAccountLimit } from '../core/rateLimit';
-import type { Routes } from '../core/routes';
+import { consumerIdOf, needs, viewerOf } from '../core/access/callers';
+import { perAccountLimit } from '../core/api/rateLimit';
+import type { Routes } from '../core/api/routes';
 import { createQuote } from './quotes';
 
 export const quoteRoutes: Routes = (app, ctx) => {

@@ -1,8 +1,8 @@
+import type { Actor } from '../core/access/actors';
 import type { Context } from '../core/context';
-import type { Actor } from '../core/who';
 import type { Importer } from '../sheets/importer';
 import { linkConsumers } from './link';
-import { importRecord } from './record';
+import { importProgress } from './progress';
 import { columns, rowReader, type Field } from './rows';
 import { comparer, writeRows } from './save';
 
@@ -11,7 +11,7 @@ const MOST_MOBILES = 50_000;
 
 export function registerImport(ctx: Context, actor: Actor): Importer<Field> {
   const { dialect } = ctx;
-  const { total, write, finish } = importRecord(ctx, actor);
+  const { total, write, finish } = importProgress(ctx, actor);
   const compare = comparer(dialect);
   /** Those that the file's rows have or had. A mobile that loses one row may now prove another. */
   const mobiles = new Set<string>();

@@ -1,8 +1,8 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { limits } from '../../domain/limits';
-import { linkProven, rowsOfMobile } from '../consumers/proof';
+import { linkProven, rowsOfMobile } from '../consumers/autoLink';
 import type { Context } from '../core/context';
-import type { Write } from './record';
+import type { Write } from './progress';
 
 const BATCH = 2000;
 

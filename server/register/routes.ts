@@ -1,7 +1,7 @@
 import { ImportQuery, ImportReport } from '../../domain/schemas/imports';
-import { needs, viewerOf } from '../core/access';
-import type { Routes } from '../core/routes';
-import { importBody, withUploads } from '../core/uploads';
+import { needs, viewerOf } from '../core/access/callers';
+import type { Routes } from '../core/api/routes';
+import { importBody, withUploads } from '../core/api/uploads';
 import { registerImport } from './import';
 
 export const registerRoutes: Routes = (app, ctx) =>

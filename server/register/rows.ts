@@ -1,7 +1,7 @@
 import { parsePhoneNumberFromString, type CountryCode } from 'libphonenumber-js/max';
 import { cleanLine, fields } from '../../domain/fields';
 import { limits } from '../../domain/limits';
-import { toMobile } from '../core/mobile';
+import { toMobile } from '../core/lookup/mobile';
 import type { Tables } from '../db/tables';
 import type { Columns } from '../sheets/header';
 import type { Importer, Values } from '../sheets/importer';

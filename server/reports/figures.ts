@@ -3,8 +3,8 @@ import { sql } from 'kysely';
 import { DateTime } from 'luxon';
 import { limits } from '../../domain/limits';
 import type { Figure } from '../../domain/schemas/report';
-import type { City } from '../core/city';
 import type { Context } from '../core/context';
+import type { City } from '../core/loadedCity/city';
 import type { Reader } from '../db/tables';
 import { invalid } from '../refusal';
 
@@ -20,7 +20,8 @@ export interface Among {
 }
 
 export function cityDays({ timeZone: zone }: City, from = '', to = ''): (Span & { date: string })[] {
-  const [first, last] = [DateTime.fromISO(from, { zone }), DateTime.fromISO(to, { zone })];
+  const first = DateTime.fromISO(from, { zone });
+  const last = DateTime.fromISO(to, { zone });
   const count = Math.round(last.diff(first, 'days').days) + 1;
   if (!(count >= 1 && count <= limits.reportDays)) throw invalid((say) => say.staff.reportSpan, 'to');
   const startOf = (ahead: number) => first.plus({ days: ahead }).startOf('day') as DateTime<true>;

@@ -1,6 +1,6 @@
 import { Report, ReportQuery, type ReportRow } from '../../domain/schemas/report';
-import { needs, viewerOf } from '../core/access';
-import type { Routes } from '../core/routes';
+import { needs, viewerOf } from '../core/access/callers';
+import type { Routes } from '../core/api/routes';
 import { csvFile } from '../sheets/csv';
 import { en } from '../words';
 import { readReport } from './summary';

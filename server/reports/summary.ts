@@ -1,12 +1,12 @@
-import { setImmediate } from 'node:timers/promises';
 import { sql } from 'kysely';
+import { setImmediate } from 'node:timers/promises';
 import type { Report, ReportQuery, ReportRow } from '../../domain/schemas/report';
 import { HOUR } from '../../domain/time';
-import { hydrantRef, listedHydrants } from '../core/city';
+import { scopeOf, type Viewer } from '../core/access/actors';
+import { whole } from '../core/api/routes';
 import type { Context } from '../core/context';
-import { whole } from '../core/routes';
-import { unindexed } from '../core/search';
-import { scopeOf, type Viewer } from '../core/who';
+import { hydrantRef, listedHydrants } from '../core/loadedCity/city';
+import { unindexed } from '../core/lookup/search';
 import { bookingsIn, cityDays, spanOf, tripsIn } from './figures';
 
 const keyColumns = { day: 'hydrantId', hydrant: 'hydrantId', driver: 'driverId', clerk: 'clerkId' } as const;
@@ -44,7 +44,8 @@ export async function readReport(ctx: Context, viewer: Viewer, query: ReportQuer
   const hasBookings = keyColumns[by] === 'hydrantId';
   const hydrants = listedHydrants(ctx.city).flatMap(({ id }) => ((hydrantId ?? id) === id ? id : []));
   const always = by === 'day' ? days.map(({ date }) => date) : by === 'hydrant' ? hydrants : [];
-  const [tallies, total] = [new Map(always.map((key) => [key, newTally()])), newTally()];
+  const tallies = new Map(always.map((key) => [key, newTally()]));
+  const total = newTally();
 
   function add(date: string, row: Partial<Omit<Tally, 'times'>> & { key: string | null; times?: string | null }): void {
     const key = by === 'day' ? date : (row.key ?? '');

@@ -14,7 +14,9 @@ function tripOf(request: Row<'requests'>) {
 }
 
 export async function keepTrip(trx: Db, before: Row<'requests'>, after: Row<'requests'>): Promise<void> {
-  const [old, trip, requestSeq] = [tripOf(before), tripOf(after), after.seq];
+  const old = tripOf(before);
+  const trip = tripOf(after);
+  const requestSeq = after.seq;
   if (old?.disputed === trip?.disputed) return;
   if (old)
     await trx

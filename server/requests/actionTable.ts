@@ -10,13 +10,13 @@ import {
   ReasonInput,
   ReassignInput,
 } from '../../domain/schemas/request';
+import type { Viewer } from '../core/access/actors';
 import type { ServiceContext } from '../core/context';
-import type { Viewer } from '../core/who';
 import { acceptance, dispute, withReason } from './actions';
 import type { Change } from './change';
 import { crewChange } from './crew';
+import { delivery } from './delivery';
 import { postponement, reassignment, recall } from './moves';
-import { delivery } from './proof';
 
 interface Call {
   ctx: ServiceContext;

@@ -1,15 +1,15 @@
 import { fields } from '../../domain/fields';
 import { limits } from '../../domain/limits';
 import { compactNumber } from '../../domain/numbers';
+import { repriced, totalCharge } from '../../domain/price';
 import type { DisputeInput } from '../../domain/schemas/request';
 import { HOUR } from '../../domain/time';
-import type { Viewer } from '../core/who';
 import { complaintHydrant, insertComplaint } from '../complaints/file';
 import { readConsumer } from '../consumers/consumers';
+import type { Viewer } from '../core/access/actors';
 import type { Context, ServiceContext } from '../core/context';
 import { newId, requestNo, requestSeqOf } from '../db/values';
 import { tripDistance } from '../quotes/distance';
-import { repriced, totalCharge } from '../../domain/price';
 import { Fault, invalid, Refusal } from '../refusal';
 import { changeRequest, findRequest, type Change } from './change';
 

@@ -2,18 +2,18 @@
 import type { BookingInput, RequestDetail } from '../../domain/schemas/request';
 import { lockConsumer } from '../consumers/consumers';
 import { mayBookAnyway } from '../consumers/records';
-import { putOnRecord } from '../core/audit';
+import { isStaffSide, partyOf, scopeOf, type Viewer } from '../core/access/actors';
 import type { Context } from '../core/context';
-import { claimKey, savedDifferently, type Attempt } from '../core/once';
-import { holdsAlready } from '../core/versions';
-import { isStaffSide, partyOf, scopeOf, type Viewer } from '../core/who';
+import { writeAudit } from '../core/writes/audit';
+import { claimKey, savedDifferently, type Attempt } from '../core/writes/idempotency';
+import { holdsAlready } from '../core/writes/versions';
 import type { Db, Row } from '../db/tables';
 import { newId, requestNo } from '../db/values';
 import { checkOpen, checkSlot, takePlace } from '../quotes/capacity';
 import { notFound, Refusal } from '../refusal';
 import { checkBookingLeft } from './bookingLimit';
 import { addEvent, lastDetails, presentEvent } from './events';
-import { tellOfRequest } from './news';
+import { notifyOfRequest } from './notifications';
 import { presentRequest } from './present';
 import { readRequest } from './read';
 
@@ -85,10 +85,10 @@ async function recordBooking(ctx: Context, trx: Db, actor: Viewer, request: Row<
   const { seq, id, hydrantId, preferredDate, slot, createdAt: at } = request;
   const details = { hydrantId, preferredDate, slot, anyway };
   const event = await addEvent(trx, actor, { requestSeq: seq, at, action: 'book', details });
-  if (isStaffSide(actor)) await tellOfRequest(ctx, trx, { action: 'book', before: request, after: request });
+  if (isStaffSide(actor)) await notifyOfRequest(ctx, trx, { action: 'book', before: request, after: request });
   if (partyOf(actor) === 'admin') {
     const entry = { kind: 'request', recordId: id, label: requestNo(seq), action: 'book', after: details } as const;
-    await putOnRecord({ trx, actor, now: at }, entry);
+    await writeAudit({ trx, actor, now: at }, entry);
   }
   return event;
 }

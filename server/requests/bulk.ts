@@ -1,8 +1,8 @@
 import { setImmediate } from 'node:timers/promises';
 import type { BulkInput, BulkResult } from '../../domain/schemas/admin';
+import { forbidden, type Viewer } from '../core/access/actors';
+import { may } from '../core/access/roles';
 import type { ServiceContext } from '../core/context';
-import { may } from '../core/roles';
-import { forbidden, type Viewer } from '../core/who';
 import { validated } from '../http/errors';
 import { Refusal } from '../refusal';
 import { actionTable } from './actionTable';

@@ -1,19 +1,19 @@
 import { isRepeat, transitions, type RequestAction } from '../../domain/requestStatus';
 import type { EventDetails } from '../../domain/schemas/request';
 import { transactWithGuess } from '../auth/guesses';
-import { putOnRecord } from '../core/audit';
+import { partyOf, scopeOf, type Actor } from '../core/access/actors';
 import type { Context } from '../core/context';
-import { checkVersion, holdsAlready, outOfStep } from '../core/versions';
-import { partyOf, scopeOf, type Actor } from '../core/who';
+import { writeAudit } from '../core/writes/audit';
+import { checkVersion, holdsAlready, outOfStep } from '../core/writes/versions';
 import type { Db, Reader, Row } from '../db/tables';
 import { requestNo } from '../db/values';
 import { freePlace } from '../quotes/capacity';
 import { notFound } from '../refusal';
 import { keepTrip } from '../reports/trips';
 import type { Phrase } from '../words';
-import { tellDrivers } from './driverNews';
+import { notifyDrivers } from './driverNotifications';
 import { addEvent } from './events';
-import { tellOfRequest } from './news';
+import { notifyOfRequest } from './notifications';
 import { allowedActions } from './present';
 
 type RequestRow = Row<'requests'>;
@@ -80,7 +80,8 @@ export function changeRequest(
 ): Promise<void> {
   return transactWithGuess(ctx, async (trx) => {
     const before = await lockRequest(ctx, trx, actor, id);
-    const [at, number] = [ctx.now(), requestNo(before.seq)];
+    const at = ctx.now();
+    const number = requestNo(before.seq);
     if (change.isDone?.(before) ?? isRepeat(before, action)) {
       const saved = await change.savedInstead?.(trx, before);
       if (!saved) return;
@@ -117,10 +118,10 @@ export function changeRequest(
         before: onRecord(before),
         after: { ...onRecord(after), reason: details?.reason, anyway: details?.anyway },
       };
-      await putOnRecord({ trx, actor, now: at }, { kind: 'request', recordId: id, label: number, action, ...values });
+      await writeAudit({ trx, actor, now: at }, { kind: 'request', recordId: id, label: number, action, ...values });
     }
-    await tellOfRequest(ctx, trx, { action, before, after, reason: details?.reason });
-    await tellDrivers(ctx, trx, [before, after], change.tripLink);
+    await notifyOfRequest(ctx, trx, { action, before, after, reason: details?.reason });
+    await notifyDrivers(ctx, trx, [before, after], change.tripLink);
     await keepTrip(trx, before, after);
     if (after.closedAt !== null && after.dispatchedAt === null) await freePlace(trx, after);
   });

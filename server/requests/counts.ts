@@ -1,8 +1,8 @@
 import { openStatuses } from '../../domain/requestStatus';
 import type { CountsQuery, QueueCounts } from '../../domain/schemas/request';
+import { scopeOf, type Viewer } from '../core/access/actors';
 import type { Context } from '../core/context';
-import { hydrantsIn } from '../core/search';
-import { scopeOf, type Viewer } from '../core/who';
+import { hydrantsIn } from '../core/lookup/search';
 import { isLate } from './line';
 
 export async function countQueue(ctx: Context, viewer: Viewer, query: CountsQuery): Promise<QueueCounts> {

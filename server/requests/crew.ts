@@ -3,7 +3,7 @@ import { limits } from '../../domain/limits';
 import type { CrewInput } from '../../domain/schemas/request';
 import { hashToken } from '../auth/tokens';
 import type { Context, ServiceContext } from '../core/context';
-import { holdsAlready } from '../core/versions';
+import { holdsAlready } from '../core/writes/versions';
 import type { Db, Row } from '../db/tables';
 import { tripsOut } from '../fleet/fleet';
 import { Refusal } from '../refusal';

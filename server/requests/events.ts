@@ -1,10 +1,10 @@
 import { transitions } from '../../domain/requestStatus';
 import type { EventDetails, RequestEvent } from '../../domain/schemas/request';
-import { isStaffSide, partyOf, staffColumns, type Actor } from '../core/who';
+import { isStaffSide, partyOf, staffColumns, type Actor } from '../core/access/actors';
 import type { Db, Reader } from '../db/tables';
 import { isoTime } from '../db/values';
 
-interface Happening {
+interface NewEvent {
   requestSeq: number;
   at: number;
   action: 'book' | keyof typeof transitions;
@@ -13,8 +13,8 @@ interface Happening {
 
 type StoredEvent = Omit<RequestEvent, 'at'> & { at: number };
 
-export async function addEvent(trx: Db, actor: Actor, { details, ...happening }: Happening): Promise<StoredEvent> {
-  const event = { ...happening, by: partyOf(actor) };
+export async function addEvent(trx: Db, actor: Actor, { details, ...given }: NewEvent): Promise<StoredEvent> {
+  const event = { ...given, by: partyOf(actor) };
   await trx
     .insertInto('events')
     .values({ ...event, ...staffColumns(actor), details: details && JSON.stringify(details) })
@@ -26,7 +26,7 @@ export async function addEvent(trx: Db, actor: Actor, { details, ...happening }:
 export async function lastDetails(
   db: Reader,
   requestSeq: number,
-  action: Happening['action'],
+  action: NewEvent['action'],
 ): Promise<EventDetails | undefined> {
   const events = db
     .selectFrom('events')

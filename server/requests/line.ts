@@ -2,7 +2,7 @@
 import { sql, type ExpressionBuilder, type RawBuilder, type SqlBool } from 'kysely';
 import { isWaiting, waitingStatuses } from '../../domain/requestStatus';
 import { DAY } from '../../domain/time';
-import { hydrantsIn } from '../core/search';
+import { hydrantsIn } from '../core/lookup/search';
 import type { Reader, Row, Tables } from '../db/tables';
 
 type RequestRow = Row<'requests'>;

@@ -1,9 +1,9 @@
 // Moving a request to another hydrant or day, or back from the road. It keeps its number and its price.
 import { transitions } from '../../domain/requestStatus';
 import type { EventDetails, PostponeInput, ReassignInput } from '../../domain/schemas/request';
+import type { Viewer } from '../core/access/actors';
 import type { Context } from '../core/context';
-import { outOfStep } from '../core/versions';
-import type { Viewer } from '../core/who';
+import { outOfStep } from '../core/writes/versions';
 import { requestNo } from '../db/values';
 import { checkOpen, checkSlot, movePlace } from '../quotes/capacity';
 import { tariffFor } from '../quotes/quotes';

@@ -1,14 +1,14 @@
 import { isWaiting } from '../../domain/requestStatus';
 import type { Message, RequestDetail } from '../../domain/schemas/request';
 import { contactColumns, contactOf } from '../consumers/consumers';
+import { isStaffSide, scopeOf, type Viewer } from '../core/access/actors';
 import type { Context } from '../core/context';
-import { isStaffSide, scopeOf, type Viewer } from '../core/who';
 import type { Flag } from '../db/tables';
 import { ERASED } from '../outbox/erase';
 import { notFound } from '../refusal';
 import { readEvents } from './events';
 import { countAhead } from './line';
-import { textsAbout } from './news';
+import { textsAbout } from './notifications';
 import { presentRequest } from './present';
 
 export async function readRequest(ctx: Context, viewer: Viewer, id: string): Promise<RequestDetail> {

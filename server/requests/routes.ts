@@ -9,10 +9,10 @@ import {
   RequestQuery,
   TankerRequest,
 } from '../../domain/schemas/request';
-import { consumerIdOf, needs, viewerOf } from '../core/access';
-import { attemptOf, created, createSchema, IdempotencyHeaders } from '../core/creates';
-import { writeOnce } from '../core/once';
-import { freshCity, whole, type Routes } from '../core/routes';
+import { consumerIdOf, needs, viewerOf } from '../core/access/callers';
+import { attemptOf, created, createSchema, IdempotencyHeaders } from '../core/api/creates';
+import { freshCity, whole, type Routes } from '../core/api/routes';
+import { writeOnce } from '../core/writes/idempotency';
 import { daysAt } from '../quotes/capacity';
 import { notFound } from '../refusal';
 import { actionTable } from './actionTable';
@@ -21,7 +21,7 @@ import { actOnMany } from './bulk';
 import { changeRequest, findRequest, lockRequest } from './change';
 import { countQueue } from './counts';
 import { listRequests } from './list';
-import { resend } from './news';
+import { resend } from './notifications';
 import { readRequest } from './read';
 
 export const requestRoutes: Routes = (app, ctx) => {
@@ -79,7 +79,8 @@ export const requestRoutes: Routes = (app, ctx) => {
     '/requests/:id/resend',
     { config: needs('requests.resendText'), schema: { ...one, headers: IdempotencyHeaders } },
     async (call) => {
-      const [viewer, { id }] = [viewerOf(call), call.params];
+      const viewer = viewerOf(call);
+      const { id } = call.params;
       const { record } = await writeOnce(ctx, attemptOf(call), {
         id,
         write: async (trx) => resend(ctx, trx, await lockRequest(ctx, trx, viewer, id)),
@@ -97,7 +98,8 @@ export const requestRoutes: Routes = (app, ctx) => {
       `/requests/:id/${action}`,
       { config: needs(`requests.${action}`), schema: { ...one, body } },
       async (call) => {
-        const [viewer, { id }] = [viewerOf(call), call.params];
+        const viewer = viewerOf(call);
+        const { id } = call.params;
         await changeRequest(ctx, viewer, id, action, await changeFor(call.body, { ctx, viewer, id }));
         return readRequest(ctx, viewer, id);
       },

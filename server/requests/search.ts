@@ -1,9 +1,9 @@
 import { sql, type Expression } from 'kysely';
 import { cleanLine } from '../../domain/fields';
 import { asciiDigits, plateKeyOf } from '../../domain/numbers';
+import type { Scope } from '../core/access/actors';
 import type { Context } from '../core/context';
-import { hydrantsIn, searchFor } from '../core/search';
-import type { Scope } from '../core/who';
+import { hydrantsIn, searchFor } from '../core/lookup/search';
 
 /** As a pattern that holds the text anywhere, with its own % and _ made plain. */
 const anywhere = (text: string): string => `%${text.replace(/[!%_]/g, '!$&')}%`;

@@ -12,7 +12,8 @@ export function plainText(cell: string, { isCode }: Column): string {
 
 const ERROR = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|SPILL!|#+)$/;
 const ROUNDED = /^\d([.,]\d+E\+?|E\+)\d+$/i;
-const [DAY, YEAR] = ['(0?[1-9]|[12]\\d|3[01])', '(19|20)\\d\\d'];
+const DAY = '(0?[1-9]|[12]\\d|3[01])';
+const YEAR = '(19|20)\\d\\d';
 const MONTH = '(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)';
 const DATE = new RegExp(
   `^(\\d{4}-(0[1-9]|1[0-2])-[0-3]\\d|${DAY}/${DAY}/${YEAR}|${DAY}-${MONTH}(-\\d+)?|${MONTH}-\\d\\d)([ T]\\d+:.*)?$`,

@@ -19,7 +19,10 @@ export async function importFile<Key extends string>(path: string, importer: Imp
   const printSkipped = (): void => void (skipped.length > 0 && console.log(skipped.splice(0).join('\n')));
   let nextNews = NEWS_EVERY;
   const summary = await runImport(importer, {
-    ...{ source: path, mostBytes: limits.importBytes, dryRun, batch: BATCH },
+    source: path,
+    mostBytes: limits.importBytes,
+    dryRun,
+    batch: BATCH,
     onRow: ({ line, cause }) => cause && skipped.push(`Line ${line} skipped: ${cause}`),
     onRead(count) {
       printSkipped();

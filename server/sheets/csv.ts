@@ -5,7 +5,9 @@ const SEPARATORS = [',', ';', '\t', '|'];
 
 async function* linesOf(source: Source, delimiter: string): AsyncGenerator<Line[]> {
   const parser = new Papa.Parser({ delimiter, newline: '\n' });
-  let [line, rest, endedInReturn] = [1, '', false];
+  let line = 1;
+  let rest = '';
+  let endedInReturn = false;
 
   /** The rows before a fault come first, so that a wrong separator is known by its header and not by its faults. */
   function* parse(text: string, isLast: boolean): Generator<Line[]> {

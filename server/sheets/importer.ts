@@ -49,7 +49,8 @@ export async function runImport<Key extends string>(importer: Importer<Key>, run
   const counts = { added: 0, changed: 0, unchanged: 0, skipped: 0 };
   const noted = new Map<string, { count: number; line: number }>();
   const staging = openStaging(importer.key, Object.keys(importer.columns) as Key[], run.mostBytes);
-  let [keys, count] = [[] as Key[], 0];
+  let keys = [] as Key[];
+  let count = 0;
 
   function report(line: number, values: Values<Key>, result: Outcome): void {
     const [outcome, cause] = typeof result === 'function' ? (['skipped', result(en)] as const) : [result];

@@ -35,7 +35,8 @@ const isFilled = (cell: string): boolean => cell.trim() !== '';
 async function findHeader<Key extends string>(sheets: Sheet[], columns: Columns<Key>, isWorkbook: boolean) {
   const { lacks } = headerReader(columns);
   const required = lacks([]);
-  let [fewest, refusal] = [required.length, badFile((say) => say.noHeader(required))];
+  let fewest = required.length;
+  let refusal = badFile((say) => say.noHeader(required));
 
   async function search(sheet: Sheet): Promise<Line | undefined> {
     let seen = 0;
@@ -72,7 +73,8 @@ async function tableIn<Key extends string>(sheets: Sheet[], columns: Columns<Key
   const keys = firstLayout.map(([key]) => key);
 
   async function* rows(): AsyncGenerator<Row<Key>[]> {
-    let [layout, named] = [firstLayout, header.cells.length];
+    let layout = firstLayout;
+    let named = header.cells.length;
     // Some exports end each row with a separator, and the header with none.
     let width: number | undefined;
 

@@ -16,7 +16,8 @@ export async function importUpload<Key extends string>(
   dryRun: boolean,
 ): Promise<ImportReport> {
   const samples = { skipped: [], changed: [], added: [], unchanged: [] } as Record<string, ImportSample[]>;
-  let [skipped, listed] = ['', 0];
+  let skipped = '';
+  let listed = 0;
 
   function onRow(row: ImportSample): void {
     const alike = samples[row.outcome] as ImportSample[];

@@ -10,7 +10,9 @@ const unescaped = (text: string): string => (text.includes('_') ? text.replace(/
 
 /** Gathers the text of each `element`, less its formula and its phonetic guide. */
 function textOf(element: string, hear: (text: string) => void): Required<Listener> {
-  let [text, isWanted, isGuide] = ['', false, false];
+  let text = '';
+  let isWanted = false;
+  let isGuide = false;
   return {
     open(name) {
       isGuide ||= name === 'rPh';
@@ -40,7 +42,10 @@ function columnOf(reference: string): number {
 async function* linesOf(zip: Zip, path: string, styles: ShowNumber[], shared: SharedStrings) {
   const lines: Line[] = [];
   let row: Line = { line: 0, cells: [] };
-  let [column, type, style, length] = [0, 'n', 0, 0];
+  let column = 0;
+  let type = 'n';
+  let style = 0;
+  let length = 0;
   const cell = textOf('c', (value) => {
     if (value === '') return;
     const show = styles[style] ?? plainNumber;

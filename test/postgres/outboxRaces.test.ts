@@ -5,7 +5,7 @@ import { DAY, MINUTE } from '../../domain/time';
 import { checkDeliveries, releaseFailedTexts } from '../../server/outbox/followUps';
 import { sendDuePushes } from '../../server/outbox/pushes';
 import { sendDueTexts } from '../../server/outbox/texts';
-import { tellLate } from '../../server/requests/late';
+import { notifyLate } from '../../server/requests/lateNotices';
 import { queueLateNotices } from '../support/backlog';
 import { overlap, statusesOf } from '../support/locks';
 import { sms } from '../support/providers';
@@ -46,7 +46,7 @@ test('a late request is texted once', async () => {
   const world = await startWorld();
   const { request } = await world.trip();
   world.setTime(new Date(world.ctx.now() + 2 * DAY).toISOString());
-  await twice(world, 'requests', tellLate);
+  await twice(world, 'requests', notifyLate);
   await world.runJobs();
   expect(world.providers.textsAbout(request)).toHaveLength(1);
 });

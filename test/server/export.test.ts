@@ -11,7 +11,7 @@ import { startWorld } from '../support/world';
 
 async function changesOnLoadingBack({ ctx }) {
   const [file] = await exportCity(ctx, scratchDir());
-  return (await applyCity(ctx, await readCityFile(file))).deeds;
+  return (await applyCity(ctx, await readCityFile(file))).entries;
 }
 
 const AWKWARD = [

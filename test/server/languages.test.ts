@@ -182,7 +182,7 @@ test('languages and utility load, export and load back with no change', async ()
     expect(await world.nobody.get('/city')).toMatchObject(expected);
     const plan = await readCityFile((await exportCity(world.ctx, scratchDir()))[0]);
     expect(plan.details).toMatchObject(expected);
-    expect((await applyCity(world.ctx, plan)).deeds).toEqual([]);
+    expect((await applyCity(world.ctx, plan)).entries).toEqual([]);
   }
 
   await loadsBack(details);

@@ -3,7 +3,7 @@ import { DAY, MINUTE } from '../../domain/time';
 import { releaseFailedTexts } from '../../server/outbox/followUps';
 import { sendDuePushes } from '../../server/outbox/pushes';
 import { sendDueTexts } from '../../server/outbox/texts';
-import { tellLate } from '../../server/requests/late';
+import { notifyLate } from '../../server/requests/lateNotices';
 import { queueLateNotices } from '../support/backlog';
 import { sms } from '../support/providers';
 import { startWorld } from '../support/world';
@@ -49,7 +49,7 @@ test("a request's own late notice goes at once, and before its dispatch text", a
   await world.runJobs();
   moveClock(world, 2 * DAY);
   await queueLateNotices(world, 500);
-  await tellLate(world.ctx);
+  await notifyLate(world.ctx);
   await desk.advance(request, 'dispatched');
   expect(await sendNext(world, 2)).toEqual(['Trip', 'is late']);
   expect(await sendNext(world, 1)).toEqual(['on its way']);

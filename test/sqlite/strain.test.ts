@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { resolve } from 'node:path';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
-import { refreshCity } from '../../server/core/city';
+import { refreshCity } from '../../server/core/loadedCity/city';
 import { purgeExpired } from '../../server/app/purge';
 import { freePort } from '../support/http';
 import { caller, refusal } from '../support/people';

@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { chownSync, existsSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
@@ -32,6 +32,7 @@ export async function startPostgres(settings = '') {
     url: `postgres://tanker@127.0.0.1:${port}`,
     start,
     crash,
+    log: (): string => readFileSync(join(dir, 'log'), 'utf8'),
     stop(): void {
       crash();
       rmSync(dir, { recursive: true });

@@ -3,13 +3,13 @@ import { changeCity } from '../../server/city/edit';
 import { makeAdmin } from '../../server/city/staff';
 import { applyCity } from '../../server/cityFile/apply';
 import { readCityFile } from '../../server/cityFile/read';
-import { refreshCity } from '../../server/core/city';
+import { refreshCity } from '../../server/core/loadedCity/city';
 import { createContext } from '../../server/core/context';
 import { openDatabase } from '../../server/db/open';
 import { buildApp } from '../../server/app/http';
 import { createLog } from '../../server/log';
 import { closeUnanswered } from '../../server/requests/actions';
-import { tellLate } from '../../server/requests/late';
+import { notifyLate } from '../../server/requests/lateNotices';
 import { readServiceSettings } from '../../server/settings';
 import { liveProviders } from '../../server/app/service';
 import { eraseOldTexts } from '../../server/outbox/erase';
@@ -59,7 +59,7 @@ export async function startWorld({ city, env, databaseUrl, push } = {}) {
   async function runJobs() {
     const jobs = [
       closeUnanswered,
-      tellLate,
+      notifyLate,
       sendDueTexts,
       releaseFailedTexts,
       sendDueTexts,
@@ -108,9 +108,9 @@ export async function startWorld({ city, env, databaseUrl, push } = {}) {
       await runJobs();
     },
     async loadCity(edit, options) {
-      const { deeds } = await apply(edit, options);
+      const { entries } = await apply(edit, options);
       await refreshCity(ctx);
-      return deeds.length > 0;
+      return entries.length > 0;
     },
   };
 }

@@ -1,6 +1,6 @@
 import examples from 'libphonenumber-js/examples.mobile.json';
 import { expect, test } from 'vitest';
-import { toMobile } from '../../server/core/mobile';
+import { toMobile } from '../../server/core/lookup/mobile';
 
 test.each([
   ['PK', '92', '0'],

@@ -1,5 +1,5 @@
-import { dayName } from './texts';
 import { limits } from '../../../domain/limits';
+import { dayName } from './texts';
 
 /** What only staff and admins can be told. */
 export const staffRefusals = {
@@ -14,6 +14,8 @@ export const staffRefusals = {
     tooManyLookUps: 'You have looked up too many numbers this hour. You can still search by mobile.',
   },
   noText: (number: string) => `${number} has no text to send again.`,
+  textErased: (number: string, days: number) =>
+    `The last text of ${number} is over ${days} days old, so its words are erased. Call the consumer instead.`,
   chooseHydrant: 'Choose a hydrant.',
   report: {
     groups: { day: 'Day', hydrant: 'Hydrant', driver: 'Driver', clerk: 'Clerk' },

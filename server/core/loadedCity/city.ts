@@ -2,16 +2,16 @@ import { bbox } from '@turf/bbox';
 import type { MultiPolygon } from 'geojson';
 import type { CountryCode } from 'libphonenumber-js/max';
 import PQueue from 'p-queue';
-import type { Unit } from '../../domain/booking';
-import type { Closure, Hydrant as HydrantFacts } from '../../domain/schemas/admin';
-import type { Bounds, Place } from '../../domain/schemas/city';
-import type { Language } from '../../domain/words';
-import type { Reader, Row } from '../db/tables';
-import { Fault } from '../refusal';
+import type { Unit } from '../../../domain/booking';
+import type { Closure, Hydrant as HydrantFacts } from '../../../domain/schemas/admin';
+import type { Bounds, Place } from '../../../domain/schemas/city';
+import type { Language } from '../../../domain/words';
+import type { Reader, Row } from '../../db/tables';
+import { Fault } from '../../refusal';
+import type { Context } from '../context';
 import { calendarOf, type Calendar } from './calendar';
-import { revisionsOfParts, type PartRevisions } from './cityParts';
-import type { Context } from './context';
-import { placeFinder } from './places';
+import { revisionsOfParts, type PartRevisions } from './parts';
+import { placeFinder } from './placeSearch';
 
 export interface CityDetails {
   name: string;

@@ -4,10 +4,10 @@ import type { Db, Row } from '../db/tables';
 import { en, wordsIn, type Phrase, type Words } from '../words';
 import type { WayBack } from '../words/en/texts';
 import { preferencesOf, readPreferences } from './preferences';
-import { queuePush, type PushNews } from './pushes';
+import { queuePush, type PushContent } from './pushes';
 import { priorities, queueMessage, supersede, type NewMessage } from './queue';
 
-export interface News {
+export interface Notification {
   /** The id of the request or complaint. */
   subject: string;
   /** One of `priorities`, where it is not the usual. */
@@ -15,7 +15,7 @@ export interface News {
   text?: { kind: Row<'messages'>['kind']; say(words: Words, wayBack: WayBack): string; isOptional: boolean };
   /** With no new text: the last one is no longer true. */
   withdrawsText?: boolean;
-  push: { topic: 'pushRequests' | 'pushComplaints'; say(words: Words): PushNews };
+  push: { topic: 'pushRequests' | 'pushComplaints'; say(words: Words): PushContent };
 }
 
 const lookAlikes: [RegExp, string][] = [
@@ -32,8 +32,13 @@ const plain = (body: string): string => lookAlikes.reduce((text, [from, to]) => 
 export const queueText = (ctx: Context, trx: Db, text: Omit<NewMessage, 'channel'>) =>
   queueMessage(ctx, trx, { ...text, channel: 'text', body: plain(text.body) });
 
-export async function tellConsumer(ctx: Context, trx: Db, consumerId: string, news: News): Promise<void> {
-  const { subject, text, push, priority = priorities.usual } = news;
+export async function notifyConsumer(
+  ctx: Context,
+  trx: Db,
+  consumerId: string,
+  notification: Notification,
+): Promise<void> {
+  const { subject, text, push, priority = priorities.usual } = notification;
   const devices = await trx
     .selectFrom('consumers')
     .leftJoin('preferences', 'ownerId', 'consumers.id')
@@ -55,7 +60,7 @@ export async function tellConsumer(ctx: Context, trx: Db, consumerId: string, ne
   const thread = { channel: 'text', subject, to: consumer.mobile } as const;
   if (text && (!text.isOptional || preferences.optionalTexts))
     await queueText(ctx, trx, { ...thread, priority, kind: text.kind, body: text.say(words, wayBack) });
-  else if (text || news.withdrawsText) await supersede(trx, thread);
+  else if (text || notification.withdrawsText) await supersede(trx, thread);
   for (const { tokenHash } of preferences[push.topic] ? devices : []) {
     if (tokenHash) await queuePush(ctx, trx, tokenHash, { subject, priority }, push.say(words));
   }
@@ -73,8 +78,8 @@ export async function textAccount(ctx: Context, trx: Db, to: Pick<Row<'consumers
   });
 }
 
-export async function tellStaff(ctx: Context, trx: Db, hydrantId: string, news: News): Promise<void> {
-  const { subject, push, priority = priorities.usual } = news;
+export async function notifyStaff(ctx: Context, trx: Db, hydrantId: string, notification: Notification): Promise<void> {
+  const { subject, push, priority = priorities.usual } = notification;
   const devices = await trx
     .selectFrom('sessions')
     .leftJoin('preferences', 'ownerId', 'staffId')

@@ -1,6 +1,6 @@
 import type { Position } from 'geojson';
 import type { CityInfo } from '../../domain/schemas/city';
-import { listedHydrants, type City } from '../core/city';
+import { listedHydrants, type City } from '../core/loadedCity/city';
 
 /** For all the zones together, so that a city drawn in millions of points is still a light download. */
 const POINTS = 4000;
@@ -8,7 +8,7 @@ const POINTS = 4000;
 const rounded = (degrees: number | undefined): number => Math.round((degrees ?? 0) * 1e4) / 1e4;
 
 /** What a map with no tiles draws. */
-export function sketchOf(city: City): Pick<CityInfo, 'places' | 'zones' | 'hydrants'> {
+export function mapOutlineOf(city: City): Pick<CityInfo, 'places' | 'zones' | 'hydrants'> {
   const rings = city.zones.map(({ shape }) => shape.coordinates.map(([outer]) => outer as Position[]));
   const step = Math.ceil(rings.flat().reduce((sum, { length }) => sum + length, 0) / POINTS);
   const thinned = (ring: Position[]) =>

@@ -1,8 +1,8 @@
 import { DateTime } from 'luxon';
-import { slotHours, slots } from '../../domain/booking';
-import { limits } from '../../domain/limits';
-import type { CityInfo } from '../../domain/schemas/city';
-import { MINUTE } from '../../domain/time';
+import { slotHours, slots } from '../../../domain/booking';
+import { limits } from '../../../domain/limits';
+import type { CityInfo } from '../../../domain/schemas/city';
+import { MINUTE } from '../../../domain/time';
 
 export interface Calendar {
   today: string;

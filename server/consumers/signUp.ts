@@ -2,15 +2,15 @@ import { randomInt } from 'node:crypto';
 import type { RegisterInput } from '../../domain/schemas/account';
 import { matchesOf } from '../auth/matches';
 import { markUsesApp } from '../auth/sessions';
-import { sessionOf } from '../core/access';
+import { isDesk, type Caller, type Viewer } from '../core/access/actors';
+import { sessionOf } from '../core/access/callers';
 import type { Context, ServiceContext } from '../core/context';
-import { requireMobile } from '../core/mobile';
-import { writeOnce, type Attempt } from '../core/once';
-import { isDesk, type Caller, type Viewer } from '../core/who';
+import { requireMobile } from '../core/lookup/mobile';
+import { writeOnce, type Attempt } from '../core/writes/idempotency';
 import type { Db } from '../db/tables';
 import { newId } from '../db/values';
+import { textAccount } from '../outbox/notify';
 import { savePreferences } from '../outbox/preferences';
-import { textAccount } from '../outbox/tell';
 import { Refusal } from '../refusal';
 import { checkServed } from './addresses';
 import { settleLink } from './claims';
@@ -43,7 +43,7 @@ async function recordApproval(ctx: Context, trx: Db, clerk: Viewer, consumer: Co
 }
 
 /** Registers the session's own mobile, or for staff a caller's. A mobile's further consumers come only from its rows. */
-export async function register(ctx: ServiceContext, caller: Caller, input: RegisterInput, attempt: Attempt) {
+export async function signUp(ctx: ServiceContext, caller: Caller, input: RegisterInput, attempt: Attempt) {
   const { name, address } = input;
   const clerk = isDesk(caller) ? caller : undefined;
   const session = clerk ? undefined : sessionOf({ caller });
@@ -60,8 +60,14 @@ export async function register(ctx: ServiceContext, caller: Caller, input: Regis
       throw new Refusal('already_registered', (say) => say.signIn.registered);
 
     const consumer = await insertWithNumber(trx, {
-      ...{ id, mobile, name, existingConsumerNo: number, link: number ? 'claimed' : 'none' },
-      ...{ defaultAddressId: newId(), usesApp: 0, createdAt: ctx.now() },
+      id,
+      mobile,
+      name,
+      existingConsumerNo: number,
+      link: number ? 'claimed' : 'none',
+      defaultAddressId: newId(),
+      usesApp: 0,
+      createdAt: ctx.now(),
     });
     await trx
       .insertInto('addresses')

@@ -1,7 +1,7 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { distance } from '@turf/distance';
-import type { Point } from '../../domain/schemas/common';
-import { Refusal } from '../refusal';
+import type { Point } from '../../../domain/schemas/common';
+import { Refusal } from '../../refusal';
 import { listedHydrants, type City, type Hydrant, type Zone } from './city';
 
 const REACH_METRES = 25_000;

@@ -2,9 +2,9 @@ import type { FastifyBaseLogger, FastifyInstance, RawServerDefault } from 'fasti
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { IncomingMessage, ServerResponse } from 'node:http';
 import * as z from 'zod';
-import type { Page } from '../../domain/schemas/common';
-import { refreshCity, type City } from './city';
-import type { Context, ServiceContext } from './context';
+import type { Page } from '../../../domain/schemas/common';
+import type { Context, ServiceContext } from '../context';
+import { refreshCity, type City } from '../loadedCity/city';
 
 export type Api = FastifyInstance<
   RawServerDefault,

@@ -1,11 +1,11 @@
-import { finished } from 'node:stream';
 import type { FastifyReply, FastifyRequest } from 'fastify';
+import { finished } from 'node:stream';
 import PQueue from 'p-queue';
-import { limits } from '../../domain/limits';
-import type { ImportReport } from '../../domain/schemas/imports';
-import { SECOND } from '../../domain/time';
-import { waitRefusal } from '../refusal';
-import type { Importer } from '../sheets/importer';
+import { limits } from '../../../domain/limits';
+import type { ImportReport } from '../../../domain/schemas/imports';
+import { SECOND } from '../../../domain/time';
+import { waitRefusal } from '../../refusal';
+import type { Importer } from '../../sheets/importer';
 import type { Api } from './routes';
 
 const RETRY_AFTER = 10 * SECOND;
@@ -69,6 +69,6 @@ export async function importBody<Key extends string>(
   { body, query }: { body: unknown; query: { dryRun: boolean } },
   importer: Importer<Key>,
 ): Promise<ImportReport> {
-  const { importUpload } = await import('../sheets/upload');
+  const { importUpload } = await import('../../sheets/upload');
   return importUpload((body as Buffer | undefined) ?? Buffer.alloc(0), importer, query.dryRun);
 }

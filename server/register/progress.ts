@@ -1,16 +1,16 @@
 // What an import leaves behind as it goes, so that one which is cut short is on record, and the next can finish its work.
 import { sql } from 'kysely';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { putOnRecord } from '../core/audit';
+import type { Actor } from '../core/access/actors';
 import type { Context } from '../core/context';
-import type { Actor } from '../core/who';
+import { writeAudit } from '../core/writes/audit';
 import type { Db } from '../db/tables';
 import { newId } from '../db/values';
 
 type Counts = Record<'added' | 'changed' | 'linked', number>;
 export type Write = (work: (trx: Db) => Promise<Partial<Counts>>) => Promise<void>;
 
-export function importRecord(ctx: Context, actor: Actor) {
+export function importProgress(ctx: Context, actor: Actor) {
   const total: Counts = { added: 0, changed: 0, linked: 0 };
   const progress = { id: newId(), writes: 0 };
   let entrySeq: number | undefined;
@@ -19,7 +19,7 @@ export function importRecord(ctx: Context, actor: Actor) {
   async function recordTotal(trx: Db): Promise<void> {
     if (entrySeq === undefined) {
       const entry = { kind: 'register', recordId: progress.id, label: '', action: 'import', after: total } as const;
-      entrySeq = (await putOnRecord({ trx, actor, now: ctx.now() }, entry)).seq;
+      entrySeq = (await writeAudit({ trx, actor, now: ctx.now() }, entry)).seq;
       return;
     }
     await trx

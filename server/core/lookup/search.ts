@@ -1,14 +1,15 @@
 import { sql, type ExpressionBuilder, type RawBuilder } from 'kysely';
-import { fields } from '../../domain/fields';
-import type { ListQuery, RankedPage } from '../../domain/schemas/common';
-import type { Reader, Tables } from '../db/tables';
-import { readPage, requestSeqOf } from '../db/values';
-import type { Context } from './context';
+import { fields } from '../../../domain/fields';
+import type { ListQuery, RankedPage } from '../../../domain/schemas/common';
+import type { Reader, Tables } from '../../db/tables';
+import { readPage, requestSeqOf } from '../../db/values';
+import type { Context } from '../context';
 import { toMobile } from './mobile';
 
 /** What a clerk typed, as the consumers whose whole mobile or number it is, and as a request's `seq`. */
 export function searchFor({ db, city }: Context, typed: string) {
-  const [mobile, number] = [toMobile(typed, city.country), fields.consumerNo.clean(typed)];
+  const mobile = toMobile(typed, city.country);
+  const number = fields.consumerNo.clean(typed);
   const consumers = db.selectFrom('consumers').select('id').where(isConsumer(number, mobile));
   const requestSeq = requestSeqOf(number);
   return { consumers, mobile, number, requestSeq: requestSeq ?? 0, isWhole: requestSeq !== undefined };
@@ -42,7 +43,7 @@ export function readByHydrant<R extends { seq: number }>(
   query: ListQuery,
   isOldestFirst: boolean,
   read: (hydrantId: string, count: number) => Promise<R[]>,
-  placeOf = (row: R): number => row.seq,
+  positionOf = (row: R): number => row.seq,
 ): Promise<RankedPage<R>> {
   return readPage(
     query,
@@ -52,8 +53,8 @@ export function readByHydrant<R extends { seq: number }>(
       const rows = (await Promise.all(hydrants.map(({ id }) => read(id, count)))).flat();
       // A record that is reassigned between two reads can be in both.
       const distinct = [...new Map(rows.map((row) => [row.seq, row])).values()];
-      return distinct.sort((a, b) => (placeOf(a) - placeOf(b)) * (isOldestFirst ? 1 : -1));
+      return distinct.sort((a, b) => (positionOf(a) - positionOf(b)) * (isOldestFirst ? 1 : -1));
     },
-    placeOf,
+    positionOf,
   );
 }

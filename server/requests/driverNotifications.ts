@@ -4,12 +4,12 @@ import type { Context } from '../core/context';
 import type { Db, Row } from '../db/tables';
 import { requestNo } from '../db/values';
 import { languageOfDriver } from '../fleet/fleet';
+import { queueText } from '../outbox/notify';
 import { priorities, supersede } from '../outbox/queue';
-import { queueText } from '../outbox/tell';
 import { wordsIn } from '../words';
 
 /** Texts a trip to the driver who is given it, and stops the one from whom it is taken. */
-export async function tellDrivers(
+export async function notifyDrivers(
   ctx: Context,
   trx: Db,
   [before, after]: [Row<'requests'>, Row<'requests'>],

@@ -1,9 +1,9 @@
 import { createHash } from 'node:crypto';
-import type { Context } from './context';
-import type { Db } from '../db/tables';
-import { newId } from '../db/values';
-import { Refusal } from '../refusal';
-import type { Phrase, Words } from '../words';
+import type { Db } from '../../db/tables';
+import { newId } from '../../db/values';
+import { Refusal } from '../../refusal';
+import type { Phrase, Words } from '../../words';
+import type { Context } from '../context';
 
 /** One try at a write, which its sender may repeat. */
 export interface Attempt {
@@ -11,6 +11,9 @@ export interface Attempt {
   key?: unknown[];
   content: object;
 }
+
+/** For a write that the service makes by itself, which nobody repeats. */
+export const noKey: Attempt = { content: {} };
 
 interface Write<T> {
   /** The record's id, where the write adds to one that exists. */

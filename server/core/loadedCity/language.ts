@@ -1,5 +1,5 @@
-import type { Language } from '../../domain/words';
-import { invalid } from '../refusal';
+import type { Language } from '../../../domain/words';
+import { invalid } from '../../refusal';
 import type { City } from './city';
 
 /** Someone's own language while the city lists it, and otherwise the city's first. */

@@ -1,8 +1,8 @@
 // Who is making a call, as a route's handler needs them.
 import type { FastifyRequest, RouteOptions } from 'fastify';
-import { invalid, notFound } from '../refusal';
+import { invalid, notFound } from '../../refusal';
+import { forbidden, isViewer, type Caller, type Session, type Viewer } from './actors';
 import type { Permission } from './roles';
-import { forbidden, isViewer, type Caller, type Session, type Viewer } from './who';
 
 declare module 'fastify' {
   interface FastifyContextConfig {

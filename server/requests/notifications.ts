@@ -4,22 +4,21 @@ import { totalCharge } from '../../domain/price';
 import type { CloseReason, RequestAction } from '../../domain/requestStatus';
 import type { Message } from '../../domain/schemas/request';
 import { MINUTE } from '../../domain/time';
-import { hydrantRef } from '../core/city';
 import type { Context } from '../core/context';
+import { hydrantRef } from '../core/loadedCity/city';
 import type { Db, Flag, Reader, Row } from '../db/tables';
 import { requestNo } from '../db/values';
 import { ERASED, WORDS_KEPT_DAYS } from '../outbox/erase';
+import { notifyConsumer } from '../outbox/notify';
 import { priorities, queueMessage } from '../outbox/queue';
-import { tellConsumer } from '../outbox/tell';
 import { markUnreached } from '../outbox/unreached';
 import { Refusal } from '../refusal';
 import type { Words } from '../words';
-import { textErased } from '../words/en/textRefusals';
 import type { WayBack } from '../words/en/texts';
 
 type RequestRow = Row<'requests'>;
 
-interface Happening {
+interface RequestChange {
   action: RequestAction | 'book' | 'late';
   before: RequestRow;
   after: RequestRow;
@@ -35,23 +34,25 @@ const ownKinds = {
 } as const;
 
 /** A new crew is news only once it is on the road. */
-function kindOf({ action, after: { status } }: Happening): Message['kind'] | undefined {
+function kindOf({ action, after: { status } }: RequestChange): Message['kind'] | undefined {
   if (action in ownKinds) return ownKinds[action as keyof typeof ownKinds];
   return status === 'pending' || (action === 'assign' && status !== 'dispatched') ? undefined : status;
 }
 
 /** What sends, changes or stops a trip is urgent. That it has been made is not. */
-function priorityOf(kind: Message['kind'], { action, before }: Happening): number {
+function priorityOf(kind: Message['kind'], { action, before }: RequestChange): number {
   if (kind === 'late') return priorities.late;
   const stopsTrip = before.status === 'dispatched' && !['deliver', 'confirm', 'dispute'].includes(action);
   return stopsTrip || kind === 'dispatched' || kind === 'recalled' ? priorities.trip : priorities.usual;
 }
 
-export async function tellOfRequest(ctx: Context, trx: Db, happening: Happening): Promise<void> {
-  const kind = kindOf(happening);
+export async function notifyOfRequest(ctx: Context, trx: Db, change: RequestChange): Promise<void> {
+  const kind = kindOf(change);
   if (!kind) return;
-  const { before, after: request, reason = null } = happening;
-  const [{ city }, { id, status }, number] = [ctx, request, requestNo(request.seq)];
+  const { before, after: request, reason = null } = change;
+  const { city } = ctx;
+  const { id, status } = request;
+  const number = requestNo(request.seq);
   const [charge, quoted] = [request, before].map((price) => formatMoney(city.currency, totalCharge(price)));
   const key = kind === 'closed' ? (request.closeReason as CloseReason) : kind;
   const say = (words: Words, wayBack: WayBack) =>
@@ -68,9 +69,9 @@ export async function tellOfRequest(ctx: Context, trx: Db, happening: Happening)
     });
 
   await markUnreached(trx, request, false);
-  await tellConsumer(ctx, trx, request.consumerId, {
+  await notifyConsumer(ctx, trx, request.consumerId, {
     subject: id,
-    priority: priorityOf(kind, happening),
+    priority: priorityOf(kind, change),
     text: { kind, say, isOptional: kind === 'closed' || kind === 'cancelled' },
     push: {
       topic: 'pushRequests',
@@ -87,7 +88,7 @@ export function textsAbout(db: Reader, { id }: Pick<RequestRow, 'id'>, forDriver
 export async function resend(ctx: Context, trx: Db, request: RequestRow): Promise<void> {
   const number = requestNo(request.seq);
   const text = await textsAbout(trx, request).selectAll().orderBy('seq', 'desc').executeTakeFirst();
-  if (text?.body === ERASED) throw new Refusal('wrong_status', () => textErased(number, WORDS_KEPT_DAYS));
+  if (text?.body === ERASED) throw new Refusal('wrong_status', (say) => say.staff.textErased(number, WORDS_KEPT_DAYS));
   if (!text || text.superseded) throw new Refusal('wrong_status', (say) => say.staff.noText(number));
   if (!request.unreached && ctx.now() < (text.sentAt ?? Infinity) + MINUTE) return;
   await markUnreached(trx, request, false);

@@ -1,7 +1,7 @@
 // Who may do what. Routes, records and lists all ask this one table, and a role can do only what its row lists.
-import type { ComplaintAction } from '../../domain/complaintStatus';
-import type { Party, RequestAction } from '../../domain/requestStatus';
-import type { Role } from '../../domain/schemas/account';
+import type { ComplaintAction } from '../../../domain/complaintStatus';
+import type { Party, RequestAction } from '../../../domain/requestStatus';
+import type { Role } from '../../../domain/schemas/account';
 
 /** Beside the API's callers: a driver acts through a trip's link, the operator by command, and the service by itself. */
 export type ActorRole = Role | 'driver' | 'command' | 'system';

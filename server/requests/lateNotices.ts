@@ -1,13 +1,14 @@
 import type { Context } from '../core/context';
 import type { Reader } from '../db/tables';
 import { lateInCity } from './line';
-import { tellOfRequest } from './news';
+import { notifyOfRequest } from './notifications';
 
 /** Hours of the city's day in which a text wakes nobody. */
-const [FROM, UNTIL] = [8, 20];
+const FROM = 8;
+const UNTIL = 20;
 
 /** Texts one batch of consumers that their request is late. Answers whether there were any. */
-export async function tellLate(ctx: Context): Promise<boolean> {
+export async function notifyLate(ctx: Context): Promise<boolean> {
   const { today, hour } = ctx.city.calendar(ctx.now());
   const untold = (db: Reader) => lateInCity(db, today).selectAll().where('toldLate', '=', 0).limit(20);
   if (hour < FROM || hour >= UNTIL || !(await untold(ctx.db).executeTakeFirst())) return false;
@@ -15,7 +16,7 @@ export async function tellLate(ctx: Context): Promise<boolean> {
     const requests = await untold(trx).modifyEnd(ctx.dialect.lockFreeRows).execute();
     for (const request of requests) {
       await trx.updateTable('requests').set({ toldLate: 1 }).where('seq', '=', request.seq).execute();
-      await tellOfRequest(ctx, trx, { action: 'late', before: request, after: request });
+      await notifyOfRequest(ctx, trx, { action: 'late', before: request, after: request });
     }
     return requests.length > 0;
   });

@@ -1,6 +1,6 @@
 import { parsePhoneNumberFromString, type CountryCode } from 'libphonenumber-js/max';
-import { asciiDigits } from '../../domain/numbers';
-import { invalid } from '../refusal';
+import { asciiDigits } from '../../../domain/numbers';
+import { invalid } from '../../refusal';
 
 /** The E.164 form of a mobile number of that country, however it is spelled. */
 export function toMobile(typed: string, country: CountryCode): string | undefined {

@@ -1,5 +1,5 @@
-import type { Party } from '../../domain/requestStatus';
-import { notFound, Refusal } from '../refusal';
+import type { Party } from '../../../domain/requestStatus';
+import { notFound, Refusal } from '../../refusal';
 import { rightsOf } from './roles';
 
 export type ConsumerViewer = { role: 'consumer'; consumerId: string };

@@ -1,6 +1,6 @@
-import type { ErrorCode } from '../../domain/errors';
-import { Refusal } from '../refusal';
-import type { Phrase } from '../words';
+import type { ErrorCode } from '../../../domain/errors';
+import { Refusal } from '../../refusal';
+import type { Phrase } from '../../words';
 
 interface Versioned {
   version: number;

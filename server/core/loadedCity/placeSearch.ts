@@ -1,6 +1,6 @@
 import MiniSearch from 'minisearch';
-import { asciiDigits } from '../../domain/numbers';
-import type { Place } from '../../domain/schemas/city';
+import { asciiDigits } from '../../../domain/numbers';
+import type { Place } from '../../../domain/schemas/city';
 
 const MOST_RESULTS = 8;
 

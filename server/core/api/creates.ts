@@ -1,7 +1,7 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import * as z from 'zod';
-import { optional } from '../../domain/schemas/common';
-import type { Attempt } from './once';
+import { optional } from '../../../domain/schemas/common';
+import type { Attempt } from '../writes/idempotency';
 
 export const IdempotencyHeaders = z.looseObject({
   'idempotency-key': optional(z.string().max(200, 'An Idempotency-Key has at most 200 characters.')),
