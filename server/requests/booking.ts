@@ -1,6 +1,5 @@
 // Booking a tanker: the checks in `saveBooking`, and then the request, its event and its place, in one transaction.
 import type { BookingInput, RequestDetail } from '../../domain/schemas/request';
-import { lockConsumer } from '../consumers/consumers';
 import { mayBookAnyway } from '../consumers/records';
 import { isStaffSide, partyOf, scopeOf, type Viewer } from '../core/access/actors';
 import type { Context } from '../core/context';
@@ -26,6 +25,10 @@ interface Earlier {
 }
 
 const quoteExpired = (): Refusal => new Refusal('quote_expired', (say) => say.booking.quoteExpired);
+
+/** One consumer's bookings take turns, with each other and with the deletion of their account, which takes their quotes. */
+const waitForTurn = ({ dialect }: Context, trx: Db, consumerId: string) =>
+  trx.selectFrom('consumers').select('id').where('id', '=', consumerId).modifyEnd(dialect.lockRows).execute();
 
 /** The consumer's requests that bear on a booking: the one of its quote, one that is open, and those that ended today. */
 function recentRequests({ city }: Context, trx: Db, { consumerId, quoteId, createdAt }: Booking) {
@@ -95,8 +98,7 @@ async function recordBooking(ctx: Context, trx: Db, actor: Viewer, request: Row<
 
 async function saveBooking(ctx: Context, trx: Db, viewer: Viewer, booking: Booking, attempt: Attempt) {
   const { id, consumerId, quoteId, preferredDate, slot, note, createdAt } = booking;
-  // One consumer's bookings take turns, with each other and with the deletion of their account.
-  await lockConsumer(ctx, trx, consumerId);
+  await waitForTurn(ctx, trx, consumerId);
   const recent = await recentRequests(ctx, trx, booking);
   const earlier = (await bookedBefore(trx, recent, booking)) ?? (await claimKey(ctx, trx, attempt, id));
   if (earlier) return { earlier };
