@@ -60,9 +60,9 @@ export default defineConfig(
   },
   imports('src/views/**', folders('server'), schemaValues, oneLanguage),
   imports('src/components/**', folders('views', 'store', 'server'), schemaValues, oneLanguage),
-  imports('src/components/useStrings.ts', folders('views', 'store', 'server'), schemaValues),
+  imports('src/components/language/useStrings.ts', folders('views', 'store', 'server'), schemaValues),
   imports('src/store/**', folders('views', 'components', 'server'), schemaValues, oneLanguage),
-  imports('src/store/language.ts', folders('views', 'components', 'server'), schemaValues),
+  imports('src/store/language/language.ts', folders('views', 'components', 'server'), schemaValues),
   imports(
     'src/utils/**',
     folders('views', 'components', 'store', 'server'),

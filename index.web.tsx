@@ -1,6 +1,6 @@
 // This file and the store arrive well before React and the screens, and make the first calls in the meantime.
 import type { ComponentType } from 'react';
-import { readAhead, restoreApp } from './src/store/start';
+import { readAhead, restoreApp } from './src/store/session/start';
 import { chunks } from './src/views/navigation/chunks.web';
 
 async function show(loading: Promise<ComponentType>): Promise<void> {

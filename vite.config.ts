@@ -71,7 +71,7 @@ export default defineConfig({
         },
         // What only staff and admins load is named so, for the service worker to leave out.
         chunkFileNames: ({ moduleIds }) =>
-          `assets/${moduleIds.some((id) => /views\/(staff|admin)\//.test(id)) ? 'desk-' : ''}[name]-[hash].js`,
+          `assets/${moduleIds.some((id) => /views\/(staff|desk|admin)\//.test(id)) ? 'desk-' : ''}[name]-[hash].js`,
       },
       // Libraries mark their files "use client", which means nothing here.
       onLog: (level, log, show) => (log.code === 'MODULE_LEVEL_DIRECTIVE' ? undefined : show(level, log)),

@@ -5,7 +5,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, Linking } from 'react-native';
 import { entries as keychain } from 'react-native-keychain';
-import { useSession } from '../../src/store/session';
+import { useSession } from '../../src/store/session/session';
 import { App } from '../../src/views/App';
 import { phone } from './firebase';
 import { errors, restart, sees, signIn, tap, type, useService } from './support';

@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { AppState, Linking, PermissionsAndroid, Platform } from 'react-native';
 import { entries as keychain } from 'react-native-keychain';
-import { useSession } from '../../src/store/session';
+import { useSession } from '../../src/store/session/session';
 import { App } from '../../src/views/App';
 import { caller, people } from '../support/people';
 import { phone } from './firebase';

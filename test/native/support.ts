@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { afterAll, beforeAll, expect } from '@jest/globals';
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { createElement } from 'react';
-import { useSession } from '../../src/store/session';
+import { useSession } from '../../src/store/session/session';
 import { App } from '../../src/views/App';
 import { writeCity } from '../support/city';
 import { startTanker, tanker } from '../support/command';

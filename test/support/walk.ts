@@ -1,7 +1,7 @@
 // Every screen of the resident's and the driver's, found by the labels of one language.
 import { expect } from 'vitest';
 import { MINUTE } from '../../domain/time';
-import { formatVisit } from '../../src/utils/dates';
+import { formatVisit } from '../../src/utils/format/dates';
 
 const MOBILE = '+923001234567';
 const NAME = 'صاحبزادہ محمد عبدالرحمٰن خان یوسفزئی';

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { doubtsOf, formatShare, periodsUpTo, withEnd } from '../../src/utils/reports';
+import { doubtsOf, formatShare, periodsUpTo, withEnd } from '../../src/utils/format/reports';
 
 test('last month is whole, across a new year and a leap day', () => {
   expect(periodsUpTo('2027-01-04').lastMonth).toEqual({ from: '2026-12-01', to: '2026-12-31' });

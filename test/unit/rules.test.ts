@@ -4,7 +4,7 @@ import { fields } from '../../domain/fields';
 import { asciiDigits, formatMoney } from '../../domain/numbers';
 import { transportCharge } from '../../domain/price';
 import { readServiceSettings, readSettings } from '../../server/settings';
-import { addDays, dayName, formatAge, formatMoment, formatVisit, formatWait } from '../../src/utils/dates';
+import { addDays, dayName, formatAge, formatMoment, formatVisit, formatWait } from '../../src/utils/format/dates';
 import type { Strings } from '../../src/utils/strings';
 import { en } from '../../src/utils/strings/en';
 

@@ -1,7 +1,7 @@
 import L from 'leaflet';
 import 'leaflet/dist/leaflet.css';
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { useStrings } from '../useStrings';
+import { useStrings } from '../language/useStrings';
 import './leaflet.css';
 import { useLayers } from './leafletLayers.web';
 import type { PinMapProps } from './types';

@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 import MapView, { Marker, Polygon, PROVIDER_GOOGLE, type LatLng, type Region } from 'react-native-maps';
 import type { Bounds } from '../../../domain/schemas/city';
 import type { Point } from '../../../domain/schemas/common';
-import type { Outline } from '../../utils/outline';
-import { useStrings } from '../useStrings';
+import type { Outline } from '../../utils/geo/outline';
+import { useStrings } from '../language/useStrings';
 import { mapColors, type PinMapProps } from './types';
 
 const STREET_DEGREES = 0.008;

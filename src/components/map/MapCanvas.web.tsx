@@ -1,6 +1,6 @@
 import { chunk } from '../../utils/chunk';
-import { OnDemand } from '../OnDemand.web';
-import { useStrings } from '../useStrings';
+import { OnDemand } from '../feedback/onDemand.web';
+import { useStrings } from '../language/useStrings';
 import type { PinMapProps } from './types';
 
 const leaflet = chunk(() => import('./LeafletMap.web'));

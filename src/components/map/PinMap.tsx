@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import { Directed } from '../Direction';
-import { Icon } from '../Icon';
-import { metrics, themed } from '../theme';
+import { Directed } from '../language/Direction';
+import { Icon } from '../graphics/Icon';
+import { metrics, themed } from '../theme/theme';
 import { MapCanvas } from './MapCanvas';
 import type { PinMapProps } from './types';
 

@@ -2,12 +2,12 @@ import { useMemo, useState } from 'react';
 import { isWithin } from '../../../domain/bounds';
 import type { Bounds } from '../../../domain/schemas/city';
 import type { Point } from '../../../domain/schemas/common';
-import { boundsOf, cornersOf, nearestSide, withCorner, type Outline } from '../../utils/outline';
+import { boundsOf, cornersOf, nearestSide, withCorner, type Outline } from '../../utils/geo/outline';
 import { admin } from '../../utils/strings/admin';
-import { Button } from '../Button';
-import { Stack, Wrap } from '../layout';
-import { Text } from '../Text';
-import { FieldNote } from '../TextField';
+import { Button } from '../controls/Button';
+import { Stack, Wrap } from '../layout/containers';
+import { Text } from '../theme/Text';
+import { FieldNote } from '../forms/TextField';
 import { PinMap } from './PinMap';
 import type { PinMapProps } from './types';
 

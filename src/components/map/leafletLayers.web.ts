@@ -1,9 +1,9 @@
 import L from 'leaflet';
 import { useEffect, useEffectEvent, useMemo, type RefObject } from 'react';
 import type { CityInfo, Place } from '../../../domain/schemas/city';
-import type { Outline } from '../../utils/outline';
-import { metrics } from '../theme';
-import { useStrings } from '../useStrings';
+import type { Outline } from '../../utils/geo/outline';
+import { metrics } from '../theme/theme';
+import { useStrings } from '../language/useStrings';
 import { mapColors, type PinMapProps } from './types';
 
 function label(place: Place, className: string): L.Marker {

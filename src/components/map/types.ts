@@ -1,6 +1,6 @@
 import type { Bounds, CityInfo, Place } from '../../../domain/schemas/city';
 import type { Point } from '../../../domain/schemas/common';
-import type { Outline } from '../../utils/outline';
+import type { Outline } from '../../utils/geo/outline';
 
 export interface PinMapProps {
   city: CityInfo;

@@ -1,28 +1,33 @@
 import { getStateFromPath } from '@react-navigation/native';
 import type { ComponentType } from 'react';
-import { useStrings } from '../../components/useStrings';
+import { useStrings } from '../../components/language/useStrings';
 import { admin } from '../../utils/strings/admin';
 import { Container } from '../navigation/Navigators';
-import { FleetScreen } from '../staff/FleetScreen';
-import { deskScreens } from '../staff/deskScreens';
-import { AllReportsScreen } from './AllReportsScreen';
-import { AuditEntryScreen, AuditScreen } from './AuditScreens';
-import { BillingRegisterScreen } from './BillingRegisterScreen';
-import { CityScreen } from './CityScreen';
-import { ClosureScreen, ClosuresScreen } from './ClosureScreens';
-import { AllComplaintsScreen, ComplaintMoveScreen } from './ComplaintScreens';
-import { AllClaimsScreen, ConsumerAccountScreen, ConsumerMobileScreen, ConsumersScreen } from './ConsumerScreens';
-import { HydrantScreen } from './HydrantScreen';
-import { HydrantsScreen, OverviewScreen } from './HydrantsScreens';
-import { AdminMoveScreen, AllRequestsScreen } from './RequestsScreen';
+import { FleetScreen } from '../staff/fleet/FleetScreen';
+import { deskScreens } from '../staff/staffScreens';
+import { AllReportsScreen } from './operations/AllReportsScreen';
+import { AuditEntryScreen, AuditScreen } from './city/AuditScreens';
+import { BillingRegisterScreen } from './people/BillingRegisterScreen';
+import { CityScreen } from './city/CityScreen';
+import { ClosureScreen, ClosuresScreen } from './hydrants/ClosureScreens';
+import { AllComplaintsScreen, ComplaintMoveScreen } from './operations/ComplaintScreens';
+import {
+  AllClaimsScreen,
+  ConsumerAccountScreen,
+  ConsumerMobileScreen,
+  ConsumersScreen,
+} from './people/ConsumerScreens';
+import { HydrantScreen } from './hydrants/HydrantScreen';
+import { HydrantsScreen, OverviewScreen } from './hydrants/HydrantsScreens';
+import { AdminMoveScreen, AllRequestsScreen } from './operations/RequestsScreen';
 import { adminPaths, sectionNames, sections } from './routes';
-import { Split } from './frame';
-import { StaffMemberScreen, StaffScreen } from './StaffScreens';
-import { TariffScreen } from './TariffScreen';
-import { TariffsScreen } from './TariffsScreen';
-import { ZoneImportScreen } from './ZoneImportScreen';
-import { ZoneScreen } from './ZoneScreen';
-import { ZonesScreen } from './ZonesScreen';
+import { Split } from './SideBar';
+import { StaffMemberScreen, StaffScreen } from './people/StaffScreens';
+import { TariffScreen } from './tariffs/TariffScreen';
+import { TariffsScreen } from './tariffs/TariffsScreen';
+import { ZoneImportScreen } from './zones/ZoneImportScreen';
+import { ZoneScreen } from './zones/ZoneScreen';
+import { ZonesScreen } from './zones/ZonesScreen';
 
 const sectionScreens = {
   Overview: OverviewScreen,

@@ -1,4 +1,4 @@
-import type { IconName } from '../../components/Icon';
+import type { IconName } from '../../components/graphics/Icon';
 import { admin } from '../../utils/strings/admin';
 import { imports } from '../../utils/strings/imports';
 import { reports } from '../../utils/strings/reports';

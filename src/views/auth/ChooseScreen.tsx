@@ -1,19 +1,19 @@
 import { fields } from '../../../domain/fields';
 import type { Opened } from '../../../domain/schemas/account';
-import { Button } from '../../components/Button';
-import { Chip } from '../../components/Chip';
-import { FormField } from '../../components/FormField';
-import { Card, Wrap } from '../../components/layout';
-import { Notice } from '../../components/Notice';
-import { Heading, Text } from '../../components/Text';
-import { useStrings } from '../../components/useStrings';
-import { useChooseConsumer } from '../../store/account';
-import { useDemo } from '../../store/city';
-import { useMe } from '../../store/profile';
-import { OnlineButton } from '../common/OnlineButton';
-import { Page } from '../common/Page';
-import { useAction } from '../common/useAction';
-import { useSaveForm } from '../common/useSaveForm';
+import { Button } from '../../components/controls/Button';
+import { Chip } from '../../components/feedback/Chip';
+import { FormField } from '../../components/forms/FormField';
+import { Card, Wrap } from '../../components/layout/containers';
+import { Notice } from '../../components/feedback/Notice';
+import { Heading, Text } from '../../components/theme/Text';
+import { useStrings } from '../../components/language/useStrings';
+import { useChooseConsumer } from '../../store/session/account';
+import { useDemo } from '../../store/queries/city';
+import { useMe } from '../../store/queries/profile';
+import { OnlineButton } from '../shared/page/OnlineButton';
+import { Page } from '../shared/page/Page';
+import { useAction } from '../shared/page/useAction';
+import { useSaveForm } from '../shared/forms/useSaveForm';
 
 /** In the demo, the numbers that would be on this mobile's bills. */
 function DemoNumbers({ endings, onUse }: { endings: string[]; onUse(number: string): void }) {

@@ -2,22 +2,22 @@ import { useState } from 'react';
 import { fields } from '../../../domain/fields';
 import { limits } from '../../../domain/limits';
 import { compactNumber } from '../../../domain/numbers';
-import { Button } from '../../components/Button';
-import { FormField } from '../../components/FormField';
-import { Stack } from '../../components/layout';
-import { Notice } from '../../components/Notice';
-import { Text } from '../../components/Text';
-import { useStrings } from '../../components/useStrings';
-import type { ApiError } from '../../store/apiError';
-import { sendCode, verifyCode } from '../../store/auth';
-import { useDemo } from '../../store/city';
-import { useCountdown } from '../../store/clock';
-import { formatWait } from '../../utils/dates';
+import { Button } from '../../components/controls/Button';
+import { FormField } from '../../components/forms/FormField';
+import { Stack } from '../../components/layout/containers';
+import { Notice } from '../../components/feedback/Notice';
+import { Text } from '../../components/theme/Text';
+import { useStrings } from '../../components/language/useStrings';
+import type { ApiError } from '../../store/api/apiError';
+import { sendCode, verifyCode } from '../../store/session/auth';
+import { useDemo } from '../../store/queries/city';
+import { useCountdown } from '../../store/device/clock';
+import { formatWait } from '../../utils/format/dates';
 import type { ScreenProps } from '../navigation/routes';
-import { DemoTexts } from '../common/DemoTexts';
-import { OnlineButton } from '../common/OnlineButton';
-import { Page } from '../common/Page';
-import { useSaveForm } from '../common/useSaveForm';
+import { DemoTexts } from '../shared/account/DemoTexts';
+import { OnlineButton } from '../shared/page/OnlineButton';
+import { Page } from '../shared/page/Page';
+import { useSaveForm } from '../shared/forms/useSaveForm';
 
 /** In the demo, the code that would have been texted to this mobile. */
 function DemoCode({ mobile, onUse }: { mobile: string; onUse(code: string, totp?: string): void }) {

@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { fields } from '../../../domain/fields';
 import { limits } from '../../../domain/limits';
-import { Button } from '../../components/Button';
-import { TextField } from '../../components/TextField';
-import { useStrings } from '../../components/useStrings';
-import { deliverTrip } from '../../store/trip.web';
-import { useAction } from '../common/useAction';
+import { Button } from '../../components/controls/Button';
+import { TextField } from '../../components/forms/TextField';
+import { useStrings } from '../../components/language/useStrings';
+import { deliverTrip } from '../../store/queries/trip.web';
+import { useAction } from '../shared/page/useAction';
 
 const rule = fields.deliveryCode;
 

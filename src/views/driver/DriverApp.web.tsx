@@ -1,12 +1,12 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { InLanguage } from '../../components/Direction';
-import { ErrorBoundary } from '../../components/ErrorBoundary';
-import { TapShield } from '../../components/Tappable';
-import { createQueryClient } from '../../store/cache';
-import { useLanguage } from '../../store/language';
-import { forgetTrip } from '../../store/trip.web';
+import { InLanguage } from '../../components/language/Direction';
+import { ErrorBoundary } from '../../components/feedback/CrashBoundary';
+import { TapShield } from '../../components/controls/Tappable';
+import { createQueryClient } from '../../store/cache/cache';
+import { useLanguage } from '../../store/language/language';
+import { forgetTrip } from '../../store/queries/trip.web';
 import { TripScreen } from './TripScreen.web';
 
 const queryClient = createQueryClient();

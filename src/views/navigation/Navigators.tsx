@@ -10,11 +10,11 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentProps, ReactNode } from 'react';
 import { Platform, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button } from '../../components/Button';
-import { useDirection, useIsRtl } from '../../components/Direction';
-import { Icon, type IconName } from '../../components/Icon';
-import { urduType, useColors, useIsDark } from '../../components/theme';
-import { useStrings } from '../../components/useStrings';
+import { Button } from '../../components/controls/Button';
+import { useDirection, useIsRtl } from '../../components/language/Direction';
+import { Icon, type IconName } from '../../components/graphics/Icon';
+import { urduType, useColors, useIsDark } from '../../components/theme/theme';
+import { useStrings } from '../../components/language/useStrings';
 import { PushTaps } from './PushTaps';
 import type { Paths, StackParams, TabParams } from './routes';
 

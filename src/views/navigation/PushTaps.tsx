@@ -1,8 +1,8 @@
 import { NavigationContainerRefContext, StackActions } from '@react-navigation/native';
 import { useContext, useEffect } from 'react';
-import { onPushTap } from '../../store/messaging';
-import { dismissQuestion } from '../../store/question';
-import { pushedRecord } from '../../utils/pushedRecord';
+import { onPushTap } from '../../store/push/messaging';
+import { dismissQuestion } from '../../store/ui/question';
+import { pushedRecord } from '../../utils/records/pushedRecord';
 
 /** Opens the record of a tapped push. A navigator with no such screen, as at sign-in, uses the tap up. */
 export function PushTaps() {

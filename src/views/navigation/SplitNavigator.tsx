@@ -8,9 +8,9 @@ import {
   type StackRouterOptions,
 } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Button } from '../../components/Button';
-import { Layer, SplitView, TitleBar, useIsWide } from '../../components/SplitView';
-import { useStrings } from '../../components/useStrings';
+import { Button } from '../../components/controls/Button';
+import { Layer, SplitView, TitleBar, useIsWide } from '../../components/layout/SplitView';
+import { useStrings } from '../../components/language/useStrings';
 import type { Stack } from './Navigators';
 import { PanelsContext, shownSection } from './panels';
 

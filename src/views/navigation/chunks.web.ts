@@ -2,7 +2,7 @@
 import { chunk } from '../../utils/chunk';
 
 export const chunks = {
-  resident: chunk(() => import('./residentScreens')),
-  staff: chunk(() => import('./StaffRoot')),
+  resident: chunk(() => import('../resident/residentScreens')),
+  staff: chunk(() => import('../desk/DeskRoot')),
   admin: chunk(() => import('../admin/AdminRoot')),
 };

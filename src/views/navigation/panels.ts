@@ -1,6 +1,6 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { createContext, useContext } from 'react';
-import { uniqueId } from '../../store/uniqueId';
+import { uniqueId } from '../../store/api/uniqueId';
 import type { StackParams } from './routes';
 
 /** The screens beside which the others open, and the id of the record that the panel opened on. */

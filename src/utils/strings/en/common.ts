@@ -2,7 +2,7 @@ import type { Slot } from '../../../../domain/booking';
 import { limits } from '../../../../domain/limits';
 import type { CloseReason, RequestStatus } from '../../../../domain/requestStatus';
 import { fieldWords } from '../../../../domain/words';
-import { onClock } from '../../dates';
+import { onClock } from '../../format/dates';
 
 const span = (count: number, unit: 'second' | 'minute' | 'hour' | 'day') => `${count} ${unit}${count === 1 ? '' : 's'}`;
 

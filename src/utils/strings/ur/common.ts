@@ -1,6 +1,6 @@
 import { limits } from '../../../../domain/limits';
 import { ltr, typed, urduFieldWords } from '../../../../domain/urdu';
-import { onClock } from '../../dates';
+import { onClock } from '../../format/dates';
 import type { common as english } from '../en/common';
 
 // Every sentence puts بعد, پہلے or کے لیے after a span, so one hour is گھنٹے too.

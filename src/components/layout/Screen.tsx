@@ -1,0 +1,80 @@
+import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';
+import { RevealContext } from './ScrollStop';
+import { column, metrics, themed } from '../theme/theme';
+
+export interface ScreenProps {
+  /** Stays above the content: filters and the offline banner. */
+  top?: ReactNode;
+  /** Scrolls with the content, at the window's full width. */
+  hero?: ReactNode;
+  /** Stays at the foot, above the keyboard: the main action. */
+  footer?: ReactNode;
+  /** The content is a list, which scrolls by itself. */
+  isList?: boolean;
+  /** A tab bar below already clears the home indicator. */
+  hasTabBar?: boolean;
+  /** The content scrolls back to its start whenever this changes. */
+  stage?: string;
+  children: ReactNode;
+}
+
+/** Owns the safe area, the keyboard and scrolling. */
+export function Screen({ top, hero, footer, isList, hasTabBar, stage, children }: ScreenProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const bottom = hasTabBar ? 0 : insets.bottom;
+  const [footerHeight, setFooterHeight] = useState(0);
+  const scroll = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
+  useEffect(() => void scroll.current?.scrollTo({ y: 0, animated: false }), [stage]);
+
+  const content = useRef<View>(null);
+  const { height } = useWindowDimensions();
+  function reveal(part: View): void {
+    if (!content.current) return;
+    part.measureLayout(content.current, (_x, y) => {
+      // A part in the upper half is in sight already, with the heading above it.
+      if (y > height / 2) scroll.current?.scrollTo({ y: y - 3 * metrics.gutter, animated: false });
+    });
+  }
+
+  return (
+    <View style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}>
+      {top}
+      {isList ? (
+        children
+      ) : (
+        <KeyboardAwareScrollView
+          ref={scroll}
+          keyboardShouldPersistTaps="handled"
+          bottomOffset={footerHeight + 2 * metrics.gutter}
+          contentContainerStyle={[styles.scroll, !footer && { paddingBottom: bottom }]}
+        >
+          {hero}
+          <View ref={content} style={styles.content}>
+            <RevealContext value={reveal}>{children}</RevealContext>
+          </View>
+        </KeyboardAwareScrollView>
+      )}
+      {footer && (
+        <KeyboardStickyView offset={{ opened: bottom }}>
+          <View style={[styles.footer, { paddingBottom: bottom }]}>
+            <View style={styles.actions} onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
+              {footer}
+            </View>
+          </View>
+        </KeyboardStickyView>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.ground },
+  scroll: { flexGrow: 1 },
+  content: { ...column, flexGrow: 1, gap: metrics.gutter, padding: metrics.gutter },
+  footer: { borderTopWidth: 1, borderColor: colors.line, backgroundColor: colors.surface },
+  actions: { ...column, gap: 8, paddingHorizontal: metrics.gutter, paddingVertical: 10 },
+}));

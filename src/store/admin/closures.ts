@@ -1,8 +1,0 @@
-import type { Closure, ClosureInput } from '../../../domain/schemas/admin';
-import { useCollection, useRemoveFrom, useSaveTo } from '../collections';
-
-const path = '/closures';
-
-export const useClosures = () => useCollection<Closure>(path);
-export const useAddClosure = () => useSaveTo<Closure, ClosureInput>(path);
-export const useRemoveClosure = () => useRemoveFrom(path);

@@ -1,0 +1,107 @@
+import {
+  focusManager,
+  onlineManager,
+  queryOptions,
+  useQuery,
+  useQueryClient,
+  type QueryClient,
+} from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
+import type { Changes } from '../../../domain/schemas/changes';
+import { SECOND } from '../../../domain/time';
+import { api } from '../api/client';
+import type { ApiError } from '../api/apiError';
+import { reload } from './cache';
+import { reloadCity } from './cityChanges';
+import { collectionKey } from './collections';
+import { updateLists } from './lists';
+
+const PAUSE = 50;
+const PAUSE_AFTER_FAILURE = 2 * SECOND;
+const queryKey = ['live'];
+
+function reloadRecords(client: QueryClient, path: string, ids: string[] | undefined): Promise<void> {
+  return reload(client, {
+    queryKey: ['record', path],
+    predicate: ({ queryKey: [, , id] }) => ids?.includes(id as string) ?? true,
+  });
+}
+
+async function takeIn(client: QueryClient, { everything, cityParts, changed }: Changes): Promise<unknown> {
+  if (everything) return reload(client, { predicate: ({ queryKey: [kind] }) => kind !== queryKey[0] });
+  return Promise.all([
+    cityParts && reloadCity(client, cityParts),
+    // It holds the count of complaints with something new.
+    changed.some(({ kind }) => kind === 'complaints') && reload(client, { queryKey: ['me'] }),
+    // A consumer's record names their open request.
+    changed.some(({ kind }) => kind === 'requests') && reloadRecords(client, '/consumers', undefined),
+    changed.some(({ kind }) => kind === 'requests') && reload(client, { queryKey: ['counts'] }),
+    ...changed.flatMap(({ kind, ids }) => {
+      if (kind === 'texts') return reloadRecords(client, '/requests', ids);
+      if (kind === 'me' || kind === 'fleet') return reload(client, { queryKey: [kind] });
+      const path = `/${kind}`;
+      if (kind === 'addresses') return reload(client, { queryKey: collectionKey(path) });
+      const lists = ids ? updateLists(client, path, ids) : reload(client, { queryKey: ['list', path] });
+      return [
+        lists,
+        reload(client, { queryKey: ['history', path] }),
+        reloadRecords(client, path, ids),
+        reload(client, { queryKey: collectionKey('/overview') }),
+      ];
+    }),
+  ]);
+}
+
+/** How far each cache has followed the changes. */
+const feeds = new WeakMap<QueryClient, { cursor?: string; mayWait?: boolean }>();
+
+/** One step of the feed. The first has no cursor, so all that was read before it is read again. */
+export const feedOptions = queryOptions({
+  queryKey,
+  async queryFn({ client, signal }) {
+    const { cursor, mayWait: wait } = feeds.get(client) ?? {};
+    // After a failure the next call does not wait, and so tells whether the service can be reached.
+    feeds.set(client, { cursor });
+    const changes = await api<Changes>('GET', '/changes', {
+      query: { cursor, wait },
+      heldUntil: wait ? signal : undefined,
+    });
+    await takeIn(client, changes);
+    feeds.set(client, { cursor: changes.cursor, mayWait: true });
+    return true;
+  },
+});
+
+/** An account with too many calls waiting is told when to try again. The call after that pause brings what it missed. */
+function pauseAfter(error: ApiError | null): number {
+  if (!error) return PAUSE;
+  return error.retryAfter ? error.retryAfter * SECOND : PAUSE_AFTER_FAILURE;
+}
+
+/** Keeps one call waiting at the service for the next change, and reads again only what it names. `viewer` is whose changes they are. */
+export function useLiveUpdates(viewer: string | undefined): void {
+  const client = useQueryClient();
+  useQuery({
+    ...feedOptions,
+    staleTime: 0,
+    notifyOnChangeProps: [],
+    refetchInterval: ({ state }) => state.fetchStatus === 'idle' && pauseAfter(state.error),
+  });
+
+  // The call under way waits for the last viewer's changes, as when someone has just registered.
+  const lastViewer = useRef(viewer);
+  useEffect(() => {
+    if (lastViewer.current !== undefined && lastViewer.current !== viewer) void client.cancelQueries({ queryKey });
+    lastViewer.current = viewer;
+  }, [client, viewer]);
+
+  // A call that waited through a sleep or a lost signal is probably dead.
+  useEffect(() => {
+    const restart = (isBack: boolean): void => void (isBack && client.cancelQueries({ queryKey }));
+    const subscriptions = [focusManager.subscribe(restart), onlineManager.subscribe(restart)];
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  }, [client]);
+}
+
+/** When the app last knew that it had heard of every change. */
+export const useHeardAt = (): number => useQueryClient().getQueryState(queryKey)?.dataUpdatedAt ?? 0;

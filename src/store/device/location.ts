@@ -1,0 +1,46 @@
+import Geolocation, { type GeolocationError } from '@react-native-community/geolocation';
+import { Linking } from 'react-native';
+import type { Point } from '../../../domain/schemas/common';
+import { MINUTE, SECOND } from '../../../domain/time';
+
+const PERMISSION_DENIED = 1;
+/** Any wider, and a fix cannot tell one gate from the next street's. */
+const EXACT_METRES = 100;
+
+interface Fix {
+  point: Point;
+  isExact: boolean;
+}
+
+function position(enableHighAccuracy: boolean, maximumAge: number): Promise<Fix> {
+  return new Promise((resolve, reject) =>
+    Geolocation.getCurrentPosition(
+      ({ coords }) =>
+        resolve({ point: { lat: coords.latitude, lng: coords.longitude }, isExact: coords.accuracy <= EXACT_METRES }),
+      reject,
+      { enableHighAccuracy, timeout: 10 * SECOND, maximumAge },
+    ),
+  );
+}
+
+/** The device's position, asking for permission where needed. Undefined if that is denied or no fix comes. */
+export function locateDevice(): Promise<Fix | undefined> {
+  // On Android high accuracy means GPS alone, which fails indoors and where only an approximate location is allowed.
+  return position(true, 0)
+    .catch(({ code }: GeolocationError) => (code === PERMISSION_DENIED ? undefined : position(false, MINUTE)))
+    .catch(() => undefined);
+}
+
+export function openLink(url: string): void {
+  Linking.openURL(url).catch(() => {});
+}
+
+/** A phone hands this address to its maps app, and one with none shows the route in its browser. */
+export function showDirections({ lat, lng }: Point): void {
+  openLink(`https://www.google.com/maps/dir/?api=1&destination=${lat},${lng}`);
+}
+
+/** Opens the dialler. A device with none does nothing, so screens show the number too. */
+export function dial(phone: string): void {
+  openLink(`tel:${phone.replace(/[^\d+]/g, '')}`);
+}

@@ -1,0 +1,24 @@
+import type { ConsumerRecord } from '../../../../domain/schemas/account';
+import { api, pathTo } from '../../api/client';
+import { reload } from '../../cache/cache';
+import { writeRecord } from '../../cache/records';
+import { useWrite } from '../../cache/writes';
+
+const path = '/consumers';
+
+export const useAccountAction = (id: string) =>
+  useWrite(['record', path, id], (action: 'unlock' | 'sign-out', { client }) =>
+    writeRecord(client, path, api<ConsumerRecord>('POST', `${pathTo(path, id)}/${action}`)),
+  );
+
+/** Neither call answers with the whole record, so it is read again. */
+function useChange<Body extends object>(method: 'PATCH' | 'DELETE', id: string) {
+  const queryKey = ['record', path, id];
+  return useWrite(queryKey, async (body: Body, { client }) => {
+    await api(method, pathTo(path, id), { body });
+    await reload(client, { queryKey });
+  });
+}
+
+export const useChangeMobile = (id: string) => useChange<{ mobile: string; version?: number }>('PATCH', id);
+export const useDeleteConsumer = (id: string) => useChange<{ version: number }>('DELETE', id);

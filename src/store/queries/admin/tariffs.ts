@@ -1,0 +1,18 @@
+import type { StoredTariff, TariffInput } from '../../../../domain/schemas/admin';
+import { api } from '../../api/client';
+import { reload } from '../../cache/cache';
+import { collectionKey, useCollection, useRemoveFrom } from '../../cache/collections';
+import { useWrite } from '../../cache/writes';
+
+const path = '/tariffs';
+const queryKey = collectionKey(path);
+
+export const useAllTariffs = () => useCollection<StoredTariff>(path);
+export const useDeleteTariff = () => useRemoveFrom(path);
+
+/** It needs no key, since its hydrant, size and day name it. It can change the state of others, so all are read again. */
+export const useSetTariff = () =>
+  useWrite(queryKey, async (body: TariffInput, { client }) => {
+    await api('POST', path, { body });
+    await reload(client, { queryKey });
+  });

@@ -1,0 +1,82 @@
+import { useQuery } from '@tanstack/react-query';
+import type { Page } from '../../../domain/schemas/common';
+import { isWaiting, type RequestAction } from '../../../domain/requestStatus';
+import type {
+  BookingInput,
+  CountsQuery,
+  CrewInput,
+  Day,
+  DeliverInput,
+  DisputeInput,
+  PostponeInput,
+  QueueCounts,
+  ReassignInput,
+  RequestDetail,
+  RequestQuery,
+} from '../../../domain/schemas/request';
+import { MINUTE } from '../../../domain/time';
+import type { KnownRequest } from '../../utils/format/timeline';
+import { api, pathTo } from '../api/client';
+import { unsaved } from '../cache/cache';
+import { showFirst, useList } from '../cache/lists';
+import { recordOptions, useListed, useRecord, writeRecord, type Loadable } from '../cache/records';
+import { useWrite } from '../cache/writes';
+
+export type RequestFilter = Omit<RequestQuery, 'cursor' | 'limit' | 'ids'>;
+
+const path = '/requests';
+
+export const useRequests = (filter: RequestFilter) => useList(path, filter);
+export const useListedRequests = (ids: string[]) => useListed<KnownRequest>(path, ids);
+export const useRequest = (id: string) => useRecord<KnownRequest>(path, id);
+
+export const useQueueCounts = (query: CountsQuery) =>
+  useQuery({ queryKey: ['counts', query], queryFn: () => api<QueueCounts>('GET', `${path}/counts`, { query }) }).data;
+
+/** Keeps a consumer's open request fresh while it is in sight. No change announces a new place in line, or lateness. */
+export function useWatchRequest(request: KnownRequest, isInSight: boolean): void {
+  useQuery({
+    ...recordOptions(path, request.id),
+    enabled: isInSight,
+    staleTime: 0,
+    refetchInterval: isWaiting(request) && MINUTE,
+  });
+}
+
+/** The days to which a request could be postponed. */
+export function useRequestDays(id: string) {
+  const queryFn = async () => (await api<Page<Day>>('GET', `${pathTo(path, id)}/days`)).items;
+  return useQuery({ queryKey: ['days', id], queryFn, ...unsaved });
+}
+
+/** A consumer's newest request, or null if they have none. An open request is always the newest. */
+export function useLatestRequest(): Loadable<KnownRequest | null> {
+  const list = useRequests({});
+  const [latest] = useListedRequests(list.data?.slice(0, 1) ?? []);
+  return { ...list, data: list.data && (latest ?? null) };
+}
+
+/** It needs no key: a quote is booked once. */
+export const useBook = (consumerId?: string) =>
+  useWrite(
+    consumerId ? ['record', '/consumers', consumerId] : ['list', path],
+    async (input: BookingInput, { client }) => {
+      const body = { ...input, consumerId };
+      const request = await writeRecord(client, path, api<RequestDetail>('POST', path, { body }));
+      if (!consumerId) for (const filter of [{}, { state: 'open' }]) showFirst(client, path, filter, request.id);
+      return request;
+    },
+  );
+
+export const useResendText = (id: string) =>
+  useWrite(['record', path, id], (_: undefined, { client, idempotencyKey }) =>
+    writeRecord(client, path, api<RequestDetail>('POST', `${pathTo(path, id)}/resend`, { idempotencyKey })),
+  );
+
+export type ActionInput = { action: RequestAction } & CrewInput &
+  Partial<ReassignInput & PostponeInput & DisputeInput & DeliverInput>;
+
+export const useRequestAction = (id: string) =>
+  useWrite(['record', path, id], ({ action, ...body }: ActionInput, { client }) =>
+    writeRecord(client, path, api<RequestDetail>('POST', `${pathTo(path, id)}/${action}`, { body })),
+  );

@@ -1,9 +1,0 @@
-import type * as phone from './radio';
-
-export const watchRadio: typeof phone.watchRadio = (tell) => {
-  const look = (): void => tell(navigator.onLine);
-  const events = ['online', 'offline'];
-  for (const event of events) addEventListener(event, look);
-  look();
-  return () => events.forEach((event) => removeEventListener(event, look));
-};

@@ -1,0 +1,64 @@
+import { limits } from '../../../domain/limits';
+import type { ReportRow } from '../../../domain/schemas/report';
+import { addDays, formatDate, formatDay } from './dates';
+import type { Strings } from '../strings';
+import { reports } from '../strings/reports';
+
+export interface Span {
+  from: string;
+  to: string;
+}
+
+export function periodsUpTo(today: string) {
+  const monthTo = (to: string): Span => ({ from: `${to.slice(0, 8)}01`, to });
+  const [yesterday, month] = [addDays(today, -1), monthTo(today)];
+  return {
+    week: { from: addDays(today, -6), to: today },
+    today: { from: today, to: today },
+    yesterday: { from: yesterday, to: yesterday },
+    month,
+    lastMonth: monthTo(addDays(month.from, -1)),
+  };
+}
+
+/** Sets one end of a span. The other follows as far as it must for the span to be one that a report covers. */
+export function withEnd({ from, to }: Span, end: keyof Span, date: string): Span {
+  const most = limits.reportDays - 1;
+  const middle = (...dates: string[]) => dates.sort()[1] as string;
+  return end === 'from'
+    ? { from: date, to: middle(date, to, addDays(date, most)) }
+    : { from: middle(addDays(date, -most), from, date), to: date };
+}
+
+export const formatSpan = (strings: Strings, { from, to }: Span): string =>
+  from === to ? formatDate(strings, to) : reports.between(formatDay(strings, from), formatDate(strings, to));
+
+/** Rounded down, so that 100% means every trip. */
+export const formatShare = (part: number, whole: number): string => `${Math.floor((100 * part) / whole)}%`;
+
+/** Fewer than this may well be chance. */
+export const LEAST_OFTEN = 3;
+
+const doubted = {
+  unproved: (row: ReportRow) => row.delivered - row.proven,
+  disputed: (row: ReportRow) => row.disputed,
+};
+export type Doubt = keyof typeof doubted;
+
+/** A trip that was disputed on the road is not among the delivered. */
+const tripsOf = (row: ReportRow): number => Math.max(row.delivered, row.disputed, 1);
+
+/** What befalls this row's trips at least twice as often as everyone else's. */
+export function doubtsOf(row: ReportRow, total: ReportRow): Doubt[] {
+  const otherTrips = tripsOf(total) - tripsOf(row);
+  return (Object.keys(doubted) as Doubt[]).filter((doubt) => {
+    const [own, all] = [doubted[doubt](row), doubted[doubt](total)];
+    return own >= LEAST_OFTEN && otherTrips > 0 && own * otherTrips >= 2 * (all - own) * tripsOf(row);
+  });
+}
+
+/** Those who stand out, and then by their share of unproved and disputed trips. */
+export function worstFirst(rows: ReportRow[], total: ReportRow): ReportRow[] {
+  const share = (row: ReportRow): number => (doubted.unproved(row) + row.disputed) / tripsOf(row);
+  return [...rows].sort((a, b) => doubtsOf(b, total).length - doubtsOf(a, total).length || share(b) - share(a));
+}

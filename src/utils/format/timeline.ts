@@ -1,0 +1,108 @@
+import { transitions, type RequestStatus } from '../../../domain/requestStatus';
+import type { RequestDetail, RequestEvent, TankerRequest } from '../../../domain/schemas/request';
+import { formatVisit } from './dates';
+import type { Strings } from '../strings';
+
+/** A request as a list holds it, or with its detail once that has loaded. */
+export type KnownRequest = TankerRequest & Partial<RequestDetail>;
+
+export interface Step {
+  label: string;
+  /** Null for a step still to come. */
+  at: string | null;
+  clerk?: string;
+  /** A reason, a crew, or how a delivery was proved. */
+  note?: string;
+  /** For staff: it was done in spite of a warning. */
+  anyway?: boolean;
+  /** The request ended or turned back here, without its water. */
+  isFailure?: boolean;
+}
+
+/** The stages of a request as it stands. One that has ended shows only those that happened. */
+export function stagesOf(strings: Strings, request: TankerRequest): Step[] {
+  const { requestStatus } = strings;
+  const steps: Step[] = [
+    { label: strings.request.requested, at: request.createdAt },
+    { label: requestStatus.accepted, at: request.acceptedAt },
+    { label: requestStatus.dispatched, at: request.dispatchedAt },
+    { label: requestStatus.delivered, at: request.deliveredAt },
+    {
+      label: requestStatus[request.closedAt ? request.status : 'closed'],
+      at: request.closedAt,
+      isFailure: request.closeReason !== 'confirmed' && request.closeReason !== 'auto',
+    },
+  ];
+  return request.closedAt ? steps.filter(({ at }) => at) : steps;
+}
+
+const statusAfter = ({ action }: RequestEvent): RequestStatus | undefined =>
+  action === 'book' ? 'pending' : transitions[action].to;
+
+const lastTurn = (events: RequestEvent[]) => events.filter(statusAfter).at(-1);
+
+/** The event that gave the request its status. There is none where a list's copy is newer than the events. */
+export function causeOfStatus({ events = [], status }: KnownRequest): RequestEvent | undefined {
+  const event = lastTurn(events);
+  return event && statusAfter(event) === status ? event : undefined;
+}
+
+function wordEvent(
+  strings: Strings,
+  { events = [], proven }: KnownRequest,
+  event: RequestEvent,
+): Omit<Step, 'at'> | undefined {
+  const { requestStatus, steps: text } = strings;
+  const { preferredDate, slot, reason, driverName, plateNo } = event.details ?? {};
+  const index = events.indexOf(event);
+  const before = lastTurn(events.slice(0, index))?.action;
+  const isFollowedBy = (name: RequestEvent['action']) => events.slice(index + 1).some(({ action }) => action === name);
+  const crew = driverName && plateNo && text.crew(driverName, plateNo);
+  switch (event.action) {
+    case 'book':
+      return { label: strings.request.requested };
+    case 'accept':
+      return { label: requestStatus.accepted };
+    case 'assign':
+      return before === 'dispatch' ? { label: text.crewChanged, note: crew } : undefined;
+    case 'dispatch':
+      return { label: requestStatus.dispatched, note: crew };
+    case 'deliver': {
+      // Only a delivery with no code can be recalled.
+      const byStaff = proven && !isFollowedBy('recall') ? text.byStaffWithCode : text.byStaffWithNone;
+      return { label: requestStatus.delivered, note: event.by === 'driver' ? text.byDriver : byStaff };
+    }
+    case 'recall':
+      return { label: text.recalled, note: reason, isFailure: true };
+    case 'reassign':
+      return { label: strings.postpone.reassigned, note: reason };
+    case 'postpone':
+      return preferredDate && slot
+        ? { label: strings.postpone.step(formatVisit(strings, { preferredDate, slot })), note: reason }
+        : undefined;
+    case 'confirm':
+      return { label: requestStatus.closed };
+    // One that closed by itself and was then reported as not received ended twice.
+    case 'autoClose':
+      return { label: isFollowedBy('dispute') ? strings.closedAutomatically : requestStatus.closed };
+    case 'dispute':
+      return { label: before === 'autoClose' ? strings.closeReason.disputed : requestStatus.closed, isFailure: true };
+    case 'cancel':
+      return { label: requestStatus.cancelled, isFailure: true };
+    case 'reject':
+      return { label: requestStatus.rejected, isFailure: true };
+    case 'close':
+      return { label: requestStatus.closed, isFailure: true };
+  }
+}
+
+/** All that happened to it, in order, and then the stages to come. */
+export function timelineOf(strings: Strings, request: KnownRequest): Step[] {
+  const stages = stagesOf(strings, request);
+  if (!request.events || !causeOfStatus(request)) return stages;
+  const past = request.events.flatMap((event): Step[] => {
+    const step = wordEvent(strings, request, event);
+    return step ? [{ ...step, at: event.at, clerk: event.staffName, anyway: event.details?.anyway }] : [];
+  });
+  return [...past, ...stages.filter(({ at }) => !at)];
+}

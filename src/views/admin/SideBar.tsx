@@ -1,0 +1,70 @@
+import { useState } from 'react';
+import { Button } from '../../components/controls/Button';
+import { Dialog } from '../../components/layout/Dialog';
+import { Stack } from '../../components/layout/containers';
+import { SideLink, TitleBar, useIsWide } from '../../components/layout/SplitView';
+import { useStrings } from '../../components/language/useStrings';
+import { useCity } from '../../store/queries/city';
+import { useClaimCount } from '../../store/queries/consumers';
+import { admin } from '../../utils/strings/admin';
+import { SignOutButton } from '../shared/account/SignOutButton';
+import { useOpen } from '../navigation/panels';
+import { createSplit } from '../navigation/SplitNavigator';
+import { sectionNames, sections, type Section } from './routes';
+
+function Links({ current, onLeave }: { current: Section; onLeave?(): void }) {
+  const [strings, open, claims] = [useStrings(), useOpen(), useClaimCount()];
+  return (
+    <Stack gap={0} role="navigation">
+      {sectionNames.map((name) => (
+        <SideLink
+          key={name}
+          label={name === 'Claims' && claims ? strings.claims.counted(claims) : sections[name].title}
+          icon={sections[name].icon}
+          isCurrent={name === current}
+          onPress={() => (onLeave?.(), open(name))}
+        />
+      ))}
+    </Stack>
+  );
+}
+
+/** In a narrow window the side bar is a menu. */
+function SectionBar({ section }: { section: Section }) {
+  const strings = useStrings();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const close = (): void => setIsMenuOpen(false);
+  if (useIsWide()) return <TitleBar title={sections[section].title} />;
+  return (
+    <>
+      <TitleBar
+        title={sections[section].title}
+        lead={<Button kind="onBand" icon="menu" iconOnly label={admin.menu} onPress={() => setIsMenuOpen(true)} />}
+        trail={<SignOutButton kind="onBand" />}
+      />
+      {isMenuOpen && (
+        <Dialog label={admin.menu} onDismiss={close}>
+          <Links current={section} onLeave={close} />
+          <Button kind="secondary" label={strings.panel.back} onPress={close} />
+        </Dialog>
+      )}
+    </>
+  );
+}
+
+function SideBar({ section }: { section: Section }) {
+  return (
+    <>
+      <TitleBar title={useCity().name} />
+      <Links current={section} />
+      <SignOutButton kind="plain" />
+    </>
+  );
+}
+
+export const Split = createSplit({
+  sections: sectionNames,
+  sideBar: (section) => <SideBar section={section as Section} />,
+  titleBar: (section) => <SectionBar section={section as Section} />,
+  isPanelWide: (_section, panel) => panel.name === 'Zone',
+});

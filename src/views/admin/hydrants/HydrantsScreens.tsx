@@ -1,0 +1,121 @@
+import { groupThousands } from '../../../../domain/numbers';
+import type { Hydrant, HydrantLoad } from '../../../../domain/schemas/admin';
+import { Button } from '../../../components/controls/Button';
+import { Chip } from '../../../components/feedback/Chip';
+import { FigureLink } from '../../../components/controls/FigureLink';
+import { Gauge } from '../../../components/graphics/Gauge';
+import { Wrap } from '../../../components/layout/containers';
+import { Placard } from '../../../components/feedback/EmptyState';
+import type { Column } from '../../../components/table/Table';
+import { useHydrants, useOverview } from '../../../store/queries/admin/hydrants';
+import { useAllTariffs } from '../../../store/queries/admin/tariffs';
+import { useZones } from '../../../store/queries/admin/zones';
+import { useCity } from '../../../store/queries/city';
+import { periodsUpTo } from '../../../utils/format/reports';
+import { admin } from '../../../utils/strings/admin';
+import { OnlineButton } from '../../shared/page/OnlineButton';
+import { useOpen } from '../../navigation/panels';
+import { TablePage } from '../../staff/lists/TablePage';
+
+function HydrantState({ id, active, isClosedToday }: { id: string; active: boolean; isClosedToday?: boolean }) {
+  const text = admin.hydrants;
+  const isPriced = useAllTariffs().data?.some(
+    (tariff) => tariff.hydrantId === id && tariff.state === 'in_force' && !tariff.withdrawn,
+  );
+  if (!active) return <Chip label={text.paused} tone="bad" />;
+  if (isClosedToday) return <Chip label={text.closedToday} tone="waiting" />;
+  return isPriced === false ? <Chip label={text.noTariff} tone="waiting" /> : <Chip label={text.active} tone="good" />;
+}
+
+function NoHydrants() {
+  const open = useOpen();
+  return (
+    <Placard picture="drop" title={admin.overview.none} body={admin.overview.noneBody}>
+      <Button kind="secondary" label={admin.zones.draw} onPress={() => open('Zone')} />
+    </Placard>
+  );
+}
+
+export function OverviewScreen() {
+  const text = admin.overview;
+  const open = useOpen();
+  const { today } = useCity();
+  const list = useOverview();
+  const link = (label: string, onPress: () => void) => <FigureLink value={label} onPress={onPress} />;
+  const trouble = (count: number, words: (count: number) => string, onPress: () => void) => (
+    <FigureLink value={words(count)} isBad={count > 0} onPress={count > 0 ? onPress : undefined} />
+  );
+  const columns: Column<HydrantLoad>[] = [
+    { title: admin.hydrant, width: 110, cell: ({ id, name }) => link(name, () => open('Hydrant', { id })) },
+    { title: admin.status, width: 110, cell: (load) => <HydrantState {...load} /> },
+    {
+      title: text.today,
+      width: 190,
+      cell: ({ id, bookedToday, dailyCapacity }) => (
+        <Gauge
+          share={bookedToday / dailyCapacity || 0}
+          label={text.load(bookedToday, dailyCapacity)}
+          onPress={() => open('AllRequests', { hydrantId: id, tab: 'all', from: today, to: today })}
+        />
+      ),
+    },
+    {
+      title: text.requests,
+      width: 150,
+      cell: ({ id, name, openRequests, lateRequests }) => (
+        <Wrap>
+          {link(text.openRequests(openRequests), () => open('AllRequests', { hydrantId: id }))}
+          {trouble(lateRequests, text.late, () => open('Figure', { figure: 'late', hydrantId: id, name }))}
+        </Wrap>
+      ),
+    },
+    {
+      title: text.complaints,
+      width: 190,
+      cell: ({ id, openComplaints, reopenedComplaints }) => {
+        const show = () => open('AllComplaints', { hydrantId: id });
+        return (
+          <Wrap>
+            {link(text.openComplaints(openComplaints), show)}
+            {trouble(reopenedComplaints, text.reopened, show)}
+          </Wrap>
+        );
+      },
+    },
+    {
+      title: text.lastWeek,
+      width: 110,
+      cell: ({ id, name, disputes }) =>
+        trouble(disputes, text.disputes, () =>
+          open('Figure', { figure: 'disputed', hydrantId: id, name, ...periodsUpTo(today).week }),
+        ),
+    },
+  ];
+  return <TablePage list={list} items={list.data} columns={columns} empty={<NoHydrants />} />;
+}
+
+export function HydrantsScreen() {
+  const text = admin.hydrants;
+  const open = useOpen();
+  const list = useHydrants();
+  const zones = useZones().data ?? [];
+  const zoneNames = ({ zoneIds }: Hydrant): string =>
+    zones.flatMap(({ id, name }) => (zoneIds.includes(id) ? name : [])).join(', ');
+  const columns: Column<Hydrant>[] = [
+    { title: admin.name, width: 140, cell: ({ name }) => name },
+    { title: admin.status, width: 130, cell: (hydrant) => <HydrantState {...hydrant} /> },
+    { title: text.zones, width: 200, cell: zoneNames },
+    { title: text.code, width: 110, isOptional: true, cell: ({ code }) => code },
+    { title: text.capacity, width: 110, isNumber: true, cell: ({ dailyCapacity }) => groupThousands(dailyCapacity) },
+  ];
+  return (
+    <TablePage
+      list={list}
+      items={list.data}
+      columns={columns}
+      onOpen={({ id }) => open('Hydrant', { id })}
+      tools={<OnlineButton icon="add" label={text.add} onPress={() => open('Hydrant')} />}
+      empty={<NoHydrants />}
+    />
+  );
+}

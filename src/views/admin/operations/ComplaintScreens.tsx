@@ -1,0 +1,134 @@
+import { fields } from '../../../../domain/fields';
+import type { Complaint } from '../../../../domain/schemas/complaint';
+import { NewChip, StatusChip } from '../../../components/feedback/Chip';
+import { Controlled } from '../../../components/forms/Controlled';
+import { FilterTabs } from '../../../components/controls/FilterTabs';
+import { FormField } from '../../../components/forms/FormField';
+import { Card, Fact } from '../../../components/layout/containers';
+import { Placard } from '../../../components/feedback/EmptyState';
+import { Marked, type Column } from '../../../components/table/Table';
+import { useStrings } from '../../../components/language/useStrings';
+import {
+  useComplaint,
+  useComplaintAction,
+  useComplaints,
+  useListedComplaints,
+} from '../../../store/queries/complaints';
+import { nameOf } from '../../../utils/format/consumers';
+import { formatMoment } from '../../../utils/format/dates';
+import { admin } from '../../../utils/strings/admin';
+import { OnlineButton } from '../../shared/page/OnlineButton';
+import { Page, WaitingPage } from '../../shared/page/Page';
+import { useSaveForm } from '../../shared/forms/useSaveForm';
+import type { ScreenProps } from '../../navigation/routes';
+import { SearchTool, useSearch } from '../../staff/lists/SearchField';
+import { HydrantChoice, HydrantFilter } from '../shared/hydrantChoices';
+import { useOpen } from '../../navigation/panels';
+import { TablePage } from '../../staff/lists/TablePage';
+
+export function AllComplaintsScreen({ navigation, route: { params } }: ScreenProps<'AllComplaints'>) {
+  const [strings, text] = [useStrings(), admin.complaints];
+  const open = useOpen();
+  const search = useSearch();
+  const { state = 'open', hydrantId } = params ?? {};
+  const filter = search.q ? { q: search.q } : { state, hydrantId };
+  const list = useComplaints(filter);
+  const items = useListedComplaints(list.data ?? []);
+  const tabs = [
+    { value: 'open' as const, label: strings.filters.open },
+    { value: 'closed' as const, label: strings.filters.resolved },
+  ];
+  const columns: Column<Complaint>[] = [
+    { title: text.columns.number, width: 80, cell: ({ complaintNo }) => complaintNo },
+    { title: admin.status, width: 95, cell: ({ status }) => <StatusChip status={status} /> },
+    { title: admin.hydrant, width: 100, cell: ({ hydrant }) => hydrant.name },
+    {
+      title: text.columns.category,
+      width: 130,
+      cell: ({ category, isNew }) => <Marked text={strings.categories[category]}>{isNew && <NewChip />}</Marked>,
+    },
+    {
+      title: strings.queue.columns.consumer,
+      width: 130,
+      cell: ({ consumer }) => consumer && nameOf(strings, consumer),
+    },
+    {
+      title: text.columns.filed,
+      width: 120,
+      isOptional: true,
+      cell: ({ createdAt }) => formatMoment(strings, createdAt),
+    },
+  ];
+  return (
+    <TablePage
+      list={list}
+      name={JSON.stringify(filter)}
+      items={list.data && items}
+      columns={columns}
+      onOpen={({ id }) => open('Complaint', { id })}
+      tabs={
+        <FilterTabs
+          options={tabs}
+          value={search.q ? undefined : state}
+          onChange={(next) => (search.setTyped(''), navigation.setParams({ state: next }))}
+        />
+      }
+      tools={
+        <>
+          <SearchTool label={strings.queue.searchComplaints} search={search} />
+          <HydrantFilter value={hydrantId} onChange={(id) => navigation.setParams({ hydrantId: id })} />
+        </>
+      }
+      empty={<Placard picture="complaint" title={search.q ? strings.queue.noMatch : text.none} />}
+    />
+  );
+}
+
+export function ComplaintMoveScreen({ navigation, route: { params } }: ScreenProps<'ComplaintMove'>) {
+  const [strings, text, { id, action }] = [useStrings(), admin.complaints, params];
+  const loaded = useComplaint(id);
+  const act = useComplaintAction();
+  const complaint = loaded.data;
+  const form = useSaveForm({ hydrantId: '', reason: '' }, { version: complaint?.version, mindsAnyChange: true });
+  if (!complaint) return <WaitingPage on={loaded} />;
+
+  const send = () =>
+    form.submit(
+      (values, version) => act({ id, action, ...values, version }),
+      () => navigation.goBack(),
+    );
+  return (
+    <Page
+      error={form.error}
+      footer={
+        <OnlineButton
+          kind={action === 'close' ? 'danger' : 'primary'}
+          label={text.titles[action]}
+          busy={form.isBusy}
+          onPress={send}
+        />
+      }
+    >
+      <Card title={`${complaint.complaintNo} · ${strings.categories[complaint.category]}`}>
+        <Fact name={admin.hydrant} value={complaint.hydrant.name} />
+        <Fact name={admin.status} value={strings.complaintStatus[complaint.status]} />
+      </Card>
+      {action === 'close' ? (
+        <FormField
+          control={form.control}
+          name="reason"
+          rule={fields.reason}
+          label={strings.desk.reason}
+          hint={text.closeHint}
+          multiline
+        />
+      ) : (
+        <Controlled control={form.control} name="hydrantId" required={admin.chooseHydrant}>
+          {(field) => (
+            <HydrantChoice {...field} label={admin.move.to} only={(other) => other.id !== complaint.hydrantId} />
+          )}
+        </Controlled>
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,123 @@
+import { useState } from 'react';
+import { openStatuses } from '../../../../domain/requestStatus';
+import { Button } from '../../../components/controls/Button';
+import { Check } from '../../../components/controls/Check';
+import { Controlled } from '../../../components/forms/Controlled';
+import { FilterTabs } from '../../../components/controls/FilterTabs';
+import { Placard } from '../../../components/feedback/EmptyState';
+import { useStrings } from '../../../components/language/useStrings';
+import { useListedRequests, useRequests, type RequestFilter } from '../../../store/queries/requests';
+import { formatDay } from '../../../utils/format/dates';
+import { admin } from '../../../utils/strings/admin';
+import type { KnownRequest } from '../../../utils/format/timeline';
+import { useOpen } from '../../navigation/panels';
+import type { ScreenProps } from '../../navigation/routes';
+import { DayFilter } from '../../staff/lists/filters';
+import { MoveScreen } from '../../staff/requests/MoveScreen';
+import { SearchTool, useSearch } from '../../staff/lists/SearchField';
+import { TablePage } from '../../staff/lists/TablePage';
+import { useRequestColumns } from '../../staff/requests/useRequestColumns';
+import { useTicks } from '../../staff/requests/useBulkSelection';
+import { HydrantChoice, HydrantFilter } from '../shared/hydrantChoices';
+
+export function AllRequestsScreen({ navigation, route: { params } }: ScreenProps<'AllRequests'>) {
+  const [strings, text] = [useStrings(), admin.requests];
+  const open = useOpen();
+  const search = useSearch();
+  const [isUnreached, setIsUnreached] = useState(false);
+  const { tab = 'open', hydrantId, from, to } = params ?? {};
+  const tabs = [
+    { value: 'open', label: strings.filters.open },
+    ...openStatuses.map((value) => ({ value, label: strings.requestStatus[value] })),
+    { value: 'closed', label: strings.filters.closed },
+    { value: 'all', label: strings.filters.all },
+  ] as const;
+
+  // A caller's request may be anywhere and in any state, so a search leaves the filters aside.
+  const state: RequestFilter =
+    tab === 'all' ? { order: 'newest' } : tab === 'open' || tab === 'closed' ? { state: tab } : { status: tab };
+  const filter: RequestFilter = search.q
+    ? { q: search.q, order: 'newest' }
+    : { ...state, hydrantId, unreached: isUnreached || undefined, ...(from === to ? { date: from } : { from, to }) };
+  const list = useRequests(filter);
+  const items = useListedRequests(list.data ?? []);
+  const name = JSON.stringify(filter);
+  const ticks = useTicks(list, name, tab === 'closed' ? [] : ['reassign', 'postpone', 'close']);
+  const { number, status, visit, consumer, size, address, charge } = useRequestColumns();
+  const hydrant = { title: admin.hydrant, width: 95, cell: (request: KnownRequest) => request.hydrant.name };
+  const setDays = (date?: string): void => navigation.setParams({ from: date, to: date });
+
+  return (
+    <TablePage
+      list={list}
+      name={name}
+      search={search.q}
+      items={list.data && items}
+      columns={[number, status, hydrant, visit, consumer, size, address, charge]}
+      onOpen={({ id }) => open('Request', { id })}
+      selection={ticks.selection}
+      tabs={
+        <FilterTabs
+          options={[...tabs]}
+          value={search.q ? undefined : tab}
+          onChange={(next) => (search.setTyped(''), navigation.setParams({ tab: next }))}
+        />
+      }
+      tools={
+        <>
+          <SearchTool
+            label={strings.queue.search}
+            placeholder={strings.queue.searchAnything}
+            inputMode="text"
+            search={search}
+          />
+          <HydrantFilter value={hydrantId} onChange={(id) => navigation.setParams({ hydrantId: id })} />
+          {from && to && from !== to ? (
+            <Button
+              icon="close"
+              label={text.between(formatDay(strings, from), formatDay(strings, to))}
+              onPress={() => setDays()}
+            />
+          ) : (
+            <DayFilter value={from} onChange={setDays} />
+          )}
+          <Check label={strings.queue.unreached} value={isUnreached} onChange={setIsUnreached} />
+        </>
+      }
+      empty={
+        <Placard
+          picture="list"
+          title={search.q ? strings.queue.noMatch : text.none}
+          body={search.q ? strings.queue.noMatchBody : text.noneBody}
+        />
+      }
+      footer={ticks.bar}
+    />
+  );
+}
+
+export function AdminMoveScreen(props: ScreenProps<'Move'>) {
+  const text = admin.move;
+  return (
+    <MoveScreen
+      {...props}
+      destination={(control, selected) => (
+        <>
+          <Controlled control={control} name="hydrantId" required={admin.chooseHydrant}>
+            {(field) => (
+              <HydrantChoice
+                {...field}
+                label={text.to}
+                none={text.noOther}
+                only={({ id: other, active }) => active && selected.some(({ hydrantId }) => hydrantId !== other)}
+              />
+            )}
+          </Controlled>
+          <Controlled control={control} name="anyway">
+            {(field) => <Check {...field} label={text.anyway} />}
+          </Controlled>
+        </>
+      )}
+    />
+  );
+}

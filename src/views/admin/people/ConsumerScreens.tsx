@@ -1,0 +1,141 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { fields } from '../../../../domain/fields';
+import type { ConsumerRecord } from '../../../../domain/schemas/account';
+import { FormField } from '../../../components/forms/FormField';
+import { Card, Fact } from '../../../components/layout/containers';
+import { Notice } from '../../../components/feedback/Notice';
+import { Text } from '../../../components/theme/Text';
+import { useStrings } from '../../../components/language/useStrings';
+import { useAccountAction, useChangeMobile, useDeleteConsumer } from '../../../store/queries/admin/consumers';
+import { useJudgeClaim } from '../../../store/queries/consumers';
+import { ask } from '../../../store/ui/question';
+import { admin } from '../../../utils/strings/admin';
+import { ClaimsScreen } from '../../staff/callers/ClaimScreens';
+import { ConsumerScreen } from '../../staff/callers/ConsumerScreen';
+import { FindScreen } from '../../staff/callers/FindScreen';
+import { WithConsumer } from '../../staff/callers/WithConsumer';
+import { OnlineButton } from '../../shared/page/OnlineButton';
+import { Page } from '../../shared/page/Page';
+import { useAction } from '../../shared/page/useAction';
+import { useSaveForm } from '../../shared/forms/useSaveForm';
+import type { ScreenProps } from '../../navigation/routes';
+import { useOpen } from '../../navigation/panels';
+
+const text = admin.consumers;
+
+function Account({ consumer }: { consumer: ConsumerRecord }) {
+  const { id, version, name, mobile, link, existingConsumerNo, isLocked, openRequest } = consumer;
+  const navigation = useNavigation();
+  const send = useAccountAction(id);
+  const judge = useJudgeClaim();
+  const remove = useDeleteConsumer(id);
+  const action = useAction(version);
+  const [done, setDone] = useState<Parameters<typeof send>[0]>();
+
+  const run = (name: Parameters<typeof send>[0]) => action.run(() => send(name).then(() => setDone(name)), name);
+  const lift = () => run('unlock');
+  const signOut = (): void =>
+    ask({ ...text.signOut, body: text.signOut.body(mobile), onConfirm: () => run('sign-out') });
+  const unlink = (): void =>
+    ask({
+      ...text.unlink,
+      body: text.unlink.body(existingConsumerNo ?? ''),
+      isDestructive: true,
+      onConfirm: () => action.run(() => judge({ id, version, approve: false }), 'unlink'),
+    });
+  const erase = (): void =>
+    ask({
+      ...text.deletion,
+      title: text.deletion.title(name),
+      isDestructive: true,
+      onConfirm: () => action.run(() => remove({ version }), 'delete'),
+    });
+
+  return (
+    <Card title={text.account}>
+      <Notice message={action.error} />
+      {isLocked ? (
+        <>
+          <Notice tone="waiting" message={text.locked} />
+          <OnlineButton kind="secondary" label={text.unlock} busy={action.running === 'unlock'} onPress={lift} />
+        </>
+      ) : (
+        done === 'unlock' && <Notice tone="good" message={text.unlocked} />
+      )}
+      <OnlineButton
+        kind="secondary"
+        label={text.changeMobile}
+        onPress={() => navigation.navigate('ConsumerMobile', { id })}
+      />
+      <OnlineButton
+        kind="secondary"
+        label={text.signOutEverywhere}
+        busy={action.running === 'sign-out'}
+        onPress={signOut}
+      />
+      {done === 'sign-out' && <Notice tone="good" message={text.signedOut} />}
+      {link === 'verified' && (
+        <OnlineButton kind="secondary" label={text.unlinkBill} busy={action.running === 'unlink'} onPress={unlink} />
+      )}
+      <OnlineButton
+        kind="danger"
+        label={text.delete}
+        disabled={openRequest !== null}
+        busy={action.running === 'delete'}
+        onPress={erase}
+      />
+      {openRequest && (
+        <Text variant="small" color="muted">
+          {text.deleteLater(openRequest.requestNo)}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+function MobileForm({ consumer: { id, version, name, consumerNo, mobile } }: { consumer: ConsumerRecord }) {
+  const strings = useStrings();
+  const navigation = useNavigation();
+  const change = useChangeMobile(id);
+  const form = useSaveForm({ mobile: '' }, { version, mindsAnyChange: true });
+  const save = () =>
+    form.submit(
+      (values, seen) => change({ ...values, version: seen }),
+      () => navigation.goBack(),
+    );
+  return (
+    <Page error={form.error} footer={<OnlineButton label={text.changeMobile} busy={form.isBusy} onPress={save} />}>
+      <Card title={name}>
+        <Fact name={strings.profile.consumerNo} value={consumerNo} />
+        <Fact name={strings.profile.mobile} value={mobile} />
+      </Card>
+      <FormField
+        control={form.control}
+        name="mobile"
+        rule={fields.mobile}
+        label={text.newMobile}
+        inputMode="tel"
+        autoComplete="off"
+        onSubmitEditing={save}
+      />
+      <Notice tone="waiting" message={text.mobileEffects} />
+    </Page>
+  );
+}
+
+export function ConsumersScreen(props: ScreenProps<'Consumers'>) {
+  return <FindScreen {...props} open={useOpen()} />;
+}
+
+export function AllClaimsScreen(props: ScreenProps<'Claims'>) {
+  return <ClaimsScreen {...props} open={useOpen()} />;
+}
+
+export function ConsumerAccountScreen(props: ScreenProps<'Consumer'>) {
+  return <ConsumerScreen {...props} Account={Account} />;
+}
+
+export function ConsumerMobileScreen({ route }: ScreenProps<'ConsumerMobile'>) {
+  return <WithConsumer id={route.params.id}>{(consumer) => <MobileForm consumer={consumer} />}</WithConsumer>;
+}

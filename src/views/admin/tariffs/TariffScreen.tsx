@@ -1,0 +1,145 @@
+import { useWatch } from 'react-hook-form';
+import { fields } from '../../../../domain/fields';
+import { transportCharge } from '../../../../domain/price';
+import { readKm, readWhole } from '../../../../domain/reading';
+import type { StoredTariff } from '../../../../domain/schemas/admin';
+import { Check } from '../../../components/controls/Check';
+import { Controlled } from '../../../components/forms/Controlled';
+import { DatePicker } from '../../../components/forms/DatePicker';
+import { FormField } from '../../../components/forms/FormField';
+import { Card, Fact, Pair } from '../../../components/layout/containers';
+import { Notice } from '../../../components/feedback/Notice';
+import { useStrings } from '../../../components/language/useStrings';
+import { useAllTariffs, useDeleteTariff, useSetTariff } from '../../../store/queries/admin/tariffs';
+import { useCity, useMoney } from '../../../store/queries/city';
+import { formatDate } from '../../../utils/format/dates';
+import { admin } from '../../../utils/strings/admin';
+import { Page } from '../../shared/page/Page';
+import { useSaveForm } from '../../shared/forms/useSaveForm';
+import type { ScreenProps } from '../../navigation/routes';
+import { HydrantChoice, RecordPanel, SaveOrRemove } from '../shared/hydrantChoices';
+
+const text = admin.tariffs;
+
+type Typed = Record<'baseCharge' | 'perKm' | 'minKm' | 'maxKm', string>;
+
+const ratesOf = (typed: Typed) => ({
+  ...{ baseCharge: readWhole(typed.baseCharge), perKm: readWhole(typed.perKm) },
+  ...{ minKm: readKm(typed.minKm), maxKm: readKm(typed.maxKm) },
+});
+
+/** The price at the nearest, middle and farthest distance, by the sum that the service uses. */
+function WorkedPrice({ typed }: { typed: Typed }) {
+  const money = useMoney();
+  const { baseCharge, perKm, minKm, maxKm } = ratesOf(typed);
+  if (baseCharge === undefined || perKm === undefined || minKm === undefined || maxKm === undefined || maxKm < minKm)
+    return null;
+  return (
+    <Card title={text.worked}>
+      {[...new Set([minKm, Math.round((minKm + maxKm) * 5) / 10, maxKm])].map((km) => (
+        <Fact
+          key={km}
+          name={km === minKm ? text.upTo(km) : text.at(km)}
+          value={money(baseCharge + transportCharge({ minKm, perKm }, km))}
+        />
+      ))}
+    </Card>
+  );
+}
+
+/** A tariff that has started is the starting point for a new one, since it stays on record. */
+function TariffForm({ navigation, route: { params }, saved }: ScreenProps<'Tariff'> & { saved?: StoredTariff }) {
+  const strings = useStrings();
+  const { today, unit } = useCity();
+  const all = useAllTariffs().data;
+  const [write, remove] = [useSetTariff(), useDeleteTariff()];
+  const shown = (name: keyof Typed): string => (saved && !saved.withdrawn ? String(saved[name]) : '');
+  const form = useSaveForm(
+    {
+      hydrantId: saved?.hydrantId ?? params?.hydrantId ?? '',
+      tankerSize: String(saved?.tankerSize ?? ''),
+      effectiveFrom: saved?.state === 'scheduled' ? saved.effectiveFrom : today,
+      ...{ baseCharge: shown('baseCharge'), perKm: shown('perKm'), minKm: shown('minKm'), maxKm: shown('maxKm') },
+      withdrawn: saved?.withdrawn ?? false,
+    },
+    { version: saved?.version },
+  );
+  const { control } = form;
+  const typed = { ...form.getValues(), ...useWatch({ control }) };
+  const tankerSize = readWhole(typed.tankerSize) as number;
+  const replaced = all?.find(
+    (other) =>
+      other.hydrantId === typed.hydrantId &&
+      other.tankerSize === tankerSize &&
+      other.effectiveFrom === typed.effectiveFrom,
+  );
+
+  // Version 0 says that none was seen, so a tariff that a colleague has just added for that day is not replaced unseen.
+  const save = () =>
+    form.submit(
+      (values, version) =>
+        write({
+          ...values,
+          ...ratesOf(values),
+          tankerSize,
+          version: saved && replaced?.id === saved.id ? version : (replaced?.version ?? 0),
+        }),
+      () => navigation.goBack(),
+      'save',
+    );
+  const removal =
+    saved?.state === 'scheduled'
+      ? { text, body: `${text.from} ${formatDate(strings, saved.effectiveFrom)}`, remove: () => remove(saved) }
+      : undefined;
+  const rate = (name: keyof Typed, rule = fields.whole) => (
+    <FormField control={control} name={name} rule={rule} label={text[name]} inputMode="decimal" />
+  );
+
+  return (
+    <Page error={form.error} footer={<SaveOrRemove form={form} onSave={save} removal={removal} />}>
+      <Controlled control={control} name="hydrantId" required={admin.chooseHydrant}>
+        {(field) => <HydrantChoice {...field} />}
+      </Controlled>
+      <Pair>
+        <FormField
+          control={control}
+          name="tankerSize"
+          rule={fields.whole}
+          label={text.size(strings.units[unit])}
+          inputMode="numeric"
+        />
+        <Controlled control={control} name="effectiveFrom">
+          {(field) => <DatePicker {...field} label={text.from} first={today} />}
+        </Controlled>
+      </Pair>
+      {!typed.withdrawn && (
+        <>
+          <Pair>
+            {rate('baseCharge')}
+            {rate('perKm')}
+          </Pair>
+          <Pair>
+            {rate('minKm', fields.km)}
+            {rate('maxKm', fields.km)}
+          </Pair>
+          <WorkedPrice typed={typed} />
+        </>
+      )}
+      <Notice tone="info" message={text.byBookingDay} />
+      <Notice tone="waiting" message={replaced && replaced.id !== saved?.id ? text.replaces : undefined} />
+      {saved && (
+        <Controlled control={control} name="withdrawn">
+          {(field) => <Check {...field} label={text.withdraw} />}
+        </Controlled>
+      )}
+    </Page>
+  );
+}
+
+export function TariffScreen(props: ScreenProps<'Tariff'>) {
+  return (
+    <RecordPanel list={useAllTariffs()} id={props.route.params?.id}>
+      {(saved) => <TariffForm {...props} saved={saved} />}
+    </RecordPanel>
+  );
+}

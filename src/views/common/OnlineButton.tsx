@@ -1,8 +1,0 @@
-import { Button, type ButtonProps } from '../../components/Button';
-import { useIsOffline } from '../../store/connectivity';
-
-/** A button that needs the service. Nothing is queued, so offline it is disabled. */
-export function OnlineButton(props: ButtonProps) {
-  const isOffline = useIsOffline();
-  return <Button {...props} disabled={props.disabled || isOffline} />;
-}

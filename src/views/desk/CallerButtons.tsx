@@ -1,0 +1,15 @@
+import { Button } from '../../components/controls/Button';
+import { Wrap } from '../../components/layout/containers';
+import { useStrings } from '../../components/language/useStrings';
+import { useClaimCount } from '../../store/queries/consumers';
+import { useOpen } from '../navigation/panels';
+
+export function CallerButtons({ kind }: { kind: 'secondary' | 'onBand' }) {
+  const [strings, open, claims] = [useStrings(), useOpen(), useClaimCount()];
+  return (
+    <Wrap>
+      <Button grow kind={kind} icon="phone" label={strings.callers.title} onPress={() => open('Consumers')} />
+      {claims && <Button kind={kind} label={strings.claims.counted(claims)} onPress={() => open('Claims')} />}
+    </Wrap>
+  );
+}

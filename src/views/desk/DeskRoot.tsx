@@ -1,0 +1,92 @@
+import { getFocusedRouteNameFromRoute, StackActions, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { Platform } from 'react-native';
+import { Wrap } from '../../components/layout/containers';
+import { useIsWide } from '../../components/layout/SplitView';
+import { useStrings } from '../../components/language/useStrings';
+import { reports } from '../../utils/strings/reports';
+import { ClaimsScreen } from '../staff/callers/ClaimScreens';
+import { ConsumerScreen } from '../staff/callers/ConsumerScreen';
+import { FindScreen } from '../staff/callers/FindScreen';
+import { useComplaintsBadge } from '../shared/complaints/useComplaintsBadge';
+import { SignOutButton } from '../shared/account/SignOutButton';
+import { usePushOffer } from '../shared/account/usePushOffer';
+import { CallerButtons } from './CallerButtons';
+import { StaffComplaintsScreen } from './ComplaintsScreen';
+import { FleetScreen } from '../staff/fleet/FleetScreen';
+import { QueueScreen } from './QueueScreen';
+import { ReportsScreen } from '../staff/reports/ReportsScreen';
+import { deskScreens } from '../staff/staffScreens';
+import { RootStack, Stack, tab, TabBar, Tabs } from '../navigation/Navigators';
+import { staffPaths } from '../navigation/routes';
+import { createSplit } from '../navigation/SplitNavigator';
+
+const Split = createSplit({
+  sections: ['Tabs'],
+  isPanelWide: (tabs) => (getFocusedRouteNameFromRoute(tabs) ?? 'Queue') !== 'Queue',
+});
+
+/** In a wide window the tabs stand at the side, which leaves the height to the queue. */
+const rail = {
+  tabBarPosition: 'left',
+  tabBarVariant: 'material',
+  tabBarLabelPosition: 'below-icon',
+  tabBarStyle: undefined,
+} as const;
+
+function StaffTabs({ hydrantName }: { hydrantName: string }) {
+  const strings = useStrings();
+  const badge = useComplaintsBadge();
+  const offerPush = usePushOffer('staff');
+  const [stack, isWide] = [useNavigation(), useIsWide()];
+  const headerRight = () => (
+    <Wrap>
+      {isWide && <CallerButtons kind="onBand" />}
+      <SignOutButton kind="onBand" />
+    </Wrap>
+  );
+  return (
+    <TabBar
+      options={{ headerRight, ...(isWide && rail) }}
+      screenListeners={({ route }) => ({
+        // Left to itself, a tab would close the panel without asking about what was typed there.
+        tabPress(event) {
+          if (stack.isFocused()) return;
+          event.preventDefault();
+          stack.dispatch(StackActions.popTo('Tabs', { screen: route.name }));
+        },
+      })}
+    >
+      <Tabs.Screen
+        name="Queue"
+        component={QueueScreen}
+        options={{ ...tab(strings.queue.title, 'list'), headerTitle: hydrantName }}
+      />
+      <Tabs.Screen name="Fleet" component={FleetScreen} options={tab(strings.fleet.title, 'truck')} />
+      <Tabs.Screen
+        name="Complaints"
+        listeners={{ focus: offerPush }}
+        component={StaffComplaintsScreen}
+        options={{ ...tab(strings.complaint.listTitle, 'complaint'), ...badge }}
+      />
+      <Tabs.Screen name="Reports" component={ReportsScreen} options={tab(reports.title, 'chart')} />
+    </TabBar>
+  );
+}
+
+export function StaffRoot({ hydrantName }: { hydrantName: string }) {
+  const strings = useStrings();
+  // Chosen once, since another navigator would start afresh. A phone keeps its own stack, with its gestures.
+  const [stack] = useState(useIsWide() || Platform.OS === 'web' ? Split : Stack);
+  return (
+    <RootStack paths={staffPaths} stack={stack}>
+      <Stack.Screen name="Tabs" options={{ headerShown: false, title: strings.queue.title }}>
+        {() => <StaffTabs hydrantName={hydrantName} />}
+      </Stack.Screen>
+      {deskScreens(Stack, strings)}
+      <Stack.Screen name="Consumers" component={FindScreen} options={{ title: strings.callers.title }} />
+      <Stack.Screen name="Consumer" component={ConsumerScreen} options={{ title: strings.consumers.title }} />
+      <Stack.Screen name="Claims" component={ClaimsScreen} options={{ title: strings.claims.title }} />
+    </RootStack>
+  );
+}

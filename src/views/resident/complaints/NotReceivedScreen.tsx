@@ -1,0 +1,57 @@
+import { fields } from '../../../../domain/fields';
+import type { TankerRequest } from '../../../../domain/schemas/request';
+import { FormField } from '../../../components/forms/FormField';
+import { Card, Fact } from '../../../components/layout/containers';
+import { Notice } from '../../../components/feedback/Notice';
+import { useStrings } from '../../../components/language/useStrings';
+import { useRequest, useRequestAction } from '../../../store/queries/requests';
+import type { ScreenProps } from '../../navigation/routes';
+import { OnlineButton } from '../../shared/page/OnlineButton';
+import { Page, WaitingPage } from '../../shared/page/Page';
+import { useComplaintForm } from '../../shared/complaints/useComplaintForm';
+
+function NotReceivedForm({ navigation, request }: ScreenProps<'NotReceived'> & { request: TankerRequest }) {
+  const strings = useStrings();
+  const text = strings.complaint;
+  const { id, version, requestNo, actions, closeReason, closedAt } = request;
+  const act = useRequestAction(id);
+  const suggested = text.disputeText(requestNo);
+  const form = useComplaintForm({ text: suggested }, version);
+  const isDisputed = closeReason === 'disputed';
+
+  // If it can no longer be disputed, what was typed still goes, as an ordinary complaint.
+  const send = () =>
+    (actions.includes('dispute') || isDisputed) && !form.isFiled
+      ? form.submit(
+          // The suggested sentence is not sent, so that each reader gets it in their own language.
+          ({ text: typed }) => act({ action: 'dispute', text: typed === suggested ? undefined : typed }),
+          () => navigation.goBack(),
+        )
+      : form.send((values) => ({ category: 'not_delivered', requestId: id, ...values }));
+
+  return (
+    <Page error={form.error} footer={<OnlineButton label={form.label} busy={form.isBusy} onPress={send} />}>
+      <Card>
+        <Fact name={strings.request.title} value={requestNo} />
+        <Fact name={text.title} value={strings.categories.not_delivered} />
+      </Card>
+      <FormField
+        control={form.control}
+        name="text"
+        rule={fields.complaint}
+        label={text.text}
+        hint={text.textHint}
+        multiline
+      />
+      {actions.includes('dispute') && (
+        <Notice tone="info" message={(closedAt ? text.lateDisputeNotice : text.disputeNotice)(requestNo)} />
+      )}
+      {isDisputed && <Notice tone="info" message={text.disputed(requestNo)} />}
+    </Page>
+  );
+}
+
+export function NotReceivedScreen(props: ScreenProps<'NotReceived'>) {
+  const loaded = useRequest(props.route.params.id);
+  return loaded.data ? <NotReceivedForm {...props} request={loaded.data} /> : <WaitingPage on={loaded} />;
+}

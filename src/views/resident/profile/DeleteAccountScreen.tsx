@@ -1,0 +1,69 @@
+import { Button } from '../../../components/controls/Button';
+import { Beside, Card } from '../../../components/layout/containers';
+import { Notice } from '../../../components/feedback/Notice';
+import { Text } from '../../../components/theme/Text';
+import { useStrings } from '../../../components/language/useStrings';
+import { useDeleteAccount } from '../../../store/session/account';
+import { useConsumer, useMe } from '../../../store/queries/profile';
+import { ask } from '../../../store/ui/question';
+import { useLatestRequest } from '../../../store/queries/requests';
+import { OnlineButton } from '../../shared/page/OnlineButton';
+import { Page } from '../../shared/page/Page';
+import { useAction } from '../../shared/page/useAction';
+import type { ScreenProps } from '../../navigation/routes';
+
+function Points({ title, points }: { title: string; points: string[] }) {
+  return (
+    <Card title={title}>
+      {points.map((point) => (
+        <Beside key={point} lead={<Text aria-hidden>•</Text>}>
+          <Text>{point}</Text>
+        </Beside>
+      ))}
+    </Card>
+  );
+}
+
+export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>) {
+  const strings = useStrings();
+  const text = strings.deletion;
+  const consumer = useConsumer();
+  const hasOthers = useMe().data?.matches !== undefined;
+  const latest = useLatestRequest().data;
+  const open = latest?.closedAt === null ? latest : undefined;
+  const deleteAccount = useDeleteAccount();
+  const action = useAction(consumer.version);
+  const confirm = () =>
+    ask({
+      title: text.askTitle(consumer.name),
+      body: text.askBody,
+      confirm: text.confirm,
+      dismiss: text.keep,
+      isDestructive: true,
+      onConfirm: () => action.run(() => deleteAccount(consumer)),
+    });
+  const error = action.failure?.code === 'offline' ? text.unsure : action.error;
+
+  return (
+    <Page
+      error={open ? undefined : error}
+      footer={
+        open ? (
+          <>
+            <Notice tone="waiting" message={text.requestOpen(open.requestNo)} />
+            <Button
+              kind="secondary"
+              label={strings.booking.viewOpen(open.requestNo)}
+              onPress={() => navigation.navigate('Request', { id: open.id })}
+            />
+          </>
+        ) : (
+          <OnlineButton kind="danger" label={text.title} busy={action.isBusy} onPress={confirm} />
+        )
+      }
+    >
+      <Points title={text.goes} points={text.erased} />
+      <Points title={text.stays} points={hasOthers ? [...text.kept, text.others] : text.kept} />
+    </Page>
+  );
+}

@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import type { Preferences } from '../../../../domain/schemas/account';
+import { Button } from '../../../components/controls/Button';
+import { Card, Rule } from '../../../components/layout/containers';
+import { Notice } from '../../../components/feedback/Notice';
+import { Text } from '../../../components/theme/Text';
+import { Toggle } from '../../../components/controls/Toggle';
+import { useStrings } from '../../../components/language/useStrings';
+import { useCity } from '../../../store/queries/city';
+import { useIsOffline } from '../../../store/api/connectivity';
+import { usePreferences, useSavePreferences } from '../../../store/queries/preferences';
+import { turnPushOn, usePushPermission } from '../../../store/push/pushPermission';
+import { Page, WaitingPage } from '../../shared/page/Page';
+import { useAction } from '../../shared/page/useAction';
+
+export function NotificationsScreen() {
+  const text = useStrings().notifications;
+  const { push } = useCity();
+  const permission = usePushPermission();
+  const isOffline = useIsOffline();
+  const loaded = usePreferences();
+  const save = useSavePreferences();
+  const action = useAction();
+  const [wanted, setWanted] = useState<Partial<Preferences>>();
+  if (!loaded.data) return <WaitingPage on={loaded} />;
+
+  // A switch moves at once, and goes back unless the save works.
+  const shown = { ...loaded.data, ...(action.isBusy && wanted) };
+  const change = (choice: Partial<Preferences>) =>
+    action.run(() => {
+      setWanted(choice);
+      return save(choice);
+    });
+  const toggle = (name: keyof typeof text.choices) => (
+    <Toggle
+      {...text.choices[name]}
+      value={shown[name]}
+      disabled={isOffline || action.isBusy}
+      onChange={(value) => change({ [name]: value })}
+    />
+  );
+
+  return (
+    <Page shows={loaded} error={action.failure?.code === 'offline' ? text.unsure : action.error}>
+      {push && (
+        <Card title={text.inApp}>
+          {permission === 'unavailable' && <Notice tone="info" message={text.notHere} />}
+          {(permission === 'askable' || permission === 'off') && (
+            <>
+              <Notice tone="info" message={text.blocked} />
+              <Button kind="secondary" label={text.unblock} onPress={turnPushOn} />
+            </>
+          )}
+          {toggle('pushRequests')}
+          <Rule />
+          {toggle('pushComplaints')}
+        </Card>
+      )}
+      <Card title={text.byText}>
+        {toggle('optionalTexts')}
+        <Rule />
+        <Text variant="small" color="muted">
+          {text.alwaysTexted}
+        </Text>
+      </Card>
+    </Page>
+  );
+}

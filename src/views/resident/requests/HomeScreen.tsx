@@ -1,0 +1,153 @@
+import { useNavigation } from '@react-navigation/native';
+import type { TankerRequest } from '../../../../domain/schemas/request';
+import { TankerArt, WaveBand } from '../../../components/graphics/art';
+import { Button } from '../../../components/controls/Button';
+import { Chip, StatusChip } from '../../../components/feedback/Chip';
+import { Icon } from '../../../components/graphics/Icon';
+import { Beside, Card, Rule, Stack, Wrap } from '../../../components/layout/containers';
+import { Placard } from '../../../components/feedback/EmptyState';
+import { Heading, Text } from '../../../components/theme/Text';
+import { useAnnouncement } from '../../../components/feedback/useAnnouncement';
+import { useStrings } from '../../../components/language/useStrings';
+import { useAddresses } from '../../../store/queries/addresses';
+import { useCity, useMayRise, useMoney } from '../../../store/queries/city';
+import { dial } from '../../../store/device/location';
+import { useConsumer } from '../../../store/queries/profile';
+import { useTariffs } from '../../../store/queries/quotes';
+import { useLatestRequest } from '../../../store/queries/requests';
+import { wantedOrFirst } from '../../../utils/records/lists';
+import { OnlineButton } from '../../shared/page/OnlineButton';
+import { Page } from '../../shared/page/Page';
+import { CallDriverButton } from '../../shared/requests/requestCards';
+import { RequestRow } from '../../shared/requests/RequestRow';
+import { Waiting } from '../../shared/page/LoadingOrError';
+import { RequestTankerButton } from './RequestTankerButton';
+import { isOverdue, Standing } from './RequestProgress';
+import { useSize } from '../../shared/requests/useSize';
+
+function OpenRequest({ request }: { request: TankerRequest }) {
+  const strings = useStrings();
+  const text = strings.home;
+  const sizeOf = useSize();
+  const navigation = useNavigation();
+  const money = useMoney();
+  const mayRise = useMayRise();
+  return (
+    <Card>
+      <Wrap spread>
+        <Text variant="label" color="muted">
+          {request.requestNo}
+        </Text>
+        <StatusChip status={request.status} />
+      </Wrap>
+      <Standing request={request} />
+      <Rule />
+      <Text>{text.goingTo(request.addressSnapshot)}</Text>
+      <Wrap spread>
+        <Wrap>
+          <Text>{sizeOf(request.tankerSize)}</Text>
+          {mayRise(request) && request.status === 'pending' && <Chip label={strings.charge.estimate} tone="waiting" />}
+        </Wrap>
+        <Text variant="figure">{money(request.totalCharge)}</Text>
+      </Wrap>
+      {request.status === 'dispatched' && <CallDriverButton request={request} isMain={!isOverdue(request)} />}
+      <Button
+        kind={request.status === 'delivered' ? 'primary' : 'secondary'}
+        label={request.status === 'delivered' ? text.answer : request.late ? strings.standing.choices : text.details}
+        onPress={() => navigation.navigate('Request', { id: request.id })}
+      />
+    </Card>
+  );
+}
+
+/** Stays until the first booking, so that a lost answer or a closed app cannot hide the number. */
+function Registered({ number }: { number: string }) {
+  const text = useStrings().home;
+  useAnnouncement(`${text.registered} ${number}`);
+  return (
+    <Card>
+      <Stack gap={2}>
+        <Text>{text.registered}</Text>
+        <Text variant="figure" selectable>
+          {number}
+        </Text>
+        <Text variant="small" color="muted">
+          {text.keepNumber}
+        </Text>
+      </Stack>
+    </Card>
+  );
+}
+
+export function HomeScreen() {
+  const strings = useStrings();
+  const text = strings.home;
+  const navigation = useNavigation();
+  const { helpline, utility, name } = useCity();
+  const { defaultAddressId, consumerNo, existingConsumerNo, link } = useConsumer();
+  const number = (link === 'verified' && existingConsumerNo) || consumerNo;
+  const address = wantedOrFirst(useAddresses().data, ({ id }) => id === defaultAddressId);
+  // Fetched now, so that New request opens with its sizes.
+  useTariffs(address);
+  const latest = useLatestRequest();
+  const request = latest.data;
+  const isOpen = request?.closedAt === null;
+
+  return (
+    <Page
+      shows={latest}
+      hero={
+        <WaveBand>
+          <Beside lead={<Icon name="user" color="onBandMuted" />}>
+            <Text variant="strong" color="onBand">
+              {utility || name}
+            </Text>
+            <Text color="onBandMuted" selectable>
+              {text.consumer(number)}
+            </Text>
+          </Beside>
+          {address && (
+            <Beside lead={<Icon name="pin" color="onBandMuted" />}>
+              <Text variant="strong" color="onBand">
+                {text.defaultAddress(address.label)}
+              </Text>
+              <Text color="onBandMuted">{address.text}</Text>
+            </Beside>
+          )}
+        </WaveBand>
+      }
+      footer={
+        request && isOverdue(request) ? (
+          <Button label={text.answer} onPress={() => navigation.navigate('Request', { id: request.id })} />
+        ) : (
+          <RequestTankerButton latest={request} />
+        )
+      }
+    >
+      {request === null && <Registered number={number} />}
+      {request === undefined ? (
+        <Waiting on={latest} />
+      ) : isOpen ? (
+        <OpenRequest request={request} />
+      ) : (
+        <Placard
+          picture={<TankerArt width={request ? 100 : 130} />}
+          title={text.emptyTitle}
+          body={request ? undefined : text.emptyBody}
+        />
+      )}
+      {request && !isOpen && (
+        <Stack gap={8}>
+          <Heading>{text.last}</Heading>
+          <RequestRow id={request.id} />
+          <OnlineButton
+            kind="secondary"
+            label={text.again}
+            onPress={() => navigation.navigate('NewRequest', { again: request.id })}
+          />
+        </Stack>
+      )}
+      {helpline && <Button kind="plain" icon="phone" label={text.helpline(helpline)} onPress={() => dial(helpline)} />}
+    </Page>
+  );
+}

@@ -1,0 +1,58 @@
+import { useIsFocused } from '@react-navigation/native';
+import { isWaiting } from '../../../../domain/requestStatus';
+import { DeliveryCode } from '../../../components/records/DeliveryCode';
+import { Stack } from '../../../components/layout/containers';
+import { Notice } from '../../../components/feedback/Notice';
+import { Heading, Text } from '../../../components/theme/Text';
+import { ProgressPipe } from '../../../components/records/Timeline';
+import { useStrings } from '../../../components/language/useStrings';
+import { useWatchRequest } from '../../../store/queries/requests';
+import { formatMoment, formatVisit } from '../../../utils/format/dates';
+import { causeOfStatus, stagesOf, type KnownRequest } from '../../../utils/format/timeline';
+
+/** Dispatched so long ago that the resident may end it. */
+export const isOverdue = ({ status, actions }: KnownRequest): boolean =>
+  status === 'dispatched' && actions.includes('dispute');
+
+function InLine({ request }: { request: KnownRequest }) {
+  const strings = useStrings();
+  const text = strings.standing;
+  const cause = causeOfStatus(request);
+  const recalledFor = cause?.action === 'recall' ? cause.details?.reason : undefined;
+  return (
+    <>
+      <Notice tone="waiting" message={recalledFor && text.recalled(recalledFor)} />
+      <Stack gap={2}>
+        {request.ahead !== undefined && <Text variant="strong">{text.ahead(request.ahead)}</Text>}
+        <Text>{text.booked(formatVisit(strings, request))}</Text>
+      </Stack>
+      {request.late ? (
+        <Notice tone="waiting" message={text.lateBody} />
+      ) : (
+        <Text variant="small" color="muted">
+          {text.next}
+        </Text>
+      )}
+    </>
+  );
+}
+
+/** What is happening to an open request and what comes next, on Home and on its own screen. */
+export function Standing({ request }: { request: KnownRequest }) {
+  const strings = useStrings();
+  const text = strings.standing;
+  const { status, driverName, plateNo, deliveryCode, dispatchedAt } = request;
+  const leftAt = isOverdue(request) && dispatchedAt;
+  useWatchRequest(request, useIsFocused());
+  return (
+    <>
+      <Heading variant="title">{request.late ? text.late : strings.headline[leftAt ? 'delivered' : status]}</Heading>
+      <ProgressPipe steps={stagesOf(strings, request).slice(0, -1)} />
+      {leftAt && <Notice tone="waiting" message={strings.request.overdue(formatMoment(strings, leftAt))} />}
+      {isWaiting(request) && <InLine request={request} />}
+      {status === 'dispatched' && driverName && plateNo && <Text>{strings.steps.crew(driverName, plateNo)}</Text>}
+      {deliveryCode && <DeliveryCode code={deliveryCode} />}
+      {status === 'delivered' && <Text>{request.proven ? text.proven : text.unproven}</Text>}
+    </>
+  );
+}

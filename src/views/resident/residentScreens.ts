@@ -1,0 +1,19 @@
+// Every screen of a resident's but Home, which a browser draws without waiting for these.
+export { ChooseScreen } from '../auth/ChooseScreen';
+export { CodeScreen } from '../auth/CodeScreen';
+export { RegisterScreen } from '../auth/SignUpScreen';
+export { SignInScreen } from '../auth/SignInScreen';
+export { PostponeScreen } from '../shared/requests/PostponeScreen';
+export { ComplaintScreen } from '../shared/complaints/ComplaintScreen';
+export { ConsumerComplaintsScreen } from '../shared/complaints/ComplaintRow';
+export { NewComplaintScreen } from '../shared/complaints/ComplaintForm';
+export { NotReceivedScreen } from './complaints/NotReceivedScreen';
+export { AddressScreen } from '../shared/address/AddressForm';
+export { BillNumberScreen } from './profile/BillNumberScreen';
+export { DeleteAccountScreen } from './profile/DeleteAccountScreen';
+export { NameScreen } from './profile/NameScreen';
+export { NewRequestScreen } from '../shared/requests/BookingForm';
+export { NotificationsScreen } from './profile/NotificationsScreen';
+export { ProfileScreen } from './profile/ProfileScreen';
+export { RequestScreen } from './requests/RequestScreen';
+export { RequestsScreen } from './requests/RequestsScreen';

@@ -1,0 +1,111 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Address, Consumer } from '../../../../domain/schemas/account';
+import { Button } from '../../../components/controls/Button';
+import { Stack } from '../../../components/layout/containers';
+import { Placard } from '../../../components/feedback/EmptyState';
+import { Text } from '../../../components/theme/Text';
+import { useStrings } from '../../../components/language/useStrings';
+import { useAddresses, useDeleteAddress, useSaveAddress } from '../../../store/queries/addresses';
+import { useConsumer, useSaveConsumer } from '../../../store/queries/profile';
+import { ask } from '../../../store/ui/question';
+import { AddressFields, SaveWithPinButton, toAddressInput, type AddressValues } from './AddressFields';
+import { ForCaller } from '../account/ConsumerCard';
+import { OnlineButton } from '../page/OnlineButton';
+import { Page, WaitingPage } from '../page/Page';
+import { useSaveForm } from '../forms/useSaveForm';
+import type { ScreenProps } from '../../navigation/routes';
+
+function SavedAddressActions({ saved, form }: { saved: Address; form: ReturnType<typeof useSaveForm<AddressValues>> }) {
+  const text = useStrings().address;
+  const navigation = useNavigation();
+  const consumer = useConsumer();
+  const isOnly = useAddresses().data?.length === 1;
+  const deleteAddress = useDeleteAddress();
+  const saveConsumer = useSaveConsumer(consumer);
+  const remove = (): void =>
+    ask({
+      title: text.deleteTitle,
+      body: saved.text,
+      confirm: text.delete,
+      isDestructive: true,
+      onConfirm: () => form.run(() => deleteAddress(saved).then(() => form.leave(navigation.goBack)), 'delete'),
+    });
+  const isDefault = saved.id === consumer.defaultAddressId;
+  const makeDefault = () =>
+    form.run(() => saveConsumer({ defaultAddressId: saved.id, version: consumer.version }), 'default');
+  return (
+    <Stack gap={8}>
+      <OnlineButton
+        kind="secondary"
+        label={isDefault ? text.isDefault : text.makeDefault}
+        disabled={isDefault}
+        busy={form.running === 'default'}
+        onPress={makeDefault}
+      />
+      <OnlineButton
+        kind="danger"
+        label={text.delete}
+        disabled={isOnly}
+        busy={form.running === 'delete'}
+        onPress={remove}
+      />
+      {isOnly && (
+        <Text variant="small" color="muted" centred>
+          {text.only}
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
+/** A desk can add a caller's address, but not change one. */
+export function AddressForm({
+  navigation,
+  route,
+  saved,
+  caller,
+}: ScreenProps<'Address'> & { saved?: Address; caller?: Consumer }) {
+  const text = useStrings().address;
+  const saveAddress = useSaveAddress(saved, caller?.id);
+  const form = useSaveForm<AddressValues>(
+    { label: saved?.label ?? '', text: saved?.text ?? '', pin: saved ? { lat: saved.lat, lng: saved.lng } : null },
+    { version: saved?.version, onSavedEarlier: (id) => navigation.setParams({ id }) },
+  );
+
+  const from = route.params?.from;
+  const save = () =>
+    form.submit(
+      (values, version) => saveAddress({ ...toAddressInput(values), version }),
+      ({ id }) => (from ? navigation.popTo(from, { addressId: id, consumerId: caller?.id }) : navigation.goBack()),
+      'save',
+    );
+
+  return (
+    <Page
+      error={form.error}
+      footer={
+        <SaveWithPinButton control={form.control} label={text.save} busy={form.running === 'save'} onPress={save} />
+      }
+    >
+      <ForCaller caller={caller} />
+      <AddressFields control={form.control} isCallers={caller !== undefined} />
+      {saved && <SavedAddressActions saved={saved} form={form} />}
+    </Page>
+  );
+}
+
+export function AddressScreen(props: ScreenProps<'Address'>) {
+  const strings = useStrings();
+  const addresses = useAddresses();
+  if (!addresses.data) return <WaitingPage on={addresses} />;
+  const id = props.route.params?.id;
+  const saved = addresses.data.find((address) => address.id === id);
+  if (saved || !id) return <AddressForm {...props} saved={saved} />;
+  return (
+    <Page>
+      <Placard picture="pin" title={strings.address.deleted}>
+        <Button kind="secondary" label={strings.goBack} onPress={props.navigation.goBack} />
+      </Placard>
+    </Page>
+  );
+}

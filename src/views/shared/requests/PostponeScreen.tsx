@@ -1,0 +1,83 @@
+import { useWatch } from 'react-hook-form';
+import { fields } from '../../../../domain/fields';
+import { Controlled } from '../../../components/forms/Controlled';
+import { FormField } from '../../../components/forms/FormField';
+import { Text } from '../../../components/theme/Text';
+import { useStrings } from '../../../components/language/useStrings';
+import type { ApiError } from '../../../store/api/apiError';
+import { useCity } from '../../../store/queries/city';
+import { useRequest, useRequestAction, useRequestDays } from '../../../store/queries/requests';
+import { formatVisit } from '../../../utils/format/dates';
+import { daysOnOffer, visitProblem, type Visit } from '../../../utils/format/visits';
+import type { ScreenProps } from '../../navigation/routes';
+import { OnlineButton } from '../page/OnlineButton';
+import { Page, WaitingPage } from '../page/Page';
+import { RequestHeader } from './requestCards';
+import { useSaveForm } from '../forms/useSaveForm';
+import { VisitChoices } from './VisitChoices';
+
+/** Moves a request to another day or time, for its consumer or for staff, who must say why. */
+export function PostponeScreen({
+  navigation,
+  route: { params },
+  onDone,
+}: ScreenProps<'Postpone'> & { onDone?(): void }) {
+  const strings = useStrings();
+  const text = strings.postpone;
+  const city = useCity();
+  const [loaded, quoted] = [useRequest(params.id), useRequestDays(params.id)];
+  const act = useRequestAction(params.id);
+  const request = loaded.data;
+  const isStaff = request?.consumer !== undefined;
+  const form = useSaveForm(
+    { visit: null as Visit | null, reason: '' },
+    { version: request?.version, mindsAnyChange: isStaff },
+  );
+  const visit = useWatch({ control: form.control, name: 'visit' }) ?? undefined;
+  if (!request || !quoted.data) return <WaitingPage on={request ? quoted : loaded} />;
+
+  const days = daysOnOffer(city, quoted.data);
+  const problem = visitProblem(strings, days, visit);
+  const isSame = visit?.preferredDate === request.preferredDate && visit.slot === request.slot;
+  function refresh(error: ApiError): never {
+    void quoted.refetch();
+    throw error;
+  }
+  const send = () =>
+    form.submit(
+      ({ reason }, version) =>
+        act({ action: 'postpone', ...visit, reason, version: isStaff ? version : undefined }).catch(refresh),
+      () => (onDone ?? navigation.goBack)(),
+    );
+
+  return (
+    <Page
+      error={problem ?? form.error}
+      footer={
+        <OnlineButton
+          label={visit && !isSame ? text.to(formatVisit(strings, visit)) : text.choose}
+          disabled={!visit || problem !== undefined || (isSame && !form.failure)}
+          busy={form.isBusy}
+          onPress={send}
+        />
+      }
+    >
+      <RequestHeader request={request}>
+        <Text>{text.now(formatVisit(strings, request))}</Text>
+      </RequestHeader>
+      <Controlled control={form.control} name="visit">
+        {({ onChange }) => <VisitChoices days={days} value={visit} onChange={onChange} />}
+      </Controlled>
+      {isStaff && (
+        <FormField
+          control={form.control}
+          name="reason"
+          rule={fields.reason}
+          label={strings.desk.reason}
+          hint={strings.desk.reasonHint}
+          multiline
+        />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import type { TankerRequest } from '../../../../domain/schemas/request';
+import { RequestChips } from '../../../components/feedback/Chip';
+import { Wrap } from '../../../components/layout/containers';
+import { Row } from '../../../components/controls/Row';
+import { Text } from '../../../components/theme/Text';
+import { useStrings } from '../../../components/language/useStrings';
+import { useCity, useMoney } from '../../../store/queries/city';
+import { useListedRequests } from '../../../store/queries/requests';
+import { nameOf } from '../../../utils/format/consumers';
+import { formatMoment, formatVisit } from '../../../utils/format/dates';
+import { useSize } from './useSize';
+
+export const RequestSummary = memo(function RequestSummary({ request }: { request: TankerRequest }) {
+  const strings = useStrings();
+  const sizeOf = useSize();
+  const money = useMoney();
+  return (
+    <>
+      <Wrap spread>
+        <Text variant="strong">{request.requestNo}</Text>
+        <RequestChips request={request} />
+      </Wrap>
+      <Wrap spread>
+        <Text>{sizeOf(request.tankerSize)}</Text>
+        <Text variant="strong">{money(request.totalCharge)}</Text>
+      </Wrap>
+      <Text variant="small">{formatVisit(strings, request, useCity().today)}</Text>
+      {request.consumer && <Text variant="small">{nameOf(strings, request.consumer)}</Text>}
+      {request.consumer && request.status === 'dispatched' && request.dispatchedAt && (
+        <Text variant="label">
+          {[request.plateNo, request.driverName, formatMoment(strings, request.dispatchedAt)].join(' · ')}
+        </Text>
+      )}
+      {request.addressSnapshot !== '' && (
+        <Text variant="small" color="muted">
+          {request.addressSnapshot}
+        </Text>
+      )}
+    </>
+  );
+});
+
+export function RequestSlip({ request }: { request: TankerRequest }) {
+  const navigation = useNavigation();
+  return (
+    <Row onPress={() => navigation.navigate('Request', { id: request.id })}>
+      <RequestSummary request={request} />
+    </Row>
+  );
+}
+
+export const RequestRow = memo(function RequestRow({ id }: { id: string }) {
+  const [request] = useListedRequests([id]);
+  return request && <RequestSlip request={request} />;
+});

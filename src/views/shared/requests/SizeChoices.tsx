@@ -1,0 +1,30 @@
+import type { Quote } from '../../../../domain/schemas/request';
+import { TankerArt } from '../../../components/graphics/art';
+import { Choices } from '../../../components/controls/Choices';
+import { useStrings } from '../../../components/language/useStrings';
+import { useMoney } from '../../../store/queries/city';
+import { useSize } from './useSize';
+
+interface Props {
+  sizes: number[];
+  prices: Quote['prices'] | undefined;
+  value: number | undefined;
+  onChange(size: number): void;
+}
+
+export function SizeChoices({ sizes, prices, ...choice }: Props) {
+  const text = useStrings().booking;
+  const sizeOf = useSize();
+  const money = useMoney();
+  const options = sizes.map((size) => {
+    const price = prices?.find(({ tankerSize }) => tankerSize === size);
+    return {
+      value: size,
+      label: sizeOf(size),
+      detail: price && (price.isTooFar ? text.tooFar : money(price.totalCharge)),
+      disabled: price?.isTooFar,
+      picture: <TankerArt width={76} share={size / Math.max(...sizes)} />,
+    };
+  });
+  return <Choices {...choice} label={text.size} layout="list" options={options} />;
+}

@@ -1,8 +1,0 @@
-import { importFleet } from '../../store/imports';
-import { imports } from '../../utils/strings/imports';
-import type { ScreenProps } from '../navigation/routes';
-import { ImportPage } from './ImportPage';
-
-export function FleetImportScreen({ route: { params } }: ScreenProps<'FleetImport'>) {
-  return <ImportPage heading={imports.fleet.heading} body={imports.fleet.body} send={importFleet(params?.hydrantId)} />;
-}

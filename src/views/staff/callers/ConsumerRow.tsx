@@ -1,0 +1,23 @@
+import { Row } from '../../../components/controls/Row';
+import { Text } from '../../../components/theme/Text';
+import { useStrings } from '../../../components/language/useStrings';
+import { useListedConsumers } from '../../../store/queries/consumers';
+import { nameOf } from '../../../utils/format/consumers';
+
+export function ConsumerRow({ id, onPress }: { id: string; onPress(): void }) {
+  const strings = useStrings();
+  const [consumer] = useListedConsumers([id]);
+  if (!consumer) return null;
+  const { mobile, consumerNo, existingConsumerNo, link } = consumer;
+  return (
+    <Row onPress={onPress}>
+      <Text variant="strong">{nameOf(strings, consumer)}</Text>
+      <Text variant="small">{[mobile, consumerNo].filter(Boolean).join(' · ')}</Text>
+      {existingConsumerNo && (
+        <Text variant="small" color="muted">
+          {strings.claims.of(existingConsumerNo)} · {strings.consumers.links[link]}
+        </Text>
+      )}
+    </Row>
+  );
+}

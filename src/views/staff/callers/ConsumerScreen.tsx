@@ -1,0 +1,159 @@
+import { useNavigation } from '@react-navigation/native';
+import { Fragment, type ComponentType, type ReactNode } from 'react';
+import type { ConsumerRecord } from '../../../../domain/schemas/account';
+import { Button } from '../../../components/controls/Button';
+import { Card, Stack, Wrap } from '../../../components/layout/containers';
+import { Notice } from '../../../components/feedback/Notice';
+import { Heading, Text } from '../../../components/theme/Text';
+import { useStrings } from '../../../components/language/useStrings';
+import { useAddresses } from '../../../store/queries/addresses';
+import { useComplaintsOf, useConsumerRecord, useRequestsOf, useSetLanguage } from '../../../store/queries/consumers';
+import type { List } from '../../../store/cache/lists';
+import { sayOpen } from '../../../utils/format/consumers';
+import { AddAddressButton } from '../../shared/address/AddAddressButton';
+import { ConsumerCard } from '../../shared/account/ConsumerCard';
+import { useListEnds } from '../../shared/page/ListPage';
+import { OnlineButton } from '../../shared/page/OnlineButton';
+import { Page, WaitingPage } from '../../shared/page/Page';
+import { RequestSlip } from '../../shared/requests/RequestRow';
+import { useAction } from '../../shared/page/useAction';
+import { Waiting } from '../../shared/page/LoadingOrError';
+import { ComplaintSlip } from '../../shared/complaints/ComplaintRow';
+import type { ScreenProps } from '../../navigation/routes';
+import { TheirLanguage } from '../forms/TheirLanguage';
+
+type Props = { consumer: ConsumerRecord };
+
+function Addresses({ consumer: { id: consumerId } }: Props) {
+  const strings = useStrings();
+  const navigation = useNavigation();
+  const addresses = useAddresses(consumerId);
+  return (
+    <Card title={strings.profile.addresses}>
+      {addresses.data?.map(({ id, label, text }) => (
+        <Stack key={id} gap={0}>
+          <Text variant="label">{label}</Text>
+          <Text selectable>{text}</Text>
+        </Stack>
+      )) ?? <Waiting on={addresses} />}
+      {addresses.data?.length === 0 && <Text color="muted">{strings.consumers.noneServed}</Text>}
+      <AddAddressButton
+        kind="plain"
+        count={addresses.data?.length}
+        onPress={() => navigation.navigate('Address', { consumerId })}
+      />
+    </Card>
+  );
+}
+
+function TextsLanguage({ consumer: { id, language } }: Props) {
+  const [action, save] = [useAction(), useSetLanguage(id)];
+  return <TheirLanguage value={language} error={action.error} onChange={(next) => action.run(() => save(next))} />;
+}
+
+function Past<T extends { id: string }>({
+  title,
+  list,
+  row,
+}: {
+  title: string;
+  list: List<T>;
+  row(item: T): ReactNode;
+}) {
+  const ends = useListEnds(list, <Text color="muted">{useStrings().consumers.noneYet}</Text>);
+  return (
+    <Stack gap={8}>
+      <Heading>{title}</Heading>
+      {list.data?.length ? list.data.map((item) => <Fragment key={item.id}>{row(item)}</Fragment>) : ends.empty}
+      {ends.footer}
+    </Stack>
+  );
+}
+
+/** Its rows leave out the name, which heads the screen. */
+function History({ consumer }: Props) {
+  const strings = useStrings();
+  return (
+    <>
+      <Past
+        title={strings.request.listTitle}
+        list={useRequestsOf(consumer)}
+        row={(request) => <RequestSlip request={{ ...request, consumer: undefined }} />}
+      />
+      <Past
+        title={strings.complaint.listTitle}
+        list={useComplaintsOf(consumer)}
+        row={(complaint) => <ComplaintSlip complaint={{ ...complaint, consumer: undefined }} />}
+      />
+    </>
+  );
+}
+
+function CallActions({ consumer: { id: consumerId, openRequest } }: Props) {
+  const strings = useStrings();
+  const navigation = useNavigation();
+  const id = openRequest?.id;
+  return (
+    <>
+      {openRequest && <Notice tone="waiting" message={sayOpen(strings, openRequest)} />}
+      <Wrap>
+        <OnlineButton
+          grow
+          kind="secondary"
+          label={strings.complaint.new}
+          onPress={() => navigation.navigate('NewComplaint', { consumerId })}
+        />
+        {id && (
+          <Button
+            grow
+            label={strings.booking.viewOpen(openRequest.requestNo)}
+            onPress={() => navigation.navigate('Request', { id })}
+          />
+        )}
+        {!openRequest && (
+          <OnlineButton
+            grow
+            label={strings.callers.book}
+            onPress={() => navigation.navigate('NewRequest', { consumerId })}
+          />
+        )}
+      </Wrap>
+    </>
+  );
+}
+
+/** A consumer's record, with what a desk can do for them. `Account` is what only an admin can. */
+export function ConsumerScreen({
+  navigation,
+  route: {
+    params: { id },
+  },
+  Account,
+}: ScreenProps<'Consumer'> & { Account?: ComponentType<Props> }) {
+  const strings = useStrings();
+  const loaded = useConsumerRecord(id);
+  const consumer = loaded.data;
+  if (!consumer) return <WaitingPage on={loaded} />;
+  const { isDeleted, usesApp, mayJudge } = consumer;
+  return (
+    <Page key={id} shows={loaded} stage={`${isDeleted}`} footer={!isDeleted && <CallActions consumer={consumer} />}>
+      <ConsumerCard consumer={consumer} />
+      {!isDeleted && (
+        <>
+          {!usesApp && <Notice tone="info" message={strings.consumers.noApp} />}
+          {mayJudge && (
+            <Button
+              kind="secondary"
+              label={strings.claims.review}
+              onPress={() => navigation.navigate('Claim', { id })}
+            />
+          )}
+          <Addresses consumer={consumer} />
+          <TextsLanguage consumer={consumer} />
+          {Account && <Account consumer={consumer} />}
+        </>
+      )}
+      <History consumer={consumer} />
+    </Page>
+  );
+}

@@ -1,0 +1,72 @@
+import type { RegisterRow } from '../../../../domain/schemas/account';
+import { Stack } from '../../../components/layout/containers';
+import { Row } from '../../../components/controls/Row';
+import { Placard } from '../../../components/feedback/EmptyState';
+import { Text } from '../../../components/theme/Text';
+import { useStrings } from '../../../components/language/useStrings';
+import { useConsumerSearch } from '../../../store/queries/consumers';
+import { looksLikeMobile } from '../../../utils/format/consumers';
+import { OnlineButton } from '../../shared/page/OnlineButton';
+import { Page } from '../../shared/page/Page';
+import { Waiting } from '../../shared/page/LoadingOrError';
+import type { Open, ScreenProps } from '../../navigation/routes';
+import { SearchField, useSearch } from '../lists/SearchField';
+import { ConsumerRow } from './ConsumerRow';
+
+function RegisterSlip({ row, onPress }: { row: RegisterRow; onPress(): void }) {
+  const strings = useStrings();
+  return (
+    <Row onPress={onPress}>
+      <Text variant="strong">{row.name}</Text>
+      <Text variant="small">{[row.mobile, strings.claims.of(row.number)].filter(Boolean).join(' · ')}</Text>
+      {row.address && (
+        <Text variant="small" color="muted">
+          {row.address}
+        </Text>
+      )}
+    </Row>
+  );
+}
+
+function Results({ q, open }: { q: string; open: Open }) {
+  const text = useStrings().callers;
+  const found = useConsumerSearch(q);
+  if (!found.data) return <Waiting on={found} />;
+  const { ids, rows } = found.data;
+  if (ids.length + rows.length === 0) {
+    const known = looksLikeMobile(q) ? { mobile: q } : { number: q };
+    return (
+      <Placard picture="search" title={text.nobody} body={text.nobodyBody}>
+        <OnlineButton icon="add" label={text.register} onPress={() => open('NewCaller', { known })} />
+      </Placard>
+    );
+  }
+  return (
+    <Stack gap={8}>
+      {ids.map((id) => (
+        <ConsumerRow key={id} id={id} onPress={() => open('Consumer', { id })} />
+      ))}
+      {rows.length > 0 && <Text variant="label">{text.onRegister}</Text>}
+      {rows.map((known) => (
+        <RegisterSlip key={known.number} row={known} onPress={() => open('NewCaller', { known })} />
+      ))}
+    </Stack>
+  );
+}
+
+export function FindScreen({
+  navigation,
+  open = navigation.navigate as Open,
+}: ScreenProps<'Consumers'> & { open?: Open }) {
+  const text = useStrings().callers;
+  const search = useSearch();
+  // What the last search found must not stand under the next caller's number.
+  const q = search.q === search.typed.trim() ? search.q : undefined;
+  return (
+    <Page>
+      <SearchField label={text.search} search={search} inputMode="text" autoFocus />
+      {q && <Results q={q} open={open} />}
+      {search.typed.trim() === '' && <Placard picture="phone" title={text.start} body={text.startBody} />}
+    </Page>
+  );
+}

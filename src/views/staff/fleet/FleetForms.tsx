@@ -1,0 +1,147 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { fields } from '../../../../domain/fields';
+import type { Driver, DriverInput, Fleet, Tanker, TankerInput } from '../../../../domain/schemas/fleet';
+import { Choices } from '../../../components/controls/Choices';
+import { Controlled } from '../../../components/forms/Controlled';
+import { FormField } from '../../../components/forms/FormField';
+import { useStrings } from '../../../components/language/useStrings';
+import { useCity } from '../../../store/queries/city';
+import { useFleet, useSaveToFleet } from '../../../store/queries/fleet';
+import { sizeOptions } from '../../../utils/format/sizes';
+import type { ScreenProps } from '../../navigation/routes';
+import { OnlineButton } from '../../shared/page/OnlineButton';
+import { Page, WaitingPage } from '../../shared/page/Page';
+import { NameField } from '../../shared/forms/personFields';
+import { useSaveForm } from '../../shared/forms/useSaveForm';
+import { Members } from '../forms/CrewChoice';
+import { TheirLanguage } from '../forms/TheirLanguage';
+
+export function StatusChoice(field: { value: boolean; onChange(value: boolean): void; hint?: string }) {
+  const text = useStrings().fleet;
+  const options = [
+    { value: true, label: text.active },
+    { value: false, label: text.inactive },
+  ];
+  return <Choices label={text.status} hint={text.statusHint} options={options} {...field} />;
+}
+
+/** The form and the page around it, for either kind of member. */
+function useMemberForm<Values extends TankerInput | DriverInput>(
+  kind: keyof Fleet,
+  values: Values,
+  saved?: Tanker | Driver,
+) {
+  const strings = useStrings();
+  const navigation = useNavigation<ScreenProps<'Tanker' | 'Driver'>['navigation']>();
+  const write = useSaveToFleet(kind, useRoute<ScreenProps<'Tanker' | 'Driver'>['route']>().params?.hydrantId, saved);
+  const form = useSaveForm(values, { version: saved?.version, onSavedEarlier: (id) => navigation.setParams({ id }) });
+  const save = () =>
+    form.submit(
+      (typed, version) => write({ ...typed, version }),
+      () => navigation.goBack(),
+    );
+  const footer = <OnlineButton label={strings.save} busy={form.isBusy} onPress={save} />;
+  return { control: form.control, page: { error: form.error, footer } };
+}
+
+function TankerForm({ saved, drivers, wanted }: { saved?: Tanker; drivers: Driver[]; wanted?: number }) {
+  const strings = useStrings();
+  const text = strings.fleet;
+  const { sizes, unit } = useCity();
+  const { plateNo = '', size = wanted ?? sizes[0] ?? 0, driverId = null, active = true } = saved ?? {};
+  const form = useMemberForm('tankers', { plateNo, size, driverId, active }, saved);
+  const offered = drivers.filter((driver) => driver.active || driver.id === driverId);
+  return (
+    <Page {...form.page}>
+      <FormField
+        control={form.control}
+        name="plateNo"
+        rule={fields.plateNo}
+        label={text.plateNo}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <Controlled control={form.control} name="size" validate={(chosen) => chosen > 0 || text.noSizes}>
+        {(field) => (
+          <Choices
+            {...field}
+            label={strings.booking.size}
+            options={sizeOptions(strings, size === 0 || sizes.includes(size) ? sizes : [size, ...sizes], unit)}
+            hint={sizes.length === 0 ? text.noSizes : undefined}
+          />
+        )}
+      </Controlled>
+      {offered.length > 0 && (
+        <Controlled control={form.control} name="driverId">
+          {({ value, onChange }) => (
+            <Members
+              label={text.usualDriver}
+              filterLabel={strings.desk.findDriver}
+              options={[
+                { value: '', label: text.noUsualDriver },
+                ...offered.map(({ id, name, phone }) => ({ value: id, label: name, detail: phone })),
+              ]}
+              value={value ?? ''}
+              onChange={(id) => onChange(id || null)}
+            />
+          )}
+        </Controlled>
+      )}
+      {saved && (
+        <Controlled control={form.control} name="active">
+          {(field) => <StatusChoice {...field} />}
+        </Controlled>
+      )}
+    </Page>
+  );
+}
+
+function DriverForm({ saved }: { saved?: Driver }) {
+  const strings = useStrings();
+  const text = strings.fleet;
+  const { name = '', phone = '', language, active = true } = saved ?? {};
+  const form = useMemberForm('drivers', { name, phone, language: language ?? undefined, active }, saved);
+  return (
+    <Page {...form.page}>
+      <NameField control={form.control} name="name" label={text.driverName} />
+      <FormField
+        control={form.control}
+        name="phone"
+        rule={fields.mobile}
+        label={text.driverPhone}
+        hint={text.driverPhoneHint}
+        inputMode="tel"
+      />
+      <Controlled control={form.control} name="language">
+        {(field) => <TheirLanguage {...field} />}
+      </Controlled>
+      {saved && (
+        <Controlled control={form.control} name="active">
+          {(field) => <StatusChoice {...field} />}
+        </Controlled>
+      )}
+    </Page>
+  );
+}
+
+export function TankerScreen({ route: { params } }: ScreenProps<'Tanker'>) {
+  const fleet = useFleet(params?.hydrantId);
+  return fleet.data ? (
+    <TankerForm
+      drivers={fleet.data.drivers}
+      wanted={params?.size}
+      saved={fleet.data.tankers.find(({ id }) => id === params?.id)}
+    />
+  ) : (
+    <WaitingPage on={fleet} />
+  );
+}
+
+export function DriverScreen({ route: { params } }: ScreenProps<'Driver'>) {
+  const fleet = useFleet(params?.hydrantId);
+  return fleet.data ? (
+    <DriverForm saved={fleet.data.drivers.find(({ id }) => id === params?.id)} />
+  ) : (
+    <WaitingPage on={fleet} />
+  );
+}

@@ -1,0 +1,71 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useState } from 'react';
+import { Chip } from '../../../components/feedback/Chip';
+import { FilterTabs } from '../../../components/controls/FilterTabs';
+import { Wrap } from '../../../components/layout/containers';
+import { Row } from '../../../components/controls/Row';
+import { Placard } from '../../../components/feedback/EmptyState';
+import { Text } from '../../../components/theme/Text';
+import { useStrings } from '../../../components/language/useStrings';
+import { useFleet } from '../../../store/queries/fleet';
+import { pickFile } from '../../../store/device/files';
+import { imports } from '../../../utils/strings/imports';
+import { ListPage } from '../../shared/page/ListPage';
+import { OnlineButton } from '../../shared/page/OnlineButton';
+import { useSize } from '../../shared/requests/useSize';
+
+export function FleetScreen() {
+  const strings = useStrings();
+  const sizeOf = useSize();
+  const text = strings.fleet;
+  const kinds = [
+    { label: text.tankers, value: 'Tanker', add: text.addTanker, none: text.noTankers, icon: 'truck' },
+    { label: text.drivers, value: 'Driver', add: text.addDriver, none: text.noDrivers, icon: 'user' },
+  ] as const;
+  const navigation = useNavigation();
+  const [screen, setScreen] = useState<'Tanker' | 'Driver'>('Tanker');
+  const kind = kinds.find(({ value }) => value === screen) ?? kinds[0];
+  const hydrantId = (useRoute().params as { hydrantId?: string } | undefined)?.hydrantId;
+  const fleet = useFleet(hydrantId);
+  const members =
+    screen === 'Tanker'
+      ? fleet.data?.tankers.map(({ plateNo, size, driverId, ...member }) => ({
+          ...member,
+          title: plateNo,
+          detail: [sizeOf(size), fleet.data.drivers.find(({ id }) => id === driverId)?.name]
+            .filter(Boolean)
+            .join(' · '),
+        }))
+      : fleet.data?.drivers.map(({ name, phone, ...member }) => ({ ...member, title: name, detail: phone }));
+
+  return (
+    <ListPage
+      top={<FilterTabs options={kinds} value={screen} onChange={setScreen} />}
+      name={screen}
+      list={{ ...fleet, data: members?.sort((a, b) => Number(b.active) - Number(a.active)) }}
+      row={({ id, active, outOn, title, detail }) => (
+        <Row onPress={() => navigation.navigate(screen, { id, hydrantId })}>
+          <Wrap spread>
+            <Text variant="strong">{title}</Text>
+            {outOn && <Chip label={strings.desk.outOn(outOn)} tone="info" />}
+            {!active && <Chip label={text.inactive} tone="neutral" />}
+          </Wrap>
+          <Text color="muted">{detail}</Text>
+        </Row>
+      )}
+      empty={<Placard picture={kind.icon} title={kind.none} body={text.noneBody} />}
+      footer={
+        <Wrap>
+          {pickFile && (
+            <OnlineButton
+              kind="secondary"
+              label={imports.fleet.action}
+              onPress={() => navigation.navigate('FleetImport', { hydrantId })}
+            />
+          )}
+          <OnlineButton grow icon="add" label={kind.add} onPress={() => navigation.navigate(screen, { hydrantId })} />
+        </Wrap>
+      }
+    />
+  );
+}

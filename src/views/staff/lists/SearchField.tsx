@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../../components/controls/Button';
+import { TextField } from '../../../components/forms/TextField';
+import { useStrings } from '../../../components/language/useStrings';
+import { useSettled } from '../../../store/device/clock';
+
+const TYPING_PAUSE = 250;
+
+/** What is typed, and `q`, what to search for once the typing pauses. */
+export function useSearch() {
+  const [typed, setTyped] = useState('');
+  const settled = useSettled(typed.trim(), TYPING_PAUSE);
+  return { typed, setTyped, q: (typed && settled) || undefined };
+}
+
+interface SearchProps {
+  label: string;
+  search: ReturnType<typeof useSearch>;
+  placeholder?: string;
+  /** A bill's number can hold letters. */
+  inputMode?: 'tel' | 'text';
+  autoFocus?: boolean;
+}
+
+export function SearchField({
+  label,
+  search: { typed, setTyped },
+  placeholder,
+  inputMode = 'tel',
+  autoFocus,
+}: SearchProps) {
+  const text = useStrings().queue;
+  const clear = <Button kind="secondary" icon="close" iconOnly label={text.clear} onPress={() => setTyped('')} />;
+  return (
+    <TextField
+      label={label}
+      hideLabel
+      placeholder={placeholder ?? text.searchPlaceholder}
+      value={typed}
+      onChangeText={setTyped}
+      inputMode={inputMode}
+      autoFocus={autoFocus}
+      autoComplete="off"
+      action={typed !== '' && clear}
+    />
+  );
+}
+
+/** Among a table's tools. */
+export function SearchTool(props: SearchProps) {
+  return (
+    <View style={{ flexGrow: 1, flexBasis: 220, maxWidth: 360 }}>
+      <SearchField {...props} />
+    </View>
+  );
+}

@@ -1,0 +1,118 @@
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { FilterTabs } from '../../../components/controls/FilterTabs';
+import { Card, Stack, Wrap } from '../../../components/layout/containers';
+import { Placard } from '../../../components/feedback/EmptyState';
+import { LEAST_TABLE_WIDTH, Table } from '../../../components/table/Table';
+import { Heading, Text } from '../../../components/theme/Text';
+import { metrics } from '../../../components/theme/theme';
+import { useStrings } from '../../../components/language/useStrings';
+import { useMoney } from '../../../store/queries/city';
+import { saveCsv } from '../../../store/device/files';
+import { readReportCsv, useReport } from '../../../store/queries/reports';
+import { formatMoment } from '../../../utils/format/dates';
+import { formatSpan, LEAST_OFTEN } from '../../../utils/format/reports';
+import { reports as text } from '../../../utils/strings/reports';
+import { OnlineButton } from '../../shared/page/OnlineButton';
+import { Page } from '../../shared/page/Page';
+import { useAction } from '../../shared/page/useAction';
+import { Waiting } from '../../shared/page/LoadingOrError';
+import type { Open } from '../../navigation/routes';
+import { columnsOf, linesOf, Tiles, type Grouping } from './reportRows';
+import { Trend } from './Trend';
+import { usePeriod } from './usePeriod';
+
+interface Props {
+  open: Open;
+  /** An admin's choice of hydrant. A clerk has their own alone. */
+  hydrant?: { id?: string; name?: string; filter: ReactNode };
+}
+
+export function Reports({ open, hydrant }: Props) {
+  const [strings, money, period, download] = [useStrings(), useMoney(), usePeriod(), useAction()];
+  const isNarrow = useWindowDimensions().width < LEAST_TABLE_WIDTH;
+  const [by, setBy] = useState<Grouping>('day');
+  const query = { ...period.span, by, hydrantId: hydrant?.id };
+  const report = useReport(query);
+  const { data, refetch } = report;
+  // A tab stays mounted, and is read again when it comes back into view.
+  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
+
+  const lines = data && linesOf(strings, data, { ...query, name: hydrant?.name });
+  const hasFigures = lines?.rows.some(({ delivered, disputed, booked, rejected }) =>
+    [delivered, disputed, booked, rejected].some(Boolean),
+  );
+  const shown = hasFigures ? lines : undefined;
+  const tabs = (Object.keys(text.by) as Grouping[])
+    .filter((value) => hydrant || value !== 'hydrant')
+    .map((value) => ({ value, label: text.by[value] }));
+  const save = async () => saveCsv?.(text.file(by, query.from, query.to), await readReportCsv(query));
+
+  const header = (
+    <Stack style={styles.header}>
+      <Wrap spread>
+        <Wrap>
+          {period.select}
+          {hydrant?.filter}
+        </Wrap>
+        {saveCsv && (
+          <OnlineButton
+            kind="secondary"
+            label={text.download}
+            busy={download.isBusy}
+            onPress={() => download.run(save)}
+          />
+        )}
+      </Wrap>
+      {period.calendars}
+      {lines && (
+        <Card>
+          <Wrap spread>
+            <Stack gap={0}>
+              <Heading>{formatSpan(strings, query)}</Heading>
+              <Text variant="small" color="muted">
+                {text.asOf(formatMoment(strings, report.dataUpdatedAt))}
+              </Text>
+            </Stack>
+            <OnlineButton
+              kind="plain"
+              icon="refresh"
+              iconOnly
+              label={text.refresh}
+              busy={report.isFetching}
+              onPress={() => refetch()}
+            />
+          </Wrap>
+          {shown && <Tiles line={shown.total} by={by} money={money} open={open} />}
+        </Card>
+      )}
+      {shown && by === 'day' && shown.rows.length > 1 && <Trend days={shown.rows} />}
+    </Stack>
+  );
+
+  return (
+    <Page shows={report} error={download.error} top={<FilterTabs options={tabs} value={by} onChange={setBy} />} isList>
+      <Table
+        key={by}
+        columns={columnsOf({ by, money, open }, isNarrow)}
+        items={shown && (isNarrow ? shown.rows : [...shown.rows, shown.total])}
+        header={header}
+        empty={data ? <Placard picture="chart" title={text.none} body={text.noneBody} /> : <Waiting on={report} />}
+        footer={
+          shown && (
+            <Text variant="small" color="muted" style={styles.notes}>
+              {text.notes} {by !== 'day' && text.doubtsNote(LEAST_OFTEN)}
+            </Text>
+          )
+        }
+      />
+    </Page>
+  );
+}
+
+export function ReportsScreen() {
+  return <Reports open={useNavigation().navigate as Open} />;
+}
+
+const styles = StyleSheet.create({ header: { paddingBottom: metrics.gap }, notes: { paddingTop: metrics.gap } });

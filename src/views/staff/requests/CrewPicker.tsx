@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import type { Driver, Tanker } from '../../../../domain/schemas/fleet';
+import type { CrewInput } from '../../../../domain/schemas/request';
+import { Button } from '../../../components/controls/Button';
+import { Card } from '../../../components/layout/containers';
+import { useStrings } from '../../../components/language/useStrings';
+import { useFleet } from '../../../store/queries/fleet';
+import type { KnownRequest } from '../../../utils/format/timeline';
+import { Waiting } from '../../shared/page/LoadingOrError';
+import { useSize } from '../../shared/requests/useSize';
+import { Members } from '../forms/CrewChoice';
+
+interface Props {
+  request: KnownRequest;
+  crew: CrewInput;
+  onChange(crew: CrewInput): void;
+  children: ReactNode;
+}
+
+/** Offers the active drivers, and the active tankers of the booked size, with those that are free first. */
+export function CrewPicker({ request, crew, onChange, children }: Props) {
+  const { hydrantId, tankerSize: size } = request;
+  const strings = useStrings();
+  const sizeOf = useSize();
+  const text = strings.desk;
+  const navigation = useNavigation();
+  const fleet = useFleet(hydrantId);
+  if (!fleet.data) return <Waiting on={fleet} />;
+
+  const trip = ({ outOn }: Tanker | Driver) => (outOn && outOn !== request.requestNo ? text.outOn(outOn) : undefined);
+  const offered = <Member extends Tanker | Driver>(members: Member[]): Member[] =>
+    members.filter(({ active }) => active).sort((a, b) => Number(Boolean(trip(a))) - Number(Boolean(trip(b))));
+  const tankers = offered(fleet.data.tankers).filter((tanker) => tanker.size === size);
+  const drivers = offered(fleet.data.drivers);
+  const usualDriver = (tankerId?: string) =>
+    drivers.find(({ id }) => id === tankers.find((tanker) => tanker.id === tankerId)?.driverId)?.id;
+  function chooseTanker(tankerId: string): void {
+    // A driver whom the clerk chose apart from the tanker stays.
+    const follows = crew.driverId === undefined || crew.driverId === usualDriver(crew.tankerId);
+    onChange({ tankerId, driverId: (follows && usualDriver(tankerId)) || crew.driverId });
+  }
+  const hasNamesake = (name: string): boolean => drivers.filter((driver) => driver.name === name).length > 1;
+
+  return (
+    <Card>
+      <Members
+        label={text.tankerOf(sizeOf(size))}
+        filterLabel={text.findTanker}
+        options={tankers.map((tanker) => ({ value: tanker.id, label: tanker.plateNo, detail: trip(tanker) }))}
+        value={crew.tankerId}
+        onChange={chooseTanker}
+        hasKeys
+        none={text.noTankers}
+        add={
+          <Button
+            kind="secondary"
+            icon="add"
+            label={strings.fleet.addTanker}
+            onPress={() => navigation.navigate('Tanker', { hydrantId, size })}
+          />
+        }
+      />
+      <Members
+        label={strings.request.driver}
+        filterLabel={text.findDriver}
+        options={drivers.map((driver) => ({
+          value: driver.id,
+          label: driver.name,
+          detail: [hasNamesake(driver.name) && driver.phone, trip(driver)].filter(Boolean).join(' · ') || undefined,
+        }))}
+        value={crew.driverId}
+        onChange={(driverId) => onChange({ driverId })}
+        none={text.noDrivers}
+        add={
+          <Button
+            kind="secondary"
+            icon="add"
+            label={strings.fleet.addDriver}
+            onPress={() => navigation.navigate('Driver', { hydrantId })}
+          />
+        }
+      />
+      {children}
+    </Card>
+  );
+}

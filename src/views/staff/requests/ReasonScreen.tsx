@@ -1,0 +1,46 @@
+import { fields } from '../../../../domain/fields';
+import { FormField } from '../../../components/forms/FormField';
+import { Card } from '../../../components/layout/containers';
+import { useStrings } from '../../../components/language/useStrings';
+import { useRequest, useRequestAction } from '../../../store/queries/requests';
+import type { ScreenProps } from '../../navigation/routes';
+import { OnlineButton } from '../../shared/page/OnlineButton';
+import { Page, WaitingPage } from '../../shared/page/Page';
+import { CrewCard, DeliveryFacts, RequestHeader } from '../../shared/requests/requestCards';
+import { useSaveForm } from '../../shared/forms/useSaveForm';
+import { useMoveOn } from './useMoveOn';
+
+/** Rejects a request, or recalls its trip. */
+export function ReasonScreen({ navigation, route: { name, params } }: ScreenProps<'Reject' | 'Recall'>) {
+  const action = name === 'Reject' ? 'reject' : 'recall';
+  const moveOn = useMoveOn(params.id, navigation.goBack);
+  const strings = useStrings();
+  const text = strings.desk;
+  const loaded = useRequest(params.id);
+  const act = useRequestAction(params.id);
+  const form = useSaveForm({ reason: '' }, { version: loaded.data?.version, mindsAnyChange: true });
+  if (!loaded.data) return <WaitingPage on={loaded} />;
+
+  const send = () => form.submit((values, version) => act({ action, ...values, version }), moveOn);
+  return (
+    <Page
+      error={form.error}
+      footer={<OnlineButton kind="danger" label={text[`${action}Title`]} busy={form.isBusy} onPress={send} />}
+    >
+      <RequestHeader request={loaded.data} />
+      {loaded.data.driverId && <CrewCard request={loaded.data} />}
+      <Card>
+        <DeliveryFacts request={loaded.data} />
+      </Card>
+      <FormField
+        control={form.control}
+        name="reason"
+        rule={fields.reason}
+        label={text.reason}
+        hint={action === 'reject' ? text.reasonHint : text.recallHint}
+        multiline
+        autoFocus
+      />
+    </Page>
+  );
+}

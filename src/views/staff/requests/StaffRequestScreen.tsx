@@ -1,0 +1,207 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useContext, useMemo, useState } from 'react';
+import type { RequestAction } from '../../../../domain/requestStatus';
+import type { Point } from '../../../../domain/schemas/common';
+import type { CrewInput } from '../../../../domain/schemas/request';
+import { Button, type ButtonProps } from '../../../components/controls/Button';
+import { ChargeSlip } from '../../../components/records/ChargeCard';
+import { hasKeys, useKeys } from '../../../components/controls/shortcuts';
+import { Card, Wrap } from '../../../components/layout/containers';
+import { PinMap } from '../../../components/map/PinMap';
+import { Notice } from '../../../components/feedback/Notice';
+import { IsBesideContext } from '../../../components/layout/SplitView';
+import { Text } from '../../../components/theme/Text';
+import { Timeline } from '../../../components/records/Timeline';
+import { useStrings } from '../../../components/language/useStrings';
+import type { ApiError } from '../../../store/api/apiError';
+import { useCity } from '../../../store/queries/city';
+import { useMapCity } from '../../../store/queries/places';
+import { useIsOffline } from '../../../store/api/connectivity';
+import { useFleetAhead } from '../../../store/queries/fleet';
+import { useKnownMe } from '../../../store/queries/profile';
+import { ask } from '../../../store/ui/question';
+import { useListedRequests, useRequest, useRequestAction, type ActionInput } from '../../../store/queries/requests';
+import { formatVisit } from '../../../utils/format/dates';
+import { timelineOf, type KnownRequest } from '../../../utils/format/timeline';
+import { ConsumerCard } from '../../shared/account/ConsumerCard';
+import { OnlineButton } from '../../shared/page/OnlineButton';
+import { Page, WaitingPage } from '../../shared/page/Page';
+import { DeliveryFacts, RequestHeader } from '../../shared/requests/requestCards';
+import { useAction } from '../../shared/page/useAction';
+import { useLeaveGuard } from '../../shared/forms/useLeaveGuard';
+import type { ScreenProps } from '../../navigation/routes';
+import { CrewPicker } from './CrewPicker';
+import { DeliverDialog } from './DeliverDialog';
+import { SentCrew } from './SentCrew';
+import { TextsCard } from './TextsCard';
+import { useMoveOn } from './useMoveOn';
+import { usePick } from './useCrewDraft';
+
+function DeliveryMap({ lat, lng }: Point) {
+  const pin = useMemo(() => ({ lat, lng }), [lat, lng]);
+  return <PinMap city={useMapCity()} pin={pin} focus={pin} />;
+}
+
+/** Says what became of the request before this one, whose place it has taken. */
+function DealtWith({ id }: { id: string }) {
+  const strings = useStrings();
+  const [last] = useListedRequests([id]);
+  const message =
+    last && strings.desk.dealtWith(last.requestNo, strings.requestStatus[last.status], formatVisit(strings, last));
+  return <Notice tone="good" message={message} />;
+}
+
+function Desk({
+  navigation,
+  route,
+  loaded,
+  request,
+}: ScreenProps<'Request'> & { loaded: ReturnType<typeof useRequest>; request: KnownRequest }) {
+  const strings = useStrings();
+  const text = strings.desk;
+  const { id, version, requestNo, actions, consumer } = request;
+  const { currency, routing } = useCity();
+  const act = useRequestAction(id);
+  const action = useAction(version);
+  const pick = usePick(request);
+  const leave = useLeaveGuard(pick.isUnsaved && !action.isBusy ? text.dropPick : undefined);
+  const moveOn = useMoveOn(id);
+  // So that Accept leads straight to the tankers.
+  useFleetAhead(request.hydrantId);
+  // The trip that the dialog was opened for, so that it closes when that trip ends.
+  const [delivering, setDelivering] = useState<string | null>();
+
+  async function send(input: ActionInput): Promise<void> {
+    await act(input);
+    pick.drop();
+    if (input.action !== 'assign') leave(moveOn);
+  }
+  function run(name: RequestAction, crew?: CrewInput): Promise<void> {
+    function askAnyway(error: ApiError): void {
+      if ((error.code !== 'crew_busy' && error.code !== 'not_due') || !navigation.isFocused()) throw error;
+      const onConfirm = () => run(name, { ...crew, anyway: true });
+      ask({ title: text.anywayTitle(requestNo), body: error.message, confirm: text.anyway, onConfirm });
+    }
+    return action.run(() => send({ action: name, ...crew, version }).catch(askAnyway), name);
+  }
+
+  const steps = {
+    accept: () => run('accept'),
+    dispatch: () => run('dispatch', pick.crew),
+    deliver: () => setDelivering(request.dispatchedAt),
+    reject: () => navigation.navigate('Reject', { id }),
+    recall: () => navigation.navigate('Recall', { id }),
+    postpone: () => navigation.navigate('Postpone', { id }),
+    reassign: () => navigation.navigate('Move', { action: 'reassign', id }),
+    close: () => navigation.navigate('Move', { action: 'close', id }),
+  };
+  const step = (name: keyof typeof steps) => actions.includes(name) && steps[name];
+  const button = (name: keyof typeof steps, kind?: ButtonProps['kind']) =>
+    step(name) && (
+      <OnlineButton
+        key={name}
+        grow={kind !== 'danger'}
+        kind={kind}
+        label={text[name]}
+        busy={action.running === name}
+        onPress={steps[name]}
+      />
+    );
+  const moves = (['postpone', 'reassign', 'close'] as const).filter(step);
+  // An admin's table has no keys, so neither has its panel.
+  const isClerk = useKnownMe()?.role === 'staff';
+  const takesKeys = useContext(IsBesideContext) && hasKeys && isClerk;
+  const [isFocused, isOffline] = [useIsFocused(), useIsOffline()];
+  useKeys(
+    { a: step('accept'), r: step('reject'), p: step('postpone'), d: step('dispatch') || step('deliver') },
+    takesKeys && isFocused && !isOffline,
+  );
+  const isAssigned = request.driverId !== null && !pick.isUnsaved;
+
+  return (
+    <>
+      <Page
+        shows={loaded}
+        stage={request.status}
+        error={action.error ?? (pick.wasOvertaken ? text.pickOvertaken : undefined)}
+        footer={
+          actions.length > 0 && (
+            <>
+              <Wrap>
+                {button('reject', 'danger')}
+                {button('recall', 'danger')}
+                {button('accept')}
+                {button('dispatch')}
+                {button('deliver')}
+              </Wrap>
+              {takesKeys && (
+                <Text variant="small" color="muted">
+                  {text.keys}
+                </Text>
+              )}
+            </>
+          )
+        }
+      >
+        {route.params.after && <DealtWith id={route.params.after} />}
+        <RequestHeader request={request} />
+        {moves.length > 0 && <Wrap>{moves.map((move) => button(move, 'secondary'))}</Wrap>}
+        <Notice message={request.unreached ? text.unreached : undefined} />
+        {actions.includes('dispatch') || pick.isOpen ? (
+          <CrewPicker
+            request={request}
+            crew={pick.crew}
+            onChange={(choice) => {
+              action.clear();
+              pick.choose(choice);
+            }}
+          >
+            {request.dispatchedAt && <Notice tone="info" message={text.changeCrewHint} />}
+            <Wrap>
+              {pick.isOpen && <Button kind="plain" label={strings.cancel} onPress={pick.drop} />}
+              <OnlineButton
+                grow
+                kind="secondary"
+                label={isAssigned ? text.assigned : text.assign}
+                disabled={isAssigned}
+                busy={action.running === 'assign'}
+                onPress={() => run('assign', pick.crew)}
+              />
+            </Wrap>
+          </CrewPicker>
+        ) : (
+          request.dispatchedAt && (
+            <SentCrew
+              request={request}
+              isSending={action.running === 'assign'}
+              onChange={() => pick.choose({})}
+              onSendAgain={() => run('assign')}
+            />
+          )
+        )}
+        <Card>
+          <DeliveryFacts request={request} />
+          {request.addressSnapshot !== '' && <DeliveryMap lat={request.lat} lng={request.lng} />}
+        </Card>
+        <ChargeSlip charge={request} currency={currency} isSettled={request.status !== 'pending' || !routing} />
+        {consumer && <ConsumerCard consumer={consumer} id={request.consumerId} />}
+        <Timeline steps={timelineOf(strings, request)} />
+        <TextsCard request={request} />
+      </Page>
+      {step('deliver') && delivering === request.dispatchedAt && (
+        <DeliverDialog
+          request={request}
+          warning={pick.isUnsaved ? text.pickNotAssigned(request.driverName) : undefined}
+          onDeliver={(input) => send({ action: 'deliver', ...input })}
+          onDismiss={() => setDelivering(undefined)}
+        />
+      )}
+    </>
+  );
+}
+
+/** One request as the clerk works it. The next step is always the main button. */
+export function DeskScreen(props: ScreenProps<'Request'>) {
+  const loaded = useRequest(props.route.params.id);
+  return loaded.data ? <Desk {...props} loaded={loaded} request={loaded.data} /> : <WaitingPage on={loaded} />;
+}

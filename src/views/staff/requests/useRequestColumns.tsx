@@ -1,0 +1,79 @@
+import { useMemo } from 'react';
+import { formatMoney } from '../../../../domain/numbers';
+import type { CityInfo } from '../../../../domain/schemas/city';
+import { RequestMarks, StatusChip, UnreachedChip } from '../../../components/feedback/Chip';
+import { Wrap } from '../../../components/layout/containers';
+import { Marked, type Column } from '../../../components/table/Table';
+import { useStrings } from '../../../components/language/useStrings';
+import { useCity } from '../../../store/queries/city';
+import { nameOf } from '../../../utils/format/consumers';
+import { formatDay, formatMoment } from '../../../utils/format/dates';
+import { formatSize } from '../../../utils/format/sizes';
+import type { Strings } from '../../../utils/strings';
+import type { KnownRequest } from '../../../utils/format/timeline';
+
+/** Every column that a table of requests may have. It takes `number` and `status`, or else `markedNumber`. */
+function requestColumns(strings: Strings, { currency, unit }: CityInfo) {
+  const titles = strings.queue.columns;
+  return {
+    number: { title: titles.number, width: 80, cell: ({ requestNo }) => requestNo },
+    markedNumber: {
+      title: titles.number,
+      width: 125,
+      cell: (request) => (
+        <Marked isFirst text={request.requestNo}>
+          <RequestMarks request={request} />
+        </Marked>
+      ),
+    },
+    status: {
+      title: titles.status,
+      width: 95,
+      cell: (request) => (
+        <Wrap>
+          <StatusChip status={request.status} />
+          <RequestMarks request={request} />
+        </Wrap>
+      ),
+    },
+    visit: {
+      title: titles.visit,
+      width: 100,
+      cell: ({ preferredDate, slot }) => `${formatDay(strings, preferredDate)}, ${strings.slots[slot]}`,
+    },
+    consumer: {
+      title: titles.consumer,
+      width: 130,
+      cell: ({ consumer, unreached }) => (
+        <Marked text={consumer && nameOf(strings, consumer)}>{unreached && <UnreachedChip />}</Marked>
+      ),
+    },
+    plate: { title: strings.request.tanker, width: 80, cell: ({ plateNo }) => plateNo },
+    driver: { title: strings.request.driver, width: 110, cell: ({ driverName }) => driverName },
+    timeOut: {
+      title: titles.timeOut,
+      width: 105,
+      cell: ({ dispatchedAt }) => dispatchedAt && formatMoment(strings, dispatchedAt),
+    },
+    size: {
+      title: titles.size,
+      width: 90,
+      isOptional: true,
+      cell: ({ tankerSize }) => formatSize(strings, tankerSize, unit),
+    },
+    address: { title: titles.address, width: 185, isOptional: true, cell: ({ addressSnapshot }) => addressSnapshot },
+    charge: {
+      title: titles.charge,
+      width: 70,
+      isOptional: true,
+      isNumber: true,
+      cell: ({ totalCharge }) => formatMoney(currency, totalCharge),
+    },
+  } satisfies Record<string, Column<KnownRequest>>;
+}
+
+/** The same columns from one render to the next, so that a table draws only the rows that changed. */
+export function useRequestColumns() {
+  const [strings, city] = [useStrings(), useCity()];
+  return useMemo(() => requestColumns(strings, city), [strings, city]);
+}
