@@ -1,3 +1,4 @@
+import { posix } from 'node:path';
 import js from '@eslint/js';
 import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig } from 'eslint/config';
@@ -48,6 +49,46 @@ const later = (prefix, names) => ({
   message: "The server's folders run one way: see docs/architecture.md.",
 });
 
+const inside = (parent, names) => names.map((name) => `${parent}/${name}`);
+const sharedViews = [
+  'navigation',
+  ...inside('shared', ['page', 'forms', 'account', 'address', 'requests', 'complaints']),
+];
+const staffViews = [
+  ...sharedViews,
+  ...inside('staff', ['lists', 'forms', 'imports', 'fleet', 'callers', 'requests', 'reports']),
+  'staff',
+];
+/** One order for each kind of user. A folder of src/views may import only those before it in its order. */
+const viewOrders = [
+  [...sharedViews, 'auth', ...inside('resident', ['requests', 'complaints', 'profile']), 'resident'],
+  [...sharedViews, 'driver'],
+  [...staffViews, 'desk'],
+  [
+    ...staffViews,
+    ...inside('admin', ['shared', 'hydrants', 'zones', 'tariffs', 'people', 'operations', 'city']),
+    'admin',
+  ],
+];
+
+/** It lists what is allowed, so a new folder can import no other, and none can import it, until it has its place above. */
+function viewImports(files, folder = '', allowed = []) {
+  const paths = ['.', ...allowed.map((other) => posix.relative(folder, other).replace(/^(?!\.)/, './'))];
+  const inViews = `(${paths.join('|').replaceAll('.', '\\.')})/[^/]+$`;
+  const outsideViews = '(\\.\\./)+(components|store|utils|domain|server)/';
+  const oneWay = {
+    regex: `^(?!${inViews}|${outsideViews})\\.`,
+    message: "The views' folders run one way: see viewOrders in eslint.config.js.",
+  };
+  return imports(files, folders('server'), schemaValues, oneLanguage, oneWay);
+}
+
+const oneDeclarationALine = {
+  selector:
+    'VariableDeclarator[id.type="ArrayPattern"]:matches([init.type="ArrayExpression"], [init.expression.type="ArrayExpression"])',
+  message: 'Write one declaration a line.',
+};
+
 export default defineConfig(
   { ignores: ['dist', 'android', 'ios', 'build'] },
   js.configs.recommended,
@@ -58,7 +99,12 @@ export default defineConfig(
     languageOptions: { globals: globals.node },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
-  imports('src/views/**', folders('server'), schemaValues, oneLanguage),
+  { files: ['src/**'], rules: { 'no-restricted-syntax': ['error', oneDeclarationALine] } },
+  viewImports('src/views/**'),
+  viewImports('src/views/*', '', viewOrders.flat()),
+  viewOrders.map((order) =>
+    order.map((folder, index) => viewImports(`src/views/${folder}/*`, folder, order.slice(0, index))),
+  ),
   imports('src/components/**', folders('views', 'store', 'server'), schemaValues, oneLanguage),
   imports('src/components/language/useStrings.ts', folders('views', 'store', 'server'), schemaValues),
   imports('src/store/**', folders('views', 'components', 'server'), schemaValues, oneLanguage),

@@ -1,7 +1,6 @@
 // This file and the store arrive well before React and the screens, and make the first calls in the meantime.
 import type { ComponentType } from 'react';
 import { readAhead, restoreApp } from './src/store/session/start';
-import { chunks } from './src/views/navigation/chunks.web';
 
 async function show(loading: Promise<ComponentType>): Promise<void> {
   const [{ createRoot }, Root] = await Promise.all([import('react-dom/client'), loading]);
@@ -17,10 +16,11 @@ async function startApp(): Promise<void> {
   const shown = show(Promise.all([import('./src/views/App'), restored]).then(([{ App }]) => App));
   async function fetchScreens(): Promise<unknown> {
     const me = await restored.then(readAhead);
-    if (me?.role === 'admin' || me?.role === 'staff') return chunks[me.role].load();
+    if (me?.role === 'admin') return import('./src/views/admin/AdminRoot');
+    if (me?.role === 'staff') return import('./src/views/desk/DeskRoot');
     // Home needs none of them, so they wait for it.
     if (me?.consumer) await shown;
-    return chunks.resident.load();
+    return import('./src/views/resident/residentScreens');
   }
   // What fails here is asked for again by the screen that needs it.
   await Promise.all([shown, fetchScreens().catch(() => {})]);

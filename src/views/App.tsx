@@ -2,19 +2,19 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { StatusBar } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { InLanguage } from '../components/language/Direction';
-import { ErrorBoundary } from '../components/feedback/CrashBoundary';
-import { KeyboardProvider } from '../components/layout/keyboard';
 import { TapShield } from '../components/controls/Tappable';
-import { resetAddressBar } from '../store/device/addressBar';
+import { CrashBoundary } from '../components/feedback/CrashBoundary';
+import { InLanguage } from '../components/language/Direction';
+import { KeyboardProvider } from '../components/layout/keyboard';
 import { watchConnectivity } from '../store/api/connectivity';
+import { resetAddressBar } from '../store/device/addressBar';
 import { useLanguage } from '../store/language/language';
 import { useAppLanguage } from '../store/language/languageChoice';
 import { deleteEndedPushTokens } from '../store/push/pushToken';
 import { useSession } from '../store/session/session';
 import { restoreApp } from '../store/session/start';
-import { QuestionDialog } from './shared/page/QuestionDialog';
 import { SignedIn, SignedOut } from './Roots';
+import { QuestionDialog } from './shared/page/QuestionDialog';
 
 function AppLanguage() {
   useAppLanguage();
@@ -43,10 +43,10 @@ export function App() {
           <QueryClientProvider key={session.viewKey} client={session.queryClient}>
             <AppLanguage />
             <InLanguage {...language}>
-              <ErrorBoundary onRestart={startAfresh}>
+              <CrashBoundary onRestart={startAfresh}>
                 {session.signIn ? <SignedIn /> : <SignedOut />}
                 <QuestionDialog />
-              </ErrorBoundary>
+              </CrashBoundary>
             </InLanguage>
           </QueryClientProvider>
         )}

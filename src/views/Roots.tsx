@@ -1,14 +1,14 @@
-import { Screen } from '../components/layout/Screen';
 import { useStrings } from '../components/language/useStrings';
-import { useCityQuery } from '../store/queries/city';
+import { Screen } from '../components/layout/Screen';
 import { useLiveUpdates } from '../store/cache/live';
-import { useMe } from '../store/queries/profile';
 import { usePushes } from '../store/push/push';
-import { SignOutButton } from './shared/account/SignOutButton';
-import { Waiting } from './shared/page/LoadingOrError';
-import { ConsumerRoot } from './resident/ResidentRoot';
+import { useCityQuery } from '../store/queries/city';
+import { useMe } from '../store/queries/profile';
+import { AdminRoot, DeskRoot, ResidentScreen } from './lazyScreens';
 import { RootStack, Stack } from './navigation/Navigators';
-import { admin, resident, staff } from './lazyScreens';
+import { ResidentRoot } from './resident/ResidentRoot';
+import { SignOutButton } from './shared/account/SignOutButton';
+import { LoadingOrError } from './shared/page/LoadingOrError';
 
 export function SignedOut() {
   const strings = useStrings();
@@ -16,30 +16,30 @@ export function SignedOut() {
     <RootStack>
       <Stack.Screen
         name="SignIn"
-        component={resident.SignInScreen}
+        component={ResidentScreen}
         options={{ title: strings.signIn.title, headerTitle: '' }}
       />
-      <Stack.Screen name="Code" component={resident.CodeScreen} options={{ title: strings.signIn.codeTitle }} />
+      <Stack.Screen name="Code" component={ResidentScreen} options={{ title: strings.signIn.codeTitle }} />
     </RootStack>
   );
 }
 
 /** Signed in, but as no consumer yet. */
-function Newcomer({ isChoosing }: { isChoosing: boolean }) {
+function NoConsumerYet({ isChoosing }: { isChoosing: boolean }) {
   const strings = useStrings();
   const headerRight = () => <SignOutButton kind="onBand" />;
   return (
     <RootStack>
       {!isChoosing && (
         <Stack.Screen
-          name="Register"
-          component={resident.RegisterScreen}
+          name="SignUp"
+          component={ResidentScreen}
           options={{ title: strings.register.title, headerRight }}
         />
       )}
       <Stack.Screen
         name="Choose"
-        component={resident.ChooseScreen}
+        component={ResidentScreen}
         options={{ title: strings.choose.title, headerRight: isChoosing ? headerRight : undefined }}
       />
     </RootStack>
@@ -55,12 +55,12 @@ export function SignedIn() {
   if (!me.data || !city.data) {
     return (
       <Screen footer={<SignOutButton kind="plain" />}>
-        <Waiting on={me.data ? city : me} />
+        <LoadingOrError on={me.data ? city : me} />
       </Screen>
     );
   }
-  if (me.data.role === 'admin') return <admin.AdminRoot />;
-  if (me.data.staff?.hydrant) return <staff.StaffRoot hydrantName={me.data.staff.hydrant.name} />;
-  if (me.data.consumer) return <ConsumerRoot />;
-  return <Newcomer key={me.data.role} isChoosing={me.data.role === 'choosing'} />;
+  if (me.data.role === 'admin') return <AdminRoot />;
+  if (me.data.staff?.hydrant) return <DeskRoot hydrantName={me.data.staff.hydrant.name} />;
+  if (me.data.consumer) return <ResidentRoot LazyScreen={ResidentScreen} />;
+  return <NoConsumerYet key={me.data.role} isChoosing={me.data.role === 'choosing'} />;
 }

@@ -1,5 +1,4 @@
-import * as admin from './admin/AdminRoot';
-import * as resident from './resident/residentScreens';
-import * as staff from './desk/DeskRoot';
-
-export { admin, resident, staff };
+// A phone has every screen in its bundle. A browser fetches these on demand.
+export { AdminRoot } from './admin/AdminRoot';
+export { DeskRoot } from './desk/DeskRoot';
+export { ResidentScreen } from './resident/residentScreens';

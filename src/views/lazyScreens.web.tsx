@@ -1,28 +1,19 @@
-import { createElement, type ComponentType } from 'react';
-import { OnDemand } from '../components/feedback/onDemand.web';
+// Each role's screens are a file of their own, so that a browser fetches only those that its user can open.
+import type { ComponentType } from 'react';
+import { onDemand } from '../components/feedback/onDemand.web';
 import { Screen } from '../components/layout/Screen';
-import { useStrings } from '../components/language/useStrings';
-import type { Chunk } from '../utils/chunk';
-import { chunks } from './navigation/chunks.web';
 
-/** Stands for a module of screens: each name gives a screen that shows the real one once the module has come. */
-function onDemand<Module extends object>(chunk: Chunk<Module>): Module {
-  const standIn = (name: keyof Module) =>
-    function Awaited(props: object) {
-      return (
-        <Screen isList>
-          <OnDemand chunk={chunk} failure={useStrings().failedToLoad} mayReload>
-            {(module) => createElement(module[name] as ComponentType, props)}
-          </OnDemand>
-        </Screen>
-      );
-    };
-  const screens: Partial<Record<keyof Module, ComponentType>> = {};
-  return new Proxy({} as Module, {
-    get: (_, name) => (screens[name as keyof Module] ??= standIn(name as keyof Module)),
-  });
+function screenOnDemand<Props extends object>(load: () => Promise<ComponentType<Props>>) {
+  const Content = onDemand(load, { failure: (strings) => strings.failedToLoad, mayReload: true });
+  return function LazyScreen(props: Props) {
+    return (
+      <Screen isList>
+        <Content {...props} />
+      </Screen>
+    );
+  };
 }
 
-export const resident = onDemand(chunks.resident);
-export const staff = onDemand(chunks.staff);
-export const admin = onDemand(chunks.admin);
+export const AdminRoot = screenOnDemand(async () => (await import('./admin/AdminRoot')).AdminRoot);
+export const DeskRoot = screenOnDemand(async () => (await import('./desk/DeskRoot')).DeskRoot);
+export const ResidentScreen = screenOnDemand(async () => (await import('./resident/residentScreens')).ResidentScreen);

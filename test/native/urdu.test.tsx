@@ -64,7 +64,7 @@ test("a resident's whole journey on a phone that is set to Urdu", async () => {
   await desk.ok('PATCH', `/fleet/drivers/${desk.crew.driver.id}`, { name: 'غلام مصطفیٰ' });
   const [request] = (await desk.get('/requests')).items;
   await desk.advance(request, 'dispatched');
-  await seesInUrdu(ur.standing.code);
+  await seesInUrdu(ur.progress.code);
   await desk.advance(request, 'delivered');
   await seesInUrdu(ur.headline.delivered);
   await tap(ur.request.confirm);

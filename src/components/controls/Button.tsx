@@ -1,8 +1,8 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Icon, type IconName } from '../graphics/Icon';
-import { Tappable } from './Tappable';
 import { Text } from '../theme/Text';
 import { metrics, pressed, useColors, type Colors } from '../theme/theme';
+import { Tappable } from './Tappable';
 
 const kinds = {
   primary: { text: 'onPrimary', ground: 'primary', border: 'primary' },

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { Icon } from '../graphics/Icon';
-import { Tappable } from './Tappable';
 import { Text } from '../theme/Text';
 import { metrics, pressed, themed } from '../theme/theme';
+import { Tappable } from './Tappable';
 
 interface Props {
   label: string;

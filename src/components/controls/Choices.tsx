@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { Stack } from '../layout/containers';
-import { Tappable } from './Tappable';
-import { Text } from '../theme/Text';
 import { FieldNote } from '../forms/TextField';
+import { Stack } from '../layout/containers';
+import { Text } from '../theme/Text';
 import { metrics, pressed, themed } from '../theme/theme';
+import { Tappable } from './Tappable';
 
 export interface Option<T> {
   value: T;

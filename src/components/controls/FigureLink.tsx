@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
-import { Tappable } from './Tappable';
 import { Text } from '../theme/Text';
 import { metrics, pressed } from '../theme/theme';
+import { Tappable } from './Tappable';
 
 interface Props {
   value: string;

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
-import type { Option } from './Choices';
-import { Tappable } from './Tappable';
 import { Text } from '../theme/Text';
 import { column, metrics, pressed, themed } from '../theme/theme';
+import type { Option } from './Choices';
+import { Tappable } from './Tappable';
 
 interface Props<T> {
   options: readonly Option<T>[];

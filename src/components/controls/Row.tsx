@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../graphics/Icon';
-import { Tappable } from './Tappable';
 import { metrics, themed } from '../theme/theme';
+import { Tappable } from './Tappable';
 
 /** A slip that opens something when pressed. */
 export function Row({ onPress, children }: { onPress(): void; children: ReactNode }) {

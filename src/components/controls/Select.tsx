@@ -1,8 +1,8 @@
 import { useState } from 'react';
+import type { IconName } from '../graphics/Icon';
+import { Dialog } from '../layout/Dialog';
 import { Button } from './Button';
 import { Choices, type Option } from './Choices';
-import { Dialog } from '../layout/Dialog';
-import type { IconName } from '../graphics/Icon';
 
 interface Props<T> {
   label: string;

@@ -30,7 +30,7 @@ export function TapShield() {
   }, [tap]);
   if (!tap) return null;
 
-  const place = {
+  const box = {
     left: tap.x - SHIELD_SIZE / 2,
     top: tap.y - SHIELD_SIZE / 2,
     width: SHIELD_SIZE,
@@ -44,7 +44,7 @@ export function TapShield() {
         aria-hidden
         testID="tap-shield"
         onStartShouldSetResponder={() => true}
-        style={[{ position: 'absolute' }, place]}
+        style={[{ position: 'absolute' }, box]}
       />
     </Directed>
   );

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import { Tappable } from './Tappable';
 import { Text } from '../theme/Text';
 import { metrics, pressed, themed } from '../theme/theme';
+import { Tappable } from './Tappable';
 
 interface Props {
   label: string;

@@ -1,9 +1,12 @@
 // A browser's keyboard shortcuts. A phone has none.
 import type { View } from 'react-native';
 
-export const hasKeys: boolean = false;
+export const hasShortcuts: boolean = false;
 
 /** By the key's name in lower case. */
-export const useKeys: (keys: Record<string, (() => unknown) | false | undefined>, isOn: boolean) => void = () => {};
+export const useShortcuts: (
+  keys: Record<string, (() => unknown) | false | undefined>,
+  isOn: boolean,
+) => void = () => {};
 
 export const bringIntoView: (view: View | null) => void = () => {};

@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent } from 'react';
 
-export const hasKeys = true;
+export const hasShortcuts = true;
 
-export function useKeys(keys: Record<string, (() => unknown) | false | undefined>, isOn: boolean): void {
+export function useShortcuts(keys: Record<string, (() => unknown) | false | undefined>, isOn: boolean): void {
   const onKey = useEffectEvent((event: KeyboardEvent) => {
     const act = keys[event.key.toLowerCase()];
     const isTaken = (event.target as Element).matches('input, textarea') || document.querySelector('[aria-modal]');

@@ -1,11 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import type { ComplaintStatus } from '../../../domain/complaintStatus';
-import type { CloseReason, RequestStatus } from '../../../domain/requestStatus';
-import type { TankerRequest } from '../../../domain/schemas/request';
-import { Wrap } from '../layout/containers';
+import { useStrings } from '../language/useStrings';
 import { Text } from '../theme/Text';
 import { useColors, type Tone } from '../theme/theme';
-import { useStrings } from '../language/useStrings';
 
 export function Chip({ label, tone }: { label: string; tone: Tone }) {
   return (
@@ -14,53 +10,6 @@ export function Chip({ label, tone }: { label: string; tone: Tone }) {
         {label}
       </Text>
     </View>
-  );
-}
-
-const tones: Record<RequestStatus | ComplaintStatus, Tone> = {
-  pending: 'waiting',
-  accepted: 'info',
-  dispatched: 'info',
-  delivered: 'good',
-  closed: 'neutral',
-  rejected: 'bad',
-  cancelled: 'neutral',
-  open: 'waiting',
-  in_progress: 'info',
-  resolved: 'good',
-};
-
-export function StatusChip({
-  status,
-  closeReason,
-}: {
-  status: RequestStatus | ComplaintStatus;
-  closeReason?: CloseReason | null;
-}) {
-  const strings = useStrings();
-  if (closeReason === 'disputed') return <Chip label={strings.request.dispute} tone="bad" />;
-  const labels = { ...strings.requestStatus, ...strings.complaintStatus };
-  return <Chip label={labels[status]} tone={tones[status]} />;
-}
-
-export function UnreachedChip() {
-  return <Chip label={useStrings().queue.unreached} tone="bad" />;
-}
-
-/** What a request's status alone would hide. */
-export function RequestMarks({ request: { late, deliveredAt, proven } }: { request: TankerRequest }) {
-  const text = useStrings().marks;
-  if (late) return <Chip label={text.late} tone="bad" />;
-  return deliveredAt !== null && !proven && <Chip label={text.noCode} tone="waiting" />;
-}
-
-export function RequestChips({ request }: { request: TankerRequest }) {
-  return (
-    <Wrap>
-      {request.unreached && <UnreachedChip />}
-      <RequestMarks request={request} />
-      <StatusChip status={request.status} closeReason={request.closeReason} />
-    </Wrap>
   );
 }
 

@@ -1,8 +1,9 @@
-import { Component, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { Button } from '../controls/Button';
-import { Screen } from '../layout/Screen';
-import { Placard } from './EmptyState';
 import { useStrings } from '../language/useStrings';
+import { Screen } from '../layout/Screen';
+import { EmptyState } from './EmptyState';
 
 interface Props {
   /** Clears whatever may have caused the fault, before the screens are drawn again. */
@@ -10,31 +11,22 @@ interface Props {
   children: ReactNode;
 }
 
-/** Stands in for the app when a screen throws, which would otherwise leave it blank. */
-export class ErrorBoundary extends Component<Props, { hasFailed: boolean }> {
-  override state = { hasFailed: false };
-
-  static getDerivedStateFromError() {
-    return { hasFailed: true };
-  }
-
-  override render() {
-    if (!this.state.hasFailed) return this.props.children;
-    const restart = (): void => {
-      this.props.onRestart();
-      this.setState({ hasFailed: false });
-    };
-    return <Crashed onRestart={restart} />;
-  }
-}
-
-function Crashed({ onRestart }: Pick<Props, 'onRestart'>) {
-  const strings = useStrings();
+function Crashed({ resetErrorBoundary }: FallbackProps) {
+  const text = useStrings().crash;
   return (
     <Screen>
-      <Placard picture="alert" title={strings.crash.title} body={strings.crash.body}>
-        <Button label={strings.crash.restart} onPress={onRestart} />
-      </Placard>
+      <EmptyState picture="alert" title={text.title} body={text.body}>
+        <Button label={text.restart} onPress={resetErrorBoundary} />
+      </EmptyState>
     </Screen>
+  );
+}
+
+/** Stands in for the app when a screen throws, which would otherwise leave it blank. */
+export function CrashBoundary({ onRestart, children }: Props) {
+  return (
+    <ErrorBoundary FallbackComponent={Crashed} onReset={onRestart}>
+      {children}
+    </ErrorBoundary>
   );
 }

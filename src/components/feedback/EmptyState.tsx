@@ -1,19 +1,7 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '../graphics/Icon';
+import { Centred } from '../layout/containers';
 import { Heading, Text } from '../theme/Text';
-import { metrics, useColors } from '../theme/theme';
-import { useStrings } from '../language/useStrings';
-
-export function Loading({ label }: { label?: string }) {
-  const strings = useStrings();
-  return (
-    <View style={styles.centre}>
-      <ActivityIndicator aria-label={label ?? strings.loading} size="large" color={useColors().primary} />
-      {label && <Text color="muted">{label}</Text>}
-    </View>
-  );
-}
 
 interface Props {
   picture: IconName | ReactNode;
@@ -24,9 +12,9 @@ interface Props {
 }
 
 /** Stands where content would be: an empty list, or one that failed to load. */
-export function Placard({ picture, title, body, children }: Props) {
+export function EmptyState({ picture, title, body, children }: Props) {
   return (
-    <View style={styles.centre}>
+    <Centred>
       {typeof picture === 'string' ? <Icon name={picture as IconName} color="primary" size={44} /> : picture}
       <Heading variant="title" centred>
         {title}
@@ -37,10 +25,6 @@ export function Placard({ picture, title, body, children }: Props) {
         </Text>
       )}
       {children}
-    </View>
+    </Centred>
   );
 }
-
-const styles = StyleSheet.create({
-  centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: metrics.gap, padding: metrics.gutter },
-});

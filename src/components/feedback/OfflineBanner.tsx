@@ -1,6 +1,6 @@
 import { formatAge } from '../../utils/format/dates';
-import { Banner } from './Banner';
 import { useStrings } from '../language/useStrings';
+import { Banner } from './Banner';
 
 interface Props {
   /** False where the service answers but could not give newer data. */

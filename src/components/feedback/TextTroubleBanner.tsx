@@ -1,7 +1,7 @@
 import type { TextFault } from '../../../domain/schemas/account';
 import { formatMoment } from '../../utils/format/dates';
-import { Banner } from './Banner';
 import { useStrings } from '../language/useStrings';
+import { Banner } from './Banner';
 
 /** A clerk is told how to work round it, and an admin how to end it. */
 export function TextTroubleBanner({ cause, since, isAdmin }: { cause: TextFault; since: string; isAdmin: boolean }) {

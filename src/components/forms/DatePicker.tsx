@@ -3,13 +3,13 @@ import { View } from 'react-native';
 import { addDays, formatDate, formatMonth } from '../../utils/format/dates';
 import { calendar as text } from '../../utils/strings/calendar';
 import { Button } from '../controls/Button';
-import { Dialog } from '../layout/Dialog';
-import { Stack, Wrap } from '../layout/containers';
 import { Tappable } from '../controls/Tappable';
-import { Heading, Text } from '../theme/Text';
-import { FieldNote } from './TextField';
-import { metrics, pressed, themed } from '../theme/theme';
 import { useStrings } from '../language/useStrings';
+import { Stack, Wrap } from '../layout/containers';
+import { Dialog } from '../layout/Dialog';
+import { Heading, Text } from '../theme/Text';
+import { metrics, pressed, themed } from '../theme/theme';
+import { FieldNote } from './TextField';
 
 interface Props {
   label: string;
@@ -23,7 +23,8 @@ interface Props {
 const monthOf = (date: string): string => `${date.slice(0, 8)}01`;
 
 function Calendar({ value, first, onChange }: Omit<Props, 'label'>) {
-  const [strings, styles] = [useStrings(), useStyles()];
+  const strings = useStrings();
+  const styles = useStyles();
   const [month, setMonth] = useState(monthOf(value));
   const blanks = (new Date(month).getUTCDay() + 6) % 7;
   const dates = Array.from({ length: 31 }, (_, index) => addDays(month, index)).filter(

@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
 import type { FieldRule } from '../../../domain/fields';
-import { TextField, type TextFieldProps } from './TextField';
 import { useStrings } from '../language/useStrings';
+import { TextField, type TextFieldProps } from './TextField';
 
 export interface FormFieldProps<Values extends FieldValues> extends TextFieldProps {
   control: Control<Values>;

@@ -1,11 +1,11 @@
 import { type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { directionOfText } from '../../utils/strings/language';
+import { useAnnouncement } from '../feedback/useAnnouncement';
 import { useIsRtl } from '../language/Direction';
 import { Stack } from '../layout/containers';
 import { Text } from '../theme/Text';
 import { metrics, themed, urduType, useColors } from '../theme/theme';
-import { useAnnouncement } from '../feedback/useAnnouncement';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;

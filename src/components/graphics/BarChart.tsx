@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import { groupThousands } from '../../../domain/numbers';
 import { Card, Rule, Wrap } from '../layout/containers';
-import { Rect, Svg } from './svg';
 import { Heading, Text } from '../theme/Text';
 import { themed, useColors } from '../theme/theme';
+import { Rect, Svg } from './svg';
 
 const HEIGHT = 104;
 const SWATCH = 14;
@@ -26,7 +26,8 @@ interface Props {
 }
 
 export function BarChart({ title, describe, names, series }: Props) {
-  const [colors, styles] = [useColors(), useStyles()];
+  const colors = useColors();
+  const styles = useStyles();
   const paintOf = (paint: keyof typeof paints) => ({
     fill: colors[paints[paint].fill],
     stroke: colors[paints[paint].stroke],
@@ -34,7 +35,8 @@ export function BarChart({ title, describe, names, series }: Props) {
   const topOf = (bar: number, parts: number): number =>
     series.slice(0, parts).reduce((sum, { values }) => sum + (values[bar] ?? 0), 0);
   const most = Math.max(...names.map((_, bar) => topOf(bar, series.length)));
-  const [step, unit] = [100 / names.length, HEIGHT / (most || 1)];
+  const step = 100 / names.length;
+  const unit = HEIGHT / (most || 1);
 
   return (
     <Card>

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useMirror } from '../language/Direction';
-import { Circle, G, Path, Rect, Svg } from './svg';
 import { column, metrics, themed, useColors } from '../theme/theme';
+import { Circle, G, Path, Rect, Svg } from './svg';
 
 /** `share` is its capacity beside the largest tanker's. A smaller one has a shorter tank, and then fewer wheels. */
 export function TankerArt({ width = 200, share = 1 }: { width?: number; share?: number }) {
@@ -10,7 +10,8 @@ export function TankerArt({ width = 200, share = 1 }: { width?: number; share?: 
   const wheels = [42 + cut * 0.8, ...(share > 0.5 ? [72 + cut * 0.8] : []), 166];
   const { water } = useColors();
   // The tanker keeps its colours on every ground.
-  const [steel, navy] = ['#8FB0CC', '#12304D'];
+  const steel = '#8FB0CC';
+  const navy = '#12304D';
   return (
     <View aria-hidden style={[{ width }, useMirror()]}>
       <Svg width={width} height={width / 2} viewBox={`${cut / 2} 0 200 100`}>

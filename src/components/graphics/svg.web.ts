@@ -1,2 +1,6 @@
 // A browser has these shapes itself, so it downloads no library for them.
-export const [Circle, G, Path, Rect, Svg] = ['circle', 'g', 'path', 'rect', 'svg'] as const;
+export const Circle = 'circle';
+export const G = 'g';
+export const Path = 'path';
+export const Rect = 'rect';
+export const Svg = 'svg';

@@ -1,8 +1,8 @@
 import { createContext, useContext, useLayoutEffect, type ReactNode } from 'react';
 import { Platform, View, type ViewProps } from 'react-native';
 import type { Language } from '../../../domain/words';
-import type { Direction } from '../../utils/strings/language';
 import type { Strings } from '../../utils/strings';
+import type { Direction } from '../../utils/strings/language';
 import { markDocument } from './document';
 import { StringsContext } from './useStrings';
 

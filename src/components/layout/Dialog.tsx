@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native';
-import { Directed, useDirection } from '../language/Direction';
 import { TapShield } from '../controls/Tappable';
+import { Directed, useDirection } from '../language/Direction';
 import { metrics, themed } from '../theme/theme';
 
 /** Used in place of Alert.alert, which does nothing in a browser. */

@@ -1,9 +1,9 @@
 import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { column, metrics, themed } from '../theme/theme';
 import { KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';
 import { RevealContext } from './ScrollStop';
-import { column, metrics, themed } from '../theme/theme';
 
 export interface ScreenProps {
   /** Stays above the content: filters and the offline banner. */

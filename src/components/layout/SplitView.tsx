@@ -1,8 +1,8 @@
 import { createContext, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon, type IconName } from '../graphics/Icon';
 import { Tappable } from '../controls/Tappable';
+import { Icon, type IconName } from '../graphics/Icon';
 import { Heading, Text } from '../theme/Text';
 import { metrics, pressed, themed } from '../theme/theme';
 

@@ -36,6 +36,11 @@ export function Pair({ children, least = 150 }: { children: [ReactNode, ReactNod
   );
 }
 
+/** Takes the room that is left, with its content in the middle. */
+export function Centred({ children }: { children: ReactNode }) {
+  return <View style={useStyles().centred}>{children}</View>;
+}
+
 export function Card({ title, children }: { title?: string; children: ReactNode }) {
   return (
     <View style={useStyles().card}>
@@ -65,6 +70,7 @@ const useStyles = themed((colors) => ({
   beside: { flexDirection: 'row', gap: 10 },
   pair: { flexDirection: 'row', flexWrap: 'wrap', gap: metrics.gap },
   rest: { flex: 1, gap: 2 },
+  centred: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: metrics.gap, padding: metrics.gutter },
   card: {
     gap: 10,
     padding: metrics.gutter,

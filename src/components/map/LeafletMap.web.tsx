@@ -25,7 +25,8 @@ export function LeafletMap(props: PinMapProps) {
   const onDragStart = useEffectEvent(() => editing?.onDragStart?.());
   const onPinChange = useEffectEvent(({ lat, lng }: L.LatLng) => editing?.onPinChange({ lat, lng }));
   const onViewChange = useEffectEvent((map: L.Map) => {
-    const [{ lat, lng }, view] = [map.getCenter().wrap(), map.getBounds()];
+    const { lat, lng } = map.getCenter().wrap();
+    const view = map.getBounds();
     editing?.onViewChange?.(
       { lat, lng },
       { south: view.getSouth(), west: view.getWest(), north: view.getNorth(), east: view.getEast() },

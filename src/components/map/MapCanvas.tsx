@@ -22,7 +22,8 @@ function whole({ south, west, north, east }: Bounds): Region {
 }
 
 function boundsOf({ latitude, longitude, latitudeDelta, longitudeDelta }: Region): Bounds {
-  const [tall, wide] = [latitudeDelta / 2, longitudeDelta / 2];
+  const tall = latitudeDelta / 2;
+  const wide = longitudeDelta / 2;
   return { south: latitude - tall, north: latitude + tall, west: longitude - wide, east: longitude + wide };
 }
 

@@ -1,14 +1,5 @@
-import { chunk } from '../../utils/chunk';
-import { OnDemand } from '../feedback/onDemand.web';
-import { useStrings } from '../language/useStrings';
-import type { PinMapProps } from './types';
+import { onDemand } from '../feedback/onDemand.web';
 
-const leaflet = chunk(() => import('./LeafletMap.web'));
-
-export function MapCanvas(props: PinMapProps) {
-  return (
-    <OnDemand chunk={leaflet} failure={useStrings().pin.mapFailed}>
-      {({ LeafletMap }) => <LeafletMap {...props} />}
-    </OnDemand>
-  );
-}
+export const MapCanvas = onDemand(async () => (await import('./LeafletMap.web')).LeafletMap, {
+  failure: (strings) => strings.pin.mapFailed,
+});

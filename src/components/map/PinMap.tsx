@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { Directed } from '../language/Direction';
 import { Icon } from '../graphics/Icon';
+import { Directed } from '../language/Direction';
 import { metrics, themed } from '../theme/theme';
 import { MapCanvas } from './MapCanvas';
 import type { PinMapProps } from './types';

@@ -5,9 +5,9 @@ import type { Point } from '../../../domain/schemas/common';
 import { boundsOf, cornersOf, nearestSide, withCorner, type Outline } from '../../utils/geo/outline';
 import { admin } from '../../utils/strings/admin';
 import { Button } from '../controls/Button';
+import { FieldNote } from '../forms/TextField';
 import { Stack, Wrap } from '../layout/containers';
 import { Text } from '../theme/Text';
-import { FieldNote } from '../forms/TextField';
 import { PinMap } from './PinMap';
 import type { PinMapProps } from './types';
 

@@ -2,8 +2,8 @@ import L from 'leaflet';
 import { useEffect, useEffectEvent, useMemo, type RefObject } from 'react';
 import type { CityInfo, Place } from '../../../domain/schemas/city';
 import type { Outline } from '../../utils/geo/outline';
-import { metrics } from '../theme/theme';
 import { useStrings } from '../language/useStrings';
+import { metrics } from '../theme/theme';
 import { mapColors, type PinMapProps } from './types';
 
 function label(place: Place, className: string): L.Marker {

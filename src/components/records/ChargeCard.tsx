@@ -1,9 +1,9 @@
 import { formatMoney } from '../../../domain/numbers';
 import type { Quote } from '../../../domain/schemas/request';
 import { Chip } from '../feedback/Chip';
+import { useStrings } from '../language/useStrings';
 import { Card, Fact, Rule, Wrap } from '../layout/containers';
 import { Text } from '../theme/Text';
-import { useStrings } from '../language/useStrings';
 
 interface Props {
   charge: Omit<Quote, 'quoteId' | 'days' | 'prices'>;
@@ -13,7 +13,7 @@ interface Props {
   note?: string;
 }
 
-export function ChargeSlip({ charge, currency, isSettled, note }: Props) {
+export function ChargeCard({ charge, currency, isSettled, note }: Props) {
   const strings = useStrings();
   const text = strings.charge;
   const mayChange = charge.estimate && !isSettled;

@@ -3,18 +3,18 @@ import { View } from 'react-native';
 import type { Complaint, Reply } from '../../../domain/schemas/complaint';
 import { formatMoment } from '../../utils/format/dates';
 import { NewChip } from '../feedback/Chip';
+import { useStrings } from '../language/useStrings';
 import { Stack, Wrap } from '../layout/containers';
 import { ScrollStop } from '../layout/ScrollStop';
 import { Text } from '../theme/Text';
 import { metrics, themed } from '../theme/theme';
-import { useStrings } from '../language/useStrings';
 
-/** The places of the entries that were new at any time in this visit, since showing them marks them read. */
-function useNewPlaces(entries: Reply[]): number[] {
+/** The indexes of the entries that were new at any time in this visit, since showing them marks them read. */
+function useNewIndexes(entries: Reply[]): number[] {
   const [kept, setKept] = useState<number[]>([]);
-  const places = entries.flatMap(({ isNew }, index) => (isNew || kept.includes(index) ? index : []));
-  if (places.length > kept.length) setKept(places);
-  return places;
+  const indexes = entries.flatMap(({ isNew }, index) => (isNew || kept.includes(index) ? index : []));
+  if (indexes.length > kept.length) setKept(indexes);
+  return indexes;
 }
 
 /** A complaint and its replies, with the reader's own at the far side. It opens at what is new, or else at its end. */
@@ -24,8 +24,8 @@ export function ComplaintThread({ complaint, reader }: { complaint: Complaint; r
   const words = complaint.text || strings.complaint.disputeText(complaint.requestNo ?? '');
   const opening: Reply = { by: 'consumer', text: words, at: complaint.createdAt, isNew: false };
   const entries = [opening, ...complaint.replies];
-  const newPlaces = useNewPlaces(entries);
-  const stop = newPlaces[0] ?? entries.length - 1;
+  const newIndexes = useNewIndexes(entries);
+  const stop = newIndexes[0] ?? entries.length - 1;
   return (
     <Stack gap={8}>
       {entries.map(({ by, text, at }, index) => {
@@ -36,7 +36,7 @@ export function ComplaintThread({ complaint, reader }: { complaint: Complaint; r
                 {by === 'consumer' && by === reader ? strings.complaint.you : strings.complaint.authors[by]} ·{' '}
                 {formatMoment(strings, at)}
               </Text>
-              {newPlaces.includes(index) && <NewChip />}
+              {newIndexes.includes(index) && <NewChip />}
             </Wrap>
             <Text selectable>{text}</Text>
           </View>

@@ -1,11 +1,11 @@
 import { View } from 'react-native';
+import { useStrings } from '../language/useStrings';
 import { Text } from '../theme/Text';
 import { metrics, themed } from '../theme/theme';
-import { useStrings } from '../language/useStrings';
 
 /** Large enough to read out at a gate, in the sun. */
 export function DeliveryCode({ code }: { code: string }) {
-  const text = useStrings().standing;
+  const text = useStrings().progress;
   const styles = useStyles();
   return (
     <View style={styles.box}>

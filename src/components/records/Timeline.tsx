@@ -2,10 +2,10 @@ import { View } from 'react-native';
 import { formatMoment } from '../../utils/format/dates';
 import type { Step } from '../../utils/format/timeline';
 import { Icon } from '../graphics/Icon';
+import { useStrings } from '../language/useStrings';
 import { Card, Wrap } from '../layout/containers';
 import { Text } from '../theme/Text';
 import { themed } from '../theme/theme';
-import { useStrings } from '../language/useStrings';
 
 /** A request's steps, down a pipe that fills as they happen. */
 export function Timeline({ steps }: { steps: Step[] }) {

@@ -6,10 +6,10 @@ export interface Slip {
   foot: string;
 }
 
-export const slipIs: 'print' | 'share' = 'share';
+export const slipAction: 'print' | 'share' = 'share';
 
 /** A phone hands the slip to its share sheet, which lists whatever can print there. */
-export function giveSlip({ title, facts, foot }: Slip): void {
+export function printOrShareSlip({ title, facts, foot }: Slip): void {
   const message = [title, ...facts.map((fact) => fact.join(': ')), foot].join('\n');
   Share.share({ title, message }).catch(() => {});
 }

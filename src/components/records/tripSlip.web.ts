@@ -1,6 +1,6 @@
 import type { Slip } from './tripSlip';
 
-export const slipIs = 'print';
+export const slipAction = 'print';
 
 const STYLE = `
   #slip { display: none }
@@ -20,7 +20,7 @@ function element(tag: string, ...children: (Node | string)[]): HTMLElement {
 }
 
 /** Prints the slip in the page's place. */
-export function giveSlip({ title, facts, foot }: Slip): void {
+export function printOrShareSlip({ title, facts, foot }: Slip): void {
   const list = element('dl', ...facts.flatMap(([name, value]) => [element('dt', name), element('dd', value)]));
   const slip = element('section', element('style', STYLE), element('h1', title), list, element('p', foot));
   slip.id = 'slip';

@@ -1,10 +1,10 @@
 import { memo, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 import { Check } from '../controls/Check';
-import { listKeyboardProps } from '../layout/keyboard';
 import { bringIntoView } from '../controls/shortcuts';
-import { Wrap } from '../layout/containers';
 import { Tappable } from '../controls/Tappable';
+import { Wrap } from '../layout/containers';
+import { listKeyboardProps } from '../layout/keyboard';
 import { Text } from '../theme/Text';
 import { metrics, themed } from '../theme/theme';
 

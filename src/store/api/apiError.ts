@@ -10,7 +10,7 @@ export type ApiError = Error & Failure;
 export const apiError = (failure: Failure): ApiError => Object.assign(new Error(failure.message), failure);
 
 /** No rule refused the call: the same one may work later. */
-export const isPassing = ({ code }: ApiError): boolean => ['offline', 'unavailable', 'internal'].includes(code);
+export const isTransient = ({ code }: ApiError): boolean => ['offline', 'unavailable', 'internal'].includes(code);
 
 declare module '@tanstack/react-query' {
   interface Register {

@@ -2,11 +2,11 @@ import { onlineManager } from '@tanstack/react-query';
 import { limits } from '../../../domain/limits';
 import type { ErrorBody } from '../../../domain/schemas/common';
 import { SECOND } from '../../../domain/time';
-import { apiError } from './apiError';
-import { apiUrl } from './apiUrl';
 import { useLanguage } from '../language/language';
 import { changeViewer, currentToken, endSession, useSession } from '../session/session';
 import { mayBeDeleted, viewerOf } from '../session/viewer';
+import { apiError } from './apiError';
+import { apiUrl } from './apiUrl';
 
 /** Just under ten seconds, so that the offline banner is up by then. */
 export const TIMEOUT = 9.5 * SECOND;
@@ -26,13 +26,13 @@ interface Options {
 }
 
 let callsStarted = 0;
-let newestJudged = 0;
+let newestReported = 0;
 let unansweredRead: { path: string; query?: object } | undefined;
 
 /** A call that hung does not overrule a later one that got through. */
-function judgeConnection(call: number, isOnline: boolean, read?: typeof unansweredRead): void {
-  if (call < newestJudged) return;
-  newestJudged = call;
+function reportConnection(call: number, isOnline: boolean, read?: typeof unansweredRead): void {
+  if (call < newestReported) return;
+  newestReported = call;
   unansweredRead = isOnline ? undefined : (read ?? unansweredRead);
   onlineManager.setOnline(isOnline);
 }
@@ -89,16 +89,16 @@ export async function api<T>(
   const call = ++callsStarted;
   const read = method === 'GET' ? { path, query } : undefined;
   // A proxy may cut a held call short, which says nothing of the connection.
-  const judge = (isOnline: boolean): void => (heldUntil ? undefined : judgeConnection(call, isOnline, read));
+  const report = (isOnline: boolean): void => (heldUntil ? undefined : reportConnection(call, isOnline, read));
 
   const url = apiUrl() + path + queryString(query);
   const init = { method, headers, body: bytes ?? (body && JSON.stringify(body)) };
   const { answer, failure } = await exchange(url, init, options).catch(() => {
-    judge(false);
+    report(false);
     throw apiError({ code: 'offline', message: '', isWrite: !read });
   });
 
-  judge(failure?.code !== 'unavailable');
+  report(failure?.code !== 'unavailable');
   if (!failure) return answer as T;
   if (failure.code === 'unauthorized' && client && token === currentToken())
     await endSession(mayBeDeleted(client) ? 'deleted' : 'expired');

@@ -2,19 +2,19 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { SECOND } from '../../../domain/time';
-import { probeConnection } from './client';
 import { sendSignOuts } from '../session/auth';
-import { watchRadio } from './networkState';
+import { probeConnection } from './client';
+import { watchNetworkState } from './networkState';
 
 const PROBE_EVERY = 3 * SECOND;
 
-/** The radio can only say that the app is offline. It is online again when the service itself answers. */
+/** The device can only say that the app is offline. It is online again when the service itself answers. */
 export function watchConnectivity(): () => void {
   const probe = (): void => {
     if (!onlineManager.isOnline() && focusManager.isFocused()) probeConnection();
   };
   onlineManager.setEventListener((setOnline) =>
-    watchRadio((mayBeConnected) => (mayBeConnected ? probe() : setOnline(false))),
+    watchNetworkState((mayBeConnected) => (mayBeConnected ? probe() : setOnline(false))),
   );
   focusManager.setEventListener((setFocused) => {
     const subscription = AppState.addEventListener('change', (state) => setFocused(state === 'active'));

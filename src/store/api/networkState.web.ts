@@ -1,9 +1,9 @@
 import type * as phone from './networkState';
 
-export const watchRadio: typeof phone.watchRadio = (tell) => {
-  const look = (): void => tell(navigator.onLine);
+export const watchNetworkState: typeof phone.watchNetworkState = (onChange) => {
+  const report = (): void => onChange(navigator.onLine);
   const events = ['online', 'offline'];
-  for (const event of events) addEventListener(event, look);
-  look();
-  return () => events.forEach((event) => removeEventListener(event, look));
+  for (const event of events) addEventListener(event, report);
+  report();
+  return () => events.forEach((event) => removeEventListener(event, report));
 };

@@ -7,7 +7,7 @@ import {
 } from '@tanstack/react-query-persist-client';
 import { SECOND } from '../../../domain/time';
 import type { ListPage } from '../../utils/records/rankedPages';
-import { isPassing, type ApiError } from '../api/apiError';
+import { isTransient, type ApiError } from '../api/apiError';
 import type { Storage } from '../device/storage';
 
 const CACHE_KEY = 'cache';
@@ -23,7 +23,7 @@ export const unsaved = { gcTime: 0, meta: { isUnsaved: true } };
 
 /** A `refetchInterval` that tries a read again after a failure that may pass. */
 export const untilItWorks = ({ state: { error } }: { state: { error: ApiError | null } }): number | false =>
-  error !== null && isPassing(error) && RETRY_EVERY;
+  error !== null && isTransient(error) && RETRY_EVERY;
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({

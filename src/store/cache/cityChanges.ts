@@ -1,9 +1,9 @@
-// Every open app hears the city's news within seconds of the rest, so each reads again as little as it can.
+// Every open app hears of a change to the city within seconds of the rest, so each reads again as little as it can.
 import type { QueryClient } from '@tanstack/react-query';
 import type { CityPart } from '../../../domain/schemas/changes';
 import type { TankerRequest } from '../../../domain/schemas/request';
-import { reload, settle } from './cache';
 import { cityOptions } from '../queries/city';
+import { reload, settle } from './cache';
 import { recordOptions } from './records';
 
 const path = '/requests';

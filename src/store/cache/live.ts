@@ -9,8 +9,8 @@ import {
 import { useEffect, useRef } from 'react';
 import type { Changes } from '../../../domain/schemas/changes';
 import { SECOND } from '../../../domain/time';
-import { api } from '../api/client';
 import type { ApiError } from '../api/apiError';
+import { api } from '../api/client';
 import { reload } from './cache';
 import { reloadCity } from './cityChanges';
 import { collectionKey } from './collections';
@@ -27,7 +27,7 @@ function reloadRecords(client: QueryClient, path: string, ids: string[] | undefi
   });
 }
 
-async function takeIn(client: QueryClient, { everything, cityParts, changed }: Changes): Promise<unknown> {
+async function applyChanges(client: QueryClient, { everything, cityParts, changed }: Changes): Promise<unknown> {
   if (everything) return reload(client, { predicate: ({ queryKey: [kind] }) => kind !== queryKey[0] });
   return Promise.all([
     cityParts && reloadCity(client, cityParts),
@@ -66,7 +66,7 @@ export const feedOptions = queryOptions({
       query: { cursor, wait },
       heldUntil: wait ? signal : undefined,
     });
-    await takeIn(client, changes);
+    await applyChanges(client, changes);
     feeds.set(client, { cursor: changes.cursor, mayWait: true });
     return true;
   },

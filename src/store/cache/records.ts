@@ -1,8 +1,8 @@
 // A request, complaint or consumer is cached once, under ['record', path, id]. Lists hold only ids, so no two screens disagree.
 import { queryOptions, useQueries, useQuery, type QueryClient } from '@tanstack/react-query';
 import { MINUTE } from '../../../domain/time';
-import { api, pathTo } from '../api/client';
 import type { ApiError } from '../api/apiError';
+import { api, pathTo } from '../api/client';
 import { unsaved, untilItWorks } from './cache';
 
 /** What a record allows can also change with time alone, which no change announces. */

@@ -1,11 +1,11 @@
 import { useQueryClient, type QueryClient, type QueryKey } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { changedFields } from '../../utils/records/lists';
+import { isTransient, type ApiError } from '../api/apiError';
 import { api, pathTo } from '../api/client';
-import { isPassing, type ApiError } from '../api/apiError';
+import { uniqueId } from '../api/uniqueId';
 import { reload } from './cache';
 import type { Versioned } from './records';
-import { uniqueId } from '../api/uniqueId';
 
 export interface Write {
   client: QueryClient;
@@ -25,7 +25,7 @@ export function useWrite<Input, Result>(queryKey: QueryKey, send: (input: Input,
     } catch (error) {
       const failure = error as ApiError;
       if (failure.savedId) key.current = undefined;
-      if (!isPassing(failure) && !failure.field) await reload(client, { queryKey });
+      if (!isTransient(failure) && !failure.field) await reload(client, { queryKey });
       throw failure;
     }
   };

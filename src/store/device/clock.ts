@@ -19,7 +19,7 @@ export function useCountdown(seconds = 0): [number, (seconds: number) => void] {
 }
 
 /** The value, once it has stopped changing. */
-export function useSettled<T>(value: T, wait: number): T {
+export function useDebounced<T>(value: T, wait: number): T {
   const [settled, setSettled] = useState(value);
   useEffect(() => {
     const timer = setTimeout(() => setSettled(value), wait);

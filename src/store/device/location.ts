@@ -1,5 +1,4 @@
 import Geolocation, { type GeolocationError } from '@react-native-community/geolocation';
-import { Linking } from 'react-native';
 import type { Point } from '../../../domain/schemas/common';
 import { MINUTE, SECOND } from '../../../domain/time';
 
@@ -29,18 +28,4 @@ export function locateDevice(): Promise<Fix | undefined> {
   return position(true, 0)
     .catch(({ code }: GeolocationError) => (code === PERMISSION_DENIED ? undefined : position(false, MINUTE)))
     .catch(() => undefined);
-}
-
-export function openLink(url: string): void {
-  Linking.openURL(url).catch(() => {});
-}
-
-/** A phone hands this address to its maps app, and one with none shows the route in its browser. */
-export function showDirections({ lat, lng }: Point): void {
-  openLink(`https://www.google.com/maps/dir/?api=1&destination=${lat},${lng}`);
-}
-
-/** Opens the dialler. A device with none does nothing, so screens show the number too. */
-export function dial(phone: string): void {
-  openLink(`tel:${phone.replace(/[^\d+]/g, '')}`);
 }

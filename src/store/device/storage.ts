@@ -8,12 +8,12 @@ export interface Storage {
 }
 
 /** Where a sign-in keeps its token and what it has read. */
-export interface Home {
+export interface StorageArea {
   secrets: Storage;
   cache: Storage;
 }
 
-export const onDevice: Home = {
+export const onDevice: StorageArea = {
   cache: AsyncStorage,
   // The keychain, since AsyncStorage is not encrypted. One that cannot be read, as after a new screen lock, is empty.
   secrets: {
@@ -27,7 +27,7 @@ export const onDevice: Home = {
 };
 
 /** A phone has no tabs, and stays signed in. */
-export const inTab: Home | undefined = undefined;
+export const inTab: StorageArea | undefined = undefined;
 
 /** iOS keeps the keychain when the app is deleted, and nothing else. */
 export async function isFreshInstall(): Promise<boolean> {

@@ -1,6 +1,6 @@
-import type { Home } from './storage';
+import type { StorageArea } from './storage';
 
-function homeIn(storage: Storage): Home {
+function areaIn(storage: Storage): StorageArea {
   const cache = {
     getItem: async (key: string) => storage.getItem(key),
     setItem: async (key: string, value: string) => storage.setItem(key, value),
@@ -9,9 +9,9 @@ function homeIn(storage: Storage): Home {
   return { cache, secrets: cache };
 }
 
-export const onDevice = homeIn(localStorage);
+export const onDevice = areaIn(localStorage);
 
 /** The default, so that a shared desk keeps nothing and two windows can be two people. */
-export const inTab: Home | undefined = homeIn(sessionStorage);
+export const inTab: StorageArea | undefined = areaIn(sessionStorage);
 
 export const isFreshInstall = async (): Promise<boolean> => false;

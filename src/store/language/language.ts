@@ -3,9 +3,9 @@ import { useLayoutEffect } from 'react';
 import { create } from 'zustand';
 import { SECOND } from '../../../domain/time';
 import type { Language } from '../../../domain/words';
-import { directions, type Direction } from '../../utils/strings/language';
 import type { Strings } from '../../utils/strings';
 import { en } from '../../utils/strings/en';
+import { directions, type Direction } from '../../utils/strings/language';
 import { apiError } from '../api/apiError';
 import { loadUrdu } from './locale';
 

@@ -4,12 +4,12 @@ import { create } from 'zustand';
 import { SECOND } from '../../../domain/time';
 import type { Language } from '../../../domain/words';
 import { firstListed } from '../../utils/strings/language';
+import { onDevice } from '../device/storage';
 import { useCityQuery } from '../queries/city';
-import { loadLanguage, showLanguage, useShowLanguage } from './language';
-import { deviceLocale } from './locale';
 import { useAccountLanguage } from '../queries/preferences';
 import { useKnownMe } from '../queries/profile';
-import { onDevice } from '../device/storage';
+import { loadLanguage, showLanguage, useShowLanguage } from './language';
+import { deviceLocale } from './locale';
 
 const LANGUAGE_KEY = 'language';
 /** A browser fetches Urdu again after each release, and a weak signal must not leave the screen blank. */
@@ -23,8 +23,8 @@ interface Kept {
 
 const useKept = create<Kept>(() => ({}));
 
-function keep(news: Kept): void {
-  useKept.setState(news);
+function keep(update: Kept): void {
+  useKept.setState(update);
   onDevice.cache.setItem(LANGUAGE_KEY, JSON.stringify(useKept.getState())).catch(() => {});
 }
 

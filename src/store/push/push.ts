@@ -2,13 +2,13 @@ import { focusManager, useQueryClient, type QueryClient } from '@tanstack/react-
 import { useEffect } from 'react';
 import { pushedRecord, type PushedRecord } from '../../utils/records/pushedRecord';
 import { reload } from '../cache/cache';
-import { useCityQuery } from '../queries/city';
 import { updateLists } from '../cache/lists';
-import { onPush } from './messaging';
+import { recordOptions } from '../cache/records';
+import { useCityQuery } from '../queries/city';
 import { useMe } from '../queries/profile';
+import { onPush } from './messaging';
 import { checkPushPermission, usePushPermission } from './pushPermission';
 import { keepPushTokenSent } from './pushToken';
-import { recordOptions } from '../cache/records';
 
 function readAgain(client: QueryClient, { kind, id }: PushedRecord): void {
   const path = kind === 'Request' ? '/requests' : '/complaints';

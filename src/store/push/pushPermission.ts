@@ -1,8 +1,8 @@
 import { Linking } from 'react-native';
 import { create } from 'zustand';
-import { askSystem, readPermission, type Permission } from './messaging';
-import { ask, type Question } from '../ui/question';
 import { onDevice } from '../device/storage';
+import { ask, type Question } from '../ui/question';
+import { askSystem, readPermission, type Permission } from './messaging';
 
 /** Outlasts sign-out, as the system's permission does. */
 const OFFERED_KEY = 'pushOffered';

@@ -3,9 +3,9 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { Platform } from 'react-native';
 import { SECOND } from '../../../domain/time';
 import { api } from '../api/client';
-import { deletePushToken, fetchPushToken, onNewPushToken } from './messaging';
-import { useSession } from '../session/session';
 import { onDevice } from '../device/storage';
+import { useSession } from '../session/session';
+import { deletePushToken, fetchPushToken, onNewPushToken } from './messaging';
 
 /** The sign-in that the device's token was made for. Stored, since with no signal a deletion has to wait. */
 const HOLDER_KEY = 'pushHolder';

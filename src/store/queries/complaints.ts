@@ -5,9 +5,9 @@ import type { ListQuery } from '../../../domain/schemas/common';
 import type { Complaint, ComplaintInput } from '../../../domain/schemas/complaint';
 import { api, pathTo } from '../api/client';
 import { showFirst, useList } from '../cache/lists';
-import { useMe } from './profile';
 import { useListed, useRecord, writeRecord } from '../cache/records';
 import { useWrite } from '../cache/writes';
+import { useMe } from './profile';
 
 const path = '/complaints';
 

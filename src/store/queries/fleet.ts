@@ -2,9 +2,9 @@ import { queryOptions, usePrefetchQuery, useQuery } from '@tanstack/react-query'
 import type { DriverInput, Fleet, TankerInput } from '../../../domain/schemas/fleet';
 import { upsertById } from '../../utils/records/lists';
 import { api } from '../api/client';
-import { useMe } from './profile';
 import type { Versioned } from '../cache/records';
 import { save, showSaved, useWrite } from '../cache/writes';
+import { useMe } from './profile';
 
 /** A clerk's own hydrant, whichever is named. An admin must name one. */
 const useFleetOwner = (named?: string): string | undefined => useMe().data?.staff?.hydrant?.id ?? named;

@@ -8,7 +8,7 @@ import { useCity } from './city';
 /** The city, with its zones, places and hydrants where the map has nothing else to draw. They can be thousands, so they load apart. */
 export function useMapCity(): CityInfo {
   const city = useCity();
-  const { data: sketch } = useQuery({
+  const { data: mapOutline } = useQuery({
     queryKey: ['places'],
     queryFn: async () => {
       const { places, zones, hydrants } = await api<CityInfo>('GET', '/city');
@@ -17,7 +17,7 @@ export function useMapCity(): CityInfo {
     enabled: Platform.OS === 'web' && !city.tileUrl,
     meta: unsaved.meta,
   });
-  return { ...city, ...sketch };
+  return { ...city, ...mapOutline };
 }
 
 export function searchPlaces(q: string): Promise<Place[]> {

@@ -1,9 +1,9 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import type { Consumer, ConsumerPatch, Me, RegisterInput } from '../../../domain/schemas/account';
 import { api } from '../api/client';
+import { save, showSaved, useWrite } from '../cache/writes';
 import { useLanguage } from '../language/language';
 import { meKey as queryKey } from '../session/viewer';
-import { save, showSaved, useWrite } from '../cache/writes';
 
 export const meOptions = queryOptions({ queryKey, queryFn: () => api<Me>('GET', '/me') });
 

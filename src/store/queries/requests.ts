@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
-import type { Page } from '../../../domain/schemas/common';
 import { isWaiting, type RequestAction } from '../../../domain/requestStatus';
+import type { Page } from '../../../domain/schemas/common';
 import type {
   BookingInput,
   CountsQuery,

@@ -7,8 +7,8 @@ import type { Trip } from '../../../domain/schemas/trip';
 import { MINUTE } from '../../../domain/time';
 import type { Language } from '../../../domain/words';
 import { firstListed } from '../../utils/strings/language';
+import { isTransient, type ApiError } from '../api/apiError';
 import { api, pathTo } from '../api/client';
-import { isPassing, type ApiError } from '../api/apiError';
 import { untilItWorks } from '../cache/cache';
 import { useShowLanguage } from '../language/language';
 import { deviceLocale } from '../language/locale';
@@ -32,8 +32,8 @@ const useKept = inTab<Kept>(path);
 const useLanguages = inTab<{ listed?: Language[]; drivers?: Language; chosen?: Language }>('tripLanguages');
 
 /** An answer that comes after the end must not bring the trip back. */
-function keep(news: Kept): void {
-  if (!useKept.getState().end) useKept.setState(news);
+function keep(update: Kept): void {
+  if (!useKept.getState().end) useKept.setState(update);
 }
 
 function finish(end: TripEnd): void {
@@ -50,7 +50,7 @@ export async function deliverTrip(deliveryCode: string): Promise<void> {
   } catch (error) {
     const failure = error as ApiError;
     if (failure.code === 'not_found') return finish('gone');
-    if (!isPassing(failure)) keep({ unanswered: undefined });
+    if (!isTransient(failure)) keep({ unanswered: undefined });
     throw failure;
   }
 }

@@ -1,8 +1,8 @@
 import type { SignIn } from '../../../domain/schemas/account';
+import { isTransient } from '../api/apiError';
 import { api } from '../api/client';
-import { isPassing } from '../api/apiError';
-import { currentToken, endBecause, endSession, startSession } from './session';
 import { onDevice } from '../device/storage';
+import { currentToken, endBecause, endSession, startSession } from './session';
 
 /** Outlasts sign-out. With it, a stranger's wrong codes cannot lock this device out. */
 const DEVICE_KEY = 'device';
@@ -33,7 +33,7 @@ function keepUnsent(tokens: string[]): Promise<unknown> {
 
 export async function sendSignOuts(): Promise<void> {
   for (const token of await unsentSignOuts()) {
-    if (await api('POST', '/auth/sign-out', { token }).then(() => false, isPassing)) return;
+    if (await api('POST', '/auth/sign-out', { token }).then(() => false, isTransient)) return;
     await keepUnsent((await unsentSignOuts()).filter((other) => other !== token));
   }
 }

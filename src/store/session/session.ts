@@ -1,9 +1,9 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { create } from 'zustand';
-import { resetAddressBar } from '../device/addressBar';
-import { createQueryClient, keepCacheSaved, restoreCache, wipeSavedCache } from '../cache/cache';
-import { inTab, isFreshInstall, onDevice, type Home } from '../device/storage';
 import { uniqueId } from '../api/uniqueId';
+import { createQueryClient, keepCacheSaved, restoreCache, wipeSavedCache } from '../cache/cache';
+import { resetAddressBar } from '../device/addressBar';
+import { inTab, isFreshInstall, onDevice, type StorageArea } from '../device/storage';
 
 const SESSION_KEY = 'session';
 
@@ -18,7 +18,7 @@ export type Ending = 'expired' | 'deleted' | 'wrongNumbers' | 'everywhere';
 
 interface Session {
   /** Absent when signed out. */
-  signIn?: Credentials & { home: Home; stopSaving(): void };
+  signIn?: Credentials & { area: StorageArea; stopSaving(): void };
   /** Each viewer has its own, so that a late answer for one account or consumer cannot reach the next. */
   queryClient: QueryClient;
   /** New with each viewer, whose screens then start afresh. */
@@ -36,18 +36,18 @@ function replaceSession(next: Session): void {
   previous?.queryClient.clear();
 }
 
-function enter(credentials: Credentials, home: Home, queryClient = createQueryClient()): void {
-  const stopSaving = keepCacheSaved(queryClient, home.cache, credentials.id);
-  replaceSession({ signIn: { ...credentials, home, stopSaving }, queryClient, viewKey: uniqueId() });
+function enter(credentials: Credentials, area: StorageArea, queryClient = createQueryClient()): void {
+  const stopSaving = keepCacheSaved(queryClient, area.cache, credentials.id);
+  replaceSession({ signIn: { ...credentials, area, stopSaving }, queryClient, viewKey: uniqueId() });
 }
 
 export async function restoreSession(): Promise<void> {
   if (await isFreshInstall()) await onDevice.secrets.removeItem(SESSION_KEY);
-  for (const home of [inTab, onDevice]) {
-    const stored = await home?.secrets.getItem(SESSION_KEY);
-    if (!home || !stored) continue;
+  for (const area of [inTab, onDevice]) {
+    const stored = await area?.secrets.getItem(SESSION_KEY);
+    if (!area || !stored) continue;
     const credentials = JSON.parse(stored) as Credentials;
-    return enter(credentials, home, await restoreCache(home.cache, credentials.id));
+    return enter(credentials, area, await restoreCache(area.cache, credentials.id));
   }
   replaceSession({ queryClient: createQueryClient() });
 }
@@ -55,9 +55,10 @@ export async function restoreSession(): Promise<void> {
 export const canForgetSession = inTab !== undefined;
 
 export async function startSession(token: string, isKept: boolean): Promise<void> {
-  const [credentials, home] = [{ token, id: uniqueId() }, isKept ? onDevice : (inTab ?? onDevice)];
-  await home.secrets.setItem(SESSION_KEY, JSON.stringify(credentials));
-  enter(credentials, home);
+  const credentials = { token, id: uniqueId() };
+  const area = isKept ? onDevice : (inTab ?? onDevice);
+  await area.secrets.setItem(SESSION_KEY, JSON.stringify(credentials));
+  enter(credentials, area);
 }
 
 /** The session is now another consumer's. All that was read, saved or opened for the last one goes. */
@@ -65,18 +66,18 @@ export async function changeViewer(): Promise<void> {
   const signIn = useSession.getState()?.signIn;
   if (!signIn) return;
   resetAddressBar();
-  enter(signIn, signIn.home);
-  await wipeSavedCache(signIn.home.cache);
+  enter(signIn, signIn.area);
+  await wipeSavedCache(signIn.area.cache);
 }
 
 /** The one teardown, for sign-out and for any 401. pushToken.ts follows it, and deletes the device's token. */
 export async function endSession(ending?: Ending): Promise<void> {
-  const { home, id } = useSession.getState()?.signIn ?? {};
+  const { area, id } = useSession.getState()?.signIn ?? {};
   resetAddressBar();
   replaceSession({ queryClient: createQueryClient(), ending });
   // Another tab may have stored a newer sign-in there.
-  if (!id || !(await home?.secrets.getItem(SESSION_KEY))?.includes(id)) return;
-  await Promise.all([home?.secrets.removeItem(SESSION_KEY), home && wipeSavedCache(home.cache)]);
+  if (!id || !(await area?.secrets.getItem(SESSION_KEY))?.includes(id)) return;
+  await Promise.all([area?.secrets.removeItem(SESSION_KEY), area && wipeSavedCache(area.cache)]);
 }
 
 export const currentToken = (): string | undefined => useSession.getState()?.signIn?.token;

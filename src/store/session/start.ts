@@ -1,11 +1,11 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { Me } from '../../../domain/schemas/account';
-import { addressesOptions } from '../queries/addresses';
-import { cityOptions } from '../queries/city';
-import { showLanguage } from '../language/language';
-import { restoreLanguage } from '../language/languageChoice';
 import { listOptions } from '../cache/lists';
 import { feedOptions } from '../cache/live';
+import { showLanguage } from '../language/language';
+import { restoreLanguage } from '../language/languageChoice';
+import { addressesOptions } from '../queries/addresses';
+import { cityOptions } from '../queries/city';
 import { meOptions } from '../queries/profile';
 import { pendingFilter } from '../ui/queue';
 import { restoreSession, useSession } from './session';

@@ -14,9 +14,9 @@ function shown(value: unknown): string {
   return parts.join(', ') || 'none';
 }
 
-export function describeEntry({ action: deed, kind, label, before }: AuditEntry): string {
+export function describeEntry({ action: recorded, kind, label, before }: AuditEntry): string {
   const { actions, kinds } = admin.audit;
-  const action = deed === 'refuse' && before?.link === 'verified' ? 'unlink' : deed;
+  const action = recorded === 'refuse' && before?.link === 'verified' ? 'unlink' : recorded;
   return `${actions[action] ?? inWords(action)} ${kinds[kind]} ${label}`;
 }
 

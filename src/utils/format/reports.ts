@@ -1,8 +1,8 @@
 import { limits } from '../../../domain/limits';
 import type { ReportRow } from '../../../domain/schemas/report';
-import { addDays, formatDate, formatDay } from './dates';
 import type { Strings } from '../strings';
 import { reports } from '../strings/reports';
+import { addDays, formatDate, formatDay } from './dates';
 
 export interface Span {
   from: string;
@@ -11,7 +11,8 @@ export interface Span {
 
 export function periodsUpTo(today: string) {
   const monthTo = (to: string): Span => ({ from: `${to.slice(0, 8)}01`, to });
-  const [yesterday, month] = [addDays(today, -1), monthTo(today)];
+  const yesterday = addDays(today, -1);
+  const month = monthTo(today);
   return {
     week: { from: addDays(today, -6), to: today },
     today: { from: today, to: today },
@@ -52,7 +53,8 @@ const tripsOf = (row: ReportRow): number => Math.max(row.delivered, row.disputed
 export function doubtsOf(row: ReportRow, total: ReportRow): Doubt[] {
   const otherTrips = tripsOf(total) - tripsOf(row);
   return (Object.keys(doubted) as Doubt[]).filter((doubt) => {
-    const [own, all] = [doubted[doubt](row), doubted[doubt](total)];
+    const own = doubted[doubt](row);
+    const all = doubted[doubt](total);
     return own >= LEAST_OFTEN && otherTrips > 0 && own * otherTrips >= 2 * (all - own) * tripsOf(row);
   });
 }

@@ -1,7 +1,7 @@
 import { transitions, type RequestStatus } from '../../../domain/requestStatus';
 import type { RequestDetail, RequestEvent, TankerRequest } from '../../../domain/schemas/request';
-import { formatVisit } from './dates';
 import type { Strings } from '../strings';
+import { formatVisit } from './dates';
 
 /** A request as a list holds it, or with its detail once that has loaded. */
 export type KnownRequest = TankerRequest & Partial<RequestDetail>;

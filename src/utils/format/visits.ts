@@ -1,7 +1,7 @@
 import type { CityInfo } from '../../../domain/schemas/city';
 import type { BookingInput, Day } from '../../../domain/schemas/request';
-import { formatVisit } from './dates';
 import type { Strings } from '../strings';
+import { formatVisit } from './dates';
 
 export type Visit = Pick<BookingInput, 'preferredDate' | 'slot'>;
 

@@ -27,7 +27,8 @@ export function withCorner(outline: Outline, index: CornerIndex, edit: (corner: 
 }
 
 function distanceToSide(point: Point, from: Point, to: Point): number {
-  const [dx, dy] = [to.lng - from.lng, to.lat - from.lat];
+  const dx = to.lng - from.lng;
+  const dy = to.lat - from.lat;
   const along = ((point.lng - from.lng) * dx + (point.lat - from.lat) * dy) / (dx * dx + dy * dy || 1);
   const share = Math.min(1, Math.max(0, along));
   return Math.hypot(point.lng - from.lng - share * dx, point.lat - from.lat - share * dy);
@@ -46,8 +47,10 @@ export function nearestSide(outline: Outline, point: Point): CornerIndex {
 export function boundsOf(points: Point[]): Bounds {
   return points.reduce(
     ({ south, west, north, east }, { lat, lng }) => ({
-      ...{ south: Math.min(south, lat), west: Math.min(west, lng) },
-      ...{ north: Math.max(north, lat), east: Math.max(east, lng) },
+      south: Math.min(south, lat),
+      west: Math.min(west, lng),
+      north: Math.max(north, lat),
+      east: Math.max(east, lng),
     }),
     { south: 90, west: 180, north: -90, east: -180 },
   );

@@ -4,25 +4,25 @@ import { useStrings } from '../../components/language/useStrings';
 import { admin } from '../../utils/strings/admin';
 import { Container } from '../navigation/Navigators';
 import { FleetScreen } from '../staff/fleet/FleetScreen';
-import { deskScreens } from '../staff/staffScreens';
-import { AllReportsScreen } from './operations/AllReportsScreen';
+import { staffScreens } from '../staff/staffScreens';
 import { AuditEntryScreen, AuditScreen } from './city/AuditScreens';
-import { BillingRegisterScreen } from './people/BillingRegisterScreen';
 import { CityScreen } from './city/CityScreen';
 import { ClosureScreen, ClosuresScreen } from './hydrants/ClosureScreens';
+import { HydrantScreen } from './hydrants/HydrantScreen';
+import { HydrantsScreen, OverviewScreen } from './hydrants/HydrantsScreens';
+import { AllReportsScreen } from './operations/AllReportsScreen';
 import { AllComplaintsScreen, ComplaintMoveScreen } from './operations/ComplaintScreens';
+import { AdminMoveScreen, AllRequestsScreen } from './operations/RequestsScreen';
+import { BillingRegisterScreen } from './people/BillingRegisterScreen';
 import {
   AllClaimsScreen,
   ConsumerAccountScreen,
   ConsumerMobileScreen,
   ConsumersScreen,
 } from './people/ConsumerScreens';
-import { HydrantScreen } from './hydrants/HydrantScreen';
-import { HydrantsScreen, OverviewScreen } from './hydrants/HydrantsScreens';
-import { AdminMoveScreen, AllRequestsScreen } from './operations/RequestsScreen';
+import { StaffMemberScreen, StaffScreen } from './people/StaffScreens';
 import { adminPaths, sectionNames, sections } from './routes';
 import { Split } from './SideBar';
-import { StaffMemberScreen, StaffScreen } from './people/StaffScreens';
 import { TariffScreen } from './tariffs/TariffScreen';
 import { TariffsScreen } from './tariffs/TariffsScreen';
 import { ZoneImportScreen } from './zones/ZoneImportScreen';
@@ -68,7 +68,7 @@ export function AdminRoot() {
             options={{ title: sections[name].title }}
           />
         ))}
-        {deskScreens(Split, strings, AdminMoveScreen)}
+        {staffScreens(Split, strings, AdminMoveScreen)}
         <Split.Screen
           name="ComplaintMove"
           component={ComplaintMoveScreen}

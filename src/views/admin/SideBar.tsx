@@ -1,19 +1,21 @@
 import { useState } from 'react';
 import { Button } from '../../components/controls/Button';
-import { Dialog } from '../../components/layout/Dialog';
-import { Stack } from '../../components/layout/containers';
-import { SideLink, TitleBar, useIsWide } from '../../components/layout/SplitView';
 import { useStrings } from '../../components/language/useStrings';
+import { Stack } from '../../components/layout/containers';
+import { Dialog } from '../../components/layout/Dialog';
+import { SideLink, TitleBar, useIsWide } from '../../components/layout/SplitView';
 import { useCity } from '../../store/queries/city';
 import { useClaimCount } from '../../store/queries/consumers';
 import { admin } from '../../utils/strings/admin';
-import { SignOutButton } from '../shared/account/SignOutButton';
 import { useOpen } from '../navigation/panels';
 import { createSplit } from '../navigation/SplitNavigator';
+import { SignOutButton } from '../shared/account/SignOutButton';
 import { sectionNames, sections, type Section } from './routes';
 
 function Links({ current, onLeave }: { current: Section; onLeave?(): void }) {
-  const [strings, open, claims] = [useStrings(), useOpen(), useClaimCount()];
+  const strings = useStrings();
+  const open = useOpen();
+  const claims = useClaimCount();
   return (
     <Stack gap={0} role="navigation">
       {sectionNames.map((name) => (

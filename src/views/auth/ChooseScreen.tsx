@@ -2,18 +2,18 @@ import { fields } from '../../../domain/fields';
 import type { Opened } from '../../../domain/schemas/account';
 import { Button } from '../../components/controls/Button';
 import { Chip } from '../../components/feedback/Chip';
-import { FormField } from '../../components/forms/FormField';
-import { Card, Wrap } from '../../components/layout/containers';
 import { Notice } from '../../components/feedback/Notice';
-import { Heading, Text } from '../../components/theme/Text';
+import { FormField } from '../../components/forms/FormField';
 import { useStrings } from '../../components/language/useStrings';
-import { useChooseConsumer } from '../../store/session/account';
+import { Card, Wrap } from '../../components/layout/containers';
+import { Heading, Text } from '../../components/theme/Text';
 import { useDemo } from '../../store/queries/city';
 import { useMe } from '../../store/queries/profile';
+import { useChooseConsumer } from '../../store/session/account';
+import { useSaveForm } from '../shared/forms/useSaveForm';
 import { OnlineButton } from '../shared/page/OnlineButton';
 import { Page } from '../shared/page/Page';
 import { useAction } from '../shared/page/useAction';
-import { useSaveForm } from '../shared/forms/useSaveForm';
 
 /** In the demo, the numbers that would be on this mobile's bills. */
 function DemoNumbers({ endings, onUse }: { endings: string[]; onUse(number: string): void }) {

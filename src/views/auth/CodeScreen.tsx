@@ -3,21 +3,21 @@ import { fields } from '../../../domain/fields';
 import { limits } from '../../../domain/limits';
 import { compactNumber } from '../../../domain/numbers';
 import { Button } from '../../components/controls/Button';
-import { FormField } from '../../components/forms/FormField';
-import { Stack } from '../../components/layout/containers';
 import { Notice } from '../../components/feedback/Notice';
-import { Text } from '../../components/theme/Text';
+import { FormField } from '../../components/forms/FormField';
 import { useStrings } from '../../components/language/useStrings';
+import { Stack } from '../../components/layout/containers';
+import { Text } from '../../components/theme/Text';
 import type { ApiError } from '../../store/api/apiError';
-import { sendCode, verifyCode } from '../../store/session/auth';
-import { useDemo } from '../../store/queries/city';
 import { useCountdown } from '../../store/device/clock';
+import { useDemo } from '../../store/queries/city';
+import { sendCode, verifyCode } from '../../store/session/auth';
 import { formatWait } from '../../utils/format/dates';
 import type { ScreenProps } from '../navigation/routes';
 import { DemoTexts } from '../shared/account/DemoTexts';
+import { useSaveForm } from '../shared/forms/useSaveForm';
 import { OnlineButton } from '../shared/page/OnlineButton';
 import { Page } from '../shared/page/Page';
-import { useSaveForm } from '../shared/forms/useSaveForm';
 
 /** In the demo, the code that would have been texted to this mobile. */
 function DemoCode({ mobile, onUse }: { mobile: string; onUse(code: string, totp?: string): void }) {

@@ -1,24 +1,23 @@
 import { useState } from 'react';
-import { fields } from '../../../domain/fields';
-import { TankerArt, WaveBand } from '../../components/graphics/art';
 import { Button } from '../../components/controls/Button';
 import { Check } from '../../components/controls/Check';
-import { FormField } from '../../components/forms/FormField';
-import { Stack, Wrap } from '../../components/layout/containers';
-import { Notice } from '../../components/feedback/Notice';
 import { Row } from '../../components/controls/Row';
-import { Heading, Text } from '../../components/theme/Text';
+import { Notice } from '../../components/feedback/Notice';
+import { TankerArt, WaveBand } from '../../components/graphics/art';
 import { useStrings } from '../../components/language/useStrings';
-import { sendCode } from '../../store/session/auth';
-import { useCityQuery, useDemo } from '../../store/queries/city';
+import { Stack, Wrap } from '../../components/layout/containers';
+import { Heading, Text } from '../../components/theme/Text';
 import { chooseLanguage } from '../../store/language/languageChoice';
+import { useCityQuery, useDemo } from '../../store/queries/city';
+import { sendCode } from '../../store/session/auth';
 import { canForgetSession, useSession } from '../../store/session/session';
 import type { ScreenProps } from '../navigation/routes';
 import { DemoOutbox } from '../shared/account/DemoTexts';
 import { LanguageSwitch } from '../shared/account/LanguageSwitch';
+import { MobileField } from '../shared/forms/personFields';
+import { useSaveForm } from '../shared/forms/useSaveForm';
 import { OnlineButton } from '../shared/page/OnlineButton';
 import { Page } from '../shared/page/Page';
-import { useSaveForm } from '../shared/forms/useSaveForm';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const strings = useStrings();
@@ -56,13 +55,11 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         tone={ending === 'deleted' || ending === 'everywhere' ? 'info' : 'waiting'}
         message={ending && text.ended[ending]}
       />
-      <FormField
+      <MobileField
         control={form.control}
         name="mobile"
-        rule={fields.mobile}
         label={text.mobile}
         hint={text.mobileHint}
-        inputMode="tel"
         autoComplete="tel"
         onSubmitEditing={send}
       />

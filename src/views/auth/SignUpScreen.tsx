@@ -1,8 +1,9 @@
 import { Button } from '../../components/controls/Button';
+import { useStrings } from '../../components/language/useStrings';
 import { Card, Fact } from '../../components/layout/containers';
 import { Text } from '../../components/theme/Text';
-import { useStrings } from '../../components/language/useStrings';
 import { useMe, useSaveConsumer } from '../../store/queries/profile';
+import type { ScreenProps } from '../navigation/routes';
 import {
   AddressTextField,
   PinField,
@@ -10,12 +11,11 @@ import {
   toAddressInput,
   type AddressValues,
 } from '../shared/address/AddressFields';
-import { Page } from '../shared/page/Page';
 import { BillNumberField, NameField } from '../shared/forms/personFields';
 import { useSaveForm } from '../shared/forms/useSaveForm';
-import type { ScreenProps } from '../navigation/routes';
+import { Page } from '../shared/page/Page';
 
-export function RegisterScreen({ navigation }: ScreenProps<'Register'>) {
+export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>) {
   const strings = useStrings();
   const text = strings.register;
   const { row, matches } = useMe().data ?? {};
@@ -32,8 +32,8 @@ export function RegisterScreen({ navigation }: ScreenProps<'Register'>) {
   );
   const { control } = form;
   const save = () =>
-    form.submit(({ name, existingConsumerNo, ...place }) =>
-      register({ name, existingConsumerNo: row?.number ?? existingConsumerNo, address: toAddressInput(place) }),
+    form.submit(({ name, existingConsumerNo, ...address }) =>
+      register({ name, existingConsumerNo: row?.number ?? existingConsumerNo, address: toAddressInput(address) }),
     );
 
   return (

@@ -1,11 +1,13 @@
 import { Button } from '../../components/controls/Button';
-import { Wrap } from '../../components/layout/containers';
 import { useStrings } from '../../components/language/useStrings';
+import { Wrap } from '../../components/layout/containers';
 import { useClaimCount } from '../../store/queries/consumers';
 import { useOpen } from '../navigation/panels';
 
 export function CallerButtons({ kind }: { kind: 'secondary' | 'onBand' }) {
-  const [strings, open, claims] = [useStrings(), useOpen(), useClaimCount()];
+  const strings = useStrings();
+  const open = useOpen();
+  const claims = useClaimCount();
   return (
     <Wrap>
       <Button grow kind={kind} icon="phone" label={strings.callers.title} onPress={() => open('Consumers')} />

@@ -2,23 +2,24 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { FilterTabs } from '../../components/controls/FilterTabs';
-import { Placard } from '../../components/feedback/EmptyState';
-import { column, metrics } from '../../components/theme/theme';
+import { EmptyState } from '../../components/feedback/EmptyState';
 import { useStrings } from '../../components/language/useStrings';
+import { column, metrics } from '../../components/theme/theme';
+import { turnPushOn, usePushPermission } from '../../store/push/pushPermission';
 import { useCity } from '../../store/queries/city';
 import { useComplaints } from '../../store/queries/complaints';
-import { turnPushOn, usePushPermission } from '../../store/push/pushPermission';
-import { ListPage } from '../shared/page/ListPage';
 import { complaintRow } from '../shared/complaints/ComplaintRow';
+import { ListPage } from '../shared/page/ListPage';
 import { SearchField, useSearch } from '../staff/lists/SearchField';
 
-export function StaffComplaintsScreen() {
+export function ComplaintsScreen() {
   const strings = useStrings();
   const text = strings.complaint;
   const [state, setState] = useState<'open' | 'closed'>('open');
   const search = useSearch();
   const { q } = search;
-  const [{ push }, permission] = [useCity(), usePushPermission()];
+  const { push } = useCity();
+  const permission = usePushPermission();
   const canTurnOn = push && (permission === 'askable' || permission === 'off');
   const options = [
     { value: 'open' as const, label: strings.filters.open },
@@ -44,9 +45,9 @@ export function StaffComplaintsScreen() {
       row={complaintRow}
       empty={
         q ? (
-          <Placard picture="search" title={strings.queue.noMatch} body={strings.queue.noComplaintBody} />
+          <EmptyState picture="search" title={strings.queue.noMatch} body={strings.queue.noComplaintBody} />
         ) : (
-          <Placard picture="complaint" title={text.none} body={text.noneForStaff} />
+          <EmptyState picture="complaint" title={text.none} body={text.noneForStaff} />
         )
       }
       footer={canTurnOn && <Button kind="plain" label={strings.notifications.unblock} onPress={turnPushOn} />}

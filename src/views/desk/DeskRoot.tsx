@@ -1,25 +1,25 @@
 import { getFocusedRouteNameFromRoute, StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Platform } from 'react-native';
+import { useStrings } from '../../components/language/useStrings';
 import { Wrap } from '../../components/layout/containers';
 import { useIsWide } from '../../components/layout/SplitView';
-import { useStrings } from '../../components/language/useStrings';
 import { reports } from '../../utils/strings/reports';
+import { RootStack, Stack, tab, TabBar, Tabs } from '../navigation/Navigators';
+import { deskPaths } from '../navigation/routes';
+import { createSplit } from '../navigation/SplitNavigator';
+import { SignOutButton } from '../shared/account/SignOutButton';
+import { usePushOffer } from '../shared/account/usePushOffer';
+import { useComplaintsBadge } from '../shared/complaints/useComplaintsBadge';
 import { ClaimsScreen } from '../staff/callers/ClaimScreens';
 import { ConsumerScreen } from '../staff/callers/ConsumerScreen';
 import { FindScreen } from '../staff/callers/FindScreen';
-import { useComplaintsBadge } from '../shared/complaints/useComplaintsBadge';
-import { SignOutButton } from '../shared/account/SignOutButton';
-import { usePushOffer } from '../shared/account/usePushOffer';
-import { CallerButtons } from './CallerButtons';
-import { StaffComplaintsScreen } from './ComplaintsScreen';
 import { FleetScreen } from '../staff/fleet/FleetScreen';
-import { QueueScreen } from './QueueScreen';
 import { ReportsScreen } from '../staff/reports/ReportsScreen';
-import { deskScreens } from '../staff/staffScreens';
-import { RootStack, Stack, tab, TabBar, Tabs } from '../navigation/Navigators';
-import { staffPaths } from '../navigation/routes';
-import { createSplit } from '../navigation/SplitNavigator';
+import { staffScreens } from '../staff/staffScreens';
+import { CallerButtons } from './CallerButtons';
+import { ComplaintsScreen } from './ComplaintsScreen';
+import { QueueScreen } from './QueueScreen';
 
 const Split = createSplit({
   sections: ['Tabs'],
@@ -34,11 +34,12 @@ const rail = {
   tabBarStyle: undefined,
 } as const;
 
-function StaffTabs({ hydrantName }: { hydrantName: string }) {
+function DeskTabs({ hydrantName }: { hydrantName: string }) {
   const strings = useStrings();
   const badge = useComplaintsBadge();
   const offerPush = usePushOffer('staff');
-  const [stack, isWide] = [useNavigation(), useIsWide()];
+  const stack = useNavigation();
+  const isWide = useIsWide();
   const headerRight = () => (
     <Wrap>
       {isWide && <CallerButtons kind="onBand" />}
@@ -66,7 +67,7 @@ function StaffTabs({ hydrantName }: { hydrantName: string }) {
       <Tabs.Screen
         name="Complaints"
         listeners={{ focus: offerPush }}
-        component={StaffComplaintsScreen}
+        component={ComplaintsScreen}
         options={{ ...tab(strings.complaint.listTitle, 'complaint'), ...badge }}
       />
       <Tabs.Screen name="Reports" component={ReportsScreen} options={tab(reports.title, 'chart')} />
@@ -74,16 +75,16 @@ function StaffTabs({ hydrantName }: { hydrantName: string }) {
   );
 }
 
-export function StaffRoot({ hydrantName }: { hydrantName: string }) {
+export function DeskRoot({ hydrantName }: { hydrantName: string }) {
   const strings = useStrings();
   // Chosen once, since another navigator would start afresh. A phone keeps its own stack, with its gestures.
   const [stack] = useState(useIsWide() || Platform.OS === 'web' ? Split : Stack);
   return (
-    <RootStack paths={staffPaths} stack={stack}>
+    <RootStack paths={deskPaths} stack={stack}>
       <Stack.Screen name="Tabs" options={{ headerShown: false, title: strings.queue.title }}>
-        {() => <StaffTabs hydrantName={hydrantName} />}
+        {() => <DeskTabs hydrantName={hydrantName} />}
       </Stack.Screen>
-      {deskScreens(Stack, strings)}
+      {staffScreens(Stack, strings)}
       <Stack.Screen name="Consumers" component={FindScreen} options={{ title: strings.callers.title }} />
       <Stack.Screen name="Consumer" component={ConsumerScreen} options={{ title: strings.consumers.title }} />
       <Stack.Screen name="Claims" component={ClaimsScreen} options={{ title: strings.claims.title }} />

@@ -3,32 +3,34 @@ import { useEffect, useState } from 'react';
 import { groupThousands } from '../../../domain/numbers';
 import type { CountsQuery } from '../../../domain/schemas/request';
 import { FilterTabs } from '../../components/controls/FilterTabs';
-import { useKeys } from '../../components/controls/shortcuts';
+import { useShortcuts } from '../../components/controls/shortcuts';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { useStrings } from '../../components/language/useStrings';
 import { Wrap } from '../../components/layout/containers';
 import { useIsWide } from '../../components/layout/SplitView';
-import { Placard } from '../../components/feedback/EmptyState';
-import { useStrings } from '../../components/language/useStrings';
-import { setQueueOrder } from '../../store/ui/queue';
 import { useListedRequests, useQueueCounts, useRequests } from '../../store/queries/requests';
-import { RequestSummary } from '../shared/requests/RequestRow';
+import { setQueueOrder } from '../../store/ui/queue';
 import { useOpen, useOpenId } from '../navigation/panels';
-import { CallerButtons } from './CallerButtons';
+import { RequestSummary } from '../shared/requests/RequestRow';
 import { DayFilter, SizeFilter, SlotFilter } from '../staff/lists/filters';
-import { queueTabs, searched, type Tab } from './queueTabs';
 import { SearchTool, useSearch } from '../staff/lists/SearchField';
 import { TablePage } from '../staff/lists/TablePage';
+import { useBulkSelection } from '../staff/requests/useBulkSelection';
 import { useRequestColumns } from '../staff/requests/useRequestColumns';
-import { useTicks } from '../staff/requests/useBulkSelection';
+import { CallerButtons } from './CallerButtons';
+import { queueTabs, searched, type Tab } from './queueTabs';
 
-function useQueueKeys(ids: string[], selection: ReturnType<typeof useTicks>['selection']): void {
-  const [open, openId, isWide] = [useOpen(), useOpenId(), useIsWide()];
+function useQueueShortcuts(ids: string[], selection: ReturnType<typeof useBulkSelection>['selection']): void {
+  const open = useOpen();
+  const openId = useOpenId();
+  const isWide = useIsWide();
   const isShown = useNavigationState(({ routes, index }) => routes[index]?.name === 'Queue');
-  const place = ids.indexOf(openId ?? '');
+  const openIndex = ids.indexOf(openId ?? '');
   const openAt = (id: string | undefined) => () => id && open('Request', { id });
-  useKeys(
+  useShortcuts(
     {
-      arrowdown: openAt(ids[place + 1]),
-      arrowup: openAt(ids[place - 1]),
+      arrowdown: openAt(ids[openIndex + 1]),
+      arrowup: openAt(ids[openIndex - 1]),
       x: () => openId && selection?.onChange(openId, !selection.ids.has(openId)),
       escape: () => open(),
     },
@@ -37,7 +39,10 @@ function useQueueKeys(ids: string[], selection: ReturnType<typeof useTicks>['sel
 }
 
 export function QueueScreen() {
-  const [strings, open, isWide, search] = [useStrings(), useOpen(), useIsWide(), useSearch()];
+  const strings = useStrings();
+  const open = useOpen();
+  const isWide = useIsWide();
+  const search = useSearch();
   const text = strings.queue;
   const { q } = search;
   const [tab, setTab] = useState<Tab>('pending');
@@ -49,9 +54,9 @@ export function QueueScreen() {
   const name = JSON.stringify(filter);
   const list = useRequests(filter);
   const items = useListedRequests(list.data ?? []);
-  const ticks = useTicks(list, name, shown.actions);
+  const bulk = useBulkSelection(list, name, shown.actions);
   const columns = useRequestColumns();
-  useQueueKeys(list.data ?? [], ticks.selection);
+  useQueueShortcuts(list.data ?? [], bulk.selection);
   useEffect(() => {
     if (!q) setQueueOrder(list.data);
     return setQueueOrder;
@@ -77,7 +82,7 @@ export function QueueScreen() {
       columns={shown.columns.map((column) => columns[column])}
       summary={(request) => <RequestSummary request={request} />}
       onOpen={({ id }) => open('Request', { id })}
-      selection={ticks.selection}
+      selection={bulk.selection}
       tabs={
         <FilterTabs
           options={tabs}
@@ -99,16 +104,16 @@ export function QueueScreen() {
       }
       empty={
         q ? (
-          <Placard picture="search" title={text.noMatch} body={text.noMatchBody} />
+          <EmptyState picture="search" title={text.noMatch} body={text.noMatchBody} />
         ) : (
-          <Placard
+          <EmptyState
             picture="list"
             title={tab === 'unreached' ? text.noneUnreached : text.none(labels[tab])}
             body={text.noneBody}
           />
         )
       }
-      footer={ticks.bar || (!isWide && <CallerButtons kind="secondary" />)}
+      footer={bulk.bar || (!isWide && <CallerButtons kind="secondary" />)}
     />
   );
 }

@@ -1,6 +1,6 @@
 import type { BulkInput } from '../../../domain/schemas/admin';
-import { pendingFilter } from '../../store/ui/queue';
 import type { RequestFilter } from '../../store/queries/requests';
+import { pendingFilter } from '../../store/ui/queue';
 import type { useRequestColumns } from '../staff/requests/useRequestColumns';
 
 interface QueueTab {

@@ -1,9 +1,9 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { InLanguage } from '../../components/language/Direction';
-import { ErrorBoundary } from '../../components/feedback/CrashBoundary';
 import { TapShield } from '../../components/controls/Tappable';
+import { CrashBoundary } from '../../components/feedback/CrashBoundary';
+import { InLanguage } from '../../components/language/Direction';
 import { createQueryClient } from '../../store/cache/cache';
 import { useLanguage } from '../../store/language/language';
 import { forgetTrip } from '../../store/queries/trip.web';
@@ -20,9 +20,9 @@ export function DriverApp() {
     <SafeAreaProvider>
       <QueryClientProvider client={queryClient}>
         <InLanguage {...language}>
-          <ErrorBoundary onRestart={forgetTrip}>
+          <CrashBoundary onRestart={forgetTrip}>
             <TripScreen />
-          </ErrorBoundary>
+          </CrashBoundary>
         </InLanguage>
       </QueryClientProvider>
       <TapShield />

@@ -1,23 +1,24 @@
 import { StyleSheet, View } from 'react-native';
 import { formatMoney } from '../../../domain/numbers';
 import { SECOND } from '../../../domain/time';
-import { WaveBand } from '../../components/graphics/art';
 import { Button } from '../../components/controls/Button';
-import { Icon } from '../../components/graphics/Icon';
-import { Beside, Card, Fact, Rule, Wrap } from '../../components/layout/containers';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { Loading } from '../../components/feedback/Loading';
 import { Notice } from '../../components/feedback/Notice';
 import { OfflineBanner } from '../../components/feedback/OfflineBanner';
+import { WaveBand } from '../../components/graphics/art';
+import { Icon } from '../../components/graphics/Icon';
+import { useStrings } from '../../components/language/useStrings';
+import { Beside, Card, Fact, Rule, Wrap } from '../../components/layout/containers';
 import { Screen } from '../../components/layout/Screen';
-import { Loading, Placard } from '../../components/feedback/EmptyState';
 import { Heading, Text } from '../../components/theme/Text';
 import { metrics } from '../../components/theme/theme';
-import { useStrings } from '../../components/language/useStrings';
 import { useNow } from '../../store/device/clock';
-import { dial, showDirections } from '../../store/device/location';
+import { dial, showDirections } from '../../store/device/links';
 import { useTrip, useTripLanguage, type KnownTrip, type TripEnd } from '../../store/queries/trip.web';
 import { formatSize } from '../../utils/format/sizes';
-import { errorText } from '../shared/page/errorText';
 import { LanguageSwitch } from '../shared/account/LanguageSwitch';
+import { errorText } from '../shared/page/errorText';
 import { CodeForm } from './CodeForm.web';
 
 function Band({ title }: { title: string }) {
@@ -75,7 +76,7 @@ function TripCards({ trip }: { trip: KnownTrip }) {
 
 function Ended({ end }: { end: TripEnd }) {
   const picture = end === 'delivered' ? <Icon name="check" color="good" size={88} /> : 'info';
-  return <Placard picture={picture} {...useStrings().trip.ends[end]} />;
+  return <EmptyState picture={picture} {...useStrings().trip.ends[end]} />;
 }
 
 export function TripScreen() {
@@ -90,9 +91,9 @@ export function TripScreen() {
         {end ? (
           <Ended end={end} />
         ) : error ? (
-          <Placard picture="offline" title={strings.failedToLoad} body={errorText(strings, error)}>
+          <EmptyState picture="offline" title={strings.failedToLoad} body={errorText(strings, error)}>
             <Button kind="secondary" label={strings.retry} onPress={refetch} />
-          </Placard>
+          </EmptyState>
         ) : (
           <Loading />
         )}

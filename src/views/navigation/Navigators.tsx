@@ -11,10 +11,10 @@ import type { ComponentProps, ReactNode } from 'react';
 import { Platform, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/controls/Button';
-import { useDirection, useIsRtl } from '../../components/language/Direction';
 import { Icon, type IconName } from '../../components/graphics/Icon';
-import { urduType, useColors, useIsDark } from '../../components/theme/theme';
+import { useDirection, useIsRtl } from '../../components/language/Direction';
 import { useStrings } from '../../components/language/useStrings';
+import { urduType, useColors, useIsDark } from '../../components/theme/theme';
 import { PushTaps } from './PushTaps';
 import type { Paths, StackParams, TabParams } from './routes';
 

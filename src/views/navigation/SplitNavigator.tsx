@@ -9,8 +9,8 @@ import {
 } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/controls/Button';
-import { Layer, SplitView, TitleBar, useIsWide } from '../../components/layout/SplitView';
 import { useStrings } from '../../components/language/useStrings';
+import { Layer, SplitView, TitleBar, useIsWide } from '../../components/layout/SplitView';
 import type { Stack } from './Navigators';
 import { PanelsContext, shownSection } from './panels';
 

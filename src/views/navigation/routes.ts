@@ -16,7 +16,7 @@ type OneOrNew = { id?: string; hydrantId?: string } | undefined;
 export type StackParams = {
   SignIn: undefined;
   Code: { mobile: string; isSent: boolean; isKept: boolean };
-  Register: undefined;
+  SignUp: undefined;
   Choose: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   /** `after` is the request that a clerk has just dealt with. */
@@ -102,7 +102,7 @@ export type Paths = PathConfigMap<StackParams>;
 
 const sharedPaths: Paths = { Request: 'requests/:id', Postpone: 'requests/:id/postpone', Complaint: 'complaints/:id' };
 
-export const consumerPaths: Paths = {
+export const residentPaths: Paths = {
   ...sharedPaths,
   Tabs: { screens: { Home: 'home', Requests: 'requests', Complaints: 'complaints', Profile: 'profile' } },
   NewRequest: 'new-request',
@@ -128,7 +128,7 @@ export const callerPaths: Paths = {
   Claim: 'claims/:id',
 };
 
-export const staffPaths: Paths = {
+export const deskPaths: Paths = {
   ...sharedPaths,
   ...callerPaths,
   Tabs: { screens: { Queue: 'queue', Fleet: 'fleet', Complaints: 'complaints', Reports: 'reports' } },

@@ -1,15 +1,21 @@
-import { useIsRtl } from '../../components/language/Direction';
+import type { FunctionComponent } from 'react';
 import type { IconName } from '../../components/graphics/Icon';
+import { useIsRtl } from '../../components/language/Direction';
 import { useStrings } from '../../components/language/useStrings';
 import { useComplaints } from '../../store/queries/complaints';
 import { useRequests } from '../../store/queries/requests';
+import { RootStack, Stack, tab, TabBar, Tabs } from '../navigation/Navigators';
+import { residentPaths } from '../navigation/routes';
 import { useComplaintsBadge } from '../shared/complaints/useComplaintsBadge';
 import { HomeScreen } from './requests/HomeScreen';
-import { RootStack, Stack, tab, TabBar, Tabs } from '../navigation/Navigators';
-import { consumerPaths } from '../navigation/routes';
-import { resident } from '../lazyScreens';
+import type { ResidentScreenProps } from './residentScreens';
 
-function ConsumerTabs() {
+interface Props {
+  /** Shows any screen but Home. A browser fetches it apart from this file. */
+  LazyScreen: FunctionComponent<ResidentScreenProps>;
+}
+
+function ResidentTabs({ LazyScreen }: Props) {
   const strings = useStrings();
   const badge = useComplaintsBadge();
   const isRtl = useIsRtl();
@@ -25,17 +31,13 @@ function ConsumerTabs() {
         component={HomeScreen}
         options={{ ...named(strings.home.title, 'home'), headerTitle: strings.appName }}
       />
-      <Tabs.Screen
-        name="Requests"
-        component={resident.RequestsScreen}
-        options={named(strings.request.listTitle, 'list')}
-      />
+      <Tabs.Screen name="Requests" component={LazyScreen} options={named(strings.request.listTitle, 'list')} />
       <Tabs.Screen
         name="Complaints"
-        component={resident.ConsumerComplaintsScreen}
+        component={LazyScreen}
         options={{ ...named(strings.complaint.listTitle, 'complaint'), ...badge }}
       />
-      <Tabs.Screen name="Profile" component={resident.ProfileScreen} options={named(strings.profile.title, 'user')} />
+      <Tabs.Screen name="Profile" component={LazyScreen} options={named(strings.profile.title, 'user')} />
     </TabBar>
   );
 }
@@ -49,57 +51,35 @@ function OwnLists() {
   return null;
 }
 
-export function ConsumerRoot() {
+export function ResidentRoot({ LazyScreen }: Props) {
   const strings = useStrings();
   return (
     <>
       <OwnLists />
-      <RootStack paths={consumerPaths}>
+      <RootStack paths={residentPaths}>
         <Stack.Screen
           name="Tabs"
-          component={ConsumerTabs}
+
           options={{ headerShown: false, title: strings.home.title }}
-        />
-        <Stack.Screen
-          name="NewRequest"
-          component={resident.NewRequestScreen}
-          options={{ title: strings.booking.title }}
-        />
-        <Stack.Screen name="Request" component={resident.RequestScreen} options={{ title: strings.request.title }} />
-        <Stack.Screen
-          name="NewComplaint"
-          component={resident.NewComplaintScreen}
-          options={{ title: strings.complaint.new }}
-        />
-        <Stack.Screen
-          name="NotReceived"
-          component={resident.NotReceivedScreen}
-          options={{ title: strings.request.dispute }}
-        />
-        <Stack.Screen name="Postpone" component={resident.PostponeScreen} options={{ title: strings.postpone.title }} />
-        <Stack.Screen
-          name="Complaint"
-          component={resident.ComplaintScreen}
-          options={{ title: strings.complaint.title }}
-        />
+        >
+          {() => <ResidentTabs LazyScreen={LazyScreen} />}
+        </Stack.Screen>
+        <Stack.Screen name="NewRequest" component={LazyScreen} options={{ title: strings.booking.title }} />
+        <Stack.Screen name="Request" component={LazyScreen} options={{ title: strings.request.title }} />
+        <Stack.Screen name="NewComplaint" component={LazyScreen} options={{ title: strings.complaint.new }} />
+        <Stack.Screen name="NotReceived" component={LazyScreen} options={{ title: strings.request.dispute }} />
+        <Stack.Screen name="Postpone" component={LazyScreen} options={{ title: strings.postpone.title }} />
+        <Stack.Screen name="Complaint" component={LazyScreen} options={{ title: strings.complaint.title }} />
         <Stack.Screen
           name="Address"
-          component={resident.AddressScreen}
+          component={LazyScreen}
           options={({ route }) => ({ title: route.params?.id ? strings.address.edit : strings.address.add })}
         />
-        <Stack.Screen name="Name" component={resident.NameScreen} options={{ title: strings.profile.editName }} />
-        <Stack.Screen name="BillNumber" component={resident.BillNumberScreen} options={{ title: strings.bill.title }} />
-        <Stack.Screen name="Choose" component={resident.ChooseScreen} options={{ title: strings.choose.switch }} />
-        <Stack.Screen
-          name="DeleteAccount"
-          component={resident.DeleteAccountScreen}
-          options={{ title: strings.deletion.title }}
-        />
-        <Stack.Screen
-          name="Notifications"
-          component={resident.NotificationsScreen}
-          options={{ title: strings.notifications.title }}
-        />
+        <Stack.Screen name="Name" component={LazyScreen} options={{ title: strings.profile.editName }} />
+        <Stack.Screen name="BillNumber" component={LazyScreen} options={{ title: strings.bill.title }} />
+        <Stack.Screen name="Choose" component={LazyScreen} options={{ title: strings.choose.switch }} />
+        <Stack.Screen name="DeleteAccount" component={LazyScreen} options={{ title: strings.deletion.title }} />
+        <Stack.Screen name="Notifications" component={LazyScreen} options={{ title: strings.notifications.title }} />
       </RootStack>
     </>
   );

@@ -1,37 +1,37 @@
 import type { ComponentType } from 'react';
 import type { Strings } from '../../utils/strings';
 import { imports } from '../../utils/strings/imports';
+import type { Stack } from '../navigation/Navigators';
+import type { ScreenProps } from '../navigation/routes';
+import { ComplaintScreen } from '../shared/complaints/ComplaintScreen';
+import { PostponeScreen } from '../shared/requests/PostponeScreen';
 import { CallerAddressScreen, CallerComplaintScreen, CallerRequestScreen } from './callers/CallerForms';
 import { ClaimScreen } from './callers/ClaimScreens';
 import { NewCallerScreen } from './callers/NewCallerScreen';
-import { PostponeScreen } from '../shared/requests/PostponeScreen';
-import { ComplaintScreen } from '../shared/complaints/ComplaintScreen';
-import type { Stack } from '../navigation/Navigators';
-import type { ScreenProps } from '../navigation/routes';
-import { DeskScreen } from './requests/StaffRequestScreen';
-import { FigureScreen, figureOptions } from './reports/FigureScreen';
 import { DriverScreen, TankerScreen } from './fleet/FleetForms';
 import { FleetImportScreen } from './fleet/FleetImportScreen';
+import { figureOptions, FigureScreen } from './reports/FigureScreen';
 import { MoveScreen } from './requests/MoveScreen';
 import { ReasonScreen } from './requests/ReasonScreen';
+import { StaffRequestScreen } from './requests/StaffRequestScreen';
 import { useMoveOn } from './requests/useMoveOn';
 
-function DeskPostponeScreen(props: ScreenProps<'Postpone'>) {
+function StaffPostponeScreen(props: ScreenProps<'Postpone'>) {
   const moveOn = useMoveOn(props.route.params.id, props.navigation.goBack);
   return <PostponeScreen {...props} onDone={moveOn} />;
 }
 
 /** The screens that are the same in a clerk's navigator and an admin's. */
-export const deskScreens = (
+export const staffScreens = (
   { Screen }: typeof Stack,
   strings: Strings,
   Move: ComponentType<ScreenProps<'Move'>> = MoveScreen,
 ) => (
   <>
-    <Screen name="Request" component={DeskScreen} options={{ title: strings.request.title }} />
+    <Screen name="Request" component={StaffRequestScreen} options={{ title: strings.request.title }} />
     <Screen name="Reject" component={ReasonScreen} options={{ title: strings.desk.rejectTitle }} />
     <Screen name="Recall" component={ReasonScreen} options={{ title: strings.desk.recallTitle }} />
-    <Screen name="Postpone" component={DeskPostponeScreen} options={{ title: strings.postpone.title }} />
+    <Screen name="Postpone" component={StaffPostponeScreen} options={{ title: strings.postpone.title }} />
     <Screen name="Move" component={Move} options={({ route }) => ({ title: strings.desk[route.params.action] })} />
     <Screen name="Complaint" component={ComplaintScreen} options={{ title: strings.complaint.title }} />
     <Screen name="Figure" component={FigureScreen} options={figureOptions} />

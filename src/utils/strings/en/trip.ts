@@ -20,7 +20,7 @@ export const trip = {
     },
   },
   /** Where a consumer's open request stands. */
-  standing: {
+  progress: {
     ahead: (count: number) =>
       count === 0 ? 'You are next in line' : `${count} ${count === 1 ? 'request is' : 'requests are'} ahead of yours`,
     booked: (visit: string) => `Booked for ${visit}`,

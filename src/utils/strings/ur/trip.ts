@@ -25,7 +25,7 @@ export const trip: typeof english = {
       },
     },
   },
-  standing: {
+  progress: {
     ahead: (count) =>
       count === 0 ? 'اگلی باری آپ کی ہے' : `آپ سے پہلے ${ltr(count)} ${count === 1 ? 'بکنگ ہے' : 'بکنگز ہیں'}`,
     booked: (visit) => `بکنگ کا وقت: ${visit}`,

@@ -1,15 +1,15 @@
 import type { AuditEntry } from '../../../../domain/schemas/admin';
-import { Card, Fact } from '../../../components/layout/containers';
-import { Placard } from '../../../components/feedback/EmptyState';
-import type { Column } from '../../../components/table/Table';
+import { EmptyState } from '../../../components/feedback/EmptyState';
 import { useStrings } from '../../../components/language/useStrings';
+import { Card, Fact } from '../../../components/layout/containers';
+import type { Column } from '../../../components/table/Table';
 import { useAudit, useAuditEntries } from '../../../store/queries/admin/audit';
 import { describeEntry, fieldChanges } from '../../../utils/format/audit';
 import { formatMoment } from '../../../utils/format/dates';
 import { admin } from '../../../utils/strings/admin';
-import { Page, WaitingPage } from '../../shared/page/Page';
-import type { ScreenProps } from '../../navigation/routes';
 import { useOpen } from '../../navigation/panels';
+import type { ScreenProps } from '../../navigation/routes';
+import { LoadingPage, Page } from '../../shared/page/Page';
 import { TablePage } from '../../staff/lists/TablePage';
 
 const text = admin.audit;
@@ -24,7 +24,8 @@ const summary = (entry: AuditEntry): string =>
     : '';
 
 export function AuditScreen() {
-  const [strings, open] = [useStrings(), useOpen()];
+  const strings = useStrings();
+  const open = useOpen();
   const list = useAudit();
   const items = useAuditEntries(list.data ?? []);
   const columns: Column<AuditEntry>[] = [
@@ -39,7 +40,7 @@ export function AuditScreen() {
       items={list.data && items}
       columns={columns}
       onOpen={({ id }) => open('AuditEntry', { id })}
-      empty={<Placard picture="history" title={text.none} />}
+      empty={<EmptyState picture="history" title={text.none} />}
     />
   );
 }
@@ -48,7 +49,7 @@ export function AuditEntryScreen({ route: { params } }: ScreenProps<'AuditEntry'
   const strings = useStrings();
   const list = useAudit();
   const [entry] = useAuditEntries([params.id]);
-  if (!entry) return <WaitingPage on={list} />;
+  if (!entry) return <LoadingPage on={list} />;
   return (
     <Page>
       <Card title={describeEntry(entry)}>

@@ -7,15 +7,15 @@ import { Check } from '../../../components/controls/Check';
 import { Choices } from '../../../components/controls/Choices';
 import { Controlled } from '../../../components/forms/Controlled';
 import { FormField } from '../../../components/forms/FormField';
+import { useStrings } from '../../../components/language/useStrings';
 import { Pair, Stack } from '../../../components/layout/containers';
 import { Heading, Text } from '../../../components/theme/Text';
-import { useStrings } from '../../../components/language/useStrings';
 import { useSaveDetails } from '../../../store/queries/admin/details';
 import { useCity } from '../../../store/queries/city';
 import { admin } from '../../../utils/strings/admin';
+import { useSaveForm } from '../../shared/forms/useSaveForm';
 import { OnlineButton } from '../../shared/page/OnlineButton';
 import { Page } from '../../shared/page/Page';
-import { useSaveForm } from '../../shared/forms/useSaveForm';
 
 function valuesOf({ name, utility, helpline, languages, currency, timeZone, unit, bounds }: CityInfo) {
   const { south, west, north, east } = bounds;
@@ -35,7 +35,8 @@ function valuesOf({ name, utility, helpline, languages, currency, timeZone, unit
 }
 
 export function CityScreen() {
-  const [strings, text] = [useStrings(), admin.city];
+  const strings = useStrings();
+  const text = admin.city;
   const city = useCity();
   const write = useSaveDetails(city);
   const form = useSaveForm(valuesOf(city), { version: city.version });

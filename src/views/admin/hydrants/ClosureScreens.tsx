@@ -1,34 +1,37 @@
 import { useWatch } from 'react-hook-form';
 import { fields } from '../../../../domain/fields';
 import type { Closure } from '../../../../domain/schemas/admin';
+import { EmptyState } from '../../../components/feedback/EmptyState';
 import { Controlled } from '../../../components/forms/Controlled';
 import { DatePicker } from '../../../components/forms/DatePicker';
 import { FormField } from '../../../components/forms/FormField';
+import { useStrings } from '../../../components/language/useStrings';
 import { Card, Fact } from '../../../components/layout/containers';
-import { Placard } from '../../../components/feedback/EmptyState';
 import type { Column } from '../../../components/table/Table';
 import { Text } from '../../../components/theme/Text';
-import { useStrings } from '../../../components/language/useStrings';
 import { useAddClosure, useClosures, useRemoveClosure } from '../../../store/queries/admin/closures';
 import { useHydrantName } from '../../../store/queries/admin/hydrants';
 import { useCity } from '../../../store/queries/city';
 import { ask } from '../../../store/ui/question';
 import { formatDate } from '../../../utils/format/dates';
 import { admin } from '../../../utils/strings/admin';
+import { useOpen } from '../../navigation/panels';
+import type { ScreenProps } from '../../navigation/routes';
+import { useLeaveGuard } from '../../shared/forms/useLeaveGuard';
+import { useSaveForm } from '../../shared/forms/useSaveForm';
 import { OnlineButton } from '../../shared/page/OnlineButton';
 import { Page } from '../../shared/page/Page';
 import { useAction } from '../../shared/page/useAction';
-import { useLeaveGuard } from '../../shared/forms/useLeaveGuard';
-import { useSaveForm } from '../../shared/forms/useSaveForm';
-import type { ScreenProps } from '../../navigation/routes';
-import { Affected, HydrantChoice, HydrantFilter, RecordPanel } from '../shared/hydrantChoices';
-import { useOpen } from '../../navigation/panels';
 import { TablePage } from '../../staff/lists/TablePage';
+import { HydrantChoice, HydrantFilter } from '../shared/hydrantChoices';
+import { RecordPanel } from '../shared/RecordPanel';
+import { AffectedRequests } from './AffectedRequests';
 
 const text = admin.closures;
 
 function useFacts(): Column<Closure>[] {
-  const [strings, nameOf] = [useStrings(), useHydrantName()];
+  const strings = useStrings();
+  const nameOf = useHydrantName();
   return [
     { title: text.notice, width: 220, cell: ({ notice }) => notice },
     {
@@ -58,7 +61,7 @@ export function ClosuresScreen({ navigation, route: { params } }: ScreenProps<'C
           <HydrantFilter value={hydrantId} onChange={(id) => navigation.setParams({ hydrantId: id })} />
         </>
       }
-      empty={<Placard picture="calendar" title={text.none} body={text.what} />}
+      empty={<EmptyState picture="calendar" title={text.none} body={text.what} />}
     />
   );
 }
@@ -99,7 +102,9 @@ function ClosureForm({ navigation, route: { params } }: ScreenProps<'Closure'>) 
 }
 
 function SavedClosure({ navigation, closure }: ScreenProps<'Closure'> & { closure: Closure }) {
-  const [action, remove, leave] = [useAction(), useRemoveClosure(), useLeaveGuard(undefined)];
+  const action = useAction();
+  const remove = useRemoveClosure();
+  const leave = useLeaveGuard(undefined);
   const [, ...facts] = useFacts();
   const { hydrantId, from, to, notice } = closure;
   const onConfirm = () => action.run(() => remove(closure).then(() => leave(navigation.goBack)));
@@ -115,7 +120,7 @@ function SavedClosure({ navigation, closure }: ScreenProps<'Closure'> & { closur
           <Fact key={title} name={title} value={String(cell(closure))} />
         ))}
       </Card>
-      <Affected hydrantId={hydrantId ?? undefined} from={from} to={to} />
+      <AffectedRequests hydrantId={hydrantId ?? undefined} from={from} to={to} />
     </Page>
   );
 }

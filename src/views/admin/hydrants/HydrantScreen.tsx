@@ -8,20 +8,22 @@ import { Check } from '../../../components/controls/Check';
 import { Choices } from '../../../components/controls/Choices';
 import { Controlled } from '../../../components/forms/Controlled';
 import { FormField } from '../../../components/forms/FormField';
+import { FieldNote, TextField } from '../../../components/forms/TextField';
+import { useStrings } from '../../../components/language/useStrings';
 import { Stack, Wrap } from '../../../components/layout/containers';
 import { PinMap } from '../../../components/map/PinMap';
 import { Text } from '../../../components/theme/Text';
-import { FieldNote, TextField } from '../../../components/forms/TextField';
-import { useStrings } from '../../../components/language/useStrings';
 import { useHydrants, useSaveHydrant } from '../../../store/queries/admin/hydrants';
 import { useZones } from '../../../store/queries/admin/zones';
 import { admin } from '../../../utils/strings/admin';
+import { useOpen } from '../../navigation/panels';
+import type { ScreenProps } from '../../navigation/routes';
+import { useSaveForm } from '../../shared/forms/useSaveForm';
 import { OnlineButton } from '../../shared/page/OnlineButton';
 import { Page } from '../../shared/page/Page';
-import { useSaveForm } from '../../shared/forms/useSaveForm';
-import type { ScreenProps } from '../../navigation/routes';
-import { Affected, RecordPanel, useCityLayers } from '../shared/hydrantChoices';
-import { useOpen } from '../../navigation/panels';
+import { RecordPanel } from '../shared/RecordPanel';
+import { useCityLayers } from '../shared/useCityLayers';
+import { AffectedRequests } from './AffectedRequests';
 
 /** A city of wards gets a field to narrow them. */
 const MOST_ZONES_SHOWN = 8;
@@ -90,7 +92,8 @@ function HydrantPin({
 }
 
 function HydrantForm({ navigation, saved }: ScreenProps<'Hydrant'> & { saved?: Hydrant }) {
-  const [strings, text] = [useStrings(), admin.hydrants];
+  const strings = useStrings();
+  const text = admin.hydrants;
   const open = useOpen();
   const write = useSaveHydrant(saved);
   const { name = '', code = '', zoneIds = [], active = true } = saved ?? {};
@@ -135,7 +138,7 @@ function HydrantForm({ navigation, saved }: ScreenProps<'Hydrant'> & { saved?: H
         />
       }
     >
-      {saved && !saved.active && <Affected hydrantId={saved.id} />}
+      {saved && !saved.active && <AffectedRequests hydrantId={saved.id} />}
       {saved && (
         <Wrap>
           <Button

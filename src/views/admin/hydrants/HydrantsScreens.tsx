@@ -1,11 +1,11 @@
 import { groupThousands } from '../../../../domain/numbers';
 import type { Hydrant, HydrantLoad } from '../../../../domain/schemas/admin';
 import { Button } from '../../../components/controls/Button';
-import { Chip } from '../../../components/feedback/Chip';
 import { FigureLink } from '../../../components/controls/FigureLink';
+import { Chip } from '../../../components/feedback/Chip';
+import { EmptyState } from '../../../components/feedback/EmptyState';
 import { Gauge } from '../../../components/graphics/Gauge';
 import { Wrap } from '../../../components/layout/containers';
-import { Placard } from '../../../components/feedback/EmptyState';
 import type { Column } from '../../../components/table/Table';
 import { useHydrants, useOverview } from '../../../store/queries/admin/hydrants';
 import { useAllTariffs } from '../../../store/queries/admin/tariffs';
@@ -13,8 +13,8 @@ import { useZones } from '../../../store/queries/admin/zones';
 import { useCity } from '../../../store/queries/city';
 import { periodsUpTo } from '../../../utils/format/reports';
 import { admin } from '../../../utils/strings/admin';
-import { OnlineButton } from '../../shared/page/OnlineButton';
 import { useOpen } from '../../navigation/panels';
+import { OnlineButton } from '../../shared/page/OnlineButton';
 import { TablePage } from '../../staff/lists/TablePage';
 
 function HydrantState({ id, active, isClosedToday }: { id: string; active: boolean; isClosedToday?: boolean }) {
@@ -30,9 +30,9 @@ function HydrantState({ id, active, isClosedToday }: { id: string; active: boole
 function NoHydrants() {
   const open = useOpen();
   return (
-    <Placard picture="drop" title={admin.overview.none} body={admin.overview.noneBody}>
+    <EmptyState picture="drop" title={admin.overview.none} body={admin.overview.noneBody}>
       <Button kind="secondary" label={admin.zones.draw} onPress={() => open('Zone')} />
-    </Placard>
+    </EmptyState>
   );
 }
 

@@ -1,13 +1,12 @@
-import { fields } from '../../../../domain/fields';
 import type { Complaint } from '../../../../domain/schemas/complaint';
-import { NewChip, StatusChip } from '../../../components/feedback/Chip';
-import { Controlled } from '../../../components/forms/Controlled';
 import { FilterTabs } from '../../../components/controls/FilterTabs';
-import { FormField } from '../../../components/forms/FormField';
-import { Card, Fact } from '../../../components/layout/containers';
-import { Placard } from '../../../components/feedback/EmptyState';
-import { Marked, type Column } from '../../../components/table/Table';
+import { NewChip } from '../../../components/feedback/Chip';
+import { EmptyState } from '../../../components/feedback/EmptyState';
+import { Controlled } from '../../../components/forms/Controlled';
 import { useStrings } from '../../../components/language/useStrings';
+import { Card, Fact } from '../../../components/layout/containers';
+import { StatusChip } from '../../../components/records/statusChips';
+import { Marked, type Column } from '../../../components/table/Table';
 import {
   useComplaint,
   useComplaintAction,
@@ -17,17 +16,19 @@ import {
 import { nameOf } from '../../../utils/format/consumers';
 import { formatMoment } from '../../../utils/format/dates';
 import { admin } from '../../../utils/strings/admin';
-import { OnlineButton } from '../../shared/page/OnlineButton';
-import { Page, WaitingPage } from '../../shared/page/Page';
-import { useSaveForm } from '../../shared/forms/useSaveForm';
-import type { ScreenProps } from '../../navigation/routes';
-import { SearchTool, useSearch } from '../../staff/lists/SearchField';
-import { HydrantChoice, HydrantFilter } from '../shared/hydrantChoices';
 import { useOpen } from '../../navigation/panels';
+import type { ScreenProps } from '../../navigation/routes';
+import { ReasonField } from '../../shared/forms/ReasonField';
+import { useSaveForm } from '../../shared/forms/useSaveForm';
+import { OnlineButton } from '../../shared/page/OnlineButton';
+import { LoadingPage, Page } from '../../shared/page/Page';
+import { SearchTool, useSearch } from '../../staff/lists/SearchField';
 import { TablePage } from '../../staff/lists/TablePage';
+import { HydrantChoice, HydrantFilter } from '../shared/hydrantChoices';
 
 export function AllComplaintsScreen({ navigation, route: { params } }: ScreenProps<'AllComplaints'>) {
-  const [strings, text] = [useStrings(), admin.complaints];
+  const strings = useStrings();
+  const text = admin.complaints;
   const open = useOpen();
   const search = useSearch();
   const { state = 'open', hydrantId } = params ?? {};
@@ -79,18 +80,20 @@ export function AllComplaintsScreen({ navigation, route: { params } }: ScreenPro
           <HydrantFilter value={hydrantId} onChange={(id) => navigation.setParams({ hydrantId: id })} />
         </>
       }
-      empty={<Placard picture="complaint" title={search.q ? strings.queue.noMatch : text.none} />}
+      empty={<EmptyState picture="complaint" title={search.q ? strings.queue.noMatch : text.none} />}
     />
   );
 }
 
 export function ComplaintMoveScreen({ navigation, route: { params } }: ScreenProps<'ComplaintMove'>) {
-  const [strings, text, { id, action }] = [useStrings(), admin.complaints, params];
+  const strings = useStrings();
+  const text = admin.complaints;
+  const { id, action } = params;
   const loaded = useComplaint(id);
   const act = useComplaintAction();
   const complaint = loaded.data;
   const form = useSaveForm({ hydrantId: '', reason: '' }, { version: complaint?.version, mindsAnyChange: true });
-  if (!complaint) return <WaitingPage on={loaded} />;
+  if (!complaint) return <LoadingPage on={loaded} />;
 
   const send = () =>
     form.submit(
@@ -114,14 +117,7 @@ export function ComplaintMoveScreen({ navigation, route: { params } }: ScreenPro
         <Fact name={admin.status} value={strings.complaintStatus[complaint.status]} />
       </Card>
       {action === 'close' ? (
-        <FormField
-          control={form.control}
-          name="reason"
-          rule={fields.reason}
-          label={strings.desk.reason}
-          hint={text.closeHint}
-          multiline
-        />
+        <ReasonField control={form.control} name="reason" hint={text.closeHint} />
       ) : (
         <Controlled control={form.control} name="hydrantId" required={admin.chooseHydrant}>
           {(field) => (

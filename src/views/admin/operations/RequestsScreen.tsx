@@ -2,26 +2,27 @@ import { useState } from 'react';
 import { openStatuses } from '../../../../domain/requestStatus';
 import { Button } from '../../../components/controls/Button';
 import { Check } from '../../../components/controls/Check';
-import { Controlled } from '../../../components/forms/Controlled';
 import { FilterTabs } from '../../../components/controls/FilterTabs';
-import { Placard } from '../../../components/feedback/EmptyState';
+import { EmptyState } from '../../../components/feedback/EmptyState';
+import { Controlled } from '../../../components/forms/Controlled';
 import { useStrings } from '../../../components/language/useStrings';
 import { useListedRequests, useRequests, type RequestFilter } from '../../../store/queries/requests';
 import { formatDay } from '../../../utils/format/dates';
-import { admin } from '../../../utils/strings/admin';
 import type { KnownRequest } from '../../../utils/format/timeline';
+import { admin } from '../../../utils/strings/admin';
 import { useOpen } from '../../navigation/panels';
 import type { ScreenProps } from '../../navigation/routes';
 import { DayFilter } from '../../staff/lists/filters';
-import { MoveScreen } from '../../staff/requests/MoveScreen';
 import { SearchTool, useSearch } from '../../staff/lists/SearchField';
 import { TablePage } from '../../staff/lists/TablePage';
+import { MoveScreen } from '../../staff/requests/MoveScreen';
+import { useBulkSelection } from '../../staff/requests/useBulkSelection';
 import { useRequestColumns } from '../../staff/requests/useRequestColumns';
-import { useTicks } from '../../staff/requests/useBulkSelection';
 import { HydrantChoice, HydrantFilter } from '../shared/hydrantChoices';
 
 export function AllRequestsScreen({ navigation, route: { params } }: ScreenProps<'AllRequests'>) {
-  const [strings, text] = [useStrings(), admin.requests];
+  const strings = useStrings();
+  const text = admin.requests;
   const open = useOpen();
   const search = useSearch();
   const [isUnreached, setIsUnreached] = useState(false);
@@ -42,7 +43,7 @@ export function AllRequestsScreen({ navigation, route: { params } }: ScreenProps
   const list = useRequests(filter);
   const items = useListedRequests(list.data ?? []);
   const name = JSON.stringify(filter);
-  const ticks = useTicks(list, name, tab === 'closed' ? [] : ['reassign', 'postpone', 'close']);
+  const bulk = useBulkSelection(list, name, tab === 'closed' ? [] : ['reassign', 'postpone', 'close']);
   const { number, status, visit, consumer, size, address, charge } = useRequestColumns();
   const hydrant = { title: admin.hydrant, width: 95, cell: (request: KnownRequest) => request.hydrant.name };
   const setDays = (date?: string): void => navigation.setParams({ from: date, to: date });
@@ -55,7 +56,7 @@ export function AllRequestsScreen({ navigation, route: { params } }: ScreenProps
       items={list.data && items}
       columns={[number, status, hydrant, visit, consumer, size, address, charge]}
       onOpen={({ id }) => open('Request', { id })}
-      selection={ticks.selection}
+      selection={bulk.selection}
       tabs={
         <FilterTabs
           options={[...tabs]}
@@ -85,13 +86,13 @@ export function AllRequestsScreen({ navigation, route: { params } }: ScreenProps
         </>
       }
       empty={
-        <Placard
+        <EmptyState
           picture="list"
           title={search.q ? strings.queue.noMatch : text.none}
           body={search.q ? strings.queue.noMatchBody : text.noneBody}
         />
       }
-      footer={ticks.bar}
+      footer={bulk.bar}
     />
   );
 }

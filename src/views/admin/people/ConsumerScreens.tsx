@@ -1,26 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { fields } from '../../../../domain/fields';
 import type { ConsumerRecord } from '../../../../domain/schemas/account';
-import { FormField } from '../../../components/forms/FormField';
-import { Card, Fact } from '../../../components/layout/containers';
 import { Notice } from '../../../components/feedback/Notice';
-import { Text } from '../../../components/theme/Text';
 import { useStrings } from '../../../components/language/useStrings';
+import { Card, Fact } from '../../../components/layout/containers';
+import { Text } from '../../../components/theme/Text';
 import { useAccountAction, useChangeMobile, useDeleteConsumer } from '../../../store/queries/admin/consumers';
 import { useJudgeClaim } from '../../../store/queries/consumers';
 import { ask } from '../../../store/ui/question';
 import { admin } from '../../../utils/strings/admin';
+import { useOpen } from '../../navigation/panels';
+import type { ScreenProps } from '../../navigation/routes';
+import { MobileField } from '../../shared/forms/personFields';
+import { useSaveForm } from '../../shared/forms/useSaveForm';
+import { OnlineButton } from '../../shared/page/OnlineButton';
+import { Page } from '../../shared/page/Page';
+import { useAction } from '../../shared/page/useAction';
 import { ClaimsScreen } from '../../staff/callers/ClaimScreens';
 import { ConsumerScreen } from '../../staff/callers/ConsumerScreen';
 import { FindScreen } from '../../staff/callers/FindScreen';
 import { WithConsumer } from '../../staff/callers/WithConsumer';
-import { OnlineButton } from '../../shared/page/OnlineButton';
-import { Page } from '../../shared/page/Page';
-import { useAction } from '../../shared/page/useAction';
-import { useSaveForm } from '../../shared/forms/useSaveForm';
-import type { ScreenProps } from '../../navigation/routes';
-import { useOpen } from '../../navigation/panels';
 
 const text = admin.consumers;
 
@@ -110,12 +109,10 @@ function MobileForm({ consumer: { id, version, name, consumerNo, mobile } }: { c
         <Fact name={strings.profile.consumerNo} value={consumerNo} />
         <Fact name={strings.profile.mobile} value={mobile} />
       </Card>
-      <FormField
+      <MobileField
         control={form.control}
         name="mobile"
-        rule={fields.mobile}
         label={text.newMobile}
-        inputMode="tel"
         autoComplete="off"
         onSubmitEditing={save}
       />

@@ -1,38 +1,39 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { fields } from '../../../../domain/fields';
 import type { StaffMember } from '../../../../domain/schemas/admin';
 import { Button } from '../../../components/controls/Button';
-import { Chip } from '../../../components/feedback/Chip';
 import { Choices } from '../../../components/controls/Choices';
-import { Controlled } from '../../../components/forms/Controlled';
-import { FormField } from '../../../components/forms/FormField';
-import { Card } from '../../../components/layout/containers';
+import { Chip } from '../../../components/feedback/Chip';
+import { EmptyState } from '../../../components/feedback/EmptyState';
 import { Notice } from '../../../components/feedback/Notice';
+import { Controlled } from '../../../components/forms/Controlled';
 import { QrCode } from '../../../components/graphics/QrCode';
-import { Placard } from '../../../components/feedback/EmptyState';
+import { useStrings } from '../../../components/language/useStrings';
+import { Card } from '../../../components/layout/containers';
 import type { Column } from '../../../components/table/Table';
 import { Text } from '../../../components/theme/Text';
-import { useStrings } from '../../../components/language/useStrings';
 import { useHydrantName } from '../../../store/queries/admin/hydrants';
 import { useSaveStaff, useStaff } from '../../../store/queries/admin/staff';
 import { ask } from '../../../store/ui/question';
 import { admin } from '../../../utils/strings/admin';
+import { useOpen } from '../../navigation/panels';
+import type { ScreenProps } from '../../navigation/routes';
+import { MobileField, NameField } from '../../shared/forms/personFields';
+import { useSaveForm } from '../../shared/forms/useSaveForm';
 import { OnlineButton } from '../../shared/page/OnlineButton';
 import { Page } from '../../shared/page/Page';
-import { NameField } from '../../shared/forms/personFields';
-import { useSaveForm } from '../../shared/forms/useSaveForm';
-import type { ScreenProps } from '../../navigation/routes';
-import { StatusChoice } from '../../staff/fleet/FleetForms';
-import { HydrantChoice, RecordPanel } from '../shared/hydrantChoices';
-import { useOpen } from '../../navigation/panels';
+import { ActiveField } from '../../staff/forms/ActiveField';
 import { TablePage } from '../../staff/lists/TablePage';
+import { HydrantChoice } from '../shared/hydrantChoices';
+import { RecordPanel } from '../shared/RecordPanel';
 
 const text = admin.staff;
 const roles = (['staff', 'admin'] as const).map((value) => ({ value, label: text.roles[value] }));
 
 export function StaffScreen() {
-  const [strings, nameOf, open] = [useStrings(), useHydrantName(), useOpen()];
+  const strings = useStrings();
+  const nameOf = useHydrantName();
+  const open = useOpen();
   const list = useStaff();
   const columns: Column<StaffMember>[] = [
     { title: admin.name, width: 160, cell: ({ name }) => name },
@@ -58,7 +59,7 @@ export function StaffScreen() {
       columns={columns}
       onOpen={({ id }) => open('StaffMember', { id })}
       tools={<OnlineButton icon="add" label={text.add} onPress={() => open('StaffMember')} />}
-      empty={<Placard picture="user" title={text.title} />}
+      empty={<EmptyState picture="user" title={text.title} />}
     />
   );
 }
@@ -111,14 +112,7 @@ function StaffForm({
       footer={<OnlineButton label={strings.save} busy={form.running === 'save'} onPress={save} />}
     >
       <NameField control={control} name="name" label={admin.name} />
-      <FormField
-        control={control}
-        name="mobile"
-        rule={fields.mobile}
-        label={text.mobile}
-        hint={text.mobileHint}
-        inputMode="tel"
-      />
+      <MobileField control={control} name="mobile" label={text.mobile} hint={text.mobileHint} />
       <Controlled control={control} name="role">
         {(field) => <Choices {...field} label={text.role} options={roles} />}
       </Controlled>
@@ -127,11 +121,7 @@ function StaffForm({
           {(field) => <HydrantChoice {...field} />}
         </Controlled>
       )}
-      {saved && (
-        <Controlled control={control} name="active">
-          {(field) => <StatusChoice {...field} hint={text.statusHint} />}
-        </Controlled>
-      )}
+      {saved && <ActiveField control={control} name="active" hint={text.statusHint} />}
       {saved?.role === 'admin' && (
         <OnlineButton kind="secondary" label={text.reset} busy={form.running === 'reset'} onPress={reset} />
       )}

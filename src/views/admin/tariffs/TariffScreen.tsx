@@ -4,28 +4,32 @@ import { transportCharge } from '../../../../domain/price';
 import { readKm, readWhole } from '../../../../domain/reading';
 import type { StoredTariff } from '../../../../domain/schemas/admin';
 import { Check } from '../../../components/controls/Check';
+import { Notice } from '../../../components/feedback/Notice';
 import { Controlled } from '../../../components/forms/Controlled';
 import { DatePicker } from '../../../components/forms/DatePicker';
 import { FormField } from '../../../components/forms/FormField';
-import { Card, Fact, Pair } from '../../../components/layout/containers';
-import { Notice } from '../../../components/feedback/Notice';
 import { useStrings } from '../../../components/language/useStrings';
+import { Card, Fact, Pair } from '../../../components/layout/containers';
 import { useAllTariffs, useDeleteTariff, useSetTariff } from '../../../store/queries/admin/tariffs';
 import { useCity, useMoney } from '../../../store/queries/city';
 import { formatDate } from '../../../utils/format/dates';
 import { admin } from '../../../utils/strings/admin';
-import { Page } from '../../shared/page/Page';
-import { useSaveForm } from '../../shared/forms/useSaveForm';
 import type { ScreenProps } from '../../navigation/routes';
-import { HydrantChoice, RecordPanel, SaveOrRemove } from '../shared/hydrantChoices';
+import { useSaveForm } from '../../shared/forms/useSaveForm';
+import { Page } from '../../shared/page/Page';
+import { HydrantChoice } from '../shared/hydrantChoices';
+import { RecordPanel } from '../shared/RecordPanel';
+import { SaveOrRemove } from '../shared/SaveOrRemove';
 
 const text = admin.tariffs;
 
 type Typed = Record<'baseCharge' | 'perKm' | 'minKm' | 'maxKm', string>;
 
 const ratesOf = (typed: Typed) => ({
-  ...{ baseCharge: readWhole(typed.baseCharge), perKm: readWhole(typed.perKm) },
-  ...{ minKm: readKm(typed.minKm), maxKm: readKm(typed.maxKm) },
+  baseCharge: readWhole(typed.baseCharge),
+  perKm: readWhole(typed.perKm),
+  minKm: readKm(typed.minKm),
+  maxKm: readKm(typed.maxKm),
 });
 
 /** The price at the nearest, middle and farthest distance, by the sum that the service uses. */
@@ -52,14 +56,18 @@ function TariffForm({ navigation, route: { params }, saved }: ScreenProps<'Tarif
   const strings = useStrings();
   const { today, unit } = useCity();
   const all = useAllTariffs().data;
-  const [write, remove] = [useSetTariff(), useDeleteTariff()];
+  const write = useSetTariff();
+  const remove = useDeleteTariff();
   const shown = (name: keyof Typed): string => (saved && !saved.withdrawn ? String(saved[name]) : '');
   const form = useSaveForm(
     {
       hydrantId: saved?.hydrantId ?? params?.hydrantId ?? '',
       tankerSize: String(saved?.tankerSize ?? ''),
       effectiveFrom: saved?.state === 'scheduled' ? saved.effectiveFrom : today,
-      ...{ baseCharge: shown('baseCharge'), perKm: shown('perKm'), minKm: shown('minKm'), maxKm: shown('maxKm') },
+      baseCharge: shown('baseCharge'),
+      perKm: shown('perKm'),
+      minKm: shown('minKm'),
+      maxKm: shown('maxKm'),
       withdrawn: saved?.withdrawn ?? false,
     },
     { version: saved?.version },

@@ -1,33 +1,39 @@
 import type { StoredTariff } from '../../../../domain/schemas/admin';
-import { Chip } from '../../../components/feedback/Chip';
 import { FilterTabs } from '../../../components/controls/FilterTabs';
-import { Placard } from '../../../components/feedback/EmptyState';
-import type { Column } from '../../../components/table/Table';
+import { Chip } from '../../../components/feedback/Chip';
+import { EmptyState } from '../../../components/feedback/EmptyState';
 import { useStrings } from '../../../components/language/useStrings';
+import type { Column } from '../../../components/table/Table';
 import { useHydrantName } from '../../../store/queries/admin/hydrants';
 import { useAllTariffs } from '../../../store/queries/admin/tariffs';
 import { useMoney } from '../../../store/queries/city';
 import { formatDate } from '../../../utils/format/dates';
 import { admin } from '../../../utils/strings/admin';
+import { useOpen } from '../../navigation/panels';
+import type { ScreenProps } from '../../navigation/routes';
 import { OnlineButton } from '../../shared/page/OnlineButton';
 import { useSize } from '../../shared/requests/useSize';
-import type { ScreenProps } from '../../navigation/routes';
-import { HydrantFilter } from '../shared/hydrantChoices';
-import { useOpen } from '../../navigation/panels';
 import { TablePage } from '../../staff/lists/TablePage';
+import { HydrantFilter } from '../shared/hydrantChoices';
 
 const text = admin.tariffs;
 const states = Object.keys(text.states) as StoredTariff['state'][];
 
 export function TariffsScreen({ navigation, route: { params } }: ScreenProps<'Tariffs'>) {
-  const [strings, money, sizeOf, nameOf] = [useStrings(), useMoney(), useSize(), useHydrantName()];
+  const strings = useStrings();
+  const money = useMoney();
+  const sizeOf = useSize();
+  const nameOf = useHydrantName();
   const open = useOpen();
   const { state = 'in_force', hydrantId } = params ?? {};
   const list = useAllTariffs();
   const inState = (wanted: string) =>
     list.data?.filter((tariff) => tariff.state === wanted && tariff.hydrantId === (hydrantId ?? tariff.hydrantId));
   const rate = (title: string, cell: (tariff: StoredTariff) => string, isOptional = false): Column<StoredTariff> => ({
-    ...{ title, isOptional, width: 90, isNumber: true },
+    title,
+    isOptional,
+    width: 90,
+    isNumber: true,
     cell: (tariff) =>
       !tariff.withdrawn ? cell(tariff) : title === text.baseCharge && <Chip label={text.withdrawn} tone="neutral" />,
   });
@@ -55,7 +61,7 @@ export function TariffsScreen({ navigation, route: { params } }: ScreenProps<'Ta
           <HydrantFilter value={hydrantId} onChange={(id) => navigation.setParams({ hydrantId: id })} />
         </>
       }
-      empty={<Placard picture="money" title={text.none} body={text.noneBody} />}
+      empty={<EmptyState picture="money" title={text.none} body={text.noneBody} />}
     />
   );
 }

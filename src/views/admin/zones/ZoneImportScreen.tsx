@@ -3,10 +3,10 @@ import { limits } from '../../../../domain/limits';
 import type { ZoneImport } from '../../../../domain/schemas/admin';
 import { Button } from '../../../components/controls/Button';
 import { Notice } from '../../../components/feedback/Notice';
-import { Text } from '../../../components/theme/Text';
 import { TextField } from '../../../components/forms/TextField';
-import { useImportZones } from '../../../store/queries/admin/zones';
+import { Text } from '../../../components/theme/Text';
 import { pickFile, type PickedFile } from '../../../store/device/files';
+import { useImportZones } from '../../../store/queries/admin/zones';
 import { admin } from '../../../utils/strings/admin';
 import { OnlineButton } from '../../shared/page/OnlineButton';
 import { Page } from '../../shared/page/Page';
@@ -14,7 +14,8 @@ import { useAction } from '../../shared/page/useAction';
 
 export function ZoneImportScreen() {
   const text = admin.zones;
-  const [action, send] = [useAction(), useImportZones()];
+  const action = useAction();
+  const send = useImportZones();
   const [file, setFile] = useState<PickedFile>();
   const [zoneName, setZoneName] = useState('');
   const [result, setResult] = useState<ZoneImport>();

@@ -7,15 +7,18 @@ import { ZoneEditor } from '../../../components/map/ZoneEditor';
 import { useDeleteZone, useSaveZone, useZones } from '../../../store/queries/admin/zones';
 import { fromCoordinates, toCoordinates } from '../../../utils/geo/outline';
 import { admin } from '../../../utils/strings/admin';
-import { Page } from '../../shared/page/Page';
-import { useSaveForm } from '../../shared/forms/useSaveForm';
 import type { ScreenProps } from '../../navigation/routes';
-import { RecordPanel, SaveOrRemove, useCityLayers } from '../shared/hydrantChoices';
+import { useSaveForm } from '../../shared/forms/useSaveForm';
+import { Page } from '../../shared/page/Page';
+import { RecordPanel } from '../shared/RecordPanel';
+import { SaveOrRemove } from '../shared/SaveOrRemove';
+import { useCityLayers } from '../shared/useCityLayers';
 
 function ZoneForm({ navigation, saved }: ScreenProps<'Zone'> & { saved?: Zone }) {
   const text = admin.zones;
   const layers = useCityLayers(saved?.id);
-  const [write, remove] = [useSaveZone(saved), useDeleteZone()];
+  const write = useSaveZone(saved);
+  const remove = useDeleteZone();
   // One string to the form, which would otherwise copy and compare every corner as a field of its own.
   const shape = useMemo(() => JSON.stringify(saved?.shape.coordinates ?? []), [saved?.shape]);
   const form = useSaveForm(

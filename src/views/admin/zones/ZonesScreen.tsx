@@ -1,28 +1,30 @@
 import { useState } from 'react';
 import type { Zone } from '../../../../domain/schemas/admin';
 import type { Point } from '../../../../domain/schemas/common';
+import { EmptyState } from '../../../components/feedback/EmptyState';
+import { Notice } from '../../../components/feedback/Notice';
+import { useStrings } from '../../../components/language/useStrings';
 import { Stack } from '../../../components/layout/containers';
 import { PinMap } from '../../../components/map/PinMap';
-import { Notice } from '../../../components/feedback/Notice';
-import { Placard } from '../../../components/feedback/EmptyState';
 import type { Column } from '../../../components/table/Table';
-import { useStrings } from '../../../components/language/useStrings';
 import { useHydrants } from '../../../store/queries/admin/hydrants';
 import { useCoverage, useZones } from '../../../store/queries/admin/zones';
 import { useMoney } from '../../../store/queries/city';
 import { admin } from '../../../utils/strings/admin';
+import { useOpen } from '../../navigation/panels';
 import { errorText } from '../../shared/page/errorText';
 import { OnlineButton } from '../../shared/page/OnlineButton';
 import { useSize } from '../../shared/requests/useSize';
-import { useCityLayers } from '../shared/hydrantChoices';
-import { useOpen } from '../../navigation/panels';
 import { TablePage } from '../../staff/lists/TablePage';
+import { useCityLayers } from '../shared/useCityLayers';
 
 const text = admin.zones;
 
 /** Every zone, and what a resident at a tapped pin would be offered. */
 function CoverageMap() {
-  const [strings, money, sizeOf] = [useStrings(), useMoney(), useSize()];
+  const strings = useStrings();
+  const money = useMoney();
+  const sizeOf = useSize();
   const [pin, setPin] = useState<Point>();
   const { data, error } = useCoverage(pin);
   const [trip] = data?.prices ?? [];
@@ -70,7 +72,7 @@ export function ZonesScreen() {
         </>
       }
       header={<CoverageMap />}
-      empty={<Placard picture={null} title={text.none} body={text.noneBody} />}
+      empty={<EmptyState picture={null} title={text.none} body={text.noneBody} />}
     />
   );
 }

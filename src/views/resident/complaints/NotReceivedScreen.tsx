@@ -1,14 +1,14 @@
 import { fields } from '../../../../domain/fields';
 import type { TankerRequest } from '../../../../domain/schemas/request';
-import { FormField } from '../../../components/forms/FormField';
-import { Card, Fact } from '../../../components/layout/containers';
 import { Notice } from '../../../components/feedback/Notice';
+import { FormField } from '../../../components/forms/FormField';
 import { useStrings } from '../../../components/language/useStrings';
+import { Card, Fact } from '../../../components/layout/containers';
 import { useRequest, useRequestAction } from '../../../store/queries/requests';
 import type { ScreenProps } from '../../navigation/routes';
-import { OnlineButton } from '../../shared/page/OnlineButton';
-import { Page, WaitingPage } from '../../shared/page/Page';
 import { useComplaintForm } from '../../shared/complaints/useComplaintForm';
+import { OnlineButton } from '../../shared/page/OnlineButton';
+import { LoadingPage, Page } from '../../shared/page/Page';
 
 function NotReceivedForm({ navigation, request }: ScreenProps<'NotReceived'> & { request: TankerRequest }) {
   const strings = useStrings();
@@ -53,5 +53,5 @@ function NotReceivedForm({ navigation, request }: ScreenProps<'NotReceived'> & {
 
 export function NotReceivedScreen(props: ScreenProps<'NotReceived'>) {
   const loaded = useRequest(props.route.params.id);
-  return loaded.data ? <NotReceivedForm {...props} request={loaded.data} /> : <WaitingPage on={loaded} />;
+  return loaded.data ? <NotReceivedForm {...props} request={loaded.data} /> : <LoadingPage on={loaded} />;
 }

@@ -1,8 +1,8 @@
 import type { Consumer } from '../../../../domain/schemas/account';
 import { Chip } from '../../../components/feedback/Chip';
+import { useStrings } from '../../../components/language/useStrings';
 import { Stack, Wrap } from '../../../components/layout/containers';
 import { Text } from '../../../components/theme/Text';
-import { useStrings } from '../../../components/language/useStrings';
 
 const tones = { verified: 'good', claimed: 'waiting', none: 'bad' } as const;
 

@@ -1,11 +1,11 @@
-import { Card } from '../../../components/layout/containers';
 import { useStrings } from '../../../components/language/useStrings';
+import { Card } from '../../../components/layout/containers';
 import { useConsumer, useSaveConsumer } from '../../../store/queries/profile';
-import { OnlineButton } from '../../shared/page/OnlineButton';
-import { Page } from '../../shared/page/Page';
+import type { ScreenProps } from '../../navigation/routes';
 import { BillNumberField } from '../../shared/forms/personFields';
 import { useSaveForm } from '../../shared/forms/useSaveForm';
-import type { ScreenProps } from '../../navigation/routes';
+import { OnlineButton } from '../../shared/page/OnlineButton';
+import { Page } from '../../shared/page/Page';
 import { BillNumber } from './BillNumber';
 
 export function BillNumberScreen({ navigation }: ScreenProps<'BillNumber'>) {

@@ -1,16 +1,16 @@
 import { Button } from '../../../components/controls/Button';
-import { Beside, Card } from '../../../components/layout/containers';
 import { Notice } from '../../../components/feedback/Notice';
-import { Text } from '../../../components/theme/Text';
 import { useStrings } from '../../../components/language/useStrings';
-import { useDeleteAccount } from '../../../store/session/account';
+import { Beside, Card } from '../../../components/layout/containers';
+import { Text } from '../../../components/theme/Text';
 import { useConsumer, useMe } from '../../../store/queries/profile';
-import { ask } from '../../../store/ui/question';
 import { useLatestRequest } from '../../../store/queries/requests';
+import { useDeleteAccount } from '../../../store/session/account';
+import { ask } from '../../../store/ui/question';
+import type { ScreenProps } from '../../navigation/routes';
 import { OnlineButton } from '../../shared/page/OnlineButton';
 import { Page } from '../../shared/page/Page';
 import { useAction } from '../../shared/page/useAction';
-import type { ScreenProps } from '../../navigation/routes';
 
 function Points({ title, points }: { title: string; points: string[] }) {
   return (

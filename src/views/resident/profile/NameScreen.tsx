@@ -1,10 +1,10 @@
 import { useStrings } from '../../../components/language/useStrings';
 import { useConsumer, useSaveConsumer } from '../../../store/queries/profile';
 import type { ScreenProps } from '../../navigation/routes';
-import { OnlineButton } from '../../shared/page/OnlineButton';
-import { Page } from '../../shared/page/Page';
 import { NameField } from '../../shared/forms/personFields';
 import { useSaveForm } from '../../shared/forms/useSaveForm';
+import { OnlineButton } from '../../shared/page/OnlineButton';
+import { Page } from '../../shared/page/Page';
 
 export function NameScreen({ navigation }: ScreenProps<'Name'>) {
   const strings = useStrings();

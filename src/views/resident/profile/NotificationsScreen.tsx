@@ -1,16 +1,16 @@
 import { useState } from 'react';
 import type { Preferences } from '../../../../domain/schemas/account';
 import { Button } from '../../../components/controls/Button';
-import { Card, Rule } from '../../../components/layout/containers';
-import { Notice } from '../../../components/feedback/Notice';
-import { Text } from '../../../components/theme/Text';
 import { Toggle } from '../../../components/controls/Toggle';
+import { Notice } from '../../../components/feedback/Notice';
 import { useStrings } from '../../../components/language/useStrings';
-import { useCity } from '../../../store/queries/city';
+import { Card, Rule } from '../../../components/layout/containers';
+import { Text } from '../../../components/theme/Text';
 import { useIsOffline } from '../../../store/api/connectivity';
-import { usePreferences, useSavePreferences } from '../../../store/queries/preferences';
 import { turnPushOn, usePushPermission } from '../../../store/push/pushPermission';
-import { Page, WaitingPage } from '../../shared/page/Page';
+import { useCity } from '../../../store/queries/city';
+import { usePreferences, useSavePreferences } from '../../../store/queries/preferences';
+import { LoadingPage, Page } from '../../shared/page/Page';
 import { useAction } from '../../shared/page/useAction';
 
 export function NotificationsScreen() {
@@ -22,7 +22,7 @@ export function NotificationsScreen() {
   const save = useSavePreferences();
   const action = useAction();
   const [wanted, setWanted] = useState<Partial<Preferences>>();
-  if (!loaded.data) return <WaitingPage on={loaded} />;
+  if (!loaded.data) return <LoadingPage on={loaded} />;
 
   // A switch moves at once, and goes back unless the save works.
   const shown = { ...loaded.data, ...(action.isBusy && wanted) };

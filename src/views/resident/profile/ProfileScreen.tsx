@@ -1,20 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../../components/controls/Button';
-import { Chip } from '../../../components/feedback/Chip';
-import { Card, Fact, Stack, Wrap } from '../../../components/layout/containers';
 import { Row } from '../../../components/controls/Row';
-import { Heading, Text } from '../../../components/theme/Text';
+import { Chip } from '../../../components/feedback/Chip';
 import { useStrings } from '../../../components/language/useStrings';
+import { Card, Fact, Stack, Wrap } from '../../../components/layout/containers';
+import { Heading, Text } from '../../../components/theme/Text';
+import { chooseLanguage } from '../../../store/language/languageChoice';
 import { useAddresses } from '../../../store/queries/addresses';
 import { useCity } from '../../../store/queries/city';
-import { chooseLanguage } from '../../../store/language/languageChoice';
 import { useConsumer, useMe } from '../../../store/queries/profile';
-import { AddAddressButton } from '../../shared/address/AddAddressButton';
 import { LanguageSwitch } from '../../shared/account/LanguageSwitch';
+import { SignOutButton } from '../../shared/account/SignOutButton';
+import { AddAddressButton } from '../../shared/address/AddAddressButton';
+import { LoadingOrError } from '../../shared/page/LoadingOrError';
 import { OnlineButton } from '../../shared/page/OnlineButton';
 import { Page } from '../../shared/page/Page';
-import { SignOutButton } from '../../shared/account/SignOutButton';
-import { Waiting } from '../../shared/page/LoadingOrError';
 import { BillNumber } from './BillNumber';
 
 export function ProfileScreen() {
@@ -63,7 +63,7 @@ export function ProfileScreen() {
             </Wrap>
             <Text color="muted">{address}</Text>
           </Row>
-        )) ?? <Waiting on={addresses} />}
+        )) ?? <LoadingOrError on={addresses} />}
         <AddAddressButton
           kind="secondary"
           count={addresses.data?.length}

@@ -1,29 +1,30 @@
 import { useNavigation } from '@react-navigation/native';
 import type { TankerRequest } from '../../../../domain/schemas/request';
-import { TankerArt, WaveBand } from '../../../components/graphics/art';
 import { Button } from '../../../components/controls/Button';
-import { Chip, StatusChip } from '../../../components/feedback/Chip';
-import { Icon } from '../../../components/graphics/Icon';
-import { Beside, Card, Rule, Stack, Wrap } from '../../../components/layout/containers';
-import { Placard } from '../../../components/feedback/EmptyState';
-import { Heading, Text } from '../../../components/theme/Text';
+import { Chip } from '../../../components/feedback/Chip';
+import { EmptyState } from '../../../components/feedback/EmptyState';
 import { useAnnouncement } from '../../../components/feedback/useAnnouncement';
+import { TankerArt, WaveBand } from '../../../components/graphics/art';
+import { Icon } from '../../../components/graphics/Icon';
 import { useStrings } from '../../../components/language/useStrings';
+import { Beside, Card, Rule, Stack, Wrap } from '../../../components/layout/containers';
+import { StatusChip } from '../../../components/records/statusChips';
+import { Heading, Text } from '../../../components/theme/Text';
+import { dial } from '../../../store/device/links';
 import { useAddresses } from '../../../store/queries/addresses';
 import { useCity, useMayRise, useMoney } from '../../../store/queries/city';
-import { dial } from '../../../store/device/location';
 import { useConsumer } from '../../../store/queries/profile';
 import { useTariffs } from '../../../store/queries/quotes';
 import { useLatestRequest } from '../../../store/queries/requests';
 import { wantedOrFirst } from '../../../utils/records/lists';
+import { LoadingOrError } from '../../shared/page/LoadingOrError';
 import { OnlineButton } from '../../shared/page/OnlineButton';
 import { Page } from '../../shared/page/Page';
 import { CallDriverButton } from '../../shared/requests/requestCards';
 import { RequestRow } from '../../shared/requests/RequestRow';
-import { Waiting } from '../../shared/page/LoadingOrError';
-import { RequestTankerButton } from './RequestTankerButton';
-import { isOverdue, Standing } from './RequestProgress';
 import { useSize } from '../../shared/requests/useSize';
+import { isOverdue, RequestProgress } from './RequestProgress';
+import { RequestTankerButton } from './RequestTankerButton';
 
 function OpenRequest({ request }: { request: TankerRequest }) {
   const strings = useStrings();
@@ -40,7 +41,7 @@ function OpenRequest({ request }: { request: TankerRequest }) {
         </Text>
         <StatusChip status={request.status} />
       </Wrap>
-      <Standing request={request} />
+      <RequestProgress request={request} />
       <Rule />
       <Text>{text.goingTo(request.addressSnapshot)}</Text>
       <Wrap spread>
@@ -53,7 +54,7 @@ function OpenRequest({ request }: { request: TankerRequest }) {
       {request.status === 'dispatched' && <CallDriverButton request={request} isMain={!isOverdue(request)} />}
       <Button
         kind={request.status === 'delivered' ? 'primary' : 'secondary'}
-        label={request.status === 'delivered' ? text.answer : request.late ? strings.standing.choices : text.details}
+        label={request.status === 'delivered' ? text.answer : request.late ? strings.progress.choices : text.details}
         onPress={() => navigation.navigate('Request', { id: request.id })}
       />
     </Card>
@@ -126,11 +127,11 @@ export function HomeScreen() {
     >
       {request === null && <Registered number={number} />}
       {request === undefined ? (
-        <Waiting on={latest} />
+        <LoadingOrError on={latest} />
       ) : isOpen ? (
         <OpenRequest request={request} />
       ) : (
-        <Placard
+        <EmptyState
           picture={<TankerArt width={request ? 100 : 130} />}
           title={text.emptyTitle}
           body={request ? undefined : text.emptyBody}

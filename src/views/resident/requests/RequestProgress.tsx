@@ -1,11 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { isWaiting } from '../../../../domain/requestStatus';
-import { DeliveryCode } from '../../../components/records/DeliveryCode';
-import { Stack } from '../../../components/layout/containers';
 import { Notice } from '../../../components/feedback/Notice';
-import { Heading, Text } from '../../../components/theme/Text';
-import { ProgressPipe } from '../../../components/records/Timeline';
 import { useStrings } from '../../../components/language/useStrings';
+import { Stack } from '../../../components/layout/containers';
+import { DeliveryCode } from '../../../components/records/DeliveryCode';
+import { ProgressPipe } from '../../../components/records/Timeline';
+import { Heading, Text } from '../../../components/theme/Text';
 import { useWatchRequest } from '../../../store/queries/requests';
 import { formatMoment, formatVisit } from '../../../utils/format/dates';
 import { causeOfStatus, stagesOf, type KnownRequest } from '../../../utils/format/timeline';
@@ -16,7 +16,7 @@ export const isOverdue = ({ status, actions }: KnownRequest): boolean =>
 
 function InLine({ request }: { request: KnownRequest }) {
   const strings = useStrings();
-  const text = strings.standing;
+  const text = strings.progress;
   const cause = causeOfStatus(request);
   const recalledFor = cause?.action === 'recall' ? cause.details?.reason : undefined;
   return (
@@ -38,9 +38,9 @@ function InLine({ request }: { request: KnownRequest }) {
 }
 
 /** What is happening to an open request and what comes next, on Home and on its own screen. */
-export function Standing({ request }: { request: KnownRequest }) {
+export function RequestProgress({ request }: { request: KnownRequest }) {
   const strings = useStrings();
-  const text = strings.standing;
+  const text = strings.progress;
   const { status, driverName, plateNo, deliveryCode, dispatchedAt } = request;
   const leftAt = isOverdue(request) && dispatchedAt;
   useWatchRequest(request, useIsFocused());

@@ -1,23 +1,23 @@
 import { limits } from '../../../../domain/limits';
 import { DAY } from '../../../../domain/time';
-import { ChargeSlip } from '../../../components/records/ChargeCard';
-import { Card, Wrap } from '../../../components/layout/containers';
 import { Notice } from '../../../components/feedback/Notice';
-import { Text } from '../../../components/theme/Text';
-import { Timeline } from '../../../components/records/Timeline';
 import { useStrings } from '../../../components/language/useStrings';
+import { Card, Wrap } from '../../../components/layout/containers';
+import { ChargeCard } from '../../../components/records/ChargeCard';
+import { Timeline } from '../../../components/records/Timeline';
+import { Text } from '../../../components/theme/Text';
 import { useCity, useMayRise } from '../../../store/queries/city';
-import { ask } from '../../../store/ui/question';
 import { useRequest, useRequestAction } from '../../../store/queries/requests';
+import { ask } from '../../../store/ui/question';
 import { formatMoment } from '../../../utils/format/dates';
 import { timelineOf } from '../../../utils/format/timeline';
 import type { ScreenProps } from '../../navigation/routes';
 import { DemoOutbox } from '../../shared/account/DemoTexts';
 import { OnlineButton } from '../../shared/page/OnlineButton';
-import { Page, WaitingPage } from '../../shared/page/Page';
-import { CallDriverButton, CrewCard, DeliveryFacts, RequestHeader } from '../../shared/requests/requestCards';
+import { LoadingPage, Page } from '../../shared/page/Page';
 import { useAction } from '../../shared/page/useAction';
-import { Standing } from './RequestProgress';
+import { CallDriverButton, CrewCard, DeliveryFacts, RequestHeader } from '../../shared/requests/requestCards';
+import { RequestProgress } from './RequestProgress';
 
 export function RequestScreen({ navigation, route: { params } }: ScreenProps<'Request'>) {
   const strings = useStrings();
@@ -29,7 +29,7 @@ export function RequestScreen({ navigation, route: { params } }: ScreenProps<'Re
   const request = loaded.data;
   const action = useAction(request?.version);
   const run = (name: 'cancel' | 'confirm') => action.run(() => act({ action: name }));
-  if (!request) return <WaitingPage on={loaded} />;
+  if (!request) return <LoadingPage on={loaded} />;
 
   const { id, requestNo, status, actions, closedAt, late } = request;
   const isCalledOff = status === 'cancelled' || status === 'rejected';
@@ -79,7 +79,7 @@ export function RequestScreen({ navigation, route: { params } }: ScreenProps<'Re
       <RequestHeader request={request} />
       {!closedAt && (
         <Card>
-          <Standing request={request} />
+          <RequestProgress request={request} />
           {late && postponeButton}
           {late && cancelButton}
         </Card>
@@ -93,7 +93,7 @@ export function RequestScreen({ navigation, route: { params } }: ScreenProps<'Re
         />
       )}
       {status === 'dispatched' && crew}
-      <ChargeSlip
+      <ChargeCard
         charge={request}
         currency={currency}
         isSettled={status !== 'pending' || !mayRise(request)}

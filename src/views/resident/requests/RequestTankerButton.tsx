@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { TankerRequest } from '../../../../domain/schemas/request';
-import { Text } from '../../../components/theme/Text';
 import { useStrings } from '../../../components/language/useStrings';
+import { Text } from '../../../components/theme/Text';
 import { OnlineButton } from '../../shared/page/OnlineButton';
 
 /** Disabled while a request is open, or while that is not yet known. */

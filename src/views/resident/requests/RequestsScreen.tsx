@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { FilterTabs } from '../../../components/controls/FilterTabs';
-import { Placard } from '../../../components/feedback/EmptyState';
+import { EmptyState } from '../../../components/feedback/EmptyState';
 import { useStrings } from '../../../components/language/useStrings';
 import { useLatestRequest, useRequests } from '../../../store/queries/requests';
 import { ListPage } from '../../shared/page/ListPage';
@@ -24,7 +24,7 @@ export function RequestsScreen() {
       name={state}
       list={useRequests({ state })}
       row={(id) => <RequestRow id={id} />}
-      empty={<Placard picture="list" title={filter.empty} body={body} />}
+      empty={<EmptyState picture="list" title={filter.empty} body={body} />}
       footer={latest?.closedAt !== null && <RequestTankerButton latest={latest} />}
     />
   );

@@ -2,12 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ConsumerContact, Link } from '../../../../domain/schemas/account';
 import { Button } from '../../../components/controls/Button';
 import { Chip } from '../../../components/feedback/Chip';
+import { useStrings } from '../../../components/language/useStrings';
 import { Card, Fact, Wrap } from '../../../components/layout/containers';
-import { Notice } from '../../../components/feedback/Notice';
 import { Text } from '../../../components/theme/Text';
 import type { Tone } from '../../../components/theme/theme';
-import { useStrings } from '../../../components/language/useStrings';
-import { dial } from '../../../store/device/location';
+import { dial } from '../../../store/device/links';
 import { isErased, nameOf } from '../../../utils/format/consumers';
 
 const tones: Record<Link, Tone> = { none: 'bad', claimed: 'waiting', verified: 'good' };
@@ -39,10 +38,4 @@ export function ConsumerCard({ consumer, id }: { consumer: ConsumerContact; id?:
       {id && <Button kind="plain" label={text.open} onPress={() => navigation.navigate('Consumer', { id })} />}
     </Card>
   );
-}
-
-/** Heads a resident's form that a desk is filling in. */
-export function ForCaller({ caller }: { caller: ConsumerContact | undefined }) {
-  const text = useStrings().callers;
-  return <Notice tone="info" message={caller && text.for(caller.name, caller.mobile)} />;
 }

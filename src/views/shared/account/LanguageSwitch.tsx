@@ -1,7 +1,7 @@
 import type { Language } from '../../../../domain/words';
 import { Button, type ButtonProps } from '../../../components/controls/Button';
-import { Stack } from '../../../components/layout/containers';
 import { Notice } from '../../../components/feedback/Notice';
+import { Stack } from '../../../components/layout/containers';
 import { loadLanguage, useLanguage } from '../../../store/language/language';
 import { languageNames } from '../../../utils/strings/language';
 import { useAction } from '../page/useAction';

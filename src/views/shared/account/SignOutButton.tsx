@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { Button, type ButtonProps } from '../../../components/controls/Button';
 import { Check } from '../../../components/controls/Check';
-import { Dialog } from '../../../components/layout/Dialog';
-import { Wrap } from '../../../components/layout/containers';
 import { Notice } from '../../../components/feedback/Notice';
-import { Heading, Text } from '../../../components/theme/Text';
 import { useStrings } from '../../../components/language/useStrings';
+import { Wrap } from '../../../components/layout/containers';
+import { Dialog } from '../../../components/layout/Dialog';
+import { Heading, Text } from '../../../components/theme/Text';
 import { signOut, signOutEverywhere } from '../../../store/session/auth';
 import { useAction } from '../page/useAction';
 

@@ -1,6 +1,6 @@
 import { useStrings } from '../../../components/language/useStrings';
-import { useCity } from '../../../store/queries/city';
 import { offerPush } from '../../../store/push/pushPermission';
+import { useCity } from '../../../store/queries/city';
 
 /** Gives a way to offer pushes, for the moment when their use is plain. */
 export function usePushOffer(to: 'resident' | 'staff'): () => void {

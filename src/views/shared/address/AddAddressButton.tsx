@@ -1,6 +1,6 @@
 import { limits } from '../../../../domain/limits';
-import { Text } from '../../../components/theme/Text';
 import { useStrings } from '../../../components/language/useStrings';
+import { Text } from '../../../components/theme/Text';
 import { OnlineButton } from '../page/OnlineButton';
 
 /** Blocked, with the reason, once there is no room for another. */

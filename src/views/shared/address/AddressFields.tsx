@@ -3,8 +3,8 @@ import { fields } from '../../../../domain/fields';
 import type { AddressInput } from '../../../../domain/schemas/account';
 import type { Point } from '../../../../domain/schemas/common';
 import { FormField } from '../../../components/forms/FormField';
-import { Text } from '../../../components/theme/Text';
 import { useStrings } from '../../../components/language/useStrings';
+import { Text } from '../../../components/theme/Text';
 import { OnlineButton } from '../page/OnlineButton';
 import { PinPicker } from './PinPicker';
 

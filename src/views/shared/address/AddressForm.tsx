@@ -1,19 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Address, Consumer } from '../../../../domain/schemas/account';
-import { Button } from '../../../components/controls/Button';
-import { Stack } from '../../../components/layout/containers';
-import { Placard } from '../../../components/feedback/EmptyState';
-import { Text } from '../../../components/theme/Text';
 import { useStrings } from '../../../components/language/useStrings';
+import { Stack } from '../../../components/layout/containers';
+import { Text } from '../../../components/theme/Text';
 import { useAddresses, useDeleteAddress, useSaveAddress } from '../../../store/queries/addresses';
 import { useConsumer, useSaveConsumer } from '../../../store/queries/profile';
 import { ask } from '../../../store/ui/question';
-import { AddressFields, SaveWithPinButton, toAddressInput, type AddressValues } from './AddressFields';
-import { ForCaller } from '../account/ConsumerCard';
-import { OnlineButton } from '../page/OnlineButton';
-import { Page, WaitingPage } from '../page/Page';
-import { useSaveForm } from '../forms/useSaveForm';
 import type { ScreenProps } from '../../navigation/routes';
+import { ForCaller } from '../forms/ForCaller';
+import { useSaveForm } from '../forms/useSaveForm';
+import { OnlineButton } from '../page/OnlineButton';
+import { Page } from '../page/Page';
+import { AddressFields, SaveWithPinButton, toAddressInput, type AddressValues } from './AddressFields';
 
 function SavedAddressActions({ saved, form }: { saved: Address; form: ReturnType<typeof useSaveForm<AddressValues>> }) {
   const text = useStrings().address;
@@ -90,22 +88,6 @@ export function AddressForm({
       <ForCaller caller={caller} />
       <AddressFields control={form.control} isCallers={caller !== undefined} />
       {saved && <SavedAddressActions saved={saved} form={form} />}
-    </Page>
-  );
-}
-
-export function AddressScreen(props: ScreenProps<'Address'>) {
-  const strings = useStrings();
-  const addresses = useAddresses();
-  if (!addresses.data) return <WaitingPage on={addresses} />;
-  const id = props.route.params?.id;
-  const saved = addresses.data.find((address) => address.id === id);
-  if (saved || !id) return <AddressForm {...props} saved={saved} />;
-  return (
-    <Page>
-      <Placard picture="pin" title={strings.address.deleted}>
-        <Button kind="secondary" label={strings.goBack} onPress={props.navigation.goBack} />
-      </Placard>
     </Page>
   );
 }

@@ -2,13 +2,13 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { isWithin } from '../../../../domain/bounds';
 import type { Point } from '../../../../domain/schemas/common';
 import { Button } from '../../../components/controls/Button';
+import { Notice } from '../../../components/feedback/Notice';
+import { useStrings } from '../../../components/language/useStrings';
 import { Stack } from '../../../components/layout/containers';
 import { PinMap } from '../../../components/map/PinMap';
-import { Notice } from '../../../components/feedback/Notice';
 import { Heading } from '../../../components/theme/Text';
-import { useStrings } from '../../../components/language/useStrings';
-import { useMapCity } from '../../../store/queries/places';
 import { locateDevice } from '../../../store/device/location';
+import { useMapCity } from '../../../store/queries/places';
 import { PlaceSearch } from './PlaceSearch';
 
 interface Props {
@@ -47,7 +47,7 @@ export function PinPicker({ pin, onChange, isCallers }: Props) {
     setLocationProblem(undefined);
   }
 
-  function place({ lat, lng }: Point): void {
+  function placePin({ lat, lng }: Point): void {
     takeOver();
     setAim(undefined);
     setPlaced({ lat, lng });
@@ -55,7 +55,7 @@ export function PinPicker({ pin, onChange, isCallers }: Props) {
   }
 
   function placeInView(point: Point): void {
-    place(point);
+    placePin(point);
     setFocus({ ...point });
   }
 
@@ -98,11 +98,11 @@ export function PinPicker({ pin, onChange, isCallers }: Props) {
         showCentre={aim !== undefined}
         editing={{
           onDragStart: takeOver,
-          onPinChange: place,
+          onPinChange: placePin,
           onViewChange: (at) => setAim((was) => was && { ...was, at }),
         }}
       />
-      {aim && <Button icon="pin" label={text.placeHere} onPress={() => place(aim.at)} />}
+      {aim && <Button icon="pin" label={text.placeHere} onPress={() => placePin(aim.at)} />}
       <Notice
         tone={problem ? 'waiting' : pin ? 'good' : 'info'}
         message={problem ?? (aim ? undefined : pin ? text.placed : text.needed)}

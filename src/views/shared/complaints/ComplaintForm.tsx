@@ -6,16 +6,11 @@ import type { TankerRequest } from '../../../../domain/schemas/request';
 import { Choices } from '../../../components/controls/Choices';
 import { FormField } from '../../../components/forms/FormField';
 import { useStrings } from '../../../components/language/useStrings';
-import { useListedRequests, useRequests } from '../../../store/queries/requests';
 import { formatDay } from '../../../utils/format/dates';
-import type { ScreenProps } from '../../navigation/routes';
-import { ForCaller } from '../account/ConsumerCard';
+import { ForCaller } from '../forms/ForCaller';
 import { OnlineButton } from '../page/OnlineButton';
 import { Page } from '../page/Page';
 import { useComplaintForm } from './useComplaintForm';
-
-/** An older request is complained of from its own screen. */
-const RECENT_REQUESTS = 5;
 
 interface Props {
   /** The requests that it can be about. */
@@ -68,11 +63,4 @@ export function ComplaintForm({ recent, requestId = '', caller }: Props) {
       />
     </Page>
   );
-}
-
-export function NewComplaintScreen({ route: { params } }: ScreenProps<'NewComplaint'>) {
-  const requestId = params?.requestId;
-  const ids = useRequests({}).data?.slice(0, RECENT_REQUESTS) ?? [];
-  const recent = useListedRequests([...new Set([...ids, ...(requestId ? [requestId] : [])])]);
-  return <ComplaintForm recent={recent} requestId={requestId} />;
 }

@@ -1,18 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Complaint } from '../../../../domain/schemas/complaint';
-import { NewChip, StatusChip } from '../../../components/feedback/Chip';
-import { Wrap } from '../../../components/layout/containers';
 import { Row } from '../../../components/controls/Row';
-import { Placard } from '../../../components/feedback/EmptyState';
-import { Text } from '../../../components/theme/Text';
+import { NewChip } from '../../../components/feedback/Chip';
 import { useStrings } from '../../../components/language/useStrings';
-import { useComplaints, useListedComplaints } from '../../../store/queries/complaints';
+import { Wrap } from '../../../components/layout/containers';
+import { StatusChip } from '../../../components/records/statusChips';
+import { Text } from '../../../components/theme/Text';
+import { useListedComplaints } from '../../../store/queries/complaints';
 import { nameOf } from '../../../utils/format/consumers';
 import { formatMoment } from '../../../utils/format/dates';
-import { ListPage } from '../page/ListPage';
-import { OnlineButton } from '../page/OnlineButton';
 
-export function ComplaintSlip({ complaint }: { complaint: Complaint }) {
+export function ComplaintListItem({ complaint }: { complaint: Complaint }) {
   const strings = useStrings();
   const navigation = useNavigation();
   const { id, category, status, complaintNo, requestNo, createdAt, consumer, isNew } = complaint;
@@ -35,21 +33,7 @@ export function ComplaintSlip({ complaint }: { complaint: Complaint }) {
 
 function ComplaintRow({ id }: { id: string }) {
   const [complaint] = useListedComplaints([id]);
-  return complaint && <ComplaintSlip complaint={complaint} />;
+  return complaint && <ComplaintListItem complaint={complaint} />;
 }
 
 export const complaintRow = (id: string) => <ComplaintRow id={id} />;
-
-export function ConsumerComplaintsScreen() {
-  const strings = useStrings();
-  const text = strings.complaint;
-  const navigation = useNavigation();
-  return (
-    <ListPage
-      list={useComplaints({})}
-      row={complaintRow}
-      empty={<Placard picture="complaint" title={text.none} body={text.noneBody} />}
-      footer={<OnlineButton icon="add" label={text.new} onPress={() => navigation.navigate('NewComplaint')} />}
-    />
-  );
-}

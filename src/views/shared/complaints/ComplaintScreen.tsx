@@ -3,21 +3,21 @@ import { useWatch } from 'react-hook-form';
 import type { ComplaintAction } from '../../../../domain/complaintStatus';
 import { fields } from '../../../../domain/fields';
 import { Button } from '../../../components/controls/Button';
-import { StatusChip } from '../../../components/feedback/Chip';
-import { ComplaintThread } from '../../../components/records/ComplaintThread';
-import { FormField } from '../../../components/forms/FormField';
-import { Stack, Wrap } from '../../../components/layout/containers';
 import { Notice } from '../../../components/feedback/Notice';
-import { Heading, Text } from '../../../components/theme/Text';
+import { FormField } from '../../../components/forms/FormField';
 import { useStrings } from '../../../components/language/useStrings';
+import { Stack, Wrap } from '../../../components/layout/containers';
+import { ComplaintThread } from '../../../components/records/ComplaintThread';
+import { StatusChip } from '../../../components/records/statusChips';
+import { Heading, Text } from '../../../components/theme/Text';
 import { useComplaint, useComplaintAction, useMarkRead } from '../../../store/queries/complaints';
 import { isErased } from '../../../utils/format/consumers';
 import type { ScreenProps } from '../../navigation/routes';
 import { ConsumerCard } from '../account/ConsumerCard';
 import { DemoOutbox } from '../account/DemoTexts';
-import { OnlineButton } from '../page/OnlineButton';
-import { Page, WaitingPage } from '../page/Page';
 import { useSaveForm } from '../forms/useSaveForm';
+import { OnlineButton } from '../page/OnlineButton';
+import { LoadingPage, Page } from '../page/Page';
 
 /** One complaint's thread, for its consumer or its hydrant's staff. */
 export function ComplaintScreen({ navigation, route: { params } }: ScreenProps<'Complaint'>) {
@@ -29,7 +29,7 @@ export function ComplaintScreen({ navigation, route: { params } }: ScreenProps<'
   useMarkRead(complaint, useIsFocused());
   const form = useSaveForm({ text: '' }, { version: complaint?.version });
   const isTyped = useWatch({ control: form.control, name: 'text' }).trim() !== '';
-  if (!complaint) return <WaitingPage on={loaded} />;
+  if (!complaint) return <LoadingPage on={loaded} />;
 
   const { id, actions, consumer, requestId, requestNo } = complaint;
   // A clerk must have read the whole thread. A consumer's words are welcome in any state.

@@ -4,8 +4,8 @@ import { useState } from 'react';
 import type { ComplaintInput } from '../../../../domain/schemas/complaint';
 import { useStrings } from '../../../components/language/useStrings';
 import { useComplaintAction, useFileComplaint } from '../../../store/queries/complaints';
-import { useSaveForm } from '../forms/useSaveForm';
 import type { StackParams } from '../../navigation/routes';
+import { useSaveForm } from '../forms/useSaveForm';
 
 /** A form that files a complaint. Where an earlier try turns out to have been filed, newer words go in as a reply. */
 export function useComplaintForm<Values extends { text: string }>(values: Values, version?: number) {

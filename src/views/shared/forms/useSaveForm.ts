@@ -31,7 +31,7 @@ export function useSaveForm<Values extends FieldValues>(saved: Values, options: 
   const action = useAction(version);
   const shown = useRef({ values: saved, version });
   /** The version before a clash that the user has yet to hear of, and the newest that a refusal told them of. */
-  const news = useRef<{ before?: number; told: number }>({ told: 0 });
+  const conflict = useRef<{ before?: number; told: number }>({ told: 0 });
   const [theirs, setTheirs] = useState<string[]>([]);
 
   const follow = useEffectEvent(() => {
@@ -52,8 +52,8 @@ export function useSaveForm<Values extends FieldValues>(saved: Values, options: 
       setTheirs(
         clashes.map((name) => saved[name]).filter((value) => typeof value === 'string' && !value.startsWith('[')),
       );
-    if ((mindsAnyChange || clashes.length > 0) && (version ?? 0) > news.current.told)
-      news.current.before ??= before.version;
+    if ((mindsAnyChange || clashes.length > 0) && (version ?? 0) > conflict.current.told)
+      conflict.current.before ??= before.version;
   });
   useEffect(() => follow(), [version]);
 
@@ -66,7 +66,7 @@ export function useSaveForm<Values extends FieldValues>(saved: Values, options: 
     if (field && typeof values[field] === 'string') {
       return form.setError(field as Path<Values>, { message: error.message }, { shouldFocus: true });
     }
-    if (error.version !== undefined) news.current = { told: error.version };
+    if (error.version !== undefined) conflict.current = { told: error.version };
     if (error.savedId) onSavedEarlier?.(error.savedId);
     throw error;
   }
@@ -78,7 +78,7 @@ export function useSaveForm<Values extends FieldValues>(saved: Values, options: 
     name?: string,
   ): Promise<void> {
     const onValid = (values: Values) =>
-      save(values, news.current.before ?? version).then(
+      save(values, conflict.current.before ?? version).then(
         (result) => then && leave(() => then(result)),
         (error: ApiError) => refuse(error, values),
       );

@@ -1,13 +1,13 @@
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
+import { useStrings } from '../../../components/language/useStrings';
 import { KeptPanes } from '../../../components/layout/KeptPanes';
 import { listKeyboardProps } from '../../../components/layout/keyboard';
 import { column, metrics } from '../../../components/theme/theme';
-import { useStrings } from '../../../components/language/useStrings';
 import type { List } from '../../../store/cache/lists';
+import { LoadingOrError } from './LoadingOrError';
 import { OnlineButton } from './OnlineButton';
 import { Page, type PageProps } from './Page';
-import { Waiting } from './LoadingOrError';
 
 interface Props<T> extends Pick<PageProps, 'top' | 'footer'> {
   /** Ids, or records that have one. */
@@ -29,7 +29,7 @@ export function useListEnds(list: List<unknown>, empty: ReactElement) {
   const loadMore = useEffectEvent(() => more?.load());
   useEffect(() => void (isDrained && loadMore()), [isDrained]);
   return {
-    empty: data && !more ? empty : <Waiting on={list} />,
+    empty: data && !more ? empty : <LoadingOrError on={list} />,
     footer: more && (
       <OnlineButton kind="secondary" label={strings.showMore} busy={more.isLoading} onPress={more.load} />
     ),

@@ -3,15 +3,15 @@ import { useContext } from 'react';
 import { SECOND } from '../../../../domain/time';
 import { Notice } from '../../../components/feedback/Notice';
 import { OfflineBanner } from '../../../components/feedback/OfflineBanner';
+import { TextTroubleBanner } from '../../../components/feedback/TextTroubleBanner';
 import { Screen, type ScreenProps } from '../../../components/layout/Screen';
 import { IsBesideContext } from '../../../components/layout/SplitView';
-import { TextTroubleBanner } from '../../../components/feedback/TextTroubleBanner';
-import { useNow } from '../../../store/device/clock';
 import { useIsOffline } from '../../../store/api/connectivity';
 import { useHeardAt } from '../../../store/cache/live';
-import { useKnownMe } from '../../../store/queries/profile';
 import type { Loadable } from '../../../store/cache/records';
-import { Waiting } from './LoadingOrError';
+import { useNow } from '../../../store/device/clock';
+import { useKnownMe } from '../../../store/queries/profile';
+import { LoadingOrError } from './LoadingOrError';
 
 export interface PageProps extends Omit<ScreenProps, 'hasTabBar'> {
   /** The data on screen, whose age the offline banner gives. */
@@ -61,10 +61,10 @@ export function Page({ shows, error, top, footer, ...screen }: PageProps) {
 }
 
 /** The whole page, while its data is missing. */
-export function WaitingPage({ on }: { on: Loadable }) {
+export function LoadingPage({ on }: { on: Loadable }) {
   return (
     <Page>
-      <Waiting on={on} />
+      <LoadingOrError on={on} />
     </Page>
   );
 }

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import { Button } from '../../../components/controls/Button';
-import { Dialog } from '../../../components/layout/Dialog';
-import { Wrap } from '../../../components/layout/containers';
-import { Heading, Text } from '../../../components/theme/Text';
 import { useStrings } from '../../../components/language/useStrings';
+import { Wrap } from '../../../components/layout/containers';
+import { Dialog } from '../../../components/layout/Dialog';
+import { Heading, Text } from '../../../components/theme/Text';
 import { dismissQuestion, useQuestion } from '../../../store/ui/question';
 
 export function QuestionDialog() {

@@ -2,32 +2,30 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { fields } from '../../../../domain/fields';
 import type { ConsumerRecord } from '../../../../domain/schemas/account';
 import { Button } from '../../../components/controls/Button';
-import { ChargeSlip } from '../../../components/records/ChargeCard';
 import { Choices } from '../../../components/controls/Choices';
+import { Loading } from '../../../components/feedback/Loading';
 import { FormField } from '../../../components/forms/FormField';
-import { Stack } from '../../../components/layout/containers';
-import { Loading } from '../../../components/feedback/EmptyState';
 import { useStrings } from '../../../components/language/useStrings';
-import { useAddresses } from '../../../store/queries/addresses';
+import { Stack } from '../../../components/layout/containers';
+import { ChargeCard } from '../../../components/records/ChargeCard';
 import type { ApiError } from '../../../store/api/apiError';
+import { useAddresses } from '../../../store/queries/addresses';
 import { useCity, useCityQuery, useMayRise, useMoney } from '../../../store/queries/city';
-import { useConsumer } from '../../../store/queries/profile';
-import { ask } from '../../../store/ui/question';
 import { usePrices, useQuote, useTariffs } from '../../../store/queries/quotes';
-import { useBook, useLatestRequest } from '../../../store/queries/requests';
-import { sayOpen } from '../../../utils/format/consumers';
-import { wantedOrFirst } from '../../../utils/records/lists';
+import { useBook } from '../../../store/queries/requests';
+import { ask } from '../../../store/ui/question';
+import { describeOpenRequest } from '../../../utils/format/consumers';
 import { daysOnOffer, firstOpenVisit, visitProblem, withFullOpen, type Visit } from '../../../utils/format/visits';
+import { wantedOrFirst } from '../../../utils/records/lists';
+import type { ScreenProps } from '../../navigation/routes';
 import { AddAddressButton } from '../address/AddAddressButton';
-import { ForCaller } from '../account/ConsumerCard';
+import { ForCaller } from '../forms/ForCaller';
+import { useSaveForm } from '../forms/useSaveForm';
 import { errorText } from '../page/errorText';
 import { OnlineButton } from '../page/OnlineButton';
-import { Page, WaitingPage } from '../page/Page';
-import { usePushOffer } from '../account/usePushOffer';
-import { useSaveForm } from '../forms/useSaveForm';
-import { VisitChoices } from './VisitChoices';
-import type { ScreenProps } from '../../navigation/routes';
+import { LoadingPage, Page } from '../page/Page';
 import { SizeChoices } from './SizeChoices';
+import { VisitChoices } from './VisitChoices';
 
 /** Each choice starts at the likeliest answer, so that booking is one more tap. From then on only the user changes it. */
 function useChoice<T>(likeliest: T | undefined): [T | undefined, (value: T) => void] {
@@ -105,11 +103,11 @@ export function BookingForm({ navigation, route, caller, likeliest, openRequest,
   if (mayBeOurs && !hasAsked) setHasAsked(true);
   useEffect(() => void (hasAsked && confirmAgain()), [hasAsked]);
 
-  if (!addresses.data) return <WaitingPage on={addresses} />;
+  if (!addresses.data) return <LoadingPage on={addresses} />;
 
   const canRetry = pricing && !['area_not_served', 'too_far'].includes(pricing.error?.code ?? '');
   const openId = open?.id;
-  const alreadyOpen = caller && open ? sayOpen(strings, open) : text.alreadyOpen;
+  const alreadyOpen = caller && open ? describeOpenRequest(strings, open) : text.alreadyOpen;
   const footer = open ? (
     openId && <Button label={text.viewOpen(open.requestNo)} onPress={() => show(openId)} />
   ) : (
@@ -158,28 +156,10 @@ export function BookingForm({ navigation, route, caller, likeliest, openRequest,
         }}
       />
       {price && (
-        <ChargeSlip charge={price} currency={city.currency} isSettled={!mayRise(price)} note={strings.charge.cash} />
+        <ChargeCard charge={price} currency={city.currency} isSettled={!mayRise(price)} note={strings.charge.cash} />
       )}
       {!price && (tariffs.isFetching || quote.isFetching) && <Loading label={text.pricing} />}
       <FormField control={form.control} name="note" rule={fields.note} label={text.note} multiline />
     </Page>
-  );
-}
-
-export function NewRequestScreen(props: ScreenProps<'NewRequest'>) {
-  const loaded = useLatestRequest();
-  const { defaultAddressId } = useConsumer();
-  const offerPush = usePushOffer('resident');
-  const [latest, again] = [loaded.data, props.route.params?.again];
-  // The form takes its note only as it opens.
-  if (again && latest === undefined) return <WaitingPage on={loaded} />;
-  const repeated = latest?.id === again ? latest : undefined;
-  return (
-    <BookingForm
-      {...props}
-      likeliest={{ addressId: repeated?.addressId ?? defaultAddressId, size: latest?.tankerSize, note: repeated?.note }}
-      openRequest={latest?.closedAt === null ? latest : null}
-      onBooked={offerPush}
-    />
   );
 }

@@ -1,19 +1,18 @@
 import { useWatch } from 'react-hook-form';
-import { fields } from '../../../../domain/fields';
 import { Controlled } from '../../../components/forms/Controlled';
-import { FormField } from '../../../components/forms/FormField';
-import { Text } from '../../../components/theme/Text';
 import { useStrings } from '../../../components/language/useStrings';
+import { Text } from '../../../components/theme/Text';
 import type { ApiError } from '../../../store/api/apiError';
 import { useCity } from '../../../store/queries/city';
 import { useRequest, useRequestAction, useRequestDays } from '../../../store/queries/requests';
 import { formatVisit } from '../../../utils/format/dates';
 import { daysOnOffer, visitProblem, type Visit } from '../../../utils/format/visits';
 import type { ScreenProps } from '../../navigation/routes';
-import { OnlineButton } from '../page/OnlineButton';
-import { Page, WaitingPage } from '../page/Page';
-import { RequestHeader } from './requestCards';
+import { ReasonField } from '../forms/ReasonField';
 import { useSaveForm } from '../forms/useSaveForm';
+import { OnlineButton } from '../page/OnlineButton';
+import { LoadingPage, Page } from '../page/Page';
+import { RequestHeader } from './requestCards';
 import { VisitChoices } from './VisitChoices';
 
 /** Moves a request to another day or time, for its consumer or for staff, who must say why. */
@@ -25,7 +24,8 @@ export function PostponeScreen({
   const strings = useStrings();
   const text = strings.postpone;
   const city = useCity();
-  const [loaded, quoted] = [useRequest(params.id), useRequestDays(params.id)];
+  const loaded = useRequest(params.id);
+  const quoted = useRequestDays(params.id);
   const act = useRequestAction(params.id);
   const request = loaded.data;
   const isStaff = request?.consumer !== undefined;
@@ -34,7 +34,7 @@ export function PostponeScreen({
     { version: request?.version, mindsAnyChange: isStaff },
   );
   const visit = useWatch({ control: form.control, name: 'visit' }) ?? undefined;
-  if (!request || !quoted.data) return <WaitingPage on={request ? quoted : loaded} />;
+  if (!request || !quoted.data) return <LoadingPage on={request ? quoted : loaded} />;
 
   const days = daysOnOffer(city, quoted.data);
   const problem = visitProblem(strings, days, visit);
@@ -68,16 +68,7 @@ export function PostponeScreen({
       <Controlled control={form.control} name="visit">
         {({ onChange }) => <VisitChoices days={days} value={visit} onChange={onChange} />}
       </Controlled>
-      {isStaff && (
-        <FormField
-          control={form.control}
-          name="reason"
-          rule={fields.reason}
-          label={strings.desk.reason}
-          hint={strings.desk.reasonHint}
-          multiline
-        />
-      )}
+      {isStaff && <ReasonField control={form.control} name="reason" hint={strings.desk.reasonHint} />}
     </Page>
   );
 }

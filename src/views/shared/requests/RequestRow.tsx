@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import type { TankerRequest } from '../../../../domain/schemas/request';
-import { RequestChips } from '../../../components/feedback/Chip';
-import { Wrap } from '../../../components/layout/containers';
 import { Row } from '../../../components/controls/Row';
-import { Text } from '../../../components/theme/Text';
 import { useStrings } from '../../../components/language/useStrings';
+import { Wrap } from '../../../components/layout/containers';
+import { RequestChips } from '../../../components/records/statusChips';
+import { Text } from '../../../components/theme/Text';
 import { useCity, useMoney } from '../../../store/queries/city';
 import { useListedRequests } from '../../../store/queries/requests';
 import { nameOf } from '../../../utils/format/consumers';
@@ -42,7 +42,7 @@ export const RequestSummary = memo(function RequestSummary({ request }: { reques
   );
 });
 
-export function RequestSlip({ request }: { request: TankerRequest }) {
+export function RequestListItem({ request }: { request: TankerRequest }) {
   const navigation = useNavigation();
   return (
     <Row onPress={() => navigation.navigate('Request', { id: request.id })}>
@@ -53,5 +53,5 @@ export function RequestSlip({ request }: { request: TankerRequest }) {
 
 export const RequestRow = memo(function RequestRow({ id }: { id: string }) {
   const [request] = useListedRequests([id]);
-  return request && <RequestSlip request={request} />;
+  return request && <RequestListItem request={request} />;
 });

@@ -1,6 +1,6 @@
 import type { Quote } from '../../../../domain/schemas/request';
-import { TankerArt } from '../../../components/graphics/art';
 import { Choices } from '../../../components/controls/Choices';
+import { TankerArt } from '../../../components/graphics/art';
 import { useStrings } from '../../../components/language/useStrings';
 import { useMoney } from '../../../store/queries/city';
 import { useSize } from './useSize';

@@ -4,6 +4,7 @@ import { formatSize } from '../../../utils/format/sizes';
 
 /** Words a tanker's size in the city's unit. */
 export function useSize(): (size: number) => string {
-  const [strings, { unit }] = [useStrings(), useCity()];
+  const strings = useStrings();
+  const { unit } = useCity();
   return (size) => formatSize(strings, size, unit);
 }

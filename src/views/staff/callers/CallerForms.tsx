@@ -3,10 +3,10 @@ import type { ConsumerRecord } from '../../../../domain/schemas/account';
 import { useAddresses } from '../../../store/queries/addresses';
 import { useRequestsOf } from '../../../store/queries/consumers';
 import { wantedOrFirst } from '../../../utils/records/lists';
-import { ComplaintForm } from '../../shared/complaints/ComplaintForm';
-import { AddressForm } from '../../shared/address/AddressForm';
-import { BookingForm } from '../../shared/requests/BookingForm';
 import type { ScreenProps } from '../../navigation/routes';
+import { AddressForm } from '../../shared/address/AddressForm';
+import { ComplaintForm } from '../../shared/complaints/ComplaintForm';
+import { BookingForm } from '../../shared/requests/BookingForm';
 import { WithConsumer } from './WithConsumer';
 
 function Booking(props: ScreenProps<'NewRequest'> & { caller: ConsumerRecord }) {

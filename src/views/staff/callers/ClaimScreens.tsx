@@ -1,22 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ConsumerRecord } from '../../../../domain/schemas/account';
 import { Chip } from '../../../components/feedback/Chip';
-import { Card, Pair, Stack, Wrap } from '../../../components/layout/containers';
+import { EmptyState } from '../../../components/feedback/EmptyState';
 import { Notice } from '../../../components/feedback/Notice';
-import { Placard } from '../../../components/feedback/EmptyState';
-import { Heading, Text } from '../../../components/theme/Text';
 import { useStrings } from '../../../components/language/useStrings';
+import { Card, Pair, Stack, Wrap } from '../../../components/layout/containers';
+import { Heading, Text } from '../../../components/theme/Text';
 import { useAddresses } from '../../../store/queries/addresses';
 import { useClaims, useJudgeClaim } from '../../../store/queries/consumers';
 import { ask } from '../../../store/ui/question';
 import { readAlike } from '../../../utils/format/consumers';
 import { wantedOrFirst } from '../../../utils/records/lists';
+import type { Open, ScreenProps } from '../../navigation/routes';
 import { ConsumerCard } from '../../shared/account/ConsumerCard';
 import { ListPage } from '../../shared/page/ListPage';
 import { OnlineButton } from '../../shared/page/OnlineButton';
-import { Page, WaitingPage } from '../../shared/page/Page';
+import { LoadingPage, Page } from '../../shared/page/Page';
 import { useAction } from '../../shared/page/useAction';
-import type { Open, ScreenProps } from '../../navigation/routes';
 import { ConsumerRow } from './ConsumerRow';
 import { WithConsumer } from './WithConsumer';
 
@@ -29,7 +29,7 @@ export function ClaimsScreen({
     <ListPage
       list={useClaims()}
       row={(id) => <ConsumerRow id={id} onPress={() => open('Claim', { id })} />}
-      empty={<Placard picture="check" title={text.none} body={text.noneBody} />}
+      empty={<EmptyState picture="check" title={text.none} body={text.noneBody} />}
     />
   );
 }
@@ -74,7 +74,7 @@ function Claim({ consumer }: { consumer: ConsumerRecord }) {
   const addresses = useAddresses(id);
   const judge = useJudgeClaim();
   const action = useAction(version);
-  if (!addresses.data) return <WaitingPage on={addresses} />;
+  if (!addresses.data) return <LoadingPage on={addresses} />;
 
   function decide(verdict: 'approve' | 'refuse'): void {
     const { body, ...question } = text[verdict];

@@ -1,6 +1,6 @@
 import { Row } from '../../../components/controls/Row';
-import { Text } from '../../../components/theme/Text';
 import { useStrings } from '../../../components/language/useStrings';
+import { Text } from '../../../components/theme/Text';
 import { useListedConsumers } from '../../../store/queries/consumers';
 import { nameOf } from '../../../utils/format/consumers';
 

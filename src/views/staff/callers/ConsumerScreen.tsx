@@ -2,24 +2,24 @@ import { useNavigation } from '@react-navigation/native';
 import { Fragment, type ComponentType, type ReactNode } from 'react';
 import type { ConsumerRecord } from '../../../../domain/schemas/account';
 import { Button } from '../../../components/controls/Button';
-import { Card, Stack, Wrap } from '../../../components/layout/containers';
 import { Notice } from '../../../components/feedback/Notice';
-import { Heading, Text } from '../../../components/theme/Text';
 import { useStrings } from '../../../components/language/useStrings';
+import { Card, Stack, Wrap } from '../../../components/layout/containers';
+import { Heading, Text } from '../../../components/theme/Text';
+import type { List } from '../../../store/cache/lists';
 import { useAddresses } from '../../../store/queries/addresses';
 import { useComplaintsOf, useConsumerRecord, useRequestsOf, useSetLanguage } from '../../../store/queries/consumers';
-import type { List } from '../../../store/cache/lists';
-import { sayOpen } from '../../../utils/format/consumers';
-import { AddAddressButton } from '../../shared/address/AddAddressButton';
-import { ConsumerCard } from '../../shared/account/ConsumerCard';
-import { useListEnds } from '../../shared/page/ListPage';
-import { OnlineButton } from '../../shared/page/OnlineButton';
-import { Page, WaitingPage } from '../../shared/page/Page';
-import { RequestSlip } from '../../shared/requests/RequestRow';
-import { useAction } from '../../shared/page/useAction';
-import { Waiting } from '../../shared/page/LoadingOrError';
-import { ComplaintSlip } from '../../shared/complaints/ComplaintRow';
+import { describeOpenRequest } from '../../../utils/format/consumers';
 import type { ScreenProps } from '../../navigation/routes';
+import { ConsumerCard } from '../../shared/account/ConsumerCard';
+import { AddAddressButton } from '../../shared/address/AddAddressButton';
+import { ComplaintListItem } from '../../shared/complaints/ComplaintRow';
+import { useListEnds } from '../../shared/page/ListPage';
+import { LoadingOrError } from '../../shared/page/LoadingOrError';
+import { OnlineButton } from '../../shared/page/OnlineButton';
+import { LoadingPage, Page } from '../../shared/page/Page';
+import { useAction } from '../../shared/page/useAction';
+import { RequestListItem } from '../../shared/requests/RequestRow';
 import { TheirLanguage } from '../forms/TheirLanguage';
 
 type Props = { consumer: ConsumerRecord };
@@ -35,7 +35,7 @@ function Addresses({ consumer: { id: consumerId } }: Props) {
           <Text variant="label">{label}</Text>
           <Text selectable>{text}</Text>
         </Stack>
-      )) ?? <Waiting on={addresses} />}
+      )) ?? <LoadingOrError on={addresses} />}
       {addresses.data?.length === 0 && <Text color="muted">{strings.consumers.noneServed}</Text>}
       <AddAddressButton
         kind="plain"
@@ -47,7 +47,8 @@ function Addresses({ consumer: { id: consumerId } }: Props) {
 }
 
 function TextsLanguage({ consumer: { id, language } }: Props) {
-  const [action, save] = [useAction(), useSetLanguage(id)];
+  const action = useAction();
+  const save = useSetLanguage(id);
   return <TheirLanguage value={language} error={action.error} onChange={(next) => action.run(() => save(next))} />;
 }
 
@@ -78,12 +79,12 @@ function History({ consumer }: Props) {
       <Past
         title={strings.request.listTitle}
         list={useRequestsOf(consumer)}
-        row={(request) => <RequestSlip request={{ ...request, consumer: undefined }} />}
+        row={(request) => <RequestListItem request={{ ...request, consumer: undefined }} />}
       />
       <Past
         title={strings.complaint.listTitle}
         list={useComplaintsOf(consumer)}
-        row={(complaint) => <ComplaintSlip complaint={{ ...complaint, consumer: undefined }} />}
+        row={(complaint) => <ComplaintListItem complaint={{ ...complaint, consumer: undefined }} />}
       />
     </>
   );
@@ -95,7 +96,7 @@ function CallActions({ consumer: { id: consumerId, openRequest } }: Props) {
   const id = openRequest?.id;
   return (
     <>
-      {openRequest && <Notice tone="waiting" message={sayOpen(strings, openRequest)} />}
+      {openRequest && <Notice tone="waiting" message={describeOpenRequest(strings, openRequest)} />}
       <Wrap>
         <OnlineButton
           grow
@@ -133,7 +134,7 @@ export function ConsumerScreen({
   const strings = useStrings();
   const loaded = useConsumerRecord(id);
   const consumer = loaded.data;
-  if (!consumer) return <WaitingPage on={loaded} />;
+  if (!consumer) return <LoadingPage on={loaded} />;
   const { isDeleted, usesApp, mayJudge } = consumer;
   return (
     <Page key={id} shows={loaded} stage={`${isDeleted}`} footer={!isDeleted && <CallActions consumer={consumer} />}>

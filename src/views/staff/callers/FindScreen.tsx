@@ -1,19 +1,19 @@
 import type { RegisterRow } from '../../../../domain/schemas/account';
-import { Stack } from '../../../components/layout/containers';
 import { Row } from '../../../components/controls/Row';
-import { Placard } from '../../../components/feedback/EmptyState';
-import { Text } from '../../../components/theme/Text';
+import { EmptyState } from '../../../components/feedback/EmptyState';
 import { useStrings } from '../../../components/language/useStrings';
+import { Stack } from '../../../components/layout/containers';
+import { Text } from '../../../components/theme/Text';
 import { useConsumerSearch } from '../../../store/queries/consumers';
 import { looksLikeMobile } from '../../../utils/format/consumers';
+import type { Open, ScreenProps } from '../../navigation/routes';
+import { LoadingOrError } from '../../shared/page/LoadingOrError';
 import { OnlineButton } from '../../shared/page/OnlineButton';
 import { Page } from '../../shared/page/Page';
-import { Waiting } from '../../shared/page/LoadingOrError';
-import type { Open, ScreenProps } from '../../navigation/routes';
 import { SearchField, useSearch } from '../lists/SearchField';
 import { ConsumerRow } from './ConsumerRow';
 
-function RegisterSlip({ row, onPress }: { row: RegisterRow; onPress(): void }) {
+function RegisterListItem({ row, onPress }: { row: RegisterRow; onPress(): void }) {
   const strings = useStrings();
   return (
     <Row onPress={onPress}>
@@ -31,14 +31,14 @@ function RegisterSlip({ row, onPress }: { row: RegisterRow; onPress(): void }) {
 function Results({ q, open }: { q: string; open: Open }) {
   const text = useStrings().callers;
   const found = useConsumerSearch(q);
-  if (!found.data) return <Waiting on={found} />;
+  if (!found.data) return <LoadingOrError on={found} />;
   const { ids, rows } = found.data;
   if (ids.length + rows.length === 0) {
     const known = looksLikeMobile(q) ? { mobile: q } : { number: q };
     return (
-      <Placard picture="search" title={text.nobody} body={text.nobodyBody}>
+      <EmptyState picture="search" title={text.nobody} body={text.nobodyBody}>
         <OnlineButton icon="add" label={text.register} onPress={() => open('NewCaller', { known })} />
-      </Placard>
+      </EmptyState>
     );
   }
   return (
@@ -48,7 +48,7 @@ function Results({ q, open }: { q: string; open: Open }) {
       ))}
       {rows.length > 0 && <Text variant="label">{text.onRegister}</Text>}
       {rows.map((known) => (
-        <RegisterSlip key={known.number} row={known} onPress={() => open('NewCaller', { known })} />
+        <RegisterListItem key={known.number} row={known} onPress={() => open('NewCaller', { known })} />
       ))}
     </Stack>
   );
@@ -66,7 +66,7 @@ export function FindScreen({
     <Page>
       <SearchField label={text.search} search={search} inputMode="text" autoFocus />
       {q && <Results q={q} open={open} />}
-      {search.typed.trim() === '' && <Placard picture="phone" title={text.start} body={text.startBody} />}
+      {search.typed.trim() === '' && <EmptyState picture="phone" title={text.start} body={text.startBody} />}
     </Page>
   );
 }

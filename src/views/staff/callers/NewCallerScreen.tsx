@@ -1,22 +1,20 @@
 import { useState } from 'react';
-import { fields } from '../../../../domain/fields';
 import type { Language } from '../../../../domain/words';
 import { Button } from '../../../components/controls/Button';
 import { Controlled } from '../../../components/forms/Controlled';
-import { FormField } from '../../../components/forms/FormField';
-import { Heading } from '../../../components/theme/Text';
 import { useStrings } from '../../../components/language/useStrings';
+import { Heading } from '../../../components/theme/Text';
 import { useRegisterCaller } from '../../../store/queries/consumers';
+import type { ScreenProps } from '../../navigation/routes';
 import {
   AddressFields,
   SaveWithPinButton,
   toAddressInput,
   type AddressValues,
 } from '../../shared/address/AddressFields';
-import { Page } from '../../shared/page/Page';
-import { BillNumberField, NameField } from '../../shared/forms/personFields';
+import { BillNumberField, MobileField, NameField } from '../../shared/forms/personFields';
 import { useSaveForm } from '../../shared/forms/useSaveForm';
-import type { ScreenProps } from '../../navigation/routes';
+import { Page } from '../../shared/page/Page';
 import { TheirLanguage } from '../forms/TheirLanguage';
 
 export function NewCallerScreen({ navigation, route: { params } }: ScreenProps<'NewCaller'>) {
@@ -59,15 +57,7 @@ export function NewCallerScreen({ navigation, route: { params } }: ScreenProps<'
         )
       }
     >
-      <FormField
-        control={control}
-        name="mobile"
-        rule={fields.mobile}
-        label={text.mobile}
-        hint={text.mobileHint}
-        inputMode="tel"
-        autoComplete="off"
-      />
+      <MobileField control={control} name="mobile" label={text.mobile} hint={text.mobileHint} autoComplete="off" />
       <NameField control={control} name="name" label={text.name} autoComplete="off" />
       <BillNumberField control={control} name="existingConsumerNo" label={text.billNo} autoComplete="off" />
       <Controlled control={control} name="language">

@@ -1,19 +1,19 @@
 import { Fragment, type ReactNode } from 'react';
 import type { ConsumerRecord } from '../../../../domain/schemas/account';
-import { Placard } from '../../../components/feedback/EmptyState';
+import { EmptyState } from '../../../components/feedback/EmptyState';
 import { useStrings } from '../../../components/language/useStrings';
 import { useConsumerRecord } from '../../../store/queries/consumers';
-import { Page, WaitingPage } from '../../shared/page/Page';
+import { LoadingPage, Page } from '../../shared/page/Page';
 
 /** A form about a consumer, once their record has loaded. Nothing typed for one is kept for another. */
 export function WithConsumer({ id = '', children }: { id?: string; children(consumer: ConsumerRecord): ReactNode }) {
   const strings = useStrings();
   const loaded = useConsumerRecord(id);
-  if (!loaded.data) return <WaitingPage on={loaded} />;
+  if (!loaded.data) return <LoadingPage on={loaded} />;
   if (!loaded.data.isDeleted) return <Fragment key={id}>{children(loaded.data)}</Fragment>;
   return (
     <Page>
-      <Placard picture="user" title={strings.consumers.deleted} />
+      <EmptyState picture="user" title={strings.consumers.deleted} />
     </Page>
   );
 }

@@ -9,21 +9,13 @@ import { useCity } from '../../../store/queries/city';
 import { useFleet, useSaveToFleet } from '../../../store/queries/fleet';
 import { sizeOptions } from '../../../utils/format/sizes';
 import type { ScreenProps } from '../../navigation/routes';
-import { OnlineButton } from '../../shared/page/OnlineButton';
-import { Page, WaitingPage } from '../../shared/page/Page';
-import { NameField } from '../../shared/forms/personFields';
+import { MobileField, NameField } from '../../shared/forms/personFields';
 import { useSaveForm } from '../../shared/forms/useSaveForm';
-import { Members } from '../forms/CrewChoice';
+import { OnlineButton } from '../../shared/page/OnlineButton';
+import { LoadingPage, Page } from '../../shared/page/Page';
+import { ActiveField } from '../forms/ActiveField';
+import { CrewChoice } from '../forms/CrewChoice';
 import { TheirLanguage } from '../forms/TheirLanguage';
-
-export function StatusChoice(field: { value: boolean; onChange(value: boolean): void; hint?: string }) {
-  const text = useStrings().fleet;
-  const options = [
-    { value: true, label: text.active },
-    { value: false, label: text.inactive },
-  ];
-  return <Choices label={text.status} hint={text.statusHint} options={options} {...field} />;
-}
 
 /** The form and the page around it, for either kind of member. */
 function useMemberForm<Values extends TankerInput | DriverInput>(
@@ -74,7 +66,7 @@ function TankerForm({ saved, drivers, wanted }: { saved?: Tanker; drivers: Drive
       {offered.length > 0 && (
         <Controlled control={form.control} name="driverId">
           {({ value, onChange }) => (
-            <Members
+            <CrewChoice
               label={text.usualDriver}
               filterLabel={strings.desk.findDriver}
               options={[
@@ -87,11 +79,7 @@ function TankerForm({ saved, drivers, wanted }: { saved?: Tanker; drivers: Drive
           )}
         </Controlled>
       )}
-      {saved && (
-        <Controlled control={form.control} name="active">
-          {(field) => <StatusChoice {...field} />}
-        </Controlled>
-      )}
+      {saved && <ActiveField control={form.control} name="active" />}
     </Page>
   );
 }
@@ -104,22 +92,11 @@ function DriverForm({ saved }: { saved?: Driver }) {
   return (
     <Page {...form.page}>
       <NameField control={form.control} name="name" label={text.driverName} />
-      <FormField
-        control={form.control}
-        name="phone"
-        rule={fields.mobile}
-        label={text.driverPhone}
-        hint={text.driverPhoneHint}
-        inputMode="tel"
-      />
+      <MobileField control={form.control} name="phone" label={text.driverPhone} hint={text.driverPhoneHint} />
       <Controlled control={form.control} name="language">
         {(field) => <TheirLanguage {...field} />}
       </Controlled>
-      {saved && (
-        <Controlled control={form.control} name="active">
-          {(field) => <StatusChoice {...field} />}
-        </Controlled>
-      )}
+      {saved && <ActiveField control={form.control} name="active" />}
     </Page>
   );
 }
@@ -133,7 +110,7 @@ export function TankerScreen({ route: { params } }: ScreenProps<'Tanker'>) {
       saved={fleet.data.tankers.find(({ id }) => id === params?.id)}
     />
   ) : (
-    <WaitingPage on={fleet} />
+    <LoadingPage on={fleet} />
   );
 }
 
@@ -142,6 +119,6 @@ export function DriverScreen({ route: { params } }: ScreenProps<'Driver'>) {
   return fleet.data ? (
     <DriverForm saved={fleet.data.drivers.find(({ id }) => id === params?.id)} />
   ) : (
-    <WaitingPage on={fleet} />
+    <LoadingPage on={fleet} />
   );
 }

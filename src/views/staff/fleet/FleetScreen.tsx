@@ -1,14 +1,14 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
-import { Chip } from '../../../components/feedback/Chip';
 import { FilterTabs } from '../../../components/controls/FilterTabs';
-import { Wrap } from '../../../components/layout/containers';
 import { Row } from '../../../components/controls/Row';
-import { Placard } from '../../../components/feedback/EmptyState';
-import { Text } from '../../../components/theme/Text';
+import { Chip } from '../../../components/feedback/Chip';
+import { EmptyState } from '../../../components/feedback/EmptyState';
 import { useStrings } from '../../../components/language/useStrings';
-import { useFleet } from '../../../store/queries/fleet';
+import { Wrap } from '../../../components/layout/containers';
+import { Text } from '../../../components/theme/Text';
 import { pickFile } from '../../../store/device/files';
+import { useFleet } from '../../../store/queries/fleet';
 import { imports } from '../../../utils/strings/imports';
 import { ListPage } from '../../shared/page/ListPage';
 import { OnlineButton } from '../../shared/page/OnlineButton';
@@ -53,7 +53,7 @@ export function FleetScreen() {
           <Text color="muted">{detail}</Text>
         </Row>
       )}
-      empty={<Placard picture={kind.icon} title={kind.none} body={text.noneBody} />}
+      empty={<EmptyState picture={kind.icon} title={kind.none} body={text.noneBody} />}
       footer={
         <Wrap>
           {pickFile && (

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { compactNumber } from '../../../../domain/numbers';
 import { Choices, type Option } from '../../../components/controls/Choices';
-import { useKeys } from '../../../components/controls/shortcuts';
+import { useShortcuts } from '../../../components/controls/shortcuts';
 import { TextField } from '../../../components/forms/TextField';
 import { useStrings } from '../../../components/language/useStrings';
 
@@ -10,7 +10,7 @@ import { useStrings } from '../../../components/language/useStrings';
 const MOST_SHOWN = 9;
 const searchKey = (text: string): string => compactNumber(text).toLowerCase();
 
-interface MembersProps {
+interface Props {
   label: string;
   filterLabel: string;
   options: Option<string>[];
@@ -19,11 +19,11 @@ interface MembersProps {
   none?: string;
   add?: ReactNode;
   /** The keys 1 to 9 choose among those shown. */
-  hasKeys?: boolean;
+  hasShortcuts?: boolean;
 }
 
 /** A choice of one tanker or driver. */
-export function Members({ filterLabel, options, none, add, hasKeys = false, ...choice }: MembersProps) {
+export function CrewChoice({ filterLabel, options, none, add, hasShortcuts = false, ...choice }: Props) {
   const strings = useStrings();
   const [typed, setTyped] = useState('');
   const matches = options.filter(({ label, detail = '' }) => searchKey(label + detail).includes(searchKey(typed)));
@@ -31,7 +31,7 @@ export function Members({ filterLabel, options, none, add, hasKeys = false, ...c
     (option) => option.value === choice.value || matches.slice(0, MOST_SHOWN).includes(option),
   );
   const keys = shown.map(({ value }, index) => [index + 1, () => choice.onChange(value)]);
-  useKeys(Object.fromEntries(keys), useIsFocused() && hasKeys);
+  useShortcuts(Object.fromEntries(keys), useIsFocused() && hasShortcuts);
   return (
     <>
       <Choices {...choice} options={shown} hint={options.length === 0 ? none : undefined} />

@@ -12,7 +12,8 @@ interface Props {
 
 /** The language of a caller's or a driver's texts, where the city has a choice. */
 export function TheirLanguage({ value, ...field }: Props) {
-  const [text, { languages }] = [useStrings().desk, useCity()];
+  const text = useStrings().desk;
+  const { languages } = useCity();
   if (languages.length < 2) return null;
   return (
     <Choices

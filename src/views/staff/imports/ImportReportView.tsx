@@ -3,8 +3,8 @@ import { groupThousands } from '../../../../domain/numbers';
 import type { ImportReport, ImportSample } from '../../../../domain/schemas/imports';
 import { Button } from '../../../components/controls/Button';
 import { Chip } from '../../../components/feedback/Chip';
-import { Stack, Wrap } from '../../../components/layout/containers';
 import { Notice } from '../../../components/feedback/Notice';
+import { Stack, Wrap } from '../../../components/layout/containers';
 import { Table, type Column } from '../../../components/table/Table';
 import { Heading, Text } from '../../../components/theme/Text';
 import { imports as text } from '../../../utils/strings/imports';
@@ -23,7 +23,7 @@ export function ImportReportView({ name, report, isDone, onDownload }: Props) {
   const labels = isDone ? text.outcomes : text.planned;
   const columns: Column<ImportSample & { id: string }>[] = [
     { title: text.line, width: 70, cell: ({ line }) => text.lineNo(line) },
-    ...report.columns.map((title, place) => ({ title, width: 130, cell: ({ cells }: ImportSample) => cells[place] })),
+    ...report.columns.map((title, index) => ({ title, width: 130, cell: ({ cells }: ImportSample) => cells[index] })),
     {
       title: text.outcome,
       width: 220,

@@ -3,14 +3,14 @@ import { View } from 'react-native';
 import { Button } from '../../../components/controls/Button';
 import { TextField } from '../../../components/forms/TextField';
 import { useStrings } from '../../../components/language/useStrings';
-import { useSettled } from '../../../store/device/clock';
+import { useDebounced } from '../../../store/device/clock';
 
 const TYPING_PAUSE = 250;
 
 /** What is typed, and `q`, what to search for once the typing pauses. */
 export function useSearch() {
   const [typed, setTyped] = useState('');
-  const settled = useSettled(typed.trim(), TYPING_PAUSE);
+  const settled = useDebounced(typed.trim(), TYPING_PAUSE);
   return { typed, setTyped, q: (typed && settled) || undefined };
 }
 

@@ -4,9 +4,9 @@ import { KeptPanes } from '../../../components/layout/KeptPanes';
 import { Table, type TableProps } from '../../../components/table/Table';
 import { metrics } from '../../../components/theme/theme';
 import type { List } from '../../../store/cache/lists';
+import { useOpenId } from '../../navigation/panels';
 import { useListEnds } from '../../shared/page/ListPage';
 import { Page } from '../../shared/page/Page';
-import { useOpenId } from '../../navigation/panels';
 
 interface Props<T> extends Pick<TableProps<T>, 'columns' | 'items' | 'summary' | 'onOpen' | 'selection' | 'header'> {
   list: List<unknown>;

@@ -36,7 +36,9 @@ export function SlotFilter(choice: Choice<Slot>) {
 }
 
 export function SizeFilter(choice: Choice<number>) {
-  const [strings, sizeOf, { sizes }] = [useStrings(), useSize(), useCity()];
+  const strings = useStrings();
+  const sizeOf = useSize();
+  const { sizes } = useCity();
   const options = [
     { value: undefined, label: strings.queue.anySize },
     ...sizes.map((value) => ({ value, label: sizeOf(value) })),

@@ -1,14 +1,14 @@
 import { StyleSheet } from 'react-native';
-import { Placard } from '../../../components/feedback/EmptyState';
+import { EmptyState } from '../../../components/feedback/EmptyState';
+import { useStrings } from '../../../components/language/useStrings';
 import { Text } from '../../../components/theme/Text';
 import { column, metrics } from '../../../components/theme/theme';
-import { useStrings } from '../../../components/language/useStrings';
 import { useRequests } from '../../../store/queries/requests';
 import { formatSpan } from '../../../utils/format/reports';
 import { reports } from '../../../utils/strings/reports';
+import type { ScreenProps } from '../../navigation/routes';
 import { ListPage } from '../../shared/page/ListPage';
 import { RequestRow } from '../../shared/requests/RequestRow';
-import type { ScreenProps } from '../../navigation/routes';
 
 export const figureOptions = ({ route }: Pick<ScreenProps<'Figure'>, 'route'>) => ({
   title: reports.lists[route.params.figure],
@@ -33,7 +33,7 @@ export function FigureScreen({ route: { params } }: ScreenProps<'Figure'>) {
         </Text>
       }
       row={(id) => <RequestRow id={id} />}
-      empty={<Placard picture="list" title={reports.noRequests} />}
+      empty={<EmptyState picture="list" title={reports.noRequests} />}
     />
   );
 }

@@ -2,23 +2,23 @@ import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { FilterTabs } from '../../../components/controls/FilterTabs';
+import { EmptyState } from '../../../components/feedback/EmptyState';
+import { useStrings } from '../../../components/language/useStrings';
 import { Card, Stack, Wrap } from '../../../components/layout/containers';
-import { Placard } from '../../../components/feedback/EmptyState';
 import { LEAST_TABLE_WIDTH, Table } from '../../../components/table/Table';
 import { Heading, Text } from '../../../components/theme/Text';
 import { metrics } from '../../../components/theme/theme';
-import { useStrings } from '../../../components/language/useStrings';
-import { useMoney } from '../../../store/queries/city';
 import { saveCsv } from '../../../store/device/files';
+import { useMoney } from '../../../store/queries/city';
 import { readReportCsv, useReport } from '../../../store/queries/reports';
 import { formatMoment } from '../../../utils/format/dates';
 import { formatSpan, LEAST_OFTEN } from '../../../utils/format/reports';
 import { reports as text } from '../../../utils/strings/reports';
+import type { Open } from '../../navigation/routes';
+import { LoadingOrError } from '../../shared/page/LoadingOrError';
 import { OnlineButton } from '../../shared/page/OnlineButton';
 import { Page } from '../../shared/page/Page';
 import { useAction } from '../../shared/page/useAction';
-import { Waiting } from '../../shared/page/LoadingOrError';
-import type { Open } from '../../navigation/routes';
 import { columnsOf, linesOf, Tiles, type Grouping } from './reportRows';
 import { Trend } from './Trend';
 import { usePeriod } from './usePeriod';
@@ -30,7 +30,10 @@ interface Props {
 }
 
 export function Reports({ open, hydrant }: Props) {
-  const [strings, money, period, download] = [useStrings(), useMoney(), usePeriod(), useAction()];
+  const strings = useStrings();
+  const money = useMoney();
+  const period = usePeriod();
+  const download = useAction();
   const isNarrow = useWindowDimensions().width < LEAST_TABLE_WIDTH;
   const [by, setBy] = useState<Grouping>('day');
   const query = { ...period.span, by, hydrantId: hydrant?.id };
@@ -98,7 +101,9 @@ export function Reports({ open, hydrant }: Props) {
         columns={columnsOf({ by, money, open }, isNarrow)}
         items={shown && (isNarrow ? shown.rows : [...shown.rows, shown.total])}
         header={header}
-        empty={data ? <Placard picture="chart" title={text.none} body={text.noneBody} /> : <Waiting on={report} />}
+        empty={
+          data ? <EmptyState picture="chart" title={text.none} body={text.noneBody} /> : <LoadingOrError on={report} />
+        }
         footer={
           shown && (
             <Text variant="small" color="muted" style={styles.notes}>

@@ -1,12 +1,13 @@
 import type { ReportRow } from '../../../../domain/schemas/report';
 import { BarChart } from '../../../components/graphics/BarChart';
-import { Pair } from '../../../components/layout/containers';
 import { useStrings } from '../../../components/language/useStrings';
+import { Pair } from '../../../components/layout/containers';
 import { formatDay } from '../../../utils/format/dates';
 import { reports } from '../../../utils/strings/reports';
 
 export function Trend({ days }: { days: ReportRow[] }) {
-  const [strings, text] = [useStrings(), reports.charts];
+  const strings = useStrings();
+  const text = reports.charts;
   const chart = { names: days.map(({ key }) => formatDay(strings, key)), describe: text.describe };
   return (
     <Pair least={280}>

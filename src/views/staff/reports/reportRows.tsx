@@ -2,8 +2,8 @@
 import { StyleSheet, View } from 'react-native';
 import { groupThousands } from '../../../../domain/numbers';
 import type { Figure, Report, ReportQuery, ReportRow } from '../../../../domain/schemas/report';
-import { Chip } from '../../../components/feedback/Chip';
 import { FigureLink } from '../../../components/controls/FigureLink';
+import { Chip } from '../../../components/feedback/Chip';
 import { Stack, Wrap } from '../../../components/layout/containers';
 import type { Column } from '../../../components/table/Table';
 import { Text } from '../../../components/theme/Text';
@@ -60,7 +60,8 @@ function valueOf({ line, money }: Props, measure: Measure): string {
 
 function Value({ measure, isTile, ...props }: Props & { measure: Measure; isTile?: boolean }) {
   const { line, open } = props;
-  const [title, value] = [reports.figures[measure], valueOf(props, measure)];
+  const title = reports.figures[measure];
+  const value = valueOf(props, measure);
   const figure: Figure = measure === 'cashDue' || measure === 'medianHours' ? 'delivered' : measure;
   // No filter finds the trips that have no driver or clerk on record.
   const hasRequests = line.id !== '' && Boolean(line[figure]);

@@ -1,7 +1,7 @@
 import { useState } from 'react';
+import { Select } from '../../../components/controls/Select';
 import { DatePicker } from '../../../components/forms/DatePicker';
 import { Wrap } from '../../../components/layout/containers';
-import { Select } from '../../../components/controls/Select';
 import { Text } from '../../../components/theme/Text';
 import { useCity } from '../../../store/queries/city';
 import { periodsUpTo, withEnd, type Span } from '../../../utils/format/reports';

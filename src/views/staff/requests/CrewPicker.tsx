@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import type { Driver, Tanker } from '../../../../domain/schemas/fleet';
 import type { CrewInput } from '../../../../domain/schemas/request';
 import { Button } from '../../../components/controls/Button';
-import { Card } from '../../../components/layout/containers';
 import { useStrings } from '../../../components/language/useStrings';
+import { Card } from '../../../components/layout/containers';
 import { useFleet } from '../../../store/queries/fleet';
 import type { KnownRequest } from '../../../utils/format/timeline';
-import { Waiting } from '../../shared/page/LoadingOrError';
+import { LoadingOrError } from '../../shared/page/LoadingOrError';
 import { useSize } from '../../shared/requests/useSize';
-import { Members } from '../forms/CrewChoice';
+import { CrewChoice } from '../forms/CrewChoice';
 
 interface Props {
   request: KnownRequest;
@@ -26,7 +26,7 @@ export function CrewPicker({ request, crew, onChange, children }: Props) {
   const text = strings.desk;
   const navigation = useNavigation();
   const fleet = useFleet(hydrantId);
-  if (!fleet.data) return <Waiting on={fleet} />;
+  if (!fleet.data) return <LoadingOrError on={fleet} />;
 
   const trip = ({ outOn }: Tanker | Driver) => (outOn && outOn !== request.requestNo ? text.outOn(outOn) : undefined);
   const offered = <Member extends Tanker | Driver>(members: Member[]): Member[] =>
@@ -44,13 +44,13 @@ export function CrewPicker({ request, crew, onChange, children }: Props) {
 
   return (
     <Card>
-      <Members
+      <CrewChoice
         label={text.tankerOf(sizeOf(size))}
         filterLabel={text.findTanker}
         options={tankers.map((tanker) => ({ value: tanker.id, label: tanker.plateNo, detail: trip(tanker) }))}
         value={crew.tankerId}
         onChange={chooseTanker}
-        hasKeys
+        hasShortcuts
         none={text.noTankers}
         add={
           <Button
@@ -61,7 +61,7 @@ export function CrewPicker({ request, crew, onChange, children }: Props) {
           />
         }
       />
-      <Members
+      <CrewChoice
         label={strings.request.driver}
         filterLabel={text.findDriver}
         options={drivers.map((driver) => ({

@@ -1,14 +1,14 @@
 import { fields, type FieldRule } from '../../../../domain/fields';
 import { Button } from '../../../components/controls/Button';
-import { Dialog } from '../../../components/layout/Dialog';
-import { FormField } from '../../../components/forms/FormField';
-import { Wrap } from '../../../components/layout/containers';
 import { Notice } from '../../../components/feedback/Notice';
-import { Heading, Text } from '../../../components/theme/Text';
+import { FormField } from '../../../components/forms/FormField';
 import { useStrings } from '../../../components/language/useStrings';
+import { Wrap } from '../../../components/layout/containers';
+import { Dialog } from '../../../components/layout/Dialog';
+import { Heading, Text } from '../../../components/theme/Text';
 import type { KnownRequest } from '../../../utils/format/timeline';
-import { OnlineButton } from '../../shared/page/OnlineButton';
 import { useSaveForm } from '../../shared/forms/useSaveForm';
+import { OnlineButton } from '../../shared/page/OnlineButton';
 
 const codeOrNone: FieldRule = {
   ...fields.deliveryCode,

@@ -1,26 +1,25 @@
 import { useState, type ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
-import { fields } from '../../../../domain/fields';
 import type { BulkResult } from '../../../../domain/schemas/admin';
 import { Button } from '../../../components/controls/Button';
-import { Controlled } from '../../../components/forms/Controlled';
-import { FormField } from '../../../components/forms/FormField';
-import { Card, Stack } from '../../../components/layout/containers';
 import { Notice } from '../../../components/feedback/Notice';
-import { Text } from '../../../components/theme/Text';
+import { Controlled } from '../../../components/forms/Controlled';
 import { FieldNote } from '../../../components/forms/TextField';
 import { useStrings } from '../../../components/language/useStrings';
+import { Card, Stack } from '../../../components/layout/containers';
+import { Text } from '../../../components/theme/Text';
 import { actOnMany, useSelection } from '../../../store/queries/bulk';
 import { useCity } from '../../../store/queries/city';
 import { useListedRequests, useRequestAction } from '../../../store/queries/requests';
 import type { KnownRequest } from '../../../utils/format/timeline';
 import { daysOnOffer, type Visit } from '../../../utils/format/visits';
+import type { ScreenProps } from '../../navigation/routes';
+import { ReasonField } from '../../shared/forms/ReasonField';
+import { useSaveForm } from '../../shared/forms/useSaveForm';
 import { OnlineButton } from '../../shared/page/OnlineButton';
 import { Page } from '../../shared/page/Page';
 import { RequestHeader } from '../../shared/requests/requestCards';
-import { useSaveForm } from '../../shared/forms/useSaveForm';
 import { VisitChoices } from '../../shared/requests/VisitChoices';
-import type { ScreenProps } from '../../navigation/routes';
 
 const blank = { hydrantId: '', anyway: false, visit: null as Visit | null, reason: '' };
 
@@ -55,7 +54,8 @@ function Refusals({ refused }: Pick<BulkResult, 'refused'>) {
 
 /** Acts on one request, or on those that are ticked in the list. */
 export function MoveScreen({ navigation, route: { params }, destination }: Props) {
-  const [strings, { action, id }] = [useStrings(), params];
+  const strings = useStrings();
+  const { action, id } = params;
   const text = strings.move;
   const city = useCity();
   const ticked = useSelection(({ ids }) => ids);
@@ -127,16 +127,7 @@ export function MoveScreen({ navigation, route: { params }, destination }: Props
           )}
         </Controlled>
       )}
-      {action !== 'accept' && (
-        <FormField
-          control={control}
-          name="reason"
-          rule={fields.reason}
-          label={strings.desk.reason}
-          hint={text.reasonHint}
-          multiline
-        />
-      )}
+      {action !== 'accept' && <ReasonField control={control} name="reason" hint={text.reasonHint} />}
     </Page>
   );
 }

@@ -1,13 +1,12 @@
-import { fields } from '../../../../domain/fields';
-import { FormField } from '../../../components/forms/FormField';
-import { Card } from '../../../components/layout/containers';
 import { useStrings } from '../../../components/language/useStrings';
+import { Card } from '../../../components/layout/containers';
 import { useRequest, useRequestAction } from '../../../store/queries/requests';
 import type { ScreenProps } from '../../navigation/routes';
-import { OnlineButton } from '../../shared/page/OnlineButton';
-import { Page, WaitingPage } from '../../shared/page/Page';
-import { CrewCard, DeliveryFacts, RequestHeader } from '../../shared/requests/requestCards';
+import { ReasonField } from '../../shared/forms/ReasonField';
 import { useSaveForm } from '../../shared/forms/useSaveForm';
+import { OnlineButton } from '../../shared/page/OnlineButton';
+import { LoadingPage, Page } from '../../shared/page/Page';
+import { CrewCard, DeliveryFacts, RequestHeader } from '../../shared/requests/requestCards';
 import { useMoveOn } from './useMoveOn';
 
 /** Rejects a request, or recalls its trip. */
@@ -19,7 +18,7 @@ export function ReasonScreen({ navigation, route: { name, params } }: ScreenProp
   const loaded = useRequest(params.id);
   const act = useRequestAction(params.id);
   const form = useSaveForm({ reason: '' }, { version: loaded.data?.version, mindsAnyChange: true });
-  if (!loaded.data) return <WaitingPage on={loaded} />;
+  if (!loaded.data) return <LoadingPage on={loaded} />;
 
   const send = () => form.submit((values, version) => act({ action, ...values, version }), moveOn);
   return (
@@ -32,13 +31,10 @@ export function ReasonScreen({ navigation, route: { name, params } }: ScreenProp
       <Card>
         <DeliveryFacts request={loaded.data} />
       </Card>
-      <FormField
+      <ReasonField
         control={form.control}
         name="reason"
-        rule={fields.reason}
-        label={text.reason}
         hint={action === 'reject' ? text.reasonHint : text.recallHint}
-        multiline
         autoFocus
       />
     </Page>

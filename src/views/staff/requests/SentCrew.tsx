@@ -1,7 +1,7 @@
 import { Button } from '../../../components/controls/Button';
-import { Fact } from '../../../components/layout/containers';
 import { Notice } from '../../../components/feedback/Notice';
 import { useStrings } from '../../../components/language/useStrings';
+import { Fact } from '../../../components/layout/containers';
 import { useFleet } from '../../../store/queries/fleet';
 import type { KnownRequest } from '../../../utils/format/timeline';
 import { OnlineButton } from '../../shared/page/OnlineButton';

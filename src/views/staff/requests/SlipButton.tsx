@@ -1,6 +1,6 @@
 import { Button } from '../../../components/controls/Button';
-import { giveSlip, slipIs, type Slip } from '../../../components/records/tripSlip';
 import { useStrings } from '../../../components/language/useStrings';
+import { printOrShareSlip, slipAction, type Slip } from '../../../components/records/tripSlip';
 import { useMoney } from '../../../store/queries/city';
 import { formatVisit } from '../../../utils/format/dates';
 import type { KnownRequest } from '../../../utils/format/timeline';
@@ -8,8 +8,11 @@ import { useSize } from '../../shared/requests/useSize';
 
 /** The trip on paper, for a driver who has no phone. */
 export function SlipButton({ request }: { request: KnownRequest }) {
-  const [strings, money, sizeOf] = [useStrings(), useMoney(), useSize()];
-  const [text, titles] = [strings.desk.slip, strings.queue.columns];
+  const strings = useStrings();
+  const money = useMoney();
+  const sizeOf = useSize();
+  const text = strings.desk.slip;
+  const titles = strings.queue.columns;
   const facts: Slip['facts'] = [
     [titles.address, request.addressSnapshot],
     [text.note, request.note],
@@ -24,5 +27,5 @@ export function SlipButton({ request }: { request: KnownRequest }) {
     facts: facts.filter(([, value]) => value !== ''),
     foot: text.code,
   };
-  return <Button kind="secondary" label={text[slipIs]} onPress={() => giveSlip(slip)} />;
+  return <Button kind="secondary" label={text[slipAction]} onPress={() => printOrShareSlip(slip)} />;
 }

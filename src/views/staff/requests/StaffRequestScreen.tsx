@@ -4,38 +4,38 @@ import type { RequestAction } from '../../../../domain/requestStatus';
 import type { Point } from '../../../../domain/schemas/common';
 import type { CrewInput } from '../../../../domain/schemas/request';
 import { Button, type ButtonProps } from '../../../components/controls/Button';
-import { ChargeSlip } from '../../../components/records/ChargeCard';
-import { hasKeys, useKeys } from '../../../components/controls/shortcuts';
-import { Card, Wrap } from '../../../components/layout/containers';
-import { PinMap } from '../../../components/map/PinMap';
+import { hasShortcuts, useShortcuts } from '../../../components/controls/shortcuts';
 import { Notice } from '../../../components/feedback/Notice';
-import { IsBesideContext } from '../../../components/layout/SplitView';
-import { Text } from '../../../components/theme/Text';
-import { Timeline } from '../../../components/records/Timeline';
 import { useStrings } from '../../../components/language/useStrings';
+import { Card, Wrap } from '../../../components/layout/containers';
+import { IsBesideContext } from '../../../components/layout/SplitView';
+import { PinMap } from '../../../components/map/PinMap';
+import { ChargeCard } from '../../../components/records/ChargeCard';
+import { Timeline } from '../../../components/records/Timeline';
+import { Text } from '../../../components/theme/Text';
 import type { ApiError } from '../../../store/api/apiError';
-import { useCity } from '../../../store/queries/city';
-import { useMapCity } from '../../../store/queries/places';
 import { useIsOffline } from '../../../store/api/connectivity';
+import { useCity } from '../../../store/queries/city';
 import { useFleetAhead } from '../../../store/queries/fleet';
+import { useMapCity } from '../../../store/queries/places';
 import { useKnownMe } from '../../../store/queries/profile';
-import { ask } from '../../../store/ui/question';
 import { useListedRequests, useRequest, useRequestAction, type ActionInput } from '../../../store/queries/requests';
+import { ask } from '../../../store/ui/question';
 import { formatVisit } from '../../../utils/format/dates';
 import { timelineOf, type KnownRequest } from '../../../utils/format/timeline';
-import { ConsumerCard } from '../../shared/account/ConsumerCard';
-import { OnlineButton } from '../../shared/page/OnlineButton';
-import { Page, WaitingPage } from '../../shared/page/Page';
-import { DeliveryFacts, RequestHeader } from '../../shared/requests/requestCards';
-import { useAction } from '../../shared/page/useAction';
-import { useLeaveGuard } from '../../shared/forms/useLeaveGuard';
 import type { ScreenProps } from '../../navigation/routes';
+import { ConsumerCard } from '../../shared/account/ConsumerCard';
+import { useLeaveGuard } from '../../shared/forms/useLeaveGuard';
+import { OnlineButton } from '../../shared/page/OnlineButton';
+import { LoadingPage, Page } from '../../shared/page/Page';
+import { useAction } from '../../shared/page/useAction';
+import { DeliveryFacts, RequestHeader } from '../../shared/requests/requestCards';
 import { CrewPicker } from './CrewPicker';
 import { DeliverDialog } from './DeliverDialog';
 import { SentCrew } from './SentCrew';
 import { TextsCard } from './TextsCard';
+import { useCrewDraft } from './useCrewDraft';
 import { useMoveOn } from './useMoveOn';
-import { usePick } from './useCrewDraft';
 
 function DeliveryMap({ lat, lng }: Point) {
   const pin = useMemo(() => ({ lat, lng }), [lat, lng]);
@@ -63,8 +63,8 @@ function Desk({
   const { currency, routing } = useCity();
   const act = useRequestAction(id);
   const action = useAction(version);
-  const pick = usePick(request);
-  const leave = useLeaveGuard(pick.isUnsaved && !action.isBusy ? text.dropPick : undefined);
+  const draft = useCrewDraft(request);
+  const leave = useLeaveGuard(draft.isUnsaved && !action.isBusy ? text.dropPick : undefined);
   const moveOn = useMoveOn(id);
   // So that Accept leads straight to the tankers.
   useFleetAhead(request.hydrantId);
@@ -73,7 +73,7 @@ function Desk({
 
   async function send(input: ActionInput): Promise<void> {
     await act(input);
-    pick.drop();
+    draft.drop();
     if (input.action !== 'assign') leave(moveOn);
   }
   function run(name: RequestAction, crew?: CrewInput): Promise<void> {
@@ -87,7 +87,7 @@ function Desk({
 
   const steps = {
     accept: () => run('accept'),
-    dispatch: () => run('dispatch', pick.crew),
+    dispatch: () => run('dispatch', draft.crew),
     deliver: () => setDelivering(request.dispatchedAt),
     reject: () => navigation.navigate('Reject', { id }),
     recall: () => navigation.navigate('Recall', { id }),
@@ -110,20 +110,21 @@ function Desk({
   const moves = (['postpone', 'reassign', 'close'] as const).filter(step);
   // An admin's table has no keys, so neither has its panel.
   const isClerk = useKnownMe()?.role === 'staff';
-  const takesKeys = useContext(IsBesideContext) && hasKeys && isClerk;
-  const [isFocused, isOffline] = [useIsFocused(), useIsOffline()];
-  useKeys(
+  const takesKeys = useContext(IsBesideContext) && hasShortcuts && isClerk;
+  const isFocused = useIsFocused();
+  const isOffline = useIsOffline();
+  useShortcuts(
     { a: step('accept'), r: step('reject'), p: step('postpone'), d: step('dispatch') || step('deliver') },
     takesKeys && isFocused && !isOffline,
   );
-  const isAssigned = request.driverId !== null && !pick.isUnsaved;
+  const isAssigned = request.driverId !== null && !draft.isUnsaved;
 
   return (
     <>
       <Page
         shows={loaded}
         stage={request.status}
-        error={action.error ?? (pick.wasOvertaken ? text.pickOvertaken : undefined)}
+        error={action.error ?? (draft.wasOvertaken ? text.pickOvertaken : undefined)}
         footer={
           actions.length > 0 && (
             <>
@@ -147,25 +148,25 @@ function Desk({
         <RequestHeader request={request} />
         {moves.length > 0 && <Wrap>{moves.map((move) => button(move, 'secondary'))}</Wrap>}
         <Notice message={request.unreached ? text.unreached : undefined} />
-        {actions.includes('dispatch') || pick.isOpen ? (
+        {actions.includes('dispatch') || draft.isOpen ? (
           <CrewPicker
             request={request}
-            crew={pick.crew}
+            crew={draft.crew}
             onChange={(choice) => {
               action.clear();
-              pick.choose(choice);
+              draft.choose(choice);
             }}
           >
             {request.dispatchedAt && <Notice tone="info" message={text.changeCrewHint} />}
             <Wrap>
-              {pick.isOpen && <Button kind="plain" label={strings.cancel} onPress={pick.drop} />}
+              {draft.isOpen && <Button kind="plain" label={strings.cancel} onPress={draft.drop} />}
               <OnlineButton
                 grow
                 kind="secondary"
                 label={isAssigned ? text.assigned : text.assign}
                 disabled={isAssigned}
                 busy={action.running === 'assign'}
-                onPress={() => run('assign', pick.crew)}
+                onPress={() => run('assign', draft.crew)}
               />
             </Wrap>
           </CrewPicker>
@@ -174,7 +175,7 @@ function Desk({
             <SentCrew
               request={request}
               isSending={action.running === 'assign'}
-              onChange={() => pick.choose({})}
+              onChange={() => draft.choose({})}
               onSendAgain={() => run('assign')}
             />
           )
@@ -183,7 +184,7 @@ function Desk({
           <DeliveryFacts request={request} />
           {request.addressSnapshot !== '' && <DeliveryMap lat={request.lat} lng={request.lng} />}
         </Card>
-        <ChargeSlip charge={request} currency={currency} isSettled={request.status !== 'pending' || !routing} />
+        <ChargeCard charge={request} currency={currency} isSettled={request.status !== 'pending' || !routing} />
         {consumer && <ConsumerCard consumer={consumer} id={request.consumerId} />}
         <Timeline steps={timelineOf(strings, request)} />
         <TextsCard request={request} />
@@ -191,7 +192,7 @@ function Desk({
       {step('deliver') && delivering === request.dispatchedAt && (
         <DeliverDialog
           request={request}
-          warning={pick.isUnsaved ? text.pickNotAssigned(request.driverName) : undefined}
+          warning={draft.isUnsaved ? text.pickNotAssigned(request.driverName) : undefined}
           onDeliver={(input) => send({ action: 'deliver', ...input })}
           onDismiss={() => setDelivering(undefined)}
         />
@@ -201,7 +202,7 @@ function Desk({
 }
 
 /** One request as the clerk works it. The next step is always the main button. */
-export function DeskScreen(props: ScreenProps<'Request'>) {
+export function StaffRequestScreen(props: ScreenProps<'Request'>) {
   const loaded = useRequest(props.route.params.id);
-  return loaded.data ? <Desk {...props} loaded={loaded} request={loaded.data} /> : <WaitingPage on={loaded} />;
+  return loaded.data ? <Desk {...props} loaded={loaded} request={loaded.data} /> : <LoadingPage on={loaded} />;
 }

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import type { Message } from '../../../../domain/schemas/request';
 import { Chip } from '../../../components/feedback/Chip';
-import { Card, Wrap } from '../../../components/layout/containers';
 import { Notice } from '../../../components/feedback/Notice';
+import { useStrings } from '../../../components/language/useStrings';
+import { Card, Wrap } from '../../../components/layout/containers';
 import { Text } from '../../../components/theme/Text';
 import type { Tone } from '../../../components/theme/theme';
-import { useStrings } from '../../../components/language/useStrings';
 import { useResendText } from '../../../store/queries/requests';
 import type { KnownRequest } from '../../../utils/format/timeline';
 import { OnlineButton } from '../../shared/page/OnlineButton';

@@ -1,22 +1,24 @@
 import { useEffect, useMemo } from 'react';
 import type { BulkInput } from '../../../../domain/schemas/admin';
 import { Check } from '../../../components/controls/Check';
+import { useStrings } from '../../../components/language/useStrings';
 import { Wrap } from '../../../components/layout/containers';
 import { useIsWide } from '../../../components/layout/SplitView';
 import { Text } from '../../../components/theme/Text';
-import { useStrings } from '../../../components/language/useStrings';
 import { select, useSelection } from '../../../store/queries/bulk';
 import type { useRequests } from '../../../store/queries/requests';
 import type { KnownRequest } from '../../../utils/format/timeline';
-import { OnlineButton } from '../../shared/page/OnlineButton';
 import { useOpen } from '../../navigation/panels';
+import { OnlineButton } from '../../shared/page/OnlineButton';
 
 /** Select all takes this many, and the rest come up once those are moved. */
 const MOST_SELECTED = 1000;
 
 /** A table's ticks, and the bar of what can be done with them. With no actions, it has neither. */
-export function useTicks(list: ReturnType<typeof useRequests>, name: string, actions: BulkInput['action'][]) {
-  const [strings, open, isWide] = [useStrings(), useOpen(), useIsWide()];
+export function useBulkSelection(list: ReturnType<typeof useRequests>, name: string, actions: BulkInput['action'][]) {
+  const strings = useStrings();
+  const open = useOpen();
+  const isWide = useIsWide();
   const text = strings.queue;
   const ticked = useSelection(({ ids }) => ids);
   const ids = useMemo(() => new Set(ticked), [ticked]);

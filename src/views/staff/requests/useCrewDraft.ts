@@ -3,7 +3,7 @@ import type { CrewInput } from '../../../../domain/schemas/request';
 import type { KnownRequest } from '../../../utils/format/timeline';
 
 /** The clerk's unsaved choice of tanker or driver. It holds only for the version on which it was made. */
-export function usePick({ version, tankerId, driverId, closedAt }: KnownRequest) {
+export function useCrewDraft({ version, tankerId, driverId, closedAt }: KnownRequest) {
   const [made, setMade] = useState<CrewInput>();
   const saved = { tankerId: tankerId ?? undefined, driverId: driverId ?? undefined };
   const picked = made?.version === version ? made : undefined;

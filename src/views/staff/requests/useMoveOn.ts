@@ -5,13 +5,15 @@ import { useOpen, useOpenId } from '../../navigation/panels';
 
 /** What follows an action on a request: beside the queue the next one opens, and anywhere else `otherwise` runs. */
 export function useMoveOn(id: string, otherwise?: () => void): () => void {
-  const [open, openId, isBeside] = [useOpen(), useOpenId(), useContext(IsBesideContext)];
+  const open = useOpen();
+  const openId = useOpenId();
+  const isBeside = useContext(IsBesideContext);
   // Noted while it is listed, since the news of the action can take it off the list before the answer comes.
   const others = useRef<string[]>([]);
   useEffect(() => {
     function note({ ids }: { ids: string[] }): void {
-      const place = ids.indexOf(id);
-      if (place >= 0) others.current = [...ids.slice(place + 1), ...ids.slice(0, place)];
+      const index = ids.indexOf(id);
+      if (index >= 0) others.current = [...ids.slice(index + 1), ...ids.slice(0, index)];
     }
     note(useQueueOrder.getState());
     return useQueueOrder.subscribe(note);

@@ -1,16 +1,16 @@
 import { useMemo } from 'react';
 import { formatMoney } from '../../../../domain/numbers';
 import type { CityInfo } from '../../../../domain/schemas/city';
-import { RequestMarks, StatusChip, UnreachedChip } from '../../../components/feedback/Chip';
-import { Wrap } from '../../../components/layout/containers';
-import { Marked, type Column } from '../../../components/table/Table';
 import { useStrings } from '../../../components/language/useStrings';
+import { Wrap } from '../../../components/layout/containers';
+import { RequestMarks, StatusChip, UnreachedChip } from '../../../components/records/statusChips';
+import { Marked, type Column } from '../../../components/table/Table';
 import { useCity } from '../../../store/queries/city';
 import { nameOf } from '../../../utils/format/consumers';
 import { formatDay, formatMoment } from '../../../utils/format/dates';
 import { formatSize } from '../../../utils/format/sizes';
-import type { Strings } from '../../../utils/strings';
 import type { KnownRequest } from '../../../utils/format/timeline';
+import type { Strings } from '../../../utils/strings';
 
 /** Every column that a table of requests may have. It takes `number` and `status`, or else `markedNumber`. */
 function requestColumns(strings: Strings, { currency, unit }: CityInfo) {
@@ -74,6 +74,7 @@ function requestColumns(strings: Strings, { currency, unit }: CityInfo) {
 
 /** The same columns from one render to the next, so that a table draws only the rows that changed. */
 export function useRequestColumns() {
-  const [strings, city] = [useStrings(), useCity()];
+  const strings = useStrings();
+  const city = useCity();
   return useMemo(() => requestColumns(strings, city), [strings, city]);
 }
