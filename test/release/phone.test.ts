@@ -86,6 +86,16 @@ describe("in a resident's browser", () => {
   });
 });
 
+test("the browser's app is served with the licences of its libraries, its font and its service worker", async () => {
+  const { url } = await startWorld();
+  const read = async (file) => (await fetch(`${url}/app/${file}`)).text();
+  const licenseOf = (name) => readFileSync(`node_modules/${name}/LICENSE`, 'utf8').trim();
+  const served = await read('licenses.txt');
+  for (const name of ['react', 'react-native-web', 'leaflet', 'lucide-react', '@fontsource/noto-naskh-arabic'])
+    expect(served, name).toContain(licenseOf(name));
+  expect(await read('sw-licenses.txt')).toContain(licenseOf('workbox-core'));
+});
+
 test('a release bundle is refused without an https address', async () => {
   const made = bundle('android', join(scratchDir(), 'index.js'), { TANKER_API_URL: 'http://plain.example.org' });
   await expect(made).rejects.toThrow('A release build needs TANKER_API_URL');
