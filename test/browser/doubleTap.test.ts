@@ -68,7 +68,8 @@ test('leaving during a slow save says that it may be saved, and its late answer 
   await app.tab('Profile');
   await app.tap('Edit name');
   await app.type('Full name', 'Slow name');
-  link.set('late', /^PATCH/);
+  // The change feed would bring the saved name by way of /me, and then there would be nothing to ask about.
+  link.set('late', /^(PATCH |GET \/me$)/);
   await app.tap('Save');
   await app.back();
   await app.sees('may be saved even if you leave');
