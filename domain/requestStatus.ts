@@ -55,7 +55,7 @@ export type RequestAction = keyof typeof table;
 export const transitions: Record<RequestAction, Transition> = table;
 export const requestActions = Object.keys(table) as RequestAction[];
 
-const OVERDUE_AFTER = 6 * HOUR;
+export const OVERDUE_AFTER = 6 * HOUR;
 
 /** What can be done to the request now, by one role or another. */
 export function possibleActions(

@@ -1,5 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import { MINUTE, SECOND } from '../../domain/time';
+import { announceDeadlines } from '../changes/deadlines';
 import type { ServiceContext } from '../core/context';
 import { refreshCity } from '../core/loadedCity/city';
 import { eraseOldTexts } from '../outbox/erase';
@@ -29,6 +30,7 @@ const jobs: Job[] = [
   { name: 'old texts', every: SECOND / 2, run: eraseOldTexts },
   { name: 'auto-close', every: SECOND, run: closeUnanswered },
   { name: 'late', every: 10 * SECOND, run: notifyLate },
+  { name: 'deadlines', every: 5 * SECOND, run: announceDeadlines },
   { name: 'city', every: SECOND, run: refreshCity },
   { name: 'purge', every: MINUTE, run: purgeExpired },
 ];

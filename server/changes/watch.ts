@@ -5,7 +5,7 @@ import { changesFrom, readSpan } from './changes';
 
 const LOOK_EVERY = 250;
 /** No hydrant's code, since those are lower case. */
-const WHOLE_CITY = 'CITY';
+export const WHOLE_CITY = 'CITY';
 
 /** The consumer or hydrant whose changes a session hears of. A newcomer hears of nobody's. */
 export function ownerOf(caller: Caller): string {

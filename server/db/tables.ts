@@ -149,8 +149,14 @@ export interface Tables {
   devices: { mobile: string; hash: string; expiresAt: Time };
   /** Hashes of an Idempotency-Key and of what was sent with it. */
   writeKeys: { id: string; digest: string; recordId: string; createdAt: Time };
-  /** Written by triggers, but for the row that opens it. */
-  changes: { position: number; kind: ChangeKind; id: string; consumerId: string | null; hydrantId: string | null };
+  /** Written by triggers, but for the row that opens it and for what time alone changes. */
+  changes: {
+    position: Generated<number>;
+    kind: ChangeKind;
+    id: string;
+    consumerId: string | null;
+    hydrantId: string | null;
+  };
   sessions: {
     tokenHash: string;
     role: Role;
@@ -276,7 +282,7 @@ export interface Tables {
     lastRefusedSentAt: Time | null;
   };
   /** When any process last did a job that must not be done too often. */
-  jobTurns: { job: 'deliveries' | 'probe'; takenAt: Time };
+  jobTurns: { job: 'deliveries' | 'probe' | 'deadlines'; takenAt: Time };
   preferences: Record<'pushRequests' | 'pushComplaints' | 'optionalTexts', Generated<Flag>> & {
     /** A consumer's id, or a member of staff's. */
     ownerId: string;

@@ -4,7 +4,7 @@ import { startWorld } from '../support/world';
 
 useChromium();
 
-/** The second tap lands once the first has brought up what `next` names, with the page's timers held at most 200 ms on. */
+/** The second tap lands once the first has brought up what `next` names, with the page's timers held 520 ms on or a little more. */
 async function doubleTap(app, name, next) {
   // An earlier tap's timer is a real one, which would end the next shield early.
   await expect.poll(() => app.page.getByTestId('tap-shield').count()).toBe(0);
@@ -20,6 +20,7 @@ async function doubleTap(app, name, next) {
       return app.role('button', next).count();
     })
     .toBeGreaterThan(0);
+  await app.page.clock.runFor(520);
   await tap();
   await app.page.clock.resume();
 }

@@ -1,5 +1,6 @@
 import { afterAll, beforeAll, expect, onTestFinished } from 'vitest';
 import { launchChromium } from './chromium';
+import { inViewCheck } from './inView';
 import { startLink } from './link';
 
 let browser;
@@ -15,7 +16,7 @@ export const desktop = { viewport: { width: 1366, height: 768 } };
 const storeSession = (token) => sessionStorage.setItem('session', JSON.stringify({ token, id: 'test' }));
 
 /** The app in a window the size of a cheap phone, with ways to use it as a person does. */
-export async function openApp(url, { as, ...options } = {}) {
+export async function openApp(url, { as, path = '', ...options } = {}) {
   const context = await browser.newContext({
     viewport: { width: 360, height: 740 },
     timezoneId: 'Asia/Karachi',
@@ -28,12 +29,13 @@ export async function openApp(url, { as, ...options } = {}) {
   page.on('pageerror', (error) => errors.push(error.message));
   // For the first load only, so that a sign-out holds over a reload.
   const seeding = as && (await page.addInitScript(storeSession, as.token));
-  await page.goto(`${url}/app/`);
+  await page.goto(`${url}/app/${path}`);
   await seeding?.dispose();
 
   const visible = (locator) => locator.filter({ visible: true });
   const role = (kind, name) => visible(page.getByRole(kind, { name, exact: typeof name === 'string' }));
   const text = (words) => visible(page.getByText(words)).and(page.locator(':not([aria-hidden=true] *)'));
+  const checkProblemsInView = inViewCheck(page);
   const app = {
     page,
     context,
@@ -54,7 +56,10 @@ export async function openApp(url, { as, ...options } = {}) {
         .last()
         .click(),
     type: (label, value) => app.field(label).fill(value),
-    sees: (words) => expect.poll(() => text(words).count(), { message: `sees ${words}` }).toBeGreaterThan(0),
+    async sees(words) {
+      await expect.poll(() => text(words).count(), { message: `sees ${words}` }).toBeGreaterThan(0);
+      await checkProblemsInView();
+    },
     seesNo: (words) => expect.poll(() => text(words).count(), { message: `does not see ${words}` }).toBe(0),
     isDisabled: (name) => expect.poll(() => app.button(name).isDisabled(), { message: name }).toBe(true),
     isEnabled: (name) => expect.poll(() => app.button(name).isEnabled(), { message: name }).toBe(true),

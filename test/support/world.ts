@@ -1,4 +1,5 @@
 import { onTestFinished } from 'vitest';
+import { announceDeadlines } from '../../server/changes/deadlines';
 import { changeCity } from '../../server/city/edit';
 import { makeAdmin } from '../../server/city/staff';
 import { applyCity } from '../../server/cityFile/apply';
@@ -66,6 +67,7 @@ export async function startWorld({ city, env, databaseUrl, push } = {}) {
       sendDuePushes,
       checkDeliveries,
       eraseOldTexts,
+      announceDeadlines,
     ];
     for (const job of jobs) while (await job(ctx));
   }

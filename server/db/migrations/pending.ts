@@ -13,6 +13,7 @@ import { trips } from './007-trips';
 import { guards } from './008-guards';
 import { texts } from './009-texts';
 import { imports } from './010-imports';
+import { time } from './011-time';
 import { run } from './statements';
 
 /** Append only: a released migration never changes. The operator is told what each is about. */
@@ -27,6 +28,7 @@ const migrations: [name: string, about: string, (dialect: Dialect) => Migration]
   ['008-guards', 'wrong guesses, and who did what', guards],
   ['009-texts', 'the order and age of texts', texts],
   ['010-imports', 'unfinished imports', imports],
+  ['011-time', 'what changes with time', time],
 ];
 
 const BEGIN_ON_POSTGRES = [

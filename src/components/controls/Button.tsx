@@ -42,6 +42,7 @@ export function Button({ label, onPress, kind = 'primary', icon, iconOnly, disab
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={onPress}
+      isAction={!iconOnly}
       style={(state) => [styles.button, paint, grow && styles.grow, state.pressed && pressed]}
     >
       {busy ? (

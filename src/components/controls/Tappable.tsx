@@ -6,17 +6,33 @@ import { create } from 'zustand';
 import { Directed } from '../language/Direction';
 
 const SHIELD_MILLISECONDS = 450;
+/** A hand that is unsure whether a button took taps it again more slowly, and often just as its answer comes. */
+const BUTTON_SHIELD_MILLISECONDS = 900;
 const SHIELD_SIZE = 72;
 
-const useLastTap = create<{ x: number; y: number } | undefined>(() => undefined);
+const useLastTap = create<{ x: number; y: number; lasts: number } | undefined>(() => undefined);
+let taps = 0;
+const countTap = (): number => ++taps;
 
-/** Everything that the app itself makes pressable. */
-export function Tappable({ onPress, ...props }: Omit<PressableProps, 'onPress'> & { onPress(): unknown }) {
+interface Props extends Omit<PressableProps, 'onPress'> {
+  onPress(): unknown;
+  /** It saves or leads on, and is not tapped in quick succession as a tick or a calendar's arrow is. */
+  isAction?: boolean;
+}
+
+/** Everything that the app itself makes pressable. Where `onPress` gives a promise, the shield returns when that ends. */
+export function Tappable({ onPress, isAction, ...props }: Props) {
   function press(event?: GestureResponderEvent): void {
     const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
-    // A key press has no place.
-    if (x && y) useLastTap.setState({ x, y }, true);
-    onPress();
+    const tap = countTap();
+    function shield(): void {
+      const lasts = isAction ? BUTTON_SHIELD_MILLISECONDS : SHIELD_MILLISECONDS;
+      // A key press has no place, and after another tap the user has moved on.
+      if (x && y && tap === taps) useLastTap.setState({ x, y, lasts }, true);
+    }
+    shield();
+    const work = onPress();
+    if (work instanceof Promise) void work.finally(shield);
   }
   return <Pressable {...props} onPress={press} />;
 }
@@ -25,7 +41,7 @@ export function Tappable({ onPress, ...props }: Omit<PressableProps, 'onPress'> 
 export function TapShield() {
   const tap = useLastTap();
   useEffect(() => {
-    const timer = tap && setTimeout(() => useLastTap.setState(undefined, true), SHIELD_MILLISECONDS);
+    const timer = tap && setTimeout(() => useLastTap.setState(undefined, true), tap.lasts);
     return () => clearTimeout(timer);
   }, [tap]);
   if (!tap) return null;
@@ -39,7 +55,6 @@ export function TapShield() {
   // A phone that is set to Urdu would take `left` to mean right.
   return (
     <Directed direction="ltr" style={styles.layer}>
-      {' '}
       <View
         aria-hidden
         testID="tap-shield"

@@ -1,17 +1,15 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Icon } from '../graphics/Icon';
 import { Beside } from '../layout/containers';
 import { Text } from '../theme/Text';
 import { metrics, useColors, type Tone } from '../theme/theme';
+import { useBesideButton, type Problem } from './besideButton';
 import { useAnnouncement } from './useAnnouncement';
 
-/** Shows nothing where there is no message. */
-export function Notice({ message, tone = 'bad' }: { message: string | undefined; tone?: Tone }) {
+function Box({ message, tone, ...view }: { message: string; tone: Tone } & ViewProps) {
   const backgroundColor = useColors()[`${tone}Ground`];
-  useAnnouncement(tone === 'bad' ? message : undefined);
-  if (!message) return null;
   return (
-    <View role={tone === 'bad' ? 'alert' : undefined} style={[styles.notice, { backgroundColor }]}>
+    <View {...view} style={[styles.notice, { backgroundColor }]}>
       <Beside lead={<Icon name={tone === 'bad' ? 'alert' : 'info'} color={tone} size={20} />}>
         <Text variant="small" color={tone}>
           {message}
@@ -19,6 +17,38 @@ export function Notice({ message, tone = 'bad' }: { message: string | undefined;
       </Beside>
     </View>
   );
+}
+
+interface Props {
+  message: string | undefined;
+  /** It must be read before the screen's button is pressed, as an error must. */
+  isWarning?: boolean;
+  tone?: Tone;
+}
+
+/** Shows nothing where there is no message. */
+export function Notice({ message, isWarning, tone = isWarning ? 'waiting' : 'bad' }: Props) {
+  const isError = tone === 'bad';
+  useAnnouncement(isError ? message : undefined);
+  useBesideButton(isError || isWarning ? message : undefined, !isError);
+  if (!message) return null;
+  return (
+    <Box
+      message={message}
+      tone={tone}
+      role={isError ? 'alert' : undefined}
+      testID={isWarning ? 'warning' : undefined}
+    />
+  );
+}
+
+/** A screen reader has met these where they stand, so the copies are for the eye alone. */
+export function RepeatedProblems({ problems }: { problems: Problem[] }) {
+  return (['waiting', 'bad'] as const).map((tone) => {
+    const alike = problems.filter(({ isWarning }) => isWarning === (tone === 'waiting'));
+    const message = [...new Set(alike.map((problem) => problem.message))].join('\n');
+    return message ? <Box key={tone} aria-hidden testID="repeated" message={message} tone={tone} /> : null;
+  });
 }
 
 const styles = StyleSheet.create({ notice: { padding: 12, borderRadius: metrics.radius } });

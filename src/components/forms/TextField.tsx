@@ -1,6 +1,7 @@
 import { type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { directionOfText } from '../../utils/strings/language';
+import { useBesideButton } from '../feedback/besideButton';
 import { useAnnouncement } from '../feedback/useAnnouncement';
 import { useIsRtl } from '../language/Direction';
 import { Stack } from '../layout/containers';
@@ -41,13 +42,14 @@ export function TextField({ label, hideLabel, hint, error, action, ...input }: T
         />
         {action}
       </View>
-      <FieldNote error={error} hint={hint} />
+      <FieldNote label={label} error={error} hint={hint} />
     </Stack>
   );
 }
 
-export function FieldNote({ error, hint }: { error?: string; hint?: string }) {
+export function FieldNote({ label, error, hint }: { label?: string; error?: string; hint?: string }) {
   useAnnouncement(error);
+  useBesideButton(error && label ? `${label}: ${error}` : error);
   if (!error && !hint) return null;
   return (
     <Text variant="small" color={error ? 'bad' : 'muted'} role={error ? 'alert' : undefined}>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native';
 import { TapShield } from '../controls/Tappable';
+import { ProblemContext } from '../feedback/besideButton';
 import { Directed, useDirection } from '../language/Direction';
 import { metrics, themed } from '../theme/theme';
 
@@ -12,7 +13,8 @@ export function Dialog({ label, onDismiss, children }: { label: string; onDismis
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <Directed direction={useDirection()} style={styles.room}>
           <ScrollView keyboardShouldPersistTaps="handled" style={styles.box} contentContainerStyle={styles.content}>
-            {children}
+            {/* Its errors are its own, and not those of the screen behind it. */}
+            <ProblemContext value={undefined}>{children}</ProblemContext>
           </ScrollView>
         </Directed>
       </KeyboardAvoidingView>

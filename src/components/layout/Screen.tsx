@@ -1,6 +1,8 @@
-import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useCallback, useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import { useWindowDimensions, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ProblemContext, type Problem } from '../feedback/besideButton';
+import { RepeatedProblems } from '../feedback/Notice';
 import { column, metrics, themed } from '../theme/theme';
 import { KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';
 import { RevealContext } from './ScrollStop';
@@ -21,6 +23,22 @@ export interface ScreenProps {
   children: ReactNode;
 }
 
+/** The content's errors and warnings, for as long as it is too tall to be seen whole. */
+function useProblemsOutOfSight() {
+  const [problems, setProblems] = useState<Problem[]>([]);
+  const [frameHeight, setFrameHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const report = useCallback((problem: Problem) => {
+    setProblems((all) => [...all, problem]);
+    return () => setProblems((all) => all.filter((other) => other !== problem));
+  }, []);
+  const measuring: ScrollViewProps = {
+    onLayout: ({ nativeEvent }) => setFrameHeight(nativeEvent.layout.height),
+    onContentSizeChange: (_width, height) => setContentHeight(height),
+  };
+  return { problems: contentHeight > frameHeight + 1 ? problems : [], report, measuring };
+}
+
 /** Owns the safe area, the keyboard and scrolling. */
 export function Screen({ top, hero, footer, isList, hasTabBar, stage, children }: ScreenProps) {
   const styles = useStyles();
@@ -29,6 +47,9 @@ export function Screen({ top, hero, footer, isList, hasTabBar, stage, children }
   const [footerHeight, setFooterHeight] = useState(0);
   const scroll = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
   useEffect(() => void scroll.current?.scrollTo({ y: 0, animated: false }), [stage]);
+
+  const { problems, report, measuring } = useProblemsOutOfSight();
+  const hasFooter = Boolean(footer) || problems.length > 0;
 
   const content = useRef<View>(null);
   const { height } = useWindowDimensions();
@@ -47,21 +68,25 @@ export function Screen({ top, hero, footer, isList, hasTabBar, stage, children }
         children
       ) : (
         <KeyboardAwareScrollView
+          {...measuring}
           ref={scroll}
           keyboardShouldPersistTaps="handled"
           bottomOffset={footerHeight + 2 * metrics.gutter}
-          contentContainerStyle={[styles.scroll, !footer && { paddingBottom: bottom }]}
+          contentContainerStyle={[styles.scroll, !hasFooter && { paddingBottom: bottom }]}
         >
           {hero}
           <View ref={content} style={styles.content}>
-            <RevealContext value={reveal}>{children}</RevealContext>
+            <ProblemContext value={report}>
+              <RevealContext value={reveal}>{children}</RevealContext>
+            </ProblemContext>
           </View>
         </KeyboardAwareScrollView>
       )}
-      {footer && (
+      {hasFooter && (
         <KeyboardStickyView offset={{ opened: bottom }}>
           <View style={[styles.footer, { paddingBottom: bottom }]}>
             <View style={styles.actions} onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
+              <RepeatedProblems problems={problems} />
               {footer}
             </View>
           </View>

@@ -9,10 +9,18 @@ export function KeyboardProvider({ children }: PropsWithChildren) {
 export function KeyboardAwareScrollView({
   ref,
   contentContainerStyle,
+  onLayout,
+  onContentSizeChange,
   children,
 }: ScrollViewProps & { ref: Ref<ScrollView> }) {
   return (
-    <ScrollView ref={ref} tabIndex={0} contentContainerStyle={contentContainerStyle}>
+    <ScrollView
+      ref={ref}
+      tabIndex={0}
+      contentContainerStyle={contentContainerStyle}
+      onLayout={onLayout}
+      onContentSizeChange={onContentSizeChange}
+    >
       {children}
     </ScrollView>
   );

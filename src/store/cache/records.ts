@@ -1,12 +1,8 @@
 // A request, complaint or consumer is cached once, under ['record', path, id]. Lists hold only ids, so no two screens disagree.
 import { queryOptions, useQueries, useQuery, type QueryClient } from '@tanstack/react-query';
-import { MINUTE } from '../../../domain/time';
 import type { ApiError } from '../api/apiError';
 import { api, pathTo } from '../api/client';
-import { unsaved, untilItWorks } from './cache';
-
-/** What a record allows can also change with time alone, which no change announces. */
-const REFRESH_EVERY = 10 * MINUTE;
+import { unsaved } from './cache';
 
 export interface Versioned {
   id: string;
@@ -53,7 +49,6 @@ export function useRecord<T>(path: string, id: string): Loadable<T> {
     ...recordOptions<T>(path, id),
     refetchOnMount: 'always',
     refetchOnWindowFocus: 'always',
-    refetchInterval: (query) => untilItWorks(query) || REFRESH_EVERY,
   });
   return { data: error?.code === 'not_found' ? undefined : data, dataUpdatedAt, isStale, error, refetch };
 }

@@ -6,7 +6,7 @@ export interface Question {
   confirm: string;
   dismiss?: string;
   isDestructive?: boolean;
-  onConfirm(): void;
+  onConfirm(): unknown;
 }
 
 /** The question that the app's one confirmation dialog is showing. */

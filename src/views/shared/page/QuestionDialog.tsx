@@ -14,9 +14,9 @@ export function QuestionDialog() {
   if (!question) return null;
 
   const { title, body, confirm, dismiss = strings.goBack, isDestructive, onConfirm } = question;
-  const onPress = (): void => {
+  const onPress = (): unknown => {
     dismissQuestion();
-    onConfirm();
+    return onConfirm();
   };
   return (
     <Dialog label={title} onDismiss={dismissQuestion}>
