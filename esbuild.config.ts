@@ -1,20 +1,27 @@
-// The server is bundled with its libraries: a command then starts in half the time, and the service holds less code.
+// Only the server's own code is built into dist. Its libraries are installed beside it, where npm can audit and update them.
 import { build } from 'esbuild';
+import { dependencies } from './package.json';
 
-await build({
-  entryPoints: { tanker: 'server/main.ts' },
+const { metafile } = await build({
+  entryPoints: { tanker: 'server/tanker.ts' },
   outdir: 'dist',
   platform: 'node',
   format: 'esm',
   bundle: true,
   splitting: true,
-  external: ['better-sqlite3', 'pg-native'],
-  // Names are kept and lines are short, so that a logged stack can be read.
-  minifyWhitespace: true,
-  lineLimit: 200,
-  // CommonJS libraries require Node's own modules.
-  banner: {
-    js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
-  },
+  packages: 'external',
+  sourcemap: true,
+  sourcesContent: false,
+  metafile: true,
   logLevel: 'warning',
 });
+
+// A checkout has the devDependencies too, so such an import would pass every test here and fail on a server.
+const packageOf = (path: string): string => path.split('/', path.startsWith('@') ? 2 : 1).join('/');
+const missing = Object.values(metafile.outputs)
+  .flatMap(({ imports }) => imports)
+  .filter(({ path, external }) => external && !path.startsWith('node:'))
+  .map(({ path }) => packageOf(path))
+  .filter((name) => !Object.hasOwn(dependencies, name));
+if (missing.length > 0)
+  throw new Error(`The server imports ${[...new Set(missing)].join(', ')}, not among package.json's dependencies.`);

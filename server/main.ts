@@ -1,4 +1,3 @@
-#!/usr/bin/env node
 import { program } from 'commander';
 import { fields } from '../domain/fields';
 import { limits } from '../domain/limits';
@@ -9,16 +8,12 @@ import { recoverFromRestore } from './app/restored';
 import { issueStaffCode, unlock } from './auth/codes';
 import { changeCity } from './city/edit';
 import { makeAdmin } from './city/staff';
-import { exportCity } from './cityFile/export';
-import { writeStartingFile } from './cityFile/init';
-import { loadCity } from './cityFile/load';
 import { createContext, type Context } from './core/context';
 import { requireMobile } from './core/lookup/mobile';
 import { backUp } from './db/backup';
 import type { Database } from './db/database';
 import { openDatabase, type OpenOptions } from './db/open';
 import { validated } from './http/errors';
-import { createLog } from './log';
 import { Fault } from './refusal';
 import { closeAsAdmin } from './requests/actions';
 import { readSecret, readServiceSettings, readSettings } from './settings';
@@ -47,7 +42,7 @@ program
   .description('Water tanker booking and dispatch. Settings are environment variables.')
   .version(version);
 
-// The HTTP stack is imported on demand, so that the other commands start quickly.
+// The HTTP stack and the readers of files are imported on demand, so that the other commands start quickly.
 program
   .command('demo')
   .description(`serve a made-up city from ${DEMO_DATABASE}, on 127.0.0.1, sending no texts`)
@@ -65,6 +60,7 @@ program
   .action(async () => {
     const settings = readServiceSettings(process.env);
     const { liveProviders, runService } = await import('./app/service');
+    const { createLog } = await import('./log');
     await withDatabase(openDatabase(settings.DATABASE_URL), async (database) => {
       const ctx = await createContext(database);
       const log = createLog('info');
@@ -80,6 +76,7 @@ program
   .description('write a city file to start from')
   .argument('[file]', 'where', 'city.yaml')
   .action(async (file: string) => {
+    const { writeStartingFile } = await import('./cityFile/init');
     await writeStartingFile(file);
     console.log(`Wrote ${file}. Make it your city, then run: tanker load ${file}`);
   });
@@ -91,6 +88,7 @@ program
   .option('--dry-run', 'print what would change, and change nothing')
   .option('--overwrite', 'load it even if that undoes changes made on screen')
   .action(async (file: string, options: { dryRun?: boolean; overwrite?: boolean }) => {
+    const { loadCity } = await import('./cityFile/load');
     console.log(await loadCity(file, databaseUrl(), options));
   });
 
@@ -98,9 +96,10 @@ program
   .command('export')
   .description('write the city as it is now to city.yaml and zones.geojson')
   .argument('<dir>')
-  .action((dir: string) =>
-    inCity(async (ctx) => `Wrote ${(await exportCity(ctx, dir)).join(' and ')}.`, { onlyReads: true }),
-  );
+  .action(async (dir: string) => {
+    const { exportCity } = await import('./cityFile/export');
+    await inCity(async (ctx) => `Wrote ${(await exportCity(ctx, dir)).join(' and ')}.`, { onlyReads: true });
+  });
 
 program
   .command('admin')

@@ -29,6 +29,9 @@ test.each(Object.keys(sources))(
     writeFileSync(join(cwd, 'package.json'), '{}');
     await npm(cwd, 'install', spec);
     expect(readdirSync(join(cwd, 'node_modules')).filter((name) => /react/.test(name))).toEqual([]);
+    const { stdout: libraries } = await npm(cwd, 'ls', '--omit=dev', '--all', '--parseable');
+    expect(libraries).toMatch(/node_modules\/fastify$/m);
+    expect(readdirSync(join(cwd, 'node_modules/water-tanker-request/dist'))).toContain('tanker.js.map');
 
     const providers = await startProviders();
     onTestFinished(providers.stop);
