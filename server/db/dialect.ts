@@ -29,6 +29,8 @@ export interface Dialect {
   turnForOthers: number;
   /** `column in (…)` as one statement, however many values there are, so that it is prepared once. */
   isAmong(column: string, values: readonly (string | number)[]): RawBuilder<SqlBool>;
+  /** `column in (select)`, for a select that finds few rows. PostgreSQL might otherwise try every row against each. */
+  isAmongFew(column: string, select: Expression<unknown>): RawBuilder<SqlBool>;
   /** A select of these rows of text, as one statement however many there are. */
   selectRows(columns: readonly string[], rows: (string | null)[][]): RawBuilder<unknown>;
   /** Tells the planner that a table has grown a great deal. */

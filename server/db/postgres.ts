@@ -27,6 +27,7 @@ const dialect: Dialect = {
   lockRegister: (trx) => sql`select pg_advisory_xact_lock(3)`.execute(trx),
   turnForOthers: 0,
   isAmong: (column, values) => sql`${sql.ref(column)} = any(${values})`,
+  isAmongFew: (column, select) => sql`${sql.ref(column)} = any(array${select})`,
   selectRows: (columns, rows) =>
     sql`select ${sql.join(columns.map((_, index) => sql`value ->> ${sql.lit(index)}`))}
       from jsonb_array_elements(${JSON.stringify(rows)}::jsonb)`,

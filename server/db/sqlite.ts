@@ -34,6 +34,7 @@ const dialect: Dialect = {
   lockRegister: async () => {},
   turnForOthers: 50,
   isAmong: (column, values) => sql`${sql.ref(column)} in (select value from json_each(${JSON.stringify(values)}))`,
+  isAmongFew: (column, select) => sql`${sql.ref(column)} in ${select}`,
   // Without a `where`, SQLite would take the `on` of an `on conflict` for a join's.
   selectRows: (columns, rows) =>
     sql`select ${sql.join(columns.map((_, index) => sql`value ->> ${sql.lit(index)}`))}

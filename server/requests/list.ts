@@ -27,11 +27,12 @@ interface Filter extends RequestQuery {
 /** The requests that were named, searched for, or counted in a report's figure. */
 function chosen(ctx: Context, scope: Scope, query: RequestQuery): Expression<SqlBool> | undefined {
   const { ids, q, figure, from, to } = query;
-  const sets = [
-    q && requestsFound(ctx, scope, q),
-    figure && behind(ctx, figure, spanOf(cityDays(ctx.city, from, to)), { ...query, hydrantId: scope.hydrantId }),
-  ];
-  const conditions = sets.flatMap((set) => (set ? sql<SqlBool>`seq in ${set}` : []));
+  const conditions: Expression<SqlBool>[] = [];
+  if (q) conditions.push(ctx.dialect.isAmongFew('seq', requestsFound(ctx, scope, q)));
+  if (figure) {
+    const span = spanOf(cityDays(ctx.city, from, to));
+    conditions.push(sql`seq in ${behind(ctx, figure, span, { ...query, hydrantId: scope.hydrantId })}`);
+  }
   if (ids) conditions.push(ctx.dialect.isAmong('requests.id', ids));
   return conditions.length > 0 ? sql`${sql.join(conditions, sql` and `)}` : undefined;
 }
