@@ -1,6 +1,7 @@
 // Keep these in the GSM-7 alphabet: one curly quote or long dash cuts a part from 160 characters to 70.
 import type { Slot } from '../../../domain/booking';
 import { limits } from '../../../domain/limits';
+import { withNumbersInOrder } from '../inOrder';
 
 /** How the reader can answer: a caller who has never signed in is given the helpline, not the app. */
 export interface WayBack {
@@ -57,7 +58,7 @@ const about =
   (facts: RequestFacts): string =>
     `Tanker request ${facts.number} ${news(facts)}`;
 
-export const texts = {
+export const texts = withNumbersInOrder({
   code: (code: string) =>
     `${code} is your Water Tanker code. It works for ${limits.codeMinutes} minutes. Do not share it, even with a driver.`,
   account: {
@@ -134,4 +135,4 @@ export const texts = {
   admin: about(({ reason }) => `is closed by the utility. Reason: ${reason}`),
   rejected: about(({ reason }) => `was rejected. Reason: ${reason}`),
   cancelled: about(() => 'is cancelled. There is nothing to pay.'),
-};
+});

@@ -3,6 +3,7 @@
 import type { Slot } from '../../../domain/booking';
 import { limits } from '../../../domain/limits';
 import { excerpt, type RequestFacts, type texts as english } from '../en/texts';
+import { withNumbersInOrder } from '../inOrder';
 
 const dayFormat = new Intl.DateTimeFormat('ur-PK', { weekday: 'long', day: 'numeric', month: 'long', timeZone: 'UTC' });
 const slots: Record<Slot, string> = { morning: 'صبح', afternoon: 'دوپہر', evening: 'شام' };
@@ -10,17 +11,14 @@ const slots: Record<Slot, string> = { morning: 'صبح', afternoon: 'دوپہر'
 export const visit = ({ date, slot }: Pick<RequestFacts, 'date' | 'slot'>): string =>
   `${dayFormat.format(new Date(date)).replace('،', '')} ${slots[slot]}`;
 
-/** After an Urdu word, groups of digits would run right to left, and a plus sign would land at the wrong end. */
-const inOrder = (digits: string | null): string => `\u200e${digits}`;
-
-const call = (helpline: string | null): string => `${helpline ? `${inOrder(helpline)} پر` : 'ہائیڈرنٹ کو'} کال کریں`;
+const call = (helpline: string | null): string => `${helpline ? `${helpline} پر` : 'ہائیڈرنٹ کو'} کال کریں`;
 
 const about =
   (news: (facts: RequestFacts) => string) =>
   (facts: RequestFacts): string =>
     `ٹینکر بکنگ ${facts.number} ${news(facts)}`;
 
-export const texts: typeof english = {
+export const texts = withNumbersInOrder<typeof english>({
   code: (code) =>
     `${code} آپ کا واٹر ٹینکر کوڈ ہے۔ یہ ${limits.codeMinutes} منٹ تک چلے گا۔ کسی کو نہ بتائیں، ڈرائیور کو بھی نہیں۔`,
   account: {
@@ -41,7 +39,7 @@ export const texts: typeof english = {
       `صرف ${facts.charge} نقد دیں۔`,
   ),
   dispatched: ({ number, driverName, driverPhone, plateNo, charge, deliveryCode }) =>
-    `بکنگ ${number} کا ٹینکر روانہ۔ ${driverName}، فون ${inOrder(driverPhone)}، گاڑی ${inOrder(plateNo)}۔ ` +
+    `بکنگ ${number} کا ٹینکر روانہ۔ ${driverName}، فون ${driverPhone}، گاڑی ${plateNo}۔ ` +
     `نقد ${charge} دیں۔ کوڈ ${deliveryCode} پانی ملنے کے بعد ہی دیں۔`,
   recalled: ({ number, charge, reason }) =>
     `بکنگ ${number} کے لیے اب دوسرا ٹینکر آئے گا۔ قیمت وہی ${charge} ہے۔ وجہ: ${reason}`,
@@ -51,8 +49,8 @@ export const texts: typeof english = {
   driver: {
     trip: ({ number, address, name, mobile, note, charge, link }) =>
       [
-        `ٹرپ ${number} کا پتہ: ${inOrder(address)}`,
-        `نام ${name}، فون ${inOrder(mobile)}`,
+        `ٹرپ ${number} کا پتہ: ${address}`,
+        `نام ${name}، فون ${mobile}`,
         note,
         `نقد ${charge} وصول کریں۔ پانی ڈالنے کے بعد کوڈ مانگیں۔`,
         link,
@@ -90,4 +88,4 @@ export const texts: typeof english = {
   admin: about(({ reason }) => `محکمے نے بند کر دی۔ وجہ: ${reason}`),
   rejected: about(({ reason }) => `مسترد ہو گئی۔ وجہ: ${reason}`),
   cancelled: about(() => 'کینسل ہو گئی۔ آپ کو کوئی رقم نہیں دینی۔'),
-};
+});

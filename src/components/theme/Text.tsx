@@ -1,6 +1,6 @@
 import { Children } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
-import { directionOfText } from '../../utils/strings/language';
+import { hasUrdu, inTypedOrder } from '../../../domain/textOrder';
 import { useIsRtl } from '../language/Direction';
 import { urduType, useColors, type Colors } from './theme';
 
@@ -25,14 +25,23 @@ interface Props extends TextProps {
   centred?: boolean;
 }
 
-export function Text({ variant = 'body', color = 'ink', centred, style, ...props }: Props) {
+export function Text({ variant = 'body', color = 'ink', centred, style, children, ...props }: Props) {
+  const parts = Children.toArray(children);
+  const words = parts.filter((part) => typeof part !== 'object').join('');
+  // A Text inside this one puts its own words in order.
+  const isNested = parts.some((part) => typeof part === 'object');
   const look = { color: useColors()[color], ...(centred && { textAlign: 'center' as const }) };
   const urdu = useIsRtl() && {
     ...urduType,
     lineHeight: Math.round(variants[variant].lineHeight * URDU_LEADING),
-    writingDirection: directionOfText(Children.toArray(props.children).join('')),
+    // A phone number, plate or English address that stands alone still reads left to right.
+    writingDirection: hasUrdu(words) ? ('rtl' as const) : ('ltr' as const),
   };
-  return <NativeText {...props} style={[base, variants[variant], urdu, look, style]} />;
+  return (
+    <NativeText {...props} style={[base, variants[variant], urdu, look, style]}>
+      {isNested ? children : inTypedOrder(words)}
+    </NativeText>
+  );
 }
 
 export function Heading(props: Props) {

@@ -1,3 +1,4 @@
+import { startsInUrdu } from '../../../domain/textOrder';
 import type { Language } from '../../../domain/words';
 
 export type Direction = 'ltr' | 'rtl';
@@ -13,5 +14,5 @@ export function firstListed(listed: Language[], wishes: (string | undefined)[]):
   return codes.flatMap((code) => listed.filter((language) => language === code))[0] ?? listed[0];
 }
 
-/** On an Urdu screen. A phone number, plate or English address that stands alone still reads left to right. */
-export const directionOfText = (text: string): Direction => (/[\u0600-\u06ff]/.test(text) ? 'rtl' : 'ltr');
+/** Of what is being typed, which can hold no marks. An address that starts 12-B keeps its order only left to right. */
+export const directionOfText = (text: string): Direction => (startsInUrdu(text) ? 'rtl' : 'ltr');

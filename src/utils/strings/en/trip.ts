@@ -11,6 +11,18 @@ export const trip = {
     triesLeft: (count: number) => `${count} ${count === 1 ? 'try' : 'tries'} left.`,
     confirm: 'Confirm',
     noTries: (hydrant: string) => `Too many wrong codes. Call the hydrant (${hydrant}) to have it marked delivered.`,
+    slip: {
+      address: 'Address',
+      note: 'Note',
+      consumer: 'Consumer',
+      mobile: 'Mobile',
+      size: 'Size',
+      visit: 'Day and time',
+      collect: 'Cash to collect',
+      tanker: 'Tanker',
+      driver: 'Driver',
+      code: 'Once the water is in, ask the consumer for the delivery code and give it to the hydrant.',
+    },
     ends: {
       delivered: { title: 'Delivered', body: 'The code was right, and the hydrant knows. You can close this page.' },
       gone: {

@@ -14,6 +14,18 @@ export const trip: typeof english = {
     confirm: 'تصدیق کریں',
     noTries: (hydrant) =>
       `کئی بار غلط کوڈ لکھا گیا۔ ڈیلیوری درج کروانے کے لیے ہائیڈرنٹ (${typed(hydrant)}) کو کال کریں۔`,
+    slip: {
+      address: 'پتہ',
+      note: 'نوٹ',
+      consumer: 'صارف',
+      mobile: 'موبائل نمبر',
+      size: 'سائز',
+      visit: 'دن اور وقت',
+      collect: 'نقد وصول کریں',
+      tanker: 'ٹینکر',
+      driver: 'ڈرائیور',
+      code: 'پانی ڈالنے کے بعد صارف سے ڈیلیوری کوڈ لیں، اور ہائیڈرنٹ کو بتائیں۔',
+    },
     ends: {
       delivered: {
         title: 'پانی پہنچ گیا',

@@ -1,31 +1,51 @@
 import { Button } from '../../../components/controls/Button';
 import { useStrings } from '../../../components/language/useStrings';
 import { printOrShareSlip, slipAction, type Slip } from '../../../components/records/tripSlip';
-import { useMoney } from '../../../store/queries/city';
+import { useUrduFor } from '../../../store/language/otherLanguage';
+import { useCity, useMoney } from '../../../store/queries/city';
+import { useFleet } from '../../../store/queries/fleet';
 import { formatVisit } from '../../../utils/format/dates';
+import { formatSize } from '../../../utils/format/sizes';
 import type { KnownRequest } from '../../../utils/format/timeline';
-import { useSize } from '../../shared/requests/useSize';
+import { firstListed } from '../../../utils/strings/language';
 
-/** The trip on paper, for a driver who has no phone. */
+/** The trip on paper, for a driver who has no phone. It is in his language, or in English where Urdu cannot be fetched. */
 export function SlipButton({ request }: { request: KnownRequest }) {
-  const strings = useStrings();
+  const english = useStrings();
   const money = useMoney();
-  const sizeOf = useSize();
-  const text = strings.desk.slip;
-  const titles = strings.queue.columns;
-  const facts: Slip['facts'] = [
-    [titles.address, request.addressSnapshot],
-    [text.note, request.note],
-    [titles.consumer, [request.consumer?.name, request.consumer?.mobile].join(', ')],
-    [titles.size, sizeOf(request.tankerSize)],
-    [titles.visit, formatVisit(strings, request)],
-    [text.collect, money(request.totalCharge)],
-    [strings.request.crew, [request.plateNo, request.driverName].join(', ')],
-  ];
-  const slip = {
-    title: `${request.requestNo} · ${request.hydrant.name}`,
-    facts: facts.filter(([, value]) => value !== ''),
-    foot: text.code,
-  };
-  return <Button kind="secondary" label={text[slipAction]} onPress={() => printOrShareSlip(slip)} />;
+  const { languages, unit } = useCity();
+  const fleet = useFleet(request.hydrant.id);
+  const driver = fleet.data?.drivers.find(({ id }) => id === request.driverId);
+  const urdu = useUrduFor(firstListed(languages, [driver?.language ?? undefined]));
+
+  function makeSlip(): Slip {
+    const strings = urdu.data ?? english;
+    const text = strings.trip.slip;
+    const facts: Slip['facts'] = [
+      [text.address, request.addressSnapshot],
+      [text.note, request.note],
+      [text.consumer, request.consumer?.name ?? ''],
+      [text.mobile, request.consumer?.mobile ?? ''],
+      [text.size, formatSize(strings, request.tankerSize, unit)],
+      [text.visit, formatVisit(strings, request)],
+      [text.collect, money(request.totalCharge)],
+      [text.tanker, request.plateNo ?? ''],
+      [text.driver, request.driverName ?? ''],
+    ];
+    return {
+      direction: urdu.data ? 'rtl' : 'ltr',
+      title: `${request.requestNo} · ${request.hydrant.name}`,
+      facts: facts.filter(([, value]) => value !== ''),
+      foot: text.code,
+    };
+  }
+
+  return (
+    <Button
+      kind="secondary"
+      label={english.desk.slip[slipAction]}
+      busy={fleet.isLoading || urdu.isLoading}
+      onPress={() => printOrShareSlip(makeSlip())}
+    />
+  );
 }
