@@ -29,6 +29,7 @@ export const CityInfo = z.object({
   unit: z.enum(units),
   sizes: z.array(z.int()).describe('Every size that has a tariff in force or to come, at any hydrant.'),
   timeZone: z.string(),
+  utcOffsets: z.array(z.object({ from: Timestamp, minutes: z.int() })).describe("Its clocks' changes, oldest first."),
   helpline: z.string().nullable(),
   utility: z.string().nullable(),
   languages: Languages,

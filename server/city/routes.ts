@@ -12,6 +12,7 @@ import { checkBounds, saveDetails, timeZoneOf } from './details';
 import { changeCity } from './edit';
 import { mapOutlineOf } from './mapOutline';
 import { presentTariffs } from './tariffs';
+import { utcOffsetsOf } from './utcOffsets';
 
 export const cityRoutes: Routes = (app, ctx) => {
   const demo = app.hasRoute({ method: 'GET', url: '/demo' });
@@ -29,6 +30,7 @@ export const cityRoutes: Routes = (app, ctx) => {
       routing: ctx.settings.OSRM_URL !== undefined,
       sizes,
       tileUrl: ctx.settings.TILE_URL ?? null,
+      utcOffsets: utcOffsetsOf(city.timeZone, ctx.now()),
       today,
       days,
       push: ctx.sendPush !== undefined,

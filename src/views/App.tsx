@@ -1,5 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useMemo, type ReactNode } from 'react';
 import { StatusBar } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { TapShield } from '../components/controls/Tappable';
@@ -11,6 +11,7 @@ import { resetAddressBar } from '../store/device/addressBar';
 import { useLanguage } from '../store/language/language';
 import { useAppLanguage } from '../store/language/languageChoice';
 import { deleteEndedPushTokens } from '../store/push/pushToken';
+import { useCityQuery } from '../store/queries/city';
 import { useSession } from '../store/session/session';
 import { restoreApp } from '../store/session/start';
 import { SignedIn, SignedOut } from './Roots';
@@ -21,8 +22,19 @@ function AppLanguage() {
   return null;
 }
 
+/** Puts the screens in the language that is showing, with their times by the city's clock. */
+function Localised({ children }: { children: ReactNode }) {
+  const { strings: words, ...language } = useLanguage();
+  const { today, utcOffsets } = useCityQuery().data ?? {};
+  const strings = useMemo(() => ({ ...words, cityClock: { today, utcOffsets } }), [words, today, utcOffsets]);
+  return (
+    <InLanguage {...language} strings={strings}>
+      {children}
+    </InLanguage>
+  );
+}
+
 export function App() {
-  const language = useLanguage();
   const session = useSession();
   useEffect(() => deleteEndedPushTokens(), []);
   useEffect(() => {
@@ -42,12 +54,12 @@ export function App() {
         {session && (
           <QueryClientProvider key={session.viewKey} client={session.queryClient}>
             <AppLanguage />
-            <InLanguage {...language}>
+            <Localised>
               <CrashBoundary onRestart={startAfresh}>
                 {session.signIn ? <SignedIn /> : <SignedOut />}
                 <QuestionDialog />
               </CrashBoundary>
-            </InLanguage>
+            </Localised>
           </QueryClientProvider>
         )}
         <TapShield />

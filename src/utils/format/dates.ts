@@ -11,7 +11,7 @@ function byLocale(options: Intl.DateTimeFormatOptions): (locale: string) => Intl
 // A calendar date belongs to the city. It is read and written as UTC, so the phone's time zone cannot move it.
 const dayFormat = byLocale({ weekday: 'short', day: 'numeric', month: 'short', timeZone: 'UTC' });
 const monthFormat = byLocale({ month: 'long', year: 'numeric', timeZone: 'UTC' });
-const dateFormat = byLocale({ day: 'numeric', month: 'short' });
+const dateFormat = byLocale({ day: 'numeric', month: 'short', timeZone: 'UTC' });
 
 export const onClock = (hour: number): number => hour % 12 || 12;
 
@@ -42,12 +42,23 @@ export function dayName(strings: Strings, date: string, today: string): string {
   return names[date] ?? formatDay(strings, date);
 }
 
-/** A timestamp in the phone's local time. */
+/** The minutes by which the city is ahead of UTC at that time. Until the city has said, the device's own stand in. */
+function utcOffsetAt({ cityClock }: Strings, time: number): number {
+  const offsets = cityClock?.utcOffsets ?? [];
+  const inForce = offsets.filter(({ from }) => Date.parse(from) <= time).pop() ?? offsets[0];
+  return inForce?.minutes ?? -new Date(time).getTimezoneOffset();
+}
+
+/** A timestamp by the city's clock, wherever the device is. One in another year says which. */
 export function formatMoment(strings: Strings, time: string | number): string {
-  const { dates } = strings;
-  const moment = new Date(time);
-  const minutes = String(moment.getMinutes()).padStart(2, '0');
-  return dates.dayAndTime(dateFormat(dates.locale).format(moment), dates.time(moment.getHours(), minutes));
+  const { dates, cityClock } = strings;
+  const instant = new Date(time).getTime();
+  const local = new Date(instant + utcOffsetAt(strings, instant) * MINUTE);
+  const day = dateFormat(dates.locale).format(local);
+  const year = String(local.getUTCFullYear());
+  const isThisYear = cityClock?.today?.startsWith(year) ?? true;
+  const minutes = String(local.getUTCMinutes()).padStart(2, '0');
+  return dates.dayAndTime(isThisYear ? day : `${day} ${year}`, dates.time(local.getUTCHours(), minutes));
 }
 
 export function slotTimes(strings: Strings, slot: Slot): string {

@@ -1,4 +1,5 @@
+import type { CityInfo } from '../../../domain/schemas/city';
 import type { en } from './en';
 
-/** The app's strings in one language. */
-export type Strings = typeof en;
+/** The app's strings in one language. Once the city has loaded they carry its clock, by which times are written. */
+export type Strings = typeof en & { cityClock?: Partial<Pick<CityInfo, 'today' | 'utcOffsets'>> };
