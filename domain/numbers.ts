@@ -12,6 +12,14 @@ export function compactNumber(text: string): string {
   return asciiDigits(text).replace(/[\s\-\u061c\u200b-\u2015\u202a-\u202e\u2060-\u2069]|[\ufe00-\ufe0f]/g, '');
 }
 
+/** A phone number that was copied from a link, as `tel:+92300…`, without what made it a link. */
+export function withoutTelLink(text: string): string {
+  return text
+    .replace(/^\W*tel:\/*/i, '')
+    .replace(/%2B/gi, '+')
+    .replace(/%20/g, ' ');
+}
+
 /** A plate's letters and digits, by which "JU-1234" and "JU 1234" are one tanker. */
 export const plateKeyOf = (plateNo: string): string => plateNo.replace(/[^\p{L}\p{N}]/gu, '');
 

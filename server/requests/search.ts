@@ -1,15 +1,15 @@
 import { sql, type Expression } from 'kysely';
 import { cleanLine } from '../../domain/fields';
-import { asciiDigits, plateKeyOf } from '../../domain/numbers';
+import { plateKeyOf } from '../../domain/numbers';
 import type { Scope } from '../core/access/actors';
 import type { Context } from '../core/context';
 import { hydrantsIn, searchFor } from '../core/lookup/search';
+import { asSearchKey, searchKeyOf } from '../core/lookup/spelling';
 
 /** As a pattern that holds the text anywhere, with its own % and _ made plain. */
 const anywhere = (text: string): string => `%${text.replace(/[!%_]/g, '!$&')}%`;
 
-const holds = (column: Expression<unknown>, text: string) =>
-  sql<boolean>`lower(${column}) like lower(${anywhere(text)}) escape '!'`;
+const holds = (stored: Expression<unknown>, text: string) => sql<boolean>`${stored} like ${anywhere(text)} escape '!'`;
 
 /**
  * The `seq` of each request that was searched for. A whole mobile or number is looked up in the whole history. Part of a
@@ -27,14 +27,17 @@ export function requestsFound(ctx: Context, { hydrantId, consumerId }: Scope, ty
   if (isWhole) return found;
 
   const text = cleanLine(typed);
+  const key = searchKeyOf(text);
+  if (key === '') return found;
   const plates = db
     .selectFrom('tankers')
     .select('id')
-    .where(holds(sql.ref('plateKey'), plateKeyOf(asciiDigits(text)) || '%'));
+    .where(holds(sql`lower("plateKey")`, plateKeyOf(key) || '%'));
   // Looked up row by row: given a join, PostgreSQL reads every consumer.
   const name = sql`(select name from consumers where consumers.id = requests."consumerId")`;
-  const columns = [name, sql.ref('addressSnapshot'), sql.ref('driverName')];
+  // Joined by tabs, which no search holds, so that a match stays within one of them.
+  const words = sql`${name} || '\t' || "addressSnapshot" || '\t' || coalesce("driverName", '')`;
   return found.unionAll(
-    open.where((eb) => eb.or([...columns.map((column) => holds(column, text)), eb('tankerId', 'in', plates)])),
+    open.where((eb) => eb.or([holds(asSearchKey(words, text), key), eb('tankerId', 'in', plates)])),
   );
 }

@@ -1,10 +1,10 @@
 import { parsePhoneNumberFromString, type CountryCode } from 'libphonenumber-js/max';
-import { asciiDigits } from '../../../domain/numbers';
+import { asciiDigits, withoutTelLink } from '../../../domain/numbers';
 import { invalid } from '../../refusal';
 
 /** The E.164 form of a mobile number of that country, however it is spelled. */
 export function toMobile(typed: string, country: CountryCode): string | undefined {
-  const text = asciiDigits(typed.normalize('NFKC')).replace(
+  const text = withoutTelLink(asciiDigits(typed.normalize('NFKC'))).replace(
     /[\p{Cf}\p{Default_Ignorable_Code_Point}\p{Pd}\s().]/gu,
     '',
   );

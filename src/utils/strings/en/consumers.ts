@@ -20,6 +20,8 @@ export const consumers = {
     startBody: 'Type their whole mobile, their consumer number or the number on their bill.',
     nobody: 'Nobody found',
     nobodyBody: 'Check that the number is whole. If it is, register them.',
+    noNames: 'Names cannot be searched',
+    noNamesBody: 'Search by their whole mobile, their consumer number or the number on their bill.',
     onRegister: 'On the billing register, with no account yet',
     register: 'Register caller',
     mobile: "Caller's mobile",

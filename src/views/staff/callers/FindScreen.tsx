@@ -1,3 +1,4 @@
+import { asciiDigits, withoutTelLink } from '../../../../domain/numbers';
 import type { RegisterRow } from '../../../../domain/schemas/account';
 import { Row } from '../../../components/controls/Row';
 import { EmptyState } from '../../../components/feedback/EmptyState';
@@ -34,7 +35,9 @@ function Results({ q, open }: { q: string; open: Open }) {
   if (!found.data) return <LoadingOrError on={found} />;
   const { ids, rows } = found.data;
   if (ids.length + rows.length === 0) {
-    const known = looksLikeMobile(q) ? { mobile: q } : { number: q };
+    if (!/\d/.test(asciiDigits(q))) return <EmptyState picture="search" title={text.noNames} body={text.noNamesBody} />;
+    const mobile = withoutTelLink(q);
+    const known = looksLikeMobile(mobile) ? { mobile } : { number: q };
     return (
       <EmptyState picture="search" title={text.nobody} body={text.nobodyBody}>
         <OnlineButton icon="add" label={text.register} onPress={() => open('NewCaller', { known })} />
