@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { ACCESSIBLE, getGenericPassword, resetGenericPassword, setGenericPassword } from 'react-native-keychain';
+import { withMemoryFallback } from './fallbackStorage';
 
 export interface Storage {
   getItem(key: string): Promise<string | null>;
@@ -14,16 +15,14 @@ export interface StorageArea {
 }
 
 export const onDevice: StorageArea = {
-  cache: AsyncStorage,
+  cache: withMemoryFallback(AsyncStorage),
   // The keychain, since AsyncStorage is not encrypted. One that cannot be read, as after a new screen lock, is empty.
-  secrets: {
-    getItem: async (service) => ((await getGenericPassword({ service }).catch(() => null)) || null)?.password ?? null,
+  secrets: withMemoryFallback({
+    getItem: async (service) => ((await getGenericPassword({ service })) || null)?.password ?? null,
     setItem: (service, value) =>
-      setGenericPassword(service, value, { service, accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY }).catch(
-        () => {},
-      ),
+      setGenericPassword(service, value, { service, accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY }),
     removeItem: async (service) => void (await resetGenericPassword({ service })),
-  },
+  }),
 };
 
 /** A phone has no tabs, and stays signed in. */
@@ -31,7 +30,8 @@ export const inTab: StorageArea | undefined = undefined;
 
 /** iOS keeps the keychain when the app is deleted, and nothing else. */
 export async function isFreshInstall(): Promise<boolean> {
-  const isFresh = (await AsyncStorage.getAllKeys()).length === 0;
-  await AsyncStorage.setItem('installed', 'yes');
-  return isFresh;
+  // Storage that cannot be opened, as on a full phone, is no sign of a new install.
+  const keys = await AsyncStorage.getAllKeys().catch(() => undefined);
+  await onDevice.cache.setItem('installed', 'yes');
+  return keys?.length === 0;
 }

@@ -1,11 +1,12 @@
+import { withMemoryFallback } from './fallbackStorage';
 import type { StorageArea } from './storage';
 
 function areaIn(storage: Storage): StorageArea {
-  const cache = {
+  const cache = withMemoryFallback({
     getItem: async (key: string) => storage.getItem(key),
     setItem: async (key: string, value: string) => storage.setItem(key, value),
     removeItem: async (key: string) => storage.removeItem(key),
-  };
+  });
   return { cache, secrets: cache };
 }
 
