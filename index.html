@@ -7,6 +7,7 @@
     <meta name="color-scheme" content="light dark" />
     <title>Water Tanker</title>
     <link rel="icon" href="/icon.svg" />
+    <link rel="apple-touch-icon" href="/apple-touch-icon.png" />
     <style>
       html,
       body,

@@ -112,8 +112,13 @@ export default defineConfig({
         description: 'Book a tanker at a fair, known price.',
         theme_color: '#0A3D6B',
         background_color: '#0A3D6B',
-        icons: [{ src: 'icon.svg', sizes: 'any', type: 'image/svg+xml' }],
+        icons: [
+          { src: 'icon.svg', sizes: 'any', type: 'image/svg+xml' },
+          { src: 'apple-touch-icon.png', sizes: '180x180', type: 'image/png' },
+        ],
       },
+      // Only adding the app to a Home Screen needs the PNG, so the service worker does not fetch it for everyone.
+      includeManifestIcons: false,
       injectRegister: false,
       workbox: {
         globPatterns: ['**/*.{html,js,svg}'],

@@ -96,6 +96,29 @@ test("the browser's app is served with the licences of its libraries, its font a
   expect(await read('sw-licenses.txt')).toContain(licenseOf('workbox-core'));
 });
 
+test("an iPhone's Home Screen is offered a PNG icon of 180 pixels", async () => {
+  const { url } = await startWorld();
+  const [, path] = /rel="apple-touch-icon" href="(.+?)"/.exec(await (await fetch(`${url}/app/`)).text());
+  const icon = await fetch(url + path);
+  const header = Buffer.from(await icon.arrayBuffer());
+  expect(icon.headers.get('content-type')).toBe('image/png');
+  expect([header.readUInt32BE(16), header.readUInt32BE(20)]).toEqual([180, 180]);
+});
+
+test("Info.plist names a scene delegate that starts the app, and explains what the app's libraries link", () => {
+  const plist = readFileSync('ios/WaterTanker/Info.plist', 'utf8');
+  const [, name] = /UISceneDelegateClassName<\/key>\s*<string>\$\(PRODUCT_MODULE_NAME\)\.(\w+)/.exec(plist);
+  const classes = readFileSync('ios/WaterTanker/AppDelegate.swift', 'utf8').split(/^class /m);
+  const starters = classes.filter((source) => source.includes('startReactNative('));
+  expect(starters.map((source) => source.split(' {')[0])).toEqual([`${name}: UIResponder, UIWindowSceneDelegate`]);
+  // With NSLocationAlways among them, the geolocation library would ask to follow people at all times.
+  expect([...plist.matchAll(/<key>(\w+)UsageDescription/g)].map(([, key]) => key)).toEqual([
+    'NSLocationAlwaysAndWhenInUse',
+    'NSLocationWhenInUse',
+    'NSPhotoLibrary',
+  ]);
+});
+
 test('a release bundle is refused without an https address', async () => {
   const made = bundle('android', join(scratchDir(), 'index.js'), { TANKER_API_URL: 'http://plain.example.org' });
   await expect(made).rejects.toThrow('A release build needs TANKER_API_URL');
