@@ -89,6 +89,19 @@ const oneDeclarationALine = {
   message: 'Write one declaration a line.',
 };
 
+const outsideText = ':matches(JSXFragment, JSXElement[openingElement.name.name!=/^(Text|Heading|NativeText)$/])';
+const stringValue = ':matches(Literal[value=type(string)], TemplateLiteral)';
+const rawText = {
+  selector: [
+    // JSX drops white space only where it holds a line break.
+    `${outsideText} > JSXText[value=/\\S|^ +$/]`,
+    `${outsideText} > JSXExpressionContainer > ${stringValue}`,
+    `${outsideText} > JSXExpressionContainer > LogicalExpression > ${stringValue}.right`,
+    `${outsideText} > JSXExpressionContainer > ConditionalExpression > ${stringValue}`,
+  ].join(', '),
+  message: 'A phone cannot draw text outside <Text>, not even a space.',
+};
+
 export default defineConfig(
   { ignores: ['dist', 'android', 'ios', 'build'] },
   js.configs.recommended,
@@ -99,7 +112,13 @@ export default defineConfig(
     languageOptions: { globals: globals.node },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
-  { files: ['src/**'], rules: { 'no-restricted-syntax': ['error', oneDeclarationALine] } },
+  { files: ['src/**'], rules: { 'no-restricted-syntax': ['error', oneDeclarationALine, rawText] } },
+  {
+    files: ['server/**', 'domain/**'],
+    // Released migrations are never edited.
+    ignores: ['server/db/migrations/00[1-7]-*'],
+    rules: { 'no-restricted-syntax': ['error', oneDeclarationALine] },
+  },
   viewImports('src/views/**'),
   viewImports('src/views/*', '', viewOrders.flat()),
   viewOrders.map((order) =>

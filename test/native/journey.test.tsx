@@ -8,7 +8,7 @@ import { entries as keychain } from 'react-native-keychain';
 import { useSession } from '../../src/store/session/session';
 import { App } from '../../src/views/App';
 import { phone } from './firebase';
-import { errors, restart, sees, signIn, tap, type, useService } from './support';
+import { restart, sees, signIn, tap, type, useService } from './support';
 
 Linking.openURL.mockResolvedValue();
 const service = useService();
@@ -101,7 +101,7 @@ test('a resident books, a clerk dispatches, and the resident confirms', async ()
   await tap('Sign out');
   await sees('Send code');
   await waitFor(async () => expect([[...keychain.keys()], await savedCache()]).toEqual([['device'], '']));
-  expect([phone.token, phone.deleted, errors]).toEqual([undefined, [], []]);
+  expect([phone.token, phone.deleted]).toEqual([undefined, []]);
 });
 
 test('on a phone: a network fix, a spoken error, a recreated activity and a reinstall', async () => {
@@ -140,5 +140,5 @@ test('on a phone: a network fix, a spoken error, a recreated activity and a rein
   await AsyncStorage.clear();
   render(<App />);
   await sees('Send code');
-  expect([keychain.has('session'), errors]).toEqual([false, []]);
+  expect(keychain.has('session')).toBe(false);
 });

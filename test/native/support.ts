@@ -1,9 +1,10 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { afterAll, beforeAll, expect } from '@jest/globals';
+import { afterAll, afterEach, beforeAll, expect } from '@jest/globals';
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { createElement } from 'react';
+import { AppState } from 'react-native';
 import { useSession } from '../../src/store/session/session';
 import { App } from '../../src/views/App';
 import { writeCity } from '../support/city';
@@ -15,8 +16,9 @@ import { startProviders } from '../support/providers';
 configure({ asyncUtilTimeout: 30_000 });
 // The app follows a real server, so its updates arrive at any moment and not only inside act().
 const logError = console.error;
-export const errors = [];
+const errors = [];
 console.error = (...parts) => /not wrapped in act/.test(parts[0]) || (errors.push(parts[0]), logError(...parts));
+afterEach(() => expect(errors.splice(0)).toEqual([]));
 
 /** The built service with the test city, for the tests of one file. */
 export function useService({ push = false, city } = {}) {
@@ -43,6 +45,9 @@ export function forgetSession() {
   useSession.setState(undefined, true);
 }
 
+/** Tells the app that it is now `active`, or in the `background`. */
+export const setAppState = (state) => act(async () => AppState.addEventListener.mock.calls.at(-1)[1](state));
+
 /** Ends the app, leaving only what the device stored. */
 export function quit() {
   screen.unmount();
@@ -59,7 +64,7 @@ export const type = async (label, text) => fireEvent.changeText(await screen.fin
 
 export async function tap(name, role = 'button') {
   const found = await screen.findAllByRole(role, { name, disabled: false });
-  await act(async () => fireEvent.press(found.at(-1)));
+  await act(async () => fireEvent.press(found.at(-1), { nativeEvent: { pageX: 180, pageY: 400 } }));
 }
 
 export async function signIn({ providers }, mobile) {
