@@ -68,6 +68,17 @@ function digits(count: number, problem: FieldProblem): FieldRule {
 
 const cleanNumber = (typed: string): string => compactNumber(cleanLine(typed)).toUpperCase();
 
+const helplineText = text('helpline', 0, 40, (typed) => asciiDigits(cleanLine(typed)));
+
+/** Residents dial it, so it needs a number. Only admins set it, and they are told in English. */
+const helpline: FieldRule = {
+  clean: helplineText.clean,
+  problem: (value) =>
+    value === '' || /(\d\D*){2}/.test(value)
+      ? helplineText.problem(value)
+      : () => 'Enter a phone number, such as 1334.',
+};
+
 export const fields = {
   name: text('name', 1, 80),
   label: text('label', 1, 40),
@@ -90,7 +101,7 @@ export const fields = {
   hydrantCode: text('hydrantCode', 1, 40, (typed) => cleanLine(typed).toLowerCase()),
   currency: text('currency', 1, 8),
   utility: text('name', 0, 80),
-  helpline: text('helpline', 0, 40, (typed) => asciiDigits(cleanLine(typed))),
+  helpline,
   timeZone: text('timeZone', 1, 80),
   whole: spelled(readWhole, (words) => words.whole),
   km: spelled(readKm, (words) => words.decimal),

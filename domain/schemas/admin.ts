@@ -4,7 +4,20 @@ import { units } from '../booking';
 import { fields } from '../fields';
 import { limits } from '../limits';
 import { Languages, type Bounds } from './city';
-import { CalendarDate, Id, numeric, optional, patchOf, Point, Seen, Size, Timestamp, typed, Version } from './common';
+import {
+  CalendarDate,
+  Id,
+  ListQuery,
+  numeric,
+  optional,
+  patchOf,
+  Point,
+  Seen,
+  Size,
+  Timestamp,
+  typed,
+  Version,
+} from './common';
 import { Charge, Tariff } from './request';
 
 const record = { id: z.string(), version: Version };
@@ -90,6 +103,7 @@ export const Coverage = z.object({
 export type Coverage = z.infer<typeof Coverage>;
 
 export const TariffInput = Seen.extend({
+  id: optional(Id).describe('A scheduled tariff that moves to this hydrant, size and day. `version` is then its own.'),
   hydrantId: Id,
   tankerSize: numeric(Size),
   effectiveFrom: CalendarDate,
@@ -153,6 +167,16 @@ export const StaffMember = z.object({
 });
 export type StaffMember = z.infer<typeof StaffMember>;
 
+export const MobileQuery = z.object({ mobile: typed(fields.mobile) });
+
+export const MobileHolders = z.object({
+  mobile: z.string().describe('As it would be stored.'),
+  residents: z
+    .array(z.object({ id: z.string().nullable(), name: z.string(), number: z.string() }))
+    .describe('Its consumers, and its rows of the register that have no account, whose `id` is null.'),
+});
+export type MobileHolders = z.infer<typeof MobileHolders>;
+
 export const HydrantLoad = z.object({
   id: z.string(),
   name: z.string(),
@@ -165,6 +189,7 @@ export const HydrantLoad = z.object({
   disputes: z.int().describe('Among the trips of the last 7 days, today included.'),
   openComplaints: z.int(),
   reopenedComplaints: z.int().describe('Those of the open ones that a consumer has reopened.'),
+  missing: z.array(z.enum(['tariff', 'clerk', 'tanker'])).describe('What it needs for a delivery, and lacks.'),
 });
 export type HydrantLoad = z.infer<typeof HydrantLoad>;
 
@@ -195,8 +220,12 @@ export const AuditEntry = z.object({
   action: z.string().describe('add, change, remove, or what was done to a request, a complaint or a sign-in.'),
   before: Values,
   after: Values,
+  names: z.record(z.string(), z.string()).describe('The names of the hydrants, zones and drivers whose ids it holds.'),
 });
 export type AuditEntry = z.infer<typeof AuditEntry>;
+
+export const AuditQuery = ListQuery.extend({ kind: optional(AuditEntry.shape.kind) });
+export type AuditQuery = z.infer<typeof AuditQuery>;
 
 const tooMany = `Act on 1 to ${limits.bulkRequests} requests at a time.`;
 

@@ -42,6 +42,7 @@ export const CityInfo = z.object({
   today: CalendarDate,
   days: z.array(BookableDay).describe('Bookable now.'),
   push: z.boolean().describe('Whether the service sends pushes.'),
+  tripLinks: z.boolean().describe('Whether drivers are texted a link to their trip, which needs `PUBLIC_URL`.'),
   demo: z.boolean(),
 });
 export type CityInfo = z.infer<typeof CityInfo>;

@@ -1,25 +1,30 @@
 import type * as z from 'zod';
 import {
   AuditEntry,
+  AuditQuery,
   Closure,
   ClosureInput,
   Hydrant,
   HydrantInput,
   HydrantLoad,
   HydrantPatch,
+  MobileHolders,
+  MobileQuery,
   StaffInput,
   StaffMember,
   StaffPatch,
 } from '../../domain/schemas/admin';
-import { IdParams, ListQuery, pageOf, rankedPageOf } from '../../domain/schemas/common';
+import { IdParams, pageOf, rankedPageOf } from '../../domain/schemas/common';
 import { needs, viewerOf } from '../core/access/callers';
 import { attemptOf, created, createSchema } from '../core/api/creates';
 import { freshCity, noContent, whole, type Routes } from '../core/api/routes';
 import { listedHydrants } from '../core/loadedCity/city';
+import { listAudit } from './auditList';
 import { addClosure, removeClosure } from './closures';
 import { addToCity, changeCity, found } from './edit';
 import { addHydrant, saveHydrant } from './hydrants';
-import { listAudit, readOverview } from './overview';
+import { readMobileHolders } from './mobileHolders';
+import { readOverview } from './overview';
 import { addStaff, presentStaff, saveStaff, staffWhere } from './staff';
 
 const config = needs('city.edit');
@@ -35,7 +40,7 @@ export const overviewRoutes: Routes = (app, ctx) => {
 
   app.get(
     '/audit',
-    { config: needs('city.read'), schema: { querystring: ListQuery, response: { 200: rankedPageOf(AuditEntry) } } },
+    { config: needs('city.read'), schema: { querystring: AuditQuery, response: { 200: rankedPageOf(AuditEntry) } } },
     (call) => listAudit(ctx, call.query),
   );
 };
@@ -98,6 +103,12 @@ export const staffRoutes: Routes = (app, ctx) => {
   const read = async (id: string) => presentStaff(await staffWhere(ctx.db, { id }).executeTakeFirstOrThrow());
 
   app.get('/staff', listOf(StaffMember), async () => whole((await staffWhere(ctx.db).execute()).map(presentStaff)));
+
+  app.get(
+    '/mobile-holders',
+    { config: needs('city.read'), schema: { querystring: MobileQuery, response: { 200: MobileHolders } } },
+    (call) => readMobileHolders(ctx, call.query.mobile),
+  );
 
   app.post('/staff', { config, schema: createSchema(StaffInput, StaffMember) }, async (call, reply) => {
     let totpUri: string | undefined;

@@ -1,10 +1,9 @@
 import { sql } from 'kysely';
-import type { AuditEntry, HydrantLoad } from '../../domain/schemas/admin';
-import type { ListQuery, RankedPage } from '../../domain/schemas/common';
+import type { HydrantLoad } from '../../domain/schemas/admin';
 import { DAY } from '../../domain/time';
 import type { Context } from '../core/context';
 import { closureOn, listedHydrants } from '../core/loadedCity/city';
-import { isoTime, readPage } from '../db/values';
+import { isPriced } from '../core/loadedCity/coverage';
 import { tripsIn } from '../reports/figures';
 import { lateInCity } from '../requests/line';
 
@@ -16,17 +15,22 @@ export async function readOverview(ctx: Context): Promise<HydrantLoad[]> {
   // Grouped, the counts read only the indexes of open rows. Asked for one hydrant, SQLite reads its whole history.
   const open = (table: 'requests' | 'complaints', ended: 'closedAt' | 'resolvedAt') =>
     db.selectFrom(table).select(['hydrantId', count]).where(ended, 'is', null).groupBy('hydrantId');
+  const active = (table: 'staff' | 'tankers') =>
+    db.selectFrom(table).select(['hydrantId', count]).where('active', '=', 1).groupBy('hydrantId');
   const week = { start: startOfToday - 6 * DAY, end: now() + 1 };
-  const [loads, requests, late, disputes, complaints, reopened] = await Promise.all([
+  const [loads, requests, late, disputes, complaints, reopened, clerks, tankers] = await Promise.all([
     booked.execute(),
     open('requests', 'closedAt').execute(),
     lateInCity(db, today).select(['hydrantId', count]).groupBy('hydrantId').execute(),
     tripsIn(ctx, week, {}).where('disputed', '=', 1).select(['hydrantId', count]).groupBy('hydrantId').execute(),
     open('complaints', 'resolvedAt').execute(),
     open('complaints', 'resolvedAt').where('reopenedAt', 'is not', null).execute(),
+    active('staff').execute(),
+    active('tankers').execute(),
   ]);
   return listedHydrants(city).map((hydrant) => {
-    const own = (counts: typeof loads): number => counts.find(({ hydrantId }) => hydrantId === hydrant.id)?.count ?? 0;
+    const own = (counts: typeof clerks): number => counts.find(({ hydrantId }) => hydrantId === hydrant.id)?.count ?? 0;
+    const has = { tariff: isPriced(city, hydrant), clerk: own(clerks) > 0, tanker: own(tankers) > 0 };
     return {
       ...hydrant,
       isClosedToday: closureOn(city, hydrant.id, today) !== undefined,
@@ -36,24 +40,7 @@ export async function readOverview(ctx: Context): Promise<HydrantLoad[]> {
       disputes: own(disputes),
       openComplaints: own(complaints),
       reopenedComplaints: own(reopened),
+      missing: (['tariff', 'clerk', 'tanker'] as const).filter((need) => !has[need]),
     };
   });
-}
-
-/** The record of changes, newest first. */
-export async function listAudit({ db, dialect }: Context, query: ListQuery): Promise<RankedPage<AuditEntry>> {
-  let select = db.selectFrom('audit').selectAll();
-  if (query.cursor !== undefined) select = select.where('seq', '<', query.cursor);
-  if (query.ids) select = select.where(dialect.isAmong('seq', query.ids.map(Number).filter(Number.isSafeInteger)));
-  const page = await readPage(query, false, (count) => select.orderBy('seq', 'desc').limit(count).execute());
-  const values = (json: string | null) => JSON.parse(json ?? 'null') as AuditEntry['before'];
-  const items = page.items.map((row) => ({
-    ...row,
-    id: String(row.seq),
-    version: 1,
-    at: isoTime(row.at),
-    before: values(row.before),
-    after: values(row.after),
-  }));
-  return { ...page, items };
 }

@@ -34,6 +34,7 @@ export const cityRoutes: Routes = (app, ctx) => {
       today,
       days,
       push: ctx.sendPush !== undefined,
+      tripLinks: ctx.settings.PUBLIC_URL !== undefined,
       demo,
     };
   }

@@ -6,7 +6,7 @@ import { flag, type Row } from '../db/tables';
 import { newId } from '../db/values';
 import { invalid, Refusal } from '../refusal';
 import { en } from '../words';
-import { isToRemove, note, todayIn, type CityEdit } from './edit';
+import { found, isToRemove, note, todayIn, type CityEdit } from './edit';
 import { listedHydrant } from './hydrants';
 
 type Identity = Pick<TariffInput, 'hydrantId' | 'tankerSize' | 'effectiveFrom'>;
@@ -35,7 +35,20 @@ function entryOf({ details }: CityEdit, hydrant: Hydrant, tariff: Identity) {
   return { kind: 'tariff', recordId: tariffKey(tariff), label } as const;
 }
 
-/** Adds a tariff, or replaces the one of that hydrant, size and date. */
+const findTariff = ({ trx }: CityEdit, id: string) =>
+  trx.selectFrom('tariffs').selectAll().where('id', '=', id).executeTakeFirst();
+
+/** Only a tariff that has yet to start can leave its day. */
+async function deleteScheduled(edit: CityEdit, tariff: Row<'tariffs'>, seen: number | undefined): Promise<void> {
+  checkVersion(tariff, seen, (say) => say.staff.city.thisTariff);
+  if (edit.actor.role !== 'command' && tariff.effectiveFrom <= todayIn(edit)) {
+    throw new Refusal('wrong_status', (say) => say.staff.city.tariffStarted);
+  }
+  await edit.trx.deleteFrom('tariffs').where('id', '=', tariff.id).execute();
+  await note(edit, { ...entryOf(edit, await listedHydrant(edit, tariff.hydrantId), tariff), before: ratesOf(tariff) });
+}
+
+/** Adds a tariff, or replaces the one of that hydrant, size and date. With an `id`, that tariff moves there. */
 export async function setTariff(edit: CityEdit, input: TariffInput): Promise<void> {
   const { hydrantId, tankerSize, effectiveFrom, withdrawn = false } = input;
   const missing = withdrawn ? undefined : rateNames.find((name) => input[name] === undefined);
@@ -46,29 +59,26 @@ export async function setTariff(edit: CityEdit, input: TariffInput): Promise<voi
 
   const hydrant = await listedHydrant(edit, hydrantId);
   const old = hydrant.tariffs.find((tariff) => tariffKey(tariff) === tariffKey(input));
+  const named = input.id === undefined ? undefined : found('tariff', await findTariff(edit, input.id));
+  const moved = named?.id === old?.id ? undefined : named;
+  if (moved && old) throw new Refusal('already_exists', (say) => say.staff.city.tariffInTheWay);
   if (old && holdsAlready(old, rates)) return;
   // A file holds a city's past prices too.
   if (edit.actor.role !== 'command' && effectiveFrom < todayIn(edit))
     throw invalid((say) => say.staff.city.inThePast, 'effectiveFrom');
   if (old) checkVersion(old, input.version, (say) => say.staff.city.thisTariff);
+  if (moved) await deleteScheduled(edit, moved, input.version);
 
-  const columns = { ...rates, version: (old?.version ?? 0) + 1 };
+  const columns = { ...rates, version: ((old ?? moved)?.version ?? 0) + 1 };
   await edit.trx
     .insertInto('tariffs')
-    .values({ id: newId(), hydrantId, tankerSize, effectiveFrom, ...columns })
+    .values({ id: moved?.id ?? newId(), hydrantId, tankerSize, effectiveFrom, ...columns })
     .onConflict((conflict) => conflict.columns(['hydrantId', 'tankerSize', 'effectiveFrom']).doUpdateSet(columns))
     .execute();
   await note(edit, { ...entryOf(edit, hydrant, input), before: old && ratesOf(old), after: ratesOf(rates) });
 }
 
 export async function removeTariff(edit: CityEdit, id: string, seen?: number): Promise<void> {
-  const row = await edit.trx.selectFrom('tariffs').selectAll().where('id', '=', id).executeTakeFirst();
-  const tariff = await isToRemove(edit, 'tariff', id, row);
-  if (!tariff) return;
-  checkVersion(tariff, seen, (say) => say.staff.city.thisTariff);
-  if (edit.actor.role !== 'command' && tariff.effectiveFrom <= todayIn(edit)) {
-    throw new Refusal('wrong_status', (say) => say.staff.city.tariffStarted);
-  }
-  await edit.trx.deleteFrom('tariffs').where('id', '=', id).execute();
-  await note(edit, { ...entryOf(edit, await listedHydrant(edit, tariff.hydrantId), tariff), before: ratesOf(tariff) });
+  const tariff = await isToRemove(edit, 'tariff', id, await findTariff(edit, id));
+  if (tariff) await deleteScheduled(edit, tariff, seen);
 }

@@ -113,7 +113,7 @@ export const CityFile = entry({
   languages: optional(
     z.preprocess((value) => [value].flat().map((code) => String(code).trim().toLowerCase()), Languages),
   ),
-  helpline: optional(line.overwrite(asciiDigits).max(40, 'has more than 40 characters')),
+  helpline: optional(typed(fields.helpline)),
   bounds: entry({ south: lat, west: lng, north: lat, east: lng }).refine(
     ({ south, west, north, east }) => south < north && west < east,
     'south must be less than north, and west less than east',

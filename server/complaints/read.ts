@@ -117,3 +117,13 @@ export async function readComplaint(ctx: Context, viewer: Viewer, id: string): P
   if (!complaint) throw notFound('complaint');
   return complaint;
 }
+
+/** Whether this hydrant has a complaint about that request. */
+export async function isComplainedOf({ db }: Context, requestSeq: number, hydrantId: string): Promise<boolean> {
+  const complaints = await db
+    .selectFrom('complaints')
+    .select('hydrantId')
+    .where('requestSeq', '=', requestSeq)
+    .execute();
+  return complaints.some((complaint) => complaint.hydrantId === hydrantId);
+}

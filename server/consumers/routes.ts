@@ -12,8 +12,9 @@ import { IdParams, Seen } from '../../domain/schemas/common';
 import { unlock } from '../auth/codes';
 import { signOutEverywhere } from '../auth/sessions';
 import { consumerIdOf, needs, viewerOf } from '../core/access/callers';
-import { attemptOf, created, createSchema } from '../core/api/creates';
+import { attemptOf, created, createSchema, IdempotencyHeaders } from '../core/api/creates';
 import { noContent, type Routes } from '../core/api/routes';
+import { writeOnce } from '../core/writes/idempotency';
 import { readPreferences, savePreferences } from '../outbox/preferences';
 import { judgeClaim } from './claims';
 import { lockConsumer, readConsumer, recordForConsumer } from './consumers';
@@ -91,16 +92,25 @@ export const consumerRoutes: Routes = (app, ctx) => {
     },
   );
 
-  app.post('/consumers/:id/sign-out', { config: needs('consumers.signOut'), schema: one }, async (call) => {
-    await ctx.transact(async (trx) => {
-      // Before the consumer is read, since a change of mobile takes this lock too.
-      await ctx.dialect.lockSignIn(trx);
-      const consumer = await readConsumer(trx, call.params.id);
-      await signOutEverywhere(ctx, trx, consumer.mobile);
-      await recordForConsumer(ctx, trx, viewerOf(call), consumer, { action: 'signOut' });
-    });
-    return readRecord(ctx, viewerOf(call), call.params.id);
-  });
+  app.post(
+    '/consumers/:id/sign-out',
+    { config: needs('consumers.signOut'), schema: { ...one, headers: IdempotencyHeaders } },
+    async (call) => {
+      const { record } = await writeOnce(ctx, attemptOf(call), {
+        id: call.params.id,
+        async write(trx, id) {
+          // Before the consumer is read, since a change of mobile takes this lock too.
+          await ctx.dialect.lockSignIn(trx);
+          const consumer = await readConsumer(trx, id);
+          await signOutEverywhere(ctx, trx, consumer.mobile);
+          await recordForConsumer(ctx, trx, viewerOf(call), consumer, { action: 'signOut' });
+        },
+        read: (id) => readRecord(ctx, viewerOf(call), id),
+        describe: ({ consumerNo }) => consumerNo,
+      });
+      return record;
+    },
+  );
 
   app.post('/consumers/:id/unlock', { config: needs('consumers.unlock'), schema: one }, async (call) => {
     await unlock(ctx, viewerOf(call), (await readConsumer(ctx.db, call.params.id)).mobile);

@@ -1,6 +1,6 @@
 import { limits } from '../../domain/limits';
 import type { Consumer, ConsumerPatch } from '../../domain/schemas/account';
-import { matchesOf } from '../auth/matches';
+import { accountOf } from '../auth/matches';
 import type { Viewer } from '../core/access/actors';
 import { may } from '../core/access/roles';
 import type { Context } from '../core/context';
@@ -16,8 +16,10 @@ import { aboutConsumer, forgetMobile } from './erase';
 
 /** The old SIM may be in a stranger's hands, so it keeps no session and gets none of the texts that are waiting. */
 async function followMobile(ctx: Context, trx: Db, before: ConsumerRow, mobile: string): Promise<void> {
-  if ((await matchesOf(trx, mobile)).consumers.length > limits.matches)
-    throw invalid((say) => say.staff.consumers.crowdedMobile, 'mobile');
+  const { staff, consumers } = await accountOf(trx, mobile);
+  if (staff)
+    throw new Refusal('already_exists', (say) => say.staff.consumers.staffMobile(staff.name), { field: 'mobile' });
+  if (consumers.length > limits.matches) throw invalid((say) => say.staff.consumers.crowdedMobile, 'mobile');
   await trx
     .deleteFrom('sessions')
     .where('staffId', 'is', null)

@@ -9,11 +9,13 @@ import { Size } from '../../domain/schemas/common';
 import type { Fleet } from '../../domain/schemas/fleet';
 import { scopeOf, type Actor } from '../core/access/actors';
 import type { Context } from '../core/context';
+import type { Hydrant } from '../core/loadedCity/city';
 import { toMobile } from '../core/lookup/mobile';
 import { noKey } from '../core/writes/idempotency';
 import { invalid, notFound, Refusal } from '../refusal';
 import type { Columns } from '../sheets/header';
 import type { Importer, Outcome, Values } from '../sheets/importer';
+import type { Phrase } from '../words';
 import { addDriver, addTanker, isSameName, readFleet, updateDriver, updateTanker } from './fleet';
 
 type Field = 'plate' | 'size' | 'driver' | 'phone';
@@ -49,7 +51,7 @@ const columnsIn = (unit: Unit): Columns<Field> => ({
 
 const unitWords = { gallons: /\s*(gallons?|gals?|g)\.?$/i, litres: /\s*(lit(re|er)s?|ltrs?|l)\.?$/i };
 
-function rowReader({ city }: Context): Importer<Field>['read'] {
+function rowReader({ city }: Context, hydrant: Hydrant): Importer<Field>['read'] {
   const plates = new Map<string, string>();
   return (cells) => {
     const plate = fields.plateNo.clean(cells.plate ?? '');
@@ -65,14 +67,19 @@ function rowReader({ city }: Context): Importer<Field>['read'] {
     // Another spelling of a plate is given the first, by which it is found to be a repeat.
     if (!plates.has(plateKeyOf(plate))) plates.set(plateKeyOf(plate), plate);
     if (plates.size > limits.fleetRows) throw invalid((say) => say.imports.fleet.tooMany(limits.fleetRows));
-    return { values: { plate: plates.get(plateKeyOf(plate)), size: String(size), driver, phone } };
+    // No request can be booked in such a size, so it may be a slip of the finger.
+    const isOffered = hydrant.tariffs.some(({ tankerSize, withdrawn }) => tankerSize === size && !withdrawn);
+    const note: Phrase = (say) => say.imports.fleet.notOffered(hydrant.name, say.size(size, city.unit));
+    const values = { plate: plates.get(plateKeyOf(plate)), size: String(size), driver, phone };
+    return isOffered ? { values } : { values, note };
   };
 }
 
 export function fleetImport(ctx: Context, actor: Actor, named: string | undefined): Importer<Field> {
   const { hydrantId } = scopeOf(actor, named);
   if (hydrantId === undefined) throw invalid((say) => say.staff.chooseHydrant, 'hydrantId');
-  if (!ctx.city.hydrants.get(hydrantId)?.listed) throw notFound('hydrant');
+  const hydrant = ctx.city.hydrants.get(hydrantId);
+  if (!hydrant?.listed) throw notFound('hydrant');
 
   async function saveRow({ tankers, drivers }: Fleet, row: Values<Field>, dryRun: boolean): Promise<Outcome> {
     const plateNo = row.plate as string;
@@ -112,7 +119,7 @@ export function fleetImport(ctx: Context, actor: Actor, named: string | undefine
   return {
     columns: columnsIn(ctx.city.unit),
     key: 'plate',
-    read: rowReader(ctx),
+    read: rowReader(ctx, hydrant),
     inBatch: (dryRun, work) => work((rows) => save(rows, dryRun)),
   };
 }

@@ -1,5 +1,6 @@
 import { isWaiting } from '../../domain/requestStatus';
 import type { Message, RequestDetail } from '../../domain/schemas/request';
+import { isComplainedOf } from '../complaints/read';
 import { contactColumns, contactOf } from '../consumers/consumers';
 import { isStaffSide, scopeOf, type Viewer } from '../core/access/actors';
 import type { Context } from '../core/context';
@@ -12,14 +13,17 @@ import { textsAbout } from './notifications';
 import { presentRequest } from './present';
 
 export async function readRequest(ctx: Context, viewer: Viewer, id: string): Promise<RequestDetail> {
+  const { consumerId, hydrantId } = scopeOf(viewer);
   const row = await ctx.db
     .selectFrom('requests')
     .innerJoin('consumers', 'consumers.id', 'requests.consumerId')
     .selectAll('requests')
     .select(contactColumns)
-    .where((eb) => eb.and({ ...scopeOf(viewer), 'requests.id': id }))
+    .where((eb) => eb.and({ consumerId, 'requests.id': id }))
     .executeTakeFirst();
-  if (!row) throw notFound('request');
+  // A desk that answers a complaint about another hydrant's request may read it, and do nothing to it.
+  const isForeign = hydrantId !== undefined && row?.hydrantId !== hydrantId;
+  if (!row || (isForeign && !(await isComplainedOf(ctx, row.seq, hydrantId)))) throw notFound('request');
 
   const texts = (forDriver: Flag) =>
     textsAbout(ctx.db, row, forDriver)
@@ -29,6 +33,7 @@ export async function readRequest(ctx: Context, viewer: Viewer, id: string): Pro
     ...presentRequest(ctx, viewer, row, contactOf(row)),
     events: await readEvents(ctx.db, viewer, row.seq),
   };
+  if (isForeign) return { ...request, actions: [], unreached: undefined };
   if (!isStaffSide(viewer)) return { ...request, ahead: isWaiting(row) ? await countAhead(ctx.db, row) : undefined };
   const [messages, driverText = null] = await Promise.all([
     texts(0).orderBy('seq').execute(),

@@ -54,7 +54,7 @@ test('what was set up on screen loads back with no change, whatever it is named'
       ...facts,
     });
     await admin.ok('POST', '/staff', { name, mobile: world.newMobile(), role: 'staff', hydrantId, active: index > 0 });
-    await admin.ok('PATCH', '/city', { name, currency: name, helpline: name });
+    await admin.ok('PATCH', '/city', { name, currency: name, helpline: `${name}13` });
     expect(await changesOnLoadingBack(world), name).toEqual([]);
   }
 });

@@ -234,7 +234,7 @@ export const routeTable = {
   'POST /complaints/:id/reassign': [admins(), complaint(false, { hydrantId: 'hassan' })],
   'POST /complaints/:id/close': [admins(), complaint(false, { reason: 'Filed twice' })],
   'GET /overview': [admins()],
-  'GET /audit': [admins(), () => ({ query: { cursor: '9', limit: '5', ids: '1' } })],
+  'GET /audit': [admins(), () => ({ query: { cursor: '9', limit: '5', ids: '1', q: 'nipa', kind: 'hydrant' } })],
   'GET /coverage': [admins(), () => ({ query: pins.east })],
   'PATCH /city': [
     admins(),
@@ -275,6 +275,7 @@ export const routeTable = {
   'GET /closures': [admins()],
   'POST /closures': [admins(201), adding('/closures')],
   'DELETE /closures/:id': [admins(204), added('/closures')],
+  'GET /mobile-holders': [admins(), ({ owner }) => ({ query: { mobile: owner.mobile } })],
   'GET /staff': [admins()],
   'POST /staff': [admins(201), adding('/staff')],
   'PATCH /staff/:id': [admins(), added('/staff', { role: 'admin', resetTotp: true })],

@@ -48,6 +48,7 @@ export interface City extends CityDetails {
   hydrants: Map<string, Hydrant>;
   closures: Closure[];
   calendar(now: number): Calendar;
+  today(): string;
   findPlaces(query: string): Place[];
 }
 
@@ -108,7 +109,7 @@ async function readRevision(db: Reader): Promise<number> {
   return (await db.selectFrom('city').select('revision').executeTakeFirstOrThrow()).revision;
 }
 
-export async function readCity(db: Reader, before?: City): Promise<City> {
+export async function readCity(db: Reader, before?: City, now = () => Date.now()): Promise<City> {
   const details = await readDetails(db);
   if (!details) throw new Fault('No city is loaded. Run: tanker load FILE');
   const tables = {
@@ -119,11 +120,13 @@ export async function readCity(db: Reader, before?: City): Promise<City> {
     closures: await db.selectFrom('closures').selectAll().orderBy('from').orderBy('id').execute(),
   };
   // An edit that landed between these reads would be taken for part of the revision before it.
-  if ((await readRevision(db)) !== details.revision) return readCity(db, before);
+  if ((await readRevision(db)) !== details.revision) return readCity(db, before, now);
+  const calendar = calendarOf(details.timeZone);
   return {
     ...tables,
     changedAt: revisionsOfParts(tables, before),
-    calendar: calendarOf(details.timeZone),
+    calendar,
+    today: () => calendar(now()).today,
     findPlaces: placeFinder([...tables.places, ...tables.zones.map(middleOf)], details.name),
   };
 }
@@ -135,7 +138,7 @@ export async function refreshCity(ctx: Context): Promise<void> {
   const revision = await readRevision(ctx.db);
   if (revision <= ctx.city.revision) return;
   await refreshes.add(async () => {
-    if (revision > ctx.city.revision) ctx.city = await readCity(ctx.db, ctx.city);
+    if (revision > ctx.city.revision) ctx.city = await readCity(ctx.db, ctx.city, () => ctx.now());
   });
 }
 

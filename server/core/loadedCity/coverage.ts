@@ -1,5 +1,6 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { distance } from '@turf/distance';
+import { tariffsInForce } from '../../../domain/price';
 import type { Point } from '../../../domain/schemas/common';
 import { Refusal } from '../../refusal';
 import { listedHydrants, type City, type Hydrant, type Zone } from './city';
@@ -22,10 +23,13 @@ function byDistance(city: City, pin: Point): { hydrant: Hydrant; metres: number 
     .sort((a, b) => a.metres - b.metres || (a.hydrant.id < b.hydrant.id ? -1 : 1));
 }
 
+/** With no tariff in force nothing can be booked there, so a new hydrant takes nobody from its neighbours. */
+export const isPriced = (city: City, { tariffs }: Hydrant): boolean => tariffsInForce(tariffs, city.today()).length > 0;
+
 /** The hydrants that could serve the pin, paused or not, best first: its zones' own, then any within reach. */
 function candidates(city: City, pin: Point): Hydrant[] {
   const zones = zonesHolding(city, pin);
-  const nearest = byDistance(city, pin);
+  const nearest = byDistance(city, pin).filter(({ hydrant }) => isPriced(city, hydrant));
   const inZone = nearest.filter(({ hydrant }) => zones.some(({ id }) => hydrant.zoneIds.includes(id)));
   return [...inZone, ...nearest.filter(({ metres }) => metres <= REACH_METRES)].map(({ hydrant }) => hydrant);
 }
@@ -42,7 +46,8 @@ export function servingHydrant(city: City, pin: Point): Hydrant | Refusal {
 /** Who hears a complaint from this pin. In a city with any hydrant someone does, even where nobody would deliver. */
 export function answeringHydrant(city: City, pin: Point): Hydrant {
   const nearest = byDistance(city, pin).map(({ hydrant }) => hydrant);
-  const hydrant = [...candidates(city, pin), ...nearest].find(({ active }) => active) ?? nearest[0];
+  const priced = nearest.filter((hydrant) => isPriced(city, hydrant));
+  const hydrant = [...candidates(city, pin), ...priced, ...nearest].find(({ active }) => active) ?? nearest[0];
   if (!hydrant) throw new Refusal('area_not_served', (say) => say.booking.notServed);
   return hydrant;
 }

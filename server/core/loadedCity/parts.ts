@@ -2,7 +2,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { City } from './city';
 
-type Tables = Omit<City, 'changedAt' | 'calendar' | 'findPlaces'>;
+type Tables = Omit<City, 'changedAt' | 'calendar' | 'today' | 'findPlaces'>;
 
 /** What each part is made from. Whatever else residents come to see of the city belongs in one of these. */
 function partsOf(city: Tables) {

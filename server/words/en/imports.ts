@@ -36,6 +36,7 @@ export const imports = {
   },
   fleet: {
     notSize: (unit: string) => `A size is a whole number of ${unit}, such as 1000.`,
+    notOffered: (hydrant: string, size: string) => `${hydrant} has no tariff for ${size}, so check that size`,
     tooMany: (most: number) => `A fleet file holds at most ${counted(most, 'tanker')}.`,
   },
   register: {

@@ -9,6 +9,8 @@ export const staffRefusals = {
     noSuchRow: 'The register has no such number, so the claim cannot be approved.',
     rowTaken: 'Another consumer is linked to that number. An administrator can unlink them.',
     crowdedMobile: 'That mobile has too many consumers already.',
+    staffMobile: (name: string) =>
+      `That is the mobile of ${name}, who is on the staff. It signs in only as them, so the consumer would be locked out.`,
     servedBy: (hydrant: string) => `${hydrant} serves that address, so its desk must take this call.`,
     alreadyOpen: 'This consumer already has an open request.',
     tooManyLookUps: 'You have looked up too many numbers this hour. You can still search by mobile.',
@@ -77,6 +79,7 @@ export const staffRefusals = {
     maxUnderMin: 'The farthest distance must be at least the distance that the base charge includes.',
     inThePast: 'Choose today or a later date.',
     tariffStarted: 'This tariff has started, so it stays on record. Replace it, or withdraw the size.',
+    tariffInTheWay: 'That hydrant has another tariff for that size and day. Change that one, or choose another day.',
     endsBeforeStart: 'The last day must not come before the first.',
   },
   fleet: {
