@@ -227,6 +227,7 @@ test('a rise is scheduled from the tariff in force, deleted again, and a size is
   await app.tap(/NIPA.*2,000 gallons/);
   await app.tap(/^Withdraw/, 'checkbox');
   await app.tap('Save');
+  await app.tap('Change it now');
   await app.role('button', /NIPA.*2,000 gallons.*Withdrawn/).waitFor();
   await expect.poll(() => resident.role('radio', /2,000/).count()).toBe(0);
 });
@@ -253,6 +254,7 @@ test("a new admin's factor is shown once, works, and is never stored in the brow
     totp: totpAt(`otpauth://totp/x?secret=${secret}`, world.ctx.now()),
   };
   expect((await world.nobody.ok('POST', '/auth/verify', { mobile: '+923007770000', ...codes })).role).toBe('admin');
+  await app.tap('It has been scanned', 'checkbox');
   await app.tap('Done');
   const stored = () => app.page.evaluate(() => sessionStorage.getItem('cache'));
   await expect.poll(stored).toContain('Deputy');

@@ -78,6 +78,7 @@ test.each([
     await visit('member', 'signs them out', () => app.tap(/Hassan desk/));
     await app.choose('Administrator');
     await visit('factor', 'Or type this key', () => app.tap('Save'));
+    await app.tap('It has been scanned', 'checkbox');
     await app.tap('Done');
     await visit('city', 'Bounds', () => app.go('City'));
     await visit('audit', 'Changed staff Hassan desk', () => app.go('Record of changes'));

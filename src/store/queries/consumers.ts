@@ -5,11 +5,12 @@ import type { Page } from '../../../domain/schemas/common';
 import type { Complaint } from '../../../domain/schemas/complaint';
 import type { TankerRequest } from '../../../domain/schemas/request';
 import type { Language } from '../../../domain/words';
+import { isTransient, type ApiError } from '../api/apiError';
 import { api, pathTo } from '../api/client';
 import { reload, unsaved } from '../cache/cache';
 import { useList, type List } from '../cache/lists';
 import { remember, useListed, useRecord, writeRecord, type Versioned } from '../cache/records';
-import { useWrite } from '../cache/writes';
+import { useWrite, type Write } from '../cache/writes';
 
 const path = '/consumers';
 const searches = ['search', path];
@@ -67,13 +68,27 @@ export const useRegisterCaller = () =>
     return consumer;
   });
 
+/**
+ * A desk's write to a consumer. The change feed tells a desk of few changes to consumers, so where the answer is lost
+ * the record is read again, as soon as it can be.
+ */
+export function useConsumerWrite<Input, Result>(send: (input: Input, write: Write) => Promise<Result>) {
+  const queryKey = ['record', path];
+  return useWrite(queryKey, (input: Input, write) =>
+    send(input, write).catch((error: ApiError) => {
+      if (isTransient(error)) void reload(write.client, { queryKey });
+      throw error;
+    }),
+  );
+}
+
 /** Refusing a link that was verified unlinks it, which only an admin may. */
 export const useJudgeClaim = () =>
-  useWrite(['record', path], ({ id, ...body }: Versioned & { approve: boolean }, { client }) =>
+  useConsumerWrite(({ id, ...body }: Versioned & { approve: boolean }, { client }) =>
     writeRecord(client, path, api<ConsumerRecord>('POST', `${pathTo(path, id)}/link`, { body })),
   );
 
 export const useSetLanguage = (id: string) =>
-  useWrite(['record', path, id], (language: Language, { client }) =>
+  useConsumerWrite((language: Language, { client }) =>
     writeRecord(client, path, api<ConsumerRecord>('POST', `${pathTo(path, id)}/language`, { body: { language } })),
   );

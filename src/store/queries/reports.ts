@@ -1,14 +1,25 @@
 import { useQuery } from '@tanstack/react-query';
 import type { Report, ReportQuery } from '../../../domain/schemas/report';
+import { SECOND } from '../../../domain/time';
 import { api } from '../api/client';
-import { unsaved } from '../cache/cache';
+import { unsaved, untilItWorks } from '../cache/cache';
 
 const path = '/reports/summary';
 
-/** No change announces a report, so it is stale as soon as it is read. */
-export function useReport(query: ReportQuery) {
+/** A busy city changes every second, and a report is too much work to read again for each change. */
+const REFRESH_EVERY = 20 * SECOND;
+
+/** It is kept fresh only while it is in view. */
+export function useReport(query: ReportQuery, isInView = true) {
   const queryFn = () => api<Report>('GET', path, { query });
-  return useQuery({ queryKey: ['report', query], queryFn, staleTime: 0, ...unsaved });
+  return useQuery({
+    queryKey: ['report', query],
+    queryFn,
+    enabled: isInView,
+    staleTime: 0,
+    refetchInterval: (report) => untilItWorks(report) || REFRESH_EVERY,
+    ...unsaved,
+  });
 }
 
 /** Reading an answer as text drops its byte order mark, without which Excel garbles Urdu. */

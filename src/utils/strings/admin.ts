@@ -1,9 +1,14 @@
 // The administrator's screens stay English, and are loaded only for an administrator, so they import this directly.
 import { limits } from '../../../domain/limits';
 import { groupThousands } from '../../../domain/numbers';
-import type { AuditEntry, StoredTariff } from '../../../domain/schemas/admin';
+import type { HydrantLoad, MobileHolders, StoredTariff } from '../../../domain/schemas/admin';
 
 const count = (number: number, noun: string): string => `${groupThousands(number)} ${noun}${number === 1 ? '' : 's'}`;
+
+const anyOf = (words: string[]): string => words.join(', ').replace(/, (?!.*, )/, ' or ');
+
+const whose = ({ mobile, residents }: MobileHolders): string =>
+  `${mobile} is the mobile of ${residents.map(({ name, number }) => `${name} (${number})`).join(' and ')}.`;
 
 export const admin = {
   menu: 'Menu',
@@ -28,6 +33,15 @@ export const admin = {
     reopened: (number: number) => `${groupThousands(number)} reopened`,
     lastWeek: 'Last 7 days',
     disputes: (number: number) => count(number, 'dispute'),
+    missing: {
+      title: 'Still to set up',
+      atHydrant: (name: string, needs: HydrantLoad['missing']) =>
+        `${name} has no ${anyOf(needs)}, so ${needs.includes('tariff') ? 'it serves nobody yet' : 'its bookings will wait'}.`,
+      add: { tariff: 'Add a tariff', clerk: 'Add a clerk', tanker: 'Add a tanker' },
+      helpline: 'There is no helpline, so texts give residents no number to call.',
+      addHelpline: 'Add a helpline',
+      publicUrl: "PUBLIC_URL is not set, so drivers' texts have no link to their trip. The server's operator sets it.",
+    },
     none: 'No hydrants yet',
     noneBody: 'Draw a zone, add a hydrant that serves it, then give the hydrant a tariff, a clerk and a tanker.',
   },
@@ -48,6 +62,12 @@ export const admin = {
     newMobile: 'New mobile',
     mobileEffects:
       'The old number is signed out everywhere, and both numbers get a text. Whoever holds the new one can sign in to this account, so be sure who is asking.',
+    sharedMobile: {
+      title: 'This mobile is in use',
+      body: (holders: MobileHolders, name: string) =>
+        `${whose(holders)} Whoever holds it could then open the account of ${name} too.`,
+      confirm: 'Share the mobile',
+    },
     signOutEverywhere: 'Sign out everywhere',
     signOut: {
       title: 'Sign them out everywhere?',
@@ -94,6 +114,7 @@ export const admin = {
     pin: 'Where it stands',
     pinNeeded: 'Tap the map to place the hydrant.',
     coordinates: 'Or type its coordinates',
+    notCoordinates: 'Those are not coordinates. Write them like 24.86, 67.22, or tap the map.',
     active: 'Taking bookings',
     paused: 'Paused',
     closedToday: 'Closed today',
@@ -107,6 +128,9 @@ export const admin = {
     body: 'They stay as they are until you move them.',
     none: 'No open request is affected.',
     move: 'Move or postpone them',
+    late: (number: number, isMore: boolean) => `${isMore ? 'Over ' : ''}${count(number, 'late request')} still waiting`,
+    lateBody: 'Any that are not delivered first will wait through the closure.',
+    moveLate: 'Move or postpone the late ones',
   },
   closures: {
     title: 'Closures',
@@ -118,6 +142,7 @@ export const admin = {
     noticeHint: 'Residents read this when they book, such as: Closed for Eid.',
     what: 'A closure stops bookings for its days. It does not send residents to another hydrant.',
     none: 'No closures ahead',
+    savedEarlier: 'Your earlier try was saved, as it is here. To change it, remove it and add another.',
     remove: 'Remove closure',
     removeTitle: 'Remove this closure?',
   },
@@ -132,8 +157,8 @@ export const admin = {
     noneBody: 'Draw one, or import a GeoJSON or KML file.',
     tryPin: 'Tap the map to try a pin, and see its hydrant and price.',
     inZones: (names: string[]) => (names.length > 0 ? `In ${names.join(', ')}` : 'In no zone'),
-    servedFrom: (hydrant: string, km: number | undefined, isEstimate: boolean) =>
-      `Served by ${hydrant}${km === undefined ? ', which has no tariff in force' : `, ${isEstimate ? 'about ' : ''}${km} km away`}`,
+    servedFrom: (hydrant: string, km: number, isEstimate: boolean) =>
+      `Served by ${hydrant}, ${isEstimate ? 'about ' : ''}${km} km away`,
     tooFar: 'too far',
     remove: 'Delete zone',
     removeTitle: 'Delete this zone?',
@@ -173,6 +198,20 @@ export const admin = {
     withdrawn: 'Withdrawn',
     byBookingDay: 'A tariff applies by the day of booking, not of delivery. Booked requests keep their price.',
     replaces: 'This replaces the tariff of the same hydrant, size and day.',
+    offer: (size: string, hydrant: string) => `${size} from ${hydrant}`,
+    terms: (base: string, minKm: number, perKm: string, maxKm: number) =>
+      `${base} up to ${minKm} km, then ${perKm} a km up to ${maxKm} km`,
+    notOffered: 'not offered',
+    moves: (offer: string, day: string) =>
+      `This moves the tariff. The price of ${offer} will no longer change on ${day}.`,
+    opensUnready: (hydrant: string, needs: string[]) =>
+      `${hydrant} starts taking bookings with this tariff, but it has no ${anyOf(needs)} yet.`,
+    now: {
+      title: 'Change this at once?',
+      body: (offer: string, before: string, after: string) =>
+        `It holds for everyone who books ${offer}, from this moment.\n\nNow: ${before}.\nAfter: ${after}.\n\nTo give notice, go back and choose a later day.`,
+      confirm: 'Change it now',
+    },
     worked: 'What residents would pay',
     upTo: (km: number) => `Up to ${km} km`,
     at: (km: number) => `At ${km} km`,
@@ -194,6 +233,27 @@ export const admin = {
     resetTitle: 'Give them a new second factor?',
     resetBody: 'The old one stops working at once.',
     scan: (name: string) => `${name} must scan this with an authenticator app. It is not shown again.`,
+    scanned: 'It has been scanned',
+    leaveUnscanned: {
+      title: 'Leave before it is scanned?',
+      body: 'They cannot sign in without it, and it is not shown again.',
+      confirm: 'Leave',
+    },
+    factorLost: (name: string) =>
+      `${name} is saved, but the answer that held their QR code was lost. Press New second factor to get another.`,
+    residentsMobile: {
+      title: "This is a resident's mobile",
+      body: (holders: MobileHolders, role: string) =>
+        `${whose(holders)} Whoever holds it would sign in as ${role}, see other residents' details, and no longer book a tanker.`,
+      roles: { staff: 'a clerk', admin: 'an administrator' },
+      confirm: 'Give it to staff',
+    },
+    ownMobile: {
+      title: 'Change your own mobile?',
+      body: (mobile: string, isOnlyAdmin: boolean) =>
+        `You are signed out now, and your next code goes to ${mobile}. If that number is wrong, only ${isOnlyAdmin ? "the server's operator can let you back in, since you are the only administrator" : 'another administrator can correct it'}.`,
+      confirm: 'The number is right',
+    },
     qr: 'QR code of the second factor',
     key: 'Or type this key',
   },
@@ -209,42 +269,5 @@ export const admin = {
     bounds: 'Bounds',
     boundsHint: "The map's first view, in degrees. Every hydrant and zone lies inside.",
     sides: { north: 'North', south: 'South', west: 'West', east: 'East' },
-  },
-  audit: {
-    title: 'Record of changes',
-    one: 'Change',
-    columns: { when: 'When', who: 'Who', what: 'What', change: 'Change' },
-    command: 'A command',
-    none: 'No changes yet',
-    before: 'Before',
-    after: 'After',
-    actions: {
-      add: 'Added',
-      change: 'Changed',
-      remove: 'Removed',
-      book: 'Booked',
-      import: 'Imported',
-      unlink: 'Unlinked',
-      addAddress: 'Added an address for',
-      approve: 'Approved the claim of',
-      refuse: 'Refused the claim of',
-      signOut: 'Signed out all devices of',
-      lookUpLimit: 'Look-ups by number were stopped for',
-    } as Record<string, string>,
-    kinds: {
-      city: 'city',
-      hydrant: 'hydrant',
-      zone: 'zone',
-      tariff: 'tariff',
-      closure: 'closure',
-      staff: 'staff',
-      tanker: 'tanker',
-      driver: 'driver',
-      request: 'request',
-      complaint: 'complaint',
-      signIn: 'sign-in for',
-      consumer: 'consumer',
-      register: 'register',
-    } satisfies Record<AuditEntry['kind'], string>,
   },
 };

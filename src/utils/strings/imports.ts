@@ -25,7 +25,10 @@ export const imports = {
   noPreview: 'The service did not answer, and nothing was saved. Choose the file again.',
   preview: ({ added, changed }: ImportCounts) =>
     added + changed > 0 ? 'This is a preview. Nothing is saved until you import.' : 'This file would change no row.',
-  done: ({ added, changed }: ImportCounts) => `Imported: ${rows(added)} added and ${rows(changed)} changed.`,
+  done: ({ added, changed }: ImportCounts) =>
+    added + changed > 0
+      ? `Imported: ${rows(added)} added and ${rows(changed)} changed.`
+      : 'Imported: every row that could be read is saved.',
   import: ({ added, changed }: ImportCounts) =>
     added + changed > 0 ? `Import ${rows(added + changed)}` : 'Import anyway',
   planned: { added: 'To add', changed: 'To change', unchanged: 'Unchanged', skipped: 'To skip' },

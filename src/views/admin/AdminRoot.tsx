@@ -2,6 +2,7 @@ import { getStateFromPath } from '@react-navigation/native';
 import type { ComponentType } from 'react';
 import { useStrings } from '../../components/language/useStrings';
 import { admin } from '../../utils/strings/admin';
+import { audit } from '../../utils/strings/audit';
 import { Container } from '../navigation/Navigators';
 import { FleetScreen } from '../staff/fleet/FleetScreen';
 import { staffScreens } from '../staff/staffScreens';
@@ -87,7 +88,7 @@ export function AdminRoot() {
         <Split.Screen name="ZoneImport" component={ZoneImportScreen} options={{ title: admin.zones.import }} />
         <Split.Screen name="Tariff" component={TariffScreen} options={{ title: admin.tariffs.one }} />
         <Split.Screen name="StaffMember" component={StaffMemberScreen} options={{ title: admin.staff.one }} />
-        <Split.Screen name="AuditEntry" component={AuditEntryScreen} options={{ title: admin.audit.one }} />
+        <Split.Screen name="AuditEntry" component={AuditEntryScreen} options={{ title: audit.one }} />
       </Split.Navigator>
     </Container>
   );

@@ -1,5 +1,6 @@
 import type { IconName } from '../../components/graphics/Icon';
 import { admin } from '../../utils/strings/admin';
+import { audit } from '../../utils/strings/audit';
 import { imports } from '../../utils/strings/imports';
 import { reports } from '../../utils/strings/reports';
 import { callerPaths, type Paths, type StackParams } from '../navigation/routes';
@@ -31,7 +32,7 @@ export const sections = {
   Staff: { title: admin.staff.title, icon: 'user', panels: ['StaffMember'] },
   BillingRegister: { title: imports.register.title, icon: 'list', panels: [] },
   City: { title: admin.city.title, icon: 'home', panels: [] },
-  Audit: { title: admin.audit.title, icon: 'history', panels: ['AuditEntry'] },
+  Audit: { title: audit.title, icon: 'history', panels: ['AuditEntry'] },
 } satisfies Partial<Record<keyof StackParams, { title: string; icon: IconName; panels: (keyof StackParams)[] }>>;
 
 export type Section = keyof typeof sections;

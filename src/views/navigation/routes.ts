@@ -2,13 +2,15 @@ import type { NavigatorScreenParams, PathConfigMap } from '@react-navigation/nat
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { openStatuses } from '../../../domain/requestStatus';
 import type { RegisterRow } from '../../../domain/schemas/account';
-import type { BulkInput, StoredTariff } from '../../../domain/schemas/admin';
+import type { AuditEntry, BulkInput, StoredTariff } from '../../../domain/schemas/admin';
 import type { Figure } from '../../../domain/schemas/report';
 
-export type TabParams = Record<
-  'Home' | 'Requests' | 'Complaints' | 'Profile' | 'Queue' | 'Fleet' | 'Reports',
-  undefined
->;
+/** What a report shows. It is in the address, so that a reload keeps it. */
+export type ReportParams = Partial<Record<'by' | 'period' | 'from' | 'to' | 'hydrantId', string>>;
+
+export type TabParams = Record<'Home' | 'Requests' | 'Complaints' | 'Profile' | 'Queue' | 'Fleet', undefined> & {
+  Reports: ReportParams | undefined;
+};
 
 /** A record, or with no id a new one, perhaps for a hydrant. */
 type OneOrNew = { id?: string; hydrantId?: string } | undefined;
@@ -51,7 +53,7 @@ export type StackParams = {
 
   // The administrator's.
   Overview: undefined;
-  AllReports: undefined;
+  AllReports: ReportParams | undefined;
   AllRequests:
     | {
         tab?: (typeof openStatuses)[number] | 'open' | 'closed' | 'all';
@@ -77,7 +79,7 @@ export type StackParams = {
   StaffMember: OneOrNew;
   BillingRegister: undefined;
   City: undefined;
-  Audit: undefined;
+  Audit: { kind?: AuditEntry['kind'] } | undefined;
   AuditEntry: { id: string };
 };
 

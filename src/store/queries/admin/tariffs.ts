@@ -10,9 +10,9 @@ const queryKey = collectionKey(path);
 export const useAllTariffs = () => useCollection<StoredTariff>(path);
 export const useDeleteTariff = () => useRemoveFrom(path);
 
-/** It needs no key, since its hydrant, size and day name it. It can change the state of others, so all are read again. */
+/** A tariff can change the state of others, so all are read again. */
 export const useSetTariff = () =>
-  useWrite(queryKey, async (body: TariffInput, { client }) => {
-    await api('POST', path, { body });
+  useWrite(queryKey, async (body: TariffInput, { client, idempotencyKey }) => {
+    await api('POST', path, { body, idempotencyKey });
     await reload(client, { queryKey });
   });

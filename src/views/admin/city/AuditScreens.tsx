@@ -1,55 +1,80 @@
 import type { AuditEntry } from '../../../../domain/schemas/admin';
+import { Select } from '../../../components/controls/Select';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { useStrings } from '../../../components/language/useStrings';
 import { Card, Fact } from '../../../components/layout/containers';
 import type { Column } from '../../../components/table/Table';
-import { useAudit, useAuditEntries } from '../../../store/queries/admin/audit';
-import { describeEntry, fieldChanges } from '../../../utils/format/audit';
+import { useAudit, useAuditEntries, useAuditEntry } from '../../../store/queries/admin/audit';
+import { describeEntry, fieldChanges, summariseEdit } from '../../../utils/format/audit';
 import { formatMoment } from '../../../utils/format/dates';
-import { admin } from '../../../utils/strings/admin';
+import { audit as text } from '../../../utils/strings/audit';
 import { useOpen } from '../../navigation/panels';
 import type { ScreenProps } from '../../navigation/routes';
 import { LoadingPage, Page } from '../../shared/page/Page';
+import { SearchTool, useSearch } from '../../staff/lists/SearchField';
 import { TablePage } from '../../staff/lists/TablePage';
 
-const text = admin.audit;
 const who = ({ staffName }: AuditEntry): string => staffName ?? text.command;
 
-/** An edit in a line. What was added or removed is too long for one. */
-const summary = (entry: AuditEntry): string =>
-  entry.before && entry.after
-    ? fieldChanges(entry)
-        .map(({ name, before, after }) => `${name}: ${before} → ${after}`)
-        .join('; ')
-    : '';
+const kinds = Object.entries(text.kinds).map(([value, { title }]) => ({
+  value: value as AuditEntry['kind'],
+  label: title,
+}));
 
-export function AuditScreen() {
+export function AuditScreen({ navigation, route: { params } }: ScreenProps<'Audit'>) {
   const strings = useStrings();
   const open = useOpen();
-  const list = useAudit();
+  const search = useSearch();
+  const kind = kinds.find(({ value }) => value === params?.kind)?.value;
+  const list = useAudit({ q: search.q, kind });
   const items = useAuditEntries(list.data ?? []);
   const columns: Column<AuditEntry>[] = [
     { title: text.columns.what, width: 280, cell: describeEntry },
     { title: text.columns.when, width: 120, cell: ({ at }) => formatMoment(strings, at) },
     { title: text.columns.who, width: 140, cell: who },
-    { title: text.columns.change, width: 320, isOptional: true, cell: summary },
+    { title: text.columns.change, width: 320, isOptional: true, cell: (entry) => summariseEdit(strings, entry) },
   ];
   return (
     <TablePage
       list={list}
+      name={kind}
+      search={search.q}
       items={list.data && items}
       columns={columns}
       onOpen={({ id }) => open('AuditEntry', { id })}
-      empty={<EmptyState picture="history" title={text.none} />}
+      tools={
+        <>
+          <SearchTool label={text.search} placeholder={text.searchPlaceholder} inputMode="text" search={search} />
+          <Select
+            label={text.kind}
+            options={[{ value: undefined, label: text.anyKind }, ...kinds]}
+            value={kind}
+            onChange={(next) => navigation.setParams({ kind: next })}
+          />
+        </>
+      }
+      empty={
+        search.q ? (
+          <EmptyState picture="history" title={text.noMatch} body={text.noMatchBody} />
+        ) : (
+          <EmptyState picture="history" title={text.none} />
+        )
+      }
     />
   );
 }
 
 export function AuditEntryScreen({ route: { params } }: ScreenProps<'AuditEntry'>) {
   const strings = useStrings();
-  const list = useAudit();
-  const [entry] = useAuditEntries([params.id]);
-  if (!entry) return <LoadingPage on={list} />;
+  const { loaded, entry } = useAuditEntry(params.id);
+  if (entry === undefined) return <LoadingPage on={loaded} />;
+  if (entry === null) {
+    return (
+      <Page>
+        <EmptyState picture="history" title={text.gone} />
+      </Page>
+    );
+  }
   return (
     <Page>
       <Card title={describeEntry(entry)}>
@@ -60,7 +85,7 @@ export function AuditEntryScreen({ route: { params } }: ScreenProps<'AuditEntry'
         (side) =>
           entry[side] && (
             <Card key={side} title={text[side]}>
-              {fieldChanges(entry).map((change) => (
+              {fieldChanges(strings, entry).map((change) => (
                 <Fact key={change.name} name={change.name} value={change[side] ?? ''} />
               ))}
             </Card>

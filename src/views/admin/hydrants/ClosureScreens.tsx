@@ -1,7 +1,9 @@
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { fields } from '../../../../domain/fields';
 import type { Closure } from '../../../../domain/schemas/admin';
 import { EmptyState } from '../../../components/feedback/EmptyState';
+import { Notice } from '../../../components/feedback/Notice';
 import { Controlled } from '../../../components/forms/Controlled';
 import { DatePicker } from '../../../components/forms/DatePicker';
 import { FormField } from '../../../components/forms/FormField';
@@ -25,7 +27,7 @@ import { useAction } from '../../shared/page/useAction';
 import { TablePage } from '../../staff/lists/TablePage';
 import { HydrantChoice, HydrantFilter } from '../shared/hydrantChoices';
 import { RecordPanel } from '../shared/RecordPanel';
-import { AffectedRequests } from './AffectedRequests';
+import { AffectedByClosure, ClosureWarning } from './AffectedRequests';
 
 const text = admin.closures;
 
@@ -66,13 +68,20 @@ export function ClosuresScreen({ navigation, route: { params } }: ScreenProps<'C
   );
 }
 
-function ClosureForm({ navigation, route: { params } }: ScreenProps<'Closure'>) {
+function ClosureForm({
+  navigation,
+  route: { params },
+  onSavedEarlier,
+}: ScreenProps<'Closure'> & { onSavedEarlier(id: string): void }) {
   const strings = useStrings();
   const { today } = useCity();
   const add = useAddClosure();
-  const form = useSaveForm({ hydrantId: params?.hydrantId ?? '', from: today, to: today, notice: '' });
+  const form = useSaveForm(
+    { hydrantId: params?.hydrantId ?? '', from: today, to: today, notice: '' },
+    { onSavedEarlier },
+  );
   const { control } = form;
-  const from = useWatch({ control, name: 'from' });
+  const [hydrantId, from, to] = useWatch({ control, name: ['hydrantId', 'from', 'to'] });
   const save = () => form.submit(add, ({ id }) => navigation.setParams({ id }));
   function moveStart(date: string): void {
     form.setValue('from', date, { shouldDirty: true });
@@ -97,11 +106,16 @@ function ClosureForm({ navigation, route: { params } }: ScreenProps<'Closure'>) 
         hint={text.noticeHint}
         multiline
       />
+      <ClosureWarning hydrantId={hydrantId || undefined} from={from} to={to} />
     </Page>
   );
 }
 
-function SavedClosure({ navigation, closure }: ScreenProps<'Closure'> & { closure: Closure }) {
+function SavedClosure({
+  navigation,
+  closure,
+  isEarlierTry,
+}: ScreenProps<'Closure'> & { closure: Closure; isEarlierTry: boolean }) {
   const action = useAction();
   const remove = useRemoveClosure();
   const leave = useLeaveGuard(undefined);
@@ -115,20 +129,33 @@ function SavedClosure({ navigation, closure }: ScreenProps<'Closure'> & { closur
       error={action.error}
       footer={<OnlineButton kind="danger" label={text.remove} busy={action.isBusy} onPress={confirm} />}
     >
+      <Notice tone="waiting" message={isEarlierTry ? text.savedEarlier : undefined} />
       <Card title={notice}>
         {facts.map(({ title, cell }) => (
           <Fact key={title} name={title} value={String(cell(closure))} />
         ))}
       </Card>
-      <AffectedRequests hydrantId={hydrantId ?? undefined} from={from} to={to} />
+      <AffectedByClosure hydrantId={hydrantId ?? undefined} from={from} to={to} />
     </Page>
   );
 }
 
 export function ClosureScreen(props: ScreenProps<'Closure'>) {
+  const [isEarlierTry, setIsEarlierTry] = useState(false);
+  // A closure cannot be edited, so saving the form again would add a second.
+  function showEarlierTry(id: string): void {
+    setIsEarlierTry(true);
+    props.navigation.setParams({ id });
+  }
   return (
     <RecordPanel list={useClosures()} id={props.route.params?.id}>
-      {(saved) => (saved ? <SavedClosure {...props} closure={saved} /> : <ClosureForm {...props} />)}
+      {(saved) =>
+        saved ? (
+          <SavedClosure {...props} closure={saved} isEarlierTry={isEarlierTry} />
+        ) : (
+          <ClosureForm {...props} onSavedEarlier={showEarlierTry} />
+        )
+      }
     </RecordPanel>
   );
 }

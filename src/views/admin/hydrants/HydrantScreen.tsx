@@ -23,7 +23,7 @@ import { OnlineButton } from '../../shared/page/OnlineButton';
 import { Page } from '../../shared/page/Page';
 import { RecordPanel } from '../shared/RecordPanel';
 import { useCityLayers } from '../shared/useCityLayers';
-import { AffectedRequests } from './AffectedRequests';
+import { AffectedByPause } from './AffectedRequests';
 
 /** A city of wards gets a field to narrow them. */
 const MOST_ZONES_SHOWN = 8;
@@ -56,23 +56,25 @@ function ZoneChecks({ value, onChange }: { value: string[]; onChange(ids: string
   );
 }
 
-function HydrantPin({
-  id,
-  value,
-  onChange,
-  error,
-}: {
+interface PinProps {
   id?: string;
   value: Point | null;
   onChange(pin: Point): void;
   error?: string;
-}) {
+  /** The field in which its coordinates can be typed. */
+  typed: { value: string; onChange(words: string): void; error?: string };
+}
+
+/** Words that cannot be read would leave the old pin in place. */
+const checkCoordinates = (words: string): true | string =>
+  words.trim() === '' || coordinatesIn(words) !== undefined || admin.hydrants.notCoordinates;
+
+function HydrantPin({ id, value, onChange, error, typed }: PinProps) {
   const text = admin.hydrants;
   const [focus, setFocus] = useState(value ?? undefined);
-  const [typed, setTyped] = useState('');
   function type(words: string): void {
     const point = coordinatesIn(words);
-    setTyped(words);
+    typed.onChange(words);
     if (point) onChange(point);
     if (point) setFocus(point);
   }
@@ -83,12 +85,25 @@ function HydrantPin({
         {...useCityLayers(id)}
         pin={value ?? undefined}
         focus={focus}
-        editing={{ onPinChange: (pin) => (setTyped(''), onChange(pin)) }}
+        editing={{ onPinChange: (pin) => (typed.onChange(''), onChange(pin)) }}
       />
       <FieldNote error={error} hint={value ? `${value.lat.toFixed(5)}, ${value.lng.toFixed(5)}` : text.pinNeeded} />
-      <TextField label={text.coordinates} hideLabel placeholder={text.coordinates} value={typed} onChangeText={type} />
+      <TextField
+        label={text.coordinates}
+        hideLabel
+        placeholder={text.coordinates}
+        value={typed.value}
+        onChangeText={type}
+        error={typed.error}
+      />
     </Stack>
   );
+}
+
+function valuesOf(saved: Hydrant | undefined) {
+  const { name = '', code = '', zoneIds = [], active = true } = saved ?? {};
+  const pin = saved ? { lat: saved.lat, lng: saved.lng } : null;
+  return { name, code, dailyCapacity: String(saved?.dailyCapacity ?? ''), zoneIds, active, pin, coordinates: '' };
 }
 
 function HydrantForm({ navigation, saved }: ScreenProps<'Hydrant'> & { saved?: Hydrant }) {
@@ -96,38 +111,29 @@ function HydrantForm({ navigation, saved }: ScreenProps<'Hydrant'> & { saved?: H
   const text = admin.hydrants;
   const open = useOpen();
   const write = useSaveHydrant(saved);
-  const { name = '', code = '', zoneIds = [], active = true } = saved ?? {};
-  const pin = saved ? { lat: saved.lat, lng: saved.lng } : null;
   const show = (id: string): void => navigation.setParams({ id });
-  const form = useSaveForm(
-    { name, code, dailyCapacity: String(saved?.dailyCapacity ?? ''), zoneIds, active, pin },
-    { version: saved?.version, onSavedEarlier: show },
-  );
+  const form = useSaveForm(valuesOf(saved), { version: saved?.version, onSavedEarlier: show });
   const { control } = form;
 
   // It stays open, since a new hydrant needs a fleet and a paused one may have requests to move.
   const save = () =>
     form.submit(async ({ pin: point, dailyCapacity, ...values }, version) => {
-      const input = {
-        ...values,
+      const stored = await write({
+        name: values.name,
+        code: values.code,
+        zoneIds: values.zoneIds,
+        active: values.active,
         ...(point as Point),
         dailyCapacity: Number(fields.whole.clean(dailyCapacity)),
         version,
-      };
-      const { id, ...stored } = await write(input);
-      form.reset({
-        ...values,
-        name: stored.name,
-        code: stored.code,
-        dailyCapacity: String(stored.dailyCapacity),
-        pin: point,
       });
-      show(id);
+      form.reset(valuesOf(stored));
+      show(stored.id);
     });
 
   return (
     <Page
-      stage={String(active)}
+      stage={String(saved?.active ?? true)}
       error={form.error}
       footer={
         <OnlineButton
@@ -138,7 +144,7 @@ function HydrantForm({ navigation, saved }: ScreenProps<'Hydrant'> & { saved?: H
         />
       }
     >
-      {saved && !saved.active && <AffectedRequests hydrantId={saved.id} />}
+      {saved && !saved.active && <AffectedByPause hydrantId={saved.id} />}
       {saved && (
         <Wrap>
           <Button
@@ -193,7 +199,11 @@ function HydrantForm({ navigation, saved }: ScreenProps<'Hydrant'> & { saved?: H
         {(field) => <ZoneChecks {...field} />}
       </Controlled>
       <Controlled control={control} name="pin" required={text.pinNeeded}>
-        {(field) => <HydrantPin {...field} id={saved?.id} />}
+        {(field) => (
+          <Controlled control={control} name="coordinates" validate={checkCoordinates}>
+            {(typed) => <HydrantPin {...field} id={saved?.id} typed={typed} />}
+          </Controlled>
+        )}
       </Controlled>
     </Page>
   );

@@ -16,6 +16,7 @@ import { admin } from '../../../utils/strings/admin';
 import { useOpen } from '../../navigation/panels';
 import { OnlineButton } from '../../shared/page/OnlineButton';
 import { TablePage } from '../../staff/lists/TablePage';
+import { StillToSetUp } from './StillToSetUp';
 
 function HydrantState({ id, active, isClosedToday }: { id: string; active: boolean; isClosedToday?: boolean }) {
   const text = admin.hydrants;
@@ -91,7 +92,8 @@ export function OverviewScreen() {
         ),
     },
   ];
-  return <TablePage list={list} items={list.data} columns={columns} empty={<NoHydrants />} />;
+  const header = list.data && <StillToSetUp hydrants={list.data} />;
+  return <TablePage list={list} items={list.data} columns={columns} header={header} empty={<NoHydrants />} />;
 }
 
 export function HydrantsScreen() {

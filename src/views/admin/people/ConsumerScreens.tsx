@@ -6,6 +6,7 @@ import { useStrings } from '../../../components/language/useStrings';
 import { Card, Fact } from '../../../components/layout/containers';
 import { Text } from '../../../components/theme/Text';
 import { useAccountAction, useChangeMobile, useDeleteConsumer } from '../../../store/queries/admin/consumers';
+import { readMobileHolders } from '../../../store/queries/admin/staff';
 import { useJudgeClaim } from '../../../store/queries/consumers';
 import { ask } from '../../../store/ui/question';
 import { admin } from '../../../utils/strings/admin';
@@ -20,6 +21,7 @@ import { ClaimsScreen } from '../../staff/callers/ClaimScreens';
 import { ConsumerScreen } from '../../staff/callers/ConsumerScreen';
 import { FindScreen } from '../../staff/callers/FindScreen';
 import { WithConsumer } from '../../staff/callers/WithConsumer';
+import { submitAsking, type Consequence } from '../shared/submitAsking';
 
 const text = admin.consumers;
 
@@ -30,37 +32,43 @@ function Account({ consumer }: { consumer: ConsumerRecord }) {
   const judge = useJudgeClaim();
   const remove = useDeleteConsumer(id);
   const action = useAction(version);
-  const [done, setDone] = useState<Parameters<typeof send>[0]>();
+  const [tried, setTried] = useState<string>();
+  // The record says that a lock is lifted, even where the answer was lost.
+  const isLifted = tried === 'unlock' && !isLocked;
+  const isSignedOut = tried === 'sign-out' && !action.isBusy && !action.failure;
 
-  const run = (name: Parameters<typeof send>[0]) => action.run(() => send(name).then(() => setDone(name)), name);
-  const lift = () => run('unlock');
+  function run(name: string, work: () => Promise<unknown>): Promise<void> {
+    setTried(name);
+    return action.run(work, name);
+  }
+  const lift = () => run('unlock', () => send('unlock'));
   const signOut = (): void =>
-    ask({ ...text.signOut, body: text.signOut.body(mobile), onConfirm: () => run('sign-out') });
+    ask({ ...text.signOut, body: text.signOut.body(mobile), onConfirm: () => run('sign-out', () => send('sign-out')) });
   const unlink = (): void =>
     ask({
       ...text.unlink,
       body: text.unlink.body(existingConsumerNo ?? ''),
       isDestructive: true,
-      onConfirm: () => action.run(() => judge({ id, version, approve: false }), 'unlink'),
+      onConfirm: () => run('unlink', () => judge({ id, version, approve: false })),
     });
   const erase = (): void =>
     ask({
       ...text.deletion,
       title: text.deletion.title(name),
       isDestructive: true,
-      onConfirm: () => action.run(() => remove({ version }), 'delete'),
+      onConfirm: () => run('delete', () => remove({ version })),
     });
 
   return (
     <Card title={text.account}>
-      <Notice message={action.error} />
+      <Notice message={isLifted ? undefined : action.error} />
       {isLocked ? (
         <>
           <Notice tone="waiting" message={text.locked} />
           <OnlineButton kind="secondary" label={text.unlock} busy={action.running === 'unlock'} onPress={lift} />
         </>
       ) : (
-        done === 'unlock' && <Notice tone="good" message={text.unlocked} />
+        isLifted && <Notice tone="good" message={text.unlocked} />
       )}
       <OnlineButton
         kind="secondary"
@@ -73,7 +81,7 @@ function Account({ consumer }: { consumer: ConsumerRecord }) {
         busy={action.running === 'sign-out'}
         onPress={signOut}
       />
-      {done === 'sign-out' && <Notice tone="good" message={text.signedOut} />}
+      {isSignedOut && <Notice tone="good" message={text.signedOut} />}
       {link === 'verified' && (
         <OnlineButton kind="secondary" label={text.unlinkBill} busy={action.running === 'unlink'} onPress={unlink} />
       )}
@@ -93,16 +101,28 @@ function Account({ consumer }: { consumer: ConsumerRecord }) {
   );
 }
 
-function MobileForm({ consumer: { id, version, name, consumerNo, mobile } }: { consumer: ConsumerRecord }) {
+function MobileForm({ consumer }: { consumer: ConsumerRecord }) {
+  const { id, version, name, consumerNo, existingConsumerNo, mobile } = consumer;
   const strings = useStrings();
   const navigation = useNavigation();
   const change = useChangeMobile(id);
   const form = useSaveForm({ mobile: '' }, { version, mindsAnyChange: true });
-  const save = () =>
-    form.submit(
-      (values, seen) => change({ ...values, version: seen }),
-      () => navigation.goBack(),
+  async function consequence(values: { mobile: string }): Promise<Consequence> {
+    const holders = await readMobileHolders(values.mobile);
+    if (holders.mobile === mobile) return undefined;
+    // Their own row of the register is no stranger.
+    const residents = holders.residents.filter((other) =>
+      other.id === null ? other.number !== existingConsumerNo : other.id !== id,
     );
+    if (residents.length === 0) return undefined;
+    return { ...text.sharedMobile, body: text.sharedMobile.body({ ...holders, residents }, name), isDestructive: true };
+  }
+  const save = () =>
+    submitAsking(form, {
+      consequence,
+      save: (values, seen) => change({ ...values, version: seen }),
+      onSaved: () => navigation.goBack(),
+    });
   return (
     <Page error={form.error} footer={<OnlineButton label={text.changeMobile} busy={form.isBusy} onPress={save} />}>
       <Card title={name}>
@@ -116,7 +136,7 @@ function MobileForm({ consumer: { id, version, name, consumerNo, mobile } }: { c
         autoComplete="off"
         onSubmitEditing={save}
       />
-      <Notice tone="waiting" message={text.mobileEffects} />
+      <Notice isWarning message={text.mobileEffects} />
     </Page>
   );
 }

@@ -1,17 +1,14 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import type { StaffMember } from '../../../../domain/schemas/admin';
-import { Button } from '../../../components/controls/Button';
+import type { StaffMember, StaffPatch } from '../../../../domain/schemas/admin';
 import { Choices } from '../../../components/controls/Choices';
 import { Chip } from '../../../components/feedback/Chip';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { Notice } from '../../../components/feedback/Notice';
 import { Controlled } from '../../../components/forms/Controlled';
-import { QrCode } from '../../../components/graphics/QrCode';
 import { useStrings } from '../../../components/language/useStrings';
-import { Card } from '../../../components/layout/containers';
 import type { Column } from '../../../components/table/Table';
-import { Text } from '../../../components/theme/Text';
+import { isTransient, type ApiError } from '../../../store/api/apiError';
 import { useHydrantName } from '../../../store/queries/admin/hydrants';
 import { useSaveStaff, useStaff } from '../../../store/queries/admin/staff';
 import { ask } from '../../../store/ui/question';
@@ -26,6 +23,9 @@ import { ActiveField } from '../../staff/forms/ActiveField';
 import { TablePage } from '../../staff/lists/TablePage';
 import { HydrantChoice } from '../shared/hydrantChoices';
 import { RecordPanel } from '../shared/RecordPanel';
+import { submitAsking } from '../shared/submitAsking';
+import { NewFactor } from './NewFactor';
+import { useMobileConsequence } from './useMobileConsequence';
 
 const text = admin.staff;
 const roles = (['staff', 'admin'] as const).map((value) => ({ value, label: text.roles[value] }));
@@ -64,46 +64,55 @@ export function StaffScreen() {
   );
 }
 
-function NewFactor({ name, totpUri = '', onDone }: StaffMember & { onDone(): void }) {
-  return (
-    <Page footer={<Button label={useStrings().panel.done} onPress={onDone} />}>
-      <Notice tone="waiting" message={text.scan(name)} />
-      <QrCode text={totpUri} label={text.qr} />
-      <Card title={text.key}>
-        <Text selectable>{/secret=(\w+)/.exec(totpUri)?.[1]?.replace(/.{4}(?=.)/g, '$& ')}</Text>
-      </Card>
-    </Page>
-  );
+function valuesOf({ name = '', mobile = '', role = 'staff', hydrantId, active = true }: Partial<StaffMember> = {}) {
+  return { name, mobile, role, hydrantId: hydrantId ?? '', active };
 }
 
 function StaffForm({
   navigation,
+  route,
   saved,
   onFactor,
 }: ScreenProps<'StaffMember'> & { saved?: StaffMember; onFactor(member: StaffMember): void }) {
   const strings = useStrings();
   const write = useSaveStaff(saved);
-  const { name = '', mobile = '', role = 'staff', active = true } = saved ?? {};
-  const form = useSaveForm(
-    { name, mobile, role, hydrantId: saved?.hydrantId ?? '', active },
-    { version: saved?.version, onSavedEarlier: (id) => navigation.setParams({ id }) },
-  );
+  const consequence = useMobileConsequence(saved);
+  const show = (id: string): void => navigation.setParams({ id });
+  const form = useSaveForm(valuesOf(saved ?? route.params), { version: saved?.version, onSavedEarlier: show });
   const { control } = form;
   const isClerk = useWatch({ control, name: 'role' }) === 'staff';
 
+  // Only the first answer holds a new second factor. This is the version from which such a call went unanswered.
+  const [unansweredAt, setUnansweredAt] = useState<number>();
+  const isFactorLost = saved?.role === 'admin' && unansweredAt !== undefined && saved.version > unansweredAt;
+  function send(patch: StaffPatch): Promise<StaffMember> {
+    const bringsFactor = patch.resetTotp ?? (patch.role === 'admin' && saved?.role !== 'admin');
+    return write(patch).catch((error: ApiError) => {
+      if (bringsFactor && isTransient(error)) setUnansweredAt((first) => first ?? saved?.version ?? 0);
+      throw error;
+    });
+  }
+  function onSaved(member: StaffMember): void {
+    if (member.totpUri) return onFactor(member);
+    if (member.role !== 'admin' || unansweredAt === undefined) return navigation.goBack();
+    form.reset(valuesOf(member));
+    show(member.id);
+  }
+
   const save = () =>
-    form.submit(
-      ({ hydrantId, ...values }, version) => write({ ...values, hydrantId: isClerk ? hydrantId : undefined, version }),
-      (member) => (member.totpUri ? onFactor(member) : navigation.goBack()),
-      'save',
-    );
+    submitAsking(form, {
+      consequence,
+      save: ({ hydrantId, ...values }, version) =>
+        send({ ...values, hydrantId: isClerk ? hydrantId : undefined, version }),
+      onSaved,
+    });
   const reset = (): void =>
     ask({
       title: text.resetTitle,
       body: text.resetBody,
       confirm: text.reset,
       isDestructive: true,
-      onConfirm: () => form.run(() => write({ resetTotp: true, version: saved?.version }).then(onFactor), 'reset'),
+      onConfirm: () => form.run(() => send({ resetTotp: true, version: saved?.version }).then(onFactor), 'reset'),
     });
 
   return (
@@ -122,6 +131,7 @@ function StaffForm({
         </Controlled>
       )}
       {saved && <ActiveField control={control} name="active" hint={text.statusHint} />}
+      <Notice isWarning message={isFactorLost ? text.factorLost(saved.name) : undefined} />
       {saved?.role === 'admin' && (
         <OnlineButton kind="secondary" label={text.reset} busy={form.running === 'reset'} onPress={reset} />
       )}

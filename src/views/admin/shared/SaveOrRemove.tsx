@@ -7,7 +7,7 @@ import { OnlineButton } from '../../shared/page/OnlineButton';
 
 interface SaveOrRemoveProps {
   form: Pick<ReturnType<typeof useSaveForm>, 'run' | 'running' | 'leave'>;
-  onSave(): void;
+  onSave(): unknown;
   /** Where the record can be removed: the words that ask, and the call. */
   removal?: { text: { remove: string; removeTitle: string }; body: string; remove(): Promise<unknown> };
 }

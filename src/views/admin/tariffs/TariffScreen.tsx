@@ -20,6 +20,8 @@ import { Page } from '../../shared/page/Page';
 import { HydrantChoice } from '../shared/hydrantChoices';
 import { RecordPanel } from '../shared/RecordPanel';
 import { SaveOrRemove } from '../shared/SaveOrRemove';
+import { submitAsking } from '../shared/submitAsking';
+import { useTariffEffects } from './useTariffEffects';
 
 const text = admin.tariffs;
 
@@ -51,11 +53,10 @@ function WorkedPrice({ typed }: { typed: Typed }) {
   );
 }
 
-/** A tariff that has started is the starting point for a new one, since it stays on record. */
+/** A tariff that has started is the starting point for a new one, since it stays on record. A scheduled one is itself edited. */
 function TariffForm({ navigation, route: { params }, saved }: ScreenProps<'Tariff'> & { saved?: StoredTariff }) {
   const strings = useStrings();
   const { today, unit } = useCity();
-  const all = useAllTariffs().data;
   const write = useSetTariff();
   const remove = useDeleteTariff();
   const shown = (name: keyof Typed): string => (saved && !saved.withdrawn ? String(saved[name]) : '');
@@ -70,35 +71,31 @@ function TariffForm({ navigation, route: { params }, saved }: ScreenProps<'Tarif
       maxKm: shown('maxKm'),
       withdrawn: saved?.withdrawn ?? false,
     },
-    { version: saved?.version },
+    { version: saved?.version, onSavedEarlier: (id) => navigation.setParams({ id }) },
   );
   const { control } = form;
   const typed = { ...form.getValues(), ...useWatch({ control }) };
-  const tankerSize = readWhole(typed.tankerSize) as number;
-  const replaced = all?.find(
-    (other) =>
-      other.hydrantId === typed.hydrantId &&
-      other.tankerSize === tankerSize &&
-      other.effectiveFrom === typed.effectiveFrom,
-  );
+  const tariff = { ...typed, ...ratesOf(typed), tankerSize: readWhole(typed.tankerSize) as number };
+  const scheduled = saved?.state === 'scheduled' ? saved : undefined;
+  const { ofDay, warning, consequence } = useTariffEffects(tariff, scheduled);
 
   // Version 0 says that none was seen, so a tariff that a colleague has just added for that day is not replaced unseen.
   const save = () =>
-    form.submit(
-      (values, version) =>
+    submitAsking(form, {
+      consequence,
+      save: (_values, version) =>
         write({
-          ...values,
-          ...ratesOf(values),
-          tankerSize,
-          version: saved && replaced?.id === saved.id ? version : (replaced?.version ?? 0),
+          ...tariff,
+          id: scheduled?.id,
+          version: scheduled || (saved && ofDay?.id === saved.id) ? version : (ofDay?.version ?? 0),
         }),
-      () => navigation.goBack(),
-      'save',
-    );
-  const removal =
-    saved?.state === 'scheduled'
-      ? { text, body: `${text.from} ${formatDate(strings, saved.effectiveFrom)}`, remove: () => remove(saved) }
-      : undefined;
+      onSaved: () => navigation.goBack(),
+    });
+  const removal = scheduled && {
+    text,
+    body: `${text.from} ${formatDate(strings, scheduled.effectiveFrom)}`,
+    remove: () => remove(scheduled),
+  };
   const rate = (name: keyof Typed, rule = fields.whole) => (
     <FormField control={control} name={name} rule={rule} label={text[name]} inputMode="decimal" />
   );
@@ -134,7 +131,7 @@ function TariffForm({ navigation, route: { params }, saved }: ScreenProps<'Tarif
         </>
       )}
       <Notice tone="info" message={text.byBookingDay} />
-      <Notice tone="waiting" message={replaced && replaced.id !== saved?.id ? text.replaces : undefined} />
+      <Notice isWarning message={warning} />
       {saved && (
         <Controlled control={control} name="withdrawn">
           {(field) => <Check {...field} label={text.withdraw} />}

@@ -29,7 +29,7 @@ function CoverageMap() {
   const { data, error } = useCoverage(pin);
   const [trip] = data?.prices ?? [];
   const lines = data && [
-    `${text.inZones(data.zones)}. ${data.notServed ?? `${text.servedFrom(data.hydrant ?? '', trip?.distanceKm, trip?.estimate ?? false)}.`}`,
+    `${text.inZones(data.zones)}. ${trip ? `${text.servedFrom(data.hydrant ?? '', trip.distanceKm, trip.estimate)}.` : data.notServed}`,
     ...(trip
       ? [
           data.prices

@@ -116,7 +116,7 @@ function Claim({ consumer }: { consumer: ConsumerRecord }) {
       {mayJudge ? (
         <>
           <Heading variant="title">{text.of(number)}</Heading>
-          <Notice tone="waiting" message={obstacle} />
+          <Notice isWarning message={obstacle} />
           <Compared name={text.fields.name} typed={name} register={row?.name} />
           <Compared name={text.fields.mobile} typed={mobile} register={row?.mobile} />
           <Compared name={text.fields.address} typed={home?.text} register={row?.address} />

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { Fragment, type ComponentType, type ReactNode } from 'react';
+import { Fragment, useState, type ComponentType, type ReactNode } from 'react';
 import type { ConsumerRecord } from '../../../../domain/schemas/account';
+import type { Language } from '../../../../domain/words';
 import { Button } from '../../../components/controls/Button';
 import { Notice } from '../../../components/feedback/Notice';
 import { useStrings } from '../../../components/language/useStrings';
@@ -49,7 +50,13 @@ function Addresses({ consumer: { id: consumerId } }: Props) {
 function TextsLanguage({ consumer: { id, language } }: Props) {
   const action = useAction();
   const save = useSetLanguage(id);
-  return <TheirLanguage value={language} error={action.error} onChange={(next) => action.run(() => save(next))} />;
+  const [wanted, setWanted] = useState<Language>();
+  function choose(next: Language): Promise<void> {
+    setWanted(next);
+    return action.run(() => save(next));
+  }
+  // Where the record holds the choice, it was saved, even if its answer was lost.
+  return <TheirLanguage value={language} error={wanted === language ? undefined : action.error} onChange={choose} />;
 }
 
 function Past<T extends { id: string }>({

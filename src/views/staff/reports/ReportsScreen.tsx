@@ -1,5 +1,6 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback, useState, type ReactNode } from 'react';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { FilterTabs } from '../../../components/controls/FilterTabs';
 import { EmptyState } from '../../../components/feedback/EmptyState';
@@ -14,7 +15,7 @@ import { readReportCsv, useReport } from '../../../store/queries/reports';
 import { formatMoment } from '../../../utils/format/dates';
 import { formatSpan, LEAST_OFTEN } from '../../../utils/format/reports';
 import { reports as text } from '../../../utils/strings/reports';
-import type { Open } from '../../navigation/routes';
+import type { Open, ReportParams, TabParams } from '../../navigation/routes';
 import { LoadingOrError } from '../../shared/page/LoadingOrError';
 import { OnlineButton } from '../../shared/page/OnlineButton';
 import { Page } from '../../shared/page/Page';
@@ -25,32 +26,38 @@ import { usePeriod } from './usePeriod';
 
 interface Props {
   open: Open;
+  params: ReportParams | undefined;
+  onChange(params: ReportParams): void;
   /** An admin's choice of hydrant. A clerk has their own alone. */
   hydrant?: { id?: string; name?: string; filter: ReactNode };
 }
 
-export function Reports({ open, hydrant }: Props) {
+export function Reports({ open, params = {}, onChange, hydrant }: Props) {
   const strings = useStrings();
   const money = useMoney();
-  const period = usePeriod();
+  const period = usePeriod(params, onChange);
   const download = useAction();
   const isNarrow = useWindowDimensions().width < LEAST_TABLE_WIDTH;
-  const [by, setBy] = useState<Grouping>('day');
+  const tabs = (Object.keys(text.by) as Grouping[])
+    .filter((value) => hydrant || value !== 'hydrant')
+    .map((value) => ({ value, label: text.by[value] }));
+  const by = tabs.find(({ value }) => value === params.by)?.value ?? 'day';
+  // A clerk's tab stays mounted when it is out of view. An admin's report stays in view beside its panel.
+  const isInView = useIsFocused() || hydrant !== undefined;
   const query = { ...period.span, by, hydrantId: hydrant?.id };
-  const report = useReport(query);
+  const report = useReport(query, isInView);
   const { data, refetch } = report;
-  // A tab stays mounted, and is read again when it comes back into view.
-  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
 
   const lines = data && linesOf(strings, data, { ...query, name: hydrant?.name });
   const hasFigures = lines?.rows.some(({ delivered, disputed, booked, rejected }) =>
     [delivered, disputed, booked, rejected].some(Boolean),
   );
   const shown = hasFigures ? lines : undefined;
-  const tabs = (Object.keys(text.by) as Grouping[])
-    .filter((value) => hydrant || value !== 'hydrant')
-    .map((value) => ({ value, label: text.by[value] }));
-  const save = async () => saveCsv?.(text.file(by, query.from, query.to), await readReportCsv(query));
+  /** The screen is read again with the file, so that the two agree. */
+  async function save(): Promise<void> {
+    const [csv] = await Promise.all([readReportCsv(query), refetch()]);
+    saveCsv?.(text.file(by, query.from, query.to), csv);
+  }
 
   const header = (
     <Stack style={styles.header}>
@@ -95,7 +102,12 @@ export function Reports({ open, hydrant }: Props) {
   );
 
   return (
-    <Page shows={report} error={download.error} top={<FilterTabs options={tabs} value={by} onChange={setBy} />} isList>
+    <Page
+      shows={report}
+      error={download.error}
+      top={<FilterTabs options={tabs} value={by} onChange={(next) => onChange({ by: next })} />}
+      isList
+    >
       <Table
         key={by}
         columns={columnsOf({ by, money, open }, isNarrow)}
@@ -116,8 +128,8 @@ export function Reports({ open, hydrant }: Props) {
   );
 }
 
-export function ReportsScreen() {
-  return <Reports open={useNavigation().navigate as Open} />;
+export function ReportsScreen({ navigation, route }: BottomTabScreenProps<TabParams, 'Reports'>) {
+  return <Reports open={useNavigation().navigate as Open} params={route.params} onChange={navigation.setParams} />;
 }
 
 const styles = StyleSheet.create({ header: { paddingBottom: metrics.gap }, notes: { paddingTop: metrics.gap } });

@@ -1,22 +1,26 @@
-import { useState } from 'react';
+import { readDate } from '../../../../domain/reading';
 import { Select } from '../../../components/controls/Select';
 import { DatePicker } from '../../../components/forms/DatePicker';
 import { Wrap } from '../../../components/layout/containers';
 import { Text } from '../../../components/theme/Text';
 import { useCity } from '../../../store/queries/city';
-import { periodsUpTo, withEnd, type Span } from '../../../utils/format/reports';
+import { periodsUpTo, withEnd } from '../../../utils/format/reports';
 import { reports } from '../../../utils/strings/reports';
+import type { ReportParams } from '../../navigation/routes';
 
 type Period = keyof typeof reports.periods;
 
 const options = Object.entries(reports.periods).map(([value, label]) => ({ value: value as Period, label }));
 
 /** A report's days, the button that chooses them, and the calendars that show for other dates. */
-export function usePeriod() {
+export function usePeriod(params: ReportParams, choose: (params: ReportParams) => void) {
   const periods = periodsUpTo(useCity().today);
-  const [chosen, choose] = useState<keyof typeof periods | Span>('week');
-  const isPreset = typeof chosen === 'string';
-  const span = isPreset ? periods[chosen] : chosen;
+  // They come from the address bar, where anything can be typed.
+  const from = readDate(params.from ?? '');
+  const to = readDate(params.to ?? '');
+  const custom = from && to ? withEnd({ from, to }, 'to', to) : undefined;
+  const preset = (Object.keys(periods) as (keyof typeof periods)[]).find((name) => name === params.period) ?? 'week';
+  const span = custom ?? periods[preset];
   return {
     span,
     select: (
@@ -24,11 +28,13 @@ export function usePeriod() {
         label={reports.period}
         icon="calendar"
         options={options}
-        value={isPreset ? chosen : 'custom'}
-        onChange={(period) => choose(period === 'custom' ? span : period)}
+        value={custom ? 'custom' : preset}
+        onChange={(period) =>
+          choose(period === 'custom' ? { ...span, period: undefined } : { period, from: undefined, to: undefined })
+        }
       />
     ),
-    calendars: !isPreset && (
+    calendars: custom && (
       <Wrap>
         {(['from', 'to'] as const).map((end) => (
           <DatePicker

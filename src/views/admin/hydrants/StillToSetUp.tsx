@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { HydrantLoad } from '../../../../domain/schemas/admin';
+import { Button } from '../../../components/controls/Button';
+import { Card, Wrap } from '../../../components/layout/containers';
+import { Text } from '../../../components/theme/Text';
+import { metrics } from '../../../components/theme/theme';
+import { useCity } from '../../../store/queries/city';
+import { admin } from '../../../utils/strings/admin';
+import { useOpen } from '../../navigation/panels';
+
+const text = admin.overview.missing;
+const screenFor = { tariff: 'Tariff', clerk: 'StaffMember', tanker: 'HydrantFleet' } as const;
+
+function Gap({ words, children }: { words: string; children?: ReactNode }) {
+  return (
+    <Wrap spread>
+      <Text>{words}</Text>
+      <Wrap>{children}</Wrap>
+    </Wrap>
+  );
+}
+
+/** What the city lacks for a booking to reach a gate, each with the way to add it. A paused hydrant needs nothing. */
+export function StillToSetUp({ hydrants }: { hydrants: HydrantLoad[] }) {
+  const open = useOpen();
+  const { helpline, tripLinks } = useCity();
+  // What an earlier release left in the device's storage has neither `missing` nor `tripLinks`.
+  const unready = hydrants.filter(({ active, missing }) => active && missing?.length > 0);
+  const lacksLinks = tripLinks === false;
+  if (unready.length === 0 && helpline && !lacksLinks) return null;
+  return (
+    <View style={styles.below}>
+      <Card title={text.title}>
+        {unready.map(({ id, name, missing }) => (
+          <Gap key={id} words={text.atHydrant(name, missing)}>
+            {missing.map((need) => (
+              <Button
+                key={need}
+                kind="plain"
+                label={text.add[need]}
+                onPress={() => open(screenFor[need], { hydrantId: id })}
+              />
+            ))}
+          </Gap>
+        ))}
+        {!helpline && (
+          <Gap words={text.helpline}>
+            <Button kind="plain" label={text.addHelpline} onPress={() => open('City')} />
+          </Gap>
+        )}
+        {lacksLinks && <Gap words={text.publicUrl} />}
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ below: { paddingBottom: metrics.gap } });
