@@ -39,7 +39,11 @@ export const limits = {
   reopenDays: 7,
   /** For how long a request that closed by itself can still be reported as not received. */
   disputeDays: 7,
+  /** An estimated distance is the straight line times this. */
+  detourFactor: 1.3,
   estimateRisePercent: 20,
+  /** For how long a request that has ended stays in a clerk's Not reached. */
+  unreachedDays: 3,
   /** How long a call waits for a change. Proxies give up on a silent one after 30 or 60 seconds. */
   waitSeconds: 20,
   /** Calls that one account may have waiting for a change, in each process. */

@@ -29,6 +29,7 @@ const FleetMember = z.object({
   hydrantId: z.string(),
   active: z.boolean(),
   outOn: z.string().nullable().describe('The number of the request that it is out on.'),
+  assignedTo: z.array(z.string()).describe('The numbers of the accepted requests that wait for it.'),
 });
 
 export const Tanker = FleetMember.extend({ plateNo: z.string(), size: Size, driverId: z.string().nullable() });

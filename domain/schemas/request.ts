@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { slots } from '../booking';
 import { fields } from '../fields';
+import { limits } from '../limits';
 import { closeReasons, parties, requestActions, requestStatuses } from '../requestStatus';
 import { ConsumerContact, ForConsumer, HydrantRef } from './account';
 import { figures } from './report';
@@ -104,7 +105,7 @@ export const QueueCounts = z.object({
   dispatched: z.int(),
   delivered: z.int(),
   late: z.int(),
-  unreached: z.int(),
+  unreached: z.int().describe('Those that the list gives for `toCall`.'),
 });
 export type QueueCounts = z.infer<typeof QueueCounts>;
 
@@ -119,6 +120,9 @@ export const RequestQuery = ListQuery.extend({
   to: optional(CalendarDate),
   order: optional(z.enum(['oldest', 'newest', 'due'])).describe('`due` is by delivery day, then oldest first.'),
   unreached: optional(z.stringbool()).describe('For staff: only the requests that are marked so.'),
+  toCall: optional(z.stringbool()).describe(
+    `For staff: the unreached that are open, and for ${limits.unreachedDays} days those that staff ended or whose driver was stopped.`,
+  ),
 });
 export type RequestQuery = z.infer<typeof RequestQuery>;
 
@@ -137,6 +141,7 @@ export const TankerRequest = z.object({
   slot: z.enum(slots),
   note: z.string(),
   ...Charge.shape,
+  reassigned: z.boolean().describe('It keeps the distance and price from its first hydrant, even an estimate.'),
   status: z.enum(requestStatuses),
   tankerId: z.string().nullable(),
   driverId: z.string().nullable(),
@@ -164,7 +169,7 @@ export const TankerRequest = z.object({
   unreached: z
     .boolean()
     .optional()
-    .describe('For staff only: its newest text has failed, is being tried again or was undelivered.'),
+    .describe('For staff only: the newest text to its consumer, or one that stops a driver, has not got through.'),
 });
 export type TankerRequest = z.infer<typeof TankerRequest>;
 
@@ -204,5 +209,9 @@ export const RequestDetail = TankerRequest.extend({
   events: z.array(RequestEvent),
   messages: z.array(Message).optional().describe("For staff only: the consumer's texts."),
   driverText: Message.nullable().optional().describe('For staff only: the newest text to its driver.'),
+  notReached: z
+    .object({ consumer: z.boolean(), drivers: z.array(z.object({ name: z.string(), phone: z.string() })) })
+    .optional()
+    .describe('For staff only, while it is `unreached`: whom to call. The drivers are those who were told to stop.'),
 });
 export type RequestDetail = z.infer<typeof RequestDetail>;

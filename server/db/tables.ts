@@ -223,6 +223,7 @@ export interface Tables {
     /** Of the token in its driver's link. */
     tripHash: string | null;
     toldLate: Generated<Flag>;
+    reassigned: Generated<Flag>;
   };
   trips: Record<'proven' | 'disputed', Flag> & {
     requestSeq: number;

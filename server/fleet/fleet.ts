@@ -15,17 +15,22 @@ import { invalid, notFound, Refusal } from '../refusal';
 
 type Patch<Input> = Partial<Input> & { version?: number };
 
-/** The number of the request that each tanker and driver is out on, by their id. */
-export async function tripsOut(db: Reader, hydrantId: string | undefined): Promise<Map<string | null, string>> {
-  const trips = await db
+/** What each tanker and driver is doing, by their id: the request that it is out on, and those that wait for it. */
+export async function dutiesAt(db: Reader, hydrantId: string | undefined) {
+  const crewed = await db
     .selectFrom('requests')
-    .select(['seq', 'tankerId', 'driverId'])
+    .select(['seq', 'status', 'tankerId', 'driverId'])
     .where('hydrantId', 'in', hydrantsIn(db, hydrantId))
-    .where('status', '=', 'dispatched')
+    .where('status', 'in', ['accepted', 'dispatched'])
+    .where('closedAt', 'is', null)
+    .where('tankerId', 'is not', null)
     .execute();
-  return new Map(
-    trips.flatMap(({ seq, tankerId, driverId }) => [tankerId, driverId].map((id) => [id, requestNo(seq)])),
-  );
+  crewed.sort((a, b) => a.seq - b.seq);
+  return (id: string | null): Pick<Tanker, 'outOn' | 'assignedTo'> => {
+    const own = crewed.filter(({ tankerId, driverId }) => tankerId === id || driverId === id);
+    const numbers = (wanted: string) => own.filter(({ status }) => status === wanted).map(({ seq }) => requestNo(seq));
+    return { outOn: numbers('dispatched').at(-1) ?? null, assignedTo: numbers('accepted') };
+  };
 }
 
 export async function languageOfDriver({ city }: Context, db: Reader, id: string | null): Promise<Language> {
@@ -37,13 +42,13 @@ export async function languageOfDriver({ city }: Context, db: Reader, id: string
 
 type MemberRow = Row<'tankers' | 'drivers'>;
 
-const presentWith = <R extends MemberRow>(out: Map<string | null, string>, row: R) => ({
-  outOn: out.get(row.id) ?? null,
+const presentWith = <R extends MemberRow>(dutiesOf: Awaited<ReturnType<typeof dutiesAt>>, row: R) => ({
+  ...dutiesOf(row.id),
   ...row,
   active: row.active === 1,
 });
 
-const present = async <R extends MemberRow>(db: Reader, row: R) => presentWith(await tripsOut(db, row.hydrantId), row);
+const present = async <R extends MemberRow>(db: Reader, row: R) => presentWith(await dutiesAt(db, row.hydrantId), row);
 
 const tankersIn = (db: Reader, match: Scope & { id?: string }) =>
   db
@@ -74,12 +79,15 @@ async function record(ctx: Context, trx: Db, actor: Actor, after: Member, before
 }
 
 export async function readFleet({ db }: Context, actor: Actor, hydrantId?: string): Promise<Fleet> {
-  const [out, tankers, drivers] = await Promise.all([
-    tripsOut(db, scopeOf(actor, hydrantId).hydrantId),
+  const [dutiesOf, tankers, drivers] = await Promise.all([
+    dutiesAt(db, scopeOf(actor, hydrantId).hydrantId),
     tankersIn(db, scopeOf(actor, hydrantId)).orderBy('plateKey').execute(),
     driversIn(db, scopeOf(actor, hydrantId)).orderBy('name').execute(),
   ]);
-  return { tankers: tankers.map((row) => presentWith(out, row)), drivers: drivers.map((row) => presentWith(out, row)) };
+  return {
+    tankers: tankers.map((row) => presentWith(dutiesOf, row)),
+    drivers: drivers.map((row) => presentWith(dutiesOf, row)),
+  };
 }
 
 /** Makes changes to one hydrant's fleet take turns, so that two clerks cannot add the same member. Gives its id. */

@@ -16,7 +16,7 @@ const hasWords = sql<boolean>`body != ''`;
 export async function eraseOldTexts({ db, dialect, transact, now }: Context): Promise<void> {
   const old = await db
     .selectFrom('messages')
-    .select(['seq', 'subject', 'superseded', 'forDriver'])
+    .select(['seq', 'subject', 'superseded'])
     .where(hasWords)
     .where(writtenAt, '<=', now() - WORDS_KEPT_DAYS * DAY)
     .orderBy(writtenAt)
@@ -25,7 +25,7 @@ export async function eraseOldTexts({ db, dialect, transact, now }: Context): Pr
   if (old.length === 0) return;
 
   const seqs = old.map(({ seq }) => seq);
-  const subjects = old.filter((text) => !text.superseded && !text.forDriver).map(({ subject }) => subject);
+  const subjects = old.filter((text) => !text.superseded).map(({ subject }) => subject);
   await transact(async (trx) => {
     // Nothing could now take the mark off a request that has ended. An open one keeps it until its next text.
     await trx

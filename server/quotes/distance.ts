@@ -1,9 +1,9 @@
+import { limits } from '../../domain/limits';
 import type { Point } from '../../domain/schemas/common';
 import type { ServiceContext } from '../core/context';
 import { straightMetres } from '../core/loadedCity/coverage';
 import { routeMetres } from '../providers/osrm';
 
-const DETOUR_FACTOR = 1.3;
 const MOST_METRES_UNDER_STRAIGHT = 2000;
 
 const toTenthKm = (metres: number): number => Math.round(metres / 100) / 10;
@@ -24,5 +24,5 @@ export async function tripDistance(
       log.warn({ err }, 'routing failed, so the distance is an estimate');
     }
   }
-  return { distanceKm: toTenthKm(straight * DETOUR_FACTOR), estimate: true };
+  return { distanceKm: toTenthKm(straight * limits.detourFactor), estimate: true };
 }

@@ -8,6 +8,7 @@ import { complaintHydrant, insertComplaint } from '../complaints/file';
 import { readConsumer } from '../consumers/consumers';
 import type { Viewer } from '../core/access/actors';
 import type { Context, ServiceContext } from '../core/context';
+import type { Row } from '../db/tables';
 import { newId, requestNo, requestSeqOf } from '../db/values';
 import { tripDistance } from '../quotes/distance';
 import { Fault, invalid, Refusal } from '../refusal';
@@ -17,12 +18,14 @@ import { changeRequest, findRequest, type Change } from './change';
 export async function acceptance(ctx: ServiceContext, clerk: Viewer, id: string, version?: number): Promise<Change> {
   const seen = await findRequest(ctx.db, clerk, id).executeTakeFirst();
   const hydrant = seen && ctx.city.hydrants.get(seen.hydrantId);
+  const isOpenToChange = ({ estimate, reassigned }: Row<'requests'>) => estimate && !reassigned;
   const trip =
-    seen?.estimate && seen.status === 'pending' && hydrant ? await tripDistance(ctx, hydrant, seen) : undefined;
+    hydrant && isOpenToChange(seen) && seen.status === 'pending' ? await tripDistance(ctx, hydrant, seen) : undefined;
   return {
     version,
     // It may have been reassigned while the route was fetched, which fixes its price.
-    prepare: (_trx, request) => (request.estimate && trip && !trip.estimate ? repriced(request, trip.distanceKm) : {}),
+    prepare: (_trx, request) =>
+      isOpenToChange(request) && trip && !trip.estimate ? repriced(request, trip.distanceKm) : {},
     details: (after) => ({ totalCharge: totalCharge(after) }),
   };
 }

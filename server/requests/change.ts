@@ -7,6 +7,7 @@ import { writeAudit } from '../core/writes/audit';
 import { checkVersion, holdsAlready, outOfStep } from '../core/writes/versions';
 import type { Db, Reader, Row } from '../db/tables';
 import { requestNo } from '../db/values';
+import { unmarkIfReplaced } from '../outbox/unreached';
 import { freePlace } from '../quotes/capacity';
 import { notFound } from '../refusal';
 import { keepTrip } from '../reports/trips';
@@ -122,6 +123,7 @@ export function changeRequest(
     }
     await notifyOfRequest(ctx, trx, { action, before, after, reason: details?.reason });
     await notifyDrivers(ctx, trx, [before, after], change.tripLink);
+    await unmarkIfReplaced(trx, after);
     await keepTrip(trx, before, after);
     if (after.closedAt !== null && after.dispatchedAt === null) await freePlace(trx, after);
   });

@@ -5,7 +5,7 @@ import { hashToken } from '../auth/tokens';
 import type { Context, ServiceContext } from '../core/context';
 import { holdsAlready } from '../core/writes/versions';
 import type { Db, Row } from '../db/tables';
-import { tripsOut } from '../fleet/fleet';
+import { dutiesAt } from '../fleet/fleet';
 import { Refusal } from '../refusal';
 import type { Phrase } from '../words';
 import type { Change } from './change';
@@ -66,12 +66,12 @@ async function checkedCrew({ city, dialect }: Context, trx: Db, request: Request
 /** What a clerk should be asked about before this crew leaves. It names every cause, since `anyway` passes them all. */
 async function objection(ctx: Context, trx: Db, request: RequestRow, crew: Awaited<ReturnType<typeof checkedCrew>>) {
   const isOut = request.status === 'dispatched';
-  const out = await tripsOut(trx, request.hydrantId);
+  const dutiesOf = await dutiesAt(trx, request.hydrantId);
   const busy = [
     [crew.tankerId, request.tankerId, crew.plateNo],
     [crew.driverId, request.driverId, crew.driverName],
   ].flatMap(([id, assigned, name]): Phrase[] => {
-    const trip = isOut && id === assigned ? undefined : out.get(id as string);
+    const trip = isOut && id === assigned ? undefined : dutiesOf(id as string).outOn;
     return trip ? [(say) => say.staff.crew.out(name as string, trip)] : [];
   });
   const isEarly = !isOut && request.preferredDate > ctx.city.calendar(ctx.now()).today;

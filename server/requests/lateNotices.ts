@@ -1,5 +1,6 @@
 import type { Context } from '../core/context';
 import type { Reader } from '../db/tables';
+import { unmarkIfReplaced } from '../outbox/unreached';
 import { lateInCity } from './line';
 import { notifyOfRequest } from './notifications';
 
@@ -17,6 +18,7 @@ export async function notifyLate(ctx: Context): Promise<boolean> {
     for (const request of requests) {
       await trx.updateTable('requests').set({ toldLate: 1 }).where('seq', '=', request.seq).execute();
       await notifyOfRequest(ctx, trx, { action: 'late', before: request, after: request });
+      await unmarkIfReplaced(trx, request);
     }
     return requests.length > 0;
   });

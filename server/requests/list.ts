@@ -8,6 +8,7 @@ import type { Context } from '../core/context';
 import { readByHydrant, unindexed } from '../core/lookup/search';
 import { flag, type Reader } from '../db/tables';
 import { readPage } from '../db/values';
+import { isWorthACall } from '../outbox/unreached';
 import { behind, cityDays, spanOf } from '../reports/figures';
 import { countAhead, lineColumns, rankInLine, standing, whereLate } from './line';
 import { presentedColumns, presentRequest } from './present';
@@ -49,7 +50,8 @@ function filterOf(ctx: Context, viewer: Viewer, query: RequestQuery): Filter {
     // With a figure, these are the report's days and not the requests' own.
     from: figure ? undefined : query.from,
     to: figure ? undefined : query.to,
-    unreached: isStaffSide(viewer) ? query.unreached : undefined,
+    unreached: isStaffSide(viewer) ? query.toCall || query.unreached : undefined,
+    toCall: isStaffSide(viewer) && query.toCall,
     among,
     isFew: (among ?? scope.consumerId) !== undefined,
     isOpen,
@@ -75,7 +77,8 @@ function endOfDays(db: Reader, end: 'min' | 'max', hydrantId: string, { from, to
     .where((eb) => eb.between('date', from ?? '', to ?? '9999-12-31'));
 }
 
-function matching({ db, city, now }: Context, filter: Filter, hydrantId: string | undefined) {
+function matching(ctx: Context, filter: Filter, hydrantId: string | undefined) {
+  const { db, city, now } = ctx;
   const { consumerId, status, date, slot, tankerSize, from, to, unreached, among, isFew, isOpen } = filter;
   let select = db
     .selectFrom('requests')
@@ -89,6 +92,7 @@ function matching({ db, city, now }: Context, filter: Filter, hydrantId: string 
   if (filter.late) select = select.where(whereLate(city.calendar(now()).today));
   // A literal, since no engine picks a partial index for a parameter.
   if (unreached !== undefined) select = select.where('unreached', '=', sql.lit(flag(unreached)));
+  if (filter.toCall) select = select.where(isWorthACall(ctx));
   if (from) select = select.where(unindexed('preferredDate'), '>=', from);
   if (to) select = select.where(unindexed('preferredDate'), '<=', to);
   if (hydrantId && !isFew && !isOpen) {

@@ -35,7 +35,7 @@ export function reassignment(ctx: Context, { hydrantId, reason, anyway, version 
       tariffFor(ctx, hydrant, request.tankerSize);
       await movePlace(ctx, trx, request, { ...request, hydrantId }, { anyway, ifPaused });
       // Priced again from another hydrant, it would no longer be the price that the consumer agreed to.
-      return { hydrantId, estimate: 0, acceptedAt: null, dispatchedAt: null, ...noCrew };
+      return { hydrantId, reassigned: 1, acceptedAt: null, dispatchedAt: null, ...noCrew };
     },
     details: () => ({ hydrantId, reason, anyway: anyway || undefined }),
   };

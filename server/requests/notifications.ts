@@ -11,7 +11,7 @@ import { requestNo } from '../db/values';
 import { ERASED, WORDS_KEPT_DAYS } from '../outbox/erase';
 import { notifyConsumer } from '../outbox/notify';
 import { priorities, queueMessage } from '../outbox/queue';
-import { markUnreached } from '../outbox/unreached';
+import { stuckTexts, unmarkIfReplaced } from '../outbox/unreached';
 import { Refusal } from '../refusal';
 import type { Words } from '../words';
 import type { WayBack } from '../words/en/texts';
@@ -68,7 +68,6 @@ export async function notifyOfRequest(ctx: Context, trx: Db, change: RequestChan
       oldCharge: quoted === charge ? undefined : quoted,
     });
 
-  await markUnreached(trx, request, false);
   await notifyConsumer(ctx, trx, request.consumerId, {
     subject: id,
     priority: priorityOf(kind, change),
@@ -90,7 +89,8 @@ export async function resend(ctx: Context, trx: Db, request: RequestRow): Promis
   const text = await textsAbout(trx, request).selectAll().orderBy('seq', 'desc').executeTakeFirst();
   if (text?.body === ERASED) throw new Refusal('wrong_status', (say) => say.staff.textErased(number, WORDS_KEPT_DAYS));
   if (!text || text.superseded) throw new Refusal('wrong_status', (say) => say.staff.noText(number));
-  if (!request.unreached && ctx.now() < (text.sentAt ?? Infinity) + MINUTE) return;
-  await markUnreached(trx, request, false);
+  const isStuck = await stuckTexts(trx).where('seq', '=', text.seq).executeTakeFirst();
+  if (!isStuck && ctx.now() < (text.sentAt ?? Infinity) + MINUTE) return;
   await queueMessage(ctx, trx, text);
+  await unmarkIfReplaced(trx, request);
 }

@@ -15,7 +15,7 @@ export const presentedColumns = [
   'seq', 'id', 'version', 'consumerId', 'addressId', 'addressSnapshot', 'lat', 'lng', 'hydrantId', 'tankerSize', 'preferredDate',
   'slot', 'note', 'distanceKm', 'baseCharge', 'transportCharge', 'estimate', 'status', 'tankerId', 'driverId',
   'driverName', 'driverPhone', 'plateNo', 'reason', 'complaintId', 'createdAt', 'acceptedAt', 'dispatchedAt',
-  'deliveredAt', 'closedAt', 'closeReason', 'unreached', 'proven', 'deliveryCode',
+  'deliveredAt', 'closedAt', 'closeReason', 'unreached', 'proven', 'deliveryCode', 'reassigned',
 ] as const;
 
 export const allowedActions = (actor: Actor, request: Parameters<typeof possibleActions>[0], now: number) =>
@@ -50,6 +50,7 @@ export function presentRequest(
     transportCharge: row.transportCharge,
     totalCharge: totalCharge(row),
     estimate: row.estimate === 1,
+    reassigned: row.reassigned === 1,
     status: row.status,
     tankerId: crew?.tankerId ?? null,
     driverId: crew?.driverId ?? null,

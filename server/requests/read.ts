@@ -6,11 +6,26 @@ import { isStaffSide, scopeOf, type Viewer } from '../core/access/actors';
 import type { Context } from '../core/context';
 import type { Flag } from '../db/tables';
 import { ERASED } from '../outbox/erase';
+import { stuckTexts } from '../outbox/unreached';
 import { notFound } from '../refusal';
 import { readEvents } from './events';
 import { countAhead } from './line';
 import { textsAbout } from './notifications';
 import { presentRequest } from './present';
+
+/** A stopped driver is no longer on the request, so his name comes from the fleet. */
+async function whoToCall({ db }: Context, { id }: { id: string }): Promise<RequestDetail['notReached']> {
+  const stuck = await stuckTexts(db).where('subject', '=', id).orderBy('seq').execute();
+  const phones = stuck.filter(({ forDriver }) => forDriver).map(({ to }) => to);
+  const drivers = await Promise.all(
+    phones.map(async (phone) => {
+      const named = await db.selectFrom('drivers').select('name').where('phone', '=', phone).orderBy('name').execute();
+      return { phone, name: [...new Set(named.map(({ name }) => name))].join(', ') };
+    }),
+  );
+  // The mark outlasts a consumer's text that has been erased.
+  return { consumer: drivers.length === 0 || stuck.length > drivers.length, drivers };
+}
 
 export async function readRequest(ctx: Context, viewer: Viewer, id: string): Promise<RequestDetail> {
   const { consumerId, hydrantId } = scopeOf(viewer);
@@ -41,5 +56,5 @@ export async function readRequest(ctx: Context, viewer: Viewer, id: string): Pro
       ? texts(1).where('to', 'in', [row.driverPhone, ERASED]).orderBy('seq', 'desc').executeTakeFirst()
       : undefined,
   ]);
-  return { ...request, messages, driverText };
+  return { ...request, messages, driverText, notReached: row.unreached ? await whoToCall(ctx, row) : undefined };
 }

@@ -14,6 +14,7 @@ import { guards } from './008-guards';
 import { texts } from './009-texts';
 import { imports } from './010-imports';
 import { time } from './011-time';
+import { desk } from './012-desk';
 import { run } from './statements';
 
 /** Append only: a released migration never changes. The operator is told what each is about. */
@@ -29,6 +30,7 @@ const migrations: [name: string, about: string, (dialect: Dialect) => Migration]
   ['009-texts', 'the order and age of texts', texts],
   ['010-imports', 'unfinished imports', imports],
   ['011-time', 'what changes with time', time],
+  ['012-desk', 'assigned crews, and reassigned prices', desk],
 ];
 
 const BEGIN_ON_POSTGRES = [

@@ -20,9 +20,9 @@ export function useCity(): CityInfo {
 }
 
 /** An estimate can change on acceptance only where the service looks up road distances. */
-export function useMayRise(): (charge: { estimate: boolean }) => boolean {
+export function useMayRise(): (charge: { estimate: boolean; reassigned?: boolean }) => boolean {
   const { routing } = useCity();
-  return ({ estimate }) => estimate && routing;
+  return ({ estimate, reassigned }) => estimate && !reassigned && routing;
 }
 
 export function useMoney(): (amount: number) => string {
