@@ -109,6 +109,7 @@ test('200 bookings move off a failed hydrant in at most 8 clicks', async () => {
   await app.choose('Sakhi Hassan');
   await app.tap('Reason', 'textbox');
   await app.page.keyboard.type('The pump has failed');
+  await app.tap('Also stop 66 loaded tankers', 'checkbox');
   await app.tap('Reassign 200 requests');
   await app.sees('200 requests reassigned');
   expect(app.taps).toBeLessThanOrEqual(8);

@@ -173,10 +173,8 @@ test('many are rejected or postponed at once, also after an answer that was lost
   await app.type('Reason', 'The pump is down');
   link.set('lose-answers');
   await app.tap('Postpone 2 requests');
-  await app.sees('it is safe to try again');
-  link.set('up');
-  await app.tap('Postpone 2 requests');
   await app.sees('2 requests postponed');
+  link.set('up');
   await app.tap('Done');
   await lists(app, [3, 1, 2]);
   expect((await desk.read(trips[0])).events.map(({ action }) => action)).toEqual(['book', 'postpone']);

@@ -50,7 +50,7 @@ test.each(sizes)('on a %s, a clerk sees texts fail, finds who was missed, and se
   await world.pass(HOUR);
   await app.seesNo(/Texts are failing|has not reached/);
   await app.back();
-  await app.sees('No open request is marked Not reached');
+  await app.sees('Nobody is waiting for a call');
   expect(app.errors).toEqual([]);
 });
 

@@ -56,6 +56,8 @@ test("half a pick does not merge with a colleague's", async () => {
   await other.act(request, 'assign', other.crew.ids);
   await app.sees('that you picked was not saved');
   await app.tap('Dispatch');
+  await app.sees('Someone else has just changed R-100001');
+  await app.tap('Dispatch');
   await app.tap('Send anyway');
   await app.isEnabled('Mark delivered');
   expect(await desk.read(request)).toMatchObject(other.crew.ids);

@@ -3,6 +3,17 @@ import { Platform, StyleSheet, View } from 'react-native';
 
 const PANES_KEPT = 8;
 
+/** Hides a view and keeps its size. With `display: 'none'` a long list measures its rows as empty, and loses its place. */
+export const outOfSight = StyleSheet.create({
+  view: {
+    position: 'absolute',
+    inset: 0,
+    opacity: 0,
+    pointerEvents: 'none',
+    ...(Platform.OS === 'web' && { visibility: 'hidden' }),
+  },
+}).view;
+
 /** Shows one pane, and keeps those shown before it mounted out of sight, so that each keeps its scroll position. */
 export function KeptPanes({ id, children }: { id: string; children: ReactNode }) {
   const [panes, setPanes] = useState([{ id, children }]);
@@ -14,11 +25,7 @@ export function KeptPanes({ id, children }: { id: string; children: ReactNode })
   return (
     <View style={styles.frame}>
       {ordered.map((pane) => (
-        <View
-          key={pane.id}
-          aria-hidden={pane.id !== id}
-          style={[StyleSheet.absoluteFill, pane.id !== id && styles.hidden]}
-        >
+        <View key={pane.id} aria-hidden={pane.id !== id} style={pane.id === id ? StyleSheet.absoluteFill : outOfSight}>
           {pane.children}
         </View>
       ))}
@@ -26,7 +33,4 @@ export function KeptPanes({ id, children }: { id: string; children: ReactNode })
   );
 }
 
-const styles = StyleSheet.create({
-  frame: { flex: 1 },
-  hidden: { opacity: 0, pointerEvents: 'none', ...(Platform.OS === 'web' && { visibility: 'hidden' }) },
-});
+const styles = StyleSheet.create({ frame: { flex: 1 } });

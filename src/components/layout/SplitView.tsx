@@ -5,6 +5,7 @@ import { Tappable } from '../controls/Tappable';
 import { Icon, type IconName } from '../graphics/Icon';
 import { Heading, Text } from '../theme/Text';
 import { metrics, pressed, themed } from '../theme/theme';
+import { outOfSight } from './KeptPanes';
 
 const WIDE_FROM = 1000;
 
@@ -44,7 +45,7 @@ export function SplitView({ sideBar, main, panel, isPanelWide }: Props) {
 export function Layer({ isShown, children }: { isShown: boolean; children: ReactNode }) {
   const styles = useStyles();
   return (
-    <View aria-hidden={!isShown} style={isShown ? styles.fill : styles.covered}>
+    <View aria-hidden={!isShown} style={isShown ? styles.fill : outOfSight}>
       {children}
     </View>
   );
@@ -99,7 +100,6 @@ const useStyles = themed((colors) => ({
     backgroundColor: colors.surface,
   },
   fill: { flex: 1, minWidth: 0 },
-  covered: { display: 'none' },
   panel: { width: 420, borderLeftWidth: 1, borderColor: colors.outline },
   bar: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingHorizontal: 4, backgroundColor: colors.band },
   inset: { paddingLeft: 12 },

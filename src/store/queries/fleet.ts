@@ -1,4 +1,4 @@
-import { queryOptions, usePrefetchQuery, useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery } from '@tanstack/react-query';
 import type { DriverInput, Fleet, TankerInput } from '../../../domain/schemas/fleet';
 import { upsertById } from '../../utils/records/lists';
 import { api } from '../api/client';
@@ -16,9 +16,6 @@ const fleetOptions = (hydrantId?: string) =>
   });
 
 export const useFleet = (named?: string) => useQuery(fleetOptions(useFleetOwner(named)));
-
-/** Reads the fleet once, ahead of the screen that will show it. */
-export const useFleetAhead = (named?: string): void => usePrefetchQuery(fleetOptions(useFleetOwner(named)));
 
 /** Adds a tanker or driver, or changes the saved one. */
 export function useSaveToFleet(kind: keyof Fleet, named?: string, saved?: Versioned) {

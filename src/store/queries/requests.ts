@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { queryOptions, useQueries, useQuery, useQueryClient } from '@tanstack/react-query';
 import { isWaiting, type RequestAction } from '../../../domain/requestStatus';
 import type { Page } from '../../../domain/schemas/common';
 import type {
@@ -30,6 +30,18 @@ export const useRequests = (filter: RequestFilter) => useList(path, filter);
 export const useListedRequests = (ids: string[]) => useListed<KnownRequest>(path, ids);
 export const useRequest = (id: string) => useRecord<KnownRequest>(path, id);
 
+/** Gives the copies that lists have brought, as they are at the moment of the call. */
+export function useKnownRequests(): (ids: string[]) => KnownRequest[] {
+  const client = useQueryClient();
+  return (ids) => ids.flatMap((id) => client.getQueryData(recordOptions<KnownRequest>(path, id).queryKey) ?? []);
+}
+
+/** Listed copies that stay fresh after they leave their list: the list of all requests reads each one that changes. */
+export function useFollowedRequests(ids: string[]): KnownRequest[] {
+  useRequests({ order: 'newest' });
+  return useListedRequests(ids);
+}
+
 export const useQueueCounts = (query: CountsQuery) =>
   useQuery({ queryKey: ['counts', query], queryFn: () => api<QueueCounts>('GET', `${path}/counts`, { query }) }).data;
 
@@ -43,11 +55,15 @@ export function useWatchRequest(request: KnownRequest, isInSight: boolean): void
   });
 }
 
-/** The days to which a request could be postponed. */
-export function useRequestDays(id: string) {
+function daysOptions(id: string) {
   const queryFn = async () => (await api<Page<Day>>('GET', `${pathTo(path, id)}/days`)).items;
-  return useQuery({ queryKey: ['days', id], queryFn, ...unsaved });
+  return queryOptions({ queryKey: ['days', id], queryFn, ...unsaved });
 }
+
+/** The days to which a request could be postponed. */
+export const useRequestDays = (id: string) => useQuery(daysOptions(id));
+export const useDaysOfRequests = (ids: string[]) =>
+  useQueries({ queries: ids.map(daysOptions) }).map(({ data }) => data);
 
 /** A consumer's newest request, or null if they have none. An open request is always the newest. */
 export function useLatestRequest(): Loadable<KnownRequest | null> {

@@ -15,6 +15,7 @@ import { RequestSummary } from '../shared/requests/RequestRow';
 import { DayFilter, SizeFilter, SlotFilter } from '../staff/lists/filters';
 import { SearchTool, useSearch } from '../staff/lists/SearchField';
 import { TablePage } from '../staff/lists/TablePage';
+import { AssignedCrew } from '../staff/requests/AssignedCrew';
 import { useBulkSelection } from '../staff/requests/useBulkSelection';
 import { useRequestColumns } from '../staff/requests/useRequestColumns';
 import { CallerButtons } from './CallerButtons';
@@ -31,7 +32,7 @@ function useQueueShortcuts(ids: string[], selection: ReturnType<typeof useBulkSe
     {
       arrowdown: openAt(ids[openIndex + 1]),
       arrowup: openAt(ids[openIndex - 1]),
-      x: () => openId && selection?.onChange(openId, !selection.ids.has(openId)),
+      x: () => openId && openIndex >= 0 && selection?.onChange(openId, !selection.ids.has(openId)),
       escape: () => open(),
     },
     isWide && isShown,
@@ -80,7 +81,12 @@ export function QueueScreen() {
       search={q}
       items={list.data && items}
       columns={shown.columns.map((column) => columns[column])}
-      summary={(request) => <RequestSummary request={request} />}
+      summary={(request) => (
+        <>
+          <RequestSummary request={request} />
+          <AssignedCrew request={request} />
+        </>
+      )}
       onOpen={({ id }) => open('Request', { id })}
       selection={bulk.selection}
       tabs={
@@ -113,6 +119,7 @@ export function QueueScreen() {
           />
         )
       }
+      notice={bulk.notice}
       footer={bulk.bar || (!isWide && <CallerButtons kind="secondary" />)}
     />
   );

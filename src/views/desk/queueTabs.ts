@@ -11,18 +11,19 @@ interface QueueTab {
 }
 
 const waiting: QueueTab['columns'] = ['markedNumber', 'visit', 'consumer', 'size', 'address', 'charge'];
+const crewed: QueueTab['columns'] = ['markedNumber', 'visit', 'consumer', 'crew', 'size', 'address', 'charge'];
 const mixed: QueueTab['columns'] = ['number', 'status', 'visit', 'consumer', 'size', 'address', 'charge'];
 const trip: QueueTab['columns'] = ['plate', 'driver', 'timeOut', 'consumer', 'address', 'charge'];
 const order = 'due';
 
 export const queueTabs = {
   pending: { filter: pendingFilter, columns: waiting, actions: ['accept', 'reject', 'postpone'] },
-  accepted: { filter: { status: 'accepted', order }, columns: waiting, actions: ['reject', 'postpone'] },
+  accepted: { filter: { status: 'accepted', order }, columns: crewed, actions: ['reject', 'postpone'] },
   dispatched: { filter: { status: 'dispatched', order }, columns: ['number', ...trip], actions: [] },
   delivered: { filter: { status: 'delivered', order }, columns: ['markedNumber', ...trip], actions: [] },
   closed: { filter: { state: 'closed' }, columns: mixed, actions: [] },
   late: { filter: { state: 'open', late: true, order }, columns: mixed, actions: ['accept', 'reject', 'postpone'] },
-  unreached: { filter: { state: 'open', unreached: true, order }, columns: mixed, actions: [] },
+  unreached: { filter: { toCall: true, order: 'oldest' }, columns: mixed, actions: [] },
 } satisfies Record<string, QueueTab>;
 
 export type Tab = keyof typeof queueTabs;

@@ -4,6 +4,20 @@ import type { Message } from '../../../../domain/schemas/request';
 
 const count = (number: number, noun: string): string => `${groupThousands(number)} ${noun}${number === 1 ? '' : 's'}`;
 
+const MOST_NAMED = 3;
+const named = (numbers: string[]): string =>
+  numbers.length > MOST_NAMED
+    ? `${numbers.slice(0, MOST_NAMED - 1).join(', ')} and ${groupThousands(numbers.length - MOST_NAMED + 1)} more`
+    : numbers.join(', ');
+
+const results = {
+  accept: 'accepted',
+  reject: 'rejected',
+  reassign: 'reassigned',
+  postpone: 'postponed',
+  close: 'closed',
+};
+
 export const staff = {
   panel: { back: 'Back', closePanel: 'Close panel', done: 'Done' },
   queue: {
@@ -15,6 +29,7 @@ export const staff = {
     clear: 'Clear search',
     day: 'Delivery day',
     slot: 'Time of day',
+    openSpan: (from?: string, to?: string) => (from ? `From ${from}` : `Up to ${to}`),
     anySlot: 'Any time',
     anySize: 'Any size',
     late: 'Late',
@@ -27,17 +42,19 @@ export const staff = {
       address: 'Address',
       charge: 'Charge',
       timeOut: 'Time out',
+      crew: 'Assigned to',
     },
     selectAll: 'Select all',
     select: (number: string) => `Select ${number}`,
     selected: (number: number) => `${groupThousands(number)} selected`,
+    unticked: (numbers: string[]) => `No longer selected, having changed or left this list: ${named(numbers)}.`,
     none: (status: string) => `No ${status.toLowerCase()} requests`,
     noneBody: 'This list refreshes by itself.',
     noMatch: 'No match',
     noMatchBody: 'Type a whole mobile or number. Part of a name, address, plate or driver finds open requests only.',
     noComplaintBody: 'Type the whole mobile or number.',
     unreached: 'Not reached',
-    noneUnreached: 'No open request is marked Not reached',
+    noneUnreached: 'Nobody is waiting for a call',
   },
   move: {
     confirm: (verb: string, number: number) => `${verb} ${count(number, 'request')}`,
@@ -52,8 +69,29 @@ export const staff = {
       `${count(number, 'selected request')} cannot take this now, and will be left as they are.`,
     nothing: 'Select requests in the list first.',
     reasonHint: 'Each resident gets this by text.',
-    result: { accept: 'accepted', reject: 'rejected', reassign: 'reassigned', postpone: 'postponed', close: 'closed' },
-    did: (number: number, verb: string) => `${count(number, 'request')} ${verb}. Each resident is being texted.`,
+    closeHint: 'Each resident gets this by text, unless they have turned optional texts off.',
+    showAll: (number: number) => `Show all ${groupThousands(number)}`,
+    changed: (numbers: string[]) => `Left out, as changed since being selected: ${named(numbers)}.`,
+    movedAlready: (numbers: string[]) => `Left out, as already there: ${named(numbers)}.`,
+    bookedLater: {
+      left: (numbers: string[]) => `Left out, as booked for later: ${named(numbers)}.`,
+      take: (number: number) => `Also bring forward ${groupThousands(number)} booked for later`,
+    },
+    onTheRoad: {
+      left: (numbers: string[]) => `Left out, as on the road: ${named(numbers)}.`,
+      take: (number: number) => `Also stop ${count(number, 'loaded tanker')}`,
+    },
+    stopsTrip: (plate: string | null) =>
+      `Tanker ${plate} is on the road with this load. Its driver will be told to stop.`,
+    shutAt: (hydrants: string[]) =>
+      `That day is closed or full at ${named(hydrants)}, so requests there will be refused.`,
+    lacks: {
+      clerk: (hydrant: string) => `${hydrant} has no clerk.`,
+      tanker: (hydrant: string, sizes: string[]) => `${hydrant} has no active tanker of ${sizes.join(' or ')}.`,
+      reach: (numbers: string[]) => `Past its farthest distance, by estimate: ${named(numbers)}.`,
+    },
+    did: (number: number, action: keyof typeof results) =>
+      `${count(number, 'request')} ${results[action]}.${action === 'close' ? '' : ' Each resident is being texted.'}`,
     refused: (number: number) => `${count(number, 'request')} refused`,
   },
   textTrouble: {
@@ -115,6 +153,13 @@ export const staff = {
     anywayTitle: (number: string) => `Send ${number} anyway?`,
     anyway: 'Send anyway',
     outOn: (number: string) => `Out on ${number}`,
+    assignedTo: (numbers: string[]) => `Assigned to ${named(numbers)}`,
+    alsoOn: (numbers: string[]) => (numbers.length > 1 ? `Also on ${numbers.length} more` : `Also on ${numbers[0]}`),
+    wrongSize: 'Wrong size',
+    crewGone: (names: string[]) => `Deactivated since being assigned: ${names.join(' and ')}. Choose again.`,
+    sizeChanged: (plate: string | null) => `Tanker ${plate} is no longer of this size. Choose another.`,
+    call: (name: string) => `Call ${name}`,
+    stopUnreached: (driver: string) => `The text that tells ${driver} to stop has not got through. Call them.`,
     driverUnreached: 'The text to the driver has not got through. Call them, or give them a slip.',
     slip: {
       print: 'Print slip',

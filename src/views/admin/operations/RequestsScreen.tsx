@@ -4,7 +4,6 @@ import { Button } from '../../../components/controls/Button';
 import { Check } from '../../../components/controls/Check';
 import { FilterTabs } from '../../../components/controls/FilterTabs';
 import { EmptyState } from '../../../components/feedback/EmptyState';
-import { Controlled } from '../../../components/forms/Controlled';
 import { useStrings } from '../../../components/language/useStrings';
 import { useListedRequests, useRequests, type RequestFilter } from '../../../store/queries/requests';
 import { formatDay } from '../../../utils/format/dates';
@@ -18,7 +17,8 @@ import { TablePage } from '../../staff/lists/TablePage';
 import { MoveScreen } from '../../staff/requests/MoveScreen';
 import { useBulkSelection } from '../../staff/requests/useBulkSelection';
 import { useRequestColumns } from '../../staff/requests/useRequestColumns';
-import { HydrantChoice, HydrantFilter } from '../shared/hydrantChoices';
+import { HydrantFilter } from '../shared/hydrantChoices';
+import { ReassignFields } from './ReassignFields';
 
 export function AllRequestsScreen({ navigation, route: { params } }: ScreenProps<'AllRequests'>) {
   const strings = useStrings();
@@ -34,7 +34,7 @@ export function AllRequestsScreen({ navigation, route: { params } }: ScreenProps
     { value: 'all', label: strings.filters.all },
   ] as const;
 
-  // A caller's request may be anywhere and in any state, so a search leaves the filters aside.
+  // A caller's request may be anywhere and in any state, so a search leaves the filters aside, and hides them.
   const state: RequestFilter =
     tab === 'all' ? { order: 'newest' } : tab === 'open' || tab === 'closed' ? { state: tab } : { status: tab };
   const filter: RequestFilter = search.q
@@ -46,6 +46,8 @@ export function AllRequestsScreen({ navigation, route: { params } }: ScreenProps
   const bulk = useBulkSelection(list, name, tab === 'closed' ? [] : ['reassign', 'postpone', 'close']);
   const { number, status, visit, consumer, size, address, charge } = useRequestColumns();
   const hydrant = { title: admin.hydrant, width: 95, cell: (request: KnownRequest) => request.hydrant.name };
+  const [firstDay, lastDay] = [from, to].map((date) => date && formatDay(strings, date));
+  const spanName = firstDay && lastDay ? text.between(firstDay, lastDay) : strings.queue.openSpan(firstDay, lastDay);
   const setDays = (date?: string): void => navigation.setParams({ from: date, to: date });
 
   return (
@@ -72,17 +74,17 @@ export function AllRequestsScreen({ navigation, route: { params } }: ScreenProps
             inputMode="text"
             search={search}
           />
-          <HydrantFilter value={hydrantId} onChange={(id) => navigation.setParams({ hydrantId: id })} />
-          {from && to && from !== to ? (
-            <Button
-              icon="close"
-              label={text.between(formatDay(strings, from), formatDay(strings, to))}
-              onPress={() => setDays()}
-            />
-          ) : (
-            <DayFilter value={from} onChange={setDays} />
+          {!search.q && (
+            <>
+              <HydrantFilter value={hydrantId} onChange={(id) => navigation.setParams({ hydrantId: id })} />
+              {from !== to ? (
+                <Button icon="close" label={spanName} onPress={() => setDays()} />
+              ) : (
+                <DayFilter value={from} onChange={setDays} />
+              )}
+              <Check label={strings.queue.unreached} value={isUnreached} onChange={setIsUnreached} />
+            </>
           )}
-          <Check label={strings.queue.unreached} value={isUnreached} onChange={setIsUnreached} />
         </>
       }
       empty={
@@ -92,33 +94,12 @@ export function AllRequestsScreen({ navigation, route: { params } }: ScreenProps
           body={search.q ? strings.queue.noMatchBody : text.noneBody}
         />
       }
+      notice={bulk.notice}
       footer={bulk.bar}
     />
   );
 }
 
 export function AdminMoveScreen(props: ScreenProps<'Move'>) {
-  const text = admin.move;
-  return (
-    <MoveScreen
-      {...props}
-      destination={(control, selected) => (
-        <>
-          <Controlled control={control} name="hydrantId" required={admin.chooseHydrant}>
-            {(field) => (
-              <HydrantChoice
-                {...field}
-                label={text.to}
-                none={text.noOther}
-                only={({ id: other, active }) => active && selected.some(({ hydrantId }) => hydrantId !== other)}
-              />
-            )}
-          </Controlled>
-          <Controlled control={control} name="anyway">
-            {(field) => <Check {...field} label={text.anyway} />}
-          </Controlled>
-        </>
-      )}
-    />
-  );
+  return <MoveScreen {...props} destination={ReassignFields} />;
 }

@@ -43,11 +43,12 @@ export function FleetScreen() {
       top={<FilterTabs options={kinds} value={screen} onChange={setScreen} />}
       name={screen}
       list={{ ...fleet, data: members?.sort((a, b) => Number(b.active) - Number(a.active)) }}
-      row={({ id, active, outOn, title, detail }) => (
+      row={({ id, active, outOn, assignedTo = [], title, detail }) => (
         <Row onPress={() => navigation.navigate(screen, { id, hydrantId })}>
           <Wrap spread>
             <Text variant="strong">{title}</Text>
             {outOn && <Chip label={strings.desk.outOn(outOn)} tone="info" />}
+            {assignedTo.length > 0 && <Chip label={strings.desk.assignedTo(assignedTo)} tone="waiting" />}
             {!active && <Chip label={text.inactive} tone="neutral" />}
           </Wrap>
           <Text color="muted">{detail}</Text>

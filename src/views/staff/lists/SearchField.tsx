@@ -1,6 +1,7 @@
-import { useState } from 'react';
-import { View } from 'react-native';
+import { useRef, useState } from 'react';
+import { View, type TextInput } from 'react-native';
 import { Button } from '../../../components/controls/Button';
+import { hasShortcuts } from '../../../components/controls/shortcuts';
 import { TextField } from '../../../components/forms/TextField';
 import { useStrings } from '../../../components/language/useStrings';
 import { useDebounced } from '../../../store/device/clock';
@@ -31,9 +32,15 @@ export function SearchField({
   autoFocus,
 }: SearchProps) {
   const text = useStrings().queue;
-  const clear = <Button kind="secondary" icon="close" iconOnly label={text.clear} onPress={() => setTyped('')} />;
+  const field = useRef<TextInput>(null);
+  function clear(): void {
+    setTyped('');
+    // What is typed next is a new search, and no shortcut.
+    if (hasShortcuts) field.current?.focus();
+  }
   return (
     <TextField
+      ref={field}
       label={label}
       hideLabel
       placeholder={placeholder ?? text.searchPlaceholder}
@@ -42,7 +49,7 @@ export function SearchField({
       inputMode={inputMode}
       autoFocus={autoFocus}
       autoComplete="off"
-      action={typed !== '' && clear}
+      action={typed !== '' && <Button kind="secondary" icon="close" iconOnly label={text.clear} onPress={clear} />}
     />
   );
 }

@@ -18,6 +18,8 @@ interface Props<T> extends Pick<TableProps<T>, 'columns' | 'items' | 'summary' |
   /** Filters and actions, above the table. */
   tools?: ReactNode;
   empty: ReactElement;
+  /** Above the footer. */
+  notice?: ReactNode;
   footer?: ReactNode;
 }
 
@@ -28,6 +30,7 @@ export function TablePage<T extends { id: string }>({
   tabs,
   tools,
   empty,
+  notice,
   footer,
   ...table
 }: Props<T>) {
@@ -39,7 +42,19 @@ export function TablePage<T extends { id: string }>({
     </>
   );
   return (
-    <Page shows={list} top={top} footer={footer} isList>
+    <Page
+      shows={list}
+      top={top}
+      footer={
+        (notice || footer) && (
+          <>
+            {notice}
+            {footer}
+          </>
+        )
+      }
+      isList
+    >
       <KeptPanes id={search ? 'search' : name}>
         <Table
           key={search}

@@ -19,6 +19,8 @@ export function DayFilter(choice: Choice<string>) {
   const dates = Array.from({ length: DAYS_BACK + 1 + limits.daysAhead }, (_, index) =>
     addDays(today, index - DAYS_BACK),
   );
+  // A link can name any day.
+  if (choice.value && !dates.includes(choice.value)) dates.push(choice.value);
   const options = [
     { value: undefined, label: strings.days.any },
     ...dates.map((value) => ({ value, label: dayName(strings, value, today) })),

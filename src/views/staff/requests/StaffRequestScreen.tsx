@@ -15,14 +15,15 @@ import { Timeline } from '../../../components/records/Timeline';
 import { Text } from '../../../components/theme/Text';
 import type { ApiError } from '../../../store/api/apiError';
 import { useIsOffline } from '../../../store/api/connectivity';
-import { useCity } from '../../../store/queries/city';
-import { useFleetAhead } from '../../../store/queries/fleet';
+import { useCity, useMayRise } from '../../../store/queries/city';
+import { useFleet } from '../../../store/queries/fleet';
 import { useMapCity } from '../../../store/queries/places';
 import { useKnownMe } from '../../../store/queries/profile';
 import { useListedRequests, useRequest, useRequestAction, type ActionInput } from '../../../store/queries/requests';
 import { ask } from '../../../store/ui/question';
 import { formatVisit } from '../../../utils/format/dates';
 import { timelineOf, type KnownRequest } from '../../../utils/format/timeline';
+import { crewTrouble } from '../../../utils/records/crews';
 import type { ScreenProps } from '../../navigation/routes';
 import { ConsumerCard } from '../../shared/account/ConsumerCard';
 import { useLeaveGuard } from '../../shared/forms/useLeaveGuard';
@@ -32,6 +33,7 @@ import { useAction } from '../../shared/page/useAction';
 import { DeliveryFacts, RequestHeader } from '../../shared/requests/requestCards';
 import { CrewPicker } from './CrewPicker';
 import { DeliverDialog } from './DeliverDialog';
+import { NotReached } from './NotReached';
 import { SentCrew } from './SentCrew';
 import { TextsCard } from './TextsCard';
 import { useCrewDraft } from './useCrewDraft';
@@ -60,14 +62,15 @@ function Desk({
   const strings = useStrings();
   const text = strings.desk;
   const { id, version, requestNo, actions, consumer } = request;
-  const { currency, routing } = useCity();
+  const { currency } = useCity();
+  const mayRise = useMayRise();
   const act = useRequestAction(id);
   const action = useAction(version);
   const draft = useCrewDraft(request);
   const leave = useLeaveGuard(draft.isUnsaved && !action.isBusy ? text.dropPick : undefined);
   const moveOn = useMoveOn(id);
-  // So that Accept leads straight to the tankers.
-  useFleetAhead(request.hydrantId);
+  // Read from the start, so that Accept leads straight to the tankers.
+  const fleet = useFleet(request.hydrantId).data;
   // The trip that the dialog was opened for, so that it closes when that trip ends.
   const [delivering, setDelivering] = useState<string | null>();
 
@@ -82,7 +85,9 @@ function Desk({
       const onConfirm = () => run(name, { ...crew, anyway: true });
       ask({ title: text.anywayTitle(requestNo), body: error.message, confirm: text.anyway, onConfirm });
     }
-    return action.run(() => send({ action: name, ...crew, version }).catch(askAnyway), name);
+    const seen = name === 'dispatch' ? draft.version : version;
+    if (draft.wasOvertaken) draft.drop();
+    return action.run(() => send({ action: name, ...crew, version: seen }).catch(askAnyway), name);
   }
 
   const steps = {
@@ -118,6 +123,8 @@ function Desk({
     takesKeys && isFocused && !isOffline,
   );
   const isAssigned = request.driverId !== null && !draft.isUnsaved;
+  const trouble = fleet && crewTrouble(fleet, request);
+  const canGo = !trouble || (trouble.deactivated.length === 0 && !trouble.isWrongSize);
 
   return (
     <>
@@ -147,11 +154,12 @@ function Desk({
         {route.params.after && <DealtWith id={route.params.after} />}
         <RequestHeader request={request} />
         {moves.length > 0 && <Wrap>{moves.map((move) => button(move, 'secondary'))}</Wrap>}
-        <Notice message={request.unreached ? text.unreached : undefined} />
+        <NotReached request={request} />
         {actions.includes('dispatch') || draft.isOpen ? (
           <CrewPicker
             request={request}
             crew={draft.crew}
+            isUnsaved={draft.isUnsaved}
             onChange={(choice) => {
               action.clear();
               draft.choose(choice);
@@ -163,7 +171,7 @@ function Desk({
               <OnlineButton
                 grow
                 kind="secondary"
-                label={isAssigned ? text.assigned : text.assign}
+                label={isAssigned && canGo ? text.assigned : text.assign}
                 disabled={isAssigned}
                 busy={action.running === 'assign'}
                 onPress={() => run('assign', draft.crew)}
@@ -184,7 +192,11 @@ function Desk({
           <DeliveryFacts request={request} />
           {request.addressSnapshot !== '' && <DeliveryMap lat={request.lat} lng={request.lng} />}
         </Card>
-        <ChargeCard charge={request} currency={currency} isSettled={request.status !== 'pending' || !routing} />
+        <ChargeCard
+          charge={request}
+          currency={currency}
+          isSettled={request.status !== 'pending' || !mayRise(request)}
+        />
         {consumer && <ConsumerCard consumer={consumer} id={request.consumerId} />}
         <Timeline steps={timelineOf(strings, request)} />
         <TextsCard request={request} />

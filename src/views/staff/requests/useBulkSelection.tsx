@@ -1,12 +1,13 @@
 import { useEffect, useMemo } from 'react';
 import type { BulkInput } from '../../../../domain/schemas/admin';
 import { Check } from '../../../components/controls/Check';
+import { Notice } from '../../../components/feedback/Notice';
 import { useStrings } from '../../../components/language/useStrings';
 import { Wrap } from '../../../components/layout/containers';
 import { useIsWide } from '../../../components/layout/SplitView';
 import { Text } from '../../../components/theme/Text';
-import { select, useSelection } from '../../../store/queries/bulk';
-import type { useRequests } from '../../../store/queries/requests';
+import { useKnownRequests, type useRequests } from '../../../store/queries/requests';
+import { dropTicks, select, useSelection } from '../../../store/ui/selection';
 import type { KnownRequest } from '../../../utils/format/timeline';
 import { useOpen } from '../../navigation/panels';
 import { OnlineButton } from '../../shared/page/OnlineButton';
@@ -19,32 +20,42 @@ export function useBulkSelection(list: ReturnType<typeof useRequests>, name: str
   const strings = useStrings();
   const open = useOpen();
   const isWide = useIsWide();
+  const known = useKnownRequests();
   const text = strings.queue;
-  const ticked = useSelection(({ ids }) => ids);
-  const ids = useMemo(() => new Set(ticked), [ticked]);
+  const { ticked, dropped, isInForm } = useSelection();
+  const ids = useMemo(() => new Set(ticked.map(({ id }) => id)), [ticked]);
 
-  // A request that leaves the list, or a list that is left, takes its ticks with it.
-  useEffect(() => () => select([]), [name]);
+  // A tick holds for one list and one version of its request, unless a form is showing it.
   useEffect(() => {
-    const listed = new Set(list.data);
-    if (ticked.some((id) => !listed.has(id))) select(ticked.filter((id) => listed.has(id)));
-  }, [list.data, ticked]);
+    if (!useSelection.getState().isInForm) select([]);
+  }, [name]);
+  useEffect(() => {
+    if (isInForm || !list.data) return;
+    const versions = new Map(known(list.data.filter((id) => ids.has(id))).map(({ id, version }) => [id, version]));
+    const gone = useSelection.getState().ticked.filter(({ id, version }) => versions.get(id) !== version);
+    if (gone.length > 0) dropTicks(gone);
+  });
   if (actions.length === 0) return {};
 
+  const isAllTicked = ticked.length >= MOST_SELECTED || list.data?.every((id) => ids.has(id)) === true;
   return {
     selection: {
       ids,
       labelOf: ({ requestNo }: KnownRequest) => text.select(requestNo),
-      onChange: (id: string, isOn: boolean) => select(isOn ? [...ticked, id] : ticked.filter((other) => other !== id)),
+      onChange(id: string, isOn: boolean): void {
+        const others = useSelection.getState().ticked.filter((other) => other.id !== id);
+        select(isOn ? [...others, ...known([id])] : others);
+      },
       all: (
         <Check
           hideLabel={isWide}
           label={text.selectAll}
-          value={ticked.length > 0 && ticked.length >= Math.min(MOST_SELECTED, list.data?.length ?? 0)}
-          onChange={async (isOn) => select(isOn ? await list.upTo(MOST_SELECTED) : [])}
+          value={isAllTicked}
+          onChange={async (isOn) => select(isOn ? known(await list.upTo(MOST_SELECTED)) : [])}
         />
       ),
     },
+    notice: dropped.length > 0 && <Notice tone="waiting" message={text.unticked(dropped)} />,
     bar: ticked.length > 0 && (
       <Wrap spread>
         <Text variant="strong">{text.selected(ticked.length)}</Text>

@@ -8,11 +8,14 @@ export function useCrewDraft({ version, tankerId, driverId, closedAt }: KnownReq
   const saved = { tankerId: tankerId ?? undefined, driverId: driverId ?? undefined };
   const picked = made?.version === version ? made : undefined;
   const differs = (made?.tankerId ?? tankerId) !== tankerId || (made?.driverId ?? driverId) !== driverId;
+  const wasOvertaken = picked === undefined && differs && closedAt === null;
   return {
     crew: { ...saved, ...picked },
     isOpen: picked !== undefined,
     isUnsaved: picked !== undefined && differs,
-    wasOvertaken: picked === undefined && differs && closedAt === null,
+    wasOvertaken,
+    /** What to send with the crew. A tap that was meant for an overtaken choice is refused, and sends no other crew. */
+    version: wasOvertaken ? made?.version : version,
     choose: (choice: CrewInput): void => setMade({ ...picked, ...choice, version }),
     drop: (): void => setMade(undefined),
   };

@@ -11,6 +11,7 @@ import { formatDay, formatMoment } from '../../../utils/format/dates';
 import { formatSize } from '../../../utils/format/sizes';
 import type { KnownRequest } from '../../../utils/format/timeline';
 import type { Strings } from '../../../utils/strings';
+import { AssignedCrew } from './AssignedCrew';
 
 /** Every column that a table of requests may have. It takes `number` and `status`, or else `markedNumber`. */
 function requestColumns(strings: Strings, { currency, unit }: CityInfo) {
@@ -48,6 +49,7 @@ function requestColumns(strings: Strings, { currency, unit }: CityInfo) {
         <Marked text={consumer && nameOf(strings, consumer)}>{unreached && <UnreachedChip />}</Marked>
       ),
     },
+    crew: { title: titles.crew, width: 150, cell: (request) => <AssignedCrew request={request} /> },
     plate: { title: strings.request.tanker, width: 80, cell: ({ plateNo }) => plateNo },
     driver: { title: strings.request.driver, width: 110, cell: ({ driverName }) => driverName },
     timeOut: {

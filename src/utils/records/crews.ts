@@ -1,0 +1,18 @@
+import type { Driver, Fleet, Tanker } from '../../../domain/schemas/fleet';
+import type { TankerRequest } from '../../../domain/schemas/request';
+
+/** The other accepted requests that wait for this tanker or driver. A fleet that 0.2.0 saved on the device names none. */
+export const otherAssignments = ({ assignedTo = [] }: Tanker | Driver, requestNo: string): string[] =>
+  assignedTo.filter((number) => number !== requestNo);
+
+/** What stands between an accepted request and the crew that it was assigned. */
+export function crewTrouble(fleet: Fleet, { tankerId, driverId, tankerSize, requestNo }: TankerRequest) {
+  const tanker = fleet.tankers.find(({ id }) => id === tankerId);
+  const driver = fleet.drivers.find(({ id }) => id === driverId);
+  const members = [tanker, driver].flatMap((member) => member ?? []);
+  return {
+    deactivated: members.filter(({ active }) => !active).map((one) => ('plateNo' in one ? one.plateNo : one.name)),
+    isWrongSize: tanker !== undefined && tanker.size !== tankerSize,
+    sharedWith: [...new Set(members.flatMap((member) => otherAssignments(member, requestNo)))],
+  };
+}
