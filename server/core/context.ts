@@ -23,6 +23,6 @@ export interface ServiceContext extends Context {
   log: Logger;
 }
 
-export async function createContext(database: Database): Promise<Context> {
-  return { ...database, now: () => Date.now(), city: await readCity(database.db) };
+export async function createContext(database: Database, now = () => Date.now()): Promise<Context> {
+  return { ...database, now, city: await readCity(database.db, undefined, now) };
 }

@@ -83,6 +83,23 @@ test('a claim that is corrected while its question is open is not judged', async
   expect(await linkOf(owner)).toBe('claimed');
 });
 
+test("an open record follows a colleague's lifting of its lock", async () => {
+  const world = await startWorld();
+  const owner = await world.resident({ name: 'Amina Khan' });
+  const { mobile } = owner;
+  await world.pass(5 * 60_000);
+  await world.nobody.ok('POST', '/auth/otp', { mobile });
+  for (const code of wrongCodes(5, world.providers.lastCode(mobile)))
+    await world.nobody.post('/auth/verify', { mobile, code });
+  const admin = await world.admin();
+  const app = await openApp(world.url, { as: admin, ...desktop });
+  await openRecord(app, owner);
+  await app.sees(/^Wrong codes have locked this mobile/);
+
+  await admin.ok('POST', `/consumers/${(await owner.get('/me')).consumer.id}/unlock`);
+  await expect.poll(() => app.role('button', 'Lift the lock').count()).toBe(0);
+});
+
 test.each([
   ['desk', desktop],
   ['phone', { colorScheme: 'dark' }],

@@ -39,8 +39,7 @@ export async function startWorld({ city, env, databaseUrl, push } = {}) {
   const logs = [];
   const routes = [];
   const ctx = {
-    ...(await createContext(database)),
-    now: () => time,
+    ...(await createContext(database, () => time)),
     settings,
     secret: settings.TANKER_SECRET,
     ...(await liveProviders(settings, () => time)),

@@ -12,7 +12,7 @@ import type { Storage } from '../device/storage';
 
 const CACHE_KEY = 'cache';
 /** Raise this when screens can no longer draw what an earlier release saved. The server has it all again. */
-const CACHE_FORMAT = 2;
+const CACHE_FORMAT = 3;
 // A clerk opens hundreds of records a day, and the device's storage is small.
 const KEPT_OF_EACH_KIND = 15;
 const PAGES_KEPT = 2;

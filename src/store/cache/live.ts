@@ -33,8 +33,9 @@ async function applyChanges(client: QueryClient, { everything, cityParts, change
     cityParts && reloadCity(client, cityParts),
     // It holds the count of complaints with something new.
     changed.some(({ kind }) => kind === 'complaints') && reload(client, { queryKey: ['me'] }),
-    // A consumer's record names their open request.
-    changed.some(({ kind }) => kind === 'requests') && reloadRecords(client, '/consumers', undefined),
+    // A consumer's record names their open request, and what staff do to it shows only in the record of changes.
+    changed.some(({ kind }) => kind === 'requests' || kind === 'audit') &&
+      reloadRecords(client, '/consumers', undefined),
     changed.some(({ kind }) => kind === 'requests') && reload(client, { queryKey: ['counts'] }),
     ...changed.flatMap(({ kind, ids }) => {
       if (kind === 'texts') return reloadRecords(client, '/requests', ids);

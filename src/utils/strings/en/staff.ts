@@ -164,9 +164,6 @@ export const staff = {
     slip: {
       print: 'Print slip',
       share: 'Share slip',
-      note: 'Note',
-      collect: 'Cash to collect',
-      code: 'Once the water is in, ask the consumer for the delivery code and give it to the hydrant.',
     },
     dealtWith: (number: string, status: string, visit: string) => `${number}: ${status}, ${visit}.`,
     keys: 'Keys: ↑ ↓ open, X select, A accept, R reject, P postpone, 1–9 tanker, D dispatch or deliver, Esc close.',
