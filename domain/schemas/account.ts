@@ -26,6 +26,9 @@ export type CodeInput = z.infer<typeof CodeInput>;
 export const VerifyInput = CodeInput.extend({
   code: typed(fields.code),
   totp: optional(typed(fields.totp)).describe("An admin's second factor."),
+  retryKey: optional(z.string().min(20).max(100)).describe(
+    'Random, and kept to itself by the sender. The same code with the same key gives the same session again.',
+  ),
 });
 export type VerifyInput = z.infer<typeof VerifyInput>;
 

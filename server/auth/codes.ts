@@ -20,6 +20,7 @@ import { forgetGuesses, judgeGuess, transactWithGuess, WrongGuess } from './gues
 import { checkLock, clearLocks, findLock, lockOut, signInSecret } from './locks';
 import { accountOf, countOf } from './matches';
 import { openSession } from './sessions';
+import { earlierSignIn, keysFor } from './signInAgain';
 import { factorOf, takeTotp } from './totp';
 
 /** Texts arrive late, so the code before the newest still works. */
@@ -112,6 +113,10 @@ export async function verifyCode(ctx: ServiceContext, input: VerifyInput): Promi
     const now = ctx.now();
     const asker = await askerOf(trx, mobile, input.deviceKey, now);
     await checkLock(trx, asker, now);
+    const keys = keysFor(ctx.secret, mobile, input);
+    const earlier = await earlierSignIn(trx, asker, keys, input.deviceKey);
+    if (earlier) return earlier;
+
     const newest = await trx
       .selectFrom('codes')
       .select(['seq', 'hash', 'state'])
@@ -150,7 +155,7 @@ export async function verifyCode(ctx: ServiceContext, input: VerifyInput): Promi
 
     await trx.updateTable('codes').set({ state: 'void' }).where('seq', 'in', used).execute();
     await forgetGuesses(trx, signInSecret(asker));
-    const deviceKey = await rememberDevice(trx, mobile, input.deviceKey, now);
-    return { ...(await openSession(trx, mobile, now)), deviceKey };
+    const deviceKey = await rememberDevice(trx, mobile, input.deviceKey, now, keys.deviceKey);
+    return { ...(await openSession(trx, mobile, now, keys.token)), deviceKey };
   });
 }

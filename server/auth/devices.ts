@@ -1,6 +1,6 @@
 import { DAY } from '../../domain/time';
 import type { Db } from '../db/tables';
-import { hashToken, newToken } from './tokens';
+import { hashToken } from './tokens';
 
 const KNOWN_FOR = 365 * DAY;
 /** Each has its own allowance of texts, so their number is capped. */
@@ -27,10 +27,16 @@ export async function askerOf(trx: Db, mobile: string, deviceKey: string | undef
   return { mobile, device: known ? known.hash : UNKNOWN_DEVICE };
 }
 
-/** Makes the device known to this mobile, and answers with its key: the one it sent, if that was issued here. */
-export async function rememberDevice(trx: Db, mobile: string, sent: string | undefined, now: number): Promise<string> {
+/** Makes the device known to this mobile, and answers with its key: the one it sent if that was issued here, or else the new. */
+export async function rememberDevice(
+  trx: Db,
+  mobile: string,
+  sent: string | undefined,
+  now: number,
+  newKey: string,
+): Promise<string> {
   const devices = trx.selectFrom('devices').select('hash');
-  const deviceKey = sent && (await devices.where('hash', '=', hashToken(sent)).executeTakeFirst()) ? sent : newToken();
+  const deviceKey = sent && (await devices.where('hash', '=', hashToken(sent)).executeTakeFirst()) ? sent : newKey;
   const hash = hashToken(deviceKey);
   const expiresAt = now + KNOWN_FOR;
   await trx

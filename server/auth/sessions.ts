@@ -13,9 +13,13 @@ export async function markUsesApp(trx: Db, id: string): Promise<void> {
   await trx.updateTable('consumers').set({ usesApp: 1 }).where('id', '=', id).where('usesApp', '=', 0).execute();
 }
 
-export async function openSession(trx: Db, mobile: string, now: number): Promise<Omit<SignIn, 'deviceKey'>> {
+export async function openSession(
+  trx: Db,
+  mobile: string,
+  now: number,
+  token = newToken(),
+): Promise<Omit<SignIn, 'deviceKey'>> {
   const { role, staff, ...matches } = await accountOf(trx, mobile);
-  const token = newToken();
   const consumerId = role === 'consumer' ? matches.consumers[0]?.id : undefined;
   if (consumerId) await markUsesApp(trx, consumerId);
   const ids = { consumerId, staffId: staff?.id, hydrantId: staff?.hydrantId };

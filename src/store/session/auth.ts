@@ -1,27 +1,38 @@
 import type { SignIn } from '../../../domain/schemas/account';
-import { isTransient } from '../api/apiError';
+import { isTransient, type ApiError } from '../api/apiError';
 import { api } from '../api/client';
+import { useWrite } from '../cache/writes';
 import { onDevice } from '../device/storage';
 import { currentToken, endBecause, endSession, startSession } from './session';
+import { meKey } from './viewer';
 
 /** Outlasts sign-out. With it, a stranger's wrong codes cannot lock this device out. */
 const DEVICE_KEY = 'device';
 /** Tokens that were signed out here, and that the service has yet to hear of. */
 const UNSENT_KEY = 'signedOut';
 
-export async function sendCode(mobile: string): Promise<void> {
-  await api('POST', '/auth/otp', { body: { mobile, deviceKey: await onDevice.secrets.getItem(DEVICE_KEY) } });
-}
+/** The mobile for which a code was last asked with no answer. */
+let unansweredFor: string | undefined;
 
-export async function verifyCode(
-  input: { mobile: string; code: string; totp: string },
-  isKept: boolean,
-): Promise<void> {
-  const body = { ...input, deviceKey: await onDevice.secrets.getItem(DEVICE_KEY) };
-  const { token, deviceKey } = await api<SignIn>('POST', '/auth/verify', { body });
-  await onDevice.secrets.setItem(DEVICE_KEY, deviceKey);
-  await startSession(token, isKept);
-}
+export const useSendCode = () =>
+  useWrite(meKey, async (mobile: string) => {
+    const body = { mobile, deviceKey: await onDevice.secrets.getItem(DEVICE_KEY) };
+    const isRetry = unansweredFor === mobile;
+    unansweredFor = undefined;
+    await api('POST', '/auth/otp', { body }).catch((error: ApiError) => {
+      if (error.code === 'offline') unansweredFor = mobile;
+      // The try that went unanswered did send one.
+      if (!(isRetry && error.code === 'code_just_sent')) throw error;
+    });
+  });
+
+export const useVerifyCode = (isKept: boolean) =>
+  useWrite(meKey, async (input: { mobile: string; code: string; totp: string }, { idempotencyKey: retryKey }) => {
+    const body = { ...input, retryKey, deviceKey: await onDevice.secrets.getItem(DEVICE_KEY) };
+    const { token, deviceKey } = await api<SignIn>('POST', '/auth/verify', { body });
+    await onDevice.secrets.setItem(DEVICE_KEY, deviceKey);
+    await startSession(token, isKept);
+  });
 
 const unsentSignOuts = async (): Promise<string[]> => (await onDevice.secrets.getItem(UNSENT_KEY))?.split(' ') ?? [];
 

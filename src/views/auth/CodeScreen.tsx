@@ -11,7 +11,7 @@ import { Text } from '../../components/theme/Text';
 import type { ApiError } from '../../store/api/apiError';
 import { useCountdown } from '../../store/device/clock';
 import { useDemo } from '../../store/queries/city';
-import { sendCode, verifyCode } from '../../store/session/auth';
+import { useSendCode, useVerifyCode } from '../../store/session/auth';
 import { formatWait } from '../../utils/format/dates';
 import type { ScreenProps } from '../navigation/routes';
 import { DemoTexts } from '../shared/account/DemoTexts';
@@ -48,6 +48,8 @@ export function CodeScreen({ route }: ScreenProps<'Code'>) {
   const [resendIn, setResendIn] = useCountdown(isSent ? limits.resendSeconds : 0);
   const [lockedFor, setLockedFor] = useCountdown();
   const [needsTotp, setNeedsTotp] = useState(false);
+  const sendCode = useSendCode();
+  const verifyCode = useVerifyCode(isKept);
   const form = useSaveForm({ code: '', totp: '' }, { asksBeforeLeaving: false });
 
   /** A lock has its own notice, which counts down, and a second factor its own field. */
@@ -57,8 +59,7 @@ export function CodeScreen({ route }: ScreenProps<'Code'>) {
     if (error.code !== 'locked') throw error;
     setLockedFor(error.retryAfter ?? 0);
   }
-  const verify = () =>
-    form.submit((codes) => verifyCode({ mobile, ...codes }, isKept).catch(explain), undefined, 'verify');
+  const verify = () => form.submit((codes) => verifyCode({ mobile, ...codes }).catch(explain), undefined, 'verify');
   function showSent(): void {
     setIsSent(true);
     setResendIn(limits.resendSeconds);

@@ -9,7 +9,7 @@ import { Stack, Wrap } from '../../components/layout/containers';
 import { Heading, Text } from '../../components/theme/Text';
 import { chooseLanguage } from '../../store/language/languageChoice';
 import { useCityQuery, useDemo } from '../../store/queries/city';
-import { sendCode } from '../../store/session/auth';
+import { useSendCode } from '../../store/session/auth';
 import { canForgetSession, useSession } from '../../store/session/session';
 import type { ScreenProps } from '../navigation/routes';
 import { DemoOutbox } from '../shared/account/DemoTexts';
@@ -26,6 +26,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const demo = useDemo();
   const ending = useSession((session) => session?.ending);
   const [isKept, setIsKept] = useState(false);
+  const sendCode = useSendCode();
   const form = useSaveForm({ mobile: '' }, { asksBeforeLeaving: false });
   const toCode = (isSent: boolean) =>
     form.submit(
