@@ -9,6 +9,7 @@ import { claimKey, writeOnce, type Attempt } from '../core/writes/idempotency';
 import { checkVersion, edited } from '../core/writes/versions';
 import type { Reader, Row } from '../db/tables';
 import { notFound, Refusal } from '../refusal';
+import { moveClaimHome } from './claimHydrant';
 import { lockConsumer, readConsumer, recordForConsumer } from './consumers';
 
 const addressesOf = (db: Reader, consumerId: string) =>
@@ -77,6 +78,7 @@ export function updateAddress(ctx: Context, consumerId: string, id: string, patc
     const address = await ownAddress(trx, consumerId, id);
     const columns = edited(address, patch, (say) => say.write.thisAddress);
     if (columns) await trx.updateTable('addresses').set(columns).where('id', '=', id).execute();
+    await moveClaimHome(ctx, trx, consumerId);
     return present(ctx.city, { ...address, ...columns });
   });
 }
@@ -92,6 +94,7 @@ export function deleteAddress(ctx: Context, consumerId: string, id: string, vers
     if (consumer.defaultAddressId === id) {
       const columns = { defaultAddressId: other.id, version: consumer.version + 1 };
       await trx.updateTable('consumers').set(columns).where('id', '=', consumerId).execute();
+      await moveClaimHome(ctx, trx, consumerId);
     }
   });
 }

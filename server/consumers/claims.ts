@@ -4,13 +4,12 @@ import { registerRows } from '../auth/matches';
 import { scopeOf, type Viewer } from '../core/access/actors';
 import { may } from '../core/access/roles';
 import type { Context } from '../core/context';
-import { listedHydrants } from '../core/loadedCity/city';
-import { answeringHydrant } from '../core/loadedCity/coverage';
 import { checkVersion, outOfStep } from '../core/writes/versions';
 import type { Db } from '../db/tables';
 import { notFound, Refusal } from '../refusal';
 import { ownAddress } from './addresses';
 import { linkProven } from './autoLink';
+import { claimHydrantAt } from './claimHydrant';
 import { lockConsumer, recordForConsumer, type ConsumerRow } from './consumers';
 
 export const dropClaim = (trx: Db, id: string) => trx.deleteFrom('claims').where('consumerId', '=', id).execute();
@@ -25,7 +24,7 @@ export async function settleLink(ctx: Context, trx: Db, consumer: ConsumerRow): 
   const isLinked = (await linkProven(ctx, trx, [id])) > 0;
   if (isLinked || link !== 'claimed') return isLinked;
   const home = await ownAddress(trx, id, defaultAddressId);
-  const hydrantId = listedHydrants(ctx.city).length > 0 ? answeringHydrant(ctx.city, home).id : null;
+  const hydrantId = claimHydrantAt(ctx.city, home);
   await trx.insertInto('claims').values({ consumerId: id, hydrantId }).execute();
   return false;
 }
