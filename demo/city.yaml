@@ -71,3 +71,40 @@ places:
   - { text: Memon Goth, lat: 24.93, lng: 67.26 }
   - { text: Ahsanabad, lat: 25.02, lng: 67.12 }
   - { text: Toll Plaza, lat: 25.01, lng: 67.22 }
+  # The same places for a search in Urdu. Where two names would overlap, the map shows the one listed first.
+  - { lat: 24.92, lng: 67.09, text: گلشن اقبال }
+  - { lat: 24.92, lng: 67.18, text: گلستان جوہر }
+  - { lat: 24.88, lng: 67.22, text: ملیر }
+  - { lat: 24.82, lng: 67.14, text: کورنگی }
+  - { lat: 24.84, lng: 67.27, text: لانڈھی }
+  - { lat: 24.98, lng: 67.15, text: اسکیم 33 }
+  - { lat: 24.86, lng: 67.02, text: صدر }
+  - { lat: 24.81, lng: 67.03, text: کلفٹن }
+  - { lat: 24.95, lng: 67.04, text: نارتھ ناظم آباد }
+  - { lat: 24.98, lng: 66.97, text: اورنگی }
+  - { lat: 25.04, lng: 67.06, text: سرجانی }
+  - { lat: 24.91, lng: 66.96, text: بلدیہ }
+  - { lat: 24.79, lng: 67.06, text: ڈیفنس }
+  - { lat: 24.87, lng: 66.995, text: لیاری }
+  - { lat: 24.88, lng: 67.03, text: گارڈن }
+  - { lat: 24.84, lng: 67.045, text: کینٹ اسٹیشن }
+  - { lat: 24.87, lng: 66.93, text: ماڑی پور }
+  - { lat: 24.905, lng: 66.995, text: سائٹ }
+  - { lat: 24.905, lng: 67.04, text: لیاقت آباد }
+  - { lat: 24.975, lng: 67.06, text: بفر زون }
+  - { lat: 25.02, lng: 67.0, text: منگھوپیر }
+  - { lat: 24.875, lng: 67.075, text: پی ای سی ایچ ایس }
+  - { lat: 24.895, lng: 67.085, text: اسٹیڈیم }
+  - { lat: 24.94, lng: 67.12, text: یونیورسٹی }
+  - { lat: 24.955, lng: 67.09, text: سہراب گوٹھ }
+  - { lat: 24.945, lng: 67.16, text: صفورا }
+  - { lat: 24.9, lng: 67.16, text: ایئرپورٹ }
+  - { lat: 24.888, lng: 67.125, text: ڈرگ روڈ }
+  - { lat: 24.865, lng: 67.15, text: شاہ فیصل }
+  - { lat: 24.84, lng: 67.09, text: اختر کالونی }
+  - { lat: 24.795, lng: 67.125, text: ابراہیم حیدری }
+  - { lat: 24.845, lng: 67.21, text: قائد آباد }
+  - { lat: 24.905, lng: 67.2, text: ماڈل کالونی }
+  - { lat: 24.93, lng: 67.26, text: میمن گوٹھ }
+  - { lat: 25.02, lng: 67.12, text: احسن آباد }
+  - { lat: 25.01, lng: 67.22, text: ٹول پلازہ }

@@ -29,8 +29,19 @@ function indexOf(places: Place[]): MiniSearch {
   return index;
 }
 
+/** Two results that read the same cannot be told apart, as with a zone that is named after a place. The first stays. */
+function withoutNamesakes(places: Place[]): Place[] {
+  const byName = new Map<string, Place>();
+  for (const place of places) {
+    const name = place.text.toLowerCase();
+    if (!byName.has(name)) byName.set(name, place);
+  }
+  return [...byName.values()];
+}
+
 /** Finds the places nearest to what was typed, forgiving an extra word or another spelling. */
-export function placeFinder(places: Place[], cityName: string): (query: string) => Place[] {
+export function placeFinder(all: Place[], cityName: string): (query: string) => Place[] {
+  const places = withoutNamesakes(all);
   let index: MiniSearch | undefined;
   const cityWords = new Set(wordsOf(cityName));
   return (query) => {
