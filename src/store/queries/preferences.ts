@@ -18,8 +18,12 @@ export const useSavePreferences = () =>
     await showSaved<Preferences>(client, queryKey, () => saved);
   });
 
-/** The language of the account's texts and pushes, which is brought into step with `chosen`. */
-export function useAccountLanguage(enabled: boolean, chosen: Language | undefined): Language | undefined {
+/** The language of the account's texts and pushes, to which its owner's `chosen` is sent. */
+export function useAccountLanguage(
+  enabled: boolean,
+  chosen: Language | undefined,
+  onSent: (language: Language) => void,
+): Language | undefined {
   const saved = usePreferences(enabled).data?.language;
   // A query, since that waits for the signal and tries until it works.
   useQuery({
@@ -27,9 +31,10 @@ export function useAccountLanguage(enabled: boolean, chosen: Language | undefine
     async queryFn({ client }) {
       const { language } = await api<Preferences>('PATCH', path, { body: { language: chosen } });
       await showSaved<Preferences>(client, queryKey, (others) => ({ ...others, language }));
+      onSent(language);
       return null;
     },
-    enabled: enabled && saved !== undefined && chosen !== undefined && chosen !== saved,
+    enabled: enabled && saved !== undefined && chosen !== undefined,
     staleTime: 0,
     ...unsaved,
   });

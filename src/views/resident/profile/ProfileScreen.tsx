@@ -36,7 +36,11 @@ export function ProfileScreen() {
           <OnlineButton kind="secondary" label={strings.choose.switch} onPress={() => navigation.navigate('Choose')} />
         )}
       </Card>
-      <LanguageSwitch kind="secondary" listed={useCity().languages} onChoose={chooseLanguage} />
+      <LanguageSwitch
+        kind="secondary"
+        listed={useCity().languages}
+        onChoose={(language) => chooseLanguage(language, consumer.id)}
+      />
       {consumer.link === 'verified' ? (
         <Card>
           <BillNumber consumer={consumer} />
