@@ -1,8 +1,10 @@
-import { Quote, QuoteInput } from '../../domain/schemas/request';
+import { pageOf } from '../../domain/schemas/common';
+import { Day, Quote, QuoteInput } from '../../domain/schemas/request';
 import { consumerIdOf, needs, viewerOf } from '../core/access/callers';
 import { perAccountLimit } from '../core/api/rateLimit';
-import type { Routes } from '../core/api/routes';
-import { createQuote } from './quotes';
+import { freshCity, whole, type Routes } from '../core/api/routes';
+import { daysAt } from './capacity';
+import { createQuote, offerFor } from './quotes';
 
 export const quoteRoutes: Routes = (app, ctx) => {
   app.post(
@@ -12,5 +14,20 @@ export const quoteRoutes: Routes = (app, ctx) => {
       schema: { body: QuoteInput, response: { 200: Quote } },
     },
     async (call) => createQuote(ctx, viewerOf(call), consumerIdOf(call, call.body.consumerId), call.body),
+  );
+
+  // A quote's days as they are now. A new quote would give them too, but could change the price.
+  app.get(
+    '/days',
+    {
+      config: needs('requests.book'),
+      schema: { querystring: QuoteInput.omit({ tankerSize: true }), response: { 200: pageOf(Day) } },
+    },
+    async (call) => {
+      const { consumerId, addressId } = call.query;
+      await freshCity(ctx);
+      const { hydrant } = await offerFor(ctx, viewerOf(call), consumerIdOf(call, consumerId), addressId);
+      return whole(await daysAt(ctx, hydrant));
+    },
   );
 };

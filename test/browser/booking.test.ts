@@ -62,7 +62,7 @@ test('full days are marked and the first open one is offered; one that fills mea
 
 test("Home's card names where the tanker is going, whatever the default address is", async () => {
   const world = await startWorld();
-  const { owner } = await world.trip('dispatched');
+  const { owner } = await world.trip('accepted');
   const app = await openApp(world.url, { as: owner });
   const { id } = await owner.ok('POST', '/addresses', { label: 'Shop', text: 'Shop 4', ...pins.west });
   await owner.ok('PATCH', `/consumers/${owner.id}`, { defaultAddressId: id });

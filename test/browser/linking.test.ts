@@ -58,7 +58,7 @@ async function register(app) {
 }
 
 async function seesOnlyTheShop(app, request) {
-  await app.sees(`Consumer ${shop.number}`);
+  await app.sees(`Bill number ${shop.number}`);
   await app.sees(shop.address);
   await app.sees('No open request');
   await expect.poll(() => savedCache(app)).toContain(shop.address);
@@ -100,7 +100,7 @@ test('several matches show only their ends, and Register leads back to choosing'
   await choose(app, shop.number);
   await valueOf(app, 'Full name').toBe(shop.name);
   await register(app);
-  await check(app, 'home', `Consumer ${shop.number}`);
+  await check(app, 'home', `Bill number ${shop.number}`);
   await app.tab('Profile');
   await check(app, 'profile-several', 'Switch consumer');
   await switchTo(app, house);

@@ -6,10 +6,11 @@ import { startWorld } from '../support/world';
 useChromium();
 
 /** Taps, and the service does it, but its answer and the news of it never arrive. */
-async function tapUnanswered({ app, link }, name) {
+async function tapUnanswered({ app, link }, name, meanwhile) {
   link.set('lose-answers', /^(?!GET)|^GET \/changes/);
   await app.tap(name);
   await app.sees('The service did not answer');
+  await meanwhile?.();
   link.set('up');
   await app.seesNo('You are offline');
 }
@@ -58,8 +59,7 @@ test('Not received, sent again with other words, says what was saved and keeps t
   await app.tap('Confirm or report');
   await app.tap('Not received');
   await app.type('What happened?', 'Nothing ever came.');
-  await tapUnanswered(phone, 'Send complaint');
-  await app.type('What happened?', 'The driver sold it next door.');
+  await tapUnanswered(phone, 'Send complaint', () => app.type('What happened?', 'The driver sold it next door.'));
   await app.tap('Send complaint');
   await app.sees('with the complaint "Nothing ever came."');
   await app.tap('Add as a reply');

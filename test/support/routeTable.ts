@@ -134,6 +134,7 @@ export const routeTable = {
     forOwner(200),
     ({ owner }) => ({ query: { addressId: owner.defaultAddressId, hydrantId: 'nipa', consumerId: owner.id } }),
   ],
+  'GET /days': [forOwner(200), ({ owner }) => ({ query: { addressId: owner.defaultAddressId, consumerId: owner.id } })],
   'POST /quotes': [
     forOwner(200),
     ({ owner }) => ({ body: { addressId: owner.defaultAddressId, tankerSize: 1000, consumerId: owner.id } }),

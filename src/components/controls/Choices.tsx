@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { FieldNote } from '../forms/TextField';
 import { Stack } from '../layout/containers';
 import { Text } from '../theme/Text';
@@ -20,8 +20,8 @@ interface Props<T> {
   options: Option<T>[];
   value: T | undefined;
   onChange(value: T): void;
-  /** Tiles that wrap, one row that scrolls sideways, or one choice a line. */
-  layout?: 'tiles' | 'strip' | 'list';
+  /** Tiles that wrap, or one choice a line. */
+  layout?: 'tiles' | 'list';
   hint?: string;
   error?: string;
 }
@@ -76,21 +76,14 @@ export function Choices<T>({ label, options, value, onChange, layout = 'tiles', 
   return (
     <Stack gap={6}>
       <Text variant="label">{label}</Text>
-      {layout === 'strip' ? (
-        <ScrollView horizontal keyboardShouldPersistTaps="handled">
-          {group}
-        </ScrollView>
-      ) : (
-        group
-      )}
-      <FieldNote error={error} hint={hint} />
+      {group}
+      <FieldNote label={label} error={error} hint={hint} />
     </Stack>
   );
 }
 
 const useStyles = themed((colors) => ({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  strip: { flexDirection: 'row', gap: 8 },
   list: { gap: 8 },
   option: {
     flexGrow: 1,

@@ -8,6 +8,8 @@ import { unsaved } from '../cache/cache';
 export const cityOptions = queryOptions({
   queryKey: ['city'],
   queryFn: () => api<CityInfo>('GET', '/city', { query: { brief: true } }),
+  // The service may have been away to restart with other settings, such as routing.
+  refetchOnReconnect: 'always',
 });
 
 export const useCityQuery = () => useQuery(cityOptions);

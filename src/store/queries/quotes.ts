@@ -2,7 +2,7 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { Address } from '../../../domain/schemas/account';
 import type { Page } from '../../../domain/schemas/common';
-import type { Quote, Tariff } from '../../../domain/schemas/request';
+import type { Day, Quote, Tariff } from '../../../domain/schemas/request';
 import { api } from '../api/client';
 import { unsaved } from '../cache/cache';
 
@@ -29,6 +29,19 @@ export function useQuote(address?: Address, tankerSize?: number, consumerId?: st
         : skipToken,
     // The price must not change unasked, and a retry after a lost answer must book the same quote.
     staleTime: 'static',
+    ...unsaved,
+  });
+}
+
+/** A quote's days, which unlike its price follow closures and changes of capacity. */
+export function useQuoteDays(address?: Address, quote?: Quote, consumerId?: string) {
+  return useQuery({
+    queryKey: ['days', quote?.quoteId],
+    queryFn:
+      address && quote
+        ? async () => (await api<Page<Day>>('GET', '/days', { query: { addressId: address.id, consumerId } })).items
+        : skipToken,
+    initialData: quote?.days,
     ...unsaved,
   });
 }

@@ -1,7 +1,7 @@
 import type { CityInfo } from '../../../domain/schemas/city';
 import type { BookingInput, Day } from '../../../domain/schemas/request';
 import type { Strings } from '../strings';
-import { formatVisit } from './dates';
+import { addDays, formatDay, formatVisit } from './dates';
 
 export type Visit = Pick<BookingInput, 'preferredDate' | 'slot'>;
 
@@ -19,11 +19,27 @@ export function firstOpenVisit(days: Day[]): Visit | undefined {
   return day?.slots[0] && { preferredDate: day.date, slot: day.slots[0] };
 }
 
+/** A line for each closure among these days, with its dates. */
+export function closureNotices(strings: Strings, days: Day[]): string[] {
+  const closures: { from: string; to: string; notice: string }[] = [];
+  for (const { date, notice } of days) {
+    const last = closures.at(-1);
+    if (last && last.notice === notice && addDays(last.to, 1) === date) last.to = date;
+    else if (notice) closures.push({ from: date, to: date, notice });
+  }
+  return closures.map(({ from, to, notice }) =>
+    from === to
+      ? strings.booking.closedOn(formatDay(strings, from), notice)
+      : strings.booking.closedFrom(formatDay(strings, from), formatDay(strings, to), notice),
+  );
+}
+
 /** Why this choice cannot be booked, if it cannot. */
 export function visitProblem(strings: Strings, days: Day[], visit: Visit | undefined): string | undefined {
   const text = strings.booking;
-  if (!visit) return firstOpenVisit(days) ? undefined : (days[0]?.notice ?? text.noDays);
+  if (!visit && firstOpenVisit(days)) return undefined;
+  if (!visit) return days[0]?.notice ? closureNotices(strings, days)[0] : text.noDays;
   const day = days.find(({ date }) => date === visit.preferredDate);
   if (!day?.slots.includes(visit.slot)) return text.ended(formatVisit(strings, visit));
-  return day.state === 'open' ? undefined : (day.notice ?? text.dayFull);
+  return day.state === 'open' ? undefined : (closureNotices(strings, [day])[0] ?? text.dayFull);
 }

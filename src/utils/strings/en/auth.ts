@@ -60,7 +60,7 @@ export const auth = {
   register: {
     title: 'Register',
     name: 'Full name',
-    existingNo: 'Consumer number on your water bill (optional)',
+    existingNo: 'Number on your water bill (optional)',
     existingNoHint: 'The hydrant will check it. You can book in the meantime.',
     willLink:
       "We found you in the utility's records. Registering links you to this bill. Check the details, and place the pin.",

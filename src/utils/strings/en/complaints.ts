@@ -25,6 +25,11 @@ export const complaints = {
     disputeUntil: (moment: string) => `If the water never came, you can report it until ${moment}.`,
     lateDisputeNotice: (number: string) =>
       `${number} was closed automatically. Sending this records it as not received, and tells the hydrant.`,
+    confirmedSince: (number: string) =>
+      `${number} has been confirmed as received. What you send now is an ordinary complaint, and does not change that.`,
+    cannotDispute: (number: string) =>
+      `${number} cannot be reported as not received now. What you send is an ordinary complaint.`,
+    sendOrdinary: 'Send as an ordinary complaint',
     about: (number: string) => `Request ${number}`,
     reply: 'Your reply',
     sendReply: 'Send reply',

@@ -39,8 +39,10 @@ export const resident = {
     noLocation: 'Your location is not available. Search for your area, or tap the map.',
     rough: 'Your location is only rough. Move the map to your gate, then place the pin.',
     keepOld: 'Keep the old pin',
+    notMoved: 'The pin has not moved',
+    notMovedBody: (typed: string) => `You typed "${typed}", but did not place the pin there.`,
     noPlaceInLink: 'That link holds no coordinates. Open it in your maps app, and copy them from there.',
-    outside: (city: string) => `This is outside ${city}. Tankers may not come here.`,
+    outside: (city: string) => `This is outside ${city}. Place the pin inside the city.`,
     abroad: (city: string) => `You seem to be outside ${city}. Search for your area, or tap the map.`,
     mapFailed: 'The map could not be loaded. It needs a connection.',
     hydrant: (name: string) => `${name} hydrant`,
@@ -58,6 +60,7 @@ export const resident = {
     keepNumber: 'Give it when you call about a tanker.',
     defaultAddress: (label: string) => `Default address: ${label}`,
     consumer: (number: string) => `Consumer ${number}`,
+    billNo: (number: string) => `Bill number ${number}`,
     goingTo: (address: string) => `To ${address}`,
     details: 'View details',
     answer: 'Confirm or report',
@@ -73,6 +76,11 @@ export const resident = {
     chooseAddress: 'Choose the delivery address.',
     chooseSize: 'That size is not on offer at this address. Choose another.',
     dayStates: { full: 'Full', closed: 'Closed' },
+    closedOn: (day: string, notice: string) => `Closed on ${day}: ${notice}`,
+    closedFrom: (first: string, last: string, notice: string) => `Closed from ${first} to ${last}: ${notice}`,
+    outOfReach: (helpline: string | null) =>
+      `Check this address's pin, or choose another address.${helpline ? ` For help, call ${helpline}.` : ''}`,
+    summary: (size: string, address: string, visit: string) => `${size} to ${address}, ${visit}`,
     dayFull: 'That day is fully booked. Choose another.',
     noDays: 'Every day is fully booked. Please try again later.',
     ended: (visit: string) => `The time you chose (${visit}) has ended. Choose another.`,
@@ -86,6 +94,7 @@ export const resident = {
   postpone: {
     title: 'Change the day',
     now: (visit: string) => `It is booked for ${visit}. The price stays the same.`,
+    losesPlace: 'It loses its place in line, and waits behind all that are booked for earlier days.',
     choose: 'Choose another day or time',
     to: (visit: string) => `Move to ${visit}`,
     step: (visit: string) => `Moved to ${visit}`,
@@ -138,6 +147,7 @@ export const resident = {
     keep: 'Keep request',
     confirm: 'Confirm received',
     dispute: 'Not received',
+    noCodeMeans: '"No code" means that the hydrant marked it delivered without your delivery code.',
     complain: 'Complain',
     viewComplaint: 'View complaint',
   },
@@ -151,7 +161,7 @@ export const resident = {
   bill: {
     title: 'Bill number',
     add: 'Add the number on your water bill',
-    number: 'Consumer number on your water bill',
+    number: 'Number on your water bill',
     states: { verified: 'Linked', claimed: 'Waiting for approval', none: 'Not approved' } satisfies Record<
       Link,
       string

@@ -27,6 +27,11 @@ export const complaints: typeof english = {
     disputeUntil: (moment) => `اگر پانی نہیں ملا تو آپ ${moment} تک شکایت کر سکتے ہیں۔`,
     lateDisputeNotice: (number) =>
       `بکنگ ${ltr(number)} خود بند ہو گئی تھی۔ یہ بھیجنے پر درج ہوگا کہ پانی نہیں ملا، اور ہائیڈرنٹ کو اطلاع مل جائے گی۔`,
+    confirmedSince: (number) =>
+      `بکنگ ${ltr(number)} کا پانی ملنے کی تصدیق ہو چکی ہے۔ اب آپ جو بھیجیں گے وہ عام شکایت ہوگی، اور اس سے تصدیق نہیں بدلے گی۔`,
+    cannotDispute: (number) =>
+      `بکنگ ${ltr(number)} پر اب پانی نہ ملنا درج نہیں ہو سکتا۔ آپ جو بھیجیں گے وہ عام شکایت ہوگی۔`,
+    sendOrdinary: 'عام شکایت کے طور پر بھیجیں',
     about: (number) => `بکنگ ${ltr(number)}`,
     reply: 'آپ کا جواب',
     sendReply: 'جواب بھیجیں',

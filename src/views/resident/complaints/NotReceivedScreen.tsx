@@ -7,6 +7,7 @@ import { Card, Fact } from '../../../components/layout/containers';
 import { useRequest, useRequestAction } from '../../../store/queries/requests';
 import type { ScreenProps } from '../../navigation/routes';
 import { useComplaintForm } from '../../shared/complaints/useComplaintForm';
+import { useFinishWhenSaved } from '../../shared/forms/useFinishWhenSaved';
 import { OnlineButton } from '../../shared/page/OnlineButton';
 import { LoadingPage, Page } from '../../shared/page/Page';
 
@@ -18,19 +19,24 @@ function NotReceivedForm({ navigation, request }: ScreenProps<'NotReceived'> & {
   const suggested = text.disputeText(requestNo);
   const form = useComplaintForm({ text: suggested }, version);
   const isDisputed = closeReason === 'disputed';
+  const isTooLate = !actions.includes('dispute') && !isDisputed;
 
   // If it can no longer be disputed, what was typed still goes, as an ordinary complaint.
   const send = () =>
-    (actions.includes('dispute') || isDisputed) && !form.isFiled
+    !isTooLate && !form.isFiled
       ? form.submit(
           // The suggested sentence is not sent, so that each reader gets it in their own language.
-          ({ text: typed }) => act({ action: 'dispute', text: typed === suggested ? undefined : typed }),
+          ({ text: typed }, seen) =>
+            act({ action: 'dispute', text: typed === suggested ? undefined : typed, version: seen }),
           () => navigation.goBack(),
         )
       : form.send((values) => ({ category: 'not_delivered', requestId: id, ...values }));
 
+  useFinishWhenSaved(form, isDisputed, send);
+  const label = isTooLate && !form.isFiled ? text.sendOrdinary : form.label;
+
   return (
-    <Page error={form.error} footer={<OnlineButton label={form.label} busy={form.isBusy} onPress={send} />}>
+    <Page error={form.error} footer={<OnlineButton label={label} busy={form.isBusy} onPress={send} />}>
       <Card>
         <Fact name={strings.request.title} value={requestNo} />
         <Fact name={text.title} value={strings.categories.not_delivered} />
@@ -45,6 +51,12 @@ function NotReceivedForm({ navigation, request }: ScreenProps<'NotReceived'> & {
       />
       {actions.includes('dispute') && (
         <Notice tone="info" message={(closedAt ? text.lateDisputeNotice : text.disputeNotice)(requestNo)} />
+      )}
+      {isTooLate && (
+        <Notice
+          isWarning
+          message={(closeReason === 'confirmed' ? text.confirmedSince : text.cannotDispute)(requestNo)}
+        />
       )}
       {isDisputed && <Notice tone="info" message={text.disputed(requestNo)} />}
     </Page>

@@ -1,7 +1,7 @@
 import { Button } from '../../../components/controls/Button';
 import { Notice } from '../../../components/feedback/Notice';
 import { useStrings } from '../../../components/language/useStrings';
-import { Beside, Card } from '../../../components/layout/containers';
+import { Beside, Card, Fact } from '../../../components/layout/containers';
 import { Text } from '../../../components/theme/Text';
 import { useConsumer, useMe } from '../../../store/queries/profile';
 import { useLatestRequest } from '../../../store/queries/requests';
@@ -33,10 +33,12 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
   const open = latest?.closedAt === null ? latest : undefined;
   const deleteAccount = useDeleteAccount();
   const action = useAction(consumer.version);
+  const billNo = consumer.link === 'verified' && consumer.existingConsumerNo;
+  const connection = billNo ? strings.home.billNo(billNo) : strings.home.consumer(consumer.consumerNo);
   const confirm = () =>
     ask({
       title: text.askTitle(consumer.name),
-      body: text.askBody,
+      body: `${connection}\n${text.askBody}`,
       confirm: text.confirm,
       dismiss: text.keep,
       isDestructive: true,
@@ -62,6 +64,10 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
         )
       }
     >
+      <Card title={consumer.name}>
+        <Fact name={strings.profile.consumerNo} value={consumer.consumerNo} />
+        {billNo && <Fact name={strings.bill.title} value={billNo} />}
+      </Card>
       <Points title={text.goes} points={text.erased} />
       <Points title={text.stays} points={hasOthers ? [...text.kept, text.others] : text.kept} />
     </Page>

@@ -26,6 +26,9 @@ export function NotificationsScreen() {
 
   // A switch moves at once, and goes back unless the save works.
   const shown = { ...loaded.data, ...(action.isBusy && wanted) };
+  // After a lost answer the settings are read again, and may turn out to hold the change.
+  const isSaved = Object.entries(wanted ?? {}).every(([name, value]) => shown[name as keyof Preferences] === value);
+  const error = action.failure?.code === 'offline' ? text.unsure : action.error;
   const change = (choice: Partial<Preferences>) =>
     action.run(() => {
       setWanted(choice);
@@ -41,7 +44,7 @@ export function NotificationsScreen() {
   );
 
   return (
-    <Page shows={loaded} error={action.failure?.code === 'offline' ? text.unsure : action.error}>
+    <Page shows={loaded} error={isSaved ? undefined : error}>
       {push && (
         <Card title={text.inApp}>
           {permission === 'unavailable' && <Notice tone="info" message={text.notHere} />}

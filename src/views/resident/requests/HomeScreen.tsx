@@ -51,13 +51,25 @@ function OpenRequest({ request }: { request: TankerRequest }) {
         </Wrap>
         <Text variant="figure">{money(request.totalCharge)}</Text>
       </Wrap>
-      {request.status === 'dispatched' && <CallDriverButton request={request} isMain={!isOverdue(request)} />}
       <Button
         kind={request.status === 'delivered' ? 'primary' : 'secondary'}
         label={request.status === 'delivered' ? text.answer : request.late ? strings.progress.choices : text.details}
         onPress={() => navigation.navigate('Request', { id: request.id })}
       />
     </Card>
+  );
+}
+
+function OnRoadButtons({ request }: { request: TankerRequest }) {
+  const text = useStrings().home;
+  const navigation = useNavigation();
+  return (
+    <>
+      <CallDriverButton request={request} isMain={!isOverdue(request)} />
+      {isOverdue(request) && (
+        <Button label={text.answer} onPress={() => navigation.navigate('Request', { id: request.id })} />
+      )}
+    </>
   );
 }
 
@@ -86,13 +98,14 @@ export function HomeScreen() {
   const navigation = useNavigation();
   const { helpline, utility, name } = useCity();
   const { defaultAddressId, consumerNo, existingConsumerNo, link } = useConsumer();
-  const number = (link === 'verified' && existingConsumerNo) || consumerNo;
+  const billNo = link === 'verified' && existingConsumerNo;
   const address = wantedOrFirst(useAddresses().data, ({ id }) => id === defaultAddressId);
   // Fetched now, so that New request opens with its sizes.
   useTariffs(address);
   const latest = useLatestRequest();
   const request = latest.data;
   const isOpen = request?.closedAt === null;
+  const isOnRoad = request?.status === 'dispatched';
 
   return (
     <Page
@@ -104,10 +117,16 @@ export function HomeScreen() {
               {utility || name}
             </Text>
             <Text color="onBandMuted" selectable>
-              {text.consumer(number)}
+              {text.consumer(consumerNo)}
             </Text>
+            {billNo && (
+              <Text color="onBandMuted" selectable>
+                {text.billNo(billNo)}
+              </Text>
+            )}
           </Beside>
-          {address && (
+          {/* The delivery code needs the room, and its card names the address. */}
+          {address && !isOnRoad && (
             <Beside lead={<Icon name="pin" color="onBandMuted" />}>
               <Text variant="strong" color="onBand">
                 {text.defaultAddress(address.label)}
@@ -117,15 +136,9 @@ export function HomeScreen() {
           )}
         </WaveBand>
       }
-      footer={
-        request && isOverdue(request) ? (
-          <Button label={text.answer} onPress={() => navigation.navigate('Request', { id: request.id })} />
-        ) : (
-          <RequestTankerButton latest={request} />
-        )
-      }
+      footer={isOnRoad ? <OnRoadButtons request={request} /> : <RequestTankerButton latest={request} />}
     >
-      {request === null && <Registered number={number} />}
+      {request === null && <Registered number={consumerNo} />}
       {request === undefined ? (
         <LoadingOrError on={latest} />
       ) : isOpen ? (

@@ -47,11 +47,11 @@ export function RequestProgress({ request }: { request: KnownRequest }) {
   return (
     <>
       <Heading variant="title">{request.late ? text.late : strings.headline[leftAt ? 'delivered' : status]}</Heading>
+      {deliveryCode && <DeliveryCode code={deliveryCode} />}
       <ProgressPipe steps={stagesOf(strings, request).slice(0, -1)} />
       {leftAt && <Notice tone="waiting" message={strings.request.overdue(formatMoment(strings, leftAt))} />}
       {isWaiting(request) && <InLine request={request} />}
       {status === 'dispatched' && driverName && plateNo && <Text>{strings.steps.crew(driverName, plateNo)}</Text>}
-      {deliveryCode && <DeliveryCode code={deliveryCode} />}
       {status === 'delivered' && <Text>{request.proven ? text.proven : text.unproven}</Text>}
     </>
   );

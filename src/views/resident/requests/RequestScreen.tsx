@@ -28,7 +28,7 @@ export function RequestScreen({ navigation, route: { params } }: ScreenProps<'Re
   const act = useRequestAction(params.id);
   const request = loaded.data;
   const action = useAction(request?.version);
-  const run = (name: 'cancel' | 'confirm') => action.run(() => act({ action: name }));
+  const run = (name: 'cancel' | 'confirm') => action.run(() => act({ action: name, version: request?.version }));
   if (!request) return <LoadingPage on={loaded} />;
 
   const { id, requestNo, status, actions, closedAt, late } = request;
@@ -84,6 +84,7 @@ export function RequestScreen({ navigation, route: { params } }: ScreenProps<'Re
           {late && cancelButton}
         </Card>
       )}
+      {closedAt && request.deliveredAt && !request.proven && <Text color="muted">{text.noCodeMeans}</Text>}
       {closedAt && actions.includes('dispute') && (
         <Notice
           tone="info"

@@ -1,18 +1,25 @@
-import { useController, useWatch, type Control } from 'react-hook-form';
+import { useController, type Control } from 'react-hook-form';
+import { isWithin } from '../../../../domain/bounds';
 import { fields } from '../../../../domain/fields';
 import type { AddressInput } from '../../../../domain/schemas/account';
 import type { Point } from '../../../../domain/schemas/common';
+import { Button } from '../../../components/controls/Button';
 import { FormField } from '../../../components/forms/FormField';
 import { useStrings } from '../../../components/language/useStrings';
+import { Wrap } from '../../../components/layout/containers';
 import { Text } from '../../../components/theme/Text';
+import { useCity } from '../../../store/queries/city';
+import { ask } from '../../../store/ui/question';
 import { OnlineButton } from '../page/OnlineButton';
-import { PinPicker } from './PinPicker';
+import { PinPicker, type PinDraft, type PinState } from './PinPicker';
 
 /** The part of a form that these fields fill. */
 export interface AddressValues {
   label: string;
   text: string;
   pin: Point | null;
+  /** Gone by the time that the form is saved. */
+  pinDraft?: PinDraft;
 }
 
 interface Props<Values extends AddressValues> {
@@ -44,9 +51,22 @@ export function AddressTextField<Values extends AddressValues>({ control, isCall
   );
 }
 
+/** The map and the screen's foot both work on the pin, so the form holds its state. */
+function usePinState<Values extends AddressValues>(control: Control<Values>): PinState {
+  const { field: pin } = useController({ control: ownPart(control), name: 'pin' });
+  const { field: draft } = useController({ control: ownPart(control), name: 'pinDraft' });
+  return {
+    pin: pin.value,
+    draft: draft.value ?? {},
+    onChange(nextPin, nextDraft) {
+      pin.onChange(nextPin);
+      draft.onChange(nextDraft);
+    },
+  };
+}
+
 export function PinField<Values extends AddressValues>({ control, isCallers }: FieldProps<Values>) {
-  const { field } = useController({ control: ownPart(control), name: 'pin' });
-  return <PinPicker pin={field.value} onChange={field.onChange} isCallers={isCallers} />;
+  return <PinPicker {...usePinState(control)} isCallers={isCallers} />;
 }
 
 export function AddressFields<Values extends AddressValues>(props: FieldProps<Values>) {
@@ -66,21 +86,45 @@ export function AddressFields<Values extends AddressValues>(props: FieldProps<Va
   );
 }
 
-/** Blocked, with the reason, until a pin is set. */
+/** Blocked until a pin is set, beside the reason or the button that sets it. It asks about a search that led nowhere. */
 export function SaveWithPinButton<Values extends AddressValues>({
   control,
+  onPress,
   ...button
 }: Props<Values> & { label: string; busy: boolean; onPress(): unknown }) {
-  const strings = useStrings();
-  const hasPin = useWatch({ control: ownPart(control), name: 'pin' }) !== null;
+  const text = useStrings().pin;
+  const { bounds } = useCity();
+  const { pin, draft, onChange } = usePinState(control);
+  const { aim, search } = draft;
+
+  function saveAsItIs(): unknown {
+    onChange(pin);
+    return onPress();
+  }
+  const save = (): unknown =>
+    search
+      ? ask({ title: text.notMoved, body: text.notMovedBody(search), confirm: text.keepOld, onConfirm: saveAsItIs })
+      : saveAsItIs();
+
   return (
     <>
-      {!hasPin && (
+      {!pin && !aim && (
         <Text variant="small" color="muted" centred>
-          {strings.pin.neededToSave}
+          {text.neededToSave}
         </Text>
       )}
-      <OnlineButton {...button} disabled={!hasPin} />
+      <Wrap>
+        {aim && (
+          <Button
+            grow
+            icon="pin"
+            label={text.placeHere}
+            disabled={!isWithin(bounds, aim)}
+            onPress={() => onChange(aim)}
+          />
+        )}
+        <OnlineButton {...button} grow disabled={!pin} onPress={save} />
+      </Wrap>
     </>
   );
 }

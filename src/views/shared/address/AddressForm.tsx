@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Address, Consumer } from '../../../../domain/schemas/account';
+import { Notice } from '../../../components/feedback/Notice';
 import { useStrings } from '../../../components/language/useStrings';
 import { Stack } from '../../../components/layout/containers';
 import { Text } from '../../../components/theme/Text';
@@ -11,6 +12,7 @@ import { ForCaller } from '../forms/ForCaller';
 import { useSaveForm } from '../forms/useSaveForm';
 import { OnlineButton } from '../page/OnlineButton';
 import { Page } from '../page/Page';
+import { useAction } from '../page/useAction';
 import { AddressFields, SaveWithPinButton, toAddressInput, type AddressValues } from './AddressFields';
 
 function SavedAddressActions({ saved, form }: { saved: Address; form: ReturnType<typeof useSaveForm<AddressValues>> }) {
@@ -29,17 +31,19 @@ function SavedAddressActions({ saved, form }: { saved: Address; form: ReturnType
       onConfirm: () => form.run(() => deleteAddress(saved).then(() => form.leave(navigation.goBack)), 'delete'),
     });
   const isDefault = saved.id === consumer.defaultAddressId;
-  const makeDefault = () =>
-    form.run(() => saveConsumer({ defaultAddressId: saved.id, version: consumer.version }), 'default');
+  // This changes the consumer and not the address, so its error goes with the consumer's version.
+  const choosing = useAction(consumer.version);
+  const makeDefault = () => choosing.run(() => saveConsumer({ defaultAddressId: saved.id, version: consumer.version }));
   return (
     <Stack gap={8}>
       <OnlineButton
         kind="secondary"
         label={isDefault ? text.isDefault : text.makeDefault}
         disabled={isDefault}
-        busy={form.running === 'default'}
+        busy={choosing.isBusy}
         onPress={makeDefault}
       />
+      <Notice message={choosing.error} />
       <OnlineButton
         kind="danger"
         label={text.delete}

@@ -1,45 +1,63 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useContext, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { View } from 'react-native';
 import { isWithin } from '../../../../domain/bounds';
 import type { Point } from '../../../../domain/schemas/common';
 import { Button } from '../../../components/controls/Button';
 import { Notice } from '../../../components/feedback/Notice';
 import { useStrings } from '../../../components/language/useStrings';
 import { Stack } from '../../../components/layout/containers';
+import { RevealContext } from '../../../components/layout/ScrollStop';
 import { PinMap } from '../../../components/map/PinMap';
 import { Heading } from '../../../components/theme/Text';
 import { locateDevice } from '../../../store/device/location';
 import { useMapCity } from '../../../store/queries/places';
 import { PlaceSearch } from './PlaceSearch';
 
-interface Props {
+/** What the user has begun, which has yet to give a pin. */
+export interface PinDraft {
+  /** What is typed in the search, until a place is picked or the pin is placed. */
+  search?: string;
+  /** Where "Place pin here" would put it. */
+  aim?: Point;
+}
+
+export interface PinState {
   pin: Point | null;
-  onChange(pin: Point | null): void;
+  draft: PinDraft;
+  onChange(pin: Point | null, draft?: PinDraft): void;
+}
+
+interface Props extends PinState {
   /** The device is at a desk, so where it is says nothing of the pin. */
   isCallers?: boolean;
 }
 
 /**
  * A search result, or a fix that is wide or was not asked for, only moves the map. Until the user places the pin there
- * or keeps the old one, there is none, so nobody saves a pin that they have not seen.
+ * or keeps the old one, there is none, so nobody saves a pin that they have not seen. Nor is one placed outside the city.
  */
-export function PinPicker({ pin, onChange, isCallers }: Props) {
+export function PinPicker({ pin, draft, onChange, isCallers }: Props) {
   const strings = useStrings();
   const text = { ...strings.pin, ...(isCallers && strings.callers.pin) };
   const city = useMapCity();
   const [focus, setFocus] = useState(pin ?? undefined);
-  /** Where "Place pin here" would put it, and the pin that it would replace. */
-  const [aim, setAim] = useState<{ at: Point; old: Point | null }>();
+  const { aim } = draft;
+  const reveal = useContext(RevealContext);
+  const map = useRef<View>(null);
   const [locationProblem, setLocationProblem] = useState<string>();
   const [isLocating, setIsLocating] = useState(pin === null);
   /** Counts what the user does to the map, so that a fix which arrives after any of it is dropped. */
   const moves = useRef(0);
 
-  // A pin that someone else moved is brought into view.
+  // A pin that was placed at the screen's foot, or moved by someone else, is brought into view.
   const [placed, setPlaced] = useState(pin);
   if (pin && (pin.lat !== placed?.lat || pin.lng !== placed.lng)) {
     setPlaced(pin);
     setFocus(pin);
+    setIsLocating(false);
+    setLocationProblem(undefined);
   }
+  useEffect(() => void (moves.current += 1), [placed]);
 
   function takeOver(): void {
     moves.current += 1;
@@ -48,22 +66,27 @@ export function PinPicker({ pin, onChange, isCallers }: Props) {
   }
 
   function placePin({ lat, lng }: Point): void {
+    if (!isWithin(city.bounds, { lat, lng })) return aimAt({ lat, lng });
     takeOver();
-    setAim(undefined);
     setPlaced({ lat, lng });
     onChange({ lat, lng });
   }
 
   function placeInView(point: Point): void {
-    placePin(point);
+    takeOver();
+    onChange(point);
     setFocus({ ...point });
   }
 
   function aimAt(at: Point): void {
     takeOver();
-    setAim({ at, old: pin ?? aim?.old ?? null });
     setFocus(at);
-    onChange(null);
+    onChange(null, { aim: at });
+  }
+
+  function showFound(place: Point): void {
+    aimAt(place);
+    if (map.current) reveal?.(map.current);
   }
 
   function locate(isAsked: boolean): void {
@@ -83,27 +106,30 @@ export function PinPicker({ pin, onChange, isCallers }: Props) {
   const locateAtStart = useEffectEvent(() => pin === null && !isCallers && locate(false));
   useEffect(() => void locateAtStart(), []);
 
-  const shown = aim?.at ?? pin;
-  const problem = locationProblem ?? (shown && !isWithin(city.bounds, shown) ? text.outside(city.name) : undefined);
-  const old = aim?.old;
+  const shown = aim ?? pin;
+  const outside = shown && !isWithin(city.bounds, shown) ? text.outside(city.name) : undefined;
+  const problem = outside ?? locationProblem;
+  const old = aim && placed;
 
   return (
     <Stack>
       <Heading>{text.section}</Heading>
-      <PlaceSearch onPick={aimAt} />
-      <PinMap
-        city={city}
-        pin={pin ?? undefined}
-        focus={focus}
-        showCentre={aim !== undefined}
-        editing={{
-          onDragStart: takeOver,
-          onPinChange: placePin,
-          onViewChange: (at) => setAim((was) => was && { ...was, at }),
-        }}
-      />
-      {aim && <Button icon="pin" label={text.placeHere} onPress={() => placePin(aim.at)} />}
+      <PlaceSearch onType={(search) => onChange(pin, { aim, search: search.trim() })} onPick={showFound} />
+      <View ref={map}>
+        <PinMap
+          city={city}
+          pin={pin ?? undefined}
+          focus={focus}
+          showCentre={aim !== undefined}
+          editing={{
+            onDragStart: takeOver,
+            onPinChange: placePin,
+            onViewChange: (at) => aim && onChange(null, { ...draft, aim: at }),
+          }}
+        />
+      </View>
       <Notice
+        isWarning={problem !== undefined && shown !== null}
         tone={problem ? 'waiting' : pin ? 'good' : 'info'}
         message={problem ?? (aim ? undefined : pin ? text.placed : text.needed)}
       />

@@ -13,8 +13,13 @@ import { searchPlaces } from '../../../store/queries/places';
 import { OnlineButton } from '../page/OnlineButton';
 import { useAction } from '../page/useAction';
 
+interface Props {
+  onType(typed: string): void;
+  onPick(point: Point): void;
+}
+
 /** Searches when asked and not on each key, since searches are limited and Google charges for them. */
-export function PlaceSearch({ onPick }: { onPick(point: Point): void }) {
+export function PlaceSearch({ onType, onPick }: Props) {
   const strings = useStrings();
   const text = strings.pin;
   const [typed, setTyped] = useState('');
@@ -40,7 +45,10 @@ export function PlaceSearch({ onPick }: { onPick(point: Point): void }) {
       <TextField
         label={text.search}
         value={typed}
-        onChangeText={setTyped}
+        onChangeText={(words) => {
+          setTyped(words);
+          onType(words);
+        }}
         onSubmitEditing={find}
         enterKeyHint="search"
         error={search.error}

@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { ComplaintAction } from '../../../../domain/complaintStatus';
 import { fields } from '../../../../domain/fields';
@@ -15,6 +16,7 @@ import { isErased } from '../../../utils/format/consumers';
 import type { ScreenProps } from '../../navigation/routes';
 import { ConsumerCard } from '../account/ConsumerCard';
 import { DemoOutbox } from '../account/DemoTexts';
+import { useFinishWhenSaved } from '../forms/useFinishWhenSaved';
 import { useSaveForm } from '../forms/useSaveForm';
 import { OnlineButton } from '../page/OnlineButton';
 import { LoadingPage, Page } from '../page/Page';
@@ -28,24 +30,36 @@ export function ComplaintScreen({ navigation, route: { params } }: ScreenProps<'
   const complaint = loaded.data;
   useMarkRead(complaint, useIsFocused());
   const form = useSaveForm({ text: '' }, { version: complaint?.version });
-  const isTyped = useWatch({ control: form.control, name: 'text' }).trim() !== '';
+  const typed = fields.reply.clean(useWatch({ control: form.control, name: 'text' }));
+  const isTyped = typed !== '';
+  // Someone who is typing has not read what came meanwhile, until a refusal has told them of it.
+  const [readVersion, setReadVersion] = useState(complaint?.version);
+  const known = isTyped ? Math.max(readVersion ?? 0, form.failure?.version ?? 0) : complaint?.version;
+  if (known !== readVersion) setReadVersion(known);
+
+  const [lastAction, setLastAction] = useState<ComplaintAction>('reply');
+  function send(action: ComplaintAction): Promise<void> {
+    setLastAction(action);
+    // A clerk must have read the whole thread. A consumer's words are welcome in any state.
+    const version = complaint?.consumer && readVersion;
+    const answer = (words?: string) =>
+      act({ id: params.id, action, text: words, version }).then(() => form.reset({ text: '' }));
+    return action === 'reopen' && !isTyped
+      ? form.run(answer, action)
+      : form.submit((values) => answer(values.text), undefined, action);
+  }
+  const isInThread = complaint?.replies.some((reply) => reply.text === typed) ?? false;
+  useFinishWhenSaved(form, isInThread, () => send(lastAction));
   if (!complaint) return <LoadingPage on={loaded} />;
 
   const { id, actions, consumer, requestId, requestNo } = complaint;
-  // A clerk must have read the whole thread. A consumer's words are welcome in any state.
-  const answer = (action: ComplaintAction, words?: string, seen?: number) =>
-    act({ id, action, text: words, version: consumer && seen }).then(() => form.reset({ text: '' }));
   const button = (action: ComplaintAction, label: string, isMain: boolean) => (
     <OnlineButton
       grow
       kind={isMain ? 'primary' : 'secondary'}
       label={label}
       busy={form.running === action}
-      onPress={() =>
-        action === 'reopen' && !isTyped
-          ? form.run(() => answer(action), action)
-          : form.submit((values, seen) => answer(action, values.text, seen), undefined, action)
-      }
+      onPress={() => send(action)}
     />
   );
   const canResolve = actions.includes('resolve');

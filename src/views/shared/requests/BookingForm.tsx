@@ -8,15 +8,15 @@ import { FormField } from '../../../components/forms/FormField';
 import { useStrings } from '../../../components/language/useStrings';
 import { Stack } from '../../../components/layout/containers';
 import { ChargeCard } from '../../../components/records/ChargeCard';
+import { Text } from '../../../components/theme/Text';
 import type { ApiError } from '../../../store/api/apiError';
 import { useAddresses } from '../../../store/queries/addresses';
 import { useCity, useCityQuery, useMayRise, useMoney } from '../../../store/queries/city';
-import { usePrices, useQuote, useTariffs } from '../../../store/queries/quotes';
 import { useBook } from '../../../store/queries/requests';
 import { ask } from '../../../store/ui/question';
 import { describeOpenRequest } from '../../../utils/format/consumers';
+import { formatVisit } from '../../../utils/format/dates';
 import { daysOnOffer, firstOpenVisit, visitProblem, withFullOpen, type Visit } from '../../../utils/format/visits';
-import { wantedOrFirst } from '../../../utils/records/lists';
 import type { ScreenProps } from '../../navigation/routes';
 import { AddAddressButton } from '../address/AddAddressButton';
 import { ForCaller } from '../forms/ForCaller';
@@ -25,14 +25,13 @@ import { errorText } from '../page/errorText';
 import { OnlineButton } from '../page/OnlineButton';
 import { LoadingPage, Page } from '../page/Page';
 import { SizeChoices } from './SizeChoices';
+import { useChoice } from './useChoice';
+import { useOffer } from './useOffer';
+import { useSize } from './useSize';
 import { VisitChoices } from './VisitChoices';
 
-/** Each choice starts at the likeliest answer, so that booking is one more tap. From then on only the user changes it. */
-function useChoice<T>(likeliest: T | undefined): [T | undefined, (value: T) => void] {
-  const [chosen, choose] = useState(likeliest);
-  if (chosen === undefined && likeliest !== undefined) choose(likeliest);
-  return [chosen, choose];
-}
+/** Refusals whose cause the form shows by itself, for just as long as it lasts. */
+const followedRefusals = ['open_request_exists', 'closed', 'fully_booked'];
 
 interface Props extends ScreenProps<'NewRequest'> {
   /** Whom a desk is booking for. */
@@ -48,6 +47,7 @@ export function BookingForm({ navigation, route, caller, likeliest, openRequest,
   const city = useCity();
   const cityQuery = useCityQuery();
   const money = useMoney();
+  const sizeOf = useSize();
   const mayRise = useMayRise();
   const consumerId = caller?.id;
   const addresses = useAddresses(consumerId);
@@ -56,20 +56,16 @@ export function BookingForm({ navigation, route, caller, likeliest, openRequest,
 
   const [defaultAddressId] = useChoice(likeliest.addressId);
   const address = addresses.data?.find(({ id }) => id === (route.params?.addressId ?? defaultAddressId));
-  const tariffs = useTariffs(address, consumerId);
-  const sizes = tariffs.data?.map(({ tankerSize }) => tankerSize);
-  const [wantedSize, chooseSize] = useChoice<number>(wantedOrFirst(sizes, (size) => size === likeliest.size));
-  const size = sizes?.find((offered) => offered === wantedSize);
-  const quote = useQuote(address, size, consumerId);
-  const prices = usePrices(address, quote.data);
-  const days = daysOnOffer(city, quote.data?.days);
+  const offer = useOffer(address, likeliest.size, consumerId);
+  const { sizes, size, price } = offer;
+  const days = daysOnOffer(city, offer.days);
   const bookable = caller?.mayBookAnyway ? withFullOpen(days) : days;
-  const [visit, chooseVisit] = useChoice<Visit>(quote.data && (firstOpenVisit(days) ?? firstOpenVisit(bookable)));
+  const [visit, chooseVisit] = useChoice<Visit>(offer.days && (firstOpenVisit(days) ?? firstOpenVisit(bookable)));
 
-  const pricing = [tariffs, quote].find(({ error }) => error);
-  const price = pricing || quote.isFetching ? undefined : quote.data;
+  const isOutOfReach = ['area_not_served', 'too_far'].includes(offer.error?.code ?? '');
+  const nextStep = isOutOfReach ? `\n${text.outOfReach(caller ? null : city.helpline)}` : '';
   const problem =
-    (pricing?.error ? errorText(strings, pricing.error) : undefined) ??
+    (offer.error ? errorText(strings, offer.error) + nextStep : undefined) ??
     (addresses.data?.length === 0 ? strings.consumers.noneServed : undefined) ??
     (!address ? text.chooseAddress : undefined) ??
     (sizes && !size ? (sizes.length > 0 ? text.chooseSize : text.noSizes) : undefined) ??
@@ -77,9 +73,9 @@ export function BookingForm({ navigation, route, caller, likeliest, openRequest,
 
   function refresh(error: ApiError): never {
     if (error.code === 'slot_unavailable') void cityQuery.refetch();
-    if (error.code === 'fully_booked') void quote.refetch();
+    if (error.code === 'fully_booked' || error.code === 'closed') void offer.refetchDays();
     // The pin or the tariff may have changed on another phone.
-    if (error.code === 'quote_expired') for (const stale of [addresses, tariffs, quote]) void stale.refetch();
+    if (error.code === 'quote_expired') for (const stale of [addresses, offer]) void stale.refetch();
     throw error;
   }
 
@@ -103,21 +99,21 @@ export function BookingForm({ navigation, route, caller, likeliest, openRequest,
   if (mayBeOurs && !hasAsked) setHasAsked(true);
   useEffect(() => void (hasAsked && confirmAgain()), [hasAsked]);
 
+  if ((open || problem) && followedRefusals.includes(form.failure?.code ?? '')) form.clear();
+
   if (!addresses.data) return <LoadingPage on={addresses} />;
 
-  const canRetry = pricing && !['area_not_served', 'too_far'].includes(pricing.error?.code ?? '');
   const openId = open?.id;
   const alreadyOpen = caller && open ? describeOpenRequest(strings, open) : text.alreadyOpen;
   const footer = open ? (
     openId && <Button label={text.viewOpen(open.requestNo)} onPress={() => show(openId)} />
   ) : (
     <>
-      {canRetry && (
-        <OnlineButton
-          kind="secondary"
-          label={strings.retry}
-          onPress={() => [tariffs.refetch(), size && quote.refetch()]}
-        />
+      {offer.error && !isOutOfReach && <OnlineButton kind="secondary" label={strings.retry} onPress={offer.refetch} />}
+      {address && size && visit && !problem && (
+        <Text variant="label" centred>
+          {text.summary(sizeOf(size), address.label, formatVisit(strings, visit))}
+        </Text>
       )}
       <OnlineButton
         label={price ? text.confirmAt(money(price.totalCharge), mayRise(price)) : text.confirm}
@@ -145,7 +141,7 @@ export function BookingForm({ navigation, route, caller, likeliest, openRequest,
           onPress={() => navigation.navigate('Address', { from: 'NewRequest', consumerId })}
         />
       </Stack>
-      {sizes && <SizeChoices sizes={sizes} prices={prices} value={size} onChange={chooseSize} />}
+      {sizes && <SizeChoices sizes={sizes} prices={offer.prices} value={size} onChange={offer.chooseSize} />}
       <VisitChoices
         days={days}
         value={visit}
@@ -158,7 +154,7 @@ export function BookingForm({ navigation, route, caller, likeliest, openRequest,
       {price && (
         <ChargeCard charge={price} currency={city.currency} isSettled={!mayRise(price)} note={strings.charge.cash} />
       )}
-      {!price && (tariffs.isFetching || quote.isFetching) && <Loading label={text.pricing} />}
+      {!price && offer.isPricing && <Loading label={text.pricing} />}
       <FormField control={form.control} name="note" rule={fields.note} label={text.note} multiline />
     </Page>
   );

@@ -1,4 +1,5 @@
 import { useWatch } from 'react-hook-form';
+import { Notice } from '../../../components/feedback/Notice';
 import { Controlled } from '../../../components/forms/Controlled';
 import { useStrings } from '../../../components/language/useStrings';
 import { Text } from '../../../components/theme/Text';
@@ -9,6 +10,7 @@ import { formatVisit } from '../../../utils/format/dates';
 import { daysOnOffer, visitProblem, type Visit } from '../../../utils/format/visits';
 import type { ScreenProps } from '../../navigation/routes';
 import { ReasonField } from '../forms/ReasonField';
+import { useFinishWhenSaved } from '../forms/useFinishWhenSaved';
 import { useSaveForm } from '../forms/useSaveForm';
 import { OnlineButton } from '../page/OnlineButton';
 import { LoadingPage, Page } from '../page/Page';
@@ -34,21 +36,23 @@ export function PostponeScreen({
     { version: request?.version, mindsAnyChange: isStaff },
   );
   const visit = useWatch({ control: form.control, name: 'visit' }) ?? undefined;
-  if (!request || !quoted.data) return <LoadingPage on={request ? quoted : loaded} />;
+  const isSame = visit !== undefined && visit.preferredDate === request?.preferredDate && visit.slot === request.slot;
 
-  const days = daysOnOffer(city, quoted.data);
-  const problem = visitProblem(strings, days, visit);
-  const isSame = visit?.preferredDate === request.preferredDate && visit.slot === request.slot;
   function refresh(error: ApiError): never {
     void quoted.refetch();
     throw error;
   }
   const send = () =>
     form.submit(
-      ({ reason }, version) =>
-        act({ action: 'postpone', ...visit, reason, version: isStaff ? version : undefined }).catch(refresh),
+      ({ reason }, version) => act({ action: 'postpone', ...visit, reason, version }).catch(refresh),
       () => (onDone ?? navigation.goBack)(),
     );
+  useFinishWhenSaved(form, isSame, send);
+  if (!request || !quoted.data) return <LoadingPage on={request ? quoted : loaded} />;
+
+  const days = daysOnOffer(city, quoted.data);
+  const problem = visitProblem(strings, days, visit);
+  const isLater = visit !== undefined && visit.preferredDate > request.preferredDate;
 
   return (
     <Page
@@ -66,8 +70,9 @@ export function PostponeScreen({
         <Text>{text.now(formatVisit(strings, request))}</Text>
       </RequestHeader>
       <Controlled control={form.control} name="visit">
-        {({ onChange }) => <VisitChoices days={days} value={visit} onChange={onChange} />}
+        {({ onChange }) => <VisitChoices days={days} value={visit} usualSlot={request.slot} onChange={onChange} />}
       </Controlled>
+      <Notice isWarning message={isLater && !problem ? text.losesPlace : undefined} />
       {isStaff && <ReasonField control={form.control} name="reason" hint={strings.desk.reasonHint} />}
     </Page>
   );

@@ -4,17 +4,20 @@ import { Choices } from '../../../components/controls/Choices';
 import { useStrings } from '../../../components/language/useStrings';
 import { useCity } from '../../../store/queries/city';
 import { dayName, slotTimes } from '../../../utils/format/dates';
-import type { Visit } from '../../../utils/format/visits';
+import { closureNotices, type Visit } from '../../../utils/format/visits';
+import { wantedOrFirst } from '../../../utils/records/lists';
 
 interface Props {
   days: Day[];
   value: Visit | undefined;
   onChange(visit: Visit): void;
   allowsFull?: boolean;
+  /** The slot that the first day chosen gets, if it has it. */
+  usualSlot?: Slot;
 }
 
 /** A delivery day and its slot. Days that take no booking are marked. */
-export function VisitChoices({ days, value, onChange, allowsFull }: Props) {
+export function VisitChoices({ days, value, onChange, allowsFull, usualSlot }: Props) {
   const strings = useStrings();
   const text = strings.booking;
   const { today } = useCity();
@@ -22,14 +25,13 @@ export function VisitChoices({ days, value, onChange, allowsFull }: Props) {
 
   function chooseDay(preferredDate: string): void {
     const slots = slotsOn(preferredDate);
-    onChange({ preferredDate, slot: value && slots.includes(value.slot) ? value.slot : (slots[0] as Slot) });
+    onChange({ preferredDate, slot: wantedOrFirst(slots, (slot) => slot === (value?.slot ?? usualSlot)) as Slot });
   }
 
   return (
     <>
       <Choices
         label={text.date}
-        layout="strip"
         options={days.map(({ date, state }) => ({
           value: date,
           label: dayName(strings, date, today),
@@ -37,7 +39,7 @@ export function VisitChoices({ days, value, onChange, allowsFull }: Props) {
         }))}
         value={value?.preferredDate}
         onChange={chooseDay}
-        hint={[...new Set(days.flatMap(({ notice }) => notice ?? []))].join(' ') || undefined}
+        hint={closureNotices(strings, days).join('\n') || undefined}
       />
       {value && slotsOn(value.preferredDate).length > 0 && (
         <Choices
