@@ -137,15 +137,18 @@ test('a pin outside the city cannot be placed or saved, and the reason is in vie
   await app.isEnabled('Save address');
 });
 
-test("Place pin here, the map's middle and Register's errors are in view on a small phone", async () => {
-  const world = await startWorld();
-  const app = await openApp(world.url, { as: await world.signIn(), ...small });
-  await app.search('clifton');
-  await app.tap('Clifton');
+test('after a search in Edit address, the map and Place pin here are in view on a small phone', async () => {
+  const { app } = await editAddress(small);
+  await app.search('24.81, 67.03');
   await isInView(app.button('Place pin here'));
   await isInView(app.role('group', 'Map'));
   await check(app, 'aiming', 'Place pin here');
-  await app.tap('Place pin here');
+});
+
+test("Register's errors are in view on a small phone", async () => {
+  const world = await startWorld();
+  const app = await openApp(world.url, { as: await world.signIn(), ...small });
+  await app.pinBySearch('Clifton');
   await app.tap('Register');
   await app.role('alert').first().waitFor();
   await check(app, 'register-errors', 'Full name');

@@ -41,6 +41,7 @@ test('a resident books, a clerk dispatches, and the resident confirms', async ()
   expect(providers.calls.places).toHaveLength(1);
 
   await tap('Register');
+  await tap('Keep the old pin');
   await tap('Request tanker');
   await tap('Confirm for Rs 2,700');
   await sees('Waiting for the hydrant');

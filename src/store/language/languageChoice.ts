@@ -27,6 +27,7 @@ interface Kept {
 }
 
 const useKept = create<Kept>(() => ({}));
+let startedAt = 0;
 
 function keep(update: Kept): void {
   useKept.setState(update);
@@ -43,6 +44,7 @@ function noteSent(language: Language): void {
 
 /** Never fails: the app can always start in English. */
 export async function restoreLanguage(): Promise<void> {
+  startedAt = Date.now();
   try {
     useKept.setState(JSON.parse((await onDevice.cache.getItem(LANGUAGE_KEY)) ?? '{}') as Kept, true);
     const { last = 'en', unsentBy } = useKept.getState();
@@ -73,7 +75,9 @@ export function useAppLanguage(): void {
   const isOwnChoice = unsentBy !== undefined && [consumerId, SIGNING_IN].includes(unsentBy);
   const unsent = isOwnChoice ? listed?.find((language) => language === chosen) : undefined;
   const hasChoice = consumerId !== undefined && listed !== undefined && listed.length > 1;
-  const ofAccount = useAccountLanguage(hasChoice, unsent, noteSent);
+  const account = useAccountLanguage(hasChoice, unsent, noteSent);
+  // The cache is saved a moment after each change, so what was last shown can be newer than its copy.
+  const ofAccount = account.language && account.readAt < startedAt ? last : account.language;
   const wanted = me?.staff ? 'en' : listed && firstListed(listed, [unsent, ofAccount, chosen, deviceLocale()]);
   useShowLanguage(wanted);
   useEffect(() => {

@@ -23,8 +23,9 @@ export function useAccountLanguage(
   enabled: boolean,
   chosen: Language | undefined,
   onSent: (language: Language) => void,
-): Language | undefined {
-  const saved = usePreferences(enabled).data?.language;
+): { language?: Language; readAt: number } {
+  const { data, dataUpdatedAt } = usePreferences(enabled);
+  const saved = data?.language;
   // A query, since that waits for the signal and tries until it works.
   useQuery({
     queryKey: ['language', chosen],
@@ -38,5 +39,5 @@ export function useAccountLanguage(
     staleTime: 0,
     ...unsaved,
   });
-  return saved;
+  return { language: saved, readAt: dataUpdatedAt };
 }
