@@ -41,7 +41,7 @@ test.each([
     await resident.tap('Sign in');
     await check(resident, 'register', 'Full name');
     await resident.type('Full name', name);
-    await resident.type(/Consumer number/, 'A-0451');
+    await resident.type(/on your water bill/, 'A-0451');
     await resident.type('Address', address);
     await resident.pinBySearch('Gulshan-e-Iqbal');
     await check(resident, 'register-pin', 'Pin placed');
