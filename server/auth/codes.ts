@@ -114,15 +114,17 @@ export async function verifyCode(ctx: ServiceContext, input: VerifyInput): Promi
     const asker = await askerOf(trx, mobile, input.deviceKey, now);
     await checkLock(trx, asker, now);
     const keys = keysFor(ctx.secret, mobile, input);
-    const earlier = await earlierSignIn(trx, asker, keys, input.deviceKey);
-    if (earlier) return earlier;
-
-    const newest = await trx
+    const hash = hashCode(ctx.secret, mobile, input.code);
+    const unexpired = trx
       .selectFrom('codes')
       .select(['seq', 'hash', 'state'])
       .where('mobile', '=', mobile)
+      .where('createdAt', '>', now - limits.codeMinutes * MINUTE);
+    const earlier = await earlierSignIn(trx, asker, keys, input.deviceKey);
+    if (earlier && (await unexpired.where('hash', '=', hash).executeTakeFirst())) return earlier;
+
+    const newest = await unexpired
       .where('device', 'in', [asker.device, ANY_DEVICE])
-      .where('createdAt', '>', now - limits.codeMinutes * MINUTE)
       .where('state', '!=', 'failed')
       .orderBy('seq', 'desc')
       .limit(LIVE_CODES)
@@ -138,7 +140,6 @@ export async function verifyCode(ctx: ServiceContext, input: VerifyInput): Promi
       throw new WrongGuess('wrong_code', (say) => say.signIn.wrong(triesLeft), { field });
     }
 
-    const hash = hashCode(ctx.secret, mobile, input.code);
     const used = live.filter((row) => row.hash === hash).map(({ seq }) => seq);
     await check('code', () => used.length > 0);
 

@@ -10,6 +10,7 @@ import type { Db } from '../db/tables';
 import { textAccount } from '../outbox/notify';
 import { invalid, Refusal } from '../refusal';
 import { ownAddress } from './addresses';
+import { moveClaimHome } from './claimHydrant';
 import { settleLink } from './claims';
 import { lockConsumer, readConsumer, recordForConsumer, type ConsumerRow } from './consumers';
 import { aboutConsumer, forgetMobile } from './erase';
@@ -66,6 +67,7 @@ export function updateConsumer(ctx: Context, viewer: Viewer, id: string, input: 
     if (columns.defaultAddressId !== undefined) await ownAddress(trx, id, columns.defaultAddressId);
     await trx.updateTable('consumers').set(columns).where('id', '=', id).execute();
 
+    if (columns.defaultAddressId !== undefined) await moveClaimHome(ctx, trx, id);
     if (isNewMobile) await followMobile(ctx, trx, before, after.mobile);
     if (isNewMobile || isNewNumber) await settleLink(ctx, trx, after);
     const ends = ({ mobile: whole }: ConsumerRow) => ({ mobile: `...${whole.slice(-4)}` });

@@ -153,7 +153,7 @@ test("a clerk's screens and calls are English on a device that chose Urdu", asyn
   await app.sees(ur.signIn.tagline);
   const queueRead = app.page.waitForRequest((call) => new URL(call.url()).pathname === '/requests');
   await app.becomes(await world.clerk());
-  await app.sees(en.queue.title);
+  await app.sees('Queue');
   expect([await directionOf(app), (await queueRead).headers()['accept-language']]).toEqual(['en ltr', 'en']);
 });
 

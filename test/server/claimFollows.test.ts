@@ -34,3 +34,10 @@ test('a claim stays when another address moves, and follows when that takes the 
   await owner.ok('DELETE', `/addresses/${owner.defaultAddressId}`, {});
   expect(await waiting()).toEqual([0, 1]);
 });
+
+test('a claim follows another address that is made the default', async () => {
+  const { owner, waiting } = await claimant();
+  const shop = await owner.ok('POST', '/addresses', { label: 'Shop', text: 'Shop 4', ...pins.west });
+  await owner.ok('PATCH', `/consumers/${owner.id}`, { defaultAddressId: shop.id });
+  expect(await waiting()).toEqual([0, 1]);
+});

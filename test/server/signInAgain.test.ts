@@ -33,3 +33,11 @@ test('a repeat does not bring back a session that was ended', async () => {
   await caller(world.url, first.token).ok('POST', '/auth/sign-out', {});
   expect(await verify()).toMatchObject(refusal(422, 'wrong_code'));
 });
+
+test('a repeat works only while its code would have', async () => {
+  const { world, verify } = await signInOnce();
+  await world.pass(9 * 60_000);
+  expect((await verify()).status).toBe(200);
+  await world.pass(60_000);
+  expect(await verify()).toMatchObject(refusal(422, 'wrong_code'));
+});

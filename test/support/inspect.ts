@@ -3,13 +3,9 @@ import { expect } from 'vitest';
 
 /** Text that runs off the screen or is cut short. It runs in the page. */
 function clippedText() {
-  const isInStrip = (element) =>
-    element &&
-    ((getComputedStyle(element).overflowX === 'auto' && element.querySelector('[role=radiogroup]')) ||
-      isInStrip(element.parentElement));
   return [...document.querySelectorAll('[dir=auto], h1, h2')]
     .filter((element) => element.checkVisibility() && !element.closest('[aria-hidden=true]'))
-    .filter((element) => !element.matches('input, textarea') && !isInStrip(element))
+    .filter((element) => !element.matches('input, textarea'))
     .filter((element) => {
       const { left, right } = element.getBoundingClientRect();
       const isCut = element.scrollWidth > element.clientWidth + 1 && element.clientWidth > 0;

@@ -1,20 +1,11 @@
 import MiniSearch from 'minisearch';
-import { asciiDigits } from '../../../domain/numbers';
 import type { Place } from '../../../domain/schemas/city';
+import { plainSpelling } from '../lookup/spelling';
 
 const MOST_RESULTS = 8;
 
-/** Arabic keyboards type these three letters with other code points than Urdu ones do. */
-const urduLetters: Record<string, string> = { '\u064a': '\u06cc', '\u0643': '\u06a9', '\u0647': '\u06c1' };
-
 /** A lone letter, as in Gulshan-e-Iqbal, would match half the city. */
-function wordsOf(text: string): string[] {
-  const plain = asciiDigits(text.normalize('NFKD'))
-    .toLowerCase()
-    .replace(/[\p{M}\p{Cf}]/gu, '')
-    .replace(/[\u064a\u0643\u0647]/g, (letter) => urduLetters[letter] ?? letter);
-  return plain.match(/\p{L}{2,}|\p{N}+/gu) ?? [];
-}
+const wordsOf = (text: string): string[] => plainSpelling(text).match(/\p{L}{2,}|\p{N}+/gu) ?? [];
 
 const isWord = (term: string): boolean => !/\d/.test(term);
 

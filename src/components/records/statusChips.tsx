@@ -33,7 +33,7 @@ export function StatusChip({
 }
 
 export function UnreachedChip() {
-  return <Chip label={useStrings().queue.unreached} tone="bad" />;
+  return <Chip label={useStrings().consumers.unreached} tone="bad" />;
 }
 
 /** What a request's status alone would hide. */

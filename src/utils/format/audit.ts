@@ -2,6 +2,7 @@ import type { AuditEntry } from '../../../domain/schemas/admin';
 import type { Strings } from '../strings';
 import { admin } from '../strings/admin';
 import { audit } from '../strings/audit';
+import { staffText } from '../strings/staff';
 import { formatDate } from './dates';
 
 /** `timeZone` as "Time zone". */
@@ -17,8 +18,8 @@ function wordsFor(strings: Strings, { kind, names }: AuditEntry, field: string):
   const byField: Record<string, Record<string, string>> = {
     status: kind === 'complaint' ? strings.complaintStatus : strings.requestStatus,
     slot: strings.slots,
-    language: strings.desk.languages,
-    languages: strings.desk.languages,
+    language: staffText.desk.languages,
+    languages: staffText.desk.languages,
     role: admin.staff.roles,
     link: audit.links,
     hydrantId: names,

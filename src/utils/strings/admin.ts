@@ -2,8 +2,7 @@
 import { limits } from '../../../domain/limits';
 import { groupThousands } from '../../../domain/numbers';
 import type { HydrantLoad, MobileHolders, StoredTariff } from '../../../domain/schemas/admin';
-
-const count = (number: number, noun: string): string => `${groupThousands(number)} ${noun}${number === 1 ? '' : 's'}`;
+import { count } from './staff';
 
 const anyOf = (words: string[]): string => words.join(', ').replace(/, (?!.*, )/, ' or ');
 

@@ -7,13 +7,13 @@ import { SideLink, TitleBar, useIsWide } from '../../components/layout/SplitView
 import { useCity } from '../../store/queries/city';
 import { useClaimCount } from '../../store/queries/consumers';
 import { admin } from '../../utils/strings/admin';
+import { staffText } from '../../utils/strings/staff';
 import { useOpen } from '../navigation/panels';
 import { createSplit } from '../navigation/SplitNavigator';
 import { SignOutButton } from '../shared/account/SignOutButton';
 import { sectionNames, sections, type Section } from './routes';
 
 function Links({ current, onLeave }: { current: Section; onLeave?(): void }) {
-  const strings = useStrings();
   const open = useOpen();
   const claims = useClaimCount();
   return (
@@ -21,7 +21,7 @@ function Links({ current, onLeave }: { current: Section; onLeave?(): void }) {
       {sectionNames.map((name) => (
         <SideLink
           key={name}
-          label={name === 'Claims' && claims ? strings.claims.counted(claims) : sections[name].title}
+          label={name === 'Claims' && claims ? staffText.claims.counted(claims) : sections[name].title}
           icon={sections[name].icon}
           isCurrent={name === current}
           onPress={() => (onLeave?.(), open(name))}

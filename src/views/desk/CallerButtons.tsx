@@ -2,6 +2,7 @@ import { Button } from '../../components/controls/Button';
 import { useStrings } from '../../components/language/useStrings';
 import { Wrap } from '../../components/layout/containers';
 import { useClaimCount } from '../../store/queries/consumers';
+import { staffText } from '../../utils/strings/staff';
 import { useOpen } from '../navigation/panels';
 
 export function CallerButtons({ kind }: { kind: 'secondary' | 'onBand' }) {
@@ -11,7 +12,7 @@ export function CallerButtons({ kind }: { kind: 'secondary' | 'onBand' }) {
   return (
     <Wrap>
       <Button grow kind={kind} icon="phone" label={strings.callers.title} onPress={() => open('Consumers')} />
-      {claims && <Button kind={kind} label={strings.claims.counted(claims)} onPress={() => open('Claims')} />}
+      {claims && <Button kind={kind} label={staffText.claims.counted(claims)} onPress={() => open('Claims')} />}
     </Wrap>
   );
 }

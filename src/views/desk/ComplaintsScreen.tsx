@@ -8,6 +8,7 @@ import { column, metrics } from '../../components/theme/theme';
 import { turnPushOn, usePushPermission } from '../../store/push/pushPermission';
 import { useCity } from '../../store/queries/city';
 import { useComplaints } from '../../store/queries/complaints';
+import { staffText } from '../../utils/strings/staff';
 import { complaintRow } from '../shared/complaints/ComplaintRow';
 import { ListPage } from '../shared/page/ListPage';
 import { SearchField, useSearch } from '../staff/lists/SearchField';
@@ -35,7 +36,7 @@ export function ComplaintsScreen() {
             onChange={(next) => (search.setTyped(''), setState(next))}
           />
           <View style={styles.search}>
-            <SearchField label={strings.queue.searchComplaints} inputMode="text" search={search} />
+            <SearchField label={staffText.queue.searchComplaints} inputMode="text" search={search} />
           </View>
         </>
       }
@@ -45,7 +46,7 @@ export function ComplaintsScreen() {
       row={complaintRow}
       empty={
         q ? (
-          <EmptyState picture="search" title={strings.queue.noMatch} body={strings.queue.noComplaintBody} />
+          <EmptyState picture="search" title={staffText.queue.noMatch} body={staffText.queue.noComplaintBody} />
         ) : (
           <EmptyState picture="complaint" title={text.none} body={text.noneForStaff} />
         )

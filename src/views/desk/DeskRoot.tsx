@@ -5,6 +5,7 @@ import { useStrings } from '../../components/language/useStrings';
 import { Wrap } from '../../components/layout/containers';
 import { useIsWide } from '../../components/layout/SplitView';
 import { reports } from '../../utils/strings/reports';
+import { staffText } from '../../utils/strings/staff';
 import { RootStack, Stack, tab, TabBar, Tabs } from '../navigation/Navigators';
 import { deskPaths } from '../navigation/routes';
 import { createSplit } from '../navigation/SplitNavigator';
@@ -61,9 +62,9 @@ function DeskTabs({ hydrantName }: { hydrantName: string }) {
       <Tabs.Screen
         name="Queue"
         component={QueueScreen}
-        options={{ ...tab(strings.queue.title, 'list'), headerTitle: hydrantName }}
+        options={{ ...tab(staffText.queue.title, 'list'), headerTitle: hydrantName }}
       />
-      <Tabs.Screen name="Fleet" component={FleetScreen} options={tab(strings.fleet.title, 'truck')} />
+      <Tabs.Screen name="Fleet" component={FleetScreen} options={tab(staffText.fleet.title, 'truck')} />
       <Tabs.Screen
         name="Complaints"
         listeners={{ focus: offerPush }}
@@ -81,13 +82,13 @@ export function DeskRoot({ hydrantName }: { hydrantName: string }) {
   const [stack] = useState(useIsWide() || Platform.OS === 'web' ? Split : Stack);
   return (
     <RootStack paths={deskPaths} stack={stack}>
-      <Stack.Screen name="Tabs" options={{ headerShown: false, title: strings.queue.title }}>
+      <Stack.Screen name="Tabs" options={{ headerShown: false, title: staffText.queue.title }}>
         {() => <DeskTabs hydrantName={hydrantName} />}
       </Stack.Screen>
       {staffScreens(Stack, strings)}
       <Stack.Screen name="Consumers" component={FindScreen} options={{ title: strings.callers.title }} />
       <Stack.Screen name="Consumer" component={ConsumerScreen} options={{ title: strings.consumers.title }} />
-      <Stack.Screen name="Claims" component={ClaimsScreen} options={{ title: strings.claims.title }} />
+      <Stack.Screen name="Claims" component={ClaimsScreen} options={{ title: staffText.claims.title }} />
     </RootStack>
   );
 }

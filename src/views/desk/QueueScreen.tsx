@@ -10,6 +10,7 @@ import { Wrap } from '../../components/layout/containers';
 import { useIsWide } from '../../components/layout/SplitView';
 import { useListedRequests, useQueueCounts, useRequests } from '../../store/queries/requests';
 import { setQueueOrder } from '../../store/ui/queue';
+import { staffText } from '../../utils/strings/staff';
 import { useOpen, useOpenId } from '../navigation/panels';
 import { RequestSummary } from '../shared/requests/RequestRow';
 import { DayFilter, SizeFilter, SlotFilter } from '../staff/lists/filters';
@@ -44,7 +45,7 @@ export function QueueScreen() {
   const open = useOpen();
   const isWide = useIsWide();
   const search = useSearch();
-  const text = strings.queue;
+  const text = staffText.queue;
   const { q } = search;
   const [tab, setTab] = useState<Tab>('pending');
   const [narrowed, setNarrowed] = useState<CountsQuery>({});
@@ -64,7 +65,7 @@ export function QueueScreen() {
   }, [q, list.data]);
 
   const counts: Partial<Record<Tab, number>> = useQueueCounts(narrowed) ?? {};
-  const labels = { ...strings.requestStatus, late: text.late, unreached: text.unreached };
+  const labels = { ...strings.requestStatus, late: text.late, unreached: strings.consumers.unreached };
   const tabs = (Object.keys(queueTabs) as Tab[])
     // More than five take a second line on a phone, so these two show only while they hold something.
     .filter((value) => (value !== 'late' && value !== 'unreached') || value === tab || counts[value])

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import type { Strings } from '../../utils/strings';
 import { imports } from '../../utils/strings/imports';
+import { staffText } from '../../utils/strings/staff';
 import type { Stack } from '../navigation/Navigators';
 import type { ScreenProps } from '../navigation/routes';
 import { ComplaintScreen } from '../shared/complaints/ComplaintScreen';
@@ -29,10 +30,10 @@ export const staffScreens = (
 ) => (
   <>
     <Screen name="Request" component={StaffRequestScreen} options={{ title: strings.request.title }} />
-    <Screen name="Reject" component={ReasonScreen} options={{ title: strings.desk.rejectTitle }} />
-    <Screen name="Recall" component={ReasonScreen} options={{ title: strings.desk.recallTitle }} />
+    <Screen name="Reject" component={ReasonScreen} options={{ title: staffText.desk.rejectTitle }} />
+    <Screen name="Recall" component={ReasonScreen} options={{ title: staffText.desk.recallTitle }} />
     <Screen name="Postpone" component={StaffPostponeScreen} options={{ title: strings.postpone.title }} />
-    <Screen name="Move" component={Move} options={({ route }) => ({ title: strings.desk[route.params.action] })} />
+    <Screen name="Move" component={Move} options={({ route }) => ({ title: staffText.desk[route.params.action] })} />
     <Screen name="Complaint" component={ComplaintScreen} options={{ title: strings.complaint.title }} />
     <Screen name="Figure" component={FigureScreen} options={figureOptions} />
     <Screen name="FleetImport" component={FleetImportScreen} options={{ title: imports.fleet.title }} />
@@ -42,6 +43,6 @@ export const staffScreens = (
     <Screen name="NewRequest" component={CallerRequestScreen} options={{ title: strings.booking.title }} />
     <Screen name="Address" component={CallerAddressScreen} options={{ title: strings.address.add }} />
     <Screen name="NewComplaint" component={CallerComplaintScreen} options={{ title: strings.complaint.new }} />
-    <Screen name="Claim" component={ClaimScreen} options={{ title: strings.claims.one }} />
+    <Screen name="Claim" component={ClaimScreen} options={{ title: staffText.claims.one }} />
   </>
 );

@@ -1,12 +1,17 @@
-import type { Link } from '../../../../domain/schemas/account';
+import type { Link, TextFault } from '../../../../domain/schemas/account';
 
-/** For staff and admins. */
+/** For staff and admins, in the parts that they share with residents. */
 export const consumers = {
   consumers: {
     title: 'Consumer',
     deleted: 'Deleted account',
     erased: 'The account was deleted, and its words with it.',
     billNo: 'Bill number',
+    call: 'Call consumer',
+    unreached: 'Not reached',
+    reason: 'Reason',
+    reasonHint: 'The consumer gets this by text.',
+    complaintMoves: { reassign: 'Reassign', close: 'Close' },
     links: { none: 'Refused', claimed: 'Not verified', verified: 'Verified' } satisfies Record<Link, string>,
     open: 'Open their record',
     noApp: 'Has never signed in, so hears only by text.',
@@ -43,33 +48,18 @@ export const consumers = {
     },
     filedBy: (clerk: string) => `Filed for the caller by ${clerk}`,
   },
-  claims: {
-    title: 'Claims',
-    counted: (count: string) => `Claims (${count})`,
-    one: 'Claim',
-    review: 'Review their claim',
-    none: 'No claims waiting',
-    noneBody: 'A bill number that the mobile does not prove waits here to be checked.',
-    of: (number: string) => `Bill number ${number}`,
-    sides: { typed: 'Consumer gave', register: 'Register says' },
-    fields: { name: 'Name', mobile: 'Mobile', address: 'Address' },
-    same: 'Same',
-    differs: 'Differs',
-    missing: 'Not known',
-    noRow: 'The register has no such number, so this claim cannot be approved.',
-    taken:
-      'Another consumer is linked to this number, so this claim cannot be approved. An administrator can unlink them.',
-    settled: 'This claim is no longer waiting here.',
-    approve: {
-      title: 'Approve this claim?',
-      body: (name: string, number: string) => `${name} is linked to bill ${number}. Only an administrator can undo it.`,
-      confirm: 'Approve',
-    },
-    refuse: {
-      title: 'Refuse this claim?',
-      body: (name: string, number: string) =>
-        `${name} is not linked to bill ${number}. They can correct it, and can still book.`,
-      confirm: 'Refuse',
-    },
+  textTrouble: {
+    title: (cause: string) => `Texts are failing: ${cause}`,
+    body: (since: string, advice: string) => `Since ${since}. Sign-in codes fail too. ${advice}`,
+    call: 'Call consumers marked Not reached.',
+    causes: {
+      credit: { name: 'no credit', remedy: 'Top up with the provider.' },
+      sender: { name: 'sender not registered', remedy: 'Register the sender name with the provider.' },
+      key: { name: 'API key refused', remedy: 'Give the service a working key.' },
+      busy: { name: 'provider is busy', remedy: "If it lasts, have the provider's rate limit raised." },
+      unreachable: { name: 'no answer from provider', remedy: "Check the service's connection to it." },
+      provider: { name: 'provider fault', remedy: "The service's log has the details." },
+    } satisfies Record<TextFault, { name: string; remedy: string }>,
   },
+  panel: { back: 'Back', closePanel: 'Close panel', done: 'Done' },
 };

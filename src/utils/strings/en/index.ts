@@ -4,8 +4,7 @@ import { complaints } from './complaints';
 import { consumers } from './consumers';
 import { notifications } from './notifications';
 import { resident } from './resident';
-import { staff } from './staff';
 import { trip } from './trip';
 
 /** Every visible string of the app, but for the messages that the server sends. */
-export const en = { ...common, ...auth, ...resident, ...complaints, ...notifications, ...staff, ...consumers, ...trip };
+export const en = { ...common, ...auth, ...resident, ...complaints, ...notifications, ...consumers, ...trip };

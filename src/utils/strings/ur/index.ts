@@ -1,6 +1,5 @@
 import type { Strings } from '..';
 import { consumers } from '../en/consumers';
-import { staff } from '../en/staff';
 import { auth } from './auth';
 import { common } from './common';
 import { complaints } from './complaints';
@@ -15,7 +14,6 @@ export const ur: Strings = {
   ...resident,
   ...complaints,
   ...notifications,
-  ...staff,
   ...consumers,
   ...trip,
 };

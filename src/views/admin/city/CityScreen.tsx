@@ -13,6 +13,7 @@ import { Heading, Text } from '../../../components/theme/Text';
 import { useSaveDetails } from '../../../store/queries/admin/details';
 import { useCity } from '../../../store/queries/city';
 import { admin } from '../../../utils/strings/admin';
+import { staffText } from '../../../utils/strings/staff';
 import { useSaveForm } from '../../shared/forms/useSaveForm';
 import { OnlineButton } from '../../shared/page/OnlineButton';
 import { Page } from '../../shared/page/Page';
@@ -105,7 +106,7 @@ export function CityScreen() {
             {languages.map((language) => (
               <Check
                 key={language}
-                label={strings.desk.languages[language]}
+                label={staffText.desk.languages[language]}
                 value={value.includes(language)}
                 onChange={(isListed) =>
                   onChange(isListed ? [...value, language] : value.filter((other) => other !== language))

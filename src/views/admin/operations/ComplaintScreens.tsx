@@ -16,6 +16,7 @@ import {
 import { nameOf } from '../../../utils/format/consumers';
 import { formatMoment } from '../../../utils/format/dates';
 import { admin } from '../../../utils/strings/admin';
+import { staffText } from '../../../utils/strings/staff';
 import { useOpen } from '../../navigation/panels';
 import type { ScreenProps } from '../../navigation/routes';
 import { ReasonField } from '../../shared/forms/ReasonField';
@@ -49,7 +50,7 @@ export function AllComplaintsScreen({ navigation, route: { params } }: ScreenPro
       cell: ({ category, isNew }) => <Marked text={strings.categories[category]}>{isNew && <NewChip />}</Marked>,
     },
     {
-      title: strings.queue.columns.consumer,
+      title: staffText.queue.columns.consumer,
       width: 130,
       cell: ({ consumer }) => consumer && nameOf(strings, consumer),
     },
@@ -76,11 +77,11 @@ export function AllComplaintsScreen({ navigation, route: { params } }: ScreenPro
       }
       tools={
         <>
-          <SearchTool label={strings.queue.searchComplaints} search={search} />
+          <SearchTool label={staffText.queue.searchComplaints} search={search} />
           <HydrantFilter value={hydrantId} onChange={(id) => navigation.setParams({ hydrantId: id })} />
         </>
       }
-      empty={<EmptyState picture="complaint" title={search.q ? strings.queue.noMatch : text.none} />}
+      empty={<EmptyState picture="complaint" title={search.q ? staffText.queue.noMatch : text.none} />}
     />
   );
 }

@@ -5,20 +5,20 @@ import type { Hydrant } from '../../../../domain/schemas/admin';
 import { Check } from '../../../components/controls/Check';
 import { Notice } from '../../../components/feedback/Notice';
 import { Controlled } from '../../../components/forms/Controlled';
-import { useStrings } from '../../../components/language/useStrings';
 import { useHydrants } from '../../../store/queries/admin/hydrants';
 import { useStaff } from '../../../store/queries/admin/staff';
 import { useAllTariffs } from '../../../store/queries/admin/tariffs';
 import { useFleet } from '../../../store/queries/fleet';
 import type { KnownRequest } from '../../../utils/format/timeline';
 import { admin } from '../../../utils/strings/admin';
+import { staffText } from '../../../utils/strings/staff';
 import { useSize } from '../../shared/requests/useSize';
 import type { FieldsProps } from '../../staff/requests/MoveFields';
 import { HydrantChoice } from '../shared/hydrantChoices';
 
 /** What would keep this hydrant from serving the requests. None of it is refused: in a crisis it may be the best there is. */
 function Shortfalls({ hydrant, requests }: { hydrant: Hydrant; requests: KnownRequest[] }) {
-  const text = useStrings().move.lacks;
+  const text = staffText.move.lacks;
   const sizeOf = useSize();
   const staff = useStaff().data;
   const tankers = useFleet(hydrant.id).data?.tankers;

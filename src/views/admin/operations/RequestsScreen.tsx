@@ -9,6 +9,7 @@ import { useListedRequests, useRequests, type RequestFilter } from '../../../sto
 import { formatDay } from '../../../utils/format/dates';
 import type { KnownRequest } from '../../../utils/format/timeline';
 import { admin } from '../../../utils/strings/admin';
+import { staffText } from '../../../utils/strings/staff';
 import { useOpen } from '../../navigation/panels';
 import type { ScreenProps } from '../../navigation/routes';
 import { DayFilter } from '../../staff/lists/filters';
@@ -47,7 +48,7 @@ export function AllRequestsScreen({ navigation, route: { params } }: ScreenProps
   const { number, status, visit, consumer, size, address, charge } = useRequestColumns();
   const hydrant = { title: admin.hydrant, width: 95, cell: (request: KnownRequest) => request.hydrant.name };
   const [firstDay, lastDay] = [from, to].map((date) => date && formatDay(strings, date));
-  const spanName = firstDay && lastDay ? text.between(firstDay, lastDay) : strings.queue.openSpan(firstDay, lastDay);
+  const spanName = firstDay && lastDay ? text.between(firstDay, lastDay) : staffText.queue.openSpan(firstDay, lastDay);
   const setDays = (date?: string): void => navigation.setParams({ from: date, to: date });
 
   return (
@@ -69,8 +70,8 @@ export function AllRequestsScreen({ navigation, route: { params } }: ScreenProps
       tools={
         <>
           <SearchTool
-            label={strings.queue.search}
-            placeholder={strings.queue.searchAnything}
+            label={staffText.queue.search}
+            placeholder={staffText.queue.searchAnything}
             inputMode="text"
             search={search}
           />
@@ -82,7 +83,7 @@ export function AllRequestsScreen({ navigation, route: { params } }: ScreenProps
               ) : (
                 <DayFilter value={from} onChange={setDays} />
               )}
-              <Check label={strings.queue.unreached} value={isUnreached} onChange={setIsUnreached} />
+              <Check label={strings.consumers.unreached} value={isUnreached} onChange={setIsUnreached} />
             </>
           )}
         </>
@@ -90,8 +91,8 @@ export function AllRequestsScreen({ navigation, route: { params } }: ScreenProps
       empty={
         <EmptyState
           picture="list"
-          title={search.q ? strings.queue.noMatch : text.none}
-          body={search.q ? strings.queue.noMatchBody : text.noneBody}
+          title={search.q ? staffText.queue.noMatch : text.none}
+          body={search.q ? staffText.queue.noMatchBody : text.noneBody}
         />
       }
       notice={bulk.notice}

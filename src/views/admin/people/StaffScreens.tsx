@@ -13,6 +13,7 @@ import { useHydrantName } from '../../../store/queries/admin/hydrants';
 import { useSaveStaff, useStaff } from '../../../store/queries/admin/staff';
 import { ask } from '../../../store/ui/question';
 import { admin } from '../../../utils/strings/admin';
+import { staffText } from '../../../utils/strings/staff';
 import { useOpen } from '../../navigation/panels';
 import type { ScreenProps } from '../../navigation/routes';
 import { MobileField, NameField } from '../../shared/forms/personFields';
@@ -31,7 +32,6 @@ const text = admin.staff;
 const roles = (['staff', 'admin'] as const).map((value) => ({ value, label: text.roles[value] }));
 
 export function StaffScreen() {
-  const strings = useStrings();
   const nameOf = useHydrantName();
   const open = useOpen();
   const list = useStaff();
@@ -48,7 +48,7 @@ export function StaffScreen() {
       title: admin.status,
       width: 100,
       cell: ({ active }) => (
-        <Chip label={active ? strings.fleet.active : strings.fleet.inactive} tone={active ? 'good' : 'neutral'} />
+        <Chip label={active ? staffText.fleet.active : staffText.fleet.inactive} tone={active ? 'good' : 'neutral'} />
       ),
     },
   ];

@@ -9,6 +9,7 @@ import { useAllTariffs } from '../../../store/queries/admin/tariffs';
 import { useMoney } from '../../../store/queries/city';
 import { formatDate } from '../../../utils/format/dates';
 import { admin } from '../../../utils/strings/admin';
+import { staffText } from '../../../utils/strings/staff';
 import { useOpen } from '../../navigation/panels';
 import type { ScreenProps } from '../../navigation/routes';
 import { OnlineButton } from '../../shared/page/OnlineButton';
@@ -39,7 +40,7 @@ export function TariffsScreen({ navigation, route: { params } }: ScreenProps<'Ta
   });
   const columns: Column<StoredTariff>[] = [
     { title: admin.hydrant, width: 110, cell: (tariff) => nameOf(tariff.hydrantId) },
-    { title: strings.queue.columns.size, width: 100, cell: ({ tankerSize }) => sizeOf(tankerSize) },
+    { title: staffText.queue.columns.size, width: 100, cell: ({ tankerSize }) => sizeOf(tankerSize) },
     { title: text.from, width: 115, cell: ({ effectiveFrom }) => formatDate(strings, effectiveFrom) },
     rate(text.baseCharge, ({ baseCharge }) => money(baseCharge)),
     rate(text.perKm, ({ perKm }) => money(perKm)),

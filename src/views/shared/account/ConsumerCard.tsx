@@ -32,7 +32,7 @@ export function ConsumerCard({ consumer, id }: { consumer: ConsumerContact; id?:
       {!isErased(consumer) && (
         <>
           <Fact name={strings.profile.mobile} value={mobile} />
-          <Button kind="secondary" icon="phone" label={strings.desk.callConsumer} onPress={() => dial(mobile)} />
+          <Button kind="secondary" icon="phone" label={strings.consumers.call} onPress={() => dial(mobile)} />
         </>
       )}
       {id && <Button kind="plain" label={text.open} onPress={() => navigation.navigate('Consumer', { id })} />}

@@ -107,7 +107,7 @@ export function ComplaintScreen({ navigation, route: { params } }: ScreenProps<'
                   key={action}
                   grow
                   kind="secondary"
-                  label={strings.desk[action]}
+                  label={strings.consumers.complaintMoves[action]}
                   onPress={() => navigation.navigate('ComplaintMove', { action, id })}
                 />
               ),

@@ -73,7 +73,7 @@ export function PostponeScreen({
         {({ onChange }) => <VisitChoices days={days} value={visit} usualSlot={request.slot} onChange={onChange} />}
       </Controlled>
       <Notice isWarning message={isLater && !problem ? text.losesPlace : undefined} />
-      {isStaff && <ReasonField control={form.control} name="reason" hint={strings.desk.reasonHint} />}
+      {isStaff && <ReasonField control={form.control} name="reason" hint={strings.consumers.reasonHint} />}
     </Page>
   );
 }

@@ -3,7 +3,6 @@ import type { ConsumerRecord } from '../../../../domain/schemas/account';
 import { Chip } from '../../../components/feedback/Chip';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { Notice } from '../../../components/feedback/Notice';
-import { useStrings } from '../../../components/language/useStrings';
 import { Card, Pair, Stack, Wrap } from '../../../components/layout/containers';
 import { Heading, Text } from '../../../components/theme/Text';
 import { useAddresses } from '../../../store/queries/addresses';
@@ -11,6 +10,7 @@ import { useClaims, useJudgeClaim } from '../../../store/queries/consumers';
 import { ask } from '../../../store/ui/question';
 import { readAlike } from '../../../utils/format/consumers';
 import { wantedOrFirst } from '../../../utils/records/lists';
+import { staffText } from '../../../utils/strings/staff';
 import type { Open, ScreenProps } from '../../navigation/routes';
 import { ConsumerCard } from '../../shared/account/ConsumerCard';
 import { ListPage } from '../../shared/page/ListPage';
@@ -24,7 +24,7 @@ export function ClaimsScreen({
   navigation,
   open = navigation.navigate as Open,
 }: ScreenProps<'Claims'> & { open?: Open }) {
-  const text = useStrings().claims;
+  const text = staffText.claims;
   return (
     <ListPage
       list={useClaims()}
@@ -35,7 +35,7 @@ export function ClaimsScreen({
 }
 
 function Compared({ name, typed, register }: { name: string; typed?: string; register?: string | null }) {
-  const text = useStrings().claims;
+  const text = staffText.claims;
   const side = (title: string, value?: string | null) => (
     <Stack gap={0}>
       <Text variant="small" color="muted">
@@ -67,7 +67,7 @@ function Compared({ name, typed, register }: { name: string; typed?: string; reg
 }
 
 function Claim({ consumer }: { consumer: ConsumerRecord }) {
-  const text = useStrings().claims;
+  const text = staffText.claims;
   const navigation = useNavigation();
   const { id, version, name, mobile, row, mayJudge, defaultAddressId } = consumer;
   const number = consumer.existingConsumerNo ?? '';

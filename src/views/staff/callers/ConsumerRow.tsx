@@ -3,6 +3,7 @@ import { useStrings } from '../../../components/language/useStrings';
 import { Text } from '../../../components/theme/Text';
 import { useListedConsumers } from '../../../store/queries/consumers';
 import { nameOf } from '../../../utils/format/consumers';
+import { staffText } from '../../../utils/strings/staff';
 
 export function ConsumerRow({ id, onPress }: { id: string; onPress(): void }) {
   const strings = useStrings();
@@ -15,7 +16,7 @@ export function ConsumerRow({ id, onPress }: { id: string; onPress(): void }) {
       <Text variant="small">{[mobile, consumerNo].filter(Boolean).join(' · ')}</Text>
       {existingConsumerNo && (
         <Text variant="small" color="muted">
-          {strings.claims.of(existingConsumerNo)} · {strings.consumers.links[link]}
+          {staffText.claims.of(existingConsumerNo)} · {strings.consumers.links[link]}
         </Text>
       )}
     </Row>

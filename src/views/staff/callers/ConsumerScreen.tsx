@@ -11,6 +11,7 @@ import type { List } from '../../../store/cache/lists';
 import { useAddresses } from '../../../store/queries/addresses';
 import { useComplaintsOf, useConsumerRecord, useRequestsOf, useSetLanguage } from '../../../store/queries/consumers';
 import { describeOpenRequest } from '../../../utils/format/consumers';
+import { staffText } from '../../../utils/strings/staff';
 import type { ScreenProps } from '../../navigation/routes';
 import { ConsumerCard } from '../../shared/account/ConsumerCard';
 import { AddAddressButton } from '../../shared/address/AddAddressButton';
@@ -152,7 +153,7 @@ export function ConsumerScreen({
           {mayJudge && (
             <Button
               kind="secondary"
-              label={strings.claims.review}
+              label={staffText.claims.review}
               onPress={() => navigation.navigate('Claim', { id })}
             />
           )}

@@ -7,6 +7,7 @@ import { Stack } from '../../../components/layout/containers';
 import { Text } from '../../../components/theme/Text';
 import { useConsumerSearch } from '../../../store/queries/consumers';
 import { looksLikeMobile } from '../../../utils/format/consumers';
+import { staffText } from '../../../utils/strings/staff';
 import type { Open, ScreenProps } from '../../navigation/routes';
 import { LoadingOrError } from '../../shared/page/LoadingOrError';
 import { OnlineButton } from '../../shared/page/OnlineButton';
@@ -15,11 +16,10 @@ import { SearchField, useSearch } from '../lists/SearchField';
 import { ConsumerRow } from './ConsumerRow';
 
 function RegisterListItem({ row, onPress }: { row: RegisterRow; onPress(): void }) {
-  const strings = useStrings();
   return (
     <Row onPress={onPress}>
       <Text variant="strong">{row.name}</Text>
-      <Text variant="small">{[row.mobile, strings.claims.of(row.number)].filter(Boolean).join(' · ')}</Text>
+      <Text variant="small">{[row.mobile, staffText.claims.of(row.number)].filter(Boolean).join(' · ')}</Text>
       {row.address && (
         <Text variant="small" color="muted">
           {row.address}

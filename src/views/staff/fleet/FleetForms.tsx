@@ -8,6 +8,7 @@ import { useStrings } from '../../../components/language/useStrings';
 import { useCity } from '../../../store/queries/city';
 import { useFleet, useSaveToFleet } from '../../../store/queries/fleet';
 import { sizeOptions } from '../../../utils/format/sizes';
+import { staffText } from '../../../utils/strings/staff';
 import type { ScreenProps } from '../../navigation/routes';
 import { MobileField, NameField } from '../../shared/forms/personFields';
 import { useSaveForm } from '../../shared/forms/useSaveForm';
@@ -38,7 +39,7 @@ function useMemberForm<Values extends TankerInput | DriverInput>(
 
 function TankerForm({ saved, drivers, wanted }: { saved?: Tanker; drivers: Driver[]; wanted?: number }) {
   const strings = useStrings();
-  const text = strings.fleet;
+  const text = staffText.fleet;
   const { sizes, unit } = useCity();
   const { plateNo = '', size = wanted ?? sizes[0] ?? 0, driverId = null, active = true } = saved ?? {};
   const form = useMemberForm('tankers', { plateNo, size, driverId, active }, saved);
@@ -68,7 +69,7 @@ function TankerForm({ saved, drivers, wanted }: { saved?: Tanker; drivers: Drive
           {({ value, onChange }) => (
             <CrewChoice
               label={text.usualDriver}
-              filterLabel={strings.desk.findDriver}
+              filterLabel={staffText.desk.findDriver}
               options={[
                 { value: '', label: text.noUsualDriver },
                 ...offered.map(({ id, name, phone }) => ({ value: id, label: name, detail: phone })),
@@ -85,8 +86,7 @@ function TankerForm({ saved, drivers, wanted }: { saved?: Tanker; drivers: Drive
 }
 
 function DriverForm({ saved }: { saved?: Driver }) {
-  const strings = useStrings();
-  const text = strings.fleet;
+  const text = staffText.fleet;
   const { name = '', phone = '', language, active = true } = saved ?? {};
   const form = useMemberForm('drivers', { name, phone, language: language ?? undefined, active }, saved);
   return (

@@ -4,20 +4,19 @@ import { FilterTabs } from '../../../components/controls/FilterTabs';
 import { Row } from '../../../components/controls/Row';
 import { Chip } from '../../../components/feedback/Chip';
 import { EmptyState } from '../../../components/feedback/EmptyState';
-import { useStrings } from '../../../components/language/useStrings';
 import { Wrap } from '../../../components/layout/containers';
 import { Text } from '../../../components/theme/Text';
 import { pickFile } from '../../../store/device/files';
 import { useFleet } from '../../../store/queries/fleet';
 import { imports } from '../../../utils/strings/imports';
+import { staffText } from '../../../utils/strings/staff';
 import { ListPage } from '../../shared/page/ListPage';
 import { OnlineButton } from '../../shared/page/OnlineButton';
 import { useSize } from '../../shared/requests/useSize';
 
 export function FleetScreen() {
-  const strings = useStrings();
   const sizeOf = useSize();
-  const text = strings.fleet;
+  const text = staffText.fleet;
   const kinds = [
     { label: text.tankers, value: 'Tanker', add: text.addTanker, none: text.noTankers, icon: 'truck' },
     { label: text.drivers, value: 'Driver', add: text.addDriver, none: text.noDrivers, icon: 'user' },
@@ -47,8 +46,8 @@ export function FleetScreen() {
         <Row onPress={() => navigation.navigate(screen, { id, hydrantId })}>
           <Wrap spread>
             <Text variant="strong">{title}</Text>
-            {outOn && <Chip label={strings.desk.outOn(outOn)} tone="info" />}
-            {assignedTo.length > 0 && <Chip label={strings.desk.assignedTo(assignedTo)} tone="waiting" />}
+            {outOn && <Chip label={staffText.desk.outOn(outOn)} tone="info" />}
+            {assignedTo.length > 0 && <Chip label={staffText.desk.assignedTo(assignedTo)} tone="waiting" />}
             {!active && <Chip label={text.inactive} tone="neutral" />}
           </Wrap>
           <Text color="muted">{detail}</Text>

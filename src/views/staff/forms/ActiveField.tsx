@@ -1,7 +1,7 @@
 import type { Control, FieldPathByValue, FieldValues } from 'react-hook-form';
 import { Choices } from '../../../components/controls/Choices';
 import { Controlled } from '../../../components/forms/Controlled';
-import { useStrings } from '../../../components/language/useStrings';
+import { staffText } from '../../../utils/strings/staff';
 
 interface Props<Values extends FieldValues> {
   control: Control<Values>;
@@ -11,7 +11,7 @@ interface Props<Values extends FieldValues> {
 
 /** Whether a tanker, a driver or a member of staff is in service. */
 export function ActiveField<Values extends FieldValues>({ control, name, hint }: Props<Values>) {
-  const text = useStrings().fleet;
+  const text = staffText.fleet;
   const options = [
     { value: true, label: text.active },
     { value: false, label: text.inactive },

@@ -4,7 +4,7 @@ import { compactNumber } from '../../../../domain/numbers';
 import { Choices, type Option } from '../../../components/controls/Choices';
 import { useShortcuts } from '../../../components/controls/shortcuts';
 import { TextField } from '../../../components/forms/TextField';
-import { useStrings } from '../../../components/language/useStrings';
+import { staffText } from '../../../utils/strings/staff';
 
 /** A larger fleet gets a field to narrow it. */
 const MOST_SHOWN = 9;
@@ -24,7 +24,6 @@ interface Props {
 
 /** A choice of one tanker or driver. */
 export function CrewChoice({ filterLabel, options, none, add, hasShortcuts = false, ...choice }: Props) {
-  const strings = useStrings();
   const [typed, setTyped] = useState('');
   const matches = options.filter(({ label, detail = '' }) => searchKey(label + detail).includes(searchKey(typed)));
   const shown = options.filter(
@@ -41,7 +40,7 @@ export function CrewChoice({ filterLabel, options, none, add, hasShortcuts = fal
           label={filterLabel}
           hideLabel
           placeholder={filterLabel}
-          hint={strings.desk.showing(shown.length, options.length)}
+          hint={staffText.desk.showing(shown.length, options.length)}
           value={typed}
           onChangeText={setTyped}
           autoCorrect={false}

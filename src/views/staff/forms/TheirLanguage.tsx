@@ -1,7 +1,7 @@
 import type { Language } from '../../../../domain/words';
 import { Choices } from '../../../components/controls/Choices';
-import { useStrings } from '../../../components/language/useStrings';
 import { useCity } from '../../../store/queries/city';
+import { staffText } from '../../../utils/strings/staff';
 
 interface Props {
   /** With none, it is the city's first. */
@@ -12,7 +12,7 @@ interface Props {
 
 /** The language of a caller's or a driver's texts, where the city has a choice. */
 export function TheirLanguage({ value, ...field }: Props) {
-  const text = useStrings().desk;
+  const text = staffText.desk;
   const { languages } = useCity();
   if (languages.length < 2) return null;
   return (

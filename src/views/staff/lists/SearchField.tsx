@@ -3,8 +3,8 @@ import { View, type TextInput } from 'react-native';
 import { Button } from '../../../components/controls/Button';
 import { hasShortcuts } from '../../../components/controls/shortcuts';
 import { TextField } from '../../../components/forms/TextField';
-import { useStrings } from '../../../components/language/useStrings';
 import { useDebounced } from '../../../store/device/clock';
+import { staffText } from '../../../utils/strings/staff';
 
 const TYPING_PAUSE = 250;
 
@@ -31,7 +31,7 @@ export function SearchField({
   inputMode = 'tel',
   autoFocus,
 }: SearchProps) {
-  const text = useStrings().queue;
+  const text = staffText.queue;
   const field = useRef<TextInput>(null);
   function clear(): void {
     setTyped('');

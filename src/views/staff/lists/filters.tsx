@@ -4,6 +4,7 @@ import { Select } from '../../../components/controls/Select';
 import { useStrings } from '../../../components/language/useStrings';
 import { useCity } from '../../../store/queries/city';
 import { addDays, dayName } from '../../../utils/format/dates';
+import { staffText } from '../../../utils/strings/staff';
 import { useSize } from '../../shared/requests/useSize';
 
 const DAYS_BACK = 3;
@@ -25,16 +26,16 @@ export function DayFilter(choice: Choice<string>) {
     { value: undefined, label: strings.days.any },
     ...dates.map((value) => ({ value, label: dayName(strings, value, today) })),
   ];
-  return <Select {...choice} label={strings.queue.day} options={options} />;
+  return <Select {...choice} label={staffText.queue.day} options={options} />;
 }
 
 export function SlotFilter(choice: Choice<Slot>) {
   const strings = useStrings();
   const options = [
-    { value: undefined, label: strings.queue.anySlot },
+    { value: undefined, label: staffText.queue.anySlot },
     ...slots.map((value) => ({ value, label: strings.slots[value] })),
   ];
-  return <Select {...choice} label={strings.queue.slot} options={options} />;
+  return <Select {...choice} label={staffText.queue.slot} options={options} />;
 }
 
 export function SizeFilter(choice: Choice<number>) {
@@ -42,7 +43,7 @@ export function SizeFilter(choice: Choice<number>) {
   const sizeOf = useSize();
   const { sizes } = useCity();
   const options = [
-    { value: undefined, label: strings.queue.anySize },
+    { value: undefined, label: staffText.queue.anySize },
     ...sizes.map((value) => ({ value, label: sizeOf(value) })),
   ];
   return <Select {...choice} label={strings.booking.size} options={options} />;

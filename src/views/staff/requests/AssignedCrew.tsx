@@ -1,18 +1,17 @@
 import { Chip } from '../../../components/feedback/Chip';
-import { useStrings } from '../../../components/language/useStrings';
 import { Marked } from '../../../components/table/Table';
 import { useFleet } from '../../../store/queries/fleet';
 import type { KnownRequest } from '../../../utils/format/timeline';
 import { crewTrouble } from '../../../utils/records/crews';
+import { staffText } from '../../../utils/strings/staff';
 
 function TroubleChip({ request }: { request: KnownRequest }) {
-  const strings = useStrings();
   const fleet = useFleet(request.hydrantId).data;
   if (!fleet) return null;
   const { deactivated, isWrongSize, sharedWith } = crewTrouble(fleet, request);
-  if (deactivated.length > 0) return <Chip tone="bad" label={strings.fleet.inactive} />;
-  if (isWrongSize) return <Chip tone="bad" label={strings.desk.wrongSize} />;
-  return sharedWith.length > 0 && <Chip tone="waiting" label={strings.desk.alsoOn(sharedWith)} />;
+  if (deactivated.length > 0) return <Chip tone="bad" label={staffText.fleet.inactive} />;
+  if (isWrongSize) return <Chip tone="bad" label={staffText.desk.wrongSize} />;
+  return sharedWith.length > 0 && <Chip tone="waiting" label={staffText.desk.alsoOn(sharedWith)} />;
 }
 
 /** The tanker and driver for whom an accepted request waits, if it has been assigned any. */

@@ -9,6 +9,7 @@ import { Card } from '../../../components/layout/containers';
 import { useFleet } from '../../../store/queries/fleet';
 import type { KnownRequest } from '../../../utils/format/timeline';
 import { crewTrouble, otherAssignments } from '../../../utils/records/crews';
+import { staffText } from '../../../utils/strings/staff';
 import { LoadingOrError } from '../../shared/page/LoadingOrError';
 import { useSize } from '../../shared/requests/useSize';
 import { CrewChoice } from '../forms/CrewChoice';
@@ -27,7 +28,7 @@ export function CrewPicker({ request, crew, isUnsaved, onChange, children }: Pro
   const { hydrantId, tankerSize: size } = request;
   const strings = useStrings();
   const sizeOf = useSize();
-  const text = strings.desk;
+  const text = staffText.desk;
   const navigation = useNavigation();
   const fleet = useFleet(hydrantId);
   if (!fleet.data) return <LoadingOrError on={fleet} />;
@@ -67,7 +68,7 @@ export function CrewPicker({ request, crew, isUnsaved, onChange, children }: Pro
           <Button
             kind="secondary"
             icon="add"
-            label={strings.fleet.addTanker}
+            label={staffText.fleet.addTanker}
             onPress={() => navigation.navigate('Tanker', { hydrantId, size })}
           />
         }
@@ -87,7 +88,7 @@ export function CrewPicker({ request, crew, isUnsaved, onChange, children }: Pro
           <Button
             kind="secondary"
             icon="add"
-            label={strings.fleet.addDriver}
+            label={staffText.fleet.addDriver}
             onPress={() => navigation.navigate('Driver', { hydrantId })}
           />
         }

@@ -7,6 +7,7 @@ import { Wrap } from '../../../components/layout/containers';
 import { Dialog } from '../../../components/layout/Dialog';
 import { Heading, Text } from '../../../components/theme/Text';
 import type { KnownRequest } from '../../../utils/format/timeline';
+import { staffText } from '../../../utils/strings/staff';
 import { useSaveForm } from '../../shared/forms/useSaveForm';
 import { OnlineButton } from '../../shared/page/OnlineButton';
 
@@ -25,7 +26,7 @@ interface Props {
 /** Names the request, and takes the code that its driver reads out. */
 export function DeliverDialog({ request, warning, onDeliver, onDismiss }: Props) {
   const strings = useStrings();
-  const text = strings.desk;
+  const text = staffText.desk;
   const title = text.deliverTitle(request.requestNo);
   const form = useSaveForm(
     { deliveryCode: '' },

@@ -10,6 +10,7 @@ import { useDaysOfRequests } from '../../../store/queries/requests';
 import type { KnownRequest } from '../../../utils/format/timeline';
 import { daysOnOffer, type Visit } from '../../../utils/format/visits';
 import type { Move } from '../../../utils/records/moves';
+import { staffText } from '../../../utils/strings/staff';
 import { ReasonField } from '../../shared/forms/ReasonField';
 import { VisitChoices } from '../../shared/requests/VisitChoices';
 
@@ -48,7 +49,7 @@ function VisitField({ control, requests }: FieldsProps) {
           <VisitChoices days={daysOnOffer(city, shutEverywhere)} value={value ?? undefined} onChange={onChange} />
           <FieldNote error={error} />
           {value && shutOn(value.preferredDate).length > 0 && (
-            <Notice isWarning tone="waiting" message={strings.move.shutAt(shutOn(value.preferredDate))} />
+            <Notice isWarning tone="waiting" message={staffText.move.shutAt(shutOn(value.preferredDate))} />
           )}
         </>
       )}
@@ -61,7 +62,7 @@ export function MoveFields({
   destination: DestinationFields,
   ...props
 }: FieldsProps & { action: Move['action']; destination?: Destination }) {
-  const text = useStrings().move;
+  const text = staffText.move;
   const hint = action === 'close' ? text.closeHint : text.reasonHint;
   return (
     <>

@@ -7,6 +7,7 @@ import { useStrings } from '../../../components/language/useStrings';
 import { Text } from '../../../components/theme/Text';
 import type { KnownRequest } from '../../../utils/format/timeline';
 import { placeInMove } from '../../../utils/records/moves';
+import { staffText } from '../../../utils/strings/staff';
 import type { ScreenProps } from '../../navigation/routes';
 import { useSaveForm } from '../../shared/forms/useSaveForm';
 import { OnlineButton } from '../../shared/page/OnlineButton';
@@ -20,7 +21,7 @@ const numbersOf = (requests: KnownRequest[]): string[] => requests.map(({ reques
 /** Acts on the requests that were ticked in the list, and says which of them it leaves out and why. */
 export function MoveMany({ navigation, route, destination }: ScreenProps<'Move'> & { destination?: Destination }) {
   const strings = useStrings();
-  const text = strings.move;
+  const text = staffText.move;
   const { action } = route.params;
   const batch = useBatch(action);
   const form = useSaveForm(blankMove, { asksBeforeLeaving: batch.open.length > 0 && batch.done.length === 0 });
@@ -67,7 +68,7 @@ export function MoveMany({ navigation, route, destination }: ScreenProps<'Move'>
       footer={
         <OnlineButton
           kind={action === 'close' || action === 'reject' ? 'danger' : 'primary'}
-          label={text.confirm(strings.desk[action], targets.length)}
+          label={text.confirm(staffText.desk[action], targets.length)}
           disabled={targets.length === 0}
           busy={form.isBusy}
           onPress={send}

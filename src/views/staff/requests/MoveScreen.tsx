@@ -1,7 +1,7 @@
 import { Notice } from '../../../components/feedback/Notice';
-import { useStrings } from '../../../components/language/useStrings';
 import { Text } from '../../../components/theme/Text';
 import { useRequest, useRequestAction } from '../../../store/queries/requests';
+import { staffText } from '../../../utils/strings/staff';
 import type { ScreenProps } from '../../navigation/routes';
 import { useSaveForm } from '../../shared/forms/useSaveForm';
 import { OnlineButton } from '../../shared/page/OnlineButton';
@@ -13,8 +13,7 @@ import { MoveMany } from './MoveMany';
 type Props = ScreenProps<'Move'> & { destination?: Destination };
 
 function MoveOne({ id, navigation, route, destination }: Props & { id: string }) {
-  const strings = useStrings();
-  const text = strings.move;
+  const text = staffText.move;
   const { action } = route.params;
   const loaded = useRequest(id);
   const request = loaded.data;
@@ -33,7 +32,7 @@ function MoveOne({ id, navigation, route, destination }: Props & { id: string })
       footer={
         <OnlineButton
           kind={action === 'close' || action === 'reject' ? 'danger' : 'primary'}
-          label={text.confirm(strings.desk[action], 1)}
+          label={text.confirm(staffText.desk[action], 1)}
           busy={form.isBusy}
           onPress={send}
         />

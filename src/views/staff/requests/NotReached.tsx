@@ -1,13 +1,13 @@
 import { Fragment } from 'react';
 import { Button } from '../../../components/controls/Button';
 import { Notice } from '../../../components/feedback/Notice';
-import { useStrings } from '../../../components/language/useStrings';
 import { dial } from '../../../store/device/links';
 import type { KnownRequest } from '../../../utils/format/timeline';
+import { staffText } from '../../../utils/strings/staff';
 
 /** Each person whom this request's news has not reached, with the way to call them. */
 export function NotReached({ request: { unreached, notReached, consumer } }: { request: KnownRequest }) {
-  const text = useStrings().desk;
+  const text = staffText.desk;
   if (!unreached || !notReached) return null;
   const people = notReached.drivers.map(({ name, phone }) => ({
     phone,

@@ -1,6 +1,7 @@
 import { useStrings } from '../../../components/language/useStrings';
 import { Card } from '../../../components/layout/containers';
 import { useRequest, useRequestAction } from '../../../store/queries/requests';
+import { staffText } from '../../../utils/strings/staff';
 import type { ScreenProps } from '../../navigation/routes';
 import { ReasonField } from '../../shared/forms/ReasonField';
 import { useSaveForm } from '../../shared/forms/useSaveForm';
@@ -13,8 +14,8 @@ import { useMoveOn } from './useMoveOn';
 export function ReasonScreen({ navigation, route: { name, params } }: ScreenProps<'Reject' | 'Recall'>) {
   const action = name === 'Reject' ? 'reject' : 'recall';
   const moveOn = useMoveOn(params.id, navigation.goBack);
-  const strings = useStrings();
-  const text = strings.desk;
+  const text = staffText.desk;
+  const { reasonHint } = useStrings().consumers;
   const loaded = useRequest(params.id);
   const act = useRequestAction(params.id);
   const form = useSaveForm({ reason: '' }, { version: loaded.data?.version, mindsAnyChange: true });
@@ -34,7 +35,7 @@ export function ReasonScreen({ navigation, route: { name, params } }: ScreenProp
       <ReasonField
         control={form.control}
         name="reason"
-        hint={action === 'reject' ? text.reasonHint : text.recallHint}
+        hint={action === 'reject' ? reasonHint : text.recallHint}
         autoFocus
       />
     </Page>

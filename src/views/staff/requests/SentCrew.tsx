@@ -1,9 +1,9 @@
 import { Button } from '../../../components/controls/Button';
 import { Notice } from '../../../components/feedback/Notice';
-import { useStrings } from '../../../components/language/useStrings';
 import { Fact } from '../../../components/layout/containers';
 import { useFleet } from '../../../store/queries/fleet';
 import type { KnownRequest } from '../../../utils/format/timeline';
+import { staffText } from '../../../utils/strings/staff';
 import { OnlineButton } from '../../shared/page/OnlineButton';
 import { CallDriverButton, CrewCard } from '../../shared/requests/requestCards';
 import { SlipButton } from './SlipButton';
@@ -17,8 +17,7 @@ interface Props {
 
 /** Who went and who sent them. Where the fleet's entry was corrected since, it offers to tell the consumer. */
 export function SentCrew({ request, isSending, onChange, onSendAgain }: Props) {
-  const strings = useStrings();
-  const text = strings.desk;
+  const text = staffText.desk;
   const fleet = useFleet(request.hydrantId).data;
   const driver = fleet?.drivers.find(({ id }) => id === request.driverId);
   const tanker = fleet?.tankers.find(({ id }) => id === request.tankerId);

@@ -8,6 +8,7 @@ import { formatVisit } from '../../../utils/format/dates';
 import { formatSize } from '../../../utils/format/sizes';
 import type { KnownRequest } from '../../../utils/format/timeline';
 import { firstListed } from '../../../utils/strings/language';
+import { staffText } from '../../../utils/strings/staff';
 
 /** The trip on paper, for a driver who has no phone. It is in his language, or in English where Urdu cannot be fetched. */
 export function SlipButton({ request }: { request: KnownRequest }) {
@@ -43,7 +44,7 @@ export function SlipButton({ request }: { request: KnownRequest }) {
   return (
     <Button
       kind="secondary"
-      label={english.desk.slip[slipAction]}
+      label={staffText.desk.slip[slipAction]}
       busy={fleet.isLoading || urdu.isLoading}
       onPress={() => printOrShareSlip(makeSlip())}
     />

@@ -24,6 +24,7 @@ import { ask } from '../../../store/ui/question';
 import { formatVisit } from '../../../utils/format/dates';
 import { timelineOf, type KnownRequest } from '../../../utils/format/timeline';
 import { crewTrouble } from '../../../utils/records/crews';
+import { staffText } from '../../../utils/strings/staff';
 import type { ScreenProps } from '../../navigation/routes';
 import { ConsumerCard } from '../../shared/account/ConsumerCard';
 import { useLeaveGuard } from '../../shared/forms/useLeaveGuard';
@@ -49,7 +50,7 @@ function DealtWith({ id }: { id: string }) {
   const strings = useStrings();
   const [last] = useListedRequests([id]);
   const message =
-    last && strings.desk.dealtWith(last.requestNo, strings.requestStatus[last.status], formatVisit(strings, last));
+    last && staffText.desk.dealtWith(last.requestNo, strings.requestStatus[last.status], formatVisit(strings, last));
   return <Notice tone="good" message={message} />;
 }
 
@@ -60,7 +61,7 @@ function Desk({
   request,
 }: ScreenProps<'Request'> & { loaded: ReturnType<typeof useRequest>; request: KnownRequest }) {
   const strings = useStrings();
-  const text = strings.desk;
+  const text = staffText.desk;
   const { id, version, requestNo, actions, consumer } = request;
   const { currency } = useCity();
   const mayRise = useMayRise();

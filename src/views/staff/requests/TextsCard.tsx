@@ -8,23 +8,23 @@ import { Text } from '../../../components/theme/Text';
 import type { Tone } from '../../../components/theme/theme';
 import { useResendText } from '../../../store/queries/requests';
 import type { KnownRequest } from '../../../utils/format/timeline';
+import { staffText } from '../../../utils/strings/staff';
 import { OnlineButton } from '../../shared/page/OnlineButton';
 import { useAction } from '../../shared/page/useAction';
 
 const tones: Record<Message['status'], Tone> = { queued: 'waiting', sent: 'good', failed: 'bad', dropped: 'neutral' };
 
 function Outcome({ status, attempts, delivery }: Message) {
-  const strings = useStrings();
   if (delivery === 'delivered' || delivery === 'undelivered')
-    return <Chip tone={delivery === 'delivered' ? 'good' : 'bad'} label={strings.messageDelivery[delivery]} />;
-  const tries = status !== 'sent' && attempts > 0 ? strings.desk.attempts(attempts) : '';
-  return <Chip tone={tones[status]} label={strings.messageStatus[status] + tries} />;
+    return <Chip tone={delivery === 'delivered' ? 'good' : 'bad'} label={staffText.messageDelivery[delivery]} />;
+  const tries = status !== 'sent' && attempts > 0 ? staffText.desk.attempts(attempts) : '';
+  return <Chip tone={tones[status]} label={staffText.messageStatus[status] + tries} />;
 }
 
 /** What became of each text to the consumer, and the way to send the last one again. */
 export function TextsCard({ request: { id, version, unreached, closedAt, messages = [] } }: { request: KnownRequest }) {
   const strings = useStrings();
-  const text = strings.desk;
+  const text = staffText.desk;
   const resend = useResendText(id);
   const action = useAction(version);
   // What the last Resend did. It is said until another text follows.
@@ -41,7 +41,7 @@ export function TextsCard({ request: { id, version, unreached, closedAt, message
     <Card title={text.texts}>
       {messages.map((message, index) => (
         <Wrap key={index} spread>
-          <Text>{{ ...strings.requestStatus, ...strings.messageKinds }[message.kind]}</Text>
+          <Text>{{ ...strings.requestStatus, ...staffText.messageKinds }[message.kind]}</Text>
           <Outcome {...message} />
         </Wrap>
       ))}

@@ -7,6 +7,7 @@ import { Text } from '../../../components/theme/Text';
 import { nameOf } from '../../../utils/format/consumers';
 import { formatDay } from '../../../utils/format/dates';
 import type { KnownRequest } from '../../../utils/format/timeline';
+import { staffText } from '../../../utils/strings/staff';
 
 const FIRST_SHOWN = 4;
 
@@ -26,7 +27,7 @@ export function TargetsCard({ requests }: { requests: KnownRequest[] }) {
         </Text>
       ))}
       {shown.length < requests.length && (
-        <Button kind="plain" label={strings.move.showAll(requests.length)} onPress={() => setShowsAll(true)} />
+        <Button kind="plain" label={staffText.move.showAll(requests.length)} onPress={() => setShowsAll(true)} />
       )}
     </Card>
   );
@@ -34,7 +35,7 @@ export function TargetsCard({ requests }: { requests: KnownRequest[] }) {
 
 /** Refusals with the same words are listed once, with their requests. */
 export function RefusalsCard({ refused }: { refused: { requestNo: string; message: string }[] }) {
-  const text = useStrings().move;
+  const text = staffText.move;
   if (refused.length === 0) return null;
   const numbersOf = (message: string): string[] =>
     refused.filter((refusal) => refusal.message === message).map(({ requestNo }) => requestNo);

@@ -2,13 +2,13 @@ import { useEffect, useMemo } from 'react';
 import type { BulkInput } from '../../../../domain/schemas/admin';
 import { Check } from '../../../components/controls/Check';
 import { Notice } from '../../../components/feedback/Notice';
-import { useStrings } from '../../../components/language/useStrings';
 import { Wrap } from '../../../components/layout/containers';
 import { useIsWide } from '../../../components/layout/SplitView';
 import { Text } from '../../../components/theme/Text';
 import { useKnownRequests, type useRequests } from '../../../store/queries/requests';
 import { dropTicks, select, useSelection } from '../../../store/ui/selection';
 import type { KnownRequest } from '../../../utils/format/timeline';
+import { staffText } from '../../../utils/strings/staff';
 import { useOpen } from '../../navigation/panels';
 import { OnlineButton } from '../../shared/page/OnlineButton';
 
@@ -17,11 +17,10 @@ const MOST_SELECTED = 1000;
 
 /** A table's ticks, and the bar of what can be done with them. With no actions, it has neither. */
 export function useBulkSelection(list: ReturnType<typeof useRequests>, name: string, actions: BulkInput['action'][]) {
-  const strings = useStrings();
   const open = useOpen();
   const isWide = useIsWide();
   const known = useKnownRequests();
-  const text = strings.queue;
+  const text = staffText.queue;
   const { ticked, dropped, isInForm } = useSelection();
   const ids = useMemo(() => new Set(ticked.map(({ id }) => id)), [ticked]);
 
@@ -64,7 +63,7 @@ export function useBulkSelection(list: ReturnType<typeof useRequests>, name: str
             <OnlineButton
               key={action}
               kind={action === 'close' || action === 'reject' ? 'danger' : 'secondary'}
-              label={strings.desk[action]}
+              label={staffText.desk[action]}
               onPress={() => open('Move', { action })}
             />
           ))}

@@ -11,11 +11,12 @@ import { formatDay, formatMoment } from '../../../utils/format/dates';
 import { formatSize } from '../../../utils/format/sizes';
 import type { KnownRequest } from '../../../utils/format/timeline';
 import type { Strings } from '../../../utils/strings';
+import { staffText } from '../../../utils/strings/staff';
 import { AssignedCrew } from './AssignedCrew';
 
 /** Every column that a table of requests may have. It takes `number` and `status`, or else `markedNumber`. */
 function requestColumns(strings: Strings, { currency, unit }: CityInfo) {
-  const titles = strings.queue.columns;
+  const titles = staffText.queue.columns;
   return {
     number: { title: titles.number, width: 80, cell: ({ requestNo }) => requestNo },
     markedNumber: {

@@ -1,8 +1,9 @@
-import { groupThousands } from '../../../../domain/numbers';
-import type { TextFault } from '../../../../domain/schemas/account';
-import type { Message } from '../../../../domain/schemas/request';
+// Staff's screens stay English, and are loaded only for staff, so they import this directly.
+import { groupThousands } from '../../../domain/numbers';
+import type { Message } from '../../../domain/schemas/request';
 
-const count = (number: number, noun: string): string => `${groupThousands(number)} ${noun}${number === 1 ? '' : 's'}`;
+export const count = (number: number, noun: string): string =>
+  `${groupThousands(number)} ${noun}${number === 1 ? '' : 's'}`;
 
 const MOST_NAMED = 3;
 const named = (numbers: string[]): string =>
@@ -18,8 +19,7 @@ const results = {
   close: 'closed',
 };
 
-export const staff = {
-  panel: { back: 'Back', closePanel: 'Close panel', done: 'Done' },
+export const staffText = {
   queue: {
     title: 'Queue',
     search: 'Search by mobile, number, name, address, plate or driver',
@@ -53,7 +53,6 @@ export const staff = {
     noMatch: 'No match',
     noMatchBody: 'Type a whole mobile or number. Part of a name, address, plate or driver finds open requests only.',
     noComplaintBody: 'Type the whole mobile or number.',
-    unreached: 'Not reached',
     noneUnreached: 'Nobody is waiting for a call',
   },
   move: {
@@ -94,28 +93,12 @@ export const staff = {
       `${count(number, 'request')} ${results[action]}.${action === 'close' ? '' : ' Each resident is being texted.'}`,
     refused: (number: number) => `${count(number, 'request')} refused`,
   },
-  textTrouble: {
-    title: (cause: string) => `Texts are failing: ${cause}`,
-    body: (since: string, advice: string) => `Since ${since}. Sign-in codes fail too. ${advice}`,
-    call: 'Call consumers marked Not reached.',
-    causes: {
-      credit: { name: 'no credit', remedy: 'Top up with the provider.' },
-      sender: { name: 'sender not registered', remedy: 'Register the sender name with the provider.' },
-      key: { name: 'API key refused', remedy: 'Give the service a working key.' },
-      busy: { name: 'provider is busy', remedy: "If it lasts, have the provider's rate limit raised." },
-      unreachable: { name: 'no answer from provider', remedy: "Check the service's connection to it." },
-      provider: { name: 'provider fault', remedy: "The service's log has the details." },
-    } satisfies Record<TextFault, { name: string; remedy: string }>,
-  },
   desk: {
     theirLanguage: 'Language of their texts',
     languages: { en: 'English', ur: 'Urdu' },
-    callConsumer: 'Call consumer',
     accept: 'Accept',
     reject: 'Reject',
     rejectTitle: 'Reject request',
-    reason: 'Reason',
-    reasonHint: 'The consumer gets this by text.',
     assign: 'Assign',
     dispatch: 'Dispatch',
     changeCrew: 'Change tanker or driver',
@@ -202,5 +185,34 @@ export const staff = {
     statusHint: 'Once deactivated, it cannot be assigned or dispatched.',
     active: 'Active',
     inactive: 'Deactivated',
+  },
+  claims: {
+    title: 'Claims',
+    counted: (count: string) => `Claims (${count})`,
+    one: 'Claim',
+    review: 'Review their claim',
+    none: 'No claims waiting',
+    noneBody: 'A bill number that the mobile does not prove waits here to be checked.',
+    of: (number: string) => `Bill number ${number}`,
+    sides: { typed: 'Consumer gave', register: 'Register says' },
+    fields: { name: 'Name', mobile: 'Mobile', address: 'Address' },
+    same: 'Same',
+    differs: 'Differs',
+    missing: 'Not known',
+    noRow: 'The register has no such number, so this claim cannot be approved.',
+    taken:
+      'Another consumer is linked to this number, so this claim cannot be approved. An administrator can unlink them.',
+    settled: 'This claim is no longer waiting here.',
+    approve: {
+      title: 'Approve this claim?',
+      body: (name: string, number: string) => `${name} is linked to bill ${number}. Only an administrator can undo it.`,
+      confirm: 'Approve',
+    },
+    refuse: {
+      title: 'Refuse this claim?',
+      body: (name: string, number: string) =>
+        `${name} is not linked to bill ${number}. They can correct it, and can still book.`,
+      confirm: 'Refuse',
+    },
   },
 };
