@@ -53,7 +53,7 @@ test('a queue whose loaded rows have all been accepted goes on to the next', asy
   await row(app, 1).waitFor();
   for (const { request } of trips.slice(0, 20)) await desk.act(request, 'accept');
   await row(app, 22).waitFor();
-  expect(await app.role('button', /^R-/).count()).toBe(2);
+  await expect.poll(() => app.role('button', /^R-/).count()).toBe(2);
 });
 
 test('each list keeps its own place through a search, another filter, another tab and an opened request', async () => {
