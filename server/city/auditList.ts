@@ -5,15 +5,14 @@ import { asciiDigits } from '../../domain/numbers';
 import type { AuditEntry, AuditQuery } from '../../domain/schemas/admin';
 import type { RankedPage } from '../../domain/schemas/common';
 import type { Context } from '../core/context';
+import { anywhere } from '../core/lookup/search';
 import { isoTime, readPage } from '../db/values';
 
 type Sides = Pick<AuditEntry, 'before' | 'after'>;
 
 /** Whether this word is in the name of what was changed, or of whoever changed it. */
-function mentions(word: string) {
-  const pattern = `%${word.replace(/[!%_]/g, '!$&')}%`;
-  return sql<SqlBool>`lower(label || ' ' || coalesce("staffName", '')) like lower(${pattern}) escape '!'`;
-}
+const mentions = (word: string) =>
+  sql<SqlBool>`lower(label || ' ' || coalesce("staffName", '')) like lower(${anywhere(word)}) escape '!'`;
 
 const idsIn = ({ before, after }: Sides, field: string): string[] =>
   [before?.[field], after?.[field]].flat().filter((id) => typeof id === 'string');

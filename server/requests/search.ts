@@ -3,11 +3,8 @@ import { cleanLine } from '../../domain/fields';
 import { plateKeyOf } from '../../domain/numbers';
 import type { Scope } from '../core/access/actors';
 import type { Context } from '../core/context';
-import { hydrantsIn, searchFor } from '../core/lookup/search';
+import { anywhere, hydrantsIn, searchFor } from '../core/lookup/search';
 import { asSearchKey, searchKeyOf } from '../core/lookup/spelling';
-
-/** As a pattern that holds the text anywhere, with its own % and _ made plain. */
-const anywhere = (text: string): string => `%${text.replace(/[!%_]/g, '!$&')}%`;
 
 const holds = (stored: Expression<unknown>, text: string) => sql<boolean>`${stored} like ${anywhere(text)} escape '!'`;
 

@@ -27,6 +27,9 @@ const isConsumer = (number: string, mobile: string | undefined) => (eb: Expressi
     eb('mobile', '=', mobile ?? null),
   ]);
 
+/** A pattern for `like … escape '!'` that holds the text anywhere, with its own % and _ made plain. */
+export const anywhere = (text: string): string => `%${text.replace(/[!%_]/g, '!$&')}%`;
+
 /** For a filter by hydrant that may be the whole city's, which the indexes that start with the hydrant can still serve. */
 export const hydrantsIn = (db: Reader, hydrantId: string | undefined) =>
   hydrantId === undefined ? db.selectFrom('hydrants').select('id') : [hydrantId];
