@@ -1,8 +1,8 @@
 import type { Driver, Fleet, Tanker } from '../../../domain/schemas/fleet';
 import type { TankerRequest } from '../../../domain/schemas/request';
 
-/** The other accepted requests that wait for this tanker or driver. A fleet that 0.2.0 saved on the device names none. */
-export const otherAssignments = ({ assignedTo = [] }: Tanker | Driver, requestNo: string): string[] =>
+/** The other accepted requests that wait for this tanker or driver. */
+export const otherAssignments = ({ assignedTo }: Tanker | Driver, requestNo: string): string[] =>
   assignedTo.filter((number) => number !== requestNo);
 
 /** What stands between an accepted request and the crew that it was assigned. */

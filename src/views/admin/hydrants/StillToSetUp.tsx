@@ -25,10 +25,8 @@ function Gap({ words, children }: { words: string; children?: ReactNode }) {
 export function StillToSetUp({ hydrants }: { hydrants: HydrantLoad[] }) {
   const open = useOpen();
   const { helpline, tripLinks } = useCity();
-  // What an earlier release left in the device's storage has neither `missing` nor `tripLinks`.
-  const unready = hydrants.filter(({ active, missing }) => active && missing?.length > 0);
-  const lacksLinks = tripLinks === false;
-  if (unready.length === 0 && helpline && !lacksLinks) return null;
+  const unready = hydrants.filter(({ active, missing }) => active && missing.length > 0);
+  if (unready.length === 0 && helpline && tripLinks) return null;
   return (
     <View style={styles.below}>
       <Card title={text.title}>
@@ -49,7 +47,7 @@ export function StillToSetUp({ hydrants }: { hydrants: HydrantLoad[] }) {
             <Button kind="plain" label={text.addHelpline} onPress={() => open('City')} />
           </Gap>
         )}
-        {lacksLinks && <Gap words={text.publicUrl} />}
+        {!tripLinks && <Gap words={text.publicUrl} />}
       </Card>
     </View>
   );
