@@ -3,39 +3,23 @@ import { fields } from '../domain/fields';
 import { limits } from '../domain/limits';
 import { optional, typed } from '../domain/schemas/common';
 import { version } from '../package.json';
+import { addImportCommands } from './app/importCommands';
+import { databaseUrl, inCity, withDatabase } from './app/inCity';
 import { qrCode } from './app/qrCode';
 import { recoverFromRestore } from './app/restored';
 import { issueStaffCode, unlock } from './auth/codes';
 import { changeCity } from './city/edit';
 import { makeAdmin } from './city/staff';
-import { createContext, type Context } from './core/context';
+import { createContext } from './core/context';
 import { requireMobile } from './core/lookup/mobile';
 import { backUp } from './db/backup';
-import type { Database } from './db/database';
-import { openDatabase, type OpenOptions } from './db/open';
+import { openDatabase } from './db/open';
 import { validated } from './http/errors';
 import { Fault } from './refusal';
 import { closeAsAdmin } from './requests/actions';
 import { readSecret, readServiceSettings, readSettings } from './settings';
 
 const DEMO_DATABASE = 'tanker-demo.db';
-
-async function withDatabase<T>(opening: Promise<Database>, work: (database: Database) => Promise<T>): Promise<T> {
-  const database = await opening;
-  try {
-    return await work(database);
-  } finally {
-    await database.close();
-  }
-}
-
-const databaseUrl = (): string => readSettings(process.env).DATABASE_URL;
-
-/** Runs a command on the loaded city, and prints what it answers. */
-async function inCity(work: (ctx: Context) => Promise<string>, options?: OpenOptions): Promise<void> {
-  const opening = openDatabase(databaseUrl(), options);
-  console.log(await withDatabase(opening, async (database) => work(await createContext(database))));
-}
 
 program
   .name('tanker')
@@ -117,40 +101,7 @@ program
     }),
   );
 
-const imports = program.command('import').description('read a CSV or .xlsx file');
-
-imports
-  .command('register')
-  .description("add and update rows of the utility's billing register")
-  .argument('<file>')
-  .option('--dry-run', 'print what would change, and change nothing')
-  .action((file: string, { dryRun = false }) =>
-    inCity(
-      async (ctx) => {
-        const { importFile } = await import('./sheets/command');
-        const { registerImport } = await import('./register/import');
-        return importFile(file, registerImport(ctx, { role: 'command' }), dryRun);
-      },
-      { isImporting: true, onlyReads: dryRun },
-    ),
-  );
-
-imports
-  .command('fleet')
-  .description("add and update a hydrant's tankers and their usual drivers")
-  .argument('<file>')
-  .requiredOption('--hydrant <code>')
-  .option('--dry-run', 'print what would change, and change nothing')
-  .action((file: string, { hydrant, dryRun = false }: { hydrant: string; dryRun?: boolean }) =>
-    inCity(
-      async (ctx) => {
-        const { importFile } = await import('./sheets/command');
-        const { fleetImport } = await import('./fleet/import');
-        return importFile(file, fleetImport(ctx, { role: 'command' }, fields.hydrantCode.clean(hydrant)), dryRun);
-      },
-      { onlyReads: dryRun },
-    ),
-  );
+addImportCommands(program);
 
 program
   .command('close')

@@ -67,33 +67,6 @@ export const Hydrant = Point.extend({
 });
 export type Hydrant = z.infer<typeof Hydrant>;
 
-export const ZoneInput = z.object({
-  name: typed(fields.name),
-  shape: z.looseObject({ type: z.string() }).describe('A GeoJSON Polygon or MultiPolygon.'),
-});
-export type ZoneInput = z.infer<typeof ZoneInput>;
-
-export const Zone = z.object({
-  ...record,
-  name: z.string(),
-  shape: z.object({ type: z.literal('MultiPolygon'), coordinates: z.array(z.array(z.array(z.array(z.number())))) }),
-});
-export type Zone = z.infer<typeof Zone>;
-
-export const ZoneImportInput = z.object({
-  text: z.string().describe('A GeoJSON or KML file.'),
-  zoneName: optional(typed(fields.name)).describe('The property that names a zone, where it is not `name`.'),
-});
-export type ZoneImportInput = z.infer<typeof ZoneImportInput>;
-
-export const ZoneImport = z.object({
-  added: z.int(),
-  changed: z.int(),
-  unchanged: z.int(),
-  notes: z.array(z.string()),
-});
-export type ZoneImport = z.infer<typeof ZoneImport>;
-
 export const Coverage = z.object({
   zones: z.array(z.string()),
   hydrant: z.string().optional(),

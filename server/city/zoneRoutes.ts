@@ -1,5 +1,6 @@
 import { limits } from '../../domain/limits';
-import { Coverage, PinInput, Zone, ZoneImport, ZoneImportInput, ZoneInput } from '../../domain/schemas/admin';
+import { Coverage, PinInput } from '../../domain/schemas/admin';
+import { Zone, ZoneImport, ZoneImportInput, ZoneInput } from '../../domain/schemas/zones';
 import { IdParams, pageOf, patchOf, Seen } from '../../domain/schemas/common';
 import { needs, viewerOf } from '../core/access/callers';
 import { attemptOf, created, createSchema } from '../core/api/creates';

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { limits } from '../../domain/limits';
-import type { ZoneImport } from '../../domain/schemas/admin';
+import type { ZoneImport } from '../../domain/schemas/zones';
 import type { Bounds } from '../../domain/schemas/city';
 import { checkVersion } from '../core/writes/versions';
 import type { Db, Row } from '../db/tables';

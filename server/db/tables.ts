@@ -114,6 +114,8 @@ export interface Tables {
   register: { number: string; name: string; mobile: string | null; address: string | null };
   /** Imports that have saved rows, and have yet to link the consumers whom those prove. */
   unfinishedImports: { id: string; writes: number };
+  /** How a file with these headers was last read, since the same file comes again each month. */
+  importChoices: { headers: string; choice: Json };
   /** One for each consumer whose `link` is `claimed`, with the hydrant that hears it. */
   claims: { seq: Generated<number>; consumerId: string; hydrantId: string | null };
   addresses: {

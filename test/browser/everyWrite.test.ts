@@ -1,15 +1,15 @@
 // Walks every write that the app can make: once with its answer lost, and once with a colleague's change made first.
+import { basename } from 'node:path';
 import { describe, expect, test } from 'vitest';
 import { openLinkedApp, useChromium } from '../support/browser';
 import { routeTable } from '../support/routeTable';
 import { startWorld } from '../support/world';
-import { writes as admin } from '../support/writes/admin';
-import { writes as desk } from '../support/writes/desk';
-import { writes as resident, withoutButton } from '../support/writes/resident';
 
 useChromium();
 
-const areas = { resident, desk, admin };
+const files = import.meta.glob('../support/writes/*.ts', { eager: true });
+const areas = Object.fromEntries(Object.entries(files).map(([path, { writes }]) => [basename(path, '.ts'), writes]));
+const withoutButton = Object.assign({}, ...Object.values(files).map((file) => file.withoutButton));
 /** Reading and waiting write to these, and so does a write that is refused or repeated. */
 const BOOKKEEPING = ['changes', 'quotes', 'lookUps', 'writeKeys', 'jobTurns', 'sessions', 'devices'];
 

@@ -3,7 +3,7 @@ import { isWithin } from '../../../domain/bounds';
 import type { Bounds } from '../../../domain/schemas/city';
 import type { Point } from '../../../domain/schemas/common';
 import { boundsOf, cornersOf, nearestSide, withCorner, type Outline } from '../../utils/geo/outline';
-import { admin } from '../../utils/strings/admin';
+import { zonesText } from '../../utils/strings/zones';
 import { Button } from '../controls/Button';
 import { FieldNote } from '../forms/TextField';
 import { Stack, Wrap } from '../layout/containers';
@@ -24,7 +24,7 @@ interface Props extends Pick<PinMapProps, 'city' | 'areas' | 'marks'> {
 
 /** Draws and edits a zone's outline, on either map. */
 export function ZoneEditor({ value, onChange, isNew, error, ...map }: Props) {
-  const text = admin.zones;
+  const text = zonesText;
   const [history, setHistory] = useState<Outline[]>([]);
   const [chosen, setChosen] = useState<number>();
   const [view, setView] = useState<Bounds>();

@@ -2,6 +2,7 @@ import { getStateFromPath } from '@react-navigation/native';
 import type { ComponentType } from 'react';
 import { useStrings } from '../../components/language/useStrings';
 import { admin } from '../../utils/strings/admin';
+import { zonesText } from '../../utils/strings/zones';
 import { audit } from '../../utils/strings/audit';
 import { Container } from '../navigation/Navigators';
 import { FleetScreen } from '../staff/fleet/FleetScreen';
@@ -84,8 +85,8 @@ export function AdminRoot() {
         <Split.Screen name="Hydrant" component={HydrantScreen} options={{ title: admin.hydrant }} />
         <Split.Screen name="HydrantFleet" component={FleetScreen} options={{ title: admin.hydrants.fleet }} />
         <Split.Screen name="Closure" component={ClosureScreen} options={{ title: admin.closures.one }} />
-        <Split.Screen name="Zone" component={ZoneScreen} options={{ title: admin.zones.one }} />
-        <Split.Screen name="ZoneImport" component={ZoneImportScreen} options={{ title: admin.zones.import }} />
+        <Split.Screen name="Zone" component={ZoneScreen} options={{ title: zonesText.one }} />
+        <Split.Screen name="ZoneImport" component={ZoneImportScreen} options={{ title: zonesText.import }} />
         <Split.Screen name="Tariff" component={TariffScreen} options={{ title: admin.tariffs.one }} />
         <Split.Screen name="StaffMember" component={StaffMemberScreen} options={{ title: admin.staff.one }} />
         <Split.Screen name="AuditEntry" component={AuditEntryScreen} options={{ title: audit.one }} />

@@ -1,5 +1,6 @@
 import type { IconName } from '../../components/graphics/Icon';
 import { admin } from '../../utils/strings/admin';
+import { zonesText } from '../../utils/strings/zones';
 import { audit } from '../../utils/strings/audit';
 import { imports } from '../../utils/strings/imports';
 import { reports } from '../../utils/strings/reports';
@@ -27,7 +28,7 @@ export const sections = {
     panels: ['Hydrant', 'HydrantFleet', 'FleetImport', 'Tanker', 'Driver'],
   },
   Closures: { title: admin.closures.title, icon: 'calendar', panels: ['Closure'] },
-  Zones: { title: admin.zones.title, icon: 'pin', panels: ['Zone', 'ZoneImport'] },
+  Zones: { title: zonesText.title, icon: 'pin', panels: ['Zone', 'ZoneImport'] },
   Tariffs: { title: admin.tariffs.title, icon: 'money', panels: ['Tariff'] },
   Staff: { title: admin.staff.title, icon: 'user', panels: ['StaffMember'] },
   BillingRegister: { title: imports.register.title, icon: 'list', panels: [] },

@@ -1,8 +1,7 @@
 // The writes to the city, the imports, and what a desk does to a consumer's record.
-import { expect } from 'vitest';
 import { MINUTE } from '../../../domain/time';
-import { desktop } from '../browser';
-import { box, pins, tariff, zone } from '../city';
+import { asAdmin, holds, wardZone } from '../adminScenes';
+import { pins, tariff } from '../city';
 import { wrongCodes } from '../codes';
 
 const SOMEONE_ELSE = /Someone else/;
@@ -22,11 +21,6 @@ async function typeAll(app, fields) {
   for (const [label, value] of fields) await app.type(label, value);
 }
 
-async function chooseFile(app, name, text) {
-  const [chooser] = await Promise.all([app.page.waitForEvent('filechooser'), app.tap('Choose a file')]);
-  await chooser.setFiles({ name, buffer: Buffer.from(text), mimeType: 'application/octet-stream' });
-}
-
 /** Opens the question whose button makes the write. */
 const opens = (button) => async (app) => {
   await app.tap(button);
@@ -34,14 +28,6 @@ const opens = (button) => async (app) => {
 };
 /** The screen shows the outcome by itself, so nothing is tried again. */
 const waits = async () => {};
-
-/** An admin at a desk, with a colleague. `prepare` gives the rest of the scene. */
-const asAdmin = (prepare) => async (world) => {
-  const as = await world.admin();
-  const other = await world.admin(world.newMobile(), 'Deputy');
-  const scene = typeof prepare === 'string' ? { path: prepare } : await prepare(world, other);
-  return { as, other, options: desktop, ...scene };
-};
 
 /** There a form hides its list, which so shows only once the form has closed. */
 const onPhone = (path) => asAdmin(() => ({ path, options: {} }));
@@ -53,15 +39,7 @@ const onAdded = (path, body, screen) =>
     return { id, path: `${screen}?id=${id}` };
   });
 
-const column = async (world, table, name) => (await world.rows(table)).map((row) => row[name]);
-const holds =
-  (table, name, values) =>
-  async ({ world }) =>
-    expect(await column(world, table, name)).toEqual(expect.arrayContaining(values));
-
 const landhi = { code: 'landhi', name: 'Landhi', ...pins.outskirts, zoneIds: [], dailyCapacity: 50 };
-const ward = (name) => zone(name, box(67.3, 25.1, 67.4, 25.2));
-const wardZone = (name) => ({ name, shape: ward(name).geometry });
 const rise = (more) => tariff({ hydrantId: 'nipa', baseCharge: 2500, effectiveFrom: '2027-01-10', ...more });
 const eid = { from: '2027-01-09', to: '2027-01-09', notice: 'Closed for Eid' };
 const nightDesk = { name: 'Night desk', mobile: '0300 7770000', role: 'staff', hydrantId: 'nipa' };
@@ -238,43 +216,6 @@ const city = [
   },
 ];
 
-const imports = [
-  {
-    route: 'POST /zones/import',
-    setUp: asAdmin('import-zones'),
-    fillIn: (app) =>
-      chooseFile(app, 'wards.geojson', JSON.stringify({ type: 'FeatureCollection', features: [ward('Ward 7')] })),
-    button: 'Import',
-    done: /1 added|1 unchanged/,
-    colleague: {
-      change: ({ other }) => other.ok('POST', '/zones', wardZone('Ward 8')),
-      kept: holds('zones', 'name', ['Ward 7', 'Ward 8']),
-    },
-  },
-  {
-    route: 'POST /register/import',
-    setUp: asAdmin('register'),
-    fillIn: (app) => chooseFile(app, 'register.csv', 'Consumer No,Name\n001,Ali'),
-    button: 'Import 1 row',
-    done: 'Imported: ',
-    colleague: {
-      change: ({ other }) => other.ok('POST', '/register/import', 'Consumer No,Name\n002,Sara'),
-      kept: holds('register', 'name', ['Ali', 'Sara']),
-    },
-  },
-  {
-    route: 'POST /fleet/import',
-    setUp: asAdmin('import-fleet?hydrantId=nipa'),
-    fillIn: (app) => chooseFile(app, 'fleet.csv', 'Plate,Size,Driver,Phone\nJU-1,1000,Gul Khan,03001234567'),
-    button: 'Import 1 row',
-    done: 'Imported: ',
-    colleague: {
-      change: ({ other }) => other.ok('POST', '/fleet/tankers', { plateNo: 'JU-2', size: 1000, hydrantId: 'nipa' }),
-      kept: holds('tankers', 'plateNo', ['JU-1', 'JU-2']),
-    },
-  },
-];
-
 /** An admin on a consumer's record. `prepare` may change the consumer first. */
 const onConsumer = ({ screen = '', prepare } = {}) =>
   asAdmin(async (world, other) => {
@@ -422,4 +363,4 @@ const complaints = [
   },
 ];
 
-export const writes = [...city, ...imports, ...consumers, ...complaints];
+export const writes = [...city, ...consumers, ...complaints];

@@ -1,5 +1,6 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
-import type { Coverage, Zone, ZoneImport, ZoneImportInput, ZoneInput } from '../../../../domain/schemas/admin';
+import type { Coverage } from '../../../../domain/schemas/admin';
+import type { Zone, ZoneImport, ZoneImportInput, ZoneInput } from '../../../../domain/schemas/zones';
 import type { Point } from '../../../../domain/schemas/common';
 import { MINUTE } from '../../../../domain/time';
 import { api } from '../../api/client';

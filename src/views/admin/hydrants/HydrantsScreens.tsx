@@ -13,6 +13,7 @@ import { useZones } from '../../../store/queries/admin/zones';
 import { useCity } from '../../../store/queries/city';
 import { periodsUpTo } from '../../../utils/format/reports';
 import { admin } from '../../../utils/strings/admin';
+import { zonesText } from '../../../utils/strings/zones';
 import { useOpen } from '../../navigation/panels';
 import { OnlineButton } from '../../shared/page/OnlineButton';
 import { TablePage } from '../../staff/lists/TablePage';
@@ -32,7 +33,7 @@ function NoHydrants() {
   const open = useOpen();
   return (
     <EmptyState picture="drop" title={admin.overview.none} body={admin.overview.noneBody}>
-      <Button kind="secondary" label={admin.zones.draw} onPress={() => open('Zone')} />
+      <Button kind="secondary" label={zonesText.draw} onPress={() => open('Zone')} />
     </EmptyState>
   );
 }

@@ -1,19 +1,19 @@
 import { useState } from 'react';
 import { limits } from '../../../../domain/limits';
-import type { ZoneImport } from '../../../../domain/schemas/admin';
+import type { ZoneImport } from '../../../../domain/schemas/zones';
 import { Button } from '../../../components/controls/Button';
 import { Notice } from '../../../components/feedback/Notice';
 import { TextField } from '../../../components/forms/TextField';
 import { Text } from '../../../components/theme/Text';
 import { pickFile, type PickedFile } from '../../../store/device/files';
 import { useImportZones } from '../../../store/queries/admin/zones';
-import { admin } from '../../../utils/strings/admin';
+import { zonesText } from '../../../utils/strings/zones';
 import { OnlineButton } from '../../shared/page/OnlineButton';
 import { Page } from '../../shared/page/Page';
 import { useAction } from '../../shared/page/useAction';
 
 export function ZoneImportScreen() {
-  const text = admin.zones;
+  const text = zonesText;
   const action = useAction();
   const send = useImportZones();
   const [file, setFile] = useState<PickedFile>();

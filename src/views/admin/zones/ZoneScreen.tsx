@@ -1,12 +1,13 @@
 import { useMemo } from 'react';
 import { fields } from '../../../../domain/fields';
-import type { Zone } from '../../../../domain/schemas/admin';
+import type { Zone } from '../../../../domain/schemas/zones';
 import { Controlled } from '../../../components/forms/Controlled';
 import { FormField } from '../../../components/forms/FormField';
 import { ZoneEditor } from '../../../components/map/ZoneEditor';
 import { useDeleteZone, useSaveZone, useZones } from '../../../store/queries/admin/zones';
 import { fromCoordinates, toCoordinates } from '../../../utils/geo/outline';
 import { admin } from '../../../utils/strings/admin';
+import { zonesText } from '../../../utils/strings/zones';
 import type { ScreenProps } from '../../navigation/routes';
 import { useSaveForm } from '../../shared/forms/useSaveForm';
 import { Page } from '../../shared/page/Page';
@@ -15,7 +16,7 @@ import { SaveOrRemove } from '../shared/SaveOrRemove';
 import { useCityLayers } from '../shared/useCityLayers';
 
 function ZoneForm({ navigation, saved }: ScreenProps<'Zone'> & { saved?: Zone }) {
-  const text = admin.zones;
+  const text = zonesText;
   const layers = useCityLayers(saved?.id);
   const write = useSaveZone(saved);
   const remove = useDeleteZone();

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { Zone } from '../../../../domain/schemas/admin';
+import type { Zone } from '../../../../domain/schemas/zones';
 import type { Point } from '../../../../domain/schemas/common';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { Notice } from '../../../components/feedback/Notice';
@@ -11,6 +11,7 @@ import { useHydrants } from '../../../store/queries/admin/hydrants';
 import { useCoverage, useZones } from '../../../store/queries/admin/zones';
 import { useMoney } from '../../../store/queries/city';
 import { admin } from '../../../utils/strings/admin';
+import { zonesText } from '../../../utils/strings/zones';
 import { useOpen } from '../../navigation/panels';
 import { errorText } from '../../shared/page/errorText';
 import { OnlineButton } from '../../shared/page/OnlineButton';
@@ -18,7 +19,7 @@ import { useSize } from '../../shared/requests/useSize';
 import { TablePage } from '../../staff/lists/TablePage';
 import { useCityLayers } from '../shared/useCityLayers';
 
-const text = admin.zones;
+const text = zonesText;
 
 /** Every zone, and what a resident at a tapped pin would be offered. */
 function CoverageMap() {

@@ -1,0 +1,25 @@
+import { expect } from 'vitest';
+import { desktop } from './browser';
+import { box, zone } from './city';
+
+export async function chooseFile(app, name, text) {
+  const [chooser] = await Promise.all([app.page.waitForEvent('filechooser'), app.tap('Choose a file')]);
+  await chooser.setFiles({ name, buffer: Buffer.from(text), mimeType: 'application/octet-stream' });
+}
+
+/** An admin at a desk, with a colleague. `prepare` gives the rest of the scene. */
+export const asAdmin = (prepare) => async (world) => {
+  const as = await world.admin();
+  const other = await world.admin(world.newMobile(), 'Deputy');
+  const scene = typeof prepare === 'string' ? { path: prepare } : await prepare(world, other);
+  return { as, other, options: desktop, ...scene };
+};
+
+export const column = async (world, table, name) => (await world.rows(table)).map((row) => row[name]);
+export const holds =
+  (table, name, values) =>
+  async ({ world }) =>
+    expect(await column(world, table, name)).toEqual(expect.arrayContaining(values));
+
+export const ward = (name) => zone(name, box(67.3, 25.1, 67.4, 25.2));
+export const wardZone = (name) => ({ name, shape: ward(name).geometry });
