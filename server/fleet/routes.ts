@@ -1,12 +1,10 @@
 import { HydrantQuery, IdParams, patchOf } from '../../domain/schemas/common';
 import { Driver, DriverInput, Fleet, Tanker, TankerInput } from '../../domain/schemas/fleet';
-import { ImportQuery, ImportReport } from '../../domain/schemas/imports';
 import { needs, viewerOf } from '../core/access/callers';
 import { attemptOf, created, createSchema } from '../core/api/creates';
 import type { Routes } from '../core/api/routes';
-import { importBody, withUploads } from '../core/api/uploads';
 import { addDriver, addTanker, readFleet, updateDriver, updateTanker } from './fleet';
-import { fleetImport } from './import';
+import { fleetImportRoutes } from './importRoutes';
 
 export const fleetRoutes: Routes = (app, ctx) => {
   app.get(
@@ -15,16 +13,7 @@ export const fleetRoutes: Routes = (app, ctx) => {
     (call) => readFleet(ctx, viewerOf(call), call.query.hydrantId),
   );
 
-  withUploads(app, (uploads) =>
-    uploads.post(
-      '/fleet/import',
-      {
-        config: needs('fleet.edit'),
-        schema: { querystring: ImportQuery.extend(HydrantQuery.shape), response: { 200: ImportReport } },
-      },
-      async (call) => importBody(call, fleetImport(ctx, viewerOf(call), call.query.hydrantId)),
-    ),
-  );
+  fleetImportRoutes(app, ctx);
 
   app.post(
     '/fleet/tankers',
