@@ -31,6 +31,7 @@ const serverOrder = [
   ...[
     'outbox',
     'auth',
+    'line',
     'consumers',
     'register',
     'quotes',
@@ -38,6 +39,9 @@ const serverOrder = [
     'complaints',
     'reports',
     'requests',
+    'waitlist',
+    'keys',
+    'metrics',
     'changes',
     'city',
     'cityFile',

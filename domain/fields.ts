@@ -68,6 +68,8 @@ function digits(count: number, problem: FieldProblem): FieldRule {
 
 const cleanNumber = (typed: string): string => compactNumber(cleanLine(typed)).toUpperCase();
 
+const shortCode = text('hydrantCode', 1, 40, (typed) => cleanLine(typed).toLowerCase());
+
 const helplineText = text('helpline', 0, 40, (typed) => asciiDigits(cleanLine(typed)));
 
 /** Residents dial it, so it needs a number. Only admins set it, and they are told in English. */
@@ -98,7 +100,8 @@ export const fields = {
   deliveryCode: digits(limits.deliveryCodeDigits, (words) => words.deliveryCode(limits.deliveryCodeDigits)),
   totp: digits(6, (words) => words.totp),
   notice: text('notice', 1, 200),
-  hydrantCode: text('hydrantCode', 1, 40, (typed) => cleanLine(typed).toLowerCase()),
+  hydrantCode: shortCode,
+  classCode: shortCode,
   currency: text('currency', 1, 8),
   utility: text('name', 0, 80),
   helpline,

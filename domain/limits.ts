@@ -29,7 +29,13 @@ export const limits = {
   complaintsPerDay: 3,
   /** A consumer's, on one complaint. Lists carry whole threads, so one endless thread would slow the hydrant's list. */
   replies: 50,
+  /** A consumer's, of one request. Each can cost a text to its driver. */
+  corrections: 5,
   daysAhead: 7,
+  classes: 20,
+  /** The longest ration, and for how long a ration or a suspension outlasts its account. */
+  holdDays: 365,
+  waitlistDays: 14,
   codeDigits: 6,
   codeMinutes: 10,
   resendSeconds: 60,
@@ -37,7 +43,7 @@ export const limits = {
   reportDays: 31,
   autoCloseHours: 24,
   reopenDays: 7,
-  /** For how long a request that closed by itself can still be reported as not received. */
+  /** For how long a request that closed by itself, or that staff confirmed, can still be reported as not received. */
   disputeDays: 7,
   /** An estimated distance is the straight line times this. */
   detourFactor: 1.3,

@@ -3,18 +3,25 @@ import type { Tariff } from './schemas/request';
 
 type Price = Record<'baseCharge' | 'transportCharge' | 'perKm' | 'minKm', number>;
 
-type Dated = Pick<Tariff, 'tankerSize' | 'effectiveFrom'> & { withdrawn: number | boolean };
+type Dated = Pick<Tariff, 'tankerSize' | 'effectiveFrom'> & { withdrawn: number | boolean; class?: string | null };
 
-/** For each size that has one, the newest tariff that has started. Smallest first. */
+/** For each size and class that has one, the newest tariff that has started. Smallest first. */
 export function startedTariffs<T extends Dated>(tariffs: T[], today: string): T[] {
   const started = tariffs.filter(({ effectiveFrom }) => effectiveFrom <= today);
-  const isReplaced = (old: T) =>
-    started.some((next) => next.tankerSize === old.tankerSize && next.effectiveFrom > old.effectiveFrom);
-  return started.filter((tariff) => !isReplaced(tariff)).sort((a, b) => a.tankerSize - b.tankerSize);
+  const replaces = (next: T, old: T): boolean =>
+    next.tankerSize === old.tankerSize &&
+    (next.class ?? null) === (old.class ?? null) &&
+    next.effectiveFrom > old.effectiveFrom;
+  return started
+    .filter((tariff) => !started.some((next) => replaces(next, tariff)))
+    .sort((a, b) => a.tankerSize - b.tankerSize);
 }
 
-export function tariffsInForce<T extends Dated>(tariffs: T[], today: string): T[] {
-  return startedTariffs(tariffs, today).filter(({ withdrawn }) => !withdrawn);
+/** What a class is offered: for each size its own tariff, or else the one that names no class. */
+export function tariffsInForce<T extends Dated>(tariffs: T[], today: string, classCode: string): T[] {
+  const inForce = startedTariffs(tariffs, today).filter(({ withdrawn }) => !withdrawn);
+  const hasOwn = (size: number): boolean => inForce.some((one) => one.class === classCode && one.tankerSize === size);
+  return inForce.filter((tariff) => (tariff.class ? tariff.class === classCode : !hasOwn(tariff.tankerSize)));
 }
 
 /** Worked in whole metres, so that an exact half rounds up and never falls just short. */

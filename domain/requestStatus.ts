@@ -19,7 +19,7 @@ export interface Transition {
   from: readonly RequestStatus[];
   /** Also allowed on a dispatched request that is overdue, so that no household is stuck with it. */
   whenOverdue?: true;
-  /** Also allowed for some days on one that closed by itself, whose consumer may have had no text. */
+  /** Also allowed for some days on one that closed with no word of its consumer's own: by itself, or through staff. */
   whenUnanswered?: true;
   /** Also allowed on one that was marked delivered with no code. */
   whenUnproven?: true;
@@ -46,6 +46,8 @@ const table = {
     closeReason: 'disputed',
   },
   postpone: { from: ['pending', 'accepted'] },
+  correct: { from: ['pending', 'accepted', 'dispatched'] },
+  urgent: { from: ['pending', 'accepted'] },
   reassign: { from: ['pending', 'accepted', 'dispatched'], to: 'pending' },
   autoClose: { from: ['delivered'], to: 'closed', closeReason: 'auto' },
   close: { from: openStatuses, to: 'closed', closeReason: 'admin' },
@@ -55,19 +57,25 @@ export type RequestAction = keyof typeof table;
 export const transitions: Record<RequestAction, Transition> = table;
 export const requestActions = Object.keys(table) as RequestAction[];
 
+/** The consumer's own actions, which staff take only by naming them. */
+export const callerActions: readonly RequestAction[] = ['cancel', 'confirm', 'dispute'];
+
 export const OVERDUE_AFTER = 6 * HOUR;
 
 /** What can be done to the request now, by one role or another. */
 export function possibleActions(
-  request: { status: RequestStatus; closeReason: CloseReason | null; proven: number } & Record<
-    'dispatchedAt' | 'closedAt',
-    number | null
-  >,
+  request: {
+    status: RequestStatus;
+    closeReason: CloseReason | null;
+    proven: number;
+    confirmedByStaff: number;
+  } & Record<'dispatchedAt' | 'closedAt', number | null>,
   now: number,
 ): RequestAction[] {
   const { status, closeReason, dispatchedAt, closedAt } = request;
   const isOverdue = status === 'dispatched' && dispatchedAt !== null && now - dispatchedAt >= OVERDUE_AFTER;
-  const isUnanswered = closeReason === 'auto' && closedAt !== null && now - closedAt < limits.disputeDays * DAY;
+  const isUnheard = closeReason === 'auto' || (closeReason === 'confirmed' && request.confirmedByStaff === 1);
+  const isUnanswered = isUnheard && closedAt !== null && now - closedAt < limits.disputeDays * DAY;
   const isUnproven = status === 'delivered' && !request.proven;
   return requestActions.filter((action) => {
     const { from, whenOverdue, whenUnanswered, whenUnproven } = transitions[action];

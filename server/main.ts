@@ -5,6 +5,7 @@ import { optional, typed } from '../domain/schemas/common';
 import { version } from '../package.json';
 import { addImportCommands } from './app/importCommands';
 import { databaseUrl, inCity, withDatabase } from './app/inCity';
+import { addKeyCommands } from './app/keyCommands';
 import { qrCode } from './app/qrCode';
 import { recoverFromRestore } from './app/restored';
 import { issueStaffCode, unlock } from './auth/codes';
@@ -101,6 +102,7 @@ program
     }),
   );
 
+addKeyCommands(program);
 addImportCommands(program);
 
 program

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { fields } from '../fields';
 import { languages } from '../words';
 import {
+  CalendarDate,
   Id,
   ListQuery,
   numeric,
@@ -14,8 +15,9 @@ import {
   typed,
   Version,
 } from './common';
+import { WaitlistEntry } from './waitlist';
 
-export const Role = z.enum(['consumer', 'staff', 'admin', 'unregistered', 'choosing']);
+export const Role = z.enum(['consumer', 'staff', 'agent', 'auditor', 'admin', 'tracker', 'unregistered', 'choosing']);
 export type Role = z.infer<typeof Role>;
 
 export const CodeInput = z.object({
@@ -25,7 +27,7 @@ export const CodeInput = z.object({
 export type CodeInput = z.infer<typeof CodeInput>;
 export const VerifyInput = CodeInput.extend({
   code: typed(fields.code),
-  totp: optional(typed(fields.totp)).describe("An admin's second factor."),
+  totp: optional(typed(fields.totp)).describe("An admin's or auditor's second factor."),
   retryKey: optional(z.string().min(20).max(100)).describe(
     'Random, and kept to itself by the sender. The same code with the same key gives the same session again.',
   ),
@@ -95,6 +97,7 @@ export const ConsumerPatch = patchOf(
     defaultAddressId: Id,
     existingConsumerNo: typed(fields.existingConsumerNo).nullable(),
     mobile: typed(fields.mobile).describe('Only an admin changes it.'),
+    class: typed(fields.classCode).nullable().describe('Only an admin gives one. Null undoes that.'),
   }),
 );
 export type ConsumerPatch = z.infer<typeof ConsumerPatch>;
@@ -116,6 +119,7 @@ export const Consumer = ConsumerContact.extend({
   id: z.string(),
   version: Version,
   defaultAddressId: z.string(),
+  class: z.string(),
   createdAt: Timestamp,
 });
 export type Consumer = z.infer<typeof Consumer>;
@@ -128,7 +132,29 @@ export const RegisterRow = z.object({
 });
 export type RegisterRow = z.infer<typeof RegisterRow>;
 
+export const SuspensionInput = Seen.extend({
+  reason: typed(fields.reason),
+  until: optional(CalendarDate).describe('Its last day. With none, it lasts until it is lifted.'),
+});
+export type SuspensionInput = z.infer<typeof SuspensionInput>;
+
+export const Suspension = z.object({
+  reason: z.string().describe('Empty where it comes from an account that was deleted.'),
+  until: CalendarDate.nullable(),
+});
+export type Suspension = z.infer<typeof Suspension>;
+
+/** What stands between a consumer and their next booking. */
+export const Entitlement = z.object({
+  nextDate: CalendarDate.nullable().describe('The first day that their ration allows, while that is still to come.'),
+  suspension: Suspension.nullable(),
+  waiting: WaitlistEntry.nullable(),
+});
+export type Entitlement = z.infer<typeof Entitlement>;
+
 export const ConsumerRecord = Consumer.extend({
+  ...Entitlement.shape,
+  givenClass: z.string().nullable().describe('The one that an admin gave.'),
   usesApp: z.boolean().describe('False for a caller who has never signed in.'),
   language: z.enum(languages),
   isDeleted: z.boolean(),
@@ -172,11 +198,12 @@ export const Me = z.object({
     .optional()
     .describe('For staff and admins, while the provider is taking no texts.'),
   consumer: Consumer.optional(),
+  ...Entitlement.partial().shape,
   matches: z.array(Match).optional().describe('Where the mobile has several.'),
   opened: z.array(Opened).optional().describe('Those of `matches` that this session has had open.'),
   row: RegisterRow.optional().describe('The row that registering will link.'),
   staff: z
-    .object({ id: z.string(), name: z.string(), hydrant: HydrantRef.optional().describe('An admin has none.') })
+    .object({ id: z.string(), name: z.string(), hydrant: HydrantRef.optional().describe('Only a clerk has one.') })
     .optional(),
 });
 export type Me = z.infer<typeof Me>;

@@ -18,6 +18,7 @@ import {
   typed,
   Version,
 } from './common';
+import { Demand } from './report';
 import { Charge, Tariff } from './request';
 
 const record = { id: z.string(), version: Version };
@@ -25,6 +26,17 @@ const whole = numeric(z.int('Enter a whole number.').min(0, 'It must not be nega
 const km = numeric(z.number('Enter a distance.').min(0, 'It must not be negative.').max(10_000, 'That is too large.'));
 const degrees = (most: number) => numeric(z.number('Set the pin on the map.').min(-most).max(most));
 export const PinInput = z.object({ lat: degrees(90), lng: degrees(180) });
+
+const notDays = `Enter 0 to ${limits.holdDays} days.`;
+export const DaysBetween = z.int(notDays).min(0, notDays).max(limits.holdDays, notDays);
+
+const ClassInput = z.object({
+  code: typed(fields.classCode),
+  name: typed(fields.name),
+  daysBetween: optional(numeric(DaysBetween)),
+  urgent: optional(z.boolean()),
+});
+export type ClassInput = z.infer<typeof ClassInput>;
 
 export const DetailsPatch = patchOf(
   z.object({
@@ -35,6 +47,7 @@ export const DetailsPatch = patchOf(
     helpline: typed(fields.helpline).nullable(),
     utility: typed(fields.utility).nullable(),
     languages: Languages,
+    classes: z.array(ClassInput).describe('The whole list. The first is the default.'),
     bounds: z.object({
       south: degrees(90),
       west: degrees(180),
@@ -76,9 +89,12 @@ export const Coverage = z.object({
 export type Coverage = z.infer<typeof Coverage>;
 
 export const TariffInput = Seen.extend({
-  id: optional(Id).describe('A scheduled tariff that moves to this hydrant, size and day. `version` is then its own.'),
+  id: optional(Id).describe(
+    'A scheduled tariff that moves to this hydrant, size, class and day. `version` is then its own.',
+  ),
   hydrantId: Id,
   tankerSize: numeric(Size),
+  class: optional(typed(fields.classCode)).describe('With none, it serves each class that has no tariff of its own.'),
   effectiveFrom: CalendarDate,
   baseCharge: optional(whole),
   perKm: optional(whole),
@@ -91,6 +107,7 @@ export type TariffInput = z.infer<typeof TariffInput>;
 export const StoredTariff = Tariff.extend({
   ...record,
   hydrantId: z.string(),
+  class: z.string().nullable(),
   withdrawn: z.boolean(),
   state: z.enum(['in_force', 'scheduled', 'past']),
 });
@@ -113,7 +130,8 @@ export const Closure = z.object({
 });
 export type Closure = z.infer<typeof Closure>;
 
-const StaffRole = z.enum(['staff', 'admin']);
+export const StaffRole = z.enum(['staff', 'agent', 'auditor', 'admin']);
+export type StaffRole = z.infer<typeof StaffRole>;
 
 export const StaffInput = z.object({
   name: typed(fields.name),
@@ -125,7 +143,7 @@ export const StaffInput = z.object({
 export type StaffInput = z.infer<typeof StaffInput>;
 
 export const StaffPatch = patchOf(StaffInput).extend({
-  resetTotp: z.boolean().optional().describe('Gives an admin a new second factor.'),
+  resetTotp: z.boolean().optional().describe('Gives an admin or auditor a new second factor.'),
 });
 export type StaffPatch = z.infer<typeof StaffPatch>;
 
@@ -159,6 +177,7 @@ export const HydrantLoad = z.object({
   bookedToday: z.int(),
   openRequests: z.int(),
   lateRequests: z.int(),
+  ...Demand.shape,
   disputes: z.int().describe('Among the trips of the last 7 days, today included.'),
   openComplaints: z.int(),
   reopenedComplaints: z.int().describe('Those of the open ones that a consumer has reopened.'),
@@ -171,7 +190,7 @@ const Values = z.record(z.string(), z.unknown()).nullable();
 export const AuditEntry = z.object({
   ...record,
   at: Timestamp,
-  by: z.enum(['admin', 'staff', 'command']),
+  by: z.enum([...StaffRole.options, 'command']),
   staffName: z.string().nullable(),
   kind: z.enum([
     'city',
@@ -187,6 +206,7 @@ export const AuditEntry = z.object({
     'signIn',
     'consumer',
     'register',
+    'key',
   ]),
   recordId: z.string(),
   label: z.string(),

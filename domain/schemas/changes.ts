@@ -10,6 +10,7 @@ export const changeKinds = [
   'consumers',
   'me',
   'audit',
+  'waitlist',
 ] as const;
 export type ChangeKind = (typeof changeKinds)[number];
 
@@ -39,7 +40,9 @@ export const Changes = z.object({
       ids: z
         .array(z.string())
         .optional()
-        .describe("Absent where they are more than a page. A text's is its request's."),
+        .describe(
+          "Absent where they are more than a page, and for an agent. A text's is its request's, and a waiting list's the consumer's.",
+        ),
     }),
   ),
 });

@@ -15,6 +15,14 @@ export const Languages = z
   .min(1, 'Choose at least one language.')
   .overwrite((listed) => [...new Set(listed)]);
 
+export const ConsumerClass = z.object({
+  code: z.string(),
+  name: z.string(),
+  daysBetween: z.int().describe("From a consumer's last trip to the first day that they can book."),
+  urgent: z.boolean().describe('Its requests come first, and are booked past a full day.'),
+});
+export type ConsumerClass = z.infer<typeof ConsumerClass>;
+
 export const CityQuery = z.object({
   brief: optional(z.stringbool()).describe('Leaves `places`, `zones` and `hydrants` empty.'),
 });
@@ -33,6 +41,7 @@ export const CityInfo = z.object({
   helpline: z.string().nullable(),
   utility: z.string().nullable(),
   languages: Languages,
+  classes: z.array(ConsumerClass).describe('The first is the default. There is always one.'),
   bounds: Bounds,
   places: z.array(Place),
   zones: z.array(z.object({ name: z.string(), outlines: z.array(z.array(Point)) })).describe('Thinned, for drawing.'),

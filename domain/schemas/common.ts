@@ -91,6 +91,7 @@ export const ErrorBody = z.object({
   field: z.string().optional().describe('The input at fault, as a dotted path.'),
   retryAfter: z.int().optional().describe('Seconds to wait, as in the Retry-After header.'),
   version: z.int().optional().describe("The record's version, where its state is why the call was refused."),
+  nextDate: CalendarDate.optional().describe('With `too_soon`: the first day that can be booked.'),
   savedId: z.string().optional().describe('What an earlier try saved, where this one differs from it.'),
 });
 export type ErrorBody = z.infer<typeof ErrorBody>;

@@ -11,8 +11,11 @@ export const ComplaintInput = ForConsumer.extend({
 });
 export type ComplaintInput = z.infer<typeof ComplaintInput>;
 
-export const ReplyInput = Seen.extend({ text: typed(fields.reply) });
-export const ReopenInput = Seen.extend({ text: optional(typed(fields.reply)) });
+export const ResolveInput = Seen.extend({ text: typed(fields.reply) });
+export const ReplyInput = ResolveInput.extend({
+  consumerId: optional(Id).describe("From staff: these are the caller's words, and not the hydrant's answer."),
+});
+export const ReopenInput = Seen.extend({ ...ForConsumer.shape, text: optional(typed(fields.reply)) });
 
 export const ComplaintMoveInput = Seen.extend({ hydrantId: Id });
 
@@ -20,7 +23,13 @@ export const ReadInput = z.object({ version: z.int().describe('The version that 
 
 const IsNew = z.boolean().describe("The caller's side has not read it. An admin is told of the hydrant's.");
 
-export const Reply = z.object({ by: z.enum(['consumer', 'staff']), text: z.string(), at: Timestamp, isNew: IsNew });
+export const Reply = z.object({
+  by: z.enum(['consumer', 'staff']),
+  text: z.string(),
+  at: Timestamp,
+  isNew: IsNew,
+  takenBy: z.string().optional().describe("For staff only: who wrote down a caller's words."),
+});
 export type Reply = z.infer<typeof Reply>;
 
 export const Complaint = z.object({
@@ -41,6 +50,14 @@ export const Complaint = z.object({
   resolvedAt: Timestamp.nullable(),
   reopenedAt: Timestamp.nullable(),
   actions: z.array(z.enum(complaintActions)).describe('What the caller may do now.'),
+  callerActions: z
+    .array(z.enum(complaintActions))
+    .optional()
+    .describe('For staff: what they may do by sending `consumerId`.'),
+  textFrames: z
+    .object({ reply: z.string(), resolve: z.string() })
+    .optional()
+    .describe('For staff, where the consumer has no app: the words that are texted around an answer.'),
   filedBy: z.string().optional().describe('For staff only: the clerk who filed it for a caller.'),
   consumer: ConsumerContact.optional().describe('For staff only.'),
 });

@@ -3,7 +3,9 @@ import { fields } from '../fields';
 import { languages } from '../words';
 import { Id, numeric, optional, Size, typed, Version } from './common';
 
-const hydrantId = optional(Id).describe('An admin must say whose fleet a new member joins.');
+const hydrantId = optional(Id).describe(
+  'An admin must say whose fleet a new member joins, and can move one to another.',
+);
 
 export const TankerInput = z.object({
   plateNo: typed(fields.plateNo),

@@ -13,6 +13,13 @@ export const ReportQuery = HydrantQuery.extend({
 });
 export type ReportQuery = z.infer<typeof ReportQuery>;
 
+/** A waiting list as it is now. */
+export const Demand = z.object({
+  waiting: z.int().describe('How many are on the waiting list now.'),
+  longestWaitHours: z.int().nullable().describe('For how long the first of them has waited.'),
+});
+export type Demand = z.infer<typeof Demand>;
+
 export const ReportRow = z.object({
   key: z.string().describe('A date, or the id of a hydrant, driver or clerk.'),
   name: z.string(),
@@ -23,6 +30,7 @@ export const ReportRow = z.object({
   medianHours: z.number().nullable().describe('From booking to delivery, to a tenth.'),
   booked: z.int().optional().describe('By day or hydrant: bookings made on these days.'),
   rejected: z.int().optional(),
+  ...Demand.partial().shape,
 });
 export type ReportRow = z.infer<typeof ReportRow>;
 

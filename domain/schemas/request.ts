@@ -4,7 +4,7 @@ import { fields } from '../fields';
 import { limits } from '../limits';
 import { closeReasons, parties, requestActions, requestStatuses } from '../requestStatus';
 import { ConsumerContact, ForConsumer, HydrantRef } from './account';
-import { figures } from './report';
+import { Demand, figures } from './report';
 import { BookableDay } from './city';
 import {
   CalendarDate,
@@ -47,11 +47,15 @@ export const TariffQuery = HydrantQuery.extend({
 export const QuoteInput = ForConsumer.extend({ addressId: Id, tankerSize: numeric(Size) });
 export type QuoteInput = z.infer<typeof QuoteInput>;
 
-export const Day = BookableDay.extend({ state: z.enum(['open', 'full', 'closed']), notice: z.string().optional() });
+export const Day = BookableDay.extend({
+  state: z.enum(['open', 'full', 'closed', 'too_soon']),
+  notice: z.string().optional(),
+});
 export type Day = z.infer<typeof Day>;
 
 export const Quote = Charge.extend({
   quoteId: z.string(),
+  class: z.string(),
   hydrant: HydrantRef,
   days: z.array(Day),
   prices: z
@@ -65,7 +69,13 @@ export const BookingInput = ForConsumer.extend({
   preferredDate: CalendarDate,
   slot: z.enum(slots),
   note: optional(typed(fields.note)),
-  anyway: z.boolean().optional().describe("Even if the day is full, where the consumer's `mayBookAnyway` allows it."),
+  anyway: z
+    .boolean()
+    .optional()
+    .describe(
+      "Even if the day is full, where the consumer's `mayBookAnyway` allows it. An admin's passes a ration too.",
+    ),
+  urgent: optional(typed(fields.reason)).describe('From an admin: why it is urgent.'),
 });
 export type BookingInput = z.infer<typeof BookingInput>;
 
@@ -79,6 +89,7 @@ export const PostponeInput = Seen.extend({
   preferredDate: CalendarDate,
   slot: z.enum(slots),
   reason: optional(typed(fields.reason)).describe('Staff and admins must give it.'),
+  anyway: z.boolean().optional().describe('From an admin: even if the day is full or too soon.'),
 });
 export type PostponeInput = z.infer<typeof PostponeInput>;
 export const CrewInput = Seen.extend({
@@ -89,8 +100,15 @@ export const CrewInput = Seen.extend({
 export const DeliverInput = Seen.extend({ deliveryCode: optional(typed(fields.deliveryCode)) });
 export type DeliverInput = z.infer<typeof DeliverInput>;
 export type CrewInput = z.infer<typeof CrewInput>;
-export const DisputeInput = Seen.extend({ text: optional(typed(fields.complaint)) });
+export const CallerInput = Seen.extend(ForConsumer.shape);
+export const DisputeInput = CallerInput.extend({ text: optional(typed(fields.complaint)) });
 export type DisputeInput = z.infer<typeof DisputeInput>;
+
+export const CorrectionInput = CallerInput.extend({
+  addressText: typed(fields.address).optional(),
+  note: typed(fields.note).optional().describe('An empty one removes it.'),
+});
+export type CorrectionInput = z.infer<typeof CorrectionInput>;
 
 export const CountsQuery = HydrantQuery.extend({
   date: optional(CalendarDate),
@@ -106,6 +124,7 @@ export const QueueCounts = z.object({
   delivered: z.int(),
   late: z.int(),
   unreached: z.int().describe('Those that the list gives for `toCall`.'),
+  ...Demand.shape,
 });
 export type QueueCounts = z.infer<typeof QueueCounts>;
 
@@ -118,7 +137,9 @@ export const RequestQuery = ListQuery.extend({
   clerkId: optional(Id).describe('With `figure`.'),
   from: optional(CalendarDate),
   to: optional(CalendarDate),
-  order: optional(z.enum(['oldest', 'newest', 'due'])).describe('`due` is by delivery day, then oldest first.'),
+  order: optional(z.enum(['oldest', 'newest', 'due'])).describe(
+    '`due` is the line: urgent ones whose day has come, then by delivery day, then oldest first.',
+  ),
   unreached: optional(z.stringbool()).describe('For staff: only the requests that are marked so.'),
   toCall: optional(z.stringbool()).describe(
     `For staff: the unreached that are open, and for ${limits.unreachedDays} days those that staff ended or whose driver was stopped.`,
@@ -136,6 +157,8 @@ export const TankerRequest = z.object({
   ...Point.shape,
   hydrantId: z.string(),
   hydrant: HydrantRef,
+  class: z.string().describe('The one that it was priced for.'),
+  urgent: z.boolean(),
   tankerSize: Size,
   preferredDate: CalendarDate,
   slot: z.enum(slots),
@@ -162,9 +185,15 @@ export const TankerRequest = z.object({
   ahead: z
     .int()
     .optional()
-    .describe("For its consumer while it waits: how many will be served first. Not in a booking's answer."),
+    .describe(
+      "While it waits: how many will be served first. Not in a resident's booking's answer, nor in a list of several consumers' requests.",
+    ),
   deliveryCode: z.string().nullable().optional().describe('For its consumer alone, and null unless it is on the road.'),
   actions: z.array(z.enum(requestActions)).describe('What the caller may do now.'),
+  callerActions: z
+    .array(z.enum(requestActions))
+    .optional()
+    .describe('For staff: what they may do by sending `consumerId`.'),
   consumer: ConsumerContact.optional().describe('For staff only.'),
   unreached: z
     .boolean()
@@ -184,6 +213,12 @@ export const EventDetails = z
     plateNo: z.string(),
     driverName: z.string(),
     anyway: z.boolean(),
+    urgent: z.boolean(),
+    fromWaitlist: z.boolean(),
+    addressText: z.string(),
+    oldAddressText: z.string(),
+    note: z.string(),
+    oldNote: z.string(),
   })
   .partial();
 export type EventDetails = z.infer<typeof EventDetails>;
@@ -198,7 +233,7 @@ export const RequestEvent = z.object({
 export type RequestEvent = z.infer<typeof RequestEvent>;
 
 export const Message = z.object({
-  kind: z.enum([...requestStatuses, 'reassigned', 'postponed', 'recalled', 'late']),
+  kind: z.enum([...requestStatuses, 'reassigned', 'postponed', 'recalled', 'late', 'corrected']),
   status: z.enum(['queued', 'sent', 'failed', 'dropped']),
   attempts: z.int(),
   delivery: z.enum(['unknown', 'delivered', 'undelivered']),

@@ -27,6 +27,7 @@ import { sendError, validatorCompiler } from '../http/errors';
 import { excessIn } from '../http/jsonSize';
 import { serializerCompiler } from '../http/serializer';
 import { serveWebApp } from '../http/web';
+import { keyRoutes } from '../keys/routes';
 import { notificationRoutes } from '../outbox/routes';
 import { quoteRoutes } from '../quotes/routes';
 import { invalid, notFound, Refusal } from '../refusal';
@@ -34,6 +35,7 @@ import { registerRoutes } from '../register/routes';
 import { reportRoutes } from '../reports/routes';
 import { requestRoutes } from '../requests/routes';
 import { tripRoutes } from '../requests/tripRoutes';
+import { waitlistRoutes } from '../waitlist/routes';
 import { meRoutes } from './me';
 
 /** For the whole of a call, its body included. */
@@ -59,6 +61,7 @@ const features = [
   addressRoutes,
   quoteRoutes,
   requestRoutes,
+  waitlistRoutes,
   tripRoutes,
   reportRoutes,
   fleetRoutes,
@@ -69,6 +72,7 @@ const features = [
   tariffRoutes,
   closureRoutes,
   staffRoutes,
+  keyRoutes,
   registerRoutes,
 ];
 

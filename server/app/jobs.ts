@@ -9,6 +9,7 @@ import { sendDuePushes } from '../outbox/pushes';
 import { sendDueTexts } from '../outbox/texts';
 import { closeUnanswered } from '../requests/actions';
 import { notifyLate } from '../requests/lateNotices';
+import { endLapsedEntries, serveWaitlists } from '../waitlist/serve';
 import { purgeExpired } from './purge';
 
 interface Job {
@@ -30,6 +31,8 @@ const jobs: Job[] = [
   { name: 'old texts', every: SECOND / 2, run: eraseOldTexts },
   { name: 'auto-close', every: SECOND, run: closeUnanswered },
   { name: 'late', every: 10 * SECOND, run: notifyLate },
+  { name: 'waiting list', every: SECOND, run: serveWaitlists },
+  { name: 'lapsed entries', every: 5 * SECOND, run: endLapsedEntries },
   { name: 'deadlines', every: 5 * SECOND, run: announceDeadlines },
   { name: 'city', every: SECOND, run: refreshCity },
   { name: 'purge', every: MINUTE, run: purgeExpired },

@@ -24,6 +24,7 @@ export async function purgeExpired({ db, dialect, transact, now }: Context): Pro
     ['locks', 'at', now() - DAY],
     ['lookUps', 'at', now() - HOUR],
     ['guesses', 'expiresAt', now()],
+    ['holds', 'expiresAt', now()],
     ['devices', 'expiresAt', now()],
     ['sessions', 'expiresAt', now()],
     ['quotes', 'expiresAt', now()],

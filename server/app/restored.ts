@@ -10,7 +10,8 @@ const SPARE_NUMBERS = 10_000;
 
 const TO_REDO = [
   'dismissals of staff and administrators, and new second factors',
-  'deletions of accounts',
+  'removals of keys',
+  'suspensions, and deletions of accounts',
   'changes of mobile',
   'sign-outs everywhere',
 ];

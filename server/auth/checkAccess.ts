@@ -1,12 +1,13 @@
 import type { FastifyRequest } from 'fastify';
-import { forbidden, type Session } from '../core/access/actors';
+import { forbidden, type Caller } from '../core/access/actors';
 import { may } from '../core/access/roles';
 import type { Context } from '../core/context';
 import { Refusal } from '../refusal';
+import { findKey } from './apiKeys';
 import { findSession } from './sessions';
 
 /** `Acting-For` names the consumer, or the chosen row, that the caller shows. Another tab may have switched since. */
-function checkActingFor(named: unknown, session: Session): void {
+function checkActingFor(named: unknown, session: Caller): void {
   const own = session.role === 'consumer' ? session.consumerId : 'registerNo' in session && session.registerNo;
   if (named && named !== encodeURIComponent(own || '')) throw new Refusal('switched', (say) => say.signIn.switched);
 }
@@ -15,7 +16,7 @@ export async function checkAccess(ctx: Context, request: FastifyRequest): Promis
   const { access } = request.routeOptions.config;
   if (access === 'public') return;
   const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-  const caller = token && (await findSession(ctx, token));
+  const caller = token && ((await findSession(ctx, token)) ?? (await findKey(ctx, token)));
   if (!caller) throw new Refusal('unauthorized', (say) => say.signInAgain);
   checkActingFor(request.headers['acting-for'], caller);
   if (!may(caller, access)) throw forbidden(caller);

@@ -4,6 +4,7 @@ import type { CodeInput, SignIn, VerifyInput } from '../../domain/schemas/accoun
 import { MINUTE, SECOND } from '../../domain/time';
 import type { Language } from '../../domain/words';
 import type { Actor } from '../core/access/actors';
+import { rightsOf } from '../core/access/roles';
 import type { Context, ServiceContext } from '../core/context';
 import { languageIn } from '../core/loadedCity/language';
 import { requireMobile } from '../core/lookup/mobile';
@@ -145,7 +146,7 @@ export async function verifyCode(ctx: ServiceContext, input: VerifyInput): Promi
 
     // Asked for only after a right code, so that a stranger cannot learn whose mobiles are admins'.
     const { staff } = await accountOf(trx, mobile);
-    if (staff?.role === 'admin') {
+    if (staff && rightsOf(staff).hasSecondFactor) {
       const { totp } = input;
       if (totp === undefined)
         throw new Refusal('totp_required', (say) => say.staff.people.totpRequired, { field: 'totp' });

@@ -1,6 +1,7 @@
 import type { SignIn } from '../../domain/schemas/account';
 import { DAY, HOUR } from '../../domain/time';
 import type { Session } from '../core/access/actors';
+import { rightsOf } from '../core/access/roles';
 import type { Context } from '../core/context';
 import type { Db } from '../db/tables';
 import { accountOf, presentMatches } from './matches';
@@ -23,7 +24,7 @@ export async function openSession(
   const consumerId = role === 'consumer' ? matches.consumers[0]?.id : undefined;
   if (consumerId) await markUsesApp(trx, consumerId);
   const ids = { consumerId, staffId: staff?.id, hydrantId: staff?.hydrantId };
-  const expiresAt = now + (role === 'admin' ? ADMIN_SESSION_LIFE : SESSION_LIFE);
+  const expiresAt = now + (rightsOf({ role }).hasSecondFactor ? ADMIN_SESSION_LIFE : SESSION_LIFE);
   await trx
     .insertInto('sessions')
     .values({ tokenHash: hashToken(token), role, mobile, ...ids, expiresAt })

@@ -1,7 +1,7 @@
 // Triggers write each change to the `changes` table. An app holds a cursor into it, which works in any process.
 import { limits } from '../../domain/limits';
 import type { ChangeKind, Changes } from '../../domain/schemas/changes';
-import { isStaffSide, isViewer, scopeOf, type Caller } from '../core/access/actors';
+import { isStaffSide, isViewer, mayBrowse, scopeOf, type Caller } from '../core/access/actors';
 import type { Context } from '../core/context';
 import { catchUpWith, cityNews, cityStamp } from './cityNews';
 
@@ -35,10 +35,11 @@ export function changesFrom({ db, dialect }: Context, floor: number) {
   return db.selectFrom('changes').where('position', '>=', floor).where('position', '<', dialect.changeLog.end);
 }
 
-function byKind(rows: { kind: ChangeKind; id: string }[]): Changes['changed'] {
+/** An id opens its record, so those who may not browse are told only the kinds. */
+function byKind(rows: { kind: ChangeKind; id: string }[], isNamed: boolean): Changes['changed'] {
   return [...new Set(rows.map(({ kind }) => kind))].map((kind) => {
     const ids = new Set(rows.filter((row) => row.kind === kind).map(({ id }) => id));
-    return { kind, ids: ids.size <= limits.pageRows ? [...ids] : undefined };
+    return { kind, ids: isNamed && ids.size <= limits.pageRows ? [...ids] : undefined };
   });
 }
 
@@ -63,7 +64,7 @@ export async function readChanges(ctx: Context, caller: Caller, typed: string | 
   return {
     cursor: `${horizon}.${rows.filter(({ position }) => position >= horizon).length}.${cityStamp(ctx)}`,
     ...cityNews(ctx, caller, cursor.city),
-    changed: rows.length > cursor.heard ? byKind(rows) : [],
+    changed: rows.length > cursor.heard ? byKind(rows, mayBrowse(caller)) : [],
   };
 }
 

@@ -26,9 +26,9 @@ async function passedBetween(db: Reader, since: number, now: number) {
     .where('hydrantId', 'in', hydrantsIn(db, undefined))
     .where('status', '=', 'dispatched')
     .where(passed('dispatchedAt', OVERDUE_AFTER));
-  const pastDispute = requests
-    .where('closeReason', '=', sql.lit('auto'))
-    .where(passed('closedAt', limits.disputeDays * DAY));
+  const weekOld = requests.where(passed('closedAt', limits.disputeDays * DAY));
+  const unanswered = weekOld.where('closeReason', '=', sql.lit('auto'));
+  const confirmedByStaff = weekOld.where('confirmedByStaff', '=', sql.lit(1));
   const pastReopening = db
     .selectFrom('complaints')
     .select(named('complaints'))
@@ -45,7 +45,7 @@ async function passedBetween(db: Reader, since: number, now: number) {
   const lockedOrFreed = await db.selectFrom('consumers').select('id').where('mobile', 'in', mobiles).execute();
 
   return [
-    ...(await overdue.unionAll(pastDispute).unionAll(pastReopening).execute()),
+    ...(await overdue.unionAll(unanswered).unionAll(confirmedByStaff).unionAll(pastReopening).execute()),
     ...lockedOrFreed.map(({ id }) => ({ kind: 'consumers', id, consumerId: null, hydrantId: WHOLE_CITY }) as const),
   ];
 }

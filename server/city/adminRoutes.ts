@@ -74,8 +74,8 @@ export const hydrantRoutes: Routes = (app, ctx) => {
 
 export const closureRoutes: Routes = (app, ctx) => {
   app.get('/closures', listOf(Closure), async () => {
-    const { closures, calendar } = await freshCity(ctx);
-    return whole(closures.filter(({ to }) => to >= calendar(ctx.now()).today));
+    const { closures, today } = await freshCity(ctx);
+    return whole(closures.filter(({ to }) => to >= today()));
   });
 
   app.post('/closures', { config, schema: createSchema(ClosureInput, Closure) }, async (call, reply) =>

@@ -12,8 +12,8 @@ const PLACES_A_STATEMENT = 100;
 
 /** The details alone, out of a record that holds more, in the order that an exported file lists them. */
 export function detailsOf(city: CityDetails): CityDetails {
-  const { name, country, timeZone, currency, unit, helpline, utility, languages, bounds } = city;
-  return { name, country, timeZone, currency, unit, helpline, utility, languages, bounds };
+  const { name, country, timeZone, currency, unit, helpline, utility, languages, classes, bounds } = city;
+  return { name, country, timeZone, currency, unit, helpline, utility, languages, classes, bounds };
 }
 
 export function timeZoneOf(typed: string): string | undefined {
@@ -38,7 +38,12 @@ export async function saveDetails(edit: CityEdit, patch: Partial<CityDetails>, s
   if (Object.keys(changes).length === 0) return;
   edit.details = { ...edit.details, ...changes };
   const details = detailsOf(edit.details);
-  const columns = { ...details, languages: JSON.stringify(details.languages), bounds: JSON.stringify(details.bounds) };
+  const columns = {
+    ...details,
+    languages: JSON.stringify(details.languages),
+    classes: JSON.stringify(details.classes),
+    bounds: JSON.stringify(details.bounds),
+  };
 
   if (before) {
     checkVersion(before, seen, () => before.name);

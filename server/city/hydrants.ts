@@ -76,6 +76,8 @@ export async function removeHydrant(edit: CityEdit, hydrant: Hydrant): Promise<v
       .execute();
     if (open.length > 0) throw new Refusal('wrong_status', (say) => say.staff.city.stillOpen(id, table, open.length));
   }
+  if (await trx.selectFrom('waitlist').select('seq').where('hydrantId', '=', id).limit(1).executeTakeFirst())
+    throw new Refusal('wrong_status', (say) => say.staff.city.stillWaiting(id));
   await trx.deleteFrom('hydrantZones').where('hydrantId', '=', id).execute();
   const columns = { active: 0, listed: 0, version: hydrant.version + 1 } as const;
   await trx.updateTable('hydrants').set(columns).where('id', '=', id).execute();

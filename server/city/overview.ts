@@ -4,8 +4,9 @@ import { DAY } from '../../domain/time';
 import type { Context } from '../core/context';
 import { closureOn, listedHydrants } from '../core/loadedCity/city';
 import { isPriced } from '../core/loadedCity/coverage';
+import { lateInCity } from '../line/line';
+import { readDemand } from '../line/waitlist';
 import { tripsIn } from '../reports/figures';
-import { lateInCity } from '../requests/line';
 
 export async function readOverview(ctx: Context): Promise<HydrantLoad[]> {
   const { db, city, now } = ctx;
@@ -28,15 +29,18 @@ export async function readOverview(ctx: Context): Promise<HydrantLoad[]> {
     active('staff').execute(),
     active('tankers').execute(),
   ]);
+  const demandAt = await readDemand(ctx);
   return listedHydrants(city).map((hydrant) => {
     const own = (counts: typeof clerks): number => counts.find(({ hydrantId }) => hydrantId === hydrant.id)?.count ?? 0;
-    const has = { tariff: isPriced(city, hydrant), clerk: own(clerks) > 0, tanker: own(tankers) > 0 };
+    const hasTariff = city.classes.some(({ code }) => isPriced(city, hydrant, code));
+    const has = { tariff: hasTariff, clerk: own(clerks) > 0, tanker: own(tankers) > 0 };
     return {
       ...hydrant,
       isClosedToday: closureOn(city, hydrant.id, today) !== undefined,
       bookedToday: own(loads),
       openRequests: own(requests),
       lateRequests: own(late),
+      ...demandAt(hydrant.id),
       disputes: own(disputes),
       openComplaints: own(complaints),
       reopenedComplaints: own(reopened),

@@ -8,6 +8,7 @@ import { freshCity, type Routes } from '../core/api/routes';
 import { listedHydrants, readCity } from '../core/loadedCity/city';
 import { geocode } from '../providers/google';
 import { invalid } from '../refusal';
+import { classesOf, removeDroppedClasses } from './classes';
 import { checkBounds, saveDetails, timeZoneOf } from './details';
 import { changeCity } from './edit';
 import { mapOutlineOf } from './mapOutline';
@@ -51,9 +52,16 @@ export const cityRoutes: Routes = (app, ctx) => {
       const timeZone = patch.timeZone && timeZoneOf(patch.timeZone);
       if (patch.timeZone && !timeZone) throw invalid((say) => say.staff.city.notTimeZone, 'timeZone');
       const [helpline, utility] = [patch.helpline, patch.utility].map((text) => (text === '' ? null : text));
+      const classes =
+        patch.classes &&
+        classesOf(patch.classes, (phrase, path) => {
+          throw invalid(phrase, ['classes', ...path].join('.'));
+        });
       await changeCity(ctx, viewerOf(call), async (edit) => {
         if (patch.bounds) checkBounds(await readCity(edit.trx, ctx.city), patch.bounds);
-        await saveDetails(edit, { ...patch, timeZone, helpline, utility }, version);
+        const classesBefore = edit.details.classes;
+        await saveDetails(edit, { ...patch, timeZone, helpline, utility, classes }, version);
+        await removeDroppedClasses(edit, classesBefore);
       });
       return cityInfo(true);
     },

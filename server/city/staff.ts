@@ -2,6 +2,7 @@ import type { StaffInput, StaffMember, StaffPatch } from '../../domain/schemas/a
 import { endSessionsOf } from '../auth/sessions';
 import { newFactor } from '../auth/totp';
 import { staffIdOf } from '../core/access/actors';
+import { rightsOf } from '../core/access/roles';
 import { requireMobile } from '../core/lookup/mobile';
 import { differences } from '../core/writes/audit';
 import { checkVersion } from '../core/writes/versions';
@@ -60,8 +61,9 @@ async function store(edit: CityEdit, id: string, old: Row<'staff'> | undefined, 
   const after = { hydrantId: null, active: true, ...before, ...differences<Partial<Facts>>({}, given) } as Facts;
   if (mobile !== undefined && mobile !== before?.mobile)
     after.mobile = requireMobile(mobile, details.country, 'mobile');
-  if (after.role === 'admin') after.hydrantId = null;
-  const needsFactor = after.role === 'admin' && (before?.role !== 'admin' || resetTotp === true);
+  if (after.role !== 'staff') after.hydrantId = null;
+  const { hasSecondFactor } = rightsOf(after);
+  const needsFactor = hasSecondFactor && (!old?.totpSecret || resetTotp === true);
   const changed = Object.keys(differences<Partial<Facts>>(before ?? {}, after));
   if (changed.length === 0 && !needsFactor) return undefined;
 
@@ -69,7 +71,7 @@ async function store(edit: CityEdit, id: string, old: Row<'staff'> | undefined, 
   if (old) checkVersion(old, version, () => old.name);
   await check(edit, id, before, after);
   const factor = needsFactor ? newFactor(secret as string, after.mobile) : undefined;
-  const totp = after.role === 'staff' ? { totpSecret: null } : factor && { totpSecret: factor.totpSecret, totpStep: 0 };
+  const totp = hasSecondFactor ? factor && { totpSecret: factor.totpSecret, totpStep: 0 } : { totpSecret: null };
   const columns = { ...after, ...totp, active: flag(after.active), version: (old?.version ?? 0) + 1 };
   await trx
     .insertInto('staff')
@@ -91,7 +93,7 @@ async function store(edit: CityEdit, id: string, old: Row<'staff'> | undefined, 
   return factor?.totpUri;
 }
 
-/** `secret` is TANKER_SECRET, which only an admin's second factor needs. */
+/** `secret` is TANKER_SECRET, which only a second factor needs. */
 export const addStaff = (edit: CityEdit, id: string, input: StaffInput, secret?: string) =>
   store(edit, id, undefined, input, secret);
 

@@ -14,7 +14,7 @@ import { presentTariffs, removeTariff, setTariff, tariffKey } from './tariffs';
 export const tariffRoutes: Routes = (app, ctx) => {
   function stored(hydrantId?: string): StoredTariff[] {
     const hydrants = listedHydrants(ctx.city).filter(({ id }) => id === (hydrantId ?? id));
-    return hydrants.flatMap((hydrant) => presentTariffs(hydrant, ctx.city.calendar(ctx.now()).today));
+    return hydrants.flatMap((hydrant) => presentTariffs(hydrant, ctx.city.today()));
   }
 
   // Those in force at an address. With none, an admin gets all of them with their state.

@@ -9,12 +9,12 @@ import { en } from '../words';
 import { found, isToRemove, note, todayIn, type CityEdit } from './edit';
 import { listedHydrant } from './hydrants';
 
-type Identity = Pick<TariffInput, 'hydrantId' | 'tankerSize' | 'effectiveFrom'>;
+type Identity = Pick<TariffInput, 'hydrantId' | 'tankerSize' | 'effectiveFrom'> & { class?: string | null };
 const rateNames = ['baseCharge', 'perKm', 'minKm', 'maxKm'] as const;
 
 /** No two tariffs share this, so it names one on record even after it is removed and added again. */
-export const tariffKey = ({ hydrantId, tankerSize, effectiveFrom }: Identity): string =>
-  `${hydrantId} ${tankerSize} ${effectiveFrom}`;
+export const tariffKey = ({ hydrantId, tankerSize, effectiveFrom, class: code }: Identity): string =>
+  [hydrantId, tankerSize, effectiveFrom, code].filter(Boolean).join(' ');
 
 export function presentTariffs({ tariffs }: Hydrant, today: string): StoredTariff[] {
   const current = startedTariffs(tariffs, today);
@@ -31,7 +31,9 @@ function ratesOf(tariff: Pick<Row<'tariffs'>, (typeof rateNames)[number] | 'with
 }
 
 function entryOf({ details }: CityEdit, hydrant: Hydrant, tariff: Identity) {
-  const label = `${hydrant.name}, ${en.size(tariff.tankerSize, details.unit)}, ${tariff.effectiveFrom}`;
+  const label = [hydrant.name, en.size(tariff.tankerSize, details.unit), tariff.class, tariff.effectiveFrom]
+    .filter(Boolean)
+    .join(', ');
   return { kind: 'tariff', recordId: tariffKey(tariff), label } as const;
 }
 
@@ -48,7 +50,7 @@ async function deleteScheduled(edit: CityEdit, tariff: Row<'tariffs'>, seen: num
   await note(edit, { ...entryOf(edit, await listedHydrant(edit, tariff.hydrantId), tariff), before: ratesOf(tariff) });
 }
 
-/** Adds a tariff, or replaces the one of that hydrant, size and date. With an `id`, that tariff moves there. */
+/** Adds a tariff, or replaces the one of that hydrant, size, class and date. With an `id`, that tariff moves there. */
 export async function setTariff(edit: CityEdit, input: TariffInput): Promise<void> {
   const { hydrantId, tankerSize, effectiveFrom, withdrawn = false } = input;
   const missing = withdrawn ? undefined : rateNames.find((name) => input[name] === undefined);
@@ -57,6 +59,9 @@ export async function setTariff(edit: CityEdit, input: TariffInput): Promise<voi
   if (maxKm < minKm) throw invalid((say) => say.staff.city.maxUnderMin, 'maxKm');
   const rates = { baseCharge, perKm, minKm, maxKm, withdrawn: flag(withdrawn) };
 
+  const code = input.class ?? null;
+  if (code !== null && !edit.details.classes.some((one) => one.code === code))
+    throw invalid((say) => say.staff.classes.unknown(code), 'class');
   const hydrant = await listedHydrant(edit, hydrantId);
   const old = hydrant.tariffs.find((tariff) => tariffKey(tariff) === tariffKey(input));
   const named = input.id === undefined ? undefined : found('tariff', await findTariff(edit, input.id));
@@ -72,8 +77,8 @@ export async function setTariff(edit: CityEdit, input: TariffInput): Promise<voi
   const columns = { ...rates, version: ((old ?? moved)?.version ?? 0) + 1 };
   await edit.trx
     .insertInto('tariffs')
-    .values({ id: moved?.id ?? newId(), hydrantId, tankerSize, effectiveFrom, ...columns })
-    .onConflict((conflict) => conflict.columns(['hydrantId', 'tankerSize', 'effectiveFrom']).doUpdateSet(columns))
+    .values({ id: (old ?? moved)?.id ?? newId(), hydrantId, tankerSize, effectiveFrom, class: code, ...columns })
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(columns))
     .execute();
   await note(edit, { ...entryOf(edit, hydrant, input), before: old && ratesOf(old), after: ratesOf(rates) });
 }

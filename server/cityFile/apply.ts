@@ -1,3 +1,4 @@
+import { removeDroppedClasses } from '../city/classes';
 import { saveDetails, savePlaces } from '../city/details';
 import { editCity, type CityEdit } from '../city/edit';
 import { addHydrant, removeHydrant, saveHydrant } from '../city/hydrants';
@@ -13,6 +14,8 @@ import { Fault } from '../refusal';
 import type { CityPlan } from './read';
 import { markLoaded, undoneScreenChanges } from './undone';
 
+const roleNames = { admin: 'administrator', agent: 'agent', auditor: 'auditor' };
+
 /** Answers with notes on the mobiles that it left alone. */
 async function applyStaff(edit: CityEdit, staff: CityPlan['staff']): Promise<string[]> {
   const stored = new Map((await staffWhere(edit.trx).execute()).map((member) => [member.mobile, member]));
@@ -20,7 +23,7 @@ async function applyStaff(edit: CityEdit, staff: CityPlan['staff']): Promise<str
   for (const clerk of staff) {
     const old = stored.get(clerk.mobile);
     stored.delete(clerk.mobile);
-    if (old?.role === 'admin') notes.push(`${clerk.mobile} is an administrator's, and stays so.`);
+    if (old && old.role !== 'staff') notes.push(`${clerk.mobile} is an ${roleNames[old.role]}'s, and stays so.`);
     else if (old) await saveStaff(edit, old.id, { ...clerk, active: true });
     else await addStaff(edit, newId(), { ...clerk, role: 'staff' });
   }
@@ -29,6 +32,7 @@ async function applyStaff(edit: CityEdit, staff: CityPlan['staff']): Promise<str
 }
 
 async function applyPlan(edit: CityEdit, plan: CityPlan): Promise<string[]> {
+  const classesBefore = edit.details.classes;
   await saveDetails(edit, plan.details);
   await savePlaces(edit, plan.places);
   const zonesInFile = new Set([...plan.zones.map(({ name }) => zoneKey(name)), ...plan.skippedZones]);
@@ -49,6 +53,7 @@ async function applyPlan(edit: CityEdit, plan: CityPlan): Promise<string[]> {
   for (const { id, name } of await edit.trx.selectFrom('zones').select(['id', 'name']).execute()) {
     if (isLeaving(zoneKey(name))) await removeZone(edit, id);
   }
+  await removeDroppedClasses(edit, classesBefore);
   // Last, since sign-in waits from the first change to the staff until the commit.
   return applyStaff(edit, plan.staff);
 }

@@ -1,7 +1,9 @@
 import { existsSync } from 'node:fs';
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { isDeepStrictEqual } from 'node:util';
 import { Document, isScalar, visit } from 'yaml';
+import { onlyClass } from '../../domain/classes';
 import { detailsOf } from '../city/details';
 import { staffWhere } from '../city/staff';
 import type { Context } from '../core/context';
@@ -25,16 +27,20 @@ export async function exportCity({ db, city }: Context, dir: string): Promise<st
     active,
     dailyCapacity,
     zone: zones.filter((zone) => zoneIds.includes(zone.id)).map((zone) => zone.name),
-    tariffs: tariffs.map(({ tankerSize, baseCharge, perKm, minKm, maxKm, effectiveFrom, withdrawn }) =>
-      withdrawn
-        ? { tankerSize, withdrawn: true, effectiveFrom }
-        : { tankerSize, baseCharge, perKm, minKm, maxKm, effectiveFrom },
-    ),
+    tariffs: tariffs.map(({ tankerSize, class: code, baseCharge, perKm, minKm, maxKm, effectiveFrom, withdrawn }) => ({
+      tankerSize,
+      ...(code && { class: code }),
+      ...(withdrawn ? { withdrawn: true } : { baseCharge, perKm, minKm, maxKm }),
+      effectiveFrom,
+    })),
     staff: staff
       .filter(({ hydrantId }) => hydrantId === id)
       .map((member) => ({ name: member.name, mobile: member.mobile })),
   }));
-  const details = Object.fromEntries(Object.entries(detailsOf(city)).filter(([, value]) => value !== null));
+  const classes = isDeepStrictEqual(city.classes, [onlyClass]) ? null : city.classes;
+  const details = Object.fromEntries(
+    Object.entries({ ...detailsOf(city), classes }).filter(([, value]) => value !== null),
+  );
   const document = new Document({ ...details, zones: 'zones.geojson', hydrants, places });
   visit(document, {
     Map: (_key, map) => void (map.flow = map.items.every(({ value }) => isScalar(value))),

@@ -3,11 +3,14 @@ import { isSupportedCountry, type CountryCode } from 'libphonenumber-js/max';
 import * as z from 'zod';
 import type { Unit } from '../../domain/booking';
 import { cleanLine, fields } from '../../domain/fields';
+import { DaysBetween } from '../../domain/schemas/admin';
 import { Languages } from '../../domain/schemas/city';
 import { asciiDigits } from '../../domain/numbers';
 import { readDate, readDegrees, readWhole } from '../../domain/reading';
 import { optional, Size, typed } from '../../domain/schemas/common';
+import { classesOf } from '../city/classes';
 import { timeZoneOf } from '../city/details';
+import { en } from '../words';
 
 const line = z.string().overwrite(cleanLine).min(1, 'is empty');
 
@@ -78,8 +81,18 @@ function entry<Shape extends z.ZodRawShape>(shape: Shape) {
 
 const listOf = <T extends z.ZodType>(item: T) => optional(z.array(item)).transform((items) => items ?? []);
 
+const code = line.max(40, 'has more than 40 characters').toLowerCase();
+
+const ClassEntry = entry({
+  code,
+  name: typed(fields.name),
+  daysBetween: optional(whole.pipe(DaysBetween)),
+  urgent: optional(yesOrNo),
+});
+
 const TariffEntry = entry({
   tankerSize: whole.pipe(Size),
+  class: optional(code),
   baseCharge: optional(whole),
   perKm: optional(whole),
   minKm: optional(km),
@@ -89,7 +102,7 @@ const TariffEntry = entry({
 });
 
 const HydrantEntry = entry({
-  code: line.max(40, 'has more than 40 characters').toLowerCase(),
+  code,
   name: typed(fields.name),
   lat,
   lng,
@@ -117,6 +130,9 @@ export const CityFile = entry({
   bounds: entry({ south: lat, west: lng, north: lat, east: lng }).refine(
     ({ south, west, north, east }) => south < north && west < east,
     'south must be less than north, and west less than east',
+  ),
+  classes: listOf(ClassEntry).transform((listed, ctx) =>
+    classesOf(listed, (phrase, path) => ctx.addIssue({ code: 'custom', path, message: phrase(en) })),
   ),
   zones: optional(z.string().trim()),
   zoneName: optional(line),

@@ -9,10 +9,12 @@ import { isStaffSide, listScope, scopeOf, type Scope, type Viewer } from '../cor
 import { may } from '../core/access/roles';
 import type { Context } from '../core/context';
 import { hydrantRef } from '../core/loadedCity/city';
+import { languageIn } from '../core/loadedCity/language';
 import { readByHydrant, searchFor, unindexed } from '../core/lookup/search';
 import type { Row } from '../db/tables';
 import { complaintNo, complaintSeqOf, isoTime, readPage, requestNo } from '../db/values';
 import { notFound } from '../refusal';
+import { wordsIn } from '../words';
 import { readColumn } from './unread';
 
 export function statusAt({ status, resolvedAt }: Row<'complaints'>, now: number): ComplaintStatus {
@@ -29,7 +31,8 @@ function complaintsIn({ db }: Context, { consumerId, hydrantId }: Scope, isFew: 
     .innerJoin('consumers', 'consumers.id', 'complaints.consumerId')
     .leftJoin('requests', 'requests.seq', 'complaints.requestSeq')
     .selectAll('complaints')
-    .select([...contactColumns, 'requests.id as requestId'])
+    .leftJoin('preferences', 'ownerId', 'consumers.id')
+    .select([...contactColumns, 'usesApp', 'language', 'requests.id as requestId'])
     .where((eb) => eb.and({ 'complaints.consumerId': consumerId }));
   if (hydrantId === undefined) return select;
   return select.where(isFew ? unindexed('complaints.hydrantId') : 'complaints.hydrantId', '=', hydrantId);
@@ -37,19 +40,27 @@ function complaintsIn({ db }: Context, { consumerId, hydrantId }: Scope, isFew: 
 
 type Rows = InferResult<ReturnType<typeof complaintsIn>>;
 
+function textFramesOf({ city }: Context, { seq, language }: Rows[number]): Complaint['textFrames'] {
+  const { complaint } = wordsIn(languageIn(city, language)).text;
+  const wayBack = { usesApp: false, helpline: city.helpline };
+  return { reply: complaint.reply(complaintNo(seq), ''), resolve: complaint.resolved(complaintNo(seq), '', wayBack) };
+}
+
 async function present(ctx: Context, viewer: Viewer, rows: Rows): Promise<Complaint[]> {
   if (rows.length === 0) return [];
   const seqs = rows.map(({ seq }) => seq);
   const replies = await ctx.db
     .selectFrom('replies')
-    .select(['complaintSeq', 'by', 'text', 'at', 'version'])
+    .select(['complaintSeq', 'by', 'text', 'at', 'version', 'takenBy'])
     .where(ctx.dialect.isAmong('complaintSeq', seqs))
     .orderBy('seq')
     .execute();
 
+  const isStaff = isStaffSide(viewer);
   return rows.map((row) => {
     const status = statusAt(row, ctx.now());
     const read = row[readColumn(viewer)];
+    const allowed = allowedComplaintActions(viewer, status);
     return {
       id: row.id,
       version: row.version,
@@ -64,14 +75,22 @@ async function present(ctx: Context, viewer: Viewer, rows: Rows): Promise<Compla
       status,
       replies: replies
         .filter(({ complaintSeq }) => complaintSeq === row.seq)
-        .map(({ by, text, at, version }) => ({ by, text, at: isoTime(at), isNew: version > read })),
+        .map(({ by, text, at, version, takenBy }) => ({
+          by,
+          text,
+          at: isoTime(at),
+          isNew: version > read,
+          takenBy: (isStaff && takenBy) || undefined,
+        })),
       isNew: row.version > read,
       createdAt: isoTime(row.createdAt),
       resolvedAt: isoTime(row.resolvedAt),
       reopenedAt: isoTime(row.reopenedAt),
-      actions: allowedComplaintActions(viewer, status),
-      filedBy: (isStaffSide(viewer) && row.staffName) || undefined,
-      consumer: isStaffSide(viewer) ? contactOf(row) : undefined,
+      actions: isStaff ? allowed.filter((action) => action !== 'reopen') : allowed,
+      callerActions: isStaff ? allowed.filter((action) => action === 'reply' || action === 'reopen') : undefined,
+      textFrames: isStaff && !row.usesApp ? textFramesOf(ctx, row) : undefined,
+      filedBy: (isStaff && row.staffName) || undefined,
+      consumer: isStaff ? contactOf(row) : undefined,
     };
   });
 }

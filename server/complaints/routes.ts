@@ -8,6 +8,7 @@ import {
   ReadInput,
   ReopenInput,
   ReplyInput,
+  ResolveInput,
 } from '../../domain/schemas/complaint';
 import { ReasonInput } from '../../domain/schemas/request';
 import { consumerIdOf, needs, viewerOf } from '../core/access/callers';
@@ -60,7 +61,7 @@ export const complaintRoutes: Routes = (app, ctx) => {
   }
   const asSent = (body: Said): Said => body;
   action('replies', 'reply', ReplyInput, asSent);
-  action('resolve', 'resolve', ReplyInput, asSent);
+  action('resolve', 'resolve', ResolveInput, asSent);
   action('reopen', 'reopen', ReopenInput, asSent);
   action('reassign', 'reassign', ComplaintMoveInput, asSent);
   // The reason joins the thread, where the consumer reads it.

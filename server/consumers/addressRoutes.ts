@@ -1,6 +1,6 @@
 import { Address, AddressInput, AddressPatch, ForConsumer } from '../../domain/schemas/account';
 import { IdParams, pageOf, Seen } from '../../domain/schemas/common';
-import { consumerIdOf, needs, viewerOf } from '../core/access/callers';
+import { actingFor, consumerIdOf, needs, viewerOf } from '../core/access/callers';
 import { attemptOf, created, createSchema } from '../core/api/creates';
 import { noContent, whole, type Routes } from '../core/api/routes';
 import { addAddress, deleteAddress, listAddresses, updateAddress } from './addresses';
@@ -21,17 +21,29 @@ export const addressRoutes: Routes = (app, ctx) => {
     },
   );
 
+  // Staff can name the consumer in the query too, since many clients send no body with a DELETE.
+  const one = { params: IdParams, querystring: ForConsumer };
+
   app.patch(
     '/addresses/:id',
-    { config: needs('addresses.edit'), schema: { params: IdParams, body: AddressPatch, response: { 200: Address } } },
-    (call) => updateAddress(ctx, consumerIdOf(call), call.params.id, call.body),
+    {
+      config: needs('addresses.edit'),
+      schema: { ...one, body: AddressPatch.extend(ForConsumer.shape), response: { 200: Address } },
+    },
+    (call) => {
+      const viewer = viewerOf(call);
+      const { consumerId = call.query.consumerId, ...patch } = call.body;
+      return updateAddress(ctx, viewer, actingFor(viewer, consumerId), call.params.id, patch);
+    },
   );
 
   app.delete(
     '/addresses/:id',
-    { config: needs('addresses.edit'), schema: { params: IdParams, body: Seen, response: noContent } },
+    { config: needs('addresses.edit'), schema: { ...one, body: Seen.extend(ForConsumer.shape), response: noContent } },
     async (call, reply) => {
-      await deleteAddress(ctx, consumerIdOf(call), call.params.id, call.body.version);
+      const viewer = viewerOf(call);
+      const { consumerId = call.query.consumerId, version } = call.body;
+      await deleteAddress(ctx, viewer, actingFor(viewer, consumerId), call.params.id, version);
       return reply.code(204).send();
     },
   );

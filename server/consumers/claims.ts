@@ -3,7 +3,7 @@ import type { LinkInput } from '../../domain/schemas/account';
 import { registerRows } from '../auth/matches';
 import { scopeOf, type Viewer } from '../core/access/actors';
 import { may } from '../core/access/roles';
-import type { Context } from '../core/context';
+import type { Context, ServiceContext } from '../core/context';
 import { checkVersion, outOfStep } from '../core/writes/versions';
 import type { Db } from '../db/tables';
 import { notFound, Refusal } from '../refusal';
@@ -11,6 +11,7 @@ import { ownAddress } from './addresses';
 import { linkProven } from './autoLink';
 import { claimHydrantAt } from './claimHydrant';
 import { lockConsumer, recordForConsumer, type ConsumerRow } from './consumers';
+import { inheritHolds } from './holds';
 
 export const dropClaim = (trx: Db, id: string) => trx.deleteFrom('claims').where('consumerId', '=', id).execute();
 
@@ -54,7 +55,12 @@ async function liftUnlink(trx: Db, { id, mobile, existingConsumerNo }: ConsumerR
 }
 
 /** An admin can also refuse a link that was verified, which frees its row. A refused number stays, to be corrected. */
-export function judgeClaim(ctx: Context, viewer: Viewer, id: string, { approve, version }: LinkInput): Promise<void> {
+export function judgeClaim(
+  ctx: ServiceContext,
+  viewer: Viewer,
+  id: string,
+  { approve, version }: LinkInput,
+): Promise<void> {
   return ctx.transact(async (trx) => {
     await ctx.dialect.lockSignIn(trx);
     const consumer = await lockConsumer(ctx, trx, id);
@@ -75,6 +81,7 @@ export function judgeClaim(ctx: Context, viewer: Viewer, id: string, { approve, 
     await dropClaim(trx, id);
     if (approve) await liftUnlink(trx, consumer);
     else if (consumer.link === 'verified') await holdUnlink(trx, consumer);
+    if (approve) await inheritHolds(ctx, trx, id);
     const entry = { action: approve ? 'approve' : 'refuse', before: { link: consumer.link }, after: { link } };
     await recordForConsumer(ctx, trx, viewer, consumer, entry);
   });

@@ -1,10 +1,16 @@
+import { sql } from 'kysely';
+import { classIn } from '../../domain/classes';
 import type { Consumer, ConsumerContact } from '../../domain/schemas/account';
+import type { ConsumerClass } from '../../domain/schemas/city';
 import type { Viewer } from '../core/access/actors';
 import type { Context } from '../core/context';
+import type { City } from '../core/loadedCity/city';
 import { writeAudit, type AuditEntry } from '../core/writes/audit';
 import type { Db, Reader, Row } from '../db/tables';
 import { isoTime } from '../db/values';
+import { textAccount } from '../outbox/notify';
 import { notFound } from '../refusal';
+import type { Phrase } from '../words';
 
 export type ConsumerRow = Row<'consumers'>;
 
@@ -21,19 +27,29 @@ export function contactOf({ name, consumerNo, mobile, existingConsumerNo, link }
   return { name, consumerNo, mobile, existingConsumerNo, link };
 }
 
-export const presentConsumer = (row: ConsumerRow): Consumer => ({ ...row, createdAt: isoTime(row.createdAt) });
+/** The class of a consumer's verified row of the register. A mere claim gives none. */
+export const billClass = sql<string | null>`(select class from register
+  where number = consumers."existingConsumerNo" and consumers.link = 'verified')`.as('billClass');
 
-const living = (db: Reader, id: string) =>
-  db.selectFrom('consumers').selectAll().where('id', '=', id).where('deletedAt', 'is', null);
+export type Classed = ConsumerRow & { billClass: string | null };
+
+export const classOf = ({ classes }: City, consumer: Classed): ConsumerClass =>
+  classIn(classes, consumer.givenClass ?? consumer.billClass);
+
+export function presentConsumer(city: City, row: Classed): Consumer {
+  return { ...row, class: classOf(city, row).code, createdAt: isoTime(row.createdAt) };
+}
+
+export const living = (db: Reader, id: string) =>
+  db.selectFrom('consumers').selectAll().select(billClass).where('id', '=', id).where('deletedAt', 'is', null);
 
 const missing = () => notFound('consumer');
 
-export async function readConsumer(db: Reader, id: string): Promise<Consumer> {
-  return presentConsumer(await living(db, id).executeTakeFirstOrThrow(missing));
-}
+export const readConsumer = (db: Reader, id: string): Promise<Classed> =>
+  living(db, id).executeTakeFirstOrThrow(missing);
 
 /** Holds off every other change to this consumer, their addresses or their complaints until the transaction ends. */
-export function lockConsumer({ dialect }: Context, trx: Db, id: string): Promise<ConsumerRow> {
+export function lockConsumer({ dialect }: Context, trx: Db, id: string): Promise<Classed> {
   return living(trx, id).modifyEnd(dialect.lockRows).executeTakeFirstOrThrow(missing);
 }
 
@@ -47,4 +63,18 @@ export async function recordForConsumer(
 ): Promise<void> {
   if (actor.role === 'consumer') return;
   await writeAudit({ trx, actor, now: now() }, { kind: 'consumer', recordId: id, label: consumerNo, ...entry });
+}
+
+/** As `recordForConsumer`, for what the consumer is texted too, since it may not have been their wish. */
+export async function recordAndText(
+  ctx: Context,
+  trx: Db,
+  actor: Viewer,
+  consumer: ConsumerRow,
+  action: string,
+  say: Phrase,
+): Promise<void> {
+  if (actor.role === 'consumer') return;
+  await recordForConsumer(ctx, trx, actor, consumer, { action });
+  await textAccount(ctx, trx, consumer, say);
 }

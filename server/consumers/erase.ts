@@ -1,12 +1,13 @@
 // Deleting an account. Its rows stay for the reports, with their numbers, times and amounts, and nothing else.
 import { clearLocks } from '../auth/locks';
 import type { Viewer } from '../core/access/actors';
-import type { Context } from '../core/context';
+import type { ServiceContext } from '../core/context';
 import { checkVersion } from '../core/writes/versions';
 import type { Db } from '../db/tables';
 import { requestNo } from '../db/values';
 import { notFound, Refusal } from '../refusal';
-import { recordForConsumer } from './consumers';
+import { billClass, recordForConsumer } from './consumers';
+import { leaveHolds } from './holds';
 
 /** The ids of a consumer, their requests and their complaints: whatever a message or a record can be about. */
 export function aboutConsumer(trx: Db, id: string) {
@@ -28,9 +29,11 @@ export async function forgetMobile(trx: Db, mobile: string): Promise<void> {
   await clearLocks(trx, mobile);
 }
 
-/** A reason is whatever someone typed, and can hold a name or a number. */
+/** Whatever someone typed can hold a name or a number. */
+const PERSONAL = ['reason', 'mobile', 'addressText', 'oldAddressText', 'note', 'oldNote'];
+
 const withoutWords = (json: string | null): string | null =>
-  json && JSON.stringify({ ...(JSON.parse(json) as object), reason: undefined, mobile: undefined });
+  json && JSON.stringify(JSON.parse(json), (key, value: unknown) => (PERSONAL.includes(key) ? undefined : value));
 
 async function eraseRequests(trx: Db, consumerId: string): Promise<void> {
   const requests = await trx
@@ -45,8 +48,10 @@ async function eraseRequests(trx: Db, consumerId: string): Promise<void> {
 
   const own = trx.selectFrom('requests').select('seq').where('consumerId', '=', consumerId);
   const events = trx.selectFrom('events').select(['seq', 'details']).where('requestSeq', 'in', own);
-  for (const { seq, details } of await events.where('details', 'like', '%"reason"%').execute())
-    await trx.updateTable('events').set('details', withoutWords(details)).where('seq', '=', seq).execute();
+  for (const { seq, details } of await events.execute()) {
+    const kept = withoutWords(details);
+    if (kept !== details) await trx.updateTable('events').set('details', kept).where('seq', '=', seq).execute();
+  }
 }
 
 async function eraseComplaints(trx: Db, consumerId: string, now: number): Promise<void> {
@@ -60,16 +65,17 @@ async function eraseComplaints(trx: Db, consumerId: string, now: number): Promis
   await trx.deleteFrom('replies').where('complaintSeq', 'in', own).execute();
 }
 
-export function eraseConsumer(ctx: Context, viewer: Viewer, id: string, version?: number): Promise<void> {
+export function eraseConsumer(ctx: ServiceContext, viewer: Viewer, id: string, version?: number): Promise<void> {
   return ctx.transact(async (trx) => {
     await ctx.dialect.lockSignIn(trx);
-    const select = trx.selectFrom('consumers').selectAll().where('id', '=', id);
+    const select = trx.selectFrom('consumers').selectAll().select(billClass).where('id', '=', id);
     const consumer = await select.modifyEnd(ctx.dialect.lockRows).executeTakeFirstOrThrow(() => notFound('consumer'));
     if (consumer.deletedAt !== null) return;
     checkVersion(consumer, version, () => consumer.consumerNo);
+    await leaveHolds(ctx, trx, consumer);
 
     // A booking holds its quote, so one that is under way is an open request by the time that these have gone.
-    for (const table of ['quotes', 'addresses', 'claims'] as const)
+    for (const table of ['quotes', 'waitlist', 'addresses', 'claims'] as const)
       await trx.deleteFrom(table).where('consumerId', '=', id).execute();
     await trx.deleteFrom('sessions').where('mobile', '=', consumer.mobile).where('consumerId', '=', id).execute();
     await eraseRequests(trx, id);
@@ -88,6 +94,7 @@ export function eraseConsumer(ctx: Context, viewer: Viewer, id: string, version?
     await trx
       .updateTable('consumers')
       .set({ name: '', mobile: '', existingConsumerNo: null, link: 'none', defaultAddressId: '' })
+      .set({ givenClass: null, notBefore: null, suspendedFor: null, suspendedUntil: null })
       .set({ deletedAt: ctx.now(), version: consumer.version + 1 })
       .where('id', '=', id)
       .execute();

@@ -10,7 +10,11 @@ import { waitRefusal } from '../refusal';
 /** Once an hour at most, however often they go on trying. */
 async function recordLimit(trx: Db, viewer: Viewer, now: number): Promise<void> {
   if (viewer.role === 'consumer') return;
-  const entry = { kind: 'staff', recordId: viewer.staffId, action: 'lookUpLimit' } as const;
+  const entry = {
+    kind: 'keyId' in viewer ? 'key' : 'staff',
+    recordId: ownerIdOf(viewer),
+    action: 'lookUpLimit',
+  } as const;
   const entries = trx
     .selectFrom('audit')
     .select('seq')

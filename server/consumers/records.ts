@@ -4,7 +4,7 @@ import { numberSecret } from '../auth/choose';
 import { triesLeftAt } from '../auth/guesses';
 import { findLock } from '../auth/locks';
 import { matchesOf, registerRows } from '../auth/matches';
-import { scopeOf, type Viewer } from '../core/access/actors';
+import { checkMayBrowse, scopeOf, type Viewer } from '../core/access/actors';
 import { may } from '../core/access/roles';
 import type { Context } from '../core/context';
 import { searchFor } from '../core/lookup/search';
@@ -12,7 +12,8 @@ import type { Reader } from '../db/tables';
 import { readPage, requestNo } from '../db/values';
 import { readPreferences } from '../outbox/preferences';
 import { invalid, notFound } from '../refusal';
-import { presentConsumer, type ConsumerRow } from './consumers';
+import { billClass, presentConsumer, type Classed } from './consumers';
+import { readEntitlement } from './entitlement';
 import { countLookUps } from './lookUps';
 
 const lastRequest = (db: Reader, consumerId: string) =>
@@ -26,7 +27,7 @@ const lastRequest = (db: Reader, consumerId: string) =>
 
 /** Whether this viewer may book for the consumer on a day that is full: a clerk only to make up for a lost load. */
 export async function mayBookAnyway(db: Reader, viewer: Viewer, consumerId: string): Promise<boolean> {
-  if (may(viewer, 'requests.bookPastFull')) return true;
+  if (may(viewer, 'requests.bookAnyway')) return true;
   return may(viewer, 'requests.makeUpLostLoad') && (await lastRequest(db, consumerId))?.closeReason === 'disputed';
 }
 
@@ -35,13 +36,14 @@ const withClaims = (db: Reader) =>
     .selectFrom('consumers')
     .leftJoin('claims', 'claims.consumerId', 'consumers.id')
     .selectAll('consumers')
-    .select('claims.hydrantId');
+    .select(['claims.hydrantId', billClass]);
 
 async function present(
-  { db, city, now }: Context,
+  ctx: Context,
   viewer: Viewer,
-  consumer: ConsumerRow & { hydrantId: string | null },
+  consumer: Classed & { hydrantId: string | null },
 ): Promise<ConsumerRecord> {
+  const { db, city, now } = ctx;
   const { id, mobile, existingConsumerNo } = consumer;
   const isVisible = (hydrantId: string | null): boolean => (scopeOf(viewer).hydrantId ?? hydrantId) === hydrantId;
   const [row, last, lock, numberTries] = await Promise.all([
@@ -51,13 +53,15 @@ async function present(
     triesLeftAt(db, numberSecret(mobile), now()),
   ]);
   return {
-    ...presentConsumer(consumer),
+    ...presentConsumer(city, consumer),
+    ...(await readEntitlement(ctx, consumer)),
+    givenClass: consumer.givenClass,
     usesApp: consumer.usesApp === 1,
     language: (await readPreferences(city, db, id)).language,
     isDeleted: consumer.deletedAt !== null,
     isLocked: lock !== undefined || numberTries === 0,
     row: row ? { ...row, isTaken: (row.holderId ?? id) !== id } : null,
-    mayJudge: consumer.link === 'claimed' && isVisible(consumer.hydrantId),
+    mayJudge: may(viewer, 'claims.judge') && consumer.link === 'claimed' && isVisible(consumer.hydrantId),
     mayBookAnyway: await mayBookAnyway(db, viewer, id),
     openRequest:
       last?.closedAt === null
@@ -87,6 +91,7 @@ async function search(ctx: Context, viewer: Viewer, typed: string) {
 export async function listConsumers(ctx: Context, viewer: Viewer, query: ConsumerQuery): Promise<ConsumerPage> {
   const { q, link, ids, cursor = 0 } = query;
   if (q === undefined && link === undefined) throw invalid((say) => say.input.missing('q'), 'q');
+  if (q === undefined) checkMayBrowse(viewer);
   const { found, rows } = q === undefined ? { found: withClaims(ctx.db), rows: [] } : await search(ctx, viewer, q);
   const select = ids ? found.where(ctx.dialect.isAmong('consumers.id', ids)) : found;
 

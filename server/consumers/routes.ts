@@ -7,6 +7,7 @@ import {
   LanguageInput,
   LinkInput,
   RegisterInput,
+  SuspensionInput,
 } from '../../domain/schemas/account';
 import { IdParams, Seen } from '../../domain/schemas/common';
 import { unlock } from '../auth/codes';
@@ -17,10 +18,11 @@ import { noContent, type Routes } from '../core/api/routes';
 import { writeOnce } from '../core/writes/idempotency';
 import { readPreferences, savePreferences } from '../outbox/preferences';
 import { judgeClaim } from './claims';
-import { lockConsumer, readConsumer, recordForConsumer } from './consumers';
+import { lockConsumer, presentConsumer, readConsumer, recordForConsumer } from './consumers';
 import { eraseConsumer } from './erase';
 import { listConsumers, readRecord } from './records';
 import { signUp } from './signUp';
+import { suspend, unsuspend } from './suspension';
 import { countTypedNumber } from './typedNumber';
 import { updateConsumer } from './update';
 
@@ -49,7 +51,8 @@ export const consumerRoutes: Routes = (app, ctx) => {
     async (call) => {
       const { id, mobile } = await readConsumer(ctx.db, consumerIdOf(call, call.params.id));
       await countTypedNumber(ctx, call.caller, mobile, call.body.existingConsumerNo);
-      return updateConsumer(ctx, viewerOf(call), id, call.body);
+      await updateConsumer(ctx, viewerOf(call), id, call.body);
+      return presentConsumer(ctx.city, await readConsumer(ctx.db, id));
     },
   );
 
@@ -109,6 +112,24 @@ export const consumerRoutes: Routes = (app, ctx) => {
         describe: ({ consumerNo }) => consumerNo,
       });
       return record;
+    },
+  );
+
+  app.post(
+    '/consumers/:id/suspend',
+    { config: needs('consumers.suspend'), schema: { ...one, body: SuspensionInput } },
+    async (call) => {
+      await suspend(ctx, viewerOf(call), call.params.id, call.body);
+      return readRecord(ctx, viewerOf(call), call.params.id);
+    },
+  );
+
+  app.post(
+    '/consumers/:id/unsuspend',
+    { config: needs('consumers.suspend'), schema: { ...one, body: Seen } },
+    async (call) => {
+      await unsuspend(ctx, viewerOf(call), call.params.id, call.body.version);
+      return readRecord(ctx, viewerOf(call), call.params.id);
     },
   );
 

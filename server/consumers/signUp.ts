@@ -1,3 +1,4 @@
+import type { Insertable } from 'kysely';
 import { randomInt } from 'node:crypto';
 import type { RegisterInput } from '../../domain/schemas/account';
 import { matchesOf } from '../auth/matches';
@@ -7,17 +8,18 @@ import { sessionOf } from '../core/access/callers';
 import type { Context, ServiceContext } from '../core/context';
 import { requireMobile } from '../core/lookup/mobile';
 import { writeOnce, type Attempt } from '../core/writes/idempotency';
-import type { Db } from '../db/tables';
+import type { Db, Tables } from '../db/tables';
 import { newId } from '../db/values';
 import { textAccount } from '../outbox/notify';
 import { savePreferences } from '../outbox/preferences';
 import { Refusal } from '../refusal';
 import { checkServed } from './addresses';
 import { settleLink } from './claims';
-import { readConsumer, recordForConsumer, type ConsumerRow } from './consumers';
+import { presentConsumer, readConsumer, recordForConsumer, type ConsumerRow } from './consumers';
+import { inheritHolds } from './holds';
 import { countTypedNumber } from './typedNumber';
 
-type NewConsumer = Omit<ConsumerRow, 'consumerNo' | 'version' | 'deletedAt'>;
+type NewConsumer = Omit<Insertable<Tables['consumers']>, 'consumerNo'>;
 
 async function insertWithNumber(trx: Db, values: NewConsumer): Promise<ConsumerRow> {
   const consumer = await trx
@@ -75,6 +77,7 @@ export async function signUp(ctx: ServiceContext, caller: Caller, input: Registe
       .execute();
     if (input.language) await savePreferences(ctx.city, trx, id, { language: input.language });
     const isLinked = await settleLink(ctx, trx, consumer);
+    await inheritHolds(ctx, trx, id);
 
     // Its other devices that are waiting at Register for the same consumer go on too.
     const signedIn = await trx
@@ -97,5 +100,9 @@ export async function signUp(ctx: ServiceContext, caller: Caller, input: Registe
       text.account.registered(consumer.consumerNo, ctx.city.helpline),
     );
   }
-  return writeOnce(ctx, attempt, { write, read: (id) => readConsumer(ctx.db, id), describe: (saved) => saved.name });
+  return writeOnce(ctx, attempt, {
+    write,
+    read: async (id) => presentConsumer(ctx.city, await readConsumer(ctx.db, id)),
+    describe: (saved) => saved.name,
+  });
 }

@@ -1,9 +1,10 @@
 import { limits } from '../../domain/limits';
-import type { Consumer, ConsumerPatch } from '../../domain/schemas/account';
+import type { ConsumerPatch } from '../../domain/schemas/account';
 import { accountOf } from '../auth/matches';
-import type { Viewer } from '../core/access/actors';
+import { forbidden, type Viewer } from '../core/access/actors';
 import { may } from '../core/access/roles';
-import type { Context } from '../core/context';
+import type { Context, ServiceContext } from '../core/context';
+import { readDetails } from '../core/loadedCity/city';
 import { requireMobile } from '../core/lookup/mobile';
 import { edited } from '../core/writes/versions';
 import type { Db } from '../db/tables';
@@ -12,8 +13,9 @@ import { invalid, Refusal } from '../refusal';
 import { ownAddress } from './addresses';
 import { moveClaimHome } from './claimHydrant';
 import { settleLink } from './claims';
-import { lockConsumer, readConsumer, recordForConsumer, type ConsumerRow } from './consumers';
+import { lockConsumer, recordForConsumer, type ConsumerRow } from './consumers';
 import { aboutConsumer, forgetMobile } from './erase';
+import { inheritHolds } from './holds';
 
 /** The old SIM may be in a stranger's hands, so it keeps no session and gets none of the texts that are waiting. */
 async function followMobile(ctx: Context, trx: Db, before: ConsumerRow, mobile: string): Promise<void> {
@@ -39,22 +41,38 @@ async function followMobile(ctx: Context, trx: Db, before: ConsumerRow, mobile: 
   await textAccount(ctx, trx, { ...before, mobile }, ({ text }) => text.account.movedHere(consumerNo, helpline));
 }
 
-export function updateConsumer(ctx: Context, viewer: Viewer, id: string, input: ConsumerPatch): Promise<Consumer> {
+/** Read under the city's lock, so that the class cannot be removed while it is being given. */
+async function checkClass({ dialect }: Context, trx: Db, code: string): Promise<void> {
+  await dialect.lockCity(trx);
+  const { classes = [] } = (await readDetails(trx)) ?? {};
+  if (!classes.some((one) => one.code === code)) throw invalid((say) => say.staff.classes.unknown(code), 'class');
+}
+
+/** What goes on record: no name, and only the end of a mobile. */
+const onRecord = ({ mobile, givenClass }: ConsumerRow) => ({ mobile: `...${mobile.slice(-4)}`, class: givenClass });
+
+export function updateConsumer(ctx: ServiceContext, viewer: Viewer, id: string, input: ConsumerPatch): Promise<void> {
+  const { class: givenClass, ...rest } = input;
+  if (givenClass !== undefined && !may(viewer, 'consumers.setClass')) throw forbidden(viewer);
   const mobile = input.mobile === undefined ? undefined : requireMobile(input.mobile, ctx.city.country, 'mobile');
   const patch = {
-    ...input,
+    ...rest,
+    givenClass,
     mobile,
     existingConsumerNo: input.existingConsumerNo === '' ? null : input.existingConsumerNo,
   };
 
   return ctx.transact(async (trx) => {
+    if (givenClass) await checkClass(ctx, trx, givenClass);
     if (mobile !== undefined || patch.existingConsumerNo !== undefined) await ctx.dialect.lockSignIn(trx);
     const before = await lockConsumer(ctx, trx, id);
     const isOwn = viewer.role === 'consumer';
     // A number that was refused or unlinked is a new claim when it is saved again.
     const link = patch.existingConsumerNo && before.link === 'none' ? 'claimed' : undefined;
-    const columns = edited(before, { ...patch, link }, (say) => (isOwn ? say.write.yourProfile : before.consumerNo));
-    if (!columns) return readConsumer(trx, id);
+    const columns = edited<ConsumerRow>(before, { ...patch, link }, (say) =>
+      isOwn ? say.write.yourProfile : before.consumerNo,
+    );
+    if (!columns) return;
 
     const after = { ...before, ...columns };
     const isNewMobile = after.mobile !== before.mobile;
@@ -70,8 +88,11 @@ export function updateConsumer(ctx: Context, viewer: Viewer, id: string, input: 
     if (columns.defaultAddressId !== undefined) await moveClaimHome(ctx, trx, id);
     if (isNewMobile) await followMobile(ctx, trx, before, after.mobile);
     if (isNewMobile || isNewNumber) await settleLink(ctx, trx, after);
-    const ends = ({ mobile: whole }: ConsumerRow) => ({ mobile: `...${whole.slice(-4)}` });
-    await recordForConsumer(ctx, trx, viewer, before, { action: 'change', before: ends(before), after: ends(after) });
-    return readConsumer(trx, id);
+    if (isNewMobile || isNewNumber) await inheritHolds(ctx, trx, id);
+    await recordForConsumer(ctx, trx, viewer, before, {
+      action: 'change',
+      before: onRecord(before),
+      after: onRecord(after),
+    });
   });
 }

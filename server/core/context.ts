@@ -15,7 +15,7 @@ export interface Context extends Database {
 
 export interface ServiceContext extends Context {
   settings: Settings;
-  /** Keys the hashes of sign-in codes, and encrypts second factors. */
+  /** Keys the hashes of sign-in codes and of holds, and encrypts second factors. */
   secret: string;
   sms: Sms;
   /** Absent where push is not set up. */

@@ -3,8 +3,9 @@ import type { Slot, Unit } from '../../domain/booking';
 import type { ComplaintCategory, ComplaintStatus } from '../../domain/complaintStatus';
 import type { CloseReason, Party, RequestAction, RequestStatus } from '../../domain/requestStatus';
 import type { DeviceTokenInput, Link, Role, TextFault } from '../../domain/schemas/account';
-import type { AuditEntry } from '../../domain/schemas/admin';
+import type { AuditEntry, StaffRole } from '../../domain/schemas/admin';
 import type { ChangeKind } from '../../domain/schemas/changes';
+import type { KeyRole } from '../../domain/schemas/keys';
 import type { Message, Tariff } from '../../domain/schemas/request';
 import type { Language } from '../../domain/words';
 
@@ -28,6 +29,7 @@ interface Priced {
   lat: number;
   lng: number;
   hydrantId: string;
+  class: string;
   tankerSize: number;
   distanceKm: number;
   baseCharge: number;
@@ -54,6 +56,7 @@ export interface Tables {
     helpline: string | null;
     utility: string | null;
     languages: Json;
+    classes: Json;
     bounds: Json;
   };
   places: { seq: number; text: string; lat: number; lng: number };
@@ -71,7 +74,7 @@ export interface Tables {
     dailyCapacity: number;
   };
   hydrantZones: { hydrantId: string; zoneId: string };
-  tariffs: Tariff & { id: string; version: Version; hydrantId: string; withdrawn: Flag };
+  tariffs: Tariff & { id: string; version: Version; hydrantId: string; class: string | null; withdrawn: Flag };
   closures: { id: string; version: Version; hydrantId: string | null; from: string; to: string; notice: string };
   audit: Pick<AuditEntry, 'by' | 'kind' | 'recordId' | 'label' | 'action'> & {
     seq: Generated<number>;
@@ -87,14 +90,15 @@ export interface Tables {
     version: Version;
     name: string;
     mobile: string;
-    role: 'staff' | 'admin';
-    /** Null for an admin. */
+    role: StaffRole;
+    /** Only a clerk has one. */
     hydrantId: string | null;
     active: Flag;
-    /** An admin's second factor, encrypted, and the last of its steps that was used. */
+    /** An admin's or auditor's second factor, encrypted, and the last of its steps that was used. */
     totpSecret: string | null;
     totpStep: Generated<number>;
   };
+  apiKeys: { id: string; name: string; role: KeyRole; tokenHash: string; createdAt: Time };
   consumers: {
     id: string;
     version: Version;
@@ -106,12 +110,21 @@ export interface Tables {
     defaultAddressId: string;
     /** 0 for a caller who has never signed in. */
     usesApp: Generated<Flag>;
+    /** The class that an admin gave. */
+    givenClass: string | null;
+    /** The first day allowed by the ration of an account that was deleted. */
+    notBefore: string | null;
+    /** The reason of their last suspension, and its last day if it has one. */
+    suspendedFor: string | null;
+    suspendedUntil: string | null;
     createdAt: Time;
     /** From then on the row holds only its id and number. */
     deletedAt: Time | null;
   };
+  /** What outlasts an account, by a keyed hash of its mobile or bill number: a ration's next day, or a suspension's last. */
+  holds: { hash: string; kind: 'ration' | 'suspension'; date: string; expiresAt: Time };
   /** The utility's billing register, by the bill's consumer number. */
-  register: { number: string; name: string; mobile: string | null; address: string | null };
+  register: { number: string; name: string; mobile: string | null; address: string | null; class: string | null };
   /** Imports that have saved rows, and have yet to link the consumers whom those prove. */
   unfinishedImports: { id: string; writes: number };
   /** How a file with these headers was last read, since the same file comes again each month. */
@@ -226,6 +239,22 @@ export interface Tables {
     tripHash: string | null;
     toldLate: Generated<Flag>;
     reassigned: Generated<Flag>;
+    urgent: Generated<Flag>;
+    confirmedByStaff: Generated<Flag>;
+  };
+  /** An entry is deleted when it is booked, lapses or leaves. */
+  waitlist: Priced & {
+    seq: Generated<number>;
+    id: string;
+    quoteId: string;
+    addressSnapshot: string;
+    reassigned: Generated<Flag>;
+    slot: Slot;
+    note: string;
+    /** Its consumer's ration, so that the list can be searched for who may take a day. Each is empty where there is none. */
+    lastTripOn: string;
+    notBefore: string;
+    createdAt: Time;
   };
   trips: Record<'proven' | 'disputed', Flag> & {
     requestSeq: number;
@@ -238,7 +267,8 @@ export interface Tables {
     /** From booking to delivery. Null where it was disputed on the road. */
     took: number | null;
   };
-  dayLoads: { hydrantId: string; date: string; booked: number };
+  /** `sentLate` counts the requests of earlier days that left on this one. */
+  dayLoads: { hydrantId: string; date: string; booked: number; sentLate: Generated<number> };
   events: {
     seq: Generated<number>;
     requestSeq: number;
@@ -258,7 +288,7 @@ export interface Tables {
     subject: string;
     /** A text's mobile, or the `tokenHash` of a push's session. */
     to: string;
-    kind: Message['kind'] | 'open' | 'resolved' | 'account' | 'push';
+    kind: Message['kind'] | 'open' | 'reply' | 'resolved' | 'account' | 'push';
     /** A text's words, or a push as JSON. Once it is old, this and `to` are empty. */
     body: string;
     forDriver: Generated<Flag>;
@@ -268,7 +298,7 @@ export interface Tables {
     priority: number;
     /** How many times the same words have been sent again after an outage. */
     resends: Generated<number>;
-    /** Null for what an earlier release had finished with. */
+    /** Null for what an earlier release had finished with. It is still to come for one that waits for the morning. */
     queuedAt: Time | null;
     /** When the next attempt may start. Null where none is to come. */
     dueAt: Time | null;
@@ -320,6 +350,8 @@ export interface Tables {
     version: number;
     by: 'consumer' | 'staff';
     staffId: string | null;
+    /** Who wrote down a caller's words. */
+    takenBy: string | null;
     text: string;
     at: Time;
   };

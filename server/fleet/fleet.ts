@@ -5,33 +5,15 @@ import { scopeOf, type Actor, type Scope } from '../core/access/actors';
 import type { Context } from '../core/context';
 import { checkLanguage, languageIn } from '../core/loadedCity/language';
 import { requireMobile } from '../core/lookup/mobile';
-import { hydrantsIn } from '../core/lookup/search';
 import { writeAudit } from '../core/writes/audit';
 import { writeOnce, type Attempt } from '../core/writes/idempotency';
 import { edited } from '../core/writes/versions';
 import { flag, type Db, type Reader, type Row } from '../db/tables';
-import { requestNo } from '../db/values';
-import { invalid, notFound, Refusal } from '../refusal';
+import { invalid, Refusal } from '../refusal';
+import { dutiesAt } from './duties';
+import { lockFleet, lockMember } from './locks';
 
 type Patch<Input> = Partial<Input> & { version?: number };
-
-/** What each tanker and driver is doing, by their id: the request that it is out on, and those that wait for it. */
-export async function dutiesAt(db: Reader, hydrantId: string | undefined) {
-  const crewed = await db
-    .selectFrom('requests')
-    .select(['seq', 'status', 'tankerId', 'driverId'])
-    .where('hydrantId', 'in', hydrantsIn(db, hydrantId))
-    .where('status', 'in', ['accepted', 'dispatched'])
-    .where('closedAt', 'is', null)
-    .where('tankerId', 'is not', null)
-    .execute();
-  crewed.sort((a, b) => a.seq - b.seq);
-  return (id: string | null): Pick<Tanker, 'outOn' | 'assignedTo'> => {
-    const own = crewed.filter(({ tankerId, driverId }) => tankerId === id || driverId === id);
-    const numbers = (wanted: string) => own.filter(({ status }) => status === wanted).map(({ seq }) => requestNo(seq));
-    return { outOn: numbers('dispatched').at(-1) ?? null, assignedTo: numbers('accepted') };
-  };
-}
 
 export async function languageOfDriver({ city }: Context, db: Reader, id: string | null): Promise<Language> {
   return languageIn(
@@ -90,27 +72,6 @@ export async function readFleet({ db }: Context, actor: Actor, hydrantId?: strin
   };
 }
 
-/** Makes changes to one hydrant's fleet take turns, so that two clerks cannot add the same member. Gives its id. */
-async function lockFleet({ dialect }: Context, trx: Db, { hydrantId }: Scope): Promise<string> {
-  if (hydrantId === undefined) throw invalid((say) => say.staff.chooseHydrant, 'hydrantId');
-  const hydrant = trx.selectFrom('hydrants').select('id').where('id', '=', hydrantId).modifyEnd(dialect.lockRows);
-  if (!(await hydrant.executeTakeFirst())) throw notFound('hydrant');
-  return hydrantId;
-}
-
-/** The member, read again once its fleet is locked. */
-async function lockMember<R extends { hydrantId: string }>(
-  ctx: Context,
-  trx: Db,
-  what: 'tanker' | 'driver',
-  select: { executeTakeFirst(): Promise<R | undefined> },
-): Promise<R> {
-  const member = await select.executeTakeFirst();
-  if (!member) throw notFound(what);
-  await lockFleet(ctx, trx, member);
-  return (await select.executeTakeFirst()) as R;
-}
-
 async function freePlateKey(trx: Db, { id, hydrantId, plateNo }: Pick<Tanker, 'id' | 'hydrantId' | 'plateNo'>) {
   const plateKey = plateKeyOf(plateNo);
   if (!plateKey) throw invalid((say) => say.staff.fleet.emptyPlate, 'plateNo');
@@ -158,16 +119,23 @@ export function addTanker(ctx: Context, actor: Actor, input: TankerInput, attemp
 }
 
 export function updateTanker(ctx: Context, actor: Actor, id: string, patch: Patch<TankerInput>): Promise<Tanker> {
-  const { plateNo, size, active, version } = patch;
-  const driverId = patch.driverId === '' ? null : patch.driverId;
+  const { plateNo, size, active, hydrantId, version } = patch;
   return ctx.transact(async (trx) => {
-    const tanker = await lockMember(ctx, trx, 'tanker', tankersIn(trx, { ...scopeOf(actor, patch.hydrantId), id }));
-    const columns = edited(tanker, { plateNo, size, driverId, active: flag(active), version }, () => tanker.plateNo);
-    if (columns?.driverId) await checkUsualDriver(trx, { ...tanker, ...columns });
-    if (columns?.plateNo) columns.plateKey = await freePlateKey(trx, { ...tanker, ...columns });
-    if (columns) await trx.updateTable('tankers').set(columns).where('id', '=', id).execute();
-    if (columns) await record(ctx, trx, actor, { ...tanker, ...columns }, tanker);
-    return present(trx, { ...tanker, ...columns });
+    const tanker = await lockMember(ctx, trx, actor, 'tankers', { id, hydrantId });
+    const isMoving = tanker.hydrantId !== (hydrantId ?? tanker.hydrantId);
+    // Its usual driver stays behind.
+    const losesDriver = patch.driverId === '' || (isMoving && (patch.driverId ?? tanker.driverId) === tanker.driverId);
+    const driverId = losesDriver ? null : patch.driverId;
+    const changes = { plateNo, size, driverId, hydrantId, active: flag(active), version };
+    const columns = edited(tanker, changes, () => tanker.plateNo);
+    if (!columns) return present(trx, tanker);
+
+    const after = { ...tanker, ...columns };
+    await checkUsualDriver(trx, after);
+    columns.plateKey = await freePlateKey(trx, after);
+    await trx.updateTable('tankers').set(columns).where('id', '=', id).execute();
+    await record(ctx, trx, actor, after, tanker);
+    return present(trx, after);
   });
 }
 
@@ -195,15 +163,25 @@ export function addDriver(ctx: Context, actor: Actor, input: DriverInput, attemp
 }
 
 export function updateDriver(ctx: Context, actor: Actor, id: string, patch: Patch<DriverInput>): Promise<Driver> {
-  const { name, language, active, version } = patch;
+  const { name, language, active, hydrantId, version } = patch;
   checkLanguage(ctx.city, language);
   const phone = patch.phone && requireMobile(patch.phone, ctx.city.country, 'phone');
   return ctx.transact(async (trx) => {
-    const driver = await lockMember(ctx, trx, 'driver', driversIn(trx, { ...scopeOf(actor, patch.hydrantId), id }));
-    const columns = edited(driver, { name, phone, language, active: flag(active), version }, () => driver.name);
-    if (columns?.name || columns?.phone) await checkNewDriver(trx, { ...driver, ...columns });
-    if (columns) await trx.updateTable('drivers').set(columns).where('id', '=', id).execute();
-    if (columns) await record(ctx, trx, actor, { ...driver, ...columns }, driver);
-    return present(trx, { ...driver, ...columns });
+    const driver = await lockMember(ctx, trx, actor, 'drivers', { id, hydrantId });
+    const columns = edited(
+      driver,
+      { name, phone, language, hydrantId, active: flag(active), version },
+      () => driver.name,
+    );
+    if (!columns) return present(trx, driver);
+
+    const after = { ...driver, ...columns };
+    const isMoving = after.hydrantId !== driver.hydrantId;
+    if (name || phone || isMoving) await checkNewDriver(trx, after);
+    await trx.updateTable('drivers').set(columns).where('id', '=', id).execute();
+    const usual = trx.updateTable('tankers').where('driverId', '=', id);
+    if (isMoving) await usual.set((eb) => ({ driverId: null, version: eb('version', '+', 1) })).execute();
+    await record(ctx, trx, actor, after, driver);
+    return present(trx, after);
   });
 }

@@ -1,4 +1,5 @@
 // Who hears of a change, and by which channel.
+import { plainText } from '../../domain/texts';
 import type { Context } from '../core/context';
 import type { Db, Row } from '../db/tables';
 import { en, wordsIn, type Phrase, type Words } from '../words';
@@ -12,25 +13,18 @@ export interface Notification {
   subject: string;
   /** One of `priorities`, where it is not the usual. */
   priority?: number;
-  text?: { kind: Row<'messages'>['kind']; say(words: Words, wayBack: WayBack): string; isOptional: boolean };
+  notBefore?: number;
+  text?: Pick<NewMessage, 'kind' | 'keepsEarlier'> & {
+    say(words: Words, wayBack: WayBack): string;
+    isOptional: boolean;
+  };
   /** With no new text: the last one is no longer true. */
   withdrawsText?: boolean;
   push: { topic: 'pushRequests' | 'pushComplaints'; say(words: Words): PushContent };
 }
 
-const lookAlikes: [RegExp, string][] = [
-  [/[\u2018-\u201b\u2032\u02bc`\u00b4]/g, "'"],
-  [/[\u201c-\u201f\u2033]/g, '"'],
-  [/[\u2010-\u2015\u2212]/g, '-'],
-  [/\u2026/g, '...'],
-  [/[\p{Zs}\t]/gu, ' '],
-];
-
-/** One character outside the GSM alphabet cuts each billed part of a text from 160 characters to 70. */
-const plain = (body: string): string => lookAlikes.reduce((text, [from, to]) => text.replace(from, to), body);
-
 export const queueText = (ctx: Context, trx: Db, text: Omit<NewMessage, 'channel'>) =>
-  queueMessage(ctx, trx, { ...text, channel: 'text', body: plain(text.body) });
+  queueMessage(ctx, trx, { ...text, channel: 'text', body: plainText(text.body) });
 
 export async function notifyConsumer(
   ctx: Context,
@@ -38,7 +32,7 @@ export async function notifyConsumer(
   consumerId: string,
   notification: Notification,
 ): Promise<void> {
-  const { subject, text, push, priority = priorities.usual } = notification;
+  const { subject, text, push, notBefore, priority = priorities.usual } = notification;
   const devices = await trx
     .selectFrom('consumers')
     .leftJoin('preferences', 'ownerId', 'consumers.id')
@@ -59,15 +53,21 @@ export async function notifyConsumer(
 
   const thread = { channel: 'text', subject, to: consumer.mobile } as const;
   if (text && (!text.isOptional || preferences.optionalTexts))
-    await queueText(ctx, trx, { ...thread, priority, kind: text.kind, body: text.say(words, wayBack) });
-  else if (text || notification.withdrawsText) await supersede(trx, thread);
+    await queueText(ctx, trx, { ...thread, ...text, priority, notBefore, body: text.say(words, wayBack) });
+  else if (text || notification.withdrawsText) await supersede(ctx, trx, thread);
   for (const { tokenHash } of preferences[push.topic] ? devices : []) {
-    if (tokenHash) await queuePush(ctx, trx, tokenHash, { subject, priority }, push.say(words));
+    if (tokenHash) await queuePush(ctx, trx, tokenHash, { subject, priority, notBefore }, push.say(words));
   }
 }
 
 /** A text about the account itself, which no setting turns off. */
-export async function textAccount(ctx: Context, trx: Db, to: Pick<Row<'consumers'>, 'id' | 'mobile'>, say: Phrase) {
+export async function textAccount(
+  ctx: Context,
+  trx: Db,
+  to: Pick<Row<'consumers'>, 'id' | 'mobile'>,
+  say: Phrase,
+  notBefore?: number,
+) {
   const words = wordsIn((await readPreferences(ctx.city, trx, to.id)).language);
   await queueText(ctx, trx, {
     subject: to.id,
@@ -75,6 +75,7 @@ export async function textAccount(ctx: Context, trx: Db, to: Pick<Row<'consumers
     priority: priorities.usual,
     kind: 'account',
     body: say(words),
+    notBefore,
   });
 }
 

@@ -21,11 +21,11 @@ export function queuePush(
   ctx: Context,
   trx: Db,
   tokenHash: string,
-  { subject, priority }: Pick<NewMessage, 'subject' | 'priority'>,
+  { subject, priority, notBefore = ctx.now() }: Pick<NewMessage, 'subject' | 'priority' | 'notBefore'>,
   content: PushContent,
 ): Promise<void> {
-  const body = JSON.stringify({ ...content, expiresAt: ctx.now() + LIFE } satisfies Stored);
-  return queueMessage(ctx, trx, { channel: 'push', subject, to: tokenHash, kind: 'push', body, priority });
+  const body = JSON.stringify({ ...content, expiresAt: notBefore + LIFE } satisfies Stored);
+  return queueMessage(ctx, trx, { channel: 'push', subject, to: tokenHash, kind: 'push', body, priority, notBefore });
 }
 
 const forgetToken = (trx: Db, token: string) =>

@@ -11,10 +11,20 @@ export type Thread = Pick<MessageRow, 'channel' | 'subject' | 'to'> & { forDrive
 /** The highest goes first. These are stored. A sign-in code skips the outbox, and goes before them all. */
 export const priorities = { late: 0, usual: 1, trip: 2 } as const;
 
-export type NewMessage = Thread & Pick<MessageRow, 'kind' | 'body' | 'priority'>;
+export interface NewMessage extends Thread, Pick<MessageRow, 'kind' | 'body' | 'priority'> {
+  /** It waits until then, unless newer news follows it. */
+  notBefore?: number;
+  /** It adds to what its thread has said, and replaces none of it. */
+  keepsEarlier?: boolean;
+}
 
-/** An older message still gets its first attempt, but no other: stale news would mislead. */
-export async function supersede(trx: Db, { channel, subject, to, forDriver = 0 }: Thread): Promise<void> {
+/** An older message still gets its first attempt, at once, but no other: stale news would mislead. */
+export async function supersede(
+  { now }: Context,
+  trx: Db,
+  { channel, subject, to, forDriver = 0 }: Thread,
+): Promise<void> {
+  const at = now();
   await trx
     .updateTable('messages')
     .set((eb) => ({
@@ -25,19 +35,22 @@ export async function supersede(trx: Db, { channel, subject, to, forDriver = 0 }
         .then('dropped' as const)
         .else(eb.ref('status'))
         .end(),
-      dueAt: eb.case().when('attempts', '=', 0).then(eb.ref('dueAt')).end(),
+      dueAt: eb
+        .case()
+        .when(eb('dueAt', '>', at).and('dueAt', '=', eb.ref('queuedAt')))
+        .then(at)
+        .when('attempts', '=', 0)
+        .then(eb.ref('dueAt'))
+        .end(),
       followUpAt: eb.case().when('status', '=', 'sent').then(eb.ref('followUpAt')).end(),
     }))
     .where((eb) => eb.and({ channel, subject, to, forDriver, superseded: 0 }))
     .execute();
 }
 
-export async function queueMessage(
-  { now }: Context,
-  trx: Db,
-  { channel, subject, to, forDriver = 0, kind, body, priority }: NewMessage,
-): Promise<void> {
-  await supersede(trx, { channel, subject, to, forDriver });
+export async function queueMessage(ctx: Context, trx: Db, message: NewMessage): Promise<void> {
+  const { channel, subject, to, forDriver = 0, kind, body, priority, notBefore = ctx.now() } = message;
+  if (!message.keepsEarlier) await supersede(ctx, trx, message);
   await trx
     .insertInto('messages')
     .values({
@@ -52,8 +65,8 @@ export async function queueMessage(
       status: 'queued',
       attempts: 0,
       superseded: 0,
-      queuedAt: now(),
-      dueAt: now(),
+      queuedAt: notBefore,
+      dueAt: notBefore,
     })
     .execute();
 }

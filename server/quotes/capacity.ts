@@ -1,27 +1,11 @@
-import type { BookingInput, Day } from '../../domain/schemas/request';
+import type { BookingInput } from '../../domain/schemas/request';
 import type { Context } from '../core/context';
-import { closureOn, hydrantRef, type Hydrant } from '../core/loadedCity/city';
+import { closureOn, hydrantRef } from '../core/loadedCity/city';
 import type { Db, Row } from '../db/tables';
 import { Refusal } from '../refusal';
+import { mostFor, readRoom, type Turn } from './room';
 
 export type HydrantDay = Pick<Row<'requests'>, 'hydrantId' | 'preferredDate'>;
-
-/** The days that can be booked, and whether this hydrant is open and has a place left on each. */
-export async function daysAt(ctx: Context, { id, dailyCapacity }: Hydrant): Promise<Day[]> {
-  const { today, days } = ctx.city.calendar(ctx.now());
-  const loads = await ctx.db
-    .selectFrom('dayLoads')
-    .select(['date', 'booked'])
-    .where('hydrantId', '=', id)
-    .where('date', '>=', today)
-    .execute();
-  return days.map(({ date, slots }) => {
-    const closure = closureOn(ctx.city, id, date);
-    if (closure) return { date, slots, state: 'closed', notice: closure.notice };
-    const booked = loads.find((load) => load.date === date)?.booked ?? 0;
-    return { date, slots, state: booked < dailyCapacity ? 'open' : 'full' };
-  });
-}
 
 export function checkSlot(ctx: Context, { preferredDate, slot }: Pick<BookingInput, 'preferredDate' | 'slot'>): void {
   const { today, days } = ctx.city.calendar(ctx.now());
@@ -39,43 +23,45 @@ export function checkOpen({ city, now }: Context, { hydrantId, preferredDate }: 
     throw new Refusal('closed', (say) => say.booking.closed(hydrantRef(city, hydrantId).name, closure.notice));
 }
 
-interface Terms {
-  /** Past a full day or a closure. */
+export interface Terms {
+  /** Past a full day. */
   anyway?: boolean;
+  turn?: Turn;
   /** The refusal where the hydrant is paused. With none, a paused one will do. */
   ifPaused?(): Refusal;
 }
 
-/**
- * Takes one of the hydrant's places for the day. Its capacity and pause are read from the database, since they may just
- * have changed. The counter's row lock makes rivals take turns.
- */
-export async function takePlace(trx: Db, { hydrantId, preferredDate }: HydrantDay, { anyway, ifPaused }: Terms) {
-  const hydrant = trx.selectFrom('hydrants').where('id', '=', hydrantId);
-  const { name, active, dailyCapacity } = await hydrant
-    .select(['name', 'active', 'dailyCapacity'])
-    .executeTakeFirstOrThrow();
-  if (!active && ifPaused) throw ifPaused();
-
-  const { booked } = await trx
+/** Changes a day's counter, whose row lock makes rivals take turns. */
+function count(trx: Db, { hydrantId, preferredDate }: HydrantDay, column: 'booked' | 'sentLate', step: number) {
+  return trx
     .insertInto('dayLoads')
-    .values({ hydrantId, date: preferredDate, booked: 1 })
+    .values({ hydrantId, date: preferredDate, booked: 0, [column]: step })
     .onConflict((day) =>
-      day.columns(['hydrantId', 'date']).doUpdateSet((eb) => ({ booked: eb('dayLoads.booked', '+', 1) })),
+      day.columns(['hydrantId', 'date']).doUpdateSet((eb) => ({ [column]: eb(`dayLoads.${column}`, '+', step) })),
     )
     .returning('booked')
     .executeTakeFirstOrThrow();
-  // The refusal undoes the count.
-  if (booked > dailyCapacity && !anyway) throw new Refusal('fully_booked', (say) => say.booking.full(name));
 }
 
-export async function freePlace(trx: Db, { hydrantId, preferredDate }: HydrantDay): Promise<void> {
-  await trx
-    .updateTable('dayLoads')
-    .set((eb) => ({ booked: eb('booked', '-', 1) }))
-    .where('hydrantId', '=', hydrantId)
-    .where('date', '=', preferredDate)
-    .execute();
+/** Takes one of the hydrant's places for the day. */
+export async function takePlace(ctx: Context, trx: Db, day: HydrantDay, { anyway, turn = 'new', ifPaused }: Terms) {
+  const room = await readRoom(ctx, trx, day.hydrantId);
+  if (!room.active && ifPaused) throw ifPaused();
+  const most = anyway ? Infinity : await mostFor(ctx, trx, room, day.preferredDate, turn);
+  const { booked } = await count(trx, day, 'booked', 1);
+  // The refusal undoes the count.
+  if (booked > most) throw new Refusal('fully_booked', (say) => say.booking.full(room.name));
+}
+
+export const freePlace = (trx: Db, day: HydrantDay) => count(trx, day, 'booked', -1);
+
+/** A late request that leaves today has used some of today's room, though it is no longer in the backlog. */
+export async function countSentLate({ city, now }: Context, trx: Db, before: Row<'requests'>, after: Row<'requests'>) {
+  const { today, startOfToday } = city.calendar(now());
+  const isSentLate = ({ dispatchedAt, preferredDate }: Row<'requests'>): boolean =>
+    dispatchedAt !== null && dispatchedAt >= startOfToday && preferredDate < today;
+  const step = Number(isSentLate(after)) - Number(isSentLate(before));
+  if (step !== 0) await count(trx, { hydrantId: before.hydrantId, preferredDate: today }, 'sentLate', step);
 }
 
 /** Two moves in opposite directions lock the two counters in the same order, so that neither waits for the other. */
@@ -84,8 +70,7 @@ export async function movePlace(ctx: Context, trx: Db, from: HydrantDay, to: Hyd
   const before = lockOrder(from);
   const after = lockOrder(to);
   if (before === after) return;
-  if (!terms.anyway) checkOpen(ctx, to);
   if (before < after) await freePlace(trx, from);
-  await takePlace(trx, to, terms);
+  await takePlace(ctx, trx, to, terms);
   if (before > after) await freePlace(trx, from);
 }

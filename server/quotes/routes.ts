@@ -3,8 +3,7 @@ import { Day, Quote, QuoteInput } from '../../domain/schemas/request';
 import { consumerIdOf, needs, viewerOf } from '../core/access/callers';
 import { perAccountLimit } from '../core/api/rateLimit';
 import { freshCity, whole, type Routes } from '../core/api/routes';
-import { daysAt } from './capacity';
-import { createQuote, offerFor } from './quotes';
+import { createQuote, daysFor, offerFor } from './quotes';
 
 export const quoteRoutes: Routes = (app, ctx) => {
   app.post(
@@ -20,14 +19,14 @@ export const quoteRoutes: Routes = (app, ctx) => {
   app.get(
     '/days',
     {
-      config: needs('requests.book'),
+      config: needs('tariffs.read'),
       schema: { querystring: QuoteInput.omit({ tankerSize: true }), response: { 200: pageOf(Day) } },
     },
     async (call) => {
       const { consumerId, addressId } = call.query;
       await freshCity(ctx);
-      const { hydrant } = await offerFor(ctx, viewerOf(call), consumerIdOf(call, consumerId), addressId);
-      return whole(await daysAt(ctx, hydrant));
+      const { consumer, hydrant } = await offerFor(ctx, viewerOf(call), consumerIdOf(call, consumerId), addressId);
+      return whole(await daysFor(ctx, ctx.db, consumer, hydrant.id));
     },
   );
 };

@@ -7,6 +7,7 @@ import { whole } from '../core/api/routes';
 import type { Context } from '../core/context';
 import { hydrantRef, listedHydrants } from '../core/loadedCity/city';
 import { unindexed } from '../core/lookup/search';
+import { readDemand } from '../line/waitlist';
 import { bookingsIn, cityDays, spanOf, tripsIn } from './figures';
 
 const keyColumns = { day: 'hydrantId', hydrant: 'hydrantId', driver: 'driverId', clerk: 'clerkId' } as const;
@@ -93,5 +94,8 @@ export async function readReport(ctx: Context, viewer: Viewer, query: ReportQuer
   const names = await namesOf(ctx, by, [...tallies.keys()]);
   const rows = [...tallies].map(([key, tally]) => rowOf(key, names.get(key) ?? '', tally, hasBookings));
   rows.sort((a, b) => a.name.localeCompare(b.name, 'en', { numeric: true }));
-  return { ...whole(rows), total: rowOf('', '', total, hasBookings) };
+  const totalRow = rowOf('', '', total, hasBookings);
+  if (by !== 'hydrant') return { ...whole(rows), total: totalRow };
+  const demandAt = await readDemand(ctx, hydrantId);
+  return { ...whole(rows.map((row) => ({ ...row, ...demandAt(row.key) }))), total: { ...totalRow, ...demandAt() } };
 }

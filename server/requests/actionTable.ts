@@ -3,6 +3,8 @@ import type * as z from 'zod';
 import type { RequestAction } from '../../domain/requestStatus';
 import { Seen } from '../../domain/schemas/common';
 import {
+  CallerInput,
+  CorrectionInput,
   CrewInput,
   DeliverInput,
   DisputeInput,
@@ -12,8 +14,9 @@ import {
 } from '../../domain/schemas/request';
 import type { Viewer } from '../core/access/actors';
 import type { ServiceContext } from '../core/context';
-import { acceptance, dispute, withReason } from './actions';
+import { acceptance, confirmation, dispute, ownAction, urgency, withReason } from './actions';
 import type { Change } from './change';
+import { correction } from './correction';
 import { crewChange } from './crew';
 import { delivery } from './delivery';
 import { postponement, reassignment, recall } from './moves';
@@ -31,7 +34,6 @@ export interface Action<Body = unknown> {
 
 const action = <Body>(body: z.ZodType<Body>, changeFor: Action<Body>['changeFor']): Action => ({ body, changeFor });
 
-const plain = action(Seen, (seen) => seen);
 const reasoned = action(ReasonInput, withReason);
 const crewed = (name: 'assign' | 'dispatch') => action(CrewInput, (body, { ctx }) => crewChange(ctx, name, body));
 
@@ -42,9 +44,11 @@ export const actionTable: Record<Exclude<RequestAction, 'autoClose'>, Action> = 
   dispatch: crewed('dispatch'),
   deliver: action(DeliverInput, (body, { ctx }) => delivery(ctx, body)),
   recall: action(ReasonInput, recall),
-  cancel: plain,
-  confirm: plain,
-  dispute: action(DisputeInput, (body, { ctx }) => dispute(ctx, body)),
+  cancel: action(CallerInput, (body, { viewer }) => ownAction(viewer, body)),
+  confirm: action(CallerInput, (body, { viewer }) => confirmation(viewer, body)),
+  dispute: action(DisputeInput, (body, { ctx, viewer }) => dispute(ctx, viewer, body)),
+  correct: action(CorrectionInput, (body, { viewer }) => correction(viewer, body)),
+  urgent: action(ReasonInput, urgency),
   postpone: action(PostponeInput, (body, { ctx, viewer }) => postponement(ctx, viewer, body)),
   reassign: action(ReassignInput, (body, { ctx }) => reassignment(ctx, body)),
   close: reasoned,

@@ -2,13 +2,15 @@ import { fields } from '../../domain/fields';
 import { limits } from '../../domain/limits';
 import { compactNumber } from '../../domain/numbers';
 import { repriced, totalCharge } from '../../domain/price';
+import { isWaiting } from '../../domain/requestStatus';
 import type { DisputeInput } from '../../domain/schemas/request';
 import { HOUR } from '../../domain/time';
 import { complaintHydrant, insertComplaint } from '../complaints/file';
 import { readConsumer } from '../consumers/consumers';
-import type { Viewer } from '../core/access/actors';
+import { isStaffSide, staffColumns, type Viewer } from '../core/access/actors';
+import { actingFor } from '../core/access/callers';
 import type { Context, ServiceContext } from '../core/context';
-import type { Row } from '../db/tables';
+import { flag, type Row } from '../db/tables';
 import { newId, requestNo, requestSeqOf } from '../db/values';
 import { tripDistance } from '../quotes/distance';
 import { Fault, invalid, Refusal } from '../refusal';
@@ -40,10 +42,29 @@ export function withReason({ reason, version }: { reason: string; version?: numb
   };
 }
 
-/** Closes the request and files its complaint together, outside the daily limit. */
-export function dispute(ctx: Context, input: DisputeInput): Change {
+/** One of the consumer's own, which staff take only by naming them. */
+export function ownAction(viewer: Viewer, { version, consumerId }: Pick<Change, 'version' | 'consumerId'>): Change {
+  return { version, consumerId: actingFor(viewer, consumerId) };
+}
+
+/** Only the consumer's own word ends their right to say that the water never came. */
+export function confirmation(viewer: Viewer, input: Pick<Change, 'version' | 'consumerId'>): Change {
+  return { ...ownAction(viewer, input), prepare: () => ({ confirmedByStaff: flag(isStaffSide(viewer)) }) };
+}
+
+export function urgency({ reason, version }: { reason: string; version?: number }): Change {
   return {
-    version: input.version,
+    version,
+    isDone: (request) => request.urgent === 1 && isWaiting(request),
+    prepare: () => ({ urgent: 1 }),
+    details: () => ({ reason }),
+  };
+}
+
+/** Closes the request and files its complaint together, outside the daily limit. */
+export function dispute(ctx: Context, viewer: Viewer, input: DisputeInput): Change {
+  return {
+    ...ownAction(viewer, input),
     async savedInstead(trx, { complaintId }) {
       const complaint = trx.selectFrom('complaints').select(['id', 'text']).where('id', '=', complaintId);
       const { id: savedId, text } = await complaint.executeTakeFirstOrThrow();
@@ -55,7 +76,12 @@ export function dispute(ctx: Context, input: DisputeInput): Change {
       await readConsumer(trx, consumerId);
       const hydrantId = await complaintHydrant(ctx, trx, consumerId, request.hydrantId);
       const complaint = { id: newId(), consumerId, hydrantId, requestSeq: seq, text: input.text ?? '' };
-      await insertComplaint(ctx, trx, { ...complaint, category: 'not_delivered', fromDispute: 1 });
+      await insertComplaint(ctx, trx, {
+        ...complaint,
+        ...staffColumns(viewer),
+        category: 'not_delivered',
+        fromDispute: 1,
+      });
       return { complaintId: complaint.id };
     },
   };

@@ -1,14 +1,15 @@
-import { isRepeat, transitions, type RequestAction } from '../../domain/requestStatus';
+import { callerActions, isRepeat, transitions, type RequestAction } from '../../domain/requestStatus';
 import type { EventDetails } from '../../domain/schemas/request';
 import { transactWithGuess } from '../auth/guesses';
-import { partyOf, scopeOf, type Actor } from '../core/access/actors';
+import { refreshWaitingRation } from '../consumers/ration';
+import { isStaffSide, partyOf, scopeOf, type Actor } from '../core/access/actors';
 import type { Context } from '../core/context';
 import { writeAudit } from '../core/writes/audit';
 import { checkVersion, holdsAlready, outOfStep } from '../core/writes/versions';
 import type { Db, Reader, Row } from '../db/tables';
 import { requestNo } from '../db/values';
 import { unmarkIfReplaced } from '../outbox/unreached';
-import { freePlace } from '../quotes/capacity';
+import { countSentLate, freePlace } from '../quotes/capacity';
 import { notFound } from '../refusal';
 import { keepTrip } from '../reports/trips';
 import type { Phrase } from '../words';
@@ -23,6 +24,8 @@ type RequestRow = Row<'requests'>;
 export interface Change {
   /** The version that the actor saw. */
   version?: number;
+  /** Whose request the actor says that it is. */
+  consumerId?: string;
   /** Whether the request is already as this action would leave it, where its status does not say. */
   isDone?(request: RequestRow): boolean;
   /**
@@ -35,7 +38,7 @@ export interface Change {
   /** For the driver's text, where the change gives the trip to one. */
   tripLink?: string;
   /** What the event keeps of the change. */
-  details?(after: RequestRow): EventDetails;
+  details?(after: RequestRow, before: RequestRow): EventDetails;
 }
 
 export interface Saved {
@@ -67,8 +70,8 @@ export async function lockRequest({ dialect }: Context, trx: Db, actor: Actor, i
   return request;
 }
 
-function onRecord({ status, hydrantId, preferredDate, slot, plateNo, driverName }: RequestRow) {
-  return { status, hydrantId, preferredDate, slot, plateNo, driverName };
+function onRecord({ status, hydrantId, preferredDate, slot, plateNo, driverName, urgent }: RequestRow) {
+  return { status, hydrantId, preferredDate, slot, plateNo, driverName, urgent: urgent === 1 };
 }
 
 /** The one way in which a booked request changes: its row, an event and its messages, all in one transaction. */
@@ -81,6 +84,7 @@ export function changeRequest(
 ): Promise<void> {
   return transactWithGuess(ctx, async (trx) => {
     const before = await lockRequest(ctx, trx, actor, id);
+    if (before.consumerId !== (change.consumerId ?? before.consumerId)) throw notFound('request');
     const at = ctx.now();
     const number = requestNo(before.seq);
     if (change.isDone?.(before) ?? isRepeat(before, action)) {
@@ -112,19 +116,22 @@ export function changeRequest(
       .returningAll()
       .executeTakeFirstOrThrow();
 
-    const details = change.details?.(after);
+    const details = change.details?.(after, before);
+    const isForCaller = isStaffSide(actor) && (callerActions.includes(action) || action === 'correct');
     await addEvent(trx, actor, { requestSeq: after.seq, at, action, details });
-    if (partyOf(actor) === 'admin' || details?.anyway) {
+    if (partyOf(actor) === 'admin' || details?.anyway || isForCaller) {
       const values = {
         before: onRecord(before),
         after: { ...onRecord(after), reason: details?.reason, anyway: details?.anyway },
       };
       await writeAudit({ trx, actor, now: at }, { kind: 'request', recordId: id, label: number, action, ...values });
     }
-    await notifyOfRequest(ctx, trx, { action, before, after, reason: details?.reason });
+    await notifyOfRequest(ctx, trx, { action, before, after, details, isForCaller });
     await notifyDrivers(ctx, trx, [before, after], change.tripLink);
     await unmarkIfReplaced(trx, after);
     await keepTrip(trx, before, after);
     if (after.closedAt !== null && after.dispatchedAt === null) await freePlace(trx, after);
+    await countSentLate(ctx, trx, before, after);
+    if (action === 'dispute') await refreshWaitingRation(ctx, trx, after.consumerId);
   });
 }

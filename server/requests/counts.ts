@@ -4,8 +4,9 @@ import type { CountsQuery, QueueCounts } from '../../domain/schemas/request';
 import { scopeOf, type Viewer } from '../core/access/actors';
 import type { Context } from '../core/context';
 import { hydrantsIn } from '../core/lookup/search';
+import { readDemand } from '../line/waitlist';
 import { isWorthACall } from '../outbox/unreached';
-import { isLate } from './line';
+import { isLate } from '../line/line';
 
 export async function countQueue(ctx: Context, viewer: Viewer, query: CountsQuery): Promise<QueueCounts> {
   const { date: preferredDate, slot, tankerSize } = query;
@@ -29,5 +30,5 @@ export async function countQueue(ctx: Context, viewer: Viewer, query: CountsQuer
     counts[group.status as (typeof openStatuses)[number]] += group.count;
     if (isLate(group, today)) counts.late += group.count;
   }
-  return counts;
+  return { ...counts, ...(await readDemand(ctx, hydrantId))() };
 }

@@ -5,7 +5,7 @@ import { hashToken } from '../auth/tokens';
 import type { Context, ServiceContext } from '../core/context';
 import { holdsAlready } from '../core/writes/versions';
 import type { Db, Row } from '../db/tables';
-import { dutiesAt } from '../fleet/fleet';
+import { dutiesAt } from '../fleet/duties';
 import { Refusal } from '../refusal';
 import type { Phrase } from '../words';
 import type { Change } from './change';
@@ -74,7 +74,7 @@ async function objection(ctx: Context, trx: Db, request: RequestRow, crew: Await
     const trip = isOut && id === assigned ? undefined : dutiesOf(id as string).outOn;
     return trip ? [(say) => say.staff.crew.out(name as string, trip)] : [];
   });
-  const isEarly = !isOut && request.preferredDate > ctx.city.calendar(ctx.now()).today;
+  const isEarly = !isOut && request.preferredDate > ctx.city.today();
   const causes = isEarly ? [...busy, ((say) => say.staff.crew.notDue(request.preferredDate)) as Phrase] : busy;
   if (causes.length === 0) return undefined;
   return new Refusal(busy.length > 0 ? 'crew_busy' : 'not_due', (say) => causes.map((cause) => cause(say)).join(' '));

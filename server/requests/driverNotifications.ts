@@ -1,5 +1,3 @@
-import { formatMoney } from '../../domain/numbers';
-import { totalCharge } from '../../domain/price';
 import type { Context } from '../core/context';
 import type { Db, Row } from '../db/tables';
 import { requestNo } from '../db/values';
@@ -7,8 +5,9 @@ import { languageOfDriver } from '../fleet/fleet';
 import { queueText } from '../outbox/notify';
 import { priorities, supersede } from '../outbox/queue';
 import { wordsIn } from '../words';
+import { chargeInWords } from './notifications';
 
-/** Texts a trip to the driver who is given it, and stops the one from whom it is taken. */
+/** Texts a trip to the driver who is given it, tells him of a correction, and stops the one from whom it is taken. */
 export async function notifyDrivers(
   ctx: Context,
   trx: Db,
@@ -17,8 +16,9 @@ export async function notifyDrivers(
 ): Promise<void> {
   const number = requestNo(after.seq);
   const thread = (to: string) => ({ channel: 'text', subject: after.id, to, forDriver: 1 }) as const;
-  const text = (to: string, kind: 'dispatched' | 'recalled', body: string) =>
-    queueText(ctx, trx, { ...thread(to), priority: priorities.trip, kind, body });
+  const text = (to: string, kind: 'dispatched' | 'corrected' | 'recalled', body: string) =>
+    // A correction does not replace the trip's text, which alone holds the link.
+    queueText(ctx, trx, { ...thread(to), priority: priorities.trip, kind, body, keepsEarlier: kind === 'corrected' });
   const wordsFor = async ({ driverId }: Row<'requests'>) =>
     wordsIn(await languageOfDriver(ctx, trx, driverId)).text.driver;
 
@@ -26,13 +26,17 @@ export async function notifyDrivers(
     const wasOut = before.status === 'dispatched';
     if (after.driverPhone !== before.driverPhone || (wasOut && after.closeReason === 'admin'))
       await text(before.driverPhone, 'recalled', (await wordsFor(before)).recalled(number));
-    else if (wasOut && after.status !== 'dispatched') await supersede(trx, thread(before.driverPhone));
+    else if (wasOut && after.status !== 'dispatched') await supersede(ctx, trx, thread(before.driverPhone));
   }
 
-  if (!after.driverPhone || !after.tripHash || after.tripHash === before.tripHash) return;
+  if (!after.driverPhone || !after.tripHash) return;
+  const { addressSnapshot: address, note } = after;
+  if (address !== before.addressSnapshot || note !== before.note)
+    await text(after.driverPhone, 'corrected', (await wordsFor(after)).corrected({ number, address, note }));
+  if (after.tripHash === before.tripHash) return;
   const consumers = trx.selectFrom('consumers').select(['name', 'mobile']);
   const consumer = await consumers.where('id', '=', after.consumerId).executeTakeFirstOrThrow();
-  const charge = formatMoney(ctx.city.currency, totalCharge(after));
-  const trip = { ...consumer, number, address: after.addressSnapshot, note: after.note, charge, link };
+  const charge = chargeInWords(ctx, after);
+  const trip = { ...consumer, number, address, note, charge, link };
   await text(after.driverPhone, 'dispatched', (await wordsFor(after)).trip(trip));
 }

@@ -1,18 +1,14 @@
 import type { Context } from '../core/context';
 import type { Reader } from '../db/tables';
 import { unmarkIfReplaced } from '../outbox/unreached';
-import { lateInCity } from './line';
+import { lateInCity } from '../line/line';
 import { notifyOfRequest } from './notifications';
-
-/** Hours of the city's day in which a text wakes nobody. */
-const FROM = 8;
-const UNTIL = 20;
 
 /** Texts one batch of consumers that their request is late. Answers whether there were any. */
 export async function notifyLate(ctx: Context): Promise<boolean> {
-  const { today, hour } = ctx.city.calendar(ctx.now());
+  const { today, quietUntil } = ctx.city.calendar(ctx.now());
   const untold = (db: Reader) => lateInCity(db, today).selectAll().where('toldLate', '=', 0).limit(20);
-  if (hour < FROM || hour >= UNTIL || !(await untold(ctx.db).executeTakeFirst())) return false;
+  if (quietUntil || !(await untold(ctx.db).executeTakeFirst())) return false;
   return ctx.transact(async (trx) => {
     const requests = await untold(trx).modifyEnd(ctx.dialect.lockFreeRows).execute();
     for (const request of requests) {

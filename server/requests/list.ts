@@ -10,7 +10,7 @@ import { flag, type Reader } from '../db/tables';
 import { readPage } from '../db/values';
 import { isWorthACall } from '../outbox/unreached';
 import { behind, cityDays, spanOf } from '../reports/figures';
-import { countAhead, lineColumns, rankInLine, standing, whereLate } from './line';
+import { countAhead, lineColumns, partsOfLine, rankInLine, whereLate, type InLine } from '../line/line';
 import { presentedColumns, presentRequest } from './present';
 import { requestsFound } from './search';
 
@@ -78,7 +78,7 @@ function endOfDays(db: Reader, end: 'min' | 'max', hydrantId: string, { from, to
 }
 
 function matching(ctx: Context, filter: Filter, hydrantId: string | undefined) {
-  const { db, city, now } = ctx;
+  const { db, city } = ctx;
   const { consumerId, status, date, slot, tankerSize, from, to, unreached, among, isFew, isOpen } = filter;
   let select = db
     .selectFrom('requests')
@@ -89,7 +89,7 @@ function matching(ctx: Context, filter: Filter, hydrantId: string | undefined) {
   if (among) select = select.where(among);
   if (isOpen) select = select.where('closedAt', 'is', null);
   if (filter.state === 'closed') select = select.where('closedAt', 'is not', null);
-  if (filter.late) select = select.where(whereLate(city.calendar(now()).today));
+  if (filter.late) select = select.where(whereLate(city.today()));
   // A literal, since no engine picks a partial index for a parameter.
   if (unreached !== undefined) select = select.where('unreached', '=', sql.lit(flag(unreached)));
   if (filter.toCall) select = select.where(isWorthACall(ctx));
@@ -104,20 +104,22 @@ function matching(ctx: Context, filter: Filter, hydrantId: string | undefined) {
 
 type Matching = ReturnType<typeof matching>;
 
-function inLineOrder(select: Matching, { cursor, isFew, isOpen, status }: Filter): Matching {
+async function readInLineOrder(select: Matching, filter: Filter, count: number, today: string) {
+  const { cursor, isFew, isOpen, status } = filter;
   // Only one status has an index in this order. Without one, the index by day would lead through the whole history.
   const mustSort = isFew || (isOpen && !status);
   const ordered = lineColumns.reduce(
     (rows, column, index) => rows.orderBy(mustSort && index === 0 ? unindexed(column) : column),
-    select,
+    select.limit(count),
   );
-  return cursor === undefined ? ordered : ordered.where(standing('>', cursor));
+  const parts = await Promise.all(partsOfLine(today, '>', cursor).map((part) => ordered.where(part).execute()));
+  return parts.flat();
 }
 
-function inBookingOrder(select: Matching, { cursor, q, isOldestFirst }: Filter): Matching {
+function readInBookingOrder(select: Matching, { cursor, q, isOldestFirst }: Filter, count: number) {
   // What a search finds is sorted, where PostgreSQL would walk the whole history in order to meet it.
-  const ordered = select.orderBy(q === undefined ? 'seq' : sql`seq + 0`, isOldestFirst ? 'asc' : 'desc');
-  return cursor === undefined ? ordered : ordered.where('seq', isOldestFirst ? '>' : '<', cursor);
+  const ordered = select.orderBy(q === undefined ? 'seq' : sql`seq + 0`, isOldestFirst ? 'asc' : 'desc').limit(count);
+  return (cursor === undefined ? ordered : ordered.where('seq', isOldestFirst ? '>' : '<', cursor)).execute();
 }
 
 export async function listRequests(
@@ -128,19 +130,17 @@ export async function listRequests(
   const filter = filterOf(ctx, viewer, query);
   const { hydrantId, status, date, from, to, unreached, isFew, isOpen, isOldestFirst } = filter;
   const isLine = query.order === 'due';
-  const inOrder = isLine ? inLineOrder : inBookingOrder;
-  const rankOf = isLine ? rankInLine : undefined;
-  const read = (at: string | undefined, count: number) =>
-    inOrder(matching(ctx, filter, at), filter)
-      .limit(count)
-      .execute();
+  const today = ctx.city.today();
+  const readInOrder = isLine ? readInLineOrder : readInBookingOrder;
+  const rankOf = isLine ? (row: InLine) => rankInLine(row, today) : undefined;
+  const read = (at: string | undefined, count: number) => readInOrder(matching(ctx, filter, at), filter, count, today);
 
   const needsHydrantIndex = !isFew && (isOpen || unreached || isLine || (status ?? date ?? from ?? to));
   const page = await (hydrantId === undefined && needsHydrantIndex
     ? readByHydrant(ctx, query, isOldestFirst, read, rankOf)
     : readPage(query, isOldestFirst, (count) => read(hydrantId, count), rankOf));
   const items = page.items.map((row) => presentRequest(ctx, viewer, row, contactOf(row)));
-  const own = isStaffSide(viewer) ? undefined : page.items.find(isWaiting);
-  if (own) (items[page.items.indexOf(own)] as TankerRequest).ahead = await countAhead(ctx.db, own);
+  const own = filter.consumerId === undefined ? undefined : page.items.find(isWaiting);
+  if (own) (items[page.items.indexOf(own)] as TankerRequest).ahead = await countAhead(ctx.db, own, today);
   return { ...page, items };
 }

@@ -2,14 +2,15 @@
 import { formatMoney } from '../../domain/numbers';
 import { totalCharge } from '../../domain/price';
 import type { CloseReason, RequestAction } from '../../domain/requestStatus';
-import type { Message } from '../../domain/schemas/request';
-import { MINUTE } from '../../domain/time';
+import type { EventDetails, Message } from '../../domain/schemas/request';
+import { addDays, MINUTE } from '../../domain/time';
+import { readConsumer } from '../consumers/consumers';
 import type { Context } from '../core/context';
 import { hydrantRef } from '../core/loadedCity/city';
 import type { Db, Flag, Reader, Row } from '../db/tables';
 import { requestNo } from '../db/values';
 import { ERASED, WORDS_KEPT_DAYS } from '../outbox/erase';
-import { notifyConsumer } from '../outbox/notify';
+import { notifyConsumer, textAccount } from '../outbox/notify';
 import { priorities, queueMessage } from '../outbox/queue';
 import { stuckTexts, unmarkIfReplaced } from '../outbox/unreached';
 import { Refusal } from '../refusal';
@@ -22,7 +23,9 @@ interface RequestChange {
   action: RequestAction | 'book' | 'late';
   before: RequestRow;
   after: RequestRow;
-  reason?: string;
+  details?: EventDetails;
+  /** Staff did it in the consumer's name, which is texted whatever their settings say. */
+  isForCaller?: boolean;
 }
 
 const ownKinds = {
@@ -34,7 +37,8 @@ const ownKinds = {
 } as const;
 
 /** A new crew is news only once it is on the road. */
-function kindOf({ action, after: { status } }: RequestChange): Message['kind'] | undefined {
+function kindOf({ action, after: { status } }: RequestChange): Exclude<Message['kind'], 'corrected'> | undefined {
+  if (action === 'urgent' || action === 'correct') return undefined;
   if (action in ownKinds) return ownKinds[action as keyof typeof ownKinds];
   return status === 'pending' || (action === 'assign' && status !== 'dispatched') ? undefined : status;
 }
@@ -46,15 +50,47 @@ function priorityOf(kind: Message['kind'], { action, before }: RequestChange): n
   return stopsTrip || kind === 'dispatched' || kind === 'recalled' ? priorities.trip : priorities.usual;
 }
 
+/** Where one kind of news has several wordings. */
+function wordingOf(kind: NonNullable<ReturnType<typeof kindOf>>, { after, details, isForCaller }: RequestChange) {
+  if (details?.fromWaitlist) return 'fromWaitlist';
+  const key = kind === 'closed' ? (after.closeReason as CloseReason) : kind;
+  if (isForCaller && key === 'confirmed') return 'confirmedForYou';
+  return isForCaller && key === 'cancelled' ? 'cancelledForYou' : key;
+}
+
+/** What is booked from the waiting list at night wakes nobody, unless its day is near. */
+function heldUntil({ city, now }: Context, { after, details }: RequestChange): number | undefined {
+  const { today, quietUntil } = city.calendar(now());
+  return details?.fromWaitlist && after.preferredDate > addDays(today, 1) ? quietUntil : undefined;
+}
+
+/** It goes on the account's thread, so that the request's newest text is still the one with its code. */
+async function tellOfCorrection(
+  ctx: Context,
+  trx: Db,
+  { seq, consumerId, addressSnapshot }: RequestRow,
+): Promise<void> {
+  await textAccount(ctx, trx, await readConsumer(trx, consumerId), ({ text }) =>
+    text.account.corrected(requestNo(seq), addressSnapshot, ctx.city.helpline),
+  );
+}
+
+/** Undefined where there is nothing to pay. */
+export function chargeInWords({ city }: Context, request: RequestRow): string | undefined {
+  const charge = totalCharge(request);
+  return charge > 0 ? formatMoney(city.currency, charge) : undefined;
+}
+
 export async function notifyOfRequest(ctx: Context, trx: Db, change: RequestChange): Promise<void> {
+  const { action, before, after: request, details, isForCaller } = change;
+  if (action === 'correct' && isForCaller) await tellOfCorrection(ctx, trx, request);
   const kind = kindOf(change);
   if (!kind) return;
-  const { before, after: request, reason = null } = change;
   const { city } = ctx;
   const { id, status } = request;
   const number = requestNo(request.seq);
-  const [charge, quoted] = [request, before].map((price) => formatMoney(city.currency, totalCharge(price)));
-  const key = kind === 'closed' ? (request.closeReason as CloseReason) : kind;
+  const isRepriced = totalCharge(before) !== totalCharge(request);
+  const key = wordingOf(kind, change);
   const say = (words: Words, wayBack: WayBack) =>
     words.text[key]({
       ...request,
@@ -63,15 +99,16 @@ export async function notifyOfRequest(ctx: Context, trx: Db, change: RequestChan
       size: words.size(request.tankerSize, city.unit),
       hydrant: hydrantRef(city, request.hydrantId).name,
       date: request.preferredDate,
-      reason,
-      charge: charge as string,
-      oldCharge: quoted === charge ? undefined : quoted,
+      reason: details?.reason ?? null,
+      charge: chargeInWords(ctx, request),
+      oldCharge: isRepriced ? formatMoney(city.currency, totalCharge(before)) : undefined,
     });
 
   await notifyConsumer(ctx, trx, request.consumerId, {
     subject: id,
     priority: priorityOf(kind, change),
-    text: { kind, say, isOptional: kind === 'closed' || kind === 'cancelled' },
+    notBefore: heldUntil(ctx, change),
+    text: { kind, say, isOptional: !isForCaller && (kind === 'closed' || kind === 'cancelled') },
     push: {
       topic: 'pushRequests',
       say: ({ push }) => ({ title: push.request(number), body: push.ofRequest[key], data: { requestId: id, status } }),

@@ -1,5 +1,6 @@
+import { bookedClass } from '../../domain/classes';
 import { totalCharge } from '../../domain/price';
-import { possibleActions } from '../../domain/requestStatus';
+import { callerActions, possibleActions, type RequestAction } from '../../domain/requestStatus';
 import type { ConsumerContact } from '../../domain/schemas/account';
 import type { TankerRequest } from '../../domain/schemas/request';
 import { isStaffSide, type Actor, type Viewer } from '../core/access/actors';
@@ -8,14 +9,14 @@ import type { Context } from '../core/context';
 import { hydrantRef } from '../core/loadedCity/city';
 import type { Row } from '../db/tables';
 import { isoTime, requestNo } from '../db/values';
-import { isLate } from './line';
+import { isLate } from '../line/line';
 
 // prettier-ignore
 export const presentedColumns = [
   'seq', 'id', 'version', 'consumerId', 'addressId', 'addressSnapshot', 'lat', 'lng', 'hydrantId', 'tankerSize', 'preferredDate',
   'slot', 'note', 'distanceKm', 'baseCharge', 'transportCharge', 'estimate', 'status', 'tankerId', 'driverId',
   'driverName', 'driverPhone', 'plateNo', 'reason', 'complaintId', 'createdAt', 'acceptedAt', 'dispatchedAt',
-  'deliveredAt', 'closedAt', 'closeReason', 'unreached', 'proven', 'deliveryCode', 'reassigned',
+  'deliveredAt', 'closedAt', 'closeReason', 'unreached', 'proven', 'deliveryCode', 'reassigned', 'class', 'urgent', 'confirmedByStaff',
 ] as const;
 
 export const allowedActions = (actor: Actor, request: Parameters<typeof possibleActions>[0], now: number) =>
@@ -29,6 +30,9 @@ export function presentRequest(
   consumer?: ConsumerContact,
 ): TankerRequest {
   const crew = isStaffSide(viewer) || row.dispatchedAt !== null ? row : undefined;
+  const today = ctx.city.today();
+  const allowed = allowedActions(viewer, row, ctx.now());
+  const needsCaller = (action: RequestAction): boolean => isStaffSide(viewer) && callerActions.includes(action);
   const codeOnTheRoad = row.status === 'dispatched' ? row.deliveryCode : null;
   return {
     id: row.id,
@@ -41,6 +45,8 @@ export function presentRequest(
     lng: row.lng,
     hydrantId: row.hydrantId,
     hydrant: hydrantRef(ctx.city, row.hydrantId),
+    class: bookedClass(ctx.city.classes, row.class),
+    urgent: row.urgent === 1,
     tankerSize: row.tankerSize,
     preferredDate: row.preferredDate,
     slot: row.slot,
@@ -66,10 +72,11 @@ export function presentRequest(
     deliveredAt: isoTime(row.deliveredAt),
     closedAt: isoTime(row.closedAt),
     closeReason: row.closeReason,
-    late: isLate(row, ctx.city.calendar(ctx.now()).today),
+    late: isLate(row, today),
     proven: row.proven === 1,
     deliveryCode: viewer.role === 'consumer' ? codeOnTheRoad : undefined,
-    actions: allowedActions(viewer, row, ctx.now()),
+    actions: allowed.filter((action) => !needsCaller(action)),
+    callerActions: isStaffSide(viewer) ? allowed.filter(needsCaller) : undefined,
     consumer: isStaffSide(viewer) ? consumer : undefined,
     unreached: isStaffSide(viewer) ? row.unreached === 1 : undefined,
   };

@@ -9,7 +9,7 @@ import { ERASED } from '../outbox/erase';
 import { stuckTexts } from '../outbox/unreached';
 import { notFound } from '../refusal';
 import { readEvents } from './events';
-import { countAhead } from './line';
+import { countAhead } from '../line/line';
 import { textsAbout } from './notifications';
 import { presentRequest } from './present';
 
@@ -47,9 +47,10 @@ export async function readRequest(ctx: Context, viewer: Viewer, id: string): Pro
   const request = {
     ...presentRequest(ctx, viewer, row, contactOf(row)),
     events: await readEvents(ctx.db, viewer, row.seq),
+    ahead: isWaiting(row) ? await countAhead(ctx.db, row, ctx.city.today()) : undefined,
   };
-  if (isForeign) return { ...request, actions: [], unreached: undefined };
-  if (!isStaffSide(viewer)) return { ...request, ahead: isWaiting(row) ? await countAhead(ctx.db, row) : undefined };
+  if (isForeign) return { ...request, actions: [], callerActions: [], unreached: undefined };
+  if (!isStaffSide(viewer)) return request;
   const [messages, driverText = null] = await Promise.all([
     texts(0).orderBy('seq').execute(),
     row.tripHash

@@ -13,7 +13,6 @@ import { consumerIdOf, needs, viewerOf } from '../core/access/callers';
 import { attemptOf, created, createSchema, IdempotencyHeaders } from '../core/api/creates';
 import { freshCity, whole, type Routes } from '../core/api/routes';
 import { writeOnce } from '../core/writes/idempotency';
-import { daysAt } from '../quotes/capacity';
 import { notFound } from '../refusal';
 import { actionTable } from './actionTable';
 import { book } from './booking';
@@ -21,6 +20,7 @@ import { actOnMany } from './bulk';
 import { changeRequest, findRequest, lockRequest } from './change';
 import { countQueue } from './counts';
 import { listRequests } from './list';
+import { daysOfRequest } from './moves';
 import { resend } from './notifications';
 import { readRequest } from './read';
 
@@ -56,16 +56,14 @@ export const requestRoutes: Routes = (app, ctx) => {
     readRequest(ctx, viewerOf(call), call.params.id),
   );
 
-  // The days to which it could be postponed. Its own is never full to it.
   app.get(
     '/requests/:id/days',
     { config: needs('requests.read'), schema: { params: IdParams, response: { 200: pageOf(Day) } } },
     async (call) => {
       const request = await findRequest(ctx.db, viewerOf(call), call.params.id).executeTakeFirst();
-      const hydrant = request && (await freshCity(ctx)).hydrants.get(request.hydrantId);
-      if (!hydrant) throw notFound('request');
-      const isOwn = ({ date, state }: Day): boolean => state === 'full' && date === request.preferredDate;
-      return whole((await daysAt(ctx, hydrant)).map((day) => (isOwn(day) ? { ...day, state: 'open' as const } : day)));
+      if (!request) throw notFound('request');
+      await freshCity(ctx);
+      return whole(await daysOfRequest(ctx, request));
     },
   );
 

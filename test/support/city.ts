@@ -27,6 +27,21 @@ export const tariff = (values = {}) => ({
   ...values,
 });
 
+export const classes = [
+  { code: 'home', name: 'Household', daysBetween: 3 },
+  { code: 'shop', name: 'Commercial' },
+  { code: 'hospital', name: 'Hospital', urgent: true },
+];
+
+/** An edit for `startWorld({ city })`: the classes above, with their own prices at NIPA. */
+export function withClasses(city) {
+  city.classes = structuredClone(classes);
+  city.hydrants[0].tariffs.push(
+    tariff({ class: 'shop', baseCharge: 5000 }),
+    tariff({ class: 'hospital', baseCharge: 0, perKm: 0 }),
+  );
+}
+
 export const box = (west, south, east, north) => [
   [west, south],
   [east, south],

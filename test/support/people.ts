@@ -112,11 +112,23 @@ export function people(url, providers, operator) {
     return admins.get(mobile);
   }
 
+  /** A new agent or auditor, signed in. */
+  async function member(role, name = `Test ${role}`) {
+    const { id, mobile, totpUri } = await (await admin()).ok('POST', '/staff', { name, mobile: newMobile(), role });
+    return { ...(await signIn(mobile, totpUri)), id, totpUri };
+  }
+
+  /** A program that calls with a new key. */
+  async function key(role, name = `Key ${++count}`) {
+    const { id, token } = await (await admin()).ok('POST', '/keys', { name, role });
+    return { ...caller(url, token), id, name };
+  }
+
   /** A new resident's request, taken to a status. */
   async function trip(status = 'pending', who) {
     const [owner, desk] = [await resident(who), await clerk()];
     return { owner, desk, request: await desk.advance(await owner.book(), status) };
   }
 
-  return { nobody, newMobile, signIn, resident, clerk, addAdmin, admin, trip };
+  return { nobody, newMobile, signIn, resident, clerk, addAdmin, admin, member, key, trip };
 }

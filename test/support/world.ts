@@ -17,6 +17,7 @@ import { eraseOldTexts } from '../../server/outbox/erase';
 import { checkDeliveries, releaseFailedTexts } from '../../server/outbox/followUps';
 import { sendDuePushes } from '../../server/outbox/pushes';
 import { sendDueTexts } from '../../server/outbox/texts';
+import { endLapsedEntries, serveWaitlists } from '../../server/waitlist/serve';
 import { writeCity } from './city';
 import { people } from './people';
 import { startProviders } from './providers';
@@ -60,6 +61,8 @@ export async function startWorld({ city, env, databaseUrl, push } = {}) {
     const jobs = [
       closeUnanswered,
       notifyLate,
+      endLapsedEntries,
+      serveWaitlists,
       sendDueTexts,
       releaseFailedTexts,
       sendDueTexts,

@@ -4,15 +4,18 @@ import { rightsOf } from './roles';
 
 export type ConsumerViewer = { role: 'consumer'; consumerId: string };
 export type StaffViewer = { role: 'staff'; name: string; staffId: string; hydrantId: string };
-export type AdminViewer = { role: 'admin'; name: string; staffId: string };
+/** A member of staff with no hydrant, or a key. */
+export type CityViewer = { role: 'agent' | 'auditor' | 'admin'; name: string } & (
+  { staffId: string } | { keyId: string }
+);
 
 /** Someone to whom records can be visible. */
-export type Viewer = ConsumerViewer | StaffViewer | AdminViewer;
+export type Viewer = ConsumerViewer | StaffViewer | CityViewer;
 /** Signed in, but as no consumer yet. */
 type Newcomer = { role: 'unregistered' | 'choosing'; registerNo?: string | null };
 
 /** Whoever makes a call to the API. Idempotency keys and rate limits go by `account`. */
-export type Caller = (Viewer | Newcomer) & { account: string };
+export type Caller = (Viewer | Newcomer | { role: 'tracker'; name: string; keyId: string }) & { account: string };
 /** A caller who signed in with a mobile, which is then their `account`. */
 export type Session = Caller & { mobile: string; tokenHash: string };
 
@@ -29,7 +32,7 @@ export const isViewer = (caller: Caller): caller is Caller & Viewer => rightsOf(
 
 export const isStaffSide = (actor: Caller | Actor): boolean => rightsOf(actor).side === 'staff';
 
-export const isDesk = (caller: Caller): caller is Caller & (StaffViewer | AdminViewer) => isStaffSide(caller);
+export const isDesk = (caller: Caller): caller is Caller & (StaffViewer | CityViewer) => isStaffSide(caller);
 
 /** The columns and values that mark a record as visible. With none, every record is. */
 export type Scope = { consumerId?: string; hydrantId?: string };
@@ -37,7 +40,7 @@ export type Scope = { consumerId?: string; hydrantId?: string };
 /** The one rule for what someone may see. `hydrantId` narrows it to a hydrant that they asked for. */
 export function scopeOf(actor: Actor, hydrantId?: string): Scope {
   const { reach } = rightsOf(actor);
-  if (reach === 'city') return { hydrantId };
+  if (reach === 'city' || reach === 'callers') return { hydrantId };
   if (reach === 'own' && 'consumerId' in actor) return { consumerId: actor.consumerId, hydrantId };
   if (reach === 'hydrant' && 'hydrantId' in actor) {
     if ((hydrantId ?? actor.hydrantId) !== actor.hydrantId) throw notFound('hydrant');
@@ -46,8 +49,16 @@ export function scopeOf(actor: Actor, hydrantId?: string): Scope {
   throw forbidden(actor);
 }
 
+export const mayBrowse = (caller: Caller | Viewer): boolean => rightsOf(caller).reach !== 'callers';
+
+/** Guards a list that is not of one consumer. */
+export function checkMayBrowse(viewer: Viewer): void {
+  if (!mayBrowse(viewer)) throw new Refusal('forbidden', (say) => say.staff.consumers.findFirst);
+}
+
 /** As `scopeOf`, with a list's filters. */
 export function listScope(viewer: Viewer, { hydrantId, consumerId }: Scope): Scope {
+  if (consumerId === undefined) checkMayBrowse(viewer);
   return { consumerId, ...scopeOf(viewer, hydrantId) };
 }
 
@@ -65,5 +76,8 @@ export const staffColumns = (actor: Actor) => ({
   staffName: 'name' in actor ? actor.name : null,
 });
 
-/** The id of the consumer, or of the member of staff. */
-export const ownerIdOf = (viewer: Viewer): string => (viewer.role === 'consumer' ? viewer.consumerId : viewer.staffId);
+/** The id of the consumer, the member of staff or the key. */
+export function ownerIdOf(viewer: Viewer): string {
+  if (viewer.role === 'consumer') return viewer.consumerId;
+  return 'staffId' in viewer ? viewer.staffId : viewer.keyId;
+}

@@ -1,6 +1,6 @@
 // Who is making a call, as a route's handler needs them.
 import type { FastifyRequest, RouteOptions } from 'fastify';
-import { invalid, notFound } from '../../refusal';
+import { invalid, notFound, Refusal } from '../../refusal';
 import { forbidden, isViewer, type Caller, type Session, type Viewer } from './actors';
 import type { Permission } from './roles';
 
@@ -38,10 +38,18 @@ export function sessionOf({ caller }: Call): Session {
 }
 
 /** The consumer for whom a call is made: the caller, or the one that staff name. */
-export function consumerIdOf(call: Call, named?: string): string {
-  const viewer = viewerOf(call);
+export const consumerIdOf = (call: Call, named?: string): string => consumerIdFor(viewerOf(call), named);
+
+function consumerIdFor(viewer: Viewer, named?: string): string {
   const id = viewer.role === 'consumer' ? viewer.consumerId : named;
   if (id === undefined) throw invalid((say) => say.input.missing('consumerId'), 'consumerId');
   if (id !== (named ?? id)) throw notFound('consumer');
   return id;
+}
+
+/** As `consumerIdOf`, for what is the consumer's own to do: staff may not do it in their own name. */
+export function actingFor(viewer: Viewer, named?: string): string {
+  if (viewer.role !== 'consumer' && named === undefined)
+    throw new Refusal('forbidden', (say) => say.staff.consumers.nameTheCaller);
+  return consumerIdFor(viewer, named);
 }

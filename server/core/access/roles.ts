@@ -14,46 +14,66 @@ export type Permission =
   | 'places.search'
   | 'tariffs.read'
   | `consumers.${'add' | 'read' | 'edit' | 'changeMobile' | 'setLanguage' | 'unlock' | 'signOut' | 'delete'}`
+  | `consumers.${'setClass' | 'suspend'}`
   | `claims.${'judge' | 'unlink'}`
   | `addresses.${'read' | 'add' | 'edit'}`
-  | `requests.${'read' | 'book' | 'bookPastFull' | 'makeUpLostLoad' | 'count' | 'actOnMany' | 'resendText'}`
+  | `requests.${'read' | 'book' | 'bookAnyway' | 'makeUpLostLoad' | 'count' | 'actOnMany' | 'resendText'}`
+  | 'waitlist.move'
   | `complaints.${'read' | 'file' | 'markRead'}`
-  | `fleet.${'read' | 'edit'}`
+  | `fleet.${'read' | 'edit' | 'lend'}`
   | 'reports.read'
+  | 'metrics.read'
   | `city.${'read' | 'edit'}`
   | 'register.import';
 
 export interface Rights {
-  /** Whose records it sees. */
-  reach: 'own' | 'hydrant' | 'city' | 'nothing';
+  /** Whose records it sees. With `callers`, anyone's in the city, but one consumer's at a time. */
+  reach: 'own' | 'hydrant' | 'callers' | 'city' | 'nothing';
   /** Staff's side sees who the consumer is, the crew before it leaves, and what became of texts. */
   side?: 'consumer' | 'staff';
   /** Who a request's history says that it was. */
   party?: Party;
+  /** It signs in with an authenticator app too, and for a short while. */
+  hasSecondFactor?: true;
   may: readonly Permission[];
 }
 
 const signedIn = ['session.use', 'places.search'] as const;
 
+const readOwn = ['addresses.read', 'tariffs.read', 'requests.read', 'complaints.read'] as const;
+const readAtDesk = ['consumers.read', 'requests.count', 'fleet.read', 'reports.read'] as const;
+const readAsAdmin = [...readOwn, ...readAtDesk, 'city.read', 'metrics.read'] as const;
+
 /** What a consumer does for themselves, and staff for a caller. */
 const forConsumer = [
+  ...readOwn,
+  'settings.use',
   'consumers.add',
-  'addresses.read',
   'addresses.add',
-  'tariffs.read',
-  'requests.read',
+  'addresses.edit',
   'requests.book',
   'requests.postpone',
-  'complaints.read',
+  'requests.correct',
+  'requests.cancel',
+  'requests.confirm',
+  'requests.dispute',
   'complaints.file',
   'complaints.reply',
+  'complaints.reopen',
 ] as const;
 
-const atTheDesk = [
+const onThePhone = [
+  ...forConsumer,
   'consumers.read',
   'consumers.setLanguage',
   'claims.judge',
-  'requests.count',
+  'requests.makeUpLostLoad',
+  'requests.resendText',
+] as const;
+
+const atTheDesk = [
+  ...onThePhone,
+  ...readAtDesk,
   'requests.accept',
   'requests.reject',
   'requests.assign',
@@ -61,11 +81,8 @@ const atTheDesk = [
   'requests.deliver',
   'requests.recall',
   'requests.actOnMany',
-  'requests.resendText',
   'complaints.resolve',
-  'fleet.read',
   'fleet.edit',
-  'reports.read',
 ] as const;
 
 export const roles: Record<ActorRole, Rights> = {
@@ -79,49 +96,45 @@ export const roles: Record<ActorRole, Rights> = {
       ...signedIn,
       ...forConsumer,
       'session.chooseConsumer',
-      'settings.use',
       'consumers.edit',
       'consumers.delete',
-      'addresses.edit',
-      'requests.cancel',
-      'requests.confirm',
-      'requests.dispute',
-      'complaints.reopen',
       'complaints.markRead',
     ],
   },
-  staff: {
-    reach: 'hydrant',
-    side: 'staff',
-    party: 'staff',
-    may: [...signedIn, ...forConsumer, ...atTheDesk, 'settings.use', 'requests.makeUpLostLoad', 'complaints.markRead'],
-  },
+  agent: { reach: 'callers', side: 'staff', party: 'staff', may: [...signedIn, ...onThePhone] },
+  staff: { reach: 'hydrant', side: 'staff', party: 'staff', may: [...signedIn, ...atTheDesk, 'complaints.markRead'] },
+  auditor: { reach: 'city', side: 'staff', hasSecondFactor: true, may: [...signedIn, ...readAsAdmin, 'settings.use'] },
   // An admin marks no complaint as read: a look from head office must not hide from the hydrant what is new.
   admin: {
     reach: 'city',
     side: 'staff',
     party: 'admin',
+    hasSecondFactor: true,
     may: [
       ...signedIn,
-      ...forConsumer,
       ...atTheDesk,
-      'settings.use',
+      ...readAsAdmin,
       'consumers.edit',
       'consumers.changeMobile',
       'consumers.unlock',
       'consumers.signOut',
       'consumers.delete',
+      'consumers.setClass',
+      'consumers.suspend',
       'claims.unlink',
-      'requests.bookPastFull',
+      'requests.bookAnyway',
+      'requests.urgent',
+      'waitlist.move',
+      'fleet.lend',
       'requests.reassign',
       'requests.close',
       'complaints.reassign',
       'complaints.close',
-      'city.read',
       'city.edit',
       'register.import',
     ],
   },
+  tracker: { reach: 'nothing', may: [] },
   // His link opens its one trip, and no list.
   driver: { reach: 'nothing', party: 'driver', may: ['requests.deliver'] },
   command: { reach: 'city', side: 'staff', party: 'admin', may: ['requests.close'] },

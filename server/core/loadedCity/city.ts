@@ -4,7 +4,7 @@ import type { CountryCode } from 'libphonenumber-js/max';
 import PQueue from 'p-queue';
 import type { Unit } from '../../../domain/booking';
 import type { Closure, Hydrant as HydrantFacts } from '../../../domain/schemas/admin';
-import type { Bounds, Place } from '../../../domain/schemas/city';
+import type { Bounds, ConsumerClass, Place } from '../../../domain/schemas/city';
 import type { Language } from '../../../domain/words';
 import type { Reader, Row } from '../../db/tables';
 import { Fault } from '../../refusal';
@@ -23,6 +23,8 @@ export interface CityDetails {
   utility: string | null;
   /** The first is that of whoever has chosen none. */
   languages: Language[];
+  /** The first is the default. */
+  classes: ConsumerClass[];
   bounds: Bounds;
 }
 
@@ -42,6 +44,8 @@ export interface City extends CityDetails {
   revision: number;
   /** The revision at which each part that residents see may last have changed. */
   changedAt: PartRevisions;
+  /** Whether consumers can differ in class. */
+  hasClasses: boolean;
   places: Place[];
   zones: Zone[];
   /** By code. */
@@ -60,6 +64,7 @@ export async function readDetails(db: Reader) {
       country: row.country as CountryCode,
       bounds: JSON.parse(row.bounds) as Bounds,
       languages: JSON.parse(row.languages) as Language[],
+      classes: JSON.parse(row.classes) as ConsumerClass[],
     }
   );
 }
@@ -69,7 +74,7 @@ export async function readHydrants(db: Reader, only?: string): Promise<Hydrant[]
   const rows = await hydrants.where((eb) => eb.and({ id: only })).execute();
   const links = db.selectFrom('hydrantZones').selectAll();
   const served = await links.where((eb) => eb.and({ hydrantId: only })).execute();
-  const prices = db.selectFrom('tariffs').selectAll().orderBy('tankerSize').orderBy('effectiveFrom');
+  const prices = db.selectFrom('tariffs').selectAll().orderBy('tankerSize').orderBy('effectiveFrom').orderBy('id');
   const tariffs = await prices.where((eb) => eb.and({ hydrantId: only })).execute();
   return rows.map((row) => ({
     ...row,
@@ -114,6 +119,7 @@ export async function readCity(db: Reader, before?: City, now = () => Date.now()
   if (!details) throw new Fault('No city is loaded. Run: tanker load FILE');
   const tables = {
     ...details,
+    hasClasses: details.classes.length > 1,
     places: await db.selectFrom('places').select(['text', 'lat', 'lng']).orderBy('seq').execute(),
     zones: await readZones(db, before?.zones ?? []),
     hydrants: new Map((await readHydrants(db)).map((hydrant) => [hydrant.id, hydrant])),

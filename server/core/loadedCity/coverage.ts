@@ -1,5 +1,6 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { distance } from '@turf/distance';
+import { classIn } from '../../../domain/classes';
 import { tariffsInForce } from '../../../domain/price';
 import type { Point } from '../../../domain/schemas/common';
 import { Refusal } from '../../refusal';
@@ -24,19 +25,20 @@ function byDistance(city: City, pin: Point): { hydrant: Hydrant; metres: number 
 }
 
 /** With no tariff in force nothing can be booked there, so a new hydrant takes nobody from its neighbours. */
-export const isPriced = (city: City, { tariffs }: Hydrant): boolean => tariffsInForce(tariffs, city.today()).length > 0;
+export const isPriced = (city: City, { tariffs }: Hydrant, classCode?: string): boolean =>
+  tariffsInForce(tariffs, city.today(), classIn(city.classes, classCode).code).length > 0;
 
 /** The hydrants that could serve the pin, paused or not, best first: its zones' own, then any within reach. */
-function candidates(city: City, pin: Point): Hydrant[] {
+function candidates(city: City, pin: Point, classCode?: string): Hydrant[] {
   const zones = zonesHolding(city, pin);
-  const nearest = byDistance(city, pin).filter(({ hydrant }) => isPriced(city, hydrant));
+  const nearest = byDistance(city, pin).filter(({ hydrant }) => isPriced(city, hydrant, classCode));
   const inZone = nearest.filter(({ hydrant }) => zones.some(({ id }) => hydrant.zoneIds.includes(id)));
   return [...inZone, ...nearest.filter(({ metres }) => metres <= REACH_METRES)].map(({ hydrant }) => hydrant);
 }
 
-/** The hydrant that serves a pin, or why none does. */
-export function servingHydrant(city: City, pin: Point): Hydrant | Refusal {
-  const possible = candidates(city, pin);
+/** The hydrant that serves a class at a pin, or why none does. With no class given, it is the default. */
+export function servingHydrant(city: City, pin: Point, classCode?: string): Hydrant | Refusal {
+  const possible = candidates(city, pin, classCode);
   return (
     possible.find(({ active }) => active) ??
     new Refusal('area_not_served', (say) => (possible.length > 0 ? say.booking.paused : say.booking.notServed))

@@ -11,7 +11,7 @@ function partsOf(city: Tables) {
   const sites = hydrants.map(({ id, name, lat, lng, listed }) => [id, name, lat, lng, listed]);
   return {
     details: city.version,
-    tariffs: [zones, sites, hydrants.map(({ active, zoneIds, tariffs }) => [active, zoneIds, tariffs])],
+    tariffs: [zones, sites, city.classes, hydrants.map(({ active, zoneIds, tariffs }) => [active, zoneIds, tariffs])],
     map: [zones, sites, city.places],
     capacity: [city.closures, hydrants.map(({ id, dailyCapacity }) => [id, dailyCapacity])],
   };

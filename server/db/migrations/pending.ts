@@ -15,6 +15,8 @@ import { texts } from './009-texts';
 import { imports } from './010-imports';
 import { time } from './011-time';
 import { desk } from './012-desk';
+import { fairShares } from './013-fair-shares';
+import { callers } from './014-callers';
 import { run } from './statements';
 
 /** Append only: a released migration never changes. The operator is told what each is about. */
@@ -31,6 +33,8 @@ const migrations: [name: string, about: string, (dialect: Dialect) => Migration]
   ['010-imports', 'unfinished imports', imports],
   ['011-time', 'what changes with time', time],
   ['012-desk', 'assigned crews, and reassigned prices', desk],
+  ['013-fair-shares', 'classes, rations and the waiting list', fairShares],
+  ['014-callers', 'what staff do for callers, and keys', callers],
 ];
 
 const BEGIN_ON_POSTGRES = [

@@ -3,6 +3,7 @@ import type { ComplaintStatus } from '../../../domain/complaintStatus';
 import { limits } from '../../../domain/limits';
 import { groupThousands } from '../../../domain/numbers';
 import type { RequestStatus } from '../../../domain/requestStatus';
+import { dayName } from './texts';
 
 const countryNames = new Intl.DisplayNames('en', { type: 'region' });
 const count = (number: number, noun: string): string => `${number} ${noun}${number === 1 ? '' : 's'}`;
@@ -25,6 +26,8 @@ export const refusals = {
     tariff: 'tariff',
     closure: 'closure',
     staffMember: 'member of staff',
+    entry: 'place on the waiting list',
+    key: 'key',
   },
   size: (size: number, unit: Unit) => `${groupThousands(size)} ${unit}`,
   notFound: (thing: string) => `That ${thing} was not found.`,
@@ -66,6 +69,7 @@ export const refusals = {
     theReason: (reason: string) => `the reason "${reason}"`,
     theComplaint: (text: string) => `the complaint "${text}"`,
     theBooking: (number: string, date: string, slot: Slot) => `${number}, for the ${slot} of ${date}`,
+    theEntry: (slot: Slot) => `a place on the waiting list, for the ${slot}`,
   },
 
   signIn: {
@@ -109,6 +113,15 @@ export const refusals = {
     alreadyOpen: 'You already have an open request.',
     limit: `You can book ${limits.bookingsPerDay} times a day. Please try again tomorrow.`,
     full: (hydrant: string) => `${hydrant} is fully booked on that day. Choose another day.`,
+    tooSoon: (nextDate: string) =>
+      `Water is rationed. The next tanker can be booked for ${dayName(nextDate)} or later.`,
+    suspended: (reason: string, until: string | null) =>
+      `Booking is suspended for this account${until ? ` until the end of ${dayName(until)}` : ''}. ` +
+      (reason ? `Reason: ${reason}` : 'That carries over from a deleted account.'),
+    hasRoom: 'A day is open, so there is no need to wait. Book it.',
+    alreadyWaiting: 'You are already on the waiting list.',
+    justBooked: (number: string) => `A tanker has just been booked from the list, as ${number}. That can be cancelled.`,
+    correctionLimit: `You can correct a request ${limits.corrections} times. Call the helpline to correct it again.`,
   },
 
   trip: {

@@ -1,6 +1,14 @@
 import { limits } from '../../../domain/limits';
 import { dayName } from './texts';
 
+const classUsers = {
+  tariff: 'it has a tariff. Withdraw that first',
+  consumer: 'an administrator has given it to a consumer',
+  row: 'rows of the billing register have it',
+  request: 'an open request has it',
+  entry: 'someone on a waiting list has it',
+};
+
 /** What only staff and admins can be told. */
 export const staffRefusals = {
   consumers: {
@@ -13,7 +21,16 @@ export const staffRefusals = {
       `That is the mobile of ${name}, who is on the staff. It signs in only as them, so the consumer would be locked out.`,
     servedBy: (hydrant: string) => `${hydrant} serves that address, so its desk must take this call.`,
     alreadyOpen: 'This consumer already has an open request.',
+    alreadyWaiting: 'This consumer is on the waiting list. Take them off it first.',
+    findFirst: 'Find a caller first. Your account sees one consumer at a time.',
+    nameTheCaller: 'Only the consumer can do that. To do it for a caller, send their consumerId.',
     tooManyLookUps: 'You have looked up too many numbers this hour. You can still search by mobile.',
+  },
+  classes: {
+    unknown: (code: string) => `The city has no class "${code}".`,
+    twice: (word: string) => `Two classes are called "${word}". Give each its own code and name.`,
+    tooMany: `A city has at most ${limits.classes} classes.`,
+    inUse: (name: string, user: keyof typeof classUsers) => `${name} cannot be removed: ${classUsers[user]}.`,
   },
   noText: (number: string) => `${number} has no text to send again.`,
   textErased: (number: string, days: number) =>
@@ -29,6 +46,8 @@ export const staffRefusals = {
       disputed: 'Disputed',
       medianHours: 'Median hours to deliver',
       cashDue: `Cash due (${currency})`,
+      waiting: 'Waiting now',
+      longestWaitHours: 'Longest wait (hours)',
     }),
     total: 'Total',
   },
@@ -53,10 +72,11 @@ export const staffRefusals = {
   people: {
     totpRequired: 'Enter the code from your authenticator app too.',
     totpUnreadable:
-      'Your second factor was made under another TANKER_SECRET. Ask the operator to run: tanker admin add',
+      'Your second factor was made under another TANKER_SECRET. Ask an administrator for a new one, or the operator to run: tanker admin add',
     mobileTaken: (name: string, isActive: boolean) =>
       `That is ${name}'s mobile.${isActive ? '' : ' They are deactivated, and can be made active again.'}`,
     lastAdmin: 'This is the last active administrator. Add another first.',
+    keyNameTaken: 'Another key has this name.',
     nameNeeded: 'A new administrator needs a name: add --name NAME.',
   },
   city: {
@@ -70,6 +90,8 @@ export const staffRefusals = {
     codeFixed: "A hydrant's code never changes.",
     stillOpen: (code: string, what: 'requests' | 'complaints', count: number) =>
       `The file drops hydrant ${code}, which has open ${what} (${count}). Move them to another hydrant first, or keep it with "active: false".`,
+    stillWaiting: (code: string) =>
+      `The file drops hydrant ${code}, which has a waiting list. Move that to another hydrant first, or keep it with "active: false".`,
     unknownZone: 'One of those zones does not exist.',
     zoneTaken: 'Another zone has this name.',
     zoneInUse: (hydrants: string[]) => `This zone is served by ${hydrants.join(' and ')}. Take it off there first.`,
@@ -85,6 +107,7 @@ export const staffRefusals = {
   fleet: {
     emptyPlate: 'A number plate has letters or digits.',
     samePlate: 'A tanker with this number plate is already in the fleet.',
+    isOut: (trip: string) => `That cannot move to another hydrant while it is out on ${trip}.`,
     sameDriver: 'A driver with this name and number is already in the fleet.',
   },
 };

@@ -16,7 +16,8 @@ export interface RequestFacts extends WayBack {
   date: string;
   slot: Slot;
   size: string;
-  charge: string;
+  /** Absent where there is nothing to pay. */
+  charge?: string;
   /** Where this change altered it. */
   oldCharge?: string;
   reason: string | null;
@@ -26,7 +27,8 @@ export interface RequestFacts extends WayBack {
   deliveryCode: string | null;
 }
 
-type TripFacts = Record<'number' | 'address' | 'name' | 'mobile' | 'note' | 'charge', string> & {
+type TripFacts = Record<'number' | 'address' | 'name' | 'mobile' | 'note', string> & {
+  charge?: string;
   link?: string;
 };
 
@@ -53,6 +55,12 @@ export function excerpt(words: string, most = 75): string {
 
 const call = (helpline: string | null): string => `call ${helpline ?? 'your hydrant'}`;
 
+const sameCost = (charge: string | undefined): string => (charge ? `It still costs ${charge}.` : 'It is still free.');
+const NOTHING_TO_PAY = 'There is nothing to pay.';
+
+const ifNeverCame = ({ usesApp, helpline }: WayBack): string =>
+  `If it never came, ${usesApp ? 'tap Not received in the app' : call(helpline)} within ${limits.disputeDays} days.`;
+
 const about =
   (news: (facts: RequestFacts) => string) =>
   (facts: RequestFacts): string =>
@@ -66,29 +74,50 @@ export const texts = withNumbersInOrder({
       `You are registered for water tankers, with consumer number ${number}. If you did not ask for this, ${call(helpline)}.`,
     movedAway: (number: string, helpline: string | null) =>
       `Water tanker account ${number} has moved to another mobile. If you did not ask for this, ${call(helpline)}.`,
+    addressChanged: (helpline: string | null) =>
+      `Our staff changed your addresses for water tankers. If you did not ask for this, ${call(helpline)}.`,
+    corrected: (number: string, address: string, helpline: string | null) =>
+      `Our staff corrected tanker request ${number}, for "${excerpt(address)}". If you did not ask for this, ${call(helpline)}.`,
+    suspended: (reason: string, until: string | null, helpline: string | null) =>
+      `Your water tanker booking is suspended${until ? ` until the end of ${dayName(until)}` : ''}. To complain, ${call(helpline)}. Reason: ${reason}`,
+    unsuspended: (): string => 'You can book water tankers again.',
     movedHere: (number: string, helpline: string | null) =>
       `Water tanker account ${number} now uses this mobile. If it is not yours, ${call(helpline)}.`,
   },
+  waitlist: {
+    joined: (helpline: string | null) =>
+      `You are on the waiting list for a water tanker. We will text you when it is booked. To leave the list, ${call(helpline)}.`,
+    left: (helpline: string | null) =>
+      `Our staff took you off the water tanker waiting list. If you did not ask for this, ${call(helpline)}.`,
+    lapsed: ({ usesApp, helpline }: WayBack) =>
+      `No water tanker came free in ${limits.waitlistDays} days, so your place on the waiting list has ended. ` +
+      `To join again, ${usesApp ? 'open the app' : call(helpline)}.`,
+  },
+  fromWaitlist: about(
+    (facts) =>
+      `is booked from the waiting list: ${facts.size}, ${visit(facts)}, ${facts.charge ?? 'free'}. ` +
+      `To cancel, ${facts.usesApp ? 'open the app' : call(facts.helpline)}.`,
+  ),
   /** Booked by staff, for a caller. */
   pending: about(
     (facts) =>
-      `is booked for you: ${facts.size}, ${visit(facts)}, ${facts.charge}. If it is not yours, ${call(facts.helpline)}.`,
+      `is booked for you: ${facts.size}, ${visit(facts)}, ${facts.charge ?? 'free'}. If it is not yours, ${call(facts.helpline)}.`,
   ),
   accepted: about(
     (facts) =>
       `is accepted: ${facts.size}, ${visit(facts)}. ` +
       (facts.oldCharge ? `The price by road changed from ${facts.oldCharge}. ` : '') +
-      `Pay ${facts.charge} in cash, and no more.`,
+      (facts.charge ? `Pay ${facts.charge} in cash, and no more.` : NOTHING_TO_PAY),
   ),
   // It repeats the charge because it can replace an accepted text that never went out.
   dispatched: about(
     ({ driverName, driverPhone, plateNo, charge, deliveryCode }) =>
-      `is on its way. ${driverName}, ${driverPhone}, ${plateNo}. Pay ${charge} in cash. Give code ${deliveryCode} only once the water is in.`,
+      `is on its way. ${driverName}, ${driverPhone}, ${plateNo}. ${charge ? `Pay ${charge} in cash.` : NOTHING_TO_PAY} Give code ${deliveryCode} only once the water is in.`,
   ),
-  recalled: about(({ charge, reason }) => `is waiting for another tanker. It still costs ${charge}. Reason: ${reason}`),
+  recalled: about(({ charge, reason }) => `is waiting for another tanker. ${sameCost(charge)} Reason: ${reason}`),
   late: about(
     ({ charge, usesApp, helpline }) =>
-      `is late, and keeps its place and its price of ${charge}. ` +
+      `is late, and keeps its place${charge ? ` and its price of ${charge}` : ''}. ` +
       `You can wait, or ${usesApp ? 'postpone or cancel in the app' : `${call(helpline)} to postpone or cancel`}.`,
   ),
   driver: {
@@ -97,11 +126,13 @@ export const texts = withNumbersInOrder({
         `Trip ${number}: ${address}`,
         `${name}, ${mobile}`,
         note,
-        `Collect ${charge}. Ask for the code once the water is in.`,
+        `${charge ? `Collect ${charge}.` : 'This load is free.'} Ask for the code once the water is in.`,
         link,
       ]
         .filter(Boolean)
         .join('\n'),
+    corrected: ({ number, address, note }: Pick<TripFacts, 'number' | 'address' | 'note'>) =>
+      [`Trip ${number} is corrected: ${address}`, note].filter(Boolean).join('\n'),
     recalled: (number: string) => `Trip ${number} is no longer yours. Do not deliver it. Call the hydrant.`,
   },
   delivered: about(({ usesApp, helpline }) =>
@@ -109,30 +140,34 @@ export const texts = withNumbersInOrder({
       ? `is marked delivered. In the app, confirm it or tap Not received within ${limits.autoCloseHours} hours.`
       : `is marked delivered. If the water has not come, ${call(helpline)}.`,
   ),
-  reassigned: about(
-    ({ hydrant, charge, reason }) => `has moved to ${hydrant}. It still costs ${charge}. Reason: ${reason}`,
-  ),
+  reassigned: about(({ hydrant, charge, reason }) => `has moved to ${hydrant}. ${sameCost(charge)} Reason: ${reason}`),
   postponed: about(
-    (facts) =>
-      `is now for ${visit(facts)}. It still costs ${facts.charge}.${facts.reason ? ` Reason: ${facts.reason}` : ''}`,
+    (facts) => `is now for ${visit(facts)}. ${sameCost(facts.charge)}${facts.reason ? ` Reason: ${facts.reason}` : ''}`,
   ),
   complaint: {
     /** Filed by staff, for a caller. */
     open: (number: string) => `Your complaint is filed as ${number}. The answer will come by text.`,
+    reply: (number: string, answer: string) => `Reply to complaint ${number}: "${answer}"`,
+    addedForYou: (number: string, { helpline }: WayBack) =>
+      `Our staff added your words to complaint ${number}. If you did not ask for this, ${call(helpline)}.`,
+    reopenedForYou: (number: string, { helpline }: WayBack) =>
+      `Our staff reopened complaint ${number} for you. If you did not ask for this, ${call(helpline)}.`,
     resolved: (number: string, answer: string, { usesApp, helpline }: WayBack) =>
-      `Complaint ${number} is resolved: "${excerpt(answer)}" ` +
+      `Complaint ${number} is resolved: "${usesApp ? excerpt(answer) : answer}" ` +
       (usesApp ? `You can reopen it in the app for ${limits.reopenDays} days.` : `If it is not, ${call(helpline)}.`),
     closed: (number: string, reason: string) => `Complaint ${number} is closed by the utility. Reason: ${reason}`,
   },
   // The rest are named for why the request closed.
   confirmed: about(() => 'is closed. Thank you for confirming.'),
   disputed: about(() => 'is closed as not received. Your complaint has gone to the hydrant.'),
-  auto: about(
-    ({ usesApp, helpline }) =>
-      `is closed, ${limits.autoCloseHours} hours after delivery. If it never came, ` +
-      (usesApp ? `tap Not received in the app within ${limits.disputeDays} days.` : `${call(helpline)}.`),
+  confirmedForYou: about(
+    (facts) => `is closed: our staff confirmed for you that the water came. ${ifNeverCame(facts)}`,
   ),
+  auto: about((facts) => `is closed, ${limits.autoCloseHours} hours after delivery. ${ifNeverCame(facts)}`),
   admin: about(({ reason }) => `is closed by the utility. Reason: ${reason}`),
   rejected: about(({ reason }) => `was rejected. Reason: ${reason}`),
-  cancelled: about(() => 'is cancelled. There is nothing to pay.'),
+  cancelled: about(() => `is cancelled. ${NOTHING_TO_PAY}`),
+  cancelledForYou: about(
+    ({ helpline }) => `is cancelled for you by our staff. If you did not ask for this, ${call(helpline)}.`,
+  ),
 });

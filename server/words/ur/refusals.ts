@@ -2,7 +2,7 @@ import { limits } from '../../../domain/limits';
 import { groupThousands } from '../../../domain/numbers';
 import { ltr, typed } from '../../../domain/urdu';
 import type { refusals as english } from '../en/refusals';
-import { visit } from './texts';
+import { dayName, slots, visit } from './texts';
 
 const countryNames = new Intl.DisplayNames('ur', { type: 'region' });
 const units = { gallons: 'گیلن', litres: 'لیٹر', hour: 'گھنٹے', minute: 'منٹ', second: 'سیکنڈ' };
@@ -38,6 +38,8 @@ export const refusals: typeof english = {
     tariff: 'ریٹ',
     closure: 'بندش',
     staffMember: 'ملازم',
+    entry: 'ویٹنگ لسٹ میں نام',
+    key: 'کلید',
   },
   // Texts use it too, so it takes no isolates.
   size: (size, unit) => `${groupThousands(size)} ${units[unit]}`,
@@ -78,6 +80,7 @@ export const refusals: typeof english = {
       `بکنگ ${ltr(number)} ${statuses[status]} (${saved})۔ آپ کا لکھا ہوا محفوظ نہیں ہوا۔`,
     theReason: (reason) => `وجہ: ${typed(reason)}`,
     theComplaint: (text) => `شکایت: ${typed(text)}`,
+    theEntry: (slot) => `ویٹنگ لسٹ میں نام، ${slots[slot]} کے لیے`,
     theBooking: (number, date, slot) => `بکنگ ${ltr(number)}، ${visit({ date, slot })}`,
   },
 
@@ -121,6 +124,14 @@ export const refusals: typeof english = {
     alreadyOpen: 'آپ کی ایک بکنگ پہلے سے جاری ہے۔',
     limit: `آپ ایک دن میں ${limits.bookingsPerDay} بار بکنگ کر سکتے ہیں۔ کل دوبارہ کوشش کریں۔`,
     full: (hydrant) => `${typed(hydrant)} پر اس دن کی بکنگ فل ہے۔ کوئی اور دن چنیں۔`,
+    tooSoon: (nextDate) => `پانی کی راشن بندی ہے۔ اگلا ٹینکر ${dayName(nextDate)} یا اس کے بعد کے لیے بک ہو سکتا ہے۔`,
+    suspended: (reason, until) =>
+      `اس اکاؤنٹ پر بکنگ ${until ? `${dayName(until)} تک ` : ''}بند ہے۔ ` +
+      (reason ? `وجہ: ${typed(reason)}` : 'یہ پابندی ایک ختم کیے گئے اکاؤنٹ سے چلی آ رہی ہے۔'),
+    hasRoom: 'ایک دن خالی ہے، انتظار کی ضرورت نہیں۔ وہ دن بک کر لیں۔',
+    alreadyWaiting: 'آپ کا نام پہلے سے ویٹنگ لسٹ میں ہے۔',
+    justBooked: (number) => `لسٹ سے ابھی آپ کی بکنگ ${ltr(number)} ہو گئی ہے۔ اسے کینسل کیا جا سکتا ہے۔`,
+    correctionLimit: `ایک بکنگ ${limits.corrections} بار درست کی جا سکتی ہے۔ مزید کے لیے ہیلپ لائن پر کال کریں۔`,
   },
 
   trip: {

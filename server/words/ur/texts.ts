@@ -2,16 +2,23 @@
 // Old phones draw the isolate characters as boxes, so an Urdu word or full stop parts each Latin value from the next.
 import type { Slot } from '../../../domain/booking';
 import { limits } from '../../../domain/limits';
-import { excerpt, type RequestFacts, type texts as english } from '../en/texts';
+import { excerpt, type RequestFacts, type texts as english, type WayBack } from '../en/texts';
 import { withNumbersInOrder } from '../inOrder';
 
 const dayFormat = new Intl.DateTimeFormat('ur-PK', { weekday: 'long', day: 'numeric', month: 'long', timeZone: 'UTC' });
-const slots: Record<Slot, string> = { morning: 'صبح', afternoon: 'دوپہر', evening: 'شام' };
+export const slots: Record<Slot, string> = { morning: 'صبح', afternoon: 'دوپہر', evening: 'شام' };
 
-export const visit = ({ date, slot }: Pick<RequestFacts, 'date' | 'slot'>): string =>
-  `${dayFormat.format(new Date(date)).replace('،', '')} ${slots[slot]}`;
+export const dayName = (date: string): string => dayFormat.format(new Date(date)).replace('،', '');
+export const visit = ({ date, slot }: Pick<RequestFacts, 'date' | 'slot'>): string => `${dayName(date)} ${slots[slot]}`;
 
 const call = (helpline: string | null): string => `${helpline ? `${helpline} پر` : 'ہائیڈرنٹ کو'} کال کریں`;
+
+const ifNotAsked = (helpline: string | null): string => `آپ نے نہیں کہا تھا تو ${call(helpline)}۔`;
+const sameCost = (charge: string | undefined): string => (charge ? `قیمت وہی ${charge} ہے۔` : 'یہ اب بھی مفت ہے۔');
+const NOTHING_TO_PAY = 'کوئی رقم نہیں دینی۔';
+
+const ifNeverCame = ({ usesApp, helpline }: WayBack): string =>
+  `ٹینکر نہیں آیا تو ${limits.disputeDays} دن کے اندر ${usesApp ? 'ایپ میں "پانی نہیں ملا" دبائیں' : call(helpline)}۔`;
 
 const about =
   (news: (facts: RequestFacts) => string) =>
@@ -23,28 +30,45 @@ export const texts = withNumbersInOrder<typeof english>({
     `${code} آپ کا واٹر ٹینکر کوڈ ہے۔ یہ ${limits.codeMinutes} منٹ تک چلے گا۔ کسی کو نہ بتائیں، ڈرائیور کو بھی نہیں۔`,
   account: {
     registered: (number, helpline) =>
-      `واٹر ٹینکر کے لیے آپ رجسٹر ہو گئے۔ کنزیومر نمبر ${number} ہے۔ آپ نے نہیں کہا تھا تو ${call(helpline)}۔`,
-    movedAway: (number, helpline) =>
-      `واٹر ٹینکر اکاؤنٹ ${number} اب دوسرے موبائل نمبر پر ہے۔ آپ نے نہیں کہا تھا تو ${call(helpline)}۔`,
+      `واٹر ٹینکر کے لیے آپ رجسٹر ہو گئے۔ کنزیومر نمبر ${number} ہے۔ ${ifNotAsked(helpline)}`,
+    movedAway: (number, helpline) => `واٹر ٹینکر اکاؤنٹ ${number} اب دوسرے موبائل نمبر پر ہے۔ ${ifNotAsked(helpline)}`,
+    addressChanged: (helpline) => `عملے نے واٹر ٹینکر کے لیے آپ کے پتے میں تبدیلی کی ہے۔ ${ifNotAsked(helpline)}`,
+    corrected: (number, address, helpline) =>
+      `عملے نے بکنگ ${number} درست کی۔ پتہ: "${excerpt(address, 45)}" ${ifNotAsked(helpline)}`,
+    suspended: (reason, until, helpline) =>
+      `آپ کی ٹینکر بکنگ ${until ? `${dayName(until)} تک ` : ''}بند ہے۔ شکایت کے لیے ${call(helpline)}۔ وجہ: ${reason}`,
+    unsuspended: () => 'اب آپ دوبارہ واٹر ٹینکر بک کر سکتے ہیں۔',
     movedHere: (number, helpline) =>
       `واٹر ٹینکر اکاؤنٹ ${number} اب اس موبائل نمبر پر ہے۔ یہ آپ کا نہیں تو ${call(helpline)}۔`,
   },
+  waitlist: {
+    joined: (helpline) =>
+      `آپ کا نام ٹینکر کی ویٹنگ لسٹ میں ہے۔ بکنگ ہونے پر میسج آئے گا۔ نام نکلوانے کے لیے ${call(helpline)}۔`,
+    left: (helpline) => `عملے نے آپ کا نام ٹینکر کی ویٹنگ لسٹ سے نکال دیا ہے۔ ${ifNotAsked(helpline)}`,
+    lapsed: ({ usesApp, helpline }) =>
+      `${limits.waitlistDays} دن میں ٹینکر نہ مل سکا، اس لیے ویٹنگ لسٹ میں آپ کی باری ختم ہو گئی۔ ` +
+      `دوبارہ نام لکھوانے کے لیے ${usesApp ? 'ایپ کھولیں' : call(helpline)}۔`,
+  },
+  fromWaitlist: (facts) =>
+    `ویٹنگ لسٹ سے بکنگ ${facts.number} ہو گئی: ${facts.size}، ${visit(facts)}، ${facts.charge ?? 'مفت'}۔ ` +
+    `کینسل کے لیے ${facts.usesApp ? 'ایپ کھولیں' : call(facts.helpline)}۔`,
   pending: about(
-    (facts) => `ہو گئی: ${facts.size}، ${visit(facts)}، ${facts.charge}۔ یہ آپ کی نہیں تو ${call(facts.helpline)}۔`,
+    (facts) =>
+      `ہو گئی: ${facts.size}، ${visit(facts)}، ${facts.charge ?? 'مفت'}۔ یہ آپ کی نہیں تو ${call(facts.helpline)}۔`,
   ),
   accepted: about(
     (facts) =>
       `منظور: ${facts.size}، ${visit(facts)}۔ ` +
       (facts.oldCharge ? `فاصلے سے قیمت بدلی، پہلے ${facts.oldCharge} تھی۔ ` : '') +
-      `صرف ${facts.charge} نقد دیں۔`,
+      (facts.charge ? `صرف ${facts.charge} نقد دیں۔` : NOTHING_TO_PAY),
   ),
   dispatched: ({ number, driverName, driverPhone, plateNo, charge, deliveryCode }) =>
     `بکنگ ${number} کا ٹینکر روانہ۔ ${driverName}، فون ${driverPhone}، گاڑی ${plateNo}۔ ` +
-    `نقد ${charge} دیں۔ کوڈ ${deliveryCode} پانی ملنے کے بعد ہی دیں۔`,
+    `${charge ? `نقد ${charge} دیں۔` : NOTHING_TO_PAY} کوڈ ${deliveryCode} پانی ملنے کے بعد ہی دیں۔`,
   recalled: ({ number, charge, reason }) =>
-    `بکنگ ${number} کے لیے اب دوسرا ٹینکر آئے گا۔ قیمت وہی ${charge} ہے۔ وجہ: ${reason}`,
+    `بکنگ ${number} کے لیے اب دوسرا ٹینکر آئے گا۔ ${sameCost(charge)} وجہ: ${reason}`,
   late: ({ number, charge, usesApp, helpline }) =>
-    `بکنگ ${number} کا ٹینکر لیٹ ہے۔ باری وہی، قیمت وہی ${charge}۔ انتظار کریں، یا ` +
+    `بکنگ ${number} کا ٹینکر لیٹ ہے۔ باری وہی${charge ? `، قیمت وہی ${charge}` : ''}۔ انتظار کریں، یا ` +
     (usesApp ? 'ایپ میں دن بدلیں یا کینسل کریں۔' : `دن بدلنے یا کینسل کے لیے ${call(helpline)}۔`),
   driver: {
     trip: ({ number, address, name, mobile, note, charge, link }) =>
@@ -52,11 +76,13 @@ export const texts = withNumbersInOrder<typeof english>({
         `ٹرپ ${number} کا پتہ: ${address}`,
         `نام ${name}، فون ${mobile}`,
         note,
-        `نقد ${charge} وصول کریں۔ پانی ڈالنے کے بعد کوڈ مانگیں۔`,
+        `${charge ? `نقد ${charge} وصول کریں۔` : 'یہ ٹینکر مفت ہے۔'} پانی ڈالنے کے بعد کوڈ مانگیں۔`,
         link,
       ]
         .filter(Boolean)
         .join('\n'),
+    corrected: ({ number, address, note }) =>
+      [`ٹرپ ${number} کا درست پتہ: ${address}`, note].filter(Boolean).join('\n'),
     recalled: (number) => `ٹرپ ${number} اب آپ کا نہیں ہے۔ یہ ڈیلیوری نہ کریں۔ ہائیڈرنٹ کو کال کریں۔`,
   },
   delivered: about(({ usesApp, helpline }) =>
@@ -64,15 +90,18 @@ export const texts = withNumbersInOrder<typeof english>({
       ? `کی ڈیلیوری درج ہو گئی۔ ${limits.autoCloseHours} گھنٹے کے اندر ایپ میں "پانی مل گیا" یا "پانی نہیں ملا" دبائیں۔`
       : `کی ڈیلیوری درج ہو گئی۔ پانی نہیں ملا تو ${call(helpline)}۔`,
   ),
-  reassigned: about(({ hydrant, charge, reason }) => `اب ${hydrant} کے پاس ہے۔ قیمت وہی ${charge} ہے۔ وجہ: ${reason}`),
+  reassigned: about(({ hydrant, charge, reason }) => `اب ${hydrant} کے پاس ہے۔ ${sameCost(charge)} وجہ: ${reason}`),
   postponed: about(
-    (facts) =>
-      `کا نیا وقت: ${visit(facts)}۔ قیمت وہی ${facts.charge} ہے۔${facts.reason ? ` وجہ: ${facts.reason}` : ''}`,
+    (facts) => `کا نیا وقت: ${visit(facts)}۔ ${sameCost(facts.charge)}${facts.reason ? ` وجہ: ${facts.reason}` : ''}`,
   ),
   complaint: {
     open: (number) => `آپ کی شکایت درج ہو گئی۔ شکایت نمبر ${number} ہے۔ جواب میسج پر آئے گا۔`,
+    reply: (number, answer) => `شکایت ${number} کا جواب: "${answer}"`,
+    addedForYou: (number, { helpline }) => `عملے نے آپ کی بات شکایت ${number} میں لکھ دی ہے۔ ${ifNotAsked(helpline)}`,
+    reopenedForYou: (number, { helpline }) =>
+      `عملے نے آپ کی شکایت ${number} دوبارہ کھول دی ہے۔ ${ifNotAsked(helpline)}`,
     resolved: (number, answer, { usesApp, helpline }) =>
-      `شکایت ${number} حل ہو گئی: "${excerpt(answer, 55)}" ` +
+      `شکایت ${number} حل ہو گئی: "${usesApp ? excerpt(answer, 55) : answer}" ` +
       (usesApp
         ? `آپ اسے ${limits.reopenDays} دن تک ایپ میں دوبارہ کھول سکتے ہیں۔`
         : `حل نہیں ہوئی تو ${call(helpline)}۔`),
@@ -80,12 +109,10 @@ export const texts = withNumbersInOrder<typeof english>({
   },
   confirmed: about(() => 'بند ہو گئی۔ تصدیق کا شکریہ۔'),
   disputed: about(() => 'پانی نہ ملنے پر بند ہو گئی۔ آپ کی شکایت ہائیڈرنٹ کو بھیج دی گئی ہے۔'),
-  auto: about(
-    ({ usesApp, helpline }) =>
-      `ڈیلیوری کے ${limits.autoCloseHours} گھنٹے بعد بند ہو گئی۔ ٹینکر نہیں آیا تو ` +
-      (usesApp ? `${limits.disputeDays} دن کے اندر ایپ میں "پانی نہیں ملا" دبائیں۔` : `${call(helpline)}۔`),
-  ),
+  confirmedForYou: about((facts) => `کی تصدیق عملے نے آپ کی طرف سے کر دی۔ ${ifNeverCame(facts)}`),
+  auto: about((facts) => `ڈیلیوری کے ${limits.autoCloseHours} گھنٹے بعد بند ہو گئی۔ ${ifNeverCame(facts)}`),
   admin: about(({ reason }) => `محکمے نے بند کر دی۔ وجہ: ${reason}`),
   rejected: about(({ reason }) => `مسترد ہو گئی۔ وجہ: ${reason}`),
   cancelled: about(() => 'کینسل ہو گئی۔ آپ کو کوئی رقم نہیں دینی۔'),
+  cancelledForYou: about(({ helpline }) => `عملے نے آپ کی طرف سے کینسل کر دی۔ ${ifNotAsked(helpline)}`),
 });

@@ -8,7 +8,7 @@ import type { Reader, Row, Tables } from '../db/tables';
 type RequestRow = Row<'requests'>;
 
 /**
- * The line's order: by delivery day, then by time of booking. A priority would be one more key, at the top.
+ * The line has two parts: the urgent requests whose day has come, and then the rest. Each is in the order of these keys.
  * A request's rank is its keys' numbers read as one, so that it serves as a list's cursor too. Each is below its `span`.
  */
 const keys = [
@@ -21,12 +21,17 @@ const keys = [
   { column: 'seq', span: 1e9, toNumber: Number, fromNumber: Number },
 ] as const;
 
-type InLine = Pick<RequestRow, (typeof keys)[number]['column']>;
+export type InLine = Pick<RequestRow, (typeof keys)[number]['column'] | 'urgent' | 'closedAt'>;
 
 export const lineColumns = keys.map(({ column }) => column);
 
-export const rankInLine = (request: InLine): number =>
-  keys.reduce((rank, { column, span, toNumber }) => rank * span + toNumber(request[column]), 0);
+/** The rest's ranks start here, above all those of the urgent part. */
+const REST = keys.reduce((ranks, { span }) => ranks * span, 1);
+
+export function rankInLine(request: InLine, today: string): number {
+  const part = request.urgent && request.closedAt === null && request.preferredDate <= today ? 0 : 1;
+  return keys.reduce((rank, { column, span, toNumber }) => rank * span + toNumber(request[column]), part);
+}
 
 function valuesOfRank(rank: number): (string | number)[] {
   const values = [];
@@ -37,9 +42,23 @@ function valuesOfRank(rank: number): (string | number)[] {
   return values;
 }
 
-/** The requests that stand ahead of a rank (`<`), or behind it (`>`). */
-export const standing = (side: '<' | '>', rank: number): RawBuilder<SqlBool> =>
-  sql`(${sql.join(lineColumns.map(sql.ref))}) ${sql.raw(side)} (${sql.join(valuesOfRank(rank))})`;
+/** A literal, since no engine picks a partial index for a parameter. */
+const isUrgentNow = (today: string) =>
+  sql<SqlBool>`(urgent = 1 and "closedAt" is null and "preferredDate" <= ${today})`;
+
+/**
+ * The requests that stand ahead of a rank (`<`) or behind it (`>`), as one condition for each part that holds any.
+ * Each part is read by itself, since the day on which they part moves, and no one index can hold their order.
+ */
+export function partsOfLine(today: string, side: '<' | '>' = '>', rank?: number): RawBuilder<SqlBool>[] {
+  const urgent = isUrgentNow(today);
+  const rest = sql<SqlBool>`not ${urgent}`;
+  if (rank === undefined) return [urgent, rest];
+  const standing = sql`(${sql.join(lineColumns.map(sql.ref))}) ${sql.raw(side)} (${sql.join(valuesOfRank(rank))})`;
+  const someOf = (part: RawBuilder<SqlBool>) => sql<SqlBool>`${part} and ${standing}`;
+  if (rank < REST) return side === '<' ? [someOf(urgent)] : [someOf(urgent), rest];
+  return side === '<' ? [urgent, someOf(rest)] : [someOf(rest)];
+}
 
 /** `closedAt` adds nothing but the use of the indexes that hold only open requests. */
 const whereWaiting = (eb: ExpressionBuilder<Tables, 'requests'>) =>
@@ -57,13 +76,19 @@ export const lateInCity = (db: Reader, today: string) =>
   db.selectFrom('requests').where('hydrantId', 'in', hydrantsIn(db, undefined)).where(whereLate(today));
 
 /** How many will be served before this one. */
-export async function countAhead(db: Reader, request: InLine & Pick<RequestRow, 'hydrantId'>): Promise<number> {
-  const { count } = await db
+export async function countAhead(
+  db: Reader,
+  request: InLine & Pick<RequestRow, 'hydrantId'>,
+  today: string,
+): Promise<number> {
+  const waiting = db
     .selectFrom('requests')
     .select((eb) => eb.fn.countAll<number>().as('count'))
     .where('hydrantId', '=', request.hydrantId)
-    .where(whereWaiting)
-    .where(standing('<', rankInLine(request)))
+    .where(whereWaiting);
+  const counts = partsOfLine(today, '<', rankInLine(request, today)).map((part) => waiting.where(part));
+  const { ahead } = await db
+    .selectNoFrom(sql<number>`${sql.join(counts, sql` + `)}`.as('ahead'))
     .executeTakeFirstOrThrow();
-  return count;
+  return ahead;
 }

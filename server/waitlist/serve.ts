@@ -1,0 +1,110 @@
+// The jobs of the waiting list: booking whatever room appears, and ending the entries that have waited too long.
+import { setImmediate } from 'node:timers/promises';
+import { classIn } from '../../domain/classes';
+import type { Context } from '../core/context';
+import { refreshCity } from '../core/loadedCity/city';
+import { flag, type Db } from '../db/tables';
+import { ENTRY_LIFE, takersOf, type Entry } from '../line/waitlist';
+import { textAccount } from '../outbox/notify';
+import { readRoom } from '../quotes/room';
+import { Refusal } from '../refusal';
+import { insertRequest } from '../requests/booking';
+import { quoteExpired, waitForTurn } from '../requests/bookingChecks';
+
+const BATCH = 20;
+
+type Seen = Pick<Entry, 'id' | 'consumerId' | 'hydrantId'>;
+
+/** Takes an entry off the list, unless another process or its consumer was first. */
+async function takeOff(ctx: Context, trx: Db, { id, consumerId, hydrantId }: Seen) {
+  const consumer = await waitForTurn(ctx, trx, consumerId);
+  const entry = await trx
+    .deleteFrom('waitlist')
+    .where((eb) => eb.and({ id, hydrantId }))
+    .returningAll()
+    .executeTakeFirst();
+  return entry && { consumer, entry };
+}
+
+/** Answers whether it was still there to book. */
+async function bookEntry(ctx: Context, trx: Db, seen: Seen, preferredDate: string): Promise<boolean> {
+  const taken = await takeOff(ctx, trx, seen);
+  if (!taken) return false;
+  const terms = { ...taken.entry, seq: undefined, lastTripOn: undefined, notBefore: undefined };
+  const urgent = flag(classIn(ctx.city.classes, terms.class).urgent);
+  const values = { ...terms, preferredDate, urgent, createdAt: ctx.now() };
+  await insertRequest(
+    ctx,
+    trx,
+    { role: 'system' },
+    values,
+    { fromWaitlist: true },
+    { turn: 'waitlist', ifPaused: quoteExpired },
+  );
+  return true;
+}
+
+/**
+ * Books a batch for the earliest day that has a place and someone to take it. Answers whether it booked any.
+ * An entry is tried only once the one before it is saved, so two processes cannot serve a list out of order.
+ */
+async function serveHydrant(ctx: Context, hydrantId: string): Promise<boolean> {
+  const { active, days } = await readRoom(ctx, ctx.db, hydrantId);
+  for (const day of active ? days : []) {
+    const places = day.most - day.booked;
+    if (day.notice !== undefined || places <= 0) continue;
+    const takers = takersOf(ctx, ctx.db, hydrantId, day).select(['id', 'consumerId', 'hydrantId']);
+    const entries = await takers.limit(Math.min(places, BATCH)).execute();
+    for (const [index, entry] of entries.entries()) {
+      const isBooked = await ctx
+        .transact((trx) => bookEntry(ctx, trx, entry, day.date))
+        // A refusal means that the place has gone meanwhile.
+        .catch((error: unknown) => (error instanceof Refusal ? false : Promise.reject(error)));
+      if (!isBooked) return index > 0;
+      // SQLite answers without yielding to the event loop, so calls get their turn here.
+      await setImmediate();
+    }
+    if (entries.length > 0) return true;
+  }
+  return false;
+}
+
+/** One batch at each hydrant that has a list. Answers whether there may be more. */
+export async function serveWaitlists(ctx: Context): Promise<boolean> {
+  const hydrants = await ctx.db
+    .selectFrom('hydrants')
+    .select('id')
+    .where((eb) => eb.exists(eb.selectFrom('waitlist').select('seq').whereRef('hydrantId', '=', 'hydrants.id')))
+    .execute();
+  // A closure may just have been added by another process.
+  if (hydrants.length > 0) await refreshCity(ctx);
+  let isMore = false;
+  for (const { id } of hydrants) isMore = (await serveHydrant(ctx, id)) || isMore;
+  return isMore;
+}
+
+/** Ends one batch of the entries that have lapsed. Answers whether there were any. */
+export async function endLapsedEntries(ctx: Context): Promise<boolean> {
+  const lapsed = await ctx.db
+    .selectFrom('waitlist')
+    .select(['id', 'consumerId', 'hydrantId'])
+    .where('createdAt', '<=', ctx.now() - ENTRY_LIFE)
+    .limit(BATCH)
+    .execute();
+  const { helpline, calendar } = ctx.city;
+  for (const seen of lapsed) {
+    await ctx.transact(async (trx) => {
+      const { consumer } = (await takeOff(ctx, trx, seen)) ?? {};
+      if (!consumer) return;
+      const wayBack = { usesApp: consumer.usesApp === 1, helpline };
+      await textAccount(
+        ctx,
+        trx,
+        consumer,
+        ({ text }) => text.waitlist.lapsed(wayBack),
+        calendar(ctx.now()).quietUntil,
+      );
+    });
+  }
+  return lapsed.length > 0;
+}
