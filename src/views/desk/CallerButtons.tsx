@@ -1,17 +1,15 @@
 import { Button } from '../../components/controls/Button';
-import { useStrings } from '../../components/language/useStrings';
 import { Wrap } from '../../components/layout/containers';
 import { useClaimCount } from '../../store/queries/consumers';
 import { staffText } from '../../utils/strings/staff';
 import { useOpen } from '../navigation/panels';
 
 export function CallerButtons({ kind }: { kind: 'secondary' | 'onBand' }) {
-  const strings = useStrings();
   const open = useOpen();
   const claims = useClaimCount();
   return (
     <Wrap>
-      <Button grow kind={kind} icon="phone" label={strings.callers.title} onPress={() => open('Consumers')} />
+      <Button grow kind={kind} icon="phone" label={staffText.callers.title} onPress={() => open('Consumers')} />
       {claims && <Button kind={kind} label={staffText.claims.counted(claims)} onPress={() => open('Claims')} />}
     </Wrap>
   );

@@ -86,7 +86,7 @@ export function DeskRoot({ hydrantName }: { hydrantName: string }) {
         {() => <DeskTabs hydrantName={hydrantName} />}
       </Stack.Screen>
       {staffScreens(Stack, strings)}
-      <Stack.Screen name="Consumers" component={FindScreen} options={{ title: strings.callers.title }} />
+      <Stack.Screen name="Consumers" component={FindScreen} options={{ title: staffText.callers.title }} />
       <Stack.Screen name="Consumer" component={ConsumerScreen} options={{ title: strings.consumers.title }} />
       <Stack.Screen name="Claims" component={ClaimsScreen} options={{ title: staffText.claims.title }} />
     </RootStack>

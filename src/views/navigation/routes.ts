@@ -28,6 +28,8 @@ export type StackParams = {
   NewRequest: { addressId?: string; consumerId?: string; again?: string } | undefined;
   NewComplaint: { requestId?: string; consumerId?: string } | undefined;
   NotReceived: { id: string };
+  /** `addressText` is what the form starts with, after the address itself was edited. */
+  Correct: { id: string; addressText?: string };
   Address: { id?: string; from?: 'NewRequest'; consumerId?: string } | undefined;
   Name: undefined;
   BillNumber: undefined;
@@ -35,6 +37,7 @@ export type StackParams = {
   Notifications: undefined;
   Reject: { id: string };
   Recall: { id: string };
+  Urgent: { id: string };
   /** With no id, the requests that are ticked. */
   Move: { action: BulkInput['action']; id?: string };
   Postpone: { id: string };
@@ -102,14 +105,20 @@ declare global {
  */
 export type Paths = PathConfigMap<StackParams>;
 
-const sharedPaths: Paths = { Request: 'requests/:id', Postpone: 'requests/:id/postpone', Complaint: 'complaints/:id' };
+export const sharedPaths: Paths = {
+  Request: 'requests/:id',
+  Postpone: 'requests/:id/postpone',
+  // A param that reads "undefined" is left out of the address, which keeps personal words out of the history.
+  Correct: { path: 'requests/:id/correct', stringify: { addressText: () => 'undefined' } },
+  NotReceived: 'requests/:id/not-received',
+  Complaint: 'complaints/:id',
+};
 
 export const residentPaths: Paths = {
   ...sharedPaths,
   Tabs: { screens: { Home: 'home', Requests: 'requests', Complaints: 'complaints', Profile: 'profile' } },
   NewRequest: 'new-request',
   NewComplaint: 'new-complaint',
-  NotReceived: 'requests/:id/not-received',
   Address: 'address',
   Name: 'name',
   BillNumber: 'bill-number',
@@ -121,7 +130,6 @@ export const residentPaths: Paths = {
 export const callerPaths: Paths = {
   Consumers: 'consumers',
   Consumer: 'consumers/:id',
-  // A param that reads "undefined" is left out of the address, and so the caller is out of the browser's history.
   NewCaller: { path: 'new-caller', stringify: { known: () => 'undefined' } },
   NewRequest: 'consumers/:consumerId/new-request',
   NewComplaint: 'consumers/:consumerId/new-complaint',

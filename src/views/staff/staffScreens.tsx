@@ -39,7 +39,7 @@ export const staffScreens = (
     <Screen name="FleetImport" component={FleetImportScreen} options={{ title: imports.fleet.title }} />
     <Screen name="Tanker" component={TankerScreen} options={{ title: strings.request.tanker }} />
     <Screen name="Driver" component={DriverScreen} options={{ title: strings.request.driver }} />
-    <Screen name="NewCaller" component={NewCallerScreen} options={{ title: strings.callers.register }} />
+    <Screen name="NewCaller" component={NewCallerScreen} options={{ title: staffText.callers.register }} />
     <Screen name="NewRequest" component={CallerRequestScreen} options={{ title: strings.booking.title }} />
     <Screen name="Address" component={CallerAddressScreen} options={{ title: strings.address.add }} />
     <Screen name="NewComplaint" component={CallerComplaintScreen} options={{ title: strings.complaint.new }} />

@@ -69,7 +69,7 @@ function Past<T extends { id: string }>({
   list: List<T>;
   row(item: T): ReactNode;
 }) {
-  const ends = useListEnds(list, <Text color="muted">{useStrings().consumers.noneYet}</Text>);
+  const ends = useListEnds(list, <Text color="muted">{staffText.callers.noneYet}</Text>);
   return (
     <Stack gap={8}>
       <Heading>{title}</Heading>
@@ -122,7 +122,7 @@ function CallActions({ consumer: { id: consumerId, openRequest } }: Props) {
         {!openRequest && (
           <OnlineButton
             grow
-            label={strings.callers.book}
+            label={staffText.callers.book}
             onPress={() => navigation.navigate('NewRequest', { consumerId })}
           />
         )}
@@ -149,7 +149,7 @@ export function ConsumerScreen({
       <ConsumerCard consumer={consumer} />
       {!isDeleted && (
         <>
-          {!usesApp && <Notice tone="info" message={strings.consumers.noApp} />}
+          {!usesApp && <Notice tone="info" message={staffText.callers.noApp} />}
           {mayJudge && (
             <Button
               kind="secondary"

@@ -2,7 +2,6 @@ import { asciiDigits, withoutTelLink } from '../../../../domain/numbers';
 import type { RegisterRow } from '../../../../domain/schemas/account';
 import { Row } from '../../../components/controls/Row';
 import { EmptyState } from '../../../components/feedback/EmptyState';
-import { useStrings } from '../../../components/language/useStrings';
 import { Stack } from '../../../components/layout/containers';
 import { Text } from '../../../components/theme/Text';
 import { useConsumerSearch } from '../../../store/queries/consumers';
@@ -30,7 +29,7 @@ function RegisterListItem({ row, onPress }: { row: RegisterRow; onPress(): void 
 }
 
 function Results({ q, open }: { q: string; open: Open }) {
-  const text = useStrings().callers;
+  const text = staffText.callers;
   const found = useConsumerSearch(q);
   if (!found.data) return <LoadingOrError on={found} />;
   const { ids, rows } = found.data;
@@ -61,7 +60,7 @@ export function FindScreen({
   navigation,
   open = navigation.navigate as Open,
 }: ScreenProps<'Consumers'> & { open?: Open }) {
-  const text = useStrings().callers;
+  const text = staffText.callers;
   const search = useSearch();
   // What the last search found must not stand under the next caller's number.
   const q = search.q === search.typed.trim() ? search.q : undefined;

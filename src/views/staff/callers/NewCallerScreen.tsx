@@ -5,6 +5,7 @@ import { Controlled } from '../../../components/forms/Controlled';
 import { useStrings } from '../../../components/language/useStrings';
 import { Heading } from '../../../components/theme/Text';
 import { useRegisterCaller } from '../../../store/queries/consumers';
+import { staffText } from '../../../utils/strings/staff';
 import type { ScreenProps } from '../../navigation/routes';
 import {
   AddressFields,
@@ -19,7 +20,7 @@ import { TheirLanguage } from '../forms/TheirLanguage';
 
 export function NewCallerScreen({ navigation, route: { params } }: ScreenProps<'NewCaller'>) {
   const strings = useStrings();
-  const text = strings.callers;
+  const text = staffText.callers;
   const register = useRegisterCaller();
   const [savedId, setSavedId] = useState<string>();
   const { mobile, name = '', number = '', address } = params?.known ?? {};
