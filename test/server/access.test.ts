@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { HASSAN_DESK } from '../support/city';
+import { cityRoles } from '../support/cityRoles';
 import { caller } from '../support/people';
 import { callers, prepare, routeTable } from '../support/routeTable';
 import { startWorld } from '../support/world';
@@ -17,7 +18,7 @@ test('the table names every route, and so does /openapi.json', async () => {
 test.each(Object.keys(routeTable))('%s answers each kind of caller as the table says', async (route) => {
   const world = await startWorld();
   const statuses = [];
-  for (const caller of callers) {
+  for (const caller of [...callers, ...Object.keys(cityRoles)]) {
     const { owner, staff, send } = await prepare(world, route);
     const who = {
       nobody: () => world.nobody,
@@ -33,9 +34,11 @@ test.each(Object.keys(routeTable))('%s answers each kind of caller as the table 
       otherStaff: () => world.clerk(HASSAN_DESK),
       admin: () => world.admin(),
     };
-    statuses.push((await send(await who[caller]())).status);
+    statuses.push((await send(await (who[caller] ?? cityRoles[caller].signIn)(world))).status);
   }
-  expect(statuses).toEqual(routeTable[route][0]);
+  const [listed] = routeTable[route];
+  const ofCityRoles = Object.values(cityRoles).map(({ routes }) => (routes.includes(route) ? listed.at(-1) : 403));
+  expect(statuses).toEqual([...listed, ...ofCityRoles]);
 });
 
 test("lists hold nothing of another consumer's or another hydrant's", async () => {
@@ -59,4 +62,32 @@ test('calls that arrive together are each answered as their own caller', async (
     .flat();
   const answers = await Promise.all(everyone.map((who) => who.call('GET', '/me')));
   expect(answers.map(({ status, body }) => body.consumer?.id ?? status)).toEqual(everyone.map(({ id }) => id ?? 401));
+});
+
+test('an agent lists one caller at a time, and is told no id of anyone else', async () => {
+  const world = await startWorld();
+  const agent = await world.member('agent');
+  const { cursor } = await agent.get('/changes');
+  const { owner, request } = await world.trip();
+  const complaint = (await owner.complain()).body;
+
+  for (const path of ['/requests', `/requests?q=${request.requestNo}`, '/complaints', '/consumers?link=claimed'])
+    expect((await agent.call('GET', path)).status, path).toBe(403);
+  expect((await agent.get(`/requests?consumerId=${owner.id}`)).items).toMatchObject([{ id: request.id, ahead: 0 }]);
+  expect((await agent.get(`/complaints?consumerId=${owner.id}`)).items).toMatchObject([{ id: complaint.id }]);
+  const { changed } = await agent.get(`/changes?cursor=${cursor}`);
+  expect(changed).toContainEqual({ kind: 'requests' });
+  expect(changed.filter(({ ids }) => ids)).toEqual([]);
+});
+
+test('nobody but the consumer is shown a delivery code', async () => {
+  const world = await startWorld();
+  const { owner, desk, request } = await world.trip('dispatched');
+  expect((await owner.read(request)).deliveryCode).toMatch(/^\d{4}$/);
+  const others = [desk, await world.admin()];
+  for (const role of ['agent', 'auditor', 'agentKey', 'auditorKey']) others.push(await cityRoles[role].signIn(world));
+  for (const who of others) {
+    const answers = [await who.read(request), await who.get(`/requests?consumerId=${owner.id}`)];
+    expect(JSON.stringify(answers)).not.toMatch(/deliveryCode|Give code/);
+  }
 });

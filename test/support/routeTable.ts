@@ -7,7 +7,6 @@ const open = (status) => Array(8).fill(status);
 const anySession = (status) => [401, ...Array(7).fill(status)];
 const members = [401, 403, 403, 200, 200, 200, 200, 200];
 const anyStaff = (status) => [401, 403, 403, 403, 403, status, status, status];
-const owner = (status = 200) => [401, 403, 403, status, 404, 403, 403, 403];
 const ownStaff = (status = 200) => [401, 403, 403, 403, 403, status, 404, status];
 const allParties = [401, 403, 403, 200, 404, 200, 404, 200];
 /** The consumer, or for them a clerk whose hydrant serves their address, or an admin. */
@@ -20,14 +19,14 @@ const request =
   (status, body) =>
   async ({ trip }) => {
     const { request, desk } = await trip(status);
-    return { id: request.id, body: { ...desk.crew.anyway, ...body } };
+    return { id: request.id, body: { ...desk.crew.anyway, consumerId: request.consumerId, ...body } };
   };
 const complaint =
   (isResolved, body = { text: 'A few words' }) =>
   async ({ owner, staff }) => {
     const { id } = (await owner.complain()).body;
     if (isResolved) await staff.ok('POST', `/complaints/${id}/resolve`, { text: 'Done' });
-    return { id, body };
+    return { id, body: { ...body, ...(isResolved && { consumerId: owner.id }) } };
   };
 
 let count = 0;
@@ -41,6 +40,10 @@ async function claim({ world, owner }) {
   await world.addRows({ number });
   await owner.ok('PATCH', `/consumers/${owner.id}`, { existingConsumerNo: number });
   return { id: owner.id, body: { approve: true } };
+}
+async function joining({ world, owner }) {
+  await world.loadCity((city) => (city.hydrants[0].dailyCapacity = 0));
+  return { quoteId: (await owner.quote()).body.quoteId, slot: 'evening', note: 'Note', consumerId: owner.id };
 }
 const shape = () => zone('', box(67.1, 24.9, 67.2, 25)).geometry;
 /** For each list of the city's, the body of a record that it does not have yet. */
@@ -57,6 +60,7 @@ const novel = {
   '/tariffs': () =>
     tariff({ hydrantId: 'nipa', tankerSize: 5000 + ++count, effectiveFrom: '2099-01-01', withdrawn: false }),
   '/closures': () => ({ hydrantId: 'nipa', from: '2099-01-01', to: '2099-01-02', notice: 'Repairs' }),
+  '/keys': () => ({ name: `Billing ${++count}`, role: 'auditor' }),
   '/staff': (world) => ({ name: 'Name', mobile: world.newMobile(), role: 'staff', hydrantId: 'nipa', active: true }),
 };
 const adding =
@@ -126,10 +130,27 @@ export const routeTable = {
   ],
   'POST /consumers/:id/sign-out': [admins(), async ({ world }) => ({ id: (await world.resident()).id })],
   'POST /consumers/:id/unlock': [admins(), ({ owner }) => ({ id: owner.id })],
+  'POST /consumers/:id/suspend': [
+    admins(),
+    ({ owner }) => ({ id: owner.id, body: { reason: 'Resale', until: '2099-01-01' } }),
+  ],
+  'POST /consumers/:id/unsuspend': [
+    admins(),
+    async ({ world, owner }) => {
+      await (await world.admin()).ok('POST', `/consumers/${owner.id}/suspend`, { reason: 'Resale' });
+      return { id: owner.id };
+    },
+  ],
   'GET /addresses': [forOwner(200, 200), ({ owner }) => ({ query: { consumerId: owner.id } })],
   'POST /addresses': [forOwner(201, 422), ({ owner }) => ({ body: { ...address, consumerId: owner.id } })],
-  'PATCH /addresses/:id': [owner(), ({ owner }) => ({ id: owner.defaultAddressId, body: address })],
-  'DELETE /addresses/:id': [owner(204), ({ owner }) => owner.ok('POST', '/addresses', address)],
+  'PATCH /addresses/:id': [
+    forOwner(200),
+    ({ owner }) => ({ id: owner.defaultAddressId, body: { ...address, consumerId: owner.id } }),
+  ],
+  'DELETE /addresses/:id': [
+    forOwner(204),
+    async ({ owner }) => ({ id: (await owner.ok('POST', '/addresses', address)).id, body: { consumerId: owner.id } }),
+  ],
   'GET /tariffs': [
     forOwner(200),
     ({ owner }) => ({ query: { addressId: owner.defaultAddressId, hydrantId: 'nipa', consumerId: owner.id } }),
@@ -143,6 +164,12 @@ export const routeTable = {
     forOwner(201, 409),
     async ({ owner }) => ({ body: await owner.booking({ note: 'Note', consumerId: owner.id }) }),
   ],
+  'POST /waitlist': [forOwner(201, 409), async (people) => ({ body: await joining(people) })],
+  'DELETE /waitlist/:id': [
+    forOwner(204),
+    async (people) => people.owner.ok('POST', '/waitlist', await joining(people)),
+  ],
+  'POST /waitlist/move': [admins(), () => ({ body: { fromHydrantId: 'nipa', hydrantId: 'hassan' } })],
   'GET /requests': [
     [401, 403, 403, 200, 200, 200, 404, 200],
     () => ({
@@ -178,10 +205,10 @@ export const routeTable = {
   'POST /requests/:id/dispatch': [ownStaff(), request('accepted')],
   'POST /requests/:id/deliver': [ownStaff(), request('dispatched')],
   'POST /requests/:id/recall': [ownStaff(), request('dispatched', { reason: 'It broke down' })],
-  'POST /requests/:id/cancel': [owner(), request('pending')],
+  'POST /requests/:id/cancel': [allParties, request('pending')],
   'POST /requests/:id/resend': [ownStaff(), request('accepted')],
-  'POST /requests/:id/confirm': [owner(), request('delivered')],
-  'POST /requests/:id/dispute': [owner(), request('delivered', { text: 'Nothing ever came' })],
+  'POST /requests/:id/confirm': [allParties, request('delivered')],
+  'POST /requests/:id/dispute': [allParties, request('delivered', { text: 'Nothing ever came' })],
   'GET /requests/:id/days': [allParties, request('pending')],
   'POST /requests/:id/postpone': [
     allParties,
@@ -191,6 +218,8 @@ export const routeTable = {
     },
   ],
   'POST /requests/:id/reassign': [admins(), request('accepted', { hydrantId: 'hassan', reason: 'Pump', anyway: true })],
+  'POST /requests/:id/correct': [allParties, request('pending', { addressText: 'House 2', note: 'Blue gate' })],
+  'POST /requests/:id/urgent': [admins(), request('pending', { reason: 'A dialysis patient' })],
   'POST /requests/:id/close': [admins(), request('delivered', { reason: 'Stuck' })],
   'POST /requests/bulk': [
     anyStaff(200),
@@ -231,7 +260,7 @@ export const routeTable = {
   'POST /complaints/:id/read': [[401, 403, 403, 200, 404, 200, 404, 403], complaint(false, { version: 1 })],
   'POST /complaints/:id/replies': [allParties, complaint()],
   'POST /complaints/:id/resolve': [ownStaff(), complaint()],
-  'POST /complaints/:id/reopen': [owner(), complaint(true)],
+  'POST /complaints/:id/reopen': [allParties, complaint(true)],
   'POST /complaints/:id/reassign': [admins(), complaint(false, { hydrantId: 'hassan' })],
   'POST /complaints/:id/close': [admins(), complaint(false, { reason: 'Filed twice' })],
   'GET /overview': [admins()],
@@ -276,6 +305,9 @@ export const routeTable = {
   'GET /closures': [admins()],
   'POST /closures': [admins(201), adding('/closures')],
   'DELETE /closures/:id': [admins(204), added('/closures')],
+  'GET /keys': [admins()],
+  'POST /keys': [admins(201), adding('/keys')],
+  'DELETE /keys/:id': [admins(204), added('/keys')],
   'GET /mobile-holders': [admins(), ({ owner }) => ({ query: { mobile: owner.mobile } })],
   'GET /staff': [admins()],
   'POST /staff': [admins(201), adding('/staff')],
@@ -298,6 +330,8 @@ export const creates = {
   'POST /zones': { table: 'zones', other: { name: 'Other' } },
   'POST /tariffs': { table: 'tariffs', other: { baseCharge: 1 } },
   'POST /closures': { table: 'closures', other: { notice: 'Other' } },
+  'POST /waitlist': { table: 'waitlist', other: { slot: 'morning' } },
+  'POST /keys': { table: 'apiKeys', other: { name: 'Other' } },
   'POST /staff': { table: 'staff', other: { name: 'Other' } },
 };
 

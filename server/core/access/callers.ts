@@ -15,7 +15,7 @@ declare module 'fastify' {
   }
 }
 
-type Call = Pick<FastifyRequest, 'caller'>;
+export type Call = Pick<FastifyRequest, 'caller'>;
 
 /** A route's `config`. */
 export const needs = (access: Permission) => ({ access });
