@@ -59,7 +59,7 @@ export function SignedIn() {
       </Screen>
     );
   }
-  if (me.data.role === 'admin') return <AdminRoot />;
+  if (me.data.role === 'admin' || me.data.role === 'auditor') return <AdminRoot />;
   if (me.data.staff?.hydrant) return <DeskRoot hydrantName={me.data.staff.hydrant.name} />;
   if (me.data.consumer) return <ResidentRoot LazyScreen={ResidentScreen} />;
   return <NoConsumerYet key={me.data.role} isChoosing={me.data.role === 'choosing'} />;

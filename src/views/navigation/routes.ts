@@ -68,6 +68,9 @@ export type StackParams = {
   AllComplaints: { state?: 'open' | 'closed'; hydrantId?: string } | undefined;
   ComplaintMove: { action: 'reassign' | 'close'; id: string };
   ConsumerMobile: { id: string };
+  ConsumerClass: { id: string };
+  Suspend: { id: string };
+  WaitlistMove: { hydrantId: string };
   Hydrants: undefined;
   Hydrant: OneOrNew;
   HydrantFleet: { hydrantId: string };
@@ -82,6 +85,10 @@ export type StackParams = {
   StaffMember: OneOrNew;
   BillingRegister: undefined;
   City: undefined;
+  Classes: undefined;
+  Class: OneOrNew;
+  Keys: undefined;
+  Key: OneOrNew;
   Audit: { kind?: AuditEntry['kind'] } | undefined;
   AuditEntry: { id: string };
 };

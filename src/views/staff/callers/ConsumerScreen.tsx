@@ -139,7 +139,6 @@ export function ConsumerScreen({
   },
   Account,
 }: ScreenProps<'Consumer'> & { Account?: ComponentType<Props> }) {
-  const strings = useStrings();
   const loaded = useConsumerRecord(id);
   const consumer = loaded.data;
   if (!consumer) return <LoadingPage on={loaded} />;
