@@ -6,6 +6,13 @@ const { min, max } = Math;
 const SHORT_RUN = 8;
 
 type Point = [number, number];
+
+export interface Crossing {
+  point: Position;
+  /** The two edges that meet there, each by the index of its first point. */
+  edges: [number, number];
+}
+
 /** Consecutive edges of a ring, from point `first` to point `end`, and the box around them. */
 interface Run {
   first: number;
@@ -32,11 +39,12 @@ function sideOfCorner(a: Point, b: Point, c: Point, point: Point): number {
 }
 
 /**
- * A place where a closed ring crosses itself, if it does; touching is not crossing.
+ * The places where a closed ring crosses itself, up to `most` of them; touching is not crossing.
  * Only runs of edges whose boxes meet are compared. A sweep line compares all edges at one longitude, and so takes
  * quadratic time on a boundary that follows a road running north.
  */
-export function crossingOf(ring: Position[]): Position | undefined {
+export function crossingsOf(ring: Position[], most: number): Crossing[] {
+  const found: Crossing[] = [];
   const edges = ring.length - 1;
   const at = (index: number) => ring[(index + edges) % edges] as Point;
 
@@ -89,16 +97,21 @@ export function crossingOf(ring: Position[]): Position | undefined {
     return [a[0] + share * (b[0] - a[0]), a[1] + share * (b[1] - a[1])];
   }
 
-  function between(a: Run, b: Run): Point | undefined {
-    if (a.west > b.east || b.west > a.east || a.south > b.north || b.south > a.north) return undefined;
+  function between(a: Run, b: Run): void {
+    if (found.length >= most || a.west > b.east || b.west > a.east || a.south > b.north || b.south > a.north) return;
     const halves = halvesOf(a);
-    if (halves) return between(b, halves[0]) ?? between(b, halves[1]);
-    return b.end - b.first > 1 ? between(b, a) : ofEdges(a.first, b.first);
+    if (halves) return halves.forEach((half) => between(b, half));
+    if (b.end - b.first > 1) return between(b, a);
+    const point = ofEdges(a.first, b.first);
+    if (point) found.push({ point, edges: [a.first, b.first] });
   }
 
-  function within(run: Run): Point | undefined {
-    const halves = halvesOf(run);
-    return halves && (within(halves[0]) ?? within(halves[1]) ?? between(...halves));
+  function within(run: Run): void {
+    const halves = found.length < most && halvesOf(run);
+    if (!halves) return;
+    halves.forEach(within);
+    between(...halves);
   }
-  return within(runOf(0, edges));
+  within(runOf(0, edges));
+  return found;
 }

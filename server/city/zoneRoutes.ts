@@ -1,16 +1,15 @@
 import { limits } from '../../domain/limits';
 import { Coverage, PinInput } from '../../domain/schemas/admin';
-import { Zone, ZoneImport, ZoneImportInput, ZoneInput } from '../../domain/schemas/zones';
+import { Zone, ZoneInput } from '../../domain/schemas/zones';
 import { IdParams, pageOf, patchOf, Seen } from '../../domain/schemas/common';
 import { needs, viewerOf } from '../core/access/callers';
 import { attemptOf, created, createSchema } from '../core/api/creates';
 import { freshCity, noContent, whole, type Routes } from '../core/api/routes';
 import { withUploadLimit } from '../core/api/uploads';
 import { coverageAt } from '../quotes/quotes';
-import { invalid, tooLarge } from '../refusal';
 import { addToCity, changeCity, found } from './edit';
-import { readZones } from './zoneImport';
-import { addZone, newZoneId, outlineOf, putZones, removeZone, saveZone } from './zones';
+import { addImportRoute } from './zoneImportRoute';
+import { addZone, newZoneId, outlineOf, removeZone, saveZone } from './zones';
 
 const config = needs('city.edit');
 
@@ -60,24 +59,7 @@ export const zoneRoutes: Routes = (app, ctx) => {
     },
   );
 
-  withUploadLimit(app, (uploads) =>
-    uploads.post(
-      '/zones/import',
-      // As a JSON string, a file's quotes and line ends take two bytes each.
-      {
-        config,
-        bodyLimit: 2 * limits.zoneFileBytes,
-        schema: { body: ZoneImportInput, response: { 200: ZoneImport } },
-      },
-      async (call) => {
-        if (Buffer.byteLength(call.body.text) > limits.zoneFileBytes) throw tooLarge(limits.zoneFileBytes);
-        const file = await readZones(call.body.text, call.body.zoneName, (await freshCity(ctx)).bounds);
-        if (typeof file === 'string') throw invalid((say) => say.staff.city.badZoneFile(file), 'text');
-        const { counts } = await changeCity(ctx, viewerOf(call), (edit) => putZones(edit, file.zones));
-        return { ...counts, notes: file.notes };
-      },
-    ),
-  );
+  withUploadLimit(app, (uploads) => addImportRoute(uploads, ctx));
 
   app.get(
     '/coverage',

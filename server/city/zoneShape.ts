@@ -2,16 +2,27 @@ import { bbox } from '@turf/bbox';
 import type { MultiPolygon, Position } from 'geojson';
 import type { Bounds } from '../../domain/schemas/city';
 import { boundsProblem } from './bounds';
-import { crossingOf } from './zoneCrossing';
+import { crossingsOf } from './zoneCrossing';
+import { partAtCrossings } from './zoneLoops';
 
 /** Its message is a cause, in lower case and with no final stop, to follow the name of a file or zone. */
 export class ZoneFault extends Error {}
+
+/** For a `catch`: the cause of a ZoneFault. Any other error is thrown on. */
+export function causeOfFault(error: unknown): string {
+  if (error instanceof ZoneFault) return error.message;
+  throw error;
+}
 
 export const projected =
   'the coordinates are projected (metres or feet). Export the zones as WGS 84 longitude and latitude';
 
 /** In square degrees: about a palm's area, and well above what rounding leaves of a straight line. */
 const LEAST_AREA = 1e-13;
+/** Loops that add up to less than this share of an outline's area are slips of the hand. More is another shape. */
+const MENDED_SHARE = 0.01;
+/** A ring that crosses itself this often is a scribble, and could do so millions of times. */
+const MOST_CROSSINGS = 1000;
 
 /** Judged by the first point, at any depth. */
 export function isProjected(coordinates: unknown): boolean {
@@ -72,7 +83,12 @@ function ringOf(value: unknown, bounds: Bounds): Position[] {
 
 /** The halves of an even bow tie cancel out, but its fault is the crossing. */
 const hasArea = (ring: Position[] = []): boolean =>
-  ring.length > 3 && (areaOf(ring) >= LEAST_AREA || !!crossingOf(ring));
+  ring.length > 3 && (areaOf(ring) >= LEAST_AREA || crossingsOf(ring, 1).length > 0);
+
+/** With its bounding box, most pins are ruled out of a zone without a look at its points. */
+function boxed(coordinates: Position[][][]): MultiPolygon {
+  return { type: 'MultiPolygon', coordinates, bbox: bbox({ type: 'MultiPolygon', coordinates }) };
+}
 
 /** Checked by hand: a zone can have half a million points, and a schema would copy each. */
 export function shapeOf(geometry: unknown, bounds: Bounds): MultiPolygon {
@@ -87,14 +103,39 @@ export function shapeOf(geometry: unknown, bounds: Bounds): MultiPolygon {
       `its ring ${near(ring[0])} has ${ring.length < 4 ? 'fewer than three distinct points' : 'no area'}`,
     );
   }
-  // With its bounding box, most pins are ruled out of a zone without a look at its points.
-  return { type: 'MultiPolygon', coordinates, bbox: bbox({ type: 'MultiPolygon', coordinates }) };
+  return boxed(coordinates);
 }
 
-/** Each ring is judged alone, so parts may share an edge. */
-export function checkOutline(shape: MultiPolygon): void {
+/** Where the outline crosses itself, as a cause, if it does. Each ring is judged alone, so parts may share an edge. */
+export function crossingIn(shape: MultiPolygon): string | undefined {
   for (const ring of shape.coordinates.flat()) {
-    const crossing = crossingOf(ring);
-    if (crossing) throw new ZoneFault(`its outline crosses itself ${near(crossing)}`);
+    const [crossing] = crossingsOf(ring, 1);
+    if (crossing) return `its outline crosses itself ${near(crossing.point)}`;
   }
+  return undefined;
+}
+
+/** A ring's main course and the loops that it makes, largest first. A scribble is left as it is. */
+function coursesOf(ring: Position[]): Position[][] {
+  const crossings = crossingsOf(ring, MOST_CROSSINGS);
+  if (crossings.length === 0 || crossings.length === MOST_CROSSINGS) return [ring];
+  const courses = partAtCrossings(ring, crossings).map((course) => ({ course, area: areaOf(course) }));
+  const withArea = courses.filter(({ area }) => area >= LEAST_AREA);
+  return withArea.sort((a, b) => b.area - a.area).map(({ course }) => course);
+}
+
+const totalArea = (rings: Position[][]): number => rings.reduce((sum, ring) => sum + areaOf(ring), 0);
+
+/** The outline with each loop as a part or a hole of its own, so that no ground is lost, if its loops are tiny. */
+export function mended(shape: MultiPolygon): MultiPolygon | undefined {
+  const polygons = shape.coordinates.map((rings) => rings.map(coursesOf));
+  const loops = polygons.flat().flatMap((courses) => courses.slice(1));
+  const area = totalArea(polygons.flatMap(([outer = []]) => outer));
+  if (totalArea(loops) >= MENDED_SHARE * area) return undefined;
+
+  const parts = polygons.flatMap(([outer = [], ...holes]) =>
+    outer.map((course, index) => (index === 0 ? [course, ...holes.flat()] : [course])),
+  );
+  const result = boxed(parts);
+  return crossingIn(result) ? undefined : result;
 }

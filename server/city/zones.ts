@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { limits } from '../../domain/limits';
-import type { ZoneImport } from '../../domain/schemas/zones';
+import type { ZoneCounts } from '../../domain/schemas/zones';
 import type { Bounds } from '../../domain/schemas/city';
 import { checkVersion } from '../core/writes/versions';
 import type { Db, Row } from '../db/tables';
@@ -8,7 +8,7 @@ import { newId } from '../db/values';
 import { invalid, Refusal } from '../refusal';
 import { boundsProblem, cornersOf } from './bounds';
 import { fitsPath, found, isToRemove, note, type CityEdit } from './edit';
-import { checkOutline, shapeOf, ZoneFault } from './zoneShape';
+import { causeOfFault, crossingIn, mended, shapeOf } from './zoneShape';
 import { zoneKey } from './zoneText';
 
 /** An outline that is ready to store. It is made before the transaction, since a large one takes seconds. */
@@ -18,28 +18,35 @@ export interface Outline {
   corners: ReturnType<typeof cornersOf>;
   /** Where it crosses itself. That refuses a new outline, and not one that the city already has. */
   crossing?: string;
+  /** Where it crossed itself, before its tiny loops were mended. */
+  mendedCrossing?: string;
 }
 
 type Stored = Omit<Row<'zones'>, 'shape'>;
 
-/** What `work` gives, or the cause where it finds a zone at fault. */
-export function orCause<T extends object | undefined>(work: () => T): T | string {
+/** The outline, or why the geometry is none. Only a file's is mended: whoever draws a loop can see it, and move it. */
+export function outlineOf(geometry: unknown, bounds: Bounds, { mend = false } = {}): Outline | string {
   try {
-    return work();
+    const given = shapeOf(geometry, bounds);
+    const crossing = crossingIn(given);
+    const whole = mend && crossing ? mended(given) : undefined;
+    const json = JSON.stringify(whole ?? given);
+    const digest = createHash('sha256').update(json).digest('hex');
+    return {
+      json,
+      digest,
+      corners: cornersOf(whole ?? given),
+      ...(whole ? { mendedCrossing: crossing } : { crossing }),
+    };
   } catch (error) {
-    if (error instanceof ZoneFault) return error.message;
-    throw error;
+    return causeOfFault(error);
   }
 }
 
-/** The outline, or why the geometry is none. */
-export function outlineOf(geometry: unknown, bounds: Bounds): Outline | string {
-  return orCause(() => {
-    const shape = shapeOf(geometry, bounds);
-    const json = JSON.stringify(shape);
-    const crossing = orCause(() => void checkOutline(shape));
-    return { json, digest: createHash('sha256').update(json).digest('hex'), corners: cornersOf(shape), crossing };
-  });
+/** Whether a stored shape with another digest is this outline all the same: 0.1.0 kept repeated points and loops. */
+export function readsAs(stored: unknown, outline: Outline, bounds: Bounds): boolean {
+  const reread = outlineOf(stored, bounds, { mend: outline.mendedCrossing !== undefined });
+  return typeof reread === 'object' && reread.digest === outline.digest;
 }
 
 const badZone = (name: string, cause: string): Refusal =>
@@ -54,7 +61,7 @@ function checked({ details }: CityEdit, name: string, outline: Outline | string)
   return outline;
 }
 
-const storedZones = (trx: Db) => trx.selectFrom('zones').select(['id', 'version', 'name', 'digest']);
+export const storedZones = (trx: Db) => trx.selectFrom('zones').select(['id', 'version', 'name', 'digest']);
 
 /** An outline can run to megabytes, so the record keeps its size, its box and the start of its digest. */
 function summary(json: string, digest: string): string {
@@ -81,11 +88,10 @@ async function updateZone(edit: CityEdit, zone: Stored, name: string, outline?: 
   const digest = typeof outline === 'object' ? outline.digest : undefined;
   if (name === zone.name && (outline === undefined || digest === zone.digest)) return false;
   const old = await storedJson(edit.trx, zone.id);
-  // 0.1.0 stored outlines with their repeated points.
   const isSame =
     outline === undefined ||
     digest === zone.digest ||
-    (digest && digest === (outlineOf(JSON.parse(old), edit.details.bounds) as Outline).digest);
+    (typeof outline === 'object' && readsAs(JSON.parse(old), outline, edit.details.bounds));
   if (name === zone.name && isSame) return false;
   checkVersion(zone, seen, () => zone.name);
 
@@ -110,7 +116,7 @@ function checkNameIsFree(zones: Stored[], name: string, id?: string): void {
 }
 
 /** Only to add is refused, since an earlier release let a city have more. */
-function checkRoom(count: number, added: number): void {
+export function checkRoom(count: number, added: number): void {
   if (added > 0 && count + added > limits.zones) throw invalid((say) => say.bounds.tooManyZones(count + added));
 }
 
@@ -153,7 +159,7 @@ export async function putZones(
   const taken = new Set(stored.map(({ id }) => id));
   const staying = [...byKey.keys()].filter((key) => !isLeaving(key));
   checkRoom(staying.length, zones.filter(({ name }) => !byKey.has(zoneKey(name))).length);
-  const counts: Omit<ZoneImport, 'notes'> = { added: 0, changed: 0, unchanged: 0 };
+  const counts: ZoneCounts = { added: 0, changed: 0, unchanged: 0 };
   const ids = new Map<string, string>();
   for (const { name, outline } of zones) {
     const zone = byKey.get(zoneKey(name));

@@ -4,12 +4,12 @@ import type { HydrantInput, TariffInput } from '../../domain/schemas/admin';
 import type { Place } from '../../domain/schemas/city';
 import { boundsProblem } from '../city/bounds';
 import { detailsOf } from '../city/details';
-import { readZones, type ZoneFile } from '../city/zoneImport';
+import { notesOn, readZones, type ZoneFile } from '../city/zoneFile/read';
 import { zoneKey } from '../city/zoneText';
 import type { CityDetails } from '../core/loadedCity/city';
 import { toMobile } from '../core/lookup/mobile';
 import { Fault } from '../refusal';
-import { readText } from './readText';
+import { readBytes } from './readText';
 import { CityFile } from './schema';
 import { readYamlFile, type Problem } from './yamlFile';
 
@@ -70,18 +70,17 @@ async function zonesOf(file: string, { zones: path, zoneName, hydrants, bounds }
   const beside = path && (isAbsolute(path) ? path : join(dirname(file), path.replaceAll('\\', '/')));
   const needed = new Set(hydrants.flatMap(({ zone }) => zone.map(zoneKey)));
   const read = beside
-    ? await readZones(await readText(beside, limits.zoneFileBytes), zoneName, bounds, needed)
+    ? await readZones(await readBytes(beside, limits.zoneFileBytes), zoneName, bounds, needed)
     : undefined;
-  if (typeof read === 'string') {
-    throw new Fault(
-      `${beside}: ${read}.${/\bfields\b/.test(read) ? ` Name the one to use in ${file}, as "zoneName:".` : ''}`,
-    );
+  if (read && 'cause' in read) {
+    const advice = read.fields.length > 0 ? ` Name the one to use in ${file}, as "zoneName:".` : '';
+    throw new Fault(`${beside}: ${read.cause}.${advice}`);
   }
 
   const present = new Set(read?.zones.map(({ name }) => zoneKey(name)));
   hydrants.forEach(({ zone: names }, index) => {
     for (const name of names.filter((wanted) => !present.has(zoneKey(wanted)))) {
-      const fault = read?.faults.get(zoneKey(name));
+      const fault = read?.skipped.get(zoneKey(name))?.cause;
       const cause = read ? `${path} has no such zone. ${read.whyNot(name)}` : 'the file has no "zones:" line.';
       report(
         ['hydrants', index, 'zone'],
@@ -89,7 +88,7 @@ async function zonesOf(file: string, { zones: path, zoneName, hydrants, bounds }
       );
     }
   });
-  return { zones: read?.zones ?? [], skippedZones: new Set(read?.faults.keys()), notes: read?.notes ?? [] };
+  return { zones: read?.zones ?? [], skippedZones: new Set(read?.skipped.keys()), notes: read ? notesOn(read) : [] };
 }
 
 /** Reads a city file and its zone file, or refuses with every problem found. */

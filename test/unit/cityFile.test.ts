@@ -4,6 +4,7 @@ import { expect, test } from 'vitest';
 import { readCityFile } from '../../server/cityFile/read';
 import { box, zone } from '../support/city';
 import { scratchDir } from '../support/scratch';
+import { shapefile, zipped } from '../support/zoneFiles';
 
 const CITY = `name: Karachi
 country: PK
@@ -35,7 +36,10 @@ const collection = (...features) => ({ type: 'FeatureCollection', features });
 function read({ city = CITY, zones = collection(zone('East', RING)) } = {}) {
   const dir = scratchDir();
   writeFileSync(join(dir, 'city.yaml'), city);
-  writeFileSync(join(dir, 'zones.geojson'), typeof zones === 'string' ? zones : JSON.stringify(zones));
+  writeFileSync(
+    join(dir, 'zones.geojson'),
+    typeof zones === 'string' || Buffer.isBuffer(zones) ? zones : JSON.stringify(zones),
+  );
   return readCityFile(join(dir, 'city.yaml'));
 }
 
@@ -68,6 +72,11 @@ test('a clean file gives these values', async () => {
 test.each(
   Object.entries({
     'a byte-order mark': { city: `\ufeff${CITY}`, zones: `\ufeff${JSON.stringify(collection(zone('East', RING)))}` },
+    'UTF-16 with its byte-order mark': {
+      city: Buffer.from(`\ufeff${CITY}`, 'utf16le'),
+      zones: Buffer.from(`\ufeff${JSON.stringify(collection(zone('East', RING)))}`, 'utf16le').swap16(),
+    },
+    'a zipped Shapefile': { zones: zipped(shapefile([{ name: 'East', rings: [RING] }])) },
     CRLF: { city: CITY.replaceAll('\n', '\r\n') },
     'no-break spaces': { city: CITY.replaceAll(' ', '\u00a0') },
     'an unquoted phone number': edited('"+923001110001"', '03001110001'),
@@ -96,7 +105,6 @@ test.each(
     },
     'an unclosed ring': { zones: collection(zone('East', RING.slice(0, -1))) },
     'a lone feature': { zones: zone('East', RING) },
-    'a feature with no geometry': { zones: collection(zone('East', RING), { properties: null, geometry: null }) },
     'a sliver beside a zone and as its hole': { zones: collection(zone('East', RING, SLIVER), zone('East', SLIVER)) },
     'a list of one zone': edited('zone: East', 'zone: [East]'),
     'the default unit': { city: `${CITY}unit: Gallons\n` },
@@ -151,7 +159,7 @@ test.each([
     { zones: collection({ ...zone('East'), geometry: { type: 'Point', coordinates: [67, 25] } }) },
     /zone "East": .*it is not a polygon/,
   ],
-  ['a zone file that is not JSON', { zones: 'East,67,25' }, /zones\.geojson: this is not valid JSON/],
+  ['a zone file that is a table', { zones: 'East,67,25' }, /zones\.geojson: this is a table/],
   ['an unknown key', edited('perKm', 'perMile'), /city\.yaml:17: hydrants > 007 > tariffs > 1 > perMile: unknown key/],
   [
     'an unknown zone',
@@ -206,7 +214,8 @@ test.each([
   ['an empty file', { city: '' }, /city\.yaml: it is empty/],
   ['a file of comments', { city: '# To do\n' }, /city\.yaml: it is empty/],
   ['an empty zone file', { zones: '' }, /zones\.geojson: it is empty/],
-  ['UTF-16', { city: Buffer.from(`\ufeff${CITY}`, 'utf16le') }, /city\.yaml: this is not UTF-8/],
+  ['UTF-16 with no mark', { city: Buffer.from(CITY, 'utf16le') }, /city\.yaml:1: this is not UTF-8/],
+  ['Latin-1', { city: Buffer.from(CITY.replace('Rs', '£'), 'latin1') }, /city\.yaml:4: this is not UTF-8/],
 ])('%s is refused with its file, entry and cause', async (_name, files, message) => {
   await expect(read(files)).rejects.toThrow(message);
 });

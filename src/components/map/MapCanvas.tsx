@@ -40,7 +40,8 @@ function polygons(outline: Outline, color: string, name: string) {
   ));
 }
 
-export function MapCanvas({ city, pin, focus, frame, editing, areas, chosenArea, marks, handles }: PinMapProps) {
+export function MapCanvas(props: PinMapProps) {
+  const { city, pin, focus, frame, editing, areas, chosenArea, overlays, marks, handles } = props;
   const strings = useStrings();
   const map = useRef<MapView>(null);
   const showFocus = (): void => focus && map.current?.animateToRegion(around(focus));
@@ -68,6 +69,7 @@ export function MapCanvas({ city, pin, focus, frame, editing, areas, chosenArea,
     >
       {areas?.flatMap((outline, index) => polygons(outline, mapColors.area, String(index)))}
       {chosenArea && polygons(chosenArea, mapColors.chosen, 'chosen')}
+      {overlays?.flatMap(({ outline, color }, index) => polygons(outline, color, `overlay ${index}`))}
       {marks?.map((mark, index) => (
         <Marker key={index} title={mark.text} coordinate={toLatLng(mark)} pinColor={mapColors.area} />
       ))}

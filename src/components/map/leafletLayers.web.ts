@@ -64,7 +64,7 @@ const land = ({ outlines }: CityInfo['zones'][number], index: number) =>
 
 /** Keeps everything but the pin drawn on the map. */
 export function useLayers(parts: RefObject<{ map: L.Map } | undefined>, props: PinMapProps): void {
-  const { areas, chosenArea, handles } = props;
+  const { areas, chosenArea, overlays, handles } = props;
   const { places, zones, hydrants } = props.city;
   const nameOf = useStrings().pin.hydrant;
   const marks = useMemo(
@@ -81,6 +81,10 @@ export function useLayers(parts: RefObject<{ map: L.Map } | undefined>, props: P
   useEffect(
     () => show(parts.current?.map, chosenArea ? [area(chosenArea, mapColors.chosen)] : []),
     [parts, chosenArea],
+  );
+  useEffect(
+    () => show(parts.current?.map, overlays?.map(({ outline, color }) => area(outline, color)) ?? []),
+    [parts, overlays],
   );
 
   const onMove = useEffectEvent((index: number, { lat, lng }: L.LatLng) => handles?.onMove(index, { lat, lng }));

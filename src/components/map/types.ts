@@ -18,6 +18,8 @@ export interface PinMapProps {
   /** Zones. They are drawn again whenever these are other arrays. */
   areas?: Outline[];
   chosenArea?: Outline;
+  /** Outlines in colours of their own, over the zones. */
+  overlays?: { outline: Outline; color: string }[];
   /** Hydrants. */
   marks?: Place[];
   /** Corners that can be dragged and tapped. */
@@ -32,6 +34,9 @@ export interface PinMapProps {
 export const mapColors = {
   area: '#0B5CAD',
   chosen: '#C62828',
+  added: '#1B7A3A',
+  changed: '#B45309',
+  replaced: '#6B7280',
   border: '#A9A58F',
   land: ['#F6F1E1', '#E6EFD9', '#F7E8D8', '#EEEBE4', '#F3F0CF'],
 };

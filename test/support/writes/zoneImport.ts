@@ -1,4 +1,4 @@
-import { asAdmin, chooseFile, holds, ward, wardZone } from '../adminScenes';
+import { asAdmin, chooseFile, ward, wardZone } from '../adminScenes';
 
 export const writes = [
   {
@@ -6,11 +6,11 @@ export const writes = [
     setUp: asAdmin('import-zones'),
     fillIn: (app) =>
       chooseFile(app, 'wards.geojson', JSON.stringify({ type: 'FeatureCollection', features: [ward('Ward 7')] })),
-    button: 'Import',
-    done: /1 added|1 unchanged/,
+    button: 'Import 1 zone',
+    done: 'Imported: 1 zone added and 0 replaced.',
     colleague: {
-      change: ({ other }) => other.ok('POST', '/zones', wardZone('Ward 8')),
-      kept: holds('zones', 'name', ['Ward 7', 'Ward 8']),
+      change: ({ other }) => other.ok('POST', '/zones', wardZone('WARD 7')),
+      told: /Someone else has just changed/,
     },
   },
 ];

@@ -1,6 +1,6 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import type { Coverage } from '../../../../domain/schemas/admin';
-import type { Zone, ZoneImport, ZoneImportInput, ZoneInput } from '../../../../domain/schemas/zones';
+import type { Zone, ZoneImport, ZoneImportQuery, ZoneInput, ZonePreview } from '../../../../domain/schemas/zones';
 import type { Point } from '../../../../domain/schemas/common';
 import { MINUTE } from '../../../../domain/time';
 import { api } from '../../api/client';
@@ -15,9 +15,23 @@ export const useZones = () => useCollection<Zone>(path, { meta: unsaved.meta });
 export const useSaveZone = (saved?: Zone) => useSaveTo<Zone, ZoneInput>(path, saved);
 export const useDeleteZone = () => useRemoveFrom(path);
 
+const sendFile = (bytes: ArrayBuffer, query: ZoneImportQuery) =>
+  api<ZoneImport>('POST', `${path}/import`, { bytes, query, timeout: 3 * MINUTE });
+
+export async function previewZones(bytes: ArrayBuffer, zoneName: string | undefined): Promise<ZonePreview> {
+  return (await sendFile(bytes, { dryRun: true, zoneName })).preview as ZonePreview;
+}
+
+/** A file as it was previewed: the service refuses to do anything but what that preview showed. */
+export interface PreviewedFile {
+  bytes: ArrayBuffer;
+  zoneName: string | undefined;
+  preview: ZonePreview;
+}
+
 export const useImportZones = () =>
-  useWrite(collectionKey(path), (body: ZoneImportInput) =>
-    api<ZoneImport>('POST', `${path}/import`, { body, timeout: 3 * MINUTE }),
+  useWrite(collectionKey(path), ({ bytes, zoneName, preview }: PreviewedFile) =>
+    sendFile(bytes, { dryRun: false, zoneName, seen: preview.seen }),
   );
 
 /** What a resident at this pin would be offered. */
