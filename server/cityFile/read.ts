@@ -29,7 +29,7 @@ export interface CityPlan {
 
 type Report = (path: Problem['path'], message: string | false | undefined) => void;
 
-function checkHydrants({ hydrants, bounds, unit = 'gallons' }: CityFile, report: Report): void {
+function checkHydrants({ hydrants, bounds, classes, unit = 'gallons' }: CityFile, report: Report): void {
   const codes = new Set<string>();
   hydrants.forEach(({ code, lat, lng, tariffs }, index) => {
     report(['hydrants', index, 'code'], codes.has(code) && 'two hydrants have this code');
@@ -40,7 +40,10 @@ function checkHydrants({ hydrants, bounds, unit = 'gallons' }: CityFile, report:
     tariffs.forEach((tariff, place) => {
       const { tankerSize, effectiveFrom, minKm = 0, maxKm = Infinity, withdrawn } = tariff;
       const path = ['hydrants', index, 'tariffs', place];
-      const start = `${tankerSize} ${unit} from ${effectiveFrom}`;
+      const isUnknownClass = tariff.class && !classes.some((listed) => listed.code === tariff.class);
+      report([...path, 'class'], isUnknownClass && `"${tariff.class}" is not under "classes:"`);
+      const ofClass = tariff.class ? ` of class ${tariff.class}` : '';
+      const start = `${tankerSize} ${unit}${ofClass} from ${effectiveFrom}`;
       report(path, starts.has(start) && `there are two tariffs for ${start}`);
       starts.add(start);
       for (const name of ['baseCharge', 'perKm', 'minKm', 'maxKm'] as const) {

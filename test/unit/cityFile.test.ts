@@ -220,6 +220,17 @@ test.each([
   await expect(read(files)).rejects.toThrow(message);
 });
 
+test('a size may have a tariff for each class that is listed', async () => {
+  const tariff = '      - { tankerSize: 1000, class: school, withdrawn: true, effectiveFrom: 2021-01-01 }\n';
+  const classes = 'classes: [{ code: home, name: Home }, { code: school, name: School }]\n';
+  const withTariffs = (added) => CITY.replace('    tariffs:\n', `    tariffs:\n${added}`);
+  expect((await read({ city: withTariffs(tariff) + classes })).hydrants[0].tariffs).toHaveLength(2);
+  await expect(read({ city: withTariffs(tariff) })).rejects.toThrow('class: "school" is not under "classes:"');
+  await expect(read({ city: withTariffs(tariff + tariff) + classes })).rejects.toThrow(
+    'two tariffs for 1000 gallons of class school from 2021-01-01',
+  );
+});
+
 test('a zone that no hydrant names is kept, or skipped with its cause', async () => {
   const { zones, notes } = await read({
     zones: collection(zone('East', RING), zone('Spare', RING), zone('Berlin', box(13, 52, 14, 53))),
