@@ -6,6 +6,7 @@ import { MINUTE, SECOND } from '../../domain/time';
 import { Fault } from '../refusal';
 import type { Settings } from '../settings';
 import { callProvider, HttpError, readJson } from './call';
+import { countFailure } from './failures';
 
 const TIMEOUT = 10 * SECOND;
 
@@ -133,5 +134,10 @@ export async function fcm({ FCM_KEY_FILE, FCM_URL }: Settings, now: () => number
       throw refusalOf(error, push, now());
     });
   }
-  return send;
+  return (push) =>
+    send(push).catch((error: unknown) => {
+      // An app that has been removed from its phone is no fault of the provider's.
+      if (!(error instanceof PushRefused && error.advice.isTokenGone)) countFailure('pushes');
+      throw error;
+    });
 }

@@ -5,6 +5,7 @@ import type { Bounds, Place } from '../../domain/schemas/city';
 import { Point } from '../../domain/schemas/common';
 import type { Settings } from '../settings';
 import { callProvider } from './call';
+import { countFailure } from './failures';
 
 const Result = z.object({
   formatted_address: z.string(),
@@ -40,6 +41,7 @@ export async function geocode({ settings, city, log }: Asker, address: string): 
       .filter(({ types, geometry }) => !types.includes('country') && isWithin(city.bounds, geometry.location))
       .map((result) => ({ text: result.formatted_address, ...result.geometry.location }));
   } catch (err) {
+    countFailure('places');
     log.warn({ err }, 'place search failed');
     return [];
   }

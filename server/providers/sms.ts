@@ -3,6 +3,7 @@ import PQueue from 'p-queue';
 import type { TextFault } from '../../domain/schemas/account';
 import type { Message } from '../../domain/schemas/request';
 import { SECOND } from '../../domain/time';
+import { countFailure } from './failures';
 
 /** With a provider's timeout, it is within both the outbox's lease and the time that the app waits for an answer. */
 const LONGEST_WAIT = 4 * SECOND;
@@ -77,11 +78,18 @@ export function paced(provider: SmsProvider, perSecond: number): Sms {
         await provider.send(text);
         return void (taken += 1);
       } catch (error) {
+        if (faultOf(error)) countFailure('texts');
         if (!(error instanceof TooFast)) throw error;
         if (!turns.isPaused) setTimeout(() => turns.start(), SECOND);
         turns.pause();
       }
     }
   }
-  return { ...provider, send, room: () => perSecond - turns.size };
+
+  async function deliveries(ids: string[]): Promise<Map<string, Report>> {
+    const reports = await provider.deliveries(ids);
+    for (const report of reports.values()) if (report instanceof TextRefused && report.fault) countFailure('texts');
+    return reports;
+  }
+  return { send, deliveries, room: () => perSecond - turns.size };
 }

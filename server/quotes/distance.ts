@@ -2,6 +2,7 @@ import { limits } from '../../domain/limits';
 import type { Point } from '../../domain/schemas/common';
 import type { ServiceContext } from '../core/context';
 import { straightMetres } from '../core/loadedCity/coverage';
+import { countFailure } from '../providers/failures';
 import { routeMetres } from '../providers/osrm';
 
 const MOST_METRES_UNDER_STRAIGHT = 2000;
@@ -21,6 +22,7 @@ export async function tripDistance(
       if (road < straight - MOST_METRES_UNDER_STRAIGHT) throw new Error('The route is shorter than the straight line');
       return { distanceKm: toTenthKm(road), estimate: false };
     } catch (err) {
+      countFailure('routing');
       log.warn({ err }, 'routing failed, so the distance is an estimate');
     }
   }
