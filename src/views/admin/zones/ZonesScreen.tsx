@@ -14,7 +14,7 @@ import { admin } from '../../../utils/strings/admin';
 import { zonesText } from '../../../utils/strings/zones';
 import { useOpen } from '../../navigation/panels';
 import { errorText } from '../../shared/page/errorText';
-import { OnlineButton } from '../../shared/page/OnlineButton';
+import { WriteButton } from '../../shared/page/WriteButton';
 import { useSize } from '../../shared/requests/useSize';
 import { TablePage } from '../../staff/lists/TablePage';
 import { useCityLayers } from '../shared/useCityLayers';
@@ -68,8 +68,8 @@ export function ZonesScreen() {
       onOpen={({ id }) => open('Zone', { id })}
       tools={
         <>
-          <OnlineButton icon="add" label={text.draw} onPress={() => open('Zone')} />
-          <OnlineButton kind="secondary" label={text.import} onPress={() => open('ZoneImport')} />
+          <WriteButton icon="add" label={text.draw} onPress={() => open('Zone')} />
+          <WriteButton kind="secondary" label={text.import} onPress={() => open('ZoneImport')} />
         </>
       }
       header={<CoverageMap />}
