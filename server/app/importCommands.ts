@@ -1,40 +1,56 @@
-import type { Command } from 'commander';
+import { InvalidArgumentError, type Command } from 'commander';
 import { fields } from '../../domain/fields';
+import { readWhole } from '../../domain/reading';
+import type { ImportOptions } from '../sheets/command';
 import { inCity } from './inCity';
 
-export function addImportCommands(program: Command): void {
-  const imports = program.command('import').description('read a CSV or .xlsx file');
+function lineNumber(text: string): number {
+  const line = readWhole(text);
+  if (!line) throw new InvalidArgumentError("It is a line's number, such as 3.");
+  return line;
+}
 
-  imports
-    .command('register')
+export function addImportCommands(program: Command): void {
+  const imports = program.command('import').description('read a CSV, .xlsx or .xls file');
+  const importOf = (name: string, example: string): Command =>
+    imports
+      .command(name)
+      .argument('<file>')
+      .option('--dry-run', 'print what would change, and change nothing')
+      .option(
+        '--column <column=header>',
+        `read a column from this header, as in "${example}"; give it once for each`,
+        (pair: string, before: string[] = []) => [...before, pair],
+      )
+      .option('--header-row <line>', 'the line that names the columns', lineNumber)
+      .option('--encoding <name>', 'of text that is not UTF-8, such as windows-1256')
+      .option('--list-passed-over', 'print the titles, headers, totals and footers too');
+
+  importOf('register', 'Consumer No=Acc No')
     .description("add and update rows of the utility's billing register")
-    .argument('<file>')
-    .option('--dry-run', 'print what would change, and change nothing')
-    .action((file: string, { dryRun = false }) =>
+    .action((file: string, options: ImportOptions) =>
       inCity(
         async (ctx) => {
           const { importFile } = await import('../sheets/command');
           const { registerImport } = await import('../register/import');
-          return importFile(file, registerImport(ctx, { role: 'command' }), dryRun);
+          return importFile(file, registerImport(ctx, { role: 'command' }), options);
         },
-        { isImporting: true, onlyReads: dryRun },
+        { isImporting: true, onlyReads: options.dryRun },
       ),
     );
 
-  imports
-    .command('fleet')
+  importOf('fleet', 'Plate=Reg No')
     .description("add and update a hydrant's tankers and their usual drivers")
-    .argument('<file>')
     .requiredOption('--hydrant <code>')
-    .option('--dry-run', 'print what would change, and change nothing')
-    .action((file: string, { hydrant, dryRun = false }: { hydrant: string; dryRun?: boolean }) =>
+    .action((file: string, options: ImportOptions & { hydrant: string }) =>
       inCity(
         async (ctx) => {
           const { importFile } = await import('../sheets/command');
           const { fleetImport } = await import('../fleet/import');
-          return importFile(file, fleetImport(ctx, { role: 'command' }, fields.hydrantCode.clean(hydrant)), dryRun);
+          const hydrantId = fields.hydrantCode.clean(options.hydrant);
+          return importFile(file, fleetImport(ctx, { role: 'command' }, hydrantId), options);
         },
-        { onlyReads: dryRun },
+        { onlyReads: options.dryRun },
       ),
     );
 }

@@ -1,9 +1,11 @@
 import type { Actor } from '../core/access/actors';
 import type { Context } from '../core/context';
+import { readDetails } from '../core/loadedCity/city';
 import type { Importer } from '../sheets/importer';
+import { columnsFor, type Field } from './columns';
 import { linkConsumers } from './link';
 import { importProgress } from './progress';
-import { columns, rowReader, type Field } from './rows';
+import { notClass, rowReader } from './rows';
 import { comparer, writeRows } from './save';
 
 /** With more mobiles than this, to look at every consumer is a small part of an import, and holds nothing in memory. */
@@ -17,16 +19,22 @@ export function registerImport(ctx: Context, actor: Actor): Importer<Field> {
   const mobiles = new Set<string>();
 
   return {
-    columns,
-    key: 'number',
-    read: rowReader(ctx.city.country),
+    columns: columnsFor(ctx.city),
+    memory: { database: ctx, scope: 'register' },
+    read: rowReader(ctx.city),
     inBatch(dryRun, work) {
       if (dryRun) return work(async (rows) => (await compare(ctx.db, rows)).outcomes);
       return write(async (trx) => {
         await dialect.lockRegister(trx);
+        // A class may have been removed since the file was read, but cannot be while that lock is held.
+        const classes = (await readDetails(trx))?.classes ?? [];
         const counts = { added: 0, changed: 0 };
         await work(async (rows) => {
           const compared = await compare(trx, rows);
+          rows.forEach((row, at) => {
+            if (row.class && !classes.some(({ code }) => code === row.class))
+              compared.outcomes[at] = notClass(row.class, classes);
+          });
           await writeRows(dialect, trx, rows, compared);
           for (const { mobile } of [...rows, ...compared.stored.values()])
             if (mobile && mobiles.size <= MOST_MOBILES) mobiles.add(mobile);

@@ -1,75 +1,66 @@
-import { parsePhoneNumberFromString, type CountryCode } from 'libphonenumber-js/max';
 import { cleanLine, fields } from '../../domain/fields';
 import { limits } from '../../domain/limits';
-import { toMobile } from '../core/lookup/mobile';
-import type { Tables } from '../db/tables';
-import type { Columns } from '../sheets/header';
-import type { Importer, Values } from '../sheets/importer';
+import type { City } from '../core/loadedCity/city';
+import { mobileInCell } from '../core/lookup/mobileCell';
+import { meansNone } from '../sheets/cells';
+import type { Clean, Importer } from '../sheets/importer';
 import type { Phrase } from '../words';
+import type { Field } from './columns';
 
-export type Field = keyof Tables['register'];
+export const notClass =
+  (text: string, classes: City['classes']): Phrase =>
+  (say) =>
+    say.imports.register.notClass(
+      text,
+      classes.map(({ name }) => name),
+    );
 
-const each = (firsts: string[], lasts: string[]): string[] =>
-  firsts.flatMap((first) => lasts.map((last) => `${first} ${last}`));
-const holders = ['Consumer', 'Customer', 'Cons', 'Account', 'Acct', 'A/C'];
+// Each of these leaves a bad cell out of the row's values, so that what is stored stays.
 
-export const columns: Columns<Field> = {
-  number: {
-    title: 'Consumer No',
-    names: [...each([...holders, 'Connection'], ['No', 'ID', 'Code']), 'صارف نمبر'],
-    isRequired: true,
-    isCode: true,
-  },
-  name: {
-    title: 'Name',
-    names: [...each([...holders, 'Owner', 'Full'], ['Name']), 'Name of Consumer', 'نام'],
-    isRequired: true,
-  },
-  mobile: {
-    title: 'Mobile',
-    names: [
-      ...each(['Mobile', 'Mob', 'Cell', 'Phone', 'Mobile Phone', 'Cell Phone'], ['', 'No']),
-      'Contact No',
-      'موبائل',
-      'موبائل نمبر',
-    ],
-    isCode: true,
-  },
-  address: {
-    title: 'Address',
-    names: [...each([...holders, 'Service', 'Billing', 'Postal', 'Property'], ['Address']), 'پتہ'],
-  },
-};
+function readMobile(row: Clean<Field>, text: string, { country }: City): void {
+  const mobile = text === '' ? null : mobileInCell(text, country);
+  if (mobile === null || typeof mobile === 'string') row.values.mobile = mobile;
+  else if (mobile.reason === 'unclear') row.flaws.push(mobile.flaw);
+  else if (mobile.reason === 'landline') row.note = (say) => say.imports.register.landline;
+  else {
+    row.values.mobile = null;
+    row.note = (say) => say.imports.register.noNumber;
+  }
+}
 
-const NO_NUMBER = /^([0\s.\p{Pd}]*|n[/.]?a\.?|nil|null|none|no|not available|unknown)$/iu;
+function readAddress(row: Clean<Field>, text: string): void {
+  const address = fields.address.clean(text);
+  const problem = address ? fields.address.problem(address) : undefined;
+  if (problem) row.flaws.push((say) => problem(say.field));
+  else row.values.address = meansNone(address) ? null : address;
+}
 
-/** What is plainly no mobile is stored as none. What may be a mistyped one, or two, is for a person to settle. */
-function readMobile(text: string, country: CountryCode): { mobile: string | null; note?: Phrase } | Phrase {
-  if (NO_NUMBER.test(text)) return { mobile: null, note: text ? (say) => say.imports.register.noNumber : undefined };
-  const mobile = toMobile(text, country);
-  if (mobile) return { mobile };
-  const type = parsePhoneNumberFromString(text, { defaultCountry: country, extract: false })?.getType();
-  if (type === 'FIXED_LINE') return { mobile: null, note: (say) => say.imports.register.landline };
-  return (say) => say.imports.register.notMobile(cleanLine(text).slice(0, fields.mobile.max));
+function readClass(row: Clean<Field>, text: string, { classes }: City): void {
+  const typed = cleanLine(text).toLowerCase();
+  const found =
+    classes.find(({ code }) => code.toLowerCase() === typed) ??
+    classes.find(({ name }) => name.toLowerCase() === typed);
+  if (found || meansNone(text)) row.values.class = found?.code ?? null;
+  else row.flaws.push(notClass(cleanLine(text).slice(0, fields.name.max), classes));
 }
 
 export const rowReader =
-  (country: CountryCode): Importer<Field>['read'] =>
+  (city: City): Importer<Field>['read'] =>
   (cells) => {
     const number = fields.existingConsumerNo.clean(cells.number ?? '');
     const name = fields.name.clean(cells.name ?? '');
-    const address = fields.address.clean(cells.address ?? '');
     if (number.length > limits.billNumber)
       return ({ field }) => field.tooLong(field.nouns.consumerNo, number.length, limits.billNumber);
     if (!/\d/.test(number)) return (say) => say.imports.register.notNumber(number);
-    const problem = fields.name.problem(name) ?? (address ? fields.address.problem(address) : undefined);
-    if (problem) return (say) => problem(say.field);
+    if (!/\p{L}/u.test(name)) return (say) => say.imports.register.notName(name.slice(0, fields.name.max));
 
-    const values: Values<Field> = { number, name };
-    if (cells.address !== undefined) values.address = address || null;
-    if (cells.mobile === undefined) return { values };
-    const read = readMobile(cells.mobile, country);
-    if (typeof read === 'function') return read;
-    values.mobile = read.mobile;
-    return { values, note: read.note };
+    const row: Clean<Field> = { values: { number, name }, flaws: [] };
+    if (fields.name.problem(name)) {
+      row.values.name = Array.from(name).slice(0, fields.name.max).join('').trim();
+      row.flaws.push((say) => say.imports.register.nameCut(fields.name.max));
+    }
+    if (cells.mobile !== undefined) readMobile(row, cells.mobile, city);
+    if (cells.address !== undefined) readAddress(row, cells.address);
+    if (cells.class !== undefined) readClass(row, cells.class, city);
+    return row;
   };

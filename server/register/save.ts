@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { Dialect } from '../db/dialect';
 import type { Db, Reader, Tables } from '../db/tables';
 import type { Outcome, Values } from '../sheets/importer';
-import type { Field } from './rows';
+import type { Field } from './columns';
 
 type Row = Values<Field>;
 
@@ -52,9 +52,10 @@ export function comparer(dialect: Dialect): (db: Reader, rows: Row[]) => Promise
 
 /** Writes the rows that differ. The caller has held the register's lock since they were compared. */
 export async function writeRows(dialect: Dialect, trx: Db, rows: Row[], { outcomes, stored }: Compared): Promise<void> {
+  const valueOf = (row: Row, key: Field) => (key in row ? row[key] : stored.get(row.number)?.[key]);
   async function upsert(some: Row[], keys: Field[]): Promise<void> {
     if (some.length === 0) return;
-    const values = some.map((row) => keys.map((key) => row[key] ?? null));
+    const values = some.map((row) => keys.map((key) => valueOf(row, key) ?? null));
     const changes = keys.filter((key) => key !== 'number').map((key) => [key, sql.ref(`excluded.${key}`)]);
     await trx
       .insertInto('register')
@@ -63,10 +64,10 @@ export async function writeRows(dialect: Dialect, trx: Db, rows: Row[], { outcom
       .onConflict((same) => same.column('number').doUpdateSet(Object.fromEntries(changes)))
       .execute();
   }
-  const keys = Object.keys(rows[0] ?? {}) as Field[];
   const differing = rows.filter((_, at) => outcomes[at] === 'added' || outcomes[at] === 'changed');
+  const keys = [...new Set(differing.flatMap(Object.keys))] as Field[];
   // To set a mobile rewrites a page of its index, even where it stays the same.
-  const keepsMobile = ({ number, mobile }: Row): boolean => mobile === stored.get(number)?.mobile;
+  const keepsMobile = (row: Row): boolean => valueOf(row, 'mobile') === stored.get(row.number)?.mobile;
   await upsert(
     differing.filter(keepsMobile),
     keys.filter((key) => key !== 'mobile'),

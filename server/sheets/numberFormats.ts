@@ -15,15 +15,23 @@ const isBuiltInDate = (id: number): boolean =>
 const addsCharacters = (pattern: string): boolean =>
   /^[^.;]*(0[^.;]*0|["\\][a-z\d])/i.test(pattern.replace(/\[.*?]/g, ''));
 
-function showing(id: number, pattern = ''): ShowNumber {
+/** A Mac's workbook may count its days from 1904, which is this many after 1900. */
+const DAYS_TO_1904 = 1462;
+
+/** Written with its month's name, by which it is told from a consumer number that only looks like a date. */
+export const dateText = (date: Date | number): string => format('d-mmm-yyyy', date, { ignoreTimezone: true });
+
+/** How a format turns a number into text. */
+export function showing(id: number, pattern = '', is1904 = false): ShowNumber {
   const isCustom = pattern !== '' && isValidFormat(pattern);
-  if (isCustom ? isDateFormat(pattern) : isBuiltInDate(id)) return (value) => format('yyyy-mm-dd', value);
+  if (isCustom ? isDateFormat(pattern) : isBuiltInDate(id))
+    return (value) => dateText(value + (is1904 ? DAYS_TO_1904 : 0));
   if (!isCustom || !addsCharacters(pattern)) return plainNumber;
   return (value) => (isExact(value) ? format(pattern, value) : plainNumber(value));
 }
 
 /** How each of a workbook's cell styles turns a number into text. */
-export async function readNumberFormats(zip: Zip, path: string): Promise<ShowNumber[]> {
+export async function readNumberFormats(zip: Zip, path: string, is1904: boolean): Promise<ShowNumber[]> {
   const patterns = new Map<number, string | undefined>();
   const styles: ShowNumber[] = [];
   let list = '';
@@ -32,7 +40,7 @@ export async function readNumberFormats(zip: Zip, path: string): Promise<ShowNum
       if (/^(numFmts|cellXfs|cellStyleXfs|dxfs)$/.test(name)) list = name;
       const id = Number(attribute('numFmtId'));
       if (list === 'numFmts' && name === 'numFmt') patterns.set(id, attribute('formatCode'));
-      if (list === 'cellXfs' && name === 'xf') styles.push(showing(id, patterns.get(id)));
+      if (list === 'cellXfs' && name === 'xf') styles.push(showing(id, patterns.get(id), is1904));
     },
   });
   return styles;

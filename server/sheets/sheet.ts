@@ -1,13 +1,16 @@
 import { createReadStream } from 'node:fs';
 import { invalid, type Refusal } from '../refusal';
-import type { Words } from '../words';
+import type { Phrase, Words } from '../words';
 
 /** A file's path, or an upload's bytes. */
 export type Source = string | Buffer;
 
 export interface Line {
   line: number;
+  /** A workbook leaves holes where cells are empty. */
   cells: string[];
+  /** Why its cells may not be where they belong. */
+  fault?: Phrase;
 }
 
 /** A grid of text, which can be read more than once. Its lines come some dozens at a time. */
@@ -16,27 +19,27 @@ export interface Sheet {
   lines(): AsyncIterable<Line[]>;
 }
 
-/** In characters. */
-export const LONGEST_ROW = 64 * 1024;
-/** Small, since V8 treats all of a literal's objects as long-lived once it has seen a hundred outlast a collection. */
-const PIECE = 4 * 1024;
+/** Where a row is. The sheet is named only in a workbook that shows several. */
+export interface Place {
+  sheet?: string;
+  line: number;
+}
+
+/** Stands for a formula that was saved without its result. */
+export const NO_RESULT = '#FORMULA!';
+
+const CHUNK = 64 * 1024;
 
 export const badFile = (cause: (say: Words['imports']['file']) => string): Refusal =>
   invalid((say) => cause(say.imports.file));
 
+export const isFilled = (cell = ''): boolean => cell.trim() !== '';
+
 export async function* chunksOf(source: Source): AsyncGenerator<Buffer> {
   if (typeof source === 'string') yield* createReadStream(source);
-  else yield source;
+  else for (let at = 0; at < source.length; at += CHUNK) yield source.subarray(at, at + CHUNK);
 }
 
-export async function* decoded(chunks: AsyncIterable<Buffer>): AsyncGenerator<string> {
-  const decoder = new TextDecoder('utf-8', { fatal: true });
-  try {
-    for await (const chunk of chunks)
-      for (let at = 0; at < chunk.length; at += PIECE)
-        yield decoder.decode(chunk.subarray(at, at + PIECE), { stream: true });
-    decoder.decode();
-  } catch (error) {
-    throw error instanceof TypeError ? badFile((say) => say.notUtf8) : error;
-  }
-}
+/** A whole row in one text, for a row whose columns are not known. */
+export const rowText = (cells: string[], most: number): string =>
+  cells.filter(isFilled).join(' | ').replace(/\s+/g, ' ').slice(0, most);

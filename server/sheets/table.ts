@@ -1,136 +1,149 @@
+// Gives an account of every row that has something in it.
 import { setImmediate as letOthersRun } from 'node:timers/promises';
-import { limits } from '../../domain/limits';
-import { Refusal } from '../refusal';
 import type { Phrase } from '../words';
-import { cellFault, isTotal, plainText } from './cells';
-import { csvReadings } from './csv';
-import { headerReader, type Columns } from './header';
-import { openSharedStrings } from './sharedStrings';
-import { badFile, chunksOf, type Line, type Sheet, type Source } from './sheet';
-import { sheetsOf } from './workbook';
-import { openZip } from './zippedXml';
+import { cellFault, plainText } from './cells';
+import type { Column } from './columns';
+import { isComplete, type Head } from './findHeader';
+import { knownIn, type Header } from './header';
+import { lineOf, requireNoDoubt, type Plan } from './plan';
+import { hasDigit, isRemark, kindInTable } from './rowKinds';
+import { isFilled, rowText, type Line, type Place } from './sheet';
 
-/** How many rows with something in them may come before the header. */
-const TITLE_ROWS = 30;
+const TEXT_CHARACTERS = 300;
 
-export interface Row<Key extends string> {
-  line: number;
-  /** A column that the file lacks is absent. */
-  cells: Partial<Record<Key, string>>;
+/** A column that the file or the row lacks is absent. */
+export type Cells<Key extends string> = Partial<Record<Key, string>>;
+
+export interface Row<Key extends string> extends Place {
+  cells: Cells<Key>;
+  /** The whole row, where it is not read by columns. */
+  text?: string;
+  /** It is a title, header, total or footer. */
+  isPassedOver?: boolean;
   /** Why the row cannot be trusted. */
   fault?: Phrase;
+  /** Why some of its optional cells cannot. */
+  flaws?: Map<Key, Phrase>;
 }
 
-export interface Table<Key extends string> {
-  /** The wanted columns that the file has. */
-  keys: Key[];
-  /** The headers of the file's other columns. */
-  notRead: string[];
-  /** Some dozens at a time, without titles, headers, totals and empty rows. Throws at a fault of the file. */
-  rows(): AsyncIterable<Row<Key>[]>;
-}
+type Reading<Key extends string> = Omit<Row<Key>, keyof Place>;
 
-const isFilled = (cell: string): boolean => cell.trim() !== '';
+const passedOver = ({ cells }: Line) => ({ cells: {}, text: rowText(cells, TEXT_CHARACTERS), isPassedOver: true });
+const unplaced = ({ cells }: Line, fault: Phrase) => ({ cells: {}, text: rowText(cells, TEXT_CHARACTERS), fault });
 
-async function findHeader<Key extends string>(sheets: Sheet[], columns: Columns<Key>, isWorkbook: boolean) {
-  const { lacks } = headerReader(columns);
-  const required = lacks([]);
-  let fewest = required.length;
-  let refusal = badFile((say) => say.noHeader(required));
+/** Reads the rows that are under one header. */
+function recordReader<Key extends string>({ columns, isText }: Plan<Key>, header: Header<Key>) {
+  const layout = Array.from(header.layout, ([key, places]) => ({ key, places, column: columns[key] as Column }));
+  const [keyColumn, ...others] = layout as [(typeof layout)[number], ...typeof layout];
+  const required = others.filter(({ column }) => column.isRequired);
+  const optional = others.filter(({ column }) => !column.isRequired);
+  const named = header.labels.length;
+  // Some exports end each row with a separator, and the header with none.
+  let width: number | undefined;
 
-  async function search(sheet: Sheet): Promise<Line | undefined> {
-    let seen = 0;
-    for await (const lines of sheet.lines()) {
-      for (const row of lines.filter(({ cells }) => cells.some(isFilled))) {
-        const lacking = lacks(row.cells);
-        if (lacking.length === 0) return row;
-        if (lacking.length < fewest)
-          [fewest, refusal] = [lacking.length, badFile((say) => say.lacksColumn(row.line, lacking))];
-        if (++seen > TITLE_ROWS) return undefined;
-      }
-      await letOthersRun();
+  function isShifted(cells: string[]): boolean {
+    const hasExtra = cells.length > named && cells.slice(named).some(isFilled);
+    width ??= hasExtra ? named : Math.max(named, cells.length);
+    return isText && (hasExtra || cells.length > width);
+  }
+
+  function recordOf({ cells, fault }: Line): Reading<Key> {
+    const row: Reading<Key> = { cells: {}, fault };
+    if (isShifted(cells)) row.fault ??= (say) => say.imports.row.extraCells;
+    for (const { key, places, column } of layout) {
+      // A line that stops short says nothing of the columns past its end.
+      if (isText && !column.isRequired && (places[0] as number) >= cells.length) continue;
+      const parts = places.map((place) => plainText(cells[place] ?? '', column));
+      row.cells[key] = parts.filter(Boolean).join(', ');
+      const flaw = parts.map((part) => cellFault(part, column)).find(Boolean);
+      if (flaw && column.isRequired) row.fault ??= flaw;
+      else if (flaw) (row.flaws ??= new Map()).set(key, flaw);
     }
+    return row;
   }
 
-  const found: { sheet: Sheet; header: Line }[] = [];
-  for (const sheet of sheets) {
-    const header = await search(sheet).catch((error: unknown) => {
-      // A wrong separator makes faults of its own, so only the comma's is worth telling.
-      if (isWorkbook || !(error instanceof Refusal)) throw error;
-      if (sheet === sheets[0] && fewest === required.length) refusal = error;
-    });
-    if (header) found.push({ sheet, header });
+  const keyOf = ({ cells }: Line): string => cells[keyColumn.places[0] as number]?.trim() ?? '';
+  function kindOf(line: Line, rowsBefore: number) {
+    const { cells } = line;
+    const textOf = ({ places }: { places: number[] }): string => cells[places[0] as number]?.trim() ?? '';
+    const parts = { cells, key: keyOf(line), required: required.map(textOf), optional: optional.map(textOf) };
+    return kindInTable(parts, rowsBefore);
   }
-  if (!found[0]) throw refusal;
-  if (isWorkbook && found.length > 1) throw badFile((say) => say.twoSheets(found.map(({ sheet }) => sheet.name)));
-  return found[0];
-}
 
-async function tableIn<Key extends string>(sheets: Sheet[], columns: Columns<Key>, isWorkbook: boolean) {
-  const { sheet, header } = await findHeader(sheets, columns, isWorkbook);
-  const { lacks, layoutOf } = headerReader(columns);
-  const firstLayout = layoutOf(header);
-  const keys = firstLayout.map(([key]) => key);
-
-  async function* rows(): AsyncGenerator<Row<Key>[]> {
-    let layout = firstLayout;
-    let named = header.cells.length;
-    // Some exports end each row with a separator, and the header with none.
-    let width: number | undefined;
-
-    function read({ line, cells }: Line): Row<Key> | undefined {
-      const first = cells.find((cell = '') => isFilled(cell));
-      if (line <= header.line || first === undefined || isTotal(first)) return undefined;
-      // A header has no number in it, which spares most rows the search for names.
-      if (
-        !layout.some(([key, at]) => columns[key].isCode && /^\d/.test(cells[at] ?? '')) &&
-        lacks(cells).length === 0
-      ) {
-        [layout, named, width] = [layoutOf({ line, cells }), cells.length, undefined];
-        if (layout.map(([key]) => key).join() !== keys.join()) throw badFile((say) => say.otherHeader(line));
-        return undefined;
-      }
-      const row: Row<Key> = { line, cells: {} };
-      width ??= cells.slice(named).some(isFilled) ? named : Math.max(named, cells.length);
-      const isShifted =
-        !isWorkbook && cells.length > named && (cells.length > width || cells.slice(named).some(isFilled));
-      if (isShifted) row.fault = (say) => say.imports.row.extraCells;
-      for (const [key, place] of layout) {
-        const text = (row.cells[key] = plainText(cells[place] ?? '', columns[key]));
-        row.fault ??= cellFault(text, columns[key]);
-      }
+  return {
+    /** A header has no number in this column, which spares most rows the search for names. */
+    hasKey: (line: Line): boolean => /\d\D?\d/.test(keyOf(line)),
+    /** Whether a row above the header would be a sound record under it, as when a file was sorted with its header. */
+    isMisplaced(line: Line): boolean {
+      const fillsRequired = required.every(({ places }) => isFilled(line.cells[places[0] as number]));
+      return fillsRequired && hasDigit(keyOf(line)) && !/\s\S+\s/.test(keyOf(line)) && kindOf(line, 0) === 'record';
+    },
+    read(line: Line, rowsBefore: number): Reading<Key> {
+      const kind = line.fault ? 'record' : kindOf(line, rowsBefore);
+      if (kind === 'passedOver') return passedOver(line);
+      const row = recordOf(line);
+      if (kind === 'unclear') row.fault = (say) => say.imports.row.unclear;
       return row;
-    }
-
-    for await (const lines of sheet.lines()) {
-      yield lines.flatMap((line) => read(line) ?? []);
-      await letOthersRun();
-    }
-  }
-
-  const notRead = header.cells.filter((cell, place) => isFilled(cell) && !firstLayout.some(([, at]) => at === place));
-  return { keys, notRead: notRead.map((cell) => cell.trim()), rows };
+    },
+  };
 }
 
-/** Finds the table with these columns in a CSV file or a workbook. The caller has held the file to `mostBytes`. */
-export async function withTable<Key extends string, Result>(
-  source: Source,
-  columns: Columns<Key>,
-  mostBytes: number,
-  use: (table: Table<Key>) => Promise<Result>,
-): Promise<Result> {
-  let isZip = false;
-  for await (const chunk of chunksOf(source)) {
-    isZip = chunk.toString('latin1', 0, 4) === 'PK\x03\x04';
-    break;
+const isSameRow = (a: string[], b: string[]): boolean =>
+  a.every((cell, place) => cell === (b[place] ?? '')) && b.every((cell, place) => cell === (a[place] ?? ''));
+
+/** Reads one sheet's lines in order. `onHeader` hears of each header that rows are read by. */
+function sheetReader<Key extends string>(plan: Plan<Key>, head: Head<Key>, onHeader: (header: Header<Key>) => void) {
+  let { header } = head;
+  let table: ReturnType<typeof recordReader<Key>> | undefined;
+
+  function begin(next: Header<Key> | undefined): void {
+    header = next;
+    table = undefined;
+    if (!next || !isComplete(next)) return;
+    requireNoDoubt(plan, next, plan.placeOf(head.sheet, lineOf(next)));
+    table = recordReader(plan, next);
+    onHeader(next);
   }
-  if (!isZip) return use(await tableIn(csvReadings(source), columns, false));
-  const zip = await openZip(source, mostBytes * limits.unpackFactor);
-  const shared = openSharedStrings();
-  try {
-    return await use(await tableIn(await sheetsOf(zip, shared), columns, true));
-  } finally {
-    shared.close();
-    zip.close();
+  begin(header);
+
+  /** Files that were joined, and reports that were printed, have a header again further down. */
+  function isHeader(line: Line): boolean {
+    if (header?.lines.some(({ cells }) => isSameRow(cells, line.cells))) return true;
+    const found = plan.readHeader([line]);
+    if (knownIn(found) < 2 || line.line < (header ? lineOf(header) : 0)) return false;
+    begin(found);
+    return true;
   }
+
+  return function read(line: Line, rowsBefore: number): Reading<Key> {
+    if (header?.lines.some((own) => own.line === line.line)) return passedOver(line);
+    if (table && header && line.line < lineOf(header))
+      return table.isMisplaced(line) ? unplaced(line, (say) => say.imports.row.aboveHeader) : passedOver(line);
+    if (!table?.hasKey(line) && isHeader(line)) return passedOver(line);
+    if (table) return table.read(line, rowsBefore);
+    if (isRemark(line.cells)) return passedOver(line);
+    const above = header && lineOf(header) < line.line ? header : undefined;
+    return unplaced(line, ({ imports: { row } }) =>
+      above ? row.headerLacks(lineOf(above), above.lacking) : row.noHeader,
+    );
+  };
+}
+
+export function openTable<Key extends string>(plan: Plan<Key>) {
+  /** Each different header that rows were read by. */
+  const headers = new Map<string, Header<Key>>();
+  let count = 0;
+
+  /** Some dozens at a time. Throws at a fault of the file. */
+  async function* rows(): AsyncGenerator<Row<Key>[]> {
+    for (const head of plan.heads) {
+      const read = sheetReader(plan, head, (header) => headers.set(header.labels.join('\n'), header));
+      for await (const lines of head.sheet.lines()) {
+        const filled = lines.filter(({ cells }) => cells.some(isFilled));
+        yield filled.map((line) => Object.assign(read(line, count++), plan.placeOf(head.sheet, line.line)));
+        await letOthersRun();
+      }
+    }
+  }
+  return { rows, headers: () => [...headers.values()], count: () => count };
 }

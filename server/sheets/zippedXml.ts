@@ -1,8 +1,9 @@
 import Sqlite from 'better-sqlite3';
-import { decode, Parser } from 'saxen';
+import { decode as decodeEntities, Parser } from 'saxen';
 import yauzl, { type Entry } from 'yauzl';
 import { Refusal } from '../refusal';
-import { badFile, decoded, type Source } from './sheet';
+import { badFile, type Source } from './sheet';
+import { decoded } from './text';
 
 /** Many times Excel's largest cell. The parser holds a tag or a text whole until it ends. */
 const LONGEST_TOKEN = 2 ** 20;
@@ -15,6 +16,17 @@ export interface Listener {
 }
 
 const local = (name: string): string => name.slice(name.indexOf(':') + 1);
+
+const LONG_REFERENCE = /&#(?:x([\da-f]{5,6})|(\d{5,7}));/gi;
+
+function characterOf(reference: string, hex?: string, decimal?: string): string {
+  const code = hex ? parseInt(hex, 16) : Number(decimal);
+  return code > 0xffff ? String.fromCodePoint(code) : reference;
+}
+
+/** The library cuts a numbered character to 16 bits, which garbles an emoji. */
+const decode = (text: string): string =>
+  decodeEntities(text.includes('&#') ? text.replace(LONG_REFERENCE, characterOf) : text);
 
 function parserFor({ open, text, close }: Listener, onToken: () => void): Parser {
   const parser = new Parser();
@@ -50,7 +62,8 @@ export async function openZip(source: Source, mostUnpacked: number) {
     if (zip.entryCount > 10_000) fail(undefined);
     let size = 0;
     for await (const entry of zip.eachEntry()) {
-      entries.set(entry.fileName, entry);
+      // Excel finds a part whatever its letter case.
+      entries.set(entry.fileName.toLowerCase(), entry);
       if ((size += entry.uncompressedSize) > mostUnpacked) throw badFile((say) => say.unpacksTooLarge(mostUnpacked));
     }
   } catch (error) {
@@ -58,12 +71,20 @@ export async function openZip(source: Source, mostUnpacked: number) {
     fail(error);
   }
 
+  async function* texts(path: string): AsyncGenerator<string> {
+    try {
+      yield* decoded(await zip.openReadStreamPromise(entries.get(path.toLowerCase()) ?? fail(undefined)));
+    } catch (error) {
+      fail(error);
+    }
+  }
+
   /** Tells the listener of a file, and pauses after each piece of it. */
   async function* stream(path: string, listener: Listener): AsyncGenerator<void> {
     let held = 0;
     const parser = parserFor(listener, () => (held = 0));
     try {
-      for await (const text of decoded(await zip.openReadStreamPromise(entries.get(path) ?? fail(undefined)))) {
+      for await (const text of texts(path)) {
         if ((held += text.length) > LONGEST_TOKEN) fail(undefined);
         yield parser.write(text);
       }
@@ -77,7 +98,7 @@ export async function openZip(source: Source, mostUnpacked: number) {
     const pieces = stream(path, listener);
     while (!(await pieces.next()).done);
   }
-  return { stream, read, close: () => zip.close() };
+  return { has: (path: string) => entries.has(path), texts, stream, read, close: () => zip.close() };
 }
 
 export type Zip = Awaited<ReturnType<typeof openZip>>;

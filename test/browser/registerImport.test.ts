@@ -15,6 +15,7 @@ const register = workbook({
     ['001', 'Ali Khan', 3001234567, 'House 14, Street 2, Block 7, near the water tower, Gulshan-e-Iqbal'],
     ['002', 'Sara Ahmed', '021-34567890', 'Flat 2'],
     ['003', 'Omar Farooq', '3.00123E+09', 'Plot 7'],
+    ['004'],
     ...Array.from({ length: 1200 }, (_, index) => [{ value: 100 + index, format: '00000000' }, `Resident ${index}`]),
   ],
 });
@@ -22,45 +23,71 @@ const register = workbook({
 test.each([
   ['desk', desktop],
   ['phone', { colorScheme: 'dark' }],
-])('an admin previews a register, downloads its skipped rows and imports it: %s', async (look, options) => {
-  const world = await startWorld();
-  const [admin, check] = [await world.admin(), inspector(`register-${look}`)];
-  await admin.ok('POST', '/register/import', 'Consumer No,Name\n001,Ali');
-  const app = await openApp(world.url, { as: admin, ...options });
-  async function choose(name, buffer) {
-    const [chooser] = await Promise.all([app.page.waitForEvent('filechooser'), app.tap(/^Choose (a|another) file/)]);
-    await chooser.setFiles({ name, buffer, mimeType: 'application/octet-stream' });
-  }
-  await app.go('Record of changes');
-  await app.sees('Imported register');
-  await app.go('Register');
-  await check(app, 'start', 'Choose a CSV or .xlsx file');
+])(
+  'an admin chooses how a register is read, previews it, downloads its rows to mend and imports it: %s',
+  async (look, options) => {
+    const world = await startWorld();
+    const [admin, check] = [await world.admin(), inspector(`register-${look}`)];
+    await admin.ok('POST', '/register/import', 'Consumer No,Name\n001,Ali');
+    const app = await openApp(world.url, { as: admin, ...options });
+    async function choose(name, buffer) {
+      const [chooser] = await Promise.all([app.page.waitForEvent('filechooser'), app.tap(/^Choose (a|another) file/)]);
+      await chooser.setFiles({ name, buffer, mimeType: 'application/octet-stream' });
+    }
+    await app.go('Record of changes');
+    await app.sees('Imported register');
+    await app.go('Register');
+    await check(app, 'start', 'Choose a CSV or Excel file');
 
-  await choose('huge.csv', Buffer.alloc(limits.uploadBytes + 1));
-  await app.sees('over 20 MB');
-  await choose('other.csv', Buffer.from('Sr,Name\n1,Ali'));
-  await check(app, 'refused', 'has no column named "Consumer No"');
+    await choose('huge.csv', Buffer.alloc(limits.uploadBytes + 1));
+    await app.sees('over 20 MB');
+    await choose('page.xls', Buffer.from('<html><table>'));
+    await app.sees('The file is a web page');
 
-  await choose('January.xlsx', register);
-  await check(app, 'preview', 'To add: 1,201');
-  expect(await world.rows('register')).toHaveLength(1);
-  const [download] = await Promise.all([app.page.waitForEvent('download'), app.tap('Download the skipped row')]);
-  expect(download.suggestedFilename()).toBe('January-skipped.csv');
-  expect(readFileSync(await download.path(), 'utf8')).toMatch(/^\ufeff"Consumer No".*\r\n"003",.*,5,"Mobile is 3/);
-  await app.text('rounded it').scrollIntoViewIfNeeded();
-  await check(app, 'rows', 'rounded it');
+    async function pick(setting, option) {
+      await app.tap(setting);
+      await app.role('radio', option).click();
+    }
+    await choose('old.csv', Buffer.from('Zone,Clerk,Day\n"Bill, no",Payer,Phone\n900,Jos\xe9,03001112223', 'latin1'));
+    await check(app, 'encoding', 'cannot be told apart');
+    await pick('Encoding: choose', /English/);
+    await pick('Header row: Line 2', /Line 1/);
+    await app.sees('Choose from "Zone"');
+    await pick('Header row: Line 1', /Line 2/);
+    await check(app, 'question', 'Choose from "Bill, no"');
+    await app.tap('Consumer No: choose');
+    await check(app, 'headers', '03001112223');
+    await app.role('radio', /Bill, no/).click();
+    await pick('Name: choose', /Payer/);
+    await pick('Mobile: Phone', 'Do not read it');
+    await check(app, 'chosen', 'Mobile: not read');
+    await app.tap('Import 1 row');
+    await app.sees('Imported: 1 row added');
+    expect(await world.rows('register')).toContainEqual(expect.objectContaining({ name: 'José', mobile: null }));
 
-  await app.button('Import 1,202 rows').dblclick();
-  await check(app, 'done', 'Imported: 1,201 rows added and 1 row changed.');
-  expect(await world.rows('register')).toHaveLength(1202);
-  await app.go('Record of changes');
-  await app
-    .role('button', /Imported register/)
-    .nth(1)
-    .waitFor();
-  await app
-    .role('button', /Imported register/)
-    .first()
-    .click();
-  await app.sees('1201');
-});
+    await choose('January.xlsx', register);
+    await check(app, 'preview', 'To add: 1,202');
+    expect(await world.rows('register')).toHaveLength(2);
+    const [download] = await Promise.all([app.page.waitForEvent('download'), app.tap('Download 2 rows to mend')]);
+    expect(download.suggestedFilename()).toBe('January-to-mend.csv');
+    expect(readFileSync(await download.path(), 'utf8')).toMatch(
+      /^\ufeff"Consumer No".*\r\n"004".*\r\n"003",.*,5,"Mobile is 3/,
+    );
+    await app.text('rounded it').scrollIntoViewIfNeeded();
+    await check(app, 'rows', 'rounded it');
+
+    await app.button('Import 1,203 rows').dblclick();
+    await check(app, 'done', 'Imported: 1,202 rows added and 1 row changed.');
+    expect(await world.rows('register')).toHaveLength(1204);
+    await app.go('Record of changes');
+    await app
+      .role('button', /Imported register/)
+      .nth(2)
+      .waitFor();
+    await app
+      .role('button', /Imported register/)
+      .first()
+      .click();
+    await app.sees('1202');
+  },
+);

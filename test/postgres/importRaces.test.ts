@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
-import { pins } from '../support/city';
+import { classes, pins } from '../support/city';
 import { startSite } from '../support/site';
 import { startWorld } from '../support/world';
 
@@ -48,6 +48,7 @@ test('of two imports at once, the second compares its rows with what the first w
     name: 'Ali Khan',
     mobile: '+923001111111',
     address: null,
+    class: null,
   });
 });
 
@@ -92,4 +93,20 @@ test("an import beside a deletion leaves the account erased, and links its row t
     { link: 'none', existingConsumerNo: null, mobile: '' },
     { link: 'verified', existingConsumerNo: '1' },
   ]);
+});
+
+test('a row whose class is removed while its file is read is skipped', async () => {
+  const { site, admin } = await start(startWorld({ city: (city) => (city.classes = classes) }));
+  const [importing] = await site.ctx.transact(async (trx) => {
+    await site.ctx.dialect.lockRegister(trx);
+    const upload = admin.ok('POST', '/register/import', 'Consumer No,Name,Class\n1,Ali,shop\n2,Sara,home');
+    await expect.poll(async () => (await waiting.execute(site.ctx.db)).rows.length).toBe(1);
+    await trx
+      .updateTable('city')
+      .set({ classes: JSON.stringify([classes[0], classes[2]]) })
+      .execute();
+    return [upload];
+  });
+  expect(await importing).toMatchObject({ added: 1, skipped: 1 });
+  expect(await site.rows('register')).toMatchObject([{ number: '2', class: 'home' }]);
 });

@@ -16,10 +16,13 @@ test('the command rehearses, imports, names what it skipped, and refuses what it
   expect(await rows('register')).toEqual([]);
   expect(await run('import', 'register', 'a.xlsx')).toEqual({
     status: 1,
-    stdout: 'Line 4 skipped: Name is empty.\n1 added, 0 changed, 0 unchanged, 1 skipped.\n',
+    stdout:
+      'Line 4 skipped: Name is empty.\n4 rows, with 2 passed over as a title, header, total or footer.\n1 added, 0 changed, 0 unchanged, 1 skipped.\n',
     stderr: 'Done 2 of 2 rows\n',
   });
-  expect(await rows('register')).toEqual([{ number: '007', name: 'Ali', mobile: '+923001234567', address: null }]);
+  expect(await rows('register')).toEqual([
+    { number: '007', name: 'Ali', mobile: '+923001234567', address: null, class: null },
+  ]);
 
   truncateSync(join(cwd, 'a.xlsx'), limits.importBytes + 1);
   for (const [file, message] of [
@@ -34,6 +37,26 @@ test('the command rehearses, imports, names what it skipped, and refuses what it
   }
 });
 
+test('the command says how to choose, takes the choices, and exits 1 over a bad cell', async () => {
+  const { cwd, run, rows } = await startSite({ processes: 0 });
+  writeFileSync(join(cwd, 'a.csv'), 'Ward,Clerk,Phone,Day\nK,Payer,SMS\n7,Jos\xe9,0300', 'latin1');
+  const runWith = (...options) => run('import', 'register', 'a.csv', ...options);
+  const reading = ['--encoding', 'windows-1252', '--header-row', '2'];
+  const columns = ['Consumer No=K', 'Name=Payer', 'Mobile=SMS'].flatMap((pair) => ['--column', pair]);
+
+  expect(await runWith()).toMatchObject({ status: 1, stderr: expect.stringContaining('Add --encoding') });
+  expect((await runWith(...reading)).stderr).toMatch(/"K", "Payer", "SMS"\.\nAdd --column "Consumer No=HEADER"/);
+  const { status, stdout } = await runWith(...reading, ...columns, '--list-passed-over');
+  expect([status, ...stdout.split('\n').slice(0, 3)]).toEqual([
+    1,
+    'Line 1 passed over: Ward | Clerk | Phone | Day',
+    'Line 2 passed over: K | Payer | SMS',
+    'Line 3 kept, but not whole: "0300" is not one mobile number. Correct it, or empty the cell.',
+  ]);
+  expect(await rows('register')).toMatchObject([{ number: '7', name: 'José', mobile: null }]);
+  expect((await runWith()).stdout).toContain('0 added, 0 changed, 1 unchanged');
+});
+
 const HEADER = 'Consumer No,Name,Mobile';
 
 /**
@@ -43,13 +66,20 @@ const HEADER = 'Consumer No,Name,Mobile';
 async function startLongImport(count) {
   const site = await startSite({ city: (city) => (city.hydrants[0].dailyCapacity = 10_000) });
   const [first, last] = [await site.resident(), await site.resident()];
-  const before = ['100000', 'A1'].map((number) => ({ number, name: 'Old', mobile: first.mobile, address: null }));
+  const before = ['100000', 'A1'].map((number) => ({
+    number,
+    name: 'Old',
+    mobile: first.mobile,
+    address: null,
+    class: null,
+  }));
   await site.db.insertInto('register').values(before).execute();
   const rows = Array.from({ length: count }, (_, index) => ({
     number: String(100_000 + index),
     name: `Name ${index}`,
     mobile: index === count - 1 ? last.mobile : `+92345${1_000_000 + index}`,
     address: null,
+    class: null,
   }));
   const file = [HEADER, ...rows.map(({ number, name, mobile }) => `${number},${name},${mobile}`)].join('\n');
   const stored = () => site.db.selectFrom('register').selectAll().orderBy('number').execute();

@@ -1,4 +1,4 @@
-import { strToU8, zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
 /** Text, a number, a number with a format (a pattern, or a built-in one's id), or a cell's own XML after its `<c r=…`. */
 export type Cell = string | number | null | { value: number; format: string | number } | { xml: string };
@@ -73,3 +73,18 @@ export function workbook(sheets: Record<string, Iterable<Cell[]>>, more: Record<
   ]);
   return Buffer.from(zipSync({ ...Object.fromEntries(bytes), ...more }, { level: 3 }));
 }
+
+/** A workbook with each part's path and XML passed through `edit`, as another program might have written it. */
+export function rewritten(book: Buffer, edit: (text: string) => string): Buffer {
+  const parts = Object.entries(unzipSync(book)).map(([path, xml]) => [edit(path), strToU8(edit(strFromU8(xml)))]);
+  return Buffer.from(zipSync(Object.fromEntries(parts)));
+}
+
+/** The workbook with these ranges, such as B2:B3, merged on each sheet. */
+export const merged = (book: Buffer, ...ranges: string[]): Buffer =>
+  rewritten(book, (xml) =>
+    xml.replace(
+      '</sheetData>',
+      `$&<mergeCells>${ranges.map((range) => `<mergeCell ref="${range}"/>`).join('')}</mergeCells>`,
+    ),
+  );

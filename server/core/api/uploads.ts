@@ -2,7 +2,7 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import { finished } from 'node:stream';
 import PQueue from 'p-queue';
 import { limits } from '../../../domain/limits';
-import type { ImportReport } from '../../../domain/schemas/imports';
+import type { ImportQuery, ImportReport } from '../../../domain/schemas/imports';
 import { SECOND } from '../../../domain/time';
 import { waitRefusal } from '../../refusal';
 import type { Importer } from '../../sheets/importer';
@@ -58,7 +58,7 @@ export function withUploads(app: Api, addRoutes: (uploads: Api) => void): void {
     uploads.addContentTypeParser('*', { parseAs: 'buffer' }, (_call, body, done) => done(null, body));
     uploads.addHook('onRoute', (route) => {
       route.bodyLimit = limits.uploadBytes;
-      route.schema = { ...route.schema, description: 'The body is the bytes of a CSV or .xlsx file.' };
+      route.schema = { ...route.schema, description: 'The body is the bytes of a CSV, .xlsx or .xls file.' };
     });
     addRoutes(uploads);
   });
@@ -66,9 +66,9 @@ export function withUploads(app: Api, addRoutes: (uploads: Api) => void): void {
 
 /** The readers of files are loaded at the first upload, since most days have none. */
 export async function importBody<Key extends string>(
-  { body, query }: { body: unknown; query: { dryRun: boolean } },
+  { body, query }: { body: unknown; query: ImportQuery },
   importer: Importer<Key>,
 ): Promise<ImportReport> {
   const { importUpload } = await import('../../sheets/upload');
-  return importUpload((body as Buffer | undefined) ?? Buffer.alloc(0), importer, query.dryRun);
+  return importUpload((body as Buffer | undefined) ?? Buffer.alloc(0), importer, query);
 }
