@@ -6,7 +6,7 @@ import { Card, Fact, Rule, Wrap } from '../layout/containers';
 import { Text } from '../theme/Text';
 
 interface Props {
-  charge: Omit<Quote, 'quoteId' | 'days' | 'prices'>;
+  charge: Omit<Quote, 'quoteId' | 'days' | 'prices' | 'class'>;
   currency: string;
   /** Once the hydrant accepts, or where no road distance can be looked up, even an estimate is the price. */
   isSettled: boolean;
@@ -16,6 +16,7 @@ interface Props {
 export function ChargeCard({ charge, currency, isSettled, note }: Props) {
   const strings = useStrings();
   const text = strings.charge;
+  const isFree = charge.totalCharge === 0;
   const mayChange = charge.estimate && !isSettled;
   return (
     <Card>
@@ -24,17 +25,17 @@ export function ChargeCard({ charge, currency, isSettled, note }: Props) {
           <Text variant="strong">{text.total}</Text>
           {mayChange && <Chip label={text.estimate} tone="waiting" />}
         </Wrap>
-        <Text variant="figure">{formatMoney(currency, charge.totalCharge)}</Text>
+        <Text variant="figure">{isFree ? text.free : formatMoney(currency, charge.totalCharge)}</Text>
       </Wrap>
       {mayChange && <Text variant="small">{text.mayRise}</Text>}
       <Rule />
-      <Fact name={text.base} value={formatMoney(currency, charge.baseCharge)} />
-      <Fact name={text.transport} value={formatMoney(currency, charge.transportCharge)} />
+      {!isFree && <Fact name={text.base} value={formatMoney(currency, charge.baseCharge)} />}
+      {!isFree && <Fact name={text.transport} value={formatMoney(currency, charge.transportCharge)} />}
       <Fact name={charge.estimate ? text.estimatedDistance : text.distance} value={strings.km(charge.distanceKm)} />
       <Fact name={text.hydrant} value={charge.hydrant.name} />
       {note && !mayChange && (
         <Text variant="small" color="muted">
-          {note}
+          {isFree ? text.nothingToPay : note}
         </Text>
       )}
     </Card>

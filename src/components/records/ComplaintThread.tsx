@@ -28,7 +28,7 @@ export function ComplaintThread({ complaint, reader }: { complaint: Complaint; r
   const stop = newIndexes[0] ?? entries.length - 1;
   return (
     <Stack gap={8}>
-      {entries.map(({ by, text, at }, index) => {
+      {entries.map(({ by, text, at, takenBy }, index) => {
         const entry = (
           <View key={index} style={[styles.entry, by === reader && styles.own]}>
             <Wrap>
@@ -39,6 +39,11 @@ export function ComplaintThread({ complaint, reader }: { complaint: Complaint; r
               {newIndexes.includes(index) && <NewChip />}
             </Wrap>
             <Text selectable>{text}</Text>
+            {takenBy && (
+              <Text variant="small" color="muted">
+                {strings.callers.takenBy(takenBy)}
+              </Text>
+            )}
           </View>
         );
         return index === stop ? <ScrollStop key={index}>{entry}</ScrollStop> : entry;

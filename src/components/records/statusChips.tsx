@@ -36,11 +36,20 @@ export function UnreachedChip() {
   return <Chip label={useStrings().consumers.unreached} tone="bad" />;
 }
 
+export function UrgentChip() {
+  return <Chip label={useStrings().marks.urgent} tone="bad" />;
+}
+
 /** What a request's status alone would hide. */
-export function RequestMarks({ request: { late, deliveredAt, proven } }: { request: TankerRequest }) {
+export function RequestMarks({ request: { urgent, late, deliveredAt, proven } }: { request: TankerRequest }) {
   const text = useStrings().marks;
-  if (late) return <Chip label={text.late} tone="bad" />;
-  return deliveredAt !== null && !proven && <Chip label={text.noCode} tone="waiting" />;
+  return (
+    <>
+      {urgent && <UrgentChip />}
+      {late && <Chip label={text.late} tone="bad" />}
+      {deliveredAt !== null && !proven && <Chip label={text.noCode} tone="waiting" />}
+    </>
+  );
 }
 
 export function RequestChips({ request }: { request: TankerRequest }) {

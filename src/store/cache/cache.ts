@@ -18,6 +18,9 @@ const KEPT_OF_EACH_KIND = 15;
 const PAGES_KEPT = 2;
 const RETRY_EVERY = 5 * SECOND;
 
+/** The query that follows the service's changes. */
+export const feedKey = ['live'];
+
 /** For queries whose answers must not outlive their screen or reach the device's storage. */
 export const unsaved = { gcTime: 0, meta: { isUnsaved: true } };
 

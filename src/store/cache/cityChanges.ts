@@ -12,6 +12,9 @@ const requestKeys = [
   ['record', path],
 ];
 
+/** What shows a consumer's class or ration. */
+const rationKeys = [['me'], ['days'], ['record', '/consumers']];
+
 /** The kinds of query that each part of the city can alter. */
 const alteredBy: Record<CityPart, string[]> = {
   details: ['city'],
@@ -45,7 +48,10 @@ async function reloadPastTheirDay(client: QueryClient): Promise<unknown> {
 
 export async function reloadCity(client: QueryClient, parts: CityPart[]): Promise<unknown> {
   const kinds = new Set(parts.flatMap((part) => alteredBy[part]));
+  const classesNow = () => JSON.stringify(client.getQueryData(cityOptions.queryKey)?.classes);
+  const classesBefore = classesNow();
   await Promise.all([...kinds].map((kind) => reload(client, { queryKey: [kind] })));
+  if (classesNow() !== classesBefore) await Promise.all(rationKeys.map((queryKey) => reload(client, { queryKey })));
   if (!parts.includes('date')) return;
   // Requests turn late at midnight, which no change announces.
   if (!parts.includes('desk')) return reloadPastTheirDay(client);

@@ -25,8 +25,8 @@ export const useSaveTo = <T extends Versioned, Input extends Record<string, unkn
     return record;
   });
 
-export const useRemoveFrom = (path: string) =>
-  useWrite(collectionKey(path), async ({ id, version }: Versioned, { client }) => {
-    await api('DELETE', pathTo(path, id), { body: { version } });
-    await showSaved<Versioned[]>(client, collectionKey(path), (list) => list.filter((record) => record.id !== id));
+export const useRemoveFrom = (path: string, queryKey = collectionKey(path), fields?: object) =>
+  useWrite(queryKey, async ({ id, version }: Versioned, { client }) => {
+    await api('DELETE', pathTo(path, id), { body: { ...fields, version } });
+    await showSaved<Versioned[]>(client, queryKey, (list) => list.filter((record) => record.id !== id));
   });

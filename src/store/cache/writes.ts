@@ -4,7 +4,7 @@ import { changedFields } from '../../utils/records/lists';
 import { isTransient, type ApiError } from '../api/apiError';
 import { api, pathTo } from '../api/client';
 import { uniqueId } from '../api/uniqueId';
-import { reload } from './cache';
+import { feedKey, reload } from './cache';
 import type { Versioned } from './records';
 
 export interface Write {
@@ -21,6 +21,8 @@ export function useWrite<Input, Result>(queryKey: QueryKey, send: (input: Input,
     try {
       const result = await send(input, { client, idempotencyKey: (key.current ??= uniqueId()) });
       key.current = undefined;
+      // The feed brings what else this write changed, so it ends any pause.
+      void client.refetchQueries({ queryKey: feedKey, type: 'active', fetchStatus: 'idle' });
       return result;
     } catch (error) {
       const failure = error as ApiError;

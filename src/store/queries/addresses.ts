@@ -17,8 +17,10 @@ export function addressesOptions(consumerId?: string) {
 export const useAddresses = (consumerId?: string) => useQuery(addressesOptions(consumerId));
 
 export function useSaveAddress(saved?: Address, consumerId?: string) {
-  const save = useSaveTo<Address, AddressInput & { consumerId?: string }>(path, saved, keyOf(consumerId));
+  // Only what differs from the saved address is sent, and staff must always say whose it is.
+  const known = saved && { ...saved, consumerId: '' };
+  const save = useSaveTo<Address, AddressInput & { consumerId?: string }>(path, known, keyOf(consumerId));
   return (input: AddressInput & { version?: number }) => save({ ...input, ...(consumerId && { consumerId }) });
 }
 
-export const useDeleteAddress = () => useRemoveFrom(path);
+export const useDeleteAddress = (consumerId?: string) => useRemoveFrom(path, keyOf(consumerId), { consumerId });

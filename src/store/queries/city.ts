@@ -22,9 +22,9 @@ export function useCity(): CityInfo {
 }
 
 /** An estimate can change on acceptance only where the service looks up road distances. */
-export function useMayRise(): (charge: { estimate: boolean; reassigned?: boolean }) => boolean {
+export function useMayRise(): (charge: { estimate: boolean; reassigned?: boolean; totalCharge: number }) => boolean {
   const { routing } = useCity();
-  return ({ estimate, reassigned }) => estimate && !reassigned && routing;
+  return ({ estimate, reassigned, totalCharge }) => estimate && !reassigned && routing && totalCharge > 0;
 }
 
 export function useMoney(): (amount: number) => string {

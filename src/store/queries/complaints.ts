@@ -15,13 +15,14 @@ export const useComplaints = (filter: Pick<ListQuery, 'state' | 'hydrantId' | 'q
 export const useListedComplaints = (ids: string[]) => useListed<Complaint>(path, ids);
 export const useComplaint = (id: string) => useRecord<Complaint>(path, id);
 
-/** Marks a complaint read while it is shown and the app is in front. An admin leaves the hydrant's marks alone. */
+/** Marks a complaint read while it is shown and the app is in front. Only its consumer and its hydrant leave a mark. */
 export function useMarkRead(complaint: Complaint | undefined, isShown: boolean): void {
-  const isAdmin = useMe().data?.role === 'admin';
+  const role = useMe().data?.role;
+  const leavesMark = role === 'consumer' || role === 'staff';
   const { id, version, isNew } = complaint ?? {};
   const tried = useRef<number>(undefined);
   useEffect(() => {
-    if (!id || !isNew || !isShown || isAdmin) return;
+    if (!id || !isNew || !isShown || !leavesMark) return;
     const mark = (): void => {
       if (tried.current === version || !focusManager.isFocused() || !onlineManager.isOnline()) return;
       tried.current = version;
@@ -31,7 +32,7 @@ export function useMarkRead(complaint: Complaint | undefined, isShown: boolean):
     mark();
     const subscriptions = [focusManager.subscribe(mark), onlineManager.subscribe(mark)];
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
-  }, [id, version, isNew, isShown, isAdmin]);
+  }, [id, version, isNew, isShown, leavesMark]);
 }
 
 export const useFileComplaint = () =>
@@ -47,6 +48,7 @@ interface ActionInput {
   text?: string;
   reason?: string;
   hydrantId?: string;
+  consumerId?: string;
   version?: number;
 }
 

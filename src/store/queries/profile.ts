@@ -1,9 +1,11 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
-import type { Consumer, ConsumerPatch, Me, RegisterInput } from '../../../domain/schemas/account';
+import type { Consumer, ConsumerPatch, Entitlement, Me, RegisterInput } from '../../../domain/schemas/account';
+import { inForce } from '../../utils/format/entitlement';
 import { api } from '../api/client';
 import { save, showSaved, useWrite } from '../cache/writes';
 import { useLanguage } from '../language/language';
 import { meKey as queryKey } from '../session/viewer';
+import { useCity } from './city';
 
 export const meOptions = queryOptions({ queryKey, queryFn: () => api<Me>('GET', '/me') });
 
@@ -17,6 +19,12 @@ export function useConsumer(): Consumer {
   const consumer = useMe().data?.consumer;
   if (!consumer) throw new Error('No consumer is signed in');
   return consumer;
+}
+
+/** What stands between the resident, or this caller, and their next booking. */
+export function useEntitlement(caller?: Entitlement): Entitlement {
+  const me = useMe().data;
+  return inForce(caller ?? me ?? {}, useCity().today);
 }
 
 /** Registers in the language on screen, or changes the saved consumer. */

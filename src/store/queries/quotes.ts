@@ -5,14 +5,17 @@ import type { Page } from '../../../domain/schemas/common';
 import type { Day, Quote, Tariff } from '../../../domain/schemas/request';
 import { api } from '../api/client';
 import { unsaved } from '../cache/cache';
+import { useKnownMe } from './profile';
 
 // The pin is part of each key, so that moving it asks again.
 const pinOf = (address?: Address) => [address?.id, address?.lat, address?.lng];
 
 /** The sizes on offer at an address. Staff say whose it is. */
 export function useTariffs(address?: Address, consumerId?: string) {
+  // Another class can have other sizes.
+  const ownClass = useKnownMe()?.consumer?.class;
   return useQuery({
-    queryKey: ['tariffs', ...pinOf(address)],
+    queryKey: ['tariffs', ...pinOf(address), ownClass],
     queryFn: address
       ? async () => (await api<Page<Tariff>>('GET', '/tariffs', { query: { addressId: address.id, consumerId } })).items
       : skipToken,

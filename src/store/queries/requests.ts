@@ -3,6 +3,7 @@ import { isWaiting, type RequestAction } from '../../../domain/requestStatus';
 import type { Page } from '../../../domain/schemas/common';
 import type {
   BookingInput,
+  CorrectionInput,
   CountsQuery,
   CrewInput,
   Day,
@@ -90,7 +91,7 @@ export const useResendText = (id: string) =>
   );
 
 export type ActionInput = { action: RequestAction } & CrewInput &
-  Partial<ReassignInput & PostponeInput & DisputeInput & DeliverInput>;
+  Partial<ReassignInput & PostponeInput & DisputeInput & DeliverInput & CorrectionInput>;
 
 export const useRequestAction = (id: string) =>
   useWrite(['record', path, id], ({ action, ...body }: ActionInput, { client }) =>

@@ -1,4 +1,5 @@
 import type { SignIn } from '../../../domain/schemas/account';
+import type { Changes } from '../../../domain/schemas/changes';
 import { isTransient, type ApiError } from '../api/apiError';
 import { api } from '../api/client';
 import { useWrite } from '../cache/writes';
@@ -31,7 +32,9 @@ export const useVerifyCode = (isKept: boolean) =>
     const body = { ...input, retryKey, deviceKey: await onDevice.secrets.getItem(DEVICE_KEY) };
     const { token, deviceKey } = await api<SignIn>('POST', '/auth/verify', { body });
     await onDevice.secrets.setItem(DEVICE_KEY, deviceKey);
-    await startSession(token, isKept);
+    // What is read after the feed's first step need not be read twice. The app works without it.
+    const firstStep = await api<Changes>('GET', '/changes', { token }).catch(() => undefined);
+    await startSession(token, isKept, firstStep?.cursor);
   });
 
 const unsentSignOuts = async (): Promise<string[]> => (await onDevice.secrets.getItem(UNSENT_KEY))?.split(' ') ?? [];

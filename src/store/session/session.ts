@@ -23,6 +23,8 @@ interface Session {
   queryClient: QueryClient;
   /** New with each viewer, whose screens then start afresh. */
   viewKey?: string;
+  /** The place in the change feed from just before this cache's first read, where that is known. */
+  firstCursor?: string;
   ending?: Ending;
 }
 
@@ -36,9 +38,14 @@ function replaceSession(next: Session): void {
   previous?.queryClient.clear();
 }
 
-function enter(credentials: Credentials, area: StorageArea, queryClient = createQueryClient()): void {
+function enter(
+  credentials: Credentials,
+  area: StorageArea,
+  queryClient = createQueryClient(),
+  firstCursor?: string,
+): void {
   const stopSaving = keepCacheSaved(queryClient, area.cache, credentials.id);
-  replaceSession({ signIn: { ...credentials, area, stopSaving }, queryClient, viewKey: uniqueId() });
+  replaceSession({ signIn: { ...credentials, area, stopSaving }, queryClient, viewKey: uniqueId(), firstCursor });
 }
 
 export async function restoreSession(): Promise<void> {
@@ -54,11 +61,11 @@ export async function restoreSession(): Promise<void> {
 
 export const canForgetSession = inTab !== undefined;
 
-export async function startSession(token: string, isKept: boolean): Promise<void> {
+export async function startSession(token: string, isKept: boolean, firstCursor?: string): Promise<void> {
   const credentials = { token, id: uniqueId() };
   const area = isKept ? onDevice : (inTab ?? onDevice);
   await area.secrets.setItem(SESSION_KEY, JSON.stringify(credentials));
-  enter(credentials, area);
+  enter(credentials, area, createQueryClient(), firstCursor);
 }
 
 /** The session is now another consumer's. All that was read, saved or opened for the last one goes. */

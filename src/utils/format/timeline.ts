@@ -47,20 +47,39 @@ export function causeOfStatus({ events = [], status }: KnownRequest): RequestEve
   return event && statusAfter(event) === status ? event : undefined;
 }
 
+const lines = (...parts: (string | false | undefined)[]): string | undefined =>
+  parts.filter(Boolean).join('\n') || undefined;
+
+function wordCorrection({ steps: text }: Strings, { details = {} }: RequestEvent): string | undefined {
+  const { addressText, oldAddressText = '', note, oldNote = '' } = details;
+  return lines(
+    addressText && text.address(addressText, oldAddressText),
+    note !== undefined && text.note(note, oldNote),
+  );
+}
+
 function wordEvent(
   strings: Strings,
   { events = [], proven }: KnownRequest,
   event: RequestEvent,
 ): Omit<Step, 'at'> | undefined {
   const { requestStatus, steps: text } = strings;
-  const { preferredDate, slot, reason, driverName, plateNo } = event.details ?? {};
+  const { preferredDate, slot, reason, driverName, plateNo, urgent, fromWaitlist } = event.details ?? {};
   const index = events.indexOf(event);
   const before = lastTurn(events.slice(0, index))?.action;
   const isFollowedBy = (name: RequestEvent['action']) => events.slice(index + 1).some(({ action }) => action === name);
   const crew = driverName && plateNo && text.crew(driverName, plateNo);
+  const forCaller = event.by === 'consumer' ? undefined : text.forCaller;
   switch (event.action) {
     case 'book':
-      return { label: strings.request.requested };
+      return {
+        label: fromWaitlist ? text.fromWaitlist : strings.request.requested,
+        note: lines(urgent && text.urgent, reason),
+      };
+    case 'urgent':
+      return { label: text.urgent, note: reason };
+    case 'correct':
+      return { label: text.corrected, note: lines(wordCorrection(strings, event), forCaller) };
     case 'accept':
       return { label: requestStatus.accepted };
     case 'assign':
@@ -80,15 +99,21 @@ function wordEvent(
       return preferredDate && slot
         ? { label: strings.postpone.step(formatVisit(strings, { preferredDate, slot })), note: reason }
         : undefined;
+    // One that staff confirmed or that closed by itself, and was then reported as not received, ended twice.
     case 'confirm':
-      return { label: requestStatus.closed };
-    // One that closed by itself and was then reported as not received ended twice.
+      return { label: isFollowedBy('dispute') ? strings.closeReason.confirmed : requestStatus.closed, note: forCaller };
     case 'autoClose':
       return { label: isFollowedBy('dispute') ? strings.closedAutomatically : requestStatus.closed };
-    case 'dispute':
-      return { label: before === 'autoClose' ? strings.closeReason.disputed : requestStatus.closed, isFailure: true };
+    case 'dispute': {
+      const wasClosed = before === 'autoClose' || before === 'confirm';
+      return {
+        label: wasClosed ? strings.closeReason.disputed : requestStatus.closed,
+        note: forCaller,
+        isFailure: true,
+      };
+    }
     case 'cancel':
-      return { label: requestStatus.cancelled, isFailure: true };
+      return { label: requestStatus.cancelled, note: forCaller, isFailure: true };
     case 'reject':
       return { label: requestStatus.rejected, isFailure: true };
     case 'close':

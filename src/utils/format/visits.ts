@@ -10,12 +10,17 @@ export function daysOnOffer(city: CityInfo, quoted: Day[] = []): Day[] {
   return city.days.map((day) => ({ state: 'open', ...quoted.find(({ date }) => date === day.date), ...day }));
 }
 
-/** The days as they are to someone who may book past a hydrant's capacity. */
-export const withFullOpen = (days: Day[]): Day[] =>
-  days.map((day) => (day.state === 'full' ? { ...day, state: 'open' } : day));
+/** The states of a day that some staff may book in spite of. */
+export type Passable = Extract<Day['state'], 'full' | 'too_soon'>;
 
-export function firstOpenVisit(days: Day[]): Visit | undefined {
-  const day = days.find(({ state }) => state === 'open');
+/** Which of those states the chosen day is in, if any. */
+export function statePassed(days: Day[], visit: Visit | undefined, passes: Passable[]): Passable | undefined {
+  const day = days.find(({ date }) => date === visit?.preferredDate);
+  return passes.find((state) => state === day?.state);
+}
+
+export function firstVisit(days: Day[], wanted: Day['state']): Visit | undefined {
+  const day = days.find(({ state }) => state === wanted);
   return day?.slots[0] && { preferredDate: day.date, slot: day.slots[0] };
 }
 
@@ -35,11 +40,17 @@ export function closureNotices(strings: Strings, days: Day[]): string[] {
 }
 
 /** Why this choice cannot be booked, if it cannot. */
-export function visitProblem(strings: Strings, days: Day[], visit: Visit | undefined): string | undefined {
+export function visitProblem(
+  strings: Strings,
+  days: Day[],
+  visit: Visit | undefined,
+  passes: Passable[] = [],
+): string | undefined {
   const text = strings.booking;
-  if (!visit && firstOpenVisit(days)) return undefined;
-  if (!visit) return days[0]?.notice ? closureNotices(strings, days)[0] : text.noDays;
+  if (!visit && days.some(({ state }) => ['open', ...passes].includes(state))) return undefined;
+  if (!visit) return days[0]?.notice ? closureNotices(strings, days)[0] : strings.waitlist.noDays;
   const day = days.find(({ date }) => date === visit.preferredDate);
   if (!day?.slots.includes(visit.slot)) return text.ended(formatVisit(strings, visit));
-  return day.state === 'open' ? undefined : (closureNotices(strings, [day])[0] ?? text.dayFull);
+  if (day.state === 'open' || statePassed(days, visit, passes)) return undefined;
+  return day.state === 'too_soon' ? text.dayTooSoon : (closureNotices(strings, [day])[0] ?? text.dayFull);
 }

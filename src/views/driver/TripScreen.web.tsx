@@ -61,10 +61,14 @@ function TripCards({ trip }: { trip: KnownTrip }) {
         </View>
       </Card>
       <Card>
-        <Wrap spread>
-          <Text variant="strong">{text.collect}</Text>
-          <Text variant="figure">{formatMoney(trip.currency, trip.totalCharge)}</Text>
-        </Wrap>
+        {trip.totalCharge === 0 ? (
+          <Text variant="title">{text.collectNothing}</Text>
+        ) : (
+          <Wrap spread>
+            <Text variant="strong">{text.collect}</Text>
+            <Text variant="figure">{formatMoney(trip.currency, trip.totalCharge)}</Text>
+          </Wrap>
+        )}
         <Rule />
         <Fact name={strings.booking.size} value={formatSize(strings, trip.tankerSize, trip.unit)} />
         {trip.plateNo && <Fact name={strings.request.tanker} value={trip.plateNo} />}

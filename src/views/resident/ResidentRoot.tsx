@@ -69,6 +69,7 @@ export function ResidentRoot({ LazyScreen }: Props) {
         <Stack.Screen name="NewComplaint" component={LazyScreen} options={{ title: strings.complaint.new }} />
         <Stack.Screen name="NotReceived" component={LazyScreen} options={{ title: strings.request.dispute }} />
         <Stack.Screen name="Postpone" component={LazyScreen} options={{ title: strings.postpone.title }} />
+        <Stack.Screen name="Correct" component={LazyScreen} options={{ title: strings.correct.title }} />
         <Stack.Screen name="Complaint" component={LazyScreen} options={{ title: strings.complaint.title }} />
         <Stack.Screen
           name="Address"

@@ -5,10 +5,11 @@ import { CodeScreen } from '../auth/CodeScreen';
 import { SignInScreen } from '../auth/SignInScreen';
 import { SignUpScreen } from '../auth/SignUpScreen';
 import { ComplaintScreen } from '../shared/complaints/ComplaintScreen';
+import { NotReceivedScreen } from '../shared/complaints/NotReceivedScreen';
+import { CorrectScreen } from '../shared/requests/CorrectScreen';
 import { PostponeScreen } from '../shared/requests/PostponeScreen';
 import { ComplaintsScreen } from './complaints/ComplaintsScreen';
 import { NewComplaintScreen } from './complaints/NewComplaintScreen';
-import { NotReceivedScreen } from './complaints/NotReceivedScreen';
 import { AddressScreen } from './profile/AddressScreen';
 import { BillNumberScreen } from './profile/BillNumberScreen';
 import { DeleteAccountScreen } from './profile/DeleteAccountScreen';
@@ -29,6 +30,7 @@ const screens = {
   Request: RequestScreen,
   NewRequest: NewRequestScreen,
   Postpone: PostponeScreen,
+  Correct: CorrectScreen,
   Complaints: ComplaintsScreen,
   Complaint: ComplaintScreen,
   NewComplaint: NewComplaintScreen,

@@ -1,6 +1,7 @@
 // The writes of residents and drivers, and those that everyone shares: signing in and out, and a complaint's thread.
 import { expect } from 'vitest';
 import { pins } from '../city';
+import { fillEveryDay, joinWaitlist, oneADay } from '../fullWeek';
 
 export const withoutButton = {
   'POST /quotes': 'New request asks for a price by itself, and a quote changes nothing.',
@@ -280,6 +281,23 @@ const requests = [
     colleague: { change: ({ desk, request }) => desk.advance(request, 'dispatched'), told: 'R-100001 is dispatched' },
   },
   {
+    route: 'POST /requests/:id/correct',
+    name: 'their own',
+    setUp: withRequest('accepted'),
+    async fillIn(app) {
+      await app.tap('View details');
+      await app.tap('Correct address or note');
+      await app.type('Address', 'House 7, Street 2');
+    },
+    button: 'Correct R-100001',
+    again: async () => {},
+    done: /^Corrected$/,
+    colleague: {
+      change: ({ as, request }) => as.act(request, 'correct', { addressText: 'House 9' }),
+      told: 'It now says: House 9',
+    },
+  },
+  {
     route: 'POST /requests/:id/confirm',
     setUp: withRequest('delivered'),
     fillIn: (app) => app.tap('Confirm or report'),
@@ -314,6 +332,48 @@ const requests = [
       change: ({ desk, request }) => desk.act(request, 'recall', { reason: 'It broke down' }),
       told: 'This trip is over',
     },
+  },
+];
+
+/** NIPA has room for one a day, and all of it is taken. */
+const drought = { city: oneADay };
+
+const inDrought = (isOnList) => async (world) => {
+  const others = await fillEveryDay(world);
+  const as = await world.resident();
+  return { as, others, entry: isOnList && (await joinWaitlist(as)) };
+};
+
+async function freeAPlace({ world, others }) {
+  await others[1].owner.act(others[1].request, 'cancel', {});
+  await world.runJobs();
+}
+
+const waiting = [
+  {
+    route: 'POST /waitlist',
+    name: 'their own',
+    world: drought,
+    setUp: inDrought(false),
+    fillIn: (app) => app.tap('Request tanker'),
+    button: 'Join the waiting list',
+    again: async () => {},
+    done: 'First on the list',
+    colleague: { change: freeAPlace, told: 'A day is open' },
+  },
+  {
+    route: 'DELETE /waitlist/:id',
+    name: 'their own',
+    world: drought,
+    setUp: inDrought(true),
+    async fillIn(app) {
+      await app.tap('Leave the waiting list');
+      await app.sees('No tanker will be booked');
+    },
+    button: 'Leave the waiting list',
+    again: async () => {},
+    done: 'No open request',
+    colleague: { change: freeAPlace, told: /just been booked from the list, as R-100009/ },
   },
 ];
 
@@ -382,4 +442,4 @@ const complaints = [
   },
 ];
 
-export const writes = [...signingIn, ...account, ...addresses, ...requests, ...complaints];
+export const writes = [...signingIn, ...account, ...addresses, ...requests, ...waiting, ...complaints];

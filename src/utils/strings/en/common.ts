@@ -65,7 +65,7 @@ export const common = {
     rejected: 'Rejected',
     cancelled: 'Cancelled',
   } satisfies Record<RequestStatus, string>,
-  marks: { late: 'Late', noCode: 'No code' },
+  marks: { urgent: 'Urgent', late: 'Late', noCode: 'No code' },
   closeReason: {
     confirmed: 'Confirmed as received',
     auto: `Closed automatically, ${limits.autoCloseHours} hours after delivery`,

@@ -24,7 +24,7 @@ export const complaints = {
     disputeNotice: (number: string) => `Sending this closes ${number} as not received, and you can book again.`,
     disputeUntil: (moment: string) => `If the water never came, you can report it until ${moment}.`,
     lateDisputeNotice: (number: string) =>
-      `${number} was closed automatically. Sending this records it as not received, and tells the hydrant.`,
+      `${number} is already closed. Sending this records it as not received, and tells the hydrant.`,
     confirmedSince: (number: string) =>
       `${number} has been confirmed as received. What you send now is an ordinary complaint, and does not change that.`,
     cannotDispute: (number: string) =>

@@ -24,11 +24,7 @@ export const consumers = {
     for: (name: string, mobile: string) => `For ${name}, ${mobile}`,
     isOpen: (number: string) => `${number} is still open. They can book again once it is closed.`,
     isOpenElsewhere: (number: string) => `${number} is open at another hydrant. They can book again once it is closed.`,
-    anyway: {
-      title: 'Book on a full day?',
-      body: "This goes past the hydrant's capacity for that day, and is put on record under your name.",
-      confirm: 'Book anyway',
-    },
+    takenBy: (clerk: string) => `Taken down by ${clerk}`,
     filedBy: (clerk: string) => `Filed for the caller by ${clerk}`,
   },
   textTrouble: {

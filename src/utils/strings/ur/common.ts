@@ -69,7 +69,7 @@ export const common: typeof english = {
     rejected: 'مسترد',
     cancelled: 'کینسل',
   },
-  marks: { late: 'لیٹ', noCode: 'کوڈ کے بغیر' },
+  marks: { urgent: 'ایمرجنسی', late: 'لیٹ', noCode: 'کوڈ کے بغیر' },
   closeReason: {
     confirmed: 'پانی ملنے کی تصدیق ہو گئی',
     auto: `ڈیلیوری کے ${limits.autoCloseHours} گھنٹے بعد خود بند ہو گئی`,

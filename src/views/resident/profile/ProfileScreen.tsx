@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { classIn } from '../../../../domain/classes';
 import { Button } from '../../../components/controls/Button';
 import { Row } from '../../../components/controls/Row';
 import { Chip } from '../../../components/feedback/Chip';
@@ -22,6 +23,7 @@ export function ProfileScreen() {
   const text = strings.profile;
   const navigation = useNavigation();
   const consumer = useConsumer();
+  const { classes, languages } = useCity();
   const matches = useMe().data?.matches;
   const addresses = useAddresses();
 
@@ -31,6 +33,7 @@ export function ProfileScreen() {
         <Heading variant="title">{consumer.name}</Heading>
         <Fact name={text.consumerNo} value={consumer.consumerNo} />
         <Fact name={text.mobile} value={consumer.mobile} />
+        {classes.length > 1 && <Fact name={text.class} value={classIn(classes, consumer.class).name} />}
         <OnlineButton kind="secondary" label={text.editName} onPress={() => navigation.navigate('Name')} />
         {matches && (
           <OnlineButton kind="secondary" label={strings.choose.switch} onPress={() => navigation.navigate('Choose')} />
@@ -38,7 +41,7 @@ export function ProfileScreen() {
       </Card>
       <LanguageSwitch
         kind="secondary"
-        listed={useCity().languages}
+        listed={languages}
         onChoose={(language) => chooseLanguage(language, consumer.id)}
       />
       {consumer.link === 'verified' ? (

@@ -1,37 +1,36 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { TankerRequest } from '../../../../domain/schemas/request';
 import { Button } from '../../../components/controls/Button';
-import { Chip } from '../../../components/feedback/Chip';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { useAnnouncement } from '../../../components/feedback/useAnnouncement';
 import { TankerArt, WaveBand } from '../../../components/graphics/art';
 import { Icon } from '../../../components/graphics/Icon';
 import { useStrings } from '../../../components/language/useStrings';
 import { Beside, Card, Rule, Stack, Wrap } from '../../../components/layout/containers';
-import { StatusChip } from '../../../components/records/statusChips';
+import { StatusChip, UrgentChip } from '../../../components/records/statusChips';
 import { Heading, Text } from '../../../components/theme/Text';
 import { dial } from '../../../store/device/links';
 import { useAddresses } from '../../../store/queries/addresses';
-import { useCity, useMayRise, useMoney } from '../../../store/queries/city';
-import { useConsumer } from '../../../store/queries/profile';
+import { useCity, useMayRise } from '../../../store/queries/city';
+import { useConsumer, useEntitlement } from '../../../store/queries/profile';
 import { useTariffs } from '../../../store/queries/quotes';
 import { useLatestRequest } from '../../../store/queries/requests';
+import { useWatchPlace } from '../../../store/queries/waitlist';
+import { whyBarred } from '../../../utils/format/entitlement';
 import { wantedOrFirst } from '../../../utils/records/lists';
 import { LoadingOrError } from '../../shared/page/LoadingOrError';
 import { OnlineButton } from '../../shared/page/OnlineButton';
 import { Page } from '../../shared/page/Page';
-import { CallDriverButton } from '../../shared/requests/requestCards';
+import { CallDriverButton, SizeAndPrice } from '../../shared/requests/requestCards';
 import { RequestRow } from '../../shared/requests/RequestRow';
-import { useSize } from '../../shared/requests/useSize';
+import { WaitingCard } from '../../shared/requests/WaitingCard';
 import { isOverdue, RequestProgress } from './RequestProgress';
 import { RequestTankerButton } from './RequestTankerButton';
 
 function OpenRequest({ request }: { request: TankerRequest }) {
   const strings = useStrings();
   const text = strings.home;
-  const sizeOf = useSize();
   const navigation = useNavigation();
-  const money = useMoney();
   const mayRise = useMayRise();
   return (
     <Card>
@@ -39,18 +38,15 @@ function OpenRequest({ request }: { request: TankerRequest }) {
         <Text variant="label" color="muted">
           {request.requestNo}
         </Text>
-        <StatusChip status={request.status} />
+        <Wrap>
+          {request.urgent && <UrgentChip />}
+          <StatusChip status={request.status} />
+        </Wrap>
       </Wrap>
       <RequestProgress request={request} />
       <Rule />
       <Text>{text.goingTo(request.addressSnapshot)}</Text>
-      <Wrap spread>
-        <Wrap>
-          <Text>{sizeOf(request.tankerSize)}</Text>
-          {mayRise(request) && request.status === 'pending' && <Chip label={strings.charge.estimate} tone="waiting" />}
-        </Wrap>
-        <Text variant="figure">{money(request.totalCharge)}</Text>
-      </Wrap>
+      <SizeAndPrice {...request} isEstimate={mayRise(request) && request.status === 'pending'} />
       <Button
         kind={request.status === 'delivered' ? 'primary' : 'secondary'}
         label={request.status === 'delivered' ? text.answer : request.late ? strings.progress.choices : text.details}
@@ -96,12 +92,17 @@ export function HomeScreen() {
   const strings = useStrings();
   const text = strings.home;
   const navigation = useNavigation();
-  const { helpline, utility, name } = useCity();
+  const { helpline, utility, name, today } = useCity();
   const { defaultAddressId, consumerNo, existingConsumerNo, link } = useConsumer();
   const billNo = link === 'verified' && existingConsumerNo;
   const address = wantedOrFirst(useAddresses().data, ({ id }) => id === defaultAddressId);
   // Fetched now, so that New request opens with its sizes.
-  useTariffs(address);
+  const tariffs = useTariffs(address).data;
+  const isAllFree = tariffs?.every(({ baseCharge, perKm }) => baseCharge + perKm === 0);
+  const entitlement = useEntitlement();
+  const { waiting } = entitlement;
+  const isBarred = whyBarred(strings, entitlement, today) !== undefined;
+  useWatchPlace(useIsFocused() && waiting !== null);
   const latest = useLatestRequest();
   const request = latest.data;
   const isOpen = request?.closedAt === null;
@@ -125,8 +126,8 @@ export function HomeScreen() {
               </Text>
             )}
           </Beside>
-          {/* The delivery code needs the room, and its card names the address. */}
-          {address && !isOnRoad && (
+          {/* The delivery code and a place on the list need the room, and their cards name the address. */}
+          {address && !isOnRoad && !waiting && (
             <Beside lead={<Icon name="pin" color="onBandMuted" />}>
               <Text variant="strong" color="onBand">
                 {text.defaultAddress(address.label)}
@@ -136,29 +137,33 @@ export function HomeScreen() {
           )}
         </WaveBand>
       }
-      footer={isOnRoad ? <OnRoadButtons request={request} /> : <RequestTankerButton latest={request} />}
+      footer={isOnRoad ? <OnRoadButtons request={request} /> : !waiting && <RequestTankerButton latest={request} />}
     >
-      {request === null && <Registered number={consumerNo} />}
+      {request === null && !waiting && <Registered number={consumerNo} />}
       {request === undefined ? (
         <LoadingOrError on={latest} />
       ) : isOpen ? (
         <OpenRequest request={request} />
+      ) : waiting ? (
+        <WaitingCard entry={waiting} />
       ) : (
         <EmptyState
           picture={<TankerArt width={request ? 100 : 130} />}
           title={text.emptyTitle}
-          body={request ? undefined : text.emptyBody}
+          body={request || isAllFree || isBarred ? undefined : text.emptyBody}
         />
       )}
       {request && !isOpen && (
         <Stack gap={8}>
           <Heading>{text.last}</Heading>
           <RequestRow id={request.id} />
-          <OnlineButton
-            kind="secondary"
-            label={text.again}
-            onPress={() => navigation.navigate('NewRequest', { again: request.id })}
-          />
+          {!waiting && !isBarred && (
+            <OnlineButton
+              kind="secondary"
+              label={text.again}
+              onPress={() => navigation.navigate('NewRequest', { again: request.id })}
+            />
+          )}
         </Stack>
       )}
       {helpline && <Button kind="plain" icon="phone" label={text.helpline(helpline)} onPress={() => dial(helpline)} />}

@@ -84,6 +84,7 @@ export function RequestScreen({ navigation, route: { params } }: ScreenProps<'Re
           {late && cancelButton}
         </Card>
       )}
+      {request.closeReason === 'confirmed' && actions.includes('dispute') && <Text>{text.confirmedByStaff}</Text>}
       {closedAt && request.deliveredAt && !request.proven && <Text color="muted">{text.noCodeMeans}</Text>}
       {closedAt && actions.includes('dispute') && (
         <Notice
@@ -106,6 +107,13 @@ export function RequestScreen({ navigation, route: { params } }: ScreenProps<'Re
       <Card title={text.delivery}>
         <DeliveryFacts request={request} />
         {!late && postponeButton}
+        {actions.includes('correct') && (
+          <OnlineButton
+            kind="secondary"
+            label={strings.correct.title}
+            onPress={() => navigation.navigate('Correct', { id })}
+          />
+        )}
       </Card>
       {status !== 'dispatched' && (request.driverPhone || !closedAt) && crew}
       <OnlineButton

@@ -1,5 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Address, Consumer } from '../../../../domain/schemas/account';
+import type { TankerRequest } from '../../../../domain/schemas/request';
+import { Button } from '../../../components/controls/Button';
+import { EmptyState } from '../../../components/feedback/EmptyState';
 import { Notice } from '../../../components/feedback/Notice';
 import { useStrings } from '../../../components/language/useStrings';
 import { Stack } from '../../../components/layout/containers';
@@ -11,31 +14,27 @@ import type { ScreenProps } from '../../navigation/routes';
 import { ForCaller } from '../forms/ForCaller';
 import { useSaveForm } from '../forms/useSaveForm';
 import { OnlineButton } from '../page/OnlineButton';
-import { Page } from '../page/Page';
+import { LoadingPage, Page } from '../page/Page';
 import { useAction } from '../page/useAction';
 import { AddressFields, SaveWithPinButton, toAddressInput, type AddressValues } from './AddressFields';
 
-function SavedAddressActions({ saved, form }: { saved: Address; form: ReturnType<typeof useSaveForm<AddressValues>> }) {
+interface Props extends ScreenProps<'Address'> {
+  /** Whose address a desk is filling in. */
+  caller?: Consumer;
+  /** Their newest request, which keeps the old words of an address that is edited. */
+  latest?: TankerRequest | null;
+}
+
+function MakeDefault({ saved }: { saved: Address }) {
   const text = useStrings().address;
-  const navigation = useNavigation();
   const consumer = useConsumer();
-  const isOnly = useAddresses().data?.length === 1;
-  const deleteAddress = useDeleteAddress();
   const saveConsumer = useSaveConsumer(consumer);
-  const remove = (): void =>
-    ask({
-      title: text.deleteTitle,
-      body: saved.text,
-      confirm: text.delete,
-      isDestructive: true,
-      onConfirm: () => form.run(() => deleteAddress(saved).then(() => form.leave(navigation.goBack)), 'delete'),
-    });
   const isDefault = saved.id === consumer.defaultAddressId;
   // This changes the consumer and not the address, so its error goes with the consumer's version.
   const choosing = useAction(consumer.version);
   const makeDefault = () => choosing.run(() => saveConsumer({ defaultAddressId: saved.id, version: consumer.version }));
   return (
-    <Stack gap={8}>
+    <>
       <OnlineButton
         kind="secondary"
         label={isDefault ? text.isDefault : text.makeDefault}
@@ -44,6 +43,32 @@ function SavedAddressActions({ saved, form }: { saved: Address; form: ReturnType
         onPress={makeDefault}
       />
       <Notice message={choosing.error} />
+    </>
+  );
+}
+
+interface ActionsProps extends Pick<Props, 'caller'> {
+  saved: Address;
+  form: ReturnType<typeof useSaveForm<AddressValues>>;
+}
+
+function SavedAddressActions({ saved, form, caller }: ActionsProps) {
+  const text = useStrings().address;
+  const navigation = useNavigation();
+  // A desk may not see all of a caller's addresses, so there the service says whether this is the last.
+  const isOnly = useAddresses(caller?.id).data?.length === 1 && !caller;
+  const deleteAddress = useDeleteAddress(caller?.id);
+  const remove = (): void =>
+    ask({
+      title: text.deleteTitle,
+      body: saved.text,
+      confirm: text.delete,
+      isDestructive: true,
+      onConfirm: () => form.run(() => deleteAddress(saved).then(() => form.leave(navigation.goBack)), 'delete'),
+    });
+  return (
+    <Stack gap={8}>
+      {!caller && <MakeDefault saved={saved} />}
       <OnlineButton
         kind="danger"
         label={text.delete}
@@ -60,13 +85,7 @@ function SavedAddressActions({ saved, form }: { saved: Address; form: ReturnType
   );
 }
 
-/** A desk can add a caller's address, but not change one. */
-export function AddressForm({
-  navigation,
-  route,
-  saved,
-  caller,
-}: ScreenProps<'Address'> & { saved?: Address; caller?: Consumer }) {
+function LoadedAddressForm({ navigation, route, saved, caller, latest }: Props & { saved?: Address }) {
   const text = useStrings().address;
   const saveAddress = useSaveAddress(saved, caller?.id);
   const form = useSaveForm<AddressValues>(
@@ -75,12 +94,15 @@ export function AddressForm({
   );
 
   const from = route.params?.from;
+  function goOn({ id, text: words }: Address): void {
+    if (from) return navigation.popTo(from, { addressId: id, consumerId: caller?.id });
+    const isOutdated =
+      latest?.addressId === id && latest.actions.includes('correct') && latest.addressSnapshot !== words;
+    if (isOutdated) navigation.replace('Correct', { id: latest.id, addressText: words });
+    else navigation.goBack();
+  }
   const save = () =>
-    form.submit(
-      (values, version) => saveAddress({ ...toAddressInput(values), version }),
-      ({ id }) => (from ? navigation.popTo(from, { addressId: id, consumerId: caller?.id }) : navigation.goBack()),
-      'save',
-    );
+    form.submit((values, version) => saveAddress({ ...toAddressInput(values), version }), goOn, 'save');
 
   return (
     <Page
@@ -91,7 +113,24 @@ export function AddressForm({
     >
       <ForCaller caller={caller} />
       <AddressFields control={form.control} isCallers={caller !== undefined} />
-      {saved && <SavedAddressActions saved={saved} form={form} />}
+      {saved && <SavedAddressActions saved={saved} form={form} caller={caller} />}
+    </Page>
+  );
+}
+
+/** Adds an address, or edits the one that the route names. */
+export function AddressForm(props: Props) {
+  const strings = useStrings();
+  const addresses = useAddresses(props.caller?.id);
+  if (!addresses.data) return <LoadingPage on={addresses} />;
+  const id = props.route.params?.id;
+  const saved = addresses.data.find((address) => address.id === id);
+  if (saved || !id) return <LoadedAddressForm {...props} saved={saved} />;
+  return (
+    <Page>
+      <EmptyState picture="pin" title={strings.address.deleted}>
+        <Button kind="secondary" label={strings.goBack} onPress={props.navigation.goBack} />
+      </EmptyState>
     </Page>
   );
 }

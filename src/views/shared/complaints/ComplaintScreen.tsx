@@ -3,7 +3,10 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { ComplaintAction } from '../../../../domain/complaintStatus';
 import { fields } from '../../../../domain/fields';
+import type { Complaint } from '../../../../domain/schemas/complaint';
+import { billedParts } from '../../../../domain/texts';
 import { Button } from '../../../components/controls/Button';
+import { Choices } from '../../../components/controls/Choices';
 import { Notice } from '../../../components/feedback/Notice';
 import { FormField } from '../../../components/forms/FormField';
 import { useStrings } from '../../../components/language/useStrings';
@@ -12,7 +15,9 @@ import { ComplaintThread } from '../../../components/records/ComplaintThread';
 import { StatusChip } from '../../../components/records/statusChips';
 import { Heading, Text } from '../../../components/theme/Text';
 import { useComplaint, useComplaintAction, useMarkRead } from '../../../store/queries/complaints';
+import { useMe } from '../../../store/queries/profile';
 import { isErased } from '../../../utils/format/consumers';
+import { forCallers } from '../../../utils/strings/forCallers';
 import type { ScreenProps } from '../../navigation/routes';
 import { ConsumerCard } from '../account/ConsumerCard';
 import { DemoOutbox } from '../account/DemoTexts';
@@ -21,7 +26,16 @@ import { useSaveForm } from '../forms/useSaveForm';
 import { OnlineButton } from '../page/OnlineButton';
 import { LoadingPage, Page } from '../page/Page';
 
-/** One complaint's thread, for its consumer or its hydrant's staff. */
+const authors = (['ours', 'callers'] as const).map((value) => ({ value, label: forCallers.words[value] }));
+
+/** What an answer costs to send, where it goes by text. */
+function costOf({ textFrames, actions }: Complaint, typed: string): string | undefined {
+  if (!textFrames) return undefined;
+  const toResolve = actions.includes('resolve') ? billedParts(textFrames.resolve + typed) : undefined;
+  return forCallers.billed(billedParts(textFrames.reply + typed), toResolve);
+}
+
+/** One complaint's thread, for its consumer or for staff, who can also take down a caller's words. */
 export function ComplaintScreen({ navigation, route: { params } }: ScreenProps<'Complaint'>) {
   const strings = useStrings();
   const text = strings.complaint;
@@ -37,13 +51,19 @@ export function ComplaintScreen({ navigation, route: { params } }: ScreenProps<'
   const known = isTyped ? Math.max(readVersion ?? 0, form.failure?.version ?? 0) : complaint?.version;
   if (known !== readVersion) setReadVersion(known);
 
+  const isAgent = useMe().data?.role === 'agent';
+  const [author, setAuthor] = useState(isAgent ? 'callers' : 'ours');
+  const mayTakeWords = (complaint?.callerActions?.length ?? 0) > 0;
+  const isForCaller = mayTakeWords && author === 'callers';
+
   const [lastAction, setLastAction] = useState<ComplaintAction>('reply');
   function send(action: ComplaintAction): Promise<void> {
     setLastAction(action);
     // A clerk must have read the whole thread. A consumer's words are welcome in any state.
-    const version = complaint?.consumer && readVersion;
+    const version = complaint?.consumer && !isForCaller ? readVersion : undefined;
+    const consumerId = isForCaller ? complaint?.consumerId : undefined;
     const answer = (words?: string) =>
-      act({ id: params.id, action, text: words, version }).then(() => form.reset({ text: '' }));
+      act({ id: params.id, action, text: words, consumerId, version }).then(() => form.reset({ text: '' }));
     return action === 'reopen' && !isTyped
       ? form.run(answer, action)
       : form.submit((values) => answer(values.text), undefined, action);
@@ -62,12 +82,13 @@ export function ComplaintScreen({ navigation, route: { params } }: ScreenProps<'
       onPress={() => send(action)}
     />
   );
-  const canResolve = actions.includes('resolve');
-  const footer = actions.includes('reopen')
-    ? button('reopen', isTyped ? text.replyAndReopen : text.reopen, true)
-    : actions.includes('reply') && (
+  const offered = (isForCaller && complaint.callerActions) || actions;
+  const canResolve = offered.includes('resolve');
+  const footer = offered.includes('reopen')
+    ? button('reopen', isForCaller ? forCallers.reopen : isTyped ? text.replyAndReopen : text.reopen, true)
+    : offered.includes('reply') && (
         <Wrap>
-          {button('reply', text.sendReply, !canResolve)}
+          {button('reply', isForCaller ? forCallers.addWords : text.sendReply, !canResolve)}
           {canResolve && button('resolve', text.resolve, true)}
         </Wrap>
       );
@@ -120,11 +141,18 @@ export function ComplaintScreen({ navigation, route: { params } }: ScreenProps<'
         <ComplaintThread key={id} complaint={complaint} reader={consumer ? 'staff' : 'consumer'} />
       )}
       {actions.includes('reopen') && <Notice tone="info" message={text.reopenHint} />}
-      {actions.includes('reply') ? (
-        <FormField control={form.control} name="text" rule={fields.reply} label={text.reply} multiline />
-      ) : (
-        <Notice tone="neutral" message={text.closedHint} />
+      {mayTakeWords && <Choices label={forCallers.words.label} options={authors} value={author} onChange={setAuthor} />}
+      {offered.includes('reply') && (
+        <FormField
+          control={form.control}
+          name="text"
+          rule={fields.reply}
+          label={isForCaller ? forCallers.words.callers : text.reply}
+          hint={isForCaller ? undefined : costOf(complaint, typed)}
+          multiline
+        />
       )}
+      {complaint.status === 'closed' && <Notice tone="neutral" message={text.closedHint} />}
       {consumer && <ConsumerCard consumer={consumer} id={complaint.consumerId} />}
       <DemoOutbox about={complaint.complaintNo} />
     </Page>

@@ -18,7 +18,11 @@ export function useComplaintForm<Values extends { text: string }>(values: Values
 
   const send = (toInput: (values: Values) => ComplaintInput) =>
     form.submit(
-      (typed) => (filedId ? act({ id: filedId, action: 'reply', text: typed.text }) : file(toInput(typed))),
+      (typed) => {
+        const input = toInput(typed);
+        const { consumerId } = input;
+        return filedId ? act({ id: filedId, action: 'reply', text: typed.text, consumerId }) : file(input);
+      },
       ({ id }) => navigation.replace('Complaint', { id }),
     );
   return {

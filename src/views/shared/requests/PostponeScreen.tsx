@@ -7,13 +7,14 @@ import type { ApiError } from '../../../store/api/apiError';
 import { useCity } from '../../../store/queries/city';
 import { useRequest, useRequestAction, useRequestDays } from '../../../store/queries/requests';
 import { formatVisit } from '../../../utils/format/dates';
-import { daysOnOffer, visitProblem, type Visit } from '../../../utils/format/visits';
+import { daysOnOffer, statePassed, visitProblem, type Visit } from '../../../utils/format/visits';
 import type { ScreenProps } from '../../navigation/routes';
 import { ReasonField } from '../forms/ReasonField';
 import { useFinishWhenSaved } from '../forms/useFinishWhenSaved';
 import { useSaveForm } from '../forms/useSaveForm';
 import { OnlineButton } from '../page/OnlineButton';
 import { LoadingPage, Page } from '../page/Page';
+import { sendOrWarn, usePasses } from './anyway';
 import { RequestHeader } from './requestCards';
 import { VisitChoices } from './VisitChoices';
 
@@ -29,6 +30,7 @@ export function PostponeScreen({
   const loaded = useRequest(params.id);
   const quoted = useRequestDays(params.id);
   const act = useRequestAction(params.id);
+  const passes = usePasses();
   const request = loaded.data;
   const isStaff = request?.consumer !== undefined;
   const form = useSaveForm(
@@ -42,16 +44,16 @@ export function PostponeScreen({
     void quoted.refetch();
     throw error;
   }
-  const send = () =>
+  const send = (anyway?: true) =>
     form.submit(
-      ({ reason }, version) => act({ action: 'postpone', ...visit, reason, version }).catch(refresh),
+      ({ reason }, version) => act({ action: 'postpone', ...visit, reason, anyway, version }).catch(refresh),
       () => (onDone ?? navigation.goBack)(),
     );
   useFinishWhenSaved(form, isSame, send);
   if (!request || !quoted.data) return <LoadingPage on={request ? quoted : loaded} />;
 
   const days = daysOnOffer(city, quoted.data);
-  const problem = visitProblem(strings, days, visit);
+  const problem = visitProblem(strings, days, visit, passes);
   const isLater = visit !== undefined && visit.preferredDate > request.preferredDate;
 
   return (
@@ -62,7 +64,7 @@ export function PostponeScreen({
           label={visit && !isSame ? text.to(formatVisit(strings, visit)) : text.choose}
           disabled={!visit || problem !== undefined || (isSame && !form.failure)}
           busy={form.isBusy}
-          onPress={send}
+          onPress={() => sendOrWarn(statePassed(days, visit, passes), send)}
         />
       }
     >
@@ -70,7 +72,9 @@ export function PostponeScreen({
         <Text>{text.now(formatVisit(strings, request))}</Text>
       </RequestHeader>
       <Controlled control={form.control} name="visit">
-        {({ onChange }) => <VisitChoices days={days} value={visit} usualSlot={request.slot} onChange={onChange} />}
+        {({ onChange }) => (
+          <VisitChoices days={days} value={visit} passes={passes} usualSlot={request.slot} onChange={onChange} />
+        )}
       </Controlled>
       <Notice isWarning message={isLater && !problem ? text.losesPlace : undefined} />
       {isStaff && <ReasonField control={form.control} name="reason" hint={strings.consumers.reasonHint} />}

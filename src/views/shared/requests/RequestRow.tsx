@@ -6,16 +6,17 @@ import { useStrings } from '../../../components/language/useStrings';
 import { Wrap } from '../../../components/layout/containers';
 import { RequestChips } from '../../../components/records/statusChips';
 import { Text } from '../../../components/theme/Text';
-import { useCity, useMoney } from '../../../store/queries/city';
+import { useCity } from '../../../store/queries/city';
 import { useListedRequests } from '../../../store/queries/requests';
 import { nameOf } from '../../../utils/format/consumers';
 import { formatMoment, formatVisit } from '../../../utils/format/dates';
+import { usePrice } from './usePrice';
 import { useSize } from './useSize';
 
 export const RequestSummary = memo(function RequestSummary({ request }: { request: TankerRequest }) {
   const strings = useStrings();
   const sizeOf = useSize();
-  const money = useMoney();
+  const priceOf = usePrice();
   return (
     <>
       <Wrap spread>
@@ -24,7 +25,7 @@ export const RequestSummary = memo(function RequestSummary({ request }: { reques
       </Wrap>
       <Wrap spread>
         <Text>{sizeOf(request.tankerSize)}</Text>
-        <Text variant="strong">{money(request.totalCharge)}</Text>
+        <Text variant="strong">{priceOf(request.totalCharge)}</Text>
       </Wrap>
       <Text variant="small">{formatVisit(strings, request, useCity().today)}</Text>
       {request.consumer && <Text variant="small">{nameOf(strings, request.consumer)}</Text>}

@@ -2,7 +2,7 @@ import type { Quote } from '../../../../domain/schemas/request';
 import { Choices } from '../../../components/controls/Choices';
 import { TankerArt } from '../../../components/graphics/art';
 import { useStrings } from '../../../components/language/useStrings';
-import { useMoney } from '../../../store/queries/city';
+import { usePrice } from './usePrice';
 import { useSize } from './useSize';
 
 interface Props {
@@ -15,13 +15,13 @@ interface Props {
 export function SizeChoices({ sizes, prices, ...choice }: Props) {
   const text = useStrings().booking;
   const sizeOf = useSize();
-  const money = useMoney();
+  const priceOf = usePrice();
   const options = sizes.map((size) => {
     const price = prices?.find(({ tankerSize }) => tankerSize === size);
     return {
       value: size,
       label: sizeOf(size),
-      detail: price && (price.isTooFar ? text.tooFar : money(price.totalCharge)),
+      detail: price && (price.isTooFar ? text.tooFar : priceOf(price.totalCharge)),
       disabled: price?.isTooFar,
       picture: <TankerArt width={76} share={size / Math.max(...sizes)} />,
     };

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { TankerRequest } from '../../../../domain/schemas/request';
 import { Button } from '../../../components/controls/Button';
+import { Chip } from '../../../components/feedback/Chip';
 import { Notice } from '../../../components/feedback/Notice';
 import { Icon } from '../../../components/graphics/Icon';
 import { useStrings } from '../../../components/language/useStrings';
@@ -12,6 +13,7 @@ import { Heading, Text } from '../../../components/theme/Text';
 import { dial } from '../../../store/device/links';
 import { useCity } from '../../../store/queries/city';
 import { formatVisit } from '../../../utils/format/dates';
+import { usePrice } from './usePrice';
 import { useSize } from './useSize';
 
 interface Props {
@@ -42,6 +44,21 @@ export function RequestHeader({ request, children }: Props) {
         />
       )}
     </Stack>
+  );
+}
+
+export function SizeAndPrice(props: Pick<TankerRequest, 'tankerSize' | 'totalCharge'> & { isEstimate: boolean }) {
+  const strings = useStrings();
+  const sizeOf = useSize();
+  const priceOf = usePrice();
+  return (
+    <Wrap spread>
+      <Wrap>
+        <Text>{sizeOf(props.tankerSize)}</Text>
+        {props.isEstimate && <Chip label={strings.charge.estimate} tone="waiting" />}
+      </Wrap>
+      <Text variant="figure">{priceOf(props.totalCharge)}</Text>
+    </Wrap>
   );
 }
 

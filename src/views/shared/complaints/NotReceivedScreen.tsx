@@ -5,16 +5,20 @@ import { FormField } from '../../../components/forms/FormField';
 import { useStrings } from '../../../components/language/useStrings';
 import { Card, Fact } from '../../../components/layout/containers';
 import { useRequest, useRequestAction } from '../../../store/queries/requests';
+import { callerIdOf } from '../../../utils/records/callers';
 import type { ScreenProps } from '../../navigation/routes';
-import { useComplaintForm } from '../../shared/complaints/useComplaintForm';
-import { useFinishWhenSaved } from '../../shared/forms/useFinishWhenSaved';
-import { OnlineButton } from '../../shared/page/OnlineButton';
-import { LoadingPage, Page } from '../../shared/page/Page';
+import { ForCaller } from '../forms/ForCaller';
+import { useFinishWhenSaved } from '../forms/useFinishWhenSaved';
+import { OnlineButton } from '../page/OnlineButton';
+import { LoadingPage, Page } from '../page/Page';
+import { useComplaintForm } from './useComplaintForm';
 
 function NotReceivedForm({ navigation, request }: ScreenProps<'NotReceived'> & { request: TankerRequest }) {
   const strings = useStrings();
   const text = strings.complaint;
-  const { id, version, requestNo, actions, closeReason, closedAt } = request;
+  const { id, version, requestNo, closeReason, closedAt } = request;
+  const actions = request.callerActions ?? request.actions;
+  const consumerId = callerIdOf(request);
   const act = useRequestAction(id);
   const suggested = text.disputeText(requestNo);
   const form = useComplaintForm({ text: suggested }, version);
@@ -27,16 +31,17 @@ function NotReceivedForm({ navigation, request }: ScreenProps<'NotReceived'> & {
       ? form.submit(
           // The suggested sentence is not sent, so that each reader gets it in their own language.
           ({ text: typed }, seen) =>
-            act({ action: 'dispute', text: typed === suggested ? undefined : typed, version: seen }),
+            act({ action: 'dispute', text: typed === suggested ? undefined : typed, consumerId, version: seen }),
           () => navigation.goBack(),
         )
-      : form.send((values) => ({ category: 'not_delivered', requestId: id, ...values }));
+      : form.send((values) => ({ category: 'not_delivered', requestId: id, consumerId, ...values }));
 
   useFinishWhenSaved(form, isDisputed, send);
   const label = isTooLate && !form.isFiled ? text.sendOrdinary : form.label;
 
   return (
     <Page error={form.error} footer={<OnlineButton label={label} busy={form.isBusy} onPress={send} />}>
+      <ForCaller caller={request.consumer} />
       <Card>
         <Fact name={strings.request.title} value={requestNo} />
         <Fact name={text.title} value={strings.categories.not_delivered} />
