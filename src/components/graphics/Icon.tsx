@@ -10,6 +10,7 @@ import list from 'lucide-react-native/icons/clipboard-list';
 import crosshair from 'lucide-react-native/icons/crosshair';
 import drop from 'lucide-react-native/icons/droplet';
 import gauge from 'lucide-react-native/icons/gauge';
+import key from 'lucide-react-native/icons/key-round';
 import language from 'lucide-react-native/icons/globe';
 import history from 'lucide-react-native/icons/history';
 import home from 'lucide-react-native/icons/house';
@@ -18,6 +19,7 @@ import locate from 'lucide-react-native/icons/locate-fixed';
 import pin from 'lucide-react-native/icons/map-pin';
 import menu from 'lucide-react-native/icons/menu';
 import complaint from 'lucide-react-native/icons/message-square-text';
+import people from 'lucide-react-native/icons/users';
 import phone from 'lucide-react-native/icons/phone';
 import add from 'lucide-react-native/icons/plus';
 import refresh from 'lucide-react-native/icons/refresh-cw';
@@ -55,6 +57,8 @@ const icons = {
   drop,
   gauge,
   history,
+  key,
+  people,
   menu,
   money,
   previous,

@@ -24,6 +24,7 @@ export const consumers = {
     for: (name: string, mobile: string) => `For ${name}, ${mobile}`,
     isOpen: (number: string) => `${number} is still open. They can book again once it is closed.`,
     isOpenElsewhere: (number: string) => `${number} is open at another hydrant. They can book again once it is closed.`,
+    takeOff: { title: 'Take them off the waiting list?', confirm: 'Take off the list' },
     takenBy: (clerk: string) => `Taken down by ${clerk}`,
     filedBy: (clerk: string) => `Filed for the caller by ${clerk}`,
   },

@@ -21,6 +21,7 @@ export function WaitingCard({ entry, consumerId }: { entry: WaitlistEntry; consu
   const mayRise = useMayRise();
   const leaveWaitlist = useLeaveWaitlist(consumerId);
   const action = useAction();
+  const leaving = consumerId ? strings.callers.takeOff : { title: text.leaveTitle, confirm: text.leave };
 
   // This card goes when its entry is booked, so a dialog says that leaving came too late.
   function tellIfBooked(error: ApiError): void {
@@ -35,9 +36,8 @@ export function WaitingCard({ entry, consumerId }: { entry: WaitlistEntry; consu
   }
   const leave = (): void =>
     ask({
-      title: text.leaveTitle,
+      ...leaving,
       body: text.leaveBody,
-      confirm: text.leave,
       dismiss: text.stay,
       isDestructive: true,
       onConfirm: () => action.run(() => leaveWaitlist(entry.id).catch(tellIfBooked)),
@@ -61,7 +61,7 @@ export function WaitingCard({ entry, consumerId }: { entry: WaitlistEntry; consu
       </Stack>
       <SizeAndPrice {...entry} isEstimate={mayRise(entry)} />
       <Notice message={action.error} />
-      <WriteButton kind="plain" label={text.leave} busy={action.isBusy} onPress={leave} />
+      <WriteButton kind="plain" label={leaving.confirm} busy={action.isBusy} onPress={leave} />
     </Card>
   );
 }
