@@ -1,4 +1,4 @@
-// What a resident and a driver see when water is short, and the same forms in the hands of staff.
+// What a resident and a driver see when water is short.
 import { expect, test } from 'vitest';
 import { MINUTE } from '../../domain/time';
 import { formatDay, formatMoment } from '../../src/utils/format/dates';
@@ -73,6 +73,13 @@ test.each(languages)('Home tells of a ration and a suspension before any form: %
   await tooSoon.last().scrollIntoViewIfNeeded();
   await check(app, 'too-soon', rationed);
   expect(await app.role('radio', formatDay(s, '2027-01-07')).isChecked()).toBe(true);
+  await app.tap(s.booking.confirmAt('Rs 2,700', false));
+  await app.tap(s.postpone.title);
+  await check(app, 'postpone-too-soon', s.postpone.choose);
+  await expect.poll(() => tooSoon.and(app.page.locator('[aria-disabled=true]')).count()).toBe(3);
+  await app.tap(s.goBack);
+  await owner.act((await world.rows('requests'))[1], 'cancel', {});
+  await app.sees(s.closeReason.cancelled);
   await app.tap(s.goBack);
 
   await admin.ok('POST', `/consumers/${owner.id}/suspend`, { reason: 'Reselling', until: '2027-01-20' });
@@ -84,6 +91,7 @@ test.each(languages)('Home tells of a ration and a suspension before any form: %
   await app.sees(rationed);
 
   // Staff's confirming proves nothing, and a load that never came uses up no ration.
+  await app.tab(s.request.listTitle);
   await app.tap(/R-100001/);
   await check(app, 'confirmed-by-staff', s.request.confirmedByStaff);
   await app.sees(s.steps.forCaller);
@@ -91,6 +99,7 @@ test.each(languages)('Home tells of a ration and a suspension before any form: %
   await app.tap(s.complaint.send);
   await app.sees(s.closeReason.disputed);
   await app.tap(s.goBack);
+  await app.tab(s.home.title);
   await app.sees(s.home.last);
   await app.seesNo(rationed);
 
@@ -136,6 +145,30 @@ test.each(languages)('a free, urgent request names no money, and its words are c
   await check(driver, 'free-trip', s.trip.collectNothing);
   await driver.sees('House 7, Street 2');
   await driver.seesNo(s.trip.collect);
+});
+
+test('Home follows a ration that begins, changes and runs out while it is open', async () => {
+  const world = await startWorld();
+  const { owner, request } = await world.trip('delivered');
+  await owner.act(request, 'confirm', {});
+  const app = await openApp(world.url, { as: owner });
+  await app.sees('Your last request');
+  const admin = await world.admin();
+  const ration = (daysBetween) =>
+    admin.ok('PATCH', '/city', { classes: [{ code: 'all', name: 'Everyone', daysBetween }] });
+
+  // A place on the waiting list would lapse long before that day.
+  await ration(30);
+  await app.sees('can be booked for Wed 3 Feb or later');
+  await app.isDisabled('Request tanker');
+  await ration(1);
+  await app.sees('can be booked for Tue 5 Jan or later');
+  await app.isEnabled('Request tanker');
+  world.setTime('2027-01-04T19:00:01Z');
+  await app.seesNo('Water is rationed');
+  await app.tab('Profile');
+  await app.sees('Consumer number');
+  await app.seesNo('Everyone');
 });
 
 test('after signing in, Home reads each thing once', async () => {
