@@ -16,7 +16,7 @@ async function startApp(): Promise<void> {
   const shown = show(Promise.all([import('./src/views/App'), restored]).then(([{ App }]) => App));
   async function fetchScreens(): Promise<unknown> {
     const me = await restored.then(readAhead);
-    if (me?.role === 'admin') return import('./src/views/admin/AdminRoot');
+    if (me?.role === 'admin' || me?.role === 'auditor') return import('./src/views/admin/AdminRoot');
     if (me?.role === 'staff') return import('./src/views/desk/DeskRoot');
     // Home needs none of them, so they wait for it.
     if (me?.consumer) await shown;

@@ -28,6 +28,7 @@ import { excessIn } from '../http/jsonSize';
 import { serializerCompiler } from '../http/serializer';
 import { serveWebApp } from '../http/web';
 import { keyRoutes } from '../keys/routes';
+import { metricsRoutes } from '../metrics/routes';
 import { notificationRoutes } from '../outbox/routes';
 import { quoteRoutes } from '../quotes/routes';
 import { invalid, notFound, Refusal } from '../refusal';
@@ -73,6 +74,7 @@ const features = [
   closureRoutes,
   staffRoutes,
   keyRoutes,
+  metricsRoutes,
   registerRoutes,
 ];
 

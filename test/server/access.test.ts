@@ -18,6 +18,9 @@ test('the table names every route, and so does /openapi.json', async () => {
 test.each(Object.keys(routeTable))('%s answers each kind of caller as the table says', async (route) => {
   const world = await startWorld();
   const statuses = [];
+  // Made first, since one route signs the admin out.
+  const others = {};
+  for (const [name, { signIn }] of Object.entries(cityRoles)) others[name] = await signIn(world);
   for (const caller of [...callers, ...Object.keys(cityRoles)]) {
     const { owner, staff, send } = await prepare(world, route);
     const who = {
@@ -34,7 +37,7 @@ test.each(Object.keys(routeTable))('%s answers each kind of caller as the table 
       otherStaff: () => world.clerk(HASSAN_DESK),
       admin: () => world.admin(),
     };
-    statuses.push((await send(await (who[caller] ?? cityRoles[caller].signIn)(world))).status);
+    statuses.push((await send(others[caller] ?? (await who[caller]()))).status);
   }
   const [listed] = routeTable[route];
   const ofCityRoles = Object.values(cityRoles).map(({ routes }) => (routes.includes(route) ? listed.at(-1) : 403));

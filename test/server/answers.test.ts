@@ -11,7 +11,7 @@ test('an answer holds only what its schema names, nulls included', async () => {
   expect(keysOf(desk.crew.tanker)).toBe('active assignedTo driverId hydrantId id outOn plateNo size version');
   expect((await desk.get('/fleet')).tankers).toEqual([desk.crew.tanker]);
   expect(keysOf(await world.nobody.get('/city'))).toBe(
-    'bounds country currency days demo helpline hydrants languages name places push routing sizes tileUrl timeZone today tripLinks unit utcOffsets utility version zones',
+    'bounds classes country currency days demo helpline hydrants languages name places push routing sizes tileUrl timeZone today tripLinks unit utcOffsets utility version zones',
   );
   const [own] = (await owner.get('/requests')).items;
   expect(own).toMatchObject({ driverName: null, acceptedAt: null, closeReason: null, note: '', estimate: false });

@@ -23,7 +23,7 @@ test.each(adminWrites)("an admin's %s is on record once, with nothing personal o
   expect(rows).toHaveLength(count + 1);
   const personal = [owner.name, owner.mobile.slice(3), 'House 1', 'Shop 4', '67.123', 'hours late', 'very late'];
   // What is done to the account itself names it by our number.
-  if (!/consumers|addresses/.test(route)) personal.push(owner.consumerNo, owner.id);
+  if (!/consumers|addresses|waitlist/.test(route)) personal.push(owner.consumerNo, owner.id);
   expect(personal.filter((detail) => JSON.stringify(rows).includes(detail))).toEqual([]);
 });
 

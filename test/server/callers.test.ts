@@ -33,7 +33,7 @@ test('a caller is registered, booked for and heard, and their texts name the hel
     'Complaint C-10001 is resolved: "Sorry" If it is not, call 1334.',
     expect.stringContaining('is accepted'),
     'Tanker request R-100001 is booked for you: 1,000 gallons, Tue 5 Jan, evening, Rs 2,700. If it is not yours, call 1334.',
-    'Tanker request R-100001 is closed, 24 hours after delivery. If it never came, call 1334.',
+    'Tanker request R-100001 is closed, 24 hours after delivery. If it never came, call 1334 within 7 days.',
     'Tanker request R-100001 is marked delivered. If the water has not come, call 1334.',
     expect.stringContaining('is on its way'),
     `You are registered for water tankers, with consumer number ${consumer.consumerNo}. If you did not ask for this, call 1334.`,

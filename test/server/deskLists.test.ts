@@ -48,7 +48,16 @@ test("the tabs' counts follow the same filters as the list", async () => {
   const { desk, bookings } = world;
   await desk.advance(bookings[0].request, 'delivered');
   await desk.advance(bookings[1].request, 'accepted');
-  const none = { pending: 0, accepted: 0, dispatched: 0, delivered: 0, late: 0, unreached: 0 };
+  const none = {
+    pending: 0,
+    accepted: 0,
+    dispatched: 0,
+    delivered: 0,
+    late: 0,
+    unreached: 0,
+    waiting: 0,
+    longestWaitHours: null,
+  };
   for (const [filter, counts, listed] of [
     ['', { pending: 2, accepted: 1, delivered: 1 }, [1, 2, 3, 5]],
     ['date=2027-01-05&slot=evening', { pending: 1, delivered: 1 }, [1, 5]],

@@ -107,7 +107,15 @@ test("the overview gives each hydrant's load today, and what it has open", async
   await world.trip('accepted');
   await desk.ok('POST', `/complaints/${(await owner.complain()).body.id}/resolve`, { text: 'Done' });
   await admin.ok('POST', '/closures', { hydrantId: 'hassan', from: '2027-01-04', to: '2027-01-04', notice: 'Repairs' });
-  const alike = { active: true, dailyCapacity: 600, lateRequests: 0, disputes: 0, reopenedComplaints: 0 };
+  const alike = {
+    active: true,
+    dailyCapacity: 600,
+    lateRequests: 0,
+    waiting: 0,
+    longestWaitHours: null,
+    disputes: 0,
+    reopenedComplaints: 0,
+  };
   expect((await admin.get('/overview')).items).toEqual([
     {
       ...alike,

@@ -215,11 +215,22 @@ function urduTexts(wayBack) {
     'driver.trip': [{ number, mobile, charge, address: '', name: '', note: '' }],
     'driver.recalled': [number],
     'complaint.open': [complaintNo],
-    'complaint.resolved': [complaintNo, 'ج'.repeat(500), wayBack],
+    // Someone with no app is sent an answer whole.
+    'complaint.resolved': [complaintNo, wayBack.usesApp ? 'ج'.repeat(500) : '', wayBack],
+    'complaint.reply': [complaintNo, ''],
+    'complaint.addedForYou': [complaintNo, wayBack],
+    'complaint.reopenedForYou': [complaintNo, wayBack],
+    'driver.corrected': [{ number, address: '', note: '' }],
+    'account.addressChanged': [wayBack.helpline],
+    'account.corrected': [number, 'ج'.repeat(300), wayBack.helpline],
+    'account.suspended': ['', longestVisit.date, wayBack.helpline],
+    'waitlist.joined': [wayBack.helpline],
+    'waitlist.left': [wayBack.helpline],
     'complaint.closed': [complaintNo, ''],
   };
-  return sentencesOf(ur.text, (key) =>
-    key.startsWith('account.') ? ['12345678', wayBack.helpline] : (values[key] ?? [request]),
+  return sentencesOf(
+    ur.text,
+    (key) => values[key] ?? (key.startsWith('account.') ? ['12345678', wayBack.helpline] : [request]),
   );
 }
 
@@ -249,6 +260,7 @@ test('no Urdu refusal or push holds an English word', () => {
     'input.notMobile': ['PK'],
     'write.notNow': [1, 'in_progress'],
     'write.doneAlready': [1, 'moved', ''],
+    'write.theEntry': ['morning'],
     'write.theBooking': [1, '2027-01-05', 'morning'],
   };
   const withEnglish = (words) =>

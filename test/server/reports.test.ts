@@ -139,13 +139,14 @@ test.each([1, 2])(
     ]) {
       for (const by of ['day', 'hydrant', 'driver', 'clerk']) {
         const { items, total } = await who.get(`/reports/summary?from=${FROM}&to=${TO}&by=${by}`);
-        expect(total).toEqual({ key: '', name: '', ...figuresOf(entriesOf(own, by)) });
+        const noList = by === 'hydrant' ? { waiting: 0, longestWaitHours: null } : {};
+        expect(total).toEqual({ key: '', name: '', ...noList, ...figuresOf(entriesOf(own, by)) });
         expect(items.reduce((sum, row) => sum + row.delivered + row.disputed, 0)).toBe(
           total.delivered + total.disputed,
         );
         for (const { key, name, ...figures } of items) {
           const entries = entriesOf(own, by, key);
-          expect(figures, `${by} ${name}`).toEqual(figuresOf(entries));
+          expect(figures, `${by} ${name}`).toEqual({ ...noList, ...figuresOf(entries) });
           const row = by === 'day' ? `from=${key}&to=${key}` : `from=${FROM}&to=${TO}&${by}Id=${key}`;
           for (const [figure, list] of Object.entries(entries)) {
             const listed = await who.get(`/requests?figure=${figure}&${row}&order=oldest`);

@@ -295,7 +295,7 @@ test("0.1.0's write keys and locks carry over, and places that its close kept ar
     refusal(423, 'locked', { retryAfter: 13 * 60 }),
   );
   // Of the three places taken, only the request that was pending gives its own back.
-  expect(await world.rows('dayLoads')).toEqual([{ hydrantId: 'nipa', date: '2027-01-05', booked: 2 }]);
+  expect(await world.rows('dayLoads')).toEqual([{ hydrantId: 'nipa', date: '2027-01-05', booked: 2, sentLate: 0 }]);
 });
 
 test('a database from a newer release is refused, not changed', async () => {

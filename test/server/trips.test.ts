@@ -236,7 +236,7 @@ test('a request is late once its day has ended, and its consumer is texted once,
   for (const time of ['2027-01-07T08:00', '2027-01-20T12:00']) expect(await at(time)).toEqual([true, 1, 1, [1, 0]]);
   expect(await owner.read(request)).toMatchObject({
     status: 'accepted',
-    actions: ['cancel', 'postpone'],
+    actions: ['cancel', 'postpone', 'correct'],
     version: request.version,
   });
 

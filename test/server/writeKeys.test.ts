@@ -13,6 +13,8 @@ test.each(Object.entries(creates))('%s makes one record for one key', async (rou
 
   const first = await send(who, prepared, key);
   expect(first.status).toBeLessThan(300);
+  // A key's token is shown once.
+  delete first.body.token;
   expect(await send(who, prepared, key)).toMatchObject({ status: 200, body: first.body });
   expect(await send(who, { ...prepared, body: { ...prepared.body, ...other } }, key)).toMatchObject(
     refusal(409, 'changed', { savedId: first.body.id, message: expect.stringContaining('earlier try was saved') }),

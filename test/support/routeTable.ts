@@ -42,7 +42,10 @@ async function claim({ world, owner }) {
   return { id: owner.id, body: { approve: true } };
 }
 async function joining({ world, owner }) {
-  await world.loadCity((city) => (city.hydrants[0].dailyCapacity = 0));
+  // No day is open to this one consumer, and others can still book.
+  await world.ctx.transact((trx) =>
+    trx.updateTable('consumers').set({ notBefore: '2099-01-01' }).where('id', '=', owner.id).execute(),
+  );
   return { quoteId: (await owner.quote()).body.quoteId, slot: 'evening', note: 'Note', consumerId: owner.id };
 }
 const shape = () => zone('', box(67.1, 24.9, 67.2, 25)).geometry;
@@ -169,7 +172,13 @@ export const routeTable = {
     forOwner(204),
     async (people) => people.owner.ok('POST', '/waitlist', await joining(people)),
   ],
-  'POST /waitlist/move': [admins(), () => ({ body: { fromHydrantId: 'nipa', hydrantId: 'hassan' } })],
+  'POST /waitlist/move': [
+    admins(),
+    async (people) => {
+      await people.owner.ok('POST', '/waitlist', await joining(people));
+      return { body: { fromHydrantId: 'nipa', hydrantId: 'hassan' } };
+    },
+  ],
   'GET /requests': [
     [401, 403, 403, 200, 200, 200, 404, 200],
     () => ({
@@ -263,6 +272,7 @@ export const routeTable = {
   'POST /complaints/:id/reopen': [allParties, complaint(true)],
   'POST /complaints/:id/reassign': [admins(), complaint(false, { hydrantId: 'hassan' })],
   'POST /complaints/:id/close': [admins(), complaint(false, { reason: 'Filed twice' })],
+  'GET /metrics': [admins()],
   'GET /overview': [admins()],
   'GET /audit': [admins(), () => ({ query: { cursor: '9', limit: '5', ids: '1', q: 'nipa', kind: 'hydrant' } })],
   'GET /coverage': [admins(), () => ({ query: pins.east })],
