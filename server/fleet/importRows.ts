@@ -45,10 +45,11 @@ export const columnsIn = (unit: Unit): Columns<Field> => ({
   size: {
     title: 'Size',
     names: [
-      each(
-        ['Size', 'Tanker Size', 'Capacity', 'Tanker Capacity', 'سائز', 'گنجائش'],
-        each(['', 'in'], ['', ...unitNames[unit]]),
-      ),
+      [
+        ...each(['Size', 'Tanker Size', 'Capacity', 'Tanker Capacity'], ['', ...each(['', 'in'], unitNames[unit])]),
+        'سائز',
+        'گنجائش',
+      ],
     ],
     isRequired: true,
   },

@@ -3,6 +3,7 @@ export const sheetLimits = {
   /** Rows with something in them that may come before the header. */
   titleRows: 30,
   rowCharacters: 64 * 1024,
+  /** And as many different headers. */
   sheets: 500,
   /** Of one sheet, in merges that span rows. */
   mergedCells: 1_000_000,

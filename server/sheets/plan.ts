@@ -65,10 +65,11 @@ async function textHead<Key extends string>(source: Source, read: ReadHeader<Key
   return likeliest(heads) as Head<Key>;
 }
 
-/** Last time's encoding serves only a file that needs one, since this month's may have been saved as UTF-8. */
+/** A chosen encoding serves only a file that needs one, since this month's may have been saved as UTF-8. */
 async function encodingOf<Key extends string>(source: Source, read: ReadHeader<Key>, wishes: Wishes<Key>) {
   const { choice, remembered } = wishes;
-  if (choice.encoding !== undefined || (await isUnicode(source))) return choice.encoding;
+  if (await isUnicode(source)) return undefined;
+  if (choice.encoding !== undefined) return choice.encoding;
   for (const encoding of remembered.encodings) {
     const { header } = await textHead(source, read, { ...choice, encoding });
     if (header && remembered.find(header.labels)?.encoding === encoding) return encoding;

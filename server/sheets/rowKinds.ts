@@ -11,16 +11,24 @@ const TOTAL_WORD = anyWord('(grand|sub)?totals?|کل|میزان|ٹوٹل');
 const TOTAL_ALONE = /^((grand |g\. ?|sub[- ]?)?totals?( (rows|records|consumers|count))?|کل|میزان|ٹوٹل)[\s:=,\d]*$/i;
 /** What stands before a report's date or page number. */
 const STAMP = /^((printed|generated|prepared|exported|as)( on| at| of)?|(report |print )?dated?|page( no\.?)?)[\s:]*$/i;
-/** They start the labels of reports and the parts of addresses, and no consumer number or plate. */
-const LABEL_WORD = anyWord(
-  'page|printed|prepared|generated|checked|signature|dated?|note|source|report|summary|count|sum|rows?|records?|' +
-    'ward|zone|block|sector|phase|area|town|district|division|street|road|house|flat|plot|صفحہ|وارڈ|زون|بلاک',
+const REPORT_WORD = anyWord(
+  'page|printed|prepared|generated|checked|signature|dated?|note|source|report|summary|count|sum|rows?|records?|صفحہ',
+);
+/** They start a section's heading or the rest of an address. But a housing society numbers its consumers by them. */
+const PLACE_WORD = anyWord(
+  'ward|zone|block|sector|phase|area|town|district|division|street|road|house|flat|plot|وارڈ|زون|بلاک',
 );
 
 export const hasDigit = (text: string): boolean => /\p{Nd}/u.test(text);
 /** A phone or consumer number. */
 const hasLongNumber = (text: string): boolean => /\p{Nd}{7}/u.test(text);
-const isLabel = (text: string): boolean => LABEL_WORD.test(text) && (text.includes(' ') || !hasDigit(text));
+const isLabel = (text: string): boolean => REPORT_WORD.test(text) && (text.includes(' ') || !hasDigit(text));
+const isPlace = (text: string): boolean => text.includes(' ') && PLACE_WORD.test(text);
+
+/** Whether a table's first keys are all like "Plot 12". */
+export const arePlaces = (keys: string[]): boolean =>
+  keys.filter((key) => hasDigit(key) && !isLabel(key)).every(isPlace);
+
 const isProse = (text: string): boolean => !hasLongNumber(text) && (!hasDigit(text) || /^\P{Nd}+\s/u.test(text));
 
 /** Forms number their columns under the header, and printed reports rule them off. */
@@ -36,10 +44,12 @@ export interface RowParts {
   /** In the other required columns. */
   required: string[];
   optional: string[];
+  hasPlacesForKeys: boolean;
 }
 
 /** `rowsBefore` is the most that a count of the rows above could be. */
-export function kindInTable({ cells, key, required, optional }: RowParts, rowsBefore: number): RowKind {
+export function kindInTable(parts: RowParts, rowsBefore: number): RowKind {
+  const { cells, key, required, optional, hasPlacesForKeys } = parts;
   const filled = cells.filter(isFilled).map((cell) => cell.trim());
   const [first = ''] = filled;
   const hasDetails = optional.some(isFilled);
@@ -53,9 +63,10 @@ export function kindInTable({ cells, key, required, optional }: RowParts, rowsBe
     return /^[1-9]\d*$/.test(count) && Number(count) <= rowsBefore ? 'passedOver' : 'unclear';
   }
   if (isLabel(key)) return hasDetails || filled.some(hasLongNumber) ? 'unclear' : 'passedOver';
+  if (isPlace(key) && !hasPlacesForKeys) return filled.length > 1 || hasLongNumber(key) ? 'unclear' : 'passedOver';
   if (filled.length > 1 || optional.includes(first)) return 'record';
   // A name or a number by itself is a record that lacks the rest.
-  if (isName) return isLabel(first) && isProse(first) ? 'passedOver' : 'record';
+  if (isName) return (isLabel(first) || isPlace(first)) && isProse(first) ? 'passedOver' : 'record';
   const isSentence = isProse(first) && (!hasDigit(first) || first.split(' ').length > 2);
   return first !== key || isSentence ? 'passedOver' : 'record';
 }

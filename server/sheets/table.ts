@@ -5,9 +5,10 @@ import { cellFault, plainText } from './cells';
 import type { Column } from './columns';
 import { isComplete, type Head } from './findHeader';
 import { knownIn, type Header } from './header';
+import { sheetLimits } from './limits';
 import { lineOf, requireNoDoubt, type Plan } from './plan';
-import { hasDigit, isRemark, kindInTable } from './rowKinds';
-import { isFilled, rowText, type Line, type Place } from './sheet';
+import { arePlaces, hasDigit, isRemark, kindInTable } from './rowKinds';
+import { badFile, isFilled, rowText, type Line, type Place } from './sheet';
 
 const TEXT_CHARACTERS = 300;
 
@@ -32,7 +33,7 @@ const passedOver = ({ cells }: Line) => ({ cells: {}, text: rowText(cells, TEXT_
 const unplaced = ({ cells }: Line, fault: Phrase) => ({ cells: {}, text: rowText(cells, TEXT_CHARACTERS), fault });
 
 /** Reads the rows that are under one header. */
-function recordReader<Key extends string>({ columns, isText }: Plan<Key>, header: Header<Key>) {
+function recordReader<Key extends string>({ columns, isText }: Plan<Key>, header: Header<Key>, firstLines: Line[]) {
   const layout = Array.from(header.layout, ([key, places]) => ({ key, places, column: columns[key] as Column }));
   const [keyColumn, ...others] = layout as [(typeof layout)[number], ...typeof layout];
   const required = others.filter(({ column }) => column.isRequired);
@@ -63,10 +64,18 @@ function recordReader<Key extends string>({ columns, isText }: Plan<Key>, header
   }
 
   const keyOf = ({ cells }: Line): string => cells[keyColumn.places[0] as number]?.trim() ?? '';
+  const hasPlacesForKeys = arePlaces(firstLines.filter(({ line }) => line > lineOf(header)).map(keyOf));
+
   function kindOf(line: Line, rowsBefore: number) {
     const { cells } = line;
     const textOf = ({ places }: { places: number[] }): string => cells[places[0] as number]?.trim() ?? '';
-    const parts = { cells, key: keyOf(line), required: required.map(textOf), optional: optional.map(textOf) };
+    const parts = {
+      cells,
+      key: keyOf(line),
+      required: required.map(textOf),
+      optional: optional.map(textOf),
+      hasPlacesForKeys,
+    };
     return kindInTable(parts, rowsBefore);
   }
 
@@ -101,7 +110,7 @@ function sheetReader<Key extends string>(plan: Plan<Key>, head: Head<Key>, onHea
     table = undefined;
     if (!next || !isComplete(next)) return;
     requireNoDoubt(plan, next, plan.placeOf(head.sheet, lineOf(next)));
-    table = recordReader(plan, next);
+    table = recordReader(plan, next, head.lines);
     onHeader(next);
   }
   begin(header);
@@ -134,10 +143,15 @@ export function openTable<Key extends string>(plan: Plan<Key>) {
   const headers = new Map<string, Header<Key>>();
   let count = 0;
 
+  function noteHeader(header: Header<Key>): void {
+    headers.set(header.labels.join('\n'), header);
+    if (headers.size > sheetLimits.sheets) throw badFile((say) => say.tooManySheets(sheetLimits.sheets));
+  }
+
   /** Some dozens at a time. Throws at a fault of the file. */
   async function* rows(): AsyncGenerator<Row<Key>[]> {
     for (const head of plan.heads) {
-      const read = sheetReader(plan, head, (header) => headers.set(header.labels.join('\n'), header));
+      const read = sheetReader(plan, head, noteHeader);
       for await (const lines of head.sheet.lines()) {
         const filled = lines.filter(({ cells }) => cells.some(isFilled));
         yield filled.map((line) => Object.assign(read(line, count++), plan.placeOf(head.sheet, line.line)));

@@ -6,6 +6,8 @@ import { chunksOf, type Source } from './sheet';
 const PIECE = 4 * 1024;
 /** The library would look further for an HTML page's own label. */
 const MARK_BYTES = 3;
+/** What the decoder could not read, or the zero between each two letters of UTF-16 that has no mark. */
+const NOT_UTF8 = /\ufffd|\0[^\0]\0[^\0]\0/;
 
 /** Bytes as text: by their byte-order mark, or else in the encoding named, or else as UTF-8. */
 export async function* decoded(chunks: AsyncIterable<Buffer>, encoding?: string): AsyncGenerator<string> {
@@ -17,7 +19,7 @@ export async function* decoded(chunks: AsyncIterable<Buffer>, encoding?: string)
 
 /** Whether all of a file is text without an encoding being named. */
 export async function isUnicode(source: Source): Promise<boolean> {
-  for await (const text of decoded(chunksOf(source))) if (text.includes('\ufffd') || text.includes('\0')) return false;
+  for await (const text of decoded(chunksOf(source))) if (NOT_UTF8.test(text)) return false;
   return true;
 }
 

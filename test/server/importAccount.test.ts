@@ -25,14 +25,7 @@ test('titles, totals and footers are passed over and listed, and a customer call
   const { upload, stored } = await start();
   const before = ['Water Board', 'Zone 4,January 2027', 'S.No,Name,Consumer No,Mobile', '(1),(2),(3),(4)', '---,---'];
   const customers = ['1,Ali,1001,', ',TOTAL,1002,03001234567', '3,Total Parco,1003,'];
-  const after = [
-    'Total Gulshan,consumers,3,',
-    ',Total,3,',
-    ',2,کل,',
-    ',Gulshan,Ward 12,',
-    'Page 1 of 1',
-    'G. Total,,,3',
-  ];
+  const after = ['Total Gulshan,consumers,3,', ',Total,3,', ',2,کل,', ',,Ward 12,', 'Page 1 of 1', 'G. Total,,,3'];
   const report = await upload([...before, ...customers, '', ',,,', ...after].join('\n'));
 
   expect(report).toMatchObject({ rows: 14, added: 3, skipped: 0, passedOver: 11, skippedCsv: '' });

@@ -115,6 +115,7 @@ test.each([
   ['1,","', 'Name is a ditto mark'],
   ['1,NULL,', 'Name is empty'],
   ['Block 2,03001234567', 'rest of a broken line'],
+  ['Ward 12,Gulshan,', 'a heading'],
   ['A77,,', 'Name is empty'],
   ['12-Mar,Ali,', 'is a date'],
   ['1/2/2024,Ali,', 'is a date'],
@@ -168,6 +169,15 @@ test('rows that stray quotation marks enclose are named, and not stored as an ad
   ]);
 });
 
+test('a register may number all its consumers by their plots', async () => {
+  expect(
+    await read(csv([HEADER, ['Plot 1', 'Ali', ''], ['Flat 2 B', 'Sara', ''], ['Page 1 of 1', 'Printed']])),
+  ).toEqual([
+    { line: 2, number: 'Plot 1', name: 'Ali', mobile: '' },
+    { line: 3, number: 'Flat 2 B', name: 'Sara', mobile: '' },
+  ]);
+});
+
 test('a line that stops short says nothing of the columns past its end', async () => {
   expect(await read(csv([HEADER, ['1', 'Ali']]))).toStrictEqual([{ line: 2, number: '1', name: 'Ali' }]);
 });
@@ -213,11 +223,11 @@ test.each([
   const file = Buffer.concat([Buffer.from('Consumer No,Name\n1,'), Buffer.from(hex.replaceAll(' ', ''), 'hex')]);
   await expect(read(file)).rejects.toThrow('cannot be told apart');
   expect(await read(file, { encoding })).toEqual([{ line: 2, number: '1', name }]);
-  expect(await read(utf16, { encoding })).toEqual(clean);
+  for (const unicode of [utf16, csv([HEADER, ALI, SARA])]) expect(await read(unicode, { encoding })).toEqual(clean);
 });
 
 const ods = zipSync({ mimetype: [Buffer.from('application/vnd.oasis.opendocument.spreadsheet'), { level: 0 }] });
-const tabs = Object.fromEntries(Array.from({ length: 501 }, (_, at) => [`S${at}`, []]));
+const tabs = Object.fromEntries(Array.from({ length: 600 }, (_, at) => [`S${at}`, []]));
 const book = workbook({ A: [HEADER, ALI] });
 test.each([
   ['nothing', '', 'No header row'],
@@ -244,6 +254,7 @@ test.each([
   ['too large an .xls', container('Workbook', Buffer.alloc(10 * 2 ** 20)), 'at most 10 MB'],
   ['too wide an .xls', xls({ A: [...Array(8000).fill([]), [...Array(255).fill(null), 1]] }), '2,000,000 cells'],
   ['too many sheets', workbook(tabs), 'at most 500 sheets'],
+  ['too many headers', csv(Object.keys(tabs).map((name) => [...HEADER, name])), '500 sheets or different headers'],
   ['too many merged cells', merged(book, 'A1:A1000001'), '1,000,000 merged cells'],
   ['half a workbook', book.subarray(0, book.length / 2), 'damaged'],
   ['a text that is not there', workbook({ A: [HEADER, [1, { xml: 't="s"><v>99</v>' }]] }), 'damaged'],

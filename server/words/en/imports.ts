@@ -30,7 +30,7 @@ export const imports = {
       `The workbook unpacks to over ${megabytes(bytes)}, which is the limit. Save each sheet as "CSV UTF-8".`,
     xlsTooLarge: (bytes: number) => `An .xls file, or one with a password, is at most ${megabytes(bytes)}. ${SAVE}`,
     tooManyCells: (most: number) => `An .xls file's sheets span at most ${counted(most, 'cell')}. ${SAVE}`,
-    tooManySheets: (most: number) => `A workbook has at most ${counted(most, 'sheet')}. Split it.`,
+    tooManySheets: (most: number) => `A file has at most ${counted(most, 'sheet')} or different headers. Split it.`,
     tooManyMerges: (most: number) => `A sheet has at most ${counted(most, 'merged cell')}. Unmerge them.`,
     otherFormat: (format: string) =>
       formats[format] ?? `The file is in the format ${format.toUpperCase()}, which is not a spreadsheet's. ${ASK}`,

@@ -47,7 +47,7 @@ export const imports = {
   },
   rows: (counts: ImportCounts) => `${rows(counts.rows)} in all`,
   incomplete: (counts: ImportCounts) =>
-    `A bad cell is left out of ${rows(counts.incomplete)}. The rest of the row counts, and so does what was stored.`,
+    `${rows(counts.incomplete)} kept in spite of a bad cell, which does not replace what is stored.`,
   samples: 'A few rows of each kind, as they were read',
   line: 'Line',
   lineNo: ({ sheet, line }: Pick<ImportSample, 'sheet' | 'line'>) =>
