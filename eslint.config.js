@@ -68,6 +68,7 @@ const viewOrders = [
   [...sharedViews, 'auth', ...inside('resident', ['requests', 'complaints', 'profile']), 'resident'],
   [...sharedViews, 'driver'],
   [...staffViews, 'desk'],
+  [...staffViews, 'agent'],
   [
     ...staffViews,
     ...inside('admin', ['shared', 'hydrants', 'zones', 'tariffs', 'people', 'operations', 'city']),

@@ -4,7 +4,7 @@ import { useLiveUpdates } from '../store/cache/live';
 import { usePushes } from '../store/push/push';
 import { useCityQuery } from '../store/queries/city';
 import { useMe } from '../store/queries/profile';
-import { AdminRoot, DeskRoot, ResidentScreen } from './lazyScreens';
+import { AdminRoot, AgentRoot, DeskRoot, ResidentScreen } from './lazyScreens';
 import { RootStack, Stack } from './navigation/Navigators';
 import { ResidentRoot } from './resident/ResidentRoot';
 import { SignOutButton } from './shared/account/SignOutButton';
@@ -60,6 +60,7 @@ export function SignedIn() {
     );
   }
   if (me.data.role === 'admin' || me.data.role === 'auditor') return <AdminRoot />;
+  if (me.data.role === 'agent') return <AgentRoot />;
   if (me.data.staff?.hydrant) return <DeskRoot hydrantName={me.data.staff.hydrant.name} />;
   if (me.data.consumer) return <ResidentRoot LazyScreen={ResidentScreen} />;
   return <NoConsumerYet key={me.data.role} isChoosing={me.data.role === 'choosing'} />;

@@ -15,5 +15,6 @@ function screenOnDemand<Props extends object>(load: () => Promise<ComponentType<
 }
 
 export const AdminRoot = screenOnDemand(async () => (await import('./admin/AdminRoot')).AdminRoot);
+export const AgentRoot = screenOnDemand(async () => (await import('./agent/AgentRoot')).AgentRoot);
 export const DeskRoot = screenOnDemand(async () => (await import('./desk/DeskRoot')).DeskRoot);
 export const ResidentScreen = screenOnDemand(async () => (await import('./resident/residentScreens')).ResidentScreen);

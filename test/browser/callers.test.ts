@@ -47,7 +47,7 @@ test.each(looks)('a clerk books for a known caller in three taps, and is on reco
   expect((await caller.get('/requests')).items).toMatchObject([{ requestNo: 'R-100001', status: 'pending' }]);
 
   await app.back();
-  await check(app, 'open', 'R-100001 is still open');
+  await check(app, 'open', 'Next in line');
   await app.seesNo('Book a tanker');
   await app.tap('New complaint');
   await app.choose('Late');

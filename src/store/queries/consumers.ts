@@ -14,7 +14,7 @@ import { useWrite, type Write } from '../cache/writes';
 
 const path = '/consumers';
 const searches = ['search', path];
-const HISTORY_ROWS = 5;
+export const HISTORY_ROWS = 5;
 
 export const useConsumerRecord = (id: string) => useRecord<ConsumerRecord>(path, id);
 export const useListedConsumers = (ids: string[]) => useListed<ConsumerRecord>(path, ids);

@@ -1,5 +1,6 @@
 // Staff's screens stay English, and are loaded only for staff, so they import this directly.
 import { groupThousands } from '../../../domain/numbers';
+import { limits } from '../../../domain/limits';
 import type { Message } from '../../../domain/schemas/request';
 
 export const count = (number: number, noun: string): string =>
@@ -10,6 +11,9 @@ const named = (numbers: string[]): string =>
   numbers.length > MOST_NAMED
     ? `${numbers.slice(0, MOST_NAMED - 1).join(', ')} and ${groupThousands(numbers.length - MOST_NAMED + 1)} more`
     : numbers.join(', ');
+
+const waitOf = (hours: number): string =>
+  hours < 1 ? 'under an hour' : hours < 48 ? count(hours, 'hour') : count(Math.floor(hours / 24), 'day');
 
 const results = {
   accept: 'accepted',
@@ -53,6 +57,8 @@ export const staffText = {
     noMatch: 'No match',
     noMatchBody: 'Type a whole mobile or number. Part of a name, address, plate or driver finds open requests only.',
     noComplaintBody: 'Type the whole mobile or number.',
+    waitlist: (waiting: number, hours: number) =>
+      `${groupThousands(waiting)} on the waiting list · longest ${waitOf(hours)}`,
     noneUnreached: 'Nobody is waiting for a call',
   },
   move: {
@@ -84,6 +90,8 @@ export const staffText = {
       `Tanker ${plate} is on the road with this load. Its driver will be told to stop.`,
     shutAt: (hydrants: string[]) =>
       `That day is closed or full at ${named(hydrants)}, so requests there will be refused.`,
+    tooSoon: 'That day is sooner than their ration allows, so the request will be refused.',
+    anyway: 'Even if that day is full, or sooner than a ration allows',
     lacks: {
       clerk: (hydrant: string) => `${hydrant} has no clerk.`,
       tanker: (hydrant: string, sizes: string[]) => `${hydrant} has no active tanker of ${sizes.join(' or ')}.`,
@@ -104,6 +112,12 @@ export const staffText = {
     changeCrew: 'Change tanker or driver',
     changeCrewHint: 'The consumer gets a text with the new details.',
     postpone: 'Postpone',
+    correct: 'Correct address or note',
+    urgent: 'Mark urgent',
+    urgentTitle: 'Mark as urgent',
+    urgentHint:
+      'It goes first in line once its day has come. This is put on record under your name, and cannot be undone.',
+    class: 'Class',
     reassign: 'Reassign',
     close: 'Close',
     assigned: 'Assigned',
@@ -138,8 +152,11 @@ export const staffText = {
     outOn: (number: string) => `Out on ${number}`,
     assignedTo: (numbers: string[]) => `Assigned to ${named(numbers)}`,
     alsoOn: (numbers: string[]) => (numbers.length > 1 ? `Also on ${numbers.length} more` : `Also on ${numbers[0]}`),
+    lent: 'Moved away',
     wrongSize: 'Wrong size',
     crewGone: (names: string[]) => `Deactivated since being assigned: ${names.join(' and ')}. Choose again.`,
+    crewLent: (names: string[]) =>
+      `Moved to another hydrant since being assigned: ${names.join(' and ')}. Choose again.`,
     sizeChanged: (plate: string | null) => `Tanker ${plate} is no longer of this size. Choose another.`,
     call: (name: string) => `Call ${name}`,
     stopUnreached: (driver: string) => `The text that tells ${driver} to stop has not got through. Call them.`,
@@ -192,6 +209,16 @@ export const staffText = {
     statusHint: 'Once deactivated, it cannot be assigned or dispatched.',
     active: 'Active',
     inactive: 'Deactivated',
+    gone: 'Not in this fleet',
+    goneBody: 'An administrator has moved this tanker or driver to another hydrant.',
+    lend: {
+      hydrant: 'Hydrant',
+      hint: 'Choose another to lend them, or to send them back. Past trips stay where they were made.',
+      isOut: (number: string) => `Out on ${number}, so cannot be moved yet.`,
+      tankerMoves: (hydrant: string) => `Saving moves this tanker to ${hydrant}, with no usual driver.`,
+      driverMoves: (hydrant: string) => `Saving moves this driver to ${hydrant}. His tankers stay behind.`,
+      leaves: (numbers: string[]) => `${named(numbers)} cannot be dispatched until another is chosen.`,
+    },
   },
   callers: {
     title: 'Book for a caller',
@@ -211,6 +238,21 @@ export const staffText = {
     book: 'Book a tanker',
     noApp: 'Has never signed in, so hears only by text.',
     noneYet: 'None.',
+    helpline: 'Helpline',
+    correct: 'Correct',
+    earlier: 'Earlier requests',
+    ahead: (number: number) => (number === 0 ? 'Next in line' : `${count(number, 'request')} ahead in line`),
+    cancel: {
+      title: (number: string) => `Cancel ${number} for the caller?`,
+      body: 'No tanker will come. They are texted, and it is put on record under your name.',
+      confirm: 'Cancel request',
+      dismiss: 'Keep request',
+    },
+    confirm: {
+      title: (number: string) => `Does the caller say that ${number} came?`,
+      body: `This closes it, under your name. They are texted, and have ${limits.disputeDays} days to say that it did not.`,
+      confirm: 'Confirm received',
+    },
   },
   claims: {
     title: 'Claims',

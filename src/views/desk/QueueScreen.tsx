@@ -13,6 +13,7 @@ import { setQueueOrder } from '../../store/ui/queue';
 import { staffText } from '../../utils/strings/staff';
 import { useOpen, useOpenId } from '../navigation/panels';
 import { RequestSummary } from '../shared/requests/RequestRow';
+import { ClassLine } from '../staff/lists/ClassLine';
 import { DayFilter, SizeFilter, SlotFilter } from '../staff/lists/filters';
 import { SearchTool, useSearch } from '../staff/lists/SearchField';
 import { TablePage } from '../staff/lists/TablePage';
@@ -21,6 +22,7 @@ import { useBulkSelection } from '../staff/requests/useBulkSelection';
 import { useRequestColumns } from '../staff/requests/useRequestColumns';
 import { CallerButtons } from './CallerButtons';
 import { queueTabs, searched, type Tab } from './queueTabs';
+import { WaitlistSummary } from './WaitlistSummary';
 
 function useQueueShortcuts(ids: string[], selection: ReturnType<typeof useBulkSelection>['selection']): void {
   const open = useOpen();
@@ -64,7 +66,8 @@ export function QueueScreen() {
     return setQueueOrder;
   }, [q, list.data]);
 
-  const counts: Partial<Record<Tab, number>> = useQueueCounts(narrowed) ?? {};
+  const counted = useQueueCounts(narrowed);
+  const counts: Partial<Record<Tab, number>> = counted ?? {};
   const labels = { ...strings.requestStatus, late: text.late, unreached: strings.consumers.unreached };
   const tabs = (Object.keys(queueTabs) as Tab[])
     // More than five take a second line on a phone, so these two show only while they hold something.
@@ -85,6 +88,7 @@ export function QueueScreen() {
       summary={(request) => (
         <>
           <RequestSummary request={request} />
+          <ClassLine code={request.class} />
           <AssignedCrew request={request} />
         </>
       )}
@@ -107,6 +111,7 @@ export function QueueScreen() {
               <SizeFilter value={narrowed.tankerSize} onChange={(tankerSize) => narrow({ tankerSize })} />
             </Wrap>
           )}
+          {counted && <WaitlistSummary {...counted} />}
         </>
       }
       empty={

@@ -134,16 +134,18 @@ export const residentPaths: Paths = {
   Notifications: 'notifications',
 };
 
-export const callerPaths: Paths = {
+const oneCallerPaths: Paths = {
   Consumers: 'consumers',
   Consumer: 'consumers/:id',
   NewCaller: { path: 'new-caller', stringify: { known: () => 'undefined' } },
   NewRequest: 'consumers/:consumerId/new-request',
   NewComplaint: 'consumers/:consumerId/new-complaint',
   Address: 'consumers/:consumerId/address',
-  Claims: 'claims',
   Claim: 'claims/:id',
 };
+
+export const agentPaths: Paths = { ...sharedPaths, ...oneCallerPaths };
+export const callerPaths: Paths = { ...oneCallerPaths, Claims: 'claims' };
 
 export const deskPaths: Paths = {
   ...sharedPaths,

@@ -125,6 +125,14 @@ const single = [
     colleague: postponedFirst,
   },
   {
+    route: 'POST /requests/:id/urgent',
+    setUp: onRequest('pending', 'admin'),
+    fillIn: withReason('Mark urgent'),
+    button: 'Mark as urgent',
+    done: 'Base charge',
+    colleague: postponedFirst,
+  },
+  {
     route: 'POST /requests/:id/resend',
     async setUp(world) {
       const scene = await onRequest('accepted')(world);
@@ -139,6 +147,33 @@ const single = [
       change: ({ desk, request }) => act(desk, request, 'resend', {}),
       kept: async ({ desk, request }) => expect((await desk.read(request)).messages).toHaveLength(2),
     },
+  },
+];
+
+/** The page of a caller who has one request. */
+const onCaller = (status) => async (world) => {
+  const trip = await world.trip(status);
+  return { ...trip, as: trip.desk, path: `consumers/${trip.owner.id}` };
+};
+
+const forCaller = [
+  {
+    route: 'POST /requests/:id/cancel',
+    name: 'for a caller',
+    setUp: onCaller('accepted'),
+    fillIn: (app) => app.tap('Cancel request'),
+    button: 'Cancel request',
+    done: /^Cancelled$/,
+    colleague: { change: ({ desk, request }) => desk.advance(request, 'dispatched'), told: /^Dispatched$/ },
+  },
+  {
+    route: 'POST /requests/:id/confirm',
+    name: 'for a caller',
+    setUp: onCaller('delivered'),
+    fillIn: (app) => app.tap('Confirm received'),
+    button: 'Confirm received',
+    done: /^Closed$/,
+    colleague: { change: ({ owner, request }) => act(owner, request, 'dispute', {}), told: /^Not delivered$/ },
   },
 ];
 
@@ -212,6 +247,22 @@ const fleet = [
     },
   },
   {
+    route: 'PATCH /fleet/drivers/:id',
+    name: 'to another hydrant',
+    async setUp(world) {
+      const desk = await world.clerk();
+      const { id, hydrantId } = desk.crew.driver;
+      return { as: await world.admin(), desk, path: `driver?id=${id}&hydrantId=${hydrantId}` };
+    },
+    fillIn: (app) => app.choose('Sakhi Hassan'),
+    button: 'Save',
+    done: 'Not in this fleet',
+    colleague: {
+      change: ({ world }) => world.trip('dispatched'),
+      told: /R-100001/,
+    },
+  },
+  {
     route: 'POST /fleet/drivers',
     setUp: onFleet,
     async fillIn(app) {
@@ -244,4 +295,4 @@ const fleet = [
   },
 ];
 
-export const writes = [...single, ...inBulk, ...fleet];
+export const writes = [...single, ...forCaller, ...inBulk, ...fleet];

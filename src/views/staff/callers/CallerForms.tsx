@@ -21,6 +21,10 @@ function Complaining({ caller }: { caller: ConsumerRecord }) {
   return <ComplaintForm caller={caller} recent={useRequestsOf(caller).data ?? []} />;
 }
 
+function Addressing(props: ScreenProps<'Address'> & { caller: ConsumerRecord }) {
+  return <AddressForm {...props} latest={useRequestsOf(props.caller).data?.[0]} />;
+}
+
 export function CallerRequestScreen(props: ScreenProps<'NewRequest'>) {
   return (
     <WithConsumer id={props.route.params?.consumerId}>
@@ -32,7 +36,7 @@ export function CallerRequestScreen(props: ScreenProps<'NewRequest'>) {
 export function CallerAddressScreen(props: ScreenProps<'Address'>) {
   return (
     <WithConsumer id={props.route.params?.consumerId}>
-      {(caller) => <AddressForm {...props} caller={caller} />}
+      {(caller) => <Addressing {...props} caller={caller} />}
     </WithConsumer>
   );
 }

@@ -7,6 +7,7 @@ import { Card, Pair, Stack, Wrap } from '../../../components/layout/containers';
 import { Heading, Text } from '../../../components/theme/Text';
 import { useAddresses } from '../../../store/queries/addresses';
 import { useClaims, useJudgeClaim } from '../../../store/queries/consumers';
+import { useIsReadOnly } from '../../../store/queries/role';
 import { ask } from '../../../store/ui/question';
 import { readAlike } from '../../../utils/format/consumers';
 import { wantedOrFirst } from '../../../utils/records/lists';
@@ -74,6 +75,7 @@ function Claim({ consumer }: { consumer: ConsumerRecord }) {
   const addresses = useAddresses(id);
   const judge = useJudgeClaim();
   const action = useAction(version);
+  const isReadOnly = useIsReadOnly();
   if (!addresses.data) return <LoadingPage on={addresses} />;
 
   function decide(verdict: 'approve' | 'refuse'): void {
@@ -113,7 +115,7 @@ function Claim({ consumer }: { consumer: ConsumerRecord }) {
         )
       }
     >
-      {mayJudge ? (
+      {mayJudge || (isReadOnly && consumer.link === 'claimed') ? (
         <>
           <Heading variant="title">{text.of(number)}</Heading>
           <Notice isWarning message={obstacle} />

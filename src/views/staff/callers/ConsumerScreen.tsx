@@ -1,50 +1,54 @@
 import { useNavigation } from '@react-navigation/native';
 import { Fragment, useState, type ComponentType, type ReactNode } from 'react';
 import type { ConsumerRecord } from '../../../../domain/schemas/account';
+import type { TankerRequest } from '../../../../domain/schemas/request';
 import type { Language } from '../../../../domain/words';
 import { Button } from '../../../components/controls/Button';
 import { Notice } from '../../../components/feedback/Notice';
 import { useStrings } from '../../../components/language/useStrings';
-import { Card, Stack, Wrap } from '../../../components/layout/containers';
+import { Fact, Stack, Wrap } from '../../../components/layout/containers';
 import { Heading, Text } from '../../../components/theme/Text';
 import type { List } from '../../../store/cache/lists';
-import { useAddresses } from '../../../store/queries/addresses';
-import { useComplaintsOf, useConsumerRecord, useRequestsOf, useSetLanguage } from '../../../store/queries/consumers';
+import {
+  HISTORY_ROWS,
+  useComplaintsOf,
+  useConsumerRecord,
+  useRequestsOf,
+  useSetLanguage,
+} from '../../../store/queries/consumers';
+import { useEntitlement } from '../../../store/queries/profile';
+import { useIsReadOnly } from '../../../store/queries/role';
 import { describeOpenRequest } from '../../../utils/format/consumers';
+import { describeRation, describeSuspension } from '../../../utils/format/entitlement';
 import { staffText } from '../../../utils/strings/staff';
 import type { ScreenProps } from '../../navigation/routes';
 import { ConsumerCard } from '../../shared/account/ConsumerCard';
-import { AddAddressButton } from '../../shared/address/AddAddressButton';
 import { ComplaintListItem } from '../../shared/complaints/ComplaintRow';
 import { useListEnds } from '../../shared/page/ListPage';
-import { LoadingOrError } from '../../shared/page/LoadingOrError';
-import { OnlineButton } from '../../shared/page/OnlineButton';
 import { LoadingPage, Page } from '../../shared/page/Page';
 import { useAction } from '../../shared/page/useAction';
+import { WriteButton } from '../../shared/page/WriteButton';
 import { RequestListItem } from '../../shared/requests/RequestRow';
+import { WaitingCard } from '../../shared/requests/WaitingCard';
 import { TheirLanguage } from '../forms/TheirLanguage';
+import { useClassName } from '../lists/ClassLine';
+import { CallerAddresses } from './CallerAddresses';
+import { CallerRequestCard } from './CallerRequestCard';
 
 type Props = { consumer: ConsumerRecord };
 
-function Addresses({ consumer: { id: consumerId } }: Props) {
+/** What they may book, which is the first thing that a caller asks. */
+function Entitlement({ consumer }: Props) {
   const strings = useStrings();
-  const navigation = useNavigation();
-  const addresses = useAddresses(consumerId);
+  const { suspension, nextDate, waiting } = useEntitlement(consumer);
+  const className = useClassName(consumer.class);
   return (
-    <Card title={strings.profile.addresses}>
-      {addresses.data?.map(({ id, label, text }) => (
-        <Stack key={id} gap={0}>
-          <Text variant="label">{label}</Text>
-          <Text selectable>{text}</Text>
-        </Stack>
-      )) ?? <LoadingOrError on={addresses} />}
-      {addresses.data?.length === 0 && <Text color="muted">{strings.consumers.noneServed}</Text>}
-      <AddAddressButton
-        kind="plain"
-        count={addresses.data?.length}
-        onPress={() => navigation.navigate('Address', { consumerId })}
-      />
-    </Card>
+    <>
+      {className && <Fact name={staffText.desk.class} value={className} />}
+      {suspension && <Notice tone="waiting" message={describeSuspension(strings, suspension)} />}
+      {nextDate && <Notice tone="info" message={describeRation(strings, nextDate)} />}
+      {waiting && <WaitingCard entry={waiting} consumerId={consumer.id} />}
+    </>
   );
 }
 
@@ -79,34 +83,17 @@ function Past<T extends { id: string }>({
   );
 }
 
-/** Its rows leave out the name, which heads the screen. */
-function History({ consumer }: Props) {
-  const strings = useStrings();
-  return (
-    <>
-      <Past
-        title={strings.request.listTitle}
-        list={useRequestsOf(consumer)}
-        row={(request) => <RequestListItem request={{ ...request, consumer: undefined }} />}
-      />
-      <Past
-        title={strings.complaint.listTitle}
-        list={useComplaintsOf(consumer)}
-        row={(complaint) => <ComplaintListItem complaint={{ ...complaint, consumer: undefined }} />}
-      />
-    </>
-  );
-}
-
-function CallActions({ consumer: { id: consumerId, openRequest } }: Props) {
+function MainActions({ consumer }: Props) {
+  const { id: consumerId, openRequest } = consumer;
+  const { waiting, suspension } = useEntitlement(consumer);
   const strings = useStrings();
   const navigation = useNavigation();
   const id = openRequest?.id;
   return (
     <>
-      {openRequest && <Notice tone="waiting" message={describeOpenRequest(strings, openRequest)} />}
+      {openRequest && !id && <Notice tone="waiting" message={describeOpenRequest(strings, openRequest)} />}
       <Wrap>
-        <OnlineButton
+        <WriteButton
           grow
           kind="secondary"
           label={strings.complaint.new}
@@ -119,9 +106,10 @@ function CallActions({ consumer: { id: consumerId, openRequest } }: Props) {
             onPress={() => navigation.navigate('Request', { id })}
           />
         )}
-        {!openRequest && (
-          <OnlineButton
+        {!openRequest && !waiting && (
+          <WriteButton
             grow
+            disabled={suspension !== null}
             label={staffText.callers.book}
             onPress={() => navigation.navigate('NewRequest', { consumerId })}
           />
@@ -131,24 +119,36 @@ function CallActions({ consumer: { id: consumerId, openRequest } }: Props) {
   );
 }
 
-/** A consumer's record, with what a desk can do for them. `Account` is what only an admin can. */
-export function ConsumerScreen({
-  navigation,
-  route: {
-    params: { id },
-  },
-  Account,
-}: ScreenProps<'Consumer'> & { Account?: ComponentType<Props> }) {
-  const loaded = useConsumerRecord(id);
-  const consumer = loaded.data;
-  if (!consumer) return <LoadingPage on={loaded} />;
-  const { isDeleted, usesApp, mayJudge } = consumer;
+/** The newest request, and the recent ones that can still be answered. Show more adds none, out of sight, to these. */
+const isCurrent = ({ callerActions = [] }: TankerRequest, index: number): boolean =>
+  index === 0 || (index < HISTORY_ROWS && callerActions.length > 0);
+
+/** Its rows leave out the name, which heads the screen. */
+function Caller({ consumer, Account }: Props & { Account?: ComponentType<Props> }) {
+  const strings = useStrings();
+  const text = staffText.callers;
+  const navigation = useNavigation();
+  const isReadOnly = useIsReadOnly();
+  const requests = useRequestsOf(consumer);
+  const { id, isDeleted, usesApp, mayJudge } = consumer;
+  const current = requests.data?.filter(isCurrent) ?? [];
+  const earlier = requests.data?.filter((request) => !current.includes(request));
   return (
-    <Page key={id} shows={loaded} stage={`${isDeleted}`} footer={!isDeleted && <CallActions consumer={consumer} />}>
+    <>
       <ConsumerCard consumer={consumer} />
+      {!isDeleted && <Entitlement consumer={consumer} />}
+      {current.map((request) => (
+        <CallerRequestCard key={request.id} request={request} />
+      ))}
+      <Past
+        title={strings.complaint.listTitle}
+        list={useComplaintsOf(consumer)}
+        row={(complaint) => <ComplaintListItem complaint={{ ...complaint, consumer: undefined }} />}
+      />
       {!isDeleted && (
         <>
-          {!usesApp && <Notice tone="info" message={staffText.callers.noApp} />}
+          <CallerAddresses consumerId={id} />
+          {!usesApp && <Notice tone="info" message={text.noApp} />}
           {mayJudge && (
             <Button
               kind="secondary"
@@ -156,12 +156,35 @@ export function ConsumerScreen({
               onPress={() => navigation.navigate('Claim', { id })}
             />
           )}
-          <Addresses consumer={consumer} />
           <TextsLanguage consumer={consumer} />
-          {Account && <Account consumer={consumer} />}
+          {Account && !isReadOnly && <Account consumer={consumer} />}
         </>
       )}
-      <History consumer={consumer} />
+      <Past
+        title={text.earlier}
+        list={{ ...requests, data: earlier }}
+        row={(request) => <RequestListItem request={{ ...request, consumer: undefined }} />}
+      />
+    </>
+  );
+}
+
+/** One page for a caller, from which staff do all that a resident can. `Account` is what only an admin can. */
+export function ConsumerScreen({ route, Account }: ScreenProps<'Consumer'> & { Account?: ComponentType<Props> }) {
+  const { id } = route.params;
+  const loaded = useConsumerRecord(id);
+  const isReadOnly = useIsReadOnly();
+  const consumer = loaded.data;
+  if (!consumer) return <LoadingPage on={loaded} />;
+  const hasActions = !consumer.isDeleted && (!isReadOnly || consumer.openRequest !== null);
+  return (
+    <Page
+      key={id}
+      shows={loaded}
+      stage={`${consumer.isDeleted}`}
+      footer={hasActions && <MainActions consumer={consumer} />}
+    >
+      <Caller consumer={consumer} Account={Account} />
     </Page>
   );
 }

@@ -1,22 +1,23 @@
 import { asciiDigits, withoutTelLink } from '../../../../domain/numbers';
 import type { RegisterRow } from '../../../../domain/schemas/account';
-import { Row } from '../../../components/controls/Row';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { Stack } from '../../../components/layout/containers';
 import { Text } from '../../../components/theme/Text';
 import { useConsumerSearch } from '../../../store/queries/consumers';
+import { useIsReadOnly } from '../../../store/queries/role';
 import { looksLikeMobile } from '../../../utils/format/consumers';
 import { staffText } from '../../../utils/strings/staff';
 import type { Open, ScreenProps } from '../../navigation/routes';
 import { LoadingOrError } from '../../shared/page/LoadingOrError';
-import { OnlineButton } from '../../shared/page/OnlineButton';
 import { Page } from '../../shared/page/Page';
+import { WriteButton } from '../../shared/page/WriteButton';
+import { RowToForm } from '../lists/RowToForm';
 import { SearchField, useSearch } from '../lists/SearchField';
 import { ConsumerRow } from './ConsumerRow';
 
 function RegisterListItem({ row, onPress }: { row: RegisterRow; onPress(): void }) {
   return (
-    <Row onPress={onPress}>
+    <RowToForm onPress={onPress}>
       <Text variant="strong">{row.name}</Text>
       <Text variant="small">{[row.mobile, staffText.claims.of(row.number)].filter(Boolean).join(' · ')}</Text>
       {row.address && (
@@ -24,13 +25,14 @@ function RegisterListItem({ row, onPress }: { row: RegisterRow; onPress(): void 
           {row.address}
         </Text>
       )}
-    </Row>
+    </RowToForm>
   );
 }
 
 function Results({ q, open }: { q: string; open: Open }) {
   const text = staffText.callers;
   const found = useConsumerSearch(q);
+  const isReadOnly = useIsReadOnly();
   if (!found.data) return <LoadingOrError on={found} />;
   const { ids, rows } = found.data;
   if (ids.length + rows.length === 0) {
@@ -38,8 +40,8 @@ function Results({ q, open }: { q: string; open: Open }) {
     const mobile = withoutTelLink(q);
     const known = looksLikeMobile(mobile) ? { mobile } : { number: q };
     return (
-      <EmptyState picture="search" title={text.nobody} body={text.nobodyBody}>
-        <OnlineButton icon="add" label={text.register} onPress={() => open('NewCaller', { known })} />
+      <EmptyState picture="search" title={text.nobody} body={isReadOnly ? text.noNamesBody : text.nobodyBody}>
+        <WriteButton icon="add" label={text.register} onPress={() => open('NewCaller', { known })} />
       </EmptyState>
     );
   }

@@ -1,12 +1,16 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { fields } from '../../../../domain/fields';
 import type { Driver, DriverInput, Fleet, Tanker, TankerInput } from '../../../../domain/schemas/fleet';
 import { Choices } from '../../../components/controls/Choices';
+import { EmptyState } from '../../../components/feedback/EmptyState';
 import { Controlled } from '../../../components/forms/Controlled';
 import { FormField } from '../../../components/forms/FormField';
 import { useStrings } from '../../../components/language/useStrings';
 import { useCity } from '../../../store/queries/city';
-import { useFleet, useSaveToFleet } from '../../../store/queries/fleet';
+import { useFleet, useFleetOwner, useSaveToFleet } from '../../../store/queries/fleet';
+import { useIsAdmin } from '../../../store/queries/role';
 import { sizeOptions } from '../../../utils/format/sizes';
 import { staffText } from '../../../utils/strings/staff';
 import type { ScreenProps } from '../../navigation/routes';
@@ -17,6 +21,7 @@ import { LoadingPage, Page } from '../../shared/page/Page';
 import { ActiveField } from '../forms/ActiveField';
 import { CrewChoice } from '../forms/CrewChoice';
 import { TheirLanguage } from '../forms/TheirLanguage';
+import { LendField } from './LendField';
 
 /** The form and the page around it, for either kind of member. */
 function useMemberForm<Values extends TankerInput | DriverInput>(
@@ -26,15 +31,21 @@ function useMemberForm<Values extends TankerInput | DriverInput>(
 ) {
   const strings = useStrings();
   const navigation = useNavigation<ScreenProps<'Tanker' | 'Driver'>['navigation']>();
-  const write = useSaveToFleet(kind, useRoute<ScreenProps<'Tanker' | 'Driver'>['route']>().params?.hydrantId, saved);
-  const form = useSaveForm(values, { version: saved?.version, onSavedEarlier: (id) => navigation.setParams({ id }) });
+  const hydrantId = useFleetOwner(useRoute<ScreenProps<'Tanker' | 'Driver'>['route']>().params?.hydrantId) ?? '';
+  const write = useSaveToFleet(kind, hydrantId, saved);
+  const form = useSaveForm(
+    { ...values, hydrantId },
+    { version: saved?.version, onSavedEarlier: (id) => navigation.setParams({ id }) },
+  );
   const save = () =>
     form.submit(
-      (typed, version) => write({ ...typed, version }),
+      // A usual driver stays behind, even one who was chosen before the other hydrant was.
+      (typed, version) =>
+        write({ ...typed, ...(kind === 'tankers' && typed.hydrantId !== hydrantId && { driverId: null }), version }),
       () => navigation.goBack(),
     );
   const footer = <OnlineButton label={strings.save} busy={form.isBusy} onPress={save} />;
-  return { control: form.control, page: { error: form.error, footer } };
+  return { control: form.control, mayLend: useIsAdmin(), page: { error: form.error, footer } };
 }
 
 function TankerForm({ saved, drivers, wanted }: { saved?: Tanker; drivers: Driver[]; wanted?: number }) {
@@ -43,6 +54,7 @@ function TankerForm({ saved, drivers, wanted }: { saved?: Tanker; drivers: Drive
   const { sizes, unit } = useCity();
   const { plateNo = '', size = wanted ?? sizes[0] ?? 0, driverId = null, active = true } = saved ?? {};
   const form = useMemberForm('tankers', { plateNo, size, driverId, active }, saved);
+  const isLeaving = useWatch({ control: form.control, name: 'hydrantId' }) !== saved?.hydrantId && saved !== undefined;
   const offered = drivers.filter((driver) => driver.active || driver.id === driverId);
   return (
     <Page {...form.page}>
@@ -64,7 +76,7 @@ function TankerForm({ saved, drivers, wanted }: { saved?: Tanker; drivers: Drive
           />
         )}
       </Controlled>
-      {offered.length > 0 && (
+      {offered.length > 0 && !isLeaving && (
         <Controlled control={form.control} name="driverId">
           {({ value, onChange }) => (
             <CrewChoice
@@ -81,6 +93,11 @@ function TankerForm({ saved, drivers, wanted }: { saved?: Tanker; drivers: Drive
         </Controlled>
       )}
       {saved && <ActiveField control={form.control} name="active" />}
+      {saved && form.mayLend && (
+        <Controlled control={form.control} name="hydrantId">
+          {(field) => <LendField {...field} member={saved} />}
+        </Controlled>
+      )}
     </Page>
   );
 }
@@ -97,28 +114,51 @@ function DriverForm({ saved }: { saved?: Driver }) {
         {(field) => <TheirLanguage {...field} />}
       </Controlled>
       {saved && <ActiveField control={form.control} name="active" />}
+      {saved && form.mayLend && (
+        <Controlled control={form.control} name="hydrantId">
+          {(field) => <LendField {...field} member={saved} />}
+        </Controlled>
+      )}
+    </Page>
+  );
+}
+
+/** A form, once its fleet has loaded. That of a member who has left the fleet must not turn into one for a new member. */
+function WithFleet({
+  id,
+  hydrantId,
+  children,
+}: {
+  id?: string;
+  hydrantId?: string;
+  children(fleet: Fleet): ReactNode;
+}) {
+  const text = staffText.fleet;
+  const fleet = useFleet(hydrantId);
+  if (!fleet.data) return <LoadingPage on={fleet} />;
+  const members = [...fleet.data.tankers, ...fleet.data.drivers];
+  if (!id || members.some((member) => member.id === id)) return children(fleet.data);
+  return (
+    <Page>
+      <EmptyState picture="truck" title={text.gone} body={text.goneBody} />
     </Page>
   );
 }
 
 export function TankerScreen({ route: { params } }: ScreenProps<'Tanker'>) {
-  const fleet = useFleet(params?.hydrantId);
-  return fleet.data ? (
-    <TankerForm
-      drivers={fleet.data.drivers}
-      wanted={params?.size}
-      saved={fleet.data.tankers.find(({ id }) => id === params?.id)}
-    />
-  ) : (
-    <LoadingPage on={fleet} />
+  return (
+    <WithFleet {...params}>
+      {({ tankers, drivers }) => (
+        <TankerForm drivers={drivers} wanted={params?.size} saved={tankers.find(({ id }) => id === params?.id)} />
+      )}
+    </WithFleet>
   );
 }
 
 export function DriverScreen({ route: { params } }: ScreenProps<'Driver'>) {
-  const fleet = useFleet(params?.hydrantId);
-  return fleet.data ? (
-    <DriverForm saved={fleet.data.drivers.find(({ id }) => id === params?.id)} />
-  ) : (
-    <LoadingPage on={fleet} />
+  return (
+    <WithFleet {...params}>
+      {({ drivers }) => <DriverForm saved={drivers.find(({ id }) => id === params?.id)} />}
+    </WithFleet>
   );
 }

@@ -1,18 +1,19 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { FilterTabs } from '../../../components/controls/FilterTabs';
-import { Row } from '../../../components/controls/Row';
 import { Chip } from '../../../components/feedback/Chip';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { Wrap } from '../../../components/layout/containers';
 import { Text } from '../../../components/theme/Text';
 import { pickFile } from '../../../store/device/files';
 import { useFleet } from '../../../store/queries/fleet';
+import { useIsReadOnly } from '../../../store/queries/role';
 import { imports } from '../../../utils/strings/imports';
 import { staffText } from '../../../utils/strings/staff';
 import { ListPage } from '../../shared/page/ListPage';
 import { OnlineButton } from '../../shared/page/OnlineButton';
 import { useSize } from '../../shared/requests/useSize';
+import { RowToForm } from '../lists/RowToForm';
 
 export function FleetScreen() {
   const sizeOf = useSize();
@@ -26,6 +27,7 @@ export function FleetScreen() {
   const kind = kinds.find(({ value }) => value === screen) ?? kinds[0];
   const hydrantId = (useRoute().params as { hydrantId?: string } | undefined)?.hydrantId;
   const fleet = useFleet(hydrantId);
+  const isReadOnly = useIsReadOnly();
   const members =
     screen === 'Tanker'
       ? fleet.data?.tankers.map(({ plateNo, size, driverId, ...member }) => ({
@@ -43,7 +45,7 @@ export function FleetScreen() {
       name={screen}
       list={{ ...fleet, data: members?.sort((a, b) => Number(b.active) - Number(a.active)) }}
       row={({ id, active, outOn, assignedTo = [], title, detail }) => (
-        <Row onPress={() => navigation.navigate(screen, { id, hydrantId })}>
+        <RowToForm onPress={() => navigation.navigate(screen, { id, hydrantId })}>
           <Wrap spread>
             <Text variant="strong">{title}</Text>
             {outOn && <Chip label={staffText.desk.outOn(outOn)} tone="info" />}
@@ -51,20 +53,22 @@ export function FleetScreen() {
             {!active && <Chip label={text.inactive} tone="neutral" />}
           </Wrap>
           <Text color="muted">{detail}</Text>
-        </Row>
+        </RowToForm>
       )}
       empty={<EmptyState picture={kind.icon} title={kind.none} body={text.noneBody} />}
       footer={
-        <Wrap>
-          {pickFile && (
-            <OnlineButton
-              kind="secondary"
-              label={imports.fleet.action}
-              onPress={() => navigation.navigate('FleetImport', { hydrantId })}
-            />
-          )}
-          <OnlineButton grow icon="add" label={kind.add} onPress={() => navigation.navigate(screen, { hydrantId })} />
-        </Wrap>
+        !isReadOnly && (
+          <Wrap>
+            {pickFile && (
+              <OnlineButton
+                kind="secondary"
+                label={imports.fleet.action}
+                onPress={() => navigation.navigate('FleetImport', { hydrantId })}
+              />
+            )}
+            <OnlineButton grow icon="add" label={kind.add} onPress={() => navigation.navigate(screen, { hydrantId })} />
+          </Wrap>
+        )
       }
     />
   );

@@ -1,6 +1,9 @@
 import type { Language } from '../../../../domain/words';
 import { Choices } from '../../../components/controls/Choices';
+import { Fact } from '../../../components/layout/containers';
 import { useCity } from '../../../store/queries/city';
+import { useIsReadOnly } from '../../../store/queries/role';
+import { wantedOrFirst } from '../../../utils/records/lists';
 import { staffText } from '../../../utils/strings/staff';
 
 interface Props {
@@ -14,13 +17,16 @@ interface Props {
 export function TheirLanguage({ value, ...field }: Props) {
   const text = staffText.desk;
   const { languages } = useCity();
-  if (languages.length < 2) return null;
+  const isReadOnly = useIsReadOnly();
+  const chosen = wantedOrFirst(languages, (language) => language === value);
+  if (!chosen || languages.length < 2) return null;
+  if (isReadOnly) return <Fact name={text.theirLanguage} value={text.languages[chosen]} />;
   return (
     <Choices
       {...field}
       label={text.theirLanguage}
       options={languages.map((language) => ({ value: language, label: text.languages[language] }))}
-      value={languages.find((language) => language === value) ?? languages[0]}
+      value={chosen}
     />
   );
 }

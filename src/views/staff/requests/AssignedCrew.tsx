@@ -8,7 +8,8 @@ import { staffText } from '../../../utils/strings/staff';
 function TroubleChip({ request }: { request: KnownRequest }) {
   const fleet = useFleet(request.hydrantId).data;
   if (!fleet) return null;
-  const { deactivated, isWrongSize, sharedWith } = crewTrouble(fleet, request);
+  const { lent, deactivated, isWrongSize, sharedWith } = crewTrouble(fleet, request);
+  if (lent.length > 0) return <Chip tone="bad" label={staffText.desk.lent} />;
   if (deactivated.length > 0) return <Chip tone="bad" label={staffText.fleet.inactive} />;
   if (isWrongSize) return <Chip tone="bad" label={staffText.desk.wrongSize} />;
   return sharedWith.length > 0 && <Chip tone="waiting" label={staffText.desk.alsoOn(sharedWith)} />;

@@ -38,7 +38,7 @@ export function CrewPicker({ request, crew, isUnsaved, onChange, children }: Pro
     const others = otherAssignments(member, request.requestNo);
     return others.length > 0 ? text.assignedTo(others) : undefined;
   }
-  const { deactivated, isWrongSize } = crewTrouble(fleet.data, request);
+  const { lent, deactivated, isWrongSize } = crewTrouble(fleet.data, request);
   const offered = <Member extends Tanker | Driver>(members: Member[]): Member[] =>
     members.filter(({ active }) => active).sort((a, b) => Number(Boolean(duty(a))) - Number(Boolean(duty(b))));
   const tankers = offered(fleet.data.tankers).filter((tanker) => tanker.size === size);
@@ -54,6 +54,7 @@ export function CrewPicker({ request, crew, isUnsaved, onChange, children }: Pro
 
   return (
     <Card>
+      {!isUnsaved && lent.length > 0 && <Notice message={text.crewLent(lent)} />}
       {!isUnsaved && deactivated.length > 0 && <Notice message={text.crewGone(deactivated)} />}
       {!isUnsaved && isWrongSize && <Notice message={text.sizeChanged(request.plateNo)} />}
       <CrewChoice

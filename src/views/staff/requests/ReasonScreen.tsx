@@ -10,12 +10,14 @@ import { LoadingPage, Page } from '../../shared/page/Page';
 import { CrewCard, DeliveryFacts, RequestHeader } from '../../shared/requests/requestCards';
 import { useMoveOn } from './useMoveOn';
 
-/** Rejects a request, or recalls its trip. */
-export function ReasonScreen({ navigation, route: { name, params } }: ScreenProps<'Reject' | 'Recall'>) {
-  const action = name === 'Reject' ? 'reject' : 'recall';
+const actions = { Reject: 'reject', Recall: 'recall', Urgent: 'urgent' } as const;
+
+/** Rejects a request, recalls its trip, or marks it urgent. */
+export function ReasonScreen({ navigation, route: { name, params } }: ScreenProps<keyof typeof actions>) {
+  const action = actions[name];
   const moveOn = useMoveOn(params.id, navigation.goBack);
   const text = staffText.desk;
-  const { reasonHint } = useStrings().consumers;
+  const hints = { reject: useStrings().consumers.reasonHint, recall: text.recallHint, urgent: text.urgentHint };
   const loaded = useRequest(params.id);
   const act = useRequestAction(params.id);
   const form = useSaveForm({ reason: '' }, { version: loaded.data?.version, mindsAnyChange: true });
@@ -25,19 +27,21 @@ export function ReasonScreen({ navigation, route: { name, params } }: ScreenProp
   return (
     <Page
       error={form.error}
-      footer={<OnlineButton kind="danger" label={text[`${action}Title`]} busy={form.isBusy} onPress={send} />}
+      footer={
+        <OnlineButton
+          kind={action === 'urgent' ? 'primary' : 'danger'}
+          label={text[`${action}Title`]}
+          busy={form.isBusy}
+          onPress={send}
+        />
+      }
     >
       <RequestHeader request={loaded.data} />
       {loaded.data.driverId && <CrewCard request={loaded.data} />}
       <Card>
         <DeliveryFacts request={loaded.data} />
       </Card>
-      <ReasonField
-        control={form.control}
-        name="reason"
-        hint={action === 'reject' ? reasonHint : text.recallHint}
-        autoFocus
-      />
+      <ReasonField control={form.control} name="reason" hint={hints[action]} autoFocus />
     </Page>
   );
 }

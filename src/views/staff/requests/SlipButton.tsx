@@ -29,7 +29,9 @@ export function SlipButton({ request }: { request: KnownRequest }) {
       [text.mobile, request.consumer?.mobile ?? ''],
       [text.size, formatSize(strings, request.tankerSize, unit)],
       [text.visit, formatVisit(strings, request)],
-      [text.collect, money(request.totalCharge)],
+      request.totalCharge > 0
+        ? [text.collect, money(request.totalCharge)]
+        : [strings.charge.total, strings.trip.collectNothing],
       [text.tanker, request.plateNo ?? ''],
       [text.driver, request.driverName ?? ''],
     ];

@@ -1,13 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useContext, useMemo, useState } from 'react';
-import type { RequestAction } from '../../../../domain/requestStatus';
+import { isWaiting, type RequestAction } from '../../../../domain/requestStatus';
 import type { Point } from '../../../../domain/schemas/common';
 import type { CrewInput } from '../../../../domain/schemas/request';
 import { Button, type ButtonProps } from '../../../components/controls/Button';
 import { hasShortcuts, useShortcuts } from '../../../components/controls/shortcuts';
 import { Notice } from '../../../components/feedback/Notice';
 import { useStrings } from '../../../components/language/useStrings';
-import { Card, Wrap } from '../../../components/layout/containers';
+import { Card, Fact, Wrap } from '../../../components/layout/containers';
 import { IsBesideContext } from '../../../components/layout/SplitView';
 import { PinMap } from '../../../components/map/PinMap';
 import { ChargeCard } from '../../../components/records/ChargeCard';
@@ -19,7 +19,14 @@ import { useCity, useMayRise } from '../../../store/queries/city';
 import { useFleet } from '../../../store/queries/fleet';
 import { useMapCity } from '../../../store/queries/places';
 import { useKnownMe } from '../../../store/queries/profile';
-import { useListedRequests, useRequest, useRequestAction, type ActionInput } from '../../../store/queries/requests';
+import {
+  useListedRequests,
+  useRequest,
+  useRequestAction,
+  useWatchRequest,
+  type ActionInput,
+} from '../../../store/queries/requests';
+import { useIsAgent } from '../../../store/queries/role';
 import { ask } from '../../../store/ui/question';
 import { formatVisit } from '../../../utils/format/dates';
 import { timelineOf, type KnownRequest } from '../../../utils/format/timeline';
@@ -32,6 +39,8 @@ import { OnlineButton } from '../../shared/page/OnlineButton';
 import { LoadingPage, Page } from '../../shared/page/Page';
 import { useAction } from '../../shared/page/useAction';
 import { DeliveryFacts, RequestHeader } from '../../shared/requests/requestCards';
+import { CallerActions, PlaceInLine } from '../callers/CallerActions';
+import { useClassName } from '../lists/ClassLine';
 import { CrewPicker } from './CrewPicker';
 import { DeliverDialog } from './DeliverDialog';
 import { NotReached } from './NotReached';
@@ -98,6 +107,8 @@ function Desk({
     reject: () => navigation.navigate('Reject', { id }),
     recall: () => navigation.navigate('Recall', { id }),
     postpone: () => navigation.navigate('Postpone', { id }),
+    correct: () => navigation.navigate('Correct', { id }),
+    urgent: () => navigation.navigate('Urgent', { id }),
     reassign: () => navigation.navigate('Move', { action: 'reassign', id }),
     close: () => navigation.navigate('Move', { action: 'close', id }),
   };
@@ -113,11 +124,13 @@ function Desk({
         onPress={steps[name]}
       />
     );
-  const moves = (['postpone', 'reassign', 'close'] as const).filter(step);
+  const moves = (['postpone', 'reassign', 'close', 'urgent'] as const).filter(step);
+  const hasNextStep = (['accept', 'dispatch', 'deliver', 'recall'] as const).some(step);
   // An admin's table has no keys, so neither has its panel.
   const isClerk = useKnownMe()?.role === 'staff';
   const takesKeys = useContext(IsBesideContext) && hasShortcuts && isClerk;
   const isFocused = useIsFocused();
+  useWatchRequest(request, isFocused && isWaiting(request));
   const isOffline = useIsOffline();
   useShortcuts(
     { a: step('accept'), r: step('reject'), p: step('postpone'), d: step('dispatch') || step('deliver') },
@@ -125,7 +138,11 @@ function Desk({
   );
   const isAssigned = request.driverId !== null && !draft.isUnsaved;
   const trouble = fleet && crewTrouble(fleet, request);
-  const canGo = !trouble || (trouble.deactivated.length === 0 && !trouble.isWrongSize);
+  const canGo = !trouble || (trouble.lent.length + trouble.deactivated.length === 0 && !trouble.isWrongSize);
+  const className = useClassName(request.class);
+  // They are an agent's main work. A clerk's is the next step, so there they wait beside the consumer.
+  const isAgent = useIsAgent();
+  const callerActions = <CallerActions request={request} />;
 
   return (
     <>
@@ -134,7 +151,7 @@ function Desk({
         stage={request.status}
         error={action.error ?? (draft.wasOvertaken ? text.pickOvertaken : undefined)}
         footer={
-          actions.length > 0 && (
+          hasNextStep && (
             <>
               <Wrap>
                 {button('reject', 'danger')}
@@ -153,8 +170,11 @@ function Desk({
         }
       >
         {route.params.after && <DealtWith id={route.params.after} />}
-        <RequestHeader request={request} />
+        <RequestHeader request={request}>
+          <PlaceInLine request={request} />
+        </RequestHeader>
         {moves.length > 0 && <Wrap>{moves.map((move) => button(move, 'secondary'))}</Wrap>}
+        {isAgent && callerActions}
         <NotReached request={request} />
         {actions.includes('dispatch') || draft.isOpen ? (
           <CrewPicker
@@ -190,7 +210,9 @@ function Desk({
           )
         )}
         <Card>
+          {className && <Fact name={text.class} value={className} />}
           <DeliveryFacts request={request} />
+          {button('correct', 'plain')}
           {request.addressSnapshot !== '' && <DeliveryMap lat={request.lat} lng={request.lng} />}
         </Card>
         <ChargeCard
@@ -199,6 +221,7 @@ function Desk({
           isSettled={request.status !== 'pending' || !mayRise(request)}
         />
         {consumer && <ConsumerCard consumer={consumer} id={request.consumerId} />}
+        {!isAgent && callerActions}
         <Timeline steps={timelineOf(strings, request)} />
         <TextsCard request={request} />
       </Page>

@@ -9,8 +9,8 @@ import type { Tone } from '../../../components/theme/theme';
 import { useResendText } from '../../../store/queries/requests';
 import type { KnownRequest } from '../../../utils/format/timeline';
 import { staffText } from '../../../utils/strings/staff';
-import { OnlineButton } from '../../shared/page/OnlineButton';
 import { useAction } from '../../shared/page/useAction';
+import { WriteButton } from '../../shared/page/WriteButton';
 
 const tones: Record<Message['status'], Tone> = { queued: 'waiting', sent: 'good', failed: 'bad', dropped: 'neutral' };
 
@@ -48,7 +48,7 @@ export function TextsCard({ request: { id, version, unreached, closedAt, message
       <Notice tone="info" message={done?.count === messages.length ? done.message : undefined} />
       <Notice message={action.error} />
       {(unreached || !closedAt) && (
-        <OnlineButton kind="secondary" label={text.resend} busy={action.isBusy} onPress={() => action.run(send)} />
+        <WriteButton kind="secondary" label={text.resend} busy={action.isBusy} onPress={() => action.run(send)} />
       )}
     </Card>
   );

@@ -6,6 +6,7 @@ import { Wrap } from '../../../components/layout/containers';
 import { useIsWide } from '../../../components/layout/SplitView';
 import { Text } from '../../../components/theme/Text';
 import { useKnownRequests, type useRequests } from '../../../store/queries/requests';
+import { useIsReadOnly } from '../../../store/queries/role';
 import { dropTicks, select, useSelection } from '../../../store/ui/selection';
 import type { KnownRequest } from '../../../utils/format/timeline';
 import { staffText } from '../../../utils/strings/staff';
@@ -15,10 +16,11 @@ import { OnlineButton } from '../../shared/page/OnlineButton';
 /** Select all takes this many, and the rest come up once those are moved. */
 const MOST_SELECTED = 1000;
 
-/** A table's ticks, and the bar of what can be done with them. With no actions, it has neither. */
+/** A table's ticks, and the bar of what can be done with them. With no actions, or for an auditor, it has neither. */
 export function useBulkSelection(list: ReturnType<typeof useRequests>, name: string, actions: BulkInput['action'][]) {
   const open = useOpen();
   const isWide = useIsWide();
+  const isReadOnly = useIsReadOnly();
   const known = useKnownRequests();
   const text = staffText.queue;
   const { ticked, dropped, isInForm } = useSelection();
@@ -34,7 +36,7 @@ export function useBulkSelection(list: ReturnType<typeof useRequests>, name: str
     const gone = useSelection.getState().ticked.filter(({ id, version }) => versions.get(id) !== version);
     if (gone.length > 0) dropTicks(gone);
   });
-  if (actions.length === 0) return {};
+  if (actions.length === 0 || isReadOnly) return {};
 
   const isAllTicked = ticked.length >= MOST_SELECTED || list.data?.every((id) => ids.has(id)) === true;
   return {

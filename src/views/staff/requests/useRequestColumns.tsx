@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
-import { formatMoney } from '../../../../domain/numbers';
 import type { CityInfo } from '../../../../domain/schemas/city';
 import { useStrings } from '../../../components/language/useStrings';
-import { Wrap } from '../../../components/layout/containers';
+import { Stack, Wrap } from '../../../components/layout/containers';
 import { RequestMarks, StatusChip, UnreachedChip } from '../../../components/records/statusChips';
 import { Marked, type Column } from '../../../components/table/Table';
+import { Text } from '../../../components/theme/Text';
 import { useCity } from '../../../store/queries/city';
 import { nameOf } from '../../../utils/format/consumers';
 import { formatDay, formatMoment } from '../../../utils/format/dates';
@@ -12,10 +12,16 @@ import { formatSize } from '../../../utils/format/sizes';
 import type { KnownRequest } from '../../../utils/format/timeline';
 import type { Strings } from '../../../utils/strings';
 import { staffText } from '../../../utils/strings/staff';
+import { usePrice } from '../../shared/requests/usePrice';
+import { ClassLine } from '../lists/ClassLine';
 import { AssignedCrew } from './AssignedCrew';
 
+function Price({ amount }: { amount: number }) {
+  return <Text variant="small">{usePrice()(amount)}</Text>;
+}
+
 /** Every column that a table of requests may have. It takes `number` and `status`, or else `markedNumber`. */
-function requestColumns(strings: Strings, { currency, unit }: CityInfo) {
+function requestColumns(strings: Strings, { unit }: CityInfo) {
   const titles = staffText.queue.columns;
   return {
     number: { title: titles.number, width: 80, cell: ({ requestNo }) => requestNo },
@@ -46,8 +52,11 @@ function requestColumns(strings: Strings, { currency, unit }: CityInfo) {
     consumer: {
       title: titles.consumer,
       width: 130,
-      cell: ({ consumer, unreached }) => (
-        <Marked text={consumer && nameOf(strings, consumer)}>{unreached && <UnreachedChip />}</Marked>
+      cell: ({ consumer, unreached, class: code }) => (
+        <Stack gap={0} style={{ maxWidth: '100%' }}>
+          <Marked text={consumer && nameOf(strings, consumer)}>{unreached && <UnreachedChip />}</Marked>
+          <ClassLine code={code} />
+        </Stack>
       ),
     },
     crew: { title: titles.crew, width: 150, cell: (request) => <AssignedCrew request={request} /> },
@@ -70,7 +79,7 @@ function requestColumns(strings: Strings, { currency, unit }: CityInfo) {
       width: 70,
       isOptional: true,
       isNumber: true,
-      cell: ({ totalCharge }) => formatMoney(currency, totalCharge),
+      cell: ({ totalCharge }) => <Price amount={totalCharge} />,
     },
   } satisfies Record<string, Column<KnownRequest>>;
 }
