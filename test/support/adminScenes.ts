@@ -23,3 +23,16 @@ export const holds =
 
 export const ward = (name) => zone(name, box(67.3, 25.1, 67.4, 25.2));
 export const wardZone = (name) => ({ name, shape: ward(name).geometry });
+
+/** Leaves NIPA no room on any day, and puts a new resident on its waiting list for each of these sizes. */
+export async function fillWaitlist(world, sizes) {
+  await (await world.admin()).ok('PATCH', '/hydrants/nipa', { dailyCapacity: 0 });
+  const waiters = [];
+  for (const tankerSize of sizes) {
+    const owner = await world.resident();
+    const { quoteId } = (await owner.quote({ tankerSize })).body;
+    await owner.ok('POST', '/waitlist', { quoteId, slot: 'morning' });
+    waiters.push(owner);
+  }
+  return waiters;
+}

@@ -1,8 +1,11 @@
 import type { AuditEntry } from '../../../domain/schemas/admin';
+import type { ConsumerClass } from '../../../domain/schemas/city';
 import type { Strings } from '../strings';
 import { admin } from '../strings/admin';
 import { audit } from '../strings/audit';
+import { keysText } from '../strings/keys';
 import { staffText } from '../strings/staff';
+import { describeRules } from './classes';
 import { formatDate } from './dates';
 
 /** `timeZone` as "Time zone". */
@@ -11,7 +14,30 @@ const inWords = (name: string): string => {
   return words.charAt(0).toUpperCase() + words.slice(1);
 };
 
-const dateFields = ['from', 'to', 'preferredDate'];
+const dateFields = ['from', 'to', 'preferredDate', 'until'];
+
+/** Staff do these only on a caller's word. */
+const callersActions = ['cancel', 'confirm', 'dispute', 'correct', 'reopen'];
+
+/** What it means that a field is empty, where that is not just "none". */
+const whenEmpty: Record<string, string> = {
+  anyway: audit.no,
+  urgent: audit.no,
+  hydrantId: admin.allHydrants,
+  until: admin.suspension.untilLifted,
+};
+
+/** The city's list, whose first is the default. */
+const describeClasses = (classes: ConsumerClass[]): string =>
+  classes
+    .map((one, index) => `${one.name} (${index === 0 ? `${audit.default}, ` : ''}${describeRules(one)})`)
+    .join(', ');
+
+/** An entry names a class by its code. */
+export const withClassNames = (entry: AuditEntry, classes: ConsumerClass[]): AuditEntry => ({
+  ...entry,
+  names: { ...Object.fromEntries(classes.map(({ code, name }) => [code, name])), ...entry.names },
+});
 
 /** The words for a field's values, where it holds codes or ids. */
 function wordsFor(strings: Strings, { kind, names }: AuditEntry, field: string): Record<string, string> | undefined {
@@ -20,7 +46,8 @@ function wordsFor(strings: Strings, { kind, names }: AuditEntry, field: string):
     slot: strings.slots,
     language: staffText.desk.languages,
     languages: staffText.desk.languages,
-    role: admin.staff.roles,
+    role: kind === 'key' ? keysText.roles : admin.staff.roles,
+    class: names,
     link: audit.links,
     hydrantId: names,
     zoneIds: names,
@@ -30,10 +57,8 @@ function wordsFor(strings: Strings, { kind, names }: AuditEntry, field: string):
 }
 
 function shown(strings: Strings, entry: AuditEntry, field: string, value: unknown): string {
-  if (value === null || value === undefined || value === '') {
-    if (field === 'anyway') return audit.no;
-    return field === 'hydrantId' ? admin.allHydrants : audit.nothing;
-  }
+  if (value === null || value === undefined || value === '') return whenEmpty[field] ?? audit.nothing;
+  if (field === 'classes') return describeClasses(value as ConsumerClass[]);
   if (typeof value === 'boolean') return value ? audit.yes : audit.no;
   if (Array.isArray(value)) return value.map((one) => shown(strings, entry, field, one)).join(', ') || audit.nothing;
   if (typeof value === 'object')
@@ -46,7 +71,8 @@ function shown(strings: Strings, entry: AuditEntry, field: string, value: unknow
 
 export function describeEntry({ action: recorded, kind, label, before }: AuditEntry): string {
   const action = recorded === 'refuse' && before?.link === 'verified' ? 'unlink' : recorded;
-  return `${audit.actions[action] ?? inWords(action)} ${audit.kinds[kind].word} ${label}`;
+  const deed = `${audit.actions[action] ?? inWords(action)} ${audit.kinds[kind].word} ${label}`;
+  return callersActions.includes(action) ? audit.forCaller(deed) : deed;
 }
 
 /** Each field that an entry speaks of. One that was added has no `before`, and one that was removed no `after`. */
@@ -59,12 +85,15 @@ export function fieldChanges(strings: Strings, entry: AuditEntry): { name: strin
   }));
 }
 
-/** An edit in a line. What was added or removed is too long for one. */
+/** An edit, a suspension or a move in a line. What was added or removed is too long for one. */
 export function summariseEdit(strings: Strings, entry: AuditEntry): string {
-  if (!entry.before || !entry.after) return '';
+  const isEdit = entry.before !== null && entry.after !== null;
+  if (!isEdit && entry.action !== 'suspend' && entry.action !== 'moveWaitlist') return '';
   return fieldChanges(strings, entry)
     .map(({ name, before, after }) =>
-      before === audit.nothing || before === audit.no ? `${name}: ${after}` : `${name}: ${before} → ${after}`,
+      !isEdit || before === audit.nothing || before === audit.no
+        ? `${name}: ${after}`
+        : `${name}: ${before} → ${after}`,
     )
     .join('; ');
 }

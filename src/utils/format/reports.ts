@@ -2,6 +2,7 @@ import { limits } from '../../../domain/limits';
 import type { ReportRow } from '../../../domain/schemas/report';
 import type { Strings } from '../strings';
 import { reports } from '../strings/reports';
+import { count } from '../strings/staff';
 import { addDays, formatDate, formatDay } from './dates';
 
 export interface Span {
@@ -36,6 +37,12 @@ export const formatSpan = (strings: Strings, { from, to }: Span): string =>
 
 /** Rounded down, so that 100% means every trip. */
 export const formatShare = (part: number, whole: number): string => `${Math.floor((100 * part) / whole)}%`;
+
+/** How long someone has waited, rounded down. */
+export function formatHours(hours: number): string {
+  if (hours === 0) return reports.underAnHour;
+  return hours < 48 ? count(hours, 'hour') : count(Math.floor(hours / 24), 'day');
+}
 
 /** Fewer than this may well be chance. */
 export const LEAST_OFTEN = 3;

@@ -1,9 +1,11 @@
 // The administrator's screens stay English, and are loaded only for an administrator, so they import this directly.
 import { groupThousands } from '../../../domain/numbers';
-import type { HydrantLoad, MobileHolders, StoredTariff } from '../../../domain/schemas/admin';
+import type { HydrantLoad, MobileHolders, StaffRole, StoredTariff } from '../../../domain/schemas/admin';
 import { count } from './staff';
 
 const anyOf = (words: string[]): string => words.join(', ').replace(/, (?!.*, )/, ' or ');
+
+const allOf = (words: string[]): string => words.join(', ').replace(/, (?!.*, )/, ' and ');
 
 const whose = ({ mobile, residents }: MobileHolders): string =>
   `${mobile} is the mobile of ${residents.map(({ name, number }) => `${name} (${number})`).join(' and ')}.`;
@@ -18,6 +20,8 @@ export const admin = {
   saved: 'Saved.',
   gone: 'This has been removed',
   needsHydrant: 'Add a hydrant first.',
+  notSet: 'Not set',
+  readOnly: { title: 'This is for administrators', body: 'An auditor can read everything, and change nothing.' },
 
   overview: {
     title: 'Overview',
@@ -88,6 +92,43 @@ export const admin = {
     },
     deleteLater: (number: string) => `It can be deleted once ${number} is closed.`,
   },
+  suspension: {
+    open: 'Suspend',
+    title: 'Suspend consumer',
+    reasonHint: 'They are texted this, and read it when they try to book.',
+    span: 'For how long',
+    untilLifted: 'Until it is lifted',
+    untilDay: 'Until a set day',
+    lastDay: 'Last day',
+    effects: 'They cannot book, and nobody can book for them. They can still complain.',
+    keepsRequest: (number: string) => `${number} stays open.`,
+    losesPlace: 'They lose their place on the waiting list for good.',
+    lift: 'Lift suspension',
+    lifting: {
+      title: 'Lift this suspension?',
+      body: (name: string) => `${name} can book again at once, and is texted so.`,
+      confirm: 'Lift it',
+    },
+    lifted: 'The suspension is lifted.',
+  },
+  waitlist: {
+    title: 'Waiting list',
+    waiting: (number: number) => `${groupThousands(number)} waiting`,
+    longest: (wait: string) => `longest ${wait}`,
+    onList: (number: number) => `${groupThousands(number)} on the waiting list`,
+    longestWait: 'Longest wait',
+    whileActive: 'Each is booked in turn as a place comes free, or as you raise the requests a day.',
+    whilePaused: 'None of them is booked while it is paused.',
+    move: 'Move the waiting list',
+    effects:
+      'Each keeps their price, and their turn by when they joined. Where the other hydrant has room they are booked at once, and texted.',
+    alreadyWaiting: (number: number, hydrant: string) =>
+      `${hydrant} is full too, with ${groupThousands(number)} waiting already.`,
+    moved: (number: number, hydrant: string) => `${groupThousands(number)} moved to ${hydrant}.`,
+    left: (number: number, hydrant: string) =>
+      `${groupThousands(number)} not moved, since ${hydrant} does not offer them their size.`,
+    nobody: 'Nobody is waiting at this hydrant now.',
+  },
   move: {
     to: 'To which hydrant',
     noOther: 'No other hydrant is taking bookings.',
@@ -123,7 +164,7 @@ export const admin = {
   },
   affected: {
     title: (number: number, isMore: boolean) => `${isMore ? 'Over ' : ''}${count(number, 'open request')} affected`,
-    body: 'They stay as they are until you move them.',
+    body: 'They stay as they are until they are moved.',
     none: 'No open request is affected.',
     move: 'Move or postpone them',
     late: (number: number, isMore: boolean) => `${isMore ? 'Over ' : ''}${count(number, 'late request')} still waiting`,
@@ -159,10 +200,18 @@ export const admin = {
     minKm: 'Km included',
     maxKm: 'Farthest km',
     withdraw: 'Withdraw this size from that day',
+    withdrawOwn: "Withdraw this class's own tariff from that day",
     withdrawn: 'Withdrawn',
+    allClasses: 'All classes',
+    exceptOwn: (names: string[]) =>
+      `Not ${anyOf(names)}, which ${names.length === 1 ? 'has its' : 'have their'} own for this size.`,
+    fallsBack: (name: string, terms: string) => `For ${name}, this size is then ${terms}.`,
+    free: 'A load that comes to 0 is free: nobody is told to pay or collect.',
     byBookingDay: 'A tariff applies by the day of booking, not of delivery. Booked requests keep their price.',
     replaces: 'This replaces the tariff of the same hydrant, size and day.',
     offer: (size: string, hydrant: string) => `${size} from ${hydrant}`,
+    forClass: (offer: string, name: string) => `${offer} for ${name}`,
+    replacesOwn: 'This replaces the tariff of the same hydrant, size, class and day.',
     terms: (base: string, minKm: number, perKm: string, maxKm: number) =>
       `${base} up to ${minKm} km, then ${perKm} a km up to ${maxKm} km`,
     notOffered: 'not offered',
@@ -172,8 +221,8 @@ export const admin = {
       `${hydrant} starts taking bookings with this tariff, but it has no ${anyOf(needs)} yet.`,
     now: {
       title: 'Change this at once?',
-      body: (offer: string, before: string, after: string) =>
-        `It holds for everyone who books ${offer}, from this moment.\n\nNow: ${before}.\nAfter: ${after}.\n\nTo give notice, go back and choose a later day.`,
+      body: (classes: string[] | undefined, offer: string, before: string, after: string) =>
+        `It holds for everyone ${classes ? `of ${allOf(classes)} ` : ''}who books ${offer}, from this moment.\n\nNow: ${before}.\nAfter: ${after}.\n\nTo give notice, go back and choose a later day.`,
       confirm: 'Change it now',
     },
     worked: 'What residents would pay',
@@ -191,7 +240,16 @@ export const admin = {
     mobile: 'Mobile',
     mobileHint: 'They sign in with it. It cannot also book tankers.',
     role: 'Role',
-    roles: { staff: 'Clerk', admin: 'Administrator' },
+    roles: { staff: 'Clerk', agent: 'Agent', auditor: 'Auditor', admin: 'Administrator' } satisfies Record<
+      StaffRole,
+      string
+    >,
+    rights: {
+      staff: "Runs one hydrant's queue, fleet and complaints.",
+      agent: 'Answers the helpline for the whole city, and sees no queue, fleet or report.',
+      auditor: 'Reads all that an administrator reads, and changes nothing. Signs in with a second factor.',
+      admin: 'Can do everything, at every hydrant. Signs in with a second factor.',
+    } satisfies Record<StaffRole, string>,
     statusHint: 'A change of mobile, role, hydrant or status signs them out.',
     reset: 'New second factor',
     resetTitle: 'Give them a new second factor?',
@@ -209,7 +267,7 @@ export const admin = {
       title: "This is a resident's mobile",
       body: (holders: MobileHolders, role: string) =>
         `${whose(holders)} Whoever holds it would sign in as ${role}, see other residents' details, and no longer book a tanker.`,
-      roles: { staff: 'a clerk', admin: 'an administrator' },
+      roles: { staff: 'a clerk', agent: 'an agent', auditor: 'an auditor', admin: 'an administrator' },
       confirm: 'Give it to staff',
     },
     ownMobile: {
@@ -223,8 +281,9 @@ export const admin = {
   },
   city: {
     title: 'City',
-    utility: "The utility's name (optional)",
-    helpline: 'Helpline (optional)',
+    utility: "The utility's name",
+    helpline: 'Helpline',
+    optional: (label: string) => `${label} (optional)`,
     languages: 'Languages for residents and drivers',
     currency: 'Currency',
     currencyHint: 'Keep to plain letters, or each text costs two or three.',

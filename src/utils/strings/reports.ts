@@ -32,7 +32,10 @@ export const reports = {
     cashDue: 'Cash due',
     booked: 'Booked',
     rejected: 'Rejected',
+    waiting: 'Waiting now',
+    longestWaitHours: 'Longest wait',
   },
+  underAnHour: 'under an hour',
   figure: (row: string, title: string, value: string) => `${row}, ${title}: ${value}`,
   doubts: { unproved: 'Often unproved', disputed: 'Often disputed' },
   notes:

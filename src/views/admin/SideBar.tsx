@@ -6,19 +6,22 @@ import { Dialog } from '../../components/layout/Dialog';
 import { SideLink, TitleBar, useIsWide } from '../../components/layout/SplitView';
 import { useCity } from '../../store/queries/city';
 import { useClaimCount } from '../../store/queries/consumers';
+import { useIsReadOnly } from '../../store/queries/role';
 import { admin } from '../../utils/strings/admin';
 import { staffText } from '../../utils/strings/staff';
 import { useOpen } from '../navigation/panels';
 import { createSplit } from '../navigation/SplitNavigator';
 import { SignOutButton } from '../shared/account/SignOutButton';
-import { sectionNames, sections, type Section } from './routes';
+import { isForAuditors, sectionNames, sections, type Section } from './routes';
 
 function Links({ current, onLeave }: { current: Section; onLeave?(): void }) {
   const open = useOpen();
   const claims = useClaimCount();
+  const isReadOnly = useIsReadOnly();
+  const offered = sectionNames.filter((name) => !isReadOnly || isForAuditors({ name }));
   return (
     <Stack gap={0} role="navigation">
-      {sectionNames.map((name) => (
+      {offered.map((name) => (
         <SideLink
           key={name}
           label={name === 'Claims' && claims ? staffText.claims.counted(claims) : sections[name].title}

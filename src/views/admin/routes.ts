@@ -1,10 +1,12 @@
 import type { IconName } from '../../components/graphics/Icon';
 import { admin } from '../../utils/strings/admin';
+import { classesText } from '../../utils/strings/classes';
+import { keysText } from '../../utils/strings/keys';
 import { zonesText } from '../../utils/strings/zones';
 import { audit } from '../../utils/strings/audit';
 import { imports } from '../../utils/strings/imports';
 import { reports } from '../../utils/strings/reports';
-import { callerPaths, type Paths, type StackParams } from '../navigation/routes';
+import { callerPaths, sharedPaths, type Paths, type StackParams } from '../navigation/routes';
 
 /** What the side bar lists. Every other screen is a panel, which opens beside one of these. */
 export const sections = {
@@ -12,25 +14,36 @@ export const sections = {
   AllRequests: {
     title: admin.requests.title,
     icon: 'list',
-    panels: ['Request', 'Reject', 'Recall', 'Postpone', 'Move'],
+    panels: ['Request', 'Reject', 'Recall', 'Postpone', 'Move', 'Urgent', 'Correct', 'NotReceived'],
   },
   AllComplaints: { title: admin.complaints.title, icon: 'complaint', panels: ['Complaint', 'ComplaintMove'] },
   AllReports: { title: reports.title, icon: 'chart', panels: ['Figure'] },
   Consumers: {
     title: admin.consumers.title,
     icon: 'phone',
-    panels: ['Consumer', 'ConsumerMobile', 'NewCaller', 'NewRequest', 'NewComplaint', 'Address'],
+    panels: [
+      'Consumer',
+      'ConsumerMobile',
+      'ConsumerClass',
+      'Suspend',
+      'NewCaller',
+      'NewRequest',
+      'NewComplaint',
+      'Address',
+    ],
   },
   Claims: { title: admin.consumers.claims, icon: 'check', panels: ['Claim'] },
   Hydrants: {
     title: admin.hydrants.title,
     icon: 'drop',
-    panels: ['Hydrant', 'HydrantFleet', 'FleetImport', 'Tanker', 'Driver'],
+    panels: ['Hydrant', 'WaitlistMove', 'HydrantFleet', 'FleetImport', 'Tanker', 'Driver'],
   },
   Closures: { title: admin.closures.title, icon: 'calendar', panels: ['Closure'] },
   Zones: { title: zonesText.title, icon: 'pin', panels: ['Zone', 'ZoneImport'] },
   Tariffs: { title: admin.tariffs.title, icon: 'money', panels: ['Tariff'] },
+  Classes: { title: classesText.title, icon: 'people', panels: ['Class'] },
   Staff: { title: admin.staff.title, icon: 'user', panels: ['StaffMember'] },
+  Keys: { title: keysText.title, icon: 'key', panels: ['Key'] },
   BillingRegister: { title: imports.register.title, icon: 'list', panels: [] },
   City: { title: admin.city.title, icon: 'home', panels: [] },
   Audit: { title: audit.title, icon: 'history', panels: ['AuditEntry'] },
@@ -39,23 +52,65 @@ export const sections = {
 export type Section = keyof typeof sections;
 export const sectionNames = Object.keys(sections) as Section[];
 
+/** The lists that an auditor reads. A screen that is named in neither of these is closed to them. */
+const auditorsLists: string[] = [
+  'Overview',
+  'AllRequests',
+  'AllComplaints',
+  'AllReports',
+  'Figure',
+  'Consumers',
+  'Claims',
+  'Hydrants',
+  'HydrantFleet',
+  'Closures',
+  'Zones',
+  'Tariffs',
+  'Classes',
+  'Staff',
+  'Keys',
+  'City',
+  'Audit',
+] satisfies (keyof StackParams)[];
+
+/** Each of these shows an auditor a record. With no id, it would add one. */
+const auditorsRecords: string[] = [
+  'Request',
+  'Complaint',
+  'Consumer',
+  'Claim',
+  'Hydrant',
+  'Closure',
+  'Zone',
+  'Tariff',
+  'Class',
+  'StaffMember',
+  'Key',
+  'AuditEntry',
+] satisfies (keyof StackParams)[];
+
+export const isForAuditors = ({ name, params }: { name: string; params?: { id?: string } }): boolean =>
+  auditorsLists.includes(name) || (auditorsRecords.includes(name) && params?.id !== undefined);
+
 export const adminPaths: Paths = {
   Overview: 'overview',
   AllRequests: 'requests',
-  Request: 'requests/:id',
+  ...sharedPaths,
   Reject: 'requests/:id/reject',
   Recall: 'requests/:id/recall',
-  Postpone: 'requests/:id/postpone',
+  Urgent: 'requests/:id/urgent',
   Move: 'move/:action',
   AllComplaints: 'complaints',
-  Complaint: 'complaints/:id',
   ComplaintMove: 'complaints/:id/:action',
   AllReports: 'reports',
   Figure: 'reports/:figure',
   ...callerPaths,
   ConsumerMobile: 'consumers/:id/mobile',
+  ConsumerClass: 'consumers/:id/class',
+  Suspend: 'consumers/:id/suspend',
   Hydrants: 'hydrants',
   Hydrant: 'hydrant',
+  WaitlistMove: 'move-waiting-list/:hydrantId',
   HydrantFleet: 'fleet',
   FleetImport: 'import-fleet',
   Tanker: { path: 'tanker', parse: { size: Number } },
@@ -67,8 +122,12 @@ export const adminPaths: Paths = {
   ZoneImport: 'import-zones',
   Tariffs: 'tariffs',
   Tariff: 'tariff',
+  Classes: 'classes',
+  Class: 'class',
   Staff: 'staff',
   StaffMember: 'member',
+  Keys: 'keys',
+  Key: 'key',
   BillingRegister: 'register',
   City: 'city',
   Audit: 'changes',

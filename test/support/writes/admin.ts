@@ -1,7 +1,8 @@
 // The writes to the city, the imports, and what a desk does to a consumer's record.
+import { expect } from 'vitest';
 import { MINUTE } from '../../../domain/time';
-import { asAdmin, holds, wardZone } from '../adminScenes';
-import { pins, tariff } from '../city';
+import { asAdmin, fillWaitlist, holds, wardZone } from '../adminScenes';
+import { classes, pins, tariff } from '../city';
 import { wrongCodes } from '../codes';
 
 const SOMEONE_ELSE = /Someone else/;
@@ -216,6 +217,76 @@ const city = [
   },
 ];
 
+const listsClasses = { city: (city) => (city.classes = classes) };
+const rationsShops = {
+  change: ({ other }) =>
+    other.ok('PATCH', '/city', {
+      classes: classes.map((one) => (one.code === 'shop' ? { ...one, daysBetween: 9 } : one)),
+    }),
+  told: SOMEONE_ELSE,
+};
+const billing = { name: 'Billing', role: 'agent' };
+
+const shares = [
+  {
+    route: 'PATCH /city',
+    name: 'with a new class',
+    world: listsClasses,
+    setUp: onPhone('class'),
+    fillIn: (app) =>
+      typeAll(app, [
+        ['Name', 'Mosque'],
+        ['Code', 'mosque'],
+      ]),
+    button: 'Save',
+    done: 'Add class',
+    colleague: {
+      change: rationsShops.change,
+      kept: async ({ other }) =>
+        expect((await other.get('/city')).classes.map(({ daysBetween }) => daysBetween)).toEqual([3, 9, 0, 0]),
+    },
+  },
+  {
+    route: 'PATCH /city',
+    name: 'with a new ration',
+    world: listsClasses,
+    setUp: onPhone('class?id=shop'),
+    fillIn: (app) => app.type('Days between loads', '5').then(() => opens('Save')(app)),
+    button: 'Change it now',
+    again: (app) => app.tap('Save'),
+    done: 'Add class',
+    colleague: rationsShops,
+  },
+  {
+    route: 'POST /waitlist/move',
+    setUp: asAdmin((world) => fillWaitlist(world, [1000]).then(() => ({ path: 'move-waiting-list/nipa' }))),
+    fillIn: (app) => app.choose('Sakhi Hassan'),
+    button: 'Move the waiting list',
+    done: 'Nobody is waiting at this hydrant now',
+    colleague: {
+      change: ({ other }) => other.ok('POST', '/waitlist/move', { fromHydrantId: 'nipa', hydrantId: 'hassan' }),
+      told: 'Nobody is waiting at this hydrant now',
+    },
+  },
+  {
+    route: 'POST /keys',
+    setUp: asAdmin('key'),
+    fillIn: (app) => app.type('Name', billing.name).then(() => app.choose(/^Agent/)),
+    button: 'Save',
+    done: 'the answer that held its token was lost',
+    colleague: { change: ({ other }) => other.ok('POST', '/keys', billing), told: /key has this name/i },
+  },
+  {
+    route: 'DELETE /keys/:id',
+    setUp: onAdded('/keys', billing, 'key'),
+    fillIn: opens('Remove key'),
+    button: 'Remove key',
+    again: waits,
+    done: REMOVED,
+    colleague: { change: ({ other, id }) => other.ok('DELETE', `/keys/${id}`), told: 'No keys' },
+  },
+];
+
 /** An admin on a consumer's record. `prepare` may change the consumer first. */
 const onConsumer = ({ screen = '', prepare } = {}) =>
   asAdmin(async (world, other) => {
@@ -227,6 +298,11 @@ const onConsumer = ({ screen = '', prepare } = {}) =>
 
 const renames = ({ other, owner }) => other.ok('PATCH', `/consumers/${owner.id}`, { name: 'Amina Shah' });
 const keepsRenaming = { change: renames, kept: holds('consumers', 'name', ['Amina Shah']) };
+
+const suspends =
+  (reason) =>
+  ({ other, owner }) =>
+    other.ok('POST', `/consumers/${owner.id}/suspend`, { reason });
 
 async function lockOut({ world, owner: { mobile } }) {
   await world.pass(5 * MINUTE);
@@ -272,6 +348,36 @@ const consumers = [
       change: ({ other, owner }) => other.ok('PATCH', `/consumers/${owner.id}`, { mobile: '0345 9998877' }),
       told: SOMEONE_ELSE,
     },
+  },
+  {
+    route: 'PATCH /consumers/:id',
+    name: 'to another class',
+    world: listsClasses,
+    setUp: onConsumer({ screen: '/class' }),
+    fillIn: (app) => app.choose(/^Hospital/),
+    button: 'Save',
+    done: 'Given by an administrator',
+    colleague: {
+      change: ({ other, owner }) => other.ok('PATCH', `/consumers/${owner.id}`, { class: 'shop' }),
+      told: SOMEONE_ELSE,
+    },
+  },
+  {
+    route: 'POST /consumers/:id/suspend',
+    setUp: onConsumer(),
+    fillIn: (app) => app.tap('Suspend').then(() => app.type('Reason', 'Sold the water')),
+    button: 'Suspend consumer',
+    done: 'Lift suspension',
+    colleague: { change: suspends('Unpaid bills'), told: SOMEONE_ELSE },
+  },
+  {
+    route: 'POST /consumers/:id/unsuspend',
+    setUp: onConsumer({ prepare: suspends('Sold the water') }),
+    fillIn: opens('Lift suspension'),
+    button: 'Lift it',
+    again: waits,
+    done: 'The suspension is lifted',
+    colleague: { change: suspends('Unpaid bills'), told: SOMEONE_ELSE },
   },
   {
     route: 'DELETE /consumers/:id',
@@ -363,4 +469,4 @@ const complaints = [
   },
 ];
 
-export const writes = [...city, ...consumers, ...complaints];
+export const writes = [...city, ...shares, ...consumers, ...complaints];

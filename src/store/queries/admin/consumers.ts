@@ -1,4 +1,4 @@
-import type { ConsumerRecord } from '../../../../domain/schemas/account';
+import type { ConsumerRecord, SuspensionInput } from '../../../../domain/schemas/account';
 import { api, pathTo } from '../../api/client';
 import { reload } from '../../cache/cache';
 import { writeRecord } from '../../cache/records';
@@ -11,6 +11,15 @@ export const useAccountAction = (id: string) =>
     writeRecord(client, path, api<ConsumerRecord>('POST', `${pathTo(path, id)}/${action}`, { idempotencyKey })),
   );
 
+function useSuspension<Body extends object>(action: 'suspend' | 'unsuspend', id: string) {
+  return useConsumerWrite((body: Body, { client }) =>
+    writeRecord(client, path, api<ConsumerRecord>('POST', `${pathTo(path, id)}/${action}`, { body })),
+  );
+}
+
+export const useSuspend = (id: string) => useSuspension<SuspensionInput>('suspend', id);
+export const useUnsuspend = (id: string) => useSuspension<{ version: number }>('unsuspend', id);
+
 /** Neither call answers with the whole record, so it is read again. */
 function useChange<Body extends object>(method: 'PATCH' | 'DELETE', id: string) {
   const queryKey = ['record', path, id];
@@ -21,4 +30,5 @@ function useChange<Body extends object>(method: 'PATCH' | 'DELETE', id: string) 
 }
 
 export const useChangeMobile = (id: string) => useChange<{ mobile: string; version?: number }>('PATCH', id);
+export const useGiveClass = (id: string) => useChange<{ class: string | null; version?: number }>('PATCH', id);
 export const useDeleteConsumer = (id: string) => useChange<{ version: number }>('DELETE', id);

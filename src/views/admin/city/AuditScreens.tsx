@@ -5,8 +5,10 @@ import { useStrings } from '../../../components/language/useStrings';
 import { Card, Fact } from '../../../components/layout/containers';
 import type { Column } from '../../../components/table/Table';
 import { useAudit, useAuditEntries, useAuditEntry } from '../../../store/queries/admin/audit';
-import { describeEntry, fieldChanges, summariseEdit } from '../../../utils/format/audit';
+import { useCity } from '../../../store/queries/city';
+import { describeEntry, fieldChanges, summariseEdit, withClassNames } from '../../../utils/format/audit';
 import { formatMoment } from '../../../utils/format/dates';
+import { admin } from '../../../utils/strings/admin';
 import { audit as text } from '../../../utils/strings/audit';
 import { useOpen } from '../../navigation/panels';
 import type { ScreenProps } from '../../navigation/routes';
@@ -25,6 +27,7 @@ export function AuditScreen({ navigation, route: { params } }: ScreenProps<'Audi
   const strings = useStrings();
   const open = useOpen();
   const search = useSearch();
+  const { classes } = useCity();
   const kind = kinds.find(({ value }) => value === params?.kind)?.value;
   const list = useAudit({ q: search.q, kind });
   const items = useAuditEntries(list.data ?? []);
@@ -32,7 +35,12 @@ export function AuditScreen({ navigation, route: { params } }: ScreenProps<'Audi
     { title: text.columns.what, width: 280, cell: describeEntry },
     { title: text.columns.when, width: 120, cell: ({ at }) => formatMoment(strings, at) },
     { title: text.columns.who, width: 140, cell: who },
-    { title: text.columns.change, width: 320, isOptional: true, cell: (entry) => summariseEdit(strings, entry) },
+    {
+      title: text.columns.change,
+      width: 320,
+      isOptional: true,
+      cell: (entry) => summariseEdit(strings, withClassNames(entry, classes)),
+    },
   ];
   return (
     <TablePage
@@ -66,6 +74,7 @@ export function AuditScreen({ navigation, route: { params } }: ScreenProps<'Audi
 
 export function AuditEntryScreen({ route: { params } }: ScreenProps<'AuditEntry'>) {
   const strings = useStrings();
+  const { classes } = useCity();
   const { loaded, entry } = useAuditEntry(params.id);
   if (entry === undefined) return <LoadingPage on={loaded} />;
   if (entry === null) {
@@ -75,17 +84,20 @@ export function AuditEntryScreen({ route: { params } }: ScreenProps<'AuditEntry'
       </Page>
     );
   }
+  const changes = fieldChanges(strings, withClassNames(entry, classes));
   return (
     <Page>
       <Card title={describeEntry(entry)}>
         <Fact name={text.columns.when} value={formatMoment(strings, entry.at)} />
         <Fact name={text.columns.who} value={who(entry)} />
+        {entry.by !== 'command' && <Fact name={text.role} value={admin.staff.roles[entry.by]} />}
       </Card>
       {(['before', 'after'] as const).map(
         (side) =>
-          entry[side] && (
+          entry[side] &&
+          changes.length > 0 && (
             <Card key={side} title={text[side]}>
-              {fieldChanges(strings, entry).map((change) => (
+              {changes.map((change) => (
                 <Fact key={change.name} name={change.name} value={change[side] ?? ''} />
               ))}
             </Card>

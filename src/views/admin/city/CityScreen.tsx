@@ -12,11 +12,13 @@ import { Pair, Stack } from '../../../components/layout/containers';
 import { Heading, Text } from '../../../components/theme/Text';
 import { useSaveDetails } from '../../../store/queries/admin/details';
 import { useCity } from '../../../store/queries/city';
+import { useIsReadOnly } from '../../../store/queries/role';
 import { admin } from '../../../utils/strings/admin';
 import { staffText } from '../../../utils/strings/staff';
 import { useSaveForm } from '../../shared/forms/useSaveForm';
 import { OnlineButton } from '../../shared/page/OnlineButton';
 import { Page } from '../../shared/page/Page';
+import { CityFacts } from './CityFacts';
 
 function valuesOf({ name, utility, helpline, languages, currency, timeZone, unit, bounds }: CityInfo) {
   const { south, west, north, east } = bounds;
@@ -35,7 +37,7 @@ function valuesOf({ name, utility, helpline, languages, currency, timeZone, unit
   };
 }
 
-export function CityScreen() {
+function CityForm() {
   const strings = useStrings();
   const text = admin.city;
   const city = useCity();
@@ -72,8 +74,14 @@ export function CityScreen() {
       }
     >
       <FormField control={control} name="name" rule={fields.name} label={admin.name} />
-      <FormField control={control} name="utility" rule={fields.utility} label={text.utility} />
-      <FormField control={control} name="helpline" rule={fields.helpline} label={text.helpline} inputMode="tel" />
+      <FormField control={control} name="utility" rule={fields.utility} label={text.optional(text.utility)} />
+      <FormField
+        control={control}
+        name="helpline"
+        rule={fields.helpline}
+        label={text.optional(text.helpline)}
+        inputMode="tel"
+      />
       <Pair>
         <FormField
           control={control}
@@ -132,4 +140,8 @@ export function CityScreen() {
       </Pair>
     </Page>
   );
+}
+
+export function CityScreen() {
+  return useIsReadOnly() ? <CityFacts /> : <CityForm />;
 }

@@ -1,5 +1,4 @@
 import { useEffect, useEffectEvent } from 'react';
-import { Button } from '../../../components/controls/Button';
 import { Notice } from '../../../components/feedback/Notice';
 import { Card } from '../../../components/layout/containers';
 import { Text } from '../../../components/theme/Text';
@@ -8,6 +7,7 @@ import { useListedRequests, useRequests, type RequestFilter } from '../../../sto
 import { addDays } from '../../../utils/format/dates';
 import { admin } from '../../../utils/strings/admin';
 import { useOpen } from '../../navigation/panels';
+import { WriteButton } from '../../shared/page/WriteButton';
 
 const text = admin.affected;
 const MOST_COUNTED = 1000;
@@ -44,7 +44,7 @@ function Group({
   return (
     <Card title={title}>
       <Text color="muted">{body}</Text>
-      <Button label={action} onPress={() => open('AllRequests', filter)} />
+      <WriteButton label={action} onPress={() => open('AllRequests', filter)} />
     </Card>
   );
 }

@@ -8,25 +8,24 @@ import { Controlled } from '../../../components/forms/Controlled';
 import { DatePicker } from '../../../components/forms/DatePicker';
 import { FormField } from '../../../components/forms/FormField';
 import { useStrings } from '../../../components/language/useStrings';
-import { Card, Fact } from '../../../components/layout/containers';
 import type { Column } from '../../../components/table/Table';
 import { Text } from '../../../components/theme/Text';
 import { useAddClosure, useClosures, useRemoveClosure } from '../../../store/queries/admin/closures';
 import { useHydrantName } from '../../../store/queries/admin/hydrants';
 import { useCity } from '../../../store/queries/city';
-import { ask } from '../../../store/ui/question';
 import { formatDate } from '../../../utils/format/dates';
 import { admin } from '../../../utils/strings/admin';
 import { useOpen } from '../../navigation/panels';
 import type { ScreenProps } from '../../navigation/routes';
-import { useLeaveGuard } from '../../shared/forms/useLeaveGuard';
 import { useSaveForm } from '../../shared/forms/useSaveForm';
 import { OnlineButton } from '../../shared/page/OnlineButton';
 import { Page } from '../../shared/page/Page';
-import { useAction } from '../../shared/page/useAction';
+import { WriteButton } from '../../shared/page/WriteButton';
 import { TablePage } from '../../staff/lists/TablePage';
+import { ColumnFacts } from '../shared/ColumnFacts';
 import { HydrantChoice, HydrantFilter } from '../shared/hydrantChoices';
 import { RecordPanel } from '../shared/RecordPanel';
+import { RemovablePage } from '../shared/RemovablePage';
 import { AffectedByClosure, ClosureWarning } from './AffectedRequests';
 
 const text = admin.closures;
@@ -59,7 +58,7 @@ export function ClosuresScreen({ navigation, route: { params } }: ScreenProps<'C
       onOpen={({ id }) => open('Closure', { id })}
       tools={
         <>
-          <OnlineButton icon="add" label={text.add} onPress={() => open('Closure', { hydrantId })} />
+          <WriteButton icon="add" label={text.add} onPress={() => open('Closure', { hydrantId })} />
           <HydrantFilter value={hydrantId} onChange={(id) => navigation.setParams({ hydrantId: id })} />
         </>
       }
@@ -111,32 +110,24 @@ function ClosureForm({
   );
 }
 
-function SavedClosure({
-  navigation,
-  closure,
-  isEarlierTry,
-}: ScreenProps<'Closure'> & { closure: Closure; isEarlierTry: boolean }) {
-  const action = useAction();
-  const remove = useRemoveClosure();
-  const leave = useLeaveGuard(undefined);
-  const [, ...facts] = useFacts();
+function ClosureFacts({ closure }: { closure: Closure }) {
+  const [, ...columns] = useFacts();
   const { hydrantId, from, to, notice } = closure;
-  const onConfirm = () => action.run(() => remove(closure).then(() => leave(navigation.goBack)));
-  const confirm = (): void =>
-    ask({ title: text.removeTitle, body: notice, confirm: text.remove, isDestructive: true, onConfirm });
   return (
-    <Page
-      error={action.error}
-      footer={<OnlineButton kind="danger" label={text.remove} busy={action.isBusy} onPress={confirm} />}
-    >
-      <Notice tone="waiting" message={isEarlierTry ? text.savedEarlier : undefined} />
-      <Card title={notice}>
-        {facts.map(({ title, cell }) => (
-          <Fact key={title} name={title} value={String(cell(closure))} />
-        ))}
-      </Card>
+    <>
+      <ColumnFacts title={notice} columns={columns} item={closure} />
       <AffectedByClosure hydrantId={hydrantId ?? undefined} from={from} to={to} />
-    </Page>
+    </>
+  );
+}
+
+function SavedClosure({ closure, isEarlierTry }: { closure: Closure; isEarlierTry: boolean }) {
+  const remove = useRemoveClosure();
+  return (
+    <RemovablePage removal={{ text, body: closure.notice, remove: () => remove(closure) }}>
+      <Notice tone="waiting" message={isEarlierTry ? text.savedEarlier : undefined} />
+      <ClosureFacts closure={closure} />
+    </RemovablePage>
   );
 }
 
@@ -148,10 +139,10 @@ export function ClosureScreen(props: ScreenProps<'Closure'>) {
     props.navigation.setParams({ id });
   }
   return (
-    <RecordPanel list={useClosures()} id={props.route.params?.id}>
+    <RecordPanel list={useClosures()} id={props.route.params?.id} facts={(saved) => <ClosureFacts closure={saved} />}>
       {(saved) =>
         saved ? (
-          <SavedClosure {...props} closure={saved} isEarlierTry={isEarlierTry} />
+          <SavedClosure closure={saved} isEarlierTry={isEarlierTry} />
         ) : (
           <ClosureForm {...props} onSavedEarlier={showEarlierTry} />
         )

@@ -3,27 +3,25 @@ import { coordinatesIn } from '../../../../domain/coordinates';
 import { fields } from '../../../../domain/fields';
 import type { Hydrant } from '../../../../domain/schemas/admin';
 import type { Point } from '../../../../domain/schemas/common';
-import { Button } from '../../../components/controls/Button';
 import { Check } from '../../../components/controls/Check';
 import { Choices } from '../../../components/controls/Choices';
 import { Controlled } from '../../../components/forms/Controlled';
 import { FormField } from '../../../components/forms/FormField';
 import { FieldNote, TextField } from '../../../components/forms/TextField';
 import { useStrings } from '../../../components/language/useStrings';
-import { Stack, Wrap } from '../../../components/layout/containers';
+import { Stack } from '../../../components/layout/containers';
 import { PinMap } from '../../../components/map/PinMap';
 import { Text } from '../../../components/theme/Text';
 import { useHydrants, useSaveHydrant } from '../../../store/queries/admin/hydrants';
 import { useZones } from '../../../store/queries/admin/zones';
 import { admin } from '../../../utils/strings/admin';
-import { useOpen } from '../../navigation/panels';
 import type { ScreenProps } from '../../navigation/routes';
 import { useSaveForm } from '../../shared/forms/useSaveForm';
 import { OnlineButton } from '../../shared/page/OnlineButton';
 import { Page } from '../../shared/page/Page';
 import { RecordPanel } from '../shared/RecordPanel';
 import { useCityLayers } from '../shared/useCityLayers';
-import { AffectedByPause } from './AffectedRequests';
+import { HydrantFacts, HydrantLinks } from './HydrantFacts';
 
 /** A city of wards gets a field to narrow them. */
 const MOST_ZONES_SHOWN = 8;
@@ -109,7 +107,6 @@ function valuesOf(saved: Hydrant | undefined) {
 function HydrantForm({ navigation, saved }: ScreenProps<'Hydrant'> & { saved?: Hydrant }) {
   const strings = useStrings();
   const text = admin.hydrants;
-  const open = useOpen();
   const write = useSaveHydrant(saved);
   const show = (id: string): void => navigation.setParams({ id });
   const form = useSaveForm(valuesOf(saved), { version: saved?.version, onSavedEarlier: show });
@@ -144,30 +141,7 @@ function HydrantForm({ navigation, saved }: ScreenProps<'Hydrant'> & { saved?: H
         />
       }
     >
-      {saved && !saved.active && <AffectedByPause hydrantId={saved.id} />}
-      {saved && (
-        <Wrap>
-          <Button
-            grow
-            kind="secondary"
-            icon="truck"
-            label={text.fleet}
-            onPress={() => navigation.navigate('HydrantFleet', { hydrantId: saved.id })}
-          />
-          <Button
-            grow
-            kind="secondary"
-            label={admin.tariffs.title}
-            onPress={() => open('Tariffs', { hydrantId: saved.id })}
-          />
-          <Button
-            grow
-            kind="secondary"
-            label={admin.closures.title}
-            onPress={() => open('Closures', { hydrantId: saved.id })}
-          />
-        </Wrap>
-      )}
+      {saved && <HydrantLinks hydrant={saved} />}
       <FormField control={control} name="name" rule={fields.name} label={admin.name} />
       {!saved && (
         <FormField
@@ -211,7 +185,7 @@ function HydrantForm({ navigation, saved }: ScreenProps<'Hydrant'> & { saved?: H
 
 export function HydrantScreen(props: ScreenProps<'Hydrant'>) {
   return (
-    <RecordPanel list={useHydrants()} id={props.route.params?.id}>
+    <RecordPanel list={useHydrants()} id={props.route.params?.id} facts={(saved) => <HydrantFacts hydrant={saved} />}>
       {(saved) => <HydrantForm {...props} saved={saved} />}
     </RecordPanel>
   );

@@ -1,21 +1,21 @@
 import { groupThousands } from '../../../../domain/numbers';
 import type { Hydrant, HydrantLoad } from '../../../../domain/schemas/admin';
-import { Button } from '../../../components/controls/Button';
 import { FigureLink } from '../../../components/controls/FigureLink';
 import { Chip } from '../../../components/feedback/Chip';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { Gauge } from '../../../components/graphics/Gauge';
-import { Wrap } from '../../../components/layout/containers';
+import { Stack, Wrap } from '../../../components/layout/containers';
 import type { Column } from '../../../components/table/Table';
+import { Text } from '../../../components/theme/Text';
 import { useHydrants, useOverview } from '../../../store/queries/admin/hydrants';
 import { useAllTariffs } from '../../../store/queries/admin/tariffs';
 import { useZones } from '../../../store/queries/admin/zones';
 import { useCity } from '../../../store/queries/city';
-import { periodsUpTo } from '../../../utils/format/reports';
+import { formatHours, periodsUpTo } from '../../../utils/format/reports';
 import { admin } from '../../../utils/strings/admin';
 import { zonesText } from '../../../utils/strings/zones';
 import { useOpen } from '../../navigation/panels';
-import { OnlineButton } from '../../shared/page/OnlineButton';
+import { WriteButton } from '../../shared/page/WriteButton';
 import { TablePage } from '../../staff/lists/TablePage';
 import { StillToSetUp } from './StillToSetUp';
 
@@ -33,7 +33,7 @@ function NoHydrants() {
   const open = useOpen();
   return (
     <EmptyState picture="drop" title={admin.overview.none} body={admin.overview.noneBody}>
-      <Button kind="secondary" label={zonesText.draw} onPress={() => open('Zone')} />
+      <WriteButton kind="secondary" label={zonesText.draw} onPress={() => open('Zone')} />
     </EmptyState>
   );
 }
@@ -47,6 +47,19 @@ export function OverviewScreen() {
   const trouble = (count: number, words: (count: number) => string, onPress: () => void) => (
     <FigureLink value={words(count)} isBad={count > 0} onPress={count > 0 ? onPress : undefined} />
   );
+  const hasWaitlist = list.data?.some(({ waiting }) => waiting > 0);
+  const waitlist: Column<HydrantLoad> = {
+    title: admin.waitlist.title,
+    width: 140,
+    cell: ({ id, waiting, longestWaitHours }) => (
+      <Stack gap={0}>
+        {trouble(waiting, admin.waitlist.waiting, () => open('Hydrant', { id }))}
+        {longestWaitHours !== null && (
+          <Text variant="small">{admin.waitlist.longest(formatHours(longestWaitHours))}</Text>
+        )}
+      </Stack>
+    ),
+  };
   const columns: Column<HydrantLoad>[] = [
     { title: admin.hydrant, width: 110, cell: ({ id, name }) => link(name, () => open('Hydrant', { id })) },
     { title: admin.status, width: 110, cell: (load) => <HydrantState {...load} /> },
@@ -71,6 +84,7 @@ export function OverviewScreen() {
         </Wrap>
       ),
     },
+    ...(hasWaitlist ? [waitlist] : []),
     {
       title: text.complaints,
       width: 190,
@@ -87,6 +101,7 @@ export function OverviewScreen() {
     {
       title: text.lastWeek,
       width: 110,
+      isOptional: hasWaitlist,
       cell: ({ id, name, disputes }) =>
         trouble(disputes, text.disputes, () =>
           open('Figure', { figure: 'disputed', hydrantId: id, name, ...periodsUpTo(today).week }),
@@ -97,27 +112,30 @@ export function OverviewScreen() {
   return <TablePage list={list} items={list.data} columns={columns} header={header} empty={<NoHydrants />} />;
 }
 
-export function HydrantsScreen() {
+export function useHydrantColumns(): Column<Hydrant>[] {
   const text = admin.hydrants;
-  const open = useOpen();
-  const list = useHydrants();
   const zones = useZones().data ?? [];
   const zoneNames = ({ zoneIds }: Hydrant): string =>
     zones.flatMap(({ id, name }) => (zoneIds.includes(id) ? name : [])).join(', ');
-  const columns: Column<Hydrant>[] = [
+  return [
     { title: admin.name, width: 140, cell: ({ name }) => name },
     { title: admin.status, width: 130, cell: (hydrant) => <HydrantState {...hydrant} /> },
     { title: text.zones, width: 200, cell: zoneNames },
     { title: text.code, width: 110, isOptional: true, cell: ({ code }) => code },
     { title: text.capacity, width: 110, isNumber: true, cell: ({ dailyCapacity }) => groupThousands(dailyCapacity) },
   ];
+}
+
+export function HydrantsScreen() {
+  const open = useOpen();
+  const list = useHydrants();
   return (
     <TablePage
       list={list}
       items={list.data}
-      columns={columns}
+      columns={useHydrantColumns()}
       onOpen={({ id }) => open('Hydrant', { id })}
-      tools={<OnlineButton icon="add" label={text.add} onPress={() => open('Hydrant')} />}
+      tools={<WriteButton icon="add" label={admin.hydrants.add} onPress={() => open('Hydrant')} />}
       empty={<NoHydrants />}
     />
   );

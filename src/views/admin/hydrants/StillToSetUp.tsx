@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { HydrantLoad } from '../../../../domain/schemas/admin';
-import { Button } from '../../../components/controls/Button';
 import { Card, Wrap } from '../../../components/layout/containers';
 import { Text } from '../../../components/theme/Text';
 import { metrics } from '../../../components/theme/theme';
 import { useCity } from '../../../store/queries/city';
 import { admin } from '../../../utils/strings/admin';
 import { useOpen } from '../../navigation/panels';
+import { WriteButton } from '../../shared/page/WriteButton';
 
 const text = admin.overview.missing;
 const screenFor = { tariff: 'Tariff', clerk: 'StaffMember', tanker: 'HydrantFleet' } as const;
@@ -33,7 +33,7 @@ export function StillToSetUp({ hydrants }: { hydrants: HydrantLoad[] }) {
         {unready.map(({ id, name, missing }) => (
           <Gap key={id} words={text.atHydrant(name, missing)}>
             {missing.map((need) => (
-              <Button
+              <WriteButton
                 key={need}
                 kind="plain"
                 label={text.add[need]}
@@ -44,7 +44,7 @@ export function StillToSetUp({ hydrants }: { hydrants: HydrantLoad[] }) {
         ))}
         {!helpline && (
           <Gap words={text.helpline}>
-            <Button kind="plain" label={text.addHelpline} onPress={() => open('City')} />
+            <WriteButton kind="plain" label={text.addHelpline} onPress={() => open('City')} />
           </Gap>
         )}
         {!tripLinks && <Gap words={text.publicUrl} />}

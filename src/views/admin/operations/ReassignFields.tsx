@@ -1,6 +1,7 @@
 import { distance } from '@turf/distance';
 import { useWatch } from 'react-hook-form';
 import { limits } from '../../../../domain/limits';
+import { tariffsInForce } from '../../../../domain/price';
 import type { Hydrant } from '../../../../domain/schemas/admin';
 import { Check } from '../../../components/controls/Check';
 import { Notice } from '../../../components/feedback/Notice';
@@ -8,6 +9,7 @@ import { Controlled } from '../../../components/forms/Controlled';
 import { useHydrants } from '../../../store/queries/admin/hydrants';
 import { useStaff } from '../../../store/queries/admin/staff';
 import { useAllTariffs } from '../../../store/queries/admin/tariffs';
+import { useCity } from '../../../store/queries/city';
 import { useFleet } from '../../../store/queries/fleet';
 import type { KnownRequest } from '../../../utils/format/timeline';
 import { admin } from '../../../utils/strings/admin';
@@ -20,17 +22,18 @@ import { HydrantChoice } from '../shared/hydrantChoices';
 function Shortfalls({ hydrant, requests }: { hydrant: Hydrant; requests: KnownRequest[] }) {
   const text = staffText.move.lacks;
   const sizeOf = useSize();
+  const { today } = useCity();
   const staff = useStaff().data;
   const tankers = useFleet(hydrant.id).data?.tankers;
-  const tariffs = useAllTariffs().data?.filter((one) => one.hydrantId === hydrant.id && one.state === 'in_force');
+  const tariffs = useAllTariffs().data?.filter((one) => one.hydrantId === hydrant.id) ?? [];
 
   const hasNoClerk = staff?.every(({ hydrantId, active }) => hydrantId !== hydrant.id || !active);
   const sizesLacking = [...new Set(requests.map(({ tankerSize }) => tankerSize))].filter((wanted) =>
     tankers?.every(({ size, active }) => size !== wanted || !active),
   );
-  const tooFar = requests.filter(({ lat, lng, tankerSize }) => {
+  const tooFar = requests.filter(({ lat, lng, tankerSize, class: code }) => {
     const km = distance([hydrant.lng, hydrant.lat], [lng, lat]) * limits.detourFactor;
-    return tariffs?.some((tariff) => tariff.tankerSize === tankerSize && km > tariff.maxKm);
+    return tariffsInForce(tariffs, today, code).some((tariff) => tariff.tankerSize === tankerSize && km > tariff.maxKm);
   });
   const warnings = [
     hasNoClerk && text.clerk(hydrant.name),

@@ -5,7 +5,12 @@ import { Notice } from '../../../components/feedback/Notice';
 import { useStrings } from '../../../components/language/useStrings';
 import { Card, Fact } from '../../../components/layout/containers';
 import { Text } from '../../../components/theme/Text';
-import { useAccountAction, useChangeMobile, useDeleteConsumer } from '../../../store/queries/admin/consumers';
+import {
+  useAccountAction,
+  useChangeMobile,
+  useDeleteConsumer,
+  useUnsuspend,
+} from '../../../store/queries/admin/consumers';
 import { readMobileHolders } from '../../../store/queries/admin/staff';
 import { useJudgeClaim } from '../../../store/queries/consumers';
 import { ask } from '../../../store/ui/question';
@@ -22,15 +27,17 @@ import { ConsumerScreen } from '../../staff/callers/ConsumerScreen';
 import { FindScreen } from '../../staff/callers/FindScreen';
 import { WithConsumer } from '../../staff/callers/WithConsumer';
 import { submitAsking, type Consequence } from '../shared/submitAsking';
+import { ClassCard } from './ConsumerClass';
 
 const text = admin.consumers;
 
 function Account({ consumer }: { consumer: ConsumerRecord }) {
-  const { id, version, name, mobile, link, existingConsumerNo, isLocked, openRequest } = consumer;
+  const { id, version, name, mobile, link, existingConsumerNo, isLocked, openRequest, suspension } = consumer;
   const navigation = useNavigation();
   const send = useAccountAction(id);
   const judge = useJudgeClaim();
   const remove = useDeleteConsumer(id);
+  const unsuspend = useUnsuspend(id);
   const action = useAction(version);
   const [tried, setTried] = useState<string>();
   // The record says that a lock is lifted, even where the answer was lost.
@@ -51,6 +58,12 @@ function Account({ consumer }: { consumer: ConsumerRecord }) {
       isDestructive: true,
       onConfirm: () => run('unlink', () => judge({ id, version, approve: false })),
     });
+  const liftSuspension = (): void =>
+    ask({
+      ...admin.suspension.lifting,
+      body: admin.suspension.lifting.body(name),
+      onConfirm: () => run('unsuspend', () => unsuspend({ version })),
+    });
   const erase = (): void =>
     ask({
       ...text.deletion,
@@ -69,6 +82,23 @@ function Account({ consumer }: { consumer: ConsumerRecord }) {
         </>
       ) : (
         isLifted && <Notice tone="good" message={text.unlocked} />
+      )}
+      {suspension ? (
+        <OnlineButton
+          kind="secondary"
+          label={admin.suspension.lift}
+          busy={action.running === 'unsuspend'}
+          onPress={liftSuspension}
+        />
+      ) : (
+        <>
+          {tried === 'unsuspend' && <Notice tone="good" message={admin.suspension.lifted} />}
+          <OnlineButton
+            kind="secondary"
+            label={admin.suspension.open}
+            onPress={() => navigation.navigate('Suspend', { id })}
+          />
+        </>
       )}
       <OnlineButton
         kind="secondary"
@@ -98,6 +128,15 @@ function Account({ consumer }: { consumer: ConsumerRecord }) {
         </Text>
       )}
     </Card>
+  );
+}
+
+function AdminCards({ consumer }: { consumer: ConsumerRecord }) {
+  return (
+    <>
+      <ClassCard consumer={consumer} />
+      <Account consumer={consumer} />
+    </>
   );
 }
 
@@ -150,7 +189,7 @@ export function AllClaimsScreen(props: ScreenProps<'Claims'>) {
 }
 
 export function ConsumerAccountScreen(props: ScreenProps<'Consumer'>) {
-  return <ConsumerScreen {...props} Account={Account} />;
+  return <ConsumerScreen {...props} Account={AdminCards} />;
 }
 
 export function ConsumerMobileScreen({ route }: ScreenProps<'ConsumerMobile'>) {

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import type { StaffMember, StaffPatch } from '../../../../domain/schemas/admin';
+import type { StaffMember, StaffPatch, StaffRole } from '../../../../domain/schemas/admin';
 import { Choices } from '../../../components/controls/Choices';
 import { Chip } from '../../../components/feedback/Chip';
 import { EmptyState } from '../../../components/feedback/EmptyState';
@@ -20,8 +20,10 @@ import { MobileField, NameField } from '../../shared/forms/personFields';
 import { useSaveForm } from '../../shared/forms/useSaveForm';
 import { OnlineButton } from '../../shared/page/OnlineButton';
 import { Page } from '../../shared/page/Page';
+import { WriteButton } from '../../shared/page/WriteButton';
 import { ActiveField } from '../../staff/forms/ActiveField';
 import { TablePage } from '../../staff/lists/TablePage';
+import { ColumnFacts } from '../shared/ColumnFacts';
 import { HydrantChoice } from '../shared/hydrantChoices';
 import { RecordPanel } from '../shared/RecordPanel';
 import { submitAsking } from '../shared/submitAsking';
@@ -29,13 +31,12 @@ import { NewFactor } from './NewFactor';
 import { useMobileConsequence } from './useMobileConsequence';
 
 const text = admin.staff;
-const roles = (['staff', 'admin'] as const).map((value) => ({ value, label: text.roles[value] }));
+const roles = (Object.keys(text.roles) as StaffRole[]).map((value) => ({ value, label: text.roles[value] }));
+const hasFactor = (member?: { role?: StaffRole }): boolean => member?.role === 'admin' || member?.role === 'auditor';
 
-export function StaffScreen() {
+function useColumns(): Column<StaffMember>[] {
   const nameOf = useHydrantName();
-  const open = useOpen();
-  const list = useStaff();
-  const columns: Column<StaffMember>[] = [
+  return [
     { title: admin.name, width: 160, cell: ({ name }) => name },
     { title: text.role, width: 100, cell: ({ role }) => text.roles[role] },
     {
@@ -52,13 +53,18 @@ export function StaffScreen() {
       ),
     },
   ];
+}
+
+export function StaffScreen() {
+  const open = useOpen();
+  const list = useStaff();
   return (
     <TablePage
       list={list}
       items={list.data && [...list.data].sort((a, b) => Number(b.active) - Number(a.active))}
-      columns={columns}
+      columns={useColumns()}
       onOpen={({ id }) => open('StaffMember', { id })}
-      tools={<OnlineButton icon="add" label={text.add} onPress={() => open('StaffMember')} />}
+      tools={<WriteButton icon="add" label={text.add} onPress={() => open('StaffMember')} />}
       empty={<EmptyState picture="user" title={text.title} />}
     />
   );
@@ -80,13 +86,14 @@ function StaffForm({
   const show = (id: string): void => navigation.setParams({ id });
   const form = useSaveForm(valuesOf(saved ?? route.params), { version: saved?.version, onSavedEarlier: show });
   const { control } = form;
-  const isClerk = useWatch({ control, name: 'role' }) === 'staff';
+  const role = useWatch({ control, name: 'role' });
+  const isClerk = role === 'staff';
 
   // Only the first answer holds a new second factor. This is the version from which such a call went unanswered.
   const [unansweredAt, setUnansweredAt] = useState<number>();
-  const isFactorLost = saved?.role === 'admin' && unansweredAt !== undefined && saved.version > unansweredAt;
+  const isFactorLost = saved && hasFactor(saved) && unansweredAt !== undefined && saved.version > unansweredAt;
   function send(patch: StaffPatch): Promise<StaffMember> {
-    const bringsFactor = patch.resetTotp ?? (patch.role === 'admin' && saved?.role !== 'admin');
+    const bringsFactor = patch.resetTotp ?? (hasFactor(patch) && !hasFactor(saved));
     return write(patch).catch((error: ApiError) => {
       if (bringsFactor && isTransient(error)) setUnansweredAt((first) => first ?? saved?.version ?? 0);
       throw error;
@@ -94,7 +101,7 @@ function StaffForm({
   }
   function onSaved(member: StaffMember): void {
     if (member.totpUri) return onFactor(member);
-    if (member.role !== 'admin' || unansweredAt === undefined) return navigation.goBack();
+    if (!hasFactor(member) || unansweredAt === undefined) return navigation.goBack();
     form.reset(valuesOf(member));
     show(member.id);
   }
@@ -123,7 +130,7 @@ function StaffForm({
       <NameField control={control} name="name" label={admin.name} />
       <MobileField control={control} name="mobile" label={text.mobile} hint={text.mobileHint} />
       <Controlled control={control} name="role">
-        {(field) => <Choices {...field} label={text.role} options={roles} />}
+        {(field) => <Choices {...field} label={text.role} options={roles} hint={text.rights[role]} />}
       </Controlled>
       {isClerk && (
         <Controlled control={control} name="hydrantId" required={admin.chooseHydrant}>
@@ -132,7 +139,7 @@ function StaffForm({
       )}
       {saved && <ActiveField control={control} name="active" hint={text.statusHint} />}
       <Notice isWarning message={isFactorLost ? text.factorLost(saved.name) : undefined} />
-      {saved?.role === 'admin' && (
+      {hasFactor(saved) && (
         <OnlineButton kind="secondary" label={text.reset} busy={form.running === 'reset'} onPress={reset} />
       )}
     </Page>
@@ -141,10 +148,15 @@ function StaffForm({
 
 export function StaffMemberScreen(props: ScreenProps<'StaffMember'>) {
   const list = useStaff();
+  const columns = useColumns();
   const [withFactor, setWithFactor] = useState<StaffMember>();
   if (withFactor) return <NewFactor {...withFactor} onDone={props.navigation.goBack} />;
   return (
-    <RecordPanel list={list} id={props.route.params?.id}>
+    <RecordPanel
+      list={list}
+      id={props.route.params?.id}
+      facts={(saved) => <ColumnFacts columns={columns} item={saved} />}
+    >
       {(saved) => <StaffForm {...props} saved={saved} onFactor={setWithFactor} />}
     </RecordPanel>
   );

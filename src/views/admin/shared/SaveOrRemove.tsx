@@ -5,31 +5,34 @@ import { ask } from '../../../store/ui/question';
 import type { useSaveForm } from '../../shared/forms/useSaveForm';
 import { OnlineButton } from '../../shared/page/OnlineButton';
 
-interface SaveOrRemoveProps {
-  form: Pick<ReturnType<typeof useSaveForm>, 'run' | 'running' | 'leave'>;
-  onSave(): unknown;
-  /** Where the record can be removed: the words that ask, and the call. */
-  removal?: { text: { remove: string; removeTitle: string }; body: string; remove(): Promise<unknown> };
+type Form = Pick<ReturnType<typeof useSaveForm>, 'run' | 'running' | 'leave'>;
+
+/** The words that ask whether to remove a record, and the call. */
+export interface Removal {
+  text: { remove: string; removeTitle: string };
+  body: string;
+  remove(): Promise<unknown>;
+}
+
+export function RemoveButton({ form, removal: { text, body, remove } }: { form: Form; removal: Removal }) {
+  const navigation = useNavigation();
+  const onConfirm = () => form.run(() => remove().then(() => form.leave(navigation.goBack)), 'remove');
+  return (
+    <OnlineButton
+      kind="danger"
+      label={text.remove}
+      busy={form.running === 'remove'}
+      onPress={() => ask({ title: text.removeTitle, body, confirm: text.remove, isDestructive: true, onConfirm })}
+    />
+  );
 }
 
 /** The foot of a form whose save runs under the name `save`. */
-export function SaveOrRemove({ form, onSave, removal }: SaveOrRemoveProps) {
+export function SaveOrRemove({ form, onSave, removal }: { form: Form; onSave(): unknown; removal?: Removal }) {
   const strings = useStrings();
-  const navigation = useNavigation();
-  function confirm({ text, body, remove }: NonNullable<typeof removal>): void {
-    const onConfirm = () => form.run(() => remove().then(() => form.leave(navigation.goBack)), 'remove');
-    ask({ title: text.removeTitle, body, confirm: text.remove, isDestructive: true, onConfirm });
-  }
   return (
     <Wrap>
-      {removal && (
-        <OnlineButton
-          kind="danger"
-          label={removal.text.remove}
-          busy={form.running === 'remove'}
-          onPress={() => confirm(removal)}
-        />
-      )}
+      {removal && <RemoveButton form={form} removal={removal} />}
       <OnlineButton grow label={strings.save} busy={form.running === 'save'} onPress={onSave} />
     </Wrap>
   );

@@ -14,6 +14,7 @@ import { Page } from '../../shared/page/Page';
 import { RecordPanel } from '../shared/RecordPanel';
 import { SaveOrRemove } from '../shared/SaveOrRemove';
 import { useCityLayers } from '../shared/useCityLayers';
+import { ZoneFacts } from './ZoneFacts';
 
 function ZoneForm({ navigation, saved }: ScreenProps<'Zone'> & { saved?: Zone }) {
   const text = zonesText;
@@ -70,7 +71,7 @@ function Corners({ value, onChange, layers, ...editor }: CornersProps) {
 
 export function ZoneScreen(props: ScreenProps<'Zone'>) {
   return (
-    <RecordPanel list={useZones()} id={props.route.params?.id}>
+    <RecordPanel list={useZones()} id={props.route.params?.id} facts={(saved) => <ZoneFacts zone={saved} />}>
       {(saved) => <ZoneForm {...props} saved={saved} />}
     </RecordPanel>
   );

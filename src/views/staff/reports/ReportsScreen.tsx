@@ -49,10 +49,11 @@ export function Reports({ open, params = {}, onChange, hydrant }: Props) {
   const { data, refetch } = report;
 
   const lines = data && linesOf(strings, data, { ...query, name: hydrant?.name });
-  const hasFigures = lines?.rows.some(({ delivered, disputed, booked, rejected }) =>
-    [delivered, disputed, booked, rejected].some(Boolean),
+  const hasFigures = lines?.rows.some(({ delivered, disputed, booked, rejected, waiting }) =>
+    [delivered, disputed, booked, rejected, waiting].some(Boolean),
   );
   const shown = hasFigures ? lines : undefined;
+  const figures = { by, hasWaitlist: Boolean(data?.total.waiting), money, open };
   /** The screen is read again with the file, so that the two agree. */
   async function save(): Promise<void> {
     const [csv] = await Promise.all([readReportCsv(query), refetch()]);
@@ -94,7 +95,7 @@ export function Reports({ open, params = {}, onChange, hydrant }: Props) {
               onPress={() => refetch()}
             />
           </Wrap>
-          {shown && <Tiles line={shown.total} by={by} money={money} open={open} />}
+          {shown && <Tiles line={shown.total} {...figures} />}
         </Card>
       )}
       {shown && by === 'day' && shown.rows.length > 1 && <Trend days={shown.rows} />}
@@ -110,7 +111,7 @@ export function Reports({ open, params = {}, onChange, hydrant }: Props) {
     >
       <Table
         key={by}
-        columns={columnsOf({ by, money, open }, isNarrow)}
+        columns={columnsOf(figures, isNarrow)}
         items={shown && (isNarrow ? shown.rows : [...shown.rows, shown.total])}
         header={header}
         empty={

@@ -8,7 +8,7 @@ import { Stack, Wrap } from '../../../components/layout/containers';
 import type { Column } from '../../../components/table/Table';
 import { Text } from '../../../components/theme/Text';
 import { formatDay } from '../../../utils/format/dates';
-import { doubtsOf, formatShare, worstFirst, type Doubt } from '../../../utils/format/reports';
+import { doubtsOf, formatHours, formatShare, worstFirst, type Doubt } from '../../../utils/format/reports';
 import type { Strings } from '../../../utils/strings';
 import { reports } from '../../../utils/strings/reports';
 import type { Open, StackParams } from '../../navigation/routes';
@@ -41,12 +41,18 @@ export function linesOf(strings: Strings, { items, total }: Report, { by, ...all
 
 const isOfBookings = (measure: Measure): boolean => measure === 'booked' || measure === 'rejected';
 
-const measuresOf = (by: Grouping): Measure[] =>
-  (Object.keys(reports.figures) as Measure[]).filter((measure) => !(isOfPeople(by) && isOfBookings(measure)));
+const isOfWaitlist = (measure: Measure) => measure === 'waiting' || measure === 'longestWaitHours';
+
+const measuresOf = ({ by, hasWaitlist }: Omit<Props, 'line'>): Measure[] =>
+  (Object.keys(reports.figures) as Measure[]).filter((measure) =>
+    isOfWaitlist(measure) ? hasWaitlist : !(isOfPeople(by) && isOfBookings(measure)),
+  );
 
 interface Props {
   line: Line;
   by: Grouping;
+  /** Someone in this report is on a waiting list. */
+  hasWaitlist: boolean;
   money(amount: number): string;
   open: Open;
 }
@@ -54,24 +60,32 @@ interface Props {
 function valueOf({ line, money }: Props, measure: Measure): string {
   if (measure === 'cashDue') return money(line.cashDue);
   if (measure === 'medianHours') return line.medianHours?.toFixed(1) ?? '–';
+  if (measure === 'longestWaitHours') return line.waiting ? formatHours(line.longestWaitHours ?? 0) : '–';
   if (measure === 'proven') return line.delivered > 0 ? formatShare(line.proven, line.delivered) : '–';
   return groupThousands(line[measure] ?? 0);
+}
+
+/** Which requests a measure counts. Those on a waiting list have none yet. */
+function figureBehind(measure: Measure): Figure | undefined {
+  if (isOfWaitlist(measure)) return undefined;
+  return measure === 'cashDue' || measure === 'medianHours' ? 'delivered' : measure;
 }
 
 function Value({ measure, isTile, ...props }: Props & { measure: Measure; isTile?: boolean }) {
   const { line, open } = props;
   const title = reports.figures[measure];
   const value = valueOf(props, measure);
-  const figure: Figure = measure === 'cashDue' || measure === 'medianHours' ? 'delivered' : measure;
+  const figure = figureBehind(measure);
   // No filter finds the trips that have no driver or clerk on record.
-  const hasRequests = line.id !== '' && Boolean(line[figure]);
+  const hasRequests = figure !== undefined && line.id !== '' && Boolean(line[figure]);
+  const isDoubted = line.doubts.some((doubt) => measure === (doubt === 'unproved' ? 'proven' : 'disputed'));
   return (
     <FigureLink
       value={value}
       title={isTile ? title : undefined}
       label={reports.figure(line.name, title, value)}
       isNumber={!isTile}
-      isBad={line.doubts.some((doubt) => measure === (doubt === 'unproved' ? 'proven' : 'disputed'))}
+      isBad={isOfWaitlist(measure) ? Boolean(line.waiting) : isDoubted}
       onPress={hasRequests ? () => open('Figure', { ...line.among, figure }) : undefined}
     />
   );
@@ -92,7 +106,7 @@ function Name({ line }: { line: Line }) {
 export function Tiles(props: Props) {
   return (
     <View style={styles.tiles}>
-      {measuresOf(props.by).map((measure) => (
+      {measuresOf(props).map((measure) => (
         <View key={measure} style={styles.tile}>
           <Value {...props} measure={measure} isTile />
         </View>
@@ -113,9 +127,9 @@ export function columnsOf(props: Omit<Props, 'line'>, isNarrow: boolean): Column
   if (isNarrow) return [{ ...first, cell: slip }];
   return [
     { ...first, cell: (line) => <Name line={line} /> },
-    ...measuresOf(props.by).map((measure) => ({
+    ...measuresOf(props).map((measure) => ({
       title: reports.figures[measure],
-      width: measure === 'cashDue' || measure === 'medianHours' ? 110 : 65,
+      width: measure === 'cashDue' || measure === 'medianHours' || isOfWaitlist(measure) ? 110 : 65,
       isNumber: true,
       isOptional: isOfBookings(measure),
       cell: (line: Line) => <Value {...props} line={line} measure={measure} />,
