@@ -57,10 +57,11 @@ export type Turn = 'late' | 'waitlist' | 'new';
 export async function mostFor(ctx: Context, db: Reader, room: Room, date: string, turn: Turn): Promise<number> {
   const day = room.days.find((one) => one.date === date);
   if (!day || turn === 'late') return room.dailyCapacity;
+  if (turn === 'waitlist' || !room.hasWaitlist) return day.most;
   const places = day.most - day.booked;
-  if (turn === 'waitlist' || !room.hasWaitlist || places <= 0) return day.most;
-  const takers = await takersOf(ctx, db, room.hydrantId, day).select('seq').limit(places).execute();
-  return day.most - takers.length;
+  const takers = places > 0 ? await takersOf(ctx, db, room.hydrantId, day).select('seq').limit(places).execute() : [];
+  // Where the list may want every place, it also gets any that a cancellation frees after these were counted.
+  return takers.length < places ? day.most - takers.length : 0;
 }
 
 interface Asker {
