@@ -142,6 +142,7 @@ test('editing the default address updates the profile, and the open request keep
   await app.tap(/Default/);
   await app.type('Address', 'House 99, New Street');
   await app.tap('Save address');
+  await app.tap('Leave the request as it is');
   await app.role('button', /Default.*House 99, New Street/).waitFor();
   await app.tab('Home');
   await app.sees('House 99, New Street');

@@ -163,7 +163,7 @@ test('Not received still files what was typed if the request closes by itself me
   await app.tap('Not received');
   await app.type('What happened?', 'No tanker came to our street.');
   await world.pass(DAY);
-  await app.sees('R-100001 was closed automatically. Sending this records it as not received');
+  await app.sees('R-100001 is already closed. Sending this records it as not received');
   await app.tap('Send complaint');
   await app.tap('View complaint');
   await app.sees('C-10001');

@@ -5,6 +5,7 @@ export const forCallers = {
   alreadyWaiting: 'They are already on the waiting list.',
   joinInstead: 'Join the waiting list instead',
   urgent: 'Urgent: first in line',
+  urgentHint: "It stays in the request's history, which the consumer can read.",
   urgentNeedsDay: 'Choose a day. The waiting list takes no urgent request.',
   anyway: {
     full: {

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import type { Address, Consumer } from '../../../../domain/schemas/account';
 import type { TankerRequest } from '../../../../domain/schemas/request';
 import { Button } from '../../../components/controls/Button';
@@ -93,12 +94,13 @@ function LoadedAddressForm({ navigation, route, saved, caller, latest }: Props &
     { version: saved?.version, onSavedEarlier: (id) => navigation.setParams({ id }) },
   );
 
+  const [firstWords] = useState(saved?.text);
   const from = route.params?.from;
   function goOn({ id, text: words }: Address): void {
     if (from) return navigation.popTo(from, { addressId: id, consumerId: caller?.id });
-    const isOutdated =
-      latest?.addressId === id && latest.actions.includes('correct') && latest.addressSnapshot !== words;
-    if (isOutdated) navigation.replace('Correct', { id: latest.id, addressText: words });
+    const isForLatest = latest?.addressId === id && latest.actions.includes('correct');
+    if (isForLatest && words !== firstWords && words !== latest.addressSnapshot)
+      navigation.replace('Correct', { id: latest.id, addressText: words });
     else navigation.goBack();
   }
   const save = () =>

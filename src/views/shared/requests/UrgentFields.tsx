@@ -20,7 +20,7 @@ export function UrgentFields({ control, onTick }: { control: Control<BookingValu
   return (
     <>
       <Check label={forCallers.urgent} value={field.value} onChange={change} />
-      {field.value && <ReasonField control={control} name="urgent" />}
+      {field.value && <ReasonField control={control} name="urgent" hint={forCallers.urgentHint} />}
     </>
   );
 }
