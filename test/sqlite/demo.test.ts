@@ -9,8 +9,8 @@ async function startDemo(cwd) {
   const nobody = caller(demo.url);
 
   /** With nothing but what the demo shows. */
-  async function signInAsAdmin(deviceKey) {
-    const { mobile } = (await nobody.get('/demo')).accounts.find(({ totp }) => totp);
+  async function signInAs(name, deviceKey) {
+    const { mobile } = (await nobody.get('/demo')).accounts.find((account) => account.name === name);
     await nobody.ok('POST', '/auth/otp', { mobile, deviceKey });
     const { accounts, texts } = await nobody.get('/demo');
     const { totp } = accounts.find((account) => account.mobile === mobile);
@@ -18,17 +18,17 @@ async function startDemo(cwd) {
       mobile,
       deviceKey,
       totp,
-      code: texts[0].body.slice(0, 6),
+      code: texts.find(({ to }) => to === mobile).body.slice(0, 6),
     });
     return { ...caller(demo.url, answer.token), deviceKey: answer.deviceKey };
   }
-  return { ...demo, nobody, signInAsAdmin };
+  return { ...demo, nobody, signInAs };
 }
 
 test("the demo shows a second factor that works, and keeps an admin's changes across a restart", async () => {
   const cwd = scratchDir();
   const first = await startDemo(cwd);
-  const admin = await first.signInAsAdmin();
+  const admin = await first.signInAs('Sample administrator');
   await admin.ok('PATCH', '/hydrants/nipa', { name: 'Renamed', dailyCapacity: 7 });
   const clerk = (await admin.get('/staff')).items.find(({ role }) => role === 'staff');
   await admin.ok('PATCH', `/staff/${clerk.id}`, { active: false });
@@ -39,5 +39,22 @@ test("the demo shows a second factor that works, and keeps an admin's changes ac
   const second = await startDemo(cwd);
   expect(await lists(caller(second.url, admin.token))).toEqual(before);
   expect((await second.nobody.get('/demo')).accounts.map(({ name }) => name)).not.toContain(clerk.name);
-  expect((await (await second.signInAsAdmin(admin.deviceKey)).get('/me')).role).toBe('admin');
+  expect((await (await second.signInAs('Sample administrator', admin.deviceKey)).get('/me')).role).toBe('admin');
+});
+
+test('the demo has a shop, a hospital, a full hydrant with a list to join, an agent and an auditor', async () => {
+  const { signInAs } = await startDemo(scratchDir());
+  async function quoteOf(name) {
+    const consumer = await signInAs(name);
+    const [address] = (await consumer.get('/addresses')).items;
+    return { consumer, ...(await consumer.ok('POST', '/quotes', { addressId: address.id, tankerSize: 1000 })) };
+  }
+  expect(await quoteOf('Sample shop')).toMatchObject({ class: 'commercial', totalCharge: 2600 });
+  expect(await quoteOf('Sample hospital')).toMatchObject({ class: 'hospital', totalCharge: 0 });
+  const { consumer, quoteId } = await quoteOf('Sample household in Gadap');
+  expect((await consumer.ok('POST', '/waitlist', { quoteId, slot: 'morning' })).ahead).toBeGreaterThan(0);
+
+  expect((await (await signInAs('Sample agent')).get('/me')).role).toBe('agent');
+  const { items } = await (await signInAs('Sample auditor')).get('/overview');
+  expect(items.filter(({ waiting }) => waiting > 0)).toMatchObject([{ name: 'Super Highway' }]);
 });
