@@ -60,8 +60,17 @@ test.each([
     await app.sees('NIPA hydrant');
     await app.tap('Correct');
     await app.type('Address', 'Flat 8, Rabia City');
-    await app.tap(/R-100002$/);
+    await app.tap('Correct R-100002');
     await app.sees('Flat 8, Rabia City');
+  });
+  await counted('editAddress', async () => {
+    await app.tap(/^Home/);
+    await app.type('Address', 'Flat 9, Rabia City');
+    await app.tap('Save address');
+    await check(app, 'offer', 'R-100002 still says: Flat 8, Rabia City');
+    await app.tap('Correct R-100002');
+    await app.button('Cancel request').waitFor();
+    await app.seesNo('Flat 8, Rabia City');
   });
   await counted('postpone', async () => {
     await app.tap('Postpone');
@@ -112,15 +121,40 @@ test.each([
     await app.tap('Reopen for the caller');
     await app.sees('Taken down by Sana Mir');
   });
+  await counted('reply', async () => {
+    await app.tap(/^Not delivered/);
+    await app.type("The caller's words", 'The tank is still dry.');
+    await app.tap("Add the caller's words");
+    await expect.poll(() => app.text('Taken down by Sana Mir').count()).toBe(2);
+  });
+  await counted('removeAddress', async () => {
+    await app.tap(/^Shop/);
+    await app.tap('Delete address');
+    await app.tap('Delete address');
+    await app.button('Book a tanker').waitFor();
+    await app.seesNo(/^Shop$/);
+  });
 
-  expect(clicks).toEqual({ book: 3, correct: 3, postpone: 4, cancel: 3, rebook: 4, confirm: 3, dispute: 3, reopen: 3 });
-  expect(await stored('R-100002')).toMatchObject({ status: 'cancelled', addressSnapshot: 'Flat 8, Rabia City' });
+  expect(clicks).toEqual({
+    book: 3,
+    correct: 3,
+    editAddress: 4,
+    postpone: 4,
+    cancel: 3,
+    rebook: 4,
+    confirm: 3,
+    dispute: 3,
+    reopen: 3,
+    reply: 3,
+    removeAddress: 4,
+  });
+  expect(await stored('R-100002')).toMatchObject({ status: 'cancelled', addressSnapshot: 'Flat 9, Rabia City' });
   expect(await hassan.read(second)).toMatchObject({ closeReason: 'disputed', consumer: { mobile: MOBILE } });
   expect(await hassan.get(`/complaints/${complaint.id}`)).toMatchObject({ reopenedAt: expect.any(String) });
 
   // A page's own address opens it, with the search behind it.
   await app.page.reload();
-  await app.sees('Nobody came at all.');
+  await app.sees('Flat 9, Rabia City');
   await app.back();
   await app.sees('Who is calling?');
   expect(refused).toEqual([]);

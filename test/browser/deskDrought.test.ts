@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { DAY, HOUR } from '../../domain/time';
 import { desktop, openApp, useChromium } from '../support/browser';
 import { HASSAN_DESK, withClasses } from '../support/city';
+import { fillEveryDay, joinWaitlist, oneADay } from '../support/fullWeek';
 import { inspector } from '../support/inspect';
 import { startWorld } from '../support/world';
 
@@ -20,17 +21,15 @@ async function ofClass(world, code, name) {
 }
 
 test.each(looks)('a clerk puts a caller on the waiting list, and takes them off: %s', async (look, options) => {
-  const world = await startWorld({ city: (city) => (city.hydrants[0].dailyCapacity = 1) });
+  const world = await startWorld({ city: oneADay });
   const check = inspector(`waitlist-${look}`);
-  for (const { date, slots } of (await world.nobody.get('/city')).days)
-    await (await world.resident()).book({ preferredDate: date, slot: slots.at(-1) });
-  const first = await world.resident();
-  await first.ok('POST', '/waitlist', { quoteId: (await first.quote()).body.quoteId, slot: 'morning' });
+  await fillEveryDay(world);
+  await joinWaitlist(await world.resident());
   await world.pass(3 * HOUR);
   const caller = await world.resident({ name: 'Amina Khan' });
 
   const app = await openApp(world.url, { as: await world.clerk(), ...options });
-  await check(app, 'queue', '1 on the waiting list · longest 3 hours');
+  await check(app, 'queue', '1 on the waiting list · longest wait: 3 hours');
   await app.seesNo('Standard');
   await app.tap('Book for a caller');
   await app.type('Mobile, consumer number or bill number', caller.mobile);
@@ -42,8 +41,8 @@ test.each(looks)('a clerk puts a caller on the waiting list, and takes them off:
   expect((await caller.get('/me')).waiting).toMatchObject({ ahead: 1, totalCharge: 2700 });
   if (look === 'desk') await app.sees('2 on the waiting list');
 
-  await app.tap(/^(Leave|Take off) the/);
-  await app.tap(/^(Leave|Take off) the/);
+  await app.tap('Take off the list');
+  await app.tap('Take off the list');
   await app.isEnabled('Book a tanker');
   expect((await caller.get('/me')).waiting).toBeNull();
   expect(app.errors).toEqual([]);
@@ -75,6 +74,14 @@ test.each(looks)('the desk shows classes, what is urgent or free, and who may no
   await app.page.goto(`${world.url}/app/requests/${free.id}`);
   await check(app, 'free', 'Print slip');
   await app.seesNo(/Rs 0|in line/);
+  await app.page.evaluate(() => void (window.print = () => (window.hasPrinted = true)));
+  await app.tap('Print slip');
+  await app.page.waitForFunction('window.hasPrinted');
+  await app.page.emulateMedia({ media: 'print' });
+  const paper = await app.page.locator('body').innerText();
+  expect(paper).toMatch(/collect nothing/i);
+  expect(paper).not.toMatch(/Cash to collect|Rs/);
+  await app.page.emulateMedia({ media: 'screen' });
 
   await desk.advance((await home.get('/requests')).items[0], 'delivered');
   await world.pass(DAY);

@@ -12,9 +12,6 @@ const named = (numbers: string[]): string =>
     ? `${numbers.slice(0, MOST_NAMED - 1).join(', ')} and ${groupThousands(numbers.length - MOST_NAMED + 1)} more`
     : numbers.join(', ');
 
-const waitOf = (hours: number): string =>
-  hours < 1 ? 'under an hour' : hours < 48 ? count(hours, 'hour') : count(Math.floor(hours / 24), 'day');
-
 const results = {
   accept: 'accepted',
   reject: 'rejected',
@@ -57,8 +54,8 @@ export const staffText = {
     noMatch: 'No match',
     noMatchBody: 'Type a whole mobile or number. Part of a name, address, plate or driver finds open requests only.',
     noComplaintBody: 'Type the whole mobile or number.',
-    waitlist: (waiting: number, hours: number) =>
-      `${groupThousands(waiting)} on the waiting list · longest ${waitOf(hours)}`,
+    waitlist: (waiting: number, longest: string) =>
+      `${groupThousands(waiting)} on the waiting list · longest wait: ${longest}`,
     noneUnreached: 'Nobody is waiting for a call',
   },
   move: {

@@ -1,10 +1,11 @@
 import { Text } from '../../../components/theme/Text';
 import { useCity } from '../../../store/queries/city';
+import { nameOfClass } from '../../../utils/format/classes';
 
-/** The name of a class, where the city has several. One that has since been removed is known by its code. */
+/** The name of a class, where the city has several. */
 export function useClassName(code: string): string | undefined {
   const { classes } = useCity();
-  return classes.length > 1 ? (classes.find((one) => one.code === code)?.name ?? code) : undefined;
+  return classes.length > 1 ? nameOfClass(classes, code) : undefined;
 }
 
 /** A request's class, in its row. */

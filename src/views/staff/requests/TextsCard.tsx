@@ -29,10 +29,12 @@ export function TextsCard({ request: { id, version, unreached, closedAt, message
   const action = useAction(version);
   // What the last Resend did. It is said until another text follows.
   const [done, setDone] = useState<{ count: number; message: string }>();
+  const [countBefore, setCountBefore] = useState(0);
   if (messages.length === 0) return null;
 
   async function send(): Promise<void> {
     setDone(undefined);
+    setCountBefore(messages.length);
     const count = (await resend(undefined)).messages?.length ?? 0;
     setDone({ count, message: count > messages.length ? text.resent : text.notResent });
   }
@@ -46,7 +48,8 @@ export function TextsCard({ request: { id, version, unreached, closedAt, message
         </Wrap>
       ))}
       <Notice tone="info" message={done?.count === messages.length ? done.message : undefined} />
-      <Notice message={action.error} />
+      {/* A text that has been added since shows that it worked, even where its answer was lost. */}
+      <Notice message={messages.length > countBefore ? undefined : action.error} />
       {(unreached || !closedAt) && (
         <WriteButton kind="secondary" label={text.resend} busy={action.isBusy} onPress={() => action.run(send)} />
       )}
