@@ -1,5 +1,4 @@
 // The jobs of the waiting list: booking whatever room appears, and ending the entries that have waited too long.
-import { setImmediate } from 'node:timers/promises';
 import { classIn } from '../../domain/classes';
 import type { Context } from '../core/context';
 import { refreshCity } from '../core/loadedCity/city';
@@ -61,8 +60,6 @@ async function serveHydrant(ctx: Context, hydrantId: string): Promise<boolean> {
         // A refusal means that the place has gone meanwhile.
         .catch((error: unknown) => (error instanceof Refusal ? false : Promise.reject(error)));
       if (!isBooked) return index > 0;
-      // SQLite answers without yielding to the event loop, so calls get their turn here.
-      await setImmediate();
     }
     if (entries.length > 0) return true;
   }
@@ -78,9 +75,9 @@ export async function serveWaitlists(ctx: Context): Promise<boolean> {
     .execute();
   // A closure may just have been added by another process.
   if (hydrants.length > 0) await refreshCity(ctx);
-  let isMore = false;
-  for (const { id } of hydrants) isMore = (await serveHydrant(ctx, id)) || isMore;
-  return isMore;
+  // Side by side, their bookings share the waits for the disk.
+  const booked = await Promise.all(hydrants.map(({ id }) => serveHydrant(ctx, id)));
+  return booked.includes(true);
 }
 
 /** Ends one batch of the entries that have lapsed. Answers whether there were any. */
