@@ -20,7 +20,9 @@ test('with no day open, a clerk can only add a caller to the list, and an admin 
   await clerk.seesNo('Urgent');
   await clerk.tap('Join the waiting list');
   await expect.poll(() => world.rows('waitlist')).toMatchObject([{ consumerId: caller.id }]);
-  await expect.poll(() => clerk.page.url()).toMatch(new RegExp(`consumers/${caller.id}$`));
+  await check(clerk, 'waiting', 'First on the list');
+  await caller.ok('DELETE', `/waitlist/${(await caller.get('/me')).waiting.id}`);
+  await clerk.seesNo('On the waiting list');
 
   const clinic = await world.resident();
   const path = `consumers/${clinic.id}/new-request`;

@@ -47,7 +47,7 @@ test("the system's Back asks before it discards unsaved words", async () => {
 
   await systemBack();
   await tap('Discard');
-  await waitFor(() => expect(screen.queryByLabelText('What happened?')).toBeNull());
+  await waitFor(() => expect(screen.queryAllByLabelText('What happened?').length).toBe(0));
   await sees('No complaints');
 });
 
@@ -88,8 +88,9 @@ test('a list keeps its place while a record is opened, changed by a colleague an
   await screen.findByRole('button', { name: 'Accept' });
   await desk.advance(request, 'accepted');
   await systemBack();
-  await waitFor(() => expect(screen.queryByRole('button', { name: 'Accept' })).toBeNull());
-  await waitFor(() => expect(screen.queryByText(new RegExp(request.requestNo))).toBeNull());
+  // These count, since describing an element at each failed try is so slow that it starves the app.
+  await waitFor(() => expect(screen.queryAllByRole('button', { name: 'Accept' }).length).toBe(0));
+  await waitFor(() => expect(screen.queryAllByText(new RegExp(request.requestNo)).length).toBe(0));
   expect(queue().instance === before).toBe(true);
   for (const scroll of scrolls) expect(scroll).not.toHaveBeenCalled();
 });
