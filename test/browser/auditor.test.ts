@@ -1,0 +1,114 @@
+// An auditor opens every screen of the administrator's by its address, and is offered nothing that writes.
+import { expect, test } from 'vitest';
+import { adminPaths } from '../../src/views/admin/routes';
+import { fillWaitlist } from '../support/adminScenes';
+import { desktop, openApp, useChromium } from '../support/browser';
+import { pins, withClasses } from '../support/city';
+import { inspector } from '../support/inspect';
+import { startWorld } from '../support/world';
+
+useChromium();
+
+const CLOSED = 'An auditor can read everything, and change nothing.';
+
+/** The controls that only read: anything else fails the test. A table's or a list's row is told by its lines. */
+const reading = [
+  /^(Menu|Sign out|Back|Close panel|Show more|Refresh|Download CSV|Call.*|Zoom (in|out)|Leaflet)$/,
+  /^(All hydrants|Any day|All kinds|Last 7 days|Not reached|Search.*|Mobile.* number)$/,
+  /^(Fleet|Tariffs|Closures|Open their record|View R-\d+|Print trip slip|NIPA|Sakhi Hassan)$/,
+  /^\d+ (of \d+|requests?|complaints?|late|reopened|disputes?|waiting)$/,
+  /^[^,]+, [\w ]+: /,
+];
+
+/** The names of all that can be pressed or typed in. It runs in the page. */
+function controls() {
+  const roles = ['button', 'radio', 'checkbox', 'switch'].map((role) => `[role=${role}]`);
+  return [...document.querySelectorAll(['button', 'input', 'textarea', ...roles].join())]
+    .filter((element) => element.checkVisibility() && !element.closest('[aria-hidden=true]'))
+    .filter((element) => !element.matches('.leaflet-marker-icon:not(.leaflet-marker-draggable)'))
+    .filter((element) => element.ariaLabel || element.role !== 'button' || !element.innerText.trim().includes('\n'))
+    .map((element) => element.ariaLabel ?? element.innerText);
+}
+
+/** A city with one of everything, and for each screen its address and words that show it has loaded. */
+async function busyCity() {
+  const world = await startWorld({ city: withClasses });
+  const admin = await world.admin();
+  await world.addRows({ number: 'B1' });
+  const { owner, request } = await world.trip('dispatched', { name: 'Amina Khan', existingConsumerNo: 'B1' });
+  const waiting = await (await world.resident({ pin: pins.west })).book();
+  const complaint = (await owner.complain()).body;
+  await fillWaitlist(world, [1000]);
+  await admin.ok('PATCH', '/hydrants/nipa', { active: false });
+  const closure = await admin.ok('POST', '/closures', { from: '2027-01-04', to: '2027-01-09', notice: 'Repairs' });
+  const key = await world.key('agent', 'Phone menu');
+  const first = async (path) => (await admin.ok('GET', path)).items[0].id;
+  const open = {
+    Overview: ['overview', '1 waiting'],
+    AllRequests: ['requests', request.requestNo],
+    Request: [`requests/${request.id}`, 'Base charge'],
+    AllComplaints: ['complaints', complaint.complaintNo],
+    Complaint: [`complaints/${complaint.id}`, complaint.text],
+    AllReports: ['reports?by=hydrant', 'Waiting now'],
+    Figure: ['reports/booked?from=2027-01-04&to=2027-01-04', waiting.requestNo],
+    Consumers: ['consumers', 'Consumers'],
+    Consumer: [`consumers/${owner.id}`, complaint.complaintNo],
+    Claims: ['claims', 'Amina Khan'],
+    Claim: [`claims/${owner.id}`, 'Consumer number'],
+    Hydrants: ['hydrants', 'East'],
+    Hydrant: ['hydrant?id=nipa', '1 on the waiting list'],
+    HydrantFleet: ['fleet?hydrantId=nipa', request.plateNo],
+    Closures: ['closures', 'Repairs'],
+    Closure: [`closure?id=${closure.id}`, 'open requests affected'],
+    Zones: ['zones', 'Sakhi Hassan'],
+    Zone: [`zone?id=${await first('/zones')}`, '4 corners'],
+    Tariffs: ['tariffs', 'Commercial'],
+    Tariff: [`tariff?id=${await first('/tariffs')}`, 'What residents would pay'],
+    Classes: ['classes', 'Hospital'],
+    Class: ['class?id=hospital', 'Days between loads'],
+    Staff: ['staff', 'NIPA desk'],
+    StaffMember: [`member?id=${await first('/staff')}`, 'Mobile'],
+    Keys: ['keys', 'Phone menu'],
+    Key: [`key?id=${key.id}`, 'Finds any caller'],
+    City: ['city', 'Asia/Karachi'],
+    Audit: ['changes', 'Added key Phone menu'],
+    AuditEntry: [`change?id=${await first('/audit')}`, 'After'],
+  };
+  return { world, open, pending: waiting };
+}
+
+test.each([
+  ['desk', desktop],
+  ['phone', {}],
+])(
+  'an auditor reads every screen, finds no control that writes, and is refused nothing: %s',
+  async (look, options) => {
+    const { world, open, pending } = await busyCity();
+    const check = inspector(`auditor-${look}`);
+    const app = await openApp(world.url, { as: await world.member('auditor'), ...options });
+    const faults = [];
+    app.page.on('response', (answer) => {
+      const call = `${answer.request().method()} ${answer.url()}`;
+      if (answer.status() >= 400 || !call.startsWith('GET')) faults.push(`${call}: ${answer.status()}`);
+    });
+    async function visit(name, path, words) {
+      await app.page.goto(`${world.url}/app/${path}`);
+      await (words === CLOSED ? app.text(words).waitFor() : check(app, name, words));
+      const writing = (await app.page.evaluate(controls)).filter((label) => !reading.some((one) => one.test(label)));
+      expect.soft(writing, path).toEqual([]);
+    }
+
+    for (const [name, [path, words]] of Object.entries(open)) await visit(name, path, words);
+    await visit('pending', `requests/${pending.id}`, 'Base charge');
+    if (look === 'phone') {
+      // Every other screen is closed, and so is each record's with no id, which would add one.
+      for (const [name, address] of Object.entries(adminPaths)) {
+        const path = (address.path ?? address).replace(/:\w+/g, 'close');
+        if (!open[name] || open[name][0].includes('?id=')) await visit(name, path, CLOSED);
+      }
+    }
+    expect(await app.role('link', 'Register').count()).toBe(0);
+    expect(faults).toEqual([]);
+  },
+  120_000,
+);
