@@ -11,7 +11,7 @@ async function go(section) {
   await tap(section, 'link');
 }
 
-test('an admin signs in with a second factor, draws a zone, pauses a hydrant and moves its requests', async () => {
+test('an admin signs in with a second factor, draws a zone, pauses a hydrant, moves its requests and adds a key', async () => {
   const { stdout } = await service.run('admin', 'add', '0300 1110000', '--name', 'Head office');
   const city = service.people;
   const trips = [await city.trip(), await city.trip('accepted')];
@@ -50,4 +50,12 @@ test('an admin signs in with a second factor, draws a zone, pauses a hydrant and
   for (const { owner, request } of trips) {
     expect(await owner.read(request)).toMatchObject({ hydrantId: 'hassan', status: 'pending', totalCharge: 2700 });
   }
+  await tap('Done');
+
+  await go('Keys');
+  await tap('Add key');
+  await type('Name', 'Billing');
+  await tap(/^Agent/, 'radio');
+  await tap('Save');
+  await sees(/^tanker_/);
 });

@@ -101,6 +101,7 @@ export const admin = {
     untilDay: 'Until a set day',
     lastDay: 'Last day',
     effects: 'They cannot book, and nobody can book for them. They can still complain.',
+    replaces: (reason: string) => `This replaces the suspension that they have${reason && `, for "${reason}"`}.`,
     keepsRequest: (number: string) => `${number} stays open.`,
     losesPlace: 'They lose their place on the waiting list for good.',
     lift: 'Lift suspension',

@@ -39,13 +39,15 @@ function SectionBar({ section }: { section: Section }) {
   const strings = useStrings();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const close = (): void => setIsMenuOpen(false);
-  if (useIsWide()) return <TitleBar title={sections[section].title} />;
+  const { title } = sections[section];
+  const signOut = <SignOutButton kind="onBand" />;
+  if (useIsWide()) return <TitleBar title={title} trail={signOut} />;
   return (
     <>
       <TitleBar
-        title={sections[section].title}
+        title={title}
         lead={<Button kind="onBand" icon="menu" iconOnly label={admin.menu} onPress={() => setIsMenuOpen(true)} />}
-        trail={<SignOutButton kind="onBand" />}
+        trail={signOut}
       />
       {isMenuOpen && (
         <Dialog label={admin.menu} onDismiss={close}>
@@ -62,7 +64,6 @@ function SideBar({ section }: { section: Section }) {
     <>
       <TitleBar title={useCity().name} />
       <Links current={section} />
-      <SignOutButton kind="plain" />
     </>
   );
 }

@@ -26,7 +26,7 @@ const spans = [
 ];
 
 function SuspendForm({ consumer }: { consumer: ConsumerRecord }) {
-  const { id, version, name, consumerNo, openRequest, waiting } = consumer;
+  const { id, version, name, consumerNo, openRequest, waiting, suspension } = consumer;
   const strings = useStrings();
   const navigation = useNavigation();
   const { today } = useCity();
@@ -42,7 +42,12 @@ function SuspendForm({ consumer }: { consumer: ConsumerRecord }) {
       ({ reason, until }, seen) => suspend({ reason, until: hasEnd ? until : undefined, version: seen }),
       () => navigation.goBack(),
     );
-  const effects = [text.effects, openRequest && text.keepsRequest(openRequest.requestNo), waiting && text.losesPlace];
+  const effects = [
+    suspension && text.replaces(suspension.reason),
+    text.effects,
+    openRequest && text.keepsRequest(openRequest.requestNo),
+    waiting && text.losesPlace,
+  ];
 
   return (
     <Page
