@@ -36,6 +36,8 @@ const serverOrder = [
     'register',
     'quotes',
     'fleet',
+    'cash',
+    'trips',
     'complaints',
     'reports',
     'requests',

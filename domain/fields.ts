@@ -103,6 +103,7 @@ export const fields = {
   hydrantCode: shortCode,
   classCode: shortCode,
   currency: text('currency', 1, 8),
+  owner: text('name', 0, 80),
   utility: text('name', 0, 80),
   helpline,
   timeZone: text('timeZone', 1, 80),

@@ -41,6 +41,15 @@ export const limits = {
   resendSeconds: 60,
   deliveryCodeDigits: 4,
   reportDays: 31,
+  /** Of a list of trips or cash, or of flags. */
+  listDays: 92,
+  /** In which a delivered trip can be ruled on. */
+  rulingDays: 90,
+  /** For which an ended link still says how its trip ended. */
+  endedLinkDays: 7,
+  /** A dispatch that passes more waiting requests than this is out of turn. */
+  passedInTurn: 10,
+  consumersInReport: 100,
   autoCloseHours: 24,
   reopenDays: 7,
   /** For how long a request that closed by itself, or that staff confirmed, can still be reported as not received. */

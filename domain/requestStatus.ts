@@ -1,5 +1,6 @@
 import { limits } from './limits';
 import { DAY, HOUR } from './time';
+import type { Ruling } from './trips';
 
 export const waitingStatuses = ['pending', 'accepted'] as const;
 export const openStatuses = [...waitingStatuses, 'dispatched', 'delivered'] as const;
@@ -23,6 +24,8 @@ export interface Transition {
   whenUnanswered?: true;
   /** Also allowed on one that was marked delivered with no code. */
   whenUnproven?: true;
+  /** Allowed once on a trip that was delivered or disputed, for some months. */
+  whenUnruled?: true;
   /** Absent where the status stays as it is. */
   to?: RequestStatus;
   closeReason?: CloseReason;
@@ -35,6 +38,7 @@ const table = {
   assign: { from: ['accepted', 'dispatched'] },
   dispatch: { from: ['accepted'], to: 'dispatched' },
   deliver: { from: ['dispatched'], to: 'delivered' },
+  fail: { from: ['dispatched'], to: 'accepted' },
   recall: { from: ['dispatched'], whenUnproven: true, to: 'accepted' },
   cancel: { from: ['pending', 'accepted'], to: 'cancelled', closeReason: 'cancelled' },
   confirm: { from: ['delivered'], whenOverdue: true, to: 'closed', closeReason: 'confirmed' },
@@ -51,6 +55,7 @@ const table = {
   reassign: { from: ['pending', 'accepted', 'dispatched'], to: 'pending' },
   autoClose: { from: ['delivered'], to: 'closed', closeReason: 'auto' },
   close: { from: openStatuses, to: 'closed', closeReason: 'admin' },
+  rule: { from: [], whenUnruled: true },
 } as const satisfies Record<string, Transition>;
 
 export type RequestAction = keyof typeof table;
@@ -62,28 +67,34 @@ export const callerActions: readonly RequestAction[] = ['cancel', 'confirm', 'di
 
 export const OVERDUE_AFTER = 6 * HOUR;
 
+interface State extends Record<'dispatchedAt' | 'deliveredAt' | 'closedAt', number | null> {
+  status: RequestStatus;
+  closeReason: CloseReason | null;
+  proven: number;
+  confirmedByStaff: number;
+  ruling: Ruling | null;
+}
+
+export function isUnruled({ deliveredAt, closedAt, closeReason, ruling }: State, now: number): boolean {
+  const endedAt = deliveredAt ?? (closeReason === 'confirmed' || closeReason === 'disputed' ? closedAt : null);
+  return ruling === null && endedAt !== null && now - endedAt < limits.rulingDays * DAY;
+}
+
 /** What can be done to the request now, by one role or another. */
-export function possibleActions(
-  request: {
-    status: RequestStatus;
-    closeReason: CloseReason | null;
-    proven: number;
-    confirmedByStaff: number;
-  } & Record<'dispatchedAt' | 'closedAt', number | null>,
-  now: number,
-): RequestAction[] {
+export function possibleActions(request: State, now: number): RequestAction[] {
   const { status, closeReason, dispatchedAt, closedAt } = request;
   const isOverdue = status === 'dispatched' && dispatchedAt !== null && now - dispatchedAt >= OVERDUE_AFTER;
   const isUnheard = closeReason === 'auto' || (closeReason === 'confirmed' && request.confirmedByStaff === 1);
   const isUnanswered = isUnheard && closedAt !== null && now - closedAt < limits.disputeDays * DAY;
   const isUnproven = status === 'delivered' && !request.proven;
   return requestActions.filter((action) => {
-    const { from, whenOverdue, whenUnanswered, whenUnproven } = transitions[action];
+    const { from, whenOverdue, whenUnanswered, whenUnproven, whenUnruled } = transitions[action];
     return (
       from.includes(status) ||
       (isOverdue && whenOverdue) ||
       (isUnanswered && whenUnanswered) ||
-      (isUnproven && whenUnproven)
+      (isUnproven && whenUnproven) ||
+      (whenUnruled && isUnruled(request, now))
     );
   });
 }

@@ -1,7 +1,9 @@
 import { program } from 'commander';
+import { pipeline } from 'node:stream/promises';
 import { fields } from '../domain/fields';
 import { limits } from '../domain/limits';
 import { optional, typed } from '../domain/schemas/common';
+import { Period } from '../domain/schemas/report';
 import { version } from '../package.json';
 import { addImportCommands } from './app/importCommands';
 import { databaseUrl, inCity, withDatabase } from './app/inCity';
@@ -104,6 +106,22 @@ program
 
 addKeyCommands(program);
 addImportCommands(program);
+
+program
+  .command('report')
+  .description('reports')
+  .command('trips')
+  .description('print a CSV with a row for each trip')
+  .requiredOption('--from <date>', 'the first day, such as 2027-01-01')
+  .requiredOption('--to <date>', 'the last day')
+  .option('--hydrant <code>')
+  .action(({ from, to, hydrant }: { from: string; to: string; hydrant?: string }) =>
+    withDatabase(openDatabase(databaseUrl(), { onlyReads: true }), async (database) => {
+      const { tripsCsv } = await import('./reports/tripsCsv');
+      const period = validated(Period, { from, to, hydrantId: hydrant && fields.hydrantCode.clean(hydrant) });
+      await pipeline(tripsCsv(await createContext(database), period), process.stdout);
+    }),
+  );
 
 program
   .command('close')

@@ -11,6 +11,8 @@ export const changeKinds = [
   'me',
   'audit',
   'waitlist',
+  'cash',
+  'flags',
 ] as const;
 export type ChangeKind = (typeof changeKinds)[number];
 
@@ -41,7 +43,7 @@ export const Changes = z.object({
         .array(z.string())
         .optional()
         .describe(
-          "Absent where they are more than a page, and for an agent. A text's is its request's, and a waiting list's the consumer's.",
+          "Absent where they are more than a page, and for an agent. A text's is its request's, a waiting list's the consumer's, and cash's the driver's.",
         ),
     }),
   ),

@@ -3,7 +3,8 @@ import { errorStatus, type ErrorCode } from '../errors';
 import { cleanLine, type FieldRule } from '../fields';
 import { limits } from '../limits';
 import { asciiDigits } from '../numbers';
-import { fieldWords } from '../words';
+import { tripOutcomes } from '../trips';
+import { fieldWords, languages } from '../words';
 
 /** A typed field, cleaned and checked by its rule. */
 export function typed(rule: FieldRule) {
@@ -92,6 +93,13 @@ export const ErrorBody = z.object({
   retryAfter: z.int().optional().describe('Seconds to wait, as in the Retry-After header.'),
   version: z.int().optional().describe("The record's version, where its state is why the call was refused."),
   nextDate: CalendarDate.optional().describe('With `too_soon`: the first day that can be booked.'),
+  requestNo: z
+    .string()
+    .optional()
+    .describe("With the 404 of a driver's link that has lately ended, as are the next three."),
+  outcome: z.enum(tripOutcomes).optional(),
+  language: z.enum(languages).optional(),
+  helpline: z.string().nullable().optional(),
   savedId: z.string().optional().describe('What an earlier try saved, where this one differs from it.'),
 });
 export type ErrorBody = z.infer<typeof ErrorBody>;

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { complaintActions, complaintCategories, complaintStatuses } from '../complaintStatus';
 import { fields } from '../fields';
 import { ConsumerContact, ForConsumer, HydrantRef } from './account';
-import { Id, optional, Seen, Timestamp, typed, Version } from './common';
+import { CalendarDate, Id, ListQuery, optional, Seen, Timestamp, typed, Version } from './common';
 
 export const ComplaintInput = ForConsumer.extend({
   category: z.enum(complaintCategories, 'Choose what the complaint is about.'),
@@ -10,6 +10,14 @@ export const ComplaintInput = ForConsumer.extend({
   text: typed(fields.complaint),
 });
 export type ComplaintInput = z.infer<typeof ComplaintInput>;
+
+export const ComplaintQuery = ListQuery.extend({
+  category: optional(z.enum(complaintCategories)),
+  driverId: optional(Id).describe('The driver that its request had when it was filed.'),
+  from: optional(CalendarDate).describe('With `to`: filed on these days.'),
+  to: optional(CalendarDate),
+});
+export type ComplaintQuery = z.infer<typeof ComplaintQuery>;
 
 export const ResolveInput = Seen.extend({ text: typed(fields.reply) });
 export const ReplyInput = ResolveInput.extend({

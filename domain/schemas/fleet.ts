@@ -10,6 +10,7 @@ const hydrantId = optional(Id).describe(
 export const TankerInput = z.object({
   plateNo: typed(fields.plateNo),
   size: numeric(Size),
+  owner: typed(fields.owner).nullable().optional().describe('Its contractor.'),
   driverId: Id.nullable().optional().describe('Its usual driver.'),
   active: z.boolean().optional(),
   hydrantId,
@@ -34,7 +35,12 @@ const FleetMember = z.object({
   assignedTo: z.array(z.string()).describe('The numbers of the accepted requests that wait for it.'),
 });
 
-export const Tanker = FleetMember.extend({ plateNo: z.string(), size: Size, driverId: z.string().nullable() });
+export const Tanker = FleetMember.extend({
+  plateNo: z.string(),
+  size: Size,
+  owner: z.string().nullable(),
+  driverId: z.string().nullable(),
+});
 export type Tanker = z.infer<typeof Tanker>;
 
 export const Driver = FleetMember.extend({

@@ -3,6 +3,7 @@ import { slots } from '../booking';
 import { fields } from '../fields';
 import { limits } from '../limits';
 import { closeReasons, parties, requestActions, requestStatuses } from '../requestStatus';
+import { failCauses, rulings } from '../trips';
 import { ConsumerContact, ForConsumer, HydrantRef } from './account';
 import { Demand, figures } from './report';
 import { BookableDay } from './city';
@@ -80,6 +81,14 @@ export const BookingInput = ForConsumer.extend({
 export type BookingInput = z.infer<typeof BookingInput>;
 
 export const ReasonInput = Seen.extend({ reason: typed(fields.reason) });
+export const CloseInput = ReasonInput.extend({
+  void: z.boolean().optional().describe('Voids its delivered trip too.'),
+});
+export type CloseInput = z.infer<typeof CloseInput>;
+export const RulingInput = ReasonInput.extend({ stands: z.boolean() });
+export type RulingInput = z.infer<typeof RulingInput>;
+export const FailInput = Seen.extend({ cause: z.enum(failCauses, 'Choose why it could not be delivered.') });
+export type FailInput = z.infer<typeof FailInput>;
 export const ReassignInput = ReasonInput.extend({
   hydrantId: Id,
   anyway: z.boolean().optional().describe('Even if the day is full or closed there.'),
@@ -96,6 +105,7 @@ export const CrewInput = Seen.extend({
   tankerId: optional(Id),
   driverId: optional(Id),
   anyway: z.boolean().optional().describe('Even if the crew is out, or the booked day is still to come.'),
+  reason: optional(typed(fields.reason)).describe('On dispatch: why it goes out of turn.'),
 });
 export const DeliverInput = Seen.extend({ deliveryCode: optional(typed(fields.deliveryCode)) });
 export type DeliverInput = z.infer<typeof DeliverInput>;
@@ -132,6 +142,7 @@ export const RequestQuery = ListQuery.extend({
   ...CountsQuery.shape,
   status: optional(z.enum(requestStatuses)),
   late: optional(z.stringbool()).describe('Only those that are late.'),
+  outLong: optional(z.stringbool()).describe('Only those that have been on the road for over 6 hours.'),
   figure: optional(z.enum(figures)).describe('Those that a report counts in this figure, between `from` and `to`.'),
   driverId: optional(Id).describe('With `figure`.'),
   clerkId: optional(Id).describe('With `figure`.'),
@@ -182,6 +193,9 @@ export const TankerRequest = z.object({
   closeReason: z.enum(closeReasons).nullable(),
   late: z.boolean().describe('It is still waiting, and its day has ended.'),
   proven: z.boolean().describe('It was delivered with its code.'),
+  codeLocked: z.boolean().describe('Five wrong codes were tried, so nobody is asked for its code.'),
+  failCause: z.enum(failCauses).nullable().describe('Why its last trip failed, until it leaves again.'),
+  ruling: z.enum(rulings).nullable().describe('On its delivered or disputed trip.'),
   ahead: z
     .int()
     .optional()
@@ -213,6 +227,8 @@ export const EventDetails = z
     plateNo: z.string(),
     driverName: z.string(),
     anyway: z.boolean(),
+    cause: z.enum(failCauses),
+    stands: z.boolean(),
     urgent: z.boolean(),
     fromWaitlist: z.boolean(),
     addressText: z.string(),
@@ -233,7 +249,7 @@ export const RequestEvent = z.object({
 export type RequestEvent = z.infer<typeof RequestEvent>;
 
 export const Message = z.object({
-  kind: z.enum([...requestStatuses, 'reassigned', 'postponed', 'recalled', 'late', 'corrected']),
+  kind: z.enum([...requestStatuses, 'reassigned', 'postponed', 'recalled', 'late', 'corrected', 'failed', 'ruled']),
   status: z.enum(['queued', 'sent', 'failed', 'dropped']),
   attempts: z.int(),
   delivery: z.enum(['unknown', 'delivered', 'undelivered']),
@@ -242,6 +258,10 @@ export type Message = z.infer<typeof Message>;
 
 export const RequestDetail = TankerRequest.extend({
   events: z.array(RequestEvent),
+  passes: z
+    .int()
+    .optional()
+    .describe('For staff, while it is accepted: how many a dispatch now would pass. Over 10 is out of turn.'),
   messages: z.array(Message).optional().describe("For staff only: the consumer's texts."),
   driverText: Message.nullable().optional().describe('For staff only: the newest text to its driver.'),
   notReached: z

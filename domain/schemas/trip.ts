@@ -21,5 +21,7 @@ export const Trip = Point.extend({
 });
 export type Trip = z.infer<typeof Trip>;
 
+export const Failure = z.object({ requestNo: z.string(), outcome: z.literal('failed') });
+
 export const ProofInput = z.object({ deliveryCode: typed(fields.deliveryCode) });
 export const Proof = z.object({ requestNo: z.string(), proven: z.literal(true) });

@@ -9,6 +9,7 @@ import { SECOND } from '../../domain/time';
 import { version } from '../../package.json';
 import { checkAccess } from '../auth/checkAccess';
 import { authRoutes } from '../auth/routes';
+import { cashRoutes } from '../cash/routes';
 import { changeRoutes } from '../changes/routes';
 import { limitWaitsByToken } from '../changes/tokenLimit';
 import { closureRoutes, hydrantRoutes, overviewRoutes, staffRoutes } from '../city/adminRoutes';
@@ -65,6 +66,7 @@ const features = [
   waitlistRoutes,
   tripRoutes,
   reportRoutes,
+  cashRoutes,
   fleetRoutes,
   complaintRoutes,
   overviewRoutes,

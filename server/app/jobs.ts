@@ -9,6 +9,7 @@ import { sendDuePushes } from '../outbox/pushes';
 import { sendDueTexts } from '../outbox/texts';
 import { closeUnanswered } from '../requests/actions';
 import { notifyLate } from '../requests/lateNotices';
+import { flagLongTrips } from '../trips/flags';
 import { endLapsedEntries, serveWaitlists } from '../waitlist/serve';
 import { purgeExpired } from './purge';
 
@@ -33,6 +34,7 @@ const jobs: Job[] = [
   { name: 'late', every: 10 * SECOND, run: notifyLate },
   { name: 'waiting list', every: SECOND, run: serveWaitlists },
   { name: 'lapsed entries', every: 5 * SECOND, run: endLapsedEntries },
+  { name: 'long trips', every: 5 * SECOND, run: flagLongTrips },
   { name: 'deadlines', every: 5 * SECOND, run: announceDeadlines },
   { name: 'city', every: SECOND, run: refreshCity },
   { name: 'purge', every: MINUTE, run: purgeExpired },

@@ -25,6 +25,7 @@ export async function purgeExpired({ db, dialect, transact, now }: Context): Pro
     ['lookUps', 'at', now() - HOUR],
     ['guesses', 'expiresAt', now()],
     ['holds', 'expiresAt', now()],
+    ['endedLinks', 'expiresAt', now()],
     ['devices', 'expiresAt', now()],
     ['sessions', 'expiresAt', now()],
     ['quotes', 'expiresAt', now()],

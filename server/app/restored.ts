@@ -12,6 +12,7 @@ const TO_REDO = [
   'dismissals of staff and administrators, and new second factors',
   'removals of keys',
   'suspensions, and deletions of accounts',
+  'hand-ins of cash, and rulings',
   'changes of mobile',
   'sign-outs everywhere',
 ];

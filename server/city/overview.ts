@@ -4,9 +4,11 @@ import { DAY } from '../../domain/time';
 import type { Context } from '../core/context';
 import { closureOn, listedHydrants } from '../core/loadedCity/city';
 import { isPriced } from '../core/loadedCity/coverage';
+import { unindexed } from '../core/lookup/search';
 import { lateInCity } from '../line/line';
 import { readDemand } from '../line/waitlist';
-import { tripsIn } from '../reports/figures';
+import { tripsIn, unruledTrips } from '../reports/figures';
+import { tripsOutLong } from '../trips/flags';
 
 export async function readOverview(ctx: Context): Promise<HydrantLoad[]> {
   const { db, city, now } = ctx;
@@ -29,9 +31,19 @@ export async function readOverview(ctx: Context): Promise<HydrantLoad[]> {
     active('staff').execute(),
     active('tankers').execute(),
   ]);
+  const hydrantId = unindexed('hydrantId').as('hydrantId');
+  const owed = sql<number>`sum(balance)`.as('count');
+  const [unruled, outLong, flags, cash] = await Promise.all([
+    unruledTrips(ctx).select([hydrantId, count]).groupBy(unindexed('hydrantId')).execute(),
+    tripsOutLong(ctx).select([hydrantId, count]).groupBy(unindexed('hydrantId')).execute(),
+    db.selectFrom('flags').select(['hydrantId', count]).where('reviewedAt', 'is', null).groupBy('hydrantId').execute(),
+    db.selectFrom('balances').select(['hydrantId', owed]).where('balance', '>', 0).groupBy('hydrantId').execute(),
+  ]);
   const demandAt = await readDemand(ctx);
   return listedHydrants(city).map((hydrant) => {
-    const own = (counts: typeof clerks): number => counts.find(({ hydrantId }) => hydrantId === hydrant.id)?.count ?? 0;
+    // PostgreSQL gives a sum of big integers as text.
+    const own = (counts: typeof clerks): number =>
+      Number(counts.find((row) => row.hydrantId === hydrant.id)?.count ?? 0);
     const hasTariff = city.classes.some(({ code }) => isPriced(city, hydrant, code));
     const has = { tariff: hasTariff, clerk: own(clerks) > 0, tanker: own(tankers) > 0 };
     return {
@@ -42,6 +54,10 @@ export async function readOverview(ctx: Context): Promise<HydrantLoad[]> {
       lateRequests: own(late),
       ...demandAt(hydrant.id),
       disputes: own(disputes),
+      disputesToRule: own(unruled),
+      outLong: own(outLong),
+      newFlags: own(flags),
+      cashOutstanding: own(cash),
       openComplaints: own(complaints),
       reopenedComplaints: own(reopened),
       missing: (['tariff', 'clerk', 'tanker'] as const).filter((need) => !has[need]),

@@ -11,6 +11,7 @@ import { writeOnce, type Attempt } from '../core/writes/idempotency';
 import type { Db, Tables } from '../db/tables';
 import { complaintNo } from '../db/values';
 import { notFound, Refusal } from '../refusal';
+import { lastTripOf } from '../trips/trips';
 import { notifyOfFiling } from './notifications';
 import { readComplaint } from './read';
 
@@ -19,9 +20,10 @@ export async function insertComplaint(
   trx: Db,
   values: Omit<Insertable<Tables['complaints']>, 'status' | 'createdAt'>,
 ): Promise<number> {
+  const trip = values.requestSeq ? await lastTripOf(trx, values.requestSeq) : undefined;
   const complaint = await trx
     .insertInto('complaints')
-    .values({ ...values, status: 'open', createdAt: ctx.now() })
+    .values({ ...values, driverId: trip?.driverId, status: 'open', createdAt: ctx.now() })
     .returningAll()
     .executeTakeFirstOrThrow();
   await notifyOfFiling(ctx, trx, complaint);

@@ -1,8 +1,8 @@
 import type { InferResult } from 'kysely';
 import { possibleComplaintActions, type ComplaintAction, type ComplaintStatus } from '../../domain/complaintStatus';
 import { limits } from '../../domain/limits';
-import type { ListQuery, RankedPage } from '../../domain/schemas/common';
-import type { Complaint } from '../../domain/schemas/complaint';
+import type { RankedPage } from '../../domain/schemas/common';
+import type { Complaint, ComplaintQuery } from '../../domain/schemas/complaint';
 import { DAY } from '../../domain/time';
 import { contactColumns, contactOf } from '../consumers/consumers';
 import { isStaffSide, listScope, scopeOf, type Scope, type Viewer } from '../core/access/actors';
@@ -10,6 +10,7 @@ import { may } from '../core/access/roles';
 import type { Context } from '../core/context';
 import { hydrantRef } from '../core/loadedCity/city';
 import { languageIn } from '../core/loadedCity/language';
+import { listSpan, within } from '../core/lookup/period';
 import { readByHydrant, searchFor, unindexed } from '../core/lookup/search';
 import type { Row } from '../db/tables';
 import { complaintNo, complaintSeqOf, isoTime, readPage, requestNo } from '../db/values';
@@ -106,8 +107,13 @@ function complaintsFound(ctx: Context, typed: string) {
 }
 
 /** Newest first, but for staff's open complaints: there the longest wait comes first. */
-export async function listComplaints(ctx: Context, viewer: Viewer, query: ListQuery): Promise<RankedPage<Complaint>> {
-  const { state, cursor, ids, q } = query;
+export async function listComplaints(
+  ctx: Context,
+  viewer: Viewer,
+  query: ComplaintQuery,
+): Promise<RankedPage<Complaint>> {
+  const { state, cursor, ids, q, category, driverId, from, to } = query;
+  const span = (from ?? to) === undefined ? undefined : listSpan(ctx.city, query);
   const isOldestFirst = isStaffSide(viewer) && state === 'open';
   const { consumerId, hydrantId } = listScope(viewer, query);
   const isFew = (ids ?? consumerId ?? q) !== undefined;
@@ -115,6 +121,9 @@ export async function listComplaints(ctx: Context, viewer: Viewer, query: ListQu
   function read(at: string | undefined, count: number) {
     let select = complaintsIn(ctx, { consumerId, hydrantId: at }, isFew);
     if (state) select = select.where('resolvedAt', state === 'open' ? 'is' : 'is not', null);
+    if (category) select = select.where('category', '=', category);
+    if (driverId) select = select.where('complaints.driverId', '=', driverId);
+    if (span) select = select.where(within('complaints.createdAt', span));
     if (q) select = select.where('complaints.seq', 'in', complaintsFound(ctx, q));
     if (ids) select = select.where(ctx.dialect.isAmong('complaints.id', ids));
     if (cursor !== undefined) select = select.where('complaints.seq', isOldestFirst ? '>' : '<', cursor);

@@ -1,10 +1,11 @@
 import type * as z from 'zod';
 import type { ComplaintAction } from '../../domain/complaintStatus';
-import { IdParams, ListQuery, rankedPageOf } from '../../domain/schemas/common';
+import { IdParams, rankedPageOf } from '../../domain/schemas/common';
 import {
   Complaint,
   ComplaintInput,
   ComplaintMoveInput,
+  ComplaintQuery,
   ReadInput,
   ReopenInput,
   ReplyInput,
@@ -26,7 +27,7 @@ export const complaintRoutes: Routes = (app, ctx) => {
     '/complaints',
     {
       config: needs('complaints.read'),
-      schema: { querystring: ListQuery, response: { 200: rankedPageOf(Complaint) } },
+      schema: { querystring: ComplaintQuery, response: { 200: rankedPageOf(Complaint) } },
     },
     (call) => listComplaints(ctx, viewerOf(call), call.query),
   );

@@ -11,6 +11,7 @@ import { checkVersion, outOfStep } from '../core/writes/versions';
 import type { Db, Row } from '../db/tables';
 import { complaintNo } from '../db/values';
 import { notFound, Refusal } from '../refusal';
+import { flagOwnDispute } from '../trips/flags';
 import { complaintHydrant } from './file';
 import { notifyOfChange, type Voice } from './notifications';
 import { allowedComplaintActions, readComplaint, statusAt } from './read';
@@ -110,6 +111,7 @@ async function change(ctx: Context, trx: Db, viewer: Viewer, id: string, action:
     .returningAll()
     .executeTakeFirstOrThrow();
   await notifyOfChange(ctx, trx, voice, [complaint, changed], text);
+  if (action === 'resolve' && complaint.requestSeq) await flagOwnDispute(ctx, trx, viewer, complaint.requestSeq);
 
   if (partyOf(viewer) === 'admin' || voice === 'caller') {
     const [before, after] = [complaint, columns].map((row) => ({ status: row.status, hydrantId: row.hydrantId }));

@@ -47,6 +47,8 @@ async function eraseRequests(trx: Db, consumerId: string): Promise<void> {
   if (open) throw new Refusal('open_request_exists', (say) => say.account.requestOpen(requestNo(open.seq)));
 
   const own = trx.selectFrom('requests').select('seq').where('consumerId', '=', consumerId);
+  await trx.updateTable('trips').set({ lat: 0, lng: 0 }).where('requestSeq', 'in', own).execute();
+  await trx.updateTable('flags').set({ reason: null, note: null }).where('requestSeq', 'in', own).execute();
   const events = trx.selectFrom('events').select(['seq', 'details']).where('requestSeq', 'in', own);
   for (const { seq, details } of await events.execute()) {
     const kept = withoutWords(details);

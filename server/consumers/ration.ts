@@ -6,18 +6,17 @@ import type { Db, Reader } from '../db/tables';
 import { Refusal } from '../refusal';
 import { classOf, type Classed } from './consumers';
 
-/** The day of their last standing trip, or else empty. One that was disputed and never proved is left out. */
-export async function lastTripOn({ city }: Context, db: Reader, consumerId: string): Promise<string> {
-  const trip = await db
-    .selectFrom('requests')
-    .select((eb) => eb.fn.coalesce('deliveredAt', 'closedAt').$notNull().as('at'))
-    .where('consumerId', '=', consumerId)
-    .where((eb) => eb('deliveredAt', 'is not', null).or('closeReason', '=', 'confirmed'))
-    .where((eb) => eb('proven', '=', 1).or('closeReason', 'is', null).or('closeReason', '!=', 'disputed'))
-    .orderBy('seq', 'desc')
-    .limit(1)
-    .executeTakeFirst();
-  return trip ? dateIn(city.timeZone, trip.at) : '';
+/** The day of their last standing trip, or else empty. One that was disputed and never proved waits for its ruling. */
+export async function lastTripOn({ city, dialect }: Context, db: Reader, consumerId: string): Promise<string> {
+  const own = db.selectFrom('requests').select('seq').where('consumerId', '=', consumerId);
+  const trips = await db
+    .selectFrom('trips')
+    .select(['at', 'ruling', 'disputed', 'proven'])
+    .where(dialect.isAmongFew('requestSeq', own))
+    .where('outcome', '=', 'delivered')
+    .execute();
+  const standing = trips.filter(({ ruling, disputed, proven }) => (ruling ? ruling === 'stands' : proven || !disputed));
+  return standing.length > 0 ? dateIn(city.timeZone, Math.max(...standing.map(({ at }) => at))) : '';
 }
 
 /** The first day that their ration allows, while that is still to come. */

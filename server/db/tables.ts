@@ -7,7 +7,9 @@ import type { AuditEntry, StaffRole } from '../../domain/schemas/admin';
 import type { ChangeKind } from '../../domain/schemas/changes';
 import type { KeyRole } from '../../domain/schemas/keys';
 import type { Message, Tariff } from '../../domain/schemas/request';
+import type { FailCause, Ruling } from '../../domain/trips';
 import type { Language } from '../../domain/words';
+import type { BookTables } from './bookTables';
 
 /** SQLite binds neither booleans nor dates, so flags are 0 or 1 and times are milliseconds since 1970. */
 export type Flag = 0 | 1;
@@ -39,7 +41,7 @@ interface Priced {
   estimate: Flag;
 }
 
-export interface Tables {
+export interface Tables extends BookTables {
   kysely_migration: { name: string };
   city: {
     id: 1;
@@ -193,6 +195,7 @@ export interface Tables {
     hydrantId: string;
     plateNo: string;
     plateKey: string;
+    owner: string | null;
     /** Its usual driver. */
     driverId: string | null;
     size: number;
@@ -241,6 +244,10 @@ export interface Tables {
     reassigned: Generated<Flag>;
     urgent: Generated<Flag>;
     confirmedByStaff: Generated<Flag>;
+    codeLocked: Generated<Flag>;
+    /** Of its last trip. */
+    failCause: FailCause | null;
+    ruling: Ruling | null;
   };
   /** An entry is deleted when it is booked, lapses or leaves. */
   waitlist: Priced & {
@@ -255,17 +262,6 @@ export interface Tables {
     lastTripOn: string;
     notBefore: string;
     createdAt: Time;
-  };
-  trips: Record<'proven' | 'disputed', Flag> & {
-    requestSeq: number;
-    at: Time;
-    hydrantId: string;
-    driverId: string | null;
-    /** Who dispatched it. */
-    clerkId: string | null;
-    charge: number;
-    /** From booking to delivery. Null where it was disputed on the road. */
-    took: number | null;
   };
   /** `sentLate` counts the requests of earlier days that left on this one. */
   dayLoads: { hydrantId: string; date: string; booked: number; sentLate: Generated<number> };
@@ -333,6 +329,8 @@ export interface Tables {
     /** `closed` is stored only by an admin. Otherwise it follows from `resolvedAt` and the clock. */
     status: ComplaintStatus;
     fromDispute: Flag;
+    /** That of its request's last trip, when it was filed. */
+    driverId: string | null;
     /** Who filed it for a caller. */
     staffId: string | null;
     staffName: string | null;

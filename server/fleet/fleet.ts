@@ -49,7 +49,7 @@ function factsOf(member: Member) {
   const { hydrantId, active } = member;
   const own =
     'plateNo' in member
-      ? { plateNo: member.plateNo, size: member.size, driverId: member.driverId }
+      ? { plateNo: member.plateNo, size: member.size, owner: member.owner, driverId: member.driverId }
       : { name: member.name, phone: member.phone, language: member.language };
   return { ...own, hydrantId, active: active === 1 };
 }
@@ -104,7 +104,14 @@ export function addTanker(ctx: Context, actor: Actor, input: TankerInput, attemp
   return writeOnce<Tanker>(ctx, attempt, {
     async write(trx, id) {
       const hydrantId = await lockFleet(ctx, trx, scopeOf(actor, input.hydrantId));
-      const tanker = { ...input, id, hydrantId, driverId: input.driverId || null, active: flag(input.active ?? true) };
+      const tanker = {
+        ...input,
+        id,
+        hydrantId,
+        owner: input.owner || null,
+        driverId: input.driverId || null,
+        active: flag(input.active ?? true),
+      };
       await checkUsualDriver(trx, tanker);
       const plateKey = await freePlateKey(trx, tanker);
       await trx
@@ -126,7 +133,8 @@ export function updateTanker(ctx: Context, actor: Actor, id: string, patch: Patc
     // Its usual driver stays behind.
     const losesDriver = patch.driverId === '' || (isMoving && (patch.driverId ?? tanker.driverId) === tanker.driverId);
     const driverId = losesDriver ? null : patch.driverId;
-    const changes = { plateNo, size, driverId, hydrantId, active: flag(active), version };
+    const owner = patch.owner === '' ? null : patch.owner;
+    const changes = { plateNo, size, owner, driverId, hydrantId, active: flag(active), version };
     const columns = edited(tanker, changes, () => tanker.plateNo);
     if (!columns) return present(trx, tanker);
 

@@ -1,5 +1,5 @@
 // A hydrant's line: who is in it, in what order, and who is late.
-import { sql, type ExpressionBuilder, type RawBuilder, type SqlBool } from 'kysely';
+import { sql, type Expression, type ExpressionBuilder, type RawBuilder, type SqlBool } from 'kysely';
 import { isWaiting, waitingStatuses } from '../../domain/requestStatus';
 import { DAY } from '../../domain/time';
 import { hydrantsIn } from '../core/lookup/search';
@@ -80,12 +80,13 @@ export async function countAhead(
   db: Reader,
   request: InLine & Pick<RequestRow, 'hydrantId'>,
   today: string,
+  only?: (eb: ExpressionBuilder<Tables, 'requests'>) => Expression<SqlBool>,
 ): Promise<number> {
   const waiting = db
     .selectFrom('requests')
     .select((eb) => eb.fn.countAll<number>().as('count'))
     .where('hydrantId', '=', request.hydrantId)
-    .where(whereWaiting);
+    .where((eb) => (only ? whereWaiting(eb).and(only(eb)) : whereWaiting(eb)));
   const counts = partsOfLine(today, '<', rankInLine(request, today)).map((part) => waiting.where(part));
   const { ahead } = await db
     .selectNoFrom(sql<number>`${sql.join(counts, sql` + `)}`.as('ahead'))

@@ -1,101 +1,138 @@
 import { sql } from 'kysely';
 import { setImmediate } from 'node:timers/promises';
-import type { Report, ReportQuery, ReportRow } from '../../domain/schemas/report';
-import { HOUR } from '../../domain/time';
+import type { Grouping, Report, ReportQuery, ReportRow } from '../../domain/schemas/report';
 import { scopeOf, type Viewer } from '../core/access/actors';
+import { may } from '../core/access/roles';
 import { whole } from '../core/api/routes';
 import type { Context } from '../core/context';
-import { hydrantRef, listedHydrants } from '../core/loadedCity/city';
+import { listedHydrants } from '../core/loadedCity/city';
+import { cityDays, spanOf, within, type Span } from '../core/lookup/period';
 import { unindexed } from '../core/lookup/search';
 import { readDemand } from '../line/waitlist';
-import { bookingsIn, cityDays, spanOf, tripsIn } from './figures';
+import { busiestConsumers, othersAtSamePin, tripsOfConsumers } from './consumers';
+import { bookingsIn, keyOf, tripsAdjustedIn, tripsIn } from './figures';
+import { byName, namesOf } from './names';
+import { sumAdjustments, sumTrips, Tally, type Sums } from './tallies';
 
-const keyColumns = { day: 'hydrantId', hydrant: 'hydrantId', driver: 'driverId', clerk: 'clerkId' } as const;
-const hydrant = unindexed('hydrantId');
-const counted = ['proven', 'disputed', 'cashDue', 'booked', 'rejected'] as const;
-
-/** `times` holds how long each delivery took, as lists with commas: the engines share no median. */
-type Tally = Record<(typeof counted)[number], number> & { times: string[] };
-
-const newTally = (): Tally => ({ proven: 0, disputed: 0, cashDue: 0, booked: 0, rejected: 0, times: [] });
-
-function rowOf(
-  key: string,
-  name: string,
-  { times, booked, rejected, ...sums }: Tally,
-  hasBookings: boolean,
-): ReportRow {
-  const took = new Float64Array(JSON.parse(`[${times}]`) as number[]).sort();
-  const middle = ((took[(took.length - 1) >> 1] ?? NaN) + (took[took.length >> 1] ?? NaN)) / 2;
-  const medianHours = took.length > 0 ? Math.round((middle * 10) / HOUR) / 10 : null;
-  return { key, name, delivered: took.length, ...sums, medianHours, ...(hasBookings && { booked, rejected }) };
+interface Reading {
+  ctx: Context;
+  by: Grouping;
+  hydrantId?: string;
+  days: (Span & { date: string })[];
+  /** Adds sums to their rows and to the total. By day, the row is that of `date`. */
+  add(rows: (Sums & { key: string })[], date?: string): void;
 }
 
-async function namesOf({ db, city, dialect }: Context, by: keyof typeof keyColumns, keys: string[]) {
-  if (by === 'day') return new Map(keys.map((key) => [key, key]));
-  if (by === 'hydrant') return new Map(keys.map((key) => [key, hydrantRef(city, key).name]));
-  const people = db.selectFrom(by === 'driver' ? 'drivers' : 'staff').select(['id', 'name']);
-  return new Map((await people.where(dialect.isAmong('id', keys)).execute()).map(({ id, name }) => [id, name]));
-}
-
-export async function readReport(ctx: Context, viewer: Viewer, query: ReportQuery): Promise<Report> {
-  const { by = 'day' } = query;
-  const { hydrantId } = scopeOf(viewer, query.hydrantId);
-  const days = cityDays(ctx.city, query.from, query.to);
-  const hasBookings = keyColumns[by] === 'hydrantId';
-  const hydrants = listedHydrants(ctx.city).flatMap(({ id }) => ((hydrantId ?? id) === id ? id : []));
-  const always = by === 'day' ? days.map(({ date }) => date) : by === 'hydrant' ? hydrants : [];
-  const tallies = new Map(always.map((key) => [key, newTally()]));
-  const total = newTally();
-
-  function add(date: string, row: Partial<Omit<Tally, 'times'>> & { key: string | null; times?: string | null }): void {
-    const key = by === 'day' ? date : (row.key ?? '');
-    if (!tallies.has(key)) tallies.set(key, newTally());
-    for (const tally of [tallies.get(key) as Tally, total]) {
-      // PostgreSQL gives a sum of big integers as text.
-      for (const figure of counted) tally[figure] += Number(row[figure] ?? 0);
-      if (row.times) tally.times.push(row.times);
-    }
-  }
-
-  // A day or a hydrant at a time, since SQLite holds the whole process while it reads.
+async function readTrips({ ctx, by, hydrantId, days, add }: Reading): Promise<void> {
+  const { city } = ctx;
+  const key = keyOf(city, by);
+  const hydrants = hydrantId ? [hydrantId] : [...city.hydrants.keys()];
   const parts =
     by === 'day'
       ? days.map((day) => ({ ...day, hydrantId }))
-      : (hydrantId ? [hydrantId] : [...ctx.city.hydrants.keys()]).map((id) => ({
-          ...spanOf(days),
-          date: '',
-          hydrantId: id,
-        }));
+      : hydrants.map((id) => ({ ...spanOf(days), date: '', hydrantId: id }));
   for (const part of parts) {
-    const trips = tripsIn(ctx, part, part)
-      .select((eb) => [
-        eb.ref(keyColumns[by]).as('key'),
-        eb.fn.sum<number>('proven').as('proven'),
-        eb.fn.sum<number>('disputed').as('disputed'),
-        sql<number>`sum(charge * (1 - disputed))`.as('cashDue'),
-        sql<string | null>`string_agg(cast(took as text), ',')`.as('times'),
-      ])
-      .groupBy(keyColumns[by]);
-    for (const row of await trips.execute()) add(part.date, row);
+    const trips = tripsIn(ctx, part, part);
+    const rows = await sumTrips(trips, key);
+    if (by === 'clerk') {
+      add(rows.map((row) => ({ ...row, unproven: 0 })));
+      add(
+        await sumTrips(trips.where('proven', '=', 0).where('outcome', '=', 'delivered'), keyOf(city, by, 'unproven'), [
+          'unproven',
+        ]),
+      );
+    } else add(rows, part.date);
+    add(await sumAdjustments(tripsAdjustedIn(ctx, part, part), key), part.date);
     await setImmediate();
   }
-  for (const day of hasBookings ? days : []) {
+}
+
+async function readBookings({ ctx, hydrantId, days, add }: Reading): Promise<void> {
+  const hydrant = unindexed('hydrantId');
+  for (const day of days) {
     for (const figure of ['booked', 'rejected'] as const) {
       const counts = bookingsIn(ctx.db, figure, day)
         .select((eb) => [hydrant.as('key'), eb.fn.countAll<number>().as(figure)])
         .$if(hydrantId !== undefined, (select) => select.where(hydrant, '=', hydrantId as string))
         .groupBy(hydrant);
-      for (const row of await counts.execute()) add(day.date, row);
+      add(await counts.execute(), day.date);
     }
     await setImmediate();
   }
+}
 
-  const names = await namesOf(ctx, by, [...tallies.keys()]);
-  const rows = [...tallies].map(([key, tally]) => rowOf(key, names.get(key) ?? '', tally, hasBookings));
-  rows.sort((a, b) => a.name.localeCompare(b.name, 'en', { numeric: true }));
-  const totalRow = rowOf('', '', total, hasBookings);
-  if (by !== 'hydrant') return { ...whole(rows), total: totalRow };
-  const demandAt = await readDemand(ctx, hydrantId);
-  return { ...whole(rows.map((row) => ({ ...row, ...demandAt(row.key) }))), total: { ...totalRow, ...demandAt() } };
+async function readFlags({ ctx, by, hydrantId, days, add }: Reading): Promise<void> {
+  const key = sql<string>`coalesce(${sql.ref(by === 'clerk' ? 'staffId' : 'driverId')}, '')`;
+  const flags = ctx.db
+    .selectFrom('flags')
+    .select((eb) => [key.as('key'), eb.fn.countAll<number>().as('flags')])
+    .where(within('at', spanOf(days)))
+    .where((eb) => eb.and({ hydrantId }))
+    .groupBy(key);
+  add(await flags.execute());
+}
+
+/** The total is still that of everyone. */
+async function reportOfConsumers(ctx: Context, viewer: Viewer, query: ReportQuery): Promise<Report> {
+  const among = scopeOf(viewer, query.hydrantId);
+  const span = spanOf(cityDays(ctx.city, query.from, query.to));
+  const key = keyOf(ctx.city, 'consumer');
+  const ids = await busiestConsumers(ctx, span, among);
+  const tallies = new Map(ids.map((id) => [id, new Tally()]));
+  const sums = [
+    ...(await sumTrips(tripsOfConsumers(ctx, span, among, ids), key)),
+    ...(await sumAdjustments(tripsAdjustedIn(ctx, span, among), key)),
+  ];
+  for (const row of sums) tallies.get(row.key)?.add(row);
+  await setImmediate();
+  const others = await othersAtSamePin(ctx, span, among, ids);
+  const nameOf = await namesOf(ctx, 'consumer', ids);
+  const rows = [...tallies].map(([id, tally]) => ({
+    key: id,
+    ...nameOf(id),
+    ...shown(tally, {}),
+    samePin: others.get(id),
+  }));
+  return { ...whole(rows), total: (await readReport(ctx, viewer, { ...query, by: 'class' })).total };
+}
+
+function shown(tally: Tally, { hasBookings = false, hasFlags = false }): Omit<ReportRow, 'key' | 'name'> {
+  const { booked, rejected, flags, ...figures } = tally.figures();
+  return { ...figures, ...(hasBookings && { booked, rejected }), ...(hasFlags && { flags }) };
+}
+
+export async function readReport(ctx: Context, viewer: Viewer, query: ReportQuery): Promise<Report> {
+  const { by = 'day' } = query;
+  if (by === 'consumer') return reportOfConsumers(ctx, viewer, query);
+  const { hydrantId } = scopeOf(viewer, query.hydrantId);
+  const days = cityDays(ctx.city, query.from, query.to);
+  const hasBookings = by === 'day' || by === 'hydrant';
+  const hasFlags = (by === 'clerk' || by === 'driver') && may(viewer, 'flags.read');
+  const hydrants = listedHydrants(ctx.city).flatMap(({ id }) => ((hydrantId ?? id) === id ? id : []));
+  const always = by === 'day' ? days.map(({ date }) => date) : by === 'hydrant' ? hydrants : [];
+  const tallies = new Map(always.map((key) => [key, new Tally()]));
+  const total = new Tally();
+
+  function add(rows: Parameters<Reading['add']>[0], date = ''): void {
+    for (const row of rows) {
+      const key = by === 'day' ? date : row.key;
+      if (!tallies.has(key)) tallies.set(key, new Tally());
+      tallies.get(key)?.add(row);
+      total.add(row);
+    }
+  }
+
+  const reading = { ctx, by, hydrantId, days, add };
+  await readTrips(reading);
+  if (hasBookings) await readBookings(reading);
+  if (hasFlags) await readFlags(reading);
+
+  const nameOf = await namesOf(ctx, by, [...tallies.keys()]);
+  const demandAt = by === 'hydrant' ? await readDemand(ctx, hydrantId) : undefined;
+  const figuresOf = (tally: Tally, key?: string) => ({
+    ...shown(tally, { hasBookings, hasFlags }),
+    ...demandAt?.(key),
+  });
+  const rows = [...tallies].map(([key, tally]) => ({ key, ...nameOf(key), ...figuresOf(tally, key) }));
+  return { ...whole(rows.sort(byName)), total: { key: '', name: '', ...figuresOf(total) } };
 }

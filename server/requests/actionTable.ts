@@ -4,13 +4,16 @@ import type { RequestAction } from '../../domain/requestStatus';
 import { Seen } from '../../domain/schemas/common';
 import {
   CallerInput,
+  CloseInput,
   CorrectionInput,
   CrewInput,
   DeliverInput,
   DisputeInput,
+  FailInput,
   PostponeInput,
   ReasonInput,
   ReassignInput,
+  RulingInput,
 } from '../../domain/schemas/request';
 import type { Viewer } from '../core/access/actors';
 import type { ServiceContext } from '../core/context';
@@ -19,7 +22,8 @@ import type { Change } from './change';
 import { correction } from './correction';
 import { crewChange } from './crew';
 import { delivery } from './delivery';
-import { postponement, reassignment, recall } from './moves';
+import { failure, postponement, reassignment, recall } from './moves';
+import { closing, ruling } from './rulings';
 
 interface Call {
   ctx: ServiceContext;
@@ -34,15 +38,15 @@ export interface Action<Body = unknown> {
 
 const action = <Body>(body: z.ZodType<Body>, changeFor: Action<Body>['changeFor']): Action => ({ body, changeFor });
 
-const reasoned = action(ReasonInput, withReason);
 const crewed = (name: 'assign' | 'dispatch') => action(CrewInput, (body, { ctx }) => crewChange(ctx, name, body));
 
 export const actionTable: Record<Exclude<RequestAction, 'autoClose'>, Action> = {
   accept: action(Seen, ({ version }, { ctx, viewer, id }) => acceptance(ctx, viewer, id, version)),
-  reject: reasoned,
+  reject: action(ReasonInput, withReason),
   assign: crewed('assign'),
   dispatch: crewed('dispatch'),
-  deliver: action(DeliverInput, (body, { ctx }) => delivery(ctx, body)),
+  deliver: action(DeliverInput, (body, { ctx, viewer }) => delivery(ctx, viewer, body)),
+  fail: action(FailInput, failure),
   recall: action(ReasonInput, recall),
   cancel: action(CallerInput, (body, { viewer }) => ownAction(viewer, body)),
   confirm: action(CallerInput, (body, { viewer }) => confirmation(viewer, body)),
@@ -51,5 +55,6 @@ export const actionTable: Record<Exclude<RequestAction, 'autoClose'>, Action> = 
   urgent: action(ReasonInput, urgency),
   postpone: action(PostponeInput, (body, { ctx, viewer }) => postponement(ctx, viewer, body)),
   reassign: action(ReassignInput, (body, { ctx }) => reassignment(ctx, body)),
-  close: reasoned,
+  close: action(CloseInput, (body, { ctx }) => closing(ctx, body)),
+  rule: action(RulingInput, ruling),
 };

@@ -82,7 +82,8 @@ export function dispute(ctx: Context, viewer: Viewer, input: DisputeInput): Chan
         category: 'not_delivered',
         fromDispute: 1,
       });
-      return { complaintId: complaint.id };
+      // A trip that was upheld before its consumer had spoken is heard again.
+      return { complaintId: complaint.id, ruling: request.ruling === 'void' ? 'void' : null };
     },
   };
 }

@@ -11,7 +11,7 @@ import { requestNo } from '../db/values';
 import { unmarkIfReplaced } from '../outbox/unreached';
 import { countSentLate, freePlace } from '../quotes/capacity';
 import { notFound } from '../refusal';
-import { keepTrip } from '../reports/trips';
+import { keepTrips } from '../trips/record';
 import type { Phrase } from '../words';
 import { notifyDrivers } from './driverNotifications';
 import { addEvent } from './events';
@@ -70,8 +70,8 @@ export async function lockRequest({ dialect }: Context, trx: Db, actor: Actor, i
   return request;
 }
 
-function onRecord({ status, hydrantId, preferredDate, slot, plateNo, driverName, urgent }: RequestRow) {
-  return { status, hydrantId, preferredDate, slot, plateNo, driverName, urgent: urgent === 1 };
+function onRecord({ status, hydrantId, preferredDate, slot, plateNo, driverName, urgent, ruling }: RequestRow) {
+  return { status, hydrantId, preferredDate, slot, plateNo, driverName, urgent: urgent === 1, ruling };
 }
 
 /** The one way in which a booked request changes: its row, an event and its messages, all in one transaction. */
@@ -90,7 +90,8 @@ export function changeRequest(
     if (change.isDone?.(before) ?? isRepeat(before, action)) {
       const saved = await change.savedInstead?.(trx, before);
       if (!saved) return;
-      const done = action === 'reassign' || action === 'postpone' ? 'moved' : before.status;
+      const done =
+        action === 'rule' ? 'ruled' : action === 'reassign' || action === 'postpone' ? 'moved' : before.status;
       const message: Phrase = (say) => say.write.doneAlready(number, done, saved.words(say));
       throw outOfStep(before, change.version, 'wrong_status', message, saved.savedId);
     }
@@ -118,7 +119,7 @@ export function changeRequest(
 
     const details = change.details?.(after, before);
     const isForCaller = isStaffSide(actor) && (callerActions.includes(action) || action === 'correct');
-    await addEvent(trx, actor, { requestSeq: after.seq, at, action, details });
+    const event = await addEvent(trx, actor, { requestSeq: after.seq, at, action, details });
     if (partyOf(actor) === 'admin' || details?.anyway || isForCaller) {
       const values = {
         before: onRecord(before),
@@ -127,11 +128,11 @@ export function changeRequest(
       await writeAudit({ trx, actor, now: at }, { kind: 'request', recordId: id, label: number, action, ...values });
     }
     await notifyOfRequest(ctx, trx, { action, before, after, details, isForCaller });
-    await notifyDrivers(ctx, trx, [before, after], change.tripLink);
+    if (actor.role !== 'driver' || action !== 'fail') await notifyDrivers(ctx, trx, [before, after], change.tripLink);
     await unmarkIfReplaced(trx, after);
-    await keepTrip(trx, before, after);
+    await keepTrips(ctx, { trx, actor, action, at, eventSeq: event.seq, before, after, details });
     if (after.closedAt !== null && after.dispatchedAt === null) await freePlace(trx, after);
     await countSentLate(ctx, trx, before, after);
-    if (action === 'dispute') await refreshWaitingRation(ctx, trx, after.consumerId);
+    if (action === 'dispute' || after.ruling !== before.ruling) await refreshWaitingRation(ctx, trx, after.consumerId);
   });
 }

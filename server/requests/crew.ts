@@ -103,12 +103,13 @@ export function crewChange(ctx: ServiceContext, action: 'assign' | 'dispatch', i
       const { driverId, driverPhone } = crew;
       const isSameDriver = action === 'assign' && holdsAlready(request, { driverId, driverPhone });
       const tripHash = isSameDriver ? request.tripHash : hashToken(token);
-      return { ...crew, tripHash, deliveryCode: request.deliveryCode ?? newCode() };
+      return { ...crew, tripHash, failCause: null, deliveryCode: request.deliveryCode ?? newCode() };
     },
     details: ({ plateNo, driverName }) => ({
       plateNo: plateNo ?? undefined,
       driverName: driverName ?? undefined,
       anyway,
+      reason: action === 'dispatch' ? input.reason : undefined,
     }),
   };
 }

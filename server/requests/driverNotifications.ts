@@ -37,6 +37,6 @@ export async function notifyDrivers(
   const consumers = trx.selectFrom('consumers').select(['name', 'mobile']);
   const consumer = await consumers.where('id', '=', after.consumerId).executeTakeFirstOrThrow();
   const charge = chargeInWords(ctx, after);
-  const trip = { ...consumer, number, address, note, charge, link };
+  const trip = { ...consumer, number, address, note, charge, link, hasCode: !after.codeLocked };
   await text(after.driverPhone, 'dispatched', (await wordsFor(after)).trip(trip));
 }

@@ -13,13 +13,18 @@ interface NewEvent {
 
 type StoredEvent = Omit<RequestEvent, 'at'> & { at: number };
 
-export async function addEvent(trx: Db, actor: Actor, { details, ...given }: NewEvent): Promise<StoredEvent> {
+export async function addEvent(
+  trx: Db,
+  actor: Actor,
+  { details, ...given }: NewEvent,
+): Promise<StoredEvent & { seq: number }> {
   const event = { ...given, by: partyOf(actor) };
-  await trx
+  const { seq } = await trx
     .insertInto('events')
     .values({ ...event, ...staffColumns(actor), details: details && JSON.stringify(details) })
-    .execute();
-  return { ...event, details };
+    .returning('seq')
+    .executeTakeFirstOrThrow();
+  return { ...event, seq, details };
 }
 
 /** What was asked for when this action was last taken, if it ever was. */
@@ -36,12 +41,13 @@ export async function lastDetails(
   return event && (JSON.parse(event.details ?? '{}') as EventDetails);
 }
 
-/** A consumer is not told who acted, of a crew that never left, or of `anyway`. */
+/** A consumer is not told who acted, of a crew that never left, of `anyway`, or why it left out of turn. */
 export function presentEvent(reader: Actor, stored: StoredEvent): RequestEvent {
   const { action, by, details, staffName } = stored;
   const event = { at: isoTime(stored.at), action, by };
   if (isStaffSide(reader)) return { ...event, staffName, details };
-  return details && action !== 'assign' ? { ...event, details: { ...details, anyway: undefined } } : event;
+  if (!details || action === 'assign') return event;
+  return { ...event, details: { ...details, anyway: undefined, ...(action === 'dispatch' && { reason: undefined }) } };
 }
 
 /** A request's history, oldest first. */

@@ -5,11 +5,13 @@ import type { RequestQuery, TankerRequest } from '../../domain/schemas/request';
 import { contactColumns, contactOf } from '../consumers/consumers';
 import { isStaffSide, listScope, type Scope, type Viewer } from '../core/access/actors';
 import type { Context } from '../core/context';
+import { cityDays, spanOf } from '../core/lookup/period';
 import { readByHydrant, unindexed } from '../core/lookup/search';
 import { flag, type Reader } from '../db/tables';
 import { readPage } from '../db/values';
 import { isWorthACall } from '../outbox/unreached';
-import { behind, cityDays, spanOf } from '../reports/figures';
+import { requestsBehind } from '../reports/figures';
+import { tripsOutLong } from '../trips/flags';
 import { countAhead, lineColumns, partsOfLine, rankInLine, whereLate, type InLine } from '../line/line';
 import { presentedColumns, presentRequest } from './present';
 import { requestsFound } from './search';
@@ -32,8 +34,9 @@ function chosen(ctx: Context, scope: Scope, query: RequestQuery): Expression<Sql
   if (q) conditions.push(ctx.dialect.isAmongFew('seq', requestsFound(ctx, scope, q)));
   if (figure) {
     const span = spanOf(cityDays(ctx.city, from, to));
-    conditions.push(sql`seq in ${behind(ctx, figure, span, { ...query, hydrantId: scope.hydrantId })}`);
+    conditions.push(sql`seq in ${requestsBehind(ctx, figure, span, { ...query, hydrantId: scope.hydrantId })}`);
   }
+  if (query.outLong) conditions.push(ctx.dialect.isAmongFew('seq', tripsOutLong(ctx).select('requestSeq')));
   if (ids) conditions.push(ctx.dialect.isAmong('requests.id', ids));
   return conditions.length > 0 ? sql`${sql.join(conditions, sql` and `)}` : undefined;
 }

@@ -1,6 +1,6 @@
 // Moving a request to another hydrant or day, or back from the road. It keeps its number and its price.
 import { transitions } from '../../domain/requestStatus';
-import type { Day, EventDetails, PostponeInput, ReassignInput } from '../../domain/schemas/request';
+import type { Day, EventDetails, FailInput, PostponeInput, ReassignInput } from '../../domain/schemas/request';
 import { readConsumer } from '../consumers/consumers';
 import { checkRation, nextDateOf } from '../consumers/ration';
 import type { Viewer } from '../core/access/actors';
@@ -92,17 +92,35 @@ export function postponement(ctx: Context, viewer: Viewer, input: PostponeInput)
   };
 }
 
+/** It waits again, in its old place. */
+const backFromTheRoad = ({ acceptedAt }: Row<'requests'>) => ({
+  ...noCrew,
+  acceptedAt,
+  dispatchedAt: null,
+  deliveredAt: null,
+  ruling: null,
+});
+
+export function failure({ cause, version }: FailInput): Change {
+  return {
+    version,
+    isDone: (request) => request.status === 'accepted' && request.failCause === cause,
+    prepare: (_trx, request) => ({ ...backFromTheRoad(request), failCause: cause }),
+    details: () => ({ cause }),
+  };
+}
+
 export function recall({ reason, version }: { reason: string; version?: number }): Change {
   return {
     version,
     async savedInstead(trx, request) {
       const saved = await lastDetails(trx, request.seq, 'recall');
-      if (saved) return otherReason(saved, reason);
+      if (saved && !request.failCause) return otherReason(saved, reason);
       throw outOfStep(request, version, 'wrong_status', (say) =>
         say.write.notNow(requestNo(request.seq), request.status),
       );
     },
-    prepare: (_trx, { acceptedAt }) => ({ ...noCrew, acceptedAt, dispatchedAt: null, deliveredAt: null }),
+    prepare: (_trx, request) => backFromTheRoad(request),
     details: () => ({ reason }),
   };
 }

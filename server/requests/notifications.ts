@@ -4,6 +4,7 @@ import { totalCharge } from '../../domain/price';
 import type { CloseReason, RequestAction } from '../../domain/requestStatus';
 import type { EventDetails, Message } from '../../domain/schemas/request';
 import { addDays, MINUTE } from '../../domain/time';
+import type { Ruling } from '../../domain/trips';
 import { readConsumer } from '../consumers/consumers';
 import type { Context } from '../core/context';
 import { hydrantRef } from '../core/loadedCity/city';
@@ -34,6 +35,8 @@ const ownKinds = {
   reassign: 'reassigned',
   postpone: 'postponed',
   recall: 'recalled',
+  fail: 'failed',
+  rule: 'ruled',
 } as const;
 
 /** A new crew is news only once it is on the road. */
@@ -53,6 +56,7 @@ function priorityOf(kind: Message['kind'], { action, before }: RequestChange): n
 /** Where one kind of news has several wordings. */
 function wordingOf(kind: NonNullable<ReturnType<typeof kindOf>>, { after, details, isForCaller }: RequestChange) {
   if (details?.fromWaitlist) return 'fromWaitlist';
+  if (kind === 'ruled') return after.ruling as Ruling;
   const key = kind === 'closed' ? (after.closeReason as CloseReason) : kind;
   if (isForCaller && key === 'confirmed') return 'confirmedForYou';
   return isForCaller && key === 'cancelled' ? 'cancelledForYou' : key;
@@ -99,6 +103,7 @@ export async function notifyOfRequest(ctx: Context, trx: Db, change: RequestChan
       size: words.size(request.tankerSize, city.unit),
       hydrant: hydrantRef(city, request.hydrantId).name,
       date: request.preferredDate,
+      deliveryCode: request.codeLocked ? null : request.deliveryCode,
       reason: details?.reason ?? null,
       charge: chargeInWords(ctx, request),
       oldCharge: isRepriced ? formatMoney(city.currency, totalCharge(before)) : undefined,

@@ -17,6 +17,7 @@ export const presentedColumns = [
   'slot', 'note', 'distanceKm', 'baseCharge', 'transportCharge', 'estimate', 'status', 'tankerId', 'driverId',
   'driverName', 'driverPhone', 'plateNo', 'reason', 'complaintId', 'createdAt', 'acceptedAt', 'dispatchedAt',
   'deliveredAt', 'closedAt', 'closeReason', 'unreached', 'proven', 'deliveryCode', 'reassigned', 'class', 'urgent', 'confirmedByStaff',
+  'codeLocked', 'failCause', 'ruling',
 ] as const;
 
 export const allowedActions = (actor: Actor, request: Parameters<typeof possibleActions>[0], now: number) =>
@@ -33,7 +34,7 @@ export function presentRequest(
   const today = ctx.city.today();
   const allowed = allowedActions(viewer, row, ctx.now());
   const needsCaller = (action: RequestAction): boolean => isStaffSide(viewer) && callerActions.includes(action);
-  const codeOnTheRoad = row.status === 'dispatched' ? row.deliveryCode : null;
+  const codeOnTheRoad = row.status === 'dispatched' && !row.codeLocked ? row.deliveryCode : null;
   return {
     id: row.id,
     version: row.version,
@@ -74,6 +75,9 @@ export function presentRequest(
     closeReason: row.closeReason,
     late: isLate(row, today),
     proven: row.proven === 1,
+    codeLocked: row.codeLocked === 1,
+    failCause: row.failCause,
+    ruling: row.ruling,
     deliveryCode: viewer.role === 'consumer' ? codeOnTheRoad : undefined,
     actions: allowed.filter((action) => !needsCaller(action)),
     callerActions: isStaffSide(viewer) ? allowed.filter(needsCaller) : undefined,

@@ -5,6 +5,7 @@ import { contactColumns, contactOf } from '../consumers/consumers';
 import { isStaffSide, scopeOf, type Viewer } from '../core/access/actors';
 import type { Context } from '../core/context';
 import type { Flag } from '../db/tables';
+import { countPassed } from '../line/passed';
 import { ERASED } from '../outbox/erase';
 import { stuckTexts } from '../outbox/unreached';
 import { notFound } from '../refusal';
@@ -57,5 +58,12 @@ export async function readRequest(ctx: Context, viewer: Viewer, id: string): Pro
       ? texts(1).where('to', 'in', [row.driverPhone, ERASED]).orderBy('seq', 'desc').executeTakeFirst()
       : undefined,
   ]);
-  return { ...request, messages, driverText, notReached: row.unreached ? await whoToCall(ctx, row) : undefined };
+  const passes = row.status === 'accepted' ? await countPassed(ctx, ctx.db, row) : undefined;
+  return {
+    ...request,
+    passes,
+    messages,
+    driverText,
+    notReached: row.unreached ? await whoToCall(ctx, row) : undefined,
+  };
 }

@@ -17,6 +17,7 @@ import { eraseOldTexts } from '../../server/outbox/erase';
 import { checkDeliveries, releaseFailedTexts } from '../../server/outbox/followUps';
 import { sendDuePushes } from '../../server/outbox/pushes';
 import { sendDueTexts } from '../../server/outbox/texts';
+import { flagLongTrips } from '../../server/trips/flags';
 import { endLapsedEntries, serveWaitlists } from '../../server/waitlist/serve';
 import { writeCity } from './city';
 import { people } from './people';
@@ -69,6 +70,7 @@ export async function startWorld({ city, env, databaseUrl, push } = {}) {
       sendDuePushes,
       checkDeliveries,
       eraseOldTexts,
+      flagLongTrips,
       announceDeadlines,
     ];
     for (const job of jobs) while (await job(ctx));

@@ -22,6 +22,8 @@ export type Permission =
   | `complaints.${'read' | 'file' | 'markRead'}`
   | `fleet.${'read' | 'edit' | 'lend'}`
   | 'reports.read'
+  | `cash.${'read' | 'take'}`
+  | `flags.${'read' | 'review'}`
   | 'metrics.read'
   | `city.${'read' | 'edit'}`
   | 'register.import';
@@ -41,8 +43,8 @@ export interface Rights {
 const signedIn = ['session.use', 'places.search'] as const;
 
 const readOwn = ['addresses.read', 'tariffs.read', 'requests.read', 'complaints.read'] as const;
-const readAtDesk = ['consumers.read', 'requests.count', 'fleet.read', 'reports.read'] as const;
-const readAsAdmin = [...readOwn, ...readAtDesk, 'city.read', 'metrics.read'] as const;
+const readAtDesk = ['consumers.read', 'requests.count', 'fleet.read', 'reports.read', 'cash.read'] as const;
+const readAsAdmin = [...readOwn, ...readAtDesk, 'city.read', 'flags.read', 'metrics.read'] as const;
 
 /** What a consumer does for themselves, and staff for a caller. */
 const forConsumer = [
@@ -79,10 +81,12 @@ const atTheDesk = [
   'requests.assign',
   'requests.dispatch',
   'requests.deliver',
+  'requests.fail',
   'requests.recall',
   'requests.actOnMany',
   'complaints.resolve',
   'fleet.edit',
+  'cash.take',
 ] as const;
 
 export const roles: Record<ActorRole, Rights> = {
@@ -128,6 +132,8 @@ export const roles: Record<ActorRole, Rights> = {
       'fleet.lend',
       'requests.reassign',
       'requests.close',
+      'requests.rule',
+      'flags.review',
       'complaints.reassign',
       'complaints.close',
       'city.edit',
@@ -136,7 +142,7 @@ export const roles: Record<ActorRole, Rights> = {
   },
   tracker: { reach: 'nothing', may: [] },
   // His link opens its one trip, and no list.
-  driver: { reach: 'nothing', party: 'driver', may: ['requests.deliver'] },
+  driver: { reach: 'nothing', party: 'driver', may: ['requests.deliver', 'requests.fail'] },
   command: { reach: 'city', side: 'staff', party: 'admin', may: ['requests.close'] },
   system: { reach: 'city', side: 'staff', party: 'system', may: ['requests.autoClose'] },
 };

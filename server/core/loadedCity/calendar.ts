@@ -7,6 +7,7 @@ import { MINUTE } from '../../../domain/time';
 export interface Calendar {
   today: string;
   startOfToday: number;
+  hour: number;
   /** Outside the hours in which a text wakes nobody: when those begin again. */
   quietUntil?: number;
   /** The days and slots that can be booked. */
@@ -34,6 +35,7 @@ function calendarAt(zone: string, now: number): Calendar {
   return {
     today: local.toISODate(),
     startOfToday: local.startOf('day').toMillis(),
+    hour: local.hour,
     quietUntil: quietUntil(local),
     days: days.filter((day) => day.slots.length > 0),
   };

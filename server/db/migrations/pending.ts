@@ -17,6 +17,7 @@ import { time } from './011-time';
 import { desk } from './012-desk';
 import { fairShares } from './013-fair-shares';
 import { callers } from './014-callers';
+import { books } from './015-books';
 import { run } from './statements';
 
 /** Append only: a released migration never changes. The operator is told what each is about. */
@@ -35,6 +36,7 @@ const migrations: [name: string, about: string, (dialect: Dialect) => Migration]
   ['012-desk', 'assigned crews, and reassigned prices', desk],
   ['013-fair-shares', 'classes, rations and the waiting list', fairShares],
   ['014-callers', 'what staff do for callers, and keys', callers],
+  ['015-books', 'every trip, cash and flags', books],
 ];
 
 const BEGIN_ON_POSTGRES = [

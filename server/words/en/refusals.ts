@@ -28,6 +28,8 @@ export const refusals = {
     staffMember: 'member of staff',
     entry: 'place on the waiting list',
     key: 'key',
+    handIn: 'hand-in',
+    flag: 'flag',
   },
   size: (size: number, unit: Unit) => `${groupThousands(size)} ${unit}`,
   notFound: (thing: string) => `That ${thing} was not found.`,
@@ -64,7 +66,7 @@ export const refusals = {
     savedEarlier: (saved: string) => `Your earlier try was saved: ${saved}. What you changed since is not saved yet.`,
     notNow: (number: string, status: RequestStatus | ComplaintStatus) =>
       `${number} is ${status.replace('_', ' ')}, so that cannot be done now.`,
-    doneAlready: (number: string, status: RequestStatus | 'moved', saved: string) =>
+    doneAlready: (number: string, status: RequestStatus | 'moved' | 'ruled', saved: string) =>
       `${number} is ${status} already, with ${saved}. Yours is not saved.`,
     theReason: (reason: string) => `the reason "${reason}"`,
     theComplaint: (text: string) => `the complaint "${text}"`,

@@ -1,6 +1,7 @@
 // Keep these in the GSM-7 alphabet: one curly quote or long dash cuts a part from 160 characters to 70.
 import type { Slot } from '../../../domain/booking';
 import { limits } from '../../../domain/limits';
+import type { FailCause } from '../../../domain/trips';
 import { withNumbersInOrder } from '../inOrder';
 
 /** How the reader can answer: a caller who has never signed in is given the helpline, not the app. */
@@ -24,13 +25,23 @@ export interface RequestFacts extends WayBack {
   driverName: string | null;
   driverPhone: string | null;
   plateNo: string | null;
+  /** Null once five wrong ones have been tried. */
   deliveryCode: string | null;
+  failCause: FailCause | null;
 }
 
 type TripFacts = Record<'number' | 'address' | 'name' | 'mobile' | 'note', string> & {
   charge?: string;
   link?: string;
+  hasCode: boolean;
 };
+
+interface CashFacts {
+  amount: string;
+  staffName: string;
+  balance: string;
+  isInCredit: boolean;
+}
 
 const dayFormat = new Intl.DateTimeFormat('en-GB', {
   weekday: 'short',
@@ -60,6 +71,19 @@ const NOTHING_TO_PAY = 'There is nothing to pay.';
 
 const ifNeverCame = ({ usesApp, helpline }: WayBack): string =>
   `If it never came, ${usesApp ? 'tap Not received in the app' : call(helpline)} within ${limits.disputeDays} days.`;
+
+const failCauses: Record<FailCause, string> = {
+  nobody_home: 'nobody was home',
+  no_access: 'the tanker could not get there',
+  refused: 'the water was refused',
+  breakdown: 'the tanker broke down',
+};
+
+const waitOrChange = ({ usesApp, helpline }: WayBack): string =>
+  `You can wait, or ${usesApp ? 'postpone or cancel in the app' : `${call(helpline)} to postpone or cancel`}.`;
+
+const balanceOf = ({ balance, isInCredit }: CashFacts): string =>
+  `You ${isInCredit ? 'are owed' : 'now owe'} ${balance}.`;
 
 const about =
   (news: (facts: RequestFacts) => string) =>
@@ -112,27 +136,34 @@ export const texts = withNumbersInOrder({
   // It repeats the charge because it can replace an accepted text that never went out.
   dispatched: about(
     ({ driverName, driverPhone, plateNo, charge, deliveryCode }) =>
-      `is on its way. ${driverName}, ${driverPhone}, ${plateNo}. ${charge ? `Pay ${charge} in cash.` : NOTHING_TO_PAY} Give code ${deliveryCode} only once the water is in.`,
+      `is on its way. ${driverName}, ${driverPhone}, ${plateNo}. ${charge ? `Pay ${charge} in cash.` : NOTHING_TO_PAY}` +
+      (deliveryCode ? ` Give code ${deliveryCode} only once the water is in.` : ''),
   ),
   recalled: about(({ charge, reason }) => `is waiting for another tanker. ${sameCost(charge)} Reason: ${reason}`),
   late: about(
-    ({ charge, usesApp, helpline }) =>
-      `is late, and keeps its place${charge ? ` and its price of ${charge}` : ''}. ` +
-      `You can wait, or ${usesApp ? 'postpone or cancel in the app' : `${call(helpline)} to postpone or cancel`}.`,
+    (facts) =>
+      `is late, and keeps its place${facts.charge ? ` and its price of ${facts.charge}` : ''}. ${waitOrChange(facts)}`,
   ),
+  failed: about(
+    (facts) => `could not be delivered: ${failCauses[facts.failCause as FailCause]}. ${waitOrChange(facts)}`,
+  ),
+  stands: about(({ reason }) => `counts as delivered, by the utility's ruling. Reason: ${reason}`),
+  void: about(({ reason }) => `does not count as delivered, by the utility's ruling. Reason: ${reason}`),
   driver: {
-    trip: ({ number, address, name, mobile, note, charge, link }: TripFacts) =>
+    trip: ({ number, address, name, mobile, note, charge, link, hasCode }: TripFacts) =>
       [
         `Trip ${number}: ${address}`,
         `${name}, ${mobile}`,
         note,
-        `${charge ? `Collect ${charge}.` : 'This load is free.'} Ask for the code once the water is in.`,
+        `${charge ? `Collect ${charge}.` : 'This load is free.'} ${hasCode ? 'Ask for the code' : 'Call the hydrant'} once the water is in.`,
         link,
       ]
         .filter(Boolean)
         .join('\n'),
     corrected: ({ number, address, note }: Pick<TripFacts, 'number' | 'address' | 'note'>) =>
       [`Trip ${number} is corrected: ${address}`, note].filter(Boolean).join('\n'),
+    hand_in: (cash: CashFacts) => `You handed in ${cash.amount} to ${cash.staffName}. ${balanceOf(cash)}`,
+    reversal: (cash: CashFacts) => `${cash.staffName} reversed your hand-in of ${cash.amount}. ${balanceOf(cash)}`,
     recalled: (number: string) => `Trip ${number} is no longer yours. Do not deliver it. Call the hydrant.`,
   },
   delivered: about(({ usesApp, helpline }) =>

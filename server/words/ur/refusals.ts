@@ -14,6 +14,7 @@ const statuses = {
   closed: 'بند ہو چکی ہے',
   rejected: 'مسترد ہو چکی ہے',
   cancelled: 'کینسل ہو چکی ہے',
+  ruled: 'کا فیصلہ ہو چکا ہے',
   moved: 'تبدیل ہو چکی ہے',
   open: 'کھلی ہوئی ہے',
   in_progress: 'پر کارروائی جاری ہے',
@@ -40,6 +41,8 @@ export const refusals: typeof english = {
     staffMember: 'ملازم',
     entry: 'ویٹنگ لسٹ میں نام',
     key: 'کلید',
+    handIn: 'جمع کرائی گئی رقم',
+    flag: 'نشان',
   },
   // Texts use it too, so it takes no isolates.
   size: (size, unit) => `${groupThousands(size)} ${units[unit]}`,

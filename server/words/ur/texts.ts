@@ -2,6 +2,7 @@
 // Old phones draw the isolate characters as boxes, so an Urdu word or full stop parts each Latin value from the next.
 import type { Slot } from '../../../domain/booking';
 import { limits } from '../../../domain/limits';
+import type { FailCause } from '../../../domain/trips';
 import { excerpt, type RequestFacts, type texts as english, type WayBack } from '../en/texts';
 import { withNumbersInOrder } from '../inOrder';
 
@@ -19,6 +20,19 @@ const NOTHING_TO_PAY = 'کوئی رقم نہیں دینی۔';
 
 const ifNeverCame = ({ usesApp, helpline }: WayBack): string =>
   `ٹینکر نہیں آیا تو ${limits.disputeDays} دن کے اندر ${usesApp ? 'ایپ میں "پانی نہیں ملا" دبائیں' : call(helpline)}۔`;
+
+const failCauses: Record<FailCause, string> = {
+  nobody_home: 'گھر پر کوئی نہیں تھا',
+  no_access: 'راستہ نہیں ملا',
+  refused: 'پانی لینے سے انکار ہوا',
+  breakdown: 'ٹینکر خراب ہو گیا',
+};
+
+const waitOrChange = ({ usesApp, helpline }: WayBack): string =>
+  `انتظار کریں، یا ${usesApp ? 'ایپ میں دن بدلیں یا کینسل کریں' : `دن بدلنے یا کینسل کے لیے ${call(helpline)}`}۔`;
+
+const balanceOf = ({ balance, isInCredit }: { balance: string; isInCredit: boolean }): string =>
+  isInCredit ? `اب آپ کو ${balance} واپس ملنے ہیں۔` : `اب آپ کے ذمے ${balance} ہیں۔`;
 
 const about =
   (news: (facts: RequestFacts) => string) =>
@@ -64,25 +78,32 @@ export const texts = withNumbersInOrder<typeof english>({
   ),
   dispatched: ({ number, driverName, driverPhone, plateNo, charge, deliveryCode }) =>
     `بکنگ ${number} کا ٹینکر روانہ۔ ${driverName}، فون ${driverPhone}، گاڑی ${plateNo}۔ ` +
-    `${charge ? `نقد ${charge} دیں۔` : NOTHING_TO_PAY} کوڈ ${deliveryCode} پانی ملنے کے بعد ہی دیں۔`,
+    `${charge ? `نقد ${charge} دیں۔` : NOTHING_TO_PAY}` +
+    (deliveryCode ? ` کوڈ ${deliveryCode} پانی ملنے کے بعد ہی دیں۔` : ''),
   recalled: ({ number, charge, reason }) =>
     `بکنگ ${number} کے لیے اب دوسرا ٹینکر آئے گا۔ ${sameCost(charge)} وجہ: ${reason}`,
-  late: ({ number, charge, usesApp, helpline }) =>
-    `بکنگ ${number} کا ٹینکر لیٹ ہے۔ باری وہی${charge ? `، قیمت وہی ${charge}` : ''}۔ انتظار کریں، یا ` +
-    (usesApp ? 'ایپ میں دن بدلیں یا کینسل کریں۔' : `دن بدلنے یا کینسل کے لیے ${call(helpline)}۔`),
+  late: (facts) =>
+    `بکنگ ${facts.number} کا ٹینکر لیٹ ہے۔ باری وہی${facts.charge ? `، قیمت وہی ${facts.charge}` : ''}۔ ${waitOrChange(facts)}`,
+  failed: (facts) =>
+    `بکنگ ${facts.number} کی ڈیلیوری نہ ہو سکی: ${failCauses[facts.failCause as FailCause]}۔ ${waitOrChange(facts)}`,
+  stands: ({ number, reason }) => `محکمے کا فیصلہ: بکنگ ${number} کی ڈیلیوری ہوئی تھی۔ وجہ: ${reason}`,
+  void: ({ number, reason }) => `محکمے کا فیصلہ: بکنگ ${number} کی ڈیلیوری نہیں ہوئی۔ وجہ: ${reason}`,
   driver: {
-    trip: ({ number, address, name, mobile, note, charge, link }) =>
+    trip: ({ number, address, name, mobile, note, charge, link, hasCode }) =>
       [
         `ٹرپ ${number} کا پتہ: ${address}`,
         `نام ${name}، فون ${mobile}`,
         note,
-        `${charge ? `نقد ${charge} وصول کریں۔` : 'یہ ٹینکر مفت ہے۔'} پانی ڈالنے کے بعد کوڈ مانگیں۔`,
+        `${charge ? `نقد ${charge} وصول کریں۔` : 'یہ ٹینکر مفت ہے۔'} پانی ڈالنے کے بعد ${hasCode ? 'کوڈ مانگیں' : call(null)}۔`,
         link,
       ]
         .filter(Boolean)
         .join('\n'),
     corrected: ({ number, address, note }) =>
       [`ٹرپ ${number} کا درست پتہ: ${address}`, note].filter(Boolean).join('\n'),
+    hand_in: (cash) => `آپ کے ${cash.amount} جمع ہو گئے۔ وصول کنندہ: ${cash.staffName}۔ ${balanceOf(cash)}`,
+    reversal: (cash) =>
+      `آپ کے ${cash.amount} کا اندراج منسوخ ہوا۔ منسوخ کرنے والا: ${cash.staffName}۔ ${balanceOf(cash)}`,
     recalled: (number) => `ٹرپ ${number} اب آپ کا نہیں ہے۔ یہ ڈیلیوری نہ کریں۔ ہائیڈرنٹ کو کال کریں۔`,
   },
   delivered: about(({ usesApp, helpline }) =>

@@ -1,0 +1,107 @@
+// A row for each trip, read and sent one hydrant's day at a time, so that a long file takes no more memory than a short one.
+import type { InferResult } from 'kysely';
+import { IANAZone } from 'luxon';
+import { setImmediate } from 'node:timers/promises';
+import { bookedClass } from '../../domain/classes';
+import { limits } from '../../domain/limits';
+import type { Period } from '../../domain/schemas/report';
+import { MINUTE } from '../../domain/time';
+import { asText } from '../core/api/csvAnswer';
+import type { Context } from '../core/context';
+import { hydrantRef, type City } from '../core/loadedCity/city';
+import { cityDays, type Span } from '../core/lookup/period';
+import { requestNo } from '../db/values';
+import { notFound } from '../refusal';
+import { csvFile, csvRows } from '../sheets/csv';
+import { tripsIn, type Among } from './figures';
+
+/** Clocks change only at a quarter of an hour. */
+const QUARTER = 15 * MINUTE;
+
+/** Asking the time zone is slow, so it is asked once for each quarter of an hour. */
+function clockOf({ timeZone }: City): (time: number | null) => string | null {
+  const zone = IANAZone.create(timeZone);
+  const offsets = new Map<number, number>();
+  return (time) => {
+    if (time === null) return null;
+    const quarter = Math.floor(time / QUARTER);
+    if (!offsets.has(quarter)) offsets.set(quarter, zone.offset(time) * MINUTE);
+    return new Date(time + (offsets.get(quarter) as number)).toISOString().slice(0, 19).replace('T', ' ');
+  };
+}
+
+const tripsOfDay = (ctx: Context, day: Span, among: Among) =>
+  tripsIn(ctx, day, among)
+    .innerJoin('requests', 'requests.seq', 'requestSeq')
+    .innerJoin('consumers', 'consumers.id', 'trips.consumerId')
+    .selectAll('trips')
+    .select([
+      'distanceKm',
+      'baseCharge',
+      'transportCharge',
+      'requests.createdAt as bookedAt',
+      'consumerNo',
+      'existingConsumerNo',
+      'link',
+    ])
+    .orderBy('at')
+    .orderBy('trips.seq');
+
+type TripRow = InferResult<ReturnType<typeof tripsOfDay>>[number];
+
+function columnsOf(city: City): Record<string, (trip: TripRow) => string | number | null> {
+  const clock = clockOf(city);
+  const { currency } = city;
+  const yesOrNo = (flag: number): string => (flag ? 'yes' : 'no');
+  return {
+    Request: (trip) => requestNo(trip.requestSeq),
+    'Consumer No': (trip) => trip.consumerNo,
+    'Bill No': (trip) => asText(trip.existingConsumerNo),
+    'Bill link': (trip) => trip.link,
+    Class: (trip) => bookedClass(city.classes, trip.class),
+    Hydrant: (trip) => hydrantRef(city, trip.hydrantId).name,
+    [`Size (${city.unit})`]: (trip) => trip.tankerSize,
+    Km: (trip) => trip.distanceKm,
+    [`Base charge (${currency})`]: (trip) => trip.baseCharge,
+    [`Transport charge (${currency})`]: (trip) => trip.transportCharge,
+    [`Total charge (${currency})`]: (trip) => trip.price,
+    Plate: (trip) => asText(trip.plateNo),
+    Owner: (trip) => asText(trip.owner),
+    Driver: (trip) => asText(trip.driverName),
+    'Dispatched by': (trip) => trip.clerkName,
+    'Ended by': (trip) => trip.endedBy,
+    Booked: (trip) => clock(trip.bookedAt),
+    Left: (trip) => clock(trip.leftAt),
+    Ended: (trip) => trip.outcome && clock(trip.at),
+    Outcome: (trip) => trip.outcome ?? 'out',
+    Cause: (trip) => trip.cause,
+    Proved: (trip) => yesOrNo(trip.proven),
+    Disputed: (trip) => yesOrNo(trip.disputed),
+    Ruling: (trip) => trip.ruling,
+    [`Charged (${currency})`]: (trip) => trip.charge,
+    [`Adjustment (${currency})`]: (trip) => trip.adjustment,
+    Adjusted: (trip) => clock(trip.adjustedAt),
+  };
+}
+
+/** Refuses a wrong period or hydrant at once, before any of the file is sent. */
+export function tripsCsv(ctx: Context, { from, to, hydrantId }: Period): AsyncGenerator<string> {
+  const { city } = ctx;
+  const days = cityDays(city, from, to, limits.listDays);
+  if (hydrantId !== undefined && !city.hydrants.has(hydrantId)) throw notFound('hydrant');
+  const columns = columnsOf(city);
+  const cells = Object.values(columns);
+
+  async function* parts(): AsyncGenerator<string> {
+    yield csvFile([Object.keys(columns)]);
+    for (const day of days) {
+      for (const id of hydrantId ? [hydrantId] : city.hydrants.keys()) {
+        const trips = await tripsOfDay(ctx, day, { hydrantId: id }).execute();
+        if (trips.length > 0) yield csvRows(trips.map((trip) => cells.map((cell) => cell(trip))));
+        // SQLite answers without yielding to the event loop, so other calls get their turn here.
+        await setImmediate();
+      }
+    }
+  }
+  return parts();
+}
