@@ -5,9 +5,11 @@ import { prepare, routeTable } from '../support/routeTable';
 import { startWorld } from '../support/world';
 
 const newest = async (admin) => (await admin.get('/audit?limit=1')).items[0];
-// Their own settings, a price and a text sent again change no record.
+// Their own settings, a price and a text sent again change no record. A hand-in and a flag's review name them by themselves.
 const adminWrites = Object.keys(routeTable).filter(
-  (route) => !/^GET|auth|settings|device-tokens|resend|quotes|trips/.test(route) && routeTable[route][0].at(-1) < 300,
+  (route) =>
+    !/^GET|auth|settings|device-tokens|resend|quotes|trips|cash$|review/.test(route) &&
+    routeTable[route][0].at(-1) < 300,
 );
 
 test.each(adminWrites)("an admin's %s is on record once, with nothing personal of a resident's", async (route) => {

@@ -115,11 +115,19 @@ test("the overview gives each hydrant's load today, and what it has open", async
     longestWaitHours: null,
     disputes: 0,
     reopenedComplaints: 0,
+    disputesToRule: 0,
+    outLong: 0,
+    newFlags: 0,
+    cashOutstanding: 0,
   };
   expect((await admin.get('/overview')).items).toEqual([
     {
       ...alike,
       disputes: 1,
+      disputesToRule: 1,
+      // It was marked delivered at once, and with no code.
+      newFlags: 2,
+      cashOutstanding: 2700,
       id: 'nipa',
       name: 'NIPA',
       isClosedToday: false,

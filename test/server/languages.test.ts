@@ -209,10 +209,13 @@ function urduTexts(wayBack) {
   const request = {
     ...{ ...wayBack, ...longestVisit, number, charge, oldCharge: 'Rs 11,700', size: ur.size(10_000, 'gallons') },
     ...{ hydrant: '', reason: ' ', driverName: '', driverPhone: mobile, plateNo: 'TKA-1234', deliveryCode: '1234' },
+    failCause: 'refused',
   };
   const values = {
     code: ['123456'],
-    'driver.trip': [{ number, mobile, charge, address: '', name: '', note: '' }],
+    'driver.trip': [{ number, mobile, charge, address: '', name: '', note: '', hasCode: true }],
+    'driver.hand_in': [{ amount: charge, balance: charge, staffName: '' }],
+    'driver.reversal': [{ amount: charge, balance: charge, staffName: '', isInCredit: true }],
     'driver.recalled': [number],
     'complaint.open': [complaintNo],
     // Someone with no app is sent an answer whole.

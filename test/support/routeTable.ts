@@ -48,6 +48,8 @@ async function joining({ world, owner }) {
   );
   return { quoteId: (await owner.quote()).body.quoteId, slot: 'evening', note: 'Note', consumerId: owner.id };
 }
+const period = { hydrantId: 'nipa', from: '2027-01-01', to: '2027-01-05' };
+const handIn = ({ staff }) => ({ driverId: staff.crew.driver.id, amount: 500, note: 'Morning' });
 const shape = () => zone('', box(67.1, 24.9, 67.2, 25)).geometry;
 /** For each list of the city's, the body of a record that it does not have yet. */
 const novel = {
@@ -205,14 +207,51 @@ export const routeTable = {
     [401, 403, 403, 403, 403, 200, 404, 200],
     () => ({ query: { hydrantId: 'nipa', from: '2027-01-01', to: '2027-01-05', by: 'driver' } }),
   ],
+  'GET /reports/figure': [
+    ownStaff(),
+    () => ({ query: { ...period, figure: 'cashDue', by: 'owner', key: 'A', cursor: '9' } }),
+  ],
+  'GET /reports/trips': [ownStaff(), () => ({ query: period })],
+  'GET /reports/complaints': [
+    ownStaff(),
+    () => ({ query: { ...period, by: 'driver', category: 'late', driverId: 'a' } }),
+  ],
+  'GET /reports/flags': [
+    admins(),
+    () => ({ query: { ...period, kind: 'unproven', staffId: 'a', driverId: 'a', requestId: 'a', isNew: 'true' } }),
+  ],
+  'POST /reports/flags/:id/review': [
+    admins(),
+    async ({ world, trip }) => {
+      await trip('delivered');
+      return { id: (await world.rows('flags')).at(-1).seq, body: { note: 'Asked the driver' } };
+    },
+  ],
+  'GET /cash': [ownStaff(), () => ({ query: period })],
+  'GET /cash/entries': [ownStaff(), () => ({ query: { ...period, figure: 'balance', driverId: 'a', cursor: '9' } })],
+  'POST /cash': [ownStaff(201), (people) => ({ body: handIn(people) })],
+  'POST /cash/:id/reverse': [
+    ownStaff(),
+    async (people) => ({
+      id: (await people.staff.ok('POST', '/cash', handIn(people))).id,
+      body: { reason: 'Typed twice' },
+    }),
+  ],
   'GET /trips/:token': [open(200), onTheRoad],
   'POST /trips/:token/deliver': [open(200), onTheRoad],
+  'POST /trips/:token/fail': [
+    open(200),
+    async (people) => ({ ...(await onTheRoad(people)), body: { cause: 'no_access' } }),
+  ],
   'GET /requests/:id': [allParties, request('pending')],
   'POST /requests/:id/accept': [ownStaff(), request('pending')],
   'POST /requests/:id/reject': [ownStaff(), request('pending', { reason: 'No water' })],
   'POST /requests/:id/assign': [ownStaff(), request('accepted')],
   'POST /requests/:id/dispatch': [ownStaff(), request('accepted')],
   'POST /requests/:id/deliver': [ownStaff(), request('dispatched')],
+  'POST /requests/:id/fail': [ownStaff(), request('dispatched', { cause: 'nobody_home' })],
+  'POST /requests/:id/rule': [admins(), request('delivered', { stands: false, reason: 'Never came' })],
+  'GET /requests/:id/evidence': [admins(), request('delivered')],
   'POST /requests/:id/recall': [ownStaff(), request('dispatched', { reason: 'It broke down' })],
   'POST /requests/:id/cancel': [allParties, request('pending')],
   'POST /requests/:id/resend': [ownStaff(), request('accepted')],
@@ -341,6 +380,7 @@ export const creates = {
   'POST /tariffs': { table: 'tariffs', other: { baseCharge: 1 } },
   'POST /closures': { table: 'closures', other: { notice: 'Other' } },
   'POST /waitlist': { table: 'waitlist', other: { slot: 'morning' } },
+  'POST /cash': { table: 'ledger', other: { amount: 600 } },
   'POST /keys': { table: 'apiKeys', other: { name: 'Other' } },
   'POST /staff': { table: 'staff', other: { name: 'Other' } },
 };
