@@ -37,6 +37,7 @@ const serverOrder = [
     'quotes',
     'fleet',
     'cash',
+    'tracking',
     'trips',
     'complaints',
     'reports',

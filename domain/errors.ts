@@ -1,5 +1,6 @@
 /** Every error code, with its HTTP status. */
 export const errorStatus = {
+  bad_position: 400,
   unauthorized: 401,
   forbidden: 403,
   not_found: 404,

@@ -103,6 +103,7 @@ export const fields = {
   hydrantCode: shortCode,
   classCode: shortCode,
   currency: text('currency', 1, 8),
+  trackerId: text('hydrantCode', 0, 80, (typed) => asciiDigits(cleanLine(typed))),
   owner: text('name', 0, 80),
   utility: text('name', 0, 80),
   helpline,

@@ -49,6 +49,8 @@ export const limits = {
   endedLinkDays: 7,
   /** A dispatch that passes more waiting requests than this is out of turn. */
   passedInTurn: 10,
+  /** A tracker that says nothing for longer is silent, and its last fix is stale. */
+  silentMinutes: 5,
   consumersInReport: 100,
   autoCloseHours: 24,
   reopenDays: 7,

@@ -21,5 +21,6 @@ export const flagKinds = [
   'out_long',
   'code_locked',
   'own_dispute',
+  'far_away',
 ] as const;
 export type FlagKind = (typeof flagKinds)[number];

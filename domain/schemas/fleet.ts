@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { fields } from '../fields';
 import { languages } from '../words';
-import { Id, numeric, optional, Size, typed, Version } from './common';
+import { Id, numeric, optional, Size, Timestamp, typed, Version } from './common';
 
 const hydrantId = optional(Id).describe(
   'An admin must say whose fleet a new member joins, and can move one to another.',
@@ -11,6 +11,7 @@ export const TankerInput = z.object({
   plateNo: typed(fields.plateNo),
   size: numeric(Size),
   owner: typed(fields.owner).nullable().optional().describe('Its contractor.'),
+  trackerId: typed(fields.trackerId).nullable().optional().describe("Its device's identifier on a tracking server."),
   driverId: Id.nullable().optional().describe('Its usual driver.'),
   active: z.boolean().optional(),
   hydrantId,
@@ -39,6 +40,9 @@ export const Tanker = FleetMember.extend({
   plateNo: z.string(),
   size: Size,
   owner: z.string().nullable(),
+  trackerId: z.string().nullable(),
+  hasPhoneSecret: z.boolean(),
+  reportedAt: Timestamp.nullable().describe('When its tracker was last heard from, to the minute.'),
   driverId: z.string().nullable(),
 });
 export type Tanker = z.infer<typeof Tanker>;

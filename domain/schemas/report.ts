@@ -91,6 +91,7 @@ export const TripRecord = z.object({
   proven: z.boolean(),
   disputed: z.boolean(),
   ruling: z.enum(rulings).nullable(),
+  nearestMetres: z.int().nullable().describe('How near it came to the pin. Null with no fix.'),
 });
 export type TripRecord = z.infer<typeof TripRecord>;
 

@@ -258,6 +258,7 @@ export type Message = z.infer<typeof Message>;
 
 export const RequestDetail = TankerRequest.extend({
   events: z.array(RequestEvent),
+  nearestMetres: z.int().nullable().optional().describe('For staff: how near its last trip has come to the pin.'),
   passes: z
     .int()
     .optional()

@@ -37,6 +37,7 @@ import { registerRoutes } from '../register/routes';
 import { reportRoutes } from '../reports/routes';
 import { requestRoutes } from '../requests/routes';
 import { tripRoutes } from '../requests/tripRoutes';
+import { trackingRoutes } from '../tracking/routes';
 import { waitlistRoutes } from '../waitlist/routes';
 import { meRoutes } from './me';
 
@@ -67,6 +68,7 @@ const features = [
   tripRoutes,
   reportRoutes,
   cashRoutes,
+  trackingRoutes,
   fleetRoutes,
   complaintRoutes,
   overviewRoutes,

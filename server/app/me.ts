@@ -12,6 +12,7 @@ import type { Context } from '../core/context';
 import { hydrantRef } from '../core/loadedCity/city';
 import { isoTime } from '../db/values';
 import { readTrouble } from '../outbox/trouble';
+import { hasTrackers } from '../tracking/positions';
 
 async function readResident(ctx: Context, session: Session): Promise<Me> {
   const { db, city } = ctx;
@@ -46,6 +47,7 @@ async function readMe(ctx: Context, caller: Caller): Promise<Me> {
     role: caller.role,
     newComplaints: may(caller, 'complaints.markRead') ? await countNew(db, caller) : undefined,
     staff: { id: ownerIdOf(caller), name: caller.name, hydrant: hydrantId ? hydrantRef(city, hydrantId) : undefined },
+    hasTrackers: may(caller, 'fleet.read') ? await hasTrackers(db, hydrantId) : undefined,
     textTrouble: trouble && { cause: trouble.cause, since: isoTime(trouble.since) },
   };
 }

@@ -36,6 +36,7 @@ export interface BookTables {
     adjustedAt: number | null;
     /** From booking to delivery. Null unless it is delivered. */
     took: number | null;
+    nearestMetres: number | null;
   };
   /** A driver's link, for some days after it stopped working. */
   endedLinks: { hash: string; requestSeq: number; outcome: TripOutcome; driverId: string | null; expiresAt: number };

@@ -196,10 +196,23 @@ export interface Tables extends BookTables {
     plateNo: string;
     plateKey: string;
     owner: string | null;
+    trackerId: string | null;
+    phoneSecretHash: string | null;
     /** Its usual driver. */
     driverId: string | null;
     size: number;
     active: Flag;
+  };
+  /** Apart from `tankers`, whose every change wakes the desks. */
+  trackers: { tankerId: string; reportedAt: Time };
+  /** One for each trip that is out, with its newest fix. It is deleted when the trip ends. */
+  tracks: Record<'lat' | 'lng' | 'at' | 'nearestMetres', number | null> & {
+    requestSeq: number;
+    tankerId: string | null;
+    leftAt: Time;
+    /** The first and last moment of each long silence, which a late fix may yet fill. */
+    silences: Generated<Json>;
+    toldNear: Generated<Flag>;
   };
   drivers: {
     id: string;

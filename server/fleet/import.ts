@@ -7,7 +7,9 @@ import type { Context } from '../core/context';
 import { noKey } from '../core/writes/idempotency';
 import { invalid, notFound, Refusal } from '../refusal';
 import type { Importer, Outcome, Values } from '../sheets/importer';
-import { addDriver, addTanker, isSameName, readFleet, updateDriver, updateTanker } from './fleet';
+import { addDriver, isSameName, updateDriver } from './drivers';
+import { readFleet } from './fleet';
+import { addTanker, updateTanker } from './tankers';
 import { columnsIn, rowReader, type Field } from './importRows';
 
 export function fleetImport(ctx: Context, actor: Actor, named: string | undefined): Importer<Field> {

@@ -1,9 +1,12 @@
 import { HydrantQuery, IdParams, patchOf } from '../../domain/schemas/common';
 import { Driver, DriverInput, Fleet, Tanker, TankerInput } from '../../domain/schemas/fleet';
+import { PhoneSecret } from '../../domain/schemas/positions';
 import { needs, viewerOf } from '../core/access/callers';
 import { attemptOf, created, createSchema } from '../core/api/creates';
 import type { Routes } from '../core/api/routes';
-import { addDriver, addTanker, readFleet, updateDriver, updateTanker } from './fleet';
+import { addDriver, updateDriver } from './drivers';
+import { readFleet } from './fleet';
+import { addTanker, newPhoneSecret, updateTanker } from './tankers';
 import { fleetImportRoutes } from './importRoutes';
 
 export const fleetRoutes: Routes = (app, ctx) => {
@@ -28,6 +31,12 @@ export const fleetRoutes: Routes = (app, ctx) => {
       schema: { params: IdParams, body: patchOf(TankerInput), response: { 200: Tanker } },
     },
     (call) => updateTanker(ctx, viewerOf(call), call.params.id, call.body),
+  );
+
+  app.post(
+    '/fleet/tankers/:id/phone-secret',
+    { config: needs('fleet.edit'), schema: { params: IdParams, response: { 200: PhoneSecret } } },
+    async (call) => ({ phoneSecret: await newPhoneSecret(ctx, viewerOf(call), call.params.id) }),
   );
 
   app.post(

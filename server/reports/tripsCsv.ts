@@ -81,6 +81,7 @@ function columnsOf(city: City): Record<string, (trip: TripRow) => string | numbe
     [`Charged (${currency})`]: (trip) => trip.charge,
     [`Adjustment (${currency})`]: (trip) => trip.adjustment,
     Adjusted: (trip) => clock(trip.adjustedAt),
+    'Nearest metres': (trip) => trip.nearestMetres,
   };
 }
 

@@ -1,4 +1,5 @@
 import { callerActions, isRepeat, transitions, type RequestAction } from '../../domain/requestStatus';
+import type { PhonePosition } from '../../domain/schemas/positions';
 import type { EventDetails } from '../../domain/schemas/request';
 import { transactWithGuess } from '../auth/guesses';
 import { refreshWaitingRation } from '../consumers/ration';
@@ -37,6 +38,8 @@ export interface Change {
   prepare?(trx: Db, request: RequestRow): Promise<Partial<RequestRow>> | Partial<RequestRow>;
   /** For the driver's text, where the change gives the trip to one. */
   tripLink?: string;
+  /** Where the driver's phone was, as he ended the trip. */
+  position?: PhonePosition;
   /** What the event keeps of the change. */
   details?(after: RequestRow, before: RequestRow): EventDetails;
 }
@@ -127,10 +130,21 @@ export function changeRequest(
       };
       await writeAudit({ trx, actor, now: at }, { kind: 'request', recordId: id, label: number, action, ...values });
     }
+    // Before the messages, since a tracker's report also locks the trip's track first.
+    await keepTrips(ctx, {
+      trx,
+      actor,
+      action,
+      at,
+      eventSeq: event.seq,
+      before,
+      after,
+      details,
+      position: change.position,
+    });
     await notifyOfRequest(ctx, trx, { action, before, after, details, isForCaller });
     if (actor.role !== 'driver' || action !== 'fail') await notifyDrivers(ctx, trx, [before, after], change.tripLink);
     await unmarkIfReplaced(trx, after);
-    await keepTrips(ctx, { trx, actor, action, at, eventSeq: event.seq, before, after, details });
     if (after.closedAt !== null && after.dispatchedAt === null) await freePlace(trx, after);
     await countSentLate(ctx, trx, before, after);
     if (action === 'dispute' || after.ruling !== before.ruling) await refreshWaitingRation(ctx, trx, after.consumerId);

@@ -1,7 +1,7 @@
 import type { Context } from '../core/context';
 import type { Db, Row } from '../db/tables';
 import { requestNo } from '../db/values';
-import { languageOfDriver } from '../fleet/fleet';
+import { languageOfDriver } from '../fleet/drivers';
 import { queueText } from '../outbox/notify';
 import { priorities, supersede } from '../outbox/queue';
 import { wordsIn } from '../words';

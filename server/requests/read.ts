@@ -9,6 +9,7 @@ import { countPassed } from '../line/passed';
 import { ERASED } from '../outbox/erase';
 import { stuckTexts } from '../outbox/unreached';
 import { notFound } from '../refusal';
+import { lastTripOf } from '../trips/trips';
 import { readEvents } from './events';
 import { countAhead } from '../line/line';
 import { textsAbout } from './notifications';
@@ -26,6 +27,11 @@ async function whoToCall({ db }: Context, { id }: { id: string }): Promise<Reque
   );
   // The mark outlasts a consumer's text that has been erased.
   return { consumer: drivers.length === 0 || stuck.length > drivers.length, drivers };
+}
+
+async function nearestMetresOf({ db }: Context, seq: number): Promise<number | null> {
+  const track = await db.selectFrom('tracks').select('nearestMetres').where('requestSeq', '=', seq).executeTakeFirst();
+  return (track ?? (await lastTripOf(db, seq)))?.nearestMetres ?? null;
 }
 
 export async function readRequest(ctx: Context, viewer: Viewer, id: string): Promise<RequestDetail> {
@@ -62,6 +68,7 @@ export async function readRequest(ctx: Context, viewer: Viewer, id: string): Pro
   return {
     ...request,
     passes,
+    nearestMetres: await nearestMetresOf(ctx, row.seq),
     messages,
     driverText,
     notReached: row.unreached ? await whoToCall(ctx, row) : undefined,

@@ -1,6 +1,7 @@
 // The driver's page, which his link opens with no sign-in.
 import { sql } from 'kysely';
 import { totalCharge } from '../../domain/price';
+import { WithPosition } from '../../domain/schemas/positions';
 import { FailInput } from '../../domain/schemas/request';
 import { Failure, Proof, ProofInput, Trip, TripParams } from '../../domain/schemas/trip';
 import { triesLeftAt } from '../auth/guesses';
@@ -10,7 +11,7 @@ import { isPublic } from '../core/access/callers';
 import type { Routes } from '../core/api/routes';
 import { hydrantRef } from '../core/loadedCity/city';
 import { requestNo } from '../db/values';
-import { languageOfDriver } from '../fleet/fleet';
+import { languageOfDriver } from '../fleet/drivers';
 import { notFound, Refusal } from '../refusal';
 import { changeRequest, type Change } from './change';
 import { deliverySecret, driversDelivery } from './delivery';
@@ -89,18 +90,31 @@ export const tripRoutes: Routes = (app, ctx) => {
 
   app.post(
     '/trips/:token/deliver',
-    { config, schema: { params: TripParams, body: ProofInput, response: { 200: Proof } } },
+    { config, schema: { params: TripParams, body: ProofInput.extend(WithPosition.shape), response: { 200: Proof } } },
     async ({ params, body }) => {
-      const deliver = (driver: Actor) => driversDelivery(ctx, driver, body.deliveryCode);
+      const deliver = (driver: Actor) => ({
+        ...driversDelivery(ctx, driver, body.deliveryCode),
+        position: body.position,
+      });
       return { requestNo: await asDriver(hashToken(params.token), 'deliver', deliver), proven: true as const };
     },
   );
 
   app.post(
     '/trips/:token/fail',
-    { config, schema: { params: TripParams, body: FailInput.omit({ version: true }), response: { 200: Failure } } },
+    {
+      config,
+      schema: {
+        params: TripParams,
+        body: FailInput.omit({ version: true }).extend(WithPosition.shape),
+        response: { 200: Failure },
+      },
+    },
     async ({ params, body }) => {
-      const number = await asDriver(hashToken(params.token), 'fail', () => failure(body)).catch((error: unknown) => {
+      const number = await asDriver(hashToken(params.token), 'fail', () => ({
+        ...failure(body),
+        position: body.position,
+      })).catch((error: unknown) => {
         // His first answer may have been lost.
         if (error instanceof Refusal && error.details.outcome === 'failed') return error.details.requestNo as string;
         throw error;

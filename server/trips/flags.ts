@@ -13,6 +13,7 @@ import type { TripChange } from './record';
 import { lastTripOf, type Trip } from './trips';
 
 const FASTEST_KM_AN_HOUR = 60;
+const FAR_METRES = 300;
 const SHORTEST_TRIP = 2 * MINUTE;
 /** A recall within this time is taken for the mending of a slip. */
 const TIME_TO_RECALL = HOUR;
@@ -76,6 +77,13 @@ export async function flagEnding(
   // A consumer who confirms it themselves needs no code.
   if (!trip.proven && isStaffSide(actor)) await raiseFlag(trx, 'unproven', trip, act);
   if (timeOut < leastTime(ctx, after)) await raiseFlag(trx, 'too_fast', trip, act);
+}
+
+/** For a trip whose nearest approach is known for sure. */
+export async function flagFarAway({ trx, actor, at }: TripChange, trip: Trip): Promise<void> {
+  const saysItCame = trip.outcome === 'delivered' || trip.cause === 'nobody_home';
+  if (saysItCame && (trip.nearestMetres ?? 0) > FAR_METRES)
+    await raiseFlag(trx, 'far_away', trip, { at, ...staffColumns(actor) });
 }
 
 export async function flagLockedCode({ now }: Context, trx: Db, actor: Actor, requestSeq: number): Promise<void> {

@@ -2,6 +2,7 @@
 import { limits } from '../../domain/limits';
 import { totalCharge } from '../../domain/price';
 import type { RequestAction } from '../../domain/requestStatus';
+import type { PhonePosition } from '../../domain/schemas/positions';
 import type { EventDetails } from '../../domain/schemas/request';
 import { DAY } from '../../domain/time';
 import type { TripOutcome } from '../../domain/trips';
@@ -9,7 +10,8 @@ import { addToLedger } from '../cash/ledger';
 import { partyOf, staffColumns, type Actor } from '../core/access/actors';
 import type { Context } from '../core/context';
 import type { Db, Row } from '../db/tables';
-import { flagDispatch, flagEnding, raiseFlag } from './flags';
+import { closeTrack, openTrack } from '../tracking/tracks';
+import { flagDispatch, flagEnding, flagFarAway, raiseFlag } from './flags';
 import { lastTripOf, updateTrip, type Trip } from './trips';
 
 export interface TripChange {
@@ -21,6 +23,7 @@ export interface TripChange {
   before: Row<'requests'>;
   after: Row<'requests'>;
   details?: EventDetails;
+  position?: PhonePosition;
 }
 
 const outcomes: Partial<Record<RequestAction, TripOutcome>> = {
@@ -58,6 +61,7 @@ async function startTrip(ctx: Context, change: TripChange, replaced?: Trip): Pro
     })
     .returningAll()
     .executeTakeFirstOrThrow();
+  await openTrack(trx, trip);
   if (!replaced) await flagDispatch(ctx, change, trip);
 }
 
@@ -65,7 +69,9 @@ async function endTrip(ctx: Context, change: TripChange, out: Trip): Promise<voi
   const { trx, actor, action, at, after: request } = change;
   const outcome = outcomes[action] ?? 'recalled';
   const { staffId, staffName } = staffColumns(actor);
+  const { nearestMetres, isSure } = await closeTrack(trx, out, at, change.position);
   const trip = await updateTrip(trx, out, {
+    nearestMetres,
     at,
     outcome,
     enderId: staffId,
@@ -76,6 +82,7 @@ async function endTrip(ctx: Context, change: TripChange, out: Trip): Promise<voi
   });
   await chargeDriver(change, trip, 'charge', trip.charge);
   await flagEnding(ctx, change, trip);
+  if (isSure) await flagFarAway(change, trip);
 }
 
 /** Brings what a trip has charged to this amount, by an entry of today. A trip is adjusted once. */

@@ -40,7 +40,9 @@ test.each(Object.keys(routeTable))('%s answers each kind of caller as the table 
     statuses.push((await send(others[caller] ?? (await who[caller]()))).status);
   }
   const [listed] = routeTable[route];
-  const ofCityRoles = Object.values(cityRoles).map(({ routes }) => (routes.includes(route) ? listed.at(-1) : 403));
+  const ofCityRoles = Object.values(cityRoles).map(({ routes }) =>
+    routes.includes(route) ? Math.min(...listed) : 403,
+  );
   expect(statuses).toEqual([...listed, ...ofCityRoles]);
 });
 

@@ -8,7 +8,9 @@ const keysOf = (record) => Object.keys(record).sort().join(' ');
 test('an answer holds only what its schema names, nulls included', async () => {
   const world = await startWorld();
   const { owner, desk } = await world.trip();
-  expect(keysOf(desk.crew.tanker)).toBe('active assignedTo driverId hydrantId id outOn owner plateNo size version');
+  expect(keysOf(desk.crew.tanker)).toBe(
+    'active assignedTo driverId hasPhoneSecret hydrantId id outOn owner plateNo reportedAt size trackerId version',
+  );
   expect((await desk.get('/fleet')).tankers).toEqual([desk.crew.tanker]);
   expect(keysOf(await world.nobody.get('/city'))).toBe(
     'bounds classes country currency days demo helpline hydrants languages name places push routing sizes tileUrl timeZone today tripLinks unit utcOffsets utility version zones',

@@ -1,8 +1,8 @@
-// What the roles with no hydrant, and keys, may call. Each gets what an admin gets on its routes, and 403 on any other.
+// What the roles with no hydrant, and keys, may call. Each succeeds on its routes, and gets 403 on any other.
 import { routeTable } from './routeTable';
 
 const routes = Object.keys(routeTable);
-const open = routes.filter((route) => routeTable[route][0][0] < 400);
+const open = routes.filter((route) => routeTable[route][0].every((status) => status < 400));
 
 /** These are about a mobile's session, which a key does not have. */
 const ofSession = ['POST /auth/sign-out', 'GET /me/settings', 'PATCH /me/settings', 'POST /device-tokens'];
@@ -29,6 +29,7 @@ const agentKey = [
   'DELETE /waitlist/:id',
   'GET /requests/:id',
   'GET /requests/:id/days',
+  'GET /requests/:id/position',
   ...['cancel', 'confirm', 'dispute', 'postpone', 'correct', 'resend'].map((action) => `POST /requests/:id/${action}`),
   'POST /complaints',
   'GET /complaints/:id',
@@ -43,5 +44,5 @@ export const cityRoles = {
   auditor: { routes: [...auditorKey, ...ofSession], signIn: (world) => world.member('auditor') },
   agentKey: { routes: agentKey, signIn: (world) => world.key('agent') },
   auditorKey: { routes: auditorKey, signIn: (world) => world.key('auditor') },
-  trackerKey: { routes: open, signIn: (world) => world.key('tracker') },
+  trackerKey: { routes: [...open, 'POST /positions'], signIn: (world) => world.key('tracker') },
 };

@@ -284,6 +284,17 @@ export const routeTable = {
     ownStaff(),
     ({ staff }) => ({ id: staff.crew.tanker.id, body: { plateNo: 'A-1', size: 1000, active: true } }),
   ],
+  'POST /fleet/tankers/:id/phone-secret': [ownStaff(), ({ staff }) => ({ id: staff.crew.tanker.id })],
+  'GET /positions': [ownStaff(), () => ({ query: { hydrantId: 'nipa' } })],
+  // A tracker's key may call it too, and nobody else who sends a token.
+  'POST /positions': [
+    [200, ...Array(7).fill(403)],
+    async ({ staff }) => {
+      const { phoneSecret } = await staff.ok('POST', `/fleet/tankers/${staff.crew.tanker.id}/phone-secret`);
+      return { body: { id: phoneSecret, lat: 24.9, lon: 67.1 } };
+    },
+  ],
+  'GET /requests/:id/position': [allParties, request('dispatched')],
   'POST /fleet/drivers': [
     ownStaff(201),
     ({ world }) => ({ body: { name: 'Name', phone: world.newMobile(), hydrantId: 'nipa' } }),
@@ -388,6 +399,7 @@ export const creates = {
 /** The first of the callers for whom a route succeeds. */
 export function senderOf(world, route, { owner, staff }) {
   const first = callers[routeTable[route][0].findIndex((status) => status < 300)];
+  if (first === 'nobody' && routeTable[route][0][1] === 403) return world.nobody;
   return first === 'admin' ? world.admin() : ({ owner, staff }[first] ?? world.signIn());
 }
 

@@ -24,6 +24,7 @@ export type Permission =
   | 'reports.read'
   | `cash.${'read' | 'take'}`
   | `flags.${'read' | 'review'}`
+  | 'positions.send'
   | 'metrics.read'
   | `city.${'read' | 'edit'}`
   | 'register.import';
@@ -140,7 +141,7 @@ export const roles: Record<ActorRole, Rights> = {
       'register.import',
     ],
   },
-  tracker: { reach: 'nothing', may: [] },
+  tracker: { reach: 'nothing', may: ['positions.send'] },
   // His link opens its one trip, and no list.
   driver: { reach: 'nothing', party: 'driver', may: ['requests.deliver', 'requests.fail'] },
   command: { reach: 'city', side: 'staff', party: 'admin', may: ['requests.close'] },

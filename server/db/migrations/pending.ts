@@ -18,6 +18,7 @@ import { desk } from './012-desk';
 import { fairShares } from './013-fair-shares';
 import { callers } from './014-callers';
 import { books } from './015-books';
+import { tracking } from './016-tracking';
 import { run } from './statements';
 
 /** Append only: a released migration never changes. The operator is told what each is about. */
@@ -37,6 +38,7 @@ const migrations: [name: string, about: string, (dialect: Dialect) => Migration]
   ['013-fair-shares', 'classes, rations and the waiting list', fairShares],
   ['014-callers', 'what staff do for callers, and keys', callers],
   ['015-books', 'every trip, cash and flags', books],
+  ['016-tracking', 'where tankers are', tracking],
 ];
 
 const BEGIN_ON_POSTGRES = [

@@ -6,6 +6,7 @@ export const pushes = {
     fromWaitlist: 'Your turn has come, and it is booked. See the day.',
     accepted: 'The hydrant has accepted it. See the day and the price.',
     dispatched: 'Your tanker is on its way.',
+    near: 'Your tanker is within 1 km.',
     delivered: 'It is marked delivered. Did the water arrive?',
     recalled: 'Its tanker was called back. It is waiting for another.',
     failed: 'It could not be delivered. You can wait, postpone or cancel.',

@@ -48,6 +48,10 @@ export const staffRefusals = {
   theRuling: (stands: boolean, reason = '') => `the trip ${stands ? 'standing' : 'voided'}${reason && `: "${reason}"`}`,
   reviewedAlready: (name: string | null, note: string | null) =>
     `${name} has looked into this already: "${note ?? ''}". Your note is not saved.`,
+  tracking: {
+    unreadable: 'That is no position in a format of Traccar Client or of a Traccar server.',
+    unknownSecret: "That identifier is no tanker's phone secret.",
+  },
   cash: {
     isReversal: 'A reversal cannot be reversed. Record a new hand-in.',
     reversedAlready: (reason: string) => `That hand-in is reversed already, with the reason "${reason}".`,
@@ -108,6 +112,7 @@ export const staffRefusals = {
     emptyPlate: 'A number plate has letters or digits.',
     samePlate: 'A tanker with this number plate is already in the fleet.',
     isOut: (trip: string) => `That cannot move to another hydrant while it is out on ${trip}.`,
+    sameTracker: 'Another tanker has this tracker.',
     sameDriver: 'A driver with this name and number is already in the fleet.',
   },
 };
