@@ -26,7 +26,7 @@ export const driversIn = (db: Reader, match: Scope & { id?: string }) =>
 
 export const presentMember = <R extends { id: string; active: number }>(dutiesOf: Duties, row: R) => ({
   ...dutiesOf(row.id),
-  ...row,
+  ...(row as Omit<R, 'active'>),
   active: row.active === 1,
 });
 

@@ -68,5 +68,5 @@ export function readReport(sent: unknown): Report | undefined {
   const { data } = anyFormat.safeParse(sent);
   if (!data) return undefined;
   const { names, ...fix } = data;
-  return { ...fix, names: names.filter((one): one is string => Boolean(one)) };
+  return { ...fix, names: names.flatMap((one) => one || []) };
 }
