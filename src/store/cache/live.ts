@@ -59,6 +59,8 @@ async function applyChanges(client: QueryClient, { everything, cityParts, change
       // Their class or ration may have changed.
       if (kind === 'me') return reload(client, { queryKey: ['days'] });
       if (kind === 'fleet') return reload(client, { queryKey: [kind] });
+      if (kind === 'cash' || kind === 'flags')
+        return [reload(client, { queryKey: [kind] }), reload(client, { queryKey: collectionKey('/overview') })];
       if (kind === 'waitlist') return reload(client, { queryKey: collectionKey('/overview') });
       const path = `/${kind}`;
       if (kind === 'addresses') return reload(client, { queryKey: collectionKey(path) });

@@ -64,7 +64,7 @@ function wordEvent(
   event: RequestEvent,
 ): Omit<Step, 'at'> | undefined {
   const { requestStatus, steps: text } = strings;
-  const { preferredDate, slot, reason, driverName, plateNo, urgent, fromWaitlist } = event.details ?? {};
+  const { preferredDate, slot, reason, driverName, plateNo, urgent, fromWaitlist, cause, stands } = event.details ?? {};
   const index = events.indexOf(event);
   const before = lastTurn(events.slice(0, index))?.action;
   const isFollowedBy = (name: RequestEvent['action']) => events.slice(index + 1).some(({ action }) => action === name);
@@ -85,12 +85,14 @@ function wordEvent(
     case 'assign':
       return before === 'dispatch' ? { label: text.crewChanged, note: crew } : undefined;
     case 'dispatch':
-      return { label: requestStatus.dispatched, note: crew };
+      return { label: requestStatus.dispatched, note: lines(crew, reason && text.outOfTurn(reason)) };
     case 'deliver': {
       // Only a delivery with no code can be recalled.
       const byStaff = proven && !isFollowedBy('recall') ? text.byStaffWithCode : text.byStaffWithNone;
       return { label: requestStatus.delivered, note: event.by === 'driver' ? text.byDriver : byStaff };
     }
+    case 'fail':
+      return { label: text.failed, note: cause && strings.failCauses[cause], isFailure: true };
     case 'recall':
       return { label: text.recalled, note: reason, isFailure: true };
     case 'reassign':
@@ -117,7 +119,9 @@ function wordEvent(
     case 'reject':
       return { label: requestStatus.rejected, isFailure: true };
     case 'close':
-      return { label: requestStatus.closed, isFailure: true };
+      return { label: requestStatus.closed, note: lines(stands === false && strings.rulings.void), isFailure: true };
+    case 'rule':
+      return { label: strings.rulings[stands ? 'stands' : 'void'], note: reason, isFailure: !stands };
   }
 }
 

@@ -1,4 +1,17 @@
+import type { FailCause, Ruling } from '../../../../domain/trips';
+
 export const trip = {
+  /** Why a trip failed, in the words that its driver, its consumer and staff all read. */
+  failCauses: {
+    nobody_home: 'Nobody was home',
+    no_access: 'The tanker could not get there',
+    refused: 'The water was refused',
+    breakdown: 'The tanker broke down',
+  } satisfies Record<FailCause, string>,
+  rulings: {
+    stands: 'Ruled as delivered',
+    void: 'Ruled as not delivered',
+  } satisfies Record<Ruling, string>,
   /** The driver's page. */
   trip: {
     title: (number: string) => `Trip ${number}`,
@@ -51,6 +64,8 @@ export const trip = {
     // The mark keeps the line left to right where the name is in Urdu.
     crew: (driver: string, plate: string) => `\u200e${driver}, tanker ${plate}`,
     crewChanged: 'Tanker or driver changed',
+    outOfTurn: (reason: string) => `Out of turn: ${reason}`,
+    failed: 'Could not deliver',
     recalled: 'Recalled',
     byDriver: 'By the driver, with the code',
     byStaffWithCode: 'Marked by staff, with the code',

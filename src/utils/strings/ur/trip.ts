@@ -2,6 +2,16 @@ import { ltr, typed } from '../../../../domain/urdu';
 import type { trip as english } from '../en/trip';
 
 export const trip: typeof english = {
+  failCauses: {
+    nobody_home: 'گھر پر کوئی نہیں تھا',
+    no_access: 'ٹینکر وہاں تک نہیں جا سکا',
+    refused: 'پانی لینے سے انکار ہوا',
+    breakdown: 'ٹینکر خراب ہو گیا',
+  },
+  rulings: {
+    stands: 'فیصلہ: ڈیلیوری ہوئی تھی',
+    void: 'فیصلہ: ڈیلیوری نہیں ہوئی',
+  },
   trip: {
     title: (number) => `ٹرپ ${ltr(number)}`,
     open: 'ڈرائیور کا صفحہ کھولیں',
@@ -56,6 +66,8 @@ export const trip: typeof english = {
   steps: {
     crew: (driver, plate) => `${typed(driver)}، ٹینکر ${ltr(plate)}`,
     crewChanged: 'ٹینکر یا ڈرائیور بدل گیا',
+    outOfTurn: (reason) => `باری سے پہلے: ${typed(reason)}`,
+    failed: 'ڈیلیوری نہیں ہو سکی',
     recalled: 'ٹینکر واپس بلایا گیا',
     byDriver: 'ڈرائیور نے کوڈ کے ساتھ درج کیا',
     byStaffWithCode: 'عملے نے کوڈ کے ساتھ درج کیا',
