@@ -70,6 +70,15 @@ test.each(looks)('the desk shows classes, what is urgent or free, and who may no
   await check(app, 'request', '2 requests ahead in line');
   await app.seesNo('Mark urgent');
 
+  await app.becomes(await world.admin());
+  await check(app, 'admin', 'Mark urgent');
+  await app.tap('Mark urgent');
+  await app.type('Reason', 'A fire at the bakery');
+  await check(app, 'urgent', 'It goes first in line');
+  await app.tap('Mark as urgent');
+  await app.sees('Next in line');
+  await app.seesNo('Mark urgent');
+
   await desk.advance(free, 'dispatched');
   await app.page.goto(`${world.url}/app/requests/${free.id}`);
   await check(app, 'free', 'Print slip');
@@ -87,7 +96,7 @@ test.each(looks)('the desk shows classes, what is urgent or free, and who may no
   await world.pass(DAY);
   const admin = await world.admin('+923001110008');
   await admin.ok('POST', `/consumers/${home.id}/suspend`, { reason: 'Resold the water' });
-  await app.becomes(await world.signIn(desk.mobile));
+  await app.becomes(desk);
   await app.page.goto(`${world.url}/app/consumers/${home.id}`);
   await check(app, 'barred', 'Resold the water');
   await app.sees('can be booked for Thu 7 Jan or later');

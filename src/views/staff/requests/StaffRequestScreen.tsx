@@ -124,7 +124,9 @@ function Desk({
         onPress={steps[name]}
       />
     );
-  const moves = (['postpone', 'reassign', 'close', 'urgent'] as const).filter(step);
+  const moves = (['postpone', 'reassign', 'close', 'urgent'] as const).filter(
+    (name) => step(name) && !(name === 'urgent' && request.urgent),
+  );
   const hasNextStep = (['accept', 'dispatch', 'deliver', 'recall'] as const).some(step);
   // An admin's table has no keys, so neither has its panel.
   const isClerk = useKnownMe()?.role === 'staff';
