@@ -65,7 +65,22 @@ export type StackParams = {
         to?: string;
       }
     | undefined;
-  AllComplaints: { state?: 'open' | 'closed'; hydrantId?: string } | undefined;
+  AllComplaints:
+    | ({ state?: 'open' | 'closed' | 'all' } & Partial<
+        Record<'hydrantId' | 'category' | 'driverId' | 'name' | 'from' | 'to', string>
+      >)
+    | undefined;
+  Rulings: undefined;
+  /** `id` is the request's. */
+  Rule: { id: string };
+  /** `name` says whose they are. An empty `staffId` or `driverId` asks for those that name nobody. */
+  Flags:
+    | ({ state?: 'new' | 'all' } & Partial<
+        Record<'from' | 'to' | 'hydrantId' | 'kind' | 'staffId' | 'driverId' | 'name', string>
+      >)
+    | undefined;
+  Flag: { id: string; requestId: string };
+  OutLong: undefined;
   ComplaintMove: { action: 'reassign' | 'close'; id: string };
   ConsumerMobile: { id: string };
   ConsumerClass: { id: string };
