@@ -18,6 +18,7 @@ async function startApp(): Promise<void> {
     const me = await restored.then(readAhead);
     if (me?.role === 'admin' || me?.role === 'auditor') return import('./src/views/admin/AdminRoot');
     if (me?.role === 'staff') return import('./src/views/desk/DeskRoot');
+    if (me?.role === 'agent') return import('./src/views/agent/AgentRoot');
     // Home needs none of them, so they wait for it.
     if (me?.consumer) await shown;
     return import('./src/views/resident/residentScreens');

@@ -71,6 +71,7 @@ interface State extends Record<'dispatchedAt' | 'deliveredAt' | 'closedAt', numb
   status: RequestStatus;
   closeReason: CloseReason | null;
   proven: number;
+  urgent: number;
   confirmedByStaff: number;
   ruling: Ruling | null;
 }
@@ -88,6 +89,7 @@ export function possibleActions(request: State, now: number): RequestAction[] {
   const isUnanswered = isUnheard && closedAt !== null && now - closedAt < limits.disputeDays * DAY;
   const isUnproven = status === 'delivered' && !request.proven;
   return requestActions.filter((action) => {
+    if (action === 'urgent' && request.urgent) return false;
     const { from, whenOverdue, whenUnanswered, whenUnproven, whenUnruled } = transitions[action];
     return (
       from.includes(status) ||
