@@ -4,7 +4,8 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { useStrings } from '../language/useStrings';
 import './leaflet.css';
 import { useLayers } from './leafletLayers.web';
-import type { PinMapProps } from './types';
+import { useTankers } from './leafletTankers.web';
+import { FIT_MARGIN, isDraggable, type PinMapProps } from './types';
 
 const pinIcon = L.divIcon({
   className: '',
@@ -15,7 +16,7 @@ const pinIcon = L.divIcon({
 });
 
 export function LeafletMap(props: PinMapProps) {
-  const { city, pin, focus, frame, editing } = props;
+  const { city, pin, focus, frame, fit, editing } = props;
   const strings = useStrings();
   const element = useRef<HTMLDivElement>(null);
   const parts = useRef<{ map: L.Map; marker: L.Marker }>(undefined);
@@ -45,7 +46,7 @@ export function LeafletMap(props: PinMapProps) {
       maxZoom: 19,
       // Tiles are sharp only at whole zoom levels.
       zoomSnap: city.tileUrl ? 1 : 0.25,
-      dragging: editing !== undefined || !L.Browser.mobile,
+      dragging: isDraggable(props) || !L.Browser.mobile,
     });
     // Ahead of the keyboard handler, whose own focus would scroll a half-hidden map between the press and the click.
     map.on('mousedown', () => container.focus({ preventScroll: true })).keyboard.enable();
@@ -83,6 +84,7 @@ export function LeafletMap(props: PinMapProps) {
   }, []);
 
   useLayers(parts, props);
+  useTankers(parts, props);
 
   useEffect(() => {
     if (pin) parts.current?.marker.setLatLng(pin).addTo(parts.current.map);
@@ -92,6 +94,12 @@ export function LeafletMap(props: PinMapProps) {
   useEffect(() => {
     if (focus) parts.current?.map.setView(focus, closeZoom, { animate: false });
   }, [focus, closeZoom]);
+
+  useEffect(() => {
+    if (!fit?.length) return;
+    const padding = L.point(FIT_MARGIN, FIT_MARGIN);
+    parts.current?.map.fitBounds(L.latLngBounds(fit), { padding, maxZoom: closeZoom + 1, animate: false });
+  }, [fit, closeZoom]);
 
   return <div ref={element} className="map" role="group" aria-label={strings.pin.map} />;
 }

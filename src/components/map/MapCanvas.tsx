@@ -5,7 +5,8 @@ import type { Bounds } from '../../../domain/schemas/city';
 import type { Point } from '../../../domain/schemas/common';
 import type { Outline } from '../../utils/geo/outline';
 import { useStrings } from '../language/useStrings';
-import { mapColors, type PinMapProps } from './types';
+import { TankerMarker } from './TankerMarker';
+import { FIT_MARGIN, isDraggable, mapColors, type PinMapProps } from './types';
 
 const STREET_DEGREES = 0.008;
 
@@ -41,11 +42,21 @@ function polygons(outline: Outline, color: string, name: string) {
 }
 
 export function MapCanvas(props: PinMapProps) {
-  const { city, pin, focus, frame, editing, areas, chosenArea, overlays, marks, handles } = props;
+  const { city, pin, focus, frame, fit, editing, areas, chosenArea, overlays, marks, handles, tankers } = props;
   const strings = useStrings();
   const map = useRef<MapView>(null);
   const showFocus = (): void => focus && map.current?.animateToRegion(around(focus));
   useEffect(showFocus, [focus]);
+  function showFitted(): void {
+    if (!fit?.length) return;
+    // With a street's width around each, so that one point alone is not shown at the closest zoom.
+    const corners = fit.flatMap(({ lat, lng }) =>
+      [-STREET_DEGREES / 4, STREET_DEGREES / 4].map((by) => toLatLng({ lat: lat + by, lng: lng + by })),
+    );
+    const edgePadding = { top: FIT_MARGIN, right: FIT_MARGIN, bottom: FIT_MARGIN, left: FIT_MARGIN };
+    map.current?.fitToCoordinates(corners, { edgePadding });
+  }
+  useEffect(showFitted, [fit]);
 
   return (
     <MapView
@@ -54,12 +65,12 @@ export function MapCanvas(props: PinMapProps) {
       style={StyleSheet.absoluteFill}
       accessibilityLabel={strings.pin.map}
       initialRegion={focus ? around(focus) : whole(frame ?? city.bounds)}
-      scrollEnabled={editing !== undefined}
+      scrollEnabled={isDraggable(props)}
       rotateEnabled={false}
       pitchEnabled={false}
       moveOnMarkerPress={false}
       // A fix can arrive before the map is able to move.
-      onMapReady={showFocus}
+      onMapReady={fit ? showFitted : showFocus}
       // Android reports a tap on a marker here too.
       onPress={({ nativeEvent }) =>
         nativeEvent.action !== 'marker-press' && editing?.onPinChange(toPoint(nativeEvent.coordinate))
@@ -85,6 +96,9 @@ export function MapCanvas(props: PinMapProps) {
           onPress={() => handles.onPress(index)}
           onDragEnd={({ nativeEvent }) => handles.onMove(index, toPoint(nativeEvent.coordinate))}
         />
+      ))}
+      {tankers?.map((tanker) => (
+        <TankerMarker key={tanker.id} tanker={tanker} onPress={() => props.onTankerPress?.(tanker.id)} />
       ))}
       {pin && (
         <Marker

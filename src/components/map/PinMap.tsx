@@ -9,7 +9,10 @@ import type { PinMapProps } from './types';
 export function PinMap({ showCentre, isTall, ...props }: PinMapProps & { showCentre?: boolean; isTall?: boolean }) {
   const styles = useStyles();
   return (
-    <Directed direction="ltr" style={[styles.frame, { height: isTall ? 380 : props.editing ? 260 : 180 }]}>
+    <Directed
+      direction="ltr"
+      style={[styles.frame, { height: isTall ? 380 : props.editing || props.tankers?.length ? 260 : 180 }]}
+    >
       <MapCanvas {...props} />
       {showCentre && (
         <View style={styles.centre}>

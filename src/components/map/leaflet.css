@@ -60,3 +60,17 @@
 .map-chosen {
   background: radial-gradient(circle, #c62828 10px, transparent 11px);
 }
+
+.map-tanker span {
+  position: absolute;
+  top: 43px;
+  left: 50%;
+  transform: translateX(-50%);
+  padding: 0 4px;
+  border-radius: 4px;
+  white-space: nowrap;
+  unicode-bidi: plaintext;
+  font-weight: 700;
+  color: #0a3d6b;
+  background: #fff;
+}
