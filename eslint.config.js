@@ -63,7 +63,7 @@ const sharedViews = [
 ];
 const staffViews = [
   ...sharedViews,
-  ...inside('staff', ['lists', 'forms', 'imports', 'fleet', 'callers', 'requests', 'reports']),
+  ...inside('staff', ['lists', 'forms', 'imports', 'tracking', 'fleet', 'callers', 'requests', 'reports', 'cash']),
   'staff',
 ];
 /** One order for each kind of user. A folder of src/views may import only those before it in its order. */

@@ -3,12 +3,14 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { openStatuses } from '../../../domain/requestStatus';
 import type { RegisterRow } from '../../../domain/schemas/account';
 import type { AuditEntry, BulkInput, StoredTariff } from '../../../domain/schemas/admin';
+import type { CashFigure } from '../../../domain/schemas/cash';
 import type { Figure } from '../../../domain/schemas/report';
 
 /** What a report shows. It is in the address, so that a reload keeps it. */
-export type ReportParams = Partial<Record<'by' | 'period' | 'from' | 'to' | 'hydrantId', string>>;
+export type ReportParams = Partial<Record<'by' | 'count' | 'period' | 'from' | 'to' | 'hydrantId', string>>;
 
 export type TabParams = Record<'Home' | 'Requests' | 'Complaints' | 'Profile' | 'Queue' | 'Fleet', undefined> & {
+  Cash: ReportParams | undefined;
   Reports: ReportParams | undefined;
 };
 
@@ -53,10 +55,17 @@ export type StackParams = {
   Figure: { figure: Figure | 'late' } & Partial<
     Record<'from' | 'to' | 'hydrantId' | 'driverId' | 'clerkId' | 'name', string>
   >;
+  CountedComplaints: Record<'from' | 'to' | 'name', string> &
+    Partial<Record<'hydrantId' | 'category' | 'driverId', string>>;
+  CashEntries: { figure: CashFigure } & Record<'from' | 'to', string> &
+    Partial<Record<'hydrantId' | 'driverId', string>>;
+  HandIn: { driverId: string; hydrantId?: string };
+  Reversal: { id: string; driverId: string; day: string; hydrantId?: string };
 
   // The administrator's.
   Overview: undefined;
   AllReports: ReportParams | undefined;
+  AllCash: ReportParams | undefined;
   AllRequests:
     | {
         tab?: (typeof openStatuses)[number] | 'open' | 'closed' | 'all';
@@ -162,11 +171,19 @@ const oneCallerPaths: Paths = {
 export const agentPaths: Paths = { ...sharedPaths, ...oneCallerPaths };
 export const callerPaths: Paths = { ...oneCallerPaths, Claims: 'claims' };
 
+export const bookPaths: Paths = {
+  Figure: 'reports/:figure',
+  CountedComplaints: 'counted-complaints',
+  CashEntries: 'cash/:figure',
+  HandIn: 'hand-in/:driverId',
+  Reversal: 'reverse/:id',
+};
+
 export const deskPaths: Paths = {
   ...sharedPaths,
   ...callerPaths,
-  Tabs: { screens: { Queue: 'queue', Fleet: 'fleet', Complaints: 'complaints', Reports: 'reports' } },
-  Figure: 'reports/:figure',
+  ...bookPaths,
+  Tabs: { screens: { Queue: 'queue', Fleet: 'fleet', Cash: 'cash', Complaints: 'complaints', Reports: 'reports' } },
   Reject: 'requests/:id/reject',
   Recall: 'requests/:id/recall',
   Move: 'move/:action',
