@@ -24,10 +24,11 @@ export const hasDigit = (text: string): boolean => /\p{Nd}/u.test(text);
 const hasLongNumber = (text: string): boolean => /\p{Nd}{7}/u.test(text);
 const isLabel = (text: string): boolean => REPORT_WORD.test(text) && (text.includes(' ') || !hasDigit(text));
 const isPlace = (text: string): boolean => text.includes(' ') && PLACE_WORD.test(text);
+export const hasWord = (text: string): boolean => /\p{L}{4}\s|\s\p{L}{4}/u.test(text);
 
-/** Whether a table's first keys are all like "Plot 12". */
-export const arePlaces = (keys: string[]): boolean =>
-  keys.filter((key) => hasDigit(key) && !isLabel(key)).every(isPlace);
+/** Whether a table's first keys all have words in them, as "Plot 12" and "Tanker 3" do. */
+export const areWorded = (keys: string[]): boolean =>
+  keys.filter((key) => hasDigit(key) && !isLabel(key)).every((key) => isPlace(key) || hasWord(key));
 
 const isProse = (text: string): boolean => !hasLongNumber(text) && (!hasDigit(text) || /^\P{Nd}+\s/u.test(text));
 
@@ -44,12 +45,14 @@ export interface RowParts {
   /** In the other required columns. */
   required: string[];
   optional: string[];
-  hasPlacesForKeys: boolean;
+  /** It is a line of text with fewer cells than the header. */
+  isShort: boolean;
+  hasWordedKeys: boolean;
 }
 
 /** `rowsBefore` is the most that a count of the rows above could be. */
 export function kindInTable(parts: RowParts, rowsBefore: number): RowKind {
-  const { cells, key, required, optional, hasPlacesForKeys } = parts;
+  const { cells, key, required, optional, isShort, hasWordedKeys } = parts;
   const filled = cells.filter(isFilled).map((cell) => cell.trim());
   const [first = ''] = filled;
   const hasDetails = optional.some(isFilled);
@@ -63,7 +66,9 @@ export function kindInTable(parts: RowParts, rowsBefore: number): RowKind {
     return /^[1-9]\d*$/.test(count) && Number(count) <= rowsBefore ? 'passedOver' : 'unclear';
   }
   if (isLabel(key)) return hasDetails || filled.some(hasLongNumber) ? 'unclear' : 'passedOver';
-  if (isPlace(key) && !hasPlacesForKeys) return filled.length > 1 || hasLongNumber(key) ? 'unclear' : 'passedOver';
+  if (isPlace(key) && !hasWordedKeys) return filled.length > 1 || hasLongNumber(key) ? 'unclear' : 'passedOver';
+  if (hasWord(key) && hasDigit(key) && !hasWordedKeys && filled.length > 1 && (isShort || !hasDetails))
+    return 'unclear';
   if (filled.length > 1 || optional.includes(first)) return 'record';
   // A name or a number by itself is a record that lacks the rest.
   if (isName) return (isLabel(first) || isPlace(first)) && isProse(first) ? 'passedOver' : 'record';

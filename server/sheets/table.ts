@@ -7,7 +7,7 @@ import { isComplete, type Head } from './findHeader';
 import { knownIn, type Header } from './header';
 import { sheetLimits } from './limits';
 import { lineOf, requireNoDoubt, type Plan } from './plan';
-import { arePlaces, hasDigit, isRemark, kindInTable } from './rowKinds';
+import { areWorded, hasDigit, hasWord, isRemark, kindInTable } from './rowKinds';
 import { badFile, isFilled, rowText, type Line, type Place } from './sheet';
 
 const TEXT_CHARACTERS = 300;
@@ -64,7 +64,7 @@ function recordReader<Key extends string>({ columns, isText }: Plan<Key>, header
   }
 
   const keyOf = ({ cells }: Line): string => cells[keyColumn.places[0] as number]?.trim() ?? '';
-  const hasPlacesForKeys = arePlaces(firstLines.filter(({ line }) => line > lineOf(header)).map(keyOf));
+  const hasWordedKeys = areWorded(firstLines.filter(({ line }) => line > lineOf(header)).map(keyOf));
 
   function kindOf(line: Line, rowsBefore: number) {
     const { cells } = line;
@@ -74,7 +74,8 @@ function recordReader<Key extends string>({ columns, isText }: Plan<Key>, header
       key: keyOf(line),
       required: required.map(textOf),
       optional: optional.map(textOf),
-      hasPlacesForKeys,
+      isShort: isText && cells.length < named,
+      hasWordedKeys,
     };
     return kindInTable(parts, rowsBefore);
   }
@@ -85,7 +86,12 @@ function recordReader<Key extends string>({ columns, isText }: Plan<Key>, header
     /** Whether a row above the header would be a sound record under it, as when a file was sorted with its header. */
     isMisplaced(line: Line): boolean {
       const fillsRequired = required.every(({ places }) => isFilled(line.cells[places[0] as number]));
-      return fillsRequired && hasDigit(keyOf(line)) && !/\s\S+\s/.test(keyOf(line)) && kindOf(line, 0) === 'record';
+      return (
+        fillsRequired &&
+        hasDigit(keyOf(line)) &&
+        (hasWordedKeys || !hasWord(keyOf(line))) &&
+        kindOf(line, 0) === 'record'
+      );
     },
     read(line: Line, rowsBefore: number): Reading<Key> {
       const kind = line.fault ? 'record' : kindOf(line, rowsBefore);

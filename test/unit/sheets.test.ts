@@ -116,6 +116,7 @@ test.each([
   ['1,NULL,', 'Name is empty'],
   ['Block 2,03001234567', 'rest of a broken line'],
   ['Ward 12,Gulshan,', 'a heading'],
+  ['Gulshan 13,Karachi', 'rest of a broken line'],
   ['A77,,', 'Name is empty'],
   ['12-Mar,Ali,', 'is a date'],
   ['1/2/2024,Ali,', 'is a date'],
