@@ -58,6 +58,7 @@ const asks = {
   fromWaitlist: ['cancel'],
   pending: ['cancel'],
   late: ['postpone', 'cancel'],
+  failed: ['postpone', 'cancel'],
   delivered: ['disputeDelivered'],
   auto: ['disputeClosed'],
   confirmedForYou: ['disputeConfirmed'],
