@@ -2,7 +2,7 @@
 import { isUnruled } from '../../domain/requestStatus';
 import type { CloseInput, RulingInput } from '../../domain/schemas/request';
 import type { Context } from '../core/context';
-import { withReason } from './actions';
+import type { Row } from '../db/tables';
 import type { Change } from './change';
 import { lastDetails } from './events';
 
@@ -23,10 +23,16 @@ export function ruling({ stands, reason, version }: RulingInput): Change {
 
 /** An admin's close, which can void the request's delivered trip with it. */
 export function closing({ now }: Context, input: CloseInput): Change {
-  const { reason } = input;
+  const { reason, version } = input;
+  const voids = (request: Row<'requests'>): boolean => input.void === true && isUnruled(request, now());
   return {
-    ...withReason(input),
-    prepare: (_trx, request) => ({ reason, ...(input.void && isUnruled(request, now()) && { ruling: 'void' }) }),
+    version,
+    // A close that left the trip standing is not this one, whatever its reason.
+    savedInstead: (_trx, saved) =>
+      saved.reason === reason && !voids(saved)
+        ? undefined
+        : { words: (say) => say.write.theReason(saved.reason ?? '') },
+    prepare: (_trx, request) => ({ reason, ...(voids(request) && { ruling: 'void' }) }),
     details: (after, before) => ({ reason, stands: after.ruling === before.ruling ? undefined : false }),
   };
 }
