@@ -13,7 +13,7 @@ import { IdParams, rankedPageOf } from '../../domain/schemas/common';
 import { scopeOf } from '../core/access/actors';
 import { needs, viewerOf } from '../core/access/callers';
 import { attemptOf, created, createSchema } from '../core/api/creates';
-import { sendCsv } from '../core/api/csvAnswer';
+import { sendCsv, withTextKept } from '../core/api/csvAnswer';
 import type { Routes } from '../core/api/routes';
 import { hydrantRef } from '../core/loadedCity/city';
 import { csvFile } from '../sheets/csv';
@@ -27,7 +27,7 @@ function asCsv({ items, total }: CashBook, hydrant: string): string {
   const amounts = (row: CashFigures): number[] => cashFigures.map((figure) => row[figure]);
   return csvFile([
     [words.driver, words.phone, ...cashFigures.map((figure) => cashTitles[figure]), words.hydrant],
-    ...items.map((row) => [row.name, row.phone, ...amounts(row), hydrant]),
+    ...items.map((row) => withTextKept([row.name, row.phone, ...amounts(row), hydrant])),
     [words.total, null, ...amounts(total), hydrant],
   ]);
 }

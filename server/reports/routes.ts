@@ -17,7 +17,7 @@ import {
 } from '../../domain/schemas/report';
 import { scopeOf } from '../core/access/actors';
 import { needs, viewerOf } from '../core/access/callers';
-import { asText, sendCsv } from '../core/api/csvAnswer';
+import { sendCsv, withTextKept } from '../core/api/csvAnswer';
 import { whole, type Routes } from '../core/api/routes';
 import { hydrantRef, type City } from '../core/loadedCity/city';
 import { csvFile } from '../sheets/csv';
@@ -33,13 +33,16 @@ function asCsv(city: City, { items, total }: Report, by: Grouping, hydrantId?: s
   const rows = [...items, { ...total, name: words.total }];
   const figures = Object.entries(figureTitles(city.currency)).filter(([name]) => rows.some((row) => name in row));
   const columns: [string, (row: ReportRow) => string | number | null][] = [
-    [groupTitles[by], ({ name }) => asText(name)],
+    [groupTitles[by], ({ name }) => name],
     ...figures.map(([name, title]): (typeof columns)[number] => [title, (row) => row[name as keyof ReportRow] ?? null]),
   ];
   if (by === 'driver' || by === 'consumer')
     columns.push([by === 'driver' ? words.phone : words.consumerNo, ({ detail }) => detail ?? null]);
   if (hydrantId && by !== 'hydrant') columns.push([words.hydrant, () => hydrantRef(city, hydrantId).name]);
-  return csvFile([columns.map(([title]) => title), ...rows.map((row) => columns.map(([, cell]) => cell(row)))]);
+  return csvFile([
+    columns.map(([title]) => title),
+    ...rows.map((row) => withTextKept(columns.map(([, cell]) => cell(row)))),
+  ]);
 }
 
 export const reportRoutes: Routes = (app, ctx) => {

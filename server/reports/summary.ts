@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { setImmediate } from 'node:timers/promises';
+import PQueue from 'p-queue';
 import type { Grouping, Report, ReportQuery, ReportRow } from '../../domain/schemas/report';
 import { scopeOf, type Viewer } from '../core/access/actors';
 import { may } from '../core/access/roles';
@@ -10,52 +11,54 @@ import { cityDays, spanOf, within, type Span } from '../core/lookup/period';
 import { unindexed } from '../core/lookup/search';
 import { readDemand } from '../line/waitlist';
 import { busiestConsumers, othersAtSamePin, tripsOfConsumers } from './consumers';
-import { bookingsIn, keyOf, tripsAdjustedIn, tripsIn } from './figures';
+import { bookingsIn, keyOf, tripsAdjustedIn, tripsIn, type Among } from './figures';
 import { byName, namesOf } from './names';
-import { sumAdjustments, sumTrips, Tally, type Sums } from './tallies';
+import { hasFigure, sumAdjustments, sumTrips, sumTripsByMarker, Tally, type Sums } from './tallies';
+
+/** PostgreSQL gives each a core. More would take too many of the connections that the desks need. */
+const PARTS_AT_ONCE = 2;
 
 interface Reading {
   ctx: Context;
   by: Grouping;
   hydrantId?: string;
   days: (Span & { date: string })[];
-  /** Adds sums to their rows and to the total. By day, the row is that of `date`. */
-  add(rows: (Sums & { key: string })[], date?: string): void;
+  /** Adds sums to the total, and to the row that `key` names, or else each to its own. */
+  add(rows: Sums[], key?: string): void;
 }
 
 async function readTrips({ ctx, by, hydrantId, days, add }: Reading): Promise<void> {
   const { city } = ctx;
-  const key = keyOf(city, by);
+  const isRowAPart = by === 'day' || by === 'hydrant';
+  const key = isRowAPart ? undefined : keyOf(city, by);
   const hydrants = hydrantId ? [hydrantId] : [...city.hydrants.keys()];
   const parts =
     by === 'day'
-      ? days.map((day) => ({ ...day, hydrantId }))
-      : hydrants.map((id) => ({ ...spanOf(days), date: '', hydrantId: id }));
-  for (const part of parts) {
+      ? days.map((day) => ({ ...day, name: day.date, hydrantId }))
+      : hydrants.map((id) => ({ ...spanOf(days), name: id, hydrantId: id }));
+
+  async function readPart(part: (typeof parts)[number]): Promise<void> {
     const trips = tripsIn(ctx, part, part);
-    const rows = await sumTrips(trips, key);
-    if (by === 'clerk') {
-      add(rows.map((row) => ({ ...row, unproven: 0 })));
-      add(
-        await sumTrips(trips.where('proven', '=', 0).where('outcome', '=', 'delivered'), keyOf(city, by, 'unproven'), [
-          'unproven',
-        ]),
-      );
-    } else add(rows, part.date);
-    add(await sumAdjustments(tripsAdjustedIn(ctx, part, part), key), part.date);
+    const sums = await (by === 'clerk'
+      ? sumTripsByMarker(trips, key, keyOf(city, by, 'unproven'))
+      : sumTrips(trips, key));
+    const adjustments = await sumAdjustments(tripsAdjustedIn(ctx, part, part), key);
+    add([...sums, ...adjustments], isRowAPart ? part.name : undefined);
     await setImmediate();
   }
+
+  await new PQueue({ concurrency: PARTS_AT_ONCE }).addAll(parts.map((part) => () => readPart(part)));
 }
 
-async function readBookings({ ctx, hydrantId, days, add }: Reading): Promise<void> {
+async function readBookings({ ctx, by, hydrantId, days, add }: Reading): Promise<void> {
   const hydrant = unindexed('hydrantId');
   for (const day of days) {
     for (const figure of ['booked', 'rejected'] as const) {
-      const counts = bookingsIn(ctx.db, figure, day)
+      const bookings = bookingsIn(ctx.db, figure, day)
         .select((eb) => [hydrant.as('key'), eb.fn.countAll<number>().as(figure)])
         .$if(hydrantId !== undefined, (select) => select.where(hydrant, '=', hydrantId as string))
         .groupBy(hydrant);
-      add(await counts.execute(), day.date);
+      add(await bookings.execute(), by === 'day' ? day.date : undefined);
     }
     await setImmediate();
   }
@@ -72,10 +75,7 @@ async function readFlags({ ctx, by, hydrantId, days, add }: Reading): Promise<vo
   add(await flags.execute());
 }
 
-/** The total is still that of everyone. */
-async function reportOfConsumers(ctx: Context, viewer: Viewer, query: ReportQuery): Promise<Report> {
-  const among = scopeOf(viewer, query.hydrantId);
-  const span = spanOf(cityDays(ctx.city, query.from, query.to));
+async function rowsOfConsumers(ctx: Context, span: Span, among: Among): Promise<ReportRow[]> {
   const key = keyOf(ctx.city, 'consumer');
   const ids = await busiestConsumers(ctx, span, among);
   const tallies = new Map(ids.map((id) => [id, new Tally()]));
@@ -83,17 +83,24 @@ async function reportOfConsumers(ctx: Context, viewer: Viewer, query: ReportQuer
     ...(await sumTrips(tripsOfConsumers(ctx, span, among, ids), key)),
     ...(await sumAdjustments(tripsAdjustedIn(ctx, span, among), key)),
   ];
-  for (const row of sums) tallies.get(row.key)?.add(row);
+  for (const row of sums) tallies.get(row.key ?? '')?.add(row);
   await setImmediate();
   const others = await othersAtSamePin(ctx, span, among, ids);
   const nameOf = await namesOf(ctx, 'consumer', ids);
-  const rows = [...tallies].map(([id, tally]) => ({
-    key: id,
-    ...nameOf(id),
-    ...shown(tally, {}),
-    samePin: others.get(id),
-  }));
-  return { ...whole(rows), total: (await readReport(ctx, viewer, { ...query, by: 'class' })).total };
+  return [...tallies].map(([id, tally]) => ({ key: id, ...nameOf(id), ...shown(tally, {}), samePin: others.get(id) }));
+}
+
+/** The total is still that of everyone. */
+async function reportOfConsumers(ctx: Context, viewer: Viewer, query: ReportQuery): Promise<Report> {
+  const { hydrantId } = scopeOf(viewer, query.hydrantId);
+  const days = cityDays(ctx.city, query.from, query.to);
+  const total = new Tally();
+  const add = (sums: Sums[]): void => sums.forEach((part) => total.add(part));
+  const [rows] = await Promise.all([
+    rowsOfConsumers(ctx, spanOf(days), { hydrantId }),
+    readTrips({ ctx, by: 'day', hydrantId, days, add }),
+  ]);
+  return { ...whole(rows), total: { key: '', name: '', ...shown(total, {}) } };
 }
 
 function shown(tally: Tally, { hasBookings = false, hasFlags = false }): Omit<ReportRow, 'key' | 'name'> {
@@ -113,9 +120,9 @@ export async function readReport(ctx: Context, viewer: Viewer, query: ReportQuer
   const tallies = new Map(always.map((key) => [key, new Tally()]));
   const total = new Tally();
 
-  function add(rows: Parameters<Reading['add']>[0], date = ''): void {
-    for (const row of rows) {
-      const key = by === 'day' ? date : row.key;
+  function add(rows: Sums[], named?: string): void {
+    for (const row of rows.filter(hasFigure)) {
+      const key = named ?? row.key ?? '';
       if (!tallies.has(key)) tallies.set(key, new Tally());
       tallies.get(key)?.add(row);
       total.add(row);

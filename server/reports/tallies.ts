@@ -6,39 +6,52 @@ import type { Tables } from '../db/tables';
 import { amounts, counts } from './figures';
 
 type Trips = SelectQueryBuilder<Tables, 'trips', object>;
+type Key = RawBuilder<string> | undefined;
 
 const summed = ['proven', 'unproven', 'disputed', 'failed', 'volume', 'cashDue', 'inDispute'] as const;
 const figureNames = [...summed, 'adjusted', 'booked', 'rejected', 'flags'] as const;
 
 /** `times` holds how long each delivery took, as a list with commas: the engines share no median. */
-export type Sums = Partial<Record<(typeof figureNames)[number], number>> & { times?: string | null };
+export type Sums = Partial<Record<(typeof figureNames)[number], number>> & { key?: string; times?: string | null };
 
-export function sumTrips(trips: Trips, key: RawBuilder<string>, only: readonly (typeof summed)[number][] = summed) {
+/** With no key they are summed as one, which spares SQLite from sorting them. */
+const groupedBy = (trips: Trips, key: Key): Trips => (key ? trips.select(key.as('key')).groupBy('key') : trips);
+
+export function sumTrips(trips: Trips, key: Key): Promise<Sums[]> {
   const sumOf = (figure: (typeof summed)[number]) => {
     const column = amounts[figure];
     return sql<number>`sum(${column ? sql.ref(column) : sql.lit(1)}) filter (where ${counts[figure]})`.as(figure);
   };
   const times = sql<string | null>`string_agg(cast(took as text), ',')`.as('times');
   return (
-    trips
-      .select([key.as('key'), ...only.map(sumOf), ...(only === summed ? [times] : [])])
+    groupedBy(trips, key)
+      .select([...summed.map(sumOf), times])
       // A trip that is out, or was called back uncharged, is in no figure and makes no row.
       .where((eb) => eb('outcome', 'in', ['delivered', 'failed']).or('charge', '!=', 0))
-      .groupBy(sql`1`)
-      .execute() as Promise<(Sums & { key: string })[]>
+      .execute()
   );
 }
 
-export function sumAdjustments(trips: Trips, key: RawBuilder<string>) {
+/** As `sumTrips`, but each unproved trip counts as such in the row of its `marker`. */
+export async function sumTripsByMarker(trips: Trips, key: Key, marker: RawBuilder<string>): Promise<Sums[]> {
+  const rows: (Sums & { marker?: string })[] = await sumTrips(trips.select(marker.as('marker')).groupBy('marker'), key);
+  return rows.flatMap(({ unproven, ...row }) => (unproven ? [row, { key: row.marker, unproven }] : [row]));
+}
+
+export function sumAdjustments(trips: Trips, key: Key): Promise<Sums[]> {
   const sum = sql<number>`sum(adjustment)`;
-  return trips
-    .select([key.as('key'), sum.as('adjusted'), sum.as('cashDue')])
-    .groupBy(sql`1`)
+  return groupedBy(trips, key)
+    .select([sum.as('adjusted'), sum.as('cashDue')])
     .execute();
 }
 
+/** The sum of no trips is a row of nulls. */
+export const hasFigure = (sums: Sums): boolean => Object.values(sums).some((sum) => sum !== null);
+
 export class Tally {
-  private readonly sums = Object.fromEntries(figureNames.map((name) => [name, 0])) as Required<Omit<Sums, 'times'>>;
+  private readonly sums = Object.fromEntries(figureNames.map((name) => [name, 0])) as Required<
+    Omit<Sums, 'key' | 'times'>
+  >;
   private readonly times: string[] = [];
 
   add(more: Sums): void {

@@ -1,12 +1,11 @@
 // A row for each trip, read and sent one hydrant's day at a time, so that a long file takes no more memory than a short one.
-import type { InferResult } from 'kysely';
 import { IANAZone } from 'luxon';
 import { setImmediate } from 'node:timers/promises';
 import { bookedClass } from '../../domain/classes';
 import { limits } from '../../domain/limits';
 import type { Period } from '../../domain/schemas/report';
 import { MINUTE } from '../../domain/time';
-import { asText } from '../core/api/csvAnswer';
+import { withTextKept } from '../core/api/csvAnswer';
 import type { Context } from '../core/context';
 import { hydrantRef, type City } from '../core/loadedCity/city';
 import { cityDays, type Span } from '../core/lookup/period';
@@ -30,24 +29,29 @@ function clockOf({ timeZone }: City): (time: number | null) => string | null {
   };
 }
 
-const tripsOfDay = (ctx: Context, day: Span, among: Among) =>
-  tripsIn(ctx, day, among)
+async function tripsOfDay(ctx: Context, day: Span, among: Among) {
+  const trips = await tripsIn(ctx, day, among)
     .innerJoin('requests', 'requests.seq', 'requestSeq')
-    .innerJoin('consumers', 'consumers.id', 'trips.consumerId')
+    .leftJoin('drivers', 'drivers.id', 'trips.driverId')
     .selectAll('trips')
-    .select([
-      'distanceKm',
-      'baseCharge',
-      'transportCharge',
-      'requests.createdAt as bookedAt',
-      'consumerNo',
-      'existingConsumerNo',
-      'link',
-    ])
+    .select(['distanceKm', 'baseCharge', 'transportCharge', 'requests.createdAt as bookedAt', 'drivers.phone'])
     .orderBy('at')
-    .orderBy('trips.seq');
+    .orderBy('trips.seq')
+    .execute();
+  // Looked up apart: given a join, PostgreSQL reads every consumer for each part of the file.
+  const ids = trips.map(({ consumerId }) => consumerId);
+  const consumers = await ctx.db
+    .selectFrom('consumers')
+    .select(['id', 'consumerNo', 'existingConsumerNo', 'link'])
+    .where(ctx.dialect.isAmong('id', ids))
+    .execute();
+  const byId = new Map(consumers.map((consumer) => [consumer.id, consumer]));
+  return trips.map((trip) =>
+    Object.assign(trip, { consumer: byId.get(trip.consumerId) as (typeof consumers)[number] }),
+  );
+}
 
-type TripRow = InferResult<ReturnType<typeof tripsOfDay>>[number];
+type TripRow = Awaited<ReturnType<typeof tripsOfDay>>[number];
 
 function columnsOf(city: City): Record<string, (trip: TripRow) => string | number | null> {
   const clock = clockOf(city);
@@ -55,9 +59,9 @@ function columnsOf(city: City): Record<string, (trip: TripRow) => string | numbe
   const yesOrNo = (flag: number): string => (flag ? 'yes' : 'no');
   return {
     Request: (trip) => requestNo(trip.requestSeq),
-    'Consumer No': (trip) => trip.consumerNo,
-    'Bill No': (trip) => asText(trip.existingConsumerNo),
-    'Bill link': (trip) => trip.link,
+    'Consumer No': (trip) => trip.consumer.consumerNo,
+    'Bill No': (trip) => trip.consumer.existingConsumerNo,
+    'Bill link': (trip) => trip.consumer.link,
     Class: (trip) => bookedClass(city.classes, trip.class),
     Hydrant: (trip) => hydrantRef(city, trip.hydrantId).name,
     [`Size (${city.unit})`]: (trip) => trip.tankerSize,
@@ -65,9 +69,9 @@ function columnsOf(city: City): Record<string, (trip: TripRow) => string | numbe
     [`Base charge (${currency})`]: (trip) => trip.baseCharge,
     [`Transport charge (${currency})`]: (trip) => trip.transportCharge,
     [`Total charge (${currency})`]: (trip) => trip.price,
-    Plate: (trip) => asText(trip.plateNo),
-    Owner: (trip) => asText(trip.owner),
-    Driver: (trip) => asText(trip.driverName),
+    Plate: (trip) => trip.plateNo,
+    Owner: (trip) => trip.owner,
+    Driver: (trip) => trip.driverName,
     'Dispatched by': (trip) => trip.clerkName,
     'Ended by': (trip) => trip.endedBy,
     Booked: (trip) => clock(trip.bookedAt),
@@ -82,6 +86,7 @@ function columnsOf(city: City): Record<string, (trip: TripRow) => string | numbe
     [`Adjustment (${currency})`]: (trip) => trip.adjustment,
     Adjusted: (trip) => clock(trip.adjustedAt),
     'Nearest metres': (trip) => trip.nearestMetres,
+    'Driver phone': (trip) => trip.phone,
   };
 }
 
@@ -97,8 +102,8 @@ export function tripsCsv(ctx: Context, { from, to, hydrantId }: Period): AsyncGe
     yield csvFile([Object.keys(columns)]);
     for (const day of days) {
       for (const id of hydrantId ? [hydrantId] : city.hydrants.keys()) {
-        const trips = await tripsOfDay(ctx, day, { hydrantId: id }).execute();
-        if (trips.length > 0) yield csvRows(trips.map((trip) => cells.map((cell) => cell(trip))));
+        const trips = await tripsOfDay(ctx, day, { hydrantId: id });
+        if (trips.length > 0) yield csvRows(trips.map((trip) => withTextKept(cells.map((cell) => cell(trip)))));
         // SQLite answers without yielding to the event loop, so other calls get their turn here.
         await setImmediate();
       }

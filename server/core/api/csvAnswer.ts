@@ -13,6 +13,11 @@ export function sendCsv(reply: FastifyReply, words: (string | undefined)[], file
     .send(file as never);
 }
 
-/** A spreadsheet would read this as a number, and drop its leading zeros or its last digits. The mark keeps it text. */
-export const asText = (code: string | null | undefined): string | null =>
-  code?.replace(/^(?=0\d|\d{16}|\d+E\d+$)/, "'") ?? null;
+type Cell = string | number | null;
+
+/** A spreadsheet would take these for numbers, and drop their leading zeros or show 1.2E+11. */
+const LIKE_A_NUMBER = /^(?:0\d|\d{12}|\d+E\d+$)/i;
+
+/** The mark keeps such text as it is. */
+export const withTextKept = (row: Cell[]): Cell[] =>
+  row.map((cell) => (typeof cell === 'string' && LIKE_A_NUMBER.test(cell) ? `'${cell}` : cell));
