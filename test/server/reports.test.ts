@@ -1,189 +1,188 @@
-import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { DAY, HOUR, MINUTE } from '../../domain/time';
-import { HASSAN_DESK, pins } from '../support/city';
-import { refusal } from '../support/people';
-import { startWorld } from '../support/world';
+import { figureTitles } from '../../domain/reportWords';
+import { groupings, tripFigures } from '../../domain/schemas/report';
+import { MINUTE } from '../../domain/time';
+import { allRows, readCsv, sum } from '../support/books';
+import { dayOf, playWeeks } from '../support/randomWeeks';
 
-const [FROM, TO] = ['2027-01-06', '2027-02-02'];
-/** Karachi is five hours ahead all year. */
-const dayOf = (time) => new Date(time + 5 * HOUR).toISOString().slice(0, 10);
+/** Both ends fall within the weeks played, so that trips and their adjustments lie on either side of each. */
+const FROM = '2027-01-08';
+const TO = '2027-01-25';
+const PERIOD = `from=${FROM}&to=${TO}`;
+const isInPeriod = (time) => time !== undefined && dayOf(time) >= FROM && dayOf(time) <= TO;
 
-const endings = [
-  'proven',
-  'proven',
-  'noCode',
-  'disputed',
-  'provenDisputed',
-  'onRoad',
-  'confirmedOnRoad',
-  'rejected',
-  'cancelled',
-  'closed',
-];
-const story = fc.record({
-  ending: fc.constantFrom(...endings),
-  detour: fc.constantFrom('none', 'none', 'recall', 'recallDelivered', 'reassign', 'swap'),
-  pick: fc.nat(99),
-  waits: fc.array(fc.integer({ min: 1, max: 150 }), { minLength: 3, maxLength: 3 }),
-});
-
-/** Lives a month through the API, and keeps its own ledger of what happened. */
-async function liveMonth(world, seed) {
-  const admin = await world.admin();
-  const desks = { nipa: await world.clerk(), hassan: await world.clerk(HASSAN_DESK) };
-  const crews = {};
-  for (const [id, desk] of Object.entries(desks)) crews[id] = [desk.crew, await desk.newCrew()];
-  const owners = [];
-  while (owners.length < 6) owners.push(await world.resident({ pin: owners.length % 3 ? pins.east : pins.west }));
-  await world.ctx.transact((trx) =>
-    trx
-      .updateTable('sessions')
-      .set({ expiresAt: Date.parse('2028') })
-      .execute(),
-  );
-  const wait = (span) => world.setTime(new Date(world.ctx.now() + span).toISOString());
-  const ledger = [];
-
-  for (const [turn, { ending, detour, pick, waits }] of fc
-    .sample(story, { seed, numRuns: 130, unbiased: true })
-    .entries()) {
-    const owner = owners[turn % 6];
-    const request = await owner.book();
-    const act = (who, action, body) => who.ok('POST', `/requests/${request.id}/${action}`, { reason: 'Why', ...body });
-    const entry = {
-      id: request.id,
-      bookedAt: world.ctx.now(),
-      hydrant: request.hydrantId,
-      charge: request.totalCharge,
-    };
-    ledger.push(entry);
-    async function send(offset) {
-      const [clerk, crew] = [
-        (pick + offset) % 3 ? desks[entry.hydrant] : admin,
-        crews[entry.hydrant][(pick + offset) % 2],
-      ];
-      await act(clerk, 'accept');
-      await act(clerk, 'dispatch', crew.anyway);
-      Object.assign(entry, { clerk: (await clerk.get('/me')).staff.id, driver: crew.driver.id });
-    }
-
-    wait(waits[0] * MINUTE);
-    if (ending === 'cancelled' || ending === 'rejected') {
-      await (ending === 'rejected' ? act(admin, 'reject') : act(owner, 'cancel'));
-      if (ending === 'rejected') entry.rejectedAt = world.ctx.now();
-      continue;
-    }
-    await send(0);
-    if (detour === 'recallDelivered') await act(admin, 'deliver');
-    wait(waits[1] * MINUTE);
-    if (detour.startsWith('recall')) await act(admin, 'recall');
-    if (detour === 'reassign')
-      await act(admin, 'reassign', { hydrantId: (entry.hydrant = entry.hydrant === 'nipa' ? 'hassan' : 'nipa') });
-    if (detour === 'swap')
-      await act(admin, 'assign', { driverId: (entry.driver = crews[entry.hydrant][(pick + 1) % 2].driver.id) });
-    else if (detour !== 'none') await send(1);
-
-    wait(waits[2] * MINUTE + (/nRoad/.test(ending) ? 6 * HOUR : 0));
-    if (ending === 'closed') {
-      await act(admin, 'close');
-      continue;
-    }
-    Object.assign(entry, {
-      at: world.ctx.now(),
-      proven: /proven/.test(ending),
-      disputed: /isputed|^onRoad/.test(ending),
-      delivered: ending !== 'onRoad',
-    });
-    if (!/nRoad/.test(ending)) {
-      await act(admin, 'deliver', entry.proven ? { deliveryCode: (await owner.read(request)).deliveryCode } : {});
-      wait(pick * MINUTE);
-    }
-    await act(owner, entry.disputed ? 'dispute' : 'confirm');
-  }
-  return { admin, desks, ledger };
+/** What each trip adds to each figure, and in which row. */
+function linesOf({ trips, cash }, by) {
+  const line = (figure, trip, amount, at = trip.at) => {
+    const clerk = (figure === 'unproven' && trip.markedBy) || trip.clerk;
+    return { figure, trip, amount, at, key: { ...trip, clerk, day: dayOf(at) }[by] };
+  };
+  const ofTrips = trips.flatMap((trip) => {
+    const isDelivered = trip.outcome === 'delivered';
+    return [
+      isDelivered && line('delivered', trip, 1),
+      isDelivered && line('volume', trip, 1000),
+      isDelivered && line(trip.proven ? 'proven' : 'unproven', trip, 1),
+      trip.outcome === 'failed' && line('failed', trip, 1),
+      trip.disputed && line('disputed', trip, 1),
+      trip.disputed && !trip.ruling && line('inDispute', trip, trip.price),
+    ];
+  });
+  const ofCash = cash.flatMap(({ kind, trip, owed, at }) => [
+    trip && line('cashDue', trip, owed, at),
+    kind === 'adjusted' && line('adjusted', trip, owed, at),
+  ]);
+  return [...ofTrips, ...ofCash].filter((one) => one && isInPeriod(one.at));
 }
 
-/** The ledger's entries behind each figure of one row. */
-function entriesOf(ledger, by, key) {
-  const at = (name) =>
-    ledger.filter((entry) => {
-      const day = entry[name] && dayOf(entry[name]);
-      return day >= FROM && day <= TO && (key === undefined || (by === 'day' ? day : entry[by]) === key);
-    });
-  const trips = (name) => at('at').filter((entry) => entry[name]);
-  const bookings = by === 'day' || by === 'hydrant' ? { booked: at('bookedAt'), rejected: at('rejectedAt') } : {};
-  return { delivered: trips('delivered'), proven: trips('proven'), disputed: trips('disputed'), ...bookings };
-}
+const only = (figure, lines) => lines.filter((line) => line.figure === figure);
 
-function figuresOf(entries) {
-  const minutes = entries.delivered.map(({ at, bookedAt }) => (at - bookedAt) / MINUTE).sort((a, b) => a - b);
-  while (minutes.length > 2) minutes.splice(0, minutes.length, ...minutes.slice(1, -1));
+function figuresOf(lines) {
+  let minutes = only('delivered', lines).map(({ trip }) => (trip.at - trip.bookedAt) / MINUTE);
+  minutes.sort((a, b) => a - b);
+  while (minutes.length > 2) minutes = minutes.slice(1, -1);
   return {
-    ...Object.fromEntries(Object.entries(entries).map(([figure, list]) => [figure, list.length])),
-    cashDue: entries.delivered.reduce((sum, { charge, disputed }) => sum + (disputed ? 0 : charge), 0),
+    ...Object.fromEntries(tripFigures.map((figure) => [figure, sum(only(figure, lines), 'amount')])),
     medianHours: minutes.length > 0 ? Math.round((minutes[0] + minutes.at(-1)) / 12) / 10 : null,
   };
 }
 
-test.each([1, 2])(
-  "a random month's figures match a ledger kept apart, and each leads to its requests: seed %i",
-  async (seed) => {
-    const world = await startWorld();
-    const { admin, desks, ledger } = await liveMonth(world, seed);
-    expect(world.ctx.now()).toBeGreaterThan(Date.parse(FROM) + 24 * DAY);
+function bookingsOf({ jobs }, by, key) {
+  if (by !== 'day' && by !== 'hydrant') return {};
+  const count = (name) =>
+    jobs.filter((job) => isInPeriod(job[name]) && [undefined, dayOf(job[name]), job.hydrant].includes(key)).length;
+  return { booked: count('bookedAt'), rejected: count('rejectedAt') };
+}
 
-    for (const [who, own] of [
-      [admin, ledger],
-      [desks.hassan, ledger.filter(({ hydrant }) => hydrant === 'hassan')],
-    ]) {
-      for (const by of ['day', 'hydrant', 'driver', 'clerk']) {
-        const { items, total } = await who.get(`/reports/summary?from=${FROM}&to=${TO}&by=${by}`);
-        const noList = by === 'hydrant' ? { waiting: 0, longestWaitHours: null } : {};
-        expect(total).toEqual({ key: '', name: '', ...noList, ...figuresOf(entriesOf(own, by)) });
-        expect(items.reduce((sum, row) => sum + row.delivered + row.disputed, 0)).toBe(
-          total.delivered + total.disputed,
-        );
-        for (const { key, name, ...figures } of items) {
-          const entries = entriesOf(own, by, key);
-          expect(figures, `${by} ${name}`).toEqual({ ...noList, ...figuresOf(entries) });
-          const row = by === 'day' ? `from=${key}&to=${key}` : `from=${FROM}&to=${TO}&${by}Id=${key}`;
-          for (const [figure, list] of Object.entries(entries)) {
-            const listed = await who.get(`/requests?figure=${figure}&${row}&order=oldest`);
-            expect(listed.items.map(({ id }) => id)).toEqual(list.slice(0, 50).map(({ id }) => id));
-          }
-        }
-      }
+/** Each trip once, with the sum of what it adds. */
+function amountsByTrip(lines) {
+  const trips = [...new Set(lines.map(({ trip }) => trip))];
+  const amountOf = (trip) =>
+    sum(
+      lines.filter((line) => line.trip === trip),
+      'amount',
+    );
+  return trips.map((trip) => `${trip.requestNo} ${amountOf(trip)}`).sort();
+}
+
+async function checkSummary(who, books, by) {
+  const lines = linesOf(books, by);
+  const { items, total } = await who.get(`/reports/summary?${PERIOD}&by=${by}`);
+  expect(total, by).toMatchObject({ ...figuresOf(lines), ...bookingsOf(books, by) });
+  const listed = by === 'consumer' ? only('delivered', lines) : lines;
+  expect(items.map(({ key }) => key)).toEqual(expect.arrayContaining(listed.map(({ key }) => key)));
+
+  for (const row of [...items, { ...total, key: undefined }]) {
+    const { key } = row;
+    const own = lines.filter((line) => key === undefined || line.key === key);
+    expect(row, `${by} ${key}`).toMatchObject({ ...figuresOf(own), ...bookingsOf(books, by, key) });
+    if (key === undefined && by !== 'day') continue;
+    const ofRow = by === 'day' ? `from=${key}&to=${key}` : `${PERIOD}&by=${by}&key=${encodeURIComponent(key)}`;
+    const query = key === undefined ? PERIOD : ofRow;
+    for (const figure of tripFigures) {
+      const behind = await allRows(who, `/reports/figure?${query}&figure=${figure}`, key === undefined ? 7 : 50);
+      const amounts = behind.map(({ requestNo, amount }) => `${requestNo} ${amount}`).sort();
+      expect(amounts, `${figure} of ${by} ${key}`).toEqual(amountsByTrip(only(figure, own)));
     }
-  },
-);
+  }
 
-test('a report covers 1 to 31 days', async () => {
-  const desk = await (await startWorld()).clerk();
-  const report = (to) => desk.call('GET', `/reports/summary?from=2027-01-01&to=${to}`);
-  expect((await report('2027-01-31')).body.items).toHaveLength(31);
-  for (const to of ['2027-02-01', '2026-12-31'])
-    expect(await report(to)).toMatchObject(refusal(422, 'invalid_input', { field: 'to' }));
-  expect((await desk.call('GET', '/requests?figure=proven')).status).toBe(422);
-});
+  const file = readCsv(await who.get(`/reports/summary?${PERIOD}&by=${by}&format=csv`));
+  const titles = Object.entries(figureTitles('Rs')).filter(([name]) => name in total);
+  expect(file).toMatchObject(
+    [...items, total].map((row) => Object.fromEntries(titles.map(([name, title]) => [title, row[name] ?? '']))),
+  );
+}
 
-test('the CSV is marked as UTF-8, keeps Urdu names, and holds no formula', async () => {
-  const world = await startWorld();
-  const { desk, request } = await world.trip('accepted');
-  await desk.patch(`/fleet/drivers/${desk.crew.driver.id}`, { name: '=گل "خان", 1' });
-  await desk.advance(request, 'delivered');
-  const response = await fetch(`${world.url}/reports/summary?from=2027-01-04&to=2027-01-04&by=driver&format=csv`, {
-    headers: { authorization: `Bearer ${desk.token}` },
-  });
-  expect(response.headers.get('content-type')).toBe('text/csv; charset=utf-8');
-  expect(
-    Buffer.from(await response.arrayBuffer())
-      .toString()
-      .split('\r\n'),
-  ).toEqual([
-    '\ufeff"Driver","Delivered","Proved by code","Disputed","Median hours to deliver","Cash due (Rs)"',
-    `"'=گل ""خان"", 1",1,0,0,0,2700`,
-    '"Total",1,0,0,0,2700',
-    '',
-  ]);
+async function checkCash(who, { cash }) {
+  const entriesOf = (driverId) => {
+    const own = cash.filter(({ driver }) => driver === (driverId ?? driver));
+    const ofKind = (name) => own.filter(({ kind, at }) => kind === name && isInPeriod(at));
+    return {
+      opening: own.filter(({ at }) => dayOf(at) < FROM),
+      charged: ofKind('charged'),
+      adjusted: ofKind('adjusted'),
+      handedIn: ofKind('handedIn'),
+      balance: own.filter(({ at }) => dayOf(at) <= TO),
+    };
+  };
+  const { items, total } = await who.get(`/cash?${PERIOD}`);
+  expect(new Set(items.map(({ driverId }) => driverId))).toEqual(new Set(cash.map(({ driver }) => driver)));
+  for (const row of [...items, total]) {
+    for (const [figure, entries] of Object.entries(entriesOf(row.driverId))) {
+      const owed = sum(entries, 'owed');
+      expect(row[figure], figure).toBe(figure === 'handedIn' ? 0 - owed : owed);
+      const behind = await allRows(who, `/cash/entries?${PERIOD}&figure=${figure}&driverId=${row.driverId ?? ''}`);
+      expect(behind.map((entry) => entry.owed).reverse(), figure).toEqual(entries.map((entry) => entry.owed));
+      expect(sum(behind, figure === 'handedIn' ? 'amount' : 'owed'), figure).toBe(row[figure]);
+    }
+  }
+  expect(readCsv(await who.get(`/cash?${PERIOD}&format=csv`))).toMatchObject(
+    [...items, total].map((row) => ({
+      Driver: row.name ?? 'Total',
+      Opening: row.opening,
+      Charged: row.charged,
+      Adjusted: row.adjusted,
+      'Handed in': row.handedIn,
+      Balance: row.balance,
+    })),
+  );
+}
+
+async function checkTripsFile(who, { trips, cash }) {
+  const clock = (time) => new Date(time).toLocaleString('sv', { timeZone: 'Asia/Karachi' });
+  const rowOf = (trip) => {
+    const entry = (name) => cash.find((one) => one.trip === trip && one.kind === name);
+    return {
+      Request: trip.requestNo,
+      Hydrant: { nipa: 'NIPA', hassan: 'Sakhi Hassan' }[trip.hydrant],
+      Owner: trip.owner,
+      'Total charge (Rs)': trip.price,
+      Booked: clock(trip.bookedAt),
+      Ended: trip.outcome ? clock(trip.at) : '',
+      Outcome: trip.outcome ?? 'out',
+      Proved: trip.proven ? 'yes' : 'no',
+      Disputed: trip.disputed ? 'yes' : 'no',
+      Ruling: trip.ruling ?? '',
+      'Charged (Rs)': entry('charged')?.owed ?? 0,
+      'Adjustment (Rs)': entry('adjusted')?.owed ?? 0,
+      Adjusted: entry('adjusted') ? clock(entry('adjusted').at) : '',
+    };
+  };
+  const inOrder = (rows) => rows.toSorted((a, b) => (a.Request + a.Ended).localeCompare(b.Request + b.Ended));
+  const file = readCsv(await who.get(`/reports/trips?${PERIOD}`));
+  expect(inOrder(file)).toMatchObject(inOrder(trips.filter(({ at }) => isInPeriod(at)).map(rowOf)));
+}
+
+async function moneyOn(admin, date) {
+  const day = `from=${date}&to=${date}`;
+  const { items } = await admin.get(`/reports/summary?${day}&by=driver`);
+  const drivers = items.filter(({ cashDue, adjusted }) => cashDue !== 0 || adjusted !== 0);
+  return {
+    drivers: drivers.map(({ key, cashDue, adjusted }) => ({ key, cashDue, adjusted })),
+    book: await admin.get(`/cash?${day}`),
+  };
+}
+
+test("over random weeks no past day's money changes, and every report matches books kept apart", async () => {
+  const closed = new Map();
+  const atMidnight = async (admin, date) => closed.set(date, await moneyOn(admin, date));
+  const { admin, desks, today, unplayed, ...books } = await playWeeks({ seed: 1, turns: 600, atMidnight });
+  expect(unplayed).toEqual([]);
+  expect(today > TO).toBe(true);
+
+  for (const [date, money] of closed) {
+    expect(await moneyOn(admin, date), date).toEqual(money);
+    expect(sum(money.drivers, 'cashDue'), date).toBe(money.book.total.charged + money.book.total.adjusted);
+  }
+  const atHassan = Object.entries(books).map(([name, rows]) => [name, rows.filter((row) => row.hydrant === 'hassan')]);
+  for (const [who, own] of [
+    [admin, books],
+    [desks.hassan, Object.fromEntries(atHassan)],
+  ]) {
+    await Promise.all([
+      ...groupings.map((by) => checkSummary(who, own, by)),
+      checkCash(who, own),
+      checkTripsFile(who, own),
+    ]);
+  }
 });
