@@ -1,7 +1,10 @@
 import { expect, test } from 'vitest';
 import { MINUTE } from '../../domain/time';
-import { openLinkedApp, useChromium } from '../support/browser';
+import { en } from '../../src/utils/strings/en';
+import { ur } from '../../src/utils/strings/ur';
+import { openApp, openLinkedApp, useChromium } from '../support/browser';
 import { startDemo } from '../support/demo';
+import { englishIn } from '../support/english';
 import { inspector } from '../support/inspect';
 import { caller } from '../support/people';
 import { startWorld } from '../support/world';
@@ -12,7 +15,7 @@ const ADDRESS = 'House 1, Street 2';
 const NOTE = 'Green gate, behind the mosque';
 
 async function onTheRoad(options) {
-  const world = await startWorld();
+  const world = await startWorld({ city: (city) => (city.languages = ['en', 'ur']) });
   const [owner, desk] = [await world.resident({ name: 'Ayesha Khan' }), await world.clerk()];
   const request = await desk.advance(await owner.book({ note: NOTE }), 'dispatched');
   const token = await world.tripToken(desk.crew.driver);
@@ -79,6 +82,8 @@ test('after five wrong codes it says to call the hydrant', async () => {
   await inspector('light')(app, 'trip-no-tries', 'Call the hydrant');
   expect(await app.field('Delivery code').count()).toBe(0);
   await app.sees(ADDRESS);
+  await app.isEnabled('Helpline 021 3000 0000');
+  await app.isEnabled('Could not deliver');
 });
 
 test.each([
@@ -132,7 +137,86 @@ test('on a weak signal the trip stays over a reload, and a lost answer still end
   await app.page.reload();
   await app.sees(ADDRESS);
   link.set('up');
+  await app.sees('has this trip as delivered');
+});
+
+test.each([
+  ['en', en],
+  ['ur', ur],
+])('a driver says why he could not deliver, and his link then says how it ended: %s', async (language, s) => {
+  const { world, owner, desk, request, token, app, open } = await onTheRoad();
+  await desk.ok('PATCH', `/fleet/drivers/${desk.crew.driver.id}`, { language });
+  const check = inspector(language);
+  await open();
+  await check(app, 'trip-start', s.trip.whyLocation);
+  await app.button(s.steps.failed).dblclick();
+  await check(app, 'trip-causes', s.trip.fail.effects);
+  expect(await app.page.getByRole('radio', { checked: false }).count()).toBe(4);
+  await app.isDisabled(s.trip.fail.send);
+  await app.tap(s.goBack);
+  await app.tap(s.steps.failed);
+  await app.choose(s.failCauses.no_access);
+  await check(app, 'trip-cause-chosen', s.trip.fail.effects);
+  await app.tap(s.trip.fail.send);
+  await app.sees(s.trip.ends.failed.body);
+  expect(await owner.read(request)).toMatchObject({ status: 'accepted', failCause: 'no_access' });
+  expect(await stored(app)).not.toContain(ADDRESS);
+
+  // Another browser, in English, knows only what the link tells it.
+  const later = await openApp(world.url, { path: `trip/${token}` });
+  await check(later, 'trip-failed', s.trip.ends.failed.body);
+  await later.sees(s.trip.title('R-100001'));
+  await later.isEnabled(s.home.helpline('021 3000 0000'));
+  if (language === 'ur') expect(englishIn(await later.page.innerText('body'))).toEqual([]);
+  for (const mangled of [`${token}.`, token.slice(0, -1), '']) {
+    await later.page.goto(`${world.url}/app/trip/${mangled}`);
+    await check(later, 'trip-wrong-link', s.trip.ends.unknown.title);
+    await later.isEnabled(s.home.helpline('021 3000 0000'));
+  }
+});
+
+const nearestMetres = async (desk, request) => (await desk.read(request)).nearestMetres;
+
+test("the phone's position goes with the code", async () => {
+  const { desk, request, code, app, open } = await onTheRoad({ permissions: ['geolocation'] });
+  // A hundredth of a degree of latitude is 1,112 m.
+  await app.context.setGeolocation({ latitude: request.lat + 0.01, longitude: request.lng, accuracy: 20 });
+  await open();
+  await enter(app, code);
   await app.sees('The code was right');
+  expect(await nearestMetres(desk, request)).toBeCloseTo(1112, -1);
+});
+
+test('a report that is sent again from down the road keeps the position at the gate', async () => {
+  const { desk, request, app, link, open } = await onTheRoad({ permissions: ['geolocation'] });
+  await app.context.setGeolocation({ latitude: request.lat, longitude: request.lng, accuracy: 20 });
+  await open();
+  await app.tap('Could not deliver');
+  await app.choose('Nobody was home');
+  link.set('down');
+  await app.tap('End the trip');
+  await app.sees('safe to try again');
+  await app.context.setGeolocation({ latitude: request.lat + 0.03, longitude: request.lng, accuracy: 20 });
+  link.set('up');
+  await app.page.reload();
+  await app.tap('Could not deliver');
+  await app.choose('Nobody was home');
+  await app.tap('End the trip');
+  await app.sees('Not delivered');
+  expect(await nearestMetres(desk, request)).toBe(0);
+});
+
+test('a question about location that is never answered does not hold up the code, and opening the page asks none', async () => {
+  const { desk, request, code, app, open } = await onTheRoad();
+  await app.page.addInitScript(() => (navigator.geolocation.getCurrentPosition = () => (window.wasAsked = true)));
+  await open();
+  await app.sees(ADDRESS);
+  expect(await app.page.evaluate('window.wasAsked')).toBeUndefined();
+  await app.type('Delivery code', code);
+  expect(await app.page.evaluate('window.wasAsked')).toBe(true);
+  await app.tap('Confirm');
+  await app.sees('The code was right');
+  expect(await nearestMetres(desk, request)).toBeNull();
 });
 
 test("the page neither uses nor disturbs the browser's session, and loads none of its screens", async () => {

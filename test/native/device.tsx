@@ -31,6 +31,7 @@ jest.mock('react-native-maps', () => {
   const { Component, createElement } = jest.requireActual('react');
   class MapView extends Component {
     animateToRegion() {}
+    fitToCoordinates() {}
     render() {
       return createElement('MapView', this.props);
     }

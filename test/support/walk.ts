@@ -86,7 +86,7 @@ export async function walk({ world, strings: s, open, check }) {
   await check(driver, 'trip-refused', s.trip.collect);
   await driver.type(s.trip.code, code);
   await driver.tap(s.trip.confirm);
-  await check(driver, 'trip-delivered', s.trip.ends.delivered.body);
+  await check(driver, 'trip-delivered', s.trip.ends.proven.body);
 
   await app.tap(s.home.answer);
   await at('request-delivered', s.headline.delivered);

@@ -88,8 +88,10 @@ export async function api<T>(
   };
   const call = ++callsStarted;
   const read = method === 'GET' ? { path, query } : undefined;
+  // A read that is known to take long, such as a large CSV, is no way to test a connection.
+  const probe = options.timeout ? undefined : read;
   // A proxy may cut a held call short, which says nothing of the connection.
-  const report = (isOnline: boolean): void => (heldUntil ? undefined : reportConnection(call, isOnline, read));
+  const report = (isOnline: boolean): void => (heldUntil ? undefined : reportConnection(call, isOnline, probe));
 
   const url = apiUrl() + path + queryString(query);
   const init = { method, headers, body: bytes ?? (body && JSON.stringify(body)) };

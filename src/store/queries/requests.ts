@@ -3,17 +3,20 @@ import { isWaiting, type RequestAction } from '../../../domain/requestStatus';
 import type { Page } from '../../../domain/schemas/common';
 import type {
   BookingInput,
+  CloseInput,
   CorrectionInput,
   CountsQuery,
   CrewInput,
   Day,
   DeliverInput,
   DisputeInput,
+  FailInput,
   PostponeInput,
   QueueCounts,
   ReassignInput,
   RequestDetail,
   RequestQuery,
+  RulingInput,
 } from '../../../domain/schemas/request';
 import { MINUTE } from '../../../domain/time';
 import type { KnownRequest } from '../../utils/format/timeline';
@@ -91,7 +94,9 @@ export const useResendText = (id: string) =>
   );
 
 export type ActionInput = { action: RequestAction } & CrewInput &
-  Partial<ReassignInput & PostponeInput & DisputeInput & DeliverInput & CorrectionInput>;
+  Partial<
+    ReassignInput & PostponeInput & DisputeInput & DeliverInput & CorrectionInput & FailInput & RulingInput & CloseInput
+  >;
 
 export const useRequestAction = (id: string) =>
   useWrite(['record', path, id], ({ action, ...body }: ActionInput, { client }) =>

@@ -1,5 +1,6 @@
-import { transitions, type RequestStatus } from '../../../domain/requestStatus';
+import { isWaiting, transitions, type RequestStatus } from '../../../domain/requestStatus';
 import type { RequestDetail, RequestEvent, TankerRequest } from '../../../domain/schemas/request';
+import type { FailCause } from '../../../domain/trips';
 import type { Strings } from '../strings';
 import { formatVisit } from './dates';
 
@@ -45,6 +46,13 @@ const lastTurn = (events: RequestEvent[]) => events.filter(statusAfter).at(-1);
 export function causeOfStatus({ events = [], status }: KnownRequest): RequestEvent | undefined {
   const event = lastTurn(events);
   return event && statusAfter(event) === status ? event : undefined;
+}
+
+/** Why its last trip failed, while it waits and until it is moved to another day or hydrant. */
+export function unansweredFailure(request: KnownRequest): FailCause | undefined {
+  const latest = request.events?.filter(({ action }) => ['fail', 'postpone', 'reassign'].includes(action)).at(-1);
+  const hasMoved = latest !== undefined && latest.action !== 'fail';
+  return isWaiting(request) && request.failCause && !hasMoved ? request.failCause : undefined;
 }
 
 const lines = (...parts: (string | false | undefined)[]): string | undefined =>

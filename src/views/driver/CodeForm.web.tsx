@@ -5,16 +5,18 @@ import { limits } from '../../../domain/limits';
 import { Button } from '../../components/controls/Button';
 import { TextField } from '../../components/forms/TextField';
 import { useStrings } from '../../components/language/useStrings';
-import { deliverTrip } from '../../store/queries/trip.web';
+import { findPosition } from '../../store/device/gatePosition.web';
+import { useEndTrip } from '../../store/queries/trip.web';
 import { useAction } from '../shared/page/useAction';
 
 const rule = fields.deliveryCode;
 
-export function CodeForm({ triesLeft, onFailure }: { triesLeft: number; onFailure(): unknown }) {
+export function CodeForm({ triesLeft }: { triesLeft: number }) {
   const strings = useStrings();
   const text = strings.trip;
   const [typed, setTyped] = useState('');
   const [problem, setProblem] = useState<string>();
+  const endTrip = useEndTrip();
   const action = useAction();
   // Sending the same wrong code again would only use up a try.
   const isRefused = action.failure?.code === 'wrong_code';
@@ -30,24 +32,20 @@ export function CodeForm({ triesLeft, onFailure }: { triesLeft: number; onFailur
     const found = rule.problem(code)?.(strings.field);
     setProblem(found);
     if (found || isRefused) return;
-    void action.run(() =>
-      deliverTrip(code).catch((error: unknown) => {
-        onFailure();
-        throw error;
-      }),
-    );
+    void action.run(() => endTrip({ deliveryCode: code }));
   }
 
   return (
     <TextField
       label={text.code}
-      hint={triesLeft < limits.wrongGuesses ? text.triesLeft(triesLeft) : text.codeHint}
+      hint={triesLeft < limits.wrongGuesses ? text.triesLeft(triesLeft) : `${text.codeHint} ${text.whyLocation}`}
       error={problem ?? action.error}
       value={typed}
       readOnly={action.isBusy}
       inputMode="numeric"
       autoComplete="off"
       style={styles.input}
+      onFocus={() => void findPosition()}
       onChangeText={change}
       onSubmitEditing={send}
       action={

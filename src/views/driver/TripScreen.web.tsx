@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatMoney } from '../../../domain/numbers';
 import { SECOND } from '../../../domain/time';
@@ -9,17 +10,20 @@ import { OfflineBanner } from '../../components/feedback/OfflineBanner';
 import { WaveBand } from '../../components/graphics/art';
 import { Icon } from '../../components/graphics/Icon';
 import { useStrings } from '../../components/language/useStrings';
-import { Beside, Card, Fact, Rule, Wrap } from '../../components/layout/containers';
+import { Beside, Card, Fact, Wrap } from '../../components/layout/containers';
 import { Screen } from '../../components/layout/Screen';
 import { Heading, Text } from '../../components/theme/Text';
 import { metrics } from '../../components/theme/theme';
 import { useNow } from '../../store/device/clock';
+import { findPosition } from '../../store/device/gatePosition.web';
 import { dial, showDirections } from '../../store/device/links';
-import { useTrip, useTripLanguage, type KnownTrip, type TripEnd } from '../../store/queries/trip.web';
+import { useHelpline, useTrip, useTripLanguage, type KnownTrip, type TripEnd } from '../../store/queries/trip.web';
 import { formatSize } from '../../utils/format/sizes';
 import { LanguageSwitch } from '../shared/account/LanguageSwitch';
 import { errorText } from '../shared/page/errorText';
 import { CodeForm } from './CodeForm.web';
+import { FailScreen } from './FailScreen.web';
+import { TallRow } from './TallRow';
 
 function Band({ title }: { title: string }) {
   return (
@@ -36,7 +40,7 @@ function Band({ title }: { title: string }) {
   );
 }
 
-function TripCards({ trip }: { trip: KnownTrip }) {
+function TripCards({ trip, onFail }: { trip: KnownTrip; onFail(): void }) {
   const strings = useStrings();
   const text = strings.trip;
   const { name, mobile } = trip.consumer;
@@ -55,10 +59,10 @@ function TripCards({ trip }: { trip: KnownTrip }) {
           <Text variant="strong">{name}</Text>
           <Text selectable>{mobile}</Text>
         </Beside>
-        <View style={styles.actions}>
+        <TallRow>
           <Button grow icon="pin" label={text.directions} onPress={() => showDirections(trip)} />
           <Button grow kind="secondary" icon="phone" label={text.call} onPress={() => dial(mobile)} />
-        </View>
+        </TallRow>
       </Card>
       <Card>
         {trip.totalCharge === 0 ? (
@@ -69,7 +73,9 @@ function TripCards({ trip }: { trip: KnownTrip }) {
             <Text variant="figure">{formatMoney(trip.currency, trip.totalCharge)}</Text>
           </Wrap>
         )}
-        <Rule />
+      </Card>
+      <Button kind="danger" label={strings.steps.failed} onPress={onFail} />
+      <Card>
         <Fact name={strings.booking.size} value={formatSize(strings, trip.tankerSize, trip.unit)} />
         {trip.plateNo && <Fact name={strings.request.tanker} value={trip.plateNo} />}
         <Fact name={strings.charge.hydrant} value={trip.hydrantName} />
@@ -78,9 +84,22 @@ function TripCards({ trip }: { trip: KnownTrip }) {
   );
 }
 
-function Ended({ end }: { end: TripEnd }) {
-  const picture = end === 'delivered' ? <Icon name="check" color="good" size={88} /> : 'info';
-  return <EmptyState picture={picture} {...useStrings().trip.ends[end]} />;
+function CallHelpline() {
+  const text = useStrings().home;
+  const helpline = useHelpline();
+  return (
+    helpline && <Button kind="secondary" icon="phone" label={text.helpline(helpline)} onPress={() => dial(helpline)} />
+  );
+}
+
+function Ended({ outcome }: Pick<TripEnd, 'outcome'>) {
+  const isDelivered = outcome === 'proven' || outcome === 'delivered';
+  const picture = isDelivered ? <Icon name="check" color="good" size={88} /> : 'info';
+  return (
+    <EmptyState picture={picture} {...useStrings().trip.ends[outcome]}>
+      <CallHelpline />
+    </EmptyState>
+  );
 }
 
 export function TripScreen() {
@@ -88,12 +107,13 @@ export function TripScreen() {
   const text = strings.trip;
   const { trip, readAt, end, error, refetch } = useTrip();
   const now = useNow(20 * SECOND);
+  const [isFailing, setIsFailing] = useState(false);
 
   if (!trip) {
     return (
-      <Screen hero={<Band title={strings.appName} />}>
+      <Screen hero={<Band title={end?.requestNo ? text.title(end.requestNo) : strings.appName} />}>
         {end ? (
-          <Ended end={end} />
+          <Ended outcome={end.outcome} />
         ) : error ? (
           <EmptyState picture="offline" title={strings.failedToLoad} body={errorText(strings, error)}>
             <Button kind="secondary" label={strings.retry} onPress={refetch} />
@@ -104,24 +124,37 @@ export function TripScreen() {
       </Screen>
     );
   }
+
+  const frame = {
+    top: error && <OfflineBanner isOffline={error.code === 'offline'} age={readAt && now - readAt} />,
+    hero: <Band title={text.title(trip.requestNo)} />,
+  };
+  if (isFailing) return <FailScreen {...frame} onBack={() => setIsFailing(false)} />;
+
+  function startFailing(): void {
+    setIsFailing(true);
+    void findPosition();
+  }
+
   return (
     <Screen
-      top={error && <OfflineBanner isOffline={error.code === 'offline'} age={readAt && now - readAt} />}
-      hero={<Band title={text.title(trip.requestNo)} />}
+      {...frame}
       footer={
         trip.triesLeft > 0 ? (
-          <CodeForm triesLeft={trip.triesLeft} onFailure={refetch} />
+          <CodeForm triesLeft={trip.triesLeft} />
         ) : (
-          <Notice message={text.noTries(trip.hydrantName)} />
+          <>
+            <Notice message={text.noTries(trip.hydrantName)} />
+            <CallHelpline />
+          </>
         )
       }
     >
-      <TripCards trip={trip} />
+      <TripCards trip={trip} onFail={startFailing} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   title: { minHeight: metrics.target, justifyContent: 'flex-end', paddingTop: 4 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', alignContent: 'stretch', gap: 8, minHeight: 64 },
 });

@@ -22,6 +22,17 @@ const withRequest = (status) => async (world) => {
   return { as: owner, desk, request };
 };
 
+async function onDriversPage(world) {
+  const { owner, desk, request } = await world.trip('dispatched');
+  const { deliveryCode } = await owner.read(request);
+  return { path: `trip/${await world.tripToken(desk.crew.driver)}`, desk, request, deliveryCode };
+}
+
+const recallsTrip = {
+  change: ({ desk, request }) => desk.act(request, 'recall', { reason: 'It broke down' }),
+  told: 'This trip is over',
+};
+
 async function withShop(world) {
   const as = await world.resident();
   return { as, shop: await as.ok('POST', '/addresses', SHOP) };
@@ -320,18 +331,22 @@ const requests = [
   },
   {
     route: 'POST /trips/:token/deliver',
-    async setUp(world) {
-      const { owner, desk, request } = await world.trip('dispatched');
-      const { deliveryCode } = await owner.read(request);
-      return { path: `trip/${await world.tripToken(desk.crew.driver)}`, desk, request, deliveryCode };
-    },
+    setUp: onDriversPage,
     fillIn: (app, { deliveryCode }) => app.type('Delivery code', deliveryCode),
     button: 'Confirm',
-    done: 'The code was right',
-    colleague: {
-      change: ({ desk, request }) => desk.act(request, 'recall', { reason: 'It broke down' }),
-      told: 'This trip is over',
+    done: /^Delivered$/,
+    colleague: recallsTrip,
+  },
+  {
+    route: 'POST /trips/:token/fail',
+    setUp: onDriversPage,
+    async fillIn(app) {
+      await app.tap('Could not deliver');
+      await app.choose('Nobody was home');
     },
+    button: 'End the trip',
+    done: /^Not delivered$/,
+    colleague: recallsTrip,
   },
 ];
 

@@ -1,3 +1,4 @@
+import { limits } from '../../../../domain/limits';
 import type { FailCause, Ruling } from '../../../../domain/trips';
 
 export const trip = {
@@ -22,9 +23,16 @@ export const trip = {
     collectNothing: 'Free. Collect nothing.',
     code: 'Delivery code',
     codeHint: 'Ask for it once the water is in.',
+    whyLocation: 'If you allow it, your location is sent too, to show that you came.',
     triesLeft: (count: number) => `${count} ${count === 1 ? 'try' : 'tries'} left.`,
     confirm: 'Confirm',
-    noTries: (hydrant: string) => `Too many wrong codes. Call the hydrant (${hydrant}) to have it marked delivered.`,
+    noTries: (hydrant: string) =>
+      `Too many wrong codes, so do not ask for it again. Call the hydrant (${hydrant}) to have it marked delivered.`,
+    fail: {
+      choose: 'Choose the cause',
+      effects: 'This ends your trip. The hydrant and the consumer are told the cause.',
+      send: 'End the trip',
+    },
     slip: {
       address: 'Address',
       note: 'Note',
@@ -36,12 +44,22 @@ export const trip = {
       tanker: 'Tanker',
       driver: 'Driver',
       code: 'Once the water is in, ask the consumer for the delivery code and give it to the hydrant.',
+      noCode: 'Once the water is in, call the hydrant. Do not ask for a code.',
     },
     ends: {
-      delivered: { title: 'Delivered', body: 'The code was right, and the hydrant knows. You can close this page.' },
-      gone: {
+      proven: { title: 'Delivered', body: 'The code was right, and the hydrant knows. You can close this page.' },
+      delivered: { title: 'Delivered', body: 'The hydrant has this trip as delivered. You can close this page.' },
+      failed: {
+        title: 'Not delivered',
+        body: 'The hydrant has this trip as not delivered, and it is over. If that is wrong, call the hydrant.',
+      },
+      recalled: {
         title: 'This trip is over',
-        body: 'It has ended, or went to another driver. If you still have the water, call the hydrant before you deliver.',
+        body: 'It was called back, or went to another driver. If you still have the water, call the hydrant before you deliver.',
+      },
+      unknown: {
+        title: 'This link is wrong',
+        body: `Open the whole link from your text again. A link also stops working ${limits.endedLinkDays} days after its trip.`,
       },
     },
   },
@@ -55,10 +73,22 @@ export const trip = {
     lateBody: 'It keeps its place in line and its price. To wait, do nothing. You can also change the day, or cancel.',
     choices: 'Wait, change the day or cancel',
     recalled: (reason: string) => `The hydrant called this trip back, and will send a tanker again. Reason: ${reason}`,
+    failed: 'It could not be delivered',
+    failedBody: (cause: string) =>
+      `The cause given: ${cause}. It keeps its place in line and its price. To wait for another tanker, do nothing.`,
+    codeLocked:
+      'Too many wrong codes were tried, so give yours to nobody. The hydrant will mark the delivery, and you can then confirm or report it.',
     code: 'Your delivery code',
     codeHint: 'Give it to the driver only once the water is in.',
     proven: 'Your code was entered for this delivery. If the water did not come, you can still report it.',
     unproven: 'The hydrant marked it delivered without your code. If the water did not come, report it.',
+  },
+  /** Where the tanker was at its last fix. */
+  tracking: {
+    away: (distance: string, age: string) => `${distance} away, ${age}`,
+    veryNear: 'Under 100 m',
+    stale: (distance: string, age: string) => `Out of date. ${distance} away, ${age}. It may have moved since.`,
+    simulated: 'Simulated',
   },
   steps: {
     // The mark keeps the line left to right where the name is in Urdu.

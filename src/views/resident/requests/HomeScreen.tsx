@@ -24,7 +24,7 @@ import { Page } from '../../shared/page/Page';
 import { CallDriverButton, SizeAndPrice } from '../../shared/requests/requestCards';
 import { RequestRow } from '../../shared/requests/RequestRow';
 import { WaitingCard } from '../../shared/requests/WaitingCard';
-import { isOverdue, RequestProgress } from './RequestProgress';
+import { isOverdue, offersChoices, RequestProgress } from './RequestProgress';
 import { RequestTankerButton } from './RequestTankerButton';
 
 function OpenRequest({ request }: { request: TankerRequest }) {
@@ -49,7 +49,13 @@ function OpenRequest({ request }: { request: TankerRequest }) {
       <SizeAndPrice {...request} isEstimate={mayRise(request) && request.status === 'pending'} />
       <Button
         kind={request.status === 'delivered' ? 'primary' : 'secondary'}
-        label={request.status === 'delivered' ? text.answer : request.late ? strings.progress.choices : text.details}
+        label={
+          request.status === 'delivered'
+            ? text.answer
+            : offersChoices(request)
+              ? strings.progress.choices
+              : text.details
+        }
         onPress={() => navigation.navigate('Request', { id: request.id })}
       />
     </Card>

@@ -8,27 +8,32 @@ import { ProgressPipe } from '../../../components/records/Timeline';
 import { Heading, Text } from '../../../components/theme/Text';
 import { useWatchRequest } from '../../../store/queries/requests';
 import { formatMoment, formatVisit } from '../../../utils/format/dates';
-import { causeOfStatus, stagesOf, type KnownRequest } from '../../../utils/format/timeline';
+import { causeOfStatus, stagesOf, unansweredFailure, type KnownRequest } from '../../../utils/format/timeline';
 
 /** Dispatched so long ago that the resident may end it. */
 export const isOverdue = ({ status, actions }: KnownRequest): boolean =>
   status === 'dispatched' && actions.includes('dispute');
+
+/** It has not come as booked, so waiting, postponing and cancelling are put first. */
+export const offersChoices = (request: KnownRequest): boolean =>
+  request.late || unansweredFailure(request) !== undefined;
 
 function InLine({ request }: { request: KnownRequest }) {
   const strings = useStrings();
   const text = strings.progress;
   const cause = causeOfStatus(request);
   const recalledFor = cause?.action === 'recall' ? cause.details?.reason : undefined;
+  const failure = unansweredFailure(request);
   return (
     <>
+      <Notice tone="waiting" message={failure && text.failedBody(strings.failCauses[failure])} />
       <Notice tone="waiting" message={recalledFor && text.recalled(recalledFor)} />
       <Stack gap={2}>
         {request.ahead !== undefined && <Text variant="strong">{text.ahead(request.ahead)}</Text>}
         <Text>{text.booked(formatVisit(strings, request))}</Text>
       </Stack>
-      {request.late ? (
-        <Notice tone="waiting" message={text.lateBody} />
-      ) : (
+      {request.late && !failure && <Notice tone="waiting" message={text.lateBody} />}
+      {!offersChoices(request) && !request.codeLocked && (
         <Text variant="small" color="muted">
           {text.next}
         </Text>
@@ -41,18 +46,23 @@ function InLine({ request }: { request: KnownRequest }) {
 export function RequestProgress({ request }: { request: KnownRequest }) {
   const strings = useStrings();
   const text = strings.progress;
-  const { status, driverName, plateNo, deliveryCode, dispatchedAt } = request;
+  const { status, driverName, plateNo, deliveryCode, dispatchedAt, ruling } = request;
   const leftAt = isOverdue(request) && dispatchedAt;
+  const isOnRoad = status === 'dispatched';
+  const headline = request.late ? text.late : strings.headline[leftAt ? 'delivered' : status];
   useWatchRequest(request, useIsFocused());
   return (
     <>
-      <Heading variant="title">{request.late ? text.late : strings.headline[leftAt ? 'delivered' : status]}</Heading>
+      <Heading variant="title">{unansweredFailure(request) ? text.failed : headline}</Heading>
       {deliveryCode && <DeliveryCode code={deliveryCode} />}
+      {isOnRoad && request.codeLocked && <Notice tone="waiting" message={text.codeLocked} />}
       <ProgressPipe steps={stagesOf(strings, request).slice(0, -1)} />
       {leftAt && <Notice tone="waiting" message={strings.request.overdue(formatMoment(strings, leftAt))} />}
       {isWaiting(request) && <InLine request={request} />}
-      {status === 'dispatched' && driverName && plateNo && <Text>{strings.steps.crew(driverName, plateNo)}</Text>}
-      {status === 'delivered' && <Text>{request.proven ? text.proven : text.unproven}</Text>}
+      {isOnRoad && driverName && plateNo && <Text>{strings.steps.crew(driverName, plateNo)}</Text>}
+      {status === 'delivered' && (
+        <Text>{ruling ? strings.rulings[ruling] : request.proven ? text.proven : text.unproven}</Text>
+      )}
     </>
   );
 }

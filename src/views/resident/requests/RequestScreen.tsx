@@ -17,7 +17,7 @@ import { OnlineButton } from '../../shared/page/OnlineButton';
 import { LoadingPage, Page } from '../../shared/page/Page';
 import { useAction } from '../../shared/page/useAction';
 import { CallDriverButton, CrewCard, DeliveryFacts, RequestHeader } from '../../shared/requests/requestCards';
-import { RequestProgress } from './RequestProgress';
+import { offersChoices, RequestProgress } from './RequestProgress';
 
 export function RequestScreen({ navigation, route: { params } }: ScreenProps<'Request'>) {
   const strings = useStrings();
@@ -31,7 +31,8 @@ export function RequestScreen({ navigation, route: { params } }: ScreenProps<'Re
   const run = (name: 'cancel' | 'confirm') => action.run(() => act({ action: name, version: request?.version }));
   if (!request) return <LoadingPage on={loaded} />;
 
-  const { id, requestNo, status, actions, closedAt, late } = request;
+  const { id, requestNo, status, actions, closedAt } = request;
+  const mustChoose = offersChoices(request);
   const isCalledOff = status === 'cancelled' || status === 'rejected';
   const cancel = (): void =>
     ask({
@@ -80,8 +81,8 @@ export function RequestScreen({ navigation, route: { params } }: ScreenProps<'Re
       {!closedAt && (
         <Card>
           <RequestProgress request={request} />
-          {late && postponeButton}
-          {late && cancelButton}
+          {mustChoose && postponeButton}
+          {mustChoose && cancelButton}
         </Card>
       )}
       {request.closeReason === 'confirmed' && actions.includes('dispute') && <Text>{text.confirmedByStaff}</Text>}
@@ -106,7 +107,7 @@ export function RequestScreen({ navigation, route: { params } }: ScreenProps<'Re
       <Timeline steps={timelineOf(strings, request)} />
       <Card title={text.delivery}>
         <DeliveryFacts request={request} />
-        {!late && postponeButton}
+        {!mustChoose && postponeButton}
         {actions.includes('correct') && (
           <OnlineButton
             kind="secondary"
@@ -122,7 +123,7 @@ export function RequestScreen({ navigation, route: { params } }: ScreenProps<'Re
         label={text.complain}
         onPress={() => navigation.navigate('NewComplaint', { requestId: id })}
       />
-      {!late && cancelButton}
+      {!mustChoose && cancelButton}
       <DemoOutbox about={requestNo} />
     </Page>
   );

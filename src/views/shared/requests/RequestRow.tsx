@@ -28,6 +28,7 @@ export const RequestSummary = memo(function RequestSummary({ request }: { reques
         <Text variant="strong">{priceOf(request.totalCharge)}</Text>
       </Wrap>
       <Text variant="small">{formatVisit(strings, request, useCity().today)}</Text>
+      {request.ruling && <Text variant="label">{strings.rulings[request.ruling]}</Text>}
       {request.consumer && <Text variant="small">{nameOf(strings, request.consumer)}</Text>}
       {request.consumer && request.status === 'dispatched' && request.dispatchedAt && (
         <Text variant="label">

@@ -13,12 +13,22 @@ import { Heading, Text } from '../../../components/theme/Text';
 import { dial } from '../../../store/device/links';
 import { useCity } from '../../../store/queries/city';
 import { formatVisit } from '../../../utils/format/dates';
+import type { KnownRequest } from '../../../utils/format/timeline';
 import { usePrice } from './usePrice';
 import { useSize } from './useSize';
 
 interface Props {
-  request: TankerRequest;
+  request: KnownRequest;
   children?: ReactNode;
+}
+
+/** A close that voided the trip already shows its reason. */
+function RulingNotice({ request: { ruling, events = [] } }: Props) {
+  const strings = useStrings();
+  if (!ruling) return null;
+  const { action, details } = events.filter((event) => event.details?.stands !== undefined).at(-1) ?? {};
+  const reason = action === 'rule' && details?.reason && strings.request.reason(details.reason);
+  return <Notice tone="info" message={[strings.rulings[ruling], reason].filter(Boolean).join('\n')} />;
 }
 
 export function RequestHeader({ request, children }: Props) {
@@ -36,6 +46,7 @@ export function RequestHeader({ request, children }: Props) {
       </Wrap>
       {closeReason ? <Text>{strings.closeReason[closeReason]}</Text> : children}
       <Notice tone="waiting" message={reason ? strings.request.reason(reason) : undefined} />
+      <RulingNotice request={request} />
       {complaintId && (
         <Button
           kind="secondary"
