@@ -22,7 +22,7 @@ export interface Transition {
   whenOverdue?: true;
   /** Also allowed for some days on one that closed with no word of its consumer's own: by itself, or through staff. */
   whenUnanswered?: true;
-  /** Also allowed on one that was marked delivered with no code. */
+  /** Also allowed on one that was marked delivered with no code, unless an admin has upheld it. */
   whenUnproven?: true;
   /** Allowed once on a trip that was delivered or disputed, for some months. */
   whenUnruled?: true;
@@ -87,7 +87,7 @@ export function possibleActions(request: State, now: number): RequestAction[] {
   const isOverdue = status === 'dispatched' && dispatchedAt !== null && now - dispatchedAt >= OVERDUE_AFTER;
   const isUnheard = closeReason === 'auto' || (closeReason === 'confirmed' && request.confirmedByStaff === 1);
   const isUnanswered = isUnheard && closedAt !== null && now - closedAt < limits.disputeDays * DAY;
-  const isUnproven = status === 'delivered' && !request.proven;
+  const isUnproven = status === 'delivered' && !request.proven && request.ruling !== 'stands';
   return requestActions.filter((action) => {
     if (action === 'urgent' && request.urgent) return false;
     const { from, whenOverdue, whenUnanswered, whenUnproven, whenUnruled } = transitions[action];

@@ -37,6 +37,8 @@ export async function checkRation(ctx: Context, db: Reader, consumer: Classed, d
 
 /** Follows a change in which of a consumer's trips stand, since their place on the waiting list keeps a copy. */
 export async function refreshWaitingRation(ctx: Context, trx: Db, consumerId: string): Promise<void> {
-  const columns = { lastTripOn: await lastTripOn(ctx, trx, consumerId) };
+  const consumer = trx.selectFrom('consumers').select('notBefore').where('id', '=', consumerId);
+  const { notBefore } = await consumer.executeTakeFirstOrThrow();
+  const columns = { lastTripOn: await lastTripOn(ctx, trx, consumerId), notBefore: notBefore ?? '' };
   await trx.updateTable('waitlist').set(columns).where('consumerId', '=', consumerId).execute();
 }

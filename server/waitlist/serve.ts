@@ -1,5 +1,6 @@
 // The jobs of the waiting list: booking whatever room appears, and ending the entries that have waited too long.
 import { classIn } from '../../domain/classes';
+import { nextDateOf } from '../consumers/ration';
 import type { Context } from '../core/context';
 import { refreshCity } from '../core/loadedCity/city';
 import { flag, type Db } from '../db/tables';
@@ -14,22 +15,25 @@ const BATCH = 20;
 
 type Seen = Pick<Entry, 'id' | 'consumerId' | 'hydrantId'>;
 
-/** Takes an entry off the list, unless another process or its consumer was first. */
-async function takeOff(ctx: Context, trx: Db, { id, consumerId, hydrantId }: Seen) {
-  const consumer = await waitForTurn(ctx, trx, consumerId);
-  const entry = await trx
+/** Takes an entry off the list, unless another process or its consumer was first. Hold the consumer's turn. */
+const takeOff = (trx: Db, { id, hydrantId }: Seen) =>
+  trx
     .deleteFrom('waitlist')
     .where((eb) => eb.and({ id, hydrantId }))
     .returningAll()
     .executeTakeFirst();
-  return entry && { consumer, entry };
-}
 
-/** Answers whether it was still there to book. */
+/** Answers whether the next entry's turn has come: this one is booked, or may not take the day after all. */
 async function bookEntry(ctx: Context, trx: Db, seen: Seen, preferredDate: string): Promise<boolean> {
-  const taken = await takeOff(ctx, trx, seen);
-  if (!taken) return false;
-  const terms = { ...taken.entry, seq: undefined, lastTripOn: undefined, notBefore: undefined };
+  // Their class may have changed since they joined, to one with a longer ration.
+  const notBefore = await nextDateOf(ctx, trx, await waitForTurn(ctx, trx, seen.consumerId));
+  if (notBefore && notBefore > preferredDate) {
+    await trx.updateTable('waitlist').set({ notBefore }).where('id', '=', seen.id).execute();
+    return true;
+  }
+  const entry = await takeOff(trx, seen);
+  if (!entry) return false;
+  const terms = { ...entry, seq: undefined, lastTripOn: undefined, notBefore: undefined };
   const urgent = flag(classIn(ctx.city.classes, terms.class).urgent);
   const values = { ...terms, preferredDate, urgent, createdAt: ctx.now() };
   await insertRequest(
@@ -44,7 +48,7 @@ async function bookEntry(ctx: Context, trx: Db, seen: Seen, preferredDate: strin
 }
 
 /**
- * Books a batch for the earliest day that has a place and someone to take it. Answers whether it booked any.
+ * Books a batch for the earliest day that has a place and someone to take it. Answers whether it got anywhere.
  * An entry is tried only once the one before it is saved, so two processes cannot serve a list out of order.
  */
 async function serveHydrant(ctx: Context, hydrantId: string): Promise<boolean> {
@@ -55,11 +59,11 @@ async function serveHydrant(ctx: Context, hydrantId: string): Promise<boolean> {
     const takers = takersOf(ctx, ctx.db, hydrantId, day).select(['id', 'consumerId', 'hydrantId']);
     const entries = await takers.limit(Math.min(places, BATCH)).execute();
     for (const [index, entry] of entries.entries()) {
-      const isBooked = await ctx
+      const isSettled = await ctx
         .transact((trx) => bookEntry(ctx, trx, entry, day.date))
         // A refusal means that the place has gone meanwhile.
         .catch((error: unknown) => (error instanceof Refusal ? false : Promise.reject(error)));
-      if (!isBooked) return index > 0;
+      if (!isSettled) return index > 0;
     }
     if (entries.length > 0) return true;
   }
@@ -91,8 +95,8 @@ export async function endLapsedEntries(ctx: Context): Promise<boolean> {
   const { helpline, calendar } = ctx.city;
   for (const seen of lapsed) {
     await ctx.transact(async (trx) => {
-      const { consumer } = (await takeOff(ctx, trx, seen)) ?? {};
-      if (!consumer) return;
+      const consumer = await waitForTurn(ctx, trx, seen.consumerId);
+      if (!(await takeOff(trx, seen))) return;
       const wayBack = { usesApp: consumer.usesApp === 1, helpline };
       await textAccount(
         ctx,

@@ -114,6 +114,22 @@ test('an entry is passed over for a day that its ration or slot rules out, and k
   expect(await days()).toEqual([day(7), undefined, day(5)]);
 });
 
+test('someone who is given a rationed class while they wait keeps to its ration, and to their price', async () => {
+  const world = await startDrought(1);
+  const owner = await world.residentOf('shop');
+  await world.serve(owner);
+  const requests = await world.fill(5, 6, 7, 8, 9, 10, 11);
+  const { totalCharge } = (await joinList(owner)).body;
+  const next = await world.resident();
+  await joinList(next);
+  await world.admin.ok('PATCH', `/consumers/${owner.id}`, { class: 'home' });
+
+  for (const request of [requests[0], requests[2]]) await request.owner.act(request, 'cancel');
+  await world.runJobs();
+  expect([await bookedDay(owner), await bookedDay(next)]).toEqual([day(7), day(5)]);
+  expect((await owner.get('/requests?state=open')).items).toMatchObject([{ totalCharge, class: 'shop' }]);
+});
+
 test('the backlog comes before the list', async () => {
   const world = await startFull();
   const waiter = await world.waiter();
