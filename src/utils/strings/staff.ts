@@ -2,6 +2,7 @@
 import { groupThousands } from '../../../domain/numbers';
 import { limits } from '../../../domain/limits';
 import type { Message } from '../../../domain/schemas/request';
+import type { FailCause } from '../../../domain/trips';
 
 export const count = (number: number, noun: string): string =>
   `${groupThousands(number)} ${noun}${number === 1 ? '' : 's'}`;
@@ -52,7 +53,8 @@ export const staffText = {
     none: (status: string) => `No ${status.toLowerCase()} requests`,
     noneBody: 'This list refreshes by itself.',
     noMatch: 'No match',
-    noMatchBody: 'Type a whole mobile or number. Part of a name, address, plate or driver finds open requests only.',
+    noMatchBody:
+      'A whole mobile, number or plate finds closed requests too. Part of a name, address, plate or driver finds open requests only.',
     noComplaintBody: 'Type the whole mobile or number.',
     waitlist: (waiting: number, longest: string) =>
       `${groupThousands(waiting)} on the waiting list · longest wait: ${longest}`,
@@ -141,6 +143,7 @@ export const staffText = {
     deliverTitle: (number: string) => `Mark ${number} delivered?`,
     code: 'Delivery code',
     codeHint: 'The driver reads it out. Left empty, the delivery is marked No code.',
+    fail: 'Could not deliver',
     recall: 'Recall',
     recallTitle: 'Recall trip',
     recallHint: 'The consumer and the driver are texted, and the request waits for another tanker.',
@@ -171,6 +174,47 @@ export const staffText = {
     notResent: 'The last text has just gone out or is about to, so no other was added.',
     attempts: (count: number) => ` after ${count} ${count === 1 ? 'try' : 'tries'}`,
   },
+  trip: {
+    outOfTurn: {
+      title: (number: string) => `Send ${number} out of turn?`,
+      passes: (number: number) => `${count(number, 'request')} of this size are due, and ahead of it in line.`,
+      why: 'Why (optional)',
+      hint: 'Administrators see this beside your name. The consumer does not.',
+    },
+    fail: {
+      title: (number: string) => `Could not deliver ${number}?`,
+      cause: 'What happened',
+      choose: 'Choose what happened.',
+      hint: 'The consumer is texted this, and the request waits for another trip.',
+      confirm: 'End the trip',
+    },
+    causes: {
+      nobody_home: 'Nobody home',
+      no_access: 'No access',
+      refused: 'Refused',
+      breakdown: 'Breakdown',
+    } satisfies Record<FailCause, string>,
+    lastFailed: (cause: string) => `The last trip failed. ${cause}.`,
+    lockedMark: 'Code locked',
+    codeLocked:
+      'Five wrong codes were tried, so the code is locked. Ask nobody for it. The delivery will be marked No code.',
+    nearest: 'Nearest approach',
+    fromPin: (metres: number) => `${groupThousands(metres)} m from the pin`,
+    rule: 'Rule on it',
+    evidence: 'View the evidence',
+    void: {
+      label: 'Also void its trip, as not delivered',
+      stands: {
+        trip: 'The trip still counts as delivered.',
+        cash: (amount: string, driver: string | null) => `${amount} stays charged to ${driver}.`,
+      },
+      voided: {
+        trip: 'Voiding cannot be undone.',
+        cash: (amount: string, driver: string | null) =>
+          `${amount} comes off what ${driver} owes, as an adjustment today.`,
+      },
+    },
+  },
   messageKinds: {
     pending: 'Booked',
     reassigned: 'Moved',
@@ -178,6 +222,8 @@ export const staffText = {
     late: 'Late',
     postponed: 'Postponed',
     corrected: 'Corrected',
+    failed: 'Could not deliver',
+    ruled: 'Ruling',
   },
   messageStatus: {
     queued: 'Waiting',
@@ -197,6 +243,11 @@ export const staffText = {
     noneBody: 'A request needs a tanker and a driver before it can be dispatched.',
     noSizes: 'The sizes are those that have a tariff, and there is none yet.',
     plateNo: 'Number plate',
+    owner: 'Owner (optional)',
+    ownerHint: 'Its contractor. Reports add up trips under this exact name.',
+    ownersInUse: 'Owners in this fleet',
+    moreOwners: (all: number) => `There are ${all}. Type part of a name to find another.`,
+    ownedBy: (owner: string) => `Owner: ${owner}`,
     usualDriver: 'Usual driver',
     noUsualDriver: 'None',
     driverName: "Driver's name",

@@ -18,6 +18,7 @@ import { DayFilter, SizeFilter, SlotFilter } from '../staff/lists/filters';
 import { SearchTool, useSearch } from '../staff/lists/SearchField';
 import { TablePage } from '../staff/lists/TablePage';
 import { AssignedCrew } from '../staff/requests/AssignedCrew';
+import { TripMarks } from '../staff/requests/tripNotes';
 import { useBulkSelection } from '../staff/requests/useBulkSelection';
 import { useRequestColumns } from '../staff/requests/useRequestColumns';
 import { CallerButtons } from './CallerButtons';
@@ -90,6 +91,7 @@ export function QueueScreen() {
           <RequestSummary request={request} />
           <ClassLine code={request.class} />
           <AssignedCrew request={request} />
+          <TripMarks request={request} />
         </>
       )}
       onOpen={({ id }) => open('Request', { id })}

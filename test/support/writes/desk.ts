@@ -92,6 +92,14 @@ const single = [
     colleague: recrewedFirst,
   },
   {
+    route: 'POST /requests/:id/fail',
+    setUp: onRequest('dispatched'),
+    fillIn: (app) => app.tap('Could not deliver').then(() => app.choose('Nobody was home')),
+    button: 'End the trip',
+    done: 'The last trip failed',
+    colleague: recrewedFirst,
+  },
+  {
     route: 'POST /requests/:id/recall',
     setUp: onRequest('dispatched'),
     fillIn: withReason('Recall'),

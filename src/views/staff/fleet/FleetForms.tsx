@@ -22,6 +22,7 @@ import { ActiveField } from '../forms/ActiveField';
 import { CrewChoice } from '../forms/CrewChoice';
 import { TheirLanguage } from '../forms/TheirLanguage';
 import { LendField } from './LendField';
+import { OwnerChoices } from './OwnerChoices';
 
 /** The form and the page around it, for either kind of member. */
 function useMemberForm<Values extends TankerInput | DriverInput>(
@@ -48,12 +49,12 @@ function useMemberForm<Values extends TankerInput | DriverInput>(
   return { control: form.control, mayLend: useIsAdmin(), page: { error: form.error, footer } };
 }
 
-function TankerForm({ saved, drivers, wanted }: { saved?: Tanker; drivers: Driver[]; wanted?: number }) {
+function TankerForm({ saved, fleet: { tankers, drivers }, wanted }: { saved?: Tanker; fleet: Fleet; wanted?: number }) {
   const strings = useStrings();
   const text = staffText.fleet;
   const { sizes, unit } = useCity();
   const { plateNo = '', size = wanted ?? sizes[0] ?? 0, driverId = null, active = true } = saved ?? {};
-  const form = useMemberForm('tankers', { plateNo, size, driverId, active }, saved);
+  const form = useMemberForm('tankers', { plateNo, size, owner: saved?.owner ?? '', driverId, active }, saved);
   const isLeaving = useWatch({ control: form.control, name: 'hydrantId' }) !== saved?.hydrantId && saved !== undefined;
   const offered = drivers.filter((driver) => driver.active || driver.id === driverId);
   return (
@@ -92,6 +93,18 @@ function TankerForm({ saved, drivers, wanted }: { saved?: Tanker; drivers: Drive
           )}
         </Controlled>
       )}
+      <FormField
+        control={form.control}
+        name="owner"
+        rule={fields.owner}
+        label={text.owner}
+        hint={text.ownerHint}
+        autoComplete="off"
+        autoCorrect={false}
+      />
+      <Controlled control={form.control} name="owner">
+        {(field) => <OwnerChoices {...field} tankers={tankers} />}
+      </Controlled>
       {saved && <ActiveField control={form.control} name="active" />}
       {saved && form.mayLend && (
         <Controlled control={form.control} name="hydrantId">
@@ -148,8 +161,8 @@ function WithFleet({
 export function TankerScreen({ route: { params } }: ScreenProps<'Tanker'>) {
   return (
     <WithFleet {...params}>
-      {({ tankers, drivers }) => (
-        <TankerForm drivers={drivers} wanted={params?.size} saved={tankers.find(({ id }) => id === params?.id)} />
+      {(fleet) => (
+        <TankerForm fleet={fleet} wanted={params?.size} saved={fleet.tankers.find(({ id }) => id === params?.id)} />
       )}
     </WithFleet>
   );

@@ -30,10 +30,14 @@ export function FleetScreen() {
   const isReadOnly = useIsReadOnly();
   const members =
     screen === 'Tanker'
-      ? fleet.data?.tankers.map(({ plateNo, size, driverId, ...member }) => ({
+      ? fleet.data?.tankers.map(({ plateNo, size, driverId, owner, ...member }) => ({
           ...member,
           title: plateNo,
-          detail: [sizeOf(size), fleet.data.drivers.find(({ id }) => id === driverId)?.name]
+          detail: [
+            sizeOf(size),
+            fleet.data.drivers.find(({ id }) => id === driverId)?.name,
+            owner && text.ownedBy(owner),
+          ]
             .filter(Boolean)
             .join(' · '),
         }))

@@ -1,62 +1,47 @@
-import { fields, type FieldRule } from '../../../../domain/fields';
-import { Button } from '../../../components/controls/Button';
+import { fields } from '../../../../domain/fields';
 import { Notice } from '../../../components/feedback/Notice';
 import { FormField } from '../../../components/forms/FormField';
-import { useStrings } from '../../../components/language/useStrings';
-import { Wrap } from '../../../components/layout/containers';
-import { Dialog } from '../../../components/layout/Dialog';
-import { Heading, Text } from '../../../components/theme/Text';
-import type { KnownRequest } from '../../../utils/format/timeline';
+import { Text } from '../../../components/theme/Text';
 import { staffText } from '../../../utils/strings/staff';
 import { useSaveForm } from '../../shared/forms/useSaveForm';
-import { OnlineButton } from '../../shared/page/OnlineButton';
+import { orEmpty, StepDialog, stepForm, type StepProps } from './StepDialog';
 
-const codeOrNone: FieldRule = {
-  ...fields.deliveryCode,
-  problem: (code) => (code === '' ? undefined : fields.deliveryCode.problem(code)),
-};
+const codeOrNone = orEmpty(fields.deliveryCode);
 
-interface Props {
-  request: KnownRequest;
-  warning?: string;
-  onDeliver(input: { deliveryCode?: string; version?: number }): Promise<unknown>;
-  onDismiss(): void;
-}
-
-/** Names the request, and takes the code that its driver reads out. */
-export function DeliverDialog({ request, warning, onDeliver, onDismiss }: Props) {
-  const strings = useStrings();
+/** Names the request, and takes the code that its driver reads out, unless that is locked. */
+export function DeliverDialog({ request, warning, onSend, onDismiss }: StepProps & { warning?: string }) {
   const text = staffText.desk;
-  const title = text.deliverTitle(request.requestNo);
-  const form = useSaveForm(
-    { deliveryCode: '' },
-    { version: request.version, mindsAnyChange: true, asksBeforeLeaving: false },
-  );
+  const form = useSaveForm({ deliveryCode: '' }, stepForm(request));
   const send = () =>
-    form.submit(({ deliveryCode }, version) =>
-      onDeliver({ deliveryCode: codeOrNone.clean(deliveryCode) || undefined, version }),
-    );
+    form.submit((typed, version) => {
+      const deliveryCode = request.codeLocked ? undefined : codeOrNone.clean(typed.deliveryCode) || undefined;
+      return onSend({ action: 'deliver', deliveryCode, version });
+    });
   return (
-    <Dialog label={title} onDismiss={onDismiss}>
-      <Heading variant="title">{title}</Heading>
+    <StepDialog
+      title={text.deliverTitle(request.requestNo)}
+      confirm={text.deliver}
+      form={form}
+      onConfirm={send}
+      onDismiss={onDismiss}
+    >
       <Text>{request.addressSnapshot}</Text>
       <Notice tone="waiting" message={warning} />
-      <FormField
-        control={form.control}
-        name="deliveryCode"
-        rule={codeOrNone}
-        label={text.code}
-        hint={text.codeHint}
-        inputMode="numeric"
-        autoComplete="off"
-        autoFocus
-        onSubmitEditing={send}
-      />
-      <Notice message={form.error} />
-      <Wrap>
-        <Button grow kind="secondary" label={strings.goBack} onPress={onDismiss} />
-        <OnlineButton grow label={text.deliver} busy={form.isBusy} onPress={send} />
-      </Wrap>
-    </Dialog>
+      {request.codeLocked ? (
+        <Notice tone="waiting" message={staffText.trip.codeLocked} />
+      ) : (
+        <FormField
+          control={form.control}
+          name="deliveryCode"
+          rule={codeOrNone}
+          label={text.code}
+          hint={text.codeHint}
+          inputMode="numeric"
+          autoComplete="off"
+          autoFocus
+          onSubmitEditing={send}
+        />
+      )}
+    </StepDialog>
   );
 }

@@ -16,7 +16,14 @@ import { staffText } from '../../../utils/strings/staff';
 import { ReasonField } from '../../shared/forms/ReasonField';
 import { VisitChoices } from '../../shared/requests/VisitChoices';
 
-export const blankMove = { hydrantId: '', anyway: false, visit: null as Visit | null, reason: '', takesDrastic: false };
+export const blankMove = {
+  hydrantId: '',
+  anyway: false,
+  visit: null as Visit | null,
+  reason: '',
+  takesDrastic: false,
+  isVoid: false,
+};
 
 export interface FieldsProps {
   control: Control<typeof blankMove>;

@@ -1,4 +1,5 @@
 import { Notice } from '../../../components/feedback/Notice';
+import { Controlled } from '../../../components/forms/Controlled';
 import { Text } from '../../../components/theme/Text';
 import { useRequest, useRequestAction } from '../../../store/queries/requests';
 import { staffText } from '../../../utils/strings/staff';
@@ -9,6 +10,7 @@ import { LoadingPage, Page } from '../../shared/page/Page';
 import { RequestHeader } from '../../shared/requests/requestCards';
 import { blankMove, MoveFields, type Destination } from './MoveFields';
 import { MoveMany } from './MoveMany';
+import { VoidField } from './VoidField';
 
 type Props = ScreenProps<'Move'> & { destination?: Destination };
 
@@ -21,9 +23,11 @@ function MoveOne({ id, navigation, route, destination }: Props & { id: string })
   const form = useSaveForm(blankMove, { version: request?.version, mindsAnyChange: true });
   if (!request) return <LoadingPage on={loaded} />;
 
+  const mayVoid = action === 'close' && request.actions.includes('rule');
   const send = () =>
     form.submit(
-      ({ hydrantId, anyway, visit, reason }, version) => act({ action, hydrantId, anyway, ...visit, reason, version }),
+      ({ hydrantId, anyway, visit, reason, isVoid }, version) =>
+        act({ action, hydrantId, anyway, ...visit, reason, void: mayVoid && isVoid, version }),
       () => navigation.goBack(),
     );
   return (
@@ -40,7 +44,13 @@ function MoveOne({ id, navigation, route, destination }: Props & { id: string })
     >
       <RequestHeader request={request} />
       {request.status === 'dispatched' && <Notice isWarning tone="waiting" message={text.stopsTrip(request.plateNo)} />}
-      <Text color="muted">{text.what[action]}</Text>
+      {mayVoid ? (
+        <Controlled control={form.control} name="isVoid">
+          {(field) => <VoidField {...field} request={request} />}
+        </Controlled>
+      ) : (
+        <Text color="muted">{text.what[action]}</Text>
+      )}
       <MoveFields
         action={action}
         destination={destination}

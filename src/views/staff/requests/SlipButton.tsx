@@ -39,7 +39,7 @@ export function SlipButton({ request }: { request: KnownRequest }) {
       direction: urdu.data ? 'rtl' : 'ltr',
       title: `${request.requestNo} · ${request.hydrant.name}`,
       facts: facts.filter(([, value]) => value !== ''),
-      foot: text.code,
+      foot: request.codeLocked ? text.noCode : text.code,
     };
   }
 

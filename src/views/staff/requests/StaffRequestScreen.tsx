@@ -1,15 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useContext, useMemo, useState } from 'react';
+import { useContext, useState } from 'react';
 import { isWaiting, type RequestAction } from '../../../../domain/requestStatus';
-import type { Point } from '../../../../domain/schemas/common';
 import type { CrewInput } from '../../../../domain/schemas/request';
 import { Button, type ButtonProps } from '../../../components/controls/Button';
 import { hasShortcuts, useShortcuts } from '../../../components/controls/shortcuts';
 import { Notice } from '../../../components/feedback/Notice';
 import { useStrings } from '../../../components/language/useStrings';
-import { Card, Fact, Wrap } from '../../../components/layout/containers';
+import { Wrap } from '../../../components/layout/containers';
 import { IsBesideContext } from '../../../components/layout/SplitView';
-import { PinMap } from '../../../components/map/PinMap';
 import { ChargeCard } from '../../../components/records/ChargeCard';
 import { Timeline } from '../../../components/records/Timeline';
 import { Text } from '../../../components/theme/Text';
@@ -17,7 +15,6 @@ import type { ApiError } from '../../../store/api/apiError';
 import { useIsOffline } from '../../../store/api/connectivity';
 import { useCity, useMayRise } from '../../../store/queries/city';
 import { useFleet } from '../../../store/queries/fleet';
-import { useMapCity } from '../../../store/queries/places';
 import { useKnownMe } from '../../../store/queries/profile';
 import {
   useListedRequests,
@@ -27,6 +24,7 @@ import {
   type ActionInput,
 } from '../../../store/queries/requests';
 import { useIsAgent } from '../../../store/queries/role';
+import { passedOutOfTurn } from '../../../store/queries/turn';
 import { ask } from '../../../store/ui/question';
 import { formatVisit } from '../../../utils/format/dates';
 import { timelineOf, type KnownRequest } from '../../../utils/format/timeline';
@@ -38,21 +36,23 @@ import { useLeaveGuard } from '../../shared/forms/useLeaveGuard';
 import { OnlineButton } from '../../shared/page/OnlineButton';
 import { LoadingPage, Page } from '../../shared/page/Page';
 import { useAction } from '../../shared/page/useAction';
-import { DeliveryFacts, RequestHeader } from '../../shared/requests/requestCards';
+import { RequestHeader } from '../../shared/requests/requestCards';
 import { CallerActions, PlaceInLine } from '../callers/CallerActions';
-import { useClassName } from '../lists/ClassLine';
 import { CrewPicker } from './CrewPicker';
 import { DeliverDialog } from './DeliverDialog';
+import { DeliveryCard } from './DeliveryCard';
+import { FailDialog } from './FailDialog';
 import { NotReached } from './NotReached';
+import { isObjection, OutOfTurnDialog, type OutOfTurn } from './OutOfTurnDialog';
+import { RulingButton } from './RulingButton';
 import { SentCrew } from './SentCrew';
 import { TextsCard } from './TextsCard';
+import { TripNotices } from './tripNotes';
 import { useCrewDraft } from './useCrewDraft';
 import { useMoveOn } from './useMoveOn';
 
-function DeliveryMap({ lat, lng }: Point) {
-  const pin = useMemo(() => ({ lat, lng }), [lat, lng]);
-  return <PinMap city={useMapCity()} pin={pin} focus={pin} />;
-}
+/** `stage` is the request's when it was opened, so that it closes when that trip leaves or ends. */
+type OpenDialog = { stage: string } & ({ name: 'deliver' | 'fail' } | ({ name: 'dispatch' } & OutOfTurn));
 
 /** Says what became of the request before this one, whose place it has taken. */
 function DealtWith({ id }: { id: string }) {
@@ -81,29 +81,43 @@ function Desk({
   const moveOn = useMoveOn(id);
   // Read from the start, so that Accept leads straight to the tankers.
   const fleet = useFleet(request.hydrantId).data;
-  // The trip that the dialog was opened for, so that it closes when that trip ends.
-  const [delivering, setDelivering] = useState<string | null>();
+  const stage = `${request.status} ${request.dispatchedAt}`;
+  const [dialog, setDialog] = useState<OpenDialog>();
+  if (dialog && dialog.stage !== stage) setDialog(undefined);
 
   async function send(input: ActionInput): Promise<void> {
-    await act(input);
+    await act(input).catch(async (error: ApiError) => {
+      // That try may have locked the code.
+      if (error.code === 'wrong_code') await loaded.refetch();
+      throw error;
+    });
     draft.drop();
     if (input.action !== 'assign') leave(moveOn);
   }
   function run(name: RequestAction, crew?: CrewInput): Promise<void> {
     function askAnyway(error: ApiError): void {
-      if ((error.code !== 'crew_busy' && error.code !== 'not_due') || !navigation.isFocused()) throw error;
+      if (!isObjection(error) || !navigation.isFocused()) throw error;
       const onConfirm = () => run(name, { ...crew, anyway: true });
       ask({ title: text.anywayTitle(requestNo), body: error.message, confirm: text.anyway, onConfirm });
     }
     const seen = name === 'dispatch' ? draft.version : version;
+    // Nobody is asked for a reason for a dispatch that will be refused, or twice for the same one.
+    const mayAskWhy = name === 'dispatch' && !draft.wasOvertaken && !crew?.anyway;
     if (draft.wasOvertaken) draft.drop();
-    return action.run(() => send({ action: name, ...crew, version: seen }).catch(askAnyway), name);
+    return action.run(async () => {
+      if (mayAskWhy && crew?.tankerId && crew.driverId) {
+        const passed = await passedOutOfTurn(request);
+        if (passed) return setDialog({ name, stage, crew, passed });
+      }
+      await send({ action: name, ...crew, version: seen }).catch(askAnyway);
+    }, name);
   }
 
   const steps = {
     accept: () => run('accept'),
     dispatch: () => run('dispatch', draft.crew),
-    deliver: () => setDelivering(request.dispatchedAt),
+    deliver: () => setDialog({ name: 'deliver', stage }),
+    fail: () => setDialog({ name: 'fail', stage }),
     reject: () => navigation.navigate('Reject', { id }),
     recall: () => navigation.navigate('Recall', { id }),
     postpone: () => navigation.navigate('Postpone', { id }),
@@ -124,9 +138,7 @@ function Desk({
         onPress={steps[name]}
       />
     );
-  const moves = (['postpone', 'reassign', 'close', 'urgent'] as const).filter(
-    (name) => step(name) && !(name === 'urgent' && request.urgent),
-  );
+  const moves = (['fail', 'postpone', 'reassign', 'close', 'urgent'] as const).filter(step);
   const hasNextStep = (['accept', 'dispatch', 'deliver', 'recall'] as const).some(step);
   // An admin's table has no keys, so neither has its panel.
   const isClerk = useKnownMe()?.role === 'staff';
@@ -141,7 +153,8 @@ function Desk({
   const isAssigned = request.driverId !== null && !draft.isUnsaved;
   const trouble = fleet && crewTrouble(fleet, request);
   const canGo = !trouble || (trouble.lent.length + trouble.deactivated.length === 0 && !trouble.isWrongSize);
-  const className = useClassName(request.class);
+  const dialogProps = { request, onSend: send, onDismiss: () => setDialog(undefined) };
+  const unsavedPick = draft.isUnsaved ? text.pickNotAssigned(request.driverName) : undefined;
   // They are an agent's main work. A clerk's is the next step, so there they wait beside the consumer.
   const isAgent = useIsAgent();
   const callerActions = <CallerActions request={request} />;
@@ -175,6 +188,8 @@ function Desk({
         <RequestHeader request={request}>
           <PlaceInLine request={request} />
         </RequestHeader>
+        <TripNotices request={request} />
+        <RulingButton request={request} />
         {moves.length > 0 && <Wrap>{moves.map((move) => button(move, 'secondary'))}</Wrap>}
         {isAgent && callerActions}
         <NotReached request={request} />
@@ -211,12 +226,7 @@ function Desk({
             />
           )
         )}
-        <Card>
-          {className && <Fact name={text.class} value={className} />}
-          <DeliveryFacts request={request} />
-          {button('correct', 'plain')}
-          {request.addressSnapshot !== '' && <DeliveryMap lat={request.lat} lng={request.lng} />}
-        </Card>
+        <DeliveryCard request={request}>{button('correct', 'plain')}</DeliveryCard>
         <ChargeCard
           charge={request}
           currency={currency}
@@ -227,14 +237,9 @@ function Desk({
         <Timeline steps={timelineOf(strings, request)} />
         <TextsCard request={request} />
       </Page>
-      {step('deliver') && delivering === request.dispatchedAt && (
-        <DeliverDialog
-          request={request}
-          warning={draft.isUnsaved ? text.pickNotAssigned(request.driverName) : undefined}
-          onDeliver={(input) => send({ action: 'deliver', ...input })}
-          onDismiss={() => setDelivering(undefined)}
-        />
-      )}
+      {dialog?.name === 'dispatch' && <OutOfTurnDialog {...dialogProps} {...dialog} />}
+      {dialog?.name === 'deliver' && <DeliverDialog {...dialogProps} warning={unsavedPick} />}
+      {dialog?.name === 'fail' && <FailDialog {...dialogProps} warning={unsavedPick} />}
     </>
   );
 }

@@ -15,6 +15,7 @@ import { staffText } from '../../../utils/strings/staff';
 import { usePrice } from '../../shared/requests/usePrice';
 import { ClassLine } from '../lists/ClassLine';
 import { AssignedCrew } from './AssignedCrew';
+import { TripMarks } from './tripNotes';
 
 function Price({ amount }: { amount: number }) {
   return <Text variant="small">{usePrice()(amount)}</Text>;
@@ -31,6 +32,7 @@ function requestColumns(strings: Strings, { unit }: CityInfo) {
       cell: (request) => (
         <Marked isFirst text={request.requestNo}>
           <RequestMarks request={request} />
+          <TripMarks request={request} />
         </Marked>
       ),
     },
@@ -41,6 +43,7 @@ function requestColumns(strings: Strings, { unit }: CityInfo) {
         <Wrap>
           <StatusChip status={request.status} />
           <RequestMarks request={request} />
+          <TripMarks request={request} />
         </Wrap>
       ),
     },
@@ -65,7 +68,12 @@ function requestColumns(strings: Strings, { unit }: CityInfo) {
     timeOut: {
       title: titles.timeOut,
       width: 105,
-      cell: ({ dispatchedAt }) => dispatchedAt && formatMoment(strings, dispatchedAt),
+      cell: (request) =>
+        request.dispatchedAt && (
+          <Marked text={formatMoment(strings, request.dispatchedAt)}>
+            <TripMarks request={request} />
+          </Marked>
+        ),
     },
     size: {
       title: titles.size,
