@@ -100,6 +100,9 @@ test.each(looks)('a trip fails, its code is locked, and an admin voids the next:
 
   const app = await openApp(world.url, { as: desk, ...options });
   const toQueue = () => (look === 'phone' ? app.back() : undefined);
+  await app.tap('Tankers out');
+  await check(app, 'map', '1.1 km from the pin');
+  await app.back();
   await app.tab(/^Dispatched/);
   await app.tap(/^R-100001/);
   await check(app, 'out', '1,112 m from the pin');
@@ -164,6 +167,7 @@ test.each(looks)('a tanker takes an owner that is in use with one tap: %s', asyn
   const app = await openApp(world.url, { as: desk, path: 'fleet', ...options });
   await app.sees(/^TK-/);
   await app.seesNo(/Owner/);
+  expect(await app.button('Tankers out').count()).toBe(0);
   await app.tap(/^TK-/);
   await app.type('Owner (optional)', 'Khan & Sons');
   await app.tap('Save');

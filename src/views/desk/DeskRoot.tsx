@@ -6,6 +6,7 @@ import { Wrap } from '../../components/layout/containers';
 import { useIsWide } from '../../components/layout/SplitView';
 import { reports } from '../../utils/strings/reports';
 import { staffText } from '../../utils/strings/staff';
+import { trackingText } from '../../utils/strings/tracking';
 import { RootStack, Stack, tab, TabBar, Tabs } from '../navigation/Navigators';
 import { deskPaths } from '../navigation/routes';
 import { createSplit } from '../navigation/SplitNavigator';
@@ -18,13 +19,15 @@ import { FindScreen } from '../staff/callers/FindScreen';
 import { FleetScreen } from '../staff/fleet/FleetScreen';
 import { ReportsScreen } from '../staff/reports/ReportsScreen';
 import { staffScreens } from '../staff/staffScreens';
+import { TankersOutScreen } from '../staff/tracking/TankersOutScreen';
 import { CallerButtons } from './CallerButtons';
 import { ComplaintsScreen } from './ComplaintsScreen';
 import { QueueScreen } from './QueueScreen';
+import { TankersButton } from './TankersButton';
 
 const Split = createSplit({
   sections: ['Tabs'],
-  isPanelWide: (tabs) => (getFocusedRouteNameFromRoute(tabs) ?? 'Queue') !== 'Queue',
+  isPanelWide: (tabs, panel) => panel.name === 'Tankers' || (getFocusedRouteNameFromRoute(tabs) ?? 'Queue') !== 'Queue',
 });
 
 /** In a wide window the tabs stand at the side, which leaves the height to the queue. */
@@ -44,6 +47,7 @@ function DeskTabs({ hydrantName }: { hydrantName: string }) {
   const headerRight = () => (
     <Wrap>
       {isWide && <CallerButtons kind="onBand" />}
+      <TankersButton />
       <SignOutButton kind="onBand" />
     </Wrap>
   );
@@ -89,6 +93,9 @@ export function DeskRoot({ hydrantName }: { hydrantName: string }) {
       <Stack.Screen name="Consumers" component={FindScreen} options={{ title: staffText.callers.title }} />
       <Stack.Screen name="Consumer" component={ConsumerScreen} options={{ title: strings.consumers.title }} />
       <Stack.Screen name="Claims" component={ClaimsScreen} options={{ title: staffText.claims.title }} />
+      <Stack.Screen name="Tankers" options={{ title: trackingText.title }}>
+        {() => <TankersOutScreen />}
+      </Stack.Screen>
     </RootStack>
   );
 }

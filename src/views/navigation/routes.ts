@@ -46,6 +46,7 @@ export type StackParams = {
   FleetImport: { hydrantId?: string } | undefined;
   Tanker: (OneOrNew & { size?: number }) | undefined;
   Driver: OneOrNew;
+  Tankers: { hydrantId?: string } | undefined;
   Consumers: undefined;
   Consumer: { id: string };
   NewCaller: { known?: Partial<RegisterRow> } | undefined;
@@ -190,4 +191,5 @@ export const deskPaths: Paths = {
   FleetImport: 'import-fleet',
   Tanker: { path: 'tanker', parse: { size: Number } },
   Driver: 'driver',
+  Tankers: 'tankers',
 };

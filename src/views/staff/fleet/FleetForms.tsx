@@ -21,6 +21,7 @@ import { LoadingPage, Page } from '../../shared/page/Page';
 import { ActiveField } from '../forms/ActiveField';
 import { CrewChoice } from '../forms/CrewChoice';
 import { TheirLanguage } from '../forms/TheirLanguage';
+import { TrackerSetUp } from '../tracking/TrackerSetUp';
 import { LendField } from './LendField';
 import { OwnerChoices } from './OwnerChoices';
 
@@ -54,7 +55,9 @@ function TankerForm({ saved, fleet: { tankers, drivers }, wanted }: { saved?: Ta
   const text = staffText.fleet;
   const { sizes, unit } = useCity();
   const { plateNo = '', size = wanted ?? sizes[0] ?? 0, driverId = null, active = true } = saved ?? {};
-  const form = useMemberForm('tankers', { plateNo, size, owner: saved?.owner ?? '', driverId, active }, saved);
+  const owner = saved?.owner ?? '';
+  const trackerId = saved?.trackerId ?? '';
+  const form = useMemberForm('tankers', { plateNo, size, owner, trackerId, driverId, active }, saved);
   const isLeaving = useWatch({ control: form.control, name: 'hydrantId' }) !== saved?.hydrantId && saved !== undefined;
   const offered = drivers.filter((driver) => driver.active || driver.id === driverId);
   return (
@@ -105,6 +108,7 @@ function TankerForm({ saved, fleet: { tankers, drivers }, wanted }: { saved?: Ta
       <Controlled control={form.control} name="owner">
         {(field) => <OwnerChoices {...field} tankers={tankers} />}
       </Controlled>
+      <TrackerSetUp control={form.control} name="trackerId" saved={saved} />
       {saved && <ActiveField control={form.control} name="active" />}
       {saved && form.mayLend && (
         <Controlled control={form.control} name="hydrantId">

@@ -1,5 +1,6 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
+import type { Tanker } from '../../../../domain/schemas/fleet';
 import { FilterTabs } from '../../../components/controls/FilterTabs';
 import { Chip } from '../../../components/feedback/Chip';
 import { EmptyState } from '../../../components/feedback/EmptyState';
@@ -15,6 +16,8 @@ import { OnlineButton } from '../../shared/page/OnlineButton';
 import { useSize } from '../../shared/requests/useSize';
 import { RowToForm } from '../lists/RowToForm';
 
+type Listed = Pick<Tanker, 'id' | 'active' | 'outOn' | 'assignedTo'> & { title: string; detail: string };
+
 export function FleetScreen() {
   const sizeOf = useSize();
   const text = staffText.fleet;
@@ -28,7 +31,7 @@ export function FleetScreen() {
   const hydrantId = (useRoute().params as { hydrantId?: string } | undefined)?.hydrantId;
   const fleet = useFleet(hydrantId);
   const isReadOnly = useIsReadOnly();
-  const members =
+  const members: Listed[] | undefined =
     screen === 'Tanker'
       ? fleet.data?.tankers.map(({ plateNo, size, driverId, owner, ...member }) => ({
           ...member,
