@@ -1,4 +1,5 @@
 import { expect, onTestFinished, test } from 'vitest';
+import { DAY } from '../../domain/time';
 import { startTanker } from '../support/command';
 import { caller } from '../support/people';
 import { scratchDir } from '../support/scratch';
@@ -57,4 +58,32 @@ test('the demo has a shop, a hospital, a full hydrant with a list to join, an ag
   expect((await (await signInAs('Sample agent')).get('/me')).role).toBe('agent');
   const { items } = await (await signInAs('Sample auditor')).get('/overview');
   expect(items.filter(({ waiting }) => waiting > 0)).toMatchObject([{ name: 'Super Highway' }]);
+});
+
+test("the demo's past has a few of each mishap, and a tanker that is dispatched drives towards its gate", async () => {
+  const { nobody, signInAs } = await startDemo(scratchDir());
+  const admin = await signInAs('Sample administrator');
+  const flags = (await admin.get('/reports/flags')).items.map(({ kind }) => kind);
+  expect([...new Set(flags)].sort()).toEqual(['far_away', 'too_fast', 'undone', 'unproven']);
+  expect(flags.length).toBeLessThan(15);
+  const { today } = await nobody.get('/city');
+  const days = `from=${new Date(Date.parse(today) - 30 * DAY).toISOString().slice(0, 10)}&to=${today}`;
+  const trips = await admin.get(`/reports/trips?${days}`);
+  for (const word of [/failed/i, /recalled/i, /stands/i, /void/i, /Contractor A/, /Contractor B/])
+    expect(trips).toMatch(word);
+  const { total } = await admin.get(`/cash?${days}`);
+  expect(total.balance).toBeGreaterThan(0);
+  expect(total.balance).toBeLessThan(total.charged / 10);
+  const entries = (await admin.get(`/cash/entries?${days}&figure=handedIn`)).items;
+  expect(entries.filter(({ kind }) => kind === 'reversal')).toHaveLength(1);
+  expect((await admin.get('/overview')).items.map(({ disputesToRule }) => disputesToRule).sort()).toEqual([0, 0, 2]);
+
+  const desk = await signInAs('Sakhi Hassan desk');
+  expect((await desk.get('/me')).hasTrackers).toBe(true);
+  const [request] = (await desk.get('/requests?status=accepted')).items;
+  const { id: tankerId, driverId } = (await desk.get('/fleet')).tankers.find(({ size }) => size === request.tankerSize);
+  await desk.ok('POST', `/requests/${request.id}/dispatch`, { tankerId, driverId, anyway: true });
+  const km = async () => (await desk.get(`/requests/${request.id}/position`)).position?.km;
+  await expect.poll(km).toBeDefined();
+  await expect.poll(km).toBeLessThan(await km());
 });
