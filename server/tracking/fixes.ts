@@ -87,7 +87,8 @@ async function follow(ctx: Context, trx: Db, tankerId: string, fix: Report & { a
 export async function takeReport(ctx: Context, { id, reportedAt, isOut }: Heard, report: Report): Promise<void> {
   const now = ctx.now();
   const { at = now, isValid = true } = report;
-  const isFollowed = Boolean(isOut) && isValid && isSharp(report) && at <= now + CLOCK_SLACK;
+  const isTimePossible = at > 0 && at <= now + CLOCK_SLACK;
+  const isFollowed = Boolean(isOut) && isValid && isSharp(report) && isTimePossible;
   const isNewsOfTracker = reportedAt === null || now - reportedAt >= MINUTE;
   if (!isFollowed && !isNewsOfTracker) return;
 
