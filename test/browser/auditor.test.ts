@@ -1,7 +1,7 @@
 // An auditor opens every screen of the administrator's by its address, and is offered nothing that writes.
 import { expect, test } from 'vitest';
 import { adminPaths } from '../../src/views/admin/routes';
-import { fillWaitlist } from '../support/adminScenes';
+import { disputedTrip, fillWaitlist } from '../support/adminScenes';
 import { desktop, openApp, useChromium } from '../support/browser';
 import { pins, withClasses } from '../support/city';
 import { inspector } from '../support/inspect';
@@ -14,9 +14,10 @@ const CLOSED = 'An auditor can read everything, and change nothing.';
 /** The controls that only read: anything else fails the test. A table's or a list's row is told by its lines. */
 const reading = [
   /^(Sign out|Close panel|Show more|Refresh|Download CSV|Call.*|Zoom (in|out)|Leaflet)$/,
-  /^(All hydrants|Any day|All kinds|Last 7 days|Not reached|Search.*|Mobile.* number)$/,
-  /^(Fleet|Tariffs|Closures|Open their record|View R-\d+|Print trip slip|NIPA|Sakhi Hassan)$/,
+  /^(All hydrants|Any day|All (kinds|categories|drivers)|Last 7 days|Not reached|Search.*|Mobile.* number)$/,
+  /^(Fleet|Tariffs|Closures|Open their record|View (R-\d+|complaint|the evidence)|Print trip slip|NIPA|Sakhi Hassan)$/,
   /^\d+ (of \d+|requests?|complaints?|late|reopened|disputes?|waiting)$/,
+  /^(Rs )?[\d,]+ (disputes? to rule on|new flags?|consumers? with no day to book|still to be handed in)$/,
   /^[^,]+, [\w ]+: /,
 ];
 
@@ -36,6 +37,7 @@ async function busyCity() {
   const admin = await world.admin();
   await world.addRows({ number: 'B1' });
   const { owner, request } = await world.trip('dispatched', { name: 'Amina Khan', existingConsumerNo: 'B1' });
+  const disputed = (await disputedTrip(world)).request;
   const waiting = await (await world.resident({ pin: pins.west })).book();
   const complaint = (await owner.complain()).body;
   await fillWaitlist(world, [1000]);
@@ -52,6 +54,12 @@ async function busyCity() {
     Request: [`requests/${request.id}`, 'Base charge'],
     AllComplaints: ['complaints', complaint.complaintNo],
     Complaint: [`complaints/${complaint.id}`, complaint.text],
+    OutLong: ['out-long', 'No tanker has been out that long'],
+    AllTankers: ['tankers', request.plateNo],
+    Rulings: ['rulings', disputed.requestNo],
+    Rule: [`rulings/${disputed.id}`, 'No tanker came to our gate.'],
+    Flags: ['flags', 'marked it delivered with no code'],
+    Flag: [`flags/${disputed.id}/${await first('/reports/flags')}`, 'Other flags on this request'],
     AllReports: ['reports?by=hydrant', 'Waiting now'],
     Figure: ['reports/booked?from=2027-01-04&to=2027-01-04', waiting.requestNo],
     Consumers: ['consumers', 'Consumers'],

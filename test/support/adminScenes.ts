@@ -24,6 +24,13 @@ export const holds =
 export const ward = (name) => zone(name, box(67.3, 25.1, 67.4, 25.2));
 export const wardZone = (name) => ({ name, shape: ward(name).geometry });
 
+/** A trip that the desk marked delivered with no code, at once, and that its consumer says never came. */
+export async function disputedTrip(world, who) {
+  const { owner, desk, request } = await world.trip('delivered', who);
+  const disputed = await owner.ok('POST', `/requests/${request.id}/dispute`, { text: 'No tanker came to our gate.' });
+  return { owner, desk, request: disputed };
+}
+
 /** Leaves NIPA no room on any day, and puts a new resident on its waiting list for each of these sizes. */
 export async function fillWaitlist(world, sizes) {
   await (await world.admin()).ok('PATCH', '/hydrants/nipa', { dailyCapacity: 0 });

@@ -9,6 +9,7 @@ import alert from 'lucide-react-native/icons/circle-alert';
 import list from 'lucide-react-native/icons/clipboard-list';
 import crosshair from 'lucide-react-native/icons/crosshair';
 import drop from 'lucide-react-native/icons/droplet';
+import flag from 'lucide-react-native/icons/flag';
 import gauge from 'lucide-react-native/icons/gauge';
 import key from 'lucide-react-native/icons/key-round';
 import language from 'lucide-react-native/icons/globe';
@@ -23,6 +24,7 @@ import people from 'lucide-react-native/icons/users';
 import phone from 'lucide-react-native/icons/phone';
 import add from 'lucide-react-native/icons/plus';
 import refresh from 'lucide-react-native/icons/refresh-cw';
+import scales from 'lucide-react-native/icons/scale';
 import search from 'lucide-react-native/icons/search';
 import truck from 'lucide-react-native/icons/truck';
 import user from 'lucide-react-native/icons/user';
@@ -55,6 +57,8 @@ const icons = {
   truck,
   user,
   drop,
+  flag,
+  scales,
   gauge,
   history,
   key,

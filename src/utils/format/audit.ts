@@ -1,3 +1,4 @@
+import { groupThousands } from '../../../domain/numbers';
 import type { AuditEntry } from '../../../domain/schemas/admin';
 import type { ConsumerClass } from '../../../domain/schemas/city';
 import type { Strings } from '../strings';
@@ -44,6 +45,7 @@ function wordsFor(strings: Strings, { kind, names }: AuditEntry, field: string):
   const byField: Record<string, Record<string, string>> = {
     status: kind === 'complaint' ? strings.complaintStatus : strings.requestStatus,
     slot: strings.slots,
+    ruling: strings.rulings,
     language: staffText.desk.languages,
     languages: staffText.desk.languages,
     role: kind === 'key' ? keysText.roles : admin.staff.roles,
@@ -65,6 +67,7 @@ function shown(strings: Strings, entry: AuditEntry, field: string, value: unknow
     return Object.entries(value)
       .map((pair) => pair.join(' '))
       .join(', ');
+  if (field === 'amount') return groupThousands(Number(value));
   if (dateFields.includes(field)) return formatDate(strings, String(value));
   return wordsFor(strings, entry, field)?.[String(value)] ?? String(value);
 }
@@ -85,10 +88,10 @@ export function fieldChanges(strings: Strings, entry: AuditEntry): { name: strin
   }));
 }
 
-/** An edit, a suspension or a move in a line. What was added or removed is too long for one. */
+/** An edit, a suspension, a move or a reversal in a line. What was added or removed is too long for one. */
 export function summariseEdit(strings: Strings, entry: AuditEntry): string {
   const isEdit = entry.before !== null && entry.after !== null;
-  if (!isEdit && entry.action !== 'suspend' && entry.action !== 'moveWaitlist') return '';
+  if (!isEdit && !['suspend', 'moveWaitlist', 'reverse'].includes(entry.action)) return '';
   return fieldChanges(strings, entry)
     .map(({ name, before, after }) =>
       !isEdit || before === audit.nothing || before === audit.no

@@ -1,6 +1,7 @@
 // The administrator's screens stay English, and are loaded only for an administrator, so they import this directly.
 import { groupThousands } from '../../../domain/numbers';
 import type { HydrantLoad, MobileHolders, StaffRole, StoredTariff } from '../../../domain/schemas/admin';
+import { tooLongOut } from './flags';
 import { count } from './staff';
 
 const anyOf = (words: string[]): string => words.join(', ').replace(/, (?!.*, )/, ' or ');
@@ -12,6 +13,8 @@ const whose = ({ mobile, residents }: MobileHolders): string =>
 
 export const admin = {
   menu: 'Menu',
+  setUp: 'Set-up and records',
+  view: (number: string) => `View ${number}`,
   allHydrants: 'All hydrants',
   hydrant: 'Hydrant',
   chooseHydrant: 'Choose a hydrant.',
@@ -25,6 +28,27 @@ export const admin = {
 
   overview: {
     title: 'Overview',
+    needs: {
+      title: 'What needs you today',
+      nothing: 'Nothing needs you today.',
+      nothingButSetUp: 'Nothing needs you today but what is still to set up.',
+      /** The words that follow each figure. */
+      counted: {
+        disputesToRule: (isOne: boolean) => `${isOne ? 'dispute' : 'disputes'} to rule on`,
+        outLong: (isOne: boolean) => `${isOne ? 'tanker' : 'tankers'} out for ${tooLongOut}`,
+        newFlags: (isOne: boolean) => (isOne ? 'new flag' : 'new flags'),
+        waiting: (isOne: boolean) => `${isOne ? 'consumer' : 'consumers'} with no day to book`,
+        lateRequests: (isOne: boolean) => (isOne ? 'request past its day' : 'requests past their day'),
+        reopenedComplaints: (isOne: boolean) => `${isOne ? 'complaint' : 'complaints'} open again`,
+        cashOutstanding: () => 'still to be handed in',
+      },
+    },
+    outLong: { title: `Out for ${tooLongOut}`, none: 'No tanker has been out that long' },
+    fortnight: {
+      title: 'The last fortnight',
+      waits: 'Median wait, in hours',
+      describe: (title: string, most: number) => `${title}, at most ${most}. Reports has each day's figures.`,
+    },
     today: "Today's load",
     load: (booked: number, capacity: number) => `${groupThousands(booked)} of ${groupThousands(capacity)}`,
     requests: 'Open requests',
@@ -139,6 +163,10 @@ export const admin = {
     title: 'Complaints',
     columns: { number: 'Complaint', category: 'About', filed: 'Filed' },
     none: 'No complaints here',
+    anyCategory: 'All categories',
+    driver: 'Driver',
+    anyDriver: 'All drivers',
+    oneDriver: 'One driver',
     titles: { reassign: 'Reassign complaint', close: 'Close complaint' },
     closeHint: 'The consumer reads this in the thread, and cannot reopen it.',
   },

@@ -3,6 +3,8 @@ import type { ComponentType } from 'react';
 import { useStrings } from '../../components/language/useStrings';
 import { admin } from '../../utils/strings/admin';
 import { classesText } from '../../utils/strings/classes';
+import { flagsText } from '../../utils/strings/flags';
+import { rulingsText } from '../../utils/strings/rulings';
 import { keysText } from '../../utils/strings/keys';
 import { zonesText } from '../../utils/strings/zones';
 import { audit } from '../../utils/strings/audit';
@@ -14,11 +16,18 @@ import { AuditEntryScreen, AuditScreen } from './city/AuditScreens';
 import { CityScreen } from './city/CityScreen';
 import { ClosureScreen, ClosuresScreen } from './hydrants/ClosureScreens';
 import { HydrantScreen } from './hydrants/HydrantScreen';
-import { HydrantsScreen, OverviewScreen } from './hydrants/HydrantsScreens';
+import { HydrantsScreen } from './hydrants/HydrantsScreens';
 import { WaitlistMoveScreen } from './hydrants/Waitlist';
 import { AllReportsScreen } from './operations/AllReportsScreen';
+import { AllTankersScreen } from './operations/AllTankersScreen';
 import { AllComplaintsScreen, ComplaintMoveScreen } from './operations/ComplaintScreens';
+import { FlagScreen } from './operations/FlagScreen';
+import { FlagsScreen } from './operations/FlagsScreen';
+import { OutLongScreen } from './operations/OutLongScreen';
+import { OverviewScreen } from './operations/OverviewScreen';
 import { AdminMoveScreen, AllRequestsScreen } from './operations/RequestsScreen';
+import { RuleScreen } from './operations/RuleScreen';
+import { RulingsScreen } from './operations/RulingsScreen';
 import { BillingRegisterScreen } from './people/BillingRegisterScreen';
 import { ConsumerClassScreen } from './people/ConsumerClass';
 import {
@@ -43,7 +52,10 @@ import { ZonesScreen } from './zones/ZonesScreen';
 const sectionScreens = {
   Overview: OverviewScreen,
   AllRequests: AllRequestsScreen,
+  AllTankers: AllTankersScreen,
   AllComplaints: AllComplaintsScreen,
+  Rulings: RulingsScreen,
+  Flags: FlagsScreen,
   AllReports: AllReportsScreen,
   Consumers: ConsumersScreen,
   Claims: AllClaimsScreen,
@@ -103,6 +115,9 @@ export function AdminRoot() {
             component={ConsumerClassScreen}
             options={{ title: classesText.ofConsumer.change }}
           />
+          <Split.Screen name="OutLong" component={OutLongScreen} options={{ title: admin.overview.outLong.title }} />
+          <Split.Screen name="Rule" component={RuleScreen} options={{ title: rulingsText.one }} />
+          <Split.Screen name="Flag" component={FlagScreen} options={{ title: flagsText.one }} />
           <Split.Screen name="Suspend" component={SuspendScreen} options={{ title: admin.suspension.title }} />
           <Split.Screen name="WaitlistMove" component={WaitlistMoveScreen} options={{ title: admin.waitlist.title }} />
           <Split.Screen name="Hydrant" component={HydrantScreen} options={{ title: admin.hydrant }} />

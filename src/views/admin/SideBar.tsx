@@ -1,36 +1,56 @@
 import { useState } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { useStrings } from '../../components/language/useStrings';
-import { Stack } from '../../components/layout/containers';
+import { Rule, Stack } from '../../components/layout/containers';
 import { Dialog } from '../../components/layout/Dialog';
 import { SideLink, TitleBar, useIsWide } from '../../components/layout/SplitView';
+import { Text } from '../../components/theme/Text';
+import { metrics } from '../../components/theme/theme';
 import { useCity } from '../../store/queries/city';
 import { useClaimCount } from '../../store/queries/consumers';
+import { useMe } from '../../store/queries/profile';
 import { useIsReadOnly } from '../../store/queries/role';
 import { admin } from '../../utils/strings/admin';
 import { staffText } from '../../utils/strings/staff';
 import { useOpen } from '../navigation/panels';
 import { createSplit } from '../navigation/SplitNavigator';
 import { SignOutButton } from '../shared/account/SignOutButton';
-import { isForAuditors, sectionNames, sections, type Section } from './routes';
+import { firstOfSetUp, isForAuditors, sectionNames, sections, type Section } from './routes';
 
-function Links({ current, onLeave }: { current: Section; onLeave?(): void }) {
+/** In a shorter window the whole bar scrolls, so that the set-up's links keep some room. */
+const LEAST_HEIGHT = 700;
+
+const daily = sectionNames.slice(0, sectionNames.indexOf(firstOfSetUp));
+const setUp = sectionNames.slice(daily.length);
+
+function Links({ names, current, onLeave }: { names: Section[]; current: Section; onLeave?(): void }) {
   const open = useOpen();
   const claims = useClaimCount();
   const isReadOnly = useIsReadOnly();
-  const offered = sectionNames.filter((name) => !isReadOnly || isForAuditors({ name }));
+  const hasTrackers = useMe().data?.hasTrackers;
+  const offered = names.filter(
+    (name) => (name !== 'AllTankers' || hasTrackers) && (!isReadOnly || isForAuditors({ name })),
+  );
+  return offered.map((name) => (
+    <SideLink
+      key={name}
+      label={name === 'Claims' && claims ? staffText.claims.counted(claims) : sections[name].title}
+      icon={sections[name].icon}
+      isCurrent={name === current}
+      onPress={() => (onLeave?.(), open(name))}
+    />
+  ));
+}
+
+function SetUpHeading() {
   return (
-    <Stack gap={0} role="navigation">
-      {offered.map((name) => (
-        <SideLink
-          key={name}
-          label={name === 'Claims' && claims ? staffText.claims.counted(claims) : sections[name].title}
-          icon={sections[name].icon}
-          isCurrent={name === current}
-          onPress={() => (onLeave?.(), open(name))}
-        />
-      ))}
-    </Stack>
+    <>
+      <Rule />
+      <Text variant="small" color="muted" style={styles.heading}>
+        {admin.setUp}
+      </Text>
+    </>
   );
 }
 
@@ -51,7 +71,11 @@ function SectionBar({ section }: { section: Section }) {
       />
       {isMenuOpen && (
         <Dialog label={admin.menu} onDismiss={close}>
-          <Links current={section} onLeave={close} />
+          <Stack gap={0} role="navigation">
+            <Links names={daily} current={section} onLeave={close} />
+            <SetUpHeading />
+            <Links names={setUp} current={section} onLeave={close} />
+          </Stack>
           <Button kind="secondary" label={strings.panel.back} onPress={close} />
         </Dialog>
       )}
@@ -60,11 +84,18 @@ function SectionBar({ section }: { section: Section }) {
 }
 
 function SideBar({ section }: { section: Section }) {
+  const height = Math.max(useWindowDimensions().height, LEAST_HEIGHT);
   return (
-    <>
+    <View style={{ height }}>
       <TitleBar title={useCity().name} />
-      <Links current={section} />
-    </>
+      <View role="navigation" style={styles.fill}>
+        <Links names={daily} current={section} />
+        <SetUpHeading />
+        <ScrollView style={styles.fill}>
+          <Links names={setUp} current={section} />
+        </ScrollView>
+      </View>
+    </View>
   );
 }
 
@@ -73,4 +104,9 @@ export const Split = createSplit({
   sideBar: (section) => <SideBar section={section as Section} />,
   titleBar: (section) => <SectionBar section={section as Section} />,
   isPanelWide: (_section, panel) => panel.name === 'Zone',
+});
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  heading: { paddingHorizontal: metrics.gutter, paddingTop: 8 },
 });

@@ -4,19 +4,25 @@ import { classesText } from '../../utils/strings/classes';
 import { keysText } from '../../utils/strings/keys';
 import { zonesText } from '../../utils/strings/zones';
 import { audit } from '../../utils/strings/audit';
+import { flagsText } from '../../utils/strings/flags';
+import { rulingsText } from '../../utils/strings/rulings';
 import { imports } from '../../utils/strings/imports';
 import { reports } from '../../utils/strings/reports';
+import { trackingText } from '../../utils/strings/tracking';
 import { callerPaths, sharedPaths, type Paths, type StackParams } from '../navigation/routes';
 
 /** What the side bar lists. Every other screen is a panel, which opens beside one of these. */
 export const sections = {
-  Overview: { title: admin.overview.title, icon: 'gauge', panels: [] },
+  Overview: { title: admin.overview.title, icon: 'gauge', panels: ['OutLong'] },
   AllRequests: {
     title: admin.requests.title,
     icon: 'list',
     panels: ['Request', 'Reject', 'Recall', 'Postpone', 'Move', 'Urgent', 'Correct', 'NotReceived'],
   },
+  AllTankers: { title: trackingText.title, icon: 'truck', panels: [] },
   AllComplaints: { title: admin.complaints.title, icon: 'complaint', panels: ['Complaint', 'ComplaintMove'] },
+  Rulings: { title: rulingsText.title, icon: 'scales', panels: ['Rule'] },
+  Flags: { title: flagsText.title, icon: 'flag', panels: ['Flag'] },
   AllReports: { title: reports.title, icon: 'chart', panels: ['Figure'] },
   Consumers: {
     title: admin.consumers.title,
@@ -52,11 +58,18 @@ export const sections = {
 export type Section = keyof typeof sections;
 export const sectionNames = Object.keys(sections) as Section[];
 
+/** This one and those after it are needed now and then. Those before it are daily work, and stay in view. */
+export const firstOfSetUp: Section = 'Hydrants';
+
 /** The lists that an auditor reads. A screen that is named in neither of these is closed to them. */
 const auditorsLists: string[] = [
   'Overview',
   'AllRequests',
+  'OutLong',
+  'AllTankers',
   'AllComplaints',
+  'Rulings',
+  'Flags',
   'AllReports',
   'Figure',
   'Consumers',
@@ -76,6 +89,8 @@ const auditorsLists: string[] = [
 /** Each of these shows an auditor a record. With no id, it would add one. */
 const auditorsRecords: string[] = [
   'Request',
+  'Rule',
+  'Flag',
   'Complaint',
   'Consumer',
   'Claim',
@@ -102,6 +117,12 @@ export const adminPaths: Paths = {
   Move: 'move/:action',
   AllComplaints: 'complaints',
   ComplaintMove: 'complaints/:id/:action',
+  OutLong: 'out-long',
+  AllTankers: 'tankers',
+  Rulings: 'rulings',
+  Rule: 'rulings/:id',
+  Flags: 'flags',
+  Flag: 'flags/:requestId/:id',
   AllReports: 'reports',
   Figure: 'reports/:figure',
   ...callerPaths,

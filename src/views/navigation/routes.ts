@@ -91,6 +91,7 @@ export type StackParams = {
     | undefined;
   Flag: { id: string; requestId: string };
   OutLong: undefined;
+  AllTankers: { hydrantId?: string } | undefined;
   ComplaintMove: { action: 'reassign' | 'close'; id: string };
   ConsumerMobile: { id: string };
   ConsumerClass: { id: string };

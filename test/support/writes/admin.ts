@@ -1,7 +1,7 @@
 // The writes to the city, the imports, and what a desk does to a consumer's record.
 import { expect } from 'vitest';
 import { MINUTE } from '../../../domain/time';
-import { asAdmin, fillWaitlist, holds, wardZone } from '../adminScenes';
+import { asAdmin, disputedTrip, fillWaitlist, holds, wardZone } from '../adminScenes';
 import { classes, pins, tariff } from '../city';
 import { wrongCodes } from '../codes';
 
@@ -469,4 +469,36 @@ const complaints = [
   },
 ];
 
-export const writes = [...city, ...shares, ...consumers, ...complaints];
+const oversight = [
+  {
+    route: 'POST /requests/:id/rule',
+    setUp: asAdmin(async (world) => {
+      const { request } = await disputedTrip(world);
+      return { id: request.id, path: `rulings/${request.id}` };
+    }),
+    fillIn: (app) => app.choose(/^Void it/).then(() => app.type('Reason', 'The tracker shows it elsewhere')),
+    button: 'Save ruling',
+    done: 'Head office ruled on it',
+    colleague: {
+      change: ({ other, id }) => other.ok('POST', `/requests/${id}/rule`, { stands: true, reason: 'A guard saw it' }),
+      told: 'Deputy ruled on it',
+    },
+  },
+  {
+    route: 'POST /reports/flags/:id/review',
+    setUp: asAdmin(async (world, other) => {
+      await world.trip('delivered');
+      const [{ id, requestId }] = (await other.get('/reports/flags')).items;
+      return { id, path: `flags/${requestId}/${id}` };
+    }),
+    fillIn: (app) => app.type('What you found', 'The consumer has the water'),
+    button: 'Mark as looked into',
+    done: 'Looked into by Head office',
+    colleague: {
+      change: ({ other, id }) => other.ok('POST', `/reports/flags/${id}/review`, { note: 'Spoke to the desk' }),
+      told: 'Looked into by Deputy',
+    },
+  },
+];
+
+export const writes = [...city, ...shares, ...consumers, ...complaints, ...oversight];

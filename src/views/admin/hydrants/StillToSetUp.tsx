@@ -21,11 +21,14 @@ function Gap({ words, children }: { words: string; children?: ReactNode }) {
   );
 }
 
-/** What the city lacks for a booking to reach a gate, each with the way to add it. A paused hydrant needs nothing. */
+/** A paused hydrant needs nothing. */
+export const isUnready = ({ active, missing }: HydrantLoad): boolean => active && missing.length > 0;
+
+/** What the city lacks for a booking to reach a gate, each with the way to add it. */
 export function StillToSetUp({ hydrants }: { hydrants: HydrantLoad[] }) {
   const open = useOpen();
   const { helpline, tripLinks } = useCity();
-  const unready = hydrants.filter(({ active, missing }) => active && missing.length > 0);
+  const unready = hydrants.filter(isUnready);
   if (unready.length === 0 && helpline && tripLinks) return null;
   return (
     <View style={styles.below}>

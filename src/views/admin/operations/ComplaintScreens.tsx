@@ -1,5 +1,7 @@
+import { complaintCategories } from '../../../../domain/complaintStatus';
 import type { Complaint } from '../../../../domain/schemas/complaint';
 import { FilterTabs } from '../../../components/controls/FilterTabs';
+import { Select } from '../../../components/controls/Select';
 import { NewChip } from '../../../components/feedback/Chip';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { Controlled } from '../../../components/forms/Controlled';
@@ -26,19 +28,31 @@ import { LoadingPage, Page } from '../../shared/page/Page';
 import { SearchTool, useSearch } from '../../staff/lists/SearchField';
 import { TablePage } from '../../staff/lists/TablePage';
 import { HydrantChoice, HydrantFilter } from '../shared/hydrantChoices';
+import { PeriodFilter, spanIn } from '../shared/PeriodFilter';
+import { DriverFilter } from './DriverFilter';
 
 export function AllComplaintsScreen({ navigation, route: { params } }: ScreenProps<'AllComplaints'>) {
   const strings = useStrings();
   const text = admin.complaints;
   const open = useOpen();
   const search = useSearch();
-  const { state = 'open', hydrantId } = params ?? {};
-  const filter = search.q ? { q: search.q } : { state, hydrantId };
+  const { state = 'open', hydrantId, driverId, name } = params ?? {};
+  const category = complaintCategories.find((one) => one === params?.category);
+  const span = spanIn(params);
+  // A search leaves the filters aside, and hides them.
+  const filter = search.q
+    ? { q: search.q }
+    : { ...span, state: state === 'all' ? undefined : state, hydrantId, category, driverId };
   const list = useComplaints(filter);
   const items = useListedComplaints(list.data ?? []);
   const tabs = [
     { value: 'open' as const, label: strings.filters.open },
     { value: 'closed' as const, label: strings.filters.resolved },
+    { value: 'all' as const, label: strings.filters.all },
+  ];
+  const categories = [
+    { value: undefined, label: text.anyCategory },
+    ...complaintCategories.map((value) => ({ value, label: strings.categories[value] })),
   ];
   const columns: Column<Complaint>[] = [
     { title: text.columns.number, width: 80, cell: ({ complaintNo }) => complaintNo },
@@ -78,7 +92,24 @@ export function AllComplaintsScreen({ navigation, route: { params } }: ScreenPro
       tools={
         <>
           <SearchTool label={staffText.queue.searchComplaints} search={search} />
-          <HydrantFilter value={hydrantId} onChange={(id) => navigation.setParams({ hydrantId: id })} />
+          {!search.q && (
+            <>
+              <HydrantFilter value={hydrantId} onChange={(id) => navigation.setParams({ hydrantId: id })} />
+              <Select
+                label={text.columns.category}
+                options={categories}
+                value={category}
+                onChange={(next) => navigation.setParams({ category: next })}
+              />
+              <DriverFilter
+                span={span}
+                hydrantId={hydrantId}
+                value={{ driverId, name }}
+                onChange={navigation.setParams}
+              />
+              {span && <PeriodFilter value={span} onChange={navigation.setParams} />}
+            </>
+          )}
         </>
       }
       empty={<EmptyState picture="complaint" title={search.q ? staffText.queue.noMatch : text.none} />}
