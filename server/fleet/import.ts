@@ -22,19 +22,20 @@ export function fleetImport(ctx: Context, actor: Actor, named: string | undefine
     const plateNo = row.plate as string;
     const size = Number(row.size);
     const name = row.driver ?? '';
-    const phone = row.phone;
+    const { phone, owner } = row;
     const tanker = tankers.find((one) => plateKeyOf(one.plateNo) === plateKeyOf(plateNo));
     const namesakes = drivers.filter((one) => isSameName(one.name, name));
     // The tanker's own driver under another phone has a new number. Any other namesake is another person.
     let driver = namesakes.find((one) => one.phone === phone) ?? namesakes.find(({ id }) => id === tanker?.driverId);
     const isSameDriver = !phone || (driver?.phone === phone && driver.id === tanker?.driverId);
-    const outcome = !tanker ? 'added' : tanker.size === size && isSameDriver ? 'unchanged' : 'changed';
+    const isSameOwner = owner === undefined || owner === tanker?.owner;
+    const outcome = !tanker ? 'added' : tanker.size === size && isSameDriver && isSameOwner ? 'unchanged' : 'changed';
     if (dryRun || outcome === 'unchanged') return outcome;
 
     if (phone && driver) Object.assign(driver, await updateDriver(ctx, actor, driver.id, { phone }));
     else if (phone) drivers.push((driver = (await addDriver(ctx, actor, { hydrantId, name, phone }, noKey)).record));
-    if (tanker) await updateTanker(ctx, actor, tanker.id, { size, driverId: driver?.id });
-    else await addTanker(ctx, actor, { hydrantId, plateNo, size, driverId: driver?.id }, noKey);
+    if (tanker) await updateTanker(ctx, actor, tanker.id, { size, owner, driverId: driver?.id });
+    else await addTanker(ctx, actor, { hydrantId, plateNo, size, owner, driverId: driver?.id }, noKey);
     return outcome;
   }
 

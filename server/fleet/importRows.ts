@@ -12,7 +12,7 @@ import { meansNone } from '../sheets/cells';
 import { each, type Columns } from '../sheets/columns';
 import type { Clean, Importer } from '../sheets/importer';
 
-export type Field = 'plate' | 'size' | 'driver' | 'phone';
+export type Field = 'plate' | 'size' | 'driver' | 'phone' | 'owner';
 
 const unitNames = {
   gallons: ['gallons', 'gallon', 'gals', 'gal', 'glns', 'gln', 'g', 'گیلن'],
@@ -61,6 +61,17 @@ export const columnsIn = (unit: Unit): Columns<Field> => ({
     isCode: true,
     isDoubtful: mayBeAnothers,
   },
+  owner: {
+    title: 'Owner',
+    names: [
+      [
+        ...each(['Owner', 'Contractor'], ['', 'Name']),
+        ...each(['Name of'], ['Owner', 'Contractor']),
+        'مالک',
+        'ٹھیکیدار',
+      ],
+    ],
+  },
 });
 
 /** A driver is saved only with both his name and his mobile. Without them the tanker keeps the one that it has. */
@@ -73,6 +84,13 @@ function readDriver(row: Clean<Field>, nameCell = '', phoneCell = '', { country 
   else if (typeof phone === 'string') row.flaws.push((say) => say.imports.fleet.noDriver);
   else if (phone.reason !== 'none') row.flaws.push(phone.flaw);
   else if (name) row.flaws.push((say) => say.imports.fleet.noPhone(name));
+}
+
+function readOwner(row: Clean<Field>, text: string): void {
+  const owner = fields.owner.clean(text);
+  const problem = fields.owner.problem(owner);
+  if (problem) row.flaws.push((say) => problem(say.field));
+  else row.values.owner = meansNone(owner) ? null : owner;
 }
 
 export function rowReader(city: City, hydrant: Hydrant): Importer<Field>['read'] {
@@ -91,6 +109,7 @@ export function rowReader(city: City, hydrant: Hydrant): Importer<Field>['read']
     if (plates.size > limits.fleetRows) throw invalid((say) => say.imports.fleet.tooMany(limits.fleetRows));
     const row: Clean<Field> = { values: { plate: plates.get(plateKeyOf(plate)), size: String(size) }, flaws: [] };
     readDriver(row, cells.driver, cells.phone, city);
+    if (cells.owner !== undefined) readOwner(row, cells.owner);
     // No request can be booked in such a size, so it may be a slip of the finger.
     if (!hydrant.tariffs.some(({ tankerSize, withdrawn }) => tankerSize === size && !withdrawn))
       row.note = (say) => say.imports.fleet.notOffered(hydrant.name, say.size(size, city.unit));

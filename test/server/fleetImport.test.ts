@@ -59,6 +59,16 @@ test('a tanker is kept whatever its driver cells hold, and totals are no tankers
   expect(await fleetOf(desk)).toEqual(['JU-1 2000 Gul +923001234501', 'JU-2 1000', 'JU-3 1000']);
 });
 
+test("a tanker's owner is set by its column, emptied by an empty cell, and otherwise left", async () => {
+  const desk = await (await startWorld()).clerk();
+  const upload = (...rows) => desk.ok('POST', '/fleet/import', rows.join('\n'));
+  await upload('Plate,Size,Contractor', 'JU-1,1000,Haji', 'JU-2,1000,Haji', 'JU-3,1000,Haji');
+  expect(await upload('Plate,Size', 'JU-1,1000')).toMatchObject({ unchanged: 1 });
+  const report = await upload('Plate,Size,Owner', 'JU-1,2000,????', 'JU-2,1000,', 'JU-3,1000,Khan & Co');
+  expect(report).toMatchObject({ changed: 3, incomplete: 1 });
+  expect((await desk.get('/fleet')).tankers.slice(0, 3).map(({ owner }) => owner)).toEqual(['Haji', null, 'Khan & Co']);
+});
+
 test('a file of more tankers than any hydrant has, or in another unit, is refused whole', async () => {
   const desk = await (await startWorld()).clerk();
   const rows = Array.from({ length: 2001 }, (_, index) => `JU-${index},1000`);
