@@ -13,7 +13,7 @@ export type ComplaintInput = z.infer<typeof ComplaintInput>;
 
 export const ComplaintQuery = ListQuery.extend({
   category: optional(z.enum(complaintCategories)),
-  driverId: optional(Id).describe('The driver that its request had when it was filed.'),
+  driverId: Id.optional().describe('The driver that its request had when it was filed. Empty for those with none.'),
   from: optional(CalendarDate).describe('With `to`: filed on these days.'),
   to: optional(CalendarDate),
 });

@@ -122,7 +122,7 @@ export async function listComplaints(
     let select = complaintsIn(ctx, { consumerId, hydrantId: at }, isFew);
     if (state) select = select.where('resolvedAt', state === 'open' ? 'is' : 'is not', null);
     if (category) select = select.where('category', '=', category);
-    if (driverId) select = select.where('complaints.driverId', '=', driverId);
+    if (driverId !== undefined) select = select.where('complaints.driverId', driverId ? '=' : 'is', driverId || null);
     if (span) select = select.where(within('complaints.createdAt', span));
     if (q) select = select.where('complaints.seq', 'in', complaintsFound(ctx, q));
     if (ids) select = select.where(ctx.dialect.isAmong('complaints.id', ids));

@@ -13,12 +13,13 @@ const CLOSED = 'An auditor can read everything, and change nothing.';
 
 /** The controls that only read: anything else fails the test. A table's or a list's row is told by its lines. */
 const reading = [
-  /^(Sign out|Close panel|Show more|Refresh|Download CSV|Call.*|Zoom (in|out)|Leaflet)$/,
+  /^(Sign out|Close panel|Show more|Refresh|Download (CSV|every trip)|Call.*|Zoom (in|out)|Leaflet)$/,
   /^(All hydrants|Any day|All (kinds|categories|drivers)|Last 7 days|Not reached|Search.*|Mobile.* number)$/,
   /^(Fleet|Tariffs|Closures|Open their record|View (R-\d+|complaint|the evidence)|Print trip slip|NIPA|Sakhi Hassan)$/,
   /^\d+ (of \d+|requests?|complaints?|late|reopened|disputes?|waiting)$/,
   /^(Rs )?[\d,]+ (disputes? to rule on|new flags?|consumers? with no day to book|still to be handed in)$/,
-  /^[^,]+, [\w ]+: /,
+  /^(By \w+|Today|Find a driver)$/,
+  /^[^,]+, [\w ,()]+: /,
 ];
 
 /** The names of all that can be pressed or typed in. It runs in the page. */
@@ -47,6 +48,7 @@ async function busyCity() {
   const unwanted = await caller.book();
   await key.ok('POST', `/requests/${unwanted.id}/cancel`, { consumerId: caller.id });
   const closure = await admin.ok('POST', '/closures', { from: '2027-01-04', to: '2027-01-09', notice: 'Repairs' });
+  await admin.ok('POST', '/cash', { driverId: request.driverId, amount: 500 });
   const first = async (path) => (await admin.ok('GET', path)).items[0].id;
   const open = {
     Overview: ['overview', '1 waiting'],
@@ -62,6 +64,9 @@ async function busyCity() {
     Flag: [`flags/${disputed.id}/${await first('/reports/flags')}`, 'Other flags on this request'],
     AllReports: ['reports?by=hydrant', 'Waiting now'],
     Figure: ['reports/booked?from=2027-01-04&to=2027-01-04', waiting.requestNo],
+    CountedComplaints: ['counted-complaints?from=2027-01-04&to=2027-01-04', complaint.complaintNo],
+    AllCash: ['cash?hydrantId=nipa', 'Handed in'],
+    CashEntries: ['cash/handedIn?from=2027-01-04&to=2027-01-04', 'Hand-in'],
     Consumers: ['consumers', 'Consumers'],
     Consumer: [`consumers/${owner.id}`, complaint.complaintNo],
     Claims: ['claims', 'Amina Khan'],

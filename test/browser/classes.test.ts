@@ -20,7 +20,8 @@ test('a city with one class rations it, and meets no class or waiting list anywh
   await app.sees("Today's load");
   await app.seesNo('Waiting list');
   await app.go('Reports');
-  await app.tab('By hydrant');
+  await app.tap('By day');
+  await app.choose('By hydrant');
   await app.sees('Sakhi Hassan');
   await app.seesNo('Waiting now');
   await app.go('Tariffs');
@@ -135,9 +136,10 @@ test('unmet demand is seen and moved, and a consumer is suspended', async () => 
   await app.sees('3 waiting');
   await check(app, 'overview', 'longest 5 hours');
   await app.go('Reports');
-  await app.tab('By hydrant');
+  await app.tap('By day');
+  await app.choose('By hydrant');
   await app.role('button', 'NIPA, Waiting now: 3').waitFor();
-  await check(app, 'report', '5 hours');
+  await check(app, 'report', 'Longest wait (hours)');
 
   await app.go('Overview');
   await app.tap('3 waiting');

@@ -220,10 +220,11 @@ test.each(['admin', 'clerk'])("a report survives a reload, follows, and agrees w
   const world = await startWorld();
   await world.trip('delivered');
   const app = await openApp(world.url, { as: await world[who](), path: 'reports?by=none&from=x', ...desktop });
-  const showsTrips = (count) => app.role('button', `Total, Trips: ${count}`).first().waitFor();
+  const showsTrips = (count) => app.role('button', `Total, Delivered: ${count}`).first().waitFor();
   await app.tap('Last 7 days');
   await app.choose('This month');
-  await app.tab('By driver');
+  await app.tap('By day');
+  await app.choose('By driver');
   await expect.poll(() => app.page.url()).toContain('by=driver');
   await app.page.clock.install();
   await app.page.reload();
@@ -232,7 +233,7 @@ test.each(['admin', 'clerk'])("a report survives a reload, follows, and agrees w
 
   await world.trip('delivered');
   const [download] = await Promise.all([app.page.waitForEvent('download'), app.tap('Download CSV')]);
-  expect(await app.role('button', 'Total, Trips: 1').count()).toBe(0);
+  expect(await app.role('button', 'Total, Delivered: 1').count()).toBe(0);
   expect(readFileSync(await download.path(), 'utf8')).toMatch(/^\ufeff"Driver".*"Total",2,/s);
 
   await world.trip('delivered');

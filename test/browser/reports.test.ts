@@ -1,9 +1,10 @@
-import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 import { DAY, HOUR } from '../../domain/time';
+import { addDays } from '../../src/utils/format/dates';
 import { desktop, openApp, openLinkedApp, useChromium } from '../support/browser';
 import { startDemo } from '../support/demo';
-import { HASSAN_DESK, pins } from '../support/city';
+import { HASSAN_DESK, pins, withClasses } from '../support/city';
+import { addsUpTo, agreesWithFile, download, shows } from '../support/figures';
 import { inspector } from '../support/inspect';
 import { startWorld } from '../support/world';
 
@@ -12,23 +13,26 @@ useChromium();
 const URDU_NAME = 'محمد اسلم';
 
 /** A trip of Rs 2,700 that is delivered two hours after it was booked. */
-async function deliver(world, desk, driverId, { isProved, isDisputed, pin } = {}) {
+async function deliver(world, desk, driver, { isProved, isDisputed, pin } = {}) {
   const owner = await world.resident({ pin });
   const request = await desk.advance(await owner.book(), 'accepted');
   const act = (who, action, body) => who.ok('POST', `/requests/${request.id}/${action}`, body);
-  await act(desk, 'dispatch', { ...desk.crew.anyway, driverId });
+  await act(desk, 'dispatch', { ...desk.crew.anyway, driverId: driver.id });
   await world.pass(2 * HOUR);
   await act(desk, 'deliver', isProved ? { deliveryCode: (await owner.read(request)).deliveryCode } : {});
   await act(owner, isDisputed ? 'dispute' : 'confirm', {});
   return request;
 }
 
+const hire = (world, desk, name) => desk.ok('POST', '/fleet/drivers', { name, phone: world.newMobile() });
+const rowOf = ({ name, phone }) => `${name} ${phone}`;
+
 /** On Monday Aslam proves two trips. On Tuesday Zubair proves none of three, and one is disputed. */
-async function twoDays() {
-  const world = await startWorld();
+async function twoDays(options) {
+  const world = await startWorld(options);
   const desk = await world.clerk();
-  const hire = async (name) => (await desk.ok('POST', '/fleet/drivers', { name, phone: world.newMobile() })).id;
-  const [aslam, zubair] = [await hire(URDU_NAME), await hire('Zubair')];
+  const aslam = await hire(world, desk, URDU_NAME);
+  const zubair = await hire(world, desk, 'Zubair');
   const proved = [
     await deliver(world, desk, aslam, { isProved: true }),
     await deliver(world, desk, aslam, { isProved: true }),
@@ -36,15 +40,13 @@ async function twoDays() {
   world.setTime('2027-01-05T04:00:00Z');
   const unproved = [await deliver(world, desk, zubair), await deliver(world, desk, zubair)];
   const disputed = await deliver(world, desk, zubair, { isDisputed: true });
-  return { world, desk, aslam, proved, unproved, disputed };
+  return { world, desk, aslam, zubair, proved, unproved, disputed };
 }
 
-const figuresOf = (app, row) =>
-  app
-    .role('button', new RegExp(`^${row}, .+: `))
-    .evaluateAll((all) => [...new Set(all.map(({ ariaLabel }) => ariaLabel))])
-    .then((all) => all.map((label) => label.split(': ').at(-1)));
-const shows = (app, row, figures) => expect.poll(() => figuresOf(app, row), { message: row }).toEqual(figures);
+async function groupBy(app, grouping) {
+  await app.tap(/^By \w+$/);
+  await app.choose(`By ${grouping}`);
+}
 
 async function leadsTo(app, figure, requests) {
   await app.tap(figure);
@@ -53,62 +55,104 @@ async function leadsTo(app, figure, requests) {
     .toEqual(requests.map(({ requestNo }) => requestNo));
 }
 
-test("a clerk's report counts the trips, puts a doubtful driver first, and leads to each figure's requests", async () => {
-  const { world, desk, aslam, proved, unproved, disputed } = await twoDays();
+test("a clerk's report puts a doubtful driver first, and each figure opens rows that add up to it", async () => {
+  const { world, desk, aslam, zubair, proved, unproved, disputed } = await twoDays();
+  const admin = await world.admin();
+  await admin.ok('POST', `/requests/${proved[0].id}/rule`, { stands: false, reason: 'Half empty' });
   const app = await openApp(world.url, { as: desk });
   await app.tab(/Reports/);
-  await shows(app, 'Total', ['5', '40%', '1', '2.0', 'Rs 10,800', '5', '0']);
-  await shows(app, 'Mon 4 Jan', ['2', '100%', '0', '2.0', 'Rs 5,400', '2', '0']);
+  await shows(app, 'Total', {
+    Delivered: '5',
+    'Proved by code': '2',
+    Unproved: '3',
+    Disputed: '1',
+    'Median hours to deliver': '2.0',
+    Volume: '5,000',
+    'Cash due (Rs)': '10,800',
+    'Of it, adjusted (Rs)': '-2,700',
+    'In dispute (Rs)': '2,700',
+  });
+  await shows(app, 'Mon 4 Jan', { Booked: '2', Delivered: '2', 'Cash due (Rs)': '5,400' });
   await app.role('img', /^Trips a day, at most 3\./).waitFor();
-  await app.role('img', /^Disputes a day, at most 1\./).waitFor();
-  await app.seesNo('By hydrant');
   await leadsTo(app, 'Mon 4 Jan, Booked: 2', proved);
+  await app.sees('2 requests in all');
+  await app.back();
+  await leadsTo(app, 'Tue 5 Jan, Cash due (Rs): 5,400', [proved[0], ...unproved, disputed]);
+  await addsUpTo(app, 'Rs 5,400');
+  await inspector('reports-phone')(app, 'cash-due', 'Voided');
+  await app.back();
+  await app.tap('Total, Volume: 5,000');
+  await addsUpTo(app, '5,000 gallons');
+  await app.back();
+  await leadsTo(app, 'Total, In dispute (Rs): 2,700', [disputed]);
   await app.back();
 
-  await app.tab('By driver');
-  await shows(app, 'Zubair', ['3', '0%', '1', '2.0', 'Rs 5,400']);
+  await app.tap('By day');
+  expect(await app.role('radio', /^By /).allTextContents()).toEqual(
+    ['day', 'driver', 'clerk', 'tanker', 'owner', 'consumer'].map((by) => `By ${by}`),
+  );
+  await app.choose('By driver');
+  await shows(app, rowOf(zubair), { Delivered: '3', Unproved: '3', 'Cash due (Rs)': '8,100' });
+  await app.seesNo('Flags');
   expect(await app.text(new RegExp(`^(Zubair|${URDU_NAME}|Often \\w+)$`)).allTextContents()).toEqual([
     'Zubair',
     'Often unproved',
     URDU_NAME,
   ]);
-  await leadsTo(app, 'Zubair, Cash due: Rs 5,400', [...unproved, disputed]);
-  await app.back();
-  await leadsTo(app, 'Total, Proved: 40%', proved);
-  await app.back();
-  await leadsTo(app, 'Zubair, Disputes: 1', [disputed]);
+  await leadsTo(app, `${rowOf(zubair)}, Unproved: 3`, [...unproved, disputed]);
   await app.page.reload();
-  await app.sees('Zubair · Wed 30 Dec to Tue 5 Jan 2027');
+  await app.sees(`Zubair, ${zubair.phone} · Wed 30 Dec to Tue 5 Jan 2027`);
   await app.tap(new RegExp(disputed.requestNo));
   await app.sees('Base charge');
 
-  await app.page.goto(`${world.url}/app/reports`);
-  await app.tab('By clerk');
-  await leadsTo(app, 'NIPA desk, Trips: 5', [...proved, ...unproved, disputed]);
+  await app.page.goto(`${world.url}/app/reports?by=clerk`);
+  await leadsTo(app, 'NIPA desk, Delivered: 5', [...proved, ...unproved, disputed]);
   await deliver(world, desk, aslam);
   await app.back();
-  await app.isEnabled('NIPA desk, Trips: 6');
+  await app.isEnabled('NIPA desk, Delivered: 6');
   await deliver(world, desk, aslam);
   await app.tap('Refresh');
-  await app.isEnabled('NIPA desk, Trips: 7');
+  await app.isEnabled('NIPA desk, Delivered: 7');
   expect(app.errors).toEqual([]);
 });
 
-test('an admin chooses the hydrant and the days, and downloads what is shown', async () => {
-  const { world, proved } = await twoDays();
+test("an admin's screen, the summary and the files agree, by each grouping, hydrant and period", async () => {
+  const { world, desk, zubair, proved, unproved, disputed } = await twoDays({ city: withClasses });
+  const namesake = await hire(world, desk, 'Zubair');
+  const namesakes = await deliver(world, desk, namesake, { isProved: true });
   const hassan = await world.clerk(HASSAN_DESK);
-  const western = await deliver(world, hassan, hassan.crew.driver.id, { pin: pins.west });
-  const app = await openApp(world.url, { as: await world.admin(), ...desktop });
+  const western = await deliver(world, hassan, hassan.crew.driver, { pin: pins.west });
+  const admin = await world.admin();
+  const app = await openApp(world.url, { as: admin, ...desktop });
+  const check = inspector('reports-desk');
   await app.go('Reports');
-  await app.tab('By hydrant');
-  await app.isEnabled('Total, Trips: 6');
-  await leadsTo(app, 'Sakhi Hassan, Trips: 1', [western]);
+  await groupBy(app, 'hydrant');
+  await leadsTo(app, 'Sakhi Hassan, Delivered: 1', [western]);
   await app.back();
-
   await app.tap('All hydrants');
   await app.choose('NIPA');
-  await app.tab('By driver');
-  await app.isEnabled('Total, Trips: 5');
+
+  for (const by of ['tanker', 'owner', 'class', 'consumer', 'clerk', 'driver']) {
+    await groupBy(app, by);
+    const { items } = await admin.ok('GET', `/reports/summary?from=2026-12-30&to=2027-01-05&hydrantId=nipa&by=${by}`);
+    const names = items.map(({ name, detail }) => [name || 'Not recorded', detail].join(' ').trim());
+    await shows(app, names[0], { Delivered: String(items[0].delivered) });
+    await check(app, `by-${by}`, 'Delivered');
+    const file = await download(app, 'Download CSV');
+    expect(file.name).toBe(`trips-by-${by}-NIPA-2026-12-30-to-2027-01-05.csv`);
+    for (const [at, name] of [...names, 'Total'].entries()) await agreesWithFile(app, name, file.rows[at]);
+    await app.tap(`${names[0]}, Delivered: ${items[0].delivered}`);
+    await app.sees(new RegExp(`^${items[0].delivered} trips? in all`));
+    await app.back();
+  }
+  await shows(app, 'Total', { Delivered: '6', 'Cash due (Rs)': '16,200' });
+  await leadsTo(app, `${rowOf(namesake)}, Delivered: 1`, [namesakes]);
+  await check(app, 'beside', 'Often unproved');
+  await app.back();
+  await app.tap(`${rowOf(zubair)}, Flags: 3`);
+  for (const { requestNo } of [...unproved, disputed]) await app.sees(requestNo);
+  await app.page.goBack();
+
   await app.tap('Last 7 days');
   await app.choose('Last month');
   await app.sees('No trips on these days');
@@ -117,15 +161,35 @@ test('an admin chooses the hydrant and the days, and downloads what is shown', a
   await app.role('group', 'Last day').getByRole('button').click();
   await app.tap('Later month');
   await app.tap('Mon 4 Jan 2027');
-  await app.sees('Sat 5 Dec to Mon 4 Jan 2027');
-  await leadsTo(app, 'Total, Trips: 2', proved);
+  await app.sees('A summary covers up to 31 days');
+  const trips = await download(app, 'Download every trip');
+  expect(trips.name).toBe('trips-NIPA-2026-12-01-to-2027-01-04.csv');
+  expect(trips.rows).toMatchObject(proved.map(({ requestNo }) => ({ Request: requestNo, Driver: URDU_NAME })));
+  expect(app.errors).toEqual([]);
+});
 
-  const [download] = await Promise.all([app.page.waitForEvent('download'), app.tap('Download CSV')]);
-  expect(download.suggestedFilename()).toBe('trips-by-driver-2026-12-05-to-2027-01-04.csv');
-  const file = readFileSync(await download.path(), 'utf8');
-  expect(file).toMatch(/^\ufeff"?\w/);
-  expect(file).toMatch(new RegExp(`${URDU_NAME}"?,2,2,`));
-  expect(file).not.toContain('Zubair');
+test('complaints are counted by category, hydrant and driver, and each count opens its own', async () => {
+  const { world, zubair } = await twoDays();
+  const { complaintNo } = (await (await world.resident({ pin: pins.west })).complain({ category: 'other' })).body;
+  const app = await openApp(world.url, { as: await world.admin(), path: 'reports', ...desktop });
+  async function opens(row, complaints) {
+    await app.tap(row);
+    await expect.poll(() => app.text(/^C-\d+/).allTextContents(), { message: String(row) }).toEqual(complaints);
+    await app.back();
+  }
+  const ofZubair = expect.stringContaining('R-100005');
+  const western = expect.stringContaining(complaintNo);
+  await app.tab('Complaints');
+  await inspector('reports-desk')(app, 'complaints', 'Not delivered');
+  await opens('Not delivered 1', [ofZubair]);
+  await opens('Total 2', [western, ofZubair]);
+  await groupBy(app, 'hydrant');
+  await opens('Sakhi Hassan 1', [western]);
+  await groupBy(app, 'driver');
+  await opens(`${rowOf(zubair)} 1`, [ofZubair]);
+  await app.page.setViewportSize({ width: 360, height: 740 });
+  await inspector('reports-phone')(app, 'complaints', 'No driver');
+  await opens('No driver 1', [western]);
   expect(app.errors).toEqual([]);
 });
 
@@ -152,7 +216,7 @@ test('with no signal a report says how old it is, and the device keeps none', as
   const { world, desk } = await twoDays();
   const { app, link } = await openLinkedApp(world, { as: desk });
   await app.tab(/Reports/);
-  await app.isEnabled('Total, Trips: 5');
+  await app.isEnabled('Total, Delivered: 5');
   await app.tab(/Fleet/);
   await app.sees(desk.crew.tanker.plateNo);
   const saved = () => app.page.evaluate(() => JSON.stringify([{ ...localStorage }, { ...sessionStorage }]));
@@ -163,9 +227,9 @@ test('with no signal a report says how old it is, and the device keeps none', as
   await app.tab(/Reports/);
   await app.isDisabled('Download CSV');
   await app.sees(/^As of /);
-  await app.tab('By driver');
+  await groupBy(app, 'driver');
   await app.sees('No connection');
-  await app.seesNo('Rs 10,800');
+  await app.seesNo('13,500');
 });
 
 test.each([
@@ -180,20 +244,19 @@ test.each([
     if (look === 'dark') await check(app, 'overview', 'Last 7 days');
     await (look === 'phone' ? app.tab(/Reports/) : app.go('Reports'));
     await check(app, 'days', 'Trips a day');
-    await app.tap('Last 7 days');
-    await app.choose('Other dates');
-    await app.role('group', 'First day').getByRole('button').click();
-    await app.tap('Earlier month');
-    await app.tap(/^\w+ 28 \w+ \d{4}$/);
+    const { today } = await (await fetch(`${demo.url}/city`)).json();
+    await app.page.goto(`${demo.url}/app/reports?from=${addDays(today, -30)}&to=${today}`);
     await check(app, 'custom', 'Trips a day');
     await app.text('Disputes a day').evaluate((title) => title.scrollIntoView({ block: 'center' }));
     await check(app, 'charts', 'Disputes a day');
     await app.tap('Other dates');
     await app.choose('Last 7 days');
-    await app.tab('By driver');
-    await check(app, 'drivers', 'Cash due leaves out');
-    await app.tap(/^Total, Trips/);
+    await groupBy(app, 'driver');
+    await check(app, 'drivers', 'Delivered');
+    await app.tap(/^Total, Delivered/);
     await check(app, 'requests', /^R-\d+$/);
+    await app.page.goto(`${demo.url}/app/cash?period=week`);
+    await check(app, 'cash', 'Handed in');
     expect(app.errors).toEqual([]);
   },
   120_000,

@@ -1,8 +1,7 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import type { ComplaintAction } from '../../../domain/complaintStatus';
-import type { ListQuery } from '../../../domain/schemas/common';
-import type { Complaint, ComplaintInput } from '../../../domain/schemas/complaint';
+import type { Complaint, ComplaintInput, ComplaintQuery } from '../../../domain/schemas/complaint';
 import { api, pathTo } from '../api/client';
 import { showFirst, useList } from '../cache/lists';
 import { useListed, useRecord, writeRecord } from '../cache/records';
@@ -11,7 +10,7 @@ import { useMe } from './profile';
 
 const path = '/complaints';
 
-export const useComplaints = (filter: Pick<ListQuery, 'state' | 'hydrantId' | 'q'>) => useList(path, filter);
+export const useComplaints = (filter: Omit<ComplaintQuery, 'cursor' | 'limit' | 'ids'>) => useList(path, filter);
 export const useListedComplaints = (ids: string[]) => useListed<Complaint>(path, ids);
 export const useComplaint = (id: string) => useRecord<Complaint>(path, id);
 

@@ -25,7 +25,7 @@ export function periodsUpTo(today: string) {
 
 /** Sets one end of a span. The other follows as far as it must for the span to be one that a report covers. */
 export function withEnd({ from, to }: Span, end: keyof Span, date: string): Span {
-  const most = limits.reportDays - 1;
+  const most = limits.listDays - 1;
   const middle = (...dates: string[]) => dates.sort()[1] as string;
   return end === 'from'
     ? { from: date, to: middle(date, to, addDays(date, most)) }
@@ -35,8 +35,14 @@ export function withEnd({ from, to }: Span, end: keyof Span, date: string): Span
 export const formatSpan = (strings: Strings, { from, to }: Span): string =>
   from === to ? formatDate(strings, to) : reports.between(formatDay(strings, from), formatDate(strings, to));
 
-/** Rounded down, so that 100% means every trip. */
-export const formatShare = (part: number, whole: number): string => `${Math.floor((100 * part) / whole)}%`;
+export const isTooLongToSum = ({ from, to }: Span): boolean => addDays(from, limits.reportDays) <= to;
+
+/** A download's name, which says whose figures it holds and of which days. */
+export function csvName(subject: string, hydrant: string, { from, to }: Span): string {
+  return `${[subject, hydrant, from, 'to', to].join('-').replace(/[^\p{L}\p{M}\p{N}]+/gu, '-')}.csv`;
+}
+
+export const sumOf = (amounts: number[]): number => amounts.reduce((sum, amount) => sum + amount, 0);
 
 /** How long someone has waited, rounded down. */
 export function formatHours(hours: number): string {
@@ -47,27 +53,26 @@ export function formatHours(hours: number): string {
 /** Fewer than this may well be chance. */
 export const LEAST_OFTEN = 3;
 
-const doubted = {
-  unproved: (row: ReportRow) => row.delivered - row.proven,
-  disputed: (row: ReportRow) => row.disputed,
-};
-export type Doubt = keyof typeof doubted;
+const doubts = ['unproven', 'disputed'] as const;
+export type Doubt = (typeof doubts)[number];
 
 /** A trip that was disputed on the road is not among the delivered. */
-const tripsOf = (row: ReportRow): number => Math.max(row.delivered, row.disputed, 1);
+const ownTrips = (row: ReportRow): number => Math.max(row.delivered, row.disputed);
+
+/** A clerk also answers for a colleague's trips that they marked delivered with no code. */
+const tripsOf = (row: ReportRow): number => Math.max(ownTrips(row), row.unproven, 1);
 
 /** What befalls this row's trips at least twice as often as everyone else's. */
 export function doubtsOf(row: ReportRow, total: ReportRow): Doubt[] {
-  const otherTrips = tripsOf(total) - tripsOf(row);
-  return (Object.keys(doubted) as Doubt[]).filter((doubt) => {
-    const own = doubted[doubt](row);
-    const all = doubted[doubt](total);
-    return own >= LEAST_OFTEN && otherTrips > 0 && own * otherTrips >= 2 * (all - own) * tripsOf(row);
+  const otherTrips = ownTrips(total) - ownTrips(row);
+  return doubts.filter((doubt) => {
+    const own = row[doubt];
+    return own >= LEAST_OFTEN && otherTrips > 0 && own * otherTrips >= 2 * (total[doubt] - own) * tripsOf(row);
   });
 }
 
 /** Those who stand out, and then by their share of unproved and disputed trips. */
 export function worstFirst(rows: ReportRow[], total: ReportRow): ReportRow[] {
-  const share = (row: ReportRow): number => (doubted.unproved(row) + row.disputed) / tripsOf(row);
+  const share = (row: ReportRow): number => (row.unproven + row.disputed) / tripsOf(row);
   return [...rows].sort((a, b) => doubtsOf(b, total).length - doubtsOf(a, total).length || share(b) - share(a));
 }

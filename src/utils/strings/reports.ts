@@ -1,10 +1,12 @@
 // Only the reports' screens import this, so a resident's browser downloads none of it.
 import { limits } from '../../../domain/limits';
+import { count } from './staff';
 
 export const reports = {
   title: 'Reports',
-  by: { day: 'By day', hydrant: 'By hydrant', driver: 'By driver', clerk: 'By clerk' },
-  groups: { day: 'Day', hydrant: 'Hydrant', driver: 'Driver', clerk: 'Dispatched by' },
+  trips: 'Trips',
+  grouping: 'Group by',
+  by: (grouping: string) => `By ${grouping.toLowerCase()}`,
   period: 'Period',
   periods: {
     week: 'Last 7 days',
@@ -16,30 +18,24 @@ export const reports = {
   },
   from: 'First day',
   to: 'Last day',
-  longest: `A report covers up to ${limits.reportDays} days.`,
+  longest: `Choose up to ${limits.listDays} days.`,
   between: (from: string, to: string) => `${from} to ${to}`,
   asOf: (moment: string) => `As of ${moment}`,
   refresh: 'Refresh',
   download: 'Download CSV',
-  file: (by: string, from: string, to: string) => `trips-by-${by}-${from}-to-${to}.csv`,
+  downloadTrips: 'Download every trip',
+  allHydrants: 'All hydrants',
   total: 'Total',
   unnamed: 'Not recorded',
-  figures: {
-    delivered: 'Trips',
-    proven: 'Proved',
-    disputed: 'Disputes',
-    medianHours: 'Median hours',
-    cashDue: 'Cash due',
-    booked: 'Booked',
-    rejected: 'Rejected',
-    waiting: 'Waiting now',
-    longestWaitHours: 'Longest wait',
-  },
   underAnHour: 'under an hour',
   figure: (row: string, title: string, value: string) => `${row}, ${title}: ${value}`,
-  doubts: { unproved: 'Often unproved', disputed: 'Often disputed' },
-  notes:
-    "A trip is proved by its consumer's delivery code. Hours run from booking to delivery. Cash due leaves out disputed trips.",
+  doubts: { unproven: 'Often unproved', disputed: 'Often disputed' },
+  notes: (unit: string) =>
+    `Cash due counts a trip on the day of its delivery, and a void or a recall on the day that it is made. Hours run from booking to delivery. Volume is in ${unit}.`,
+  noteBy: {
+    clerk: 'A trip counts for the clerk who dispatched it, and an unproved one for whoever marked it delivered.',
+    consumer: `These are the ${limits.consumersInReport} with the most loads, and the total is everyone's. Others at this pin took loads within 30 m.`,
+  } as Record<string, string | undefined>,
   doubtsNote: (least: number) => `“Often” is ${least} trips or more, at twice the rate of the others or worse.`,
   charts: {
     trips: 'Trips a day',
@@ -49,14 +45,35 @@ export const reports = {
     describe: (title: string, most: number) => `${title}, at most ${most}. The table below has each day's figures.`,
   },
   none: 'No trips on these days',
-  noneBody: 'A trip counts once it is delivered or disputed. Try another period.',
+  noneBody: 'A trip counts once it is delivered, failed or disputed. Try another period.',
+  tooLong: `A summary covers up to ${limits.reportDays} days`,
+  tooLongBody: `Choose fewer days. In a browser, the file of every trip covers up to ${limits.listDays}.`,
   lists: {
     delivered: 'Trips delivered',
     proven: 'Proved trips',
+    unproven: 'Unproved trips',
     disputed: 'Disputed trips',
+    failed: 'Failed trips',
+    volume: 'Volume delivered',
+    cashDue: 'Cash due',
+    adjusted: 'Adjustments',
+    inDispute: 'Awaiting a ruling',
     booked: 'Requests booked',
     rejected: 'Requests rejected',
     late: 'Late requests',
   },
-  noRequests: 'No requests in this figure',
+  noRows: 'Nothing is in this figure',
+  sum: (rows: number, noun: string, hasMore: boolean) => `${count(rows, noun)} ${hasMore ? 'so far' : 'in all'}`,
+  trip: {
+    outcomes: { delivered: 'Delivered', failed: 'Failed', recalled: 'Recalled', out: 'On the road' },
+    noCode: 'No code',
+    disputed: 'Disputed',
+    rulings: { stands: 'Ruled to stand', void: 'Voided' },
+  },
+  complaints: {
+    title: 'Complaints',
+    category: 'Category',
+    noDriver: 'No driver',
+    none: 'No complaints were filed on these days',
+  },
 };

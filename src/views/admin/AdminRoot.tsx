@@ -18,7 +18,7 @@ import { ClosureScreen, ClosuresScreen } from './hydrants/ClosureScreens';
 import { HydrantScreen } from './hydrants/HydrantScreen';
 import { HydrantsScreen } from './hydrants/HydrantsScreens';
 import { WaitlistMoveScreen } from './hydrants/Waitlist';
-import { AllReportsScreen } from './operations/AllReportsScreen';
+import { AllCashScreen, AllReportsScreen } from './operations/AllReportsScreen';
 import { AllTankersScreen } from './operations/AllTankersScreen';
 import { AllComplaintsScreen, ComplaintMoveScreen } from './operations/ComplaintScreens';
 import { FlagScreen } from './operations/FlagScreen';
@@ -57,6 +57,7 @@ const sectionScreens = {
   Rulings: RulingsScreen,
   Flags: FlagsScreen,
   AllReports: AllReportsScreen,
+  AllCash: AllCashScreen,
   Consumers: ConsumersScreen,
   Claims: AllClaimsScreen,
   Hydrants: HydrantsScreen,

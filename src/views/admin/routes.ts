@@ -1,5 +1,6 @@
 import type { IconName } from '../../components/graphics/Icon';
 import { admin } from '../../utils/strings/admin';
+import { cashText } from '../../utils/strings/cash';
 import { classesText } from '../../utils/strings/classes';
 import { keysText } from '../../utils/strings/keys';
 import { zonesText } from '../../utils/strings/zones';
@@ -9,7 +10,7 @@ import { rulingsText } from '../../utils/strings/rulings';
 import { imports } from '../../utils/strings/imports';
 import { reports } from '../../utils/strings/reports';
 import { trackingText } from '../../utils/strings/tracking';
-import { callerPaths, sharedPaths, type Paths, type StackParams } from '../navigation/routes';
+import { bookPaths, callerPaths, sharedPaths, type Paths, type StackParams } from '../navigation/routes';
 
 /** What the side bar lists. Every other screen is a panel, which opens beside one of these. */
 export const sections = {
@@ -23,7 +24,8 @@ export const sections = {
   AllComplaints: { title: admin.complaints.title, icon: 'complaint', panels: ['Complaint', 'ComplaintMove'] },
   Rulings: { title: rulingsText.title, icon: 'scales', panels: ['Rule'] },
   Flags: { title: flagsText.title, icon: 'flag', panels: ['Flag'] },
-  AllReports: { title: reports.title, icon: 'chart', panels: ['Figure'] },
+  AllCash: { title: cashText.title, icon: 'money', panels: ['CashEntries', 'HandIn', 'Reversal'] },
+  AllReports: { title: reports.title, icon: 'chart', panels: ['Figure', 'CountedComplaints'] },
   Consumers: {
     title: admin.consumers.title,
     icon: 'phone',
@@ -72,6 +74,9 @@ const auditorsLists: string[] = [
   'Flags',
   'AllReports',
   'Figure',
+  'CountedComplaints',
+  'AllCash',
+  'CashEntries',
   'Consumers',
   'Claims',
   'Hydrants',
@@ -124,7 +129,8 @@ export const adminPaths: Paths = {
   Flags: 'flags',
   Flag: 'flags/:requestId/:id',
   AllReports: 'reports',
-  Figure: 'reports/:figure',
+  AllCash: 'cash',
+  ...bookPaths,
   ...callerPaths,
   ConsumerMobile: 'consumers/:id/mobile',
   ConsumerClass: 'consumers/:id/class',

@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { useStrings } from '../../components/language/useStrings';
 import { Wrap } from '../../components/layout/containers';
 import { useIsWide } from '../../components/layout/SplitView';
+import { cashText } from '../../utils/strings/cash';
 import { reports } from '../../utils/strings/reports';
 import { staffText } from '../../utils/strings/staff';
 import { trackingText } from '../../utils/strings/tracking';
@@ -16,6 +17,7 @@ import { useComplaintsBadge } from '../shared/complaints/useComplaintsBadge';
 import { ClaimsScreen } from '../staff/callers/ClaimScreens';
 import { ConsumerScreen } from '../staff/callers/ConsumerScreen';
 import { FindScreen } from '../staff/callers/FindScreen';
+import { CashScreen } from '../staff/cash/CashScreen';
 import { FleetScreen } from '../staff/fleet/FleetScreen';
 import { ReportsScreen } from '../staff/reports/ReportsScreen';
 import { staffScreens } from '../staff/staffScreens';
@@ -69,6 +71,7 @@ function DeskTabs({ hydrantName }: { hydrantName: string }) {
         options={{ ...tab(staffText.queue.title, 'list'), headerTitle: hydrantName }}
       />
       <Tabs.Screen name="Fleet" component={FleetScreen} options={tab(staffText.fleet.title, 'truck')} />
+      <Tabs.Screen name="Cash" component={CashScreen} options={tab(cashText.title, 'money')} />
       <Tabs.Screen
         name="Complaints"
         listeners={{ focus: offerPush }}

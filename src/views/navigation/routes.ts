@@ -4,7 +4,7 @@ import type { openStatuses } from '../../../domain/requestStatus';
 import type { RegisterRow } from '../../../domain/schemas/account';
 import type { AuditEntry, BulkInput, StoredTariff } from '../../../domain/schemas/admin';
 import type { CashFigure } from '../../../domain/schemas/cash';
-import type { Figure } from '../../../domain/schemas/report';
+import type { Figure, Grouping, TripFigure } from '../../../domain/schemas/report';
 
 /** What a report shows. It is in the address, so that a reload keeps it. */
 export type ReportParams = Partial<Record<'by' | 'count' | 'period' | 'from' | 'to' | 'hydrantId', string>>;
@@ -53,8 +53,8 @@ export type StackParams = {
   Claims: undefined;
   Claim: { id: string };
   /** `name` says whose the figure is. */
-  Figure: { figure: Figure | 'late' } & Partial<
-    Record<'from' | 'to' | 'hydrantId' | 'driverId' | 'clerkId' | 'name', string>
+  Figure: { figure: Figure | TripFigure | 'late'; by?: Grouping } & Partial<
+    Record<'from' | 'to' | 'hydrantId' | 'key' | 'name', string>
   >;
   CountedComplaints: Record<'from' | 'to' | 'name', string> &
     Partial<Record<'hydrantId' | 'category' | 'driverId', string>>;

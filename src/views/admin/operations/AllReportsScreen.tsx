@@ -1,20 +1,23 @@
 import { useHydrantName } from '../../../store/queries/admin/hydrants';
 import { useOpen } from '../../navigation/panels';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ReportParams, ScreenProps } from '../../navigation/routes';
+import { Cash } from '../../staff/cash/CashScreen';
 import { Reports } from '../../staff/reports/ReportsScreen';
+import type { ScopeProps } from '../../staff/reports/scope';
 import { HydrantFilter } from '../shared/hydrantChoices';
 
-export function AllReportsScreen({ navigation, route: { params } }: ScreenProps<'AllReports'>) {
+function useCityScope(params: ReportParams | undefined, onChange: ScopeProps['onChange']): ScopeProps {
   const open = useOpen();
   const nameOf = useHydrantName();
   const id = params?.hydrantId;
-  const filter = <HydrantFilter value={id} onChange={(hydrantId) => navigation.setParams({ hydrantId })} />;
-  return (
-    <Reports
-      open={open}
-      params={params}
-      onChange={navigation.setParams}
-      hydrant={{ id, name: id && nameOf(id), filter }}
-    />
-  );
+  const filter = <HydrantFilter value={id} onChange={(hydrantId) => onChange({ hydrantId })} />;
+  return { open, params, onChange, hydrant: { id, name: id && nameOf(id), filter } };
+}
+
+export function AllReportsScreen({ navigation, route }: ScreenProps<'AllReports'>) {
+  return <Reports {...useCityScope(route.params, navigation.setParams)} />;
+}
+
+export function AllCashScreen({ navigation, route }: ScreenProps<'AllCash'>) {
+  return <Cash {...useCityScope(route.params, navigation.setParams)} />;
 }

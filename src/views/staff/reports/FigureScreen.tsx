@@ -1,43 +1,58 @@
-import { StyleSheet } from 'react-native';
-import { EmptyState } from '../../../components/feedback/EmptyState';
-import { useStrings } from '../../../components/language/useStrings';
-import { Text } from '../../../components/theme/Text';
-import { column, metrics } from '../../../components/theme/theme';
+import type { TripFigure } from '../../../../domain/schemas/report';
+import { useMoney } from '../../../store/queries/city';
+import { useTripsInFigure } from '../../../store/queries/reports';
 import { useRequests } from '../../../store/queries/requests';
-import { formatSpan } from '../../../utils/format/reports';
+import { sumOf } from '../../../utils/format/reports';
 import { reports } from '../../../utils/strings/reports';
-import type { ScreenProps } from '../../navigation/routes';
-import { ListPage } from '../../shared/page/ListPage';
+import type { ScreenProps, StackParams } from '../../navigation/routes';
 import { RequestRow } from '../../shared/requests/RequestRow';
+import { useSize } from '../../shared/requests/useSize';
+import { RowsBehind } from './RowsBehind';
+import { TripRow } from './TripRow';
+
+type Among = Omit<StackParams['Figure'], 'figure'>;
 
 export const figureOptions = ({ route }: Pick<ScreenProps<'Figure'>, 'route'>) => ({
   title: reports.lists[route.params.figure],
 });
 
-/** The requests that a figure of a report, or of the overview, counts. */
-export function FigureScreen({ route: { params } }: ScreenProps<'Figure'>) {
-  const strings = useStrings();
-  const { figure, name, ...among } = params;
-  const { from, to } = among;
+function Requests({ figure, among }: { figure: 'late' | 'booked' | 'rejected'; among: Among }) {
+  const { name, from, to, hydrantId } = among;
   const list = useRequests(
-    figure === 'late' ? { ...among, late: true, order: 'due' } : { ...among, figure, order: 'newest' },
+    figure === 'late' ? { hydrantId, late: true, order: 'due' } : { from, to, hydrantId, figure, order: 'newest' },
   );
-  // The dates may be from the address bar, and are sound once the service has taken them.
-  const caption = [name, list.data && from && to && formatSpan(strings, { from, to })].filter(Boolean).join(' · ');
+  return <RowsBehind list={list} name={name} from={from} to={to} noun="request" row={(id) => <RequestRow id={id} />} />;
+}
+
+function Trips({ figure, among: { name, ...among } }: { figure: TripFigure; among: Among }) {
+  const money = useMoney();
+  const formats: Partial<Record<TripFigure, (amount: number) => string>> = {
+    volume: useSize(),
+    cashDue: money,
+    adjusted: money,
+    inDispute: money,
+  };
+  const format = formats[figure];
+  const list = useTripsInFigure({ ...among, figure });
   return (
-    <ListPage
+    <RowsBehind
       list={list}
-      top={
-        <Text variant="label" style={styles.caption}>
-          {caption}
-        </Text>
-      }
-      row={(id) => <RequestRow id={id} />}
-      empty={<EmptyState picture="list" title={reports.noRequests} />}
+      name={name}
+      from={among.from}
+      to={among.to}
+      noun="trip"
+      sum={format?.(sumOf(list.data?.map(({ amount }) => amount) ?? []))}
+      row={(trip) => <TripRow trip={trip} amount={format?.(trip.amount)} />}
     />
   );
 }
 
-const styles = StyleSheet.create({
-  caption: { ...column, flexShrink: 0, paddingHorizontal: metrics.gutter, paddingTop: metrics.gap, paddingBottom: 4 },
-});
+/** The trips or requests that a figure of a report, or of the overview, counts. */
+export function FigureScreen({ route: { params } }: ScreenProps<'Figure'>) {
+  const { figure, ...among } = params;
+  return figure === 'late' || figure === 'booked' || figure === 'rejected' ? (
+    <Requests figure={figure} among={among} />
+  ) : (
+    <Trips figure={figure} among={among} />
+  );
+}

@@ -16,7 +16,7 @@ export function Trend({ days }: { days: ReportRow[] }) {
         title={text.trips}
         series={[
           { name: text.proved, paint: 'solid', values: days.map(({ proven }) => proven) },
-          { name: text.unproved, paint: 'hollow', values: days.map(({ delivered, proven }) => delivered - proven) },
+          { name: text.unproved, paint: 'hollow', values: days.map(({ unproven }) => unproven) },
         ]}
       />
       <BarChart {...chart} title={text.disputes} series={[{ paint: 'bad', values: days.map((day) => day.disputed) }]} />

@@ -1,144 +1,124 @@
-// A report's rows: their names, their figures, and the requests that each figure leads to.
-import { StyleSheet, View } from 'react-native';
+// A report's rows: their names, their figures, and what each figure opens.
 import { groupThousands } from '../../../../domain/numbers';
-import type { Figure, Report, ReportQuery, ReportRow } from '../../../../domain/schemas/report';
+import { figureTitles, groupTitles } from '../../../../domain/reportWords';
+import type { Grouping, Report, ReportRow } from '../../../../domain/schemas/report';
 import { FigureLink } from '../../../components/controls/FigureLink';
 import { Chip } from '../../../components/feedback/Chip';
-import { Stack, Wrap } from '../../../components/layout/containers';
 import type { Column } from '../../../components/table/Table';
-import { Text } from '../../../components/theme/Text';
 import { formatDay } from '../../../utils/format/dates';
-import { doubtsOf, formatHours, formatShare, worstFirst, type Doubt } from '../../../utils/format/reports';
+import { doubtsOf, worstFirst, type Doubt } from '../../../utils/format/reports';
 import type { Strings } from '../../../utils/strings';
 import { reports } from '../../../utils/strings/reports';
 import type { Open, StackParams } from '../../navigation/routes';
-
-export type Grouping = NonNullable<ReportQuery['by']>;
-type Measure = keyof typeof reports.figures;
+import { RowName, Tiles } from './figureTable';
+import { lesserMeasures, type Measure } from './measures';
 
 export interface Line extends ReportRow {
   id: string;
   doubts: Doubt[];
-  /** Which requests are this row's. */
+  /** Which trips are this row's. */
   among: Omit<StackParams['Figure'], 'figure'>;
 }
 
 const isOfPeople = (by: Grouping): boolean => by === 'driver' || by === 'clerk';
+export const hasDoubts = (by: Grouping): boolean => isOfPeople(by) || by === 'hydrant';
 
-export function linesOf(strings: Strings, { items, total }: Report, { by, ...all }: Line['among'] & { by: Grouping }) {
-  const lineOf = (row: ReportRow): Line => {
-    const { key } = row;
-    if (by === 'day')
-      return { ...row, id: key, name: formatDay(strings, key), doubts: [], among: { ...all, from: key, to: key } };
+export function linesOf(strings: Strings, { items, total }: Report, by: Grouping, all: Line['among']) {
+  function lineOf(row: ReportRow): Line {
+    const { key, detail } = row;
+    const line = { ...row, id: `row ${key}`, doubts: hasDoubts(by) ? doubtsOf(row, total) : [] };
+    if (by === 'day') return { ...line, name: formatDay(strings, key), among: { ...all, from: key, to: key } };
+    if (by === 'hydrant') return { ...line, among: { ...all, name: row.name, hydrantId: key } };
     const name = row.name || reports.unnamed;
-    return { ...row, id: key, name, doubts: doubtsOf(row, total), among: { ...all, name, [`${by}Id`]: key } };
-  };
+    return { ...line, name, among: { ...all, by, key, name: detail ? `${name}, ${detail}` : name } };
+  }
   return {
     rows: (isOfPeople(by) ? worstFirst(items, total) : items).map(lineOf),
     total: { ...total, id: 'total', name: reports.total, doubts: [], among: all } satisfies Line,
   };
 }
 
-const isOfBookings = (measure: Measure): boolean => measure === 'booked' || measure === 'rejected';
-
-const isOfWaitlist = (measure: Measure) => measure === 'waiting' || measure === 'longestWaitHours';
-
-const measuresOf = ({ by, hasWaitlist }: Omit<Props, 'line'>): Measure[] =>
-  (Object.keys(reports.figures) as Measure[]).filter((measure) =>
-    isOfWaitlist(measure) ? hasWaitlist : !(isOfPeople(by) && isOfBookings(measure)),
-  );
-
-interface Props {
-  line: Line;
-  by: Grouping;
-  /** Someone in this report is on a waiting list. */
-  hasWaitlist: boolean;
-  money(amount: number): string;
+export interface Figures {
+  measures: Measure[];
+  currency: string;
   open: Open;
 }
 
-function valueOf({ line, money }: Props, measure: Measure): string {
-  if (measure === 'cashDue') return money(line.cashDue);
-  if (measure === 'medianHours') return line.medianHours?.toFixed(1) ?? '–';
-  if (measure === 'longestWaitHours') return line.waiting ? formatHours(line.longestWaitHours ?? 0) : '–';
-  if (measure === 'proven') return line.delivered > 0 ? formatShare(line.proven, line.delivered) : '–';
-  return groupThousands(line[measure] ?? 0);
+function valueOf(line: Line, measure: Measure): string {
+  const value = line[measure];
+  if (value === undefined || value === null) return '–';
+  return measure === 'medianHours' ? value.toFixed(1) : groupThousands(value);
 }
 
-/** Which requests a measure counts. Those on a waiting list have none yet. */
-function figureBehind(measure: Measure): Figure | undefined {
-  if (isOfWaitlist(measure)) return undefined;
-  return measure === 'cashDue' || measure === 'medianHours' ? 'delivered' : measure;
+/** Those on a waiting list, and a consumer's neighbours, have no list of their own. */
+function openerOf(line: Line, measure: Measure, open: Open): (() => void) | undefined {
+  if (measure === 'waiting' || measure === 'longestWaitHours' || measure === 'samePin') return undefined;
+  if (measure === 'flags') {
+    const { by, key, ...among } = line.among;
+    const whose = by && { [by === 'clerk' ? 'staffId' : 'driverId']: key };
+    return line.flags ? () => open('Flags', { ...among, ...whose }) : undefined;
+  }
+  const figure = measure === 'medianHours' ? 'delivered' : measure;
+  // A charge and its adjustment can make nothing.
+  const hasRows = Boolean(line[figure]) || (figure === 'cashDue' && line.adjusted !== 0);
+  return hasRows ? () => open('Figure', { ...line.among, figure }) : undefined;
 }
 
-function Value({ measure, isTile, ...props }: Props & { measure: Measure; isTile?: boolean }) {
-  const { line, open } = props;
-  const title = reports.figures[measure];
-  const value = valueOf(props, measure);
-  const figure = figureBehind(measure);
-  // No filter finds the trips that have no driver or clerk on record.
-  const hasRequests = figure !== undefined && line.id !== '' && Boolean(line[figure]);
-  const isDoubted = line.doubts.some((doubt) => measure === (doubt === 'unproved' ? 'proven' : 'disputed'));
+function Value({ line, measure, isTile, currency, open }: Figures & { line: Line; measure: Measure; isTile?: true }) {
+  const title = figureTitles(currency)[measure];
+  const value = valueOf(line, measure);
+  const isWait = measure === 'waiting' || measure === 'longestWaitHours';
   return (
     <FigureLink
       value={value}
-      title={isTile ? title : undefined}
-      label={reports.figure(line.name, title, value)}
+      title={isTile && title}
+      label={reports.figure([line.name, line.detail].join(' ').trim(), title, value)}
       isNumber={!isTile}
-      isBad={isOfWaitlist(measure) ? Boolean(line.waiting) : isDoubted}
-      onPress={hasRequests ? () => open('Figure', { ...line.among, figure }) : undefined}
+      isBad={isWait ? Boolean(line.waiting) : line.doubts.some((doubt) => doubt === measure)}
+      onPress={openerOf(line, measure, open)}
     />
   );
 }
 
-function Name({ line }: { line: Line }) {
+export function LineName({ line }: { line: Line }) {
   return (
-    <Wrap>
-      <Text variant="label">{line.name}</Text>
+    <RowName name={line.name} detail={line.detail}>
       {line.doubts.map((doubt) => (
         <Chip key={doubt} label={reports.doubts[doubt]} tone="bad" />
       ))}
-    </Wrap>
+    </RowName>
   );
 }
 
-/** A row's figures side by side, each under its name. */
-export function Tiles(props: Props) {
-  return (
-    <View style={styles.tiles}>
-      {measuresOf(props).map((measure) => (
-        <View key={measure} style={styles.tile}>
-          <Value {...props} measure={measure} isTile />
-        </View>
-      ))}
-    </View>
-  );
+export function LineTiles(props: Figures & { line: Line }) {
+  return <Tiles names={props.measures} tile={(measure) => <Value {...props} measure={measure} isTile />} />;
 }
 
-/** Where it is narrow a row is one cell of tiles: a line for each figure would fill a phone with two rows. */
-export function columnsOf(props: Omit<Props, 'line'>, isNarrow: boolean): Column<Line>[] {
-  const slip = (line: Line) => (
-    <Stack gap={4} style={styles.slip}>
-      <Name line={line} />
-      <Tiles {...props} line={line} />
-    </Stack>
-  );
-  const first = { title: reports.groups[props.by], width: isOfPeople(props.by) ? 260 : 110 };
-  if (isNarrow) return [{ ...first, cell: slip }];
+/** What a heading needs to stay on one line, where that is more than usual. */
+const widths: Partial<Record<Measure, number>> = {
+  medianHours: 150,
+  adjusted: 125,
+  longestWaitHours: 135,
+  samePin: 115,
+  cashDue: 95,
+  inDispute: 100,
+  waiting: 85,
+};
+
+export function columnsOf(by: Grouping, figures: Figures): Column<Line>[] {
+  const titles = figureTitles(figures.currency);
   return [
-    { ...first, cell: (line) => <Name line={line} /> },
-    ...measuresOf(props).map((measure) => ({
-      title: reports.figures[measure],
-      width: measure === 'cashDue' || measure === 'medianHours' || isOfWaitlist(measure) ? 110 : 65,
+    {
+      title: groupTitles[by],
+      width: by === 'day' ? 100 : isOfPeople(by) ? 230 : 140,
+      cell: (line) => <LineName line={line} />,
+    },
+    ...figures.measures.map((measure) => ({
+      title: titles[measure],
+      width: widths[measure] ?? 70,
       isNumber: true,
-      isOptional: isOfBookings(measure),
-      cell: (line: Line) => <Value {...props} line={line} measure={measure} />,
+      isOptional: lesserMeasures.includes(measure),
+      cell: (line: Line) => <Value {...figures} line={line} measure={measure} />,
     })),
   ];
 }
-
-const styles = StyleSheet.create({
-  slip: { flex: 1 },
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
-  tile: { width: '31%', maxWidth: 120 },
-});

@@ -9,17 +9,18 @@ import { reports } from '../../../utils/strings/reports';
 import type { ReportParams } from '../../navigation/routes';
 
 type Period = keyof typeof reports.periods;
-
-const options = Object.entries(reports.periods).map(([value, label]) => ({ value: value as Period, label }));
+type Preset = Exclude<Period, 'custom'>;
 
 /** A report's days, the button that chooses them, and the calendars that show for other dates. */
-export function usePeriod(params: ReportParams, choose: (params: ReportParams) => void) {
+export function usePeriod(params: ReportParams, choose: (params: ReportParams) => void, usual: Preset = 'week') {
   const periods = periodsUpTo(useCity().today);
   // They come from the address bar, where anything can be typed.
   const from = readDate(params.from ?? '');
   const to = readDate(params.to ?? '');
   const custom = from && to ? withEnd({ from, to }, 'to', to) : undefined;
-  const preset = (Object.keys(periods) as (keyof typeof periods)[]).find((name) => name === params.period) ?? 'week';
+  const preset = (Object.keys(periods) as Preset[]).find((name) => name === params.period) ?? usual;
+  const names = new Set([usual, ...(Object.keys(reports.periods) as Period[])]);
+  const options = [...names].map((value) => ({ value, label: reports.periods[value] }));
   const span = custom ?? periods[preset];
   return {
     span,
