@@ -3,6 +3,7 @@ import { Point, Timestamp } from './common';
 
 export const Position = Point.extend({
   at: Timestamp.describe('When the fix was taken.'),
+  ageSeconds: z.int().describe("By the service's clock, since a phone's may be wrong."),
   km: z.number().describe("In a straight line to the request's pin."),
 });
 export type Position = z.infer<typeof Position>;

@@ -43,6 +43,8 @@ export function LeafletMap(props: PinMapProps) {
       keyboard: false,
       // Leaflet throws if the map is removed during a zoom animation.
       zoomAnimation: false,
+      // The observer below does this, with no timer that could outlast the map.
+      trackResize: false,
       maxZoom: 19,
       // Tiles are sharp only at whole zoom levels.
       zoomSnap: city.tileUrl ? 1 : 0.25,

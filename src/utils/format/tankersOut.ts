@@ -1,9 +1,9 @@
 import { limits } from '../../../domain/limits';
 import type { TankerOut } from '../../../domain/schemas/positions';
-import { MINUTE } from '../../../domain/time';
+import { MINUTE, SECOND } from '../../../domain/time';
 import type { Strings } from '../strings';
 import { trackingText as text } from '../strings/tracking';
-import { formatAge } from './dates';
+import { formatAge, formatMoment } from './dates';
 
 export interface DescribedTanker extends TankerOut {
   title: string;
@@ -13,15 +13,16 @@ export interface DescribedTanker extends TankerOut {
 }
 
 /** The silent come first, and then those with no position, since the map says least about them. */
-export function describeTankers(strings: Strings, tankers: TankerOut[], now: number): DescribedTanker[] {
+export function describeTankers(strings: Strings, tankers: TankerOut[], sinceRead: number): DescribedTanker[] {
   const described = tankers.map((tanker) => {
     const { position, leftAt, plateNo, requestNo } = tanker;
-    const elapsed = now - Date.parse(position?.at ?? leftAt);
-    const age = formatAge(strings, elapsed);
+    const elapsed = (position?.ageSeconds ?? 0) * SECOND + sinceRead;
     return {
       ...tanker,
       title: plateNo ?? requestNo,
-      whereabouts: position ? text.distance(position.km, age) : text.left(age),
+      whereabouts: position
+        ? text.distance(position.km, formatAge(strings, elapsed))
+        : text.left(formatMoment(strings, leftAt)),
       isSilent: position !== null && elapsed > limits.silentMinutes * MINUTE,
     };
   });

@@ -14,7 +14,7 @@ export const trackingText = {
   silent: 'Silent',
   noPosition: 'No position',
   distance: (km: number, age: string) => `${km.toFixed(1)} km from the pin, ${age}`,
-  left: (age: string) => `Left ${age}`,
+  left: (moment: string) => `Left ${moment}`,
 
   setUp: {
     title: 'Tracker',
@@ -33,8 +33,8 @@ export const trackingText = {
       body: 'The phone that has the present one stops reporting until the new one is typed into it.',
       confirm: 'Make a new one',
     },
-    typeNow: "Type these into Traccar Client on the driver's phone now. The identifier is not shown again.",
-    identifier: 'Device identifier',
+    typeNow: "Type these into Traccar Client on the driver's phone now. The secret is not shown again.",
+    identifier: 'Device identifier (the secret)',
     server: 'Server URL',
     interval: `Set it to report every 10 to 60 seconds, also while standing still. After ${limits.silentMinutes} minutes with no report it is silent.`,
     lost: 'The answer that held the secret was lost, and any earlier secret may have stopped working. Make a new one.',

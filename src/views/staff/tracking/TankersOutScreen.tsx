@@ -14,7 +14,7 @@ import { PinMap } from '../../../components/map/PinMap';
 import { Text } from '../../../components/theme/Text';
 import { metrics } from '../../../components/theme/theme';
 import { useNow } from '../../../store/device/clock';
-import { useCity } from '../../../store/queries/city';
+import { useMapCity } from '../../../store/queries/places';
 import { useTankersOut } from '../../../store/queries/positions';
 import { describeTankers, type DescribedTanker } from '../../../utils/format/tankersOut';
 import { trackingText as text } from '../../../utils/strings/tracking';
@@ -48,7 +48,7 @@ function TankerRow({ tanker, onPress }: { tanker: DescribedTanker; onPress(): vo
 }
 
 function MapAndList({ tankers, onOpen }: { tankers: DescribedTanker[]; onOpen(requestId: string): void }) {
-  const city = useCity();
+  const city = useMapCity();
   const isWide = useIsWide();
   const marks = useMemo(
     () =>
@@ -94,8 +94,11 @@ export function TankersOutScreen({ hydrantId, tools }: { hydrantId?: string; too
   const isSection = useContext(PanelsContext).sections.includes(useRoute().name);
   const staysInView = useIsWide() && isSection;
   const out = useTankersOut(hydrantId, useIsFocused() || staysInView);
-  const now = useNow(10 * SECOND);
-  const tankers = useMemo(() => out.data && describeTankers(strings, out.data, now), [strings, out.data, now]);
+  const sinceRead = Math.max(0, useNow(10 * SECOND) - out.dataUpdatedAt);
+  const tankers = useMemo(
+    () => out.data && describeTankers(strings, out.data, sinceRead),
+    [strings, out.data, sinceRead],
+  );
   const open = (id: string) => (isSection ? openBeside('Request', { id }) : navigation.navigate('Request', { id }));
 
   return (
