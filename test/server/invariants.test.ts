@@ -17,6 +17,7 @@ const legal = {
   assign: [['accepted', 'dispatched']],
   dispatch: [['accepted'], 'dispatched'],
   deliver: [['dispatched'], 'delivered'],
+  fail: [['dispatched'], 'accepted'],
   recall: [['dispatched', 'delivered'], 'accepted'],
   confirm: [['dispatched', 'delivered'], 'closed'],
   dispute: [['dispatched', 'delivered', 'closed'], 'closed'],
@@ -26,13 +27,14 @@ const legal = {
   reassign: [['pending', 'accepted', 'dispatched'], 'pending'],
   autoClose: [['delivered'], 'closed'],
   close: [['pending', 'accepted', 'dispatched', 'delivered'], 'closed'],
+  rule: [['delivered', 'closed']],
 };
 const CAPACITY = 12;
 const classes = [
   { code: 'free', name: 'No ration' },
   { code: 'rationed', name: 'Rationed', daysBetween: 2 },
 ];
-const moveTexts = { postpone: 'postponed', reassign: 'reassigned', recall: 'recalled' };
+const moveTexts = { postpone: 'postponed', reassign: 'reassigned', recall: 'recalled', fail: 'failed', rule: 'ruled' };
 const often = ['book', 'accept', 'dispatch', 'deliver', 'wait'];
 const kinds = [
   ...often,
@@ -67,6 +69,7 @@ const kinds = [
     'recall',
   ],
   ...['correct', 'urgent', 'dry', 'dry', 'leave', 'moveList', 'suspend', 'class', 'lend'],
+  ...['fail', 'fail', 'fail', 'rule', 'rule'],
 ];
 const step = fc.record({ kind: fc.constantFrom(...kinds), who: fc.nat(4), pick: fc.nat(11) });
 
@@ -86,8 +89,8 @@ function checkHistory(request, seen, isErased) {
     if (status === 'dispatched' && ['confirm', 'dispute'].includes(action)) {
       expect(Date.parse(at) - Date.parse(request.dispatchedAt)).toBeGreaterThanOrEqual(6 * HOUR);
     }
-    if (status === 'closed') {
-      const closing = request.events[index - 1];
+    if (status === 'closed' && action === 'dispute') {
+      const closing = request.events.slice(0, index).findLast((event) => event.action !== 'rule');
       expect(`${closing.action} by ${closing.by}`).toMatch(/^autoClose|^confirm by (staff|admin)/);
     }
     const isSilent = ['correct', 'urgent'].includes(action) || (action === 'book' && by === 'consumer');
@@ -226,11 +229,13 @@ test.each([1, 2, 3])(
         ...crew.anyway,
         ...(pick === 6 && { tankerId: spare.tanker.id }),
         note: `Gate ${pick}`,
+        cause: 'nobody_home',
+        stands: pick < 6,
       };
       if (['cancel', 'confirm', 'dispute', 'correct'].includes(kind))
         return [owner, owner, desk, agent][pick % 4].act(request, kind, { ...body, consumerId: owner.id });
       const isOwn = kind === 'postpone' && pick < 4;
-      const isAdmin = ['close', 'reassign', 'urgent'].includes(kind) || pick > 8;
+      const isAdmin = ['close', 'reassign', 'urgent', 'rule'].includes(kind) || pick > 8;
       return (isOwn ? owner : isAdmin ? admin : desk).act(request, kind, body);
     }
 

@@ -76,6 +76,14 @@ test('a trip that was upheld before its consumer had spoken is heard again', asy
   expect(await totalOn(world, 4)).toMatchObject({ cashDue: 0, adjusted: -2700 });
 });
 
+test("a clerk's recall cannot undo a trip that an admin has upheld", async () => {
+  const world = await startBooks();
+  const { rule, ...trip } = await delivered(world);
+  await rule(true);
+  expect(await world.desk.act(trip, 'recall', { reason: 'I know better' })).toMatchObject(refusal(409, 'wrong_status'));
+  expect(await totalOn(world, 4)).toMatchObject({ cashDue: 2700, delivered: 1 });
+});
+
 test('a ration follows the ruling', async () => {
   const world = await startBooks();
   const unproved = await delivered(world);
