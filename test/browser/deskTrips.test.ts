@@ -146,6 +146,11 @@ test.each(looks)('a trip fails, its code is locked, and an admin voids the next:
   await check(app, 'voided', 'View the evidence');
   await app.sees('Ruled as not delivered');
   expect((await desk.get('/cash')).total).toMatchObject({ charged: 2700, adjusted: -2700, balance: 0 });
+
+  await app.becomes(await world.member('auditor'));
+  await app.tap('View the evidence');
+  await expect.poll(() => app.page.url()).toContain(`rulings/${request.id}`);
+  await app.sees('Ruled as not delivered');
 });
 
 test('the slip of a locked code does not ask for it', async () => {
@@ -172,6 +177,12 @@ test.each(looks)('a tanker takes an owner that is in use with one tap: %s', asyn
   await app.type('Owner (optional)', 'Khan & Sons');
   await app.tap('Save');
   await check(app, 'list', 'Owner: Khan & Sons');
+  if (look === 'phone') {
+    // The five tabs fit the narrowest phone.
+    await app.page.setViewportSize({ width: 320, height: 640 });
+    await check(app, 'narrow', 'Cash');
+    await app.page.setViewportSize({ width: 360, height: 740 });
+  }
 
   await app.tap('Add tanker');
   await app.type('Number plate', 'JU-77');

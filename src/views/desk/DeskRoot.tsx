@@ -40,6 +40,9 @@ const rail = {
   tabBarStyle: undefined,
 } as const;
 
+/** A fifth of a narrow phone would cut the longest label short. */
+const roomyTab = { minWidth: 80 };
+
 function DeskTabs({ hydrantName }: { hydrantName: string }) {
   const strings = useStrings();
   const badge = useComplaintsBadge();
@@ -76,7 +79,7 @@ function DeskTabs({ hydrantName }: { hydrantName: string }) {
         name="Complaints"
         listeners={{ focus: offerPush }}
         component={ComplaintsScreen}
-        options={{ ...tab(strings.complaint.listTitle, 'complaint'), ...badge }}
+        options={{ ...tab(strings.complaint.listTitle, 'complaint'), ...badge, tabBarItemStyle: roomyTab }}
       />
       <Tabs.Screen name="Reports" component={ReportsScreen} options={tab(reports.title, 'chart')} />
     </TabBar>

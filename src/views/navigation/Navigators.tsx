@@ -99,7 +99,7 @@ export function TabBar({ options, ...tabs }: TabBarProps & { options?: BottomTab
     headerTitleAlign: 'left',
     tabBarHideOnKeyboard: true,
     tabBarInactiveTintColor: colors.muted,
-    // Four labels share 320 dp, so larger text would be cut off.
+    // Up to five labels share 320 dp, so larger text would be cut off.
     tabBarAllowFontScaling: false,
     tabBarLabelStyle: {
       fontFamily: useFontFamily(),
