@@ -14,8 +14,9 @@ const ofDispatch = `coalesce(sent.seq, 0), sent."staffId", sent."staffName"`;
 const intoTrips = `insert into trips_next (price, "tankerSize", class, "consumerId", lat, lng, seq, "clerkId", "clerkName",
   "requestSeq", "hydrantId", at, "leftAt", "plateNo", "driverName"`;
 
+/** With a bare `max(seq)`, PostgreSQL may walk back through every event there is, once for each request. */
 const lastEvent = (actions: string, more = ''): string =>
-  `(select max(seq) from events where "requestSeq" = r.seq and action in (${actions}) ${more})`;
+  `(select max(seq + 0) from events where "requestSeq" = r.seq and action in (${actions}) ${more})`;
 
 /** A dispute from before counts as voided on its own day, which leaves each day's cash as it was. */
 const endedTrips = `${intoTrips}, "tankerId", "driverId", outcome, cause, proven, disputed, ruling, charge, adjustment,
@@ -85,6 +86,8 @@ export const books = (dialect: Dialect): Migration => ({
       dialect.trigger(name, event, table, `insert into changes (kind, id, "hydrantId") values (${values})`);
     const ofFlag = `'flags', cast(new.seq as text), 'CITY'`;
 
+    // An earlier step has just rebuilt it, which leaves PostgreSQL's planner knowing nothing of it.
+    if (dialect.name === 'postgres') await run(db, 'analyze events');
     await sql`create table ledger (seq ${dialect.sequenceKey}, ${sql.raw(ledgerColumns)})`.execute(db);
     await sql`create table flags (seq ${dialect.sequenceKey}, ${sql.raw(flagColumns)})`.execute(db);
     await run(
