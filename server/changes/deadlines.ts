@@ -4,10 +4,10 @@ import { limits } from '../../domain/limits';
 import { OVERDUE_AFTER } from '../../domain/requestStatus';
 import type { ChangeKind } from '../../domain/schemas/changes';
 import { DAY } from '../../domain/time';
+import { WHOLE_CITY } from '../core/access/actors';
 import type { Context } from '../core/context';
 import { hydrantsIn } from '../core/lookup/search';
 import type { Reader, Tables } from '../db/tables';
-import { WHOLE_CITY } from './watch';
 
 /** After a longer stop, screens catch up when they are next opened. */
 const LONGEST_GAP = DAY;

@@ -1,11 +1,9 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { isViewer, scopeOf, type Caller } from '../core/access/actors';
+import { isViewer, scopeOf, WHOLE_CITY, type Caller } from '../core/access/actors';
 import type { Context } from '../core/context';
 import { changesFrom, readSpan } from './changes';
 
 const LOOK_EVERY = 250;
-/** No hydrant's code, since those are lower case. */
-export const WHOLE_CITY = 'CITY';
 
 /** The consumer or hydrant whose changes a session hears of. A newcomer hears of nobody's. */
 export function ownerOf(caller: Caller): string {

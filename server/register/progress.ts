@@ -1,7 +1,6 @@
 // What an import leaves behind as it goes, so that one which is cut short is on record, and the next can finish its work.
-import { sql } from 'kysely';
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { Actor } from '../core/access/actors';
+import { WHOLE_CITY, type Actor } from '../core/access/actors';
 import type { Context } from '../core/context';
 import { writeAudit } from '../core/writes/audit';
 import type { Db } from '../db/tables';
@@ -28,7 +27,10 @@ export function importProgress(ctx: Context, actor: Actor) {
       .where('seq', '=', entrySeq)
       .execute();
     // The change log's trigger hears only of new entries, so open screens are told here.
-    await sql`insert into changes (kind, id, "hydrantId") values ('audit', ${String(entrySeq)}, 'CITY')`.execute(trx);
+    await trx
+      .insertInto('changes')
+      .values({ kind: 'audit', id: String(entrySeq), hydrantId: WHOLE_CITY })
+      .execute();
   }
 
   async function markUnfinished(trx: Db): Promise<void> {

@@ -34,6 +34,9 @@ export const isStaffSide = (actor: Caller | Actor): boolean => rightsOf(actor).s
 
 export const isDesk = (caller: Caller): caller is Caller & (StaffViewer | CityViewer) => isStaffSide(caller);
 
+/** In the change log, the hydrant of what only the whole city's staff hear of. Real codes are lower case. */
+export const WHOLE_CITY = 'CITY';
+
 /** The columns and values that mark a record as visible. With none, every record is. */
 export type Scope = { consumerId?: string; hydrantId?: string };
 
