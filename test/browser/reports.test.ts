@@ -4,7 +4,7 @@ import { addDays } from '../../src/utils/format/dates';
 import { desktop, openApp, openLinkedApp, useChromium } from '../support/browser';
 import { startDemo } from '../support/demo';
 import { HASSAN_DESK, pins, withClasses } from '../support/city';
-import { addsUpTo, agreesWithFile, download, shows } from '../support/figures';
+import { addsUpTo, agreesWithFile, download, figuresOf, shows } from '../support/figures';
 import { inspector } from '../support/inspect';
 import { startWorld } from '../support/world';
 
@@ -79,7 +79,7 @@ test("a clerk's report puts a doubtful driver first, and each figure opens rows 
   await app.back();
   await leadsTo(app, 'Tue 5 Jan, Cash due (Rs): 5,400', [proved[0], ...unproved, disputed]);
   await addsUpTo(app, 'Rs 5,400');
-  await inspector('reports-phone')(app, 'cash-due', 'Voided');
+  await inspector('reports-phone')(app, 'cash-due', 'Rs -2,700');
   await app.back();
   await app.tap('Total, Volume: 5,000');
   await addsUpTo(app, '5,000 gallons');
@@ -253,8 +253,12 @@ test.each([
     await app.choose('Last 7 days');
     await groupBy(app, 'driver');
     await check(app, 'drivers', 'Delivered');
-    await app.tap(/^Total, Delivered/);
-    await check(app, 'requests', /^R-\d+$/);
+    const cashDue = (await figuresOf(app, 'Total'))['Cash due (Rs)'];
+    await app.tap(/^Total, Cash due/);
+    await check(app, 'trips', '50 trips so far');
+    await app.tap('Show more');
+    await app.sees(/trips in all$/);
+    await addsUpTo(app, `Rs ${cashDue}`);
     await app.page.goto(`${demo.url}/app/cash?period=week`);
     await check(app, 'cash', 'Handed in');
     expect(app.errors).toEqual([]);

@@ -34,7 +34,7 @@ export const reports = {
     `Cash due counts a trip on the day of its delivery, and a void or a recall on the day that it is made. Hours run from booking to delivery. Volume is in ${unit}.`,
   noteBy: {
     clerk: 'A trip counts for the clerk who dispatched it, and an unproved one for whoever marked it delivered.',
-    consumer: `These are the ${limits.consumersInReport} with the most loads, and the total is everyone's. Others at this pin took loads within 30 m.`,
+    consumer: `Up to ${limits.consumersInReport} consumers are listed, those with the most loads, and the total is everyone's. Others at this pin took loads within 30 m.`,
   } as Record<string, string | undefined>,
   doubtsNote: (least: number) => `“Often” is ${least} trips or more, at twice the rate of the others or worse.`,
   charts: {
@@ -64,12 +64,7 @@ export const reports = {
   },
   noRows: 'Nothing is in this figure',
   sum: (rows: number, noun: string, hasMore: boolean) => `${count(rows, noun)} ${hasMore ? 'so far' : 'in all'}`,
-  trip: {
-    outcomes: { delivered: 'Delivered', failed: 'Failed', recalled: 'Recalled', out: 'On the road' },
-    noCode: 'No code',
-    disputed: 'Disputed',
-    rulings: { stands: 'Ruled to stand', void: 'Voided' },
-  },
+  disputed: 'Disputed',
   complaints: {
     title: 'Complaints',
     category: 'Category',

@@ -54,8 +54,9 @@ export function Cash(props: ScopeProps) {
 
   function figureOf(row: CashFigures & Partial<CashRow>, figure: CashFigure, isTile?: true) {
     const value = groupThousands(row[figure]);
-    // Entries can cancel out, as a hand-in and its reversal do, so these open even at nothing.
-    const hasRows = row[figure] !== 0 || figure === 'handedIn' || figure === 'balance';
+    // Entries can cancel out, as a hand-in and its reversal do, so these open at 0 unless the driver was idle.
+    const mayCancelOut = figure === 'handedIn' || figure === 'balance';
+    const hasRows = mayCancelOut ? figures.some((any) => row[any] !== 0) : row[figure] !== 0;
     return (
       <FigureLink
         value={value}

@@ -6,16 +6,15 @@ import { useStrings } from '../../../components/language/useStrings';
 import { Wrap } from '../../../components/layout/containers';
 import { Text } from '../../../components/theme/Text';
 import { formatMoment } from '../../../utils/format/dates';
+import { describeProof } from '../../../utils/format/rulings';
 import { reports } from '../../../utils/strings/reports';
-
-const text = reports.trip;
 
 /** `amount` is what it adds to the figure that was opened. */
 export function TripRow({ trip, amount }: { trip: TripRecord; amount?: string }) {
   const strings = useStrings();
   const navigation = useNavigation();
-  const { outcome, ruling } = trip;
-  const ending = [text.outcomes[outcome ?? 'out'], formatMoment(strings, trip.endedAt ?? trip.leftAt)];
+  const { ruling } = trip;
+  const ending = [describeProof(strings, trip), formatMoment(strings, trip.endedAt ?? trip.leftAt)];
   return (
     <Row onPress={() => navigation.navigate('Request', { id: trip.requestId })}>
       <Wrap spread>
@@ -24,9 +23,8 @@ export function TripRow({ trip, amount }: { trip: TripRecord; amount?: string })
       </Wrap>
       <Wrap>
         <Text variant="small">{strings.dotted(ending)}</Text>
-        {outcome === 'delivered' && !trip.proven && <Chip label={text.noCode} tone="waiting" />}
-        {trip.disputed && !ruling && <Chip label={text.disputed} tone="bad" />}
-        {ruling && <Chip label={text.rulings[ruling]} tone="neutral" />}
+        {trip.disputed && !ruling && <Chip label={reports.disputed} tone="bad" />}
+        {ruling && <Chip label={strings.rulings[ruling]} tone="neutral" />}
       </Wrap>
       <Text variant="small">{strings.dotted([trip.plateNo ?? [], trip.driverName ?? []].flat())}</Text>
       <Text variant="small" color="muted">

@@ -50,7 +50,7 @@ export function Footnote({ children }: { children: string }) {
 const styles = StyleSheet.create({
   name: { flexShrink: 1, minHeight: 24, justifyContent: 'center' },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
-  tile: { width: '31%', maxWidth: 144, justifyContent: 'flex-end' },
+  tile: { width: '31%', maxWidth: 148, justifyContent: 'flex-end' },
   above: { paddingTop: 4, paddingBottom: metrics.gap },
   footnote: { paddingTop: metrics.gap },
 });
