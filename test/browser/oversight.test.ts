@@ -31,7 +31,9 @@ test('at a desk, an admin goes from what needs them to the evidence, and rules o
   await check(app, 'out-long', stillOut.requestNo);
   await app.tap('1 consumer with no day to book');
   await app.sees('1 on the waiting list');
-  await app.sees('Rs 2,700 still to be handed in');
+  await app.tap('Rs 2,700 still to be handed in');
+  await app.sees(marked.desk.crew.driver.phone);
+  await app.go('Overview');
   await app.tap('1 dispute to rule on');
   await app.sees('Amina Khan');
   await owner.ok('POST', `/requests/${stillOut.id}/dispute`);
@@ -61,7 +63,11 @@ test('at a desk, an admin goes from what needs them to the evidence, and rules o
   await app.sees('No dispute awaits a ruling');
   expect(await owed()).toBe(2700);
 
+  const handIn = await admin.ok('POST', '/cash', { driverId: marked.desk.crew.driver.id, amount: 2000 });
+  await admin.ok('POST', `/cash/${handIn.id}/reverse`, { reason: 'Wrong driver' });
   await app.go('Record of changes');
+  await app.sees(`Reversed a hand-in of cash by ${driver}`);
+  await app.sees('Amount: 2,000');
   await app.sees(`Ruled on request ${stillOut.requestNo}`);
   await check(app, 'changes', 'Ruling: Ruled as not delivered; Reason: The guard saw no tanker');
   for (const name of ['Overview', 'Rulings', 'Flags', 'Claims']) {

@@ -30,6 +30,7 @@ export const rulingsText = {
     endedBy: 'Ended by',
     enders: { driver: 'The driver', consumer: 'The consumer' },
     nearest: 'Nearest to the pin',
+    nearestInDemo: 'Nearest to the pin (simulated)',
     metres: (metres: number) => `${groupThousands(metres)} m`,
   },
   flags: 'Flags',

@@ -83,17 +83,23 @@ function SectionBar({ section }: { section: Section }) {
   );
 }
 
+/** A link that is cut in half shows that more follow, where scroll bars are hidden. */
+const endingMidLink = (room: number): number => room - ((room + metrics.target / 2) % metrics.target);
+
 function SideBar({ section }: { section: Section }) {
   const height = Math.max(useWindowDimensions().height, LEAST_HEIGHT);
+  const [room, setRoom] = useState(height);
   return (
     <View style={{ height }}>
       <TitleBar title={useCity().name} />
       <View role="navigation" style={styles.fill}>
         <Links names={daily} current={section} />
         <SetUpHeading />
-        <ScrollView style={styles.fill}>
-          <Links names={setUp} current={section} />
-        </ScrollView>
+        <View style={styles.fill} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}>
+          <ScrollView style={{ maxHeight: endingMidLink(room) }}>
+            <Links names={setUp} current={section} />
+          </ScrollView>
+        </View>
       </View>
     </View>
   );

@@ -11,6 +11,7 @@ import { Card, Fact, Stack, Wrap } from '../../../components/layout/containers';
 import { RevealContext } from '../../../components/layout/ScrollStop';
 import { ComplaintThread } from '../../../components/records/ComplaintThread';
 import { Heading, Text } from '../../../components/theme/Text';
+import { useCity } from '../../../store/queries/city';
 import { useComplaint } from '../../../store/queries/complaints';
 import { formatMoment } from '../../../utils/format/dates';
 import { consumerOf, describeProof } from '../../../utils/format/rulings';
@@ -28,6 +29,7 @@ export function ProofChip({ trip }: { trip: TripRecord }) {
 
 function TripCard({ title, trip, km }: { title: string; trip: TripRecord; km: number }) {
   const strings = useStrings();
+  const { demo } = useCity();
   const words = text.trip;
   const { leftAt, endedAt, endedBy, nearestMetres } = trip;
   const facts = {
@@ -39,7 +41,7 @@ function TripCard({ title, trip, km }: { title: string; trip: TripRecord; km: nu
     [words.ended]: endedAt && formatMoment(strings, endedAt),
     [words.endedBy]: endedBy === 'driver' || endedBy === 'consumer' ? words.enders[endedBy] : endedBy,
     [words.took]: endedAt && words.tookFor(Math.floor((Date.parse(endedAt) - Date.parse(leftAt)) / MINUTE), km),
-    [words.nearest]: nearestMetres === null ? null : words.metres(nearestMetres),
+    [demo ? words.nearestInDemo : words.nearest]: nearestMetres === null ? null : words.metres(nearestMetres),
   };
   return (
     <Card>

@@ -40,10 +40,10 @@ export function FlagsScreen({ navigation, route: { params } }: ScreenProps<'Flag
   const filter = { ...narrowing, isNew: state === 'new' || undefined };
   const list = useFlags(filter);
   const columns: Column<Flag>[] = [
-    { title: text.columns.kind, width: 170, cell: (flag) => <FlagKind flag={flag} /> },
+    { title: text.columns.kind, width: 150, cell: (flag) => <FlagKind flag={flag} /> },
     { title: text.columns.what, width: 330, cell: describeFlag },
     { title: text.columns.request, width: 80, cell: ({ requestNo }) => requestNo },
-    { title: text.columns.when, width: 120, isOptional: true, cell: ({ at }) => formatMoment(strings, at) },
+    { title: text.columns.when, width: 145, isOptional: true, cell: ({ at }) => formatMoment(strings, at) },
     { title: text.driver, width: 110, isOptional: true, cell: ({ driverName }) => driverName },
     { title: admin.hydrant, width: 100, isOptional: true, cell: (flag) => nameOfHydrant(flag.hydrantId) },
   ];

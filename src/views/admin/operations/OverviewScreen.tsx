@@ -41,10 +41,10 @@ function useLoadColumns(hydrants: HydrantLoad[]): Column<HydrantLoad>[] {
   };
   return [
     { title: admin.hydrant, width: 110, cell: ({ id, name }) => link(name, () => open('Hydrant', { id })) },
-    { title: admin.status, width: 110, cell: (load) => <HydrantState {...load} /> },
+    { title: admin.status, width: 130, cell: (load) => <HydrantState {...load} /> },
     {
       title: text.today,
-      width: 190,
+      width: 170,
       cell: ({ id, bookedToday, dailyCapacity }) => (
         <Gauge
           share={bookedToday / dailyCapacity || 0}
