@@ -239,7 +239,7 @@ test("the page neither uses nor disturbs the browser's session, and loads none o
   await app.sees('Did your water arrive?');
 });
 
-test("the demo's texts open the driver's page", async () => {
+test("the demo's texts open the driver's page, and its tanker is labelled as simulated", async () => {
   const demo = await startDemo();
   const [resident, clerk] = [await demo.openAs('Sample resident'), await demo.openAs('NIPA desk')];
   await resident.tap('Request tanker');
@@ -254,4 +254,9 @@ test("the demo's texts open the driver's page", async () => {
   const [page] = await Promise.all([resident.context.waitForEvent('page'), resident.tap("Open the driver's page")]);
   await page.getByText('Collect in cash').waitFor();
   expect(page.url()).toContain(`${demo.url}/app/trip/`);
+  await page.close();
+  await expect.poll(async () => (await desk.get(`/requests/${id}/position`)).position).not.toBeNull();
+  await resident.page.reload();
+  await resident.sees('Simulated');
+  await inspector('light')(resident, 'demo-tanker', /km away/);
 });

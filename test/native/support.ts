@@ -74,3 +74,14 @@ export async function signIn({ providers }, mobile) {
   await type('6-digit code', providers.lastCode(mobile));
   await tap('Sign in');
 }
+
+/** Signs a new resident in, with a pin in the East zone. */
+export async function register(service) {
+  await signIn(service, '+923001234567');
+  await type('Full name', 'Test resident');
+  await type('Address', 'House 1, Street 2');
+  await type('Find your area', '24.93, 67.123');
+  await tap('Search');
+  await tap('Place pin here');
+  await tap('Register');
+}

@@ -2,20 +2,14 @@ import { expect, test } from '@jest/globals';
 import { render, screen } from '@testing-library/react-native';
 import { App } from '../../src/views/App';
 import { fillEveryDay, oneADay } from '../support/fullWeek';
-import { sees, signIn, tap, type, useService } from './support';
+import { register, sees, tap, useService } from './support';
 
 const service = useService({ city: oneADay });
 
 test('with every day full, a resident leaves the waiting list, joins again, and is booked from it', async () => {
   const others = await fillEveryDay(service.people);
   render(<App />);
-  await signIn(service, '+923001234567');
-  await type('Full name', 'Test resident');
-  await type('Address', 'House 1, Street 2');
-  await type('Find your area', '24.93, 67.123');
-  await tap('Search');
-  await tap('Place pin here');
-  await tap('Register');
+  await register(service);
 
   await tap('Request tanker');
   await tap('Join the waiting list');

@@ -60,7 +60,7 @@ test('dates, ages and waits are worded for people', () => {
   ]);
   expect([59_000, 60_000, 7_200_000, 300_000_000].map((elapsed) => formatAge(en, elapsed))).toEqual([
     'less than a minute ago',
-    '1 minute ago',
+    'a minute ago',
     '2 hours ago',
     '3 days ago',
   ]);

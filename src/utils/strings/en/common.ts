@@ -39,7 +39,8 @@ export const common = {
   },
   age: {
     now: 'less than a minute ago',
-    ago: (count: number, unit: 'minute' | 'hour' | 'day') => `${span(count, unit)} ago`,
+    ago: (count: number, unit: 'minute' | 'hour' | 'day') =>
+      count === 1 && unit === 'minute' ? 'a minute ago' : `${span(count, unit)} ago`,
     span,
   },
   discard: {

@@ -75,7 +75,7 @@ export const trip = {
     recalled: (reason: string) => `The hydrant called this trip back, and will send a tanker again. Reason: ${reason}`,
     failed: 'It could not be delivered',
     failedBody: (cause: string) =>
-      `The cause given: ${cause}. It keeps its place in line and its price. To wait for another tanker, do nothing.`,
+      `The cause given: ${cause}. Your request keeps its place in line and its price. To wait for another tanker, do nothing.`,
     codeLocked:
       'Too many wrong codes were tried, so give yours to nobody. The hydrant will mark the delivery, and you can then confirm or report it.',
     code: 'Your delivery code',

@@ -17,6 +17,7 @@ import { useTariffs } from '../../../store/queries/quotes';
 import { useLatestRequest } from '../../../store/queries/requests';
 import { useWatchPlace } from '../../../store/queries/waitlist';
 import { whyBarred } from '../../../utils/format/entitlement';
+import type { KnownRequest } from '../../../utils/format/timeline';
 import { wantedOrFirst } from '../../../utils/records/lists';
 import { LoadingOrError } from '../../shared/page/LoadingOrError';
 import { OnlineButton } from '../../shared/page/OnlineButton';
@@ -49,28 +50,24 @@ function OpenRequest({ request }: { request: TankerRequest }) {
       <SizeAndPrice {...request} isEstimate={mayRise(request) && request.status === 'pending'} />
       <Button
         kind={request.status === 'delivered' ? 'primary' : 'secondary'}
-        label={
-          request.status === 'delivered'
-            ? text.answer
-            : offersChoices(request)
-              ? strings.progress.choices
-              : text.details
-        }
+        label={request.status === 'delivered' ? text.answer : text.details}
         onPress={() => navigation.navigate('Request', { id: request.id })}
       />
     </Card>
   );
 }
 
-function OnRoadButtons({ request }: { request: TankerRequest }) {
-  const text = useStrings().home;
+function MainButtons({ latest }: { latest: KnownRequest | null | undefined }) {
+  const strings = useStrings();
   const navigation = useNavigation();
+  const open = ({ id }: KnownRequest): void => navigation.navigate('Request', { id });
+  if (latest && offersChoices(latest))
+    return <Button kind="secondary" label={strings.progress.choices} onPress={() => open(latest)} />;
+  if (latest?.status !== 'dispatched') return <RequestTankerButton latest={latest} />;
   return (
     <>
-      <CallDriverButton request={request} isMain={!isOverdue(request)} />
-      {isOverdue(request) && (
-        <Button label={text.answer} onPress={() => navigation.navigate('Request', { id: request.id })} />
-      )}
+      <CallDriverButton request={latest} isMain={!isOverdue(latest)} />
+      {isOverdue(latest) && <Button label={strings.home.answer} onPress={() => open(latest)} />}
     </>
   );
 }
@@ -143,7 +140,7 @@ export function HomeScreen() {
           )}
         </WaveBand>
       }
-      footer={isOnRoad ? <OnRoadButtons request={request} /> : !waiting && <RequestTankerButton latest={request} />}
+      footer={!waiting && <MainButtons latest={request} />}
     >
       {request === null && !waiting && <Registered number={consumerNo} />}
       {request === undefined ? (

@@ -9,6 +9,7 @@ import { Heading, Text } from '../../../components/theme/Text';
 import { useWatchRequest } from '../../../store/queries/requests';
 import { formatMoment, formatVisit } from '../../../utils/format/dates';
 import { causeOfStatus, stagesOf, unansweredFailure, type KnownRequest } from '../../../utils/format/timeline';
+import { TankerDistance } from './TankerDistance';
 
 /** Dispatched so long ago that the resident may end it. */
 export const isOverdue = ({ status, actions }: KnownRequest): boolean =>
@@ -60,6 +61,7 @@ export function RequestProgress({ request }: { request: KnownRequest }) {
       {leftAt && <Notice tone="waiting" message={strings.request.overdue(formatMoment(strings, leftAt))} />}
       {isWaiting(request) && <InLine request={request} />}
       {isOnRoad && driverName && plateNo && <Text>{strings.steps.crew(driverName, plateNo)}</Text>}
+      {isOnRoad && <TankerDistance request={request} />}
       {status === 'delivered' && (
         <Text>{ruling ? strings.rulings[ruling] : request.proven ? text.proven : text.unproven}</Text>
       )}

@@ -18,6 +18,7 @@ import { LoadingPage, Page } from '../../shared/page/Page';
 import { useAction } from '../../shared/page/useAction';
 import { CallDriverButton, CrewCard, DeliveryFacts, RequestHeader } from '../../shared/requests/requestCards';
 import { offersChoices, RequestProgress } from './RequestProgress';
+import { TankerMap } from './TankerMap';
 
 export function RequestScreen({ navigation, route: { params } }: ScreenProps<'Request'>) {
   const strings = useStrings();
@@ -81,6 +82,7 @@ export function RequestScreen({ navigation, route: { params } }: ScreenProps<'Re
       {!closedAt && (
         <Card>
           <RequestProgress request={request} />
+          {status === 'dispatched' && <TankerMap request={request} />}
           {mustChoose && postponeButton}
           {mustChoose && cancelButton}
         </Card>
