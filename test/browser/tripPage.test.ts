@@ -149,9 +149,10 @@ test.each([
   const check = inspector(language);
   await open();
   await check(app, 'trip-start', s.trip.whyLocation);
-  await app.button(s.steps.failed).dblclick();
+  await app.button(s.steps.failed).dblclick({ delay: 60 });
   await check(app, 'trip-causes', s.trip.fail.effects);
   expect(await app.page.getByRole('radio', { checked: false }).count()).toBe(4);
+  expect(await app.page.evaluate('String(getSelection())')).toBe('');
   await app.isDisabled(s.trip.fail.send);
   await app.tap(s.goBack);
   await app.tap(s.steps.failed);

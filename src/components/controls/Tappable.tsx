@@ -1,7 +1,14 @@
 // The second tap of a double tap would land on whatever the first one brought up. So for a moment after each tap an
 // invisible shield covers that spot, and only that spot.
 import { useEffect } from 'react';
-import { Pressable, StyleSheet, View, type GestureResponderEvent, type PressableProps } from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  View,
+  type GestureResponderEvent,
+  type PressableProps,
+  type ViewStyle,
+} from 'react-native';
 import { create } from 'zustand';
 import { Directed } from '../language/Direction';
 
@@ -55,16 +62,13 @@ export function TapShield() {
   // A phone that is set to Urdu would take `left` to mean right.
   return (
     <Directed direction="ltr" style={styles.layer}>
-      <View
-        aria-hidden
-        testID="tap-shield"
-        onStartShouldSetResponder={() => true}
-        style={[{ position: 'absolute' }, box]}
-      />
+      <View aria-hidden testID="tap-shield" onStartShouldSetResponder={() => true} style={[styles.shield, box]} />
     </Directed>
   );
 }
 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'box-none' },
+  // Or a mouse's second click would select the text around it.
+  shield: { position: 'absolute', userSelect: 'none' } as ViewStyle,
 });
