@@ -22,13 +22,17 @@ import { PanelsContext, useOpen } from '../../navigation/panels';
 import { LoadingOrError } from '../../shared/page/LoadingOrError';
 import { Page } from '../../shared/page/Page';
 
-/** About 2 km, so that a moving tanker stays in view for some minutes. */
-const ROOM_DEGREES = 0.02;
+const KM_A_DEGREE = 111;
+const LEAST_ROOM_KM = 2;
+const MOST_ROOM_KM = 10;
 
+/** Leaves each tanker room to drive to its pin and stay in view. */
 const withRoom = (tankers: DescribedTanker[]): Point[] =>
-  tankers.flatMap(({ position }) =>
-    position ? [-ROOM_DEGREES, ROOM_DEGREES].map((by) => ({ lat: position.lat + by, lng: position.lng + by })) : [],
-  );
+  tankers.flatMap(({ position }) => {
+    if (!position) return [];
+    const room = Math.min(Math.max(position.km, LEAST_ROOM_KM), MOST_ROOM_KM) / KM_A_DEGREE;
+    return [-room, room].map((by) => ({ lat: position.lat + by, lng: position.lng + by }));
+  });
 
 function TankerRow({ tanker, onPress }: { tanker: DescribedTanker; onPress(): void }) {
   const { title, requestNo, driverName, whereabouts, position, isSilent } = tanker;
