@@ -123,7 +123,7 @@ test('a request that closed by itself can be reported for 7 days, and its timeli
   await check(app, 'auto-closed', 'you can report it until 12 Jan, 9:00 am.');
   expect(await app.role('button', 'Confirm received').count()).toBe(0);
   await app.tap('Not received');
-  await check(app, 'late-dispute', 'R-100001 was closed automatically.');
+  await check(app, 'late-dispute', 'R-100001 is already closed.');
   await app.tap('Send complaint');
   await app.button('View complaint').waitFor();
   await app.sees(/Closed automatically5 Jan, 9:00 amReported as not received7 Jan, 9:00 am/);

@@ -131,7 +131,7 @@ test('on a weak signal the trip stays over a reload, and a lost answer still end
   await app.sees('safe to try again');
   await inspector('light')(app, 'trip-offline', 'You are offline');
 
-  link.set('lose-answers');
+  link.set('lose-answers', /^\w+ \/trips/);
   await app.tap('Confirm');
   await expect.poll(async () => (await owner.read(request)).proven).toBe(true);
   await app.page.reload();
