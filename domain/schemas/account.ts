@@ -193,7 +193,7 @@ export type TextFault = (typeof textFaults)[number];
 export const Me = z.object({
   role: Role,
   newComplaints: z.int().optional().describe('How many complaints hold something that this side has not read.'),
-  hasTrackers: z.boolean().optional().describe('For staff: whether any tanker of theirs has ever reported.'),
+  hasTrackers: z.literal(true).optional().describe('For staff, once any tanker of theirs has reported.'),
   textTrouble: z
     .object({ cause: z.enum(textFaults), since: Timestamp })
     .optional()

@@ -47,7 +47,7 @@ async function readMe(ctx: Context, caller: Caller): Promise<Me> {
     role: caller.role,
     newComplaints: may(caller, 'complaints.markRead') ? await countNew(db, caller) : undefined,
     staff: { id: ownerIdOf(caller), name: caller.name, hydrant: hydrantId ? hydrantRef(city, hydrantId) : undefined },
-    hasTrackers: may(caller, 'fleet.read') ? await hasTrackers(db, hydrantId) : undefined,
+    hasTrackers: (may(caller, 'fleet.read') && (await hasTrackers(db, hydrantId))) || undefined,
     textTrouble: trouble && { cause: trouble.cause, since: isoTime(trouble.since) },
   };
 }

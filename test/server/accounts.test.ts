@@ -113,7 +113,7 @@ test('after a deletion no table holds anything of the person, and the amounts st
     (await admin.get('/requests')).items.map(({ requestNo, totalCharge, status }) => [requestNo, totalCharge, status]);
   const before = await amounts();
   expect((await holders()).join(' ')).toBe(
-    'addresses audit codes complaints consumers devices events locks messages quotes register replies requests sessions',
+    'addresses audit codes complaints consumers devices events locks messages quotes register replies requests sessions trips',
   );
 
   expect((await owner.call('DELETE', path)).status).toBe(204);

@@ -189,7 +189,7 @@ test("a secret moves only its own tanker, which only that request's resident and
   expect(await listed(elsewhere)).toEqual([]);
   expect(await listed(await world.admin())).toHaveLength(2);
   expect(await listed(await world.admin(), '?hydrantId=hassan')).toEqual([]);
-  expect([(await desk.get('/me')).hasTrackers, (await elsewhere.get('/me')).hasTrackers]).toEqual([true, false]);
+  expect([(await desk.get('/me')).hasTrackers, (await elsewhere.get('/me')).hasTrackers]).toEqual([true, undefined]);
 
   await desk.ok('POST', `/requests/${neighbour.request.id}/assign`, (await desk.newCrew()).anyway);
   await otherPhone.report(north(5000));
