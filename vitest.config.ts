@@ -15,7 +15,17 @@ export default defineConfig({
         extends: true,
         test: { name: 'browser', include: ['test/browser/*.test.ts'], maxWorkers: 4, sequence: { groupOrder: 1 } },
       },
-      { extends: true, test: { name: 'release', include: ['test/release/*.test.ts'], testTimeout: 1_200_000 } },
+      {
+        extends: true,
+        test: {
+          name: 'release',
+          include: ['test/release/*.test.ts'],
+          testTimeout: 1_200_000,
+          // Packing rebuilds dist, which the other files run.
+          fileParallelism: false,
+          sequence: { groupOrder: 2 },
+        },
+      },
     ],
   },
 });
