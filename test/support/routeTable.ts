@@ -43,7 +43,7 @@ async function claim({ world, owner }) {
 }
 async function joining({ world, owner }) {
   // No day is open to this one consumer, and others can still book.
-  await world.ctx.transact((trx) =>
+  await world.transact((trx) =>
     trx.updateTable('consumers').set({ notBefore: '2099-01-01' }).where('id', '=', owner.id).execute(),
   );
   return { quoteId: (await owner.quote()).body.quoteId, slot: 'evening', note: 'Note', consumerId: owner.id };

@@ -53,5 +53,6 @@ export async function startSite({ city, processes = 1, cluster, push, env: moreE
     return /^otpauth:\S+/m.exec(stdout)[0];
   }
   const operator = { now: () => Date.now() + skipped, addAdmin };
-  return { ...people(nextUrl, providers, operator), cwd, env, providers, servers, serve, run, skip, db, dialect, rows };
+  const stored = { db, dialect, rows, transact: (work) => db.transaction().execute(work) };
+  return { ...people(nextUrl, providers, operator), ...stored, cwd, env, providers, servers, serve, run, skip };
 }

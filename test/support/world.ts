@@ -88,6 +88,7 @@ export async function startWorld({ city, env, databaseUrl, push } = {}) {
     logs,
     routes,
     runJobs,
+    transact: database.transact,
     rows: (table) => database.db.selectFrom(table).selectAll().execute(),
     /** Puts rows in the billing register. */
     addRows: (...rows) =>
