@@ -46,18 +46,26 @@ function valuesOfRank(rank: number): (string | number)[] {
 const isUrgentNow = (today: string) =>
   sql<SqlBool>`(urgent = 1 and "closedAt" is null and "preferredDate" <= ${today})`;
 
+const standing = (side: '<' | '>', rank: number) =>
+  sql<SqlBool>`(${sql.join(lineColumns.map(sql.ref))}) ${sql.raw(side)} (${sql.join(valuesOfRank(rank))})`;
+
 /**
- * The requests that stand ahead of a rank (`<`) or behind it (`>`), as one condition for each part that holds any.
- * Each part is read by itself, since the day on which they part moves, and no one index can hold their order.
+ * The line, or what of it stands behind a rank, as one condition for each part. Each part is read by itself, since the
+ * day on which they part moves, and no one index can hold their order.
  */
-export function partsOfLine(today: string, side: '<' | '>' = '>', rank?: number): RawBuilder<SqlBool>[] {
+export function partsOfLine(today: string, after?: number): RawBuilder<SqlBool>[] {
   const urgent = isUrgentNow(today);
   const rest = sql<SqlBool>`not ${urgent}`;
-  if (rank === undefined) return [urgent, rest];
-  const standing = sql`(${sql.join(lineColumns.map(sql.ref))}) ${sql.raw(side)} (${sql.join(valuesOfRank(rank))})`;
-  const someOf = (part: RawBuilder<SqlBool>) => sql<SqlBool>`${part} and ${standing}`;
-  if (rank < REST) return side === '<' ? [someOf(urgent)] : [someOf(urgent), rest];
-  return side === '<' ? [urgent, someOf(rest)] : [someOf(rest)];
+  if (after === undefined) return [urgent, rest];
+  const behind = standing('>', after);
+  return after < REST ? [sql`${urgent} and ${behind}`, rest] : [sql`${rest} and ${behind}`];
+}
+
+/** What stands ahead of a rank, as conditions that share no request. The large one is counted from an index alone. */
+function groupsAhead(today: string, rank: number): RawBuilder<SqlBool>[] {
+  const urgent = isUrgentNow(today);
+  const earlier = standing('<', rank);
+  return rank < REST ? [sql`${urgent} and ${earlier}`] : [earlier, sql`${urgent} and not ${earlier}`];
 }
 
 /** `closedAt` adds nothing but the use of the indexes that hold only open requests. */
@@ -87,7 +95,7 @@ export async function countAhead(
     .select((eb) => eb.fn.countAll<number>().as('count'))
     .where('hydrantId', '=', request.hydrantId)
     .where((eb) => (only ? whereWaiting(eb).and(only(eb)) : whereWaiting(eb)));
-  const counts = partsOfLine(today, '<', rankInLine(request, today)).map((part) => waiting.where(part));
+  const counts = groupsAhead(today, rankInLine(request, today)).map((part) => waiting.where(part));
   const { ahead } = await db
     .selectNoFrom(sql<number>`${sql.join(counts, sql` + `)}`.as('ahead'))
     .executeTakeFirstOrThrow();

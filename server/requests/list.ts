@@ -115,7 +115,7 @@ async function readInLineOrder(select: Matching, filter: Filter, count: number, 
     (rows, column, index) => rows.orderBy(mustSort && index === 0 ? unindexed(column) : column),
     select.limit(count),
   );
-  const parts = await Promise.all(partsOfLine(today, '>', cursor).map((part) => ordered.where(part).execute()));
+  const parts = await Promise.all(partsOfLine(today, cursor).map((part) => ordered.where(part).execute()));
   return parts.flat();
 }
 

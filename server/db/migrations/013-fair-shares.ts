@@ -32,7 +32,9 @@ const rations = [
 
 const line = [
   'alter table requests add column urgent integer not null default 0',
-  'create index requests_urgent on requests ("hydrantId", "preferredDate", seq) where urgent = 1 and "closedAt" is null',
+  // With other columns than `requests_due`, SQLite would prefer that, and read the whole backlog for the urgent few.
+  `create index requests_urgent on requests ("hydrantId", status, "preferredDate", seq)
+    where urgent = 1 and "closedAt" is null`,
   'alter table "dayLoads" add column "sentLate" integer not null default 0',
 ];
 
