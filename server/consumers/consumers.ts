@@ -40,7 +40,7 @@ export function presentConsumer(city: City, row: Classed): Consumer {
   return { ...row, class: classOf(city, row).code, createdAt: isoTime(row.createdAt) };
 }
 
-export const living = (db: Reader, id: string) =>
+const living = (db: Reader, id: string) =>
   db.selectFrom('consumers').selectAll().select(billClass).where('id', '=', id).where('deletedAt', 'is', null);
 
 const missing = () => notFound('consumer');

@@ -82,7 +82,7 @@ export async function readEvidence(ctx: Context, id: string): Promise<Evidence> 
     .select(['seq', 'consumerId'])
     .where('id', '=', id)
     .executeTakeFirstOrThrow(() => notFound('request'));
-  const own = (await tripsOf(db, request.seq).execute()).sort((a, b) => a.seq - b.seq);
+  const own = await tripsOf(db, request.seq);
   const last = own.at(-1);
   const earlier = db
     .selectFrom('trips')

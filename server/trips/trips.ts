@@ -3,13 +3,14 @@ import type { Db, Reader, Row, Tables } from '../db/tables';
 
 export type Trip = Row<'trips'>;
 
-export const tripsOf = (db: Reader, requestSeq: number) =>
-  db.selectFrom('trips').selectAll().where('requestSeq', '=', requestSeq);
-
-/** Picked here, since to sort them PostgreSQL might walk an index of every trip. A request has very few. */
-export async function lastTripOf(db: Reader, requestSeq: number): Promise<Trip | undefined> {
-  return (await tripsOf(db, requestSeq).execute()).sort((a, b) => a.seq - b.seq).at(-1);
+/** Oldest first. Sorted here, since for that PostgreSQL might walk an index of every trip. A request has very few. */
+export async function tripsOf(db: Reader, requestSeq: number): Promise<Trip[]> {
+  const trips = await db.selectFrom('trips').selectAll().where('requestSeq', '=', requestSeq).execute();
+  return trips.sort((a, b) => a.seq - b.seq);
 }
+
+export const lastTripOf = async (db: Reader, requestSeq: number): Promise<Trip | undefined> =>
+  (await tripsOf(db, requestSeq)).at(-1);
 
 export async function updateTrip(trx: Db, trip: Trip, columns: Updateable<Tables['trips']>): Promise<Trip> {
   const { requestSeq, seq } = trip;
