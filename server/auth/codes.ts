@@ -101,9 +101,11 @@ export function issueStaffCode(ctx: Context, secret: string, mobile: string) {
 export function unlock(ctx: Context, actor: Actor, mobile: string): Promise<void> {
   return ctx.transact(async (trx) => {
     await ctx.dialect.lockSignIn(trx);
-    await clearLocks(trx, mobile);
-    await trx.deleteFrom('codes').where('mobile', '=', mobile).where('device', '!=', ANY_DEVICE).execute();
-    await recordSignIn(ctx, trx, actor, 'unlock', mobile);
+    const hadLocks = await clearLocks(trx, mobile);
+    const texted = trx.deleteFrom('codes').where('mobile', '=', mobile).where('device', '!=', ANY_DEVICE);
+    const codes = await texted.returning('mobile').execute();
+    // A repeat finds nothing left to clear.
+    if (hadLocks || codes.length > 0) await recordSignIn(ctx, trx, actor, 'unlock', mobile);
   });
 }
 

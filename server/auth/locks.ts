@@ -50,8 +50,12 @@ export async function lockOut(trx: Db, asker: Asker, now: number): Promise<Wrong
   return new WrongGuess(code, phrase, details);
 }
 
-/** Lifts a mobile's locks on every device, and gives back its tries at codes and at consumer numbers. */
-export async function clearLocks(trx: Db, mobile: string): Promise<void> {
-  await trx.deleteFrom('locks').where('mobile', '=', mobile).execute();
-  await trx.deleteFrom('guesses').where('owner', '=', mobile).execute();
+/**
+ * Lifts a mobile's locks on every device, and gives back its tries at codes and at consumer numbers. Answers whether
+ * that changed anything.
+ */
+export async function clearLocks(trx: Db, mobile: string): Promise<boolean> {
+  const locks = await trx.deleteFrom('locks').where('mobile', '=', mobile).returning('mobile').execute();
+  const guesses = await trx.deleteFrom('guesses').where('owner', '=', mobile).returning('owner').execute();
+  return locks.length + guesses.length > 0;
 }

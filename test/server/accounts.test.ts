@@ -43,13 +43,15 @@ test('one mobile cannot be put on more than five accounts', async () => {
   expect(statuses).toEqual([200, 200, 200, 200, 200, 422]);
 });
 
-test("an admin sees and lifts a consumer's sign-in lock", async () => {
+test("an admin sees and lifts a consumer's sign-in lock, which is recorded once", async () => {
   const world = await startWorld();
   const [owner, admin] = [await world.resident(), await world.admin()];
   await world.pass(MINUTE);
   await device(world).lockOut(owner.mobile);
   expect((await admin.get(`/consumers/${owner.id}`)).isLocked).toBe(true);
-  expect((await admin.ok('POST', `/consumers/${owner.id}/unlock`)).isLocked).toBe(false);
+  for (let tap = 0; tap < 2; tap++)
+    expect((await admin.ok('POST', `/consumers/${owner.id}/unlock`)).isLocked).toBe(false);
+  expect((await world.rows('audit')).filter(({ action }) => action === 'unlock')).toHaveLength(1);
   expect((await device(world).signIn(owner.mobile)).body.role).toBe('consumer');
 });
 
