@@ -1,6 +1,8 @@
 import { InvalidArgumentError, type Command } from 'commander';
 import { fields } from '../../domain/fields';
 import { readWhole } from '../../domain/reading';
+import type { Context, KeyedContext } from '../core/context';
+import { readSecret } from '../settings';
 import type { ImportOptions } from '../sheets/command';
 import { inCity } from './inCity';
 
@@ -9,6 +11,14 @@ function lineNumber(text: string): number {
   if (!line) throw new InvalidArgumentError("It is a line's number, such as 3.");
   return line;
 }
+
+/** Only a link that could inherit a deleted account's hold needs the secret, so other imports run without one. */
+const withSecret = (ctx: Context): KeyedContext => ({
+  ...ctx,
+  get secret() {
+    return readSecret(process.env);
+  },
+});
 
 export function addImportCommands(program: Command): void {
   const imports = program.command('import').description('read a CSV, .xlsx or .xls file');
@@ -33,7 +43,7 @@ export function addImportCommands(program: Command): void {
         async (ctx) => {
           const { importFile } = await import('../sheets/command');
           const { registerImport } = await import('../register/import');
-          return importFile(file, registerImport(ctx, { role: 'command' }), options);
+          return importFile(file, registerImport(withSecret(ctx), { role: 'command' }), options);
         },
         { isImporting: true, onlyReads: options.dryRun },
       ),

@@ -10,9 +10,9 @@ export const rowsOfMobile = sql<number>`(select count(*) from
 /**
  * Links each of these consumers whose mobile proves a row of the register to be theirs: they typed its number, or each
  * is that mobile's only one. A link that an admin has undone is left for staff to approve. The caller holds the sign-in
- * lock. Answers with how many it linked.
+ * lock. Answers with the ids of those that it linked.
  */
-export async function linkProven({ dialect }: Context, trx: Db, among: string[]): Promise<number> {
+export async function linkProven({ dialect }: Context, trx: Db, among: string[]): Promise<string[]> {
   const linked = await trx
     .updateTable('consumers')
     .where(dialect.isAmong('consumers.id', among))
@@ -40,5 +40,5 @@ export async function linkProven({ dialect }: Context, trx: Db, among: string[])
     .execute();
   const ids = linked.map(({ id }) => id);
   if (ids.length > 0) await trx.deleteFrom('claims').where(dialect.isAmong('consumerId', ids)).execute();
-  return linked.length;
+  return ids;
 }

@@ -22,7 +22,7 @@ export const dropClaim = (trx: Db, id: string) => trx.deleteFrom('claims').where
 export async function settleLink(ctx: Context, trx: Db, consumer: ConsumerRow): Promise<boolean> {
   const { id, link, defaultAddressId } = consumer;
   await dropClaim(trx, id);
-  const isLinked = (await linkProven(ctx, trx, [id])) > 0;
+  const isLinked = (await linkProven(ctx, trx, [id])).length > 0;
   if (isLinked || link !== 'claimed') return isLinked;
   const home = await ownAddress(trx, id, defaultAddressId);
   const hydrantId = claimHydrantAt(ctx.city, home);
@@ -81,7 +81,7 @@ export function judgeClaim(
     await dropClaim(trx, id);
     if (approve) await liftUnlink(trx, consumer);
     else if (consumer.link === 'verified') await holdUnlink(trx, consumer);
-    if (approve) await inheritHolds(ctx, trx, id);
+    if (approve) await inheritHolds(ctx, trx, [id]);
     const entry = { action: approve ? 'approve' : 'refuse', before: { link: consumer.link }, after: { link } };
     await recordForConsumer(ctx, trx, viewer, consumer, entry);
   });

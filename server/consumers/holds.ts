@@ -1,16 +1,18 @@
-// A ration and a suspension outlast their account, or deleting it and registering again would lift both.
+// A ration, a suspension and a given class outlast their account, or deleting it and registering again would lift them.
 import { createHmac } from 'node:crypto';
 import { DateTime } from 'luxon';
 import { limits } from '../../domain/limits';
 import { addDays } from '../../domain/time';
-import type { ServiceContext } from '../core/context';
+import type { KeyedContext } from '../core/context';
 import type { Db, Row } from '../db/tables';
-import { readConsumer, type Classed, type ConsumerRow } from './consumers';
+import type { Classed, ConsumerRow } from './consumers';
 import { suspensionOf } from './entitlement';
 import { nextDateOf } from './ration';
 
-/** Keyed, since all the mobiles of a country are few enough to try. */
-function hashesOf({ secret }: ServiceContext, mobile: string, billNumber: string | null): string[] {
+type Hold = Row<'holds'>;
+
+/** The mobile's, and then any bill number's. Keyed, since all the mobiles of a country are few enough to try. */
+function hashesOf({ secret }: KeyedContext, mobile: string, billNumber: string | null): string[] {
   const names = billNumber ? [`mobile ${mobile}`, `bill ${billNumber}`] : [`mobile ${mobile}`];
   return names.map((name) => createHmac('sha256', secret).update(`hold ${name}`).digest('base64url'));
 }
@@ -23,19 +25,21 @@ async function ownBillNumber(trx: Db, { existingConsumerNo: number, link }: Cons
 }
 
 /** For an account that is about to be deleted. */
-export async function leaveHolds(ctx: ServiceContext, trx: Db, consumer: Classed): Promise<void> {
+export async function leaveHolds(ctx: KeyedContext, trx: Db, consumer: Classed): Promise<void> {
   const { city } = ctx;
   const startOf = (date: string): number => DateTime.fromISO(date, { zone: city.timeZone }).toMillis();
-  const holds: Omit<Row<'holds'>, 'hash'>[] = [];
+  const through = (date: string) => ({ date, expiresAt: startOf(addDays(date, 1)) });
+  const latest = addDays(city.today(), limits.holdDays - 1);
+  const holds: Omit<Hold, 'hash'>[] = [];
 
   const nextDate = await nextDateOf(ctx, trx, consumer);
-  if (nextDate) holds.push({ kind: 'ration', date: nextDate, expiresAt: startOf(nextDate) });
+  if (nextDate) holds.push({ kind: 'ration', class: null, date: nextDate, expiresAt: startOf(nextDate) });
   const suspension = suspensionOf(city, consumer);
   if (suspension) {
-    const latest = addDays(city.today(), limits.holdDays - 1);
     const date = suspension.until !== null && suspension.until < latest ? suspension.until : latest;
-    holds.push({ kind: 'suspension', date, expiresAt: startOf(addDays(date, 1)) });
+    holds.push({ kind: 'suspension', class: null, ...through(date) });
   }
+  if (consumer.givenClass) holds.push({ kind: 'class', class: consumer.givenClass, ...through(latest) });
   if (holds.length === 0) return;
 
   const hashes = hashesOf(ctx, consumer.mobile, await ownBillNumber(trx, consumer));
@@ -43,36 +47,55 @@ export async function leaveHolds(ctx: ServiceContext, trx: Db, consumer: Classed
   await trx.insertInto('holds').values(rows).execute();
 }
 
-/** For an account that has just taken a mobile or a bill number. */
-export async function inheritHolds(ctx: ServiceContext, trx: Db, id: string): Promise<void> {
-  const consumer = await readConsumer(trx, id);
-  const holds = await trx
-    .selectFrom('holds')
-    .select(['kind', 'date'])
-    .where('hash', 'in', hashesOf(ctx, consumer.mobile, consumer.existingConsumerNo))
-    .where('expiresAt', '>', ctx.now())
-    .orderBy('date', 'desc')
-    .execute();
+/** `hashes` are the consumer's, and `holds` are those under any of them, latest first. */
+async function inherit({ city }: KeyedContext, trx: Db, consumer: ConsumerRow, hashes: string[], holds: Hold[]) {
+  const { id } = consumer;
   const own = trx.updateTable('consumers').where('id', '=', id);
-  const entry = trx.updateTable('waitlist').where('consumerId', '=', id);
 
   const notBefore = holds.find(({ kind }) => kind === 'ration')?.date;
   if (notBefore && notBefore > (consumer.notBefore ?? '')) {
     await own.set({ notBefore }).execute();
-    await entry.set({ notBefore }).execute();
+    await trx.updateTable('waitlist').set({ notBefore }).where('consumerId', '=', id).execute();
   }
   const suspendedUntil = holds.find(({ kind }) => kind === 'suspension')?.date;
-  if (suspendedUntil && !suspensionOf(ctx.city, consumer)) {
+  if (suspendedUntil && !suspensionOf(city, consumer)) {
     await own.set({ suspendedFor: '', suspendedUntil }).execute();
     await trx.deleteFrom('waitlist').where('consumerId', '=', id).execute();
   }
+  // A class can be a gain, so a mere claim brings none. And a verified home takes none from a shop on the same mobile.
+  const [ofMobile, ofBill] = hashes;
+  const classHash = consumer.link === 'verified' ? ofBill : ofMobile;
+  const givenClass = holds.find(({ kind, hash }) => kind === 'class' && hash === classHash)?.class;
+  if (consumer.givenClass === null && city.classes.some(({ code }) => code === givenClass))
+    await own.set({ givenClass }).execute();
 }
 
-/** So that a suspension which an admin has lifted is not inherited again. */
-export async function liftSuspensionHolds(ctx: ServiceContext, trx: Db, consumer: ConsumerRow): Promise<void> {
+/** For accounts that have just taken a mobile or a bill number. An import links thousands at a time. */
+export async function inheritHolds(ctx: KeyedContext, trx: Db, ids: string[]): Promise<void> {
+  const { dialect } = ctx;
+  const live = trx.selectFrom('holds').selectAll().where('expiresAt', '>', ctx.now());
+  if (ids.length === 0 || !(await live.limit(1).executeTakeFirst())) return;
+
+  const consumers = await trx.selectFrom('consumers').selectAll().where(dialect.isAmong('id', ids)).execute();
+  const heirs = consumers.map((consumer) => ({
+    consumer,
+    hashes: hashesOf(ctx, consumer.mobile, consumer.existingConsumerNo),
+  }));
+  const everyHash = heirs.flatMap(({ hashes }) => hashes);
+  const found = await live.where(dialect.isAmong('hash', everyHash)).orderBy('date', 'desc').execute();
+  for (const { consumer, hashes } of heirs) {
+    const holds = found.filter(({ hash }) => hashes.includes(hash));
+    if (holds.length > 0) await inherit(ctx, trx, consumer, hashes, holds);
+  }
+}
+
+/** So that a suspension which an admin has lifted, or a class which they have changed, is not inherited again. */
+export async function liftHolds(ctx: KeyedContext, trx: Db, consumer: ConsumerRow, kind: Hold['kind']): Promise<void> {
+  // A claimant inherits a number's suspension, but not its class.
+  const billNumber = kind === 'class' ? await ownBillNumber(trx, consumer) : consumer.existingConsumerNo;
   await trx
     .deleteFrom('holds')
-    .where('kind', '=', 'suspension')
-    .where('hash', 'in', hashesOf(ctx, consumer.mobile, consumer.existingConsumerNo))
+    .where('kind', '=', kind)
+    .where('hash', 'in', hashesOf(ctx, consumer.mobile, billNumber))
     .execute();
 }

@@ -77,7 +77,7 @@ export async function signUp(ctx: ServiceContext, caller: Caller, input: Registe
       .execute();
     if (input.language) await savePreferences(ctx.city, trx, id, { language: input.language });
     const isLinked = await settleLink(ctx, trx, consumer);
-    await inheritHolds(ctx, trx, id);
+    await inheritHolds(ctx, trx, [id]);
 
     // Its other devices that are waiting at Register for the same consumer go on too.
     const signedIn = await trx

@@ -6,7 +6,7 @@ import { textAccount } from '../outbox/notify';
 import { invalid } from '../refusal';
 import { lockConsumer, recordForConsumer } from './consumers';
 import { suspensionOf } from './entitlement';
-import { liftSuspensionHolds } from './holds';
+import { liftHolds } from './holds';
 
 /** It ends their place on the waiting list. An open request stays. */
 export function suspend(ctx: ServiceContext, admin: Viewer, id: string, input: SuspensionInput): Promise<void> {
@@ -35,7 +35,7 @@ export function unsuspend(ctx: ServiceContext, admin: Viewer, id: string, versio
     checkVersion(consumer, version, () => consumer.consumerNo);
     const columns = { suspendedFor: null, suspendedUntil: null, version: consumer.version + 1 };
     await trx.updateTable('consumers').set(columns).where('id', '=', id).execute();
-    await liftSuspensionHolds(ctx, trx, consumer);
+    await liftHolds(ctx, trx, consumer, 'suspension');
     await recordForConsumer(ctx, trx, admin, consumer, { action: 'unsuspend' });
     await textAccount(ctx, trx, consumer, ({ text }) => text.account.unsuspended());
   });

@@ -15,7 +15,7 @@ import { moveClaimHome } from './claimHydrant';
 import { settleLink } from './claims';
 import { lockConsumer, recordForConsumer, type ConsumerRow } from './consumers';
 import { aboutConsumer, forgetMobile } from './erase';
-import { inheritHolds } from './holds';
+import { inheritHolds, liftHolds } from './holds';
 
 /** The old SIM may be in a stranger's hands, so it keeps no session and gets none of the texts that are waiting. */
 async function followMobile(ctx: Context, trx: Db, before: ConsumerRow, mobile: string): Promise<void> {
@@ -86,9 +86,10 @@ export function updateConsumer(ctx: ServiceContext, viewer: Viewer, id: string, 
     await trx.updateTable('consumers').set(columns).where('id', '=', id).execute();
 
     if (columns.defaultAddressId !== undefined) await moveClaimHome(ctx, trx, id);
+    if (after.givenClass !== before.givenClass) await liftHolds(ctx, trx, before, 'class');
     if (isNewMobile) await followMobile(ctx, trx, before, after.mobile);
     if (isNewMobile || isNewNumber) await settleLink(ctx, trx, after);
-    if (isNewMobile || isNewNumber) await inheritHolds(ctx, trx, id);
+    if (isNewMobile || isNewNumber) await inheritHolds(ctx, trx, [id]);
     await recordForConsumer(ctx, trx, viewer, before, {
       action: 'change',
       before: onRecord(before),

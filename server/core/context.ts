@@ -13,10 +13,13 @@ export interface Context extends Database {
   city: City;
 }
 
-export interface ServiceContext extends Context {
-  settings: Settings;
+export interface KeyedContext extends Context {
   /** Keys the hashes of sign-in codes and of holds, and encrypts second factors. */
-  secret: string;
+  readonly secret: string;
+}
+
+export interface ServiceContext extends KeyedContext {
+  settings: Settings;
   sms: Sms;
   /** Absent where push is not set up. */
   sendPush?: SendPush;

@@ -123,8 +123,8 @@ export interface Tables extends BookTables {
     /** From then on the row holds only its id and number. */
     deletedAt: Time | null;
   };
-  /** What outlasts an account, by a keyed hash of its mobile or bill number: a ration's next day, or a suspension's last. */
-  holds: { hash: string; kind: 'ration' | 'suspension'; date: string; expiresAt: Time };
+  /** What outlasts an account, by a keyed hash of its mobile or bill number. `date` is a ration's next day, or else the last. */
+  holds: { hash: string; kind: 'ration' | 'suspension' | 'class'; date: string; class: string | null; expiresAt: Time };
   /** The utility's billing register, by the bill's consumer number. */
   register: { number: string; name: string; mobile: string | null; address: string | null; class: string | null };
   /** Imports that have saved rows, and have yet to link the consumers whom those prove. */

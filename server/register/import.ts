@@ -1,5 +1,5 @@
 import type { Actor } from '../core/access/actors';
-import type { Context } from '../core/context';
+import type { KeyedContext } from '../core/context';
 import { readDetails } from '../core/loadedCity/city';
 import type { Importer } from '../sheets/importer';
 import { columnsFor, type Field } from './columns';
@@ -11,7 +11,7 @@ import { comparer, writeRows } from './save';
 /** With more mobiles than this, to look at every consumer is a small part of an import, and holds nothing in memory. */
 const MOST_MOBILES = 50_000;
 
-export function registerImport(ctx: Context, actor: Actor): Importer<Field> {
+export function registerImport(ctx: KeyedContext, actor: Actor): Importer<Field> {
   const { dialect } = ctx;
   const { total, write, finish } = importProgress(ctx, actor);
   const compare = comparer(dialect);

@@ -1,7 +1,8 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { limits } from '../../domain/limits';
 import { linkProven, rowsOfMobile } from '../consumers/autoLink';
-import type { Context } from '../core/context';
+import { inheritHolds } from '../consumers/holds';
+import type { Context, KeyedContext } from '../core/context';
 import type { Write } from './progress';
 
 const BATCH = 2000;
@@ -23,7 +24,7 @@ async function* pagesOf({ db, dialect }: Context, mobiles: string[] | undefined)
 }
 
 /** Links the consumers whom the register now proves: those of these mobiles, or with none given, of any. */
-export async function linkConsumers(ctx: Context, mobiles: string[] | undefined, write: Write): Promise<void> {
+export async function linkConsumers(ctx: KeyedContext, mobiles: string[] | undefined, write: Write): Promise<void> {
   // Waits out a registration that read the register before its last rows came, and cannot be seen yet itself.
   await ctx.transact((trx) => ctx.dialect.lockSignIn(trx));
   for await (const page of pagesOf(ctx, mobiles)) {
@@ -33,7 +34,9 @@ export async function linkConsumers(ctx: Context, mobiles: string[] | undefined,
     if (ids.length > 0) {
       await write(async (trx) => {
         await ctx.dialect.lockSignIn(trx);
-        return { linked: await linkProven(ctx, trx, ids) };
+        const linked = await linkProven(ctx, trx, ids);
+        await inheritHolds(ctx, trx, linked);
+        return { linked: linked.length };
       });
     }
     await letOthersRun();

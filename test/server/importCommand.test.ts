@@ -4,6 +4,7 @@ import { truncateSync, writeFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { expect, test } from 'vitest';
 import { limits } from '../../domain/limits';
+import { tanker } from '../support/command';
 import { workbook } from '../support/workbook';
 import { startSite } from '../support/site';
 
@@ -145,4 +146,30 @@ test('an upload whose service is killed halfway is sent again to the same end', 
   // What the killed one owed is paid, so the next import looks no further than its own rows.
   await admin.ok('POST', `/consumers/${owner.id}/link`, { approve: false });
   expect(await upload(`${HEADER}\nB1,Sara,`)).toMatchObject({ added: 1, notes: [] });
+});
+
+test("the command needs the secret only to pass on a deleted account's suspension, and then links nobody without it", async () => {
+  const site = await startSite();
+  const { cwd, env } = site;
+  const withoutSecret = (file) =>
+    tanker(['import', 'register', file], { cwd, env: { DATABASE_URL: env.DATABASE_URL } });
+  const [first, heir, other] = [
+    await site.resident({ existingConsumerNo: 'B1' }),
+    await site.resident(),
+    await site.resident(),
+  ];
+  writeFileSync(join(cwd, 'a.csv'), `Consumer No,Name,Mobile\nB2,Ali,${other.mobile}`);
+  writeFileSync(join(cwd, 'b.csv'), `Consumer No,Name,Mobile\nB1,Sara,${heir.mobile}`);
+  expect((await withoutSecret('a.csv')).status).toBe(0);
+  expect((await other.get('/me')).consumer.link).toBe('verified');
+
+  await (await site.admin()).ok('POST', `/consumers/${first.id}/suspend`, { reason: 'Reselling' });
+  await first.ok('DELETE', `/consumers/${first.id}`);
+  expect(await withoutSecret('b.csv')).toMatchObject({
+    status: 1,
+    stderr: expect.stringContaining('TANKER_SECRET is not set'),
+  });
+  expect((await heir.get('/me')).consumer.link).toBe('none');
+  expect((await site.run('import', 'register', 'b.csv')).status).toBe(0);
+  expect(await heir.get('/me')).toMatchObject({ consumer: { link: 'verified' }, suspension: { reason: '' } });
 });

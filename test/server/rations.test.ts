@@ -3,6 +3,7 @@ import { createHash } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { DAY } from '../../domain/time';
 import { purgeExpired } from '../../server/app/purge';
+import { classes } from '../support/city';
 import { at, bookFor, day, startDrought, statesFor } from '../support/drought';
 import { refusal } from '../support/people';
 
@@ -145,6 +146,67 @@ test('a suspension outlasts deletion without its reason, until an admin lifts it
   await world.admin.ok('POST', `/consumers/${second.id}/unsuspend`);
   await erase(second);
   expect((await tryDay(await world.resident({ mobile: first.mobile }), 5)).status).toBe(201);
+});
+
+test("a link that an import makes inherits what is held on that bill number, and nobody else's does", async () => {
+  const world = await startDrought();
+  const rationed = await world.resident({ existingConsumerNo: 'B1' });
+  const suspended = await world.resident({ existingConsumerNo: 'B2' });
+  const shop = await world.residentOf('shop', { existingConsumerNo: 'B3' });
+  await world.serve(rationed);
+  await suspend(world, suspended, { until: day(9) });
+  for (const owner of [rationed, suspended, shop]) await erase(owner);
+
+  const heirs = [];
+  while (heirs.length < 4) heirs.push(await world.resident());
+  const rows = heirs.map(({ mobile }, index) => `B${index + 1},Bill payer,${mobile}`);
+  await world.admin.ok('POST', '/register/import', ['Consumer No,Name,Mobile', ...rows].join('\n'));
+  const free = { nextDate: null, suspension: null, consumer: { link: 'verified', class: 'home' } };
+  expect(await Promise.all(heirs.map((heir) => heir.get('/me')))).toMatchObject([
+    { ...free, nextDate: day(7) },
+    { ...free, suspension: { until: day(9) } },
+    { ...free, consumer: { class: 'shop' } },
+    free,
+  ]);
+});
+
+test('a shop that registers again still pays as a shop, until an admin undoes its class', async () => {
+  const world = await startDrought();
+  const { mobile, ...first } = await world.residentOf('shop');
+  await erase(first);
+  const second = await world.resident({ mobile });
+  expect((await second.quote()).body.baseCharge).toBe(5000);
+  await world.admin.ok('PATCH', `/consumers/${second.id}`, { class: null });
+  await erase(second);
+  expect((await (await world.resident({ mobile })).quote()).body.baseCharge).toBe(2000);
+});
+
+test("a deleted hospital's class passes to its bill number once that is verified, and to no other bill", async () => {
+  const world = await startDrought();
+  const classOf = async (owner) => (await owner.get('/me')).consumer.class;
+  const mobile = world.newMobile();
+  await world.addRows({ number: 'H1', mobile });
+  const hospital = await world.residentOf('hospital', { mobile });
+  await erase(hospital);
+  const claimant = await world.resident({ existingConsumerNo: 'H1' });
+  expect(await classOf(claimant)).toBe('home');
+  await world.admin.ok('POST', `/consumers/${claimant.id}/link`, { approve: true });
+  expect(await classOf(claimant)).toBe('hospital');
+
+  await world.addRows({ number: 'H2', mobile });
+  const home = await world.resident({ mobile, existingConsumerNo: 'H2' });
+  expect((await home.get('/me')).consumer).toMatchObject({ link: 'verified', class: 'home' });
+});
+
+test('a class that the city has since removed is not inherited', async () => {
+  const world = await startDrought();
+  const setClasses = async (list) => world.admin.ok('PATCH', '/city', { classes: list });
+  await setClasses([...classes, { code: 'farm', name: 'Farm' }]);
+  const farmer = await world.residentOf('farm');
+  await erase(farmer);
+  await setClasses(classes);
+  const again = await world.resident({ mobile: farmer.mobile });
+  expect(await world.admin.get(`/consumers/${again.id}`)).toMatchObject({ class: 'home', givenClass: null });
 });
 
 test('only a keyed hash is kept, until it lapses, and for a year at most', async () => {

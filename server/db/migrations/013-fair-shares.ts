@@ -25,7 +25,7 @@ const rations = [
   'alter table consumers add column "notBefore" text',
   'alter table consumers add column "suspendedFor" text',
   'alter table consumers add column "suspendedUntil" text',
-  'create table holds (hash text not null, kind text not null, date text not null, "expiresAt" bigint not null)',
+  'create table holds (hash text not null, kind text not null, date text not null, class text, "expiresAt" bigint not null)',
   'create index holds_by_hash on holds (hash)',
   'create index holds_by_expiry on holds ("expiresAt")',
 ];

@@ -199,7 +199,7 @@ export const resident = {
     kept: [
       'Request numbers, dates and amounts, without your name',
       "The utility's own billing record. You can link it again later.",
-      'Any ration or suspension, for a year at most. It is kept under a coded form of your mobile and bill number, and applies if you register again.',
+      'Any ration, suspension or class, for a year at most. It is kept under a coded form of your mobile and bill number, and applies if you register again.',
     ],
     others: 'The other connections of this mobile',
     requestOpen: (number: string) => `${number} is still open. You can delete your account once it has ended.`,
