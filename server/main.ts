@@ -173,6 +173,15 @@ program
     console.log(`Backed up to ${file}.`);
   });
 
+program
+  .command('copy')
+  .description("copy a stopped service's SQLite database into an empty PostgreSQL one")
+  .argument('<url>', 'such as postgres://tanker@127.0.0.1/tanker')
+  .action(async (url: string) => {
+    const { copyToPostgres } = await import('./db/copy/copy');
+    console.log(await copyToPostgres(databaseUrl(), url));
+  });
+
 try {
   await program.parseAsync();
 } catch (error) {

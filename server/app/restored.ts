@@ -3,6 +3,7 @@ import { DateTime } from 'luxon';
 import { SECOND } from '../../domain/time';
 import type { Context } from '../core/context';
 import { writeAudit } from '../core/writes/audit';
+import { restartChangeLog } from '../db/restartChangeLog';
 import type { Db } from '../db/tables';
 import { requestNo } from '../db/values';
 
@@ -46,15 +47,6 @@ async function dropWaitingMessages(trx: Db): Promise<number> {
   return Number(numUpdatedRows);
 }
 
-/** So that open apps drop what they saw after the backup. */
-async function restartChangeLog({ dialect, now }: Context, trx: Db): Promise<void> {
-  await trx.deleteFrom('changes').execute();
-  await trx
-    .insertInto('changes')
-    .values({ position: dialect.changeLog.restart(now()), kind: 'me', id: '' })
-    .execute();
-}
-
 async function recover(ctx: Context, trx: Db): Promise<string> {
   const { dialect, city, now } = ctx;
   await dialect.lockSignIn(trx);
@@ -62,7 +54,7 @@ async function recover(ctx: Context, trx: Db): Promise<string> {
   const { skipped, next } = await skipIssuedNumbers(ctx, trx);
   await trx.deleteFrom('sessions').where('staffId', 'is not', null).execute();
   const texts = await dropWaitingMessages(trx);
-  await restartChangeLog(ctx, trx);
+  await restartChangeLog(trx, dialect, now());
   await writeAudit(
     { trx, actor: { role: 'command' }, now: now() },
     { kind: 'city', recordId: 'numbers', label: city.name, action: 'restored', after: { skipped } },
