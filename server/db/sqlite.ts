@@ -1,10 +1,19 @@
 import Sqlite from 'better-sqlite3';
-import { CompiledQuery, Kysely, sql, SqliteDialect, SqliteDriver, type DatabaseConnection } from 'kysely';
+import {
+  CompiledQuery,
+  Kysely,
+  sql,
+  SqliteDialect,
+  SqliteDriver,
+  type DatabaseConnection,
+  type SqliteStatement,
+} from 'kysely';
 import { closeSync, existsSync, openSync } from 'node:fs';
 import { MINUTE } from '../../domain/time';
 import { Fault } from '../refusal';
 import { codeOf, type ConnectOptions, type Dialect, type Engine } from './dialect';
 import { groupCommit } from './groupCommit';
+import { forKysely } from './sqliteStatement';
 import type { Tables } from './tables';
 
 /** The whole process stands still while SQLite waits for a lock, so it waits briefly and the transaction tries again. */
@@ -83,10 +92,10 @@ export function connectSqlite(file: string, options: ConnectOptions): Engine {
   connection.pragma(`cache_size = -${isImporting ? 44_000 : 8000}`);
 
   // Values are always parameters, so the service has only so many statements, and each is kept for good.
-  const statements = new Map<string, Sqlite.Statement>();
-  function prepare(text: string): Sqlite.Statement {
-    if (!statements.has(text)) statements.set(text, connection.prepare(text));
-    return statements.get(text) as Sqlite.Statement;
+  const statements = new Map<string, SqliteStatement>();
+  function prepare(text: string): SqliteStatement {
+    if (!statements.has(text)) statements.set(text, forKysely(connection.prepare(text)));
+    return statements.get(text) as SqliteStatement;
   }
   const database = { prepare, close: () => connection.close() };
 
