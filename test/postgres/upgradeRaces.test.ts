@@ -6,8 +6,8 @@ import { restore } from '../support/fixtures';
 import { waitForBlocked } from '../support/locks';
 import { scratchDir } from '../support/scratch';
 
-test('of two processes that find an upgrade to do, one does it', async () => {
-  const [{ databaseUrl }, cwd] = [await restore('0.1.0'), scratchDir()];
+test.each(['0.1.0', '0.2.0'])('of two processes that find a %s database to upgrade, one does it', async (release) => {
+  const [{ databaseUrl }, cwd] = [await restore(release), scratchDir()];
   const { writer: db } = connectEngine(databaseUrl, { isPatient: true });
   onTestFinished(() => db.destroy());
   let runs;

@@ -11,33 +11,41 @@ import { stall } from '../support/stall';
 
 const counts = (tables) => Object.fromEntries(Object.entries(tables).map(([name, rows]) => [name, rows.length]));
 
-test('an upgrade that is killed halfway changes nothing, and of two commands that follow, one does it', async () => {
-  const [{ databaseUrl }, untroubled] = [await restore('0.1.0'), await restore('0.1.0')];
-  const [cwd, providers, before] = [scratchDir(), await startProviders(), await contents(databaseUrl)];
-  const { writer: db, dialect } = connectEngine(databaseUrl, { isPatient: true });
-  const unlock = (DATABASE_URL) => tanker(['unlock', '03001110001'], { cwd, env: { DATABASE_URL } });
+// Each is stopped at its first update of a complaint, which comes after the events have been rewritten.
+test.each([
+  ['0.1.0', 'texts', ''],
+  ['0.2.0', 'every trip, cash and flags', 'update complaints set "staffId" = null'],
+])(
+  'an upgrade from %s that is killed halfway changes nothing, and of two commands that follow, one does it',
+  async (release, step, more) => {
+    const [{ databaseUrl }, untroubled] = [await restore(release, more), await restore(release, more)];
+    const [cwd, providers, before] = [scratchDir(), await startProviders(), await contents(databaseUrl)];
+    const { writer: db, dialect } = connectEngine(databaseUrl, { isPatient: true });
+    const unlock = (DATABASE_URL) => tanker(['unlock', '03001110001'], { cwd, env: { DATABASE_URL } });
 
-  // Complaints are updated just after the events and the texts have been rewritten.
-  const { reached, lift } = await stall({ db, dialect }, databaseUrl, 'update', 'complaints');
-  const service = spawnTanker('serve', { cwd, env: { ...providers.env, DATABASE_URL: databaseUrl } });
-  onTestFinished(() => Promise.all([service.stop('SIGKILL'), providers.stop(), db.destroy()]));
-  await reached();
-  await service.says(/^Upgrading the database\.[^]*\nStep 4 of \d+: texts\n {2}still working, \d+ s\n/);
-  await service.stop('SIGKILL');
+    const { reached, lift } = await stall({ db, dialect }, databaseUrl, 'update', 'complaints');
+    const service = spawnTanker('serve', { cwd, env: { ...providers.env, DATABASE_URL: databaseUrl } });
+    onTestFinished(() => Promise.all([service.stop('SIGKILL'), providers.stop(), db.destroy()]));
+    await reached();
+    await service.says(
+      new RegExp(`^Upgrading the database[^]*\nStep \\d+ of \\d+: ${step}\n {2}still working, \\d+ s\n`),
+    );
+    await service.stop('SIGKILL');
 
-  // On PostgreSQL this also waits for the killed client's statement to give up its locks.
-  await lift();
-  expect(await contents(databaseUrl)).toEqual(before);
+    // On PostgreSQL this also waits for the killed client's statement to give up its locks.
+    await lift();
+    expect(await contents(databaseUrl)).toEqual(before);
 
-  const runs = await Promise.all([unlock(databaseUrl), unlock(databaseUrl)]);
-  expect(runs).toMatchObject([{ status: 0 }, { status: 0 }]);
-  expect(runs.filter(({ stderr }) => stderr.includes('Step '))).toMatchObject([
-    { stderr: expect.stringMatching(/\nStep 1 of [^]*\nStep (\d+) of \1: [^]*\nThe database is up to date/) },
-  ]);
-  await unlock(untroubled.databaseUrl);
-  await unlock(untroubled.databaseUrl);
-  expect(counts(await contents(databaseUrl))).toEqual(counts(await contents(untroubled.databaseUrl)));
-});
+    const runs = await Promise.all([unlock(databaseUrl), unlock(databaseUrl)]);
+    expect(runs).toMatchObject([{ status: 0 }, { status: 0 }]);
+    expect(runs.filter(({ stderr }) => stderr.includes('Step '))).toMatchObject([
+      { stderr: expect.stringMatching(/\nStep 1 of [^]*\nStep (\d+) of \1: [^]*\nThe database is up to date/) },
+    ]);
+    await unlock(untroubled.databaseUrl);
+    await unlock(untroubled.databaseUrl);
+    expect(counts(await contents(databaseUrl))).toEqual(counts(await contents(untroubled.databaseUrl)));
+  },
+);
 
 test('nothing is said of an upgrade where the database is new or up to date', async () => {
   const cwd = scratchDir();

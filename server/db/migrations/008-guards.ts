@@ -13,13 +13,16 @@ const oneTableOfGuesses = [
     owner text not null, secret text not null, "valueHash" text not null, "expiresAt" bigint)`,
   `insert into guesses_next select mobile, 'signIn ' || device, '', at + ${DAY} from guesses where "lockedUntil" = 0`,
   `insert into guesses_next select id, 'deliveryCode', '', null from requests
-    join (select 1 as n union select 2 union select 3 union select 4 union select 5) tries on n <= "wrongCodes"
-    where "wrongCodes" > 0`,
+    cross join (select 1 as n union select 2 union select 3 union select 4 union select 5) tries
+    where "wrongCodes" > 0 and n <= "wrongCodes"`,
   'drop table guesses',
   'alter table guesses_next rename to guesses',
   'create index guesses_of_owner on guesses (owner, secret)',
   'create index guesses_by_expiry on guesses ("expiresAt") where "expiresAt" is not null',
-  'alter table requests drop column "wrongCodes"',
+  // To drop the count and add a flag, SQLite would rewrite every request.
+  'alter table requests rename column "wrongCodes" to "codeLocked"',
+  `update requests set "codeLocked" = case when "codeLocked" < 5 then 0 else 1 end
+    where id in (select owner from guesses where secret = 'deliveryCode')`,
   // These do not carry over: nothing says whether they are older than the day after which they are forgotten.
   'alter table sessions drop column "wrongChoices"',
   `alter table sessions add column opened text not null default '[]'`,

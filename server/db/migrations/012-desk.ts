@@ -9,6 +9,9 @@ export const desk = (dialect: Dialect): Migration => ({
     await run(
       db,
       'alter table requests add column reassigned integer not null default 0',
+      // Only an admin can reassign, so each is on record.
+      `update requests set reassigned = 1
+        where id in (select "recordId" from audit where kind = 'request' and action = 'reassign')`,
       // Who is assigned is part of the fleet's list.
       ...dialect.trigger(
         'log_assignments',

@@ -46,6 +46,8 @@ const BEGIN_ON_POSTGRES = [
   `do $$ begin set local client_connection_check_interval = '1s';
     exception when undefined_object or invalid_parameter_value then null; end $$`,
   `set local statement_timeout = 0; set local lock_timeout = 0; set local work_mem = '64MB'`,
+  // With no statistics for what was just rebuilt, it would spend longer compiling small statements than running them.
+  'set local jit = off',
   // The lock of Kysely's migrator, so that 0.1.0 waits for it too.
   'select pg_advisory_xact_lock(3853314791062309107)',
 ];
