@@ -40,18 +40,19 @@ export function presentConsumer(city: City, row: Classed): Consumer {
   return { ...row, class: classOf(city, row).code, createdAt: isoTime(row.createdAt) };
 }
 
-const living = (db: Reader, id: string) =>
-  db.selectFrom('consumers').selectAll().select(billClass).where('id', '=', id).where('deletedAt', 'is', null);
+const byId = (db: Reader, id: string) => db.selectFrom('consumers').selectAll().select(billClass).where('id', '=', id);
 
 const missing = () => notFound('consumer');
 
 export const readConsumer = (db: Reader, id: string): Promise<Classed> =>
-  living(db, id).executeTakeFirstOrThrow(missing);
+  byId(db, id).where('deletedAt', 'is', null).executeTakeFirstOrThrow(missing);
 
 /** Holds off every other change to this consumer, their addresses or their complaints until the transaction ends. */
-export function lockConsumer({ dialect }: Context, trx: Db, id: string): Promise<Classed> {
-  return living(trx, id).modifyEnd(dialect.lockRows).executeTakeFirstOrThrow(missing);
-}
+export const lockConsumerRow = ({ dialect }: Context, trx: Db, id: string) => byId(trx, id).modifyEnd(dialect.lockRows);
+
+/** As `lockConsumerRow`, for an account that has not been deleted. */
+export const lockConsumer = (ctx: Context, trx: Db, id: string): Promise<Classed> =>
+  lockConsumerRow(ctx, trx, id).where('deletedAt', 'is', null).executeTakeFirstOrThrow(missing);
 
 /** Records what staff do to a consumer, by our number alone, since the record outlasts the account. */
 export async function recordForConsumer(

@@ -6,7 +6,7 @@ import { checkVersion } from '../core/writes/versions';
 import type { Db } from '../db/tables';
 import { requestNo } from '../db/values';
 import { notFound, Refusal } from '../refusal';
-import { billClass, recordForConsumer } from './consumers';
+import { lockConsumerRow, recordForConsumer } from './consumers';
 import { leaveHolds } from './holds';
 
 /** The ids of a consumer, their requests and their complaints: whatever a message or a record can be about. */
@@ -70,8 +70,7 @@ async function eraseComplaints(trx: Db, consumerId: string, now: number): Promis
 export function eraseConsumer(ctx: ServiceContext, viewer: Viewer, id: string, version?: number): Promise<void> {
   return ctx.transact(async (trx) => {
     await ctx.dialect.lockSignIn(trx);
-    const select = trx.selectFrom('consumers').selectAll().select(billClass).where('id', '=', id);
-    const consumer = await select.modifyEnd(ctx.dialect.lockRows).executeTakeFirstOrThrow(() => notFound('consumer'));
+    const consumer = await lockConsumerRow(ctx, trx, id).executeTakeFirstOrThrow(() => notFound('consumer'));
     if (consumer.deletedAt !== null) return;
     checkVersion(consumer, version, () => consumer.consumerNo);
     await leaveHolds(ctx, trx, consumer);

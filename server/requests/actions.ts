@@ -44,7 +44,7 @@ export function withReason({ reason, version }: { reason: string; version?: numb
 
 /** One of the consumer's own, which staff take only by naming them. */
 export function ownAction(viewer: Viewer, { version, consumerId }: Pick<Change, 'version' | 'consumerId'>): Change {
-  return { version, consumerId: actingFor(viewer, consumerId) };
+  return { version, consumerId: actingFor(viewer, consumerId), isConsumersAct: true };
 }
 
 /** Only the consumer's own word ends their right to say that the water never came. */
@@ -65,6 +65,7 @@ export function urgency({ reason, version }: { reason: string; version?: number 
 export function dispute(ctx: Context, viewer: Viewer, input: DisputeInput): Change {
   return {
     ...ownAction(viewer, input),
+    bearsOnRation: true,
     async savedInstead(trx, { complaintId }) {
       const complaint = trx.selectFrom('complaints').select(['id', 'text']).where('id', '=', complaintId);
       const { id: savedId, text } = await complaint.executeTakeFirstOrThrow();

@@ -1,4 +1,4 @@
-import { callerActions, isRepeat, transitions, type RequestAction } from '../../domain/requestStatus';
+import { isRepeat, transitions, type RequestAction } from '../../domain/requestStatus';
 import type { PhonePosition } from '../../domain/schemas/positions';
 import type { EventDetails } from '../../domain/schemas/request';
 import { transactWithGuess } from '../auth/guesses';
@@ -27,6 +27,8 @@ export interface Change {
   version?: number;
   /** Whose request the actor says that it is. */
   consumerId?: string;
+  /** It is the consumer's own act, so staff who take it are recorded as acting for them. */
+  isConsumersAct?: boolean;
   /** Whether the request is already as this action would leave it, where its status does not say. */
   isDone?(request: RequestRow): boolean;
   /**
@@ -34,10 +36,18 @@ export interface Change {
    * id of the record that holds them, where that is not the request.
    */
   savedInstead?(trx: Db, request: RequestRow): Promise<Saved | undefined> | Saved | undefined;
+  /** What to call a request on which it is done already, where its status does not say. */
+  doneAs?: 'moved' | 'ruled';
+  /** Only `prepare` can tell that it is a repeat, so an old version is refused after that, and not before. */
+  showsRepeatLate?: boolean;
   /** Runs once the action is known to be allowed, before anything is written, and gives further columns to set. */
   prepare?(trx: Db, request: RequestRow): Promise<Partial<RequestRow>> | Partial<RequestRow>;
   /** For the driver's text, where the change gives the trip to one. */
   tripLink?: string;
+  /** The driver made the change himself, so he needs no text to stop him. */
+  isKnownToDriver?: boolean;
+  /** It can change whether a trip counts toward the ration, with no new ruling. */
+  bearsOnRation?: boolean;
   /** Where the driver's phone was, as he ended the trip. */
   position?: PhonePosition;
   /** What the event keeps of the change. */
@@ -93,8 +103,7 @@ export function changeRequest(
     if (change.isDone?.(before) ?? isRepeat(before, action)) {
       const saved = await change.savedInstead?.(trx, before);
       if (!saved) return;
-      const done =
-        action === 'rule' ? 'ruled' : action === 'reassign' || action === 'postpone' ? 'moved' : before.status;
+      const done = change.doneAs ?? before.status;
       const message: Phrase = (say) => say.write.doneAlready(number, done, saved.words(say));
       throw outOfStep(before, change.version, 'wrong_status', message, saved.savedId);
     }
@@ -102,8 +111,7 @@ export function changeRequest(
       throw outOfStep(before, change.version, 'wrong_status', (say) => say.write.notNow(number, before.status));
     }
 
-    // Assigning the crew that the request has is a repeat too, which shows only once the fleet has been read.
-    if (action !== 'assign') checkVersion(before, change.version, () => number);
+    if (!change.showsRepeatLate) checkVersion(before, change.version, () => number);
     const { to, closeReason } = transitions[action];
     const columns = {
       ...(to && { status: to, closeReason }),
@@ -121,7 +129,7 @@ export function changeRequest(
       .executeTakeFirstOrThrow();
 
     const details = change.details?.(after, before);
-    const isForCaller = isStaffSide(actor) && (callerActions.includes(action) || action === 'correct');
+    const isForCaller = isStaffSide(actor) && change.isConsumersAct === true;
     const event = await addEvent(trx, actor, { requestSeq: after.seq, at, action, details });
     if (partyOf(actor) === 'admin' || details?.anyway || isForCaller) {
       const values = {
@@ -143,10 +151,10 @@ export function changeRequest(
       position: change.position,
     });
     await notifyOfRequest(ctx, trx, { action, before, after, details, isForCaller });
-    if (actor.role !== 'driver' || action !== 'fail') await notifyDrivers(ctx, trx, [before, after], change.tripLink);
+    if (!change.isKnownToDriver) await notifyDrivers(ctx, trx, [before, after], change.tripLink);
     await unmarkIfReplaced(trx, after);
     if (after.closedAt !== null && after.dispatchedAt === null) await freePlace(trx, after);
     await countSentLate(ctx, trx, before, after);
-    if (action === 'dispute' || after.ruling !== before.ruling) await refreshWaitingRation(ctx, trx, after.consumerId);
+    if (change.bearsOnRation || after.ruling !== before.ruling) await refreshWaitingRation(ctx, trx, after.consumerId);
   });
 }

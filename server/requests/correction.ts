@@ -23,6 +23,7 @@ export function correction(viewer: Viewer, { addressText, note, version, consume
   return {
     version,
     consumerId,
+    isConsumersAct: true,
     isDone: (request) => request.closedAt === null && holdsAlready(request, words),
     async prepare(trx, { seq }) {
       if (viewer.role === 'consumer') await checkCorrectionLeft(trx, seq);

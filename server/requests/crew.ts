@@ -88,6 +88,8 @@ export function crewChange(ctx: ServiceContext, action: 'assign' | 'dispatch', i
   let anyway: true | undefined;
   return {
     version: input.version,
+    // Assigning the crew that the request has is a repeat too, which shows only once the fleet has been read.
+    showsRepeatLate: action === 'assign',
     tripLink: ctx.settings.PUBLIC_URL && `${ctx.settings.PUBLIC_URL}/app/trip/${token}`,
     // Naming others than those who were sent is no repeat: the clerk must hear that their choice did not go.
     savedInstead: (_trx, request) =>

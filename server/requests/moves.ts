@@ -46,6 +46,7 @@ export function reassignment(ctx: Context, { hydrantId, reason, anyway, version 
   if (!hydrant?.listed) throw notFound('hydrant');
   return {
     version,
+    doneAs: 'moved',
     isDone: (request) => request.hydrantId === hydrantId,
     async savedInstead(trx, { seq }) {
       const saved = await lastDetails(trx, seq, 'reassign');
@@ -73,6 +74,7 @@ export function postponement(ctx: Context, viewer: Viewer, input: PostponeInput)
   if (!isOwn && reason === undefined) throw invalid((say) => say.field.missing(say.field.nouns.reason), 'reason');
   return {
     version,
+    doneAs: 'moved',
     isDone: (request) =>
       transitions.postpone.from.includes(request.status) &&
       request.preferredDate === preferredDate &&

@@ -10,6 +10,7 @@ export function ruling({ stands, reason, version }: RulingInput): Change {
   const given = stands ? 'stands' : 'void';
   return {
     version,
+    doneAs: 'ruled',
     isDone: (request) => request.ruling !== null,
     async savedInstead(trx, request) {
       const saved = await lastDetails(trx, request.seq, 'rule');

@@ -113,6 +113,7 @@ export const tripRoutes: Routes = (app, ctx) => {
     async ({ params, body }) => {
       const number = await asDriver(hashToken(params.token), 'fail', () => ({
         ...failure(body),
+        isKnownToDriver: true,
         position: body.position,
       })).catch((error: unknown) => {
         // His first answer may have been lost.
