@@ -11,7 +11,7 @@ const SPARE_NUMBERS = 10_000;
 
 const TO_REDO = [
   'dismissals of staff and administrators, and new second factors',
-  'removals of keys',
+  "removals of keys, and tankers' new phone secrets",
   'suspensions, and deletions of accounts',
   'hand-ins of cash, and rulings',
   'changes of mobile',
