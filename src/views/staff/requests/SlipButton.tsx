@@ -1,6 +1,6 @@
 import { Button } from '../../../components/controls/Button';
 import { useStrings } from '../../../components/language/useStrings';
-import { printOrShareSlip, slipAction, type Slip } from '../../../components/records/tripSlip';
+import { printOrShareSlip, slipAction, type Slip } from '../../../store/device/tripSlip';
 import { useUrduFor } from '../../../store/language/otherLanguage';
 import { useCity, useMoney } from '../../../store/queries/city';
 import { useFleet } from '../../../store/queries/fleet';
