@@ -33,7 +33,12 @@ export type CashFigures = z.infer<typeof CashFigures>;
 export const CashRow = CashFigures.extend({ driverId: z.string(), name: z.string(), phone: z.string() });
 export type CashRow = z.infer<typeof CashRow>;
 
-export const CashBook = z.object({ items: z.array(CashRow), nextCursor: z.null(), total: CashFigures });
+export const CashBook = z.object({
+  items: z.array(CashRow),
+  nextCursor: z.null(),
+  total: CashFigures,
+  outstanding: z.int().describe('The balances that are owed, which the total nets with those in credit.'),
+});
 export type CashBook = z.infer<typeof CashBook>;
 
 export const EntryQuery = Period.partial().extend({

@@ -10,6 +10,11 @@ import { cashPeriod, kindsOf } from './entries';
 
 const noCash = (): CashFigures => ({ opening: 0, charged: 0, adjusted: 0, handedIn: 0, balance: 0 });
 
+function figuresIn(accounts: Map<string, CashFigures>, driverId: string): CashFigures {
+  if (!accounts.has(driverId)) accounts.set(driverId, noCash());
+  return accounts.get(driverId) as CashFigures;
+}
+
 /** Worked back from today's balance, in one statement, so that a trip which ends meanwhile is in all of it or none. */
 function accountsAt(db: Reader, hydrantId: string, { start, end }: Span) {
   const sumOf = (figure: keyof CashFigures) =>
@@ -40,17 +45,20 @@ export async function readCashBook({ db, city }: Context, viewer: Viewer, query:
   const period = cashPeriod(city, query);
   const accounts = new Map<string, CashFigures>();
   const total = noCash();
+  let outstanding = 0;
 
   // A hydrant at a time, since SQLite holds the whole process while it reads.
   for (const id of hydrantId ? [hydrantId] : city.hydrants.keys()) {
+    const here = new Map<string, CashFigures>();
     for (const { driverId, ...sums } of await accountsAt(db, id, period)) {
-      if (!accounts.has(driverId)) accounts.set(driverId, noCash());
-      for (const figures of [accounts.get(driverId) as CashFigures, total]) {
+      for (const figures of [figuresIn(here, driverId), figuresIn(accounts, driverId), total]) {
         // PostgreSQL gives a sum of big integers as text.
         for (const [name, sum] of Object.entries(sums)) figures[name as keyof typeof sums] += Number(sum);
         figures.balance = figures.opening + figures.charged + figures.adjusted - figures.handedIn;
       }
     }
+    // As Overview counts it: a credit at one hydrant pays no debt at another.
+    for (const { balance } of here.values()) outstanding += Math.max(0, balance);
     await setImmediate();
   }
 
@@ -60,5 +68,5 @@ export async function readCashBook({ db, city }: Context, viewer: Viewer, query:
     const isListed = (active && home === (hydrantId ?? home)) || cashFigures.some((figure) => figures[figure] !== 0);
     return isListed ? { driverId, name, phone, ...figures } : [];
   });
-  return { items, nextCursor: null, total };
+  return { items, nextCursor: null, total, outstanding };
 }

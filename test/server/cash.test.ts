@@ -81,6 +81,8 @@ test('a lent driver has an account at each hydrant, and can still settle at the 
   await handIn(1670);
   world.setTime(at(5));
   expect(await row()).toBeUndefined();
+  await handIn(100);
+  expect(await admin.get('/cash')).toMatchObject({ outstanding: 2496, total: { balance: 2396 } });
 });
 
 test("a driver who has left stays in the book while he owes, and another's credit does not hide it", async () => {
@@ -88,4 +90,5 @@ test("a driver who has left stays in the book while he owes, and another's credi
   await desk.ok('PATCH', `/fleet/drivers/${driver.id}`, { active: false });
   await desk.ok('POST', '/cash', { driverId: (await desk.newCrew()).driver.id, amount: 500 });
   expect([(await row()).balance, (await overview()).cashOutstanding]).toEqual([2700, 2700]);
+  expect(await desk.get('/cash')).toMatchObject({ outstanding: 2700, total: { balance: 2200 } });
 });

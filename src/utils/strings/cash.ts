@@ -9,6 +9,7 @@ export const cashText = {
   pickHydrant: 'Choose a hydrant to record a hand-in.',
   notes: 'A balance is what the driver owes: opening, plus charged and adjusted, less handed in.',
   heading: (days: string, currency: string) => `${days}, in ${currency}`,
+  netOf: (owed: string, credit: string) => `The balance is ${owed} still to be handed in, less ${credit} in credit.`,
   allDrivers: 'All drivers',
   kinds: { charge: 'Delivery', adjustment: 'Adjustment', hand_in: 'Hand-in', reversal: 'Reversal' },
   reversed: 'Reversed',

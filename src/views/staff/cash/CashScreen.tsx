@@ -11,7 +11,7 @@ import { Notice } from '../../../components/feedback/Notice';
 import { useStrings } from '../../../components/language/useStrings';
 import { Card, Wrap } from '../../../components/layout/containers';
 import { Table, type Column } from '../../../components/table/Table';
-import { Heading } from '../../../components/theme/Text';
+import { Heading, Text } from '../../../components/theme/Text';
 import { readCashCsv, useCashBook } from '../../../store/queries/cash';
 import { useCity } from '../../../store/queries/city';
 import { useIsReadOnly } from '../../../store/queries/role';
@@ -47,7 +47,7 @@ export function Cash(props: ScopeProps) {
   // A driver has an account at each hydrant, so the sum of them all cannot be settled.
   const isOneHydrant = !hydrant || hydrant.id !== undefined;
   const mayTake = mayWrite && isOneHydrant;
-  const total = book.data?.total;
+  const { total, outstanding = 0 } = book.data ?? {};
   const lines = book.data?.items
     .filter((row) => isDriverFound(row, search.typed))
     .map((row) => ({ ...row, id: row.driverId }));
@@ -106,6 +106,11 @@ export function Cash(props: ScopeProps) {
         <Card>
           <Heading>{text.heading(formatSpan(strings, query), currency)}</Heading>
           <Tiles names={figures} tile={(figure) => figureOf(total, figure, true)} />
+          {outstanding > 0 && outstanding !== total.balance && (
+            <Text variant="small" color="muted">
+              {text.netOf(groupThousands(outstanding), groupThousands(outstanding - total.balance))}
+            </Text>
+          )}
         </Card>
       )}
       {mayWrite && !isOneHydrant && <Notice tone="info" message={text.pickHydrant} />}
