@@ -62,7 +62,9 @@ export type Report = z.infer<typeof Report>;
 
 export const TripQuery = Period.extend({
   ...Paging.shape,
-  figure: z.enum(tripFigures),
+  figure: z
+    .enum([...tripFigures, 'samePin'])
+    .describe("`samePin` takes a consumer's id as `key`, and lists each other's last load there."),
   by: optional(z.enum(groupings)).describe(
     "With `key`, one row of the summary. A day's row is asked for by its dates.",
   ),

@@ -45,13 +45,13 @@ function cellsAround({ lat, lng }: Point): number[] {
   return across(lat, reach).flatMap((row) => columns.map((column) => row * 1e6 + column));
 }
 
-/** For each of these consumers, how many others took a load within 30 m of one of their pins. */
+/** For each of these consumers, the others who took a load within 30 m of one of their pins, each with the last such trip. */
 export async function othersAtSamePin(
   ctx: Context,
   span: Span,
   among: Among,
   ids: string[],
-): Promise<Map<string, number>> {
+): Promise<Map<string, Map<string, number>>> {
   const { db, dialect } = ctx;
   const own = await tripsOfConsumers(ctx, span, among, ids)
     .select(['consumerId', 'lat', 'lng'])
@@ -63,6 +63,7 @@ export async function othersAtSamePin(
   const inCells = (column: string) => sql`round(${sql.ref(column)} * ${sql.lit(CELLS_A_DEGREE)})`;
   const loads = tripsIn(ctx, span, among)
     .select([
+      'seq',
       'consumerId',
       'lat',
       'lng',
@@ -72,19 +73,20 @@ export async function othersAtSamePin(
   const cells = [...new Set(own.flatMap(cellsAround))];
   const near = await db
     .selectFrom(loads.as('loads'))
-    .selectAll()
-    .distinct()
+    .select((eb) => ['consumerId', 'lat', 'lng', 'cell', eb.fn.max('seq').as('seq')])
     .where(dialect.isAmong('cell', cells))
+    .groupBy(['consumerId', 'lat', 'lng', 'cell'])
     .execute();
   const byCell = new Map(cells.map((cell) => [cell, [] as typeof near]));
   for (const load of near) byCell.get(load.cell)?.push(load);
 
-  const others = new Map(ids.map((id) => [id, new Set<string>()]));
+  const others = new Map(ids.map((id) => [id, new Map<string, number>()]));
   for (const pin of own) {
+    const found = others.get(pin.consumerId);
     for (const load of cellsAround(pin).flatMap((cell) => byCell.get(cell) ?? [])) {
       const isNear = load.consumerId !== pin.consumerId && straightMetres(pin, load) <= SAME_PIN_METRES;
-      if (isNear) others.get(pin.consumerId)?.add(load.consumerId);
+      if (isNear) found?.set(load.consumerId, Math.max(load.seq, found.get(load.consumerId) ?? 0));
     }
   }
-  return new Map([...others].map(([id, { size }]) => [id, size]));
+  return others;
 }

@@ -87,7 +87,12 @@ async function rowsOfConsumers(ctx: Context, span: Span, among: Among): Promise<
   await setImmediate();
   const others = await othersAtSamePin(ctx, span, among, ids);
   const nameOf = await namesOf(ctx, 'consumer', ids);
-  return [...tallies].map(([id, tally]) => ({ key: id, ...nameOf(id), ...shown(tally, {}), samePin: others.get(id) }));
+  return [...tallies].map(([id, tally]) => ({
+    key: id,
+    ...nameOf(id),
+    ...shown(tally, {}),
+    samePin: others.get(id)?.size,
+  }));
 }
 
 /** The total is still that of everyone. */

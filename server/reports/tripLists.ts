@@ -7,9 +7,10 @@ import type { Context } from '../core/context';
 import { listSpan, type Span } from '../core/lookup/period';
 import type { Tables } from '../db/tables';
 import { isoTime, readPage, requestNo } from '../db/values';
-import { notFound } from '../refusal';
+import { invalid, notFound } from '../refusal';
 import { tripsOf, type Trip } from '../trips/trips';
-import { amounts, counts, keyOf, tripsAdjustedIn, tripsIn } from './figures';
+import { othersAtSamePin } from './consumers';
+import { amounts, counts, keyOf, tripsAdjustedIn, tripsIn, type Among } from './figures';
 
 const EARLIER_SHOWN = 5;
 
@@ -43,23 +44,35 @@ function amountOf(trip: Trip, figure: TripQuery['figure'], { start, end }: Span)
   const adjustment = isIn(trip.adjustedAt) ? trip.adjustment : 0;
   if (figure === 'adjusted') return adjustment;
   if (figure === 'cashDue') return (isIn(trip.at) ? trip.charge : 0) + adjustment;
-  const column = amounts[figure];
+  const column = figure === 'samePin' ? undefined : amounts[figure];
   return column ? trip[column] : 1;
+}
+
+type Source = SelectQueryBuilder<Tables, 'trips', object>;
+
+async function sourcesOf(ctx: Context, { figure, by, key }: TripQuery, span: Span, among: Among): Promise<Source[]> {
+  if (figure === 'samePin') {
+    if (key === undefined) throw invalid((say) => say.input.missing('key'), 'key');
+    const others = (await othersAtSamePin(ctx, span, among, [key])).get(key);
+    return [tripsIn(ctx, span, among).where(ctx.dialect.isAmong('seq', [...(others?.values() ?? [])]))];
+  }
+  const sources: Source[] = [];
+  if (figure !== 'adjusted') sources.push(tripsIn(ctx, span, among).where(counts[figure]));
+  if (figure === 'adjusted' || figure === 'cashDue') sources.push(tripsAdjustedIn(ctx, span, among));
+  if (!by || by === 'day' || key === undefined) return sources;
+  return sources.map((source) => source.where(keyOf(ctx.city, by, figure), '=', key));
 }
 
 /** The last to leave comes first. Their amounts add up to the figure. */
 export async function listTrips(ctx: Context, viewer: Viewer, query: TripQuery): Promise<RankedPage<TripInFigure>> {
-  const { figure, by, key, cursor } = query;
+  const { figure, cursor } = query;
   const among = scopeOf(viewer, query.hydrantId);
   const span = listSpan(ctx.city, query);
-  const sources: SelectQueryBuilder<Tables, 'trips', object>[] = [];
-  if (figure !== 'adjusted') sources.push(tripsIn(ctx, span, among).where(counts[figure]));
-  if (figure === 'adjusted' || figure === 'cashDue') sources.push(tripsAdjustedIn(ctx, span, among));
+  const sources = await sourcesOf(ctx, query, span, among);
 
   async function read(count: number): Promise<Trip[]> {
     const found = new Map<number, Trip>();
     for (let select of sources) {
-      if (by && by !== 'day' && key !== undefined) select = select.where(keyOf(ctx.city, by, figure), '=', key);
       if (cursor !== undefined) select = select.where('seq', '<', cursor);
       for (const trip of await select.selectAll().orderBy('seq', 'desc').limit(count).execute())
         found.set(trip.seq, trip);

@@ -140,6 +140,8 @@ test('unmet demand is seen and moved, and a consumer is suspended', async () => 
   await app.choose('By hydrant');
   await app.role('button', 'NIPA, Waiting now: 3').waitFor();
   await check(app, 'report', 'Longest wait (hours)');
+  await app.tap('NIPA, Waiting now: 3');
+  await app.role('button', 'Move the waiting list').waitFor();
 
   await app.go('Overview');
   await app.tap('3 waiting');

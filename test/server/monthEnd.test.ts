@@ -136,7 +136,7 @@ test('by consumer, the most loads come first, with how many others took loads wi
   const north = (metres) => ({ pin: { ...pins.east, lat: 24.9304 + metres / 111_195 } });
   const reseller = await world.residentOf('shop', { name: 'Reseller', ...north(0) });
   await world.serve(reseller);
-  await world.serve(reseller);
+  const last = await world.serve(reseller);
   for (const metres of [0, 29, -31])
     await world.serve(await world.resident({ name: `At ${metres}`, ...north(metres) }));
   await (await world.resident(north(1))).book();
@@ -150,6 +150,17 @@ test('by consumer, the most loads come first, with how many others took loads wi
     'At -31': 0,
   });
   expect(total.delivered).toBe(5);
+
+  const othersNear = (key) => world.admin.call('GET', `/reports/figure?${TODAY}&figure=samePin${key}`);
+  const listed = async (name) => (await othersNear(`&key=${items.find((row) => row.name === name).key}`)).body.items;
+  expect(await listed('At 0')).toMatchObject([
+    { consumerName: 'At 29', amount: 1 },
+    { consumerName: 'Reseller', requestNo: last.requestNo, amount: 1 },
+  ]);
+  expect(await listed('At -31')).toEqual([]);
+  expect((await othersNear('')).status).toBe(422);
+  const elsewhere = await world.clerk(HASSAN_DESK);
+  expect((await elsewhere.get(`/reports/figure?${TODAY}&figure=samePin&key=${reseller.id}`)).items).toEqual([]);
 });
 
 test('complaints are counted by category, hydrant and driver, and each count opens its complaints', async () => {

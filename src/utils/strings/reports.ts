@@ -58,6 +58,7 @@ export const reports = {
     cashDue: 'Cash due',
     adjusted: 'Adjustments',
     inDispute: 'Awaiting a ruling',
+    samePin: 'Others at this pin',
     booked: 'Requests booked',
     rejected: 'Requests rejected',
     late: 'Late requests',

@@ -4,7 +4,7 @@ import type { openStatuses } from '../../../domain/requestStatus';
 import type { RegisterRow } from '../../../domain/schemas/account';
 import type { AuditEntry, BulkInput, StoredTariff } from '../../../domain/schemas/admin';
 import type { CashFigure } from '../../../domain/schemas/cash';
-import type { Figure, Grouping, TripFigure } from '../../../domain/schemas/report';
+import type { Figure, Grouping, TripQuery } from '../../../domain/schemas/report';
 
 /** What a report shows. It is in the address, so that a reload keeps it. */
 export type ReportParams = Partial<Record<'by' | 'count' | 'period' | 'from' | 'to' | 'hydrantId', string>>;
@@ -53,7 +53,7 @@ export type StackParams = {
   Claims: undefined;
   Claim: { id: string };
   /** `name` says whose the figure is. */
-  Figure: { figure: Figure | TripFigure | 'late'; by?: Grouping } & Partial<
+  Figure: { figure: Figure | TripQuery['figure'] | 'late'; by?: Grouping } & Partial<
     Record<'from' | 'to' | 'hydrantId' | 'key' | 'name', string>
   >;
   CountedComplaints: Record<'from' | 'to' | 'name', string> &

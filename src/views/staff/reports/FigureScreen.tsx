@@ -1,4 +1,4 @@
-import type { TripFigure } from '../../../../domain/schemas/report';
+import type { TripQuery } from '../../../../domain/schemas/report';
 import { useMoney } from '../../../store/queries/city';
 import { useTripsInFigure } from '../../../store/queries/reports';
 import { useRequests } from '../../../store/queries/requests';
@@ -10,6 +10,7 @@ import { useSize } from '../../shared/requests/useSize';
 import { RowsBehind } from './RowsBehind';
 import { TripRow } from './TripRow';
 
+type TripFigure = TripQuery['figure'];
 type Among = Omit<StackParams['Figure'], 'figure'>;
 
 export const figureOptions = ({ route }: Pick<ScreenProps<'Figure'>, 'route'>) => ({
@@ -40,7 +41,7 @@ function Trips({ figure, among: { name, ...among } }: { figure: TripFigure; amon
       name={name}
       from={among.from}
       to={among.to}
-      noun="trip"
+      noun={figure === 'samePin' ? 'consumer' : 'trip'}
       sum={format?.(sumOf(list.data?.map(({ amount }) => amount) ?? []))}
       row={(trip) => <TripRow trip={trip} amount={format?.(trip.amount)} />}
     />

@@ -55,7 +55,12 @@ export function TripsReport(props: ScopeProps & { tabs: ReactNode }) {
 
   const hasAny = data && [data.total, ...data.items].some(hasFigures);
   const lines = hasAny ? linesOf(strings, data, by, { ...query, name: hydrant?.name }) : undefined;
-  const figures = { measures: measuresOfRows(by, data?.items ?? []), currency, open };
+  const figures = {
+    measures: measuresOfRows(by, data?.items ?? []),
+    currency,
+    open,
+    opensHydrants: hydrant !== undefined,
+  };
   /** The screen is read again with the file, so that the two agree. */
   async function readSummary(): Promise<string> {
     const [csv] = await Promise.all([readReportCsv({ ...query, by }), refetch()]);

@@ -42,6 +42,8 @@ export interface Figures {
   measures: Measure[];
   currency: string;
   open: Open;
+  /** Only the head office has a screen for each hydrant. */
+  opensHydrants: boolean;
 }
 
 function valueOf(line: Line, measure: Measure): string {
@@ -50,9 +52,12 @@ function valueOf(line: Line, measure: Measure): string {
   return measure === 'medianHours' ? value.toFixed(1) : groupThousands(value);
 }
 
-/** Those on a waiting list, and a consumer's neighbours, have no list of their own. */
-function openerOf(line: Line, measure: Measure, open: Open): (() => void) | undefined {
-  if (measure === 'waiting' || measure === 'longestWaitHours' || measure === 'samePin') return undefined;
+function openerOf(line: Line, measure: Measure, { open, opensHydrants }: Figures): (() => void) | undefined {
+  if (measure === 'waiting' || measure === 'longestWaitHours') {
+    // A waiting list has no rows to show. Its hydrant's screen is where it is given room or moved.
+    const id = line.among.hydrantId;
+    return opensHydrants && id && line.waiting ? () => open('Hydrant', { id }) : undefined;
+  }
   if (measure === 'flags') {
     const { by, key, ...among } = line.among;
     const whose = by && { [by === 'clerk' ? 'staffId' : 'driverId']: key };
@@ -64,8 +69,8 @@ function openerOf(line: Line, measure: Measure, open: Open): (() => void) | unde
   return hasRows ? () => open('Figure', { ...line.among, figure }) : undefined;
 }
 
-function Value({ line, measure, isTile, currency, open }: Figures & { line: Line; measure: Measure; isTile?: true }) {
-  const title = figureTitles(currency)[measure];
+function Value({ line, measure, isTile, ...figures }: Figures & { line: Line; measure: Measure; isTile?: true }) {
+  const title = figureTitles(figures.currency)[measure];
   const value = valueOf(line, measure);
   const isWait = measure === 'waiting' || measure === 'longestWaitHours';
   return (
@@ -75,7 +80,7 @@ function Value({ line, measure, isTile, currency, open }: Figures & { line: Line
       label={reports.figure([line.name, line.detail].join(' ').trim(), title, value)}
       isNumber={!isTile}
       isBad={isWait ? Boolean(line.waiting) : line.doubts.some((doubt) => doubt === measure)}
-      onPress={openerOf(line, measure, open)}
+      onPress={openerOf(line, measure, figures)}
     />
   );
 }
