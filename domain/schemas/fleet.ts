@@ -43,6 +43,7 @@ export const Tanker = FleetMember.extend({
   trackerId: z.string().nullable(),
   hasPhoneSecret: z.boolean(),
   reportedAt: Timestamp.nullable().describe('When its tracker was last heard from, to the minute.'),
+  reportAgeSeconds: z.int().nullable().describe("How long ago that was, by the service's clock."),
   driverId: z.string().nullable(),
 });
 export type Tanker = z.infer<typeof Tanker>;

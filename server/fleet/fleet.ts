@@ -4,14 +4,14 @@ import type { Context } from '../core/context';
 import { dutiesAt } from './duties';
 import { driversIn, presentMember, presentTanker, tankersIn } from './members';
 
-export async function readFleet({ db }: Context, actor: Actor, hydrantId?: string): Promise<Fleet> {
+export async function readFleet({ db, now }: Context, actor: Actor, hydrantId?: string): Promise<Fleet> {
   const [dutiesOf, tankers, drivers] = await Promise.all([
     dutiesAt(db, scopeOf(actor, hydrantId).hydrantId),
     tankersIn(db, scopeOf(actor, hydrantId)).orderBy('plateKey').execute(),
     driversIn(db, scopeOf(actor, hydrantId)).orderBy('name').execute(),
   ]);
   return {
-    tankers: tankers.map((row) => presentTanker(dutiesOf, row)),
+    tankers: tankers.map((row) => presentTanker(dutiesOf, row, now())),
     drivers: drivers.map((row) => presentMember(dutiesOf, row)),
   };
 }

@@ -1,4 +1,5 @@
 // What tankers and drivers share.
+import { SECOND } from '../../domain/time';
 import type { Actor, Scope } from '../core/access/actors';
 import type { Context } from '../core/context';
 import { writeAudit } from '../core/writes/audit';
@@ -30,10 +31,11 @@ export const presentMember = <R extends { id: string; active: number }>(dutiesOf
   active: row.active === 1,
 });
 
-export const presentTanker = (dutiesOf: Duties, row: Row<'tankers'> & { reportedAt: number | null }) => ({
+export const presentTanker = (dutiesOf: Duties, row: Row<'tankers'> & { reportedAt: number | null }, now: number) => ({
   ...presentMember(dutiesOf, row),
   hasPhoneSecret: row.phoneSecretHash !== null,
   reportedAt: isoTime(row.reportedAt),
+  reportAgeSeconds: row.reportedAt && Math.max(0, Math.floor((now - row.reportedAt) / SECOND)),
 });
 
 type Member = Omit<Row<'tankers'>, 'version' | 'plateKey' | 'phoneSecretHash'> | Omit<Row<'drivers'>, 'version'>;

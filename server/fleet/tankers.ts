@@ -13,9 +13,9 @@ import { dutiesAt } from './duties';
 import { lockFleet, lockMember } from './locks';
 import { driversIn, presentTanker, recordMember, tankersIn, type Patch } from './members';
 
-async function readTanker(db: Reader, id: string): Promise<Tanker> {
+async function readTanker({ now }: Context, db: Reader, id: string): Promise<Tanker> {
   const row = await tankersIn(db, { id }).executeTakeFirstOrThrow();
-  return presentTanker(await dutiesAt(db, row.hydrantId), row);
+  return presentTanker(await dutiesAt(db, row.hydrantId), row, now());
 }
 
 async function freePlateKey(trx: Db, { id, hydrantId, plateNo }: Pick<Tanker, 'id' | 'hydrantId' | 'plateNo'>) {
@@ -62,7 +62,7 @@ export function addTanker(ctx: Context, actor: Actor, input: TankerInput, attemp
         .execute();
       await recordMember(ctx, trx, actor, tanker);
     },
-    read: (id) => readTanker(ctx.db, id),
+    read: (id) => readTanker(ctx, ctx.db, id),
     describe: ({ plateNo, size }, say) => `${plateNo}, ${say.size(size, ctx.city.unit)}`,
   });
 }
@@ -79,7 +79,7 @@ export function updateTanker(ctx: Context, actor: Actor, id: string, patch: Patc
     const trackerId = patch.trackerId === '' ? null : patch.trackerId;
     const changes = { plateNo, size, owner, trackerId, driverId, hydrantId, active: flag(active), version };
     const columns = edited(tanker, changes, () => tanker.plateNo);
-    if (!columns) return readTanker(trx, id);
+    if (!columns) return readTanker(ctx, trx, id);
 
     const after = { ...tanker, ...columns };
     await checkUsualDriver(trx, after);
@@ -87,7 +87,7 @@ export function updateTanker(ctx: Context, actor: Actor, id: string, patch: Patc
     columns.plateKey = await freePlateKey(trx, after);
     await trx.updateTable('tankers').set(columns).where('id', '=', id).execute();
     await recordMember(ctx, trx, actor, after, tanker);
-    return readTanker(trx, id);
+    return readTanker(ctx, trx, id);
   });
 }
 

@@ -1,6 +1,6 @@
 // Staff set up a tracker, and watch the tankers that are out.
 import { expect, test } from 'vitest';
-import { MINUTE } from '../../domain/time';
+import { HOUR, MINUTE } from '../../domain/time';
 import { desktop, openApp, useChromium } from '../support/browser';
 import { pins } from '../support/city';
 import { inspector } from '../support/inspect';
@@ -67,4 +67,22 @@ test('a clerk sets up a phone, and finds fresh, silent and unseen tankers on a m
   await office.back();
   await check(office, 'auditor-phone', '2 out · 1 silent');
   expect(office.errors).toEqual([]);
+});
+
+test("an open desk is offered the map once a tracker reports, and its age is by the service's clock", async () => {
+  const world = await startWorld();
+  const desk = await world.clerk();
+  const phone = await phoneOf(world, desk);
+  const app = await openApp(world.url, { as: desk });
+  await app.page.clock.install({ time: world.ctx.now() + 3 * HOUR });
+  await app.page.reload();
+  await app.role('tab', /Queue/).waitFor();
+  expect(await app.role('button', 'Tankers out').count()).toBe(0);
+  await phone.report(north(9000));
+  await app.page.clock.fastForward('01:00');
+  await app.role('button', 'Tankers out').waitFor();
+
+  await world.pass(7 * MINUTE);
+  await app.page.goto(`${world.url}/app/tanker?id=${desk.crew.tanker.id}`);
+  await app.sees('Last reported 7 minutes ago.');
 });

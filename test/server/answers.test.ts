@@ -9,7 +9,7 @@ test('an answer holds only what its schema names, nulls included', async () => {
   const world = await startWorld();
   const { owner, desk } = await world.trip();
   expect(keysOf(desk.crew.tanker)).toBe(
-    'active assignedTo driverId hasPhoneSecret hydrantId id outOn owner plateNo reportedAt size trackerId version',
+    'active assignedTo driverId hasPhoneSecret hydrantId id outOn owner plateNo reportAgeSeconds reportedAt size trackerId version',
   );
   expect((await desk.get('/fleet')).tankers).toEqual([desk.crew.tanker]);
   expect(keysOf(await world.nobody.get('/city'))).toBe(

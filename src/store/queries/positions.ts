@@ -2,11 +2,12 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import type { Page } from '../../../domain/schemas/common';
 import type { PhoneSecret, TankerOut } from '../../../domain/schemas/positions';
-import { SECOND } from '../../../domain/time';
+import { MINUTE, SECOND } from '../../../domain/time';
 import { api, pathTo } from '../api/client';
 import { reload, unsaved } from '../cache/cache';
 import { useWrite } from '../cache/writes';
 import { meKey } from '../session/viewer';
+import { meOptions } from './profile';
 
 const fleetKey = ['fleet'];
 
@@ -21,6 +22,11 @@ export function useTankersOut(hydrantId: string | undefined, isShown: boolean) {
     ...unsaved,
   });
 }
+
+/** Whether any tanker of theirs has reported. No report wakes the feed, so this asks again until one has. */
+export const useHasTrackers = (): boolean =>
+  useQuery({ ...meOptions, refetchInterval: ({ state }) => !state.data?.hasTrackers && MINUTE }).data?.hasTrackers ===
+  true;
 
 /** Reads again when each tracker last reported, and whether there is any. The feed announces neither. */
 export function useCheckTrackers(): () => Promise<unknown> {

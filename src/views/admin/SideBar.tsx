@@ -9,7 +9,7 @@ import { Text } from '../../components/theme/Text';
 import { metrics } from '../../components/theme/theme';
 import { useCity } from '../../store/queries/city';
 import { useClaimCount } from '../../store/queries/consumers';
-import { useMe } from '../../store/queries/profile';
+import { useHasTrackers } from '../../store/queries/positions';
 import { useIsReadOnly } from '../../store/queries/role';
 import { admin } from '../../utils/strings/admin';
 import { staffText } from '../../utils/strings/staff';
@@ -28,7 +28,7 @@ function Links({ names, current, onLeave }: { names: Section[]; current: Section
   const open = useOpen();
   const claims = useClaimCount();
   const isReadOnly = useIsReadOnly();
-  const hasTrackers = useMe().data?.hasTrackers;
+  const hasTrackers = useHasTrackers();
   const offered = names.filter(
     (name) => (name !== 'AllTankers' || hasTrackers) && (!isReadOnly || isForAuditors({ name })),
   );

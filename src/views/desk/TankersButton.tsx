@@ -1,6 +1,6 @@
 import { Button } from '../../components/controls/Button';
 import { useIsWide } from '../../components/layout/SplitView';
-import { useMe } from '../../store/queries/profile';
+import { useHasTrackers } from '../../store/queries/positions';
 import { trackingText } from '../../utils/strings/tracking';
 import { useOpen } from '../navigation/panels';
 
@@ -8,7 +8,7 @@ import { useOpen } from '../navigation/panels';
 export function TankersButton() {
   const open = useOpen();
   const isWide = useIsWide();
-  if (!useMe().data?.hasTrackers) return null;
+  if (!useHasTrackers()) return null;
   return (
     <Button kind="onBand" icon="pin" iconOnly={!isWide} label={trackingText.title} onPress={() => open('Tankers')} />
   );

@@ -11,6 +11,7 @@ import { Text } from '../../../components/theme/Text';
 import { isTransient } from '../../../store/api/apiError';
 import { apiUrl } from '../../../store/api/apiUrl';
 import { useNow } from '../../../store/device/clock';
+import { useFleet } from '../../../store/queries/fleet';
 import { useCheckTrackers, useNewPhoneSecret } from '../../../store/queries/positions';
 import { ask } from '../../../store/ui/question';
 import { formatAge } from '../../../utils/format/dates';
@@ -21,15 +22,15 @@ import { WriteButton } from '../../shared/page/WriteButton';
 
 const text = trackingText.setUp;
 
-function LastReport({ reportedAt }: Tanker) {
+function LastReport({ hydrantId, reportAgeSeconds: age }: Tanker) {
   const strings = useStrings();
-  const now = useNow(20 * SECOND);
+  const sinceRead = Math.max(0, useNow(20 * SECOND) - useFleet(hydrantId).dataUpdatedAt);
   const check = useCheckTrackers();
   const action = useAction();
   useEffect(() => void check(), [check]);
   return (
     <Wrap spread>
-      <Text>{reportedAt ? text.reported(formatAge(strings, now - Date.parse(reportedAt))) : text.neverReported}</Text>
+      <Text>{age === null ? text.neverReported : text.reported(formatAge(strings, age * SECOND + sinceRead))}</Text>
       <OnlineButton kind="plain" label={text.check} busy={action.isBusy} onPress={() => action.run(check)} />
     </Wrap>
   );
