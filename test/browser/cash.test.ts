@@ -120,3 +120,12 @@ test('an admin picks a hydrant, hears of a colleague, and cannot record a lost h
   await app.sees(/Your earlier try was saved, and your change was not/);
   expect((await desk.ok('GET', '/cash')).total).toMatchObject({ handedIn: 1400, balance: 4000 });
 });
+
+test("Overview's cash to be handed in is on the Cash screen too, where a credit lowers the balance", async () => {
+  const { world, desk, admin, driver } = await twoAslams();
+  await desk.ok('POST', '/cash', { driverId: driver.id, amount: 3000 });
+  const app = await openApp(world.url, { as: admin });
+  await app.tap(/^Rs 2,700 still to be handed in/);
+  await inspector('cash-admin')(app, 'credit', 'The balance is 2,700 still to be handed in, less 300 in credit.');
+  await shows(app, 'Total', { Balance: '2,400' });
+});

@@ -30,6 +30,27 @@ test("a long form's errors show beside its button until they are mended, and a s
   expect(await repeated(app).count()).toBe(0);
 });
 
+test('a warning is repeated beside the button only while it is out of view', async () => {
+  const world = await startWorld();
+  const { request } = await world.trip('dispatched');
+  const app = await openApp(world.url, { as: await world.admin(), path: `move/reassign?id=${request.id}` });
+  await app.page.setViewportSize({ width: 360, height: 480 });
+  const warning = app.page.getByTestId('warning');
+  const words = await warning.innerText();
+  const scrollTo = (top) =>
+    warning.evaluate((element, y) => {
+      while (element.scrollHeight <= element.clientHeight) element = element.parentElement;
+      element.scrollTop = y;
+    }, top);
+
+  await scrollTo(9999);
+  await expect.poll(() => repeated(app).allInnerTexts()).toEqual([words]);
+  await scrollTo(0);
+  await expect.poll(() => repeated(app).count()).toBe(0);
+  await app.page.setViewportSize({ width: 360, height: 740 });
+  await check(app, 'reassign', words);
+});
+
 test('the check itself fails on an error that is below the fold', async () => {
   const app = await openApp((await startWorld()).url);
   await app.page.setContent('<p role="alert" style="margin-top: 660px">Low on a small phone</p>');

@@ -265,3 +265,16 @@ test.each([
   },
   120_000,
 );
+
+test('the others at a pin open as one row each', async () => {
+  const world = await startWorld();
+  const desk = await world.clerk();
+  const loads = [];
+  while (loads.length < 3) loads.push(await deliver(world, desk, desk.crew.driver));
+  const { name, consumerNo } = (await desk.read(loads[0])).consumer;
+  const app = await openApp(world.url, { as: desk });
+  await app.tab(/Reports/);
+  await groupBy(app, 'consumer');
+  await leadsTo(app, `${name} ${consumerNo}, Others at this pin: 2`, loads.slice(1));
+  await inspector('reports-phone')(app, 'same-pin', '2 consumers in all');
+});

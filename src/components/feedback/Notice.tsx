@@ -1,3 +1,4 @@
+import { useRef, type Ref } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Icon } from '../graphics/Icon';
 import { Beside } from '../layout/containers';
@@ -6,7 +7,7 @@ import { metrics, useColors, type Tone } from '../theme/theme';
 import { useBesideButton, type Problem } from './besideButton';
 import { useAnnouncement } from './useAnnouncement';
 
-function Box({ message, tone, ...view }: { message: string; tone: Tone } & ViewProps) {
+function Box({ message, tone, ...view }: { message: string; tone: Tone; ref?: Ref<View> } & ViewProps) {
   const backgroundColor = useColors()[`${tone}Ground`];
   return (
     <View {...view} style={[styles.notice, { backgroundColor }]}>
@@ -29,11 +30,13 @@ interface Props {
 /** Shows nothing where there is no message. */
 export function Notice({ message, isWarning, tone = isWarning ? 'waiting' : 'bad' }: Props) {
   const isError = tone === 'bad';
+  const box = useRef<View>(null);
   useAnnouncement(isError ? message : undefined);
-  useBesideButton(isError || isWarning ? message : undefined, !isError);
+  useBesideButton(isError || isWarning ? message : undefined, isError ? undefined : box);
   if (!message) return null;
   return (
     <Box
+      ref={box}
       message={message}
       tone={tone}
       role={isError ? 'alert' : undefined}
@@ -45,7 +48,7 @@ export function Notice({ message, isWarning, tone = isWarning ? 'waiting' : 'bad
 /** A screen reader has met these where they stand, so the copies are for the eye alone. */
 export function RepeatedProblems({ problems }: { problems: Problem[] }) {
   return (['waiting', 'bad'] as const).map((tone) => {
-    const alike = problems.filter(({ isWarning }) => isWarning === (tone === 'waiting'));
+    const alike = problems.filter(({ warning }) => tone === (warning ? 'waiting' : 'bad'));
     const message = [...new Set(alike.map((problem) => problem.message))].join('\n');
     return message ? <Box key={tone} aria-hidden testID="repeated" message={message} tone={tone} /> : null;
   });

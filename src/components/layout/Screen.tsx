@@ -1,11 +1,12 @@
-import { useCallback, useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
-import { useWindowDimensions, View, type ScrollViewProps } from 'react-native';
+import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ProblemContext, type Problem } from '../feedback/besideButton';
+import { ProblemContext } from '../feedback/besideButton';
 import { RepeatedProblems } from '../feedback/Notice';
 import { column, metrics, themed } from '../theme/theme';
 import { KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';
 import { RevealContext } from './ScrollStop';
+import { useProblemsOutOfSight } from './useProblemsOutOfSight';
 
 export interface ScreenProps {
   /** Stays above the content: filters and the offline banner. */
@@ -23,22 +24,6 @@ export interface ScreenProps {
   children: ReactNode;
 }
 
-/** The content's errors and warnings, for as long as it is too tall to be seen whole. */
-function useProblemsOutOfSight() {
-  const [problems, setProblems] = useState<Problem[]>([]);
-  const [frameHeight, setFrameHeight] = useState(0);
-  const [contentHeight, setContentHeight] = useState(0);
-  const report = useCallback((problem: Problem) => {
-    setProblems((all) => [...all, problem]);
-    return () => setProblems((all) => all.filter((other) => other !== problem));
-  }, []);
-  const measuring: ScrollViewProps = {
-    onLayout: ({ nativeEvent }) => setFrameHeight(nativeEvent.layout.height),
-    onContentSizeChange: (_width, height) => setContentHeight(height),
-  };
-  return { problems: contentHeight > frameHeight + 1 ? problems : [], report, measuring };
-}
-
 /** Owns the safe area, the keyboard and scrolling. */
 export function Screen({ top, hero, footer, isList, hasTabBar, stage, children }: ScreenProps) {
   const styles = useStyles();
@@ -48,7 +33,7 @@ export function Screen({ top, hero, footer, isList, hasTabBar, stage, children }
   const scroll = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
   useEffect(() => void scroll.current?.scrollTo({ y: 0, animated: false }), [stage]);
 
-  const { problems, report, measuring } = useProblemsOutOfSight();
+  const { problems, report, measuring } = useProblemsOutOfSight(scroll);
   const hasFooter = Boolean(footer) || problems.length > 0;
 
   const content = useRef<View>(null);

@@ -11,6 +11,8 @@ export function KeyboardAwareScrollView({
   contentContainerStyle,
   onLayout,
   onContentSizeChange,
+  onScroll,
+  scrollEventThrottle,
   children,
 }: ScrollViewProps & { ref: Ref<ScrollView> }) {
   return (
@@ -20,6 +22,8 @@ export function KeyboardAwareScrollView({
       contentContainerStyle={contentContainerStyle}
       onLayout={onLayout}
       onContentSizeChange={onContentSizeChange}
+      onScroll={onScroll}
+      scrollEventThrottle={scrollEventThrottle}
     >
       {children}
     </ScrollView>
