@@ -142,6 +142,7 @@ test('unmet demand is seen and moved, and a consumer is suspended', async () => 
   await check(app, 'report', 'Longest wait (hours)');
   await app.tap('NIPA, Waiting now: 3');
   await app.role('button', 'Move the waiting list').waitFor();
+  await app.back();
 
   await app.go('Overview');
   await app.tap('3 waiting');
