@@ -49,6 +49,8 @@ test.each([
   await map.getByTitle(s.request.tanker).or(map.getByLabel(s.request.tanker)).waitFor();
   await map.scrollIntoViewIfNeeded();
   await check('request-tanker', fresh);
+  // With no tiles, the zones are its land.
+  await map.locator('.leaflet-overlay-pane path').first().waitFor({ state: 'attached' });
 
   await world.pass(5 * MINUTE);
   await app.page.clock.fastForward(15 * SECOND);

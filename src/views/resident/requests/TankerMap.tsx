@@ -3,12 +3,12 @@ import { useMemo } from 'react';
 import type { TankerRequest } from '../../../../domain/schemas/request';
 import { useStrings } from '../../../components/language/useStrings';
 import { PinMap } from '../../../components/map/PinMap';
-import { useCity } from '../../../store/queries/city';
+import { useMapCity } from '../../../store/queries/places';
 import { useTankerPosition, type Sighting } from '../../../store/queries/tankerPosition';
 
 function TankerAndGate({ request, seen }: { request: TankerRequest; seen: Sighting }) {
   const strings = useStrings();
-  const city = useCity();
+  const city = useMapCity();
   const gate = useMemo(() => ({ lat: request.lat, lng: request.lng }), [request.lat, request.lng]);
   // The map moves whenever this is another array, which would undo a zoom though the tanker stood still.
   const fit = useMemo(() => [gate, { lat: seen.lat, lng: seen.lng }], [gate, seen.lat, seen.lng]);
