@@ -7,6 +7,7 @@ import { tanker } from '../support/command';
 import { contents, restore } from '../support/fixtures';
 import { caller, refusal } from '../support/people';
 import { scratchDatabase, scratchDir } from '../support/scratch';
+import { north } from '../support/trackers';
 import { startWorld } from '../support/world';
 
 // Keeps each upgrade's progress out of the test report.
@@ -46,9 +47,46 @@ async function schemaOf(databaseUrl) {
   return [...rows.map(({ name }) => name), ...columns].sort();
 }
 
-test.each(['0.1.0', '0.2.0'])('a %s database ends with the schema of a new one', async (release) => {
+test.each(['0.1.0', '0.2.0', '0.3.0'])('a %s database ends with the schema of a new one', async (release) => {
   const { databaseUrl } = await restore(release);
   expect(await schemaOf(databaseUrl)).toEqual(await schemaOf(await scratchDatabase(scratchDir())));
+});
+
+test('every row of a 0.3.0 database is carried over', async () => {
+  const { databaseUrl } = await restore('0.3.0');
+  const old = await contents(databaseUrl);
+  await (await openDatabase(databaseUrl)).close();
+  const now = await contents(databaseUrl);
+  expect(Object.keys(old).filter((table) => old[table].length === 0)).toEqual(['unfinishedImports']);
+  for (const [table, rows] of Object.entries(old))
+    expect(now[table], table).toEqual(expect.arrayContaining(rows.map((row) => expect.objectContaining(row))));
+});
+
+test('a 0.3.0 database opens whole, and its secrets, holds and unfinished work go on', async () => {
+  const { world, resident, waiting, clerk, admin, driverLink, deliveryCode, keyed, ...fixture } = await reopen('0.3.0');
+  const { nobody } = world;
+  const [onTheRoad] = (await resident.get('/requests?state=open')).items;
+  expect(await resident.post(keyed.path, keyed.body, keyed.headers)).toMatchObject({ status: 200, body: keyed.answer });
+  expect(await nobody.call('GET', fixture.endedLink)).toMatchObject(refusal(404, 'not_found', { outcome: 'failed' }));
+
+  await admin.ok('PATCH', '/hydrants/hassan', { dailyCapacity: 10 });
+  await world.pass(3 * MINUTE);
+  expect(world.providers.textsTo(onTheRoad.driverPhone)).toContainEqual(expect.stringContaining('Ring twice'));
+  expect((await waiting.get('/requests?state=open')).items).toMatchObject([
+    { requestNo: 'R-100009', note: 'Blue gate' },
+  ]);
+
+  const { lat, lng: lon } = north(500);
+  const fix = { id: fixture.phoneSecret, lat, lon, timestamp: world.ctx.now() };
+  await nobody.ok('POST', `/positions?${new URLSearchParams(fix)}`);
+  expect((await resident.get(`/requests/${onTheRoad.id}/position`)).position.km).toBe(0.5);
+  await nobody.ok('POST', `${driverLink}/deliver`, { deliveryCode });
+  // Six trips of 2,700 were charged, one of which was voided, and 5,000 was handed in.
+  expect((await clerk.get('/cash')).total.balance).toBe(8500);
+
+  const returned = await world.resident({ mobile: fixture.deletedMobile });
+  expect(await returned.post('/requests', await returned.booking())).toMatchObject(refusal(409, 'suspended'));
+  expect((await (await world.signIn(ADMIN, fixture.totpUri)).get('/me')).role).toBe('admin');
 });
 
 test('every row of a 0.2.0 database is carried over', async () => {
