@@ -1,31 +1,43 @@
-import { defineConfig } from 'vitest/config';
+import { existsSync, statfsSync } from 'node:fs';
+import { defineConfig, type TestProjectInlineConfiguration } from 'vitest/config';
+import { SlowFirst } from './test/support/sequencer.ts';
 
-const postgres = { globalSetup: 'test/support/postgresSetup.ts' };
+type Options = TestProjectInlineConfiguration['test'];
 
-export default defineConfig({
+/** Scratch databases are kept in memory where there is room, so that no commit waits for the disk. */
+function scratchInMemory(): Options {
+  const TMPDIR = '/dev/shm';
+  const disk = existsSync(TMPDIR) && statfsSync(TMPDIR);
+  return disk && disk.bavail * disk.bsize > 2e9 ? { env: { TMPDIR } } : {};
+}
+
+const project = (name: string, folders: string[], options: Options): TestProjectInlineConfiguration => ({
   test: {
+    name,
+    include: folders.map((folder) => `test/${folder}/*.test.ts`),
     // Generous on purpose: no test measures speed.
     testTimeout: 120_000,
     hookTimeout: 120_000,
     expect: { requireAssertions: true, poll: { timeout: 30_000 } },
+    // Loading the server takes longer than most files' tests, so a worker keeps it from one file to the next.
+    isolate: false,
+    restoreMocks: true,
+    ...options,
+  },
+});
+
+export default defineConfig({
+  test: {
+    maxWorkers: 4,
+    sequence: { sequencer: SlowFirst },
     projects: [
-      { extends: true, test: { name: 'sqlite', include: ['test/{unit,server,sqlite}/*.test.ts'] } },
-      { extends: true, test: { name: 'postgres', include: ['test/{server,postgres}/*.test.ts'], ...postgres } },
-      {
-        extends: true,
-        test: { name: 'browser', include: ['test/browser/*.test.ts'], maxWorkers: 4, sequence: { groupOrder: 1 } },
-      },
-      {
-        extends: true,
-        test: {
-          name: 'release',
-          include: ['test/release/*.test.ts'],
-          testTimeout: 1_200_000,
-          // Packing rebuilds dist, which the other files run.
-          fileParallelism: false,
-          sequence: { groupOrder: 2 },
-        },
-      },
+      project('sqlite', ['unit', 'server', 'sqlite'], scratchInMemory()),
+      project('postgres', ['server', 'postgres'], {
+        ...scratchInMemory(),
+        globalSetup: 'test/support/postgresSetup.ts',
+      }),
+      project('browser', ['browser'], scratchInMemory()),
+      project('release', ['release'], { testTimeout: 1_200_000 }),
     ],
   },
 });

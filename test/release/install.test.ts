@@ -1,5 +1,5 @@
 import { execFile } from 'node:child_process';
-import { existsSync, readdirSync, writeFileSync } from 'node:fs';
+import { cpSync, existsSync, readdirSync, symlinkSync, writeFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { promisify } from 'node:util';
 import { expect, onTestFinished, test } from 'vitest';
@@ -10,11 +10,24 @@ import { scratchDir } from '../support/scratch';
 
 // Without the variables that `npm run` sets, which would point a nested npm at this checkout.
 const env = Object.fromEntries(Object.entries(process.env).filter(([name]) => !/^(npm_|NODE_ENV$)/.test(name)));
-const npm = (cwd, ...args) => promisify(execFile)('npm', args, { cwd, env, maxBuffer: 1e8 });
+// Where no prebuilt SQLite can be fetched it is compiled, three times in all, and most of that time goes on optimising it.
+const UNOPTIMISED = { CFLAGS: '-O0', CXXFLAGS: '-O0' };
+const npm = (cwd, ...args) =>
+  promisify(execFile)('npm', args, { cwd, env: { ...env, ...UNOPTIMISED }, maxBuffer: 1e8 });
+
+/** Packing rebuilds dist, which other tests are running. */
+async function copyOfCheckout() {
+  const copy = scratchDir();
+  const { stdout } = await promisify(execFile)('git', ['ls-files', '-z', '--cached', '--others', '--exclude-standard']);
+  for (const file of stdout.split('\0').filter((file) => file !== 'node_modules' && existsSync(file)))
+    cpSync(file, join(copy, file));
+  symlinkSync(resolve('node_modules'), join(copy, 'node_modules'));
+  return copy;
+}
 
 const sources = {
   'an npm pack tarball': async (dir) => {
-    await npm('.', 'pack', '--pack-destination', dir);
+    await npm(await copyOfCheckout(), 'pack', '--pack-destination', dir);
     return join(dir, readdirSync(dir)[0]);
   },
   // This installs the last commit, not the working tree.

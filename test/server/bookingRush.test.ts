@@ -1,8 +1,9 @@
 import PQueue from 'p-queue';
-import { expect, inject, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { hashToken } from '../../server/auth/tokens';
 import { caller } from '../support/people';
 import { startPostgres } from '../support/postgres';
+import { workerCluster } from '../support/scratch';
 import { startSite } from '../support/site';
 
 const RESIDENTS = 5000;
@@ -30,7 +31,7 @@ async function copyResident(site, ids) {
 }
 
 test('5,000 residents who race for 300 places get exactly 300, and the database logs no error', async () => {
-  const cluster = inject('postgresUrl') && (await startPostgres());
+  const cluster = workerCluster() && (await startPostgres());
   onTestFinished(() => cluster?.stop());
   const city = ({ hydrants }) => (hydrants[0].dailyCapacity = PLACES);
   const site = await startSite({ city, cluster: cluster?.url, processes: cluster ? 2 : 1 });

@@ -13,8 +13,8 @@ export function postgresProgram(name: string): string {
 }
 
 /** A scratch cluster on 127.0.0.1. PostgreSQL refuses to run as root, so root runs it as `postgres`. */
-export async function startPostgres(settings = '') {
-  const dir = mkdtempSync(join(tmpdir(), 'tanker-postgres-'));
+export async function startPostgres(settings = '', parent = tmpdir()) {
+  const dir = mkdtempSync(join(parent, 'tanker-postgres-'));
   const id = (flag: string): number => Number(execFileSync('id', [flag, 'postgres']));
   const owner = process.getuid?.() === 0 ? { uid: id('-u'), gid: id('-g') } : undefined;
   if (owner) chownSync(dir, owner.uid, owner.gid);
@@ -40,10 +40,19 @@ export async function startPostgres(settings = '') {
   };
 }
 
-export async function createDatabase(clusterUrl: string, name: string): Promise<string> {
+async function administer(clusterUrl: string, statement: string): Promise<void> {
   const client = new pg.Client(`${clusterUrl}/postgres`);
   await client.connect();
-  await client.query(`create database ${client.escapeIdentifier(name)}`);
-  await client.end();
+  await client.query(statement).finally(() => client.end());
+}
+
+export async function createDatabase(clusterUrl: string, name: string, template = 'template1'): Promise<string> {
+  await administer(
+    clusterUrl,
+    `create database ${pg.escapeIdentifier(name)} template ${pg.escapeIdentifier(template)}`,
+  );
   return `${clusterUrl}/${name}`;
 }
+
+export const dropDatabase = (clusterUrl: string, name: string): Promise<void> =>
+  administer(clusterUrl, `drop database ${pg.escapeIdentifier(name)} with (force)`);

@@ -22,7 +22,7 @@ import { endLapsedEntries, serveWaitlists } from '../../server/waitlist/serve';
 import { writeCity } from './city';
 import { people } from './people';
 import { startProviders } from './providers';
-import { scratchDatabase, scratchDir } from './scratch';
+import { migratedDatabase, scratchDir } from './scratch';
 
 /** 09:00 on Monday 4 January in Karachi. */
 const START = Date.parse('2027-01-04T04:00:00Z');
@@ -32,7 +32,7 @@ export async function startWorld({ city, env, databaseUrl, push } = {}) {
   const dir = scratchDir();
   const providers = await startProviders();
   const settings = readServiceSettings({ ...providers.env, ...(push && providers.pushEnv(push.keys)), ...env });
-  const address = databaseUrl ?? (await scratchDatabase(dir));
+  const address = databaseUrl ?? (await migratedDatabase(dir));
   const database = await openDatabase(address, { create: true });
   const apply = async (edit, options) => applyCity(database, await readCityFile(writeCity(dir, edit)), options);
   if (!databaseUrl) await apply(city);
