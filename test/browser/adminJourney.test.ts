@@ -1,6 +1,7 @@
 import { expect, onTestFinished, test } from 'vitest';
 import { totpAt } from '../support/authenticator';
 import { desktop, openApp, useChromium } from '../support/browser';
+import { startClock } from '../support/clock';
 import { startDemo } from '../support/demo';
 import { startTanker, tanker } from '../support/command';
 import { people } from '../support/people';
@@ -13,7 +14,9 @@ useChromium();
 test('from tanker init and one admin, a city is set up on screen, and a booking reaches its clerk at the right price', async () => {
   const providers = await startProviders();
   onTestFinished(providers.stop);
-  const options = { cwd: scratchDir(), env: providers.env };
+  const cwd = scratchDir();
+  const clock = startClock(cwd);
+  const options = { cwd, env: { ...providers.env, ...clock.env } };
   await tanker(['init'], options);
   await tanker(['load', 'city.yaml'], options);
   const { stdout } = await tanker(['admin', 'add', '0300 1110000', '--name', 'Head office'], options);
@@ -22,7 +25,7 @@ test('from tanker init and one admin, a city is set up on screen, and a booking 
 
   const app = await openApp(server.url, desktop);
   await app.signIn('0300 1110000', () => providers.lastCode('+923001110000'));
-  await app.type(/authenticator/, totpAt(/^otpauth:\S+/m.exec(stdout)[0], Date.now()));
+  await app.type(/authenticator/, totpAt(/^otpauth:\S+/m.exec(stdout)[0], clock.now()));
   await app.tap('Sign in');
   await app.sees('No hydrants yet');
 

@@ -17,7 +17,7 @@ test('an admin signs in with a second factor, draws a zone, pauses a hydrant, mo
   const trips = [await city.trip(), await city.trip('accepted')];
   render(<App />);
   await signIn(service, '+923001110000');
-  await type('Code from your authenticator app', totpAt(/^otpauth:\S+/m.exec(stdout)[0], Date.now()));
+  await type('Code from your authenticator app', totpAt(/^otpauth:\S+/m.exec(stdout)[0], service.now()));
   await tap('Sign in');
   await sees('2 requests');
 

@@ -8,6 +8,7 @@ import { AppState } from 'react-native';
 import { useSession } from '../../src/store/session/session';
 import { App } from '../../src/views/App';
 import { writeCity } from '../support/city';
+import { startClock } from '../support/clock';
 import { startTanker, tanker } from '../support/command';
 import { startLink } from '../support/link';
 import { people } from '../support/people';
@@ -23,11 +24,13 @@ afterEach(() => expect(errors.splice(0)).toEqual([]));
 /** The built service with the test city, for the tests of one file. */
 export function useService({ push = false, city } = {}) {
   const cwd = mkdtempSync(join(tmpdir(), 'tanker-native-'));
-  const service = { run: (...args) => tanker(args, { cwd, env: service.providers.env }) };
+  const clock = startClock(cwd);
+  const baseEnv = () => ({ ...service.providers.env, ...clock.env });
+  const service = { now: clock.now, run: (...args) => tanker(args, { cwd, env: baseEnv() }) };
   beforeAll(async () => {
     service.providers = await startProviders();
     await service.run('load', writeCity(cwd, city));
-    const env = { ...service.providers.env, ...(push && service.providers.pushEnv()), CODES_PER_IP_HOUR: '999' };
+    const env = { ...baseEnv(), ...(push && service.providers.pushEnv()), CODES_PER_IP_HOUR: '999' };
     service.server = await startTanker('serve', { cwd, env });
     service.people = people(service.server.url, service.providers);
     service.link = await startLink(service.server.url);

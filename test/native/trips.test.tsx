@@ -19,7 +19,7 @@ test('a resident watches the tanker on the map, reads why its trip failed, and c
   // Held back, so that the app's first question finds a fix.
   service.link.set('late', /^GET \/changes/);
   await desk.advance(request, 'dispatched');
-  await report(north(2100), { at: Date.now() });
+  await report(north(2100), { at: service.now() });
   service.link.set('up');
   await sees('2.1 km away, less than a minute ago');
   const { coordinate } = (await screen.findByLabelText('Tanker')).props;

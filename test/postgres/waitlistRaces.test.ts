@@ -11,8 +11,6 @@ import { startSite } from '../support/site';
 
 test('with two processes, killed in the middle, each place goes to one entry, in order, at its price, with one text', async () => {
   const site = await startSite({ processes: 2, city: (city) => (city.hydrants[0].dailyCapacity = 0) });
-  // Noon in Karachi, when no text is held for the morning.
-  site.skip(new Date().setUTCHours(24 + 7, 0) - Date.now());
   const admin = await site.admin();
   const { today } = await site.nobody.get('/city');
   const entries = [];

@@ -1,11 +1,12 @@
 import { expect, onTestFinished, test } from 'vitest';
 import { DAY } from '../../domain/time';
+import { startClock } from '../support/clock';
 import { startTanker } from '../support/command';
 import { caller } from '../support/people';
 import { scratchDir } from '../support/scratch';
 
-async function startDemo(cwd) {
-  const demo = await startTanker('demo', { cwd });
+async function startDemo(cwd = scratchDir(), env = startClock(cwd).env) {
+  const demo = await startTanker('demo', { cwd, env });
   onTestFinished(() => demo.stop());
   const nobody = caller(demo.url);
 
@@ -23,12 +24,11 @@ async function startDemo(cwd) {
     });
     return { ...caller(demo.url, answer.token), deviceKey: answer.deviceKey };
   }
-  return { ...demo, nobody, signInAs };
+  return { ...demo, nobody, signInAs, startAgain: () => startDemo(cwd, env) };
 }
 
 test("the demo shows a second factor that works, and keeps an admin's changes across a restart", async () => {
-  const cwd = scratchDir();
-  const first = await startDemo(cwd);
+  const first = await startDemo();
   const admin = await first.signInAs('Sample administrator');
   await admin.ok('PATCH', '/hydrants/nipa', { name: 'Renamed', dailyCapacity: 7 });
   const clerk = (await admin.get('/staff')).items.find(({ role }) => role === 'staff');
@@ -37,14 +37,14 @@ test("the demo shows a second factor that works, and keeps an admin's changes ac
   const before = await lists(admin);
   await first.stop();
 
-  const second = await startDemo(cwd);
+  const second = await first.startAgain();
   expect(await lists(caller(second.url, admin.token))).toEqual(before);
   expect((await second.nobody.get('/demo')).accounts.map(({ name }) => name)).not.toContain(clerk.name);
   expect((await (await second.signInAs('Sample administrator', admin.deviceKey)).get('/me')).role).toBe('admin');
 });
 
 test('the demo has a shop, a hospital, a full hydrant with a list to join, an agent and an auditor', async () => {
-  const { signInAs } = await startDemo(scratchDir());
+  const { signInAs } = await startDemo();
   async function quoteOf(name) {
     const consumer = await signInAs(name);
     const [address] = (await consumer.get('/addresses')).items;
@@ -61,7 +61,7 @@ test('the demo has a shop, a hospital, a full hydrant with a list to join, an ag
 });
 
 test("the demo's past has a few of each mishap, and a tanker that is dispatched drives towards its gate", async () => {
-  const { nobody, signInAs } = await startDemo(scratchDir());
+  const { nobody, signInAs } = await startDemo();
   const admin = await signInAs('Sample administrator');
   const flags = (await admin.get('/reports/flags')).items.map(({ kind }) => kind);
   expect([...new Set(flags)].sort()).toEqual(['far_away', 'too_fast', 'undone', 'unproven']);

@@ -1,10 +1,12 @@
 import { onTestFinished } from 'vitest';
 import { openApp } from './browser';
+import { startClock } from './clock';
 import { startTanker } from './command';
 import { scratchDir } from './scratch';
 
 export async function startDemo() {
-  const demo = await startTanker('demo', { cwd: scratchDir() });
+  const cwd = scratchDir();
+  const demo = await startTanker('demo', { cwd, env: startClock(cwd).env });
   onTestFinished(() => demo.stop());
   /** A window that is signed in as one of the sample accounts, with no tap counted yet. */
   async function openAs(account, options) {

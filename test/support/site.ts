@@ -1,8 +1,7 @@
-import { renameSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { onTestFinished } from 'vitest';
 import { connectEngine } from '../../server/db/database';
 import { writeCity } from './city';
+import { startClock } from './clock';
 import { startTanker, tanker } from './command';
 import { people } from './people';
 import { startProviders } from './providers';
@@ -12,23 +11,14 @@ import { scratchDatabase, scratchDir } from './scratch';
 export async function startSite({ city, processes = 1, cluster, push, env: moreEnv } = {}) {
   const cwd = scratchDir();
   const providers = await startProviders();
-
-  // The processes read how far their clock is moved on from a file.
-  let skipped = 0;
-  function skip(span) {
-    writeFileSync(join(cwd, 'skip.next'), String((skipped += span)));
-    renameSync(join(cwd, 'skip.next'), join(cwd, 'skip'));
-  }
-  skip(0);
-  const clock = `const real = Date.now, fs = require('fs'); Date.now = () => real() + Number(fs.readFileSync('skip'));`;
-  writeFileSync(join(cwd, 'clock.cjs'), clock);
+  const clock = startClock(cwd);
 
   const DATABASE_URL = await scratchDatabase(cwd, cluster);
   const env = {
     ...providers.env,
     ...(push && providers.pushEnv()),
     DATABASE_URL,
-    NODE_OPTIONS: '--require ./clock.cjs',
+    ...clock.env,
     CODES_PER_IP_HOUR: '9999',
     ...moreEnv,
   };
@@ -52,7 +42,7 @@ export async function startSite({ city, processes = 1, cluster, push, env: moreE
     if (status !== 0) throw new Error(stderr);
     return /^otpauth:\S+/m.exec(stdout)[0];
   }
-  const operator = { now: () => Date.now() + skipped, addAdmin };
+  const operator = { now: clock.now, addAdmin };
   const stored = { db, dialect, rows, transact: (work) => db.transaction().execute(work) };
-  return { ...people(nextUrl, providers, operator), ...stored, cwd, env, providers, servers, serve, run, skip };
+  return { ...people(nextUrl, providers, operator), ...stored, cwd, env, providers, servers, serve, run, skip: clock.skip };
 }

@@ -20,12 +20,10 @@ import { sendDueTexts } from '../../server/outbox/texts';
 import { flagLongTrips } from '../../server/trips/flags';
 import { endLapsedEntries, serveWaitlists } from '../../server/waitlist/serve';
 import { writeCity } from './city';
+import { START } from './clock';
 import { people } from './people';
 import { startProviders } from './providers';
 import { migratedDatabase, scratchDir } from './scratch';
-
-/** 09:00 on Monday 4 January in Karachi. */
-const START = Date.parse('2027-01-04T04:00:00Z');
 
 /** The real service in this process, with a clock and jobs that the test moves. */
 export async function startWorld({ city, env, databaseUrl, push } = {}) {
