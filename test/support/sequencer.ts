@@ -5,6 +5,7 @@ const PROJECTS = ['release', 'sqlite', 'postgres', 'browser'];
 /** Short files that run for long. On a first run Vitest judges by size, and would leave one worker to finish them alone. */
 const SLOW = [
   ...['access', 'input', 'invariants', 'crash', 'dryFortnight', 'reports', 'flags', 'slowClients', 'bookingRush'],
+  ...['textOutages', 'importCommand', 'files'],
   ...['everyWrite', 'auditor', 'screens', 'adminScreens', 'urdu'],
 ];
 
