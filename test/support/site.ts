@@ -44,5 +44,15 @@ export async function startSite({ city, processes = 1, cluster, push, env: moreE
   }
   const operator = { now: clock.now, addAdmin };
   const stored = { db, dialect, rows, transact: (work) => db.transaction().execute(work) };
-  return { ...people(nextUrl, providers, operator), ...stored, cwd, env, providers, servers, serve, run, skip: clock.skip };
+  return {
+    ...people(nextUrl, providers, operator),
+    ...stored,
+    cwd,
+    env,
+    providers,
+    servers,
+    serve,
+    run,
+    skip: clock.skip,
+  };
 }
