@@ -2,7 +2,7 @@ import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
 import { readFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
-import { expect, inject, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { connectEngine } from '../../server/db/database';
 import { openDatabase } from '../../server/db/open';
 import { ADMIN } from '../support/city';
@@ -10,7 +10,7 @@ import { spawnTanker, startTanker, tanker } from '../support/command';
 import { contents } from '../support/fixtures';
 import { waitForBlocked } from '../support/locks';
 import { caller } from '../support/people';
-import { scratchDatabase, scratchDir } from '../support/scratch';
+import { scratchDatabase, scratchDir, workerCluster } from '../support/scratch';
 import { startSite } from '../support/site';
 
 /** A release's SQLite database, an empty PostgreSQL one, and the command between them. */
@@ -146,7 +146,7 @@ test('what cannot be copied, or copied into, is refused with its cause', async (
     stdout: '',
     stderr: expect.stringMatching(new RegExp(`^.*${cause}.*\\n$`)),
   });
-  const cluster = inject('postgresUrl');
+  const cluster = workerCluster();
   const latin = `latin_${Date.now()}`;
   await sql`create database ${sql.id(latin)} encoding 'LATIN1' template template0`.execute(connectTo(target));
   await run('backup', 'backup.db');
