@@ -274,7 +274,7 @@ test("after a switch, the phone gets the new consumer's pushes and not the last 
   const [first, second] = [await service.people.trip(), await service.people.trip()];
   const addAdmin = async (mobile, name) =>
     /otpauth:\S+/.exec((await service.run('admin', 'add', mobile, '--name', name)).stdout)[0];
-  const admin = await people(service.server.url, service.providers, { now: Date.now, addAdmin }).admin();
+  const admin = await people(service.server.url, service.providers, { now: service.now, addAdmin }).admin();
   await admin.ok('PATCH', `/consumers/${second.owner.id}`, { mobile: first.owner.mobile });
   phone.permission = 'granted';
   startAs(first.owner);
