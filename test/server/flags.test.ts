@@ -50,6 +50,17 @@ test('a dispatch is out of turn past more than 10 of its size whose slot has beg
   expect(urgent.urgent).toBe(true);
 });
 
+test('to pass those whose tanker was turned back at the gate is not out of turn, but to pass a breakdown is', async () => {
+  const world = await startBooks();
+  for (const failCause of ['nobody_home', 'no_access', 'refused']) await world.fillLine(11, () => ({ failCause }));
+  await world.send();
+  expect(await world.flags()).toEqual([]);
+
+  await world.fillLine(11, () => ({ failCause: 'breakdown' }));
+  await world.send();
+  expect(await world.flags()).toMatchObject([{ kind: 'out_of_turn', passed: 11 }]);
+});
+
 test("a trip to a clerk's own mobile is flagged against whoever sent it", async () => {
   const world = await startBooks();
   const owner = await world.resident();
