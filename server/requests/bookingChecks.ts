@@ -1,5 +1,5 @@
 // What a booking and a place on the waiting list both need.
-import { billClass, classOf, type Classed } from '../consumers/consumers';
+import { classOf, lockConsumerRow, type Classed } from '../consumers/consumers';
 import { checkNotSuspended } from '../consumers/entitlement';
 import { isStaffSide, scopeOf, type Viewer } from '../core/access/actors';
 import type { Context } from '../core/context';
@@ -11,14 +11,8 @@ import { checkBookingLeft } from './bookingLimit';
 export const quoteExpired = (): Refusal => new Refusal('quote_expired', (say) => say.booking.quoteExpired);
 
 /** One consumer's bookings take turns, with each other and with the deletion of their account, which takes their quotes. */
-export const waitForTurn = ({ dialect }: Context, trx: Db, consumerId: string): Promise<Classed> =>
-  trx
-    .selectFrom('consumers')
-    .selectAll()
-    .select(billClass)
-    .where('id', '=', consumerId)
-    .modifyEnd(dialect.lockRows)
-    .executeTakeFirstOrThrow(() => notFound('quote'));
+export const waitForTurn = (ctx: Context, trx: Db, consumerId: string): Promise<Classed> =>
+  lockConsumerRow(ctx, trx, consumerId).executeTakeFirstOrThrow(() => notFound('quote'));
 
 /** The consumer's requests that bear on a booking: the one of its quote, one that is open, and those that ended today. */
 export function recentRequests({ city, now }: Context, trx: Db, consumerId: string, quoteId: string) {
