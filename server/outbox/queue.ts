@@ -38,7 +38,7 @@ export async function supersede(
       dueAt: eb
         .case()
         .when(eb('dueAt', '>', at).and('dueAt', '=', eb.ref('queuedAt')))
-        .then(at)
+        .then(eb.cast<number>(eb.val(at), 'bigint'))
         .when('attempts', '=', 0)
         .then(eb.ref('dueAt'))
         .end(),
