@@ -33,7 +33,12 @@ test("the demo shows a second factor that works, and keeps an admin's changes ac
   await admin.ok('PATCH', '/hydrants/nipa', { name: 'Renamed', dailyCapacity: 7 });
   const clerk = (await admin.get('/staff')).items.find(({ role }) => role === 'staff');
   await admin.ok('PATCH', `/staff/${clerk.id}`, { active: false });
-  const lists = (who) => Promise.all(['/hydrants', '/staff', '/fleet?hydrantId=nipa', '/audit'].map(who.get));
+  async function lists(who) {
+    const { tankers, drivers } = await who.get('/fleet?hydrantId=nipa');
+    // The demo's tankers go on reporting.
+    const fleet = [...tankers, ...drivers].map(({ id, version }) => ({ id, version }));
+    return [fleet, ...(await Promise.all(['/hydrants', '/staff', '/audit'].map(who.get)))];
+  }
   const before = await lists(admin);
   await first.stop();
 
