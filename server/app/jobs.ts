@@ -1,7 +1,7 @@
-import { setImmediate } from 'node:timers/promises';
 import { MINUTE, SECOND } from '../../domain/time';
 import { announceDeadlines } from '../changes/deadlines';
 import type { ServiceContext } from '../core/context';
+import { giveWay } from '../core/giveWay';
 import { refreshCity } from '../core/loadedCity/city';
 import { eraseOldTexts } from '../outbox/erase';
 import { checkDeliveries, releaseFailedTexts } from '../outbox/followUps';
@@ -46,8 +46,7 @@ export function startJobs(ctx: ServiceContext, more: Job[]): () => Promise<void>
 
   async function drain({ name, run }: Job): Promise<void> {
     try {
-      // SQLite answers without yielding to the event loop, so calls get their turn between batches.
-      while (!isStopping && (await run(ctx))) await setImmediate();
+      while (!isStopping && (await run(ctx))) await giveWay();
     } catch (err) {
       ctx.log.error({ err, job: name }, 'a job failed and will run again');
     }

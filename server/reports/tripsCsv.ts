@@ -1,12 +1,12 @@
 // A row for each trip, read and sent one hydrant's day at a time, so that a long file takes no more memory than a short one.
 import { IANAZone } from 'luxon';
-import { setImmediate } from 'node:timers/promises';
 import { bookedClass } from '../../domain/classes';
 import { limits } from '../../domain/limits';
 import type { Period } from '../../domain/schemas/report';
 import { MINUTE } from '../../domain/time';
 import { withTextKept } from '../core/api/csvAnswer';
 import type { Context } from '../core/context';
+import { giveWay } from '../core/giveWay';
 import { hydrantRef, type City } from '../core/loadedCity/city';
 import { cityDays, type Span } from '../core/lookup/period';
 import { requestNo } from '../db/values';
@@ -106,8 +106,7 @@ export function tripsCsv(ctx: Context, { from, to, hydrantId }: Period): AsyncGe
       for (const id of hydrantId ? [hydrantId] : city.hydrants.keys()) {
         const trips = await tripsOfDay(ctx, day, { hydrantId: id });
         if (trips.length > 0) yield csvRows(trips.map((trip) => withTextKept(cells.map((cell) => cell(trip)))));
-        // SQLite answers without yielding to the event loop, so other calls get their turn here.
-        await setImmediate();
+        await giveWay();
       }
     }
   }
