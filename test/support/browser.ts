@@ -13,7 +13,7 @@ export function useChromium() {
 export const desktop = { viewport: { width: 1366, height: 768 } };
 
 /** Stores a session that was opened through the API, as the app stores its own. It runs in the page. */
-const storeSession = (token) => sessionStorage.setItem('session', JSON.stringify({ token, id: 'test' }));
+const storeSession = (token) => sessionStorage.setItem('session', JSON.stringify({ token, id: String(Math.random()) }));
 
 /** The app in a window the size of a cheap phone, with ways to use it as a person does. */
 export async function openApp(url, { as, path = '', ...options } = {}) {
