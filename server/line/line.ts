@@ -2,7 +2,7 @@
 import { sql, type Expression, type ExpressionBuilder, type RawBuilder, type SqlBool } from 'kysely';
 import { isWaiting, waitingStatuses } from '../../domain/requestStatus';
 import { DAY } from '../../domain/time';
-import { hydrantsIn } from '../core/lookup/search';
+import { hydrantsIn, unindexed } from '../core/lookup/search';
 import type { Reader, Row, Tables } from '../db/tables';
 
 type RequestRow = Row<'requests'>;
@@ -23,7 +23,9 @@ const keys = [
 
 export type InLine = Pick<RequestRow, (typeof keys)[number]['column'] | 'urgent' | 'closedAt'>;
 
-export const lineColumns = keys.map(({ column }) => column);
+const byIndex = keys.map(({ column }) => sql.ref(column));
+/** The same order, found by sorting. It keeps a read off the index by day, which holds the whole history. */
+const bySorting = keys.map(({ column }, index) => (index === 0 ? unindexed(column) : sql.ref(column)));
 
 /** The rest's ranks start here, above all those of the urgent part. */
 const REST = keys.reduce((ranks, { span }) => ranks * span, 1);
@@ -44,21 +46,33 @@ function valuesOfRank(rank: number): (string | number)[] {
 
 /** A literal, since no engine picks a partial index for a parameter. */
 const isUrgentNow = (today: string) =>
-  sql<SqlBool>`(urgent = 1 and "closedAt" is null and "preferredDate" <= ${today})`;
+  sql<SqlBool>`(urgent = 1 and "closedAt" is null and ${unindexed('preferredDate')} <= ${today})`;
 
-const standing = (side: '<' | '>', rank: number) =>
-  sql<SqlBool>`(${sql.join(lineColumns.map(sql.ref))}) ${sql.raw(side)} (${sql.join(valuesOfRank(rank))})`;
+const standing = (side: '<' | '>', rank: number, order: Expression<unknown>[] = byIndex) =>
+  sql<SqlBool>`(${sql.join(order)}) ${sql.raw(side)} (${sql.join(valuesOfRank(rank))})`;
+
+interface Part {
+  condition: RawBuilder<SqlBool>;
+  order: Expression<unknown>[];
+}
 
 /**
- * The line, or what of it stands behind a rank, as one condition for each part. Each part is read by itself, since the
- * day on which they part moves, and no one index can hold their order.
+ * The line, or what of it stands behind a rank. Each part is read by itself, since the day on which they part moves,
+ * and no one index can hold their order.
  */
-export function partsOfLine(today: string, after?: number): RawBuilder<SqlBool>[] {
-  const urgent = isUrgentNow(today);
-  const rest = sql<SqlBool>`not ${urgent}`;
+export function partsOfLine(
+  today: string,
+  after: number | undefined,
+  mustSort: Record<'urgent' | 'rest', boolean>,
+): Part[] {
+  const urgent = { condition: isUrgentNow(today), order: mustSort.urgent ? bySorting : byIndex };
+  const rest = { condition: sql<SqlBool>`not ${urgent.condition}`, order: mustSort.rest ? bySorting : byIndex };
   if (after === undefined) return [urgent, rest];
-  const behind = standing('>', after);
-  return after < REST ? [sql`${urgent} and ${behind}`, rest] : [sql`${rest} and ${behind}`];
+  const behind = ({ condition, order }: Part): Part => ({
+    condition: sql`${condition} and ${standing('>', after, order)}`,
+    order,
+  });
+  return after < REST ? [behind(urgent), rest] : [behind(rest)];
 }
 
 /** What stands ahead of a rank, as conditions that share no request. The large one is counted from an index alone. */

@@ -12,7 +12,7 @@ import { readPage } from '../db/values';
 import { isWorthACall } from '../outbox/unreached';
 import { requestsBehind } from '../reports/figures';
 import { tripsOutLong } from '../trips/flags';
-import { countAhead, lineColumns, partsOfLine, rankInLine, whereLate, type InLine } from '../line/line';
+import { countAhead, partsOfLine, rankInLine, whereLate, type InLine } from '../line/line';
 import { presentedColumns, presentRequest } from './present';
 import { requestsFound } from './search';
 
@@ -110,12 +110,12 @@ type Matching = ReturnType<typeof matching>;
 async function readInLineOrder(select: Matching, filter: Filter, count: number, today: string) {
   const { cursor, isFew, isOpen, status } = filter;
   // Only one status has an index in this order. Without one, the index by day would lead through the whole history.
-  const mustSort = isFew || (isOpen && !status);
-  const ordered = lineColumns.reduce(
-    (rows, column, index) => rows.orderBy(mustSort && index === 0 ? unindexed(column) : column),
-    select.limit(count),
+  const mustSort = { urgent: isFew || !status, rest: isFew || (isOpen && !status) };
+  const parts = await Promise.all(
+    partsOfLine(today, cursor, mustSort).map(({ condition, order }) =>
+      select.where(condition).orderBy(sql.join(order)).limit(count).execute(),
+    ),
   );
-  const parts = await Promise.all(partsOfLine(today, cursor).map((part) => ordered.where(part).execute()));
   return parts.flat();
 }
 
