@@ -108,9 +108,9 @@ function matching(ctx: Context, filter: Filter, hydrantId: string | undefined) {
 type Matching = ReturnType<typeof matching>;
 
 async function readInLineOrder(select: Matching, filter: Filter, count: number, today: string) {
-  const { cursor, isFew, isOpen, status } = filter;
+  const { cursor, isFew, isOpen, status, unreached } = filter;
   // Only one status has an index in this order. Without one, the index by day would lead through the whole history.
-  const mustSort = { urgent: isFew || !status, rest: isFew || (isOpen && !status) };
+  const mustSort = { urgent: isFew || !status, rest: isFew || unreached === true || (isOpen && !status) };
   const parts = await Promise.all(
     partsOfLine(today, cursor, mustSort).map(({ condition, order }) =>
       select.where(condition).orderBy(sql.join(order)).limit(count).execute(),

@@ -33,6 +33,7 @@ async function indexesUsed(calls) {
 test.each([
   ['state=open', ['open', 'open', 'open']],
   ['state=open&slot=morning&from=2027-01-01', ['open', 'open', 'open']],
+  ['toCall=true', ['unreached', 'unreached', 'unreached']],
   ['late=true', ['urgent', 'due', 'urgent']],
   ['status=pending', ['urgent', 'due', 'urgent']],
   ['status=accepted&late=true', ['urgent', 'due', 'urgent']],
