@@ -34,10 +34,10 @@ test("the demo shows a second factor that works, and keeps an admin's changes ac
   const clerk = (await admin.get('/staff')).items.find(({ role }) => role === 'staff');
   await admin.ok('PATCH', `/staff/${clerk.id}`, { active: false });
   async function lists(who) {
-    const { tankers, drivers } = await who.get('/fleet?hydrantId=nipa');
-    // The demo's tankers go on reporting.
-    const fleet = [...tankers, ...drivers].map(({ id, version }) => ({ id, version }));
-    return [fleet, ...(await Promise.all(['/hydrants', '/staff', '/audit'].map(who.get)))];
+    const [fleet, ...rest] = await Promise.all(['/fleet?hydrantId=nipa', '/hydrants', '/staff', '/audit'].map(who.get));
+    // The demo's tankers go on reporting, so the time of the last report moves.
+    const tankers = fleet.tankers.map((tanker) => ({ ...tanker, reportedAt: undefined, reportAgeSeconds: undefined }));
+    return [{ ...fleet, tankers }, ...rest];
   }
   const before = await lists(admin);
   await first.stop();
