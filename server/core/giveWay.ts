@@ -5,7 +5,7 @@ import { SECOND } from '../../domain/time';
 const LONGEST = SECOND / 4;
 
 /**
- * Long work that nobody is waiting on calls this between its batches. It goes on once the process has had a moment
+ * Long work that can afford to wait calls this between its batches. It goes on once the process has had a moment
  * with nothing to do, so that calls come first.
  */
 export async function giveWay(): Promise<void> {
