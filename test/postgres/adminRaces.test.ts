@@ -13,6 +13,7 @@ const reason = 'Pump failed';
 /** Starts the calls while a statement's lock is held, and lets go once each of them waits for it or for another. */
 async function releasedTogether(site, lock, calls) {
   const answers = [];
+  await site.allTextsSent();
   await site.db.transaction().execute(async (trx) => {
     await lock.execute(trx);
     for (const call of calls) {
@@ -56,7 +57,7 @@ test('200 bookings move off a failed hydrant while clerks work: each resident is
   );
   expect(await loadsOf(site)).toEqual(await placesHeld(site));
   expect((await admin.get('/overview')).items.map(({ openRequests }) => openRequests)).toEqual([0, 220]);
-  await expect.poll(async () => (await site.rows('messages')).every(({ status }) => status === 'sent')).toBe(true);
+  await site.allTextsSent();
   const told = site.providers.texts.filter(({ text }) =>
     text.includes('moved to Sakhi Hassan. It still costs Rs 2,700.'),
   );

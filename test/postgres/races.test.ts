@@ -101,7 +101,7 @@ test('each text is claimed once', async () => {
     site.skip(4 * MINUTE);
     await waitForBlocked(site, 4);
   });
-  await expect.poll(() => all(({ status }) => status === 'sent')).toBe(true);
+  await site.allTextsSent();
   await Promise.all(site.servers.map((server) => server.stop()));
   expect(trips.map(({ request }) => site.providers.textsAbout(request).length)).toEqual(Array(120).fill(1));
 });
@@ -109,7 +109,7 @@ test('each text is claimed once', async () => {
 test("a request's texts go in order", async () => {
   const site = await start();
   const trips = await times(120, () => site.trip('delivered'));
-  await expect.poll(async () => (await site.rows('messages')).every(({ status }) => status === 'sent')).toBe(true);
+  await site.allTextsSent();
   for (const { request } of trips) {
     expect(site.providers.textsAbout(request).map((text) => /accepted|on its way|delivered/.exec(text)[0])).toEqual([
       'accepted',

@@ -14,6 +14,7 @@ test.each(['tankerId', 'driverId'])(
     const site = await startSite({ processes: 2 });
     const desk = await site.clerk();
     const trips = await times(6, async () => ({ ...(await site.trip('accepted')), crew: await desk.newCrew() }));
+    await site.allTextsSent();
     await site.db.updateTable('requests').set({ preferredDate: '2020-01-01', toldLate: 1 }).execute();
     let answers;
     // Each has looked for the crew's other trips, or is waiting to, before any can record its own.

@@ -6,7 +6,10 @@ async function countBlocked({ db }) {
   return (await blocked.execute(db)).rows.length;
 }
 
-/** Waits until this many of a PostgreSQL site's statements are waiting for a lock. */
+/**
+ * Waits until this many of a PostgreSQL site's statements are waiting for a lock. A job's count too, and sending a text
+ * locks its request, so a test that counts its own calls first waits for `allTextsSent`.
+ */
 export async function waitForBlocked(site, count) {
   await expect.poll(() => countBlocked(site)).toBeGreaterThanOrEqual(count);
 }

@@ -1,4 +1,4 @@
-import { onTestFinished } from 'vitest';
+import { expect, onTestFinished } from 'vitest';
 import { connectEngine } from '../../server/db/database';
 import { writeCity } from './city';
 import { startClock } from './clock';
@@ -37,6 +37,7 @@ export async function startSite({ city, processes = 1, cluster, push, env: moreE
   let turn = 0;
   const nextUrl = () => servers[turn++ % servers.length].url;
   const rows = (table) => db.selectFrom(table).selectAll().execute();
+  const isOutboxEmpty = async () => (await rows('messages')).every(({ status }) => status === 'sent');
   async function addAdmin(mobile, name) {
     const { status, stdout, stderr } = await run('admin', 'add', mobile, '--name', name);
     if (status !== 0) throw new Error(stderr);
@@ -54,5 +55,6 @@ export async function startSite({ city, processes = 1, cluster, push, env: moreE
     serve,
     run,
     skip: clock.skip,
+    allTextsSent: () => expect.poll(isOutboxEmpty).toBe(true),
   };
 }
