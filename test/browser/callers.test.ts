@@ -1,5 +1,6 @@
 // A clerk, or an admin, serves someone who has phoned.
 import { expect, test } from 'vitest';
+import { DAY } from '../../domain/time';
 import { desktop, openApp, openLinkedApp, useChromium } from '../support/browser';
 import { HASSAN_DESK, pins } from '../support/city';
 import { inspector } from '../support/inspect';
@@ -62,6 +63,22 @@ test.each(looks)('a clerk books for a known caller in three taps, and is on reco
   await app.tap('View R-100001');
   await app.button('Accept').waitFor();
   expect(app.errors).toEqual([]);
+});
+
+test("a caller's older requests come with Show more", async () => {
+  const world = await startWorld();
+  const caller = await world.resident();
+  for (let count = 0; count < 6; count++) {
+    await world.pass(DAY);
+    await caller.act(await caller.book(), 'cancel', {});
+  }
+  const app = await openApp(world.url, { as: await world.clerk() });
+  await takeCall(app, caller);
+  await app.sees(/R-100002/);
+  await app.seesNo(/R-100001/);
+  await app.tap('Show more');
+  await app.sees(/R-100001/);
+  await app.seesNo('Show more');
 });
 
 test('a caller is registered from their register row, and the pin does not start at the desk', async () => {

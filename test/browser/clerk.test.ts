@@ -16,8 +16,7 @@ test('the queue pages, filters by status and day, and searches every state', asy
   const { desk } = await world.trip('dispatched', { mobile: '+923001234567' });
   const app = await openApp(world.url, { as: desk });
   await app.sees('R-100001');
-  await app.page.mouse.move(180, 400);
-  await expect.poll(() => app.page.mouse.wheel(0, 600).then(() => app.text('R-100022').count())).toBe(1);
+  await app.scrollUntil(app.text('R-100022'));
   await app.tap('Any day');
   await app.choose('Fri 8 Jan');
   await expect.poll(() => rows(app)).toBe(1);

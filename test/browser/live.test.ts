@@ -18,13 +18,7 @@ const savedCache = (app) => app.page.evaluate(() => sessionStorage.getItem('cach
 const row = (app, number) => app.role('button', new RegExp(`^R-${100_000 + number}`));
 
 async function scrollTo(app, number) {
-  await app.page.mouse.move(180, 400);
-  await expect
-    .poll(async () => {
-      await app.page.mouse.wheel(0, 600);
-      return row(app, number).count();
-    })
-    .toBe(1);
+  await app.scrollUntil(row(app, number));
   await row(app, number).scrollIntoViewIfNeeded();
 }
 

@@ -256,8 +256,8 @@ test.each([
     const cashDue = (await figuresOf(app, 'Total'))['Cash due (Rs)'];
     await app.tap(/^Total, Cash due/);
     await check(app, 'trips', '50 trips so far');
-    await app.tap('Show more');
-    await app.sees(/trips in all$/);
+    await app.scrollUntil(app.text(/trips in all$/));
+    await check(app, 'all-trips', /trips in all$/);
     await addsUpTo(app, `Rs ${cashDue}`);
     await app.page.goto(`${demo.url}/app/cash?period=week`);
     await check(app, 'cash', 'Handed in');

@@ -74,6 +74,11 @@ export async function openApp(url, { as, path = '', ...options } = {}) {
       if (await role('button', 'Menu').count()) await app.tap('Menu');
       await app.tap(section, 'link');
     },
+    /** Scrolls down until this is drawn: a phone's list, or the panel at a desk's right. */
+    async scrollUntil(locator) {
+      await page.mouse.move(page.viewportSize().width - 180, 400);
+      await expect.poll(() => page.mouse.wheel(0, 600).then(() => locator.count())).toBe(1);
+    },
     /** Taps the map, at shares of its width and height. */
     async tapMap(x, y) {
       const map = role('group', 'Map').last();

@@ -20,7 +20,10 @@ interface Props<T> extends Pick<PageProps, 'top' | 'footer'> {
   empty: ReactElement;
 }
 
-/** What stands in an empty list, and at the end of one that has more. */
+/**
+ * What stands in an empty list, and at the end of one that has more. Scrolling to the end loads more too: a long list
+ * is drawn a few rows at a time, so on a slow phone its button slides away under a finger.
+ */
 export function useListEnds(list: List<unknown>, empty: ReactElement) {
   const strings = useStrings();
   const { data, more } = list;
@@ -33,6 +36,7 @@ export function useListEnds(list: List<unknown>, empty: ReactElement) {
     footer: more && (
       <OnlineButton kind="secondary" label={strings.showMore} busy={more.isLoading} onPress={more.load} />
     ),
+    onEndReached: list.error ? undefined : more?.load,
   };
 }
 
@@ -58,6 +62,7 @@ export function ListPage<T extends string | { id: string }>({
           contentContainerStyle={styles.content}
           ListEmptyComponent={ends.empty}
           ListFooterComponent={ends.footer}
+          onEndReached={ends.onEndReached}
         />
       </KeptPanes>
     </Page>

@@ -56,13 +56,7 @@ export function TablePage<T extends { id: string }>({
       isList
     >
       <KeptPanes id={search ? 'search' : name}>
-        <Table
-          key={search}
-          {...table}
-          {...ends}
-          openId={useOpenId()}
-          onEndReached={list.error ? undefined : list.more?.load}
-        />
+        <Table key={search} {...table} {...ends} openId={useOpenId()} />
       </KeptPanes>
     </Page>
   );
