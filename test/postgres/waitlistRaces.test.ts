@@ -29,6 +29,7 @@ test('with two processes, killed in the middle, each place goes to one entry, in
       create trigger pause after insert on messages for each row
         when (new.subject = ${sql.lit(entries[17].id)}) execute function pause()`.execute(site.db);
     await admin.ok('PATCH', '/hydrants/nipa', { dailyCapacity: 5 });
+    await expect.poll(() => site.rows('requests')).toHaveLength(17);
     await waitForBlocked(site, 2);
     await Promise.all(site.servers.map((server) => server.stop('SIGKILL')));
   });
