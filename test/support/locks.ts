@@ -7,8 +7,8 @@ async function countBlocked({ db }) {
 }
 
 /**
- * Waits until this many of a PostgreSQL site's statements are waiting for a lock. A job's count too, and sending a text
- * locks its request, so a test that counts its own calls first waits for `allTextsSent`.
+ * Waits until this many of a PostgreSQL site's statements are waiting for a lock, those of its jobs included. Sending a
+ * text locks its request, so a test that counts its own calls first waits for `allTextsSent`.
  */
 export async function waitForBlocked(site, count) {
   await expect.poll(() => countBlocked(site)).toBeGreaterThanOrEqual(count);
